@@ -1,0 +1,48 @@
+const TEST_PATH = '(\\.test\\.tsx?$|/test/)';
+
+function forbidImport(name, fromPath, toPath) {
+  return { name, severity: 'error', from: { path: fromPath, pathNot: TEST_PATH }, to: { path: toPath } };
+}
+
+module.exports = {
+  forbidden: [
+    forbidImport('domain-imports-no-workspace', '^domain/', '^(app|server|dev)/'),
+    forbidImport('app-does-not-import-server', '^app/', '^server/'),
+    forbidImport('server-does-not-import-app', '^server/', '^app/'),
+    forbidImport('production-does-not-import-dev', '^(app|server|domain)/', '^(dev|e2e|bench)/'),
+    forbidImport('routes-call-controllers', '^server/src/routes/', '^server/src/models/'),
+    forbidImport(
+      'controllers-know-no-http',
+      '^server/src/controllers/',
+      '^server/src/(routes|middleware)/|node_modules/(@types/)?express/',
+    ),
+    forbidImport(
+      'models-hold-only-sql',
+      '^server/src/models/',
+      '^server/src/(routes|controllers|middleware)/',
+    ),
+    forbidImport(
+      'components-know-no-api-or-navigation',
+      '^app/src/components/',
+      '^app/src/(api|navigation|screens|state)/|node_modules/@react-navigation/',
+    ),
+    {
+      name: 'domain-has-no-io',
+      severity: 'error',
+      from: { path: '^domain/', pathNot: TEST_PATH },
+      to: { dependencyTypes: ['core'] },
+    },
+    {
+      name: 'no-circular',
+      severity: 'error',
+      from: {},
+      to: { circular: true, viaOnly: { dependencyTypesNot: ['type-only'] } },
+    },
+  ],
+  options: {
+    doNotFollow: { path: 'node_modules' },
+    exclude: { path: '^(app|server|dev)/(dist|public|\\.expo|\\.data)/' },
+    tsPreCompilationDeps: true,
+    enhancedResolveOptions: { exportsFields: ['exports'], conditionNames: ['import', 'require', 'default'] },
+  },
+};

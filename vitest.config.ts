@@ -1,0 +1,19 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    projects: [
+      { test: { name: 'domain', include: ['domain/src/**/*.test.ts'], isolate: false } },
+      {
+        test: {
+          name: 'server',
+          include: ['{server,dev,bench}/**/*.test.ts'],
+          globalSetup: ['server/test/support/globalSetup.ts'],
+          isolate: false,
+          testTimeout: 60_000,
+          hookTimeout: 60_000,
+        },
+      },
+    ],
+  },
+});
