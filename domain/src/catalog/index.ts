@@ -1,0 +1,4 @@
+export * from './access';
+export * from './gtin';
+export * from './money';
+export * from './partNumber';

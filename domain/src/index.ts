@@ -1,0 +1,4 @@
+export * from './catalog';
+export * from './compressor';
+export * from './schemas';
+export * from './store';

@@ -1,0 +1,72 @@
+import { z } from 'zod';
+import { createTextSchema, idSchema, timestampSchema } from './common';
+
+export const unitsSchema = z.enum(['imperial', 'metric']);
+export type Units = z.infer<typeof unitsSchema>;
+
+export const emailSchema = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .max(254, 'Use 254 characters or fewer')
+  .regex(z.regexes.email, 'Enter an email like name@company.com');
+
+export const userSchema = z
+  .object({
+    id: idSchema,
+    email: z.string(),
+    name: z.string().nullable(),
+    phone: z.string().nullable(),
+    customerAccountNo: z.string().nullable(),
+    /** Null until `accountStatus` is `approved`, so that a request does not reveal whether a number exists. */
+    accountName: z.string().nullable(),
+    accountStatus: z.enum(['none', 'pending', 'approved']),
+    role: z.enum(['tech', 'staff']),
+    staffStoreId: idSchema.nullable(),
+    defaultStoreId: idSchema.nullable(),
+    units: unitsSchema,
+    defaultRefrigerant: z.string(),
+    /** The device token of the session that made the request. */
+    pushToken: z.string().nullable(),
+    notifyPromos: z.boolean(),
+    createdAt: timestampSchema,
+  })
+  .meta({ id: 'User' });
+export type User = z.infer<typeof userSchema>;
+
+export const contactDetailsSchema = z.object({
+  name: createTextSchema(80).min(1, 'Enter your name'),
+  phone: createTextSchema(30).regex(
+    /^$|^(?=(\D*\d){7})[\d\s().+x-]+$/,
+    'Enter a phone number like 214-555-0142',
+  ),
+});
+export type ContactDetails = z.infer<typeof contactDetailsSchema>;
+
+export const updateUserSchema = z
+  .strictObject({
+    name: contactDetailsSchema.shape.name,
+    phone: contactDetailsSchema.shape.phone.nullable(),
+    defaultStoreId: idSchema.nullable(),
+    units: unitsSchema,
+    defaultRefrigerant: createTextSchema(20).min(1),
+    pushToken: createTextSchema(1024)
+      .min(1)
+      .regex(/^[!-~]+$/)
+      .nullable(),
+    notifyPromos: z.boolean(),
+  })
+  .partial();
+export type UpdateUserRequest = z.infer<typeof updateUserSchema>;
+
+export const requestCodeSchema = z.object({ email: emailSchema });
+export type RequestCodeRequest = z.infer<typeof requestCodeSchema>;
+
+export const verifyCodeSchema = z.object({
+  email: emailSchema,
+  code: z.string().regex(/^\d{6}$/, 'Enter the six digits from the email'),
+});
+export type VerifyCodeRequest = z.infer<typeof verifyCodeSchema>;
+
+export const sessionSchema = z.object({ token: z.string(), user: userSchema });
+export type Session = z.infer<typeof sessionSchema>;

@@ -1,0 +1,38 @@
+import { TZDate } from '@date-fns/tz';
+import type { Store } from '../schemas';
+
+export const WEEKDAY_NAMES = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'] as const;
+
+export interface OpeningStatus {
+  isOpen: boolean;
+  /** Such as "Open until 6 PM" or "Opens Mon 7:30 AM". */
+  label: string;
+}
+
+function parseMinuteOfDay(time: string): number {
+  return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+}
+
+/** Formats `HH:MM` as "7 AM" or "5:30 PM". */
+export function formatStoreTime(time: string): string {
+  const hour = Number(time.slice(0, 2)) % 24;
+  const minuteSuffix = time.endsWith(':00') ? '' : time.slice(2);
+  return `${hour % 12 || 12}${minuteSuffix} ${hour < 12 ? 'AM' : 'PM'}`;
+}
+
+/** Evaluates `store.hours` at `now` in the store's own time zone. */
+export function getOpeningStatus(store: Pick<Store, 'hours' | 'timeZone'>, now: Date): OpeningStatus {
+  const localTime = new TZDate(now, store.timeZone);
+  const minuteOfDay = localTime.getHours() * 60 + localTime.getMinutes();
+  for (let dayOffset = 0; dayOffset <= 7; dayOffset += 1) {
+    const day = (localTime.getDay() + dayOffset) % 7;
+    const hours = store.hours.find((entry) => entry.day === day);
+    if (!hours || (dayOffset === 0 && minuteOfDay >= parseMinuteOfDay(hours.close))) continue;
+    if (dayOffset === 0 && minuteOfDay >= parseMinuteOfDay(hours.open)) {
+      return { isOpen: true, label: `Open until ${formatStoreTime(hours.close)}` };
+    }
+    const dayLabel = ['at', 'tomorrow'][dayOffset] ?? WEEKDAY_NAMES[day];
+    return { isOpen: false, label: `Opens ${dayLabel} ${formatStoreTime(hours.open)}` };
+  }
+  return { isOpen: false, label: 'Call for hours' };
+}

@@ -1,0 +1,3 @@
+export * from './distance';
+export * from './hours';
+export * from './stock';
