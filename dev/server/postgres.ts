@@ -1,0 +1,33 @@
+import { userInfo } from 'node:os';
+import pg from 'pg';
+
+/** Returns the URL of `databaseName` on the server that DATABASE_URL or the PG* variables name. */
+export function buildDatabaseUrl(databaseName: string, environment = process.env): string {
+  const url = new URL(environment.DATABASE_URL || 'postgres:///');
+  url.pathname = `/${databaseName}`;
+  if (!url.username && !url.searchParams.has('user')) {
+    url.searchParams.set('user', environment.PGUSER || userInfo().username);
+  }
+  return url.href;
+}
+
+/** Runs `statement` in the `postgres` maintenance database. */
+export async function runMaintenanceQuery(statement: string, values?: unknown[]): Promise<pg.QueryResult> {
+  const client = new pg.Client({
+    connectionString: buildDatabaseUrl('postgres'),
+    connectionTimeoutMillis: 10_000,
+  });
+  try {
+    await client.connect();
+    return await client.query(statement, values);
+  } catch (error) {
+    const { message, code } = error as NodeJS.ErrnoException;
+    throw new Error(
+      `PostgreSQL at ${client.host}:${client.port} failed for role "${client.user}": ${message || code}. ` +
+        'Start PostgreSQL 14 or later, and set DATABASE_URL=postgres://user:password@host:5432 ' +
+        '(or PGHOST, PGPORT, PGUSER and PGPASSWORD) to a role that may create databases.',
+    );
+  } finally {
+    await client.end();
+  }
+}

@@ -1,0 +1,29 @@
+import type { Logger } from 'pino';
+import type { ServerSettings } from './config/settings';
+import type { Database } from './database/connection';
+import type { Mailer } from './integrations/mailer';
+import type { NotificationListener } from './integrations/notificationListener';
+import type { PushChannel } from './integrations/pushChannel';
+import type { SignInLimiter } from './integrations/signInLimiter';
+import type { WarrantySource } from './integrations/warrantySource';
+
+export interface Clock {
+  getTime(): Date;
+}
+
+/** The services that an entry point hands in, and that a dev entry or a test may replace. */
+export interface ExternalServices {
+  mailer: Mailer;
+  warrantySource: WarrantySource;
+  pushChannel: PushChannel;
+  clock: Clock;
+  logger: Logger;
+}
+
+/** The first argument of every controller. */
+export interface ServerContext extends ExternalServices {
+  settings: ServerSettings;
+  database: Database;
+  notificationListener: NotificationListener;
+  signInLimiter: SignInLimiter;
+}

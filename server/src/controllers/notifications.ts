@@ -1,0 +1,80 @@
+import { setTimeout } from 'node:timers/promises';
+import type { NotificationList, NotificationPoll, NotificationPollQuery, PageQuery } from '@coilside/domain';
+import { noop } from 'es-toolkit';
+import type { ServerContext } from '../context';
+import type { DatabaseTransaction } from '../database/connection';
+import { runInSavepoint } from '../database/savepoint';
+import type { PushOptions } from '../integrations/pushChannel';
+import {
+  countUnreadNotifications,
+  selectNotificationPage,
+  selectNotificationsAfter,
+  updateNotificationsRead,
+} from '../models/notifications';
+import { createPage } from './pagination';
+import type { Viewer } from './viewer';
+
+export type NotificationMessage = { title: string; body: string } & Omit<PushOptions, 'transaction'>;
+
+/**
+ * Sends `message` inside `transaction`. A failing channel is logged and leaves the transaction usable.
+ * Call it last: it locks each recipient until commit, in sorted order so that it cannot deadlock with itself.
+ */
+export async function notifyUsers(
+  { pushChannel, logger }: ServerContext,
+  transaction: DatabaseTransaction,
+  userIds: readonly string[],
+  { title, body, ...options }: NotificationMessage,
+): Promise<void> {
+  for (const userId of userIds.toSorted()) {
+    await runInSavepoint(
+      transaction,
+      () => pushChannel.send(userId, title, body, { transaction, ...options }),
+      (error) => logger.error({ err: error, userId }, 'PushChannel.send failed'),
+    );
+  }
+}
+
+export async function listNotifications(
+  { database }: ServerContext,
+  { user }: Viewer,
+  query: PageQuery,
+): Promise<NotificationList> {
+  const [rows, unreadCount] = await Promise.all([
+    selectNotificationPage(database, user.id, query),
+    countUnreadNotifications(database, user.id),
+  ]);
+  return { ...createPage(rows, query.limit), unreadCount };
+}
+
+/** Long poll: answers as soon as a notification newer than `after` exists, or after `waitSeconds`. */
+export async function pollNotifications(
+  { database, notificationListener }: ServerContext,
+  { user }: Viewer,
+  { after, waitSeconds }: NotificationPollQuery,
+): Promise<NotificationPoll> {
+  if (after === undefined) {
+    const [newest] = await selectNotificationPage(database, user.id, { limit: 0 });
+    return { items: [], cursor: newest?.id ?? '0' };
+  }
+  const waitController = new AbortController();
+  const unsubscribe = notificationListener.subscribe(user.id, () => waitController.abort());
+  try {
+    let items = await selectNotificationsAfter(database, user.id, after);
+    if (items.length === 0) {
+      await setTimeout(waitSeconds * 1000, undefined, { signal: waitController.signal }).catch(noop);
+      items = await selectNotificationsAfter(database, user.id, after);
+    }
+    return { items, cursor: items.at(-1)?.id ?? after };
+  } finally {
+    unsubscribe();
+  }
+}
+
+export function markNotificationsRead(
+  { database }: ServerContext,
+  { user }: Viewer,
+  throughId: string,
+): Promise<void> {
+  return updateNotificationsRead(database, user.id, throughId);
+}

@@ -1,0 +1,12 @@
+import type { User } from '@coilside/domain';
+
+/** The authenticated user of a request. */
+export interface Viewer {
+  user: User;
+  /** The approved customer account, which decides prices. */
+  accountId: string | null;
+  tokenHash: Buffer;
+}
+
+export type CustomerViewer = Viewer & { accountId: string };
+export type StaffViewer = Viewer & { user: { staffStoreId: string } };

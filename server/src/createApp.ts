@@ -1,0 +1,24 @@
+import compression from 'compression';
+import express, { type Express, type RequestHandler } from 'express';
+import helmet from 'helmet';
+import { createNotFoundError } from './ApiError';
+import type { ServerContext } from './context';
+import { createApiRouter } from './middleware/apiRouter';
+import { createErrorHandler } from './middleware/errorHandler';
+import { createRequestLogger } from './middleware/requestLogger';
+
+const rejectUnknownPath: RequestHandler = (request) => {
+  throw createNotFoundError('Route', `${request.method} ${request.baseUrl}${request.path}`);
+};
+
+/** Serves the API under `/api`, and every other path through `webApp` when one is given. */
+export function createApp(context: ServerContext, webApp?: RequestHandler): Express {
+  const app = express();
+  app.set('trust proxy', context.settings.TRUST_PROXY);
+  app.set('etag', false);
+  app.use(createRequestLogger(context.logger), helmet());
+  app.use('/api', compression({ threshold: '4kb' }), createApiRouter(context), rejectUnknownPath);
+  if (webApp) app.use(webApp);
+  app.use(rejectUnknownPath, createErrorHandler(context.logger));
+  return app;
+}

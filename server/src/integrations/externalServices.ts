@@ -1,0 +1,18 @@
+import { pino } from 'pino';
+import type { ServerSettings } from '../config/settings';
+import type { ExternalServices } from '../context';
+import { createSmtpMailer } from './mailer';
+import { createDatabasePushChannel } from './pushChannel';
+import { createHttpWarrantySource } from './warrantySource';
+
+/** Creates the production implementation of each service. */
+export function createExternalServices(settings: ServerSettings): ExternalServices {
+  return {
+    mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
+    warrantySource: createHttpWarrantySource(settings.WARRANTY_API_URL, settings.WARRANTY_API_KEY),
+    pushChannel: createDatabasePushChannel({ hasWebhook: settings.PUSH_WEBHOOK_URL !== undefined }),
+    clock: { getTime: () => new Date() },
+    // pg attaches the whole client, connection parameters included, to an idle connection's error.
+    logger: pino({ level: settings.LOG_LEVEL, redact: { paths: ['err.client'], remove: true } }),
+  };
+}

@@ -1,0 +1,57 @@
+import { EventEmitter } from 'node:events';
+import pg from 'pg';
+import type { Logger } from 'pino';
+import { NOTIFICATION_CHANNEL } from '../models/notifications';
+
+export interface NotificationListener {
+  /**
+   * Calls `handler` when any server process stores a notification for `userId`. It is also called after a
+   * reconnect, since one may have been missed, and on close. Returns the function that unsubscribes.
+   */
+  subscribe(userId: string, handler: () => void): () => void;
+  close(): Promise<void>;
+}
+
+const RECONNECT_DELAY_MS = 500;
+const ALL_USERS_EVENT = 'all';
+
+/** Listens on a connection of its own, and reconnects when that is lost. */
+export function createNotificationListener(databaseUrl: string, logger: Logger): NotificationListener {
+  const emitter = new EventEmitter().setMaxListeners(0);
+  let client: pg.Client;
+  let reconnectTimer: NodeJS.Timeout | undefined;
+  let isClosed = false;
+
+  async function connectClient(): Promise<void> {
+    client = new pg.Client({ connectionString: databaseUrl, keepAlive: true, connectionTimeoutMillis: 5000 });
+    client.on('error', (error) => logger.warn({ err: error }, 'The LISTEN connection failed'));
+    client.on('notification', ({ payload: userId = '' }) => emitter.emit(userId));
+    client.once('end', () => {
+      if (!isClosed) reconnectTimer = setTimeout(() => (connecting = connectClient()), RECONNECT_DELAY_MS);
+    });
+    try {
+      await client.connect();
+      await client.query(`LISTEN ${NOTIFICATION_CHANNEL}`);
+      emitter.emit(ALL_USERS_EVENT);
+    } catch (error) {
+      logger.warn({ err: error }, 'The LISTEN connection could not be opened');
+      await client.end();
+    }
+  }
+  let connecting = connectClient();
+
+  return {
+    subscribe(userId, handler) {
+      emitter.on(userId, handler).on(ALL_USERS_EVENT, handler);
+      if (isClosed) handler();
+      return () => emitter.off(userId, handler).off(ALL_USERS_EVENT, handler);
+    },
+    async close() {
+      isClosed = true;
+      clearTimeout(reconnectTimer);
+      emitter.emit(ALL_USERS_EVENT);
+      await connecting;
+      await client.end();
+    },
+  };
+}

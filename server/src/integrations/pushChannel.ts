@@ -1,0 +1,27 @@
+import type { NotificationTarget } from '@coilside/domain';
+import type { DatabaseTransaction } from '../database/connection';
+import { enqueueJob } from '../models/jobs';
+import { insertNotification } from '../models/notifications';
+
+export interface PushOptions {
+  /** The transaction of the change that is announced; the notification commits with it. */
+  transaction: DatabaseTransaction;
+  target?: NotificationTarget;
+  /** Also delivers by email, for news that a closed app must not miss. */
+  emailCopy?: boolean;
+}
+
+export interface PushChannel {
+  send(userId: string, title: string, body: string, options: PushOptions): Promise<void>;
+}
+
+/** Stores each notification for the app to receive from our API, and queues its outside deliveries. */
+export function createDatabasePushChannel({ hasWebhook }: { hasWebhook: boolean }): PushChannel {
+  return {
+    async send(userId, title, body, { transaction, target, emailCopy }) {
+      const notificationId = await insertNotification(transaction, { userId, title, body, target });
+      if (hasWebhook) await enqueueJob(transaction, 'post_notification_webhook', { notificationId });
+      if (emailCopy) await enqueueJob(transaction, 'email_notification', { notificationId });
+    },
+  };
+}

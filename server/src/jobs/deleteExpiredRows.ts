@@ -1,0 +1,15 @@
+import { subDays } from 'date-fns';
+import type { ServerContext } from '../context';
+import { SESSION_IDLE_DAYS } from '../controllers/sessions';
+import { deleteNotificationsBefore } from '../models/notifications';
+import { deleteSessionsIdleSince } from '../models/sessions';
+import { deleteExpiredSignInCodes } from '../models/signInCodes';
+
+const NOTIFICATION_RETENTION_DAYS = 180;
+
+export async function deleteExpiredRows({ database, clock }: ServerContext): Promise<void> {
+  const now = clock.getTime();
+  await deleteExpiredSignInCodes(database, now);
+  await deleteSessionsIdleSince(database, subDays(now, SESSION_IDLE_DAYS));
+  await deleteNotificationsBefore(database, subDays(now, NOTIFICATION_RETENTION_DAYS));
+}

@@ -1,0 +1,44 @@
+import { json, Router } from 'express';
+import { ipKeyGenerator, rateLimit } from 'express-rate-limit';
+import { ApiError, createNotFoundError } from '../ApiError';
+import type { ServerContext } from '../context';
+import { ROUTES } from '../routes';
+import { authorizeRequest } from './authorizeRequest';
+import { parseInput } from './parseInput';
+
+const MAX_BODY_SIZE = '100kb';
+
+export function createApiRouter(context: ServerContext): Router {
+  const requestLimit = context.settings.RATE_LIMIT_PER_MINUTE;
+  const router = Router();
+  router.use(
+    rateLimit({
+      windowMs: 60_000,
+      limit: requestLimit,
+      handler: (_request, _response, next) =>
+        next(new ApiError(429, 'rate_limited', `The limit is ${requestLimit} requests per minute`)),
+    }),
+    json({ limit: MAX_BODY_SIZE }),
+  );
+  for (const route of ROUTES) {
+    router[route.method](route.path, async (request, response) => {
+      response.setHeader('Cache-Control', 'no-store');
+      const viewer = await authorizeRequest(context, route.access, request.headers.authorization);
+      const params = route.params?.safeParse(request.params);
+      if (params?.error) throw createNotFoundError('Resource', request.path);
+      const result = await route.handle(context, {
+        viewer,
+        params: params?.data,
+        query: route.query && parseInput(route.query, request.query, 'query'),
+        headers: route.headers && parseInput(route.headers, request.headers, 'headers'),
+        body: route.body && parseInput(route.body, request.body, 'body'),
+        get address() {
+          return ipKeyGenerator(request.ip ?? '');
+        },
+      });
+      if (route.response) response.status(route.status ?? 200).json(result);
+      else response.status(204).end();
+    });
+  }
+  return router;
+}

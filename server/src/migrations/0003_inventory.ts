@@ -1,0 +1,42 @@
+export const inventoryMigration = String.raw`
+-- No foreign keys: the importer takes both ids from a join, and products and stores are never deleted.
+CREATE TABLE inventory (
+  product_id bigint NOT NULL,
+  store_id bigint NOT NULL,
+  on_hand integer NOT NULL CHECK (on_hand >= 0),
+  -- Set by a partial import. A full snapshot's time is in stock_snapshots.
+  counted_at timestamptz,
+  PRIMARY KEY (product_id, store_id)
+) WITH (fillfactor = 90);
+
+CREATE TABLE stock_snapshots (
+  store_id bigint PRIMARY KEY REFERENCES stores,
+  counted_at timestamptz NOT NULL
+);
+
+-- order_id has no foreign key, because a picked-up order's reservation outlives the deletion of its user.
+CREATE TABLE reservations (
+  order_id bigint NOT NULL,
+  product_id bigint NOT NULL,
+  store_id bigint NOT NULL,
+  qty integer NOT NULL CHECK (qty > 0),
+  picked_up_at timestamptz,
+  PRIMARY KEY (order_id, product_id)
+);
+CREATE INDEX reservations_stock ON reservations (product_id, store_id);
+
+-- One row per store that is not withdrawn. A picked-up reservation counts until a later count of the product.
+CREATE FUNCTION list_stock_levels(for_product_id bigint)
+RETURNS TABLE (store_id bigint, on_hand integer, reserved integer, updated_at timestamptz)
+LANGUAGE sql STABLE AS $$
+  SELECT stores.id, coalesce(inventory.on_hand, 0),
+    (SELECT coalesce(sum(qty), 0)::integer FROM reservations
+      WHERE product_id = for_product_id AND store_id = stores.id
+        AND (greatest(inventory.counted_at, stock_snapshots.counted_at) > picked_up_at) IS NOT TRUE),
+    greatest(inventory.counted_at, stock_snapshots.counted_at)
+  FROM stores
+  LEFT JOIN stock_snapshots ON stock_snapshots.store_id = stores.id
+  LEFT JOIN inventory ON inventory.product_id = for_product_id AND inventory.store_id = stores.id
+  WHERE NOT stores.withdrawn
+$$;
+`;

@@ -1,0 +1,14 @@
+import { catalogMigration } from './0001_catalog';
+import { accountsMigration } from './0002_accounts';
+import { inventoryMigration } from './0003_inventory';
+import { compressorsMigration } from './0004_compressors';
+import { contentMigration } from './0005_content';
+
+/** SQL by migration name, applied in name order. A released migration is never edited. */
+export const MIGRATIONS: Record<string, string> = {
+  '0001_catalog': catalogMigration,
+  '0002_accounts': accountsMigration,
+  '0003_inventory': inventoryMigration,
+  '0004_compressors': compressorsMigration,
+  '0005_content': contentMigration,
+};

@@ -1,0 +1,74 @@
+import type { AccountRequest } from '@coilside/domain';
+import { sql } from 'kysely';
+import type { Database } from '../database/connection';
+
+/** Resolves to false when the same request is already stored. */
+export async function insertAccountRequest(
+  database: Database,
+  userId: string,
+  accountNo: string,
+  now: Date,
+): Promise<boolean> {
+  const row = await database
+    .insertInto('accountRequests')
+    .values({ userId, accountNo, status: 'pending', createdAt: now })
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('id')
+    .executeTakeFirst();
+  return row !== undefined;
+}
+
+export async function deleteOtherPendingRequests(
+  database: Database,
+  userId: string,
+  accountNo: string,
+): Promise<void> {
+  await database
+    .deleteFrom('accountRequests')
+    .where('userId', '=', userId)
+    .where('status', '=', 'pending')
+    .where('accountNo', '<>', accountNo)
+    .execute();
+}
+
+/**
+ * Returns the requests that the staff of `storeId` decide, oldest first: those of users whose default store it
+ * is, and of users whose default store is unset or has no staff.
+ */
+export async function selectPendingRequests(database: Database, storeId: string): Promise<AccountRequest[]> {
+  const { rows } = await sql<AccountRequest>`
+    SELECT requests.id, requests.user_id, users.email, users.name, users.phone, account_no,
+      accounts.name AS account_name, requests.created_at,
+      EXISTS (SELECT FROM account_revocations WHERE email = users.email AND account_id = accounts.id) AS was_revoked
+    FROM account_requests requests
+    JOIN users ON users.id = requests.user_id
+    LEFT JOIN accounts USING (account_no)
+    WHERE status = 'pending'
+      AND (users.default_store_id = ${storeId}
+        OR NOT EXISTS (SELECT FROM staff_members WHERE store_id = users.default_store_id))
+      AND NOT EXISTS (SELECT FROM account_access WHERE user_id = users.id AND account_id = accounts.id)
+    ORDER BY requests.id
+  `.execute(database);
+  return rows;
+}
+
+/** Resolves to false when the request is no longer pending. */
+export async function approvePendingRequest(database: Database, requestId: string): Promise<boolean> {
+  const { numUpdatedRows } = await database
+    .updateTable('accountRequests')
+    .set({ status: 'approved' })
+    .where('id', '=', requestId)
+    .where('status', '=', 'pending')
+    .executeTakeFirst();
+  return numUpdatedRows > 0;
+}
+
+/** Resolves to false when the request is no longer pending. */
+export async function deletePendingRequest(database: Database, requestId: string): Promise<boolean> {
+  const { numDeletedRows } = await database
+    .deleteFrom('accountRequests')
+    .where('id', '=', requestId)
+    .where('status', '=', 'pending')
+    .executeTakeFirst();
+  return numDeletedRows > 0;
+}

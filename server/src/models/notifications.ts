@@ -1,0 +1,114 @@
+import {
+  MAX_PAGE_SIZE,
+  type NotificationTarget,
+  type PageQuery,
+  type UserNotification,
+} from '@coilside/domain';
+import { sql } from 'kysely';
+import type { Database, DatabaseTransaction } from '../database/connection';
+
+export const NOTIFICATION_CHANNEL = 'user_notifications';
+
+const NOTIFICATION_COLUMNS = ['id', 'title', 'body', 'target', 'read', 'createdAt'] as const;
+
+export async function insertNotification(
+  transaction: DatabaseTransaction,
+  { target, ...values }: { userId: string; title: string; body: string; target?: NotificationTarget },
+): Promise<string> {
+  // The lock lasts until commit, so one user's ids become visible in order and a poll cursor skips none.
+  await sql`
+    SELECT pg_advisory_xact_lock(hashtextextended(${`notifications:${values.userId}`}, 0)),
+      pg_notify(${NOTIFICATION_CHANNEL}, ${values.userId})
+  `.execute(transaction);
+  const { id } = await transaction
+    .insertInto('notifications')
+    .values({ ...values, target: target ? JSON.stringify(target) : null })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  return id;
+}
+
+/** Returns up to `limit + 1` rows, newest first. */
+export function selectNotificationPage(
+  database: Database,
+  userId: string,
+  { cursor, limit }: PageQuery,
+): Promise<UserNotification[]> {
+  const query = database
+    .selectFrom('notifications')
+    .select(NOTIFICATION_COLUMNS)
+    .where('userId', '=', userId);
+  return (cursor ? query.where('id', '<', cursor) : query)
+    .orderBy('id', 'desc')
+    .limit(limit + 1)
+    .execute();
+}
+
+export function selectNotificationsAfter(
+  database: Database,
+  userId: string,
+  afterId: string,
+): Promise<UserNotification[]> {
+  return database
+    .selectFrom('notifications')
+    .select(NOTIFICATION_COLUMNS)
+    .where('userId', '=', userId)
+    .where('id', '>', afterId)
+    .orderBy('id')
+    .limit(MAX_PAGE_SIZE)
+    .execute();
+}
+
+export async function countUnreadNotifications(database: Database, userId: string): Promise<number> {
+  const { unreadCount } = await database
+    .selectFrom('notifications')
+    .select(sql<number>`count(*)::integer`.as('unreadCount'))
+    .where('userId', '=', userId)
+    .where('read', '=', false)
+    .executeTakeFirstOrThrow();
+  return unreadCount;
+}
+
+export async function updateNotificationsRead(
+  database: Database,
+  userId: string,
+  throughId: string,
+): Promise<void> {
+  await database
+    .updateTable('notifications')
+    .set({ read: true })
+    .where('userId', '=', userId)
+    .where('id', '<=', throughId)
+    .where('read', '=', false)
+    .execute();
+}
+
+export interface NotificationDelivery extends Pick<UserNotification, 'id' | 'title' | 'body' | 'target'> {
+  userId: string;
+  email: string;
+  pushTokens: string[];
+}
+
+/** Resolves to undefined when the recipient was deleted after the job was queued. */
+export function findNotificationDelivery(
+  database: Database,
+  notificationId: string,
+): Promise<NotificationDelivery | undefined> {
+  return database
+    .selectFrom('notifications')
+    .innerJoin('users', 'users.id', 'notifications.userId')
+    .select(['notifications.id', 'title', 'body', 'target', 'userId', 'email'])
+    .select(
+      sql<
+        string[]
+      >`ARRAY(SELECT push_token FROM sessions WHERE user_id = users.id AND push_token IS NOT NULL)`.as(
+        'pushTokens',
+      ),
+    )
+    .where('notifications.id', '=', notificationId)
+    .executeTakeFirst();
+}
+
+export async function deleteNotificationsBefore(database: Database, cutoff: Date): Promise<void> {
+  await database.deleteFrom('notifications').where('createdAt', '<', cutoff.toISOString()).execute();
+}

@@ -1,0 +1,36 @@
+import type { ProductKind, StoreHours } from '@coilside/domain';
+import type { Generated, GeneratedAlways, JSONColumnType } from 'kysely';
+
+export interface CatalogTables {
+  stores: {
+    id: GeneratedAlways<string>;
+    code: string;
+    name: string;
+    street: string;
+    city: string;
+    state: string;
+    zip: string;
+    lat: number;
+    lng: number;
+    phone: string;
+    timeZone: string;
+    hours: JSONColumnType<StoreHours[], string | undefined>;
+    curbsideEnabled: boolean;
+    withdrawn: Generated<boolean>;
+  };
+  products: {
+    id: GeneratedAlways<string>;
+    kind: ProductKind;
+    partNo: string;
+    partKey: GeneratedAlways<string>;
+    brand: Generated<string>;
+    description: string;
+    upc: string | null;
+    listPriceCents: number | null;
+    category: string | null;
+    supersededById: string | null;
+    specs: JSONColumnType<Record<string, string>, string | undefined>;
+    discontinued: Generated<boolean>;
+  };
+  modelComponents: { modelId: string; partId: string; position: Generated<string>; qtyPerUnit: number };
+}

@@ -1,0 +1,7 @@
+import type { AccountTables } from './accounts';
+import type { CatalogTables } from './catalog';
+import type { CompressorTables } from './compressors';
+import type { ContentTables } from './content';
+import type { InventoryTables } from './inventory';
+
+export type Tables = AccountTables & CatalogTables & CompressorTables & ContentTables & InventoryTables;

@@ -1,0 +1,59 @@
+import type { z } from 'zod';
+import type { ServerContext } from '../context';
+import type { CustomerViewer, StaffViewer, Viewer } from '../controllers/viewer';
+
+/** Each access level, with the viewer that its handlers receive. */
+interface ViewerByAccess {
+  /** Anyone. A bearer token is optional, but an invalid one is refused. */
+  public: Viewer | null;
+  signed_in: Viewer;
+  /** An approved customer account, or staff. */
+  trade: Viewer;
+  /** An approved customer account. */
+  customer: CustomerViewer;
+  staff: StaffViewer;
+}
+export type AccessLevel = keyof ViewerByAccess;
+
+export interface Route<
+  Access extends AccessLevel = AccessLevel,
+  Params = unknown,
+  Query = unknown,
+  Headers = unknown,
+  Body = unknown,
+  Result = unknown,
+> {
+  method: 'get' | 'post' | 'put' | 'patch' | 'delete';
+  /** An Express path below `/api`. */
+  path: string;
+  summary: string;
+  access: Access;
+  params?: z.ZodType<Params>;
+  query?: z.ZodType<Query>;
+  /** Keys are lower-case header names. */
+  headers?: z.ZodType<Headers>;
+  body?: z.ZodType<Body>;
+  /** A route without a response schema answers 204. */
+  response?: z.ZodType<Result>;
+  /** The success status of a route with a response schema; the default is 200. */
+  status?: number;
+  handle(
+    context: ServerContext,
+    request: {
+      viewer: ViewerByAccess[Access];
+      params: Params;
+      query: Query;
+      headers: Headers;
+      body: Body;
+      /** The client's IPv4 address or IPv6 subnet. */
+      address: string;
+    },
+  ): Promise<NoInfer<Result>>;
+}
+
+/** Infers the types of `route.handle` from the route's access level and schemas. */
+export function defineRoute<Access extends AccessLevel, Params, Query, Headers, Body, Result = void>(
+  route: Route<Access, Params, Query, Headers, Body, Result>,
+): Route {
+  return route;
+}

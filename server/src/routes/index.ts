@@ -1,0 +1,17 @@
+import { accountRoutes } from './accounts';
+import { authRoutes } from './auth';
+import type { Route } from './defineRoute';
+import { healthRoutes } from './health';
+import { notificationRoutes } from './notifications';
+import { profileRoutes } from './profile';
+import { storeRoutes } from './stores';
+
+/** Every JSON endpoint. The router, the OpenAPI document and the access test all read this table. */
+export const ROUTES: readonly Route[] = [
+  ...accountRoutes,
+  ...authRoutes,
+  ...healthRoutes,
+  ...notificationRoutes,
+  ...profileRoutes,
+  ...storeRoutes,
+];

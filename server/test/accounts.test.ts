@@ -1,0 +1,76 @@
+import { expect, test } from 'vitest';
+import { createTestAccount, createTestStore, createTestUser } from './support/fixtures';
+import { setUpTestServer } from './support/testServer';
+
+const server = await setUpTestServer();
+const store = await createTestStore(server);
+const account = await createTestAccount(server);
+const staff = await createTestUser(server, { staffStore: store });
+const otherStaff = await createTestUser(server, { staffStore: await createTestStore(server) });
+
+async function requestAccount(user, customerAccountNo = account.accountNo) {
+  return (await user.client.put('/me/account').send({ customerAccountNo }).expect(200)).body;
+}
+
+async function findRequest(staffUser, user) {
+  const { body } = await staffUser.client.get('/staff/account-requests').expect(200);
+  return body.items.find((request) => request.userId === user.id);
+}
+
+const postDecision = (staffUser, request, decision) =>
+  staffUser.client.post(`/staff/account-requests/${request.id}/decision`).send({ decision });
+const getAccountStatus = async (user) => (await user.client.get('/me')).body.accountStatus;
+
+test('approves an imported contact at once and lists the account', async () => {
+  const user = await createTestUser(server, { account });
+  expect(user).toMatchObject({ accountStatus: 'approved', accountName: account.name });
+  await user.client
+    .get('/me/accounts')
+    .expect(200, { items: [{ accountNo: account.accountNo, name: account.name }] });
+});
+
+test('answers the same for an existing and an unknown account number', async () => {
+  const user = await createTestUser(server);
+  const existingResponse = await requestAccount(user);
+  expect(existingResponse).toMatchObject({ accountStatus: 'pending', accountName: null });
+  expect(await requestAccount(user, 'NOPE')).toEqual({ ...existingResponse, customerAccountNo: 'NOPE' });
+  await postDecision(staff, await findRequest(staff, user), 'approve').expect(409);
+  expect(await getAccountStatus(user)).toBe('pending');
+});
+
+test.each([
+  ['approve', 'approved', 'Account approved'],
+  ['decline', 'none', 'Account request declined'],
+])("lets only the default store's staff %s a request", async (decision, expectedStatus, expectedTitle) => {
+  const user = await createTestUser(server, { defaultStoreId: store.id });
+  await requestAccount(user);
+  const request = await findRequest(staff, user);
+  expect(await findRequest(otherStaff, user)).toBeUndefined();
+  await postDecision(otherStaff, request, decision).expect(404);
+  await postDecision(staff, request, decision).expect(204);
+  expect(await getAccountStatus(user)).toBe(expectedStatus);
+  expect((await user.client.get('/notifications')).body.items[0].title).toBe(expectedTitle);
+});
+
+test('keeps a revoked contact out until staff approve a new request', async () => {
+  const user = await createTestUser(server, { account });
+  const { body: members } = await staff.client
+    .get('/staff/account-members')
+    .query({ q: user.email })
+    .expect(200);
+  expect(members.items).toMatchObject([{ userId: user.id, accountNo: account.accountNo }]);
+  await staff.client.post('/staff/account-revocations').send(members.items[0]).expect(204);
+  expect(await getAccountStatus(user)).toBe('none');
+  expect((await requestAccount(user)).accountStatus).toBe('pending');
+  const request = await findRequest(staff, user);
+  expect(request.wasRevoked).toBe(true);
+  await postDecision(staff, request, 'approve').expect(204);
+  expect(await getAccountStatus(user)).toBe('approved');
+});
+
+test('moves a device token to the user who registered it last', async () => {
+  const firstUser = await createTestUser(server, { pushToken: 'device-1' });
+  const secondUser = await createTestUser(server, { pushToken: 'device-1' });
+  expect(secondUser.pushToken).toBe('device-1');
+  expect((await firstUser.client.get('/me')).body.pushToken).toBeNull();
+});

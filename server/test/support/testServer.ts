@@ -1,0 +1,70 @@
+import supertest from 'supertest';
+import { afterAll } from 'vitest';
+import { parseSettings, serverSettingsSchema } from '../../src/config/settings';
+import { createExternalServices } from '../../src/integrations/externalServices';
+import { startServer } from '../../src/startServer';
+import { createTestDatabase } from './testDatabase';
+
+/**
+ * Starts the real server on a free loopback port. Mail goes to `sentMail`, `warrantyRecords` stands in for the
+ * warranty source, and `clock.offsetMs` moves the time. `services` replaces any of them.
+ */
+export async function startTestServer(
+  databaseUrl,
+  { environment = {}, services = {}, webApp = undefined } = {},
+) {
+  const settings = parseSettings(serverSettingsSchema, {
+    DATABASE_URL: databaseUrl,
+    SMTP_URL: 'smtp://unused.invalid',
+    MAIL_FROM: 'counter@example.com',
+    AUTH_SECRET: 'test-secret-test-secret-test-secret',
+    WARRANTY_API_URL: 'http://unused.invalid',
+    PORT: '0',
+    RATE_LIMIT_PER_MINUTE: '1000000',
+    LOG_LEVEL: process.env.LOG_LEVEL ?? 'silent',
+    ...environment,
+  });
+  const sentMail = [];
+  const warrantyRecords = [];
+  const clock = { offsetMs: 0, getTime: () => new Date(Date.now() + clock.offsetMs) };
+  const server = await startServer(
+    settings,
+    {
+      ...createExternalServices(settings),
+      mailer: { send: async (message) => void sentMail.push(message) },
+      warrantySource: {
+        findRecord: async ({ serial }) => warrantyRecords.find((record) => record.serial === serial) ?? null,
+      },
+      clock,
+      ...services,
+    },
+    webApp,
+  );
+  const origin = `http://127.0.0.1:${server.port}`;
+  /** Returns a supertest agent whose paths are relative to `/api`. */
+  const createClient = (token = undefined) =>
+    supertest.agent(`${origin}/api`).set(token ? { Authorization: `Bearer ${token}` } : {});
+  const { database } = server.context;
+  return {
+    ...server,
+    origin,
+    database,
+    databaseUrl,
+    sentMail,
+    warrantyRecords,
+    clock,
+    createClient,
+    guest: createClient(),
+  };
+}
+
+/** Call with `await` at the top of a test file: starts a server on a new database, and removes both afterwards. */
+export async function setUpTestServer(options = {}) {
+  const testDatabase = await createTestDatabase();
+  const server = await startTestServer(testDatabase.url, options);
+  afterAll(async () => {
+    await server.stop();
+    await testDatabase.drop();
+  });
+  return server;
+}
