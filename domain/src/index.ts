@@ -1,4 +1,5 @@
 export * from './catalog';
 export * from './compressor';
+export * from './refrigerant';
 export * from './schemas';
 export * from './store';
