@@ -6,6 +6,8 @@ export * from './inventory';
 export * from './notification';
 export * from './product';
 export * from './promotion';
+export * from './scan';
+export * from './search';
 export * from './store';
 export * from './user';
 export * from './warranty';

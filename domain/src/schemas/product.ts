@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { centsSchema, createTextSchema, idSchema, MAX_QUERY_LENGTH } from './common';
+import { centsSchema, idSchema } from './common';
 import { documentSchema } from './document';
 import { stockLevelSchema } from './inventory';
 
@@ -14,6 +14,8 @@ export const productSummarySchema = z.object({
   description: z.string(),
   category: z.string().nullable(),
   discontinued: z.boolean(),
+  /** The model to cross-reference; null unless `kind` is `compressor`. */
+  compressorModel: z.string().nullable(),
   /** Absent for a viewer who may not see prices; null means "Price at counter". */
   priceCents: centsSchema.nullable().optional(),
 });
@@ -32,16 +34,19 @@ export type ProductAvailability = z.infer<typeof productAvailabilitySchema>;
 export const modelComponentSchema = stockedProductSchema.extend({
   position: z.string(),
   qtyPerUnit: z.int(),
+  /** The end of the component's supersession chain. */
+  successor: stockedProductSchema.nullable(),
 });
 export type ModelComponent = z.infer<typeof modelComponentSchema>;
 
 export const productSchema = productAvailabilitySchema
   .extend({
     upc: z.string().nullable(),
+    /** Values by label. A compressor's catalog attributes come first. */
     specs: z.record(z.string(), z.string()),
     /** The end of the product's supersession chain. */
     successor: productAvailabilitySchema.nullable(),
-    /** Empty unless `kind` is `model`. */
+    /** Empty unless `kind` is `model`. Compressors come first. */
     components: z.array(modelComponentSchema),
     documents: z.array(documentSchema),
   })
@@ -50,6 +55,14 @@ export type Product = z.infer<typeof productSchema>;
 
 /** `storeId` selects the store of `stock`; it defaults to the user's default store. */
 export const storeQuerySchema = z.object({ storeId: idSchema.optional() });
+export type StoreQuery = z.infer<typeof storeQuerySchema>;
 
-export const searchQuerySchema = storeQuerySchema.extend({ q: createTextSchema(MAX_QUERY_LENGTH) });
-export type SearchQuery = z.infer<typeof searchQuerySchema>;
+export const MAX_AVAILABILITY_PRODUCT_COUNT = 200;
+
+export const availabilityQuerySchema = z.object({
+  /** Comma-separated ids. The response leaves out those that do not exist. */
+  productIds: z
+    .string()
+    .transform((text) => text.split(','))
+    .pipe(z.array(idSchema).max(MAX_AVAILABILITY_PRODUCT_COUNT)),
+});

@@ -30,9 +30,12 @@ CREATE FUNCTION list_stock_levels(for_product_id bigint)
 RETURNS TABLE (store_id bigint, on_hand integer, reserved integer, updated_at timestamptz)
 LANGUAGE sql STABLE AS $$
   SELECT stores.id, coalesce(inventory.on_hand, 0),
-    (SELECT coalesce(sum(qty), 0)::integer FROM reservations
-      WHERE product_id = for_product_id AND store_id = stores.id
-        AND (greatest(inventory.counted_at, stock_snapshots.counted_at) > picked_up_at) IS NOT TRUE),
+    -- Most products have no reservation; this one probe then saves a probe per store.
+    CASE WHEN EXISTS (SELECT FROM reservations WHERE product_id = for_product_id) THEN
+      (SELECT coalesce(sum(qty), 0)::integer FROM reservations
+        WHERE product_id = for_product_id AND store_id = stores.id
+          AND (greatest(inventory.counted_at, stock_snapshots.counted_at) > picked_up_at) IS NOT TRUE)
+    ELSE 0 END,
     greatest(inventory.counted_at, stock_snapshots.counted_at)
   FROM stores
   LEFT JOIN stock_snapshots ON stock_snapshots.store_id = stores.id

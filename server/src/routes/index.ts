@@ -2,6 +2,7 @@ import { accountRoutes } from './accounts';
 import { authRoutes } from './auth';
 import type { Route } from './defineRoute';
 import { healthRoutes } from './health';
+import { inventoryRoutes } from './inventory';
 import { notificationRoutes } from './notifications';
 import { profileRoutes } from './profile';
 import { storeRoutes } from './stores';
@@ -11,6 +12,7 @@ export const ROUTES: readonly Route[] = [
   ...accountRoutes,
   ...authRoutes,
   ...healthRoutes,
+  ...inventoryRoutes,
   ...notificationRoutes,
   ...profileRoutes,
   ...storeRoutes,

@@ -1,0 +1,87 @@
+import { hasTradeAccess, type ProductAvailability, type StockedProduct, type User } from '@coilside/domain';
+import { type RawBuilder, sql } from 'kysely';
+import type { Database } from '../database/connection';
+
+/** The part of a request's viewer that decides price and stock; null is a guest. */
+export type CatalogViewer = { user: Pick<User, 'accountStatus' | 'role'>; accountId: string | null } | null;
+
+// The column lists below read the row `products` of the enclosing query. Their aliases and types are those of
+// the API, so a row is the same at the top level and inside `to_json`.
+const SUMMARY_COLUMNS = sql`
+  products.id::text AS id, products.kind, products.part_no AS "partNo", products.brand, products.description,
+  products.category, products.discontinued,
+  CASE WHEN products.kind = 'compressor' THEN
+    coalesce((SELECT model FROM compressors WHERE product_id = products.id), products.part_no)
+  END AS "compressorModel"`;
+
+const STOCK_LEVEL_QUERY = sql`
+  SELECT store_id::text AS "storeId", on_hand AS "onHand", reserved,
+    to_char(updated_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') AS "updatedAt"
+  FROM list_stock_levels(products.id)`;
+
+function isTradeViewer(viewer: CatalogViewer): viewer is NonNullable<CatalogViewer> {
+  return hasTradeAccess(viewer?.user ?? null);
+}
+
+/** The columns of a `ProductSummary`. */
+export function buildSummaryColumns(viewer: CatalogViewer): RawBuilder<unknown> {
+  if (!isTradeViewer(viewer)) return SUMMARY_COLUMNS;
+  return sql`${SUMMARY_COLUMNS},
+    (SELECT price_cents FROM get_price(products.id, products.list_price_cents, ${viewer.accountId}))
+      AS "priceCents"`;
+}
+
+/** The columns of a `StockedProduct`. Pass each row through `omitNullStock`. */
+export function buildStockedColumns(viewer: CatalogViewer, storeId: string | null): RawBuilder<unknown> {
+  if (!isTradeViewer(viewer) || storeId === null) return buildSummaryColumns(viewer);
+  return sql`${buildSummaryColumns(viewer)},
+    (SELECT to_json(level) FROM (${STOCK_LEVEL_QUERY} WHERE store_id = ${storeId}) level) AS stock`;
+}
+
+/** The columns of a `ProductAvailability`. */
+export function buildAvailabilityColumns(viewer: CatalogViewer): RawBuilder<unknown> {
+  if (!isTradeViewer(viewer)) return SUMMARY_COLUMNS;
+  return sql`${buildSummaryColumns(viewer)},
+    (SELECT coalesce(json_agg(level), '[]') FROM (${STOCK_LEVEL_QUERY} ORDER BY store_id) level) AS inventory`;
+}
+
+/** SQL yields a null `stock` for an unknown or withdrawn store, where the API has no such member. */
+export function omitNullStock<Row extends StockedProduct>(row: Row): Row {
+  return row.stock === null ? { ...row, stock: undefined } : row;
+}
+
+async function selectProductRows<Row>(
+  database: Database,
+  columns: RawBuilder<unknown>,
+  productIds: readonly string[],
+): Promise<Row[]> {
+  if (productIds.length === 0) return [];
+  // The scalar subquery hides the array's length from the planner, which then keeps one generic plan.
+  const { rows } = await sql<Row>`
+    SELECT ${columns}
+    FROM unnest((SELECT ${[...new Set(productIds)]}::bigint[])) WITH ORDINALITY requested (id, index)
+    JOIN products ON products.id = requested.id
+    ORDER BY requested.index
+  `.execute(database);
+  return rows;
+}
+
+/** Returns each existing product of `productIds` once, in that order, with its stock at every store. */
+export function selectProductAvailability(
+  database: Database,
+  viewer: CatalogViewer,
+  productIds: readonly string[],
+): Promise<ProductAvailability[]> {
+  return selectProductRows(database, buildAvailabilityColumns(viewer), productIds);
+}
+
+/** Returns each existing product of `productIds` once, in that order, with its stock at `storeId`. */
+export async function selectStockedProducts(
+  database: Database,
+  viewer: CatalogViewer,
+  productIds: readonly string[],
+  storeId: string | null,
+): Promise<StockedProduct[]> {
+  const columns = buildStockedColumns(viewer, storeId);
+  return (await selectProductRows<StockedProduct>(database, columns, productIds)).map(omitNullStock);
+}
