@@ -4,6 +4,7 @@ export * from './compressor';
 export * from './document';
 export * from './inventory';
 export * from './notification';
+export * from './order';
 export * from './product';
 export * from './promotion';
 export * from './scan';

@@ -9,7 +9,7 @@ export interface OpeningStatus {
   label: string;
 }
 
-function parseMinuteOfDay(time: string): number {
+export function parseMinuteOfDay(time: string): number {
   return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
 }
 

@@ -3,6 +3,7 @@ import { accountsMigration } from './0002_accounts';
 import { inventoryMigration } from './0003_inventory';
 import { compressorsMigration } from './0004_compressors';
 import { contentMigration } from './0005_content';
+import { ordersMigration } from './0006_orders';
 
 /** SQL by migration name, applied in name order. A released migration is never edited. */
 export const MIGRATIONS: Record<string, string> = {
@@ -11,4 +12,5 @@ export const MIGRATIONS: Record<string, string> = {
   '0003_inventory': inventoryMigration,
   '0004_compressors': compressorsMigration,
   '0005_content': contentMigration,
+  '0006_orders': ordersMigration,
 };

@@ -72,3 +72,7 @@ export async function deletePendingRequest(database: Database, requestId: string
     .executeTakeFirst();
   return numDeletedRows > 0;
 }
+
+export async function deleteAccountRequests(database: Database, userId: string): Promise<void> {
+  await database.deleteFrom('accountRequests').where('userId', '=', userId).execute();
+}

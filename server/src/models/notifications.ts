@@ -4,12 +4,22 @@ import {
   type PageQuery,
   type UserNotification,
 } from '@coilside/domain';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Database, DatabaseTransaction } from '../database/connection';
 
 export const NOTIFICATION_CHANNEL = 'user_notifications';
 
 const NOTIFICATION_COLUMNS = ['id', 'title', 'body', 'target', 'read', 'createdAt'] as const;
+
+function buildRecipientLock(userId: string): RawBuilder<unknown> {
+  return sql`pg_advisory_xact_lock(hashtextextended(${`notifications:${userId}`}, 0))`;
+}
+
+/** Takes the locks of `insertNotification` in advance, for a transaction that sends several messages. */
+export async function lockRecipients(transaction: DatabaseTransaction, userIds: string[]): Promise<void> {
+  for (const userId of userIds.toSorted())
+    await sql`SELECT ${buildRecipientLock(userId)}`.execute(transaction);
+}
 
 export async function insertNotification(
   transaction: DatabaseTransaction,
@@ -17,8 +27,7 @@ export async function insertNotification(
 ): Promise<string> {
   // The lock lasts until commit, so one user's ids become visible in order and a poll cursor skips none.
   await sql`
-    SELECT pg_advisory_xact_lock(hashtextextended(${`notifications:${values.userId}`}, 0)),
-      pg_notify(${NOTIFICATION_CHANNEL}, ${values.userId})
+    SELECT ${buildRecipientLock(values.userId)}, pg_notify(${NOTIFICATION_CHANNEL}, ${values.userId})
   `.execute(transaction);
   const { id } = await transaction
     .insertInto('notifications')

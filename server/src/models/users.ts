@@ -1,5 +1,5 @@
 import type { Updateable } from 'kysely';
-import type { Database } from '../database/connection';
+import type { Database, DatabaseTransaction } from '../database/connection';
 import type { Tables } from './tables';
 
 /** Returns the id of the user with `email`, and creates that user when there is none. */
@@ -29,4 +29,15 @@ export async function selectStaffUserIds(database: Database, storeId: string | n
     .select('users.id');
   const rows = await (storeId ? query.where('storeId', '=', storeId) : query).execute();
   return rows.map((row) => row.id);
+}
+
+/** Locks the user's row without blocking foreign key checks. Resolves to false when the user was deleted. */
+export async function lockUser(transaction: DatabaseTransaction, userId: string): Promise<boolean> {
+  const query = transaction.selectFrom('users').select('id').where('id', '=', userId).forNoKeyUpdate();
+  return (await query.executeTakeFirst()) !== undefined;
+}
+
+/** Cascades to the user's sessions, orders and notifications. */
+export async function deleteUser(database: Database, userId: string): Promise<void> {
+  await database.deleteFrom('users').where('id', '=', userId).execute();
 }

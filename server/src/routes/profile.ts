@@ -1,5 +1,6 @@
 import { updateUserSchema, userSchema } from '@coilside/domain';
 import { updateProfile } from '../controllers/profile';
+import { deleteOwnUser } from '../controllers/userDeletion';
 import { defineRoute } from './defineRoute';
 
 export const profileRoutes = [
@@ -19,5 +20,12 @@ export const profileRoutes = [
     body: updateUserSchema,
     response: userSchema,
     handle: (context, { viewer, body }) => updateProfile(context, viewer, body),
+  }),
+  defineRoute({
+    method: 'delete',
+    path: '/me',
+    summary: "Delete the signed-in user and the user's orders",
+    access: 'signed_in',
+    handle: (context, { viewer }) => deleteOwnUser(context, viewer),
   }),
 ];

@@ -3,5 +3,11 @@ import type { CatalogTables } from './catalog';
 import type { CompressorTables } from './compressors';
 import type { ContentTables } from './content';
 import type { InventoryTables } from './inventory';
+import type { OrderTables } from './orders';
 
-export type Tables = AccountTables & CatalogTables & CompressorTables & ContentTables & InventoryTables;
+export type Tables = AccountTables &
+  CatalogTables &
+  CompressorTables &
+  ContentTables &
+  InventoryTables &
+  OrderTables;

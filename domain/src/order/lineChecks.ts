@@ -1,0 +1,23 @@
+import type { PriceChange, Shortage } from '../schemas';
+
+export function calculateShortQty({ qty, availableCount }: Pick<Shortage, 'qty' | 'availableCount'>): number {
+  return Math.max(0, qty - availableCount);
+}
+
+/** Returns the lines that lack more than `backorderedQty`, the backorder that the customer already accepted. */
+export function findShortages(lines: readonly (Shortage & { backorderedQty?: number })[]): Shortage[] {
+  return lines
+    .filter((line) => calculateShortQty(line) > (line.backorderedQty ?? 0))
+    .map(({ productId, partNo, qty, availableCount }) => ({ productId, partNo, qty, availableCount }));
+}
+
+type PricedLine = Omit<PriceChange, 'expectedUnitPriceCents'> & Partial<PriceChange>;
+
+/** A line without `expectedUnitPriceCents` accepts any price. */
+export function findPriceChanges(lines: readonly PricedLine[]): PriceChange[] {
+  return lines.flatMap(({ productId, partNo, expectedUnitPriceCents, unitPriceCents }) =>
+    expectedUnitPriceCents === undefined || expectedUnitPriceCents === unitPriceCents
+      ? []
+      : [{ productId, partNo, expectedUnitPriceCents, unitPriceCents }],
+  );
+}

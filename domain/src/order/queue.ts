@@ -1,0 +1,53 @@
+import { TZDate } from '@date-fns/tz';
+import { set } from 'date-fns/set';
+import { startOfDay } from 'date-fns/startOfDay';
+import { subDays } from 'date-fns/subDays';
+import { sortBy } from 'es-toolkit';
+import type { OrderHeader, QueueOrder, Store } from '../schemas';
+import { parseMinuteOfDay } from '../store';
+import { getArrivalStatus, getExpectedArrivalTime, type OrderArrival } from './arrival';
+import { isOrderOpen } from './states';
+import { canTransitionOrder } from './transitions';
+
+const ARRIVAL_RANKS = { arrived: 0, on_the_way: 1, none: 2 };
+
+/** Arrived customers come first by waiting time, then those on the way by expected arrival, then the oldest. */
+export function sortOrderQueue<Item extends OrderArrival & Pick<OrderHeader, 'submittedAt'>>(
+  orders: readonly Item[],
+): Item[] {
+  return sortBy(orders, [
+    (order) => ARRIVAL_RANKS[getArrivalStatus(order) ?? 'none'],
+    (order) =>
+      order.arrivedAt ? Date.parse(order.arrivedAt) : (getExpectedArrivalTime(order)?.getTime() ?? Infinity),
+    (order) => order.submittedAt,
+  ]);
+}
+
+/** The customer edited the order, and staff have not started preparing it since. */
+export function hasUnreviewedEdit({ state, editedAt }: Pick<QueueOrder, 'state' | 'editedAt'>): boolean {
+  return editedAt !== null && canTransitionOrder(state, 'preparing', 'staff');
+}
+
+/**
+ * Returns the start of the store's latest business day that has closed by `now`. An order submitted before it
+ * has been open through its next business day. For a store without hours, every day is a business day.
+ */
+export function getOverdueCutoff({ hours, timeZone }: Pick<Store, 'hours' | 'timeZone'>, now: Date): Date {
+  const today = startOfDay(new TZDate(now, timeZone));
+  for (let dayOffset = 0; dayOffset <= 7; dayOffset += 1) {
+    const closingTime = hours.find(({ day }) => (day + dayOffset) % 7 === today.getDay())?.close;
+    if (!closingTime) continue;
+    if (dayOffset > 0 || set(today, { minutes: parseMinuteOfDay(closingTime) }) <= now) {
+      return subDays(today, dayOffset);
+    }
+  }
+  return subDays(today, 1);
+}
+
+/** `cutoff` comes from `getOverdueCutoff`. */
+export function isOrderOverdue(
+  { state, submittedAt }: Pick<OrderHeader, 'state' | 'submittedAt'>,
+  cutoff: Date,
+): boolean {
+  return isOrderOpen(state) && submittedAt !== null && Date.parse(submittedAt) < cutoff.getTime();
+}

@@ -1,0 +1,16 @@
+import { sumBy } from 'es-toolkit';
+import type { OrderLine, OrderTotals } from '../schemas';
+
+export function calculateOrderTotals(
+  lines: readonly Pick<OrderLine, 'qty' | 'unitPriceCents'>[],
+): OrderTotals {
+  return {
+    itemCount: sumBy(lines, (line) => line.qty),
+    subtotalCents: sumBy(lines, (line) => line.qty * (line.unitPriceCents ?? 0)),
+    unpricedLineCount: lines.filter((line) => line.unitPriceCents === null).length,
+  };
+}
+
+export function formatItemCount(itemCount: number): string {
+  return `${itemCount} ${itemCount === 1 ? 'item' : 'items'}`;
+}

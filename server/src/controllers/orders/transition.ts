@@ -1,0 +1,92 @@
+import {
+  applyArrivalReport,
+  canReportArrival,
+  findOrderTransition,
+  type Order,
+  type ReportArrivalRequest,
+  type TransitionOrderRequest,
+} from '@coilside/domain';
+import { ApiError } from '../../ApiError';
+import type { ServerContext } from '../../context';
+import type { Viewer } from '../viewer';
+import { assertOrderVersion, changeOrder, type LockedOrder, type OrderChange } from './change';
+import { createConflictError } from './conflict';
+import { assertCurbsideEnabled, buildSubmittedLines } from './lines';
+
+/** Moves the draft to the viewer's current account, whose prices must equal the saved ones. */
+async function planSubmission(
+  { transaction, order, now }: LockedOrder,
+  { accountId, user }: Viewer,
+  allowBackorder: boolean | undefined,
+): Promise<OrderChange> {
+  if (!accountId) {
+    throw new ApiError(
+      403,
+      'account_required',
+      `accountStatus must be approved, but is ${user.accountStatus}`,
+    );
+  }
+  assertCurbsideEnabled(order.store);
+  const lines = await buildSubmittedLines(transaction, {
+    accountId,
+    storeId: order.storeId,
+    lines: order.lines.map(({ productId, qty, unitPriceCents }) => ({
+      productId,
+      qty,
+      expectedUnitPriceCents: unitPriceCents,
+    })),
+    allowBackorder,
+  });
+  return {
+    update: { state: 'submitted', accountId, lines, submittedAt: now },
+    event: { type: 'submitted', actor: 'customer' },
+  };
+}
+
+function planArrival({ order, now }: LockedOrder, report: ReportArrivalRequest): OrderChange | null {
+  const update = applyArrivalReport(order, report, now);
+  const isRepeated =
+    report.status === 'arrived' && order.arrivedAt !== null && update.vehicle === order.vehicle;
+  return isRepeated ? null : { update, event: { type: report.status, actor: 'customer' } };
+}
+
+export function transitionOrder(
+  context: ServerContext,
+  viewer: Viewer,
+  orderId: string,
+  { to, version, allowBackorder, ...arrivalDetails }: TransitionOrderRequest,
+): Promise<Order> {
+  return changeOrder(context, { orderId, viewer, actors: ['customer', 'staff'] }, (lockedOrder) => {
+    const { order, actors } = lockedOrder;
+    const actor = findOrderTransition(order.state, to)?.actor;
+    if (!actor || !actors.includes(actor)) {
+      throw createConflictError(
+        { code: 'illegal_transition', order },
+        `The transition from ${order.state} to ${to} is not allowed for ${actors.join(' or ')}`,
+      );
+    }
+    assertOrderVersion(order, version);
+    if (to === 'submitted') return planSubmission(lockedOrder, viewer, allowBackorder);
+    if (to === 'on_the_way' || to === 'arrived')
+      return planArrival(lockedOrder, { ...arrivalDetails, status: to });
+    return { update: { state: to }, event: { type: to, actor } };
+  });
+}
+
+export function reportArrival(
+  context: ServerContext,
+  viewer: Viewer,
+  orderId: string,
+  report: ReportArrivalRequest,
+): Promise<Order> {
+  return changeOrder(context, { orderId, viewer, actors: ['customer'] }, (lockedOrder) => {
+    const { order } = lockedOrder;
+    if (!canReportArrival(order.state, report.status)) {
+      throw createConflictError(
+        { code: 'illegal_transition', order },
+        `status ${report.status} cannot be reported in state ${order.state}`,
+      );
+    }
+    return planArrival(lockedOrder, report);
+  });
+}
