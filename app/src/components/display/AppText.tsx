@@ -1,0 +1,80 @@
+import { createContext, useContext, type ReactElement } from 'react';
+import { StyleSheet, Text, type TextProps } from 'react-native';
+import { FONT_FAMILY, TYPOGRAPHY, type ColorName, type TextVariant } from '../../constants/theme';
+import { useTheme } from '../../context/ThemeProvider';
+
+export interface AppTextProps extends TextProps {
+  /** Defaults to `body`. */
+  variant?: TextVariant;
+  /** Defaults to the color of `variant` in `DEFAULT_COLORS`. */
+  color?: ColorName;
+  weight?: keyof typeof FONT_FAMILY;
+  align?: 'left' | 'center' | 'right';
+  /** Equal-width digits, for part numbers, prices and readings. */
+  tabular?: boolean;
+  /** Exposes the text as a heading to screen readers. */
+  headingLevel?: 1 | 2 | 3;
+}
+
+const DEFAULT_COLORS: Record<TextVariant, ColorName> = {
+  display: 'textHeading',
+  figure: 'textHeading',
+  title: 'textHeading',
+  heading: 'textHeading',
+  body: 'textPrimary',
+  bodyStrong: 'textHeading',
+  bodySmall: 'textSecondary',
+  caption: 'textSecondary',
+  overline: 'textSecondary',
+};
+
+/** Large variants scale less than body text, as the system text styles do. */
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = { display: 1.3, figure: 1.5, title: 2 };
+
+const NestedTextContext = createContext(false);
+
+/** Themed text. Inside another `AppText` it inherits every property that it does not set. */
+export function AppText({
+  variant,
+  color,
+  weight,
+  align,
+  tabular,
+  headingLevel,
+  style,
+  children,
+  ...textProps
+}: AppTextProps): ReactElement {
+  const { colors } = useTheme();
+  const isNested = useContext(NestedTextContext);
+  const textVariant = variant ?? (isNested ? undefined : 'body');
+  const colorName = color ?? (textVariant && DEFAULT_COLORS[textVariant]);
+  return (
+    <NestedTextContext value>
+      <Text
+        role={headingLevel && 'heading'}
+        aria-level={headingLevel}
+        maxFontSizeMultiplier={textVariant && MAX_FONT_SCALES[textVariant]}
+        {...textProps}
+        style={[
+          styles.wrapping,
+          textVariant && variantStyles[textVariant],
+          colorName && { color: colors[colorName] },
+          weight && { fontFamily: FONT_FAMILY[weight] },
+          align && { textAlign: align },
+          tabular && styles.tabular,
+          style,
+        ]}
+      >
+        {children}
+      </Text>
+    </NestedTextContext>
+  );
+}
+
+const variantStyles = StyleSheet.create(TYPOGRAPHY);
+
+const styles = StyleSheet.create({
+  wrapping: { flexShrink: 1, maxWidth: '100%' },
+  tabular: { fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,72 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { CONTROL_HEIGHT, RADIUS, SPACING, TONES, type Tone } from '../../constants/theme';
+import { useTheme } from '../../context/ThemeProvider';
+import { Button, type Action } from '../input/Button';
+import { Touchable } from '../input/Touchable';
+import { Stack } from '../layout/Stack';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+
+type BannerProps = {
+  tone?: Tone;
+  icon?: IconName;
+  title?: string;
+  message?: ReactNode;
+} & ({ action?: Action; onPress?: never } | { action?: never; onPress: () => void });
+
+const DEFAULT_ICONS: Partial<Record<Tone, IconName>> = {
+  success: 'check-circle',
+  warning: 'warning',
+  danger: 'error',
+};
+
+/** An inline notice. It has either an `action` button or, with `onPress`, is one target as a whole. */
+export function Banner({ tone = 'info', icon, title, message, action, onPress }: BannerProps): ReactElement {
+  const { colors } = useTheme();
+  const { foreground, background } = TONES[tone];
+  const isAccent = tone === 'accent';
+  const style = [styles.banner, { backgroundColor: colors[background] }];
+  const content = (
+    <>
+      <Icon name={icon ?? DEFAULT_ICONS[tone] ?? 'info'} color={foreground} />
+      <Stack flex gap="none" style={styles.text}>
+        {!!title && (
+          <AppText variant="bodyStrong" color={isAccent ? 'textHeading' : foreground}>
+            {title}
+          </AppText>
+        )}
+        {!!message && (
+          <AppText variant="bodySmall" color={isAccent ? 'textSupporting' : foreground}>
+            {message}
+          </AppText>
+        )}
+      </Stack>
+      {action && <Button variant="text" {...action} color={foreground} />}
+      {onPress && <Icon name="chevron-right" color={foreground} />}
+    </>
+  );
+  if (onPress)
+    return (
+      <Touchable onPress={onPress} style={style}>
+        {content}
+      </Touchable>
+    );
+  return (
+    <View role={tone === 'danger' ? 'alert' : 'status'} aria-live="polite" style={style}>
+      {content}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    minHeight: CONTROL_HEIGHT.small,
+    paddingHorizontal: SPACING.md,
+    borderRadius: RADIUS.card,
+  },
+  text: { paddingVertical: 9 },
+});

@@ -1,0 +1,22 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { RADIUS, TONES, type Tone } from '../../constants/theme';
+import { useTheme } from '../../context/ThemeProvider';
+
+export interface TileProps {
+  size: number;
+  tone: Tone;
+}
+
+/** The tinted square behind an icon or an illustration. */
+export function Tile({ size, tone, children }: PropsWithChildren<TileProps>): ReactElement {
+  const backgroundColor = useTheme().colors[TONES[tone].background];
+  const borderRadius = size > 64 ? RADIUS.card : RADIUS.inner;
+  return (
+    <View style={[styles.tile, { width: size, height: size, borderRadius, backgroundColor }]}>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ tile: { alignItems: 'center', justifyContent: 'center' } });

@@ -1,0 +1,38 @@
+import type { ReactElement, Ref } from 'react';
+import { TextInput, type TextInputProps } from 'react-native';
+import { FONT_FAMILY } from '../../constants/theme';
+import { createStyleHook, useTheme } from '../../context/ThemeProvider';
+
+export interface BaseInputProps extends TextInputProps {
+  ref?: Ref<TextInput>;
+}
+
+/** A themed, borderless `TextInput`. Its parent draws the border and the focus state. */
+export function BaseInput({ style, ...inputProps }: BaseInputProps): ReactElement {
+  const { colors, scheme } = useTheme();
+  const styles = useStyles();
+  return (
+    <TextInput
+      placeholderTextColor={colors.textSecondary}
+      selectionColor={colors.heroAccent}
+      cursorColor={colors.accent}
+      keyboardAppearance={scheme}
+      {...inputProps}
+      style={[styles.input, style, inputProps.value === '' && styles.placeholder]}
+    />
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  input: {
+    minWidth: 0,
+    padding: 0,
+    color: colors.textHeading,
+    fontFamily: FONT_FAMILY.bold,
+    // Safari on iOS zooms the page when a focused input has a font size below 16.
+    fontSize: 16,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  placeholder: { fontFamily: FONT_FAMILY.medium },
+}));

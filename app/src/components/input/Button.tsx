@@ -1,0 +1,113 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import {
+  BORDER_WIDTH,
+  CONTROL_HEIGHT,
+  RADIUS,
+  SPACING,
+  type ColorName,
+  type ControlSize,
+  type TextVariant,
+} from '../../constants/theme';
+import { useTheme } from '../../context/ThemeProvider';
+import { AppText } from '../display/AppText';
+import { Icon, type IconName } from '../display/Icon';
+import { Touchable, type TouchableProps } from './Touchable';
+
+export interface Action {
+  label: string;
+  onPress: () => void;
+  icon?: IconName;
+  /** Shows a spinner in place of `icon` and ignores presses. */
+  loading?: boolean;
+}
+
+type ButtonVariant = 'primary' | 'filled' | 'outline' | 'tonal' | 'text' | 'danger';
+
+export interface ButtonProps extends Action, Omit<TouchableProps, 'children' | 'pressedStyle'> {
+  /** Defaults to `primary`, the screen's one orange button. On a hero surface, use `tonal` for the others. */
+  variant?: ButtonVariant;
+  /** 48, 56 or 72 high. Defaults to `small` for the `text` variant, else to `medium`. */
+  size?: ControlSize;
+  /** Medium-weight text before `label`. */
+  prefix?: string;
+  /** Overrides the color of the label and icon. */
+  color?: ColorName;
+  /** Takes an equal share of a `Row`. */
+  flex?: boolean;
+}
+
+const VARIANT_COLORS: Record<ButtonVariant, { foreground: ColorName; background?: ColorName }> = {
+  primary: { foreground: 'onAccent', background: 'accent' },
+  filled: { foreground: 'onSelected', background: 'selected' },
+  outline: { foreground: 'textHeading', background: 'surface' },
+  tonal: { foreground: 'textHeading', background: 'surfaceInset' },
+  text: { foreground: 'accentText' },
+  danger: { foreground: 'danger', background: 'dangerTint' },
+};
+
+const SIZE_METRICS: Record<ControlSize, { textVariant: TextVariant; iconSize: number }> = {
+  small: { textVariant: 'bodyStrong', iconSize: 20 },
+  medium: { textVariant: 'heading', iconSize: 24 },
+  large: { textVariant: 'title', iconSize: 30 },
+};
+
+export function Button({
+  label,
+  prefix,
+  icon,
+  variant = 'primary',
+  size = variant === 'text' ? 'small' : 'medium',
+  color,
+  loading = false,
+  disabled,
+  flex,
+  style,
+  ...touchableProps
+}: ButtonProps): ReactElement {
+  const { colors } = useTheme();
+  const { foreground, background } = VARIANT_COLORS[variant];
+  const { textVariant, iconSize } = SIZE_METRICS[size];
+  const disabledColor = background ? 'textSupporting' : 'textSecondary';
+  const labelColor = disabled ? disabledColor : (color ?? foreground);
+  return (
+    <Touchable
+      {...touchableProps}
+      aria-busy={loading}
+      disabled={disabled || loading}
+      style={[
+        styles.button,
+        { minHeight: CONTROL_HEIGHT[size] },
+        background && [styles.contained, { backgroundColor: colors[disabled ? 'border' : background] }],
+        variant === 'outline' && {
+          borderWidth: BORDER_WIDTH.regular,
+          borderColor: disabled ? colors.border : colors.controlBorder,
+        },
+        flex && styles.flex,
+        style,
+      ]}
+    >
+      {loading && <ActivityIndicator aria-hidden color={colors[labelColor]} />}
+      {!loading && icon && <Icon name={icon} size={iconSize} color={labelColor} />}
+      <AppText variant={prefix ? 'bodyStrong' : textVariant} color={labelColor} align="center">
+        {!!prefix && <AppText weight="medium">{prefix} </AppText>}
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    minWidth: CONTROL_HEIGHT.small,
+    maxWidth: '100%',
+    paddingVertical: SPACING.xs,
+    borderRadius: RADIUS.card,
+  },
+  contained: { paddingHorizontal: SPACING.md },
+  flex: { flex: 1 },
+});

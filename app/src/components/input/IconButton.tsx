@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { BORDER_WIDTH, CONTROL_HEIGHT, RADIUS, type ColorName } from '../../constants/theme';
+import { createStyleHook } from '../../context/ThemeProvider';
+import { CountBadge } from '../display/CountBadge';
+import { Icon, type IconName } from '../display/Icon';
+import { Touchable, type TouchableProps } from './Touchable';
+
+interface IconButtonProps extends Omit<TouchableProps, 'children' | 'pressedStyle'> {
+  icon: IconName;
+  /** The accessible name. It must state what `badge` shows. */
+  label: string;
+  variant?: 'plain' | 'filled' | 'tonal' | 'outline';
+  size?: 'small' | 'medium';
+  color?: ColorName;
+  /** A count, or `true` for a dot. */
+  badge?: number | boolean;
+}
+
+export function IconButton({
+  icon,
+  label,
+  variant = 'plain',
+  size = 'small',
+  color = variant === 'filled' ? 'onSelected' : 'textHeading',
+  badge,
+  style,
+  ...touchableProps
+}: IconButtonProps): ReactElement {
+  const styles = useStyles();
+  const sideLength = CONTROL_HEIGHT[size];
+  return (
+    <Touchable
+      aria-label={label}
+      {...touchableProps}
+      style={[
+        styles.button,
+        styles[variant],
+        { width: sideLength, height: sideLength },
+        touchableProps.disabled && styles.disabled,
+        style,
+      ]}
+      pressedStyle={variant === 'filled' ? undefined : styles.pressed}
+    >
+      <Icon name={icon} color={color} />
+      <CountBadge value={badge} />
+    </Touchable>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  button: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.inner },
+  plain: { borderRadius: RADIUS.card },
+  filled: { backgroundColor: colors.selected },
+  tonal: { backgroundColor: colors.surfaceInset },
+  outline: {
+    borderRadius: RADIUS.card,
+    borderWidth: BORDER_WIDTH.regular,
+    borderColor: colors.controlBorder,
+    backgroundColor: colors.surface,
+  },
+  pressed: { backgroundColor: colors.divider },
+  disabled: { opacity: 0.35 },
+}));

@@ -1,0 +1,89 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CONTROL_HEIGHT, SPACING } from '../../constants/theme';
+import { AppText } from '../display/AppText';
+import type { IconName } from '../display/Icon';
+import { Logo } from '../display/Logo';
+import { Button } from '../input/Button';
+import { IconButton } from '../input/IconButton';
+import { ContentColumn } from './ContentColumn';
+import { Row } from './Row';
+import { Stack } from './Stack';
+
+/** An icon button, or a text button when `icon` is absent or `showLabel` is set. */
+export interface HeaderAction {
+  label: string;
+  onPress: () => void;
+  icon?: IconName;
+  showLabel?: boolean;
+  /** A count on the icon, or `true` for a dot. */
+  badge?: number | boolean;
+  disabled?: boolean;
+}
+
+export interface AppHeaderProps {
+  title?: string;
+  /** `large` is for the root screen of a tab; `brand` adds the logo to it. */
+  variant?: 'standard' | 'large' | 'brand';
+  onBack?: () => void;
+  actions?: readonly HeaderAction[];
+  /** Fills the space between `title` and `actions`, such as a `SearchField`. */
+  children?: ReactNode;
+}
+
+export function AppHeader({
+  variant = 'standard',
+  title = variant === 'brand' ? 'Coilside' : undefined,
+  onBack,
+  actions = [],
+  children,
+}: AppHeaderProps): ReactElement {
+  const { top: topInset } = useSafeAreaInsets();
+  return (
+    <ContentColumn style={{ paddingTop: Math.max(topInset, SPACING.sm) }}>
+      <Row gap="none" style={styles.bar}>
+        {onBack && <IconButton icon="arrow-back" label="Back" onPress={onBack} style={styles.back} />}
+        <Row flex>
+          {variant === 'brand' && <Logo size={34} />}
+          {!!title && (
+            <AppText headingLevel={1} variant={variant === 'standard' ? 'heading' : 'title'}>
+              {title}
+            </AppText>
+          )}
+          {!!children && (
+            <Stack flex align={title ? 'flex-end' : 'stretch'}>
+              {children}
+            </Stack>
+          )}
+        </Row>
+        {actions.length > 0 && (
+          <Row gap="none" style={styles.actions}>
+            {actions.map(({ icon, showLabel, badge, ...action }, index) =>
+              icon && !showLabel ? (
+                <IconButton key={index} {...action} icon={icon} badge={badge} />
+              ) : (
+                <Button
+                  key={index}
+                  {...action}
+                  variant="text"
+                  icon={icon}
+                  color={icon && 'textHeading'}
+                  style={styles.textAction}
+                />
+              ),
+            )}
+          </Row>
+        )}
+      </Row>
+    </ContentColumn>
+  );
+}
+
+// Negative margins align the glyphs, not their touch targets, with the gutter.
+const styles = StyleSheet.create({
+  bar: { minHeight: CONTROL_HEIGHT.small },
+  back: { marginLeft: -SPACING.md },
+  actions: { marginLeft: SPACING.sm, marginRight: -SPACING.md },
+  textAction: { paddingHorizontal: SPACING.md },
+});

@@ -1,0 +1,63 @@
+import { Children, type ReactElement } from 'react';
+import { View, type ViewProps } from 'react-native';
+import { BORDER_WIDTH, RADIUS, SPACING, type SpacingName } from '../../constants/theme';
+import { createStyleHook } from '../../context/ThemeProvider';
+import { Touchable } from '../input/Touchable';
+import { Divider } from './Divider';
+
+export interface CardProps extends ViewProps {
+  /** Draws a divider between direct children, and makes `padding` and `gap` default to `none`. */
+  divided?: boolean;
+  padding?: SpacingName;
+  gap?: SpacingName;
+  /** Emphasizes the border. */
+  selected?: boolean;
+  /** Makes the whole card one target, which must then contain no other control. */
+  onPress?: () => void;
+}
+
+export function Card({
+  divided,
+  padding = divided ? 'none' : 'md',
+  gap = divided ? 'none' : 'sm',
+  selected,
+  onPress,
+  style,
+  children,
+  ...viewProps
+}: CardProps): ReactElement {
+  const styles = useStyles();
+  const cardStyle = [
+    styles.card,
+    selected && styles.selected,
+    { padding: SPACING[padding], gap: SPACING[gap] },
+    style,
+  ];
+  const content = divided
+    ? Children.toArray(children).flatMap((row, index) =>
+        index === 0 ? [row] : [<Divider key={`divider-${index}`} />, row],
+      )
+    : children;
+  if (onPress)
+    return (
+      <Touchable {...viewProps} onPress={onPress} style={cardStyle}>
+        {content}
+      </Touchable>
+    );
+  return (
+    <View {...viewProps} style={cardStyle}>
+      {content}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  card: {
+    overflow: 'hidden',
+    borderRadius: RADIUS.card,
+    borderWidth: BORDER_WIDTH.regular,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  selected: { borderColor: colors.selected },
+}));

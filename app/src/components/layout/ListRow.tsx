@@ -1,0 +1,112 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View, type ViewProps } from 'react-native';
+import { CONTROL_HEIGHT, SPACING, type ColorName } from '../../constants/theme';
+import { createStyleHook } from '../../context/ThemeProvider';
+import { AppText } from '../display/AppText';
+import { Icon, type IconName } from '../display/Icon';
+import { Touchable } from '../input/Touchable';
+import { Stack } from './Stack';
+
+export interface ListRowProps extends ViewProps {
+  title: ReactNode;
+  titleColor?: ColorName;
+  subtitle?: ReactNode;
+  /** A plain leading glyph. Use `leading` for a tile. */
+  icon?: IconName;
+  leading?: ReactNode;
+  /** Secondary text at the right edge. */
+  value?: string;
+  /** Must contain no control when `onPress` is set. */
+  trailing?: ReactNode;
+  /** Defaults to true when `onPress` is set. */
+  chevron?: boolean;
+  /** Highlights the row whose detail is open. */
+  selected?: boolean;
+  disabled?: boolean;
+  onPress?: () => void;
+}
+
+/** A row of a divided `Card`. `children` go under `subtitle`. */
+export function ListRow({
+  title,
+  titleColor,
+  subtitle,
+  icon,
+  leading,
+  value,
+  trailing,
+  onPress,
+  chevron = !!onPress,
+  selected,
+  disabled,
+  style,
+  children,
+  ...viewProps
+}: ListRowProps): ReactElement {
+  const styles = useStyles();
+  const secondaryColor = selected ? 'textSupporting' : 'textSecondary';
+  const rowStyle = [styles.row, selected && styles.highlighted, disabled && styles.disabled, style];
+  const content = (
+    <>
+      {icon && <Icon name={icon} size={22} color={titleColor ?? secondaryColor} />}
+      {leading}
+      <Stack flex gap="none">
+        <AppText variant="bodyStrong" color={titleColor}>
+          {title}
+        </AppText>
+        {!!subtitle && (
+          <AppText variant="bodySmall" color={secondaryColor}>
+            {subtitle}
+          </AppText>
+        )}
+        {children}
+      </Stack>
+      {!!value && (
+        <AppText variant="bodySmall" color={secondaryColor} align="right" style={styles.value}>
+          {value}
+        </AppText>
+      )}
+      {!!trailing && <View style={styles.trailing}>{trailing}</View>}
+      {chevron && (
+        <View style={styles.chevron}>
+          <Icon name="chevron-right" color={secondaryColor} />
+        </View>
+      )}
+    </>
+  );
+  if (!onPress)
+    return (
+      <View {...viewProps} style={rowStyle}>
+        {content}
+      </View>
+    );
+  return (
+    <Touchable
+      {...viewProps}
+      disabled={disabled}
+      onPress={onPress}
+      style={rowStyle}
+      pressedStyle={styles.pressed}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    minHeight: CONTROL_HEIGHT.medium,
+    paddingVertical: 10,
+    paddingHorizontal: SPACING.md,
+    outlineOffset: -3,
+  },
+  highlighted: { backgroundColor: colors.surfaceInset },
+  pressed: { backgroundColor: colors.divider },
+  disabled: { opacity: 0.5 },
+  value: { maxWidth: '45%' },
+  trailing: { maxWidth: '55%' },
+  chevron: { marginLeft: -SPACING.sm, marginRight: -SPACING.xs },
+}));

@@ -1,0 +1,45 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { RADIUS, SPACING } from '../../constants/theme';
+import { createStyleHook } from '../../context/ThemeProvider';
+import { AppText } from '../display/AppText';
+import { Stack } from './Stack';
+
+interface PageHeadingProps {
+  overline?: string;
+  title: string;
+  description?: ReactNode;
+}
+
+export function PageHeading({ overline, title, description }: PageHeadingProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Stack gap="xxs">
+      {!!overline && (
+        <AppText variant="overline" color="accentText">
+          {overline}
+        </AppText>
+      )}
+      <AppText headingLevel={1} variant="title">
+        {title}
+      </AppText>
+      <View style={styles.rule} />
+      {!!description && (
+        <AppText color="textSupporting" style={styles.description}>
+          {description}
+        </AppText>
+      )}
+    </Stack>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  rule: {
+    width: 32,
+    height: 3,
+    marginTop: SPACING.xs,
+    borderRadius: RADIUS.full,
+    backgroundColor: colors.accent,
+  },
+  description: { marginTop: 14 },
+}));

@@ -1,0 +1,101 @@
+import { StatusBar } from 'expo-status-bar';
+import { useContext, type ReactElement, type ReactNode, type Ref } from 'react';
+import { KeyboardAvoidingView, RefreshControl, View, type ScrollView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { MAX_WIDTH, SPACING, type SpacingName } from '../../constants/theme';
+import { createStyleHook, useTheme } from '../../context/ThemeProvider';
+import { useBottomInset } from '../hooks/useBottomInset';
+import { ToastOutlet } from '../overlay/ToastOutlet';
+import { ContentColumn, ContentWidthContext } from './ContentColumn';
+import { ScreenContext } from './ScreenContext';
+import { ScrollArea } from './ScrollArea';
+
+export interface ScreenProps {
+  /** An `AppHeader` or a `HeroHeader`. */
+  header?: ReactNode;
+  /** An `ActionBar`, pinned below the body and above the keyboard. */
+  footer?: ReactNode;
+  /** Pass false when the body has its own list, map or `SplitView`. */
+  scroll?: boolean;
+  /** Pass false for a body without gutters and vertical padding. */
+  padded?: boolean;
+  /** The maximum content width: 560, 760 (default) or 1200. */
+  width?: keyof typeof MAX_WIDTH;
+  /** The gap between `children`; defaults to 16. */
+  gap?: SpacingName;
+  /** Enables pull to refresh. Requires `scroll`. */
+  onRefresh?: () => void;
+  refreshing?: boolean;
+  scrollRef?: Ref<ScrollView>;
+  children?: ReactNode;
+}
+
+/** The root of every screen. It must start at the top of the window, because it avoids the keyboard. */
+export function Screen({
+  header,
+  footer,
+  scroll = true,
+  padded = true,
+  width = 'content',
+  gap = 'lg',
+  onRefresh,
+  refreshing = false,
+  scrollRef,
+  children,
+}: ScreenProps): ReactElement {
+  const styles = useStyles();
+  const { scheme, colors } = useTheme();
+  const { isFocused } = useContext(ScreenContext);
+  const { top: topInset } = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
+  const paddingTop = padded ? SPACING.sm : 0;
+  const paddingBottom = (footer ? 0 : bottomInset) + (padded && scroll ? SPACING.lg : 0);
+  const body = (
+    <ContentColumn
+      gap={gap}
+      padded={padded}
+      style={[scroll ? styles.grow : styles.fill, { paddingTop, paddingBottom }]}
+    >
+      {children}
+    </ContentColumn>
+  );
+  const refreshControl = onRefresh && (
+    <RefreshControl
+      refreshing={refreshing}
+      onRefresh={onRefresh}
+      tintColor={colors.textSecondary}
+      colors={[colors.accent]}
+    />
+  );
+  return (
+    <ContentWidthContext value={MAX_WIDTH[width]}>
+      {isFocused && <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />}
+      {/* Edge-to-edge Android does not resize the window, so it needs padding as iOS does. The keyboard covers bottomInset. */}
+      <KeyboardAvoidingView
+        role="main"
+        behavior="padding"
+        keyboardVerticalOffset={-bottomInset}
+        style={[styles.screen, !header && { paddingTop: topInset }]}
+      >
+        {header}
+        <View style={styles.fill}>
+          {scroll ? (
+            <ScrollArea ref={scrollRef} refreshControl={refreshControl}>
+              {body}
+            </ScrollArea>
+          ) : (
+            body
+          )}
+          {isFocused && <ToastOutlet bottomInset={footer ? 0 : bottomInset} />}
+        </View>
+        {footer}
+      </KeyboardAvoidingView>
+    </ContentWidthContext>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  fill: { flex: 1 },
+  grow: { flexGrow: 1 },
+}));

@@ -1,0 +1,86 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { CONTROL_HEIGHT, RADIUS, SPACING } from '../../constants/theme';
+import { createStyleHook } from '../../context/ThemeProvider';
+import { AppText } from '../display/AppText';
+import { CountBadge } from '../display/CountBadge';
+import { Icon, type IconName } from '../display/Icon';
+import { Touchable } from '../input/Touchable';
+
+export interface TabItem<Key extends string = string> {
+  key: Key;
+  label: string;
+  icon: IconName;
+  /** A count, or `true` for a dot. */
+  badge?: number | boolean;
+}
+
+export interface TabListProps<Key extends string> {
+  items: readonly TabItem<Key>[];
+  activeKey: Key;
+  onSelect: (key: Key) => void;
+}
+
+/** The tabs of `TabBar` and `NavigationRail`. */
+export function TabList<Key extends string>({
+  items,
+  activeKey,
+  onSelect,
+  orientation,
+}: TabListProps<Key> & { orientation: 'horizontal' | 'vertical' }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View role="tablist" aria-orientation={orientation} style={styles[orientation]}>
+      {items.map(({ key, label, icon, badge }) => {
+        const isActive = key === activeKey;
+        const color = isActive ? 'accentText' : 'textSecondary';
+        return (
+          <Touchable
+            key={key}
+            role="tab"
+            aria-label={badge ? `${label}, ${badge === true ? 'new' : badge}` : label}
+            aria-selected={isActive}
+            onPress={() => onSelect(key)}
+            style={[styles.tab, orientation === 'horizontal' && styles.equalWidth]}
+          >
+            <View collapsable={false} style={[styles.indicator, isActive && styles.activeIndicator]}>
+              <Icon name={icon} color={color} />
+              <CountBadge value={badge} />
+            </View>
+            <AppText
+              variant="caption"
+              weight={isActive ? 'extraBold' : 'bold'}
+              color={color}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={1.3}
+            >
+              {label}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  horizontal: { flexDirection: 'row' },
+  vertical: { alignSelf: 'stretch', gap: SPACING.sm },
+  tab: {
+    alignItems: 'center',
+    gap: SPACING.xxs,
+    minHeight: CONTROL_HEIGHT.medium,
+    paddingTop: SPACING.sm,
+    borderRadius: RADIUS.card,
+  },
+  equalWidth: { flex: 1 },
+  indicator: {
+    width: 56,
+    height: 30,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.full,
+  },
+  activeIndicator: { backgroundColor: colors.accentTint },
+}));

@@ -1,0 +1,111 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { RADIUS, SPACING } from '../../constants/theme';
+import { createStyleHook } from '../../context/ThemeProvider';
+import { AppText } from '../display/AppText';
+import { IconButton } from '../input/IconButton';
+import { Row } from '../layout/Row';
+import { ScrollArea } from '../layout/ScrollArea';
+import { Stack } from '../layout/Stack';
+
+export interface ModalPanelProps {
+  visible: boolean;
+  title: string;
+  /** Called for the close button, the backdrop, Escape and Android back. */
+  onClose: () => void;
+  /** Pinned under `title`, such as a `SearchField`. */
+  header?: ReactNode;
+  /** Pinned under the scrolling `children`, above the keyboard. */
+  footer?: ReactNode;
+  /** Keeps the height constant while `children` are filtered. */
+  fullHeight?: boolean;
+  children?: ReactNode;
+}
+
+/** The shared implementation of `BottomSheet` and `Dialog`. */
+export function ModalPanel({
+  visible,
+  title,
+  onClose,
+  header,
+  footer,
+  fullHeight,
+  placement,
+  children,
+}: ModalPanelProps & { placement: 'bottom' | 'center' }): ReactElement {
+  const styles = useStyles();
+  const { top: topInset, bottom: bottomInset } = useSafeAreaInsets();
+  const isSheet = placement === 'bottom';
+  return (
+    <Modal
+      aria-label={title}
+      visible={visible}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-bottomInset}
+        style={[styles.scrim, isSheet ? styles.bottom : styles.center, { paddingTop: topInset + SPACING.xl }]}
+      >
+        <View
+          onAccessibilityEscape={onClose}
+          style={[
+            styles.panel,
+            isSheet
+              ? [styles.sheet, { paddingBottom: bottomInset }]
+              : [styles.dialog, { marginBottom: bottomInset + SPACING.xl }],
+            fullHeight && styles.fill,
+          ]}
+        >
+          <Row style={styles.titleRow}>
+            <AppText headingLevel={1} variant="heading" style={styles.fill}>
+              {title}
+            </AppText>
+            <IconButton icon="close" label="Close" color="textSecondary" onPress={onClose} />
+          </Row>
+          {!!header && <Stack style={styles.pinned}>{header}</Stack>}
+          <ScrollArea contentContainerStyle={styles.body}>{children}</ScrollArea>
+          {!!footer && <Stack style={styles.pinned}>{footer}</Stack>}
+        </View>
+        {/* The backdrop follows the panel so that the web focus trap starts inside the panel. */}
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={onClose}
+          style={[StyleSheet.absoluteFill, styles.backdrop]}
+        />
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = createStyleHook(({ colors, floatingShadow }) => ({
+  scrim: { flex: 1, alignItems: 'center', backgroundColor: colors.scrim },
+  bottom: { justifyContent: 'flex-end' },
+  center: { justifyContent: 'center', paddingHorizontal: SPACING.xl },
+  backdrop: { zIndex: 0 },
+  panel: {
+    zIndex: 1,
+    flexShrink: 1,
+    width: '100%',
+    backgroundColor: colors.background,
+    boxShadow: `0 0 0 1px ${colors.border}, ${floatingShadow}`,
+  },
+  sheet: { borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet },
+  dialog: { maxWidth: 480, maxHeight: 720, borderRadius: RADIUS.sheet },
+  fill: { flex: 1 },
+  titleRow: { paddingTop: SPACING.sm, paddingLeft: SPACING.lg, paddingRight: SPACING.sm },
+  pinned: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+  body: {
+    gap: SPACING.md,
+    paddingTop: SPACING.xxs,
+    paddingHorizontal: SPACING.lg,
+    paddingBottom: SPACING.lg,
+  },
+}));

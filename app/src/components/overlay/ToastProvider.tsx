@@ -1,0 +1,61 @@
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useMemo,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
+import { AccessibilityInfo } from 'react-native';
+import type { Action } from '../input/Button';
+
+export interface ToastOptions {
+  message: string;
+  /** Defaults to `success`. */
+  tone?: 'success' | 'info' | 'danger';
+  /** Such as Undo. A press also hides the toast. */
+  action?: Pick<Action, 'label' | 'onPress'>;
+}
+
+interface ToastControls {
+  /** Replaces the current toast. */
+  showToast: (toast: ToastOptions) => void;
+  hideToast: () => void;
+}
+
+const SHORT_TIMEOUT_MS = 4000;
+const LONG_TIMEOUT_MS = 8000;
+
+export const CurrentToastContext = createContext<ToastOptions | null>(null);
+const ToastControlsContext = createContext<ToastControls | null>(null);
+
+/** Holds the current toast. The focused `Screen` renders it, so it persists across navigation. */
+export function ToastProvider({ children }: PropsWithChildren): ReactElement {
+  const [toast, setToast] = useState<ToastOptions | null>(null);
+  const controls = useMemo<ToastControls>(
+    // The copy restarts the timeout when the same options object is shown twice.
+    () => ({ showToast: (options) => setToast({ ...options }), hideToast: () => setToast(null) }),
+    [],
+  );
+
+  useEffect(() => {
+    if (!toast) return;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timeoutMs = toast.action || toast.tone === 'danger' ? LONG_TIMEOUT_MS : SHORT_TIMEOUT_MS;
+    const timeoutId = setTimeout(controls.hideToast, timeoutMs);
+    return () => clearTimeout(timeoutId);
+  }, [toast, controls]);
+
+  return (
+    <ToastControlsContext value={controls}>
+      <CurrentToastContext value={toast}>{children}</CurrentToastContext>
+    </ToastControlsContext>
+  );
+}
+
+export function useToast(): ToastControls {
+  const controls = useContext(ToastControlsContext);
+  if (!controls) throw new Error('useToast requires a ToastProvider ancestor');
+  return controls;
+}
