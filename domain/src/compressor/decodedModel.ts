@@ -17,11 +17,17 @@ export interface ModelSegment {
 /** What a model number alone says about a compressor. Null or an empty array means that it does not say. */
 export interface DecodedModel {
   brand: string;
-  /** The canonical spelling, with the suffix when one was given: `ZP31K5E-PFV-830`. */
+  /**
+   * The maker's spelling, with its suffix when one was given: `ZP31K5E-PFV-830`. It omits what a distributor
+   * appends, such as Embraco's voltage digit and Bristol's `-R`.
+   */
   model: string;
-  /** Letters and digits of `model` before the electrical code: `ZP31K5E`. Voltage variants share it. */
+  /** Identifies the model up to its electrical code: `ZP31K5E`. Voltage variants share it. */
   frameKey: string;
-  /** Letters and digits of `model` without its bill-of-material or OEM suffix: `ZP31K5EPFV`. */
+  /**
+   * Identifies frame and motor, without any suffix: `ZP31K5EPFV`, `NEK6213GK2`. Spellings of one compressor,
+   * such as `MTZ160-4` and `MTZ160HW4VE`, share it.
+   */
   modelKey: string;
   suffix: string | null;
   family: string;
@@ -60,3 +66,16 @@ export type ModelParseResult =
   /** The user must choose: a repair would decide voltage, refrigerant or capacity, or several codes fit. */
   | { status: 'ambiguous'; candidates: DecodedModel[] }
   | { status: 'unrecognized' };
+
+/** What the entry screen shows while a model number is being typed. */
+export interface PartialModelDescription {
+  brand: string;
+  /** `Copeland scroll, about 2.5 ton`. */
+  summary: string;
+  /** The meaning of an unfinished last segment may be empty. */
+  segments: ModelSegment[];
+  /** The next required field, such as `Motor, voltage`. Null when the model is complete. */
+  expectedNext: string | null;
+  /** Complete models that continue the input, common ones first: `ZP31K5E-PFV`, `208-230 V · 1 ph`. */
+  completions: { model: string; summary: string }[];
+}

@@ -1,1 +1,2 @@
 export * from './decodedModel';
+export * from './parser';

@@ -1,0 +1,59 @@
+import { once } from 'es-toolkit';
+import { MODEL_FORMATS } from '../nomenclature';
+import type { ModelField, ModelFormat } from '../nomenclature/modelFormat';
+
+/** One field of one format, and what holds once it has been read. */
+export interface FieldPosition {
+  format: ModelFormat;
+  field: ModelField;
+  remainingFields: ModelField[];
+  /** Enough fields are read to name a model. */
+  isIdentified: boolean;
+  /** No required frame field remains. */
+  hasFrame: boolean;
+  /** No required field remains. */
+  isComplete: boolean;
+  getNextNode: () => TrieNode;
+}
+
+/** A trie of the fields that may come next. Each edge accepts a set of characters. */
+export interface TrieNode {
+  edges: { characters: string; target: TrieNode }[];
+  /** The fields whose text may end at this node. */
+  endings: FieldPosition[];
+}
+
+function createNode(): TrieNode {
+  return { edges: [], endings: [] };
+}
+
+function addEdge(node: TrieNode, characters: string): TrieNode {
+  const existingEdge = node.edges.find((edge) => edge.characters === characters);
+  if (existingEdge) return existingEdge.target;
+  const target = createNode();
+  node.edges.push({ characters, target });
+  return target;
+}
+
+/** Adds the field at `fieldIndex` to `root`, and the fields after it for as long as they may be skipped. */
+function addFields(root: TrieNode, format: ModelFormat, fieldIndex: number): TrieNode {
+  const [field, ...remainingFields] = format.fields.slice(fieldIndex);
+  if (!field) return root;
+  const requiredFields = remainingFields.filter(({ presence }) => presence === 'required');
+  const position: FieldPosition = {
+    format,
+    field,
+    remainingFields,
+    isIdentified: fieldIndex + 1 >= format.minimumFieldCount,
+    hasFrame: requiredFields.every(({ role }) => role !== 'frame'),
+    isComplete: requiredFields.length === 0,
+    getNextNode: once(() => addFields(createNode(), format, fieldIndex + 1)),
+  };
+  for (const shape of field.shapes) shape.reduce(addEdge, root).endings.push(position);
+  return field.presence === 'required' ? root : addFields(root, format, fieldIndex + 1);
+}
+
+/** Returns the trie of every family name. The tries of later fields are built on first use. */
+export const getRootNode = once((): TrieNode =>
+  MODEL_FORMATS.reduce((root, format) => addFields(root, format, 0), createNode()),
+);

@@ -1,0 +1,36 @@
+import type { DecodedModel } from '../decodedModel';
+import type { ModelField } from '../nomenclature/modelFormat';
+import { buildModel } from './buildModel';
+import { findExactMatch } from './decodeExactModel';
+import { listPath, type FieldValue, type Match } from './search';
+
+function listCommonValues(field: ModelField): FieldValue[] {
+  return (field.commonCodes ?? []).flatMap((text) => {
+    const code = field.decodeText(text);
+    return code ? { field, text, code } : [];
+  });
+}
+
+/** Returns the common models that add the one missing required field to `match`, starting with `typedText`. */
+export function listCompletions(match: Match, typedText: string): DecodedModel[] {
+  const { format, remainingFields } = match.position;
+  const [missingField, ...otherMissingFields] = remainingFields.filter(
+    ({ presence }) => presence === 'required',
+  );
+  if (!missingField || otherMissingFields.length > 0) return [];
+  const usualValues = remainingFields
+    .filter(({ presence }) => presence === 'usual')
+    .flatMap((field) => listCommonValues(field).slice(0, 1));
+  return listCommonValues(missingField)
+    .filter(({ text }) => text.startsWith(typedText))
+    .map((value) => buildModel(format, [...listPath(match), ...usualValues, value]));
+}
+
+/**
+ * Returns the complete models for a frame that lacks its electrical code, common ones first. Empty when the model is
+ * complete, when its frame is truncated (`ZR22`), or when the brand's numbers carry no voltage (Embraco).
+ */
+export function listElectricalVariants(decoded: DecodedModel): DecodedModel[] {
+  const match = findExactMatch(decoded.model);
+  return match ? listCompletions(match, '') : [];
+}

@@ -1,0 +1,93 @@
+import { maxBy, uniq } from 'es-toolkit';
+import type { DecodedModel, PartialModelDescription } from '../decodedModel';
+import { decodeMatch } from './buildModel';
+import { listCompletions } from './completions';
+import { formatModelHeadline, formatModelSummary, formatMotorSupplies } from './formatModel';
+import { parseCompressorModel } from './parseCompressorModel';
+import { EXACT_LIMITS, isFieldPrefix, searchMatches, type Match } from './search';
+import { splitPhrases } from './tokenize';
+
+/** The whole fields typed so far, and the beginning of the next one. */
+interface TypedPrefix {
+  match: Match;
+  pendingText: string;
+}
+
+const MIN_PREFIX_LENGTH = 2;
+
+/** Finds the beginning of a model at the end of `input`. */
+function findTypedPrefix(input: string): TypedPrefix | null {
+  const phrase = splitPhrases(input).at(-1);
+  if (!phrase) return null;
+  for (const startIndex of phrase.boundaries.keys()) {
+    if (phrase.text.length - startIndex < MIN_PREFIX_LENGTH) break;
+    const matches = searchMatches(phrase.text, startIndex, EXACT_LIMITS).filter((match) =>
+      isFieldPrefix(match, phrase.text.slice(match.endIndex)),
+    );
+    const match = maxBy(matches, ({ endIndex }) => endIndex);
+    if (!match) continue;
+    const isOneBrand = matches.every(({ position }) => position.format.brand === match.position.format.brand);
+    return isOneBrand ? { match, pendingText: phrase.text.slice(match.endIndex) } : null;
+  }
+  return null;
+}
+
+function describePhase(models: DecodedModel[]): string | null {
+  const [phase, ...otherPhases] = uniq(
+    models.flatMap(({ supplies }) => supplies.map((supply) => supply.phase)),
+  );
+  if (!phase || otherPhases.length > 0) return null;
+  return phase === 1 ? 'Single phase' : 'Three phase';
+}
+
+function describeModel(decoded: DecodedModel): PartialModelDescription {
+  return {
+    brand: decoded.brand,
+    summary: formatModelHeadline(decoded),
+    segments: decoded.segments,
+    expectedNext: null,
+    completions: [],
+  };
+}
+
+function describePrefix({ match, pendingText }: TypedPrefix): PartialModelDescription {
+  const description = describeModel(decodeMatch(match));
+  const completions = listCompletions(match, pendingText);
+  const expectedNext =
+    match.position.remainingFields.find(({ presence }) => presence === 'required')?.label ?? null;
+  const pendingSegments = pendingText
+    ? [{ text: pendingText, meaning: describePhase(completions) ?? '' }]
+    : [];
+  return {
+    ...description,
+    segments: [...description.segments, ...pendingSegments],
+    expectedNext,
+    completions: completions.map((completion) => ({
+      model: completion.model,
+      summary: formatMotorSupplies(completion.supplies) || formatModelSummary(completion),
+    })),
+  };
+}
+
+/** Describes a model number while it is being typed. Returns null when nothing is recognizable without a question. */
+export function describePartialModel(input: string): PartialModelDescription | null {
+  const result = parseCompressorModel(input);
+  const typedPrefix = findTypedPrefix(input);
+  if (result.status === 'unrecognized') return typedPrefix && describePrefix(typedPrefix);
+
+  const [model, ...otherModels] = result.status === 'ambiguous' ? result.candidates : [result.decoded];
+  if (!model) return null;
+  if (result.status === 'ambiguous') {
+    if (typedPrefix && !typedPrefix.match.position.isComplete) return describePrefix(typedPrefix);
+    const sharedFrame =
+      otherModels.length > 0 && otherModels.every(({ frameKey }) => frameKey === model.frameKey)
+        ? findTypedPrefix(model.frameKey)
+        : null;
+    return sharedFrame && describePrefix(sharedFrame);
+  }
+
+  const continuesModel = typedPrefix && decodeMatch(typedPrefix.match).modelKey.startsWith(model.modelKey);
+  const prefix =
+    continuesModel && !typedPrefix.match.position.isComplete ? typedPrefix : findTypedPrefix(model.model);
+  return prefix && !prefix.match.position.isComplete ? describePrefix(prefix) : describeModel(model);
+}

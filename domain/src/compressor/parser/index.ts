@@ -1,0 +1,6 @@
+export { classifySemiHermeticModel } from '../nomenclature/semiHermetic';
+export { listElectricalVariants } from './completions';
+export { decodeExactModel } from './decodeExactModel';
+export { describePartialModel } from './describePartialModel';
+export { formatModelSummary, formatPowerSupply } from './formatModel';
+export { parseCompressorModel } from './parseCompressorModel';

@@ -1,0 +1,147 @@
+import { maxBy } from 'es-toolkit';
+import { classifySemiHermeticModel } from '../nomenclature/semiHermetic';
+import { decodeMatch } from './buildModel';
+import { rankRepairs } from './repairs';
+import { resolveRepairs, type RecognizedResult } from './resolveRepairs';
+import {
+  EXACT_LIMITS,
+  LOOKALIKE_LIMITS,
+  REPAIR_LIMITS,
+  isFieldPrefix,
+  listPath,
+  searchMatches,
+  type Match,
+  type SearchLimits,
+} from './search';
+import { findWordEnd, type Phrase } from './tokenize';
+
+/** A model found in a phrase, and the index after its last word. */
+export interface Reading {
+  result: RecognizedResult;
+  endIndex: number;
+}
+
+const MAX_PREFIX_LENGTH = 8;
+const MAX_UNREADABLE_LENGTH = 6;
+const MIN_DISTINCTIVE_LENGTH = 7;
+
+/** Rejects a match that takes a field from unrelated words, such as the quantity in `NEK6213GK 2`. */
+function respectsWords(match: Match, phrase: Phrase): boolean {
+  const { previous, field, code, endIndex } = match;
+  if (!previous) return true;
+  const isDetached = field.isAnnotation && phrase.boundaries.get(previous.endIndex) === 'space';
+  const isSplit =
+    (code.isTerminal || field.role === 'suffix') && findWordEnd(phrase, previous.endIndex) < endIndex;
+  return !isDetached && !isSplit && respectsWords(previous, phrase);
+}
+
+function searchModels(phrase: Phrase, startIndex: number, limits: SearchLimits): Match[] {
+  return searchMatches(phrase.text, startIndex, limits).filter(
+    (match) => match.position.isIdentified && respectsWords(match, phrase),
+  );
+}
+
+function findLongestMatch(matches: Match[], phrase: Phrase): Match | undefined {
+  return maxBy(
+    matches.filter(({ endIndex }) => phrase.boundaries.has(endIndex)),
+    ({ endIndex }) => endIndex,
+  );
+}
+
+function getRestOfWord(phrase: Phrase, index: number): string {
+  return phrase.text.slice(index, findWordEnd(phrase, index));
+}
+
+function createReading(status: 'decoded' | 'repaired', match: Match, endIndex = match.endIndex): Reading {
+  return { result: { status, decoded: decodeMatch(match) }, endIndex };
+}
+
+/** Reads a valid, complete model. Only a suffix after it may be repaired, as in `ZP31K5E-PFV-83O`. */
+function readCompleteModel(exact: Match, phrase: Phrase, startIndex: number): Reading {
+  if (exact.endIndex === phrase.text.length) return createReading('decoded', exact);
+  const extensions = searchModels(phrase, startIndex, LOOKALIKE_LIMITS).filter(
+    (match) =>
+      match.endIndex > exact.endIndex &&
+      listPath(match).every(({ field, lookalikeCount }) => field.role === 'suffix' || lookalikeCount === 0),
+  );
+  const extension = findLongestMatch(extensions, phrase);
+  if (extension) return createReading('repaired', extension);
+  // A lone character between words, as in `MT160 4 cylinders`, is not trusted as the voltage code.
+  const isLoneCharacter = [exact.endIndex - 1, exact.endIndex].every(
+    (index) => phrase.boundaries.get(index) === 'space',
+  );
+  const isDoubtful = exact.field.role === 'electrical' && exact.text.length === 1 && isLoneCharacter;
+  return createReading('decoded', (isDoubtful && exact.previous) || exact);
+}
+
+/** Reads a whole frame whose word continues with an unreadable electrical code, as in `CF04K6E05945`. */
+function readFrame(exactMatches: Match[], phrase: Phrase, startIndex: number): Reading | null {
+  const frame = exactMatches.find(
+    ({ position, endIndex }) =>
+      position.remainingFields[0]?.role === 'electrical' &&
+      endIndex - startIndex >= MIN_DISTINCTIVE_LENGTH &&
+      getRestOfWord(phrase, endIndex).length <= MAX_UNREADABLE_LENGTH,
+  );
+  return frame ? createReading('decoded', frame, findWordEnd(phrase, frame.endIndex - 1)) : null;
+}
+
+/** Reads a complete model that is joined to a prefix, as in `COMZP31K5EPFV`. */
+function readPrefixedModel(phrase: Phrase, startIndex: number): Reading | null {
+  const lastIndex = Math.min(startIndex + MAX_PREFIX_LENGTH, findWordEnd(phrase, startIndex) - 2);
+  for (let index = startIndex + 2; index <= lastIndex; index += 1) {
+    const match = findLongestMatch(searchModels(phrase, index, EXACT_LIMITS), phrase);
+    if (match?.position.isComplete && match.endIndex - index > MIN_DISTINCTIVE_LENGTH)
+      return createReading('decoded', match);
+  }
+  return null;
+}
+
+/** Reads a damaged model that extends past `validEndIndex`, the end of what is valid as typed. */
+function readDamagedModel(
+  phrase: Phrase,
+  startIndex: number,
+  validEndIndex: number,
+  namedBrands: string[],
+): Reading | null {
+  if (classifySemiHermeticModel(phrase.text.slice(startIndex))) return null;
+  // Any one-letter word is one edit from a code, so it is no evidence of damage.
+  const allowsEdit = getRestOfWord(phrase, validEndIndex).length > 1;
+  const matches = searchModels(phrase, startIndex, allowsEdit ? REPAIR_LIMITS : LOOKALIKE_LIMITS);
+  const repairs = rankRepairs(matches, phrase, startIndex, namedBrands);
+  const [best] = repairs;
+  return best && best.endIndex > validEndIndex
+    ? { result: resolveRepairs(best, repairs), endIndex: best.endIndex }
+    : null;
+}
+
+/** Reads the model that starts with the word at `startIndex`. Returns null when there is none. */
+export function readModel(phrase: Phrase, startIndex: number, namedBrands: string[]): Reading | null {
+  const exactMatches = searchModels(phrase, startIndex, EXACT_LIMITS);
+  const exact = findLongestMatch(exactMatches, phrase);
+  if (exact?.position.isComplete) return readCompleteModel(exact, phrase, startIndex);
+  if (exact?.endIndex === phrase.text.length) return createReading('decoded', exact);
+
+  const unfinished = maxBy(
+    exactMatches.filter(
+      (match) =>
+        match.position.hasFrame &&
+        !match.position.isComplete &&
+        isFieldPrefix(match, phrase.text.slice(match.endIndex)),
+    ),
+    ({ endIndex }) => endIndex,
+  );
+  if (unfinished) return createReading('decoded', unfinished, phrase.text.length);
+
+  const repaired = readDamagedModel(phrase, startIndex, exact?.endIndex ?? startIndex, namedBrands);
+  if (repaired) return repaired;
+
+  const frameReading = readFrame(exactMatches, phrase, startIndex);
+  if (frameReading || !exact) return frameReading ?? readPrefixedModel(phrase, startIndex);
+
+  // A few valid characters that continue with other digits, such as the coil `CR33-48C`, are some other number.
+  const isOtherNumber =
+    exact.endIndex - startIndex < MIN_DISTINCTIVE_LENGTH - 1 &&
+    phrase.boundaries.get(exact.endIndex) === 'hyphen' &&
+    /\d/.test(getRestOfWord(phrase, exact.endIndex));
+  return isOtherNumber ? null : createReading('decoded', exact);
+}

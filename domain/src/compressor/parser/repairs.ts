@@ -1,0 +1,114 @@
+import type { ModelField } from '../nomenclature/modelFormat';
+import { listPath, type Match } from './search';
+import { findWordEnd, type Phrase } from './tokenize';
+
+/** A match that differs from the typed text. */
+export interface Repair {
+  match: Match;
+  /** The end of the last word that the repair explains. */
+  endIndex: number;
+  /** Whether characters between the model and the end of its word were discarded as an OEM suffix. */
+  discardsSuffix: boolean;
+  /** Lower is more plausible. */
+  cost: number;
+  changedFields: ModelField[];
+}
+
+const LOOKALIKE_COST = 1;
+const EDIT_COST = 4;
+/** A transposition keeps every typed character, so it is better evidence than another edit. */
+const TRANSPOSITION_COST = 3.5;
+export const UNCOMMON_CODE_COST = 1;
+const MAX_DISCARDED_LENGTH = 6;
+
+/** How many characters must be right before an edit is tried. Fewer suffice when the input names the brand. */
+const MIN_INTACT_LENGTH = { withBrandName: 5, withoutBrandName: 6 };
+
+export function isCommonCode({ field, text }: Match): boolean {
+  return field.commonCodes?.includes(text) ?? true;
+}
+
+function createRepair(match: Match, endIndex: number): Repair {
+  const path = listPath(match);
+  const discardsSuffix = endIndex > match.endIndex;
+  const changedValues = path.filter(
+    ({ previous, edit, lookalikeCount }) =>
+      edit !== (previous?.edit ?? null) || lookalikeCount !== (previous?.lookalikeCount ?? 0),
+  );
+  const omitsUsualField = match.position.format.fields.some(
+    (field) => field.presence === 'usual' && !path.some((value) => value.field === field),
+  );
+  const uncommonCount =
+    changedValues.filter((value) => !isCommonCode(value)).length + Number(omitsUsualField);
+  const editCount = Number(match.edit !== null || discardsSuffix);
+  const editCost = match.edit === 'transposition' ? TRANSPOSITION_COST : EDIT_COST;
+  return {
+    match,
+    endIndex,
+    discardsSuffix,
+    cost: match.lookalikeCount * LOOKALIKE_COST + editCount * editCost + uncommonCount * UNCOMMON_CODE_COST,
+    changedFields: changedValues.map(({ field }) => field),
+  };
+}
+
+/** Tells whether enough of the text is intact that it is a damaged model and not some other number. */
+function hasEnoughEvidence(
+  match: Match,
+  length: number,
+  discardedLength: number,
+  isBrandNamed: boolean,
+): boolean {
+  const { edit, lookalikeCount, position } = match;
+  if (edit === null && discardedLength === 0) {
+    return (
+      lookalikeCount > 0 &&
+      lookalikeCount <= Math.max(length - (position.hasFrame ? 4 : 5), Number(isBrandNamed || length > 4))
+    );
+  }
+  if (
+    discardedLength > 0 &&
+    (edit !== null || !position.isComplete || discardedLength > MAX_DISCARDED_LENGTH)
+  )
+    return false;
+  const intactLength = length - 2 * lookalikeCount - Number(edit !== 'insertion');
+  return (
+    position.hasFrame &&
+    intactLength >= MIN_INTACT_LENGTH[isBrandNamed ? 'withBrandName' : 'withoutBrandName']
+  );
+}
+
+function keepHighest(matches: Match[], getScore: (match: Match) => number): Match[] {
+  const highestScore = matches.reduce((score, match) => Math.max(score, getScore(match)), -Infinity);
+  return matches.filter((match) => getScore(match) === highestScore);
+}
+
+/** Returns the repairs among `matches` that explain the most words with the fewest operations, cheapest first. */
+export function rankRepairs(
+  matches: Match[],
+  phrase: Phrase,
+  startIndex: number,
+  namedBrands: string[],
+): Repair[] {
+  const getEndIndex = (match: Match): number => findWordEnd(phrase, match.endIndex - 1);
+  const countOperations = (match: Match): number =>
+    match.lookalikeCount + Number(match.edit !== null || getEndIndex(match) > match.endIndex);
+  const plausibleMatches = matches.filter((match) =>
+    hasEnoughEvidence(
+      match,
+      match.endIndex - startIndex,
+      getEndIndex(match) - match.endIndex,
+      namedBrands.includes(match.position.format.brand),
+    ),
+  );
+  // The least changed complete model sets the span, so that no operation is spent on absorbing the next word.
+  const completeMatches = plausibleMatches.filter(({ position }) => position.isComplete);
+  const leastChanged = keepHighest(completeMatches, (match) => -countOperations(match));
+  const longestMatches = keepHighest(leastChanged.length > 0 ? leastChanged : plausibleMatches, getEndIndex);
+  const endIndex = longestMatches[0] ? getEndIndex(longestMatches[0]) : startIndex;
+  return keepHighest(
+    plausibleMatches.filter((match) => getEndIndex(match) === endIndex),
+    (match) => -countOperations(match),
+  )
+    .map((match) => createRepair(match, endIndex))
+    .sort((first, second) => first.cost - second.cost);
+}
