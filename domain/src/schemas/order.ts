@@ -34,7 +34,7 @@ export type ArrivalStatus = z.infer<typeof arrivalStatusSchema>;
 
 /** The product fields are a snapshot: a later catalog import does not change them. */
 export const orderLineSchema = productSummarySchema
-  .pick({ partNo: true, description: true, brand: true, kind: true, category: true })
+  .pick({ partNo: true, description: true, brand: true, kind: true, category: true, compressorModel: true })
   .extend({
     productId: idSchema,
     qty: z.int(),

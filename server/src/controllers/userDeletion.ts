@@ -2,7 +2,7 @@ import { isOrderInFulfillment, isOrderOpen } from '@coilside/domain';
 import { groupBy, uniq } from 'es-toolkit';
 import type { ServerContext } from '../context';
 import { deleteAccountRequests } from '../models/accountRequests';
-import { lockRecipients } from '../models/notifications';
+import { deleteStaffOrderNotifications, lockRecipients } from '../models/notifications';
 import { lockUnfinishedOrders } from '../models/orders';
 import { deleteReservations } from '../models/reservations';
 import { deleteUser, lockUser, selectStaffUserIds } from '../models/users';
@@ -45,6 +45,7 @@ export function deleteOwnUser(context: ServerContext, { user }: Viewer): Promise
     await deleteAccountRequests(transaction, user.id);
     // A transaction that notifies this user blocks the row's deletion, so the user's own lock joins the sorted set.
     await lockRecipients(transaction, uniq([user.id, ...notices.flatMap((notice) => notice.recipientIds)]));
+    await deleteStaffOrderNotifications(transaction, user.id);
     await deleteUser(transaction, user.id);
     for (const { recipientIds, message } of notices)
       await notifyUsers(context, transaction, recipientIds, message);

@@ -121,3 +121,17 @@ export function findNotificationDelivery(
 export async function deleteNotificationsBefore(database: Database, cutoff: Date): Promise<void> {
   await database.deleteFrom('notifications').where('createdAt', '<', cutoff.toISOString()).execute();
 }
+
+/**
+ * Deletes what staff were told about the orders of `customerId`, which names that user. It skips rows that are
+ * being written, because waiting for a concurrent deletion of their recipient could deadlock.
+ */
+export async function deleteStaffOrderNotifications(database: Database, customerId: string): Promise<void> {
+  await sql`
+    DELETE FROM notifications WHERE id IN (
+      SELECT id FROM notifications
+      WHERE target->>'kind' = 'staff_order'
+        AND target->>'id' = ANY (ARRAY(SELECT id::text FROM orders WHERE user_id = ${customerId}))
+      FOR UPDATE SKIP LOCKED)
+  `.execute(database);
+}

@@ -31,8 +31,8 @@ export async function findOrderRecord(database: Database, orderId: string): Prom
         FROM stores WHERE id = orders.store_id) AS store,
       (SELECT coalesce(json_agg(json_build_object('productId', product_id::text, 'partNo', part_no,
           'description', description, 'brand', brand, 'kind', kind, 'category', category, 'qty', qty,
-          'unitPriceCents', unit_price_cents, 'backorderedQty', backordered_qty, 'shortNote', short_note)
-          ORDER BY line_index), '[]')
+          'unitPriceCents', unit_price_cents, 'backorderedQty', backordered_qty, 'shortNote', short_note,
+          'compressorModel', compressor_model) ORDER BY line_index), '[]')
         FROM order_lines WHERE order_id = orders.id) AS lines,
       (SELECT coalesce(json_agg(json_build_object('type', type, 'actor', actor, 'details', details,
           'actorName', (SELECT name FROM users WHERE id = actor_user_id),

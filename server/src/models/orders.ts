@@ -16,10 +16,10 @@ async function insertOrderLines(
   const rows = lines.map((line, lineIndex) => ({ ...line, lineIndex }));
   await sql`
     INSERT INTO order_lines (order_id, line_index, product_id, part_no, description, brand, kind, category,
-      qty, unit_price_cents, backordered_qty, short_note)
+      compressor_model, qty, unit_price_cents, backordered_qty, short_note)
     SELECT ${orderId}, line.* FROM json_to_recordset(${JSON.stringify(rows)}) AS line (
       "lineIndex" integer, "productId" bigint, "partNo" text, description text, brand text, kind text, category text,
-      qty integer, "unitPriceCents" integer, "backorderedQty" integer, "shortNote" text)
+      "compressorModel" text, qty integer, "unitPriceCents" integer, "backorderedQty" integer, "shortNote" text)
   `.execute(transaction);
 }
 

@@ -6,12 +6,13 @@ import {
   type OrderLine,
   type OrderLineRequest,
   type Shortage,
+  type StockedProduct,
   type Store,
 } from '@coilside/domain';
 import { keyBy } from 'es-toolkit';
 import { ApiError } from '../../ApiError';
 import type { DatabaseTransaction } from '../../database/connection';
-import { selectProductOffers, type ProductOffer } from '../../models/productOffers';
+import { selectStockedProducts, type CatalogViewer } from '../../models/productAvailability';
 import { lockStock } from '../../models/reservations';
 import { findStore } from '../../models/stores';
 import { createConflictError } from './conflict';
@@ -39,30 +40,37 @@ export function assertCurbsideEnabled(store: Store): void {
 }
 
 /** An agreed line keeps its price, and its own reservation counts as available. */
-function quoteLine(request: OrderLineRequest, offer: ProductOffer, agreedLine?: OrderLine): QuotedLine {
-  const { onHand, reserved, ...product } = offer;
+function quoteLine(request: OrderLineRequest, product: StockedProduct, agreedLine?: OrderLine): QuotedLine {
+  const { id, priceCents = null, stock, ...snapshot } = product;
   const ownReservedQty = agreedLine ? agreedLine.qty - agreedLine.backorderedQty : 0;
   return {
-    ...product,
+    ...snapshot,
+    unitPriceCents: priceCents,
     backorderedQty: 0,
     ...agreedLine,
     ...request,
     // Lowering the quantity is the customer's answer to a short mark.
     shortNote: agreedLine && request.qty >= agreedLine.qty ? agreedLine.shortNote : null,
-    availableCount: getAvailableCount({ onHand, reserved: reserved - ownReservedQty }),
+    availableCount: getAvailableCount(stock && { ...stock, reserved: stock.reserved - ownReservedQty }),
   };
 }
 
 async function quoteLines(transaction: DatabaseTransaction, input: LineInput): Promise<QuotedLine[]> {
   const productIds = input.lines.map((line) => line.productId);
-  const offers = keyBy(await selectProductOffers(transaction, productIds, input), (offer) => offer.productId);
+  const accountViewer: CatalogViewer = {
+    user: { accountStatus: 'approved', role: 'tech' },
+    accountId: input.accountId,
+  };
+  const products = await selectStockedProducts(transaction, accountViewer, productIds, input.storeId);
+  const productsById = keyBy(products, (product) => product.id);
   const agreedLines = keyBy(input.agreedLines ?? [], (line) => line.productId);
   return input.lines.map((request) => {
     const { productId } = request;
-    const offer = offers[productId];
-    if (!offer)
+    const product = productsById[productId];
+    if (!product) {
       throw new ApiError(422, 'unknown_product', `productId ${productId} is not a product`, { productId });
-    return quoteLine(request, offer, agreedLines[productId]);
+    }
+    return quoteLine(request, product, agreedLines[productId]);
   });
 }
 
