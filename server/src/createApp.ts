@@ -1,11 +1,11 @@
 import compression from 'compression';
 import express, { type Express, type RequestHandler } from 'express';
-import helmet from 'helmet';
 import { createNotFoundError } from './ApiError';
 import type { ServerContext } from './context';
 import { createApiRouter } from './middleware/apiRouter';
 import { createErrorHandler } from './middleware/errorHandler';
 import { createRequestLogger } from './middleware/requestLogger';
+import { createSecurityHeaders } from './middleware/securityHeaders';
 
 const rejectUnknownPath: RequestHandler = (request) => {
   throw createNotFoundError('Route', `${request.method} ${request.baseUrl}${request.path}`);
@@ -16,7 +16,10 @@ export function createApp(context: ServerContext, webApp?: RequestHandler): Expr
   const app = express();
   app.set('trust proxy', context.settings.TRUST_PROXY);
   app.set('etag', false);
-  app.use(createRequestLogger(context.logger), helmet());
+  app.use(
+    createRequestLogger(context.logger),
+    createSecurityHeaders(context.settings.EXPO_PUBLIC_SENTRY_DSN),
+  );
   app.use('/api', compression({ threshold: '4kb' }), createApiRouter(context), rejectUnknownPath);
   if (webApp) app.use(webApp);
   app.use(rejectUnknownPath, createErrorHandler(context.logger));

@@ -22,6 +22,8 @@ export const serverSettingsSchema = adminSettingsSchema.extend({
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   DISTRIBUTOR_NAME: z.string().default('Coilside'),
   PUSH_WEBHOOK_URL: httpUrlSchema.optional(),
+  /** The DSN that the web app was built with; the Content-Security-Policy allows its origin. */
+  EXPO_PUBLIC_SENTRY_DSN: httpUrlSchema.optional(),
   /** The number of reverse proxies in front of the server. */
   TRUST_PROXY: z.coerce
     .number('must be the number of proxies in front of the server')

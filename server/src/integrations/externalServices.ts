@@ -1,17 +1,19 @@
 import { pino } from 'pino';
 import type { ServerSettings } from '../config/settings';
-import type { ExternalServices } from '../context';
+import type { Clock, ExternalServices } from '../context';
 import { createSmtpMailer } from './mailer';
 import { createDatabasePushChannel } from './pushChannel';
 import { createHttpWarrantySource } from './warrantySource';
 
+const SYSTEM_CLOCK: Clock = { getTime: () => new Date() };
+
 /** Creates the production implementation of each service. */
-export function createExternalServices(settings: ServerSettings): ExternalServices {
+export function createExternalServices(settings: ServerSettings, clock = SYSTEM_CLOCK): ExternalServices {
   return {
     mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
     warrantySource: createHttpWarrantySource(settings.WARRANTY_API_URL, settings.WARRANTY_API_KEY),
-    pushChannel: createDatabasePushChannel({ hasWebhook: settings.PUSH_WEBHOOK_URL !== undefined }),
-    clock: { getTime: () => new Date() },
+    pushChannel: createDatabasePushChannel({ hasWebhook: settings.PUSH_WEBHOOK_URL !== undefined, clock }),
+    clock,
     // pg attaches the whole client, connection parameters included, to an idle connection's error.
     logger: pino({ level: settings.LOG_LEVEL, redact: { paths: ['err.client'], remove: true } }),
   };

@@ -1,4 +1,5 @@
 import type { NotificationTarget } from '@coilside/domain';
+import type { Clock } from '../context';
 import type { DatabaseTransaction } from '../database/connection';
 import { enqueueJob } from '../models/jobs';
 import { insertNotification } from '../models/notifications';
@@ -16,10 +17,22 @@ export interface PushChannel {
 }
 
 /** Stores each notification for the app to receive from our API, and queues its outside deliveries. */
-export function createDatabasePushChannel({ hasWebhook }: { hasWebhook: boolean }): PushChannel {
+export function createDatabasePushChannel({
+  hasWebhook,
+  clock,
+}: {
+  hasWebhook: boolean;
+  clock: Clock;
+}): PushChannel {
   return {
     async send(userId, title, body, { transaction, target, emailCopy }) {
-      const notificationId = await insertNotification(transaction, { userId, title, body, target });
+      const notificationId = await insertNotification(transaction, {
+        userId,
+        title,
+        body,
+        target,
+        createdAt: clock.getTime().toISOString(),
+      });
       if (hasWebhook) await enqueueJob(transaction, 'post_notification_webhook', { notificationId });
       if (emailCopy) await enqueueJob(transaction, 'email_notification', { notificationId });
     },

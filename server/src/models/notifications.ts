@@ -23,7 +23,10 @@ export async function lockRecipients(transaction: DatabaseTransaction, userIds: 
 
 export async function insertNotification(
   transaction: DatabaseTransaction,
-  { target, ...values }: { userId: string; title: string; body: string; target?: NotificationTarget },
+  {
+    target,
+    ...values
+  }: { userId: string; title: string; body: string; target?: NotificationTarget; createdAt: string },
 ): Promise<string> {
   // The lock lasts until commit, so one user's ids become visible in order and a poll cursor skips none.
   await sql`
