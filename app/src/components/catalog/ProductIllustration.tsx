@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import Svg, { Path } from 'react-native-svg';
+import { useTheme } from '../../context/ThemeProvider';
+import { ILLUSTRATIONS, type IllustrationName } from './illustrations';
+import { selectIllustration, type IllustratedProduct } from './selectIllustration';
+
+export type ProductIllustrationProps = { size?: number } & (
+  { product: IllustratedProduct } | { name: IllustrationName }
+);
+
+/** A decorative line drawing, given by `name` or selected for `product`. */
+export function ProductIllustration(props: ProductIllustrationProps): ReactElement {
+  const { colors } = useTheme();
+  const { size = 52 } = props;
+  const layers = ILLUSTRATIONS['name' in props ? props.name : selectIllustration(props.product)];
+  return (
+    <Svg
+      aria-hidden
+      width={size}
+      height={size}
+      viewBox="0 0 64 64"
+      strokeWidth={2}
+      strokeLinecap="round"
+      strokeLinejoin="round"
+    >
+      {layers.map(([style, pathData, rotationDegrees = 0], index) => (
+        <Path
+          key={index}
+          d={pathData}
+          fill={style === 'body' ? colors.illustrationFill : 'none'}
+          stroke={style === 'accent' ? colors.accent : colors.textHeading}
+          transform={`rotate(${rotationDegrees} 32 32)`}
+        />
+      ))}
+    </Svg>
+  );
+}

@@ -1,0 +1,55 @@
+import { findStockLevel, type NearbyStore, type StockLevel } from '@coilside/domain';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../display/AppText';
+import { useCurrentMinute } from '../hooks/useCurrentMinute';
+import { Card } from '../layout/Card';
+import { ListRow } from '../layout/ListRow';
+import type { StockDisplayProps } from './describeStock';
+import { formatStoreSummary } from './formatStoreSummary';
+import { StockBadge } from './StockBadge';
+
+interface StockTableProps extends Pick<StockDisplayProps, 'cached'> {
+  /** In display order. */
+  stores: readonly NearbyStore[];
+  inventory: readonly StockLevel[];
+  /** The store that is labeled "My store". */
+  defaultStoreId?: string | null;
+  onSelect?: (store: NearbyStore) => void;
+}
+
+export function StockTable({
+  stores,
+  inventory,
+  defaultStoreId,
+  cached,
+  onSelect,
+}: StockTableProps): ReactElement {
+  const now = useCurrentMinute();
+  return (
+    <Card divided>
+      {stores.map((store) => (
+        <ListRow
+          key={store.id}
+          accessible
+          title={
+            <>
+              {store.name}
+              {store.id === defaultStoreId && (
+                <AppText variant="caption" weight="bold" color="accentText">
+                  {'  My store'}
+                </AppText>
+              )}
+            </>
+          }
+          subtitle={formatStoreSummary(store, now)}
+          trailing={<StockBadge stock={findStockLevel(inventory, store.id)} cached={cached} />}
+          onPress={onSelect && (() => onSelect(store))}
+          style={styles.row}
+        />
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ row: { minHeight: 63 } });

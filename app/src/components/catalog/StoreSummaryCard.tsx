@@ -1,0 +1,43 @@
+import type { ReactElement, ReactNode } from 'react';
+import { AppText } from '../display/AppText';
+import { IconTile } from '../display/IconTile';
+import { useCurrentMinute } from '../hooks/useCurrentMinute';
+import { Button } from '../input/Button';
+import { Divider } from '../layout/Divider';
+import { HeroCard } from '../layout/HeroCard';
+import { Row } from '../layout/Row';
+import { Stack } from '../layout/Stack';
+import { formatStoreSummary, type ListedStore } from './formatStoreSummary';
+
+interface StoreSummaryCardProps {
+  store: ListedStore;
+  /** Defaults to the store's name. */
+  title?: string;
+  /** Adds the Change button. */
+  onChange?: () => void;
+  /** Shown under a divider, such as the availability of an order's items. */
+  children?: ReactNode;
+}
+
+export function StoreSummaryCard({
+  store,
+  title = store.name,
+  onChange,
+  children,
+}: StoreSummaryCardProps): ReactElement {
+  const now = useCurrentMinute();
+  return (
+    <HeroCard gap="md">
+      <Row gap="md">
+        <IconTile icon="storefront" size={48} />
+        <Stack flex gap="none">
+          <AppText variant="heading">{title}</AppText>
+          <AppText variant="bodySmall">{formatStoreSummary(store, now)}</AppText>
+        </Stack>
+        {onChange && <Button variant="text" label="Change" aria-label="Change store" onPress={onChange} />}
+      </Row>
+      {!!children && <Divider />}
+      {children}
+    </HeroCard>
+  );
+}

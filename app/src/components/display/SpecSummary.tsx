@@ -1,0 +1,41 @@
+import { Fragment, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { BORDER_WIDTH, SPACING } from '../../constants/theme';
+import { createStyleHook } from '../../context/ThemeProvider';
+import { Card } from '../layout/Card';
+import { AppText } from './AppText';
+
+interface SpecSummaryProps {
+  /** Two to four short values. */
+  items: readonly { value: string; label: string }[];
+  align?: 'left' | 'center';
+}
+
+/** A strip of key figures, on the page or on a hero surface. */
+export function SpecSummary({ items, align = 'left' }: SpecSummaryProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Card gap={align === 'left' ? 'md' : 'xs'} padding="sm" style={styles.strip}>
+      {items.map(({ value, label }, index) => (
+        <Fragment key={index}>
+          {index > 0 && <View style={styles.divider} />}
+          <View accessible style={[styles.item, index === 0 && align === 'left' && styles.firstItem]}>
+            <AppText variant="bodyStrong" align={align}>
+              {value}
+            </AppText>
+            <AppText variant="caption" align={align}>
+              {label}
+            </AppText>
+          </View>
+        </Fragment>
+      ))}
+    </Card>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  strip: { flexDirection: 'row' },
+  item: { flexGrow: 1, flexShrink: 1 },
+  firstItem: { paddingLeft: SPACING.xxs },
+  divider: { width: BORDER_WIDTH.thin, backgroundColor: colors.divider },
+}));

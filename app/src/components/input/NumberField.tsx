@@ -1,0 +1,132 @@
+import { round } from 'es-toolkit';
+import { useId, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { BORDER_WIDTH, CONTROL_HEIGHT, SPACING, TYPOGRAPHY } from '../../constants/theme';
+import { AppText } from '../display/AppText';
+import { useInputFocus } from '../hooks/useInputFocus';
+import { Row } from '../layout/Row';
+import { Stack } from '../layout/Stack';
+import { BaseInput } from './BaseInput';
+import { FieldMessage } from './FieldMessage';
+import { NumberFieldKeys } from './NumberFieldKeys';
+import { isInvalidNumberText, parseNumberText } from './numberText';
+import type { TextFieldProps } from './TextField';
+import { useFieldStyle } from './useFieldStyle';
+
+interface NumberFieldProps extends Omit<TextFieldProps, 'showCounter' | 'trailing' | 'multiline'> {
+  /** The typed text. Convert it with `parseNumberText`. */
+  value: string;
+  onChangeText: (text: string) => void;
+  unit?: string;
+  /** Adds the ± key, since decimal keypads have no minus sign. */
+  signed?: boolean;
+  /** Adds − and + keys that change the value by this amount. */
+  step?: number;
+  /** Uses the digits-only keypad and reads a comma as a thousands separator instead of a decimal point. */
+  integer?: boolean;
+}
+
+const MAX_TEXT_LENGTH = 12;
+const STEP_PRECISION = 6;
+const MAX_FONT_SCALE = 1.4;
+
+export function NumberField({
+  label,
+  value,
+  onChangeText,
+  unit,
+  signed,
+  step,
+  integer,
+  error,
+  hint,
+  style,
+  ...inputProps
+}: NumberFieldProps): ReactElement {
+  const messageId = useId();
+  const { isFocused, focusHandlers } = useInputFocus(inputProps);
+  const errorMessage = error ?? (isInvalidNumberText(value) ? 'Enter a number' : undefined);
+  const fieldStyle = useFieldStyle({ isFocused, error: errorMessage });
+
+  function addToValue(increment: number): void {
+    const sum = round((parseNumberText(value) ?? 0) + increment, STEP_PRECISION);
+    onChangeText(String(signed ? sum : Math.max(0, sum)));
+  }
+
+  function toggleSign(): void {
+    onChangeText(value.startsWith('-') ? value.slice(1) : `-${value}`);
+  }
+
+  return (
+    <View style={style}>
+      <Row gap="none" style={fieldStyle}>
+        <Stack flex gap="none">
+          <AppText aria-hidden variant="bodySmall" style={styles.label}>
+            {label}
+          </AppText>
+          {/* An invisible copy of the value positions the unit directly after it. */}
+          <Row aria-hidden gap="xs" align="baseline" style={styles.unitRow}>
+            <AppText
+              variant="title"
+              tabular
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              style={styles.spacer}
+            >
+              {value || inputProps.placeholder || '\u200A'}
+            </AppText>
+            <AppText
+              variant="bodyStrong"
+              color="textSecondary"
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              style={styles.unit}
+            >
+              {unit}
+            </AppText>
+          </Row>
+          <BaseInput
+            aria-label={unit ? `${label}, ${unit}` : label}
+            aria-invalid={!!errorMessage}
+            aria-describedby={errorMessage || hint ? messageId : undefined}
+            inputMode={integer ? 'numeric' : 'decimal'}
+            autoComplete="off"
+            maxLength={MAX_TEXT_LENGTH}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            {...inputProps}
+            {...focusHandlers}
+            value={value}
+            onChangeText={(text) => onChangeText(text.trim().replaceAll(',', integer ? '' : '.'))}
+            style={styles.input}
+          />
+        </Stack>
+        <NumberFieldKeys
+          label={label}
+          step={step}
+          onStep={addToValue}
+          onToggleSign={signed ? toggleSign : undefined}
+        />
+      </Row>
+      <FieldMessage id={messageId} error={errorMessage} hint={hint} />
+    </View>
+  );
+}
+
+const VERTICAL_PADDING = 10;
+const LABEL_HEIGHT = VERTICAL_PADDING + TYPOGRAPHY.bodySmall.lineHeight;
+
+const styles = StyleSheet.create({
+  label: { paddingTop: VERTICAL_PADDING, paddingLeft: SPACING.md },
+  unitRow: { position: 'absolute', left: SPACING.md, right: 0, bottom: VERTICAL_PADDING, overflow: 'hidden' },
+  spacer: { flexShrink: 0, opacity: 0 },
+  unit: { flexShrink: 0 },
+  // The input extends over the label, so that the whole field is its touch target.
+  input: {
+    ...TYPOGRAPHY.title,
+    fontVariant: ['tabular-nums'],
+    minHeight: CONTROL_HEIGHT.large - 2 * BORDER_WIDTH.regular,
+    marginTop: -LABEL_HEIGHT,
+    paddingTop: LABEL_HEIGHT,
+    paddingBottom: VERTICAL_PADDING,
+    paddingLeft: SPACING.md,
+  },
+});

@@ -1,0 +1,100 @@
+import { useImperativeHandle, useRef, type ReactElement } from 'react';
+import { StyleSheet, type TextInput } from 'react-native';
+import {
+  BORDER_WIDTH,
+  CONTROL_HEIGHT,
+  FONT_FAMILY,
+  RADIUS,
+  SPACING,
+  TYPOGRAPHY,
+} from '../../constants/theme';
+import { Icon } from '../display/Icon';
+import { useInputFocus } from '../hooks/useInputFocus';
+import { Row } from '../layout/Row';
+import { BaseInput, type BaseInputProps } from './BaseInput';
+import { Button } from './Button';
+import { IconButton } from './IconButton';
+import { useFieldStyle } from './useFieldStyle';
+
+interface SearchFieldProps extends Omit<BaseInputProps, 'style'> {
+  /** The accessible name, and the default `placeholder`. */
+  label: string;
+  value: string;
+  onChangeText: (text: string) => void;
+  /** Adds the Scan button. */
+  onScan?: () => void;
+  /** `large` is for a screen whose main task is to enter a model or serial number. */
+  size?: 'medium' | 'large';
+}
+
+/** Longer text does not fit a phone at the large font size. */
+const MAX_LARGE_TEXT_LENGTH = 10;
+
+export function SearchField({
+  label,
+  onScan,
+  size = 'medium',
+  ref,
+  ...inputProps
+}: SearchFieldProps): ReactElement {
+  const inputRef = useRef<TextInput>(null);
+  useImperativeHandle<TextInput | null, TextInput | null>(ref, () => inputRef.current);
+  const { isFocused, focusHandlers } = useInputFocus(inputProps);
+  const fieldStyle = useFieldStyle({ isFocused });
+  const isLarge = size === 'large';
+  const hasText = inputProps.value !== '';
+  const hasLargeText = isLarge && inputProps.value.length <= MAX_LARGE_TEXT_LENGTH;
+
+  function clearText(): void {
+    inputProps.onChangeText('');
+    inputRef.current?.focus();
+  }
+
+  return (
+    <Row gap="none" style={[fieldStyle, styles.field, isLarge && styles.largeField]}>
+      <Row flex>
+        {!isLarge && <Icon name="search" color="textSecondary" />}
+        <BaseInput
+          ref={inputRef}
+          aria-label={label}
+          placeholder={label}
+          enterKeyHint="search"
+          autoCapitalize={isLarge ? 'characters' : 'none'}
+          autoComplete="off"
+          autoCorrect={false}
+          spellCheck={false}
+          {...inputProps}
+          {...focusHandlers}
+          style={[styles.input, hasText && (hasLargeText ? styles.large : styles.medium)]}
+        />
+      </Row>
+      {hasText && <IconButton icon="cancel" label="Clear" color="textSecondary" onPress={clearText} />}
+      {onScan && hasLargeText && (
+        <Button
+          variant="filled"
+          size="small"
+          icon="qr-code-scanner"
+          label="Scan"
+          onPress={onScan}
+          style={styles.scan}
+        />
+      )}
+      {onScan && !hasLargeText && (
+        <IconButton variant="filled" icon="qr-code-scanner" label="Scan" onPress={onScan} />
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: {
+    minHeight: CONTROL_HEIGHT.medium,
+    paddingLeft: SPACING.md,
+    paddingRight: SPACING.xs - BORDER_WIDTH.regular,
+  },
+  largeField: { minHeight: 64, paddingRight: SPACING.sm - BORDER_WIDTH.regular },
+  input: { flex: 1, minHeight: CONTROL_HEIGHT.medium - 2 * BORDER_WIDTH.regular },
+  medium: { fontFamily: FONT_FAMILY.extraBold, fontSize: TYPOGRAPHY.heading.fontSize },
+  large: { fontFamily: FONT_FAMILY.extraBold, fontSize: TYPOGRAPHY.title.fontSize },
+  scan: { borderRadius: RADIUS.inner },
+});

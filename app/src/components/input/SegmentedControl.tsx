@@ -1,0 +1,99 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { BORDER_WIDTH, CONTROL_HEIGHT, RADIUS, SPACING } from '../../constants/theme';
+import { createStyleHook } from '../../context/ThemeProvider';
+import { AppText } from '../display/AppText';
+import { Icon } from '../display/Icon';
+import { Row } from '../layout/Row';
+import type { ChoiceProps, OptionValue } from './options';
+import { Touchable } from './Touchable';
+
+/** Segments have equal widths, unless an option has a `count`: they then take their content widths. */
+export function SegmentedControl<Value extends OptionValue>({
+  label,
+  options,
+  value,
+  onChange,
+}: ChoiceProps<Value>): ReactElement {
+  const styles = useStyles();
+  const hasCounts = options.some((option) => option.count !== undefined);
+  return (
+    <Row
+      role="radiogroup"
+      aria-label={label}
+      gap="none"
+      align="stretch"
+      wrap={hasCounts}
+      style={styles.control}
+    >
+      <View style={[StyleSheet.absoluteFill, styles.track]} />
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        const color = isSelected ? 'onSelected' : 'textSupporting';
+        return (
+          <Touchable
+            key={String(option.value)}
+            role="radio"
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+            style={[styles.segment, hasCounts ? styles.contentWidth : styles.equalWidth]}
+          >
+            <Row
+              collapsable={false}
+              justify="center"
+              style={[styles.thumb, isSelected && styles.selectedThumb]}
+            >
+              {option.icon && <Icon name={option.icon} size={18} color={color} />}
+              <AppText variant="bodyStrong" color={color} align="center" maxFontSizeMultiplier={1.3}>
+                {option.label}
+              </AppText>
+              {option.count !== undefined && (
+                <View style={[styles.count, isSelected && styles.selectedCount]}>
+                  <AppText
+                    variant="caption"
+                    weight="extraBold"
+                    color="textHeading"
+                    maxFontSizeMultiplier={1.3}
+                  >
+                    {option.count}
+                  </AppText>
+                </View>
+              )}
+            </Row>
+          </Touchable>
+        );
+      })}
+    </Row>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  control: { paddingHorizontal: SPACING.xs },
+  // The border is a separate layer, so that each segment spans the control's full height.
+  track: {
+    borderRadius: RADIUS.card,
+    borderWidth: BORDER_WIDTH.regular,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  segment: {
+    minHeight: CONTROL_HEIGHT.small,
+    minWidth: CONTROL_HEIGHT.small,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADIUS.card,
+    outlineOffset: 1,
+  },
+  contentWidth: { flexGrow: 1 },
+  equalWidth: { flex: 1 },
+  thumb: { flexGrow: 1, gap: 5, paddingHorizontal: SPACING.xs, borderRadius: RADIUS.inner },
+  selectedThumb: { backgroundColor: colors.selected },
+  count: {
+    minWidth: 18,
+    alignItems: 'center',
+    paddingVertical: 1,
+    paddingHorizontal: SPACING.xs,
+    borderRadius: RADIUS.full,
+    backgroundColor: colors.surfaceInset,
+  },
+  selectedCount: { backgroundColor: colors.onSelected },
+}));

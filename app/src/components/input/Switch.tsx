@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { RADIUS, SPACING } from '../../constants/theme';
+import { createStyleHook } from '../../context/ThemeProvider';
+import { Icon } from '../display/Icon';
+import { ListRow, type ListRowProps } from '../layout/ListRow';
+import type { ToggleProps } from './Checkbox';
+
+/** A `ListRow` that is one switch as a whole; the platform switch is smaller than the minimum touch target. */
+export function Switch({
+  label,
+  description,
+  value,
+  onChange,
+  ...rowProps
+}: ToggleProps & Pick<ListRowProps, 'icon'>): ReactElement {
+  const styles = useStyles();
+  return (
+    <ListRow
+      {...rowProps}
+      role="switch"
+      aria-checked={value}
+      title={label}
+      subtitle={description}
+      chevron={false}
+      onPress={() => onChange(!value)}
+      trailing={
+        <View style={[styles.track, value && styles.checkedTrack]}>
+          <View style={styles.thumb}>{value && <Icon name="check" size={16} color="selected" />}</View>
+        </View>
+      }
+    />
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  track: { width: 52, padding: SPACING.xs, borderRadius: RADIUS.full, backgroundColor: colors.controlBorder },
+  checkedTrack: { alignItems: 'flex-end', backgroundColor: colors.selected },
+  thumb: {
+    width: 24,
+    height: 24,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.full,
+    backgroundColor: colors.onSelected,
+  },
+}));
