@@ -1,0 +1,48 @@
+import { noop } from 'es-toolkit';
+import type pg from 'pg';
+import { adminSettingsSchema, parseSettings } from '../config/settings';
+import { createDatabase, createPool, type Database } from '../database/connection';
+import { listPendingMigrations } from '../database/migrator';
+
+export interface AdminContext {
+  pool: pg.Pool;
+  database: Database;
+  filesDirectory: string;
+}
+
+type AdminTask = (context: AdminContext) => Promise<void>;
+
+async function assertReachable(pool: pg.Pool): Promise<void> {
+  try {
+    (await pool.connect()).release();
+  } catch (error) {
+    const { message, code } = error as NodeJS.ErrnoException;
+    throw new Error(`Cannot connect to PostgreSQL: ${message || code}. Check DATABASE_URL.`, {
+      cause: error,
+    });
+  }
+}
+
+/** Runs `task` on the database that DATABASE_URL names, whatever its migration state. */
+export async function runConnected(task: AdminTask): Promise<void> {
+  const settings = parseSettings(adminSettingsSchema, process.env);
+  // A lost connection also rejects the query that uses it, which reports the error.
+  const pool = createPool(settings.DATABASE_URL, noop);
+  try {
+    await assertReachable(pool);
+    await task({ pool, database: createDatabase(pool), filesDirectory: settings.FILES_DIRECTORY });
+  } finally {
+    await pool.end();
+  }
+}
+
+/** Runs `task`, unless a migration is pending. */
+export function runAdminTask(task: AdminTask): Promise<void> {
+  return runConnected(async (context) => {
+    const pendingMigrations = await listPendingMigrations(context.pool);
+    if (pendingMigrations.length > 0) {
+      throw new Error(`Pending migrations: ${pendingMigrations.join(', ')}. Run "npm run admin -- migrate".`);
+    }
+    await task(context);
+  });
+}

@@ -1,0 +1,23 @@
+import { Command } from 'commander';
+import { addAccessCommands } from './admin/accessCommands';
+import { addImportCommands } from './admin/importCommands';
+import { addMigrateCommand } from './admin/migrateCommand';
+import { addStatusCommand } from './admin/statusCommand';
+import { printError } from './admin/terminal';
+import { addWithdrawalCommands } from './admin/withdrawalCommands';
+
+const program = new Command('admin')
+  .description('Loads and maintains the data of a Coilside server. It needs DATABASE_URL.')
+  .configureOutput({ outputError: (message) => printError(message.trimEnd()) });
+addMigrateCommand(program);
+addImportCommands(program);
+addStatusCommand(program);
+addAccessCommands(program);
+addWithdrawalCommands(program);
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  printError(error instanceof Error ? error.message : String(error));
+  process.exitCode = 1;
+}

@@ -1,0 +1,52 @@
+import { createNumberParser } from '../parsers/numbers';
+import { parseAccountNo, parseEmail } from '../parsers/text';
+import { buildParentRowsSql, rejectParentConflicts } from '../staging/duplicates';
+import { countChanges, hasField, mergeRows } from '../staging/mergeRows';
+import type { Importer, ImportRun } from '../types';
+import { createTextColumn } from './sharedColumns';
+
+const ACCOUNT_FIELDS = ['name', 'discount_percent'];
+
+/** Makes the listed contacts the only ones of their accounts, and returns the number that it removed. */
+async function replaceContacts(run: ImportRun): Promise<number | null> {
+  // The contact of a skipped row is still listed, and so keeps any access.
+  const { rowCount } = await run.client.query(`
+    DELETE FROM account_contacts stored USING accounts
+    WHERE accounts.id = account_id AND account_no IN (SELECT account_no FROM staged_rows)
+      AND NOT EXISTS (SELECT FROM (TABLE staged_rows UNION ALL TABLE invalid_rows) listed
+        WHERE listed.account_no = accounts.account_no AND listed.email = stored.email)`);
+  await mergeRows(run, {
+    table: 'account_contacts',
+    keyFields: ['email', 'account_id'],
+    valueFields: [],
+    sourceSql: `SELECT line, email, id AS account_id FROM staged_rows JOIN accounts USING (account_no)
+      WHERE email IS NOT NULL`,
+  });
+  return rowCount;
+}
+
+export const accountsImporter: Importer = {
+  columns: {
+    account_no: { type: 'text', parse: parseAccountNo },
+    name: createTextColumn(200),
+    contact_email: { field: 'email', type: 'text', parse: parseEmail, optional: true },
+    discount_percent: {
+      type: 'numeric',
+      parse: createNumberParser({ min: 0, max: 100, unit: /%$/ }),
+      optional: true,
+    },
+  },
+  key: { account_no: 'account_no', contact_email: 'email' },
+  tables: ['accounts', 'account_contacts'],
+  validateRows: (run) => rejectParentConflicts(run, 'account_no', ACCOUNT_FIELDS),
+  async writeRows(run) {
+    await mergeRows(run, {
+      table: 'accounts',
+      keyFields: ['account_no'],
+      valueFields: ACCOUNT_FIELDS,
+      sourceSql: `SELECT line, account_no, name, round(coalesce(discount_percent, 0), 3) AS discount_percent
+        FROM (${buildParentRowsSql('account_no', ACCOUNT_FIELDS)}) account_rows`,
+    });
+    return countChanges(run, hasField(run, 'email') ? await replaceContacts(run) : 0);
+  },
+};

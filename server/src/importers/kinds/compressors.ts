@@ -1,0 +1,104 @@
+import { difference } from 'es-toolkit';
+import { buildParentRowsSql, rejectParentConflicts } from '../staging/duplicates';
+import { rejectRows } from '../staging/invalidRows';
+import { buildKeyCondition, countChanges, hasField, mergeRows, recordChanges } from '../staging/mergeRows';
+import { adoptStoredCase } from '../staging/references';
+import type { Importer, ImportRun } from '../types';
+import { COMPRESSOR_COLUMNS } from './compressorColumns';
+
+const RATING_KEY_FIELDS = ['refrigerant', 'application', 'evaporating_temp_f', 'condensing_temp_f'];
+const RATING_VALUE_FIELDS = ['capacity_btuh', 'data_source'];
+/** The fields of `compressors`, which every rating row of a part repeats. */
+const COMPRESSOR_FIELDS = difference(
+  Object.entries(COMPRESSOR_COLUMNS).map(([name, column]) => column.field ?? name),
+  ['part_no', 'brand', ...RATING_KEY_FIELDS, ...RATING_VALUE_FIELDS],
+);
+const PARTS_SQL = buildParentRowsSql('part_no', ['brand', ...COMPRESSOR_FIELDS]);
+const RATINGS_SQL =
+  'SELECT staged_rows.*, products.id AS product_id FROM staged_rows JOIN products USING (part_no)';
+
+/** Describes the row of `products`: "Scroll compressor ZP31K5E-PFV, R-410A, 208-230 V, 1-phase". */
+const DESCRIPTION_SQL = `(
+  SELECT concat_ws(', ',
+    coalesce(upper(left(type, 1)) || replace(substr(type, 2), '_', '-') || ' compressor ', 'Compressor ') || model,
+    (SELECT string_agg(DISTINCT refrigerant, ' / ') FROM compressor_ratings WHERE product_id = products.id),
+    voltage || ' V', phase || '-phase')
+  FROM compressors WHERE product_id = products.id)`;
+
+/** Gives all rows of a part one spelling: that of the stored product that it means, else that of its first row. */
+async function unifyPartNumbers({ client }: ImportRun): Promise<void> {
+  await adoptStoredCase(client, 'products', 'part_no');
+  await client.query(`
+    UPDATE staged_rows SET part_no = spelling FROM (
+      SELECT line, coalesce(
+        (SELECT min(part_no) FROM products WHERE part_key = normalize_key(staged_rows.part_no) HAVING count(*) = 1),
+        first_value(part_no) OVER (PARTITION BY upper(part_no) ORDER BY line)) AS spelling
+      FROM staged_rows
+    ) spellings WHERE spellings.line = staged_rows.line AND part_no <> spelling`);
+}
+
+async function writeProducts(run: ImportRun): Promise<void> {
+  await recordChanges(
+    run,
+    'changed',
+    `UPDATE products SET kind = 'compressor', brand = parts.brand FROM (${PARTS_SQL}) parts
+    WHERE products.part_no = parts.part_no AND (kind <> 'compressor' OR products.brand <> parts.brand) RETURNING line`,
+  );
+  await run.client.query(`
+    INSERT INTO products (kind, part_no, brand, description)
+    SELECT 'compressor', part_no, brand, '' FROM (${PARTS_SQL}) parts
+    WHERE NOT EXISTS (SELECT FROM products WHERE part_no = parts.part_no) ORDER BY line`);
+}
+
+/** Makes the staged ratings the only ones of their parts, and returns the number that it deleted. */
+async function replaceRatings(run: ImportRun): Promise<number | null> {
+  // A rating is recognized by the key columns that the file has, so an absent column keeps its values.
+  const nullableKeyFields = RATING_KEY_FIELDS.filter((field) => hasField(run, field));
+  const target = { keyFields: ['product_id'], nullableKeyFields };
+  const { rowCount } = await run.client.query(`
+    DELETE FROM compressor_ratings stored USING products
+    WHERE products.id = stored.product_id AND part_no IN (SELECT part_no FROM staged_rows)
+      AND NOT EXISTS (SELECT FROM invalid_rows WHERE normalize_key(part_no) = products.part_key)
+      AND NOT EXISTS (SELECT FROM (${RATINGS_SQL}) source WHERE ${buildKeyCondition(target)})`);
+  await mergeRows(run, {
+    ...target,
+    table: 'compressor_ratings',
+    valueFields: RATING_VALUE_FIELDS,
+    sourceSql: RATINGS_SQL,
+  });
+  return rowCount;
+}
+
+export const compressorsImporter: Importer = {
+  columns: COMPRESSOR_COLUMNS,
+  key: Object.fromEntries(['part_no', ...RATING_KEY_FIELDS].map((field) => [field, field])),
+  tables: ['products', 'compressors', 'compressor_ratings'],
+  prepareRows: unifyPartNumbers,
+  async validateRows(run) {
+    await rejectRows(
+      run.client,
+      `SELECT line, 'part_no', part_no, 'is an equipment model in the catalog, not a compressor'
+      FROM staged_rows JOIN products USING (part_no) WHERE kind = 'model'`,
+    );
+    await rejectParentConflicts(run, 'part_no', ['brand', ...COMPRESSOR_FIELDS]);
+  },
+  async writeRows(run) {
+    await writeProducts(run);
+    // A generated description follows the data; one from a products file is never replaced.
+    await run.client.query(`
+      CREATE TEMP TABLE described_products ON COMMIT DROP AS SELECT id FROM products
+      WHERE kind = 'compressor' AND part_no IN (SELECT part_no FROM staged_rows)
+        AND (description = '' OR description = ${DESCRIPTION_SQL})`);
+    await mergeRows(run, {
+      table: 'compressors',
+      keyFields: ['product_id'],
+      valueFields: COMPRESSOR_FIELDS,
+      sourceSql: `SELECT parts.*, products.id AS product_id FROM (${PARTS_SQL}) parts JOIN products USING (part_no)`,
+    });
+    const removedCount = await replaceRatings(run);
+    await run.client.query(`
+      UPDATE products SET description = ${DESCRIPTION_SQL}
+      WHERE id = ANY(ARRAY(TABLE described_products)) AND description <> ${DESCRIPTION_SQL}`);
+    return countChanges(run, removedCount);
+  },
+};

@@ -1,0 +1,128 @@
+import { formatCount, ImportError } from '../errors';
+import { createNumberParser } from '../parsers/numbers';
+import type { ChangeCounts, Importer, ImportRun } from '../types';
+import { createProductColumn, STORE_COLUMN } from './sharedColumns';
+
+const MAX_ZEROED_PERCENT = 30;
+const MAX_CLOCK_SKEW_MS = 5 * 60_000;
+
+const parseCount = createNumberParser({ min: -1e9, max: 1e9, integer: true, unit: /(ea|each|pcs?)\.?$/i });
+
+/** A count time in the future would block every import until then, so the result is never later than now. */
+function getCountTime({ options: { asOf }, fileModifiedAt }: ImportRun): Date {
+  if (asOf && asOf.getTime() > Date.now() + MAX_CLOCK_SKEW_MS) {
+    throw new ImportError(`--as-of must not be in the future, received ${asOf.toISOString()}.`);
+  }
+  return new Date(Math.min((asOf ?? fileModifiedAt).getTime(), Date.now()));
+}
+
+async function assertNotOutdated({ client }: ImportRun, storeIds: string[], countedAt: Date): Promise<void> {
+  const { rows } = await client.query<{ code: string; storedAt: string }>(
+    `SELECT code, counted_at AS "storedAt" FROM stock_snapshots JOIN stores ON id = store_id
+    WHERE store_id = ANY($1) AND counted_at > $2 ORDER BY code`,
+    [storeIds, countedAt],
+  );
+  if (rows.length === 0) return;
+  throw new ImportError(
+    `The file's count of ${countedAt.toISOString()} is older than the stored one. If that time is wrong, set it with --as-of.`,
+    rows.map(({ code, storedAt }) => ({ message: `store ${code} was counted at ${storedAt}` })),
+  );
+}
+
+/** Fills `stock_changes` with the rows to write. A null `line` marks a stored row that a snapshot lacks. */
+async function compareStock(run: ImportRun, storeIds: string[], countedAt: Date): Promise<void> {
+  const { client, options } = run;
+  // A partial file also confirms the counts that it leaves unchanged, so it writes their time.
+  await client.query(
+    `CREATE TEMP TABLE stock_changes ON COMMIT DROP AS
+    SELECT line, product_id, store_id, coalesce(staged_rows.on_hand, 0) AS on_hand,
+      stored.on_hand AS stored_on_hand, stored.counted_at AS stored_counted_at
+    FROM staged_rows ${options.partial ? 'LEFT' : 'FULL'} JOIN (SELECT * FROM inventory WHERE store_id = ANY($1)) stored
+      USING (product_id, store_id)
+    ${options.partial ? '' : 'WHERE stored.on_hand IS DISTINCT FROM coalesce(staged_rows.on_hand, 0)'}`,
+    [storeIds],
+  );
+  await client.query(`
+    DELETE FROM stock_changes changes USING invalid_rows
+    WHERE changes.line IS NULL AND (changes.product_id, changes.store_id) = (invalid_rows.product_id, invalid_rows.store_id)`);
+  const { rowCount } = await client.query('DELETE FROM stock_changes WHERE stored_counted_at > $1', [
+    countedAt,
+  ]);
+  if (rowCount)
+    run.addWarning({ message: `Kept ${formatCount(rowCount, 'stored count')} newer than the file.` });
+}
+
+async function assertNotTruncated({ client }: ImportRun): Promise<void> {
+  const { rows } = await client.query<{ code: string; zeroed: number; stocked: number }>(`
+    SELECT code, zeroed::integer, stocked::integer
+    FROM (SELECT store_id, count(*) AS zeroed FROM stock_changes WHERE on_hand = 0 AND stored_on_hand > 0 GROUP BY 1) changes
+    JOIN (SELECT store_id, count(*) AS stocked FROM inventory WHERE on_hand > 0 GROUP BY 1) stock USING (store_id)
+    JOIN stores ON id = store_id WHERE zeroed * 100 > stocked * ${MAX_ZEROED_PERCENT} ORDER BY code`);
+  if (rows.length === 0) return;
+  throw new ImportError(
+    `The file is probably truncated: it would zero more than ${MAX_ZEROED_PERCENT}% of a store's stocked rows. ` +
+      'Pass --partial if it lists only changes, or --force if it is right.',
+    rows.map(({ code, zeroed, stocked }) => ({
+      message: `store ${code}: ${zeroed.toLocaleString('en-US')} of ${formatCount(stocked, 'stocked row')}`,
+    })),
+  );
+}
+
+async function writeStockChanges(
+  { client, options }: ImportRun,
+  storeIds: string[],
+  countedAt: Date,
+): Promise<void> {
+  const rowCountedAt = options.partial ? countedAt : null;
+  await client.query(
+    `UPDATE inventory SET on_hand = changes.on_hand, counted_at = $1 FROM stock_changes changes
+    WHERE (inventory.product_id, inventory.store_id) = (changes.product_id, changes.store_id) AND stored_on_hand IS NOT NULL
+      AND (stored_on_hand, stored_counted_at) IS DISTINCT FROM (changes.on_hand, $1)`,
+    [rowCountedAt],
+  );
+  await client.query(
+    `INSERT INTO inventory (product_id, store_id, on_hand, counted_at)
+    SELECT product_id, store_id, on_hand, $1::timestamptz FROM stock_changes WHERE stored_on_hand IS NULL ORDER BY 1, 2`,
+    [rowCountedAt],
+  );
+  if (options.partial) return;
+  await client.query(
+    `INSERT INTO stock_snapshots (store_id, counted_at) SELECT unnest($1::bigint[]), $2
+    ON CONFLICT (store_id) DO UPDATE SET counted_at = excluded.counted_at`,
+    [storeIds, countedAt],
+  );
+}
+
+async function countStockChanges({ client }: ImportRun): Promise<ChangeCounts> {
+  const { rows } = await client.query<ChangeCounts>(`
+    SELECT count(*) FILTER (WHERE stored_on_hand IS NULL)::integer AS "addedCount",
+      count(line) FILTER (WHERE stored_on_hand <> on_hand)::integer AS "changedCount",
+      count(*) FILTER (WHERE line IS NULL)::integer AS "removedCount"
+    FROM stock_changes`);
+  return rows[0] ?? { addedCount: 0, changedCount: 0, removedCount: 0 };
+}
+
+export const inventoryImporter: Importer = {
+  columns: {
+    part_no: createProductColumn('product_id'),
+    store_code: STORE_COLUMN,
+    on_hand: {
+      type: 'integer',
+      parse: (text, context, cell) => Math.max(0, parseCount(text, context, cell)),
+    },
+  },
+  key: { part_no: 'product_id', store_code: 'store_id' },
+  references: ['products', 'stores'],
+  tables: ['inventory'],
+  async writeRows(run) {
+    const { client, options } = run;
+    const countedAt = getCountTime(run);
+    const stores = await client.query<{ id: string }>('SELECT DISTINCT store_id AS id FROM staged_rows');
+    const storeIds = stores.rows.map((store) => store.id);
+    await assertNotOutdated(run, storeIds, countedAt);
+    await compareStock(run, storeIds, countedAt);
+    if (!options.partial && !options.force) await assertNotTruncated(run);
+    if (!options.dryRun) await writeStockChanges(run, storeIds, countedAt);
+    return countStockChanges(run);
+  },
+};

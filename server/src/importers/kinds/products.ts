@@ -1,0 +1,91 @@
+import { productKindSchema } from '@coilside/domain';
+import { parseUpc } from '../parsers/codes';
+import { createKeywordParser } from '../parsers/keywords';
+import { createTextParser, parseCode } from '../parsers/text';
+import { countChanges, mergeRows } from '../staging/mergeRows';
+import { adoptStoredCase } from '../staging/references';
+import type { CellParser, Importer, ImportRun } from '../types';
+import { createMoneyColumn, createTextColumn, FLAG_COLUMN } from './sharedColumns';
+import { resolveSuccessors, writeSuccessors } from './supersession';
+
+const SPEC_PREFIX = 'spec:';
+
+const parseCategoryText = createTextParser(100);
+const parseCategory: CellParser<string | null> = (...cell) =>
+  parseCategoryText(...cell)
+    .normalize('NFKC')
+    .toLowerCase()
+    .match(/[\p{L}\p{N}]+/gu)
+    ?.join('_') ?? null;
+
+function writeProducts(run: ImportRun): Promise<void> {
+  const specColumns = run.columns.filter((column) => column.name.startsWith(SPEC_PREFIX));
+  const specNames = specColumns.map((column) => column.name.slice(SPEC_PREFIX.length));
+  return mergeRows(run, {
+    table: 'products',
+    keyFields: ['part_no'],
+    valueFields: [
+      'kind',
+      'brand',
+      'description',
+      'upc',
+      'list_price_cents',
+      'category',
+      'specs',
+      'discontinued',
+    ],
+    // A product with compressor data stays a compressor, and keeps its brand unless the file gives one.
+    // A stored spec stays unless the file has its column, in any letter case.
+    sourceSql: `
+      SELECT line, part_no, staged.description, staged.upc, staged.list_price_cents, staged.category, staged.discontinued,
+        CASE WHEN compressors.product_id IS NULL THEN staged.kind ELSE 'compressor' END AS kind,
+        CASE WHEN compressors.product_id IS NULL OR staged.brand <> '' THEN staged.brand ELSE products.brand END AS brand,
+        coalesce(products.specs - ARRAY(
+          SELECT name FROM jsonb_object_keys(products.specs) AS name WHERE lower(name) = ANY($2)), '{}')
+        || jsonb_strip_nulls(jsonb_object($1, ARRAY[${specColumns.map((column) => column.field).join(', ')}]::text[])) AS specs
+      FROM staged_rows staged LEFT JOIN products USING (part_no)
+      LEFT JOIN compressors ON compressors.product_id = products.id`,
+    values: [specNames, specNames.map((name) => name.toLowerCase())],
+  });
+}
+
+export const productsImporter: Importer = {
+  columns: {
+    part_no: { type: 'text', parse: parseCode },
+    kind: {
+      type: 'text',
+      parse: createKeywordParser(productKindSchema.options, {
+        part: ['parts'],
+        model: ['models', 'equipment'],
+        compressor: ['compressors'],
+      }),
+    },
+    brand: { ...createTextColumn(100), optional: true, emptyValue: '' },
+    description: createTextColumn(1000),
+    upc: { type: 'text', parse: parseUpc, optional: true },
+    list_price: { ...createMoneyColumn('list_price_cents'), optional: true },
+    category: { type: 'text', parse: parseCategory, optional: true },
+    superseded_by: { type: 'text', parse: parseCode, optional: true },
+    discontinued: FLAG_COLUMN,
+  },
+  createExtraColumn(header, cellIndex) {
+    const specName = /^spec ?: ?(\S.*)$/i.exec(
+      header
+        .normalize('NFC')
+        .replace(/[\s\p{Control}]+/gu, ' ')
+        .trim(),
+    )?.[1];
+    if (!specName) return undefined;
+    const name = SPEC_PREFIX + specName;
+    return { ...createTextColumn(500), optional: true, name, field: `spec_${cellIndex}`, cellIndex };
+  },
+  key: { part_no: 'upper(part_no)' },
+  tables: ['products'],
+  prepareRows: ({ client }) => adoptStoredCase(client, 'products', 'part_no'),
+  validateRows: resolveSuccessors,
+  async writeRows(run) {
+    await writeProducts(run);
+    await writeSuccessors(run);
+    return countChanges(run);
+  },
+};

@@ -1,0 +1,19 @@
+export const BYTES_PER_MB = 1024 * 1024;
+
+export const MAX_FILE_BYTES = 1024 * BYTES_PER_MB;
+export const MAX_ROW_COUNT = 20_000_000;
+export const MAX_COLUMN_COUNT = 300;
+export const MAX_ROW_LENGTH = 1_000_000;
+export const MAX_CELL_LENGTH = 4000;
+
+/** The uncompressed size of a worksheet, which is streamed. */
+export const MAX_WORKSHEET_BYTES = 512 * BYTES_PER_MB;
+/** The uncompressed size of any other part of a workbook, which is held in memory. */
+export const MAX_WORKBOOK_PART_BYTES = 64 * BYTES_PER_MB;
+export const MAX_WORKBOOK_PART_COUNT = 10_000;
+
+export const MAX_DOCUMENT_BYTES = 200 * BYTES_PER_MB;
+export const MAX_IMAGE_BYTES = 10 * BYTES_PER_MB;
+
+/** The number of invalid rows, and of warnings, that a result lists. */
+export const MAX_REPORTED_COUNT = 100;

@@ -1,0 +1,114 @@
+import { createHash, randomUUID } from 'node:crypto';
+import { createReadStream, createWriteStream, existsSync } from 'node:fs';
+import { mkdir, realpath, rename, rm, stat } from 'node:fs/promises';
+import { dirname, isAbsolute, join, posix, relative, resolve, sep, win32 } from 'node:path';
+import { pipeline } from 'node:stream/promises';
+import { fileTypeFromFile } from 'file-type';
+import { CellError, formatCount, formatMegabytes, ImportError, type ImportProblem } from '../errors';
+import type { ImportRun } from '../types';
+import { rejectLines } from './invalidRows';
+
+/** The files that the paths in one column may name. */
+export interface AttachmentRule {
+  column: string;
+  field: string;
+  /** The allowed types, by the extension that file-type reports. */
+  extensions: string[];
+  maxBytes: number;
+}
+
+interface Attachment {
+  realPath: string;
+  fileName: string;
+  sizeKb: number;
+}
+
+const MAX_PATH_LENGTH = 500;
+const OUTSIDE_DIRECTORY_MESSAGE = "must be a relative path that stays inside the imported file's directory";
+
+export function parseRelativePath(text: string): string {
+  const path = posix.normalize(text.replaceAll('\\', '/'));
+  if (win32.isAbsolute(path) || /^(\.\.(\/|$)|[a-z]+:\/)/i.test(path))
+    throw new CellError(OUTSIDE_DIRECTORY_MESSAGE);
+  if (path.length > MAX_PATH_LENGTH)
+    throw new CellError(`exceeds the limit of ${MAX_PATH_LENGTH} characters`);
+  return path;
+}
+
+async function hashFile(filePath: string): Promise<string> {
+  const hash = createHash('sha256');
+  await pipeline(createReadStream(filePath), hash);
+  return hash.digest('hex');
+}
+
+async function inspectFile(baseDirectory: string, path: string, rule: AttachmentRule): Promise<Attachment> {
+  const realPath = await realpath(resolve(baseDirectory, path)).catch(() => undefined);
+  if (!realPath) throw new CellError(`does not exist in ${baseDirectory}`);
+  const relativePath = relative(baseDirectory, realPath);
+  if (relativePath.split(sep)[0] === '..' || isAbsolute(relativePath))
+    throw new CellError(OUTSIDE_DIRECTORY_MESSAGE);
+  const file = await stat(realPath);
+  if (!file.isFile()) throw new CellError('is not a regular file');
+  if (file.size > rule.maxBytes)
+    throw new CellError(`exceeds the limit of ${formatMegabytes(rule.maxBytes)}`);
+  const { ext: extension = 'unknown' } = (await fileTypeFromFile(realPath)) ?? {};
+  if (!rule.extensions.includes(extension)) {
+    throw new CellError(`must be of type ${rule.extensions.join(', ')}, but its content is ${extension}`);
+  }
+  return {
+    realPath,
+    fileName: `${await hashFile(realPath)}.${extension}`,
+    sizeKb: Math.ceil(file.size / 1024),
+  };
+}
+
+/** Checks the file that each staged row names, and describes the valid ones in the table `attachments`. */
+export async function inspectAttachments(
+  { client, options }: ImportRun,
+  rule: AttachmentRule,
+): Promise<void> {
+  const baseDirectory = await realpath(dirname(options.filePath));
+  const { rows } = await client.query<{ line: number; path: string }>(
+    `SELECT line, ${rule.field} AS path FROM staged_rows WHERE ${rule.field} IS NOT NULL`,
+  );
+  const attachments: (Attachment & { line: number })[] = [];
+  const problems: ImportProblem[] = [];
+  for (const { line, path } of rows) {
+    try {
+      attachments.push({ line, ...(await inspectFile(baseDirectory, path, rule)) });
+    } catch (error) {
+      problems.push({ line, column: rule.column, value: path, message: (error as Error).message });
+    }
+    options.onProgress?.(`Checked ${formatCount(attachments.length + problems.length, 'file')}`);
+  }
+  await client.query(
+    `CREATE TEMP TABLE attachments (line, real_path, file_name, size_kb) ON COMMIT DROP AS
+    SELECT * FROM json_to_recordset($1) AS attachment (line integer, "realPath" text, "fileName" text, "sizeKb" integer)`,
+    [JSON.stringify(attachments)],
+  );
+  await rejectLines(client, problems);
+}
+
+/** Copies the files of the staged rows into `filesDirectory`. A file appears there whole or not at all. */
+export async function copyAttachments({ client, options }: ImportRun): Promise<void> {
+  if (options.dryRun) return;
+  const { rows } = await client.query<Omit<Attachment, 'sizeKb'>>(
+    'SELECT real_path AS "realPath", file_name AS "fileName" FROM attachments JOIN staged_rows USING (line)',
+  );
+  for (const [index, { realPath, fileName }] of rows.entries()) {
+    const targetPath = join(options.filesDirectory, fileName);
+    if (existsSync(targetPath)) continue;
+    await mkdir(options.filesDirectory, { recursive: true });
+    const temporaryPath = join(options.filesDirectory, `.${randomUUID()}.tmp`);
+    try {
+      await pipeline(createReadStream(realPath), createWriteStream(temporaryPath, { flush: true }));
+      if (!fileName.startsWith(await hashFile(temporaryPath))) {
+        throw new ImportError(`${realPath} changed during the import. Run the import again.`);
+      }
+      await rename(temporaryPath, targetPath);
+    } finally {
+      await rm(temporaryPath, { force: true });
+    }
+    options.onProgress?.(`Copied ${formatCount(index + 1, 'file')}`);
+  }
+}

@@ -1,0 +1,31 @@
+import type { ChangeCounts, ImportRun } from '../types';
+import { buildKeyCondition, countChanges, mergeRows, type MergeTarget } from './mergeRows';
+
+interface LinkTarget extends Pick<MergeTarget, 'table' | 'valueFields'> {
+  /** The first is the parent, whose unlisted rows the `replace` option removes. */
+  keyFields: [string, ...string[]];
+  /** The SQL expression of each key field that the table generates. */
+  generatedKeys?: Record<string, string>;
+}
+
+/** Writes rows that link a parent to a product. No order refers to them, so they can be deleted. */
+export async function writeLinkRows(run: ImportRun, target: LinkTarget): Promise<ChangeCounts> {
+  const { table, keyFields, generatedKeys = {} } = target;
+  const selectList = ['*', ...Object.entries(generatedKeys).map(([field, sql]) => `${sql} AS ${field}`)].join(
+    ', ',
+  );
+  const buildExistsSql = (rowsSql: string, fields: string[]): string =>
+    `EXISTS (SELECT FROM (SELECT ${selectList} FROM ${rowsSql}) source WHERE ${buildKeyCondition({ keyFields: fields })})`;
+  const removalCondition = run.options.replace
+    ? `${buildExistsSql('staged_rows', [keyFields[0]])}
+      AND NOT ${buildExistsSql('staged_rows WHERE NOT remove', keyFields)}
+      AND NOT ${buildExistsSql('invalid_rows', keyFields)}`
+    : buildExistsSql('staged_rows WHERE remove', keyFields);
+  const removed = await run.client.query(`DELETE FROM ${table} stored WHERE ${removalCondition}`);
+  await mergeRows(run, {
+    ...target,
+    generatedFields: Object.keys(generatedKeys),
+    sourceSql: `SELECT ${selectList} FROM staged_rows WHERE NOT remove`,
+  });
+  return countChanges(run, removed.rowCount);
+}

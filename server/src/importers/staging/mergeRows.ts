@@ -1,0 +1,88 @@
+import type { ChangeCounts, ImportRun } from '../types';
+
+export interface MergeTarget {
+  table: string;
+  keyFields: string[];
+  /** Further key fields, in which null equals null. */
+  nullableKeyFields?: string[];
+  /** A field whose column the file lacks is left out, so it keeps its stored value or gets its default. */
+  valueFields: string[];
+  /** Those of `keyFields` that the table generates. */
+  generatedFields?: string[];
+  /** Selects `line`, `keyFields` and `valueFields`. Defaults to the staged rows. */
+  sourceSql?: string;
+  values?: unknown[];
+  /** The rows are details of a staged row, so an insertion changes that row rather than adds one. */
+  isDetail?: boolean;
+}
+
+export function hasField({ columns }: ImportRun, field: string): boolean {
+  return !columns.some((column) => column.field === field && column.cellIndex < 0);
+}
+
+/** Runs `statement`, and records each `line` that it returns as added or as changed. */
+export async function recordChanges(
+  { client }: ImportRun,
+  change: 'added' | 'changed',
+  statement: string,
+  values?: unknown[],
+): Promise<void> {
+  await client.query(
+    `WITH written AS (${statement}) INSERT INTO row_changes SELECT line, ${change === 'added'} FROM written`,
+    values,
+  );
+}
+
+export function buildKeyCondition({
+  keyFields,
+  nullableKeyFields = [],
+}: Pick<MergeTarget, 'keyFields' | 'nullableKeyFields'>): string {
+  return [
+    ...keyFields.map((field) => `stored.${field} = source.${field}`),
+    ...nullableKeyFields.map((field) => `stored.${field} IS NOT DISTINCT FROM source.${field}`),
+  ].join(' AND ');
+}
+
+/** Updates the stored rows that differ and inserts the new ones. Unlike an upsert, it locks no other row. */
+export async function mergeRows(run: ImportRun, target: MergeTarget): Promise<void> {
+  const {
+    table,
+    keyFields,
+    nullableKeyFields = [],
+    generatedFields = [],
+    sourceSql = 'TABLE staged_rows',
+    values,
+  } = target;
+  const valueFields = target.valueFields.filter((field) => hasField(run, field));
+  const listValues = (alias: string): string => valueFields.map((field) => `${alias}.${field}`).join(', ');
+  const keyCondition = buildKeyCondition(target);
+  if (valueFields.length > 0) {
+    const updateSql = `
+      UPDATE ${table} stored SET (${valueFields.join(', ')}) = ROW(${listValues('source')}) FROM (${sourceSql}) source
+      WHERE ${keyCondition} AND ROW(${listValues('stored')}) IS DISTINCT FROM ROW(${listValues('source')})
+      RETURNING source.line`;
+    await recordChanges(run, 'changed', updateSql, values);
+  }
+  const fields = [...keyFields, ...nullableKeyFields, ...valueFields]
+    .filter((field) => !generatedFields.includes(field))
+    .join(', ');
+  await run.client.query(
+    `WITH new_rows AS (
+      SELECT * FROM (${sourceSql}) source WHERE NOT EXISTS (SELECT FROM ${table} stored WHERE ${keyCondition})
+    ), inserted AS (INSERT INTO ${table} (${fields}) SELECT ${fields} FROM new_rows ORDER BY line)
+    INSERT INTO row_changes SELECT line, ${!target.isDetail} FROM new_rows`,
+    values,
+  );
+}
+
+/** Counts the staged rows that were recorded as added or changed. */
+export async function countChanges(
+  { client }: ImportRun,
+  removedCount: number | null = 0,
+): Promise<ChangeCounts> {
+  const { rows } = await client.query<{ added: number; total: number }>(`
+    SELECT count(DISTINCT line) FILTER (WHERE is_added)::integer AS added, count(DISTINCT line)::integer AS total
+    FROM row_changes`);
+  const { added = 0, total = 0 } = rows[0] ?? {};
+  return { addedCount: added, changedCount: total - added, removedCount: removedCount ?? 0 };
+}

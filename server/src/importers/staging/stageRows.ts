@@ -1,0 +1,60 @@
+import { pipeline } from 'node:stream/promises';
+import { from as copyFrom } from 'pg-copy-streams';
+import { formatCount, ImportError } from '../errors';
+import { MAX_REPORTED_COUNT, MAX_ROW_COUNT } from '../limits';
+import type { Table } from '../tabular/openTable';
+import type { Importer, ImportRun } from '../types';
+import { moveInvalidRows } from './invalidRows';
+import { loadReferences } from './references';
+import { createRowEncoder } from './rowEncoder';
+
+export interface StagingResult {
+  rowCount: number;
+  /** False when reading stopped early, because the invalid rows already fill the report. */
+  isComplete: boolean;
+}
+
+/** Streams the rows of `table` into the temporary tables `staged_rows` and `invalid_rows`. */
+export async function stageRows(run: ImportRun, importer: Importer, table: Table): Promise<StagingResult> {
+  const { client, options } = run;
+  const encodeRow = createRowEncoder(
+    table,
+    await loadReferences(client, importer.references ?? []),
+    run.addWarning,
+  );
+  const result: StagingResult = { rowCount: 0, isComplete: false };
+  let invalidCount = 0;
+
+  async function* generateCopyText(): AsyncGenerator<string> {
+    for await (const rows of table.readRows()) {
+      if (invalidCount > MAX_REPORTED_COUNT && !options.skipInvalid) return;
+      if ((rows.at(-1)?.line ?? 0) > MAX_ROW_COUNT) {
+        throw new ImportError(
+          `The file exceeds the limit of ${formatCount(MAX_ROW_COUNT, 'line')}. Split it.`,
+        );
+      }
+      let copyText = '';
+      for (const row of rows) {
+        const encodedRow = encodeRow(row);
+        if (!encodedRow) continue;
+        copyText += encodedRow.copyLine;
+        result.rowCount += 1;
+        if (!encodedRow.isValid) invalidCount += 1;
+      }
+      options.onProgress?.(`Read ${formatCount(result.rowCount, 'row')}`);
+      if (copyText) yield copyText;
+    }
+    result.isComplete = true;
+  }
+
+  // `problems` is JSON in a text column, since jsonb cannot hold the NUL of an invalid value.
+  const fieldDefinitions = table.columns.map(({ field, type }) => `${field} ${type}`);
+  await client.query(`
+    CREATE TEMP TABLE staged_rows (line integer, ${fieldDefinitions.join(', ')}, problems text) ON COMMIT DROP;
+    CREATE TEMP TABLE invalid_rows (LIKE staged_rows) ON COMMIT DROP;
+    CREATE TEMP TABLE row_changes (line integer, is_added boolean) ON COMMIT DROP`);
+  await pipeline(generateCopyText, client.query(copyFrom('COPY staged_rows FROM STDIN')));
+  if (invalidCount > 0) await moveInvalidRows(client);
+  await client.query('ANALYZE staged_rows');
+  return result;
+}
