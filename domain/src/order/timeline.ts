@@ -1,4 +1,4 @@
-import type { Order, OrderEvent, OrderState } from '../schemas';
+import { orderStateSchema, type Order, type OrderEvent, type OrderState } from '../schemas';
 import { ORDER_STATE_LABELS } from './states';
 
 export interface OrderTimelineStep {
@@ -9,15 +9,7 @@ export interface OrderTimelineStep {
   event?: OrderEvent;
 }
 
-const STATE_SEQUENCE: readonly OrderState[] = [
-  'draft',
-  'submitted',
-  'on_the_way',
-  'arrived',
-  'preparing',
-  'ready',
-  'picked_up',
-];
+const STATE_SEQUENCE: readonly OrderState[] = orderStateSchema.exclude(['cancelled']).options;
 
 export const ORDER_EVENT_LABELS: Record<OrderEvent['type'], string> = {
   ...ORDER_STATE_LABELS,

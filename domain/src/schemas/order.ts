@@ -11,6 +11,7 @@ export const MAX_VEHICLE_LENGTH = 80;
 export const MAX_STAFF_NOTE_LENGTH = 200;
 export const MAX_ETA_MINUTES = 480;
 
+/** In the sequence that the timeline shows. */
 export const orderStateSchema = z.enum([
   'draft',
   'submitted',
