@@ -1,0 +1,19 @@
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import type { ReactElement } from 'react';
+import { FONT_ASSETS } from './constants/fonts';
+import { AppProviders } from './context/AppProviders';
+import { RootNavigator } from './navigation/RootNavigator';
+import * as screens from './navigation/screenTable';
+import type { Services } from './services/Services';
+
+void SplashScreen.preventAutoHideAsync();
+
+export function App({ services }: { services: Services }): ReactElement {
+  const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
+  return (
+    <AppProviders services={services}>
+      {(areFontsLoaded || fontError) && <RootNavigator screens={screens} onReady={SplashScreen.hide} />}
+    </AppProviders>
+  );
+}

@@ -1,0 +1,37 @@
+import type { Problem } from '@coilside/domain';
+
+/**
+ * - `offline`: the device has no link, so the request was not sent.
+ * - `network`, `timeout`: no response arrived; the server may have processed the request.
+ * - `server`: a 5xx status, or a body that is not the API's.
+ * - `problem`: the API refused the request with problem JSON; see `code`.
+ * - `cancelled`: the request was aborted, or the viewer changed before its response arrived.
+ */
+export type ApiErrorKind = 'offline' | 'network' | 'timeout' | 'server' | 'problem' | 'cancelled';
+
+/** The only error that the API client throws. */
+export class ApiError extends Error {
+  override readonly name = 'ApiError';
+  readonly kind: ApiErrorKind;
+  /** Present when `kind` is `problem`. It includes the extension members of its `code`. */
+  readonly problem: Problem | undefined;
+
+  constructor(kind: ApiErrorKind, message: string, problem?: Problem) {
+    super(message);
+    this.kind = kind;
+    this.problem = problem;
+  }
+
+  get code(): string | undefined {
+    return this.problem?.code;
+  }
+
+  get status(): number | undefined {
+    return this.problem?.status;
+  }
+
+  /** True for every failure that the app presents as "You're offline". */
+  get isUnreachable(): boolean {
+    return this.kind !== 'problem' && this.kind !== 'cancelled';
+  }
+}

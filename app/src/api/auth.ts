@@ -1,0 +1,58 @@
+import {
+  createListSchema,
+  type CustomerAccount,
+  customerAccountSchema,
+  type RequestCodeRequest,
+  sessionSchema,
+  type UpdateUserRequest,
+  type User,
+  type VerifyCodeRequest,
+} from '@coilside/domain';
+import { useMutation, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import { useApi, useRuntime } from '../context/RuntimeProvider';
+import type { ApiError } from './ApiError';
+import { noContentSchema } from './client';
+import { selectItems, useApiQuery } from './useApiQuery';
+
+const accountListSchema = createListSchema(customerAccountSchema);
+
+export function useRequestCodeMutation(): UseMutationResult<undefined, ApiError, RequestCodeRequest> {
+  const api = useApi();
+  return useMutation({ mutationFn: (body) => api.post('/auth/request-code', noContentSchema, { body }) });
+}
+
+export function useVerifyCodeMutation(): UseMutationResult<User, ApiError, VerifyCodeRequest> {
+  const { api, session } = useRuntime();
+  return useMutation({
+    async mutationFn(body) {
+      const { token, user } = await api.post('/auth/verify', sessionSchema, { body });
+      await session.signIn({ token, user });
+      return user;
+    },
+  });
+}
+
+/** Lists the accounts that the user may select without approval. */
+export function useOwnAccountsQuery(): UseQueryResult<CustomerAccount[]> {
+  return useApiQuery({
+    queryKey: ['ownAccounts'],
+    path: '/me/accounts',
+    schema: accountListSchema,
+    select: selectItems,
+    access: 'signed_in',
+    staleTime: 0,
+    meta: { isPersisted: false },
+  });
+}
+
+/** The variable is the customer account number. */
+export function useSelectAccountMutation(): UseMutationResult<User, ApiError, string> {
+  const { profile } = useRuntime();
+  return useMutation({ mutationFn: (customerAccountNo) => profile.selectAccount(customerAccountNo) });
+}
+
+/** Changes contact details, the promotion opt-in or the device token. Preferences use `updatePreferences`. */
+export function useUpdateUserMutation(): UseMutationResult<User, ApiError, UpdateUserRequest> {
+  const { profile } = useRuntime();
+  return useMutation({ mutationFn: (changes) => profile.updateUser(changes) });
+}

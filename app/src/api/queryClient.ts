@@ -1,0 +1,35 @@
+import { QueryClient } from '@tanstack/react-query';
+import type { ApiError } from './ApiError';
+
+export const MAX_CACHE_AGE_MS = 7 * 24 * 60 * 60_000;
+
+interface CacheMeta extends Record<string, unknown> {
+  /** The result is the same for every viewer, so it outlasts sign-in and sign-out. Default: false. */
+  isShared?: boolean;
+  /** The result is written to storage for offline use. Default: true. */
+  isPersisted?: boolean;
+  viewerScope?: string;
+}
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    defaultError: ApiError;
+    queryMeta: CacheMeta;
+  }
+}
+
+export function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      // With `networkMode: 'always'` an offline request fails at once; the default pauses and resends it.
+      queries: {
+        networkMode: 'always',
+        retry: false,
+        refetchOnReconnect: 'always',
+        staleTime: 15_000,
+        gcTime: MAX_CACHE_AGE_MS,
+      },
+      mutations: { networkMode: 'always', retry: false },
+    },
+  });
+}

@@ -1,0 +1,87 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import type { QueryClient } from '@tanstack/react-query';
+import {
+  type PersistedClient,
+  type PersistedQueryClientSaveOptions,
+  persistQueryClientRestore,
+  persistQueryClientSave,
+  persistQueryClientSubscribe,
+} from '@tanstack/react-query-persist-client';
+import { noop, orderBy } from 'es-toolkit';
+import { MAX_CACHE_AGE_MS } from './queryClient';
+
+export const QUERY_CACHE_KEY = 'coilside.queryCache';
+/** In characters of mostly ASCII JSON. Android reads rows of at most 2 MB; `localStorage` holds 5 MB in all. */
+export const MAX_CACHE_LENGTH = 1_000_000;
+/** Raise it when a release changes the shape of a cached response. */
+const CACHE_FORMAT_VERSION = 1;
+
+/** Keeps the newest results that fit in `MAX_CACHE_LENGTH`. */
+export function serializeCache(client: PersistedClient): string {
+  let remainingLength = MAX_CACHE_LENGTH;
+  const queries = orderBy(client.clientState.queries, [(query) => query.state.dataUpdatedAt], ['desc'])
+    .filter((query) => client.timestamp - query.state.dataUpdatedAt < MAX_CACHE_AGE_MS)
+    // An `ApiError` does not survive JSON, so a failed refetch is stored as its last result.
+    .map((query) => ({
+      ...query,
+      state: { ...query.state, status: 'success', error: null, fetchFailureReason: null },
+    }))
+    .filter((query) => {
+      const { length } = JSON.stringify(query);
+      if (length > remainingLength) return false;
+      remainingLength -= length;
+      return true;
+    });
+  return JSON.stringify({ ...client, clientState: { queries, mutations: [] } });
+}
+
+export interface QueryPersistence {
+  /** Restores the stored cache if it was written for `viewerScope`, then stores each change. */
+  start(viewerScope: string): Promise<void>;
+  /** Removes the previous viewer's results from memory and storage, and aborts their requests. */
+  changeViewer(viewerScope: string): void;
+  stop(): void;
+}
+
+/** A failed write is ignored: the results stay in memory and can be fetched again. */
+export function createQueryPersistence(queryClient: QueryClient): QueryPersistence {
+  const persister = createAsyncStoragePersister({
+    storage: AsyncStorage,
+    key: QUERY_CACHE_KEY,
+    serialize: serializeCache,
+  });
+  let unsubscribe: () => void = noop;
+
+  function createOptions(viewerScope: string): PersistedQueryClientSaveOptions {
+    return {
+      queryClient,
+      persister,
+      buster: `${CACHE_FORMAT_VERSION}:${viewerScope}`,
+      dehydrateOptions: {
+        shouldDehydrateQuery: ({ state, meta }) => state.data !== undefined && meta?.isPersisted !== false,
+      },
+    };
+  }
+
+  return {
+    async start(viewerScope) {
+      const options = createOptions(viewerScope);
+      // The library deletes an unreadable cache before it rejects.
+      await persistQueryClientRestore({ ...options, maxAge: MAX_CACHE_AGE_MS }).catch(noop);
+      unsubscribe = persistQueryClientSubscribe(options);
+    },
+    changeViewer(viewerScope) {
+      // Each removal triggers a save, which would store the results that are not removed yet.
+      unsubscribe();
+      queryClient.removeQueries({ predicate: ({ meta }) => !meta?.isShared });
+      queryClient.getMutationCache().clear();
+      // Saves are throttled; the removal is immediate and also succeeds on a full disk.
+      AsyncStorage.removeItem(QUERY_CACHE_KEY).catch(noop);
+      const options = createOptions(viewerScope);
+      void persistQueryClientSave(options);
+      unsubscribe = persistQueryClientSubscribe(options);
+    },
+    stop: () => unsubscribe(),
+  };
+}

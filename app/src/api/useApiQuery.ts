@@ -1,0 +1,94 @@
+import type { List } from '@coilside/domain';
+import {
+  type InfiniteData,
+  type QueryKey,
+  type QueryMeta,
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+  useQuery,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import type { z } from 'zod';
+import { useApi } from '../context/RuntimeProvider';
+import { type AccessLevel, hasAccess } from '../session/access';
+import { selectViewerScope, useSessionStore } from '../state/session';
+import type { ApiError } from './ApiError';
+import type { RequestOptions } from './client';
+
+interface EndpointOptions<Body> {
+  /** Starts with the resource's name, and holds every value that `path` and `params` depend on. */
+  queryKey: QueryKey;
+  path: string;
+  params?: RequestOptions['params'];
+  schema: z.ZodType<Body>;
+  /** The query stays idle until the viewer has this level, then runs by itself. Default: `public`. */
+  access?: AccessLevel;
+  enabled?: boolean;
+  /** Shows the previous key's result while the next one loads, but never another viewer's. */
+  keepsPreviousData?: boolean;
+  meta?: Pick<QueryMeta, 'isShared' | 'isPersisted'>;
+  staleTime?: number;
+}
+
+type ApiQueryOptions<Body, Data> = EndpointOptions<Body> &
+  Pick<
+    UseQueryOptions<Body, ApiError, Data>,
+    'select' | 'gcTime' | 'refetchInterval' | 'refetchIntervalInBackground' | 'refetchOnMount'
+  >;
+
+interface ViewerOptions {
+  enabled: boolean;
+  meta: QueryMeta;
+  placeholderData<Data>(data: Data | undefined, query: { meta?: QueryMeta } | undefined): Data | undefined;
+}
+
+/** Subscribes to the viewer, so that a mounted query is rebuilt and refetched after the cache is purged. */
+function useViewerOptions(options: EndpointOptions<unknown>): ViewerOptions {
+  const { access = 'public', enabled = true, keepsPreviousData = false } = options;
+  const viewerScope = useSessionStore(selectViewerScope);
+  const isAllowed = useSessionStore(({ user }) => hasAccess(user, access));
+  return {
+    enabled: enabled && isAllowed,
+    meta: { ...options.meta, viewerScope },
+    placeholderData: (data, query) =>
+      keepsPreviousData && query?.meta?.viewerScope === viewerScope ? data : undefined,
+  };
+}
+
+/** Runs a cached GET. Every API query uses this hook or `useApiInfiniteQuery`, never `useQuery` itself. */
+export function useApiQuery<Body, Data = Body>(options: ApiQueryOptions<Body, Data>): UseQueryResult<Data> {
+  const api = useApi();
+  const { path, params, schema, access, keepsPreviousData, ...queryOptions } = options;
+  return useQuery<Body, ApiError, Data>({
+    ...queryOptions,
+    ...useViewerOptions(options),
+    queryFn: ({ signal }) => api.get(path, schema, { params, signal }),
+  });
+}
+
+function flattenPages<Item>({ pages }: InfiniteData<List<Item>>): Item[] {
+  return pages.flatMap((page) => page.items);
+}
+
+/** Runs a cached GET of a list that is paged by `cursor`. `data` holds the items of all loaded pages. */
+export function useApiInfiniteQuery<Item>(
+  options: EndpointOptions<List<Item>> & { refetchInterval?: number | false },
+): UseInfiniteQueryResult<Item[]> {
+  const api = useApi();
+  const { path, params, schema, access, keepsPreviousData, ...queryOptions } = options;
+  return useInfiniteQuery<List<Item>, ApiError, Item[], QueryKey, string | null>({
+    ...queryOptions,
+    ...useViewerOptions(options),
+    queryFn: ({ pageParam, signal }) =>
+      api.get(path, schema, { params: { ...params, cursor: pageParam }, signal }),
+    initialPageParam: null,
+    getNextPageParam: (page) => page.nextCursor,
+    select: flattenPages,
+  });
+}
+
+/** A `select` function for an unpaged list. */
+export function selectItems<Item>(list: List<Item>): Item[] {
+  return list.items;
+}

@@ -1,0 +1,40 @@
+import { type PropsWithChildren, type ReactElement, useEffect } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { ToastProvider, useToast } from '../components';
+import type { Services } from '../services/Services';
+import { subscribeToWriteFailures } from '../state/deviceData';
+import { usePreferencesStore } from '../state/preferences';
+import { RuntimeProvider } from './RuntimeProvider';
+import { ThemeProvider } from './ThemeProvider';
+
+function WriteFailureReporter(): null {
+  const { showToast } = useToast();
+  useEffect(
+    () =>
+      subscribeToWriteFailures((label) =>
+        showToast({
+          tone: 'danger',
+          message: `Couldn't save ${label} on this device. Its storage may be full.`,
+        }),
+      ),
+    [showToast],
+  );
+  return null;
+}
+
+export function AppProviders({
+  services,
+  children,
+}: PropsWithChildren<{ services: Services }>): ReactElement {
+  const themePreference = usePreferencesStore((state) => state.theme);
+  return (
+    <SafeAreaProvider>
+      <ThemeProvider preference={themePreference}>
+        <ToastProvider>
+          <WriteFailureReporter />
+          <RuntimeProvider services={services}>{children}</RuntimeProvider>
+        </ToastProvider>
+      </ThemeProvider>
+    </SafeAreaProvider>
+  );
+}

@@ -1,0 +1,77 @@
+import { DarkTheme, DefaultTheme, type InitialState, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { type ComponentType, type ReactElement, useEffect, useMemo } from 'react';
+import { useTheme } from '../context/ThemeProvider';
+import { createLinking } from './linking';
+import { RootLayout } from './RootLayout';
+import {
+  listRegisteredRoutes,
+  type RootStackParamList,
+  type ScreenTable,
+  STACK_ROUTES,
+  TAB_ROUTES,
+} from './routes';
+import { ScreenLayout } from './ScreenLayout';
+import { ScreenTableContext } from './ScreenTableContext';
+import { TabNavigator } from './TabNavigator';
+
+const RootStack = createNativeStackNavigator<RootStackParamList>();
+
+interface RootNavigatorProps {
+  screens: ScreenTable;
+  /** Takes precedence over the launch URL. */
+  initialState?: InitialState;
+  onReady?: () => void;
+}
+
+function formatDocumentTitle(options: { title?: string } | undefined): string {
+  return options?.title ? `${options.title} · Coilside` : 'Coilside';
+}
+
+export function RootNavigator({ screens, ...containerProps }: RootNavigatorProps): ReactElement {
+  const { scheme, colors } = useTheme();
+  const { background } = colors;
+  const stackRouteNames = useMemo(() => listRegisteredRoutes(STACK_ROUTES, screens), [screens]);
+  const linking = useMemo(
+    () => createLinking(listRegisteredRoutes(TAB_ROUTES, screens), stackRouteNames),
+    [screens, stackRouteNames],
+  );
+  const navigationTheme = useMemo(() => {
+    const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
+    return { ...baseTheme, colors: { ...baseTheme.colors, background } };
+  }, [scheme, background]);
+
+  // The window's own background shows during rotation and overscroll.
+  useEffect(() => void setBackgroundColorAsync(background), [background]);
+
+  return (
+    <ScreenTableContext value={screens}>
+      <NavigationContainer
+        {...containerProps}
+        linking={linking}
+        theme={navigationTheme}
+        documentTitle={{ formatter: formatDocumentTitle }}
+      >
+        <RootStack.Navigator
+          screenOptions={{ headerShown: false }}
+          layout={({ state, children }) => <RootLayout state={state}>{children}</RootLayout>}
+        >
+          <RootStack.Screen name="Tabs" component={TabNavigator} />
+          {stackRouteNames.map((name) => {
+            const { title, isModal, footerTab } = STACK_ROUTES[name];
+            return (
+              <RootStack.Screen
+                key={name}
+                name={name}
+                component={screens[name] as ComponentType}
+                options={{ title, presentation: isModal ? 'fullScreenModal' : 'card' }}
+                layout={({ children }) => <ScreenLayout footerTab={footerTab}>{children}</ScreenLayout>}
+              />
+            );
+          })}
+        </RootStack.Navigator>
+      </NavigationContainer>
+    </ScreenTableContext>
+  );
+}

@@ -1,0 +1,4 @@
+import { createContext } from 'react';
+import type { ScreenTable } from './routes';
+
+export const ScreenTableContext = createContext<ScreenTable>({});

@@ -1,0 +1,128 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ComponentType } from 'react';
+import type { IconName } from '../components';
+
+// Params are strings because they are part of the URL. A link can hold any text: validate before use.
+
+/** Identifies the compressor to replace, and the unit that it is in. */
+export type CrossRefParams = {
+  model?: string;
+  refrigerant?: string;
+  voltage?: string;
+  phase?: string;
+  application?: string;
+  capacityBtuh?: string;
+  equipmentId?: string;
+  serial?: string;
+};
+
+export type TabParamList = {
+  Home: undefined;
+  Parts: { q?: string } | undefined;
+  Calculator: undefined;
+  Orders: undefined;
+  More: undefined;
+};
+
+export type RootStackParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  Warranty: { serial?: string; model?: string } | undefined;
+  ModelDetail: { id: string; serial?: string };
+  PartDetail: { id: string } & CrossRefParams;
+  CrossRef: { model?: string } | undefined;
+  CrossRefSpecs: undefined;
+  CrossRefResults: CrossRefParams | undefined;
+  ChangeOutKit: { id: string } & CrossRefParams;
+  Cart: undefined;
+  OrderStatus: { id: string };
+  EditOrder: { id: string };
+  StaffOrder: { id: string };
+  AccountRequests: undefined;
+  Notifications: undefined;
+  Scan: { returnTo?: 'search' | 'serial' | 'compressor' } | undefined;
+  Documents: { modelId?: string; modelNo?: string; q?: string } | undefined;
+  DocumentViewer: { id: string };
+  Stores: undefined;
+  StoreDetail: { id: string };
+  Promotions: undefined;
+  PromotionDetail: { id: string };
+  ReadingHistory: undefined;
+  Settings: undefined;
+  /** For a signed-in user it shows the customer account step. */
+  SignIn: undefined;
+  NotFound: undefined;
+};
+
+export type TabName = keyof TabParamList;
+export type StackRouteName = Exclude<keyof RootStackParamList, 'Tabs'>;
+
+export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  Name
+>;
+export type TabScreenProps<Name extends TabName> = CompositeScreenProps<
+  BottomTabScreenProps<TabParamList, Name>,
+  NativeStackScreenProps<RootStackParamList>
+>;
+
+export type ScreenTable = { [Name in TabName]?: ComponentType<TabScreenProps<Name>> } & {
+  [Name in StackRouteName]?: ComponentType<RootScreenProps<Name>>;
+};
+
+interface RouteDefinition {
+  path: string;
+  /** The browser's document title, and a tab's label. */
+  title: string;
+}
+
+/** In the order of the tab bar. */
+export const TAB_ROUTES: Record<TabName, RouteDefinition & { icon: IconName }> = {
+  Home: { path: '', title: 'Home', icon: 'home' },
+  Parts: { path: 'parts', title: 'Parts', icon: 'manage-search' },
+  Calculator: { path: 'calculator', title: 'Calculator', icon: 'speed' },
+  Orders: { path: 'orders', title: 'Orders', icon: 'receipt-long' },
+  More: { path: 'more', title: 'More', icon: 'more-horiz' },
+};
+
+interface StackRouteDefinition extends RouteDefinition {
+  isModal?: boolean;
+  /** Shows the tab bar below the screen, with this tab highlighted. */
+  footerTab?: TabName;
+}
+
+export const STACK_ROUTES: Record<StackRouteName, StackRouteDefinition> = {
+  Warranty: { path: 'warranty', title: 'Warranty' },
+  ModelDetail: { path: 'models/:id', title: 'Model', footerTab: 'Parts' },
+  PartDetail: { path: 'parts/:id', title: 'Part' },
+  CrossRef: { path: 'cross-ref', title: 'Compressor Cross-Ref' },
+  CrossRefSpecs: { path: 'cross-ref/specs', title: 'Search by specs' },
+  CrossRefResults: { path: 'cross-ref/results', title: 'Replacements' },
+  ChangeOutKit: { path: 'cross-ref/kit/:id', title: 'Change-out kit' },
+  Cart: { path: 'cart', title: 'Curbside order' },
+  OrderStatus: { path: 'orders/:id', title: 'Order status' },
+  EditOrder: { path: 'orders/:id/edit', title: 'Edit order' },
+  StaffOrder: { path: 'staff/orders/:id', title: 'Order' },
+  AccountRequests: { path: 'staff/accounts', title: 'Account requests' },
+  Notifications: { path: 'notifications', title: 'Notifications' },
+  Scan: { path: 'scan', title: 'Scan' },
+  Documents: { path: 'documents', title: 'Documents', footerTab: 'More' },
+  DocumentViewer: { path: 'documents/:id', title: 'Document' },
+  Stores: { path: 'stores', title: 'Stores' },
+  StoreDetail: { path: 'stores/:id', title: 'Store' },
+  Promotions: { path: 'promotions', title: 'Promotions' },
+  PromotionDetail: { path: 'promotions/:id', title: 'Promotion' },
+  ReadingHistory: { path: 'calculator/history', title: 'History' },
+  Settings: { path: 'settings', title: 'Settings' },
+  SignIn: { path: 'sign-in', title: 'Sign in', isModal: true },
+  NotFound: { path: '*', title: 'Page not found' },
+};
+
+/** Returns the names in `routes` that have a component in `screens`. */
+export function listRegisteredRoutes<Name extends keyof ScreenTable>(
+  routes: Record<Name, RouteDefinition>,
+  screens: ScreenTable,
+): Name[] {
+  return (Object.keys(routes) as Name[]).filter((name) => screens[name]);
+}

@@ -1,0 +1,5 @@
+// One line per screen, exported under its name in `routes.ts`. A route gets its tab and URL once it is here.
+
+export { MoreScreen as More } from '../screens/more/MoreScreen';
+export { NotFoundScreen as NotFound } from '../screens/notFound/NotFoundScreen';
+export { SignInScreen as SignIn } from '../screens/signIn/SignInScreen';

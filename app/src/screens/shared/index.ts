@@ -1,0 +1,14 @@
+export { useCurrentMinute as useNow } from '../../components';
+export * from './AccessGate';
+export * from './DefaultStoreRow';
+export * from './ErrorBanner';
+export * from './QueryList';
+export * from './QueryState';
+export * from './ScreenHeader';
+export * from './useAddToCart';
+export * from './useCacheNotice';
+export * from './useExternalActions';
+export * from './useIsOnline';
+export * from './useNearbyStores';
+export * from './usePendingApproval';
+export * from './usePullToRefresh';

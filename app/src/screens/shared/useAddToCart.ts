@@ -1,0 +1,37 @@
+import { MAX_LINE_QTY, MAX_ORDER_LINE_COUNT } from '@coilside/domain';
+import { useToast } from '../../components';
+import { useServices } from '../../context/RuntimeProvider';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { addLines, type CartLine } from '../../state/cart';
+
+const LIMIT_MESSAGES = {
+  qty_limit: `Not added. An order can hold ${MAX_LINE_QTY} of one part.`,
+  line_limit: `Not added. An order can hold ${MAX_ORDER_LINE_COUNT} different parts.`,
+};
+
+function describeLines(lines: readonly CartLine[]): string {
+  const [line] = lines;
+  if (!line || lines.length > 1) return `${lines.length} items`;
+  return line.qty > 1 ? `${line.qty} × ${line.product.partNo}` : line.product.partNo;
+}
+
+/** Returns a function that adds `lines` to the cart, shows the outcome in a toast and returns its success. */
+export function useAddToCart(): (lines: readonly CartLine[]) => boolean {
+  const navigation = useAppNavigation();
+  const { haptics } = useServices();
+  const { showToast } = useToast();
+  return (lines) => {
+    const result = addLines(lines);
+    if (result !== 'added') {
+      haptics.playFeedback('error');
+      showToast({ tone: 'danger', message: LIMIT_MESSAGES[result] });
+      return false;
+    }
+    haptics.playFeedback('success');
+    showToast({
+      message: `Added ${describeLines(lines)}`,
+      action: { label: 'View cart', onPress: () => navigation.navigate('Cart', undefined, { pop: true }) },
+    });
+    return true;
+  };
+}

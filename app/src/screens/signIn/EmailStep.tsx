@@ -1,0 +1,59 @@
+import { requestCodeSchema } from '@coilside/domain';
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useRequestCodeMutation } from '../../api/auth';
+import { Button, FormTextField, Row } from '../../components';
+import { selectIsSessionExpired, useSessionStore } from '../../state/session';
+import { ErrorBanner } from '../shared';
+import { SignInLayout } from './SignInLayout';
+
+interface EmailStepProps {
+  initialEmail: string;
+  onContinue: (email: string) => void;
+  onBack: () => void;
+}
+
+export function EmailStep({ initialEmail, onContinue, onBack }: EmailStepProps): ReactElement {
+  const isSessionExpired = useSessionStore(selectIsSessionExpired);
+  const requestCode = useRequestCodeMutation();
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(requestCodeSchema),
+    defaultValues: { email: initialEmail },
+  });
+  const sendCode = handleSubmit((request) => {
+    if (!requestCode.isPending) requestCode.mutate(request, { onSuccess: () => onContinue(request.email) });
+  });
+  const skipSending = handleSubmit(({ email }) => onContinue(email));
+
+  return (
+    <SignInLayout
+      title={isSessionExpired ? 'Sign in again' : "What's your email?"}
+      description={
+        isSessionExpired
+          ? "You were signed out. We'll email you a code and take you back to where you were."
+          : "Use the one your store has on file. We'll send a six-digit code, so there's no password."
+      }
+      actions={<Button label="Send code" loading={requestCode.isPending} onPress={() => void sendCode()} />}
+      onBack={onBack}
+    >
+      <FormTextField
+        control={control}
+        name="email"
+        label="Email"
+        placeholder="name@company.com"
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        autoFocus
+        enterKeyHint="send"
+        onSubmitEditing={() => void sendCode()}
+      />
+      <ErrorBanner error={requestCode.error} />
+      <Row>
+        <Button variant="text" label="I already have a code" onPress={() => void skipSending()} />
+      </Row>
+    </SignInLayout>
+  );
+}

@@ -1,0 +1,48 @@
+import type { User } from '@coilside/domain';
+import type { ReactElement } from 'react';
+import { AppText, Banner, Button, Card, Row } from '../../components';
+import { DefaultStoreRow, usePendingApproval } from '../shared';
+import { SignInLayout } from './SignInLayout';
+
+interface PendingApprovalProps {
+  user: User;
+  onChangeAccount: () => void;
+  onClose: () => void;
+}
+
+export function PendingApproval({ user, onChangeAccount, onClose }: PendingApprovalProps): ReactElement {
+  const { title, callAction } = usePendingApproval();
+  return (
+    <SignInLayout
+      overline="Request sent"
+      title={title}
+      description={
+        <>
+          The counter will confirm that you buy on account{' '}
+          <AppText weight="bold" color="textHeading">
+            {user.customerAccountNo}
+          </AppText>
+          . This screen updates by itself, and a call is the quickest way.
+        </>
+      }
+      actions={
+        <>
+          {callAction && <Button {...callAction} />}
+          <Button variant="outline" label="Keep working" onPress={onClose} />
+        </>
+      }
+      onBack={onClose}
+    >
+      <Card divided>
+        <DefaultStoreRow />
+      </Card>
+      <Banner
+        title="While you wait"
+        message="Search, cross-reference, documents and the calculator all work. Prices, stock, warranty and orders open once you're confirmed."
+      />
+      <Row>
+        <Button variant="text" label="Use a different account" onPress={onChangeAccount} />
+      </Row>
+    </SignInLayout>
+  );
+}

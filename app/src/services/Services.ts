@@ -1,0 +1,67 @@
+import type { Coordinates } from '@coilside/domain';
+import type { AxiosRequestConfig } from 'axios';
+
+/** `signedOutToken` holds the token of an offline sign-out until the server has revoked it. */
+export type TokenKey = 'coilside.token' | 'coilside.signedOutToken';
+
+export interface TokenStorage {
+  getToken(key: TokenKey): Promise<string | null>;
+  setToken(key: TokenKey, token: string): Promise<void>;
+  deleteToken(key: TokenKey): Promise<void>;
+}
+
+/** `unreachable`: the device has a link, but the API failed its last probe. `disconnected`: no link. */
+export type NetworkStatus = 'online' | 'unreachable' | 'disconnected';
+
+export interface NetworkMonitor {
+  /** Calls `listener` with the current status and after each change. Returns the unsubscribe function. */
+  subscribe(listener: (status: NetworkStatus) => void): () => void;
+}
+
+/** `denied` can be requested again; `blocked` changes only in the system's or browser's settings. */
+export type LocationPermission = 'undetermined' | 'granted' | 'denied' | 'blocked';
+
+export interface LocationProvider {
+  /** Never prompts. */
+  getPermission(): Promise<LocationPermission>;
+  requestPermission(): Promise<LocationPermission>;
+  /** Requires the permission. Rejects when the device gets no fix. */
+  getPosition(): Promise<Coordinates>;
+}
+
+/** Each function rejects when the device has no app for the link. */
+export interface ExternalLinks {
+  openDirections(address: string): Promise<void>;
+  callPhone(phone: string): Promise<void>;
+  /** Null in a browser, where a page cannot open the settings. */
+  openSettings: (() => Promise<void>) | null;
+}
+
+export interface Clipboard {
+  copyText(text: string): Promise<void>;
+}
+
+export interface Sharing {
+  /** Resolves to `copied` where there is no share sheet and `text` went to the clipboard. */
+  shareText(content: { title: string; text: string }): Promise<'shared' | 'copied' | 'dismissed'>;
+}
+
+export interface Haptics {
+  playFeedback(kind: 'selection' | 'success' | 'error'): void;
+}
+
+/** Everything that the app needs from the device. The entry point passes it to `App`. */
+export interface Services {
+  /** Ends in `/api`. */
+  apiUrl: string;
+  httpAdapter: AxiosRequestConfig['adapter'];
+  tokenStorage: TokenStorage;
+  network: NetworkMonitor;
+  location: LocationProvider;
+  links: ExternalLinks;
+  clipboard: Clipboard;
+  sharing: Sharing;
+  haptics: Haptics;
+  /** Returns a random UUID. */
+  generateId(): string;
+}

@@ -1,0 +1,25 @@
+import { clipboard } from './clipboard';
+import { generateId } from './generateId';
+import { haptics } from './haptics';
+import { links } from './links';
+import { location } from './location';
+import { createNetworkMonitor } from './network';
+import type { Services } from './Services';
+import { sharing } from './sharing';
+import { tokenStorage } from './tokenStorage';
+
+/** Creates the platform's real services. `apiUrl` ends in `/api`. */
+export function createServices({ apiUrl }: { apiUrl: string }): Services {
+  return {
+    apiUrl,
+    httpAdapter: 'xhr',
+    tokenStorage,
+    network: createNetworkMonitor(apiUrl),
+    location,
+    links,
+    clipboard,
+    sharing,
+    haptics,
+    generateId,
+  };
+}

@@ -1,0 +1,74 @@
+import {
+  idSchema,
+  MAX_LINE_QTY,
+  MAX_ORDER_LINE_COUNT,
+  MAX_ORDER_NOTE_LENGTH,
+  productSummarySchema,
+} from '@coilside/domain';
+import { omit } from 'es-toolkit';
+import { z } from 'zod';
+import { createPersistedStore, createRecordListSchema } from './createPersistedStore';
+
+const cartLineSchema = z.object({
+  /** A snapshot for display. Its `priceCents` is removed whenever the viewer changes. */
+  product: productSummarySchema,
+  qty: z.int().min(1).max(MAX_LINE_QTY),
+});
+export type CartLine = z.infer<typeof cartLineSchema>;
+
+export interface CartState {
+  lines: CartLine[];
+  /** Null until the user picks a store for this order. */
+  storeId: string | null;
+  poName: string;
+  note: string;
+}
+
+const EMPTY_CART: CartState = { lines: [], storeId: null, poName: '', note: '' };
+
+export const useCartStore = createPersistedStore<CartState>({
+  name: 'cart',
+  label: 'your cart',
+  version: 1,
+  initialState: EMPTY_CART,
+  fieldSchemas: {
+    lines: createRecordListSchema(cartLineSchema),
+    storeId: idSchema.nullable(),
+    poName: z.string(),
+    note: z.string(),
+  },
+  clearUserData: () => EMPTY_CART,
+  clearAccountData: ({ lines }) => ({
+    lines: lines.map((line) => ({ ...line, product: omit(line.product, ['priceCents']) })),
+  }),
+});
+
+export type AddLinesResult = 'added' | 'qty_limit' | 'line_limit';
+
+/** Adds all of `newLines` or, past a limit, none. A product that is already in the cart gains the quantity. */
+export function addLines(newLines: readonly CartLine[]): AddLinesResult {
+  const linesByProductId = new Map(useCartStore.getState().lines.map((line) => [line.product.id, line]));
+  for (const { product, qty } of newLines) {
+    const totalQty = (linesByProductId.get(product.id)?.qty ?? 0) + qty;
+    if (totalQty > MAX_LINE_QTY) return 'qty_limit';
+    // Parsing drops what a wider product type carries, such as stock.
+    linesByProductId.set(product.id, cartLineSchema.parse({ product, qty: totalQty }));
+  }
+  if (linesByProductId.size > MAX_ORDER_LINE_COUNT) return 'line_limit';
+  useCartStore.setState({ lines: [...linesByProductId.values()] });
+  return 'added';
+}
+
+/** Adds `text` to the order note once. Returns false, and changes nothing, if it does not fit. */
+export function appendNote(text: string): boolean {
+  const { note } = useCartStore.getState();
+  if (note.includes(text)) return true;
+  const combinedNote = `${note.trimEnd()}\n${text}`.trimStart();
+  if (combinedNote.length > MAX_ORDER_NOTE_LENGTH) return false;
+  useCartStore.setState({ note: combinedNote });
+  return true;
+}
+
+export function updateCartDetails(changes: Partial<Pick<CartState, 'storeId' | 'poName' | 'note'>>): void {
+  useCartStore.setState(changes);
+}

@@ -1,0 +1,97 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { attempt, isPlainObject } from 'es-toolkit';
+import { z } from 'zod';
+import { create, type StoreApi, type UseBoundStore } from 'zustand';
+import { persist, type PersistStorage } from 'zustand/middleware';
+import { registerDeviceData, reportWriteFailure } from './deviceData';
+
+type FieldSchemas<State> = { [Field in keyof State]: z.ZodType<State[Field]> };
+
+interface PersistedStoreOptions<State> {
+  /** The storage key is `coilside.<name>`. */
+  name: string;
+  /** Completes "Couldn't save …" in the message for a failed write. */
+  label: string;
+  /** The format version. Raise it, and add `migrate`, when a stored field changes its shape. */
+  version: number;
+  migrate?: (storedState: unknown, storedVersion: number) => unknown;
+  initialState: State;
+  /** A stored field that fails its schema is ignored. Use `createRecordListSchema` for lists. */
+  fieldSchemas: FieldSchemas<State>;
+  /** Returns the changes to apply at sign-out, and when a different user signs in. */
+  clearUserData?: (state: State) => Partial<State>;
+  /** Returns the changes to apply when the user, role or approved account changes, or the session expires. */
+  clearAccountData?: (state: State) => Partial<State>;
+}
+
+/** A list schema that drops the records that fail `recordSchema` and keeps the others. */
+export function createRecordListSchema<Item>(recordSchema: z.ZodType<Item>): z.ZodType<Item[]> {
+  return z.array(z.unknown()).transform((records) =>
+    records.flatMap((record) => {
+      const result = recordSchema.safeParse(record);
+      return result.success ? [result.data] : [];
+    }),
+  );
+}
+
+function parseFields<State>(fieldSchemas: FieldSchemas<State>, storedState: unknown): Partial<State> {
+  const fields: Partial<State> = {};
+  if (!isPlainObject(storedState)) return fields;
+  for (const field in fieldSchemas) {
+    const result = fieldSchemas[field].safeParse(storedState[field]);
+    if (result.success) fields[field] = result.data;
+  }
+  return fields;
+}
+
+/** Writes only after a successful read, so that the initial state never replaces stored data. */
+function createGuardedStorage(label: string): PersistStorage<unknown> {
+  let readStatus: 'pending' | 'succeeded' | 'failed' = 'pending';
+  return {
+    async getItem(key) {
+      try {
+        const json = await AsyncStorage.getItem(key);
+        readStatus = 'succeeded';
+        const [, storedValue] = attempt(() => JSON.parse(json ?? 'null'));
+        return storedValue;
+      } catch {
+        readStatus = 'failed';
+        return null;
+      }
+    },
+    async setItem(key, value) {
+      if (readStatus === 'failed') reportWriteFailure(label);
+      if (readStatus !== 'succeeded') return;
+      await AsyncStorage.setItem(key, JSON.stringify(value)).catch(() => reportWriteFailure(label));
+    },
+    removeItem: (key) => AsyncStorage.removeItem(key),
+  };
+}
+
+/** Creates a zustand store that survives a restart. `State` holds data only; actions are module functions. */
+export function createPersistedStore<State extends object>(
+  options: PersistedStoreOptions<State>,
+): UseBoundStore<StoreApi<State>> {
+  const { initialState, clearUserData, clearAccountData } = options;
+  const storageKey = `coilside.${options.name}`;
+  const store = create<State>()(
+    persist<State, [], [], unknown>(() => initialState, {
+      name: storageKey,
+      version: options.version,
+      storage: createGuardedStorage(options.label),
+      skipHydration: true,
+      migrate: options.migrate ?? ((storedState) => storedState),
+      merge: (storedState, state) => ({ ...state, ...parseFields(options.fieldSchemas, storedState) }),
+    }),
+  );
+  registerDeviceData(options.name, {
+    hydrate: () => store.persist.rehydrate(),
+    clearUserData: clearUserData && (() => void store.setState(clearUserData)),
+    clearAccountData: clearAccountData && (() => void store.setState(clearAccountData)),
+    async clearAllData() {
+      await store.setState(initialState, true);
+      await AsyncStorage.removeItem(storageKey);
+    },
+  });
+  return store;
+}

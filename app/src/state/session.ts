@@ -1,0 +1,36 @@
+import { type User, userSchema } from '@coilside/domain';
+import { createPersistedStore } from './createPersistedStore';
+
+interface SessionState {
+  /** The signed-in user as last fetched, so that a cold start needs no connection. */
+  user: User | null;
+  /** The user whose data is on the device. It outlasts an expired session, but not a sign-out. */
+  owner: Pick<User, 'id' | 'email'> | null;
+}
+
+/** Only `session/` writes this store; screens read it through `useAuth`. */
+export const useSessionStore = createPersistedStore<SessionState>({
+  name: 'session',
+  label: 'your sign-in',
+  version: 1,
+  initialState: { user: null, owner: null },
+  fieldSchemas: {
+    user: userSchema.nullable(),
+    owner: userSchema.pick({ id: true, email: true }).nullable(),
+  },
+});
+
+/** Identifies the audience of API responses: two viewers share cached data only if their scopes are equal. */
+export function selectViewerScope({ user }: SessionState): string {
+  if (!user) return 'guest';
+  const accountNo = user.accountStatus === 'approved' ? user.customerAccountNo : null;
+  return [user.id, user.role, user.staffStoreId, accountNo].join(':');
+}
+
+export function getViewerScope(): string {
+  return selectViewerScope(useSessionStore.getState());
+}
+
+export function selectIsSessionExpired({ user, owner }: SessionState): boolean {
+  return user === null && owner !== null;
+}
