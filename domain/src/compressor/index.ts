@@ -1,2 +1,3 @@
 export * from './decodedModel';
+export * from './matching';
 export * from './parser';

@@ -1,6 +1,7 @@
 export * from './account';
 export * from './common';
 export * from './compressor';
+export * from './crossref';
 export * from './document';
 export * from './inventory';
 export * from './notification';

@@ -41,4 +41,31 @@ CREATE TABLE cross_references (
   data_source text,
   PRIMARY KEY (source_key, replacement_id)
 );
+
+-- The two tables below are derived: refreshCompressorIndex writes them from the tables above and the decoder.
+CREATE TABLE compressor_profiles (
+  product_id bigint PRIMARY KEY,
+  model_key text COLLATE "C" NOT NULL,
+  frame_key text COLLATE "C" NOT NULL,
+  folded_key text COLLATE "C" NOT NULL,
+  look_alike_key text COLLATE "C" NOT NULL,
+  profile json NOT NULL
+) WITH (toast_tuple_target = 8160);
+CREATE INDEX compressor_profiles_model ON compressor_profiles (model_key);
+CREATE INDEX compressor_profiles_frame ON compressor_profiles (frame_key);
+CREATE INDEX compressor_profiles_folded ON compressor_profiles (folded_key);
+CREATE INDEX compressor_profiles_look_alike ON compressor_profiles (look_alike_key, model_key);
+
+CREATE TABLE compressor_capacity_boxes (
+  product_id bigint NOT NULL,
+  duty_key text COLLATE "C" NOT NULL,
+  application text,
+  min_temp_f double precision NOT NULL,
+  max_temp_f double precision NOT NULL,
+  min_btuh double precision NOT NULL,
+  max_btuh double precision NOT NULL
+);
+CREATE INDEX compressor_capacity_boxes_product ON compressor_capacity_boxes (product_id);
+CREATE INDEX compressor_capacity_boxes_search
+  ON compressor_capacity_boxes (duty_key, min_btuh, max_btuh, min_temp_f, max_temp_f);
 `;

@@ -1,5 +1,6 @@
 import { accountRoutes } from './accounts';
 import { authRoutes } from './auth';
+import { crossReferenceRoutes } from './crossReference';
 import type { Route } from './defineRoute';
 import { healthRoutes } from './health';
 import { inventoryRoutes } from './inventory';
@@ -13,6 +14,7 @@ import { storeRoutes } from './stores';
 export const ROUTES: readonly Route[] = [
   ...accountRoutes,
   ...authRoutes,
+  ...crossReferenceRoutes,
   ...healthRoutes,
   ...inventoryRoutes,
   ...notificationRoutes,

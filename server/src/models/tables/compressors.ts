@@ -1,5 +1,12 @@
-import type { CompressorApplication, CompressorType, Modulation, Phase } from '@coilside/domain';
-import type { Generated, GeneratedAlways } from 'kysely';
+import type {
+  CapacityBox,
+  CompressorApplication,
+  CompressorProfile,
+  CompressorType,
+  Modulation,
+  Phase,
+} from '@coilside/domain';
+import type { Generated, GeneratedAlways, JSONColumnType } from 'kysely';
 
 export interface CompressorTables {
   compressors: {
@@ -38,4 +45,13 @@ export interface CompressorTables {
     matchNotes: Generated<string>;
     dataSource: string | null;
   };
+  compressorProfiles: {
+    productId: string;
+    modelKey: string;
+    frameKey: string;
+    foldedKey: string;
+    lookAlikeKey: string;
+    profile: JSONColumnType<CompressorProfile>;
+  };
+  compressorCapacityBoxes: CapacityBox & { productId: string };
 }

@@ -1,0 +1,109 @@
+import { maxBy, minBy, round, uniq, uniqBy } from 'es-toolkit';
+import type { CompressorApplication } from '../../schemas';
+import {
+  type CapacitySpan,
+  containsCondition,
+  interpolateCapacity,
+  isPointSpan,
+  listCapacitySpans,
+  type RatedPoint,
+} from './capacitySpans';
+import { measureConditionOffset, type Rating } from './ratings';
+
+export const CAPACITY_LIMIT_PERCENT = 10;
+export const CLOSE_CAPACITY_PERCENT = 5;
+
+export interface CapacityComparison {
+  /** The rating at whose refrigerant and condition both capacities hold. */
+  condition: RatedPoint;
+  /** The distance of both ratings from the usual condition of the application. */
+  conditionOffset: number;
+  originalBtuh: number;
+  replacementBtuh: number;
+  differencePercent: number;
+  /** The difference at the less favorable end of an interpolation; without one, the unrounded difference. */
+  worstDifferencePercent: number;
+  method: 'same_condition' | 'interpolated' | 'other_refrigerant' | 'unknown_condition';
+  isOriginalNominal: boolean;
+}
+
+function compareSpans(original: CapacitySpan, replacement: CapacitySpan): CapacityComparison[] {
+  const [pointSpan, otherSpan] = isPointSpan(original) ? [original, replacement] : [replacement, original];
+  const condition = pointSpan.low;
+  if (!isPointSpan(pointSpan) || !containsCondition(otherSpan, condition)) return [];
+  const originalBtuh = interpolateCapacity(original, condition.evaporatingTempF);
+  const replacementBtuh = interpolateCapacity(replacement, condition.evaporatingTempF);
+  const linearPercent = (replacementBtuh.linear / originalBtuh.linear - 1) * 100;
+  const geometricPercent = (replacementBtuh.geometric / originalBtuh.geometric - 1) * 100;
+  const isGuessed = original.low.origin === 'guessed' || replacement.low.origin === 'guessed';
+  const knownMethod = isPointSpan(otherSpan) ? 'same_condition' : 'interpolated';
+  return [
+    {
+      condition,
+      conditionOffset:
+        measureConditionOffset(condition) +
+        measureConditionOffset(isPointSpan(otherSpan) ? otherSpan.low : condition),
+      originalBtuh: Math.round(originalBtuh.linear),
+      replacementBtuh: Math.round(replacementBtuh.linear),
+      differencePercent: round(linearPercent, 1) || 0,
+      worstDifferencePercent: round(maxBy([linearPercent, geometricPercent], Math.abs), 6),
+      method: isGuessed ? 'unknown_condition' : knownMethod,
+      isOriginalNominal: original.low.origin === 'nominal',
+    },
+  ];
+}
+
+function listDutySpans(
+  ratings: readonly Rating[],
+  refrigerant: string,
+  application: CompressorApplication,
+): CapacitySpan[] {
+  return listCapacitySpans(ratings.filter((rating) => rating.refrigerant === refrigerant)).filter(
+    (span) => !isPointSpan(span) || span.low.application === application,
+  );
+}
+
+export function exceedsCapacityLimit({ worstDifferencePercent }: CapacityComparison): boolean {
+  return Math.abs(worstDifferencePercent) > CAPACITY_LIMIT_PERCENT;
+}
+
+function compareCurves(
+  original: CapacitySpan[],
+  replacement: CapacitySpan[],
+): CapacityComparison | undefined {
+  const comparisons = original
+    .flatMap((originalSpan) => replacement.flatMap((span) => compareSpans(originalSpan, span)))
+    .sort((left, right) => left.conditionOffset - right.conditionOffset);
+  const sharedPoints = uniqBy(
+    comparisons.filter((comparison) => comparison.method !== 'interpolated'),
+    (comparison) => comparison.condition.evaporatingTempF,
+  );
+  return sharedPoints[0] ?? comparisons[0];
+}
+
+/**
+ * Compares two compressors on the same refrigerant at the same condition, never extrapolating. When either has no
+ * capacity for `refrigerant`, compares on another that both share. Returns null when nothing is comparable.
+ */
+export function compareCapacity(
+  original: readonly Rating[],
+  replacement: readonly Rating[],
+  refrigerant: string,
+  application: CompressorApplication,
+): CapacityComparison | null {
+  const originalSpans = listDutySpans(original, refrigerant, application);
+  const replacementSpans = listDutySpans(replacement, refrigerant, application);
+  const comparison = compareCurves(originalSpans, replacementSpans);
+  if (comparison) return comparison;
+  if (originalSpans.some(isPointSpan) && replacementSpans.some(isPointSpan)) return null;
+
+  const substitutes = uniq(original.map((rating) => rating.refrigerant)).flatMap(
+    (name) =>
+      compareCurves(
+        listDutySpans(original, name, application),
+        listDutySpans(replacement, name, application),
+      ) ?? [],
+  );
+  const substitute = minBy(substitutes, ({ method }) => Number(method !== 'same_condition'));
+  return substitute ? { ...substitute, method: 'other_refrigerant' } : null;
+}

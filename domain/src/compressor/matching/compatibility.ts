@@ -1,0 +1,136 @@
+import { capitalize, uniq } from 'es-toolkit';
+import { type CapacityComparison, compareCapacity, exceedsCapacityLimit } from './capacity';
+import { type Duty, preferFrequency } from './duty';
+import { APPLICATION_LABELS, formatVoltages, joinWords, MODULATION_NAMES, PHASE_LABELS } from './labels';
+import { formatEvaporatingTemp } from './measurements';
+import { type CompressorProfile, isSameModel } from './profile';
+import type { Rating } from './ratings';
+import { coversVoltage } from './voltage';
+
+export interface Exclusion {
+  rule:
+    'refrigerant' | 'voltage' | 'phase' | 'frequency' | 'application' | 'modulation' | 'torque' | 'capacity';
+  /** In the technician's words. */
+  reason: string;
+}
+
+export interface Compatibility {
+  /** Empty when no hard exclusion applies. */
+  exclusions: Exclusion[];
+  /** Null when the two have no comparable rating. */
+  capacity: CapacityComparison | null;
+}
+
+function checkSupply(candidate: CompressorProfile, duty: Duty, isSame: boolean): Exclusion[] {
+  const supplies = preferFrequency(candidate.supplies, duty.frequencyHz);
+  const [supply] = supplies;
+  // The user has checked the model's own code against the plate, so the same model needs no confirmation.
+  if (!supply || !(candidate.isSupplyConfirmed || isSame)) {
+    return duty.voltage || duty.phase
+      ? [{ rule: 'voltage', reason: 'Its voltage or phase is not on file' }]
+      : [];
+  }
+  const { voltage, phase, frequencyHz } = duty;
+  const exclusions: Exclusion[] = [];
+  if (phase && supply.phase !== phase) {
+    const reason = `${PHASE_LABELS[supply.phase]}; yours is ${PHASE_LABELS[phase].toLowerCase()}`;
+    exclusions.push({ rule: 'phase', reason });
+  }
+  if (voltage && !supplies.some((entry) => coversVoltage(entry.voltage, voltage))) {
+    exclusions.push({ rule: 'voltage', reason: `${formatVoltages(supplies)} only; yours is ${voltage} V` });
+  }
+  if (frequencyHz && supply.frequencyHz && supply.frequencyHz !== frequencyHz) {
+    exclusions.push({
+      rule: 'frequency',
+      reason: `${supply.frequencyHz} Hz only; yours is ${frequencyHz} Hz`,
+    });
+  }
+  return exclusions;
+}
+
+function checkRefrigerant(ratings: readonly Rating[], { refrigerant }: Duty): Exclusion[] {
+  if (!refrigerant || ratings.some((rating) => rating.refrigerant === refrigerant)) return [];
+  const names = uniq(ratings.map((rating) => rating.refrigerant));
+  const reason =
+    names.length > 0 ? `For ${joinWords(names)}, not ${refrigerant}` : 'Its refrigerant is not on file';
+  return [{ rule: 'refrigerant', reason }];
+}
+
+function checkApplication(
+  original: CompressorProfile,
+  candidate: CompressorProfile,
+  duty: Duty,
+): Exclusion[] {
+  const dutyRatings = candidate.ratings.filter((rating) => rating.refrigerant === duty.refrigerant);
+  const ratings = dutyRatings.length > 0 ? dutyRatings : candidate.ratings;
+  if (
+    duty.application &&
+    ratings.length > 0 &&
+    !ratings.some((rating) => rating.application === duty.application)
+  ) {
+    const duties = uniq(ratings.map((rating) => APPLICATION_LABELS[rating.application].duty));
+    const reason = `Rated for ${joinWords(duties)}, not ${APPLICATION_LABELS[duty.application].duty}`;
+    return [{ rule: 'application', reason }];
+  }
+  const needsHeatPumpRating = duty.application === 'ac' && (duty.isHeatPump ?? original.heatPumpRated);
+  return needsHeatPumpRating && candidate.heatPumpRated === false
+    ? [{ rule: 'application', reason: 'Not rated for heat pumps' }]
+    : [];
+}
+
+function checkModulation(original: CompressorProfile, candidate: CompressorProfile): Exclusion[] {
+  // Nothing is known about an original that only a published list names.
+  if (original.ratings.length === 0 && original.modulation === null) return [];
+  if (original.modelKey === candidate.modelKey) return [];
+  const expected = original.modulation ?? 'single_stage';
+  const actual = candidate.modulation ?? 'single_stage';
+  if (expected === 'inverter') {
+    return [{ rule: 'modulation', reason: 'An inverter drive needs the original model' }];
+  }
+  const reason = `${capitalize(MODULATION_NAMES[actual])}; yours is ${MODULATION_NAMES[expected]}`;
+  return expected === actual ? [] : [{ rule: 'modulation', reason }];
+}
+
+function checkTorque(original: CompressorProfile, candidate: CompressorProfile): Exclusion[] {
+  return original.startingTorque === 'high' && candidate.startingTorque === 'low'
+    ? [{ rule: 'torque', reason: 'Low starting torque, for cap-tube systems only' }]
+    : [];
+}
+
+function checkCapacity(capacity: CapacityComparison | null): Exclusion[] {
+  if (!capacity || !exceedsCapacityLimit(capacity)) return [];
+  const percent = capacity.worstDifferencePercent;
+  const size = `${Math.ceil(Math.abs(percent))}% too ${percent > 0 ? 'large' : 'small'}`;
+  const temperature = formatEvaporatingTemp(capacity.condition.evaporatingTempF);
+  return [{ rule: 'capacity', reason: `About ${size} at ${temperature} evaporating` }];
+}
+
+/** Applies the hard exclusions to `candidate` as a replacement for `original` in `duty`. */
+export function checkCompatibility(
+  original: CompressorProfile,
+  candidate: CompressorProfile,
+  duty: Duty,
+): Compatibility {
+  const isSame = isSameModel(original, candidate);
+  const capacity =
+    duty.refrigerant && duty.application
+      ? compareCapacity(original.ratings, candidate.ratings, duty.refrigerant, duty.application)
+      : null;
+  // The same model runs wherever the original does, whichever ratings its own catalog row lacks.
+  const ratingExclusions = isSame
+    ? checkRefrigerant([...candidate.ratings, ...original.ratings], duty)
+    : [
+        ...checkRefrigerant(candidate.isRefrigerantConfirmed ? candidate.ratings : [], duty),
+        ...checkApplication(original, candidate, duty),
+        ...checkTorque(original, candidate),
+        ...checkCapacity(capacity),
+      ];
+  return {
+    exclusions: [
+      ...checkSupply(candidate, duty, original.modelKey === candidate.modelKey),
+      ...checkModulation(original, candidate),
+      ...ratingExclusions,
+    ],
+    capacity,
+  };
+}

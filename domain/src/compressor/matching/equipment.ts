@@ -1,0 +1,55 @@
+import type { CompressorApplication, Phase } from '../../schemas';
+import type { Duty } from './duty';
+import { type ProductSpecs, readRefrigerants, readSpec } from './specs';
+import { parseVoltages } from './voltage';
+
+export interface SpecifiedPart {
+  id: string;
+  category: string | null;
+  specs: ProductSpecs;
+}
+
+export interface EquipmentModel {
+  partNo: string;
+  description: string;
+  specs: ProductSpecs;
+  components: SpecifiedPart[];
+}
+
+export type EquipmentFacts = Omit<Duty, 'frequencyHz'>;
+
+const HEAT_PUMP_PATTERN = /heat[\s_-]*pump/i;
+const APPLICATION_PATTERNS: [CompressorApplication, RegExp][] = [
+  ['ac', /heat[\s_-]*pump|air[\s_-]*condition|\bA\/C\b|^ac$|rooftop/i],
+  ['high', /^high$|high[\s_-]*temp|water cooler/i],
+  ['medium', /^medium$|medium[\s_-]*temp|(?<!water )cooler/i],
+  ['low', /^low$|low[\s_-]*temp|freezer/i],
+];
+
+function getOnlyItem<Item>(items: readonly Item[]): Item | null {
+  return items.length === 1 ? (items[0] ?? null) : null;
+}
+
+function readPhase(phaseText: string, supplyText: string): Phase | null {
+  const [word] = /(?<!\d)[13](?!\d)|single|three/i.exec(phaseText || supplyText) ?? [];
+  if (!word) return null;
+  return /1|single/i.test(word) ? 1 : 3;
+}
+
+/** Reads the duty from an equipment model's specs. A spec that allows several values decides nothing. */
+export function readEquipmentFacts(equipment: EquipmentModel | null): EquipmentFacts {
+  const { specs = {}, description = '' } = equipment ?? {};
+  const supplyText = readSpec(specs, 'Voltage', 'Volts', 'Power supply', 'Electrical');
+  const applicationSpec = readSpec(specs, 'Application');
+  const applications = APPLICATION_PATTERNS.filter(([, pattern]) =>
+    pattern.test(applicationSpec || description),
+  );
+  const application = getOnlyItem(applications)?.[0] ?? null;
+  return {
+    refrigerant: getOnlyItem(readRefrigerants(readSpec(specs, 'Refrigerant', 'Refrigerants'))),
+    application,
+    voltage: getOnlyItem(parseVoltages(/\d{3}(\s*V?\s*[-–/]\s*\d{3})*/i.exec(supplyText)?.[0] ?? '')),
+    phase: readPhase(readSpec(specs, 'Phase', 'Phases'), supplyText),
+    isHeatPump: application ? HEAT_PUMP_PATTERN.test(`${applicationSpec} ${description}`) : null,
+  };
+}

@@ -1,0 +1,162 @@
+import { compact, sortBy, uniq, upperFirst } from 'es-toolkit';
+import type { CrossRefMatch, MatchBasis, MatchGrade } from '../../schemas';
+import type { Assessment } from './assessment';
+import { CLOSE_CAPACITY_PERCENT } from './capacity';
+import { compareCompressors, describeRefrigerant } from './comparison';
+import { preferFrequency } from './duty';
+import type { Finding } from './installationComparison';
+import { isTandem, listInstallNotes } from './installNotes';
+import {
+  APPLICATION_LABELS,
+  describeCompressor,
+  formatVoltagePhase,
+  joinWords,
+  NOT_ON_FILE_LABEL,
+} from './labels';
+import { type CompressorProfile, isIdenticalModel } from './profile';
+import { findMainRating } from './ratings';
+import type { Scenario } from './searchPlan';
+
+type Offer = Assessment & { basis: MatchBasis };
+
+interface Verdict {
+  grade: MatchGrade;
+  summary: string;
+  findings: Finding[];
+}
+
+const GRADE_ORDER: readonly MatchGrade[] = ['direct', 'with_changes', 'unverified'];
+const STATUS_ORDER = ['different', 'unknown', 'same'];
+
+function listChanges(findings: readonly Finding[]): string[] {
+  return uniq(compact(findings.map((finding) => finding.change)));
+}
+
+function gradeSameModel(
+  { original, duty }: Scenario,
+  candidate: CompressorProfile,
+  allFindings: Finding[],
+): Verdict {
+  const isIdentical = isIdenticalModel(original, candidate);
+  // Within one model only the suffix varies, and it selects the connections and the feet.
+  const findings = allFindings.filter(
+    ({ row, check }) => row.status !== 'unknown' || (check === 'tubes' && !isIdentical),
+  );
+  const { application } = duty;
+  if (
+    application &&
+    ![...original.ratings, ...candidate.ratings].some((rating) => rating.application === application)
+  ) {
+    const summary = `Same model, but not rated for ${APPLICATION_LABELS[application].duty} in this catalog`;
+    return { grade: 'unverified', summary, findings };
+  }
+  const changes = listChanges(findings.filter(({ row }) => row.label !== 'Capacity'));
+  const suffixNote = !isIdentical && changes.length === 0 && 'another suffix can mean other connections';
+  return { grade: 'direct', summary: compact(['Same model', suffixNote, ...changes]).join('; '), findings };
+}
+
+function crossesHermeticLine({ type: left }: CompressorProfile, { type: right }: CompressorProfile): boolean {
+  return left !== null && right !== null && (left === 'semi_hermetic') !== (right === 'semi_hermetic');
+}
+
+function gradeOtherModel(
+  { original, duty }: Scenario,
+  { entry, basis, capacity }: Offer,
+  findings: Finding[],
+): Verdict {
+  const candidate = entry.profile;
+  const changes = listChanges(findings);
+  if (isTandem(original) !== isTandem(candidate)) {
+    changes.unshift(
+      isTandem(candidate) ? 'a tandem for a single compressor' : 'a single compressor for a tandem',
+    );
+  }
+  const checks = uniq(compact(findings.map((finding) => finding.check)));
+  if (changes.length + checks.length === 0) {
+    const summary = `No changes: same tubes${duty.phase === 3 ? ' and feet' : ', feet and capacitor'}`;
+    return { grade: 'direct', summary, findings };
+  }
+  if (original.ratings.length === 0) {
+    const summary = 'No data on the old model: check refrigerant, voltage, phase and size against its plate';
+    return { grade: 'unverified', summary, findings };
+  }
+  const isSizeEstablished = basis === 'listed' || capacity?.method === 'same_condition';
+  return {
+    grade: isSizeEstablished && !crossesHermeticLine(original, candidate) ? 'with_changes' : 'unverified',
+    summary: upperFirst(compact([...changes, checks.length > 0 && `check ${joinWords(checks)}`]).join('; ')),
+    findings,
+  };
+}
+
+function gradeOffer(scenario: Scenario, offer: Offer): Verdict {
+  const candidate = offer.entry.profile;
+  const findings = compareCompressors(scenario.original, candidate, scenario.duty, offer.capacity);
+  return offer.basis === 'same_model'
+    ? gradeSameModel(scenario, candidate, findings)
+    : gradeOtherModel(scenario, offer, findings);
+}
+
+function createMatch(
+  { original, duty }: Scenario,
+  offer: Offer,
+  { grade, summary, findings }: Verdict,
+): CrossRefMatch {
+  const { entry, capacity } = offer;
+  const candidate = entry.profile;
+  const rows = findings.map((finding) => finding.row);
+  const listedNotes = offer.listedPairs.map((pair) => pair.matchNotes.replace(/\.$/, ''));
+  return {
+    productId: entry.productId,
+    partNo: entry.partNo,
+    brand: candidate.brand,
+    model: candidate.model,
+    description: describeCompressor(candidate),
+    capacityBtuh:
+      capacity && capacity.method !== 'other_refrigerant'
+        ? capacity.replacementBtuh
+        : (findMainRating(candidate.ratings, duty.refrigerant, duty.application)?.capacityBtuh ?? null),
+    capacityDifferencePercent: capacity?.differencePercent ?? null,
+    voltagePhase:
+      formatVoltagePhase(preferFrequency(candidate.supplies, duty.frequencyHz)) ?? NOT_ON_FILE_LABEL,
+    refrigerant: describeRefrigerant(candidate, duty) || NOT_ON_FILE_LABEL,
+    compatibility: grade,
+    matchBasis: offer.basis,
+    changeSummary: summary,
+    matchNotes: uniq(compact([...listedNotes, summary])).join('. '),
+    comparison: STATUS_ORDER.flatMap((status) => rows.filter((row) => row.status === status)),
+    installNotes: listInstallNotes(original, candidate, duty),
+  };
+}
+
+/** Grades `offers` and returns them as matches, the best fit first. */
+export function rankOffers(scenario: Scenario, offers: readonly Offer[]): CrossRefMatch[] {
+  const gradedOffers = offers.map((offer) => {
+    const verdict = gradeOffer(scenario, offer);
+    const capacityGapPercent = Math.abs(offer.capacity?.differencePercent ?? 0);
+    return {
+      match: createMatch(scenario, offer, verdict),
+      isUnverified: verdict.grade === 'unverified',
+      isOtherSuffix: !isIdenticalModel(scenario.original, offer.entry.profile),
+      isOtherModel: offer.basis !== 'same_model',
+      isNoSuccessor: !offer.listedPairs.some((pair) => pair.isSuccessor),
+      gradeIndex: GRADE_ORDER.indexOf(verdict.grade),
+      isUnlisted: offer.basis === 'computed',
+      hasWideCapacityGap: capacityGapPercent > CLOSE_CAPACITY_PERCENT,
+      changeCount: verdict.findings.filter(({ change, check }) => change ?? check).length,
+      capacityGapPercent,
+      partNo: offer.entry.partNo,
+    };
+  });
+  return sortBy(gradedOffers, [
+    'isUnverified',
+    'isOtherSuffix',
+    'isOtherModel',
+    'isNoSuccessor',
+    'gradeIndex',
+    'isUnlisted',
+    'hasWideCapacityGap',
+    'changeCount',
+    'capacityGapPercent',
+    'partNo',
+  ]).map(({ match }) => match);
+}

@@ -1,0 +1,44 @@
+const BTUH_PER_TON = 12_000;
+const INTEGER_FORMAT = new Intl.NumberFormat('en-US', { maximumFractionDigits: 0 });
+
+/** Reads the first length in `text`: `1-1/8`, `1 1/8 in`, `3/8"` or `0.375`. */
+export function parseInches(text: string): number | null {
+  const match = /(?:(\d+)[\s-]+)?(\d+)\/([1-9]\d*)|\d*\.?\d+/.exec(text);
+  if (!match) return null;
+  const [decimal, whole = 0, numerator, denominator] = match;
+  return numerator ? Number(whole) + Number(numerator) / Number(denominator) : Number(decimal);
+}
+
+/** Formats a tube size as the trade writes it: 1.125 gives `1-1/8 in`. */
+export function formatTubeSize(inches: number): string {
+  const denominator = [2, 4, 8, 16].find((candidate) => Number.isInteger(inches * candidate));
+  if (!denominator || Number.isInteger(inches)) return `${inches} in`;
+  return `${inches > 1 ? `${Math.floor(inches)}-` : ''}${(inches % 1) * denominator}/${denominator} in`;
+}
+
+export function normalizeConnection(text: string): string | null {
+  if (/rot[ao]|\bRL\b/i.test(text)) return 'rotalock';
+  if (/stub|sweat|braze|solder|ODF|SWT/i.test(text)) return 'sweat';
+  return /flare|SAE/i.test(text) ? 'flare' : null;
+}
+
+export function convertToTons(capacityBtuh: number): number {
+  return capacityBtuh / BTUH_PER_TON;
+}
+
+export function formatBtuh(capacityBtuh: number): string {
+  return `${INTEGER_FORMAT.format(capacityBtuh)} Btu/h`;
+}
+
+function formatSigned(value: number): string {
+  return `${value > 0 ? '+' : ''}${value}`.replace('-', '−');
+}
+
+/** Formats `capacityDifferencePercent` as `+1.6%`. */
+export function formatCapacityDifference(percent: number): string {
+  return `${formatSigned(percent)}%`;
+}
+
+export function formatEvaporatingTemp(tempF: number): string {
+  return `${formatSigned(tempF)} °F`;
+}

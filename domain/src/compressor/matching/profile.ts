@@ -1,0 +1,181 @@
+import { normalizePartNumber } from '../../catalog';
+import type { CompressorType, Modulation, Phase } from '../../schemas';
+import type { DecodedModel } from '../decodedModel';
+import { classifySemiHermeticModel, decodeExactModel } from '../parser';
+import { normalizeConnection } from './measurements';
+import { type CatalogRating, completeRating, listDecodedRatings, type Rating } from './ratings';
+import { parseVoltages } from './voltage';
+
+export interface MotorSupply {
+  voltage: string;
+  phase: Phase;
+  frequencyHz: number | null;
+}
+
+/** The values that decide how much of the job changes. Null is unknown. */
+export interface InstallationData {
+  rla: number | null;
+  lra: number | null;
+  oil: string | null;
+  runCapacitorMfd: number | null;
+  runCapacitorVolts: number | null;
+  suctionIn: number | null;
+  dischargeIn: number | null;
+  connection: string | null;
+  heightIn: number | null;
+  mountIn: string | null;
+}
+
+/** A compressor as imported. */
+export interface CatalogCompressor extends InstallationData {
+  brand: string;
+  model: string;
+  type: CompressorType | null;
+  voltage: string | null;
+  phase: Phase | null;
+  frequenciesHz: number[] | null;
+  stages: number | null;
+  modulation: Modulation | null;
+  ratings: CatalogRating[];
+}
+
+/** Everything known about a compressor: its catalog values, completed by what its model number says. */
+export interface CompressorProfile extends InstallationData {
+  brand: string;
+  model: string;
+  modelKey: string;
+  frameKey: string;
+  /** The bill of material. */
+  suffix: string | null;
+  /** False when `model` leaves the voltage open, as a truncated or an Embraco model does. */
+  hasElectricalCode: boolean;
+  hasCatalogRatings: boolean;
+  type: CompressorType | null;
+  supplies: MotorSupply[];
+  isSupplyConfirmed: boolean;
+  isRefrigerantConfirmed: boolean;
+  ratings: Rating[];
+  modulation: Modulation | null;
+  startingTorque: DecodedModel['startingTorque'];
+  heatPumpRated: boolean | null;
+  usesRunCapacitor: boolean | null;
+}
+
+/** A catalog product that may be offered or ruled out. */
+export interface CatalogEntry {
+  productId: string;
+  partNo: string;
+  /** False for a discontinued product that no store has. */
+  isOffered: boolean;
+  profile: CompressorProfile;
+}
+
+type CompressorData = Partial<CatalogCompressor> & { model: string };
+
+const OIL_NAMES: Record<string, string> = { MO: 'mineral', MINERAL: 'mineral', ALKYLBENZENE: 'AB' };
+
+export function listCatalogSupplies({
+  voltage,
+  phase,
+  frequenciesHz,
+}: Partial<CatalogCompressor>): MotorSupply[] {
+  if (!voltage || !phase) return [];
+  return parseVoltages(voltage).flatMap((supplyVoltage) =>
+    (frequenciesHz?.length ? frequenciesHz : [null]).map((frequencyHz) => ({
+      voltage: supplyVoltage,
+      phase,
+      frequencyHz,
+    })),
+  );
+}
+
+function resolveSupplies(
+  data: CompressorData,
+  decoded: DecodedModel | null,
+): Pick<CompressorProfile, 'supplies' | 'isSupplyConfirmed'> {
+  const { supplies: decodedSupplies = [], unconfirmedFacts = [] } = decoded ?? {};
+  const is50HzOnly =
+    decodedSupplies.length > 0 && decodedSupplies.every((supply) => supply.frequencyHz === 50);
+  const supplies = listCatalogSupplies({
+    voltage: data.voltage,
+    phase: data.phase ?? decodedSupplies[0]?.phase,
+    frequenciesHz: data.frequenciesHz ?? (is50HzOnly ? [50] : null),
+  });
+  return {
+    supplies: supplies.length > 0 ? supplies : decodedSupplies,
+    isSupplyConfirmed: unconfirmedFacts.every((fact) => fact === 'refrigerant' || Boolean(data[fact])),
+  };
+}
+
+function resolveModulation(data: CompressorData, encodedModulation: Modulation | null): Modulation | null {
+  if (data.modulation) return data.modulation;
+  // A digital or vapor-injected model has one stage too, so its model number outranks `stages`.
+  if (encodedModulation && encodedModulation !== 'single_stage') return encodedModulation;
+  if (data.stages) return data.stages > 1 ? 'two_stage' : 'single_stage';
+  return encodedModulation;
+}
+
+function resolveInstallationData(data: CompressorData, decoded: DecodedModel | null): InstallationData {
+  const oil = (data.oil ?? decoded?.oil)?.toUpperCase().replace(/\s*OIL$/, '');
+  return {
+    rla: data.rla ?? null,
+    lra: data.lra ?? null,
+    oil: oil ? (OIL_NAMES[oil] ?? oil) : null,
+    runCapacitorMfd: data.runCapacitorMfd ?? null,
+    runCapacitorVolts: data.runCapacitorVolts ?? null,
+    suctionIn: data.suctionIn ?? null,
+    dischargeIn: data.dischargeIn ?? null,
+    connection: data.connection
+      ? (normalizeConnection(data.connection) ?? data.connection.toLowerCase())
+      : null,
+    heightIn: data.heightIn ?? null,
+    mountIn: data.mountIn ?? null,
+  };
+}
+
+export function buildCompressorProfile(
+  data: CompressorData,
+  decoded: DecodedModel | null = decodeExactModel(data.model),
+): CompressorProfile {
+  const family = decoded ?? classifySemiHermeticModel(data.model);
+  const brand = data.brand || family?.brand || '';
+  const catalogRatings = (data.ratings ?? []).flatMap((rating) => completeRating(rating, decoded));
+  const hasCatalogRatings = catalogRatings.length > 0;
+  const supplyFacts = resolveSupplies(data, decoded);
+  return {
+    brand,
+    model: data.model,
+    modelKey: decoded?.modelKey ?? normalizePartNumber(data.model),
+    // A semi-hermetic does not decode, but ends in a three-character electrical code: 2DF3F16KE-TFD.
+    frameKey:
+      decoded?.frameKey ?? normalizePartNumber(data.model.replace(/^(\w{6,})-[A-Z]{2}\w(-\d+)?$/i, '$1')),
+    suffix: decoded?.suffix ?? null,
+    hasElectricalCode: decoded ? decoded.modelKey !== decoded.frameKey : !/embraco|aspera/i.test(brand),
+    hasCatalogRatings,
+    type: data.type ?? family?.type ?? null,
+    ...supplyFacts,
+    isRefrigerantConfirmed: hasCatalogRatings || !decoded?.unconfirmedFacts.includes('refrigerant'),
+    ratings: hasCatalogRatings || !decoded ? catalogRatings : listDecodedRatings(decoded),
+    modulation: resolveModulation(data, family?.modulation ?? null),
+    startingTorque: decoded?.startingTorque ?? null,
+    heatPumpRated: decoded?.heatPumpRated ?? null,
+    usesRunCapacitor: supplyFacts.supplies[0]?.phase === 3 ? false : (decoded?.usesRunCapacitor ?? null),
+    ...resolveInstallationData(data, decoded),
+  };
+}
+
+/** Ignores the bill of material. A model without its electrical code equals each of its voltage variants. */
+export function isSameModel(left: CompressorProfile, right: CompressorProfile): boolean {
+  if (left.modelKey === right.modelKey) return left.modelKey !== '';
+  return left.frameKey === right.frameKey && !(left.hasElectricalCode && right.hasElectricalCode);
+}
+
+/** True when the model numbers agree to the last character of the suffix. */
+export function isIdenticalModel(left: CompressorProfile, right: CompressorProfile): boolean {
+  return isSameModel(left, right) && left.suffix === right.suffix;
+}
+
+/** A single-phase piston motor starts through a relay and a start capacitor that suit its windings. */
+export function needsStartComponents({ type, supplies }: CompressorProfile): boolean {
+  return supplies[0]?.phase === 1 && (type === 'reciprocating' || type === 'semi_hermetic');
+}

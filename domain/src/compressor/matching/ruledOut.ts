@@ -1,0 +1,71 @@
+import { sortBy, uniqBy } from 'es-toolkit';
+import type { ExcludedCompressor } from '../../schemas';
+import type { Assessment } from './assessment';
+import { getLookAlikeKey } from './searchKeys';
+import type { Scenario } from './searchPlan';
+
+const MAX_LOOK_ALIKE_COUNT = 5;
+const MAX_NOT_RATED_COUNT = 8;
+
+function createExcludedCompressor({ entry }: Assessment, reasons: string[]): ExcludedCompressor {
+  const { productId, partNo, profile } = entry;
+  return { productId, partNo, brand: profile.brand, model: profile.model, reasons };
+}
+
+function lacksOnlyRefrigerant({ entry, basis, exclusions }: Assessment): boolean {
+  return (
+    entry.isOffered && basis !== null && exclusions.length === 1 && exclusions[0]?.rule === 'refrigerant'
+  );
+}
+
+/**
+ * Picks, from the assessments that are no match, those worth showing. `isRetrofitPlausible` says whether a compressor
+ * built for the original's refrigerants could be approved for the system's.
+ */
+export function listRuledOut(
+  { original, duty }: Scenario,
+  rejected: readonly Assessment[],
+  isRetrofitPlausible: boolean,
+): { excluded: ExcludedCompressor[]; notRated: ExcludedCompressor[] } {
+  const sorted = sortBy(rejected, [
+    ({ entry }) => entry.profile.frameKey !== original.frameKey,
+    ({ exclusions }) => exclusions.length,
+    ({ capacity }) => Math.abs(capacity?.differencePercent ?? 0),
+    ({ entry }) => entry.partNo,
+  ]);
+  const notRated = isRetrofitPlausible ? sorted.filter(lacksOnlyRefrigerant) : [];
+  const explained = sorted.filter(
+    (assessment) =>
+      !notRated.includes(assessment) && (assessment.exclusions.length > 0 || assessment.basis !== null),
+  );
+  const lookAlikeKey = getLookAlikeKey(original);
+  const lookAlikes = explained.filter(
+    ({ entry, basis, exclusions }) =>
+      basis !== 'listed' &&
+      (getLookAlikeKey(entry.profile) === lookAlikeKey ||
+        // The right size, refrigerant and supply, and wrong in a way that the box does not show.
+        (basis === 'computed' &&
+          exclusions.length > 0 &&
+          exclusions.every(({ rule }) => rule === 'modulation' || rule === 'torque'))),
+  );
+  const excluded = [
+    ...explained.filter(({ basis }) => basis === 'listed'),
+    ...uniqBy(lookAlikes, ({ entry }) => entry.profile.modelKey).slice(0, MAX_LOOK_ALIKE_COUNT),
+  ];
+  return {
+    excluded: excluded.map((assessment) => {
+      const reasons = assessment.exclusions.map((exclusion) => exclusion.reason);
+      return createExcludedCompressor(
+        assessment,
+        reasons.length > 0 ? reasons : ['Discontinued, and no store has one'],
+      );
+    }),
+    notRated: notRated
+      .slice(0, MAX_NOT_RATED_COUNT)
+      .map((assessment) =>
+        createExcludedCompressor(assessment, [
+          `Not rated for ${duty.refrigerant} in this catalog. Ask the store.`,
+        ]),
+      ),
+  };
+}

@@ -1,0 +1,219 @@
+import { uniq, uniqBy } from 'es-toolkit';
+import type { CompressorApplication, CrossRefQuery } from '../../schemas';
+import { agreesWithSupply, type Duty, MAINS_FREQUENCY_HZ, preferFrequency, STANDARD_SUPPLIES } from './duty';
+import { type EquipmentModel, readEquipmentFacts } from './equipment';
+import type { Identification, ListedPair } from './identification';
+import { formatVoltagePhase } from './labels';
+import type { CompressorProfile, MotorSupply } from './profile';
+import { COMPRESSOR_APPLICATIONS, createEnteredRating } from './ratings';
+import { addRetrofitRefrigerants, COMPRESSOR_REFRIGERANTS } from './refrigerantGroups';
+import { type CapacityBox, listCapacityBoxes, widenCapacityBoxes } from './searchKeys';
+import { buildOriginalProfile, type CrossRefSource, listOriginalEntries } from './source';
+
+type Answers = Omit<CrossRefQuery, 'model' | 'equipmentId'>;
+
+/** One supply that the old compressor may run on, and what is known about it there. */
+export interface SupplyOption {
+  supply: Pick<Duty, 'voltage' | 'phase' | 'frequencyHz'>;
+  original: CompressorProfile;
+}
+
+/** One complete reading of the input. */
+export interface Scenario {
+  original: CompressorProfile;
+  duty: Duty;
+}
+
+/** The readings of the input that the plate, the equipment model and the user's answers leave open. */
+export interface SearchPlan {
+  source: CrossRefSource;
+  listedPairs: ListedPair[];
+  equipment: EquipmentModel | null;
+  answers: Answers;
+  /** Empty when the answers contradict the plate. */
+  supplyOptions: SupplyOption[];
+  /** The refrigerants that the model runs on. */
+  ownRefrigerants: string[];
+  /** The refrigerants that may be in the system. */
+  refrigerants: string[];
+  isRefrigerantConfirmed: boolean;
+  isHeatPump: boolean | null;
+  notices: string[];
+}
+
+/** Returns the supplies to choose from when the plate gives none that is confirmed. */
+function listPossibleSupplies(source: CrossRefSource, plateSupplies: MotorSupply[]): MotorSupply[] {
+  // Catalog rows of a complete model that carries no voltage do settle its phase.
+  const catalogSupplies = listOriginalEntries(source).flatMap(({ profile }) =>
+    profile.hasElectricalCode ? [] : preferFrequency(profile.supplies),
+  );
+  const standardSupplies = STANDARD_SUPPLIES.filter(
+    ({ phase }) => catalogSupplies.length === 0 || catalogSupplies.some((supply) => supply.phase === phase),
+  );
+  const unusualSupplies = [...plateSupplies, ...catalogSupplies].filter(
+    (supply) =>
+      supply.frequencyHz === 50 || !standardSupplies.some((standard) => agreesWithSupply(standard, supply)),
+  );
+  return [...standardSupplies, ...unusualSupplies];
+}
+
+function listSupplies(
+  source: CrossRefSource,
+  original: CompressorProfile,
+  answers: Answers,
+): SupplyOption['supply'][] {
+  const { voltage = null, phase = null } = answers;
+  if (source.kind === 'listed') return [{ voltage, phase, frequencyHz: null }];
+  const plateSupplies = preferFrequency(original.supplies);
+  const isOnPlate = plateSupplies.length > 0 && original.isSupplyConfirmed;
+  const possibleSupplies = isOnPlate ? plateSupplies : listPossibleSupplies(source, plateSupplies);
+  const agreeing = possibleSupplies.filter((supply) => agreesWithSupply(supply, answers));
+  if (!isOnPlate && agreeing.length === 0) {
+    const phases = phase ? [phase] : ([1, 3] as const);
+    return phases.map((option) => ({ voltage, phase: option, frequencyHz: MAINS_FREQUENCY_HZ }));
+  }
+  // 220-240 V at 50 Hz overlaps 208-230 V at 60 Hz; the option that was picked decides between them.
+  const picked = agreeing.filter((supply) => supply.voltage === voltage);
+  const supplies = (picked.length > 0 ? picked : agreeing).map((supply) => ({
+    voltage: voltage ?? supply.voltage,
+    phase: supply.phase,
+    frequencyHz: supply.frequencyHz ?? MAINS_FREQUENCY_HZ,
+  }));
+  return uniqBy(supplies, (supply) => `${supply.voltage}/${supply.phase}`);
+}
+
+/** Completes `query` from `equipment`, where that agrees with the plate; a disagreement becomes a notice. */
+function applyEquipment(
+  query: CrossRefQuery,
+  original: CompressorProfile,
+  equipment: EquipmentModel | null,
+): Pick<SearchPlan, 'answers' | 'isHeatPump' | 'notices'> {
+  const facts = readEquipmentFacts(equipment);
+  const { ratings, isSupplyConfirmed, isRefrigerantConfirmed } = original;
+  const plateSupplies = isSupplyConfirmed ? preferFrequency(original.supplies) : [];
+  const refrigerants = addRetrofitRefrigerants(ratings.map((rating) => rating.refrigerant));
+  const hasSupplyConflict =
+    plateSupplies.length > 0 && !plateSupplies.some((supply) => agreesWithSupply(supply, facts));
+  const hasRefrigerantConflict =
+    isRefrigerantConfirmed &&
+    ratings.length > 0 &&
+    facts.refrigerant !== null &&
+    !refrigerants.includes(facts.refrigerant);
+  // A dual voltage is no answer: the site has one of the two.
+  const voltage = query.voltage?.includes('/') ? undefined : query.voltage;
+  const takesSupply = !hasSupplyConflict && plateSupplies.length !== 1;
+  const takesApplication =
+    ratings.length === 0 || ratings.some((rating) => rating.application === facts.application);
+  const conflicts = [hasSupplyConflict && 'voltage or phase', hasRefrigerantConflict && 'refrigerant'];
+  return {
+    answers: {
+      ...query,
+      voltage: voltage ?? ((takesSupply && facts.voltage) || undefined),
+      phase: query.phase ?? ((takesSupply && facts.phase) || undefined),
+      refrigerant: query.refrigerant ?? ((!hasRefrigerantConflict && facts.refrigerant) || undefined),
+      application: query.application ?? ((takesApplication && facts.application) || undefined),
+    },
+    isHeatPump: facts.isHeatPump,
+    notices: conflicts
+      .filter(Boolean)
+      .map(
+        (fact) =>
+          `${equipment?.partNo} is on file with another ${fact} than ${original.model}. Check both plates.`,
+      ),
+  };
+}
+
+export function planSearch(
+  { source, listedPairs, notices }: Extract<Identification, { status: 'identified' }>,
+  query: CrossRefQuery,
+  equipment: EquipmentModel | null,
+): SearchPlan {
+  const original = buildOriginalProfile(source);
+  const { answers, isHeatPump, notices: equipmentNotices } = applyEquipment(query, original, equipment);
+  const supplyOptions = listSupplies(source, original, answers).map((supply) => ({
+    supply,
+    original: buildOriginalProfile(source, supply),
+  }));
+  const plateSupplies = preferFrequency(original.supplies);
+  const overrulesPlate =
+    !original.isSupplyConfirmed &&
+    plateSupplies.length > 0 &&
+    !plateSupplies.some((supply) => agreesWithSupply(supply, answers));
+  const overruleNotice = `${original.model} reads as ${formatVoltagePhase(plateSupplies)}. These results use your answer instead, so check the plate.`;
+  const ownRefrigerants = uniq(
+    supplyOptions.flatMap((option) => option.original.ratings).map((rating) => rating.refrigerant),
+  );
+  const isRefrigerantConfirmed = original.isRefrigerantConfirmed && ownRefrigerants.length > 0;
+  const possibleRefrigerants = uniq([
+    ...ownRefrigerants,
+    ...(isRefrigerantConfirmed ? [] : COMPRESSOR_REFRIGERANTS),
+  ]);
+  return {
+    source,
+    listedPairs,
+    equipment,
+    answers,
+    supplyOptions,
+    ownRefrigerants,
+    refrigerants: answers.refrigerant ? [answers.refrigerant] : possibleRefrigerants,
+    isRefrigerantConfirmed,
+    isHeatPump,
+    notices: [...notices, ...equipmentNotices, ...(overrulesPlate ? [overruleNotice] : [])],
+  };
+}
+
+/** Returns the applications that the old compressor may serve on `refrigerant`. */
+export function listApplications(
+  plan: SearchPlan,
+  { original }: SupplyOption,
+  refrigerant: string,
+): CompressorApplication[] {
+  if (plan.answers.application) return [plan.answers.application];
+  const ownRatings = original.ratings.filter((rating) => rating.refrigerant === refrigerant);
+  const ratings = ownRatings.length > 0 ? ownRatings : original.ratings;
+  return ratings.length > 0
+    ? uniq(ratings.map((rating) => rating.application))
+    : [...COMPRESSOR_APPLICATIONS];
+}
+
+export function createScenario(
+  plan: SearchPlan,
+  { supply, original }: SupplyOption,
+  refrigerant: string | null,
+  application: CompressorApplication | null,
+): Scenario {
+  const duty = { ...supply, refrigerant, application, isHeatPump: plan.isHeatPump };
+  const { capacityBtuh, evaporatingTempF } = plan.answers;
+  const hasCapacity = original.ratings.some(
+    (rating) =>
+      rating.application === application && rating.capacityBtuh !== null && rating.evaporatingTempF !== null,
+  );
+  if (hasCapacity || !capacityBtuh || !refrigerant || !application) return { original, duty };
+  const enteredRating = createEnteredRating({ refrigerant, application, capacityBtuh }, evaporatingTempF);
+  return { original: { ...original, ratings: [enteredRating, ...original.ratings] }, duty };
+}
+
+/** Returns the boxes that hold every catalog compressor of a fitting size in any scenario of `plan`. */
+export function listSearchBoxes(plan: SearchPlan): {
+  boxes: CapacityBox[];
+  applications: CompressorApplication[];
+} {
+  const applications = uniq(
+    plan.supplyOptions.flatMap((option) =>
+      plan.refrigerants.flatMap((name) => listApplications(plan, option, name)),
+    ),
+  );
+  const boxes = plan.supplyOptions.flatMap((option) => {
+    const { voltage, phase } = option.supply;
+    const ratings = plan.refrigerants.flatMap((refrigerant) =>
+      applications.flatMap(
+        (application) => createScenario(plan, option, refrigerant, application).original.ratings,
+      ),
+    );
+    return voltage && phase ? listCapacityBoxes(uniq(ratings), [{ voltage, phase }]) : [];
+  });
+  const dutyBoxes = boxes.filter(
+    ({ application }) => application === null || applications.includes(application),
+  );
+  return { boxes: widenCapacityBoxes(dutyBoxes), applications };
+}
