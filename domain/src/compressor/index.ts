@@ -1,3 +1,4 @@
 export * from './decodedModel';
+export * from './kit';
 export * from './matching';
 export * from './parser';

@@ -4,6 +4,7 @@ export * from './compressor';
 export * from './crossref';
 export * from './document';
 export * from './inventory';
+export * from './kit';
 export * from './notification';
 export * from './order';
 export * from './product';

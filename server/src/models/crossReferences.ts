@@ -27,13 +27,12 @@ const MAX_NEAR_MISS_COUNT = 6;
 export const CAPACITY_BOX_FIELDS = sql`
   "dutyKey" text, application text, "minTempF" float8, "maxTempF" float8, "minBtuh" float8, "maxBtuh" float8`;
 
-/** True when any store has the row `products` of the enclosing query. */
-export const HAS_STOCK = sql`
-  (SELECT true FROM list_stock_levels(products.id) WHERE on_hand > reserved LIMIT 1) IS TRUE`;
+/** False when the row `products` of the enclosing query is discontinued and no store has one unreserved. */
+export const IS_OFFERED = sql`(NOT products.discontinued
+  OR (SELECT true FROM list_stock_levels(products.id) WHERE on_hand > reserved LIMIT 1) IS TRUE)`;
 
 const ENTRY_COLUMNS = sql`
-  products.id::text AS "productId", products.part_no AS "partNo", profile,
-  NOT products.discontinued OR ${HAS_STOCK} AS "isOffered"`;
+  products.id::text AS "productId", products.part_no AS "partNo", profile, ${IS_OFFERED} AS "isOffered"`;
 
 // Array parameters sit in scalar subqueries, which hide their lengths, so that PostgreSQL keeps one generic plan.
 

@@ -1,5 +1,6 @@
-import { crossRefQuerySchema, crossRefResponseSchema } from '@coilside/domain';
+import { crossRefQuerySchema, crossRefResponseSchema, kitQuerySchema, kitSchema } from '@coilside/domain';
 import { findReplacements } from '../controllers/crossReference';
+import { getChangeOutKit } from '../controllers/kit';
 import { defineRoute } from './defineRoute';
 
 export const crossReferenceRoutes = [
@@ -11,5 +12,14 @@ export const crossReferenceRoutes = [
     query: crossRefQuerySchema,
     response: crossRefResponseSchema,
     handle: findReplacements,
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/crossref/kit',
+    summary: 'List the parts for changing a compressor, with their options',
+    access: 'public',
+    query: kitQuerySchema,
+    response: kitSchema,
+    handle: getChangeOutKit,
   }),
 ];

@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit';
+import { partition, sortBy } from 'es-toolkit';
 import type { CrossRefMatch, StockLevel } from '../../schemas';
 import {
   findStockLevel,
@@ -25,6 +25,25 @@ export interface Pickup {
 
 export type LocatedMatch = CrossRefMatch & { pickup: Pickup | null };
 
+/** Moves the stores that are closed at `now` to the end, and otherwise keeps the order. */
+export function sortOpenStoresFirst(stores: readonly NearbyStore[], now: Date): NearbyStore[] {
+  return partition(stores, (store) => getOpeningStatus(store, now).isOpen).flat();
+}
+
+function findPickup({ inventory }: CrossRefMatch, stores: readonly NearbyStore[], now: Date): Pickup | null {
+  const store = findStoreWithStock(stores, [{ qty: 1, inventory }]);
+  const stock = store && findStockLevel(inventory, store.id);
+  if (!store || !stock) return null;
+  const opening = getOpeningStatus(store, now);
+  return {
+    store,
+    stock,
+    availableCount: getAvailableCount(stock),
+    opening,
+    isStale: isStockStale(stock, now),
+  };
+}
+
 /**
  * Gives each of `matches` (best fit first) the nearest of `stores` (nearest first) that has unreserved stock,
  * preferring one that is open at `now`. `today` then moves confirmed fits at an open store to the front, by distance.
@@ -35,26 +54,8 @@ export function sortMatches(
   stores: readonly NearbyStore[],
   now: Date,
 ): LocatedMatch[] {
-  const storeStates = sortBy(
-    stores.map((store) => ({ id: store.id, store, opening: getOpeningStatus(store, now) })),
-    [({ opening }) => !opening.isOpen],
-  );
-  const locatedMatches = matches.map((match): LocatedMatch => {
-    const state = findStoreWithStock(storeStates, [{ qty: 1, inventory: match.inventory }]);
-    const stock = state && findStockLevel(match.inventory, state.id);
-    if (!state || !stock) return { ...match, pickup: null };
-    const { store, opening } = state;
-    return {
-      ...match,
-      pickup: {
-        store,
-        stock,
-        availableCount: getAvailableCount(stock),
-        opening,
-        isStale: isStockStale(stock, now),
-      },
-    };
-  });
+  const sortedStores = sortOpenStoresFirst(stores, now);
+  const locatedMatches = matches.map((match) => ({ ...match, pickup: findPickup(match, sortedStores, now) }));
   if (order === 'best_fit') return locatedMatches;
   return sortBy(locatedMatches, [
     ({ pickup }) => pickup === null,

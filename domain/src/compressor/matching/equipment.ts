@@ -26,7 +26,7 @@ const APPLICATION_PATTERNS: [CompressorApplication, RegExp][] = [
   ['low', /^low$|low[\s_-]*temp|freezer/i],
 ];
 
-function getOnlyItem<Item>(items: readonly Item[]): Item | null {
+export function getOnlyItem<Item>(items: readonly Item[]): Item | null {
   return items.length === 1 ? (items[0] ?? null) : null;
 }
 

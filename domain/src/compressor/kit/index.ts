@@ -1,0 +1,3 @@
+export * from './planKit';
+export * from './selection';
+export type { KitPart } from './slotPlan';

@@ -1,0 +1,25 @@
+import { assembleKit, type Kit, type KitQuery, planKit } from '@coilside/domain';
+import { createNotFoundError } from '../ApiError';
+import type { ServerContext } from '../context';
+import { selectCompressorEntry } from '../models/crossReferences';
+import { selectKitParts } from '../models/kitParts';
+import { selectProductAvailability } from '../models/productAvailability';
+import { getEquipmentModel } from './crossReference';
+import type { Viewer } from './viewer';
+
+export async function getChangeOutKit(
+  { database }: ServerContext,
+  { viewer, query }: { viewer: Viewer | null; query: KitQuery },
+): Promise<Kit> {
+  const [replacement, equipment, parts] = await Promise.all([
+    selectCompressorEntry(database, query.productId),
+    getEquipmentModel(database, query.equipmentId),
+    selectKitParts(database),
+  ]);
+  if (!replacement) throw createNotFoundError('Product', query.productId);
+  const slots = planKit(replacement, query, equipment, parts);
+  const productIds = slots
+    .flatMap((slot) => slot.options)
+    .flatMap((option) => option.parts.map((part) => part.id));
+  return assembleKit(slots, await selectProductAvailability(database, viewer, productIds));
+}
