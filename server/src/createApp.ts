@@ -4,8 +4,10 @@ import { createNotFoundError } from './ApiError';
 import type { ServerContext } from './context';
 import { createApiRouter } from './middleware/apiRouter';
 import { createErrorHandler } from './middleware/errorHandler';
+import { createFileRouter } from './middleware/fileRouter';
 import { createRequestLogger } from './middleware/requestLogger';
 import { createSecurityHeaders } from './middleware/securityHeaders';
+import { FILES_PATH } from './models/files';
 
 const rejectUnknownPath: RequestHandler = (request) => {
   throw createNotFoundError('Route', `${request.method} ${request.baseUrl}${request.path}`);
@@ -20,6 +22,7 @@ export function createApp(context: ServerContext, webApp?: RequestHandler): Expr
     createRequestLogger(context.logger),
     createSecurityHeaders(context.settings.EXPO_PUBLIC_SENTRY_DSN),
   );
+  app.use(FILES_PATH, createFileRouter(context.settings.FILES_DIRECTORY));
   app.use('/api', compression({ threshold: '4kb' }), createApiRouter(context), rejectUnknownPath);
   if (webApp) app.use(webApp);
   app.use(rejectUnknownPath, createErrorHandler(context.logger));

@@ -5,9 +5,11 @@ import { z } from 'zod';
 import type { ServerContext } from '../context';
 import { deleteExpiredRows } from './deleteExpiredRows';
 import { emailNotification, postNotificationWebhook } from './notificationDelivery';
+import { pushPromotions } from './pushPromotions';
 
 const CRONTAB = `
 17 * * * * delete_expired_rows
+*/15 * * * * push_promotions ?max=1
 `;
 
 const deliveryPayloadSchema = z.object({ notificationId: idSchema });
@@ -28,6 +30,7 @@ export function startJobRunner(context: ServerContext, pool: pg.Pool): Promise<R
         emailNotification(context, deliveryPayloadSchema.parse(payload).notificationId),
       post_notification_webhook: (payload) =>
         postNotificationWebhook(context, deliveryPayloadSchema.parse(payload).notificationId),
+      push_promotions: () => pushPromotions(context),
     },
   });
 }

@@ -38,6 +38,19 @@ CREATE INDEX products_part_key ON products (part_key);
 CREATE INDEX products_gtin ON products (lpad(upc, 14, '0')) WHERE upc IS NOT NULL;
 CREATE INDEX products_category ON products (category) WHERE category IS NOT NULL;
 
+-- The end of a supersession chain, given the product's superseded_by_id. A cycle ends before it repeats.
+CREATE FUNCTION find_successor_id(for_product_id bigint, next_id bigint) RETURNS bigint
+LANGUAGE plpgsql STABLE STRICT AS $$
+DECLARE
+  chain bigint[] := ARRAY[for_product_id];
+BEGIN
+  WHILE next_id <> ALL (chain) LOOP
+    chain := chain || next_id;
+    next_id := (SELECT superseded_by_id FROM products WHERE id = next_id);
+  END LOOP;
+  RETURN nullif(chain[cardinality(chain)], for_product_id);
+END $$;
+
 CREATE TABLE model_components (
   model_id bigint NOT NULL REFERENCES products,
   part_id bigint NOT NULL REFERENCES products,

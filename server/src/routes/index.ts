@@ -1,25 +1,33 @@
 import { accountRoutes } from './accounts';
 import { authRoutes } from './auth';
 import { crossReferenceRoutes } from './crossReference';
+import { catalogRoutes } from './catalog';
 import type { Route } from './defineRoute';
+import { documentRoutes } from './documents';
 import { healthRoutes } from './health';
 import { inventoryRoutes } from './inventory';
 import { notificationRoutes } from './notifications';
 import { orderRoutes } from './orders';
 import { profileRoutes } from './profile';
+import { promotionRoutes } from './promotions';
 import { staffOrderRoutes } from './staffOrders';
 import { storeRoutes } from './stores';
+import { warrantyRoutes } from './warranty';
 
 /** Every JSON endpoint. The router, the OpenAPI document and the access test all read this table. */
 export const ROUTES: readonly Route[] = [
   ...accountRoutes,
   ...authRoutes,
   ...crossReferenceRoutes,
+  ...catalogRoutes,
+  ...documentRoutes,
   ...healthRoutes,
   ...inventoryRoutes,
   ...notificationRoutes,
   ...orderRoutes,
   ...profileRoutes,
+  ...promotionRoutes,
   ...staffOrderRoutes,
   ...storeRoutes,
+  ...warrantyRoutes,
 ];

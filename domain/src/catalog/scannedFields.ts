@@ -1,0 +1,130 @@
+import { attempt, chunk } from 'es-toolkit';
+import { normalizeGtin } from './gtin';
+
+export type ScannedFieldName = 'gtin' | 'partNo' | 'model' | 'serial';
+/** Raw values by meaning. Each reader returns null when the text is not in its format. */
+export type ScannedFields = Partial<Record<ScannedFieldName, string>>;
+
+const GROUP_SEPARATOR = '\u001d';
+const RECORD_SEPARATOR = '\u001e';
+
+const GS1_FIELD_NAMES = new Map<string, ScannedFieldName>([
+  ['01', 'gtin'],
+  ['21', 'serial'],
+  ['240', 'partNo'],
+  ['241', 'partNo'],
+]);
+/** An application identifier and its value: of fixed length, or up to the next group separator. */
+const GS1_ELEMENT_PATTERN =
+  /^(?:(0[12])(\d{14})|(1[1-7]|3[1-6]\d\d)(\d{6})|(20)(\d\d)|(2[345]\d|\d\d)([ -~]+))/;
+
+const DATA_IDENTIFIER_FIELD_NAMES = new Map<string, ScannedFieldName>([
+  ['P', 'partNo'],
+  ['1P', 'model'],
+  ['S', 'serial'],
+]);
+
+const LABEL_SOURCES: Record<ScannedFieldName, string> = {
+  gtin: 'gtin|upc|ean',
+  partNo: 'part|p[/.]?n|sku|item',
+  model: 'model|mod|mdl|m[/.]?n',
+  serial: 'serial|ser|s[/.]?n',
+};
+const LABEL_SUFFIX_SOURCE = String.raw`\.?(?:[ _-]?(?:number|num|nr|no)\b\.?)?`;
+// A dash does not end a label, because SN-1234 and MOD-24 are part numbers.
+const LABEL_IN_TEXT_PATTERN = new RegExp(
+  String.raw`(?:^|[\s,;|&{"'])(${Object.values(LABEL_SOURCES).join('|')})${LABEL_SUFFIX_SOURCE}[\s:=#"']+`,
+  'i',
+);
+
+function findLabelField(label: string): ScannedFieldName | undefined {
+  return (Object.keys(LABEL_SOURCES) as ScannedFieldName[]).find((name) =>
+    new RegExp(`^(?:${LABEL_SOURCES[name]})${LABEL_SUFFIX_SOURCE}$`, 'i').test(label),
+  );
+}
+
+/** Keeps the first non-empty value of each field. */
+function collectFields(entries: [ScannedFieldName | undefined, string | undefined][]): ScannedFields {
+  const fields: ScannedFields = {};
+  for (const [name, value] of entries) if (name && value?.trim()) fields[name] ??= value.trim();
+  return fields;
+}
+
+/** Reads a GS1 element string: `(01)00036000291452(21)AB1234CD`, or the same without parentheses. */
+export function readGs1Fields(text: string): ScannedFields | null {
+  const elements = [...text.matchAll(/\((\d{2,4})\)([^(]*)/g)].map((match) => match.slice(1));
+  if (!/^\(\d{2,4}\)/.test(text)) {
+    if (!/^01\d{14}/.test(text) || !normalizeGtin(text.slice(2, 16))) return null;
+    for (let remainder of text.split(GROUP_SEPARATOR)) {
+      for (
+        let match;
+        (match = GS1_ELEMENT_PATTERN.exec(remainder));
+        remainder = remainder.slice(match[0].length)
+      ) {
+        elements.push(match.slice(1).filter(Boolean));
+      }
+    }
+  }
+  return collectFields(elements.map(([identifier = '', value]) => [GS1_FIELD_NAMES.get(identifier), value]));
+}
+
+/** Reads an ISO/IEC 15434 envelope with ANSI MH10 data identifiers, as Data Matrix nameplates carry it. */
+export function readDataIdentifierFields(text: string): ScannedFields | null {
+  if (!text.startsWith('[)>')) return null;
+  const elements = text.split(RECORD_SEPARATOR).flatMap((record) => record.split(GROUP_SEPARATOR));
+  return collectFields(
+    elements.map((element) => {
+      const [, identifier = '', value] = /^(\d*[A-Z])(.*)/.exec(element) ?? [];
+      return [DATA_IDENTIFIER_FIELD_NAMES.get(identifier), value];
+    }),
+  );
+}
+
+function decodeUrlPart(text: string): string {
+  return attempt(() => decodeURIComponent(text.replaceAll('+', ' ')))[1] ?? text;
+}
+
+/**
+ * Reads a URL's labelled parameters and path segments, those of a GS1 Digital Link included. When no label
+ * names a product or a serial, the last path segment counts as a part number.
+ */
+export function readUrlFields(text: string): ScannedFields | null {
+  const originMatch = /^(?:[a-z][a-z0-9+.-]*:\/\/|www\.)[^/?#]*/i.exec(text);
+  if (!originMatch) return null;
+  const pathAndQuery = text.slice(originMatch[0].length);
+  const segments = pathAndQuery
+    .replace(/(\?|#(?!\/)).*/s, '')
+    .split('/')
+    .filter(Boolean)
+    .map(decodeUrlPart);
+  const pairs = [
+    ...[...pathAndQuery.matchAll(/[?&#]([^?&#=]+)=([^&#]*)/g)].map((match) =>
+      match.slice(1).map(decodeUrlPart),
+    ),
+    ...segments.map((segment, index) => [segment, segments[index + 1]]),
+  ];
+  // Without a GTIN, a numeric segment is more likely a date than an application identifier.
+  const isDigitalLink = pairs.some(([label, value = '']) => label === '01' && normalizeGtin(value));
+  const fields = collectFields(
+    pairs.map(([label = '', value]) => [
+      (isDigitalLink && GS1_FIELD_NAMES.get(label)) || findLabelField(label),
+      value,
+    ]),
+  );
+  if (Object.keys(fields).length > 0) return fields;
+  const lastSegment = segments.at(-1)?.replace(/\.(html?|aspx?|php|pdf)$/i, '') ?? '';
+  return /\d/.test(lastSegment) ? { partNo: lastSegment } : {};
+}
+
+/** Reads text such as `MODEL NO. NAC14030A S/N: AB1234CD`, or JSON with such keys. */
+export function readLabelledFields(text: string): ScannedFields | null {
+  // Splitting on a pattern with one group alternates labels and the text that follows each.
+  const [, ...pieces] = text.split(LABEL_IN_TEXT_PATTERN);
+  if (pieces.length === 0) return null;
+  return collectFields(
+    chunk(pieces, 2).map(([label = '', value = '']) => [
+      findLabelField(label),
+      /^[\w ./+-]*/.exec(value)?.[0],
+    ]),
+  );
+}

@@ -1,0 +1,57 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { differenceInMonths } from 'date-fns/differenceInMonths';
+import { parseISO } from 'date-fns/parseISO';
+import { subYears } from 'date-fns/subYears';
+import type { Coverage } from '../schemas';
+
+// `today` is a calendar date, `YYYY-MM-DD`, as `getCalendarDate` returns it.
+
+const COMPRESSOR_PART_PATTERN = /\bcompressors?\b/i;
+const WHOLE_UNIT_PART_PATTERN = /\b(parts|unit replacement|entire unit|sealed system)\b/i;
+const EXCLUDES_COMPRESSOR_PATTERN = /\b(other|except|excl\w*|non|without|less)\b/i;
+
+export function isCoverageActive({ endDate }: Coverage, today: string): boolean {
+  return today <= endDate;
+}
+
+/** Returns text such as "5 yr 3 mo left", "12 days left" or "Ends today"; null when `coverage` has expired. */
+export function formatRemainingTerm(coverage: Coverage, today: string): string | null {
+  if (!isCoverageActive(coverage, today)) return null;
+  const [todayDate, endDate] = [parseISO(today), parseISO(coverage.endDate)];
+  const monthCount = differenceInMonths(endDate, todayDate);
+  if (monthCount === 0) {
+    const dayCount = differenceInCalendarDays(endDate, todayDate);
+    return ['Ends today', '1 day left'][dayCount] ?? `${dayCount} days left`;
+  }
+  const yearText = monthCount >= 12 ? `${Math.floor(monthCount / 12)} yr ` : '';
+  const monthText = monthCount % 12 > 0 ? `${monthCount % 12} mo ` : '';
+  return `${yearText}${monthText}left`;
+}
+
+/** Returns the share of the term that remains, from 0 to 1. It is above 0 while `coverage` is active. */
+export function calculateRemainingFraction(coverage: Coverage, today: string): number {
+  if (!isCoverageActive(coverage, today)) return 0;
+  const endDate = parseISO(coverage.endDate);
+  const remainingDayCount = differenceInCalendarDays(endDate, parseISO(today)) + 1;
+  const termDayCount = differenceInCalendarDays(endDate, subYears(endDate, coverage.termYears)) + 1;
+  return remainingDayCount / Math.max(remainingDayCount, termDayCount);
+}
+
+/**
+ * Returns the active coverage that pays for the compressor. A line that names the compressor decides; a general
+ * parts line counts only on a record that does not mention the compressor. A labor line pays for no part.
+ */
+export function findActiveCompressorCoverage(
+  coverages: readonly Coverage[],
+  today: string,
+): Coverage | undefined {
+  const partCoverages = coverages.filter(
+    ({ part }) => !/\blabou?r\b/i.test(part) || /\bparts?\b/i.test(part),
+  );
+  const namesCompressor = partCoverages.some(({ part }) => COMPRESSOR_PART_PATTERN.test(part));
+  const partPattern = namesCompressor ? COMPRESSOR_PART_PATTERN : WHOLE_UNIT_PART_PATTERN;
+  return partCoverages
+    .filter(({ part }) => partPattern.test(part) && !EXCLUDES_COMPRESSOR_PATTERN.test(part))
+    .sort((first, second) => second.endDate.localeCompare(first.endDate))
+    .find((coverage) => isCoverageActive(coverage, today));
+}

@@ -1,0 +1,43 @@
+import {
+  getPromotionAudience,
+  isPromotionPushTime,
+  isPromotionVisible,
+  type Promotion,
+} from '@coilside/domain';
+import type { ServerContext } from '../context';
+import { notifyUsers } from '../controllers/notifications';
+import { claimPromotionRecipients, selectCurrentPromotions } from '../models/promotions';
+import { selectStores } from '../models/stores';
+
+/** A transaction locks its recipients, so a small batch never delays their order notifications for long. */
+const RECIPIENT_BATCH_SIZE = 50;
+
+/** Claims and notifies one batch in one transaction, and returns its size. */
+function pushBatch(
+  context: ServerContext,
+  { id, title, body }: Promotion,
+  storeId: string | null,
+): Promise<number> {
+  return context.database.transaction().execute(async (transaction) => {
+    const userIds = await claimPromotionRecipients(transaction, id, storeId, RECIPIENT_BATCH_SIZE);
+    await notifyUsers(context, transaction, userIds, { title, body, target: { kind: 'promotion', id } });
+    return userIds.length;
+  });
+}
+
+/** Pushes each valid promotion to the opted-in users in its scope who have not received it. */
+export async function pushPromotions(context: ServerContext): Promise<void> {
+  const now = context.clock.getTime();
+  const stores = await selectStores(context.database);
+  const promotions = await selectCurrentPromotions(context.database, now);
+  const audiences = [null, ...stores.map((store) => store.id)]
+    .map((storeId) => getPromotionAudience(stores, storeId))
+    .filter((audience) => isPromotionPushTime(audience, now));
+  for (const promotion of promotions.toReversed()) {
+    for (const { storeId } of audiences.filter((audience) => isPromotionVisible(promotion, audience, now))) {
+      let recipientCount: number;
+      do recipientCount = await pushBatch(context, promotion, storeId);
+      while (recipientCount > 0);
+    }
+  }
+}

@@ -1,0 +1,73 @@
+import type { CompressorCatalogAttributes, Product } from '@coilside/domain';
+import { type RawBuilder, sql } from 'kysely';
+import type { Database } from '../database/connection';
+import { DOCUMENT_COLUMNS } from './documents';
+import {
+  buildAvailabilityColumns,
+  buildStockedColumns,
+  type CatalogViewer,
+  omitNullStock,
+} from './productAvailability';
+
+export type ProductRow = Product & { compressor: CompressorCatalogAttributes | null };
+
+const COMPRESSOR_COLUMN = sql`(
+  SELECT to_json(compressor) FROM (
+    SELECT model, type, voltage, phase, frequencies_hz AS "frequenciesHz", rla, lra, oil,
+      run_capacitor_mfd AS "runCapacitorMfd", run_capacitor_volts AS "runCapacitorVolts",
+      suction_in AS "suctionIn", discharge_in AS "dischargeIn", connection, height_in AS "heightIn",
+      mount_in AS "mountIn", stages, modulation,
+      ARRAY(
+        SELECT json_build_object('refrigerant', refrigerant, 'application', application,
+          'capacityBtuh', capacity_btuh, 'evaporatingTempF', evaporating_temp_f, 'condensingTempF', condensing_temp_f)
+        FROM compressor_ratings WHERE product_id = products.id ORDER BY refrigerant, evaporating_temp_f
+      ) AS ratings
+    FROM compressors WHERE product_id = products.id
+  ) compressor) AS compressor`;
+
+const DOCUMENTS_COLUMN = sql`(
+  SELECT coalesce(json_agg(document), '[]') FROM (
+    SELECT ${DOCUMENT_COLUMNS} FROM document_models link JOIN documents ON documents.id = link.document_id
+    WHERE link.model_id = products.id AND NOT documents.withdrawn ORDER BY documents.title, documents.id
+  ) document) AS documents`;
+
+// In the two builders below, the first FROM item reads the enclosing `products` before the join shadows it.
+
+function buildSuccessorColumn(columns: RawBuilder<unknown>): RawBuilder<unknown> {
+  return sql`CASE WHEN products.superseded_by_id IS NOT NULL THEN (
+    SELECT to_json(successor) FROM (
+      SELECT ${columns}
+      FROM find_successor_id(products.id, products.superseded_by_id) successor_id
+      JOIN products ON products.id = successor_id
+    ) successor) END AS successor`;
+}
+
+function buildComponentsColumn(columns: RawBuilder<unknown>): RawBuilder<unknown> {
+  return sql`(
+    SELECT coalesce(json_agg(component), '[]') FROM (
+      SELECT ${columns}, link.position, link.qty_per_unit AS "qtyPerUnit", ${buildSuccessorColumn(columns)}
+      FROM (SELECT * FROM model_components WHERE model_id = products.id) link
+      JOIN products ON products.id = link.part_id
+    ) component) AS components`;
+}
+
+/** Reads everything that a detail screen shows in one statement. `storeId` selects the components' stock. */
+export async function findProduct(
+  database: Database,
+  viewer: CatalogViewer,
+  productId: string,
+  storeId: string | null,
+): Promise<ProductRow | undefined> {
+  const columns = buildAvailabilityColumns(viewer);
+  const { rows } = await sql<ProductRow>`
+    SELECT ${columns}, products.upc, products.specs, ${COMPRESSOR_COLUMN}, ${DOCUMENTS_COLUMN},
+      ${buildSuccessorColumn(columns)}, ${buildComponentsColumn(buildStockedColumns(viewer, storeId))}
+    FROM products WHERE id = ${productId}
+  `.execute(database);
+  const [product] = rows;
+  if (!product) return undefined;
+  const components = product.components.map((component) =>
+    omitNullStock({ ...component, successor: component.successor && omitNullStock(component.successor) }),
+  );
+  return { ...product, components };
+}

@@ -1,0 +1,32 @@
+import {
+  idParamsSchema,
+  productSchema,
+  scanQuerySchema,
+  scanResultSchema,
+  storeQuerySchema,
+} from '@coilside/domain';
+import { getProduct } from '../controllers/products';
+import { resolveScannedCode } from '../controllers/scan';
+import { defineRoute } from './defineRoute';
+
+export const catalogRoutes = [
+  defineRoute({
+    method: 'get',
+    path: '/products/:id',
+    summary: 'Get a part, model or compressor with its stock, components, successor and documents',
+    access: 'public',
+    params: idParamsSchema,
+    query: storeQuerySchema,
+    response: productSchema,
+    handle: (context, { viewer, params, query }) => getProduct(context, viewer, params.id, query),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/scan',
+    summary: 'Resolve the text of a barcode to a product, a compressor model or a serial',
+    access: 'public',
+    query: scanQuerySchema,
+    response: scanResultSchema,
+    handle: (context, { viewer, query }) => resolveScannedCode(context, viewer, query.code),
+  }),
+];
