@@ -4,6 +4,7 @@ module.exports = {
   // The first test of a file also pays for Babel's transform of the modules that React Native loads lazily.
   testTimeout: 60_000,
   projects: ['ios', 'android'].map((platform) => ({
+    displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/src'],
     setupFilesAfterEnv: ['<rootDir>/jest.setup.js'],

@@ -1,0 +1,88 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { dehydrate } from '@tanstack/react-query';
+import { createQueryClient } from './queryClient';
+import {
+  createQueryPersistence,
+  MAX_CACHE_LENGTH,
+  QUERY_CACHE_KEY,
+  serializeCache,
+} from './queryPersistence';
+
+async function startCache(viewerScope) {
+  const queryClient = createQueryClient();
+  const persistence = createQueryPersistence(queryClient);
+  await persistence.start(viewerScope);
+  const fetchValue = (key, queryFn, meta?) =>
+    queryClient.prefetchQuery({ queryKey: [key], queryFn, meta, staleTime: 0 });
+  return { queryClient, persistence, fetchValue };
+}
+
+const flushWrites = () => jest.advanceTimersByTimeAsync(5_000);
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  await AsyncStorage.clear();
+});
+afterEach(() => jest.useRealTimers());
+
+it('restores results for the same viewer only', async () => {
+  await (await startCache('first')).fetchValue('price', () => 1850);
+  await flushWrites();
+  expect((await startCache('first')).queryClient.getQueryData(['price'])).toBe(1850);
+  expect((await startCache('second')).queryClient.getQueryData(['price'])).toBeUndefined();
+  expect(await AsyncStorage.getItem(QUERY_CACHE_KEY)).toBeNull();
+});
+
+it('keeps the last result and its time after a failed refetch', async () => {
+  const { queryClient, fetchValue } = await startCache('first');
+  await fetchValue('price', () => 1850);
+  const { dataUpdatedAt } = queryClient.getQueryState(['price']);
+  await flushWrites();
+  await fetchValue('price', () => Promise.reject(new Error('offline')));
+  await flushWrites();
+  const restoredState = (await startCache('first')).queryClient.getQueryState(['price']);
+  expect(restoredState).toMatchObject({ data: 1850, dataUpdatedAt, error: null });
+});
+
+it('keeps only shared results, in memory and in storage, when the viewer changes', async () => {
+  const { queryClient, persistence, fetchValue } = await startCache('first');
+  await fetchValue('price', () => 'private-price');
+  await flushWrites();
+  await fetchValue('order', () => 'private-order');
+  await fetchValue('stores', () => 'Garland', { isShared: true });
+  void fetchValue('late', () => new Promise((resolve) => setTimeout(resolve, 500, 'private-late')));
+  persistence.changeViewer('guest');
+  await flushWrites();
+  expect(queryClient.getQueriesData({})).toEqual([[['stores'], 'Garland']]);
+  const json = await AsyncStorage.getItem(QUERY_CACHE_KEY);
+  expect(json).toContain('Garland');
+  expect(json).not.toContain('private');
+});
+
+it('does not store a query with isPersisted: false', async () => {
+  await (await startCache('first')).fetchValue('position', () => 'latitude', { isPersisted: false });
+  await flushWrites();
+  expect(await AsyncStorage.getItem(QUERY_CACHE_KEY)).not.toContain('latitude');
+});
+
+it('keeps the newest results that fit the size limit', () => {
+  const queryClient = createQueryClient();
+  for (const [index, lengthRatio] of [0.4, 0.4, 0.4, 1.5].entries()) {
+    queryClient.setQueryData([index], 'x'.repeat(MAX_CACHE_LENGTH * lengthRatio), { updatedAt: 1 + index });
+  }
+  const json = serializeCache({ buster: '', timestamp: 10, clientState: dehydrate(queryClient) });
+  expect(JSON.parse(json).clientState.queries.map(({ queryKey }) => queryKey)).toEqual([[2], [1]]);
+});
+
+it('works with a damaged cache and a full disk', async () => {
+  await AsyncStorage.setItem(QUERY_CACHE_KEY, '{"timestamp');
+  // The library logs the discarded cache in development builds.
+  const consoleSpies = [jest.spyOn(console, 'error'), jest.spyOn(console, 'warn')];
+  consoleSpies.forEach((spy) => spy.mockImplementation());
+  const { queryClient, fetchValue } = await startCache('first');
+  consoleSpies.forEach((spy) => spy.mockRestore());
+  jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('SQLITE_FULL'));
+  await fetchValue('price', () => 1850);
+  await flushWrites();
+  expect(queryClient.getQueryData(['price'])).toBe(1850);
+});

@@ -1,0 +1,120 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { useState } from 'react';
+import { Text } from 'react-native';
+import { z } from 'zod';
+import { createProblem, FakeResponse } from '../../../test/FakeApi';
+import { createUser, NO_ACCOUNT } from '../../../test/fixtures';
+import { renderRoute, renderWithProviders } from '../../../test/renderWithProviders';
+import { useApiQuery } from '../../api/useApiQuery';
+import { TextField } from '../../components';
+import { AccessGate } from '../shared';
+import { SignInScreen } from './SignInScreen';
+
+const screens = { SignIn: SignInScreen };
+const pendingUser = createUser({ ...NO_ACCOUNT, accountStatus: 'pending', customerAccountNo: 'B-200' });
+
+const createSignInResponses = (user) => ({
+  'POST /auth/request-code': new FakeResponse(204),
+  'POST /auth/verify': ({ body }) =>
+    body.code === '482719' ? { token: 'new-token', user } : createProblem(400, 'invalid_code'),
+  'GET /me': user,
+  'GET /me/accounts': { items: [] },
+});
+const renderSignIn = (user, responses = {}) =>
+  renderRoute('SignIn', { screens, responses: { ...createSignInResponses(user), ...responses } });
+const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+const enterText = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+
+async function requestCode() {
+  await enterText('Email', ' Marcus@Example.com');
+  await pressButton('Send code');
+}
+
+it('rejects a malformed email beside the field', async () => {
+  const { api } = await renderSignIn(createUser());
+  await enterText('Email', 'marcus');
+  await pressButton('Send code');
+  await screen.findByText('Enter an email like name@company.com');
+  expect(api.requests).toEqual([]);
+});
+
+it.each([
+  ['Try again in 9 minutes.', createProblem(429, 'rate_limited', { retryAfterSeconds: 500 })],
+  ["We couldn't send the email", createProblem(502, 'mail_unavailable')],
+])('shows "%s" when the code request is refused', async (expectedText, problem) => {
+  await renderSignIn(createUser(), { 'POST /auth/request-code': problem });
+  await requestCode();
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+it('clears a wrong code, resends, and lets staff skip the account step', async () => {
+  const { api, services } = await renderSignIn(
+    createUser({ ...NO_ACCOUNT, role: 'staff', staffStoreId: '1' }),
+  );
+  await requestCode();
+  await enterText('Sign-in code', '000000');
+  await screen.findByText(/wrong or has expired/);
+  expect(screen.getByLabelText('Sign-in code')).toHaveDisplayValue('');
+  await pressButton('Send a new code');
+  await screen.findByText(/We sent a new code/);
+  await enterText('Sign-in code', '482719');
+  await screen.findByText('Home {}');
+  expect(api.getRequests('POST /auth/verify')[1].body).toEqual({
+    email: 'marcus@example.com',
+    code: '482719',
+  });
+  expect(await services.tokenStorage.getToken('coilside.token')).toBe('new-token');
+});
+
+it('offers Call store while an account request is pending', async () => {
+  const { services } = await renderSignIn(createUser(NO_ACCOUNT), { 'PUT /me/account': pendingUser });
+  await requestCode();
+  await enterText('Sign-in code', '482719');
+  await enterText('Account number', 'b-200');
+  await pressButton('Continue');
+  await screen.findByText('Waiting for Garland');
+  await pressButton('Call store');
+  expect(services.links.callPhone).toHaveBeenCalledWith('(972) 555-0142');
+});
+
+function SerialLookup() {
+  const [serial, setSerial] = useState('');
+  const { data } = useApiQuery({
+    queryKey: ['warranty', serial],
+    path: '/warranty',
+    schema: z.object({ model: z.string() }),
+    access: 'trade',
+    enabled: serial !== '',
+  });
+  return (
+    <>
+      <TextField label="Serial" value={serial} onChangeText={setSerial} />
+      <AccessGate purpose="check a warranty">
+        <Text>{data?.model}</Text>
+      </AccessGate>
+    </>
+  );
+}
+
+it('opens after a 401, then returns with the input kept and resumes the lookup', async () => {
+  const user = createUser();
+  const { services } = await renderWithProviders(<SerialLookup />, {
+    user,
+    screens,
+    responses: {
+      ...createSignInResponses(user),
+      'GET /warranty': ({ headers }) =>
+        headers.Authorization === 'Bearer new-token'
+          ? { model: 'XYZ' }
+          : createProblem(401, 'unauthenticated'),
+    },
+  });
+  await enterText('Serial', 'AB1234CD');
+  await screen.findByText('Sign in again');
+  await waitFor(async () => expect(await services.tokenStorage.getToken('coilside.token')).toBeNull());
+  expect(screen.getByLabelText('Email')).toHaveDisplayValue(user.email);
+  await pressButton('Send code');
+  await enterText('Sign-in code', '482719');
+  await screen.findByText('XYZ');
+  expect(screen.getByLabelText('Serial')).toHaveDisplayValue('AB1234CD');
+});

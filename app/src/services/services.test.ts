@@ -1,0 +1,64 @@
+import NetInfo from '@react-native-community/netinfo';
+import * as Location from 'expo-location';
+import * as SecureStore from 'expo-secure-store';
+import { Linking, Platform } from 'react-native';
+import { links } from './links';
+import { location } from './location';
+import { createNetworkMonitor } from './network';
+import { tokenStorage } from './tokenStorage';
+
+jest.mock('expo-secure-store', () => ({
+  AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'this-device-only',
+  getItemAsync: jest.fn(async () => 'token'),
+  setItemAsync: jest.fn(),
+  deleteItemAsync: jest.fn(),
+}));
+jest.mock('expo-location', () => ({
+  getForegroundPermissionsAsync: jest.fn(async () => ({ status: 'denied', canAskAgain: false })),
+  requestForegroundPermissionsAsync: jest.fn(),
+}));
+
+const openUrl = jest.spyOn(Linking, 'openURL');
+beforeEach(() => void openUrl.mockReset().mockResolvedValue(undefined));
+
+it('keeps the token in secure storage, on this device only', async () => {
+  const expectedOptions = { keychainAccessible: 'this-device-only' };
+  await tokenStorage.setToken('coilside.token', 'token');
+  expect(SecureStore.setItemAsync).toHaveBeenCalledWith('coilside.token', 'token', expectedOptions);
+  expect(await tokenStorage.getToken('coilside.token')).toBe('token');
+  await tokenStorage.deleteToken('coilside.token');
+  expect(SecureStore.deleteItemAsync).toHaveBeenCalledWith('coilside.token', expectedOptions);
+});
+
+it("opens the platform's maps app with the encoded address as the destination", async () => {
+  await links.openDirections('1 A&M Blvd #4, Garland');
+  const destination = '1%20A%26M%20Blvd%20%234%2C%20Garland';
+  const expectedUrl = Platform.select({
+    ios: `https://maps.apple.com/?daddr=${destination}&dirflg=d`,
+    android: `google.navigation:q=${destination}`,
+  });
+  expect(openUrl.mock.calls).toEqual([[expectedUrl]]);
+});
+
+it('dials only the digits and the extension of a phone number', async () => {
+  await links.callPhone('(972) 555-0142 ext. 12');
+  expect(openUrl).toHaveBeenCalledWith('tel:9725550142,12');
+});
+
+it('reads the location permission without a prompt', async () => {
+  expect(await location.getPermission()).toBe('blocked');
+  expect(Location.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
+});
+
+it("probes the API's health endpoint and treats an unknown state as online", () => {
+  const listener = jest.fn();
+  createNetworkMonitor('http://127.0.0.1/api').subscribe(listener);
+  const [emitState] = jest.mocked(NetInfo.addEventListener).mock.lastCall;
+  emitState({ isConnected: null, isInternetReachable: null });
+  emitState({ isConnected: true, isInternetReachable: false });
+  emitState({ isConnected: false, isInternetReachable: false });
+  expect(listener.mock.calls.flat()).toEqual(['online', 'unreachable', 'disconnected']);
+  expect(NetInfo.configure).toHaveBeenCalledWith(
+    expect.objectContaining({ reachabilityUrl: 'http://127.0.0.1/api/health' }),
+  );
+});

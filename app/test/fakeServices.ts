@@ -1,0 +1,47 @@
+import type { LocationPermission, NetworkStatus, Services } from '../src/services/Services';
+import type { FakeApi } from './FakeApi';
+
+export class FakeNetwork {
+  private status: NetworkStatus = 'online';
+  private readonly listeners = new Set<(status: NetworkStatus) => void>();
+
+  subscribe(listener: (status: NetworkStatus) => void) {
+    this.listeners.add(listener);
+    listener(this.status);
+    return () => void this.listeners.delete(listener);
+  }
+
+  setStatus(status: NetworkStatus) {
+    this.status = status;
+    this.listeners.forEach((listener) => listener(status));
+  }
+}
+
+export function createFakeServices(api: FakeApi) {
+  const tokens = new Map<string, string>();
+  let idCount = 0;
+  return {
+    apiUrl: 'http://127.0.0.1/api',
+    httpAdapter: api.adapter,
+    tokenStorage: {
+      getToken: async (key: string) => tokens.get(key) ?? null,
+      setToken: async (key: string, token: string) => void tokens.set(key, token),
+      deleteToken: async (key: string) => void tokens.delete(key),
+    },
+    network: new FakeNetwork(),
+    location: {
+      getPermission: jest.fn(async (): Promise<LocationPermission> => 'undetermined'),
+      requestPermission: jest.fn(async (): Promise<LocationPermission> => 'granted'),
+      getPosition: jest.fn(async () => ({ lat: 32.82, lng: -96.94 })),
+    },
+    links: {
+      openDirections: jest.fn(async () => {}),
+      callPhone: jest.fn(async () => {}),
+      openSettings: jest.fn(async () => {}),
+    },
+    clipboard: { copyText: jest.fn(async () => {}) },
+    sharing: { shareText: jest.fn(async () => 'shared' as const) },
+    haptics: { playFeedback: jest.fn() },
+    generateId: () => `00000000-0000-4000-8000-${String((idCount += 1)).padStart(12, '0')}`,
+  } satisfies Services;
+}
