@@ -20,7 +20,10 @@ const DESCRIPTIONS_BY_CODE: Record<string, ErrorDescription> = {
     title: "We couldn't send the email",
     message: 'Our mail service is not responding. Try again in a few minutes.',
   },
-  unauthenticated: { title: 'You were signed out', message: 'Sign in, then try again.' },
+  unauthenticated: {
+    title: 'You were signed out',
+    message: "Nothing was changed. Try again once you're signed in.",
+  },
   account_required: { title: 'Account needed', message: 'Add your customer account, then try again.' },
   staff_required: { title: 'For store staff', message: 'Sign in with a staff email to do this.' },
   not_found: NOT_FOUND_DESCRIPTION,

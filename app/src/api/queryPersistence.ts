@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import type { QueryClient } from '@tanstack/react-query';
+import type { QueryClient, QueryFilters } from '@tanstack/react-query';
 import {
   type PersistedClient,
   type PersistedQueryClientSaveOptions,
@@ -9,13 +9,13 @@ import {
   persistQueryClientSubscribe,
 } from '@tanstack/react-query-persist-client';
 import { noop, orderBy } from 'es-toolkit';
+import Constants from 'expo-constants';
 import { MAX_CACHE_AGE_MS } from './queryClient';
 
 export const QUERY_CACHE_KEY = 'coilside.queryCache';
 /** In characters of mostly ASCII JSON. Android reads rows of at most 2 MB; `localStorage` holds 5 MB in all. */
 export const MAX_CACHE_LENGTH = 1_000_000;
-/** Raise it when a release changes the shape of a cached response. */
-const CACHE_FORMAT_VERSION = 1;
+const SHARED_QUERIES: QueryFilters = { predicate: ({ meta }) => meta?.isShared === true };
 
 /** Keeps the newest results that fit in `MAX_CACHE_LENGTH`. */
 export function serializeCache(client: PersistedClient): string {
@@ -57,7 +57,8 @@ export function createQueryPersistence(queryClient: QueryClient): QueryPersisten
     return {
       queryClient,
       persister,
-      buster: `${CACHE_FORMAT_VERSION}:${viewerScope}`,
+      // Another release may expect other response shapes.
+      buster: `${Constants.expoConfig?.version}:${viewerScope}`,
       dehydrateOptions: {
         shouldDehydrateQuery: ({ state, meta }) => state.data !== undefined && meta?.isPersisted !== false,
       },
@@ -76,6 +77,10 @@ export function createQueryPersistence(queryClient: QueryClient): QueryPersisten
       unsubscribe();
       queryClient.removeQueries({ predicate: ({ meta }) => !meta?.isShared });
       queryClient.getMutationCache().clear();
+      // A shared query that is in flight can carry an expired token, which even a public route refuses.
+      void queryClient
+        .cancelQueries(SHARED_QUERIES)
+        .then(() => queryClient.invalidateQueries(SHARED_QUERIES));
       // Saves are throttled; the removal is immediate and also succeeds on a full disk.
       AsyncStorage.removeItem(QUERY_CACHE_KEY).catch(noop);
       const options = createOptions(viewerScope);

@@ -1,4 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { createProblem } from '../../../test/FakeApi';
+import { createUser, STORES } from '../../../test/fixtures';
 import { renderWithProviders } from '../../../test/renderWithProviders';
 import { Button } from '../../components';
 import { updatePreferences } from '../../state/preferences';
@@ -24,4 +26,16 @@ it('sorts by name, then from the default store, then from the device after a req
   fireEvent.press(screen.getByRole('button'));
   await screen.findByText('Distance from you: Irving, Arlington, Garland');
   expect(api.requests).toEqual([expect.objectContaining({ route: 'GET /stores', params: {} })]);
+});
+
+it('loads the stores as a guest when their request was the one that got the 401', async () => {
+  await renderWithProviders(<StoreOrder />, {
+    user: createUser(),
+    responses: {
+      'GET /stores': ({ headers }) =>
+        headers.Authorization ? createProblem(401, 'unauthenticated') : { items: STORES },
+    },
+  });
+  await screen.findByText('SignIn {}');
+  expect(await screen.findByText(/Garland, Irving/, { includeHiddenElements: true })).toBeOnTheScreen();
 });
