@@ -4,6 +4,7 @@ import { inventoryMigration } from './0003_inventory';
 import { compressorsMigration } from './0004_compressors';
 import { contentMigration } from './0005_content';
 import { ordersMigration } from './0006_orders';
+import { searchMigration } from './0007_search';
 
 /** SQL by migration name, applied in name order. A released migration is never edited. */
 export const MIGRATIONS: Record<string, string> = {
@@ -13,4 +14,5 @@ export const MIGRATIONS: Record<string, string> = {
   '0004_compressors': compressorsMigration,
   '0005_content': contentMigration,
   '0006_orders': ordersMigration,
+  '0007_search': searchMigration,
 };

@@ -5,6 +5,11 @@ import type { Database } from '../database/connection';
 /** The part of a request's viewer that decides price and stock; null is a guest. */
 export type CatalogViewer = { user: Pick<User, 'accountStatus' | 'role'>; accountId: string | null } | null;
 
+export interface InventoryOptions {
+  /** Leaves out the stores whose `onHand` is 0. */
+  omitEmptyStores?: boolean;
+}
+
 // The column lists below read the row `products` of the enclosing query. Their aliases and types are those of
 // the API, so a row is the same at the top level and inside `to_json`.
 const SUMMARY_COLUMNS = sql`
@@ -39,10 +44,14 @@ export function buildStockedColumns(viewer: CatalogViewer, storeId: string | nul
 }
 
 /** The columns of a `ProductAvailability`. */
-export function buildAvailabilityColumns(viewer: CatalogViewer): RawBuilder<unknown> {
+export function buildAvailabilityColumns(
+  viewer: CatalogViewer,
+  { omitEmptyStores }: InventoryOptions = {},
+): RawBuilder<unknown> {
   if (!isTradeViewer(viewer)) return SUMMARY_COLUMNS;
+  const levels = omitEmptyStores ? sql`${STOCK_LEVEL_QUERY} WHERE on_hand > 0` : STOCK_LEVEL_QUERY;
   return sql`${buildSummaryColumns(viewer)},
-    (SELECT coalesce(json_agg(level), '[]') FROM (${STOCK_LEVEL_QUERY} ORDER BY store_id) level) AS inventory`;
+    (SELECT coalesce(json_agg(level), '[]') FROM (${levels} ORDER BY store_id) level) AS inventory`;
 }
 
 /** SQL yields a null `stock` for an unknown or withdrawn store, where the API has no such member. */
@@ -71,8 +80,9 @@ export function selectProductAvailability(
   database: Database,
   viewer: CatalogViewer,
   productIds: readonly string[],
+  options?: InventoryOptions,
 ): Promise<ProductAvailability[]> {
-  return selectProductRows(database, buildAvailabilityColumns(viewer), productIds);
+  return selectProductRows(database, buildAvailabilityColumns(viewer, options), productIds);
 }
 
 /** Returns each existing product of `productIds` once, in that order, with its stock at `storeId`. */

@@ -3,13 +3,25 @@ import {
   productSchema,
   scanQuerySchema,
   scanResultSchema,
+  searchQuerySchema,
+  searchResponseSchema,
   storeQuerySchema,
 } from '@coilside/domain';
 import { getProduct } from '../controllers/products';
 import { resolveScannedCode } from '../controllers/scan';
+import { searchProducts } from '../controllers/search';
 import { defineRoute } from './defineRoute';
 
 export const catalogRoutes = [
+  defineRoute({
+    method: 'get',
+    path: '/search',
+    summary: 'Search parts, models and compressors by number or description',
+    access: 'public',
+    query: searchQuerySchema,
+    response: searchResponseSchema,
+    handle: (context, { viewer, query }) => searchProducts(context, viewer, query),
+  }),
   defineRoute({
     method: 'get',
     path: '/products/:id',

@@ -1,0 +1,46 @@
+import type { SearchQuery, SearchResponse, SearchResult, StockedProduct } from '@coilside/domain';
+import { compact, takeWhile, uniqBy } from 'es-toolkit';
+import type { ServerContext } from '../context';
+import { selectStockedProducts } from '../models/productAvailability';
+import { type SearchRow, selectSearchRows, selectSharedComponents } from '../models/search';
+import type { Viewer } from './viewer';
+import { resolveStoreId } from './viewerStore';
+
+const MAX_LEADING_MODEL_COUNT = 3;
+const MAX_MODEL_PART_COUNT = 4;
+
+/** Names each row's successor, and lists it right after the best row and after an exact match. */
+function attachSuccessors(rows: SearchRow[], successors: StockedProduct[]): SearchResult[] {
+  const results = rows.flatMap(({ successorId, ...row }, index): SearchResult[] => {
+    const successor = successors.find(({ id }) => id === successorId);
+    const result = { ...row, successorPartNo: successor?.partNo ?? null };
+    if (!successor || (index > 0 && row.match !== 'exact')) return [result];
+    return [result, { ...successor, match: 'successor', successorPartNo: null }];
+  });
+  return uniqBy(results, ({ id }) => id);
+}
+
+export async function searchProducts(
+  { database }: ServerContext,
+  viewer: Viewer | null,
+  { q, limit, ...query }: SearchQuery,
+): Promise<SearchResponse> {
+  const storeId = resolveStoreId(viewer, query);
+  const rows = await selectSearchRows(database, viewer, q, storeId, limit + 1);
+  const leadingModels = takeWhile(
+    rows.slice(0, MAX_LEADING_MODEL_COUNT),
+    ({ kind, match }) => kind === 'model' && match === rows[0]?.match,
+  );
+  const [successors, modelParts] = await Promise.all([
+    selectStockedProducts(database, viewer, compact(rows.map((row) => row.successorId)), storeId),
+    selectSharedComponents(
+      database,
+      viewer,
+      leadingModels.map(({ id }) => id),
+      storeId,
+      MAX_MODEL_PART_COUNT,
+    ),
+  ]);
+  const results = attachSuccessors(rows, successors);
+  return { items: results.slice(0, limit), hasMore: results.length > limit, modelParts };
+}

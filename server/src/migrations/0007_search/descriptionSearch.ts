@@ -1,0 +1,91 @@
+/** The number of matching texts that are scored. It bounds the time of a query that matches thousands. */
+const MAX_RANKED_TEXT_COUNT = 120;
+const MAX_TERM_COUNT = 16;
+
+export const descriptionSearchSql = String.raw`
+-- Returns the products whose text satisfies condition, best first.
+CREATE FUNCTION rank_texts(condition tsquery, query term_query, product_limit integer) RETURNS bigint[]
+LANGUAGE plpgsql STABLE AS $$
+DECLARE
+  weights CONSTANT real[] := '{0.15, 0.35, 0.6, 1}';
+  any_alternative tsquery := replace(join_terms(query.conditions, '|'), '&', '|');
+  any_preferred_term tsquery := replace(join_terms(query.preferred_terms, '|'), '&', '|');
+  phrase tsquery := replace(join_terms(query.preferred_terms, '<->'), '&', '<->');
+  -- ts_rank averages over the operands of a query, and these factors turn that into a sum.
+  alternative_count integer := (numnode(any_alternative) + 1) / 2;
+  preferred_term_count integer := (numnode(any_preferred_term) + 1) / 2;
+BEGIN
+  IF condition IS NULL THEN RETURN '{}'; END IF;
+  RETURN ARRAY(
+    SELECT product_id
+    FROM (
+      SELECT id FROM (SELECT * FROM search_texts WHERE lexemes @@ condition LIMIT ${MAX_RANKED_TEXT_COUNT}) matched
+      ORDER BY static_score * (
+        ts_rank(weights, lexemes, any_alternative) * alternative_count * 0.5
+        + ts_rank(weights, lexemes, any_preferred_term) * preferred_term_count
+        + CASE WHEN lexemes @@ phrase THEN 0.3::real ELSE 0 END) DESC, id
+      LIMIT product_limit
+    ) ranked, LATERAL (
+      SELECT product_id FROM search_text_products WHERE text_id = ranked.id ORDER BY product_id LIMIT product_limit
+    ) linked
+    LIMIT product_limit);
+END $$;
+
+-- Returns the products that satisfy all conditions. Those that are what the query names come first.
+CREATE FUNCTION match_conditions(conditions text[], query term_query, product_limit integer) RETURNS bigint[]
+LANGUAGE plpgsql STABLE AS $$
+DECLARE
+  condition text := join_terms(conditions, '&');
+  product_ids bigint[] := rank_texts((condition || '&' || query.head_condition)::tsquery, query, product_limit);
+BEGIN
+  IF cardinality(product_ids) >= product_limit THEN RETURN product_ids; END IF;
+  RETURN product_ids || rank_texts(concat_ws('&!', condition, query.head_condition)::tsquery, query,
+    product_limit - cardinality(product_ids));
+END $$;
+
+-- Returns products of the kind that the query names, ignoring its unknown terms and at most one other term.
+-- A word is given up before a number, and a later term before an earlier one.
+CREATE FUNCTION match_most_conditions(query term_query, product_limit integer) RETURNS bigint[]
+LANGUAGE plpgsql STABLE AS $$
+DECLARE
+  omitted_condition text;
+  product_ids bigint[] := '{}';
+BEGIN
+  FOR omitted_condition IN
+    SELECT condition FROM unnest(array_append(query.conditions, '')) WITH ORDINALITY listed (condition, index)
+    WHERE condition <> '' OR query.unknown_term_count > 0
+    ORDER BY is_word(substr(condition, 2, 1)) DESC, index DESC LIMIT 6
+  LOOP
+    product_ids := rank_texts(
+      (join_terms(array_remove(query.conditions, omitted_condition), '&') || '&' || query.head_condition)::tsquery,
+      query, product_limit);
+    EXIT WHEN product_ids <> '{}';
+  END LOOP;
+  RETURN product_ids;
+END $$;
+
+-- Returns null when the catalog cannot match input: when it lacks over half of the terms of several words, or
+-- any term of a single word such as B10754-4.
+CREATE FUNCTION parse_term_query(input text) RETURNS term_query LANGUAGE plpgsql STABLE AS $$
+DECLARE
+  terms text[] := (split_phrase(input))[:${MAX_TERM_COUNT}];
+BEGIN
+  RETURN expand_terms(terms, CASE WHEN input LIKE '% %' THEN cardinality(terms) / 2 ELSE 0 END);
+END $$;
+
+-- Keeps those of product_ids whose text has all of words.
+CREATE FUNCTION filter_by_words(product_ids bigint[], words text[]) RETURNS bigint[] LANGUAGE plpgsql STABLE AS $$
+DECLARE
+  query term_query;
+  condition tsquery;
+BEGIN
+  IF product_ids = '{}' THEN RETURN '{}'; END IF;
+  query := parse_term_query(array_to_string(words, ' '));
+  condition := CASE WHEN query.unknown_term_count = 0 THEN join_terms(query.conditions, '&') END;
+  RETURN ARRAY(
+    SELECT candidate_id FROM unnest(product_ids) candidate_id
+    WHERE condition @@ (
+      SELECT lexemes FROM search_texts
+      WHERE id = (SELECT text_id FROM search_text_products WHERE product_id = candidate_id)));
+END $$;
+`;

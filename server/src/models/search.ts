@@ -1,0 +1,45 @@
+import type { SearchResult, StockedProduct } from '@coilside/domain';
+import { sql } from 'kysely';
+import type { Database } from '../database/connection';
+import { buildStockedColumns, type CatalogViewer, omitNullStock } from './productAvailability';
+
+export type SearchRow = Omit<SearchResult, 'successorPartNo'> & { successorId: string | null };
+
+/** Returns up to `limit` products, best first. */
+export async function selectSearchRows(
+  database: Database,
+  viewer: CatalogViewer,
+  query: string,
+  storeId: string | null,
+  limit: number,
+): Promise<SearchRow[]> {
+  const { rows } = await sql<SearchRow>`
+    SELECT ${buildStockedColumns(viewer, storeId)}, hit.match,
+      find_successor_id(products.id, products.superseded_by_id) AS successor_id
+    FROM search_products(${query}, ${limit}) WITH ORDINALITY hit JOIN products ON products.id = hit.product_id
+    ORDER BY hit.ordinality
+  `.execute(database);
+  return rows.map(omitNullStock);
+}
+
+/** Returns up to `limit` components of `modelIds`, those that most of the models share first. */
+export async function selectSharedComponents(
+  database: Database,
+  viewer: CatalogViewer,
+  modelIds: readonly string[],
+  storeId: string | null,
+  limit: number,
+): Promise<StockedProduct[]> {
+  if (modelIds.length === 0) return [];
+  const { rows } = await sql<StockedProduct>`
+    SELECT ${buildStockedColumns(viewer, storeId)}
+    FROM (
+      SELECT part_id, count(DISTINCT model_id) AS model_count FROM model_components
+      WHERE model_id = ANY ((SELECT ${modelIds}::bigint[])::bigint[])
+      GROUP BY part_id ORDER BY model_count DESC, part_id LIMIT ${sql.lit(limit)}
+    ) component
+    JOIN products ON products.id = component.part_id
+    ORDER BY component.model_count DESC, component.part_id
+  `.execute(database);
+  return rows.map(omitNullStock);
+}
