@@ -128,6 +128,8 @@ export const TYPOGRAPHY = {
 } as const satisfies Record<string, TextStyle>;
 export type TextVariant = keyof typeof TYPOGRAPHY;
 
+export const TABULAR_TEXT: TextStyle = { fontVariant: ['tabular-nums'], letterSpacing: 0.2 };
+
 export type ColorScheme = 'light' | 'dark';
 /** `hero` is the navy background of hero headers and hero cards. */
 export type ThemeSurface = 'page' | 'hero';

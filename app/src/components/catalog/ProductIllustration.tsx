@@ -19,7 +19,7 @@ export function ProductIllustration(props: ProductIllustrationProps): ReactEleme
       width={size}
       height={size}
       viewBox="0 0 64 64"
-      strokeWidth={2}
+      strokeWidth={size > 64 ? 1.5 : 2}
       strokeLinecap="round"
       strokeLinejoin="round"
     >

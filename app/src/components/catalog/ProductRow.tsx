@@ -32,10 +32,10 @@ export function ProductRow({
   return (
     <ListRow
       leading={<ProductTile product={product} />}
-      title={<HighlightedText text={isModel ? partNo : description} query={query} />}
+      title={<HighlightedText text={isModel ? partNo : description} tabular={isModel} query={query} />}
       subtitle={
         <>
-          <HighlightedText text={isModel ? modelSummary : partNo} query={query} />
+          <HighlightedText text={isModel ? modelSummary : partNo} tabular={!isModel} query={query} />
           {discontinued && <AppText color="warning"> · Discontinued</AppText>}
           {!isModel && stock && (
             <>

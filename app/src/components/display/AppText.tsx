@@ -1,6 +1,12 @@
-import { createContext, useContext, type ReactElement } from 'react';
+import { Children, createContext, useContext, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
-import { FONT_FAMILY, TYPOGRAPHY, type ColorName, type TextVariant } from '../../constants/theme';
+import {
+  FONT_FAMILY,
+  TABULAR_TEXT,
+  TYPOGRAPHY,
+  type ColorName,
+  type TextVariant,
+} from '../../constants/theme';
 import { useTheme } from '../../context/ThemeProvider';
 
 export interface AppTextProps extends TextProps {
@@ -32,6 +38,20 @@ const DEFAULT_COLORS: Record<TextVariant, ColorName> = {
 const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = { display: 1.3, figure: 1.5, title: 2 };
 
 const NestedTextContext = createContext(false);
+
+/** Inter's tabular feature also widens hyphens, which would read as spaces inside a model number. */
+function renderProportionalHyphens(child: ReactNode): ReactNode {
+  if (typeof child !== 'string') return child;
+  return child.split(/\b(-)/).map((part, index) =>
+    part === '-' ? (
+      <Text key={index} style={styles.proportional}>
+        -
+      </Text>
+    ) : (
+      part
+    ),
+  );
+}
 
 /** Themed text. Inside another `AppText` it inherits every property that it does not set. */
 export function AppText({
@@ -66,7 +86,7 @@ export function AppText({
           style,
         ]}
       >
-        {children}
+        {tabular ? Children.map(children, renderProportionalHyphens) : children}
       </Text>
     </NestedTextContext>
   );
@@ -76,5 +96,6 @@ const variantStyles = StyleSheet.create(TYPOGRAPHY);
 
 const styles = StyleSheet.create({
   wrapping: { flexShrink: 1, maxWidth: '100%' },
-  tabular: { fontVariant: ['tabular-nums'] },
+  tabular: TABULAR_TEXT,
+  proportional: { fontVariant: ['proportional-nums'] },
 });

@@ -15,7 +15,7 @@ interface SpecSummaryProps {
 export function SpecSummary({ items, align = 'left' }: SpecSummaryProps): ReactElement {
   const styles = useStyles();
   return (
-    <Card gap={align === 'left' ? 'md' : 'xs'} padding="sm" style={styles.strip}>
+    <Card gap={align === 'left' ? 'md' : 'xs'} padding="sm" style={[styles.strip, styles[align]]}>
       {items.map(({ value, label }, index) => (
         <Fragment key={index}>
           {index > 0 && <View style={styles.divider} />}
@@ -35,6 +35,8 @@ export function SpecSummary({ items, align = 'left' }: SpecSummaryProps): ReactE
 
 const useStyles = createStyleHook(({ colors }) => ({
   strip: { flexDirection: 'row' },
+  left: { paddingVertical: 6.5 },
+  center: { paddingVertical: 10, paddingHorizontal: SPACING.xs },
   item: { flexGrow: 1, flexShrink: 1 },
   firstItem: { paddingLeft: SPACING.xxs },
   divider: { width: BORDER_WIDTH.thin, backgroundColor: colors.divider },

@@ -42,7 +42,14 @@ export function Timeline({ steps }: { steps: readonly TimelineStep[] }): ReactEl
                 {status === 'complete' && <Icon name="check" size={16} color="onSelected" />}
               </View>
             </View>
-            <Stack flex gap="none" style={[styles.text, !isLast && styles.spacedText]}>
+            <Stack
+              flex
+              gap="none"
+              style={[
+                styles.text,
+                !isLast && { paddingBottom: status === 'event' ? SPACING.lg : SPACING.xl },
+              ]}
+            >
               <Row justify="space-between" align="baseline">
                 {status === 'upcoming' ? (
                   <AppText color="textSecondary">{title}</AppText>
@@ -93,5 +100,4 @@ const useStyles = createStyleHook(({ colors }) => ({
   upcoming: { width: 16, height: 16, marginTop: 4, borderWidth: 2, borderColor: colors.controlBorder },
   event: { width: 12, height: 12, marginTop: 6, borderWidth: 3, borderColor: colors.selected },
   text: { paddingTop: SPACING.xxs },
-  spacedText: { minHeight: 45, paddingBottom: SPACING.lg },
 }));

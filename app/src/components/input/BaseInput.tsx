@@ -1,5 +1,5 @@
 import type { ReactElement, Ref } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { Platform, TextInput, type TextInputProps } from 'react-native';
 import { FONT_FAMILY } from '../../constants/theme';
 import { createStyleHook, useTheme } from '../../context/ThemeProvider';
 
@@ -33,6 +33,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     fontSize: 16,
     outlineStyle: 'solid',
     outlineWidth: 0,
+    ...Platform.select({ web: { caretColor: colors.accent } }),
   },
   placeholder: { fontFamily: FONT_FAMILY.medium },
 }));

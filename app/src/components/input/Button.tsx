@@ -89,7 +89,12 @@ export function Button({
     >
       {loading && <ActivityIndicator aria-hidden color={colors[labelColor]} />}
       {!loading && icon && <Icon name={icon} size={iconSize} color={labelColor} />}
-      <AppText variant={prefix ? 'bodyStrong' : textVariant} color={labelColor} align="center">
+      <AppText
+        variant={prefix ? 'bodyStrong' : textVariant}
+        weight={prefix ? 'extraBold' : undefined}
+        color={labelColor}
+        align="center"
+      >
         {!!prefix && <AppText weight="medium">{prefix} </AppText>}
         {label}
       </AppText>

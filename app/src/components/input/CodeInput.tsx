@@ -34,7 +34,9 @@ export function CodeInput({
 
   // `maxLength` would truncate a pasted "482 719" before its separator is removed.
   function handleChangeText(text: string): void {
-    const code = text.replace(/\D/g, '').slice(0, length);
+    const digits = text.replace(/\D/g, '');
+    const isCodeAppended = digits.length === value.length + length && digits.startsWith(value);
+    const code = isCodeAppended ? digits.slice(value.length) : digits.slice(0, length);
     if (code === value) return;
     onChangeText(code);
     if (code.length === length) onComplete?.(code);

@@ -12,6 +12,7 @@ interface IconButtonProps extends Omit<TouchableProps, 'children' | 'pressedStyl
   variant?: 'plain' | 'filled' | 'tonal' | 'outline';
   size?: 'small' | 'medium';
   color?: ColorName;
+  iconSize?: number;
   /** A count, or `true` for a dot. */
   badge?: number | boolean;
 }
@@ -22,6 +23,7 @@ export function IconButton({
   variant = 'plain',
   size = 'small',
   color = variant === 'filled' ? 'onSelected' : 'textHeading',
+  iconSize,
   badge,
   style,
   ...touchableProps
@@ -41,7 +43,7 @@ export function IconButton({
       ]}
       pressedStyle={variant === 'filled' ? undefined : styles.pressed}
     >
-      <Icon name={icon} color={color} />
+      <Icon name={icon} size={iconSize} color={color} />
       <CountBadge value={badge} />
     </Touchable>
   );

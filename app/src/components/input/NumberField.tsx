@@ -1,7 +1,7 @@
 import { round } from 'es-toolkit';
 import { useId, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { BORDER_WIDTH, CONTROL_HEIGHT, SPACING, TYPOGRAPHY } from '../../constants/theme';
+import { BORDER_WIDTH, CONTROL_HEIGHT, SPACING, TABULAR_TEXT, TYPOGRAPHY } from '../../constants/theme';
 import { AppText } from '../display/AppText';
 import { useInputFocus } from '../hooks/useInputFocus';
 import { Row } from '../layout/Row';
@@ -118,11 +118,12 @@ const styles = StyleSheet.create({
   label: { paddingTop: VERTICAL_PADDING, paddingLeft: SPACING.md },
   unitRow: { position: 'absolute', left: SPACING.md, right: 0, bottom: VERTICAL_PADDING, overflow: 'hidden' },
   spacer: { flexShrink: 0, opacity: 0 },
-  unit: { flexShrink: 0 },
+  unit: { flexShrink: 0, marginLeft: SPACING.xxs },
   // The input extends over the label, so that the whole field is its touch target.
   input: {
-    ...TYPOGRAPHY.title,
-    fontVariant: ['tabular-nums'],
+    fontFamily: TYPOGRAPHY.title.fontFamily,
+    fontSize: TYPOGRAPHY.title.fontSize,
+    ...TABULAR_TEXT,
     minHeight: CONTROL_HEIGHT.large - 2 * BORDER_WIDTH.regular,
     marginTop: -LABEL_HEIGHT,
     paddingTop: LABEL_HEIGHT,

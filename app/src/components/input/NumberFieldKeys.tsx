@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { CONTROL_HEIGHT, RADIUS } from '../../constants/theme';
+import { createStyleHook } from '../../context/ThemeProvider';
+import { AppText } from '../display/AppText';
 import { Row } from '../layout/Row';
-import { Button } from './Button';
 import { IconButton } from './IconButton';
+import { Touchable } from './Touchable';
 
 interface NumberFieldKeysProps {
   label: string;
@@ -13,18 +14,21 @@ interface NumberFieldKeysProps {
 }
 
 export function NumberFieldKeys({ label, step, onStep, onToggleSign }: NumberFieldKeysProps): ReactElement {
+  const styles = useStyles();
   const hasThreeKeys = !!step && !!onToggleSign;
   const keyStyle = [styles.key, hasThreeKeys && styles.narrowKey];
   return (
     <Row gap={hasThreeKeys ? 'xs' : 'sm'} style={styles.keys}>
       {onToggleSign && (
-        <Button
-          variant="tonal"
-          label="±"
+        <Touchable
           aria-label={`Change sign of ${label}`}
           onPress={onToggleSign}
-          style={keyStyle}
-        />
+          style={[keyStyle, styles.signKey]}
+        >
+          <AppText variant="title" weight="medium" allowFontScaling={false}>
+            ±
+          </AppText>
+        </Touchable>
       )}
       {!!step && (
         <>
@@ -48,13 +52,13 @@ export function NumberFieldKeys({ label, step, onStep, onToggleSign }: NumberFie
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(({ colors }) => ({
   keys: { paddingRight: 6.5 },
   key: {
     width: CONTROL_HEIGHT.medium,
     height: CONTROL_HEIGHT.medium,
-    paddingHorizontal: 0,
     borderRadius: RADIUS.inner,
   },
   narrowKey: { width: CONTROL_HEIGHT.small },
-});
+  signKey: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.surfaceInset },
+}));

@@ -28,7 +28,7 @@ interface SearchFieldProps extends Omit<BaseInputProps, 'style'> {
 }
 
 /** Longer text does not fit a phone at the large font size. */
-const MAX_LARGE_TEXT_LENGTH = 10;
+const MAX_LARGE_TEXT_LENGTH = 9;
 
 export function SearchField({
   label,
@@ -68,7 +68,9 @@ export function SearchField({
           style={[styles.input, hasText && (hasLargeText ? styles.large : styles.medium)]}
         />
       </Row>
-      {hasText && <IconButton icon="cancel" label="Clear" color="textSecondary" onPress={clearText} />}
+      {hasText && (
+        <IconButton icon="cancel" iconSize={20} label="Clear" color="textSecondary" onPress={clearText} />
+      )}
       {onScan && hasLargeText && (
         <Button
           variant="filled"
@@ -94,7 +96,7 @@ const styles = StyleSheet.create({
   },
   largeField: { minHeight: 64, paddingRight: SPACING.sm - BORDER_WIDTH.regular },
   input: { flex: 1, minHeight: CONTROL_HEIGHT.medium - 2 * BORDER_WIDTH.regular },
-  medium: { fontFamily: FONT_FAMILY.extraBold, fontSize: TYPOGRAPHY.heading.fontSize },
-  large: { fontFamily: FONT_FAMILY.extraBold, fontSize: TYPOGRAPHY.title.fontSize },
+  medium: { fontFamily: FONT_FAMILY.extraBold, fontSize: TYPOGRAPHY.heading.fontSize, letterSpacing: 0.5 },
+  large: { fontFamily: FONT_FAMILY.extraBold, fontSize: TYPOGRAPHY.title.fontSize, letterSpacing: 0.5 },
   scan: { borderRadius: RADIUS.inner },
 });

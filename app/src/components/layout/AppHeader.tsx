@@ -24,8 +24,11 @@ export interface HeaderAction {
 
 export interface AppHeaderProps {
   title?: string;
-  /** `large` is for the root screen of a tab; `brand` adds the logo to it. */
-  variant?: 'standard' | 'large' | 'brand';
+  /**
+   * `large` is for the root screen of a tab, and `brand` adds the logo to it.
+   * `search` gives the whole row to `children`; only screen readers get `title`.
+   */
+  variant?: 'standard' | 'large' | 'brand' | 'search';
   onBack?: () => void;
   actions?: readonly HeaderAction[];
   /** Fills the space between `title` and `actions`, such as a `SearchField`. */
@@ -40,19 +43,24 @@ export function AppHeader({
   children,
 }: AppHeaderProps): ReactElement {
   const { top: topInset } = useSafeAreaInsets();
+  const isSearch = variant === 'search';
   return (
     <ContentColumn style={{ paddingTop: Math.max(topInset, SPACING.sm) }}>
-      <Row gap="none" style={styles.bar}>
+      <Row gap="none" style={[styles.bar, isSearch && styles.searchBar]}>
         {onBack && <IconButton icon="arrow-back" label="Back" onPress={onBack} style={styles.back} />}
         <Row flex>
           {variant === 'brand' && <Logo size={34} />}
           {!!title && (
-            <AppText headingLevel={1} variant={variant === 'standard' ? 'heading' : 'title'}>
+            <AppText
+              headingLevel={1}
+              variant={variant === 'standard' ? 'heading' : 'title'}
+              style={isSearch && styles.hiddenTitle}
+            >
               {title}
             </AppText>
           )}
           {!!children && (
-            <Stack flex align={title ? 'flex-end' : 'stretch'}>
+            <Stack flex align={title && !isSearch ? 'flex-end' : 'stretch'}>
               {children}
             </Stack>
           )}
@@ -83,6 +91,8 @@ export function AppHeader({
 // Negative margins align the glyphs, not their touch targets, with the gutter.
 const styles = StyleSheet.create({
   bar: { minHeight: CONTROL_HEIGHT.small },
+  searchBar: { paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
+  hiddenTitle: { position: 'absolute', width: 1, height: 1, overflow: 'hidden' },
   back: { marginLeft: -SPACING.md },
   actions: { marginLeft: SPACING.sm, marginRight: -SPACING.md },
   textAction: { paddingHorizontal: SPACING.md },

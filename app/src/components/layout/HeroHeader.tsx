@@ -1,6 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import { useContext, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { RADIUS, SPACING } from '../../constants/theme';
 import { createStyleHook, ThemeScope } from '../../context/ThemeProvider';
 import { AppText } from '../display/AppText';
@@ -19,6 +19,9 @@ interface HeroHeaderProps extends Pick<AppHeaderProps, 'title' | 'onBack' | 'act
   children?: ReactNode;
 }
 
+/** With large text or a short window, the summary scrolls beyond this fraction of the window height. */
+const MAX_SUMMARY_HEIGHT_RATIO = 0.33;
+
 /** The navy form of `AppHeader`, for a screen that shows a result. */
 export function HeroHeader({
   headline,
@@ -28,24 +31,31 @@ export function HeroHeader({
   ...headerProps
 }: HeroHeaderProps): ReactElement {
   const styles = useStyles();
+  const { height: windowHeight } = useWindowDimensions();
   const { isFocused } = useContext(ScreenContext);
   return (
     <View style={styles.header}>
       {isFocused && <StatusBar style="light" />}
       <ThemeScope surface="hero">
         <AppHeader {...headerProps} />
-        <ContentColumn style={styles.summary}>
-          <Row>
-            <Stack flex gap="none">
-              <AppText headingLevel={2} variant="title" tabular selectable>
-                {headline}
-              </AppText>
-              {!!subtitle && <AppText variant="bodySmall">{subtitle}</AppText>}
-            </Stack>
-            {illustration}
-          </Row>
-          {children}
-        </ContentColumn>
+        <ScrollView
+          bounces={false}
+          keyboardShouldPersistTaps="handled"
+          style={{ maxHeight: windowHeight * MAX_SUMMARY_HEIGHT_RATIO }}
+        >
+          <ContentColumn style={styles.summary}>
+            <Row>
+              <Stack flex gap="none">
+                <AppText headingLevel={2} variant="title" tabular selectable>
+                  {headline}
+                </AppText>
+                {!!subtitle && <AppText variant="bodySmall">{subtitle}</AppText>}
+              </Stack>
+              {!!illustration && <View style={styles.illustration}>{illustration}</View>}
+            </Row>
+            {children}
+          </ContentColumn>
+        </ScrollView>
       </ThemeScope>
     </View>
   );
@@ -54,10 +64,11 @@ export function HeroHeader({
 const useStyles = createStyleHook(({ colors }) => ({
   header: {
     marginBottom: SPACING.xxs,
-    paddingBottom: 14,
+    paddingBottom: SPACING.md,
     borderBottomLeftRadius: RADIUS.sheet,
     borderBottomRightRadius: RADIUS.sheet,
     backgroundColor: colors.hero,
   },
-  summary: { gap: 10 },
+  summary: { gap: 10, paddingBottom: SPACING.xxs },
+  illustration: { marginVertical: -SPACING.xxs },
 }));

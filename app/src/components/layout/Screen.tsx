@@ -23,7 +23,7 @@ export interface ScreenProps {
   width?: keyof typeof MAX_WIDTH;
   /** The gap between `children`; defaults to 16. */
   gap?: SpacingName;
-  /** Enables pull to refresh. Requires `scroll`. */
+  /** Enables pull to refresh. Requires `scroll`. Adding or removing it remounts `children`. */
   onRefresh?: () => void;
   refreshing?: boolean;
   scrollRef?: Ref<ScrollView>;

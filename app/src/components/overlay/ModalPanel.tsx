@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACING } from '../../constants/theme';
 import { createStyleHook } from '../../context/ThemeProvider';
@@ -8,6 +8,7 @@ import { IconButton } from '../input/IconButton';
 import { Row } from '../layout/Row';
 import { ScrollArea } from '../layout/ScrollArea';
 import { Stack } from '../layout/Stack';
+import { SlideIn } from './SlideIn';
 
 export interface ModalPanelProps {
   visible: boolean;
@@ -53,7 +54,7 @@ export function ModalPanel({
         keyboardVerticalOffset={-bottomInset}
         style={[styles.scrim, isSheet ? styles.bottom : styles.center, { paddingTop: topInset + SPACING.xl }]}
       >
-        <View
+        <SlideIn
           onAccessibilityEscape={onClose}
           style={[
             styles.panel,
@@ -72,7 +73,7 @@ export function ModalPanel({
           {!!header && <Stack style={styles.pinned}>{header}</Stack>}
           <ScrollArea contentContainerStyle={styles.body}>{children}</ScrollArea>
           {!!footer && <Stack style={styles.pinned}>{footer}</Stack>}
-        </View>
+        </SlideIn>
         {/* The backdrop follows the panel so that the web focus trap starts inside the panel. */}
         <Pressable
           aria-hidden
@@ -100,7 +101,12 @@ const useStyles = createStyleHook(({ colors, floatingShadow }) => ({
   sheet: { borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet },
   dialog: { maxWidth: 480, maxHeight: 720, borderRadius: RADIUS.sheet },
   fill: { flex: 1 },
-  titleRow: { paddingTop: SPACING.sm, paddingLeft: SPACING.lg, paddingRight: SPACING.sm },
+  titleRow: {
+    paddingTop: SPACING.sm,
+    paddingBottom: SPACING.xs,
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.sm,
+  },
   pinned: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
   body: {
     gap: SPACING.md,

@@ -1,0 +1,63 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+import { Button } from '../input/Button';
+import { Screen } from '../layout/Screen';
+import { ScreenContext } from '../layout/ScreenContext';
+import { ToastProvider, useToast } from './ToastProvider';
+
+function ToastTrigger({ options }) {
+  const { showToast } = useToast();
+  return <Button label="Show" onPress={() => showToast(options)} />;
+}
+
+function pressButton(name) {
+  fireEvent.press(screen.getByRole('button', { name }));
+}
+
+function advanceTime(durationMs) {
+  act(() => jest.advanceTimersByTime(durationMs));
+}
+
+function renderToast(options) {
+  render(
+    <ToastProvider>
+      <ScreenContext value={{ isFocused: false, hasTabBar: false }}>
+        <Screen />
+      </ScreenContext>
+      <Screen>
+        <ToastTrigger options={options} />
+      </Screen>
+    </ToastProvider>,
+  );
+  pressButton('Show');
+}
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+describe('Toast', () => {
+  it('renders on the focused screen only and is announced', () => {
+    renderToast({ message: 'Reading saved' });
+    expect(screen.getAllByText('Reading saved')).toHaveLength(1);
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Reading saved');
+  });
+
+  it('hides after a timeout that each call of showToast restarts', () => {
+    renderToast({ message: 'Reading saved' });
+    advanceTime(3000);
+    pressButton('Show');
+    advanceTime(3000);
+    expect(screen.getByText('Reading saved')).toBeOnTheScreen();
+    advanceTime(1000);
+    expect(screen.queryByText('Reading saved')).toBeNull();
+  });
+
+  it('has a longer timeout with an action, and hides when the action is pressed', () => {
+    const onPress = jest.fn();
+    renderToast({ message: 'Removed', action: { label: 'Undo', onPress } });
+    advanceTime(6000);
+    pressButton('Undo');
+    expect(onPress).toHaveBeenCalledTimes(1);
+    expect(screen.queryByText('Removed')).toBeNull();
+  });
+});
