@@ -34,7 +34,7 @@ const PART_RULES: readonly KeywordRule[] = [
 export function selectIllustration({ kind, category, description }: IllustratedProduct): IllustrationName {
   if (kind === 'compressor') return 'compressor';
   const rules = kind === 'model' ? MODEL_RULES : PART_RULES;
-  for (const text of [description?.split(',')[0], category?.replaceAll('_', ' ')]) {
+  for (const text of [description?.split(', ')[0], category?.replaceAll('_', ' ')]) {
     const rule = rules.find(([pattern]) => pattern.test(text ?? ''));
     if (rule) return rule[1];
   }
