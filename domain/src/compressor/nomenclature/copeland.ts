@@ -23,6 +23,7 @@ import type { FieldCode, ModelFacts, ModelField, ModelFormat } from './modelForm
 
 const BRAND = 'Copeland';
 const MULTIPLIERS: Record<string, number> = { C: 100, K: 1_000, L: 1_000, M: 10_000 };
+const MIN_LARGE_SCROLL_BTUH = 100_000;
 const SERIES_CHARACTERS = '12345678ACFQWX';
 
 const SINGLE_PHASE_VOLTAGES: Record<string, FieldCode> = {
@@ -43,9 +44,10 @@ const THREE_PHASE_VOLTAGES: Record<string, FieldCode> = {
   M: defineSupplyCode(3, [], ['380-420'], UNCONFIRMED_VOLTAGE),
 };
 
+const THREE_PHASE_SCROLL_MOTORS: MotorRow = ['TF TW TE TS', THREE_PHASE_VOLTAGES, {}];
 const SCROLL_MOTORS: MotorRow[] = [
   ['PF', SINGLE_PHASE_VOLTAGES, { usesRunCapacitor: true }],
-  ['TF TW TE TS', THREE_PHASE_VOLTAGES, {}],
+  THREE_PHASE_SCROLL_MOTORS,
 ];
 const RECIPROCATING_MOTORS: MotorRow[] = [
   ['PF PA', SINGLE_PHASE_VOLTAGES, { usesRunCapacitor: true }],
@@ -55,19 +57,17 @@ const RECIPROCATING_MOTORS: MotorRow[] = [
   ['TF TA', THREE_PHASE_VOLTAGES, {}],
 ];
 
+const ELECTRICAL_CODE = { ...ELECTRICAL, hyphenAfter: ANY_TEXT };
 const ELECTRICAL_FIELDS = {
-  scroll: defineMotorField({ ...ELECTRICAL, hyphenAfter: ANY_TEXT }, SCROLL_MOTORS),
-  reciprocating: defineMotorField({ ...ELECTRICAL, hyphenAfter: ANY_TEXT }, RECIPROCATING_MOTORS),
+  scroll: defineMotorField(ELECTRICAL_CODE, SCROLL_MOTORS),
+  largeScroll: defineMotorField(ELECTRICAL_CODE, [THREE_PHASE_SCROLL_MOTORS]),
+  reciprocating: defineMotorField(ELECTRICAL_CODE, RECIPROCATING_MOTORS),
 };
 
 // Letters that resemble a digit are excluded, so that `83O` is repaired to `830`.
-const BILL_OF_MATERIAL_CHARACTER = `${DIGIT}ACEFHJKLMNPRTUVWXY`;
-const BILL_OF_MATERIAL = defineSuffixField(
-  [[DIGIT, BILL_OF_MATERIAL_CHARACTER, BILL_OF_MATERIAL_CHARACTER]],
-  {
-    hyphenAfter: ANY_TEXT,
-  },
-);
+const BILL_OF_MATERIAL = defineSuffixField([[DIGIT, `${DIGIT}X`, `${DIGIT}ACEFHJKMNPRTUVWXY`]], {
+  hyphenAfter: ANY_TEXT,
+});
 
 function defineCapacityField(family: CopelandFamily, minimumBtuh: number, maximumBtuh: number): ModelField {
   const defaultMultiplier = family.multipliers.charAt(0);
@@ -96,30 +96,35 @@ function defineCapacityField(family: CopelandFamily, minimumBtuh: number, maximu
 function defineFamilyFormats([name, family]: [string, CopelandFamily]): ModelFormat[] {
   const { design: type, seriesCodes = {} } = family;
   const familyField = defineCodeField(FAMILY, { [name]: family });
-  const seriesField = definePatternField(
-    { ...SERIES, commonCodes: splitCodes(family.commonSeries) },
-    [[SERIES_CHARACTERS + Object.keys(seriesCodes).join('')]],
-    (text) => seriesCodes[text] ?? { meaning: `Series ${text}` },
-  );
+  const defineFamilySeries = (characters = SERIES_CHARACTERS): ModelField =>
+    definePatternField(
+      { ...SERIES, commonCodes: splitCodes(family.commonSeries) },
+      [[characters + Object.keys(seriesCodes).join('')]],
+      (text) => seriesCodes[text] ?? { meaning: `Series ${text}` },
+    );
   const oilField = defineCodeField(
     {
       label: 'Oil',
       presence: family.oil === 'Mineral' ? 'optional' : 'usual',
       isCritical: false,
+      impliedKeyText: family.oil === 'POE' ? 'E' : undefined,
       commonCodes: Object.keys(family.oilCodes).slice(0, 1),
     },
     family.oilCodes,
   );
-  return family.ranges.map(([minimumBtuh, maximumBtuh, commonElectricalCodes]) => ({
+  return family.ranges.map(([minimumBtuh, maximumBtuh, commonElectricalCodes, seriesCharacters]) => ({
     brand: BRAND,
     type,
     minimumFieldCount: 2,
     fields: [
       familyField,
       defineCapacityField(family, minimumBtuh, maximumBtuh),
-      seriesField,
+      defineFamilySeries(seriesCharacters),
       oilField,
-      { ...ELECTRICAL_FIELDS[type], commonCodes: splitCodes(commonElectricalCodes) },
+      {
+        ...ELECTRICAL_FIELDS[minimumBtuh >= MIN_LARGE_SCROLL_BTUH ? 'largeScroll' : type],
+        commonCodes: splitCodes(commonElectricalCodes),
+      },
       BILL_OF_MATERIAL,
     ],
   }));

@@ -1,6 +1,14 @@
 import { AC_DUTY, HIGH_DUTY, LOW_DUTY, MEDIUM_DUTY, UNCONFIRMED_REFRIGERANT, splitCodes } from './fields';
 import type { FieldCode, ModelFacts } from './modelFormat';
 
+/** Valid capacities, the electrical codes to suggest for them, and their series when only some exist. */
+export type CapacityRange = [
+  minimumBtuh: number,
+  maximumBtuh: number,
+  commonElectricalCodes: string,
+  seriesCharacters?: string,
+];
+
 export interface CopelandFamily extends FieldCode {
   design: 'scroll' | 'reciprocating';
   /** The valid capacity multipliers; the first applies when the input stops after the digits. */
@@ -10,8 +18,7 @@ export interface CopelandFamily extends FieldCode {
   /** Sizes and series to suggest in a repair. Others decode too. */
   commonSizes?: string;
   commonSeries: string;
-  /** The valid capacities, and the electrical codes to suggest for each range. */
-  ranges: [minimumBtuh: number, maximumBtuh: number, commonElectricalCodes: string][];
+  ranges: CapacityRange[];
   oilCodes: Record<string, FieldCode>;
   /** Series that state more than a design generation. */
   seriesCodes?: Record<string, FieldCode>;
@@ -28,6 +35,23 @@ const PROPANE: FieldCode = {
 };
 const MEDIUM_SCROLL_POINT: ModelFacts = { ratingPoint: { evaporatingTempF: 20, condensingTempF: 120 } };
 
+const LARGE_SCROLL_CODES = 'TW5 TWD TE5 TED TWC TEC TF5 TFD TWE TEE';
+// No size lies in the 500s, so `ZP540K5E` is recognized as a misread `ZPS40K5E`.
+const AC_SCROLL_RANGES: CapacityRange[] = [
+  [10_000, 71_000, 'PFV TF5 TFD PFJ TFE'],
+  [72_000, 99_000, 'TF5 TFD TFE'],
+  [100_000, 149_000, 'TF5 TFD TFE', '13CFW'],
+  [150_000, 499_000, LARGE_SCROLL_CODES, '13CW'],
+  [700_000, 750_000, LARGE_SCROLL_CODES, '13CW'],
+];
+const TANDEM: Pick<CopelandFamily, 'commonSizes' | 'ranges'> = {
+  commonSizes: undefined,
+  ranges: [
+    [40_000, 299_000, 'TF5 TFD TFE'],
+    [300_000, 990_000, LARGE_SCROLL_CODES],
+  ],
+};
+
 const ZP: CopelandFamily = {
   ...AC_DUTY,
   meaning: 'Scroll R-410A',
@@ -39,11 +63,7 @@ const ZP: CopelandFamily = {
   commonSizes:
     '14 16 20 21 23 24 25 26 28 29 31 32 34 36 38 39 41 42 44 49 50 51 54 57 61 67 72 76 83 90 91 103 104 120 122 137 154 182 235 236 295 296 385 485',
   commonSeries: '5 6 7 3 C',
-  ranges: [
-    [10_000, 71_000, 'PFV TF5 TFD PFJ TFE'],
-    [72_000, 149_000, 'TF5 TFD TFE'],
-    [150_000, 990_000, 'TW5 TWD TE5 TED TWC TEC TF5 TFD TWE TEE'],
-  ],
+  ranges: AC_SCROLL_RANGES,
   oilCodes: { E: POE },
 };
 const ZR: CopelandFamily = {
@@ -77,7 +97,8 @@ const ZB: CopelandFamily = {
   commonSeries: 'C 5 A Q',
   ranges: [
     [3_000, 42_000, 'PFV TF5 TFD TFE'],
-    [43_000, 220_000, 'TF5 TFD TFC TWC TWD TFE'],
+    [43_000, 99_000, 'TF5 TFD TFC TWC TWD TFE'],
+    [100_000, 220_000, 'TWC TWD TFD TWE'],
   ],
   oilCodes: { E: POE, U: PROPANE },
 };
@@ -153,18 +174,18 @@ export const COPELAND_FAMILIES: Record<string, CopelandFamily> = {
   ZP,
   ZPS: { ...ZP, ...TWO_STAGE, meaning: '2-stage R-410A', commonSeries: '5 6 4 7' },
   ZPD: { ...ZP, meaning: 'Digital R-410A', modulation: 'digital' },
-  ZPT: { ...ZP, meaning: 'Tandem R-410A', commonSizes: undefined },
+  ZPT: { ...ZP, ...TANDEM, meaning: 'Tandem R-410A' },
   ZPDT: {
     ...ZP,
     meaning: 'Digital tandem',
     modulation: 'digital',
     multipliers: 'MK',
-    commonSizes: undefined,
+    ...TANDEM,
   },
   ZR,
   ZRS: { ...ZR, ...TWO_STAGE, ...UNCONFIRMED_REFRIGERANT, meaning: '2-stage R-22' },
   ZRD: { ...ZR, meaning: 'Digital R-22', modulation: 'digital' },
-  ZRT: { ...ZR, ...UNCONFIRMED_REFRIGERANT, meaning: 'Tandem R-22', commonSizes: undefined },
+  ZRT: { ...ZR, ...UNCONFIRMED_REFRIGERANT, ...TANDEM, meaning: 'Tandem R-22' },
   YA,
   YAS: { ...YA, ...TWO_STAGE, ...UNCONFIRMED_REFRIGERANT, meaning: '2-stage R-454B' },
   YAD: { ...YA, ...UNCONFIRMED_REFRIGERANT, meaning: 'Digital R-454B', modulation: 'digital' },

@@ -32,10 +32,6 @@ const VOLTAGE_FIELD = defineCodeField(
   },
 );
 
-/** Each reciprocating size has one displacement code, which the order form (`MTZ160-4`) omits. */
-const RECIPROCATING_SIZES =
-  '18JA 22JC 28JE 32JF 36JG 40JH 44HJ 45HJ 50HK 51HK 56HL 57HL 64HM 65HM 72HN 73HN 80HP 81HP 100HS 125HU 144HV 160HW';
-
 function defineAcScroll(refrigerant: string, oil: string): FieldCode {
   return { ...AC_DUTY, meaning: `Scroll ${refrigerant}`, refrigerants: [refrigerant], oil };
 }
@@ -81,6 +77,47 @@ const REFRIGERATION_SUFFIXES = [
   ['L', 'BR', DIGIT, 'AB'],
   ['V', 'IM'],
 ];
+
+/** Each size has one displacement code, which the order form (`MTZ160-4`) omits. */
+function defineManeuropFormat(sizes: string, commonVoltageCodes: string): ModelFormat {
+  return defineFormat(
+    'reciprocating',
+    [
+      defineCodeField(FAMILY, {
+        MT: {
+          ...AC_DUTY,
+          ...UNCONFIRMED_REFRIGERANT,
+          meaning: 'Recip R-22',
+          applications: ['ac', 'medium'],
+          refrigerants: ['R-22'],
+          oil: 'Mineral',
+        },
+        MTZ: {
+          ...AC_DUTY,
+          meaning: 'Recip, POE oil',
+          applications: ['ac', 'medium', 'low'],
+          refrigerants: splitCodes('R-407C R-404A R-507A R-134a R-502'),
+          oil: 'POE',
+        },
+      }),
+      defineCodeField(
+        CAPACITY,
+        Object.fromEntries(
+          splitCodes(sizes).flatMap((keyText) => {
+            const size = parseInt(keyText, 10);
+            const code = { ...defineCapacityCode(size * 1_000), keyText };
+            return [keyText, String(size), String(size).padStart(3, '0')].map((text) => [text, code]);
+          }),
+        ),
+      ),
+    ],
+    commonVoltageCodes,
+    [
+      ['V', 'EIM'],
+      ['ABCD', 'V', 'EIM'],
+    ],
+  );
+}
 
 export const DANFOSS_FORMATS: ModelFormat[] = [
   defineFormat(
@@ -156,43 +193,8 @@ export const DANFOSS_FORMATS: ModelFormat[] = [
       ['ACMPQRVW', 'ABCL', 'ABCEFIM'],
     ],
   ),
-  defineFormat(
-    'reciprocating',
-    [
-      defineCodeField(FAMILY, {
-        MT: {
-          ...AC_DUTY,
-          ...UNCONFIRMED_REFRIGERANT,
-          meaning: 'Recip R-22',
-          applications: ['ac', 'medium'],
-          refrigerants: ['R-22'],
-          oil: 'Mineral',
-        },
-        MTZ: {
-          ...AC_DUTY,
-          meaning: 'Recip, POE oil',
-          applications: ['ac', 'medium', 'low'],
-          refrigerants: splitCodes('R-407C R-404A R-507A R-134a R-502'),
-          oil: 'POE',
-        },
-      }),
-      defineCodeField(
-        CAPACITY,
-        Object.fromEntries(
-          splitCodes(RECIPROCATING_SIZES).flatMap((keyText) => {
-            const size = parseInt(keyText, 10);
-            const code = { ...defineCapacityCode(size * 1_000), keyText };
-            return [keyText, String(size), String(size).padStart(3, '0')].map((text) => [text, code]);
-          }),
-        ),
-      ),
-    ],
-    '1 3 4 7',
-    [
-      ['V', 'EIM'],
-      ['ABCD', 'V', 'EIM'],
-    ],
-  ),
+  defineManeuropFormat('18JA 22JC 28JE 32JF 36JG 40JH 44HJ 45HJ 50HK 51HK 56HL 57HL 64HM 65HM', '1 3 4 7'),
+  defineManeuropFormat('72HN 73HN 80HP 81HP 100HS 125HU 144HV 160HW', '3 4 7'),
   defineFormat(
     'reciprocating',
     [

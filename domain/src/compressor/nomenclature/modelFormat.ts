@@ -46,6 +46,8 @@ export interface FieldOptions {
   commonCodes?: string[];
   /** The canonical spelling has a hyphen before this field when the text before it matches. */
   hyphenAfter?: RegExp;
+  /** For a last frame field with one possible code: the keys have this text even when the input omits it. */
+  impliedKeyText?: string;
   /** An addition by a distributor or an equipment maker, which the canonical spelling omits. */
   isAnnotation?: boolean;
 }

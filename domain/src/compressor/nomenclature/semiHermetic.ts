@@ -5,7 +5,7 @@ import type { DecodedModel } from '../decodedModel';
 const DISCUS_PATTERN = /^[23468]D[A-Z]([A-Z0-9])(?:[FRS]\d\d[KM]|\d{3}[\dEL])/;
 
 /** Copelametic: family, cooling, displacement, variant, horsepower and electrical code, as in `NRD1-032E-TFC`. */
-const COPELAMETIC_PATTERN = /^[EKLMN39][ARW][A-Z][A-Z0-9]\d{3}[\dEL][CIT][AFS][A-Z]/;
+const COPELAMETIC_PATTERN = /^[EHKLMN3469][ARTW][A-Z][A-Z0-9]\d{3}[\dAEL][CFIT][AFS][A-Z]/;
 
 /** Returns what the number of a Copeland semi-hermetic states, or null for any other model. These decode no further. */
 export function classifySemiHermeticModel(

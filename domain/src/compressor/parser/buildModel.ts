@@ -26,6 +26,10 @@ export function buildModel(format: ModelFormat, values: FieldValue[]): DecodedMo
     keys[field.role] += code.keyText ?? text;
     if (!field.isAnnotation) model += (field.hyphenAfter?.test(model) ? '-' : '') + (code.spelling ?? text);
   }
+  if (keys.electrical) {
+    const omittedFields = format.fields.filter((field) => !values.some((value) => value.field === field));
+    keys.frame += omittedFields.map(({ impliedKeyText = '' }) => impliedKeyText).join('');
+  }
   return {
     brand: format.brand,
     model,

@@ -4,7 +4,7 @@ import { decodeMatch } from './buildModel';
 import { listCompletions } from './completions';
 import { formatModelHeadline, formatModelSummary, formatMotorSupplies } from './formatModel';
 import { parseCompressorModel } from './parseCompressorModel';
-import { EXACT_LIMITS, isFieldPrefix, searchMatches, type Match } from './search';
+import { EXACT_LIMITS, isFieldPrefix, listPath, searchMatches, type Match } from './search';
 import { splitPhrases } from './tokenize';
 
 /** The whole fields typed so far, and the beginning of the next one. */
@@ -24,7 +24,11 @@ function findTypedPrefix(input: string): TypedPrefix | null {
     const matches = searchMatches(phrase.text, startIndex, EXACT_LIMITS).filter((match) =>
       isFieldPrefix(match, phrase.text.slice(match.endIndex)),
     );
-    const match = maxBy(matches, ({ endIndex }) => endIndex);
+    // `AEA444` also reads as application A without a series; the reading with the usual field is more likely.
+    const usualMatches = matches.filter((candidate) =>
+      listPath(candidate).some(({ field }) => field.presence === 'usual'),
+    );
+    const match = maxBy(usualMatches.length > 0 ? usualMatches : matches, ({ endIndex }) => endIndex);
     if (!match) continue;
     const isOneBrand = matches.every(({ position }) => position.format.brand === match.position.format.brand);
     return isOneBrand ? { match, pendingText: phrase.text.slice(match.endIndex) } : null;

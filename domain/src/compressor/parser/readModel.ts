@@ -1,6 +1,6 @@
 import { maxBy } from 'es-toolkit';
 import { classifySemiHermeticModel } from '../nomenclature/semiHermetic';
-import { decodeMatch } from './buildModel';
+import { buildModel, decodeMatch } from './buildModel';
 import { rankRepairs } from './repairs';
 import { resolveRepairs, type RecognizedResult } from './resolveRepairs';
 import {
@@ -29,9 +29,10 @@ const MIN_DISTINCTIVE_LENGTH = 7;
 function respectsWords(match: Match, phrase: Phrase): boolean {
   const { previous, field, code, endIndex } = match;
   if (!previous) return true;
+  const fieldStartIndex = Math.max(previous.endIndex, endIndex - match.text.length);
   const isDetached = field.isAnnotation && phrase.boundaries.get(previous.endIndex) === 'space';
   const isSplit =
-    (code.isTerminal || field.role === 'suffix') && findWordEnd(phrase, previous.endIndex) < endIndex;
+    (code.isTerminal || field.role === 'suffix') && findWordEnd(phrase, fieldStartIndex) < endIndex;
   return !isDetached && !isSplit && respectsWords(previous, phrase);
 }
 
@@ -54,6 +55,39 @@ function getRestOfWord(phrase: Phrase, index: number): string {
 
 function createReading(status: 'decoded' | 'repaired', match: Match, endIndex = match.endIndex): Reading {
   return { result: { status, decoded: decodeMatch(match) }, endIndex };
+}
+
+/** Tells whether the voltage digit of `match` is an extra size digit, since another follows the hyphen: `MTZ445-4`. */
+function precedesVoltageDigit({ field, text, endIndex }: Match, phrase: Phrase): boolean {
+  return (
+    field.role === 'electrical' &&
+    !field.isAnnotation &&
+    text.length === 1 &&
+    !phrase.boundaries.has(endIndex - 1) &&
+    phrase.boundaries.get(endIndex) === 'hyphen' &&
+    field.decodeText(phrase.text.charAt(endIndex)) !== null
+  );
+}
+
+/** Reads a model with two electrical codes, as in `ZP31K5E-TF5/TFD`. Shorter codes are also words and suffixes. */
+function readAlternativeCodes(exact: Match, phrase: Phrase): Reading | null {
+  const { field, previous, position } = exact;
+  const text = getRestOfWord(phrase, exact.endIndex);
+  if (
+    !previous ||
+    field.role !== 'electrical' ||
+    text.length < 3 ||
+    text === exact.text ||
+    !isFieldPrefix(previous, text)
+  )
+    return null;
+  const code = field.decodeText(text);
+  if (!code) return null;
+  const alternative = buildModel(position.format, [...listPath(previous), { field, text, code }]);
+  return {
+    result: { status: 'ambiguous', candidates: [decodeMatch(exact), alternative] },
+    endIndex: exact.endIndex + text.length,
+  };
 }
 
 /** Reads a valid, complete model. Only a suffix after it may be repaired, as in `ZP31K5E-PFV-83O`. */
@@ -105,7 +139,8 @@ function readDamagedModel(
 ): Reading | null {
   if (classifySemiHermeticModel(phrase.text.slice(startIndex))) return null;
   // Any one-letter word is one edit from a code, so it is no evidence of damage.
-  const allowsEdit = getRestOfWord(phrase, validEndIndex).length > 1;
+  const allowsEdit =
+    getRestOfWord(phrase, validEndIndex).length > 1 || phrase.boundaries.get(validEndIndex) === 'hyphen';
   const matches = searchModels(phrase, startIndex, allowsEdit ? REPAIR_LIMITS : LOOKALIKE_LIMITS);
   const repairs = rankRepairs(matches, phrase, startIndex, namedBrands);
   const [best] = repairs;
@@ -114,11 +149,21 @@ function readDamagedModel(
     : null;
 }
 
+/** Tells whether text that looks unfinished is also a complete model with a dropped character: `AE4440-AA`. */
+function offersOtherFrame(damaged: Reading | null, unfinished: Match): boolean {
+  if (damaged?.result.status !== 'ambiguous') return false;
+  const { frameKey } = decodeMatch(unfinished);
+  return damaged.result.candidates.some(
+    (candidate) => candidate.supplies.length > 0 && !candidate.frameKey.startsWith(frameKey),
+  );
+}
+
 /** Reads the model that starts with the word at `startIndex`. Returns null when there is none. */
 export function readModel(phrase: Phrase, startIndex: number, namedBrands: string[]): Reading | null {
   const exactMatches = searchModels(phrase, startIndex, EXACT_LIMITS);
   const exact = findLongestMatch(exactMatches, phrase);
-  if (exact?.position.isComplete) return readCompleteModel(exact, phrase, startIndex);
+  if (exact?.position.isComplete && !precedesVoltageDigit(exact, phrase))
+    return readAlternativeCodes(exact, phrase) ?? readCompleteModel(exact, phrase, startIndex);
   if (exact?.endIndex === phrase.text.length) return createReading('decoded', exact);
 
   const unfinished = maxBy(
@@ -130,10 +175,10 @@ export function readModel(phrase: Phrase, startIndex: number, namedBrands: strin
     ),
     ({ endIndex }) => endIndex,
   );
-  if (unfinished) return createReading('decoded', unfinished, phrase.text.length);
-
-  const repaired = readDamagedModel(phrase, startIndex, exact?.endIndex ?? startIndex, namedBrands);
-  if (repaired) return repaired;
+  const damaged = readDamagedModel(phrase, startIndex, exact?.endIndex ?? startIndex, namedBrands);
+  if (unfinished && !offersOtherFrame(damaged, unfinished))
+    return createReading('decoded', unfinished, phrase.text.length);
+  if (damaged) return damaged;
 
   const frameReading = readFrame(exactMatches, phrase, startIndex);
   if (frameReading || !exact) return frameReading ?? readPrefixedModel(phrase, startIndex);

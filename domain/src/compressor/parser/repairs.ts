@@ -1,3 +1,4 @@
+import { sumBy, uniq } from 'es-toolkit';
 import type { ModelField } from '../nomenclature/modelFormat';
 import { listPath, type Match } from './search';
 import { findWordEnd, type Phrase } from './tokenize';
@@ -7,10 +8,12 @@ export interface Repair {
   match: Match;
   /** The end of the last word that the repair explains. */
   endIndex: number;
-  /** Whether characters between the model and the end of its word were discarded as an OEM suffix. */
-  discardsSuffix: boolean;
+  /** Whether an edit produced the text of the suffix, which makes that text a guess. */
+  isSuffixGuessed: boolean;
   /** Lower is more plausible. */
   cost: number;
+  /** Orders repairs of equal cost: the positions of its codes among the common ones. */
+  rank: number;
   changedFields: ModelField[];
 }
 
@@ -19,6 +22,7 @@ const EDIT_COST = 4;
 /** A transposition keeps every typed character, so it is better evidence than another edit. */
 const TRANSPOSITION_COST = 3.5;
 export const UNCOMMON_CODE_COST = 1;
+const UNCOMMON_CODE_RANK = 100;
 const MAX_DISCARDED_LENGTH = 6;
 
 /** How many characters must be right before an edit is tried. Fewer suffice when the input names the brand. */
@@ -28,8 +32,14 @@ export function isCommonCode({ field, text }: Match): boolean {
   return field.commonCodes?.includes(text) ?? true;
 }
 
-function createRepair(match: Match, endIndex: number): Repair {
+function isTypedWord({ text, endIndex }: Match, phrase: Phrase): boolean {
+  const startIndex = endIndex - text.length;
+  return phrase.boundaries.has(startIndex) && phrase.text.startsWith(text, startIndex);
+}
+
+function createRepair(match: Match, phrase: Phrase, endIndex: number): Repair {
   const path = listPath(match);
+  const editedValue = path.find(({ edit }) => edit !== null);
   const discardsSuffix = endIndex > match.endIndex;
   const changedValues = path.filter(
     ({ previous, edit, lookalikeCount }) =>
@@ -45,8 +55,11 @@ function createRepair(match: Match, endIndex: number): Repair {
   return {
     match,
     endIndex,
-    discardsSuffix,
+    isSuffixGuessed: editedValue?.field.role === 'suffix' && !isTypedWord(editedValue, phrase),
     cost: match.lookalikeCount * LOOKALIKE_COST + editCount * editCost + uncommonCount * UNCOMMON_CODE_COST,
+    rank: sumBy(path, (value) =>
+      isCommonCode(value) ? (value.field.commonCodes?.indexOf(value.text) ?? 0) : UNCOMMON_CODE_RANK,
+    ),
     changedFields: changedValues.map(({ field }) => field),
   };
 }
@@ -70,11 +83,16 @@ function hasEnoughEvidence(
     (edit !== null || !position.isComplete || discardedLength > MAX_DISCARDED_LENGTH)
   )
     return false;
+  if (!isBrandNamed && !position.isComplete && listPath(match)[0]?.edit) return false;
   const intactLength = length - 2 * lookalikeCount - Number(edit !== 'insertion');
   return (
     position.hasFrame &&
     intactLength >= MIN_INTACT_LENGTH[isBrandNamed ? 'withBrandName' : 'withoutBrandName']
   );
+}
+
+function countSuffixLookalikes({ field, previous, lookalikeCount }: Match): number {
+  return field.role === 'suffix' && previous ? lookalikeCount - previous.lookalikeCount : 0;
 }
 
 function keepHighest(matches: Match[], getScore: (match: Match) => number): Match[] {
@@ -102,13 +120,20 @@ export function rankRepairs(
   );
   // The least changed complete model sets the span, so that no operation is spent on absorbing the next word.
   const completeMatches = plausibleMatches.filter(({ position }) => position.isComplete);
-  const leastChanged = keepHighest(completeMatches, (match) => -countOperations(match));
+  const leastChanged = keepHighest(
+    completeMatches,
+    (match) => countSuffixLookalikes(match) - countOperations(match),
+  );
   const longestMatches = keepHighest(leastChanged.length > 0 ? leastChanged : plausibleMatches, getEndIndex);
   const endIndex = longestMatches[0] ? getEndIndex(longestMatches[0]) : startIndex;
-  return keepHighest(
-    plausibleMatches.filter((match) => getEndIndex(match) === endIndex),
-    (match) => -countOperations(match),
+  const spanMatches = plausibleMatches.filter((match) => getEndIndex(match) === endIndex);
+  // Lookalikes come several at a time, so a repair that needs nothing else always competes.
+  const lookalikeMatches = spanMatches.filter((match) => countOperations(match) === match.lookalikeCount);
+  return uniq(
+    [spanMatches, lookalikeMatches].flatMap((group) =>
+      keepHighest(group, (match) => -countOperations(match)),
+    ),
   )
-    .map((match) => createRepair(match, endIndex))
-    .sort((first, second) => first.cost - second.cost);
+    .map((match) => createRepair(match, phrase, endIndex))
+    .sort((first, second) => first.cost - second.cost || second.match.endIndex - first.match.endIndex);
 }

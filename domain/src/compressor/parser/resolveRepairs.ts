@@ -20,11 +20,8 @@ function changesElectricalCode({ changedFields }: Repair): boolean {
   return changedFields.some(({ role }) => role === 'electrical');
 }
 
-/** Returns the path of `repair`, without a suffix that an edit produced: that would be a guess. */
-function listReliableValues({ match }: Repair): Match[] {
-  const path = listPath(match);
-  const isSuffixEdited = path.find(({ edit }) => edit !== null)?.field.role === 'suffix';
-  return isSuffixEdited ? path.filter(({ field }) => field.role !== 'suffix') : path;
+function listReliableValues({ match, isSuffixGuessed }: Repair): Match[] {
+  return listPath(match).filter(({ field }) => !isSuffixGuessed || field.role !== 'suffix');
 }
 
 /** A candidate states only what its `model` spells, since the user answers with that text. */
@@ -33,13 +30,6 @@ function decodeCandidate(repair: Repair): DecodedModel {
     repair.match.position.format,
     listReliableValues(repair).filter(({ field }) => !field.isAnnotation),
   );
-}
-
-/** Sorts equally plausible repairs by how common their electrical code is. */
-function getElectricalRank({ match }: Repair): number {
-  const value = findElectricalValue(match);
-  const rank = value?.field.commonCodes?.indexOf(value.text) ?? -1;
-  return rank === -1 ? Number.MAX_SAFE_INTEGER : rank;
 }
 
 /** Returns the intact frame when the only damage is a missing voltage character, as in `ZP235KCE-TE-951`. */
@@ -51,6 +41,7 @@ function findFrameWithoutVoltage(repairs: Repair[]): Match | null {
     )
   )
     return null;
+  if (uniqBy(repairs, ({ match }) => decodeMatch(match).frameKey).length > 1) return null;
   const completions = repairs
     .filter((repair) => repair.match.edit === 'insertion' && changesElectricalCode(repair))
     .flatMap(({ match }) => findElectricalValue(match) ?? []);
@@ -58,30 +49,42 @@ function findFrameWithoutVoltage(repairs: Repair[]): Match | null {
   return first && second ? first.previous : null;
 }
 
-/** Decides whether `repairs`, which need equally many operations and start with `best`, are applied or asked about. */
+/** Tells whether a less likely repair belongs among the answers to a question about `best`. */
+function isWorthOffering(repair: Repair, best: Repair): boolean {
+  if (changesElectricalCode(best) && changesElectricalCode(repair)) {
+    const electricalValue = findElectricalValue(repair.match);
+    return electricalValue !== undefined && isCommonCode(electricalValue);
+  }
+  // A substitution would offer every other size or refrigerant.
+  return repair.match.edit !== 'substitution' && listPath(repair.match).every(isCommonCode);
+}
+
+function preventsSilentRepair({ match }: Repair, decoded: DecodedModel): boolean {
+  const alternative = decodeMatch(match);
+  return (
+    serializeCriticalFacts(alternative) !== serializeCriticalFacts(decoded) ||
+    (match.edit === 'transposition' &&
+      alternative.modelKey !== decoded.modelKey &&
+      listPath(match).every(isCommonCode))
+  );
+}
+
+/** Decides whether `best`, the cheapest of `repairs`, is applied or asked about. */
 export function resolveRepairs(best: Repair, repairs: Repair[]): RecognizedResult {
   const likelyRepairs = repairs.filter(({ cost }) => cost < best.cost + UNCOMMON_CODE_COST);
-  const frame = findFrameWithoutVoltage(likelyRepairs);
+  const frame = findFrameWithoutVoltage(repairs);
   if (frame) return { status: 'decoded', decoded: decodeMatch(frame) };
 
   const decoded = buildModel(best.match.position.format, listReliableValues(best));
-  const criticalFacts = serializeCriticalFacts(decoded);
+
   const isCritical = likelyRepairs.every(({ changedFields }) =>
     changedFields.some((field) => field.isCritical),
   );
-  const alternatives = repairs.filter((repair) => {
-    const alternative = decodeMatch(repair.match);
-    if (!isCritical) return serializeCriticalFacts(alternative) !== criticalFacts;
-    const electricalValue = findElectricalValue(repair.match);
-    return (
-      changesElectricalCode(best) &&
-      alternative.frameKey === decoded.frameKey &&
-      electricalValue &&
-      isCommonCode(electricalValue)
-    );
-  });
+  const alternatives = repairs.filter((repair) =>
+    isCritical ? isWorthOffering(repair, best) : preventsSilentRepair(repair, decoded),
+  );
   const offeredRepairs = [...likelyRepairs, ...alternatives].sort(
-    (first, second) => first.cost - second.cost || getElectricalRank(first) - getElectricalRank(second),
+    (first, second) => first.cost - second.cost || first.rank - second.rank,
   );
   const candidates = uniqBy(offeredRepairs.map(decodeCandidate), ({ modelKey }) => modelKey);
   return isCritical || alternatives.length > 0 || candidates.length > 1

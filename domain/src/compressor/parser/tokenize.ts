@@ -6,7 +6,7 @@ export interface Phrase {
   boundaries: Map<number, 'space' | 'hyphen'>;
 }
 
-export const MAX_MODEL_INPUT_LENGTH = 300;
+export const MAX_MODEL_INPUT_LENGTH = 200;
 
 const VOLTS = '(?:1[012]0|115|20[08]|2[234]0|265|277|380|4[0468]0|575)';
 
@@ -18,7 +18,7 @@ const NON_MODEL_PATTERN = new RegExp(
     `${VOLTS}(?:[-/]${VOLTS})+`,
     'R-?(?:12|22|32|134|290|[456]\\d\\d)[A-C]?',
     '(?:\\d[- ])?[1357]/\\d{1,2}(?: ?(?:HP|TONS?))?',
-    '[12]?\\d(?:[.,]\\d+)?[- ]?(?:HP|TONS?|PH|PHASE|EA|PCS?|UNITS?)',
+    '[12]?\\d(?:[.,]\\d+)?[- ]?(?:HP|TONS?|PH|PHASE|EA|PCS|UNITS?)',
     '[56]0 ?HZ',
     '\\d[\\d,]{0,6}K? ?BTUH?',
     'AND|THE|FOR|TWO|TO|OR|IN|ON|AT|OF|OEM|NEW|MODEL|SCROLL|COMPRESSOR|[AN]/[AC]|[MPS]/N',

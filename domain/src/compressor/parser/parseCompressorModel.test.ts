@@ -1,0 +1,109 @@
+import { describe, expect, it } from 'vitest';
+import { parseCompressorModel } from './parseCompressorModel';
+
+function summarizeResult(input) {
+  const result = parseCompressorModel(input);
+  const models = result.candidates ?? (result.decoded ? [result.decoded] : []);
+  return [result.status, ...models.map(({ model }) => model)].join(' ');
+}
+
+describe('parseCompressorModel', () => {
+  it.each([
+    ['zp31k5e pfv 830', 'ZP31K5E-PFV-830'],
+    ['ZP31K5E\u2013PFV\u2011830', 'ZP31K5E-PFV-830'],
+    ['ＺＰ３１Ｋ５Ｅ－ＰＦＶ', 'ZP31K5E-PFV'],
+    ['Z P 3 1 K 5 E P F V', 'ZP31K5E-PFV'],
+    ['Copeland Scroll™ model# ZP31K5E-PFV 208/230', 'ZP31K5E-PFV'],
+    ['S1-ZP31K5E-PFV', 'ZP31K5E-PFV'],
+    ['COMZP31K5EPFV', 'ZP31K5E-PFV'],
+    ['ZR21K5EPFJ800', 'ZR21K5E-PFJ-800'],
+    ['AKA9442EXD (AKA9442E)', 'AKA9442EXD'],
+    ['AKA9442EXD XC', 'AKA9442EXD'],
+    ['need a nek6210gk', 'NEK6210GK'],
+    ['Maneurop MTZ 36 JG 4VE R404A', 'MTZ36JG4VE'],
+    ['H92G124DBDE-R', 'H92G124DBDE'],
+  ])('decodes %s as %s without a repair', (input, expected) => {
+    expect(summarizeResult(input)).toBe(`decoded ${expected}`);
+  });
+
+  it.each([
+    ['ZP31K5E 208/230 1ph', 'ZP31K5E'],
+    ['ZP31K5E-PF', 'ZP31K5E'],
+    ['ZP31K5E-XXX', 'ZP31K5E'],
+    ['ZR61KCETF522', 'ZR61KCE'],
+    ['CS10K6E05945', 'CS10K6E'],
+    ['ZR 28 is a scroll', 'ZR28'],
+    ['MT160 4 cylinders', 'MT160'],
+    ['MTZ40JH 3 ph', 'MTZ40JH'],
+    ['NEK6213GK-1/2 HP', 'NEK6213GK'],
+    ['NEK6213GK 2', 'NEK6213GK'],
+    ['HRH032ULP6', 'HRH032U'],
+  ])('decodes %s as %s with no supply', (input, model) => {
+    expect(parseCompressorModel(input)).toMatchObject({
+      status: 'decoded',
+      decoded: { model, supplies: [] },
+    });
+  });
+
+  it.each([
+    ['ZP31KSE-PFV', 'ZP31K5E-PFV'],
+    ['ZP31KE5-PFV', 'ZP31K5E-PFV'],
+    ['ZP31K5F-PFV', 'ZP31K5E-PFV'],
+    ['ZP31K5E-PFV-B3O', 'ZP31K5E-PFV-830'],
+    ['ZP31KSE-PFV-83O', 'ZP31K5E-PFV-830'],
+    ['ZP31K5EPFVOEM', 'ZP31K5E-PFV'],
+    ['ZP31K5EPFV830X1', 'ZP31K5E-PFV-830'],
+    ['CS14KGE-TF5', 'CS14K6E-TF5'],
+  ])('repairs %s to %s without a question', (input, expected) => {
+    expect(summarizeResult(input)).toBe(`repaired ${expected}`);
+  });
+
+  it.each([
+    ['voltage', 'ZP31K5E-TFS', 'ZP31K5E-TF5 ZP31K5E-TFD ZP31K5E-TFE'],
+    ['voltage', 'ZP31K5E-TFO', 'ZP31K5E-TFD ZP31K5E-TF5 ZP31K5E-TFE'],
+    ['phase', 'ZP31K5E-PFD', 'ZP31K5E-PFV ZP31K5E-TFD ZP31K5E-PFJ'],
+    ['capacity', 'ZP3IKSE-PFV-83O', 'ZP31K5E-PFV-830'],
+    ['capacity', 'ZP540K5E-TFD', 'ZPS40K5E-TFD'],
+    ['capacity', 'ZP311K5E-PFV', 'ZP31K5E-PFV ZPS11K5E-PFV ZPD11K5E-PFV'],
+    ['voltage', 'ZP31K5E-TF5D-830', 'ZP31K5E-TF5-830 ZP31K5E-TFD-830'],
+    ['voltage', 'MTZ445-4', 'MTZ44-4 MTZ45-4'],
+    ['capacity', 'APGO31KAA', 'APG031KAA'],
+    ['capacity', 'H23A3B3ABCA', 'H23A383ABCA'],
+    ['refrigerant', 'P31K5E-PFV', 'ZP31K5E-PFV YP31K5E-PFV'],
+    ['refrigerant', 'NEK62136K', 'NEK6213GK'],
+    ['model', 'ZP31K5E-PFV or ZP34KSE-PFV', 'ZP31K5E-PFV ZP34K5E-PFV'],
+    ['model', 'ZP31/34K5E-PFV', 'ZP31K5E-PFV ZP34K5E-PFV'],
+    ['model', 'ZP31K5E-TF5/TFD', 'ZP31K5E-TF5 ZP31K5E-TFD'],
+  ])('asks for the %s of %s', (_fact, input, expected) => {
+    expect(summarizeResult(input)).toBe(`ambiguous ${expected}`);
+  });
+
+  it.each([
+    '',
+    'Copeland scroll 3 ton 208/230V',
+    '24ACC636A003',
+    'GSX130361',
+    '4TTR4036L1000A',
+    'APG1436080M41',
+    'ZF060N10N2AAA1',
+    'CR33-48C-F',
+    '5812A01234',
+    '2815',
+    'T6360A',
+    'HC39GE237',
+    'P291-4553RS',
+    'NRD1-032E-TFC',
+    '3DA3R10ME-TFD',
+  ])('does not recognize "%s"', (input) => {
+    expect(summarizeResult(input)).toBe('unrecognized');
+  });
+
+  it('asks for the refrigerant when its letter is dropped before a voltage code that starts with one', () => {
+    expect(summarizeResult('AE4440-AA')).toMatch(/^ambiguous .*AE4440Z-AA/);
+  });
+
+  it('does not read input over 200 characters', () => {
+    expect(summarizeResult('ZP31K5E-PFV'.padEnd(200))).toBe('decoded ZP31K5E-PFV');
+    expect(summarizeResult('ZP31K5E-PFV'.padEnd(201))).toBe('unrecognized');
+  });
+});
