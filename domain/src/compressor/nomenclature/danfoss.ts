@@ -67,10 +67,14 @@ function defineFormat(
 }
 
 /** The approval index is on the plate (`SM090S4VC`) and not in the order form (`SM090-4VI`). */
-const APPROVAL_INDEX = definePatternField({ ...SERIES, presence: 'optional' }, [['ABCST']], (text) => ({
-  meaning: `Series ${text}`,
-  keyText: '',
-}));
+const APPROVAL_INDEX = definePatternField(
+  { ...SERIES, presence: 'optional', isCritical: true },
+  [['ABCST']],
+  (text) => ({
+    meaning: `Series ${text}`,
+    keyText: '',
+  }),
+);
 const SMALL_SCROLL_SUFFIXES = [['L'], ['L', 'PCTQ'], ['L', 'PCTQ', DIGIT], ['L', 'PCTQ', DIGIT, 'A']];
 const REFRIGERATION_SUFFIXES = [
   ['L', 'BR', DIGIT],

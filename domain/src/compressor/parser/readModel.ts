@@ -122,7 +122,7 @@ function readFrame(exactMatches: Match[], phrase: Phrase, startIndex: number): R
 /** Reads a complete model that is joined to a prefix, as in `COMZP31K5EPFV`. */
 function readPrefixedModel(phrase: Phrase, startIndex: number): Reading | null {
   const lastIndex = Math.min(startIndex + MAX_PREFIX_LENGTH, findWordEnd(phrase, startIndex) - 2);
-  for (let index = startIndex + 2; index <= lastIndex; index += 1) {
+  for (let index = startIndex + 1; index <= lastIndex; index += 1) {
     const match = findLongestMatch(searchModels(phrase, index, EXACT_LIMITS), phrase);
     if (match?.position.isComplete && match.endIndex - index > MIN_DISTINCTIVE_LENGTH)
       return createReading('decoded', match);

@@ -25,8 +25,13 @@ export const UNCOMMON_CODE_COST = 1;
 const UNCOMMON_CODE_RANK = 100;
 const MAX_DISCARDED_LENGTH = 6;
 
+/** How many characters of a complete model must be right when the others are lookalikes. */
+const MIN_LITERAL_LENGTH = 3;
+
 /** How many characters must be right before an edit is tried. Fewer suffice when the input names the brand. */
 const MIN_INTACT_LENGTH = { withBrandName: 5, withoutBrandName: 6 };
+/** Each lookalike beside an edit needs this many more characters; with fewer, serial numbers start to match. */
+const LENGTH_PER_LOOKALIKE = 3;
 
 export function isCommonCode({ field, text }: Match): boolean {
   return field.commonCodes?.includes(text) ?? true;
@@ -73,10 +78,8 @@ function hasEnoughEvidence(
 ): boolean {
   const { edit, lookalikeCount, position } = match;
   if (edit === null && discardedLength === 0) {
-    return (
-      lookalikeCount > 0 &&
-      lookalikeCount <= Math.max(length - (position.hasFrame ? 4 : 5), Number(isBrandNamed || length > 4))
-    );
+    const minimumLength = position.isComplete || isBrandNamed ? MIN_LITERAL_LENGTH : MIN_LITERAL_LENGTH + 1;
+    return lookalikeCount > 0 && length - lookalikeCount >= minimumLength;
   }
   if (
     discardedLength > 0 &&
@@ -84,7 +87,7 @@ function hasEnoughEvidence(
   )
     return false;
   if (!isBrandNamed && !position.isComplete && listPath(match)[0]?.edit) return false;
-  const intactLength = length - 2 * lookalikeCount - Number(edit !== 'insertion');
+  const intactLength = length - LENGTH_PER_LOOKALIKE * lookalikeCount - Number(edit !== 'insertion');
   return (
     position.hasFrame &&
     intactLength >= MIN_INTACT_LENGTH[isBrandNamed ? 'withBrandName' : 'withoutBrandName']
