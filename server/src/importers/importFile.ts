@@ -72,7 +72,6 @@ async function importTable(
   const changes = await importer.writeRows(run);
   return {
     ...changes,
-    unchangedCount: validCount - changes.addedCount - changes.changedCount,
     duplicateCount,
     skippedCount: invalidCount,
     problems,

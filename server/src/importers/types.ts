@@ -79,6 +79,7 @@ export interface ImportRun {
 export interface ChangeCounts {
   addedCount: number;
   changedCount: number;
+  unchangedCount: number;
   /** Stored rows that were deleted or, for inventory, zeroed because the file lacks them. */
   removedCount: number;
 }
@@ -102,7 +103,6 @@ export interface Importer {
 }
 
 export interface ImportSummary extends ChangeCounts {
-  unchangedCount: number;
   /** Rows that repeat an earlier row exactly. */
   duplicateCount: number;
   skippedCount: number;

@@ -8,7 +8,10 @@ const selectContacts = async () => (await selectRows('SELECT email FROM account_
 
 it('removes the unlisted contacts of only the accounts in the file', async () => {
   await importContent('accounts', ACCOUNTS_CSV);
-  expect(await importContent('accounts', `${HEADER}\nA1,Lakeside,ann@example.com,12.5`)).toMatchObject({ unchangedCount: 1, removedCount: 1 });
+  expect(await importContent('accounts', `${HEADER}\nA1,Lakeside,ann@example.com,12.5`)).toMatchObject({
+    unchangedCount: 1,
+    removedCount: 1,
+  });
   expect(await selectContacts()).toEqual(['ann@example.com', 'cy@example.com']);
 });
 
@@ -16,19 +19,26 @@ it('keeps contacts and discounts when their columns are absent', async () => {
   await importContent('accounts', ACCOUNTS_CSV);
   await importContent('accounts', 'account_no,name\nA1,Lakeside Air');
   expect(await selectContacts()).toHaveLength(3);
-  expect(await selectRows("SELECT name, discount_percent FROM accounts WHERE account_no = 'A1'")).toEqual([['Lakeside Air', '12.500']]);
+  expect(await selectRows("SELECT name, discount_percent FROM accounts WHERE account_no = 'A1'")).toEqual([
+    ['Lakeside Air', '12.500'],
+  ]);
 });
 
 it('leaves an account alone when one of its rows is skipped', async () => {
   await importContent('accounts', ACCOUNTS_CSV);
   await importContent('accounts', ACCOUNTS_CSV.replace('12.5%', '125'), { skipInvalid: true });
   expect(await selectContacts()).toHaveLength(3);
-  expect(await selectRows("SELECT discount_percent FROM accounts WHERE account_no = 'A1'")).toEqual([['12.500']]);
+  expect(await selectRows("SELECT discount_percent FROM accounts WHERE account_no = 'A1'")).toEqual([
+    ['12.500'],
+  ]);
 });
 
 it('reads a discount in a percent format as the percentage that it shows', async () => {
   const rows = [HEADER.split(','), [1001, 'Lakeside', null, 0.07]];
-  await importContent('accounts', await createWorkbook({ Accounts: rows }, (sheet) => (sheet.getCell('D2').numFmt = '0%')));
+  await importContent(
+    'accounts',
+    await createWorkbook({ Accounts: rows }, (sheet) => (sheet.getCell('D2').numFmt = '0%')),
+  );
   expect(await selectRows('SELECT account_no, discount_percent FROM accounts')).toEqual([['1001', '7.000']]);
 });
 
@@ -44,6 +54,10 @@ it('moves a staff member, and refuses one at two stores', async () => {
   await importContent('stores', STORES_CSV);
   await importContent('staff', 'email,store_code\nSam@Example.com,GAR');
   await importContent('staff', 'email,store_code\nsam@example.com,IRV');
-  expect(await selectRows('SELECT email, code FROM staff_members JOIN stores ON id = store_id')).toEqual([['sam@example.com', 'IRV']]);
-  await expect(importContent('staff', 'email,store_code\nsam@example.com,GAR\nSAM@example.com,IRV')).rejects.toThrow('value "IRV": conflicts with line 2');
+  expect(await selectRows('SELECT email, code FROM staff_members JOIN stores ON id = store_id')).toEqual([
+    ['sam@example.com', 'IRV'],
+  ]);
+  await expect(
+    importContent('staff', 'email,store_code\nsam@example.com,GAR\nSAM@example.com,IRV'),
+  ).rejects.toThrow('value "IRV": conflicts with line 2');
 });

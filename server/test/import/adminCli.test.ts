@@ -9,7 +9,11 @@ const { importContent, selectRows, writeInputFile } = fixture;
 const CLI_PATH = fileURLToPath(new URL('../../src/cli.ts', import.meta.url));
 
 function runAdmin(args, databaseUrl = fixture.databaseUrl) {
-  const env = { DATABASE_URL: databaseUrl, INIT_CWD: fixture.inputDirectory, FILES_DIRECTORY: fixture.filesDirectory };
+  const env = {
+    DATABASE_URL: databaseUrl,
+    INIT_CWD: fixture.inputDirectory,
+    FILES_DIRECTORY: fixture.filesDirectory,
+  };
   return execa(process.execPath, ['--import', 'tsx', CLI_PATH, ...args], { env, reject: false });
 }
 
@@ -21,19 +25,31 @@ function waitUntilBlocked(lockType) {
 it('refuses to work until the database is reachable and migrated', async () => {
   const database = await createTestDatabase('template0');
   try {
-    expect(await runAdmin(['status'], database.url)).toMatchObject({ exitCode: 1, stderr: expect.stringContaining('Pending migrations: 0001') });
-    expect(await runAdmin(['migrate'], database.url)).toMatchObject({ exitCode: 0, stdout: expect.stringContaining('Applied 0001') });
+    expect(await runAdmin(['status'], database.url)).toMatchObject({
+      exitCode: 1,
+      stderr: expect.stringContaining('Pending migrations: 0001'),
+    });
+    expect(await runAdmin(['migrate'], database.url)).toMatchObject({
+      exitCode: 0,
+      stdout: expect.stringContaining('Applied 0001'),
+    });
   } finally {
     await database.drop();
   }
-  expect(await runAdmin(['status'], database.url)).toMatchObject({ exitCode: 1, stderr: expect.stringMatching(/^Cannot connect to PostgreSQL.*DATABASE_URL\.$/) });
+  expect(await runAdmin(['status'], database.url)).toMatchObject({
+    exitCode: 1,
+    stderr: expect.stringMatching(/^Cannot connect to PostgreSQL.*DATABASE_URL\.$/),
+  });
 });
 
 it('exits 0 only when it imports, and prints no control characters', async () => {
   await writeInputFile('items.csv', 'Item #,kind,description,Bin\u009b\nA,part,a,1\nB,\u001b[2Jpart,b,2');
   const args = ['import', 'products', 'items.csv', '--map', 'Item #=part_no'];
   const expectedProblem = String.raw`line 3, column kind, value "\u001b[2Jpart": holds a control character`;
-  expect(await runAdmin(args)).toMatchObject({ exitCode: 1, stderr: expect.stringContaining(expectedProblem) });
+  expect(await runAdmin(args)).toMatchObject({
+    exitCode: 1,
+    stderr: expect.stringContaining(expectedProblem),
+  });
   const { exitCode, stdout } = await runAdmin([...args, '--skip-invalid']);
   expect(exitCode).toBe(0);
   expect(stdout.split('\n')).toEqual([
@@ -44,14 +60,21 @@ it('exits 0 only when it imports, and prints no control characters', async () =>
 });
 
 it('prints a template without a database', async () => {
-  expect(await runAdmin(['template', 'inventory'], '')).toMatchObject({ exitCode: 0, stdout: 'part_no,store_code,on_hand' });
+  expect(await runAdmin(['template', 'inventory'], '')).toMatchObject({
+    exitCode: 0,
+    stdout: 'part_no,store_code,on_hand',
+  });
 });
 
 it('withdraws a store, and reports counts, stock age and incomplete compressors', async () => {
   await importContent('stores', STORES_CSV);
   await importContent('compressors', 'part_no,brand,model,refrigerant,phase\nSH-100,Acme,SH100,R-22,3');
-  await importContent('inventory', 'part_no,store_code,on_hand\nSH-100,GAR,1', { asOf: new Date(Date.now() - 3 * 3_600_000) });
-  expect(await runAdmin(['withdraw', 'store', 'irv'])).toMatchObject({ stdout: 'The store IRV is withdrawn.' });
+  await importContent('inventory', 'part_no,store_code,on_hand\nSH-100,GAR,1', {
+    asOf: new Date(Date.now() - 3 * 3_600_000),
+  });
+  expect(await runAdmin(['withdraw', 'store', 'irv'])).toMatchObject({
+    stdout: 'The store IRV is withdrawn.',
+  });
   await importContent('stores', STORES_CSV);
   const { stdout } = await runAdmin(['status']);
   expect(stdout).toMatch(/^stores +2 +1$/m);
@@ -65,9 +88,15 @@ it('revokes staff, and account access in a way that outlasts an import', async (
   await importContent('stores', STORES_CSV);
   await importContent('staff', 'email,store_code\nsam@example.com,GAR\nkim@example.com,IRV');
   await importContent('accounts', accountsCsv);
-  await Promise.all([runAdmin(['staff', 'revoke', 'Sam@example.com']), runAdmin(['access', 'revoke', 'ann@example.com', 'a1'])]);
+  await Promise.all([
+    runAdmin(['staff', 'revoke', 'Sam@example.com']),
+    runAdmin(['access', 'revoke', 'ann@example.com', 'a1']),
+  ]);
   await importContent('accounts', accountsCsv);
-  const [staff, access] = await Promise.all([runAdmin(['staff', 'list']), runAdmin(['access', 'list', 'lakeside'])]);
+  const [staff, access] = await Promise.all([
+    runAdmin(['staff', 'list']),
+    runAdmin(['access', 'list', 'lakeside']),
+  ]);
   expect(staff.stdout.match(/\w+@/g)).toEqual(['kim@']);
   expect(access.stdout).toMatch(/^A1 +Lakeside +ann@example.com +revoked$/m);
 });

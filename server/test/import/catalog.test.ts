@@ -7,7 +7,10 @@ describe('stores', () => {
   it('stores hours from Sunday, and keeps the days whose column is absent', async () => {
     await importContent('stores', STORES_CSV);
     expect(await importContent('stores', STORES_CSV)).toMatchObject({ changedCount: 0, unchangedCount: 2 });
-    await importContent('stores', STORES_CSV.replace('hours_sun', 'hours_sat').replace('GAR', 'gar').replace('07:00-17:00', ''));
+    await importContent(
+      'stores',
+      STORES_CSV.replace('hours_sun', 'hours_sat').replace('GAR', 'gar').replace('07:00-17:00', ''),
+    );
     expect(await selectRows("SELECT code, hours FROM stores WHERE name = 'Garland'")).toEqual([
       ['GAR', [0, 6].map((day) => ({ day, open: '09:00', close: '12:00' }))],
     ]);
@@ -24,63 +27,103 @@ describe('products', () => {
     const expectedCounts = { addedCount: 1, changedCount: 1, unchangedCount: 1, duplicateCount: 1 };
     expect(await importContent('products', content, { dryRun: true })).toMatchObject(expectedCounts);
     expect(await importContent('products', content)).toMatchObject(expectedCounts);
-    expect(await selectRows('SELECT part_no, description FROM products ORDER BY 1')).toEqual([['A', 'a'], ['B', 'new'], ['C', 'c']]);
+    expect(await selectRows('SELECT part_no, description FROM products ORDER BY 1')).toEqual([
+      ['A', 'a'],
+      ['B', 'new'],
+      ['C', 'c'],
+    ]);
     expect(await selectRows("SELECT xmin FROM products WHERE part_no = 'A'")).toEqual([[versionBefore]]);
   });
 
   it('keeps the values of an absent column, and clears those of an empty cell', async () => {
-    await importContent('products', `${header},brand,list_price,category,discontinued,spec:Volts,spec:Poles,spec:Amps\nA,part,a,Mars,5,Run Capacitor,yes,440,2,30`);
+    await importContent(
+      'products',
+      `${header},brand,list_price,category,discontinued,spec:Volts,spec:Poles,spec:Amps\nA,part,a,Mars,5,Run Capacitor,yes,440,2,30`,
+    );
     await importContent('products', `${header},list_price,SPEC:VOLTS,spec:Poles\nA,part,a,,370,`);
-    expect(await selectRows('SELECT brand, list_price_cents, category, discontinued, specs FROM products')).toEqual([
-      ['Mars', null, 'run_capacitor', true, { VOLTS: '370', Amps: '30' }],
-    ]);
+    expect(
+      await selectRows('SELECT brand, list_price_cents, category, discontinued, specs FROM products'),
+    ).toEqual([['Mars', null, 'run_capacitor', true, { VOLTS: '370', Amps: '30' }]]);
   });
 
   it('rejects every row of a conflicting duplicate', async () => {
     const content = `${header},list_price\n1-12,part,a,5\n11-2,part,b,6\n1-12,part,a,7`;
-    await expect(importContent('products', content)).rejects.toThrow('line 4, column list_price, value "7.00": conflicts with line 2, which has the same part_no');
-    expect(await importContent('products', content, { skipInvalid: true })).toMatchObject({ skippedCount: 2 });
+    await expect(importContent('products', content)).rejects.toThrow(
+      'line 4, column list_price, value "7.00": conflicts with line 2, which has the same part_no',
+    );
+    expect(await importContent('products', content, { skipInvalid: true })).toMatchObject({
+      skippedCount: 2,
+    });
     expect(await selectRows('SELECT part_no FROM products')).toEqual([['11-2']]);
   });
 
   it('refuses a file without a valid row, even with skipInvalid', async () => {
-    await expect(importContent('products', `${header}\nA,gadget,a`, { skipInvalid: true })).rejects.toThrow('no valid row');
+    await expect(importContent('products', `${header}\nA,gadget,a`, { skipInvalid: true })).rejects.toThrow(
+      'no valid row',
+    );
   });
 
   it('links a successor later in the file, and refuses a cycle through stored products', async () => {
     await importContent('products', `${header},superseded_by\nOLD,part,a,new1\nNEW-1,part,b,`);
-    expect(await selectRows('SELECT old.part_no, new.part_no FROM products old JOIN products new ON new.id = old.superseded_by_id')).toEqual([['OLD', 'NEW-1']]);
-    await expect(importContent('products', `${header},superseded_by\nNEW-1,part,b,OLD`)).rejects.toThrow('cycle');
+    expect(
+      await selectRows(
+        'SELECT old.part_no, new.part_no FROM products old JOIN products new ON new.id = old.superseded_by_id',
+      ),
+    ).toEqual([['OLD', 'NEW-1']]);
+    await expect(importContent('products', `${header},superseded_by\nNEW-1,part,b,OLD`)).rejects.toThrow(
+      'cycle',
+    );
   });
 
   it('skips the rows whose successor was skipped', async () => {
     const content = `${header},superseded_by\nA,part,a,B\nB,part,b,C\nC,part,c,MISSING\nD,part,d,`;
-    expect(await importContent('products', content, { skipInvalid: true })).toMatchObject({ addedCount: 1, skippedCount: 3 });
+    expect(await importContent('products', content, { skipInvalid: true })).toMatchObject({
+      addedCount: 1,
+      skippedCount: 3,
+    });
   });
 });
 
 describe('compressors', () => {
-  const header = 'part_no,brand,model,refrigerant,type,capacity_btuh,evaporating_temp_f,voltage,phase,suction_in';
+  const header =
+    'part_no,brand,model,refrigerant,type,capacity_btuh,evaporating_temp_f,voltage,phase,suction_in';
   const firstRating = 'SH-100,Acme,SH100,r404a,Semi-Hermetic,"20,500",20,208/230/460,3,1-1/8';
   const secondRating = 'SH-100,Acme,SH100,R507,,,,,,';
   const content = [header, firstRating, secondRating].join('\n');
-  const selectRatings = () => selectRows('SELECT refrigerant, capacity_btuh, evaporating_temp_f FROM compressor_ratings ORDER BY 1');
+  const selectRatings = () =>
+    selectRows('SELECT refrigerant, capacity_btuh, evaporating_temp_f FROM compressor_ratings ORDER BY 1');
 
   it('creates the product, the compressor and its ratings', async () => {
     await importContent('compressors', content);
-    expect(await selectRows('SELECT kind, description, type, voltage, suction_in FROM products, compressors')).toEqual([
-      ['compressor', 'Semi-hermetic compressor SH100, R-404A / R-507A, 208-230/460 V, 3-phase', 'semi_hermetic', '208-230/460', 1.125],
+    expect(
+      await selectRows('SELECT kind, description, type, voltage, suction_in FROM products, compressors'),
+    ).toEqual([
+      [
+        'compressor',
+        'Semi-hermetic compressor SH100, R-404A / R-507A, 208-230/460 V, 3-phase',
+        'semi_hermetic',
+        '208-230/460',
+        1.125,
+      ],
     ]);
-    expect(await selectRatings()).toEqual([['R-404A', 20500, 20], ['R-507A', null, null]]);
+    expect(await selectRatings()).toEqual([
+      ['R-404A', 20500, 20],
+      ['R-507A', null, null],
+    ]);
     expect(await importContent('compressors', content)).toMatchObject({ unchangedCount: 2, removedCount: 0 });
   });
 
   it("replaces a part's ratings and generated description, and keeps the values of absent columns", async () => {
     await importContent('compressors', content);
-    const summary = await importContent('compressors', 'part_no,brand,model,refrigerant\nsh100,Acme,SH100,R-404A');
+    const summary = await importContent(
+      'compressors',
+      'part_no,brand,model,refrigerant\nsh100,Acme,SH100,R-404A',
+    );
     expect(summary).toMatchObject({ unchangedCount: 1, removedCount: 1 });
     expect(await selectRatings()).toEqual([['R-404A', 20500, 20]]);
-    expect(await selectRows('SELECT description FROM products')).toEqual([['Semi-hermetic compressor SH100, R-404A, 208-230/460 V, 3-phase']]);
+    expect(await selectRows('SELECT description FROM products')).toEqual([
+      ['Semi-hermetic compressor SH100, R-404A, 208-230/460 V, 3-phase'],
+    ]);
   });
 
   it('keeps the stored rating of a skipped row', async () => {
@@ -90,25 +133,46 @@ describe('compressors', () => {
     expect(await selectRows('SELECT voltage FROM compressors')).toEqual([['208-230/460']]);
   });
 
-  it.each([[['products', 'compressors']], [['compressors', 'products']]])('gives the same product in the order %j', async (kinds) => {
-    const contents = { compressors: content, products: 'part_no,kind,brand,description\nSH-100,part,,From the ERP' };
-    for (const kind of kinds) await importContent(kind, contents[kind]);
-    expect(await selectRows('SELECT kind, brand, description FROM products')).toEqual([['compressor', 'Acme', 'From the ERP']]);
-  });
+  it.each([[['products', 'compressors']], [['compressors', 'products']]])(
+    'gives the same product in the order %j',
+    async (kinds) => {
+      const contents = {
+        compressors: content,
+        products: 'part_no,kind,brand,description\nSH-100,part,,From the ERP',
+      };
+      for (const kind of kinds) await importContent(kind, contents[kind]);
+      expect(await selectRows('SELECT kind, brand, description FROM products')).toEqual([
+        ['compressor', 'Acme', 'From the ERP'],
+      ]);
+    },
+  );
 
   it('rejects ratings of one part that disagree about the compressor', async () => {
-    await expect(importContent('compressors', content.replace(/,,$/, ',1,'))).rejects.toThrow('line 3, column phase, value "1": conflicts with line 2');
+    await expect(importContent('compressors', content.replace(/,,$/, ',1,'))).rejects.toThrow(
+      'line 3, column phase, value "1": conflicts with line 2',
+    );
   });
 
   it('rejects a row that contradicts its model number', async () => {
     const row = 'ZP31,Copeland,ZP31K5E-PFV,R-410A,scroll,31000,45,460,3,';
-    await expect(importContent('compressors', `${header}\n${row}`)).rejects.toThrow(/line 2, column model, value "ZP31K5E-PFV"/);
+    await expect(importContent('compressors', `${header}\n${row}`)).rejects.toThrow(
+      /line 2, column model, value "ZP31K5E-PFV"/,
+    );
   });
 
   it('imports a listed pair that fails an exclusion, with a warning', async () => {
-    await importContent('compressors', `${header}\nZP31,Copeland,ZP31K5E-PFV,R-410A,scroll,31000,45,208-230,1,`);
-    const summary = await importContent('crossrefs', 'source_model,part_no\nZP31K5E-PFV-130,ZP31\nZP31K5E-TF5,ZP31');
-    expect(summary).toMatchObject({ addedCount: 2, warnings: [{ line: 3, message: expect.stringMatching(/phase/i) }] });
+    await importContent(
+      'compressors',
+      `${header}\nZP31,Copeland,ZP31K5E-PFV,R-410A,scroll,31000,45,208-230,1,`,
+    );
+    const summary = await importContent(
+      'crossrefs',
+      'source_model,part_no\nZP31K5E-PFV-130,ZP31\nZP31K5E-TF5,ZP31',
+    );
+    expect(summary).toMatchObject({
+      addedCount: 2,
+      warnings: [{ line: 3, message: expect.stringMatching(/phase/i) }],
+    });
   });
 });
 
@@ -128,7 +192,10 @@ describe('components and crossrefs', () => {
   it('replaces the components of only the models in the file', async () => {
     await importContent('products', products);
     await importContent('components', `${header}\nm-1,1-12,1\nM1,11-2,2\nM1,007,3\nM2,007,4`);
-    const summary = await importContent('components', `${header}\nM1,1-12,5\nM1,007,many`, { replace: true, skipInvalid: true });
+    const summary = await importContent('components', `${header}\nM1,1-12,5\nM1,007,many`, {
+      replace: true,
+      skipInvalid: true,
+    });
     expect(summary).toMatchObject({ changedCount: 1, removedCount: 1, skippedCount: 1 });
     expect(await selectRows('SELECT qty_per_unit FROM model_components ORDER BY 1')).toEqual([[3], [4], [5]]);
   });

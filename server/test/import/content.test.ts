@@ -8,11 +8,18 @@ import { createWorkbook, STORES_CSV, useImportFixture } from '../support/importF
 const fixture = useImportFixture();
 const { importContent, selectRows, writeInputFile } = fixture;
 const PDF_CONTENT = '%PDF-1.4\n%%EOF\n';
-const PNG_CONTENT = Buffer.from('iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNkYPhfDwAChwGA60e6kgAAAABJRU5ErkJggg==', 'base64');
+const PNG_CONTENT = Buffer.from(
+  'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNkYPhfDwAChwGA60e6kgAAAABJRU5ErkJggg==',
+  'base64',
+);
 
 describe('documents', () => {
   const importDocument = (modelNos, filePath, options) =>
-    importContent('documents', `title,type,model_nos,file_path\nWiring,Wiring diagram,${modelNos},${filePath}`, options);
+    importContent(
+      'documents',
+      `title,type,model_nos,file_path\nWiring,Wiring diagram,${modelNos},${filePath}`,
+      options,
+    );
 
   beforeEach(async () => {
     await importContent('products', 'part_no,kind,description\nM1,model,x\nM2,model,y\nM3,model,z');
@@ -24,7 +31,9 @@ describe('documents', () => {
     expect(existsSync(fixture.filesDirectory)).toBe(false);
     await importDocument('M1', 'wiring.pdf');
     const fileName = `${hash('sha256', PDF_CONTENT)}.pdf`;
-    expect(await selectRows('SELECT type, file_name, size_kb FROM documents')).toEqual([['wiring', fileName, 1]]);
+    expect(await selectRows('SELECT type, file_name, size_kb FROM documents')).toEqual([
+      ['wiring', fileName, 1],
+    ]);
     expect(await readdir(fixture.filesDirectory)).toEqual([fileName]);
     expect(await readFile(join(fixture.filesDirectory, fileName), 'utf8')).toBe(PDF_CONTENT);
   });
@@ -32,14 +41,22 @@ describe('documents', () => {
   it("replaces a document's models", async () => {
     await importDocument('M1; M2', 'wiring.pdf');
     expect(await importDocument('m2|m3', '.\\wiring.pdf')).toMatchObject({ addedCount: 0, changedCount: 1 });
-    expect(await selectRows('SELECT part_no FROM document_models JOIN products ON id = model_id ORDER BY 1')).toEqual([['M2'], ['M3']]);
+    expect(
+      await selectRows('SELECT part_no FROM document_models JOIN products ON id = model_id ORDER BY 1'),
+    ).toEqual([['M2'], ['M3']]);
   });
 
   it('refuses a path that leaves the directory, through a symbolic link too', async () => {
     const outsidePath = await writeInputFile('../private.pdf', PDF_CONTENT);
     await symlink(outsidePath, join(fixture.inputDirectory, 'link.pdf'));
     await symlink(fixture.rootDirectory, join(fixture.inputDirectory, 'parent'));
-    for (const filePath of ['../private.pdf', '..\\private.pdf', outsidePath, 'link.pdf', 'parent/private.pdf']) {
+    for (const filePath of [
+      '../private.pdf',
+      '..\\private.pdf',
+      outsidePath,
+      'link.pdf',
+      'parent/private.pdf',
+    ]) {
       await expect(importDocument('M1', filePath)).rejects.toThrow('stays inside');
     }
     expect(existsSync(fixture.filesDirectory)).toBe(false);
@@ -59,17 +76,32 @@ describe('promotions', () => {
   it('stores the image, scope and dates, and keeps the first two when their columns are absent', async () => {
     await importContent('stores', STORES_CSV);
     await writeInputFile('sale.jpg', PNG_CONTENT);
-    await importContent('promotions', `${header},image_path,store_codes\nSALE,Sale,x,3/1/2027,2027-03-15,sale.jpg,"GAR, IRV"`);
+    await importContent(
+      'promotions',
+      `${header},image_path,store_codes\nSALE,Sale,x,3/1/2027,2027-03-15,sale.jpg,"GAR, IRV"`,
+    );
     const row = ['sale', 'Sale', 'Line 1\nLine 2', new Date('2027-03-01'), new Date('2027-03-31')];
-    await importContent('promotions', await createWorkbook({ Offers: [header.split(','), row] }, (sheet) => (sheet.workbook.properties.date1904 = true)));
-    expect(await selectRows('SELECT body, image_file_name, cardinality(store_ids), valid_from, valid_to FROM promotions')).toEqual([
-      ['Line 1\nLine 2', `${hash('sha256', PNG_CONTENT)}.png`, 2, '2027-03-01', '2027-03-31'],
-    ]);
+    await importContent(
+      'promotions',
+      await createWorkbook(
+        { Offers: [header.split(','), row] },
+        (sheet) => (sheet.workbook.properties.date1904 = true),
+      ),
+    );
+    expect(
+      await selectRows(
+        'SELECT body, image_file_name, cardinality(store_ids), valid_from, valid_to FROM promotions',
+      ),
+    ).toEqual([['Line 1\nLine 2', `${hash('sha256', PNG_CONTENT)}.png`, 2, '2027-03-01', '2027-03-31']]);
   });
 
   it('refuses an end before the start, and an SVG image', async () => {
     await writeInputFile('sale.png', '<svg xmlns="http://www.w3.org/2000/svg"/>');
-    await expect(importContent('promotions', `${header}\nSALE,Sale,x,3/2/2027,3/1/2027`)).rejects.toThrow('must not be before valid_from');
-    await expect(importContent('promotions', `${header},image_path\nSALE,Sale,x,3/1/2027,3/2/2027,sale.png`)).rejects.toThrow('must be of type png, jpg, webp');
+    await expect(importContent('promotions', `${header}\nSALE,Sale,x,3/2/2027,3/1/2027`)).rejects.toThrow(
+      'must not be before valid_from',
+    );
+    await expect(
+      importContent('promotions', `${header},image_path\nSALE,Sale,x,3/1/2027,3/2/2027,sale.png`),
+    ).rejects.toThrow('must be of type png, jpg, webp');
   });
 });

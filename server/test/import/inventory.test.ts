@@ -22,14 +22,22 @@ async function selectStock(partNo, storeCode = 'GAR') {
 
 beforeEach(async () => {
   await fixture.importContent('stores', STORES_CSV);
-  await fixture.importContent('products', ['part_no,kind,description', ...range(11).map((index) => `P${index},part,x`)].join('\n'));
+  await fixture.importContent(
+    'products',
+    ['part_no,kind,description', ...range(11).map((index) => `P${index},part,x`)].join('\n'),
+  );
   await importStock([...GARLAND_ROWS, 'P0,IRV,4'], 8);
 });
 
 it('zeroes missing and negative counts, only at the stores in the file', async () => {
   const summary = await importStock(['p1,gar,-3', 'P10,GAR,"1,200"', ...GARLAND_ROWS.slice(2)], 9);
   expect(summary).toMatchObject({ addedCount: 1, changedCount: 1, unchangedCount: 8, removedCount: 1 });
-  expect(await Promise.all(['P0', 'P1', 'P2', 'P10'].map((partNo) => selectStock(partNo)))).toEqual([[0, 9], [0, 9], [5, 9], [1200, 9]]);
+  expect(await Promise.all(['P0', 'P1', 'P2', 'P10'].map((partNo) => selectStock(partNo)))).toEqual([
+    [0, 9],
+    [0, 9],
+    [5, 9],
+    [1200, 9],
+  ]);
   expect(await selectStock('P0', 'IRV')).toEqual([4, 8]);
 });
 
@@ -42,8 +50,15 @@ it('refuses to zero more than 30% of a store without force', async () => {
 });
 
 it('gives only the rows of a partial file a new count time', async () => {
-  expect(await importStock(['P0,GAR,7', 'P1,GAR,5'], 10, { partial: true })).toMatchObject({ changedCount: 1, unchangedCount: 1 });
-  expect(await Promise.all(['P0', 'P1', 'P2'].map((partNo) => selectStock(partNo)))).toEqual([[7, 10], [5, 10], [5, 8]]);
+  expect(await importStock(['P0,GAR,7', 'P1,GAR,5'], 10, { partial: true })).toMatchObject({
+    changedCount: 1,
+    unchangedCount: 1,
+  });
+  expect(await Promise.all(['P0', 'P1', 'P2'].map((partNo) => selectStock(partNo)))).toEqual([
+    [7, 10],
+    [5, 10],
+    [5, 8],
+  ]);
 });
 
 it('accepts a partial file without rows', async () => {
@@ -71,7 +86,11 @@ it("takes the count time from the file's modification time", async () => {
 });
 
 it('does not zero the stock of a skipped row', async () => {
-  const summary = await importStock(['P0,GAR,many', 'P1,GAR,6', 'UNKNOWN,GAR,1', ...GARLAND_ROWS.slice(1)], 9, { skipInvalid: true });
+  const summary = await importStock(
+    ['P0,GAR,many', 'P1,GAR,6', 'UNKNOWN,GAR,1', ...GARLAND_ROWS.slice(1)],
+    9,
+    { skipInvalid: true },
+  );
   expect(summary).toMatchObject({ skippedCount: 4, removedCount: 0 });
   expect(await fixture.selectRows('SELECT count(*) FROM inventory WHERE on_hand = 5')).toEqual([['10']]);
 });
@@ -79,7 +98,9 @@ it('does not zero the stock of a skipped row', async () => {
 it('does not wait for locks on the rows that it leaves unchanged', async () => {
   const client = await fixture.pool.connect();
   try {
-    await client.query('BEGIN; SELECT FROM inventory WHERE on_hand = 5 FOR UPDATE; SELECT FROM products, stores FOR KEY SHARE');
+    await client.query(
+      'BEGIN; SELECT FROM inventory WHERE on_hand = 5 FOR UPDATE; SELECT FROM products, stores FOR KEY SHARE',
+    );
     expect(await importStock([...GARLAND_ROWS, 'P0,IRV,3'], 9)).toMatchObject({ changedCount: 1 });
   } finally {
     client.release(true);

@@ -30,7 +30,13 @@ export function useImportFixture() {
     },
     async importContent(kind, content, options = {}) {
       const filePath = await fixture.writeInputFile(kind, content);
-      return importFile({ pool: fixture.pool, filesDirectory: fixture.filesDirectory, kind, filePath, ...options });
+      return importFile({
+        pool: fixture.pool,
+        filesDirectory: fixture.filesDirectory,
+        kind,
+        filePath,
+        ...options,
+      });
     },
     /** Returns each result row as an array of values. */
     async selectRows(text) {

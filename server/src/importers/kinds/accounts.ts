@@ -44,8 +44,12 @@ export const accountsImporter: Importer = {
       table: 'accounts',
       keyFields: ['account_no'],
       valueFields: ACCOUNT_FIELDS,
-      sourceSql: `SELECT line, account_no, name, round(coalesce(discount_percent, 0), 3) AS discount_percent
-        FROM (${buildParentRowsSql('account_no', ACCOUNT_FIELDS)}) account_rows`,
+      // No discount is 0, unless it may have been on a skipped row.
+      sourceSql: `
+        SELECT line, account_no, staged.name, coalesce(
+          round(staged.discount_percent, 3), CASE WHEN has_skipped_rows THEN accounts.discount_percent END, 0
+        ) AS discount_percent
+        FROM (${buildParentRowsSql('account_no', ACCOUNT_FIELDS)}) staged LEFT JOIN accounts USING (account_no)`,
     });
     return countChanges(run, hasField(run, 'email') ? await replaceContacts(run) : 0);
   },

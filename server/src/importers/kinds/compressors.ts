@@ -93,6 +93,7 @@ export const compressorsImporter: Importer = {
       table: 'compressors',
       keyFields: ['product_id'],
       valueFields: COMPRESSOR_FIELDS,
+      isIncompleteSql: 'has_skipped_rows',
       sourceSql: `SELECT parts.*, products.id AS product_id FROM (${PARTS_SQL}) parts JOIN products USING (part_no)`,
     });
     const removedCount = await replaceRatings(run);

@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit';
 import { formatCount, ImportError } from '../errors';
 import { createNumberParser } from '../parsers/numbers';
 import type { ChangeCounts, Importer, ImportRun } from '../types';
@@ -93,13 +94,14 @@ async function writeStockChanges(
   );
 }
 
-async function countStockChanges({ client }: ImportRun): Promise<ChangeCounts> {
-  const { rows } = await client.query<ChangeCounts>(`
+async function countStockChanges({ client }: ImportRun, rowCount: number): Promise<ChangeCounts> {
+  const { rows } = await client.query<Partial<ChangeCounts>>(`
     SELECT count(*) FILTER (WHERE stored_on_hand IS NULL)::integer AS "addedCount",
       count(line) FILTER (WHERE stored_on_hand <> on_hand)::integer AS "changedCount",
       count(*) FILTER (WHERE line IS NULL)::integer AS "removedCount"
     FROM stock_changes`);
-  return rows[0] ?? { addedCount: 0, changedCount: 0, removedCount: 0 };
+  const { addedCount = 0, changedCount = 0, removedCount = 0 } = rows[0] ?? {};
+  return { addedCount, changedCount, unchangedCount: rowCount - addedCount - changedCount, removedCount };
 }
 
 export const inventoryImporter: Importer = {
@@ -117,12 +119,17 @@ export const inventoryImporter: Importer = {
   async writeRows(run) {
     const { client, options } = run;
     const countedAt = getCountTime(run);
-    const stores = await client.query<{ id: string }>('SELECT DISTINCT store_id AS id FROM staged_rows');
+    const stores = await client.query<{ id: string; rowCount: number }>(
+      'SELECT store_id AS id, count(*)::integer AS "rowCount" FROM staged_rows GROUP BY store_id',
+    );
     const storeIds = stores.rows.map((store) => store.id);
     await assertNotOutdated(run, storeIds, countedAt);
     await compareStock(run, storeIds, countedAt);
     if (!options.partial && !options.force) await assertNotTruncated(run);
     if (!options.dryRun) await writeStockChanges(run, storeIds, countedAt);
-    return countStockChanges(run);
+    return countStockChanges(
+      run,
+      sumBy(stores.rows, (store) => store.rowCount),
+    );
   },
 };

@@ -14,8 +14,20 @@ import { cleanCellText, parseCode, parseEmail } from './text';
 const PROPERTY_OPTIONS = { seed: 20270107, numRuns: 500 };
 const parseInches = createInchParser(100);
 const PARSERS = {
-  cleanCellText, parseBoolean, parseCalendarDate, parseCents, parseCode, parseEmail, parseFrequencies, parseHours,
-  parseInches, parseMountSpacing, parseTimeZone, parseUpc, parseVoltage, parseZip,
+  cleanCellText,
+  parseBoolean,
+  parseCalendarDate,
+  parseCents,
+  parseCode,
+  parseEmail,
+  parseFrequencies,
+  parseHours,
+  parseInches,
+  parseMountSpacing,
+  parseTimeZone,
+  parseUpc,
+  parseVoltage,
+  parseZip,
 };
 
 function createContext(decimalMark = 'point') {
@@ -106,11 +118,21 @@ describe('cell parsers', () => {
 describe('cell parser properties', () => {
   it('reads every amount in US and European notation', () => {
     const notations = fc.constantFrom(['en-US', 'point'], ['de-DE', 'comma'], ['fr-FR', 'comma']);
-    const property = fc.property(fc.nat(2e9), notations, fc.boolean(), (cents, [locale, mark], useGrouping) => {
-      const text = (cents / 100).toLocaleString(locale, { style: 'currency', currency: 'USD', currencyDisplay: 'narrowSymbol', useGrouping });
-      expect(parseCents(text, createContext(mark))).toBe(cents);
-      expect(parseCents(text, createContext(null))).toBe(cents);
-    });
+    const property = fc.property(
+      fc.nat(2e9),
+      notations,
+      fc.boolean(),
+      (cents, [locale, mark], useGrouping) => {
+        const text = (cents / 100).toLocaleString(locale, {
+          style: 'currency',
+          currency: 'USD',
+          currencyDisplay: 'narrowSymbol',
+          useGrouping,
+        });
+        expect(parseCents(text, createContext(mark))).toBe(cents);
+        expect(parseCents(text, createContext(null))).toBe(cents);
+      },
+    );
     fc.assert(property, PROPERTY_OPTIONS);
   });
 
@@ -137,7 +159,16 @@ describe('cell parser properties', () => {
   });
 
   it('reads every date in ISO and US notation', () => {
-    const patterns = fc.constantFrom('yyyy-MM-dd', 'yyyyMMdd', 'M/d/yyyy', 'MM/dd/yy', 'M/d/yyyy h:mm a', 'MMMM do, yyyy', 'MMM d, yyyy', 'd-MMM-yy');
+    const patterns = fc.constantFrom(
+      'yyyy-MM-dd',
+      'yyyyMMdd',
+      'M/d/yyyy',
+      'MM/dd/yy',
+      'M/d/yyyy h:mm a',
+      'MMMM do, yyyy',
+      'MMM d, yyyy',
+      'd-MMM-yy',
+    );
     const property = fc.property(fc.nat(30_000), patterns, (dayOffset, pattern) => {
       const date = new Date(2000, 0, 1 + dayOffset, 12);
       expect(parseCalendarDate(format(date, pattern))).toBe(format(date, 'yyyy-MM-dd'));
@@ -147,10 +178,15 @@ describe('cell parser properties', () => {
 
   it('reads every size as a fraction and as a decimal', () => {
     const property = fc.property(
-      fc.nat(40), fc.integer({ min: 2, max: 15 }), fc.constantFrom('-', ' '), fc.constantFrom('', '"', ' in', ' in. OD'),
+      fc.nat(40),
+      fc.integer({ min: 2, max: 15 }),
+      fc.constantFrom('-', ' '),
+      fc.constantFrom('', '"', ' in', ' in. OD'),
       (whole, sixteenths, separator, unit) => {
         const expected = whole + sixteenths / 16;
-        expect(parseInches(`${whole ? whole + separator : ''}${sixteenths}/16${unit}`, createContext())).toBe(expected);
+        expect(parseInches(`${whole ? whole + separator : ''}${sixteenths}/16${unit}`, createContext())).toBe(
+          expected,
+        );
         expect(parseInches(`${expected}${unit}`, createContext())).toBe(expected);
       },
     );
@@ -158,7 +194,10 @@ describe('cell parser properties', () => {
   });
 
   it.each(Object.keys(PARSERS))('%s returns a value or throws a CellError for any text', (parserName) => {
-    const texts = fc.oneof(fc.string({ unit: 'binary', minLength: 1 }), fc.stringMatching(/^[\d\-/.,:$ apmex()]{1,14}$/));
+    const texts = fc.oneof(
+      fc.string({ unit: 'binary', minLength: 1 }),
+      fc.stringMatching(/^[\d\-/.,:$ apmex()]{1,14}$/),
+    );
     const property = fc.property(texts, (text) => {
       try {
         const value = PARSERS[parserName](text, createContext());

@@ -69,5 +69,8 @@ export async function rejectParentConflicts(
 /** Selects one row for each `parentField`, with the values of `fields` that `rejectParentConflicts` checked. */
 export function buildParentRowsSql(parentField: string, fields: string[]): string {
   const values = fields.map((field) => `max(${field}) AS ${field}`);
-  return `SELECT min(line) AS line, ${parentField}, ${values.join(', ')} FROM staged_rows GROUP BY ${parentField}`;
+  return `
+    SELECT min(line) AS line, ${parentField}, ${values.join(', ')},
+      normalize_key(${parentField}) IN (SELECT normalize_key(${parentField}) FROM invalid_rows) AS has_skipped_rows
+    FROM staged_rows GROUP BY ${parentField}`;
 }

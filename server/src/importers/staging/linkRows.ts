@@ -21,11 +21,16 @@ export async function writeLinkRows(run: ImportRun, target: LinkTarget): Promise
       AND NOT ${buildExistsSql('staged_rows WHERE NOT remove', keyFields)}
       AND NOT ${buildExistsSql('invalid_rows', keyFields)}`
     : buildExistsSql('staged_rows WHERE remove', keyFields);
+  const unmatched = await run.client.query<{ line: number }>(`
+    SELECT line FROM (SELECT ${selectList} FROM staged_rows WHERE remove) source
+    WHERE NOT EXISTS (SELECT FROM ${table} stored WHERE ${buildKeyCondition(target)}) ORDER BY line`);
+  for (const { line } of unmatched.rows) run.addWarning({ line, message: 'has no stored row to remove' });
   const removed = await run.client.query(`DELETE FROM ${table} stored WHERE ${removalCondition}`);
+  await run.client.query('DELETE FROM staged_rows WHERE remove');
   await mergeRows(run, {
     ...target,
     generatedFields: Object.keys(generatedKeys),
-    sourceSql: `SELECT ${selectList} FROM staged_rows WHERE NOT remove`,
+    sourceSql: `SELECT ${selectList} FROM staged_rows`,
   });
   return countChanges(run, removed.rowCount);
 }

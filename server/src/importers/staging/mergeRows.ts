@@ -14,6 +14,8 @@ export interface MergeTarget {
   values?: unknown[];
   /** The rows are details of a staged row, so an insertion changes that row rather than adds one. */
   isDetail?: boolean;
+  /** An SQL condition for the source rows whose null means "unknown", and so keeps the stored value. */
+  isIncompleteSql?: string;
 }
 
 export function hasField({ columns }: ImportRun, field: string): boolean {
@@ -54,12 +56,18 @@ export async function mergeRows(run: ImportRun, target: MergeTarget): Promise<vo
     values,
   } = target;
   const valueFields = target.valueFields.filter((field) => hasField(run, field));
-  const listValues = (alias: string): string => valueFields.map((field) => `${alias}.${field}`).join(', ');
+  const storedValues = valueFields.map((field) => `stored.${field}`).join(', ');
+  const newValues = valueFields
+    .map(
+      (field) =>
+        `coalesce(source.${field}, CASE WHEN ${target.isIncompleteSql ?? false} THEN stored.${field} END)`,
+    )
+    .join(', ');
   const keyCondition = buildKeyCondition(target);
   if (valueFields.length > 0) {
     const updateSql = `
-      UPDATE ${table} stored SET (${valueFields.join(', ')}) = ROW(${listValues('source')}) FROM (${sourceSql}) source
-      WHERE ${keyCondition} AND ROW(${listValues('stored')}) IS DISTINCT FROM ROW(${listValues('source')})
+      UPDATE ${table} stored SET (${valueFields.join(', ')}) = ROW(${newValues}) FROM (${sourceSql}) source
+      WHERE ${keyCondition} AND ROW(${storedValues}) IS DISTINCT FROM ROW(${newValues})
       RETURNING source.line`;
     await recordChanges(run, 'changed', updateSql, values);
   }
@@ -80,9 +88,15 @@ export async function countChanges(
   { client }: ImportRun,
   removedCount: number | null = 0,
 ): Promise<ChangeCounts> {
-  const { rows } = await client.query<{ added: number; total: number }>(`
-    SELECT count(DISTINCT line) FILTER (WHERE is_added)::integer AS added, count(DISTINCT line)::integer AS total
+  const { rows } = await client.query<{ added: number; written: number; total: number }>(`
+    SELECT count(DISTINCT line) FILTER (WHERE is_added)::integer AS added, count(DISTINCT line)::integer AS written,
+      (SELECT count(*) FROM staged_rows)::integer AS total
     FROM row_changes`);
-  const { added = 0, total = 0 } = rows[0] ?? {};
-  return { addedCount: added, changedCount: total - added, removedCount: removedCount ?? 0 };
+  const { added = 0, written = 0, total = 0 } = rows[0] ?? {};
+  return {
+    addedCount: added,
+    changedCount: written - added,
+    unchangedCount: total - written,
+    removedCount: removedCount ?? 0,
+  };
 }
