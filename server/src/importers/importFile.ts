@@ -13,7 +13,7 @@ export interface ImportRequest extends ImportOptions {
   kind: ImportKind;
 }
 
-const IMPORT_LOCK_KEY_SQL = "hashtextextended('coilside.import', 0)";
+export const IMPORT_LOCK_KEY_SQL = "hashtextextended('coilside.import', 0)";
 /** The share of a file's rows whose change makes the planner's statistics out of date. */
 const LARGE_CHANGE_RATIO = 0.1;
 const MIN_LARGE_CHANGE_COUNT = 500;

@@ -126,6 +126,26 @@ describe('compressors', () => {
     ]);
   });
 
+  it('rejects a capacity that fits several stored rating conditions', async () => {
+    await importContent('compressors', `${content}\n${firstRating.replace('"20,500",20', '8200,-10')}`);
+    await expect(
+      importContent(
+        'compressors',
+        'part_no,brand,model,refrigerant,capacity_btuh\nSH-100,Acme,SH100,R-404A,21000',
+      ),
+    ).rejects.toThrow('matches several stored ratings');
+  });
+
+  it('indexes compressors, and plain parts whose number is a compressor model', async () => {
+    await importContent('compressors', content);
+    await importContent('products', 'part_no,kind,brand,description\nZB21KCETF5930,part,Copeland,Compressor');
+    expect(
+      await selectRows(
+        'SELECT model_key FROM compressor_profiles JOIN products ON id = product_id ORDER BY 1',
+      ),
+    ).toEqual([['SH100'], ['ZB21KCETF5']]);
+  });
+
   it('keeps the stored rating of a skipped row', async () => {
     await importContent('compressors', content);
     await importContent('compressors', content.replace('20,500', 'big'), { skipInvalid: true });
@@ -156,7 +176,7 @@ describe('compressors', () => {
   it('rejects a row that contradicts its model number', async () => {
     const row = 'ZP31,Copeland,ZP31K5E-PFV,R-410A,scroll,31000,45,460,3,';
     await expect(importContent('compressors', `${header}\n${row}`)).rejects.toThrow(
-      /line 2, column model, value "ZP31K5E-PFV"/,
+      /line 2, column voltage, value "460": .*contradicts.*\n.*column phase, value "3"/,
     );
   });
 

@@ -36,6 +36,11 @@ describe('delimited text', () => {
       'tabs in another column order',
       'list_price\tdescription\tkind\tPart #\n$1,234.50\tDrier, 3/8" – flare\tpart\t00123\n\t45 µF\tpart\tCAP-45',
     ],
+    [
+      'a space after each comma but before a quoted value',
+      CLEAN_CSV.replace(/,(?![ "])/g, ', ').replace('45 µF', '"45 µF"'),
+    ],
+    ['a delimiter after each row but the header', CLEAN_CSV.replace(/(?<!price)\n/g, ',\n')],
     ['a space after each comma', CLEAN_CSV.replace(/,(?! )/g, ', ')],
   ])('reads %s like the clean file', async (_, content) => {
     await importProducts(content);
@@ -98,7 +103,16 @@ describe('delimited text', () => {
     ['a header alone', HEADER, 'no rows'],
     ['a repeated column', `${HEADER},Part No\nA,part,x,1,B`, 'part_no twice'],
     ['an unclosed quotation mark', `${CLEAN_CSV}B,part,"x,1\nC,part,y,2`, 'line 4 is not closed'],
-    ['an unquoted thousands separator', `${CLEAN_CSV}B,part,x,1,234.50`, 'line 4, value "234.50": is beyond'],
+    [
+      'an unquoted thousands separator',
+      `${CLEAN_CSV}B,part,x,1,234.50`,
+      'line 4, value "B | part | x | 1 | 234.50": has 5 values',
+    ],
+    [
+      'an unquoted comma before an empty cell',
+      `${CLEAN_CSV}B,part,Drier, 8,`,
+      'has 5 values, but the header has 4',
+    ],
     [
       'a NUL inside a value',
       `${CLEAN_CSV}B,part,x\0y,1`,

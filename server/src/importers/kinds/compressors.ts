@@ -1,21 +1,25 @@
 import { difference } from 'es-toolkit';
+import { refreshCompressorIndex } from '../../models/compressorIndex';
+import { createClientDatabase } from '../staging/clientDatabase';
 import { buildParentRowsSql, rejectParentConflicts } from '../staging/duplicates';
-import { rejectRows } from '../staging/invalidRows';
-import { buildKeyCondition, countChanges, hasField, mergeRows, recordChanges } from '../staging/mergeRows';
+import { countChanges, mergeRows, recordChanges } from '../staging/mergeRows';
 import { adoptStoredCase } from '../staging/references';
 import type { Importer, ImportRun } from '../types';
+import { rejectEquipmentModels, rejectModelContradictions } from './compressorChecks';
 import { COMPRESSOR_COLUMNS } from './compressorColumns';
+import {
+  RATING_KEY_FIELDS,
+  RATING_VALUE_FIELDS,
+  rejectAmbiguousRatings,
+  replaceRatings,
+} from './compressorRatings';
 
-const RATING_KEY_FIELDS = ['refrigerant', 'application', 'evaporating_temp_f', 'condensing_temp_f'];
-const RATING_VALUE_FIELDS = ['capacity_btuh', 'data_source'];
 /** The fields of `compressors`, which every rating row of a part repeats. */
 const COMPRESSOR_FIELDS = difference(
   Object.entries(COMPRESSOR_COLUMNS).map(([name, column]) => column.field ?? name),
   ['part_no', 'brand', ...RATING_KEY_FIELDS, ...RATING_VALUE_FIELDS],
 );
 const PARTS_SQL = buildParentRowsSql('part_no', ['brand', ...COMPRESSOR_FIELDS]);
-const RATINGS_SQL =
-  'SELECT staged_rows.*, products.id AS product_id FROM staged_rows JOIN products USING (part_no)';
 
 /** Describes the row of `products`: "Scroll compressor ZP31K5E-PFV, R-410A, 208-230 V, 1-phase". */
 const DESCRIPTION_SQL = `(
@@ -50,36 +54,15 @@ async function writeProducts(run: ImportRun): Promise<void> {
     WHERE NOT EXISTS (SELECT FROM products WHERE part_no = parts.part_no) ORDER BY line`);
 }
 
-/** Makes the staged ratings the only ones of their parts, and returns the number that it deleted. */
-async function replaceRatings(run: ImportRun): Promise<number | null> {
-  // A rating is recognized by the key columns that the file has, so an absent column keeps its values.
-  const nullableKeyFields = RATING_KEY_FIELDS.filter((field) => hasField(run, field));
-  const target = { keyFields: ['product_id'], nullableKeyFields };
-  const { rowCount } = await run.client.query(`
-    DELETE FROM compressor_ratings stored USING products
-    WHERE products.id = stored.product_id AND part_no IN (SELECT part_no FROM staged_rows)
-      AND NOT EXISTS (SELECT FROM invalid_rows WHERE normalize_key(part_no) = products.part_key)
-      AND NOT EXISTS (SELECT FROM (${RATINGS_SQL}) source WHERE ${buildKeyCondition(target)})`);
-  await mergeRows(run, {
-    ...target,
-    table: 'compressor_ratings',
-    valueFields: RATING_VALUE_FIELDS,
-    sourceSql: RATINGS_SQL,
-  });
-  return rowCount;
-}
-
 export const compressorsImporter: Importer = {
   columns: COMPRESSOR_COLUMNS,
   key: Object.fromEntries(['part_no', ...RATING_KEY_FIELDS].map((field) => [field, field])),
   tables: ['products', 'compressors', 'compressor_ratings'],
   prepareRows: unifyPartNumbers,
   async validateRows(run) {
-    await rejectRows(
-      run.client,
-      `SELECT line, 'part_no', part_no, 'is an equipment model in the catalog, not a compressor'
-      FROM staged_rows JOIN products USING (part_no) WHERE kind = 'model'`,
-    );
+    await rejectEquipmentModels(run);
+    await rejectModelContradictions(run);
+    await rejectAmbiguousRatings(run);
     await rejectParentConflicts(run, 'part_no', ['brand', ...COMPRESSOR_FIELDS]);
   },
   async writeRows(run) {
@@ -100,6 +83,14 @@ export const compressorsImporter: Importer = {
     await run.client.query(`
       UPDATE products SET description = ${DESCRIPTION_SQL}
       WHERE id = ANY(ARRAY(TABLE described_products)) AND description <> ${DESCRIPTION_SQL}`);
+    const { rows } = await run.client.query<{ id: string }>(
+      `SELECT DISTINCT id FROM staged_rows JOIN products USING (part_no)
+      ${removedCount ? '' : 'WHERE line IN (SELECT line FROM row_changes)'}`,
+    );
+    await refreshCompressorIndex(
+      createClientDatabase(run.client),
+      rows.map((row) => row.id),
+    );
     return countChanges(run, removedCount);
   },
 };

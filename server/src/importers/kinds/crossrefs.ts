@@ -1,9 +1,29 @@
+import { selectFailingListedPairs } from '../../models/compressorIndex';
 import { parseCode } from '../parsers/text';
+import { createClientDatabase } from '../staging/clientDatabase';
 import { writeLinkRows } from '../staging/linkRows';
-import type { Importer } from '../types';
+import type { Importer, ImportRun } from '../types';
 import { createProductColumn, createTextColumn, DATA_SOURCE_COLUMN, FLAG_COLUMN } from './sharedColumns';
 
 const SOURCE_KEY_SQL = 'normalize_key(source_model)';
+
+/** Such a pair is still stored: a lookup applies the same exclusions, and shows it as ruled out. */
+async function reportFailingPairs({ client, addWarning }: ImportRun): Promise<void> {
+  const { rows } = await client.query<{ line: number; sourceModel: string; partNo: string }>(`
+    SELECT line, source_model AS "sourceModel", part_no AS "partNo"
+    FROM staged_rows JOIN products ON id = replacement_id WHERE NOT remove ORDER BY line`);
+  for (const { line, sourceModel, partNo, reasons } of await selectFailingListedPairs(
+    createClientDatabase(client),
+    rows,
+  )) {
+    addWarning({
+      line,
+      column: 'part_no',
+      value: partNo,
+      message: `will not be offered for ${sourceModel}: ${reasons.join('; ')}`,
+    });
+  }
+}
 
 export const crossrefsImporter: Importer = {
   columns: {
@@ -16,6 +36,7 @@ export const crossrefsImporter: Importer = {
   key: { source_model: SOURCE_KEY_SQL, part_no: 'replacement_id' },
   references: ['products'],
   tables: ['cross_references'],
+  validateRows: reportFailingPairs,
   writeRows: (run) =>
     writeLinkRows(run, {
       table: 'cross_references',

@@ -1,7 +1,9 @@
 import { productKindSchema } from '@coilside/domain';
+import { refreshCompressorIndex } from '../../models/compressorIndex';
 import { parseUpc } from '../parsers/codes';
 import { createKeywordParser } from '../parsers/keywords';
 import { createTextParser, parseCode } from '../parsers/text';
+import { createClientDatabase } from '../staging/clientDatabase';
 import { countChanges, mergeRows } from '../staging/mergeRows';
 import { adoptStoredCase } from '../staging/references';
 import type { CellParser, Importer, ImportRun } from '../types';
@@ -9,6 +11,8 @@ import { createMoneyColumn, createTextColumn, FLAG_COLUMN } from './sharedColumn
 import { resolveSuccessors, writeSuccessors } from './supersession';
 
 const SPEC_PREFIX = 'spec:';
+/** Above this, rebuilding the whole cross-reference index costs less than listing the changed ids. */
+const MAX_REFRESHED_ID_COUNT = 20_000;
 
 const parseCategoryText = createTextParser(100);
 const parseCategory: CellParser<string | null> = (...cell) =>
@@ -49,6 +53,16 @@ function writeProducts(run: ImportRun): Promise<void> {
   });
 }
 
+/** A plain part can be a compressor too, which the index finds by its part number. */
+async function refreshChangedCompressors({ client }: ImportRun): Promise<void> {
+  const { rows } = await client.query<{ id: string }>(
+    'SELECT id FROM staged_rows JOIN products USING (part_no) WHERE line IN (SELECT line FROM row_changes) LIMIT $1',
+    [MAX_REFRESHED_ID_COUNT + 1],
+  );
+  const productIds = rows.length > MAX_REFRESHED_ID_COUNT ? undefined : rows.map((row) => row.id);
+  await refreshCompressorIndex(createClientDatabase(client), productIds);
+}
+
 export const productsImporter: Importer = {
   columns: {
     part_no: { type: 'text', parse: parseCode },
@@ -86,6 +100,7 @@ export const productsImporter: Importer = {
   async writeRows(run) {
     await writeProducts(run);
     await writeSuccessors(run);
+    await refreshChangedCompressors(run);
     return countChanges(run);
   },
 };

@@ -1,32 +1,16 @@
+import { parseVoltages } from '@coilside/domain';
 import { uniq } from 'es-toolkit';
 import { CellError } from '../errors';
 import { createKeywordParser } from './keywords';
 import { normalizeSymbols } from './text';
 
-/** The highest voltage of each group of nameplate values that are ends of one supply's range. */
-const SUPPLY_LIMITS_VOLTS = [130, 250, 300, 490, 700];
-const MIN_VOLTS = 100;
-
 /** Parses a nameplate voltage. `208/230` is the range `208-230`; `230/460` is a dual-voltage motor. */
 export function parseVoltage(text: string): string {
-  const voltages = normalizeSymbols(text)
-    .replace(/v(olts?|ac)?|\s/gi, '')
-    .split(/[-/]|to/i)
-    .map(Number);
-  const supplies = SUPPLY_LIMITS_VOLTS.map((): number[] => []);
-  for (const volts of voltages) {
-    const supply = supplies[SUPPLY_LIMITS_VOLTS.findIndex((limit) => volts <= limit)];
-    if (!supply || volts < MIN_VOLTS || !Number.isInteger(volts)) {
-      throw new CellError(
-        'must be a voltage such as 115, 208-230 or 208-230/460, without phase and frequency',
-      );
-    }
-    supply.push(volts);
+  const voltages = parseVoltages(normalizeSymbols(text).replace(/\.0+$/, ''));
+  if (voltages.length === 0) {
+    throw new CellError('must be a voltage such as 115, 208-230 or 208-230/460, without phase and frequency');
   }
-  return supplies
-    .filter((supply) => supply.length > 0)
-    .map((supply) => uniq([Math.min(...supply), Math.max(...supply)]).join('-'))
-    .join('/');
+  return voltages.join('/');
 }
 
 export const parsePhase = createKeywordParser(['1', '3'], {

@@ -1,3 +1,4 @@
+import { parseInches } from '@coilside/domain';
 import { CellError } from '../errors';
 import type { CellParser } from '../types';
 import { createNumberParser } from './numbers';
@@ -16,12 +17,12 @@ export function createInchParser(maxInches: number): CellParser<number> {
       .replace(INCH_UNIT, '')
       .trim();
     if (!sizeText.includes('/')) return parseDecimalInches(sizeText, context, numericCell);
-    const [, whole = '0', numerator, denominator] = /^(?:(\d+)[- ]+)?(\d+)\/(\d+)$/.exec(sizeText) ?? [];
+    const [, numerator, denominator] = /^(?:\d+[- ]+)?(\d+)\/(\d+)$/.exec(sizeText) ?? [];
     // 11/8 is usually 1-1/8 without its dash, so an improper fraction is not read as 1.375.
     if (!DENOMINATORS.includes(Number(denominator)) || Number(numerator) >= Number(denominator)) {
       throw new CellError('must be a size in inches, such as 7/8, 1-1/8 or 1.125');
     }
-    return parseDecimalInches(String(Number(whole) + Number(numerator) / Number(denominator)), context);
+    return parseDecimalInches(String(parseInches(sizeText)), context);
   };
 }
 

@@ -46,7 +46,7 @@ function isTotalRow(cells: Cell[], problems: ImportProblem[]): boolean {
 
 /** Creates the function that parses a row. It returns nothing for an empty row, a repeated header or a total. */
 export function createRowEncoder(
-  { columns, headers, decimalMark, delimiter }: Table,
+  { columns, headers, decimalMark, maxCellCount }: Table,
   resolveReference: ReferenceResolver,
   addWarning: ImportRun['addWarning'],
 ): (row: Row) => EncodedRow | undefined {
@@ -77,10 +77,13 @@ export function createRowEncoder(
       cellWarning = undefined;
       copyLine += `\t${encodeValue(value)}`;
     }
-    const extraCell = delimiter && cells.length > headers.length && cells.slice(headers.length).find(hasText);
-    if (extraCell) {
-      const message = `is beyond the header's ${headers.length} columns; quote any value that holds ${JSON.stringify(delimiter)}`;
-      problems = [{ value: truncateCell(extraCell), message }];
+    if (
+      maxCellCount &&
+      cells.length > headers.length &&
+      (cells.length > maxCellCount || hasText(cells.at(-1) ?? ''))
+    ) {
+      const message = `has ${cells.length} values, but the header has ${headers.length}; quote any value that holds the delimiter`;
+      problems = [{ value: truncateCell(cells.join(' | ')), message }];
     }
     if (problems.length === 0) return { copyLine: `${copyLine}\t\\N\n`, isValid: true };
     if (isTotalRow(cells, problems)) {

@@ -7,8 +7,8 @@ import { formatCount, ImportError, quoteValue } from '../errors';
 import { MAX_ROW_LENGTH } from '../limits';
 import { type ReadOptions, type Row, SAMPLE_ROW_COUNT, type TableSource } from './types';
 
-/** In order of preference. A delimiter with a space finds the quotation mark in `a, "b, c"`. */
-const DELIMITERS = [', ', '; ', ',', ';', '\t', '|'];
+/** In order of preference. A delimiter with a space wins only where it aligns more rows, as in `a, "b, c"`. */
+const DELIMITERS = [',', ';', '\t', '|', ', ', '; '];
 const CHUNK_BYTES = 64 * 1024;
 
 async function* decodeFile(filePath: string, encoding: string): AsyncGenerator<string> {
@@ -56,6 +56,12 @@ function countLines(cells: string[]): number {
   return lineCount;
 }
 
+/** The parser takes a quotation mark after a space, as in `a, "b"`, for part of the value. */
+function unquotePaddedCell(cell: string): string {
+  const quotedText = cell[0] === ' ' ? /^ +"((?:[^"]|"")*)" *$/.exec(cell)?.[1] : undefined;
+  return quotedText?.replaceAll('""', '"') ?? cell;
+}
+
 async function* readRows(text: Readable, delimiter: string, headerIndex: number): AsyncGenerator<Row[]> {
   let line = 1;
   let rowIndex = 0;
@@ -76,7 +82,7 @@ async function* readRows(text: Readable, delimiter: string, headerIndex: number)
           `A quoted value on line ${line} is not closed, or holds a quotation mark that is not doubled.`,
         );
       }
-      if (rowIndex++ > headerIndex) rows.push({ line, cells });
+      if (rowIndex++ > headerIndex) rows.push({ line, cells: cells.map(unquotePaddedCell) });
       line += countLines(cells);
     });
     yield rows;

@@ -15,8 +15,8 @@ export interface Table {
   columns: BoundColumn[];
   ignoredColumns: string[];
   decimalMark: DecimalMark | null;
-  /** Undefined for a worksheet. */
-  delimiter: string | undefined;
+  /** A row with more cells holds an unquoted delimiter, which shifts its values. Undefined for a worksheet. */
+  maxCellCount: number | undefined;
   modifiedAt: Date;
   readRows(): AsyncIterable<Row[]>;
 }
@@ -79,6 +79,11 @@ function listNumberTexts(rows: Cell[][], columns: BoundColumn[]): string[] {
     .filter((cell) => typeof cell === 'string');
 }
 
+/** Some programs end every row but the header with a delimiter, which adds an empty cell. */
+function getMaxCellCount(headers: string[], rows: Cell[][]): number {
+  return rows.some((cells) => cells.length === headers.length) ? headers.length : headers.length + 1;
+}
+
 /** Opens a CSV, TSV or xlsx file and locates the columns of `importer` in it. */
 export async function openTable(importer: Importer, options: ImportOptions): Promise<Table> {
   const file = await stat(options.filePath).catch(() => undefined);
@@ -93,13 +98,14 @@ export async function openTable(importer: Importer, options: ImportOptions): Pro
   const { columns, ignoredColumns } = matcher.bindColumns(headers);
   // Spreadsheets write semicolons where the comma is the decimal mark, but other programs do so anywhere.
   const defaultDecimalMark = source.delimiter?.startsWith(';') ? null : 'point';
-  const numberTexts = listNumberTexts(source.sampleRows.slice(headerIndex + 1), columns);
+  const dataRows = source.sampleRows.slice(headerIndex + 1);
+  const numberTexts = listNumberTexts(dataRows, columns);
   return {
     headers,
     columns,
     ignoredColumns,
     decimalMark: options.decimalMark ?? inferDecimalMark(numberTexts) ?? defaultDecimalMark,
-    delimiter: source.delimiter,
+    maxCellCount: source.delimiter ? getMaxCellCount(headers, dataRows) : undefined,
     modifiedAt: file.mtime,
     readRows: () => source.readRows(headerIndex),
   };
