@@ -66,6 +66,7 @@ export * from './layout/SplitView';
 export * from './layout/Stack';
 export * from './layout/TabBar';
 export type { TabItem } from './layout/TabList';
+export * from './order/OrderStateBadge';
 export * from './overlay/BottomSheet';
 export * from './overlay/ConfirmDialog';
 export * from './overlay/Dialog';
