@@ -36,6 +36,7 @@ export * from './input/NumberField';
 export * from './input/OptionButton';
 export * from './input/RadioGroup';
 export * from './input/RadioRow';
+export * from './input/SearchButton';
 export * from './input/SearchField';
 export * from './input/SegmentedControl';
 export * from './input/Select';

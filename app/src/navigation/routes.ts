@@ -16,11 +16,14 @@ export type CrossRefParams = {
   capacityBtuh?: string;
   equipmentId?: string;
   serial?: string;
+  /** The model number that was entered with `serial` in the warranty lookup. */
+  serialModel?: string;
 };
 
 export type TabParamList = {
   Home: undefined;
-  Parts: { q?: string } | undefined;
+  /** `focus` opens the keyboard once; the screen then removes it. */
+  Parts: { q?: string; focus?: 'search' } | undefined;
   Calculator: undefined;
   Orders: undefined;
   More: undefined;
@@ -29,7 +32,7 @@ export type TabParamList = {
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Warranty: { serial?: string; model?: string } | undefined;
-  ModelDetail: { id: string; serial?: string };
+  ModelDetail: { id: string } & Pick<CrossRefParams, 'serial' | 'serialModel'>;
   PartDetail: { id: string } & CrossRefParams;
   CrossRef: { model?: string } | undefined;
   CrossRefSpecs: undefined;

@@ -3,3 +3,5 @@
 export { MoreScreen as More } from '../screens/more/MoreScreen';
 export { NotFoundScreen as NotFound } from '../screens/notFound/NotFoundScreen';
 export { SignInScreen as SignIn } from '../screens/signIn/SignInScreen';
+export { HomeScreen as Home } from '../screens/home/HomeScreen';
+export { PartDetailScreen as PartDetail } from '../screens/product/PartDetailScreen';

@@ -5,4 +5,5 @@ export * from './compressorSpecs';
 export * from './gtin';
 export * from './money';
 export * from './partNumber';
+export * from './product';
 export * from './scannedCode';

@@ -1,0 +1,38 @@
+import {
+  createListSchema,
+  type Product,
+  productSchema,
+  type StockLevel,
+  stockLevelSchema,
+} from '@coilside/domain';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { encodePath } from './urls';
+import { selectItems, useApiQuery } from './useApiQuery';
+
+const inventorySchema = createListSchema(stockLevelSchema);
+
+/**
+ * Reads a part or a model. `storeId` selects the store of a model's component stock; while it changes, `data`
+ * keeps the previous store's result, so compare each `stock.storeId` before showing it.
+ */
+export function useProductQuery(productId: string, storeId?: string): UseQueryResult<Product> {
+  return useApiQuery({
+    queryKey: ['products', productId, { storeId }],
+    path: encodePath`/products/${productId}`,
+    params: { storeId },
+    schema: productSchema,
+    keepsPreviousData: storeId !== undefined,
+  });
+}
+
+/** Lists the stock of a product at every store. */
+export function useInventoryQuery(productId: string): UseQueryResult<StockLevel[]> {
+  return useApiQuery({
+    queryKey: ['inventory', productId],
+    path: '/inventory',
+    params: { productId },
+    schema: inventorySchema,
+    select: selectItems,
+    access: 'trade',
+  });
+}

@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { ContentColumn } from '../../components';
+import { SPACING } from '../../constants/theme';
+import { useAuth } from '../../context/useAuth';
+import { ViewerPrompt } from './ViewerPrompt';
+
+/** The viewer's next step, pinned above the tab bar. */
+export function HomeFooter(): ReactElement | null {
+  const { isStaff, canOrder } = useAuth();
+  if (canOrder && !isStaff) return null;
+  return (
+    <ContentColumn style={styles.footer}>
+      <ViewerPrompt />
+    </ContentColumn>
+  );
+}
+
+const styles = StyleSheet.create({ footer: { paddingBottom: SPACING.sm } });

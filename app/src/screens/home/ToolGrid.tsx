@@ -1,0 +1,65 @@
+import { formatItemCount } from '@coilside/domain';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Row, useBreakpoint } from '../../components';
+import { openTab, useAppNavigation } from '../../navigation/useAppNavigation';
+import { useCartStore } from '../../state/cart';
+import { ToolTile } from './ToolTile';
+
+export function ToolGrid(): ReactElement {
+  const navigation = useAppNavigation();
+  const { isTablet } = useBreakpoint();
+  const cartLineCount = useCartStore((state) => state.lines.length);
+  return (
+    <Row wrap align="stretch" gap={isTablet ? 'md' : 'sm'} style={styles.grid}>
+      <ToolTile
+        featured
+        icon="verified-user"
+        label="Warranty"
+        description="Coverage by serial"
+        onPress={() => navigation.navigate('Warranty')}
+      />
+      <ToolTile
+        featured
+        icon="hvac"
+        label="Parts & Models"
+        description="Search and stock"
+        onPress={() => openTab(navigation, 'Parts', { focus: 'search' })}
+      />
+      <ToolTile
+        icon="description"
+        label="Documents"
+        description="Wiring and manuals"
+        onPress={() => navigation.navigate('Documents')}
+      />
+      <ToolTile
+        icon="speed"
+        label="PT Calculator"
+        description="Superheat, subcooling"
+        onPress={() => openTab(navigation, 'Calculator')}
+      />
+      <ToolTile
+        icon="qr-code-scanner"
+        label="Scan"
+        description="Box or nameplate"
+        onPress={() => navigation.navigate('Scan')}
+      />
+      <ToolTile
+        icon="storefront"
+        label="Stores"
+        description="Hours and directions"
+        onPress={() => navigation.navigate('Stores')}
+      />
+      <ToolTile
+        icon="local-shipping"
+        label="Curbside"
+        description="Order for pickup"
+        badge={cartLineCount}
+        aria-label={cartLineCount > 0 ? `Curbside, ${formatItemCount(cartLineCount)}` : undefined}
+        onPress={() => navigation.navigate('Cart')}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ grid: { flexGrow: 2, alignContent: 'stretch' } });

@@ -1,0 +1,106 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText, Badge, Card, Icon, type IconName, IconTile, Stack, useBreakpoint } from '../../components';
+import { SPACING } from '../../constants/theme';
+import { createStyleHook } from '../../context/ThemeProvider';
+
+interface ToolTileProps {
+  icon: IconName;
+  label: string;
+  /** Shown on a featured tile, and on every tile from the tablet breakpoint. */
+  description?: string;
+  /** Shown at every width in place of `description`, such as the reason for `disabled`. */
+  note?: string;
+  /** Takes half of a phone's row instead of a third. */
+  featured?: boolean;
+  /** The state of a tile that toggles; undefined for a tile that navigates. */
+  active?: boolean;
+  disabled?: boolean;
+  /** A count in the corner. `aria-label` must state it. */
+  badge?: number;
+  'aria-label'?: string;
+  onPress: () => void;
+}
+
+/** A cell of `ToolGrid`. */
+export function ToolTile({
+  icon,
+  label,
+  description,
+  note,
+  featured = false,
+  active,
+  disabled,
+  badge,
+  'aria-label': accessibleName = note ? `${label}. ${note}` : label,
+  onPress,
+}: ToolTileProps): ReactElement {
+  const styles = useStyles();
+  const { isTablet } = useBreakpoint();
+  const isLarge = featured || isTablet;
+  const detail = note ?? (isLarge ? description : undefined);
+  const align = isLarge ? 'left' : 'center';
+  const labelColor = disabled ? 'textSecondary' : 'textHeading';
+  return (
+    <Card
+      accessible
+      role="button"
+      aria-label={accessibleName}
+      aria-disabled={disabled}
+      onPress={disabled ? undefined : onPress}
+      style={[
+        styles.tile,
+        isLarge ? styles.half : styles.third,
+        isTablet && styles.quarter,
+        active && styles.active,
+      ]}
+    >
+      {isLarge ? (
+        <IconTile icon={icon} size={36} tone={featured || active ? 'accent' : 'neutral'} />
+      ) : (
+        <Icon name={icon} size={28} color={active ? 'accentText' : labelColor} />
+      )}
+      <Stack gap="none">
+        <AppText
+          variant={isLarge ? 'bodyStrong' : 'bodySmall'}
+          weight="bold"
+          color={labelColor}
+          align={align}
+        >
+          {label}
+        </AppText>
+        {!!detail && (
+          <AppText
+            variant={isLarge ? 'bodySmall' : 'caption'}
+            color={active ? 'textSupporting' : 'textSecondary'}
+            align={align}
+          >
+            {detail}
+          </AppText>
+        )}
+      </Stack>
+      {!!badge && (
+        <View style={styles.badge}>
+          <Badge tone="highlight" label={String(badge)} />
+        </View>
+      )}
+    </Card>
+  );
+}
+
+// Each `flexBasis` leaves room for the gaps; `flexGrow` then fills the row.
+const useStyles = createStyleHook(({ colors }) => ({
+  tile: { flexGrow: 1 },
+  half: { flexBasis: '40%', justifyContent: 'space-between' },
+  third: {
+    flexBasis: '28%',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.xs,
+    paddingVertical: SPACING.sm,
+  },
+  quarter: { flexBasis: '22%', justifyContent: 'flex-start' },
+  active: { borderColor: colors.accent, backgroundColor: colors.accentTint },
+  badge: { position: 'absolute', top: SPACING.xs, right: SPACING.xs },
+}));

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { useStoresQuery } from '../../api/stores';
+import { Banner } from '../../components';
+import { useAuth } from '../../context/useAuth';
+import { openTab, useAppNavigation } from '../../navigation/useAppNavigation';
+import { usePendingApproval } from '../shared';
+
+/** Leads staff to the queue, and anyone without an approved account to their next sign-in step. */
+export function ViewerPrompt(): ReactElement | null {
+  const navigation = useAppNavigation();
+  const { user, isStaff, canOrder } = useAuth();
+  const approval = usePendingApproval();
+  const staffStore = useStoresQuery().data?.find(({ id }) => id === user?.staffStoreId);
+  const openSignIn = (): void => navigation.navigate('SignIn');
+
+  if (isStaff) {
+    return (
+      <Banner
+        tone="highlight"
+        icon="receipt-long"
+        title="Open the staff queue"
+        message={`Curbside orders for ${staffStore?.name ?? 'your store'}`}
+        onPress={() => openTab(navigation, 'Orders')}
+      />
+    );
+  }
+  if (canOrder) return null;
+  if (user?.accountStatus === 'pending') {
+    return (
+      <Banner
+        tone="warning"
+        icon="hourglass-top"
+        title={approval.title}
+        message={`They confirm you on account ${user.customerAccountNo}`}
+        onPress={openSignIn}
+      />
+    );
+  }
+  return (
+    <Banner
+      tone="highlight"
+      icon={user ? 'business' : 'login'}
+      title={user ? 'Add your customer account' : 'Sign in'}
+      message="For your prices, stock and warranty"
+      onPress={openSignIn}
+    />
+  );
+}

@@ -1,0 +1,37 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ActionBar, type AppHeaderProps, Screen } from '../../components';
+import { ScreenHeader, usePullToRefresh } from '../shared';
+import { AddToOrderRow } from './AddToOrderRow';
+import { PartContent } from './PartContent';
+import { usePartDetail } from './usePartDetail';
+
+interface PartDetailLayoutProps extends Pick<AppHeaderProps, 'title' | 'actions'> {
+  productId: string;
+  /** Precedes the part's own sections. */
+  leading?: ReactNode;
+  /** An `ActionBar` with another main action. "Add to order" then follows the stock table. */
+  footer?: ReactNode;
+}
+
+export function PartDetailLayout({
+  productId,
+  title = 'Part',
+  actions,
+  leading,
+  footer,
+}: PartDetailLayoutProps): ReactElement {
+  const { query, hasOrderControls } = usePartDetail(productId);
+  const orderControls = hasOrderControls && (
+    <AddToOrderRow product={query.data} variant={footer ? 'outline' : 'primary'} />
+  );
+  return (
+    <Screen
+      {...usePullToRefresh(query.refetch)}
+      header={<ScreenHeader title={title} actions={actions} showCart />}
+      footer={footer || (orderControls && <ActionBar>{orderControls}</ActionBar>)}
+    >
+      {leading}
+      <PartContent query={query}>{!!footer && orderControls}</PartContent>
+    </Screen>
+  );
+}

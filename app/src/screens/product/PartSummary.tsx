@@ -1,0 +1,58 @@
+import type { Product } from '@coilside/domain';
+import type { ReactElement } from 'react';
+import {
+  AppText,
+  PriceText,
+  ProductTile,
+  Row,
+  Skeleton,
+  SkeletonGroup,
+  SkeletonList,
+  Stack,
+} from '../../components';
+import { useAuth } from '../../context/useAuth';
+
+const TILE_SIZE = 112;
+
+export function PartSummary({ product, isCached }: { product: Product; isCached: boolean }): ReactElement {
+  const { canOrder } = useAuth();
+  const { partNo, description, priceCents } = product;
+  const currentPriceLabel = canOrder ? 'Your price' : 'List price';
+  return (
+    <Row gap="lg">
+      <ProductTile product={product} size={TILE_SIZE} />
+      <Stack flex gap="xxs">
+        <AppText variant="overline" color="accentText" selectable>
+          {partNo}
+        </AppText>
+        <AppText headingLevel={2} variant="heading">
+          {description}
+        </AppText>
+        <Row wrap align="baseline">
+          <PriceText variant="figure" priceCents={priceCents} />
+          {typeof priceCents === 'number' && (
+            <AppText variant="bodySmall">{isCached ? 'Last price' : currentPriceLabel}</AppText>
+          )}
+        </Row>
+      </Stack>
+    </Row>
+  );
+}
+
+export function PartSkeleton(): ReactElement {
+  return (
+    <>
+      <SkeletonGroup label="Loading the part">
+        <Row gap="lg">
+          <Skeleton width={TILE_SIZE} height={TILE_SIZE} radius="card" />
+          <Stack flex gap="md">
+            <Skeleton width="40%" />
+            <Skeleton />
+            <Skeleton width="55%" height={32} />
+          </Stack>
+        </Row>
+      </SkeletonGroup>
+      <SkeletonList label="Loading stock" />
+    </>
+  );
+}

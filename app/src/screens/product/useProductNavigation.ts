@@ -1,0 +1,20 @@
+import type { ProductSummary } from '@coilside/domain';
+import type { CrossRefParams } from '../../navigation/routes';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+
+/** Identifies the unit that a compressor is in. */
+export type UnitParams = Pick<CrossRefParams, 'equipmentId' | 'serial' | 'serialModel'>;
+
+interface ProductNavigation {
+  openProduct(product: Pick<ProductSummary, 'id' | 'kind'>): void;
+  openReplacements(compressor: Pick<ProductSummary, 'partNo'>, unit?: UnitParams): void;
+}
+
+export function useProductNavigation(): ProductNavigation {
+  const navigation = useAppNavigation();
+  return {
+    openProduct: ({ id, kind }) =>
+      kind === 'model' ? navigation.push('ModelDetail', { id }) : navigation.push('PartDetail', { id }),
+    openReplacements: ({ partNo }, unit) => navigation.push('CrossRefResults', { ...unit, model: partNo }),
+  };
+}
