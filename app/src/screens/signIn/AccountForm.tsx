@@ -91,7 +91,7 @@ export function AccountForm({
                 control={control}
                 name="customerAccountNo"
                 label="Account number"
-                hint="It's on every invoice. Your store will confirm that it's yours."
+                hint="It's on every invoice. Your store confirms it."
                 autoCapitalize="characters"
                 autoComplete="off"
                 autoCorrect={false}

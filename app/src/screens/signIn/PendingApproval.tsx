@@ -22,7 +22,7 @@ export function PendingApproval({ user, onChangeAccount, onClose }: PendingAppro
           <AppText weight="bold" color="textHeading">
             {user.customerAccountNo}
           </AppText>
-          . This screen updates by itself, and a call is the quickest way.
+          . This screen updates by itself. In a hurry? Call the store.
         </>
       }
       actions={

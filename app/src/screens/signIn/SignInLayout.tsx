@@ -1,5 +1,9 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { ActionBar, AppHeader, Logo, PageHeading, Screen } from '../../components';
+
+/** In a shorter window the logo would push the field under the keyboard. */
+const MIN_LOGO_WINDOW_HEIGHT = 740;
 
 interface SignInLayoutProps {
   overline?: string;
@@ -18,9 +22,10 @@ export function SignInLayout({
   onBack,
   children,
 }: PropsWithChildren<SignInLayoutProps>): ReactElement {
+  const { height } = useWindowDimensions();
   return (
     <Screen width="form" header={<AppHeader onBack={onBack} />} footer={<ActionBar>{actions}</ActionBar>}>
-      <Logo size={56} />
+      {height >= MIN_LOGO_WINDOW_HEIGHT && <Logo size={56} />}
       <PageHeading overline={overline} title={title} description={description} />
       {children}
     </Screen>
