@@ -31,3 +31,15 @@ export async function runMaintenanceQuery(statement: string, values?: unknown[])
     await client.end();
   }
 }
+
+export async function createDatabaseIfMissing(name: string, templateName = 'template0'): Promise<void> {
+  const { rowCount } = await runMaintenanceQuery('SELECT FROM pg_database WHERE datname = $1', [name]);
+  if (rowCount) return;
+  await runMaintenanceQuery(
+    `CREATE DATABASE ${pg.escapeIdentifier(name)} ENCODING 'UTF8' TEMPLATE ${pg.escapeIdentifier(templateName)}`,
+  );
+}
+
+export async function dropDatabase(name: string): Promise<void> {
+  await runMaintenanceQuery(`DROP DATABASE IF EXISTS ${pg.escapeIdentifier(name)} WITH (FORCE)`);
+}

@@ -1,0 +1,4 @@
+import { registerRootComponent } from 'expo';
+import { DevApp } from './app/DevApp';
+
+registerRootComponent(DevApp);

@@ -1,0 +1,5 @@
+import { formatISO } from 'date-fns';
+
+export function formatIsoDate(date: Date): string {
+  return formatISO(date, { representation: 'date' });
+}
