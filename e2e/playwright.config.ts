@@ -1,0 +1,24 @@
+import { defineConfig } from '@playwright/test';
+import { buildLaunchOptions } from './support/chromium';
+
+export default defineConfig({
+  testMatch: '**/*.spec.ts',
+  tsconfig: './tsconfig.json',
+  outputDir: '.output/results',
+  globalSetup: './support/globalSetup.ts',
+  fullyParallel: true,
+  workers: 2,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  use: {
+    launchOptions: buildLaunchOptions(),
+    viewport: { width: 390, height: 844 },
+    locale: 'en-US',
+    timezoneId: 'America/Chicago',
+    contextOptions: { reducedMotion: 'reduce' },
+    actionTimeout: 15_000,
+    screenshot: 'only-on-failure',
+  },
+});

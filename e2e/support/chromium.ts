@@ -1,0 +1,34 @@
+import which from 'which';
+
+const DEFAULT_COMMANDS = [
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+  '/Applications/Chromium.app/Contents/MacOS/Chromium',
+  '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
+];
+
+function findChromium() {
+  const commands = process.env.CHROMIUM_PATH ? [process.env.CHROMIUM_PATH] : DEFAULT_COMMANDS;
+  const path = commands.map((command) => which.sync(command, { nothrow: true })).find(Boolean);
+  if (!path)
+    throw new Error(
+      `Chromium was not found (tried ${commands.join(', ')}). Set CHROMIUM_PATH to its executable.`,
+    );
+  return path;
+}
+
+/** A spec file that needs more flags calls `test.use({ launchOptions: buildLaunchOptions([...]) })`. */
+export function buildLaunchOptions(extraArgs: string[] = []) {
+  return {
+    executablePath: findChromium(),
+    args: [
+      '--disable-background-networking',
+      '--disable-component-update',
+      '--disable-gpu',
+      '--disable-quic',
+      '--disable-sync',
+      ...extraArgs,
+    ],
+  };
+}

@@ -1,0 +1,38 @@
+import type { CDPSession, Page } from '@playwright/test';
+import type { ProblemMonitor } from './problemMonitor';
+import type { TcpProxy } from './tcpProxy';
+
+const TOKEN_STORAGE_KEY = 'coilside.token';
+
+const devices = new WeakMap<Page, { session: CDPSession; proxy: TcpProxy; monitor: ProblemMonitor }>();
+
+export async function setUpDevice(page: Page, proxy: TcpProxy, monitor: ProblemMonitor, time: Date) {
+  const context = page.context();
+  await monitor.watchContext(context, proxy.origin);
+  await context.clock.install({ time });
+  const session = await context.newCDPSession(page);
+  await session.send('Network.enable');
+  devices.set(page, { session, proxy, monitor });
+  // navigator.onLine is false on a machine whose only interface is loopback.
+  await setOffline(page, false);
+}
+
+/** Switches airplane mode for `page` and its service worker. Use it in place of `context.setOffline`. */
+export async function setOffline(page: Page, offline: boolean) {
+  const { session, proxy, monitor } = devices.get(page)!;
+  if (offline) monitor.allowProblem(/Failed to load resource: net::ERR_/);
+  proxy.setOffline(offline);
+  await session.send('Network.emulateNetworkConditions', {
+    offline,
+    latency: 1,
+    downloadThroughput: -1,
+    uploadThroughput: -1,
+  });
+}
+
+/** Replaces the browser's storage with the token of `user`. Call it before `page.goto`. */
+export async function signIn(page: Page, user: { token: string }) {
+  const { origin } = devices.get(page)!.proxy;
+  const localStorage = [{ name: TOKEN_STORAGE_KEY, value: user.token }];
+  await page.context().setStorageState({ cookies: [], origins: [{ origin, localStorage }] });
+}

@@ -1,0 +1,6 @@
+export { expect } from '@playwright/test';
+export { captureScreens } from './captureScreens';
+export { buildLaunchOptions } from './chromium';
+export { setOffline, signIn } from './device';
+export { test } from './fixtures';
+export { START_TIME } from './startTime';

@@ -1,0 +1,35 @@
+import { once } from 'node:events';
+import { type AddressInfo, connect, createServer, type Socket } from 'node:net';
+import { pipeline } from 'node:stream';
+
+export type TcpProxy = Awaited<ReturnType<typeof startTcpProxy>>;
+
+/**
+ * Connects one browser context to the server. Chromium's offline emulation of a page reaches neither its
+ * service worker nor its open requests, so going offline also drops the connections here.
+ */
+export async function startTcpProxy(targetPort: number) {
+  const sockets = new Set<Socket>();
+  let isOffline = false;
+  const server = createServer({ noDelay: true }, (socket) => {
+    if (isOffline) return void socket.destroy();
+    sockets.add(socket);
+    const upstream = connect({ port: targetPort, host: '127.0.0.1', noDelay: true });
+    pipeline(socket, upstream, socket, () => sockets.delete(socket));
+  });
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+
+  function setOffline(offline: boolean) {
+    isOffline = offline;
+    if (offline) sockets.forEach((socket) => socket.destroy());
+  }
+
+  return {
+    origin: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
+    setOffline,
+    async stop() {
+      setOffline(true);
+      await once(server.close(), 'close');
+    },
+  };
+}
