@@ -9,11 +9,14 @@ import type { IconName } from '../components';
 /** Identifies the compressor to replace, and the unit that it is in. */
 export type CrossRefParams = {
   model?: string;
+  /** The text that the answer to a `model` question replaced. */
+  typedModel?: string;
   refrigerant?: string;
   voltage?: string;
   phase?: string;
   application?: string;
   capacityBtuh?: string;
+  evaporatingTempF?: string;
   equipmentId?: string;
   serial?: string;
   /** The model number that was entered with `serial` in the warranty lookup. */
@@ -34,8 +37,8 @@ export type RootStackParamList = {
   Warranty: { serial?: string; model?: string } | undefined;
   ModelDetail: { id: string } & Pick<CrossRefParams, 'serial' | 'serialModel'>;
   PartDetail: { id: string } & CrossRefParams;
-  CrossRef: { model?: string } | undefined;
-  CrossRefSpecs: undefined;
+  CrossRef: CrossRefParams | undefined;
+  CrossRefSpecs: CrossRefParams | undefined;
   CrossRefResults: CrossRefParams | undefined;
   ChangeOutKit: { id: string } & CrossRefParams;
   Cart: undefined;

@@ -5,3 +5,7 @@ export { NotFoundScreen as NotFound } from '../screens/notFound/NotFoundScreen';
 export { SignInScreen as SignIn } from '../screens/signIn/SignInScreen';
 export { HomeScreen as Home } from '../screens/home/HomeScreen';
 export { PartDetailScreen as PartDetail } from '../screens/product/PartDetailScreen';
+export { CrossRefScreen as CrossRef } from '../screens/crossref/entry/CrossRefScreen';
+export { CrossRefSpecsScreen as CrossRefSpecs } from '../screens/crossref/specs/CrossRefSpecsScreen';
+export { CrossRefResultsScreen as CrossRefResults } from '../screens/crossref/results/CrossRefResultsScreen';
+export { ChangeOutKitScreen as ChangeOutKit } from '../screens/crossref/kit/ChangeOutKitScreen';

@@ -9,7 +9,7 @@ import { Row } from '../layout/Row';
 import { Stack } from '../layout/Stack';
 
 interface OptionButtonProps {
-  label: string;
+  label: ReactNode;
   /** Smaller text after `label`, such as "3 ph". */
   suffix?: string;
   description?: string;

@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import type { RootScreenProps } from '../../navigation/routes';
+import { useComparisonLayout } from '../crossref/comparison/useComparisonLayout';
 import { PartDetailLayout } from './PartDetailLayout';
 
 export function PartDetailScreen({ route }: RootScreenProps<'PartDetail'>): ReactElement {
   const { id } = route.params;
-  return <PartDetailLayout key={id} productId={id} />;
+  const comparisonLayout = useComparisonLayout(route.params);
+  return <PartDetailLayout key={id} productId={id} {...comparisonLayout} />;
 }

@@ -4,6 +4,7 @@ export * from './identification';
 export * from './importChecks';
 export {
   APPLICATION_LABELS,
+  describeCompressor,
   MATCH_BASIS_LABELS,
   MATCH_GRADE_LABELS,
   NOT_ON_FILE_LABEL,
@@ -19,7 +20,7 @@ export {
   type CompressorProfile,
 } from './profile';
 export { COMPRESSOR_APPLICATIONS, FREEZER_RATING_TEMPS_F } from './ratings';
-export { COMPRESSOR_REFRIGERANTS } from './refrigerantGroups';
+export { addRetrofitRefrigerants, COMPRESSOR_REFRIGERANTS } from './refrigerantGroups';
 export { type CapacityBox, getLookAlikeKey, listCapacityBoxes } from './searchKeys';
 export { parseVoltages } from './voltage';
 export * from './availability';

@@ -1,6 +1,6 @@
 import type { DecodedModel, PowerSupply } from '../decodedModel';
 
-const BTUH_PER_TON = 12_000;
+export const BTUH_PER_TON = 12_000;
 const MAX_LISTED_REFRIGERANT_COUNT = 2;
 
 /** Returns `208-230 V · 1 ph`. The frequency is named only when it is 50 Hz. */
@@ -30,12 +30,16 @@ export function formatModelSummary({
   return [refrigerantText, formatMotorSupplies(supplies)].filter(Boolean).join(' · ');
 }
 
+export function roundToHalfTons(capacityBtuh: number): number {
+  return Math.round((2 * capacityBtuh) / BTUH_PER_TON) / 2;
+}
+
 /** Returns `Copeland scroll, about 2.5 ton`. The trade sizes only air conditioning in tons. */
 export function formatModelHeadline({ brand, type, nominalRating, applications }: DecodedModel): string {
   const name = `${brand} ${type}`;
   const [application, ...otherApplications] = applications;
   if (!application || otherApplications.length > 0) return name;
   if (application !== 'ac') return `${name}, ${application} temp`;
-  const tons = Math.round((2 * (nominalRating?.capacityBtuh ?? 0)) / BTUH_PER_TON) / 2;
+  const tons = roundToHalfTons(nominalRating?.capacityBtuh ?? 0);
   return tons > 0 ? `${name}, about ${tons} ton` : name;
 }

@@ -2,5 +2,5 @@ export { classifySemiHermeticModel } from '../nomenclature/semiHermetic';
 export { listElectricalVariants } from './completions';
 export { decodeExactModel } from './decodeExactModel';
 export { describePartialModel } from './describePartialModel';
-export { formatModelSummary, formatPowerSupply } from './formatModel';
+export { BTUH_PER_TON, formatModelSummary, formatPowerSupply } from './formatModel';
 export { parseCompressorModel } from './parseCompressorModel';

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { AppText, type AppTextProps } from '../../components';
+import { type Tone, TONES } from '../../constants/theme';
+import { useTheme } from '../../context/ThemeProvider';
+
+interface MarkedTextProps extends Omit<AppTextProps, 'children'> {
+  text: string;
+  markedIndexes: readonly number[];
+  /** Without a tone, marked characters are only bold. */
+  tone?: Tone;
+}
+
+/** A model number with the characters at `markedIndexes` emphasized. */
+export function MarkedText({ text, markedIndexes, tone, ...textProps }: MarkedTextProps): ReactElement {
+  const { colors } = useTheme();
+  const isMarked = (index: number): boolean => markedIndexes.includes(index);
+  const runStarts = [...text.split('').keys()].filter(
+    (index) => index === 0 || isMarked(index) !== isMarked(index - 1),
+  );
+
+  return (
+    <AppText tabular {...textProps}>
+      {runStarts.map((start, runIndex) => {
+        const run = text.slice(start, runStarts[runIndex + 1]);
+        if (!isMarked(start)) return run;
+        return (
+          <AppText
+            key={start}
+            weight="extraBold"
+            color={tone ? TONES[tone].foreground : 'textHeading'}
+            style={tone && { backgroundColor: colors[TONES[tone].background] }}
+          >
+            {run}
+          </AppText>
+        );
+      })}
+    </AppText>
+  );
+}

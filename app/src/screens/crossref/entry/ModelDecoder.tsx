@@ -1,0 +1,71 @@
+import type { ModelSegment, PartialModelDescription } from '@coilside/domain';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText, HeroCard, Icon, Row, Stack } from '../../../components';
+import { BORDER_WIDTH, RADIUS, SPACING } from '../../../constants/theme';
+import { createStyleHook } from '../../../context/ThemeProvider';
+
+/** Breaks `meaning` at the space nearest to its middle, so that a segment is as narrow as two lines allow. */
+function splitIntoTwoLines(meaning: string): string {
+  const [breakIndex] = [...meaning.matchAll(/ /g)]
+    .map(({ index }) => index)
+    .sort(
+      (left, right) => Math.abs(2 * left + 1 - meaning.length) - Math.abs(2 * right + 1 - meaning.length),
+    );
+  return breakIndex === undefined
+    ? meaning
+    : `${meaning.slice(0, breakIndex)}\n${meaning.slice(breakIndex + 1)}`;
+}
+
+function Segment({ text, meaning, isPending }: ModelSegment & { isPending?: boolean }): ReactElement {
+  const styles = useStyles();
+
+  return (
+    <Stack accessible role="listitem" gap="xs" style={styles.segment}>
+      <View style={[styles.code, isPending && styles.pendingCode]}>
+        <AppText variant="bodyStrong" align="center" color={isPending ? 'accentText' : undefined} tabular>
+          {text}
+        </AppText>
+      </View>
+      <AppText variant="caption" align="center" color={isPending ? 'accentText' : undefined}>
+        {splitIntoTwoLines(meaning)}
+      </AppText>
+    </Stack>
+  );
+}
+
+/** Shows what each typed segment of a model number means, and which one comes next. */
+export function ModelDecoder({ description }: { description: PartialModelDescription }): ReactElement {
+  const styles = useStyles();
+  const { summary, segments, expectedNext, completions } = description;
+
+  return (
+    <HeroCard style={completions.length > 0 && styles.attached}>
+      <Row>
+        <Icon name="check-circle" size={20} color="accentText" />
+        <AppText variant="bodyStrong" aria-live="polite">
+          {summary}
+        </AppText>
+      </Row>
+      <Row role="list" aria-label="What the model number means" wrap align="flex-start">
+        {segments.map((segment, index) => (
+          <Segment key={index} {...segment} />
+        ))}
+        {expectedNext !== null && <Segment text="···" meaning={expectedNext} isPending />}
+      </Row>
+    </HeroCard>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  attached: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
+  segment: { flexGrow: 1, maxWidth: '100%' },
+  code: {
+    padding: SPACING.sm,
+    borderRadius: RADIUS.inner,
+    borderWidth: BORDER_WIDTH.regular,
+    borderColor: colors.heroInset,
+    backgroundColor: colors.heroInset,
+  },
+  pendingCode: { borderStyle: 'dashed', borderColor: colors.heroAccent, backgroundColor: colors.hero },
+}));

@@ -1,0 +1,103 @@
+import type { KitLine } from '@coilside/domain';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  AppText,
+  ChipGroup,
+  Icon,
+  PriceText,
+  ProductTile,
+  Row,
+  Select,
+  Stack,
+  Touchable,
+} from '../../../components';
+import { SPACING } from '../../../constants/theme';
+
+interface KitItemRowProps {
+  line: KitLine;
+  /** The pickup store; undefined for a viewer who may not see stock. */
+  storeName: string | undefined;
+  /** Also shows the options of a slot that the unit's data has decided. */
+  showsAllOptions: boolean;
+  onCheckedChange: (isChecked: boolean) => void;
+  onOptionChange: (label: string) => void;
+}
+
+const MAX_CHIP_COUNT = 4;
+
+function OptionPicker({ line: { slot, option }, onOptionChange }: KitItemRowProps): ReactElement {
+  const choiceProps = {
+    label: slot.prompt ?? slot.title,
+    options: slot.options.map(({ label, products }) => ({
+      value: label,
+      label,
+      description: products.length === 0 ? 'Not in the catalog. We’ll ask the counter.' : undefined,
+    })),
+    value: option?.label,
+    onChange: onOptionChange,
+  };
+  if (slot.options.length > MAX_CHIP_COUNT) return <Select {...choiceProps} style={styles.picker} />;
+
+  return (
+    <Stack style={styles.picker}>
+      <AppText variant="bodySmall" weight="bold" color="textHeading">
+        {choiceProps.label}
+      </AppText>
+      <ChipGroup {...choiceProps} layout="fill" />
+    </Stack>
+  );
+}
+
+export function KitItemRow(props: KitItemRowProps): ReactElement {
+  const { line, storeName, showsAllOptions, onCheckedChange } = props;
+  const { slot, option, product, isChecked, isInStock } = line;
+  const hasPicker =
+    isChecked && slot.options.length > 1 && (showsAllOptions || slot.defaultOptionLabel === null);
+
+  return (
+    <View>
+      <Touchable
+        role="checkbox"
+        aria-checked={isChecked}
+        onPress={() => onCheckedChange(!isChecked)}
+        style={styles.target}
+      >
+        <Row>
+          <Icon
+            name={isChecked ? 'check-box' : 'check-box-outline-blank'}
+            size={28}
+            color={isChecked ? 'selected' : 'textSecondary'}
+          />
+          <ProductTile product={{ category: slot.category }} size={56} />
+          <Stack flex gap="none">
+            <Row wrap gap="none" justify="space-between">
+              <AppText variant="bodyStrong">{slot.title}</AppText>
+              <PriceText priceCents={product?.priceCents} />
+            </Row>
+            {product && <AppText variant="bodySmall">{product.detail}</AppText>}
+            <AppText variant="bodySmall" color="textSupporting">
+              {slot.advice}
+            </AppText>
+            {isChecked && option && !product && (
+              <AppText variant="bodySmall" weight="bold" color="warning">
+                We’ll ask for it in the order’s note
+              </AppText>
+            )}
+            {product && !!storeName && !isInStock && (
+              <AppText variant="bodySmall" weight="bold" color="danger">
+                Out of stock at {storeName}
+              </AppText>
+            )}
+          </Stack>
+        </Row>
+      </Touchable>
+      {hasPicker && <OptionPicker {...props} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { padding: SPACING.md, paddingLeft: SPACING.sm, outlineOffset: -3 },
+  picker: { padding: SPACING.md, paddingTop: SPACING.none },
+});

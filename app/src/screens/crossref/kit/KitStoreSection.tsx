@@ -1,0 +1,95 @@
+import { findStockLevel, type KitStore, type KitSummary } from '@coilside/domain';
+import { type ReactElement, useState } from 'react';
+import {
+  AppText,
+  Badge,
+  describeStock,
+  Icon,
+  Row,
+  Section,
+  StorePickerSheet,
+  StoreSummaryCard,
+} from '../../../components';
+import { TONES } from '../../../constants/theme';
+import { ErrorBanner, useNearbyStores, useNow } from '../../shared';
+
+interface KitStoreSectionProps {
+  summary: KitSummary;
+  isChosenByUser: boolean;
+  isCached: boolean;
+  onStoreChange: (storeId: string) => void;
+}
+
+function formatShortage({ missingTitles: [title, ...otherTitles] }: KitStore): string | null {
+  if (!title) return null;
+  return otherTitles.length > 0 ? `${otherTitles.length + 1} items short` : `No ${title.toLowerCase()}`;
+}
+
+export function KitStoreSection({
+  summary,
+  isChosenByUser,
+  isCached,
+  onStoreChange,
+}: KitStoreSectionProps): ReactElement {
+  const { pickup, products, stores } = summary;
+  const { origin, originLabel, query } = useNearbyStores();
+  const now = useNow();
+  const [isPickerVisible, setIsPickerVisible] = useState(false);
+  if (!pickup) return <ErrorBanner error={query.error} onRetry={() => void query.refetch()} />;
+
+  const { store, missingTitles } = pickup;
+  const isComplete = missingTitles.length === 0;
+  const hasEverything = isComplete && summary.note === '' && summary.pendingSlots.length === 0;
+  const staleNote = products
+    .map(
+      ({ inventory }) =>
+        describeStock({ stock: findStockLevel(inventory, store.id), cached: isCached }, now).staleNote,
+    )
+    .find(Boolean);
+  const inStockTone = staleNote ? 'neutral' : 'success';
+  const inStockLabel =
+    products.length === 1
+      ? '1 item in stock'
+      : `${hasEverything ? 'All ' : ''}${products.length} items in stock`;
+
+  return (
+    <Section
+      title={
+        hasEverything && !isChosenByUser && origin !== 'none' ? 'Nearest store with everything' : 'Pick up at'
+      }
+    >
+      <StoreSummaryCard store={store} onChange={() => setIsPickerVisible(true)}>
+        {products.length > 0 && (
+          <Row>
+            <Icon
+              name={isComplete ? 'check-circle' : 'warning'}
+              size={20}
+              color={TONES[isComplete ? inStockTone : 'warning'].foreground}
+            />
+            <AppText variant="bodySmall">
+              <AppText weight="bold" color="textHeading">
+                {isComplete ? inStockLabel : `Out of stock: ${missingTitles.join(', ').toLowerCase()}`}
+              </AppText>
+              {` · ${staleNote ?? 'Curbside pickup'}`}
+            </AppText>
+          </Row>
+        )}
+      </StoreSummaryCard>
+      <StorePickerSheet
+        visible={isPickerVisible}
+        hint={originLabel}
+        stores={stores.map((entry) => ({ ...entry.store, shortage: formatShortage(entry) }))}
+        selectedStoreId={store.id}
+        renderDetail={({ shortage }) =>
+          shortage ? (
+            <Badge tone="warning" label={shortage} />
+          ) : (
+            <Badge tone={inStockTone} label="All in stock" />
+          )
+        }
+        onSelect={({ id }) => onStoreChange(id)}
+        onClose={() => setIsPickerVisible(false)}
+      />
+    </Section>
+  );
+}

@@ -1,0 +1,123 @@
+import type { CrossRefQuestion, CrossRefResponse } from '@coilside/domain';
+import { pick } from 'es-toolkit';
+import { type ReactElement, useState } from 'react';
+import {
+  ActionBar,
+  AppText,
+  Banner,
+  BottomSheet,
+  Button,
+  PageHeading,
+  Screen,
+  SectionHeader,
+  Stack,
+} from '../../../components';
+import type { CrossRefParams } from '../../../navigation/routes';
+import { ScreenHeader } from '../../shared';
+import { SearchBySpecsBar } from '../SearchBySpecsBar';
+import { useCrossRefActions } from '../useCrossRefActions';
+import { EnteredModelCard } from './EnteredModelCard';
+import { QuestionChoices } from './QuestionChoices';
+
+export type Answers = Pick<CrossRefParams, CrossRefQuestion['field']>;
+
+interface QuestionsViewProps {
+  params: CrossRefParams;
+  response: CrossRefResponse;
+  onAnswer: (answers: Answers) => void;
+}
+
+/** Shows the first sentence of a longer `hint` as the title. */
+function HintBanner({ hint }: { hint: string }): ReactElement {
+  const [, title, message = hint] = /^(.+?\.) (.+)$/.exec(hint) ?? [];
+  return <Banner tone="warning" title={title} message={message} />;
+}
+
+/** Asks every open question on one screen, with nothing preselected. */
+export function QuestionsView({ params, response, onAnswer }: QuestionsViewProps): ReactElement {
+  const { questions, sourceCompressor, notices } = response;
+  const { editSearch, searchBySpecs, callStore } = useCrossRefActions(params);
+  const [answers, setAnswers] = useState<Answers>({});
+  const [isFallbackVisible, setIsFallbackVisible] = useState(false);
+  const typedText = params.model ?? '';
+  const soleQuestion = questions.length === 1 ? questions[0] : undefined;
+  const fields = questions.map(({ field }) => field);
+  const openCount = fields.filter((field) => answers[field] === undefined).length;
+
+  const submitBar = (
+    <ActionBar>
+      <Button
+        label={openCount > 0 ? `${openCount} left to answer` : 'Show replacements'}
+        disabled={openCount > 0}
+        onPress={() => onAnswer(pick(answers, fields))}
+      />
+    </ActionBar>
+  );
+
+  return (
+    <Screen
+      width="form"
+      header={<ScreenHeader title="Compressor Cross-Ref" />}
+      footer={soleQuestion ? <SearchBySpecsBar params={params} /> : submitBar}
+    >
+      <PageHeading
+        overline={soleQuestion ? 'One thing to check' : `${questions.length} things to check`}
+        title={soleQuestion?.prompt ?? 'What does the unit say?'}
+      />
+      <EnteredModelCard
+        typedText={typedText}
+        candidates={questions.find(({ field }) => field === 'model')?.options ?? []}
+        source={sourceCompressor}
+        editAction={editSearch}
+      />
+      {notices.map((notice) => (
+        <Banner key={notice} message={notice} />
+      ))}
+      {soleQuestion && <HintBanner hint={soleQuestion.hint} />}
+      {questions.map((question) => (
+        <Stack key={question.field}>
+          {soleQuestion ? (
+            <SectionHeader title={question.field === 'model' ? 'Pick the one on the plate' : 'Pick one'} />
+          ) : (
+            <Stack gap="xxs">
+              <AppText headingLevel={2} variant="heading">
+                {question.prompt}
+              </AppText>
+              <AppText variant="bodySmall">{question.hint}</AppText>
+            </Stack>
+          )}
+          <QuestionChoices
+            question={question}
+            typedText={typedText}
+            isImmediate={!!soleQuestion}
+            value={answers[question.field]}
+            onChange={(value) =>
+              (soleQuestion ? onAnswer : setAnswers)({ ...answers, [question.field]: value })
+            }
+          />
+        </Stack>
+      ))}
+      <Button variant="outline" label="None of these" onPress={() => setIsFallbackVisible(true)} />
+      <BottomSheet
+        visible={isFallbackVisible}
+        title="None of these?"
+        onClose={() => setIsFallbackVisible(false)}
+      >
+        <AppText color="textSupporting">
+          Don’t guess. Check the number again, go by the unit’s data plate, or ask the counter.
+        </AppText>
+        {[editSearch, searchBySpecs, callStore].map((action) => (
+          <Button
+            key={action.label}
+            {...action}
+            variant="outline"
+            onPress={() => {
+              setIsFallbackVisible(false);
+              action.onPress();
+            }}
+          />
+        ))}
+      </BottomSheet>
+    </Screen>
+  );
+}

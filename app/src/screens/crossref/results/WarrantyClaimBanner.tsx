@@ -1,0 +1,43 @@
+import type { ProductSummary } from '@coilside/domain';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import type { ReactElement } from 'react';
+import { Banner } from '../../../components';
+import type { CrossRefParams } from '../../../navigation/routes';
+import { useWarrantyClaim } from '../useWarrantyClaim';
+
+interface WarrantyClaimBannerProps {
+  params: CrossRefParams;
+  /** The product of the looked-up model, used when the catalog has no parts list for the unit. */
+  sourcePart: ProductSummary | null;
+  onOpenPart: (productId: string) => void;
+}
+
+export function WarrantyClaimBanner({
+  params,
+  sourcePart,
+  onOpenPart,
+}: WarrantyClaimBannerProps): ReactElement | null {
+  const claim = useWarrantyClaim(params);
+  if (!claim) return null;
+
+  const part = claim.originalPart ?? sourcePart;
+  const bannerProps = {
+    tone: 'success',
+    icon: 'verified-user',
+    title: `Under warranty until ${format(parseISO(claim.coverage.endDate), 'MMM d, yyyy')}`,
+  } as const;
+
+  return part ? (
+    <Banner
+      {...bannerProps}
+      message={`Claim the original part, ${part.partNo}. Ask the store before you substitute.`}
+      onPress={() => onOpenPart(part.id)}
+    />
+  ) : (
+    <Banner
+      {...bannerProps}
+      message="A claim needs the original part. Ask the store before you substitute."
+    />
+  );
+}

@@ -1,0 +1,31 @@
+import {
+  type Coverage,
+  findActiveCompressorCoverage,
+  getCalendarDate,
+  type ProductSummary,
+} from '@coilside/domain';
+import { useWarrantyQuery } from '../../api/warranty';
+import type { CrossRefParams } from '../../navigation/routes';
+import { useNow } from '../shared';
+
+export interface WarrantyClaim {
+  coverage: Coverage;
+  /** The compressor on the unit's parts list. */
+  originalPart: ProductSummary | null;
+  /** The line for the order's note. */
+  note: string;
+}
+
+/** Returns null unless `params.serial` has active compressor coverage. It shares the warranty screen's cache. */
+export function useWarrantyClaim({ serial, serialModel }: CrossRefParams): WarrantyClaim | null {
+  const today = getCalendarDate(useNow());
+  const { data: record } = useWarrantyQuery({ serial, model: serialModel });
+  const coverage = record && findActiveCompressorCoverage(record.coverages, today);
+  if (!coverage) return null;
+
+  return {
+    coverage,
+    originalPart: record.catalogModel?.compressor ?? null,
+    note: `Compressor under warranty: serial ${record.serial}, model ${record.model}.`,
+  };
+}

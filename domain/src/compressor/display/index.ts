@@ -1,0 +1,2 @@
+export * from './modelDifference';
+export * from './sourceSummary';
