@@ -20,8 +20,8 @@ const MIN_LARGE_CHANGE_COUNT = 500;
 
 /** Opens the transaction and waits until no other import runs. */
 async function beginImport(client: pg.PoolClient, options: ImportOptions): Promise<void> {
-  // The memory keeps the comparison of a million rows off the disk; small samples suffice to plan it.
-  await client.query("BEGIN; SET LOCAL work_mem = '128MB'; SET LOCAL default_statistics_target = 10");
+  // The memory keeps the comparison of a million rows off the disk.
+  await client.query("BEGIN; SET LOCAL work_mem = '128MB'");
   const { rowCount } = await client.query(`SELECT WHERE pg_try_advisory_xact_lock(${IMPORT_LOCK_KEY_SQL})`);
   if (rowCount) return;
   options.onProgress?.('Waiting for another import to finish');
@@ -88,7 +88,7 @@ async function analyzeAfterLargeChange(
 ): Promise<void> {
   const changeCount = summary.addedCount + summary.changedCount + summary.removedCount;
   if (changeCount < Math.max(MIN_LARGE_CHANGE_COUNT, summary.unchangedCount * LARGE_CHANGE_RATIO)) return;
-  await client.query(`SET LOCAL default_statistics_target TO DEFAULT; ANALYZE ${importer.tables.join(', ')}`);
+  await client.query(`ANALYZE ${importer.tables.join(', ')}`);
 }
 
 /** Imports a CSV, TSV or xlsx file in one transaction. Throws an ImportError when the file is refused. */

@@ -10,7 +10,7 @@ export const MAX_CELL_LENGTH = 4000;
 export const MAX_WORKSHEET_BYTES = 512 * BYTES_PER_MB;
 /** The uncompressed size of any other part of a workbook, which is held in memory. */
 export const MAX_WORKBOOK_PART_BYTES = 64 * BYTES_PER_MB;
-export const MAX_WORKBOOK_PART_COUNT = 10_000;
+export const MAX_WORKBOOK_PART_COUNT = 1000;
 
 export const MAX_DOCUMENT_BYTES = 200 * BYTES_PER_MB;
 export const MAX_IMAGE_BYTES = 10 * BYTES_PER_MB;

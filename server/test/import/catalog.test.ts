@@ -57,6 +57,16 @@ describe('products', () => {
     expect(await selectRows('SELECT part_no FROM products')).toEqual([['11-2']]);
   });
 
+  it('rejects a stored number that lost its leading zeros, unless the file lists both', async () => {
+    await importContent('products', `${header}\n00123,part,a`);
+    await expect(importContent('products', `${header}\n123,part,a`)).rejects.toThrow(
+      '"00123" without its leading zeros',
+    );
+    expect(await importContent('products', `${header}\n123,part,b\n00123,part,a`)).toMatchObject({
+      addedCount: 1,
+    });
+  });
+
   it('refuses a file without a valid row, even with skipInvalid', async () => {
     await expect(importContent('products', `${header}\nA,gadget,a`, { skipInvalid: true })).rejects.toThrow(
       'no valid row',

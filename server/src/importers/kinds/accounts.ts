@@ -2,6 +2,7 @@ import { createNumberParser } from '../parsers/numbers';
 import { parseAccountNo, parseEmail } from '../parsers/text';
 import { buildParentRowsSql, rejectParentConflicts } from '../staging/duplicates';
 import { countChanges, hasField, mergeRows } from '../staging/mergeRows';
+import { alignWithStoredCodes } from '../staging/storedCodes';
 import type { Importer, ImportRun } from '../types';
 import { createTextColumn } from './sharedColumns';
 
@@ -38,6 +39,7 @@ export const accountsImporter: Importer = {
   },
   key: { account_no: 'account_no', contact_email: 'email' },
   tables: ['accounts', 'account_contacts'],
+  prepareRows: (run) => alignWithStoredCodes(run, { table: 'accounts', column: 'account_no' }),
   validateRows: (run) => rejectParentConflicts(run, 'account_no', ACCOUNT_FIELDS),
   async writeRows(run) {
     await mergeRows(run, {

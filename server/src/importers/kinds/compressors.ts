@@ -3,7 +3,7 @@ import { refreshCompressorIndex } from '../../models/compressorIndex';
 import { createClientDatabase } from '../staging/clientDatabase';
 import { buildParentRowsSql, rejectParentConflicts } from '../staging/duplicates';
 import { countChanges, mergeRows, recordChanges } from '../staging/mergeRows';
-import { adoptStoredCase } from '../staging/references';
+import { alignWithStoredCodes } from '../staging/storedCodes';
 import type { Importer, ImportRun } from '../types';
 import { rejectEquipmentModels, rejectModelContradictions } from './compressorChecks';
 import { COMPRESSOR_COLUMNS } from './compressorColumns';
@@ -30,9 +30,9 @@ const DESCRIPTION_SQL = `(
   FROM compressors WHERE product_id = products.id)`;
 
 /** Gives all rows of a part one spelling: that of the stored product that it means, else that of its first row. */
-async function unifyPartNumbers({ client }: ImportRun): Promise<void> {
-  await adoptStoredCase(client, 'products', 'part_no');
-  await client.query(`
+async function unifyPartNumbers(run: ImportRun): Promise<void> {
+  await alignWithStoredCodes(run, { table: 'products', column: 'part_no' });
+  await run.client.query(`
     UPDATE staged_rows SET part_no = spelling FROM (
       SELECT line, coalesce(
         (SELECT min(part_no) FROM products WHERE part_key = normalize_key(staged_rows.part_no) HAVING count(*) = 1),

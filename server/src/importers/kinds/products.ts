@@ -5,7 +5,7 @@ import { createKeywordParser } from '../parsers/keywords';
 import { createTextParser, parseCode } from '../parsers/text';
 import { createClientDatabase } from '../staging/clientDatabase';
 import { countChanges, mergeRows } from '../staging/mergeRows';
-import { adoptStoredCase } from '../staging/references';
+import { alignWithStoredCodes } from '../staging/storedCodes';
 import type { CellParser, Importer, ImportRun } from '../types';
 import { createMoneyColumn, createTextColumn, FLAG_COLUMN } from './sharedColumns';
 import { resolveSuccessors, writeSuccessors } from './supersession';
@@ -95,7 +95,7 @@ export const productsImporter: Importer = {
   },
   key: { part_no: 'upper(part_no)' },
   tables: ['products'],
-  prepareRows: ({ client }) => adoptStoredCase(client, 'products', 'part_no'),
+  prepareRows: (run) => alignWithStoredCodes(run, { table: 'products', column: 'part_no' }),
   validateRows: resolveSuccessors,
   async writeRows(run) {
     await writeProducts(run);

@@ -4,7 +4,8 @@ import { parseCode } from '../parsers/text';
 import { copyAttachments, inspectAttachments, parseRelativePath } from '../staging/attachments';
 import { rejectRows } from '../staging/invalidRows';
 import { countChanges, hasField, mergeRows } from '../staging/mergeRows';
-import { adoptStoredCase, createReferenceListParser } from '../staging/references';
+import { createReferenceListParser } from '../staging/references';
+import { alignWithStoredCodes } from '../staging/storedCodes';
 import type { Importer } from '../types';
 import { createTextColumn, FLAG_COLUMN } from './sharedColumns';
 
@@ -29,7 +30,8 @@ export const promotionsImporter: Importer = {
   key: { promotion_code: 'upper(code)' },
   references: ['stores'],
   tables: ['promotions'],
-  prepareRows: ({ client }) => adoptStoredCase(client, 'promotions', 'code'),
+  prepareRows: (run) =>
+    alignWithStoredCodes(run, { table: 'promotions', column: 'promotion_code', field: 'code' }),
   async validateRows(run) {
     await rejectRows(
       run.client,

@@ -5,7 +5,7 @@ import { parseBoolean } from '../parsers/keywords';
 import { createNumberParser } from '../parsers/numbers';
 import { parseCode } from '../parsers/text';
 import { countChanges, hasField, mergeRows } from '../staging/mergeRows';
-import { adoptStoredCase } from '../staging/references';
+import { alignWithStoredCodes } from '../staging/storedCodes';
 import type { CellParser, Column, Importer } from '../types';
 import { createTextColumn, FLAG_COLUMN } from './sharedColumns';
 
@@ -51,7 +51,7 @@ export const storesImporter: Importer = {
   },
   key: { store_code: 'upper(code)' },
   tables: ['stores'],
-  prepareRows: ({ client }) => adoptStoredCase(client, 'stores', 'code'),
+  prepareRows: (run) => alignWithStoredCodes(run, { table: 'stores', column: 'store_code', field: 'code' }),
   async writeRows(run) {
     await mergeRows(run, {
       table: 'stores',

@@ -99,11 +99,3 @@ export function createReferenceListParser(table: ReferenceTable): CellParser<str
       .join(',')}}`;
   };
 }
-
-/** Gives each staged code the letter case of its stored row, so that a re-import creates no second row. */
-export async function adoptStoredCase(client: pg.PoolClient, table: string, field: string): Promise<void> {
-  await client.query(`
-    UPDATE staged_rows SET ${field} = stored.${field} FROM ${table} stored
-    WHERE upper(stored.${field}) = upper(staged_rows.${field})
-      AND NOT EXISTS (SELECT FROM ${table} WHERE ${field} = staged_rows.${field})`);
-}

@@ -55,6 +55,9 @@ export async function stageRows(run: ImportRun, importer: Importer, table: Table
     CREATE TEMP TABLE row_changes (line integer, is_added boolean) ON COMMIT DROP`);
   await pipeline(generateCopyText, client.query(copyFrom('COPY staged_rows FROM STDIN')));
   if (invalidCount > 0) await moveInvalidRows(client);
-  await client.query('ANALYZE staged_rows');
+  // A small sample suffices to plan joins that read the whole table.
+  await client.query(`
+    SET LOCAL default_statistics_target = 10; ANALYZE staged_rows, invalid_rows;
+    SET LOCAL default_statistics_target TO DEFAULT`);
   return result;
 }
