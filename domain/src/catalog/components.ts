@@ -1,4 +1,5 @@
-import type { ModelComponent } from '../schemas';
+import type { ModelComponent, StockedProduct } from '../schemas';
+import { getAvailableCount } from '../store/stock';
 
 const NATURAL_COLLATOR = new Intl.Collator('en-US', { numeric: true });
 
@@ -10,4 +11,23 @@ export function compareComponents(first: ModelComponent, second: ModelComponent)
     NATURAL_COLLATOR.compare(first.position, second.position) ||
     NATURAL_COLLATOR.compare(first.description, second.description)
   );
+}
+
+/** False when `stock` is absent, as it is for a guest. */
+function isUnavailable({ stock }: StockedProduct): boolean {
+  return stock !== undefined && getAvailableCount(stock) === 0;
+}
+
+/** Returns the first compressor that the store cannot supply. */
+export function findUnavailableCompressor(components: readonly ModelComponent[]): ModelComponent | undefined {
+  return components.find((component) => component.kind === 'compressor' && isUnavailable(component));
+}
+
+/**
+ * Returns the successor when the store cannot supply `component`, else `component`. A compressor is never
+ * substituted here, because only the cross-reference checks its fit.
+ */
+export function selectPartToOrder(component: ModelComponent): StockedProduct {
+  const { kind, successor } = component;
+  return successor && kind !== 'compressor' && isUnavailable(component) ? successor : component;
 }

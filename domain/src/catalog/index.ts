@@ -7,3 +7,4 @@ export * from './money';
 export * from './partNumber';
 export * from './product';
 export * from './scannedCode';
+export * from './searchIntent';

@@ -1,11 +1,30 @@
-import type { Product, ProductAvailability } from '../schemas/product';
+import { compact, sortBy } from 'es-toolkit';
+import type { Product, ProductAvailability, ProductSummary } from '../schemas/product';
 import { getAvailableCount } from '../store/stock';
 
-const MAX_KEY_SPEC_COUNT = 4;
-/** The characters that fit side by side on a phone. */
-const MAX_KEY_SPECS_LENGTH = 36;
+export interface ProductSpec {
+  label: string;
+  value: string;
+}
 
-/** A discontinued product sells until its stock is gone. Without `inventory`, submit decides. */
+/** The labels by which the trade identifies a part, most significant first. */
+const LEADING_SPEC_LABELS = [
+  'Capacitance',
+  'Capacity',
+  'Power',
+  'Size',
+  'Poles',
+  'Amps',
+  'Speed',
+  'Refrigerant',
+  'Voltage',
+  'Phase',
+];
+const MAX_KEY_SPEC_COUNT = 4;
+/** The character count that fits side by side on a phone. */
+const MAX_KEY_SPECS_LENGTH = 38;
+
+/** A discontinued product sells until its stock is gone. Without `inventory`, the order's submit decides. */
 export function isOrderable({
   discontinued,
   inventory,
@@ -13,12 +32,34 @@ export function isOrderable({
   return !discontinued || !inventory || inventory.some((stock) => getAvailableCount(stock) > 0);
 }
 
-/** Returns the first of `specs` that fit one line together. */
-export function selectKeySpecs(specs: Product['specs']): { label: string; value: string }[] {
+/** Returns `description` with `brand` before it once: "Northaire 2.5 ton air conditioner". */
+export function formatProductName({
+  brand,
+  description,
+}: Pick<ProductSummary, 'brand' | 'description'>): string {
+  return description.startsWith(brand) ? description : `${brand} ${description}`;
+}
+
+/** Returns such as "Northaire · 2.5 ton · R-410A · 208-230 V", or the name when `specs` lack those values. */
+export function formatEquipmentSummary(model: Pick<Product, 'brand' | 'description' | 'specs'>): string {
+  const { Capacity: capacity, Refrigerant: refrigerant, Voltage: voltage } = model.specs;
+  if (!capacity || !refrigerant) return formatProductName(model);
+  return compact([model.brand, capacity, refrigerant, voltage]).join(' · ');
+}
+
+/** Lists `specs` with the identifying ones first; the others keep their order. */
+export function listSpecs(specs: Product['specs']): ProductSpec[] {
+  return sortBy(
+    Object.entries(specs).map(([label, value]) => ({ label, value })),
+    [({ label }) => [...LEADING_SPEC_LABELS, label].indexOf(label)],
+  );
+}
+
+/** Returns the first entries of `listSpecs` that fit one line together. */
+export function selectKeySpecs(specs: Product['specs']): ProductSpec[] {
   let remainingLength = MAX_KEY_SPECS_LENGTH;
-  return Object.entries(specs)
+  return listSpecs(specs)
     .slice(0, MAX_KEY_SPEC_COUNT)
-    .map(([label, value]) => ({ label, value }))
     .filter(({ label, value }) => {
       const length = Math.max(label.length, value.length);
       if (length > remainingLength) return false;

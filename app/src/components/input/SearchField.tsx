@@ -25,6 +25,8 @@ interface SearchFieldProps extends Omit<BaseInputProps, 'style'> {
   onScan?: () => void;
   /** `large` is for a screen whose main task is to enter a model or serial number. */
   size?: 'medium' | 'large';
+  /** Marks the field as invalid. Show the text in a `FieldMessage` under it. */
+  error?: string;
 }
 
 /** Longer text does not fit a phone at the large font size. */
@@ -34,13 +36,14 @@ export function SearchField({
   label,
   onScan,
   size = 'medium',
+  error,
   ref,
   ...inputProps
 }: SearchFieldProps): ReactElement {
   const inputRef = useRef<TextInput>(null);
   useImperativeHandle<TextInput | null, TextInput | null>(ref, () => inputRef.current);
   const { isFocused, focusHandlers } = useInputFocus(inputProps);
-  const fieldStyle = useFieldStyle({ isFocused });
+  const fieldStyle = useFieldStyle({ isFocused, error });
   const isLarge = size === 'large';
   const hasText = inputProps.value !== '';
   const hasLargeText = isLarge && inputProps.value.length <= MAX_LARGE_TEXT_LENGTH;
@@ -57,6 +60,7 @@ export function SearchField({
         <BaseInput
           ref={inputRef}
           aria-label={label}
+          aria-invalid={!!error}
           placeholder={label}
           enterKeyHint="search"
           autoCapitalize={isLarge ? 'characters' : 'none'}

@@ -1,4 +1,4 @@
-import type { Product } from '@coilside/domain';
+import { listSpecs, type Product } from '@coilside/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText, Card, Row, Section } from '../../components';
@@ -6,12 +6,12 @@ import { SPACING } from '../../constants/theme';
 
 /** A section with every specification on file. It renders nothing when there is none. */
 export function ProductSpecs({ product }: { product: Product }): ReactElement | null {
-  const specs = Object.entries({ Brand: product.brand, ...product.specs }).filter(([, value]) => value);
+  const specs = listSpecs({ Brand: product.brand, ...product.specs }).filter(({ value }) => value);
   if (specs.length === 0) return null;
   return (
     <Section title="Specifications">
       <Card divided>
-        {specs.map(([label, value]) => (
+        {specs.map(({ label, value }) => (
           <Row key={label} accessible gap="lg" justify="space-between" style={styles.row}>
             <AppText variant="bodySmall">{label}</AppText>
             <AppText variant="bodyStrong" align="right" selectable>

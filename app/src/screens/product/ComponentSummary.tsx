@@ -1,0 +1,62 @@
+import type { ModelComponent } from '@coilside/domain';
+import { compact, upperFirst } from 'es-toolkit';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { AppText, ProductTile, Row, Stack, Touchable } from '../../components';
+import { CONTROL_HEIGHT, RADIUS, SPACING } from '../../constants/theme';
+
+interface ComponentSummaryProps {
+  component: ModelComponent;
+  stockBadge: ReactNode;
+  onPress: () => void;
+}
+
+/** A `position` is either a name, such as "Run capacitor", or an item number of the parts list. */
+function describeComponent({ position, description, qtyPerUnit }: ModelComponent): {
+  title: string;
+  details: string[];
+} {
+  const qtyText = qtyPerUnit > 1 && `${qtyPerUnit} per unit`;
+  if (!/[a-z]{3}/i.test(position)) {
+    return { title: description, details: compact([position && `Item ${position}`, qtyText]) };
+  }
+  const [name = '', ...attributes] = description.split(', ');
+  const repeatsPosition = name.toLowerCase() === position.toLowerCase();
+  return {
+    title: position,
+    details: compact([repeatsPosition ? upperFirst(attributes.join(', ')) : description, qtyText]),
+  };
+}
+
+/** The first row of a `ComponentCard`, which opens the part. */
+export function ComponentSummary({ component, stockBadge, onPress }: ComponentSummaryProps): ReactElement {
+  const { title, details } = describeComponent(component);
+  return (
+    <Touchable onPress={onPress} style={styles.summary}>
+      <ProductTile product={component} size={48} />
+      <Stack flex gap="xxs">
+        <Row justify="space-between">
+          <AppText variant="bodyStrong">{title}</AppText>
+          {stockBadge}
+        </Row>
+        <AppText variant="bodySmall">
+          <AppText weight="bold" color="textSupporting" tabular>
+            {component.partNo}
+          </AppText>
+          {details.map((detail) => ` · ${detail}`)}
+          {component.discontinued && <AppText color="warning"> · Discontinued</AppText>}
+        </AppText>
+      </Stack>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    minHeight: CONTROL_HEIGHT.small,
+    borderRadius: RADIUS.inner,
+  },
+});

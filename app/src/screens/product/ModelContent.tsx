@@ -1,0 +1,95 @@
+import { findUnavailableCompressor, type ProductSummary } from '@coilside/domain';
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { Card, EmptyState, ListRow, PriceText, ProductTile, Section, SkeletonCards } from '../../components';
+import { useAuth } from '../../context/useAuth';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { updateCartDetails, useCartStore } from '../../state/cart';
+import { AccessGate, QueryState, useAddToCart } from '../shared';
+import { ComponentCard } from './ComponentCard';
+import { OtherStoresSheet } from './OtherStoresSheet';
+import { ProductSpecs } from './ProductSpecs';
+import { StockStoreButton } from './StockStoreButton';
+import type { ModelDetail } from './useModelDetail';
+import type { UnitParams } from './useProductNavigation';
+
+/** The components and specifications of a model, in every state of its query. */
+export function ModelContent({ detail, unit }: { detail: ModelDetail; unit: UnitParams }): ReactElement {
+  const { query, store, selectedStoreId, selectStore } = detail;
+  const navigation = useAppNavigation();
+  const isFocused = useIsFocused();
+  const { hasTradeAccess } = useAuth();
+  const addToCart = useAddToCart();
+  // Outside `QueryState`, so that the sheet reopens after a sign-in has reloaded the model.
+  const [sheetProduct, setSheetProduct] = useState<ProductSummary | null>(null);
+  const storeButton = hasTradeAccess && store && <StockStoreButton store={store} onSelect={selectStore} />;
+
+  function showOtherStores(product: ProductSummary): void {
+    setSheetProduct(product);
+    if (!hasTradeAccess) navigation.navigate('SignIn');
+  }
+
+  function addProduct(product: ProductSummary): void {
+    const isFirstLine = useCartStore.getState().lines.length === 0;
+    // A new order starts at the store whose stock the user chose to see.
+    if (isFirstLine && selectedStoreId && store?.curbsideEnabled) updateCartDetails({ storeId: store.id });
+    addToCart([{ product, qty: 1 }]);
+  }
+
+  return (
+    <>
+      {/* Leads back to a store whose result is cached. */}
+      {query.error?.isUnreachable && !query.data && <Section title="Components" trailing={storeButton} />}
+      <QueryState query={query} skeleton={<SkeletonCards />} cacheMessage="Stock may have changed.">
+        {(model, { isCached }) => {
+          const { components } = model;
+          const unavailableCompressor = findUnavailableCompressor(components);
+          const loadedStatus = isCached ? 'cached' : 'current';
+          return (
+            <>
+              <AccessGate inline purpose="see your price and stock" />
+              {components.length === 0 ? (
+                <EmptyState
+                  icon="list-alt"
+                  tone="neutral"
+                  title="No parts list on file"
+                  message="Search by the number on the part, or call the store."
+                />
+              ) : (
+                <Section
+                  title={`${components.length} ${components.length === 1 ? 'component' : 'components'}`}
+                  trailing={storeButton}
+                >
+                  {components.map((component) => (
+                    <ComponentCard
+                      key={`${component.id}:${component.position}`}
+                      component={component}
+                      unit={unit}
+                      stockStatus={query.isPlaceholderData && hasTradeAccess ? 'loading' : loadedStatus}
+                      needsReplacement={component === unavailableCompressor}
+                      onShowOtherStores={showOtherStores}
+                      onAdd={addProduct}
+                    />
+                  ))}
+                </Section>
+              )}
+              <Card divided>
+                <ListRow
+                  leading={<ProductTile product={model} />}
+                  title="The whole unit"
+                  subtitle="Price and stock"
+                  trailing={<PriceText priceCents={model.priceCents} />}
+                  onPress={() => navigation.push('PartDetail', { id: model.id })}
+                />
+              </Card>
+              <ProductSpecs product={model} />
+            </>
+          );
+        }}
+      </QueryState>
+      {sheetProduct && hasTradeAccess && isFocused && (
+        <OtherStoresSheet product={sheetProduct} onClose={() => setSheetProduct(null)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { AppText, Card, type IllustrationName, ProductIllustration, Row, Section } from '../../components';
+
+const COMMON_PARTS: { label: string; searchText: string; illustration: IllustrationName }[] = [
+  { label: 'Capacitors', searchText: 'capacitor', illustration: 'capacitor' },
+  { label: 'Contactors', searchText: 'contactor', illustration: 'contactor' },
+  { label: 'Motors', searchText: 'motor', illustration: 'motor' },
+  { label: 'Compressors', searchText: 'compressor', illustration: 'compressor' },
+  { label: 'Driers', searchText: 'drier', illustration: 'drier' },
+  { label: 'Valves', searchText: 'valve', illustration: 'valve' },
+];
+
+/** Starts a search for a kind of part with one tap. */
+export function CommonParts({ onSelect }: { onSelect: (searchText: string) => void }): ReactElement {
+  return (
+    <Section title="Common parts">
+      <Row wrap align="stretch">
+        {COMMON_PARTS.map(({ label, searchText, illustration }) => (
+          <Card
+            key={label}
+            padding="sm"
+            gap="xs"
+            onPress={() => onSelect(`${searchText} `)}
+            style={styles.tile}
+          >
+            <ProductIllustration name={illustration} />
+            <AppText variant="caption" weight="bold" color="textHeading" align="center">
+              {label}
+            </AppText>
+          </Card>
+        ))}
+      </Row>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({ tile: { flexGrow: 1, flexBasis: '28%', alignItems: 'center' } });

@@ -1,0 +1,82 @@
+import { type WarrantyLookup, type WarrantyQuery, warrantyQuerySchema } from '@coilside/domain';
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { Keyboard } from 'react-native';
+import { ActionBar, Banner, Button, FormTextField, PageHeading, Screen, Stack } from '../../components';
+import { useAuth } from '../../context/useAuth';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { AccessGate, ErrorBanner, type QueryResult, RecentLookups, ScreenHeader } from '../shared';
+import { SerialField } from './SerialField';
+
+interface WarrantyFormProps {
+  /** The lookup that `query` runs. It prefills the fields. */
+  lookup: Partial<WarrantyQuery>;
+  query: QueryResult<WarrantyLookup>;
+  onChangeLookup: (lookup: WarrantyQuery) => void;
+}
+
+const NOT_FOUND_MESSAGE = 'No record for this serial. Check the characters or add the model number.';
+
+function LookupFailure({ query: { error, refetch } }: Pick<WarrantyFormProps, 'query'>): ReactElement {
+  if (error?.status === 404) return <Banner tone="warning" icon="search-off" title={NOT_FOUND_MESSAGE} />;
+  return <ErrorBanner error={error} onRetry={() => void refetch()} />;
+}
+
+export function WarrantyForm({ lookup, query, onChangeLookup }: WarrantyFormProps): ReactElement {
+  const navigation = useAppNavigation();
+  const { hasTradeAccess } = useAuth();
+  const { control, handleSubmit, reset } = useForm<WarrantyQuery>({
+    resolver: zodResolver(warrantyQuerySchema),
+    mode: 'onChange',
+    values: { serial: lookup.serial ?? '', model: lookup.model ?? '' },
+  });
+
+  const submitForm = handleSubmit(({ serial, model: typedModel = '' }) => {
+    const model = typedModel.toUpperCase() || undefined;
+    Keyboard.dismiss();
+    reset({ serial, model: model ?? '' });
+    if (serial !== lookup.serial || model !== lookup.model) onChangeLookup({ serial, model });
+    else if (hasTradeAccess) void query.refetch();
+    if (!hasTradeAccess) navigation.navigate('SignIn');
+  });
+  const handlePress = (): void => void submitForm();
+
+  return (
+    <Screen
+      width="form"
+      header={<ScreenHeader title="Warranty" />}
+      footer={
+        <ActionBar>
+          <Button
+            label="Check warranty"
+            icon="verified-user"
+            loading={query.isFetching}
+            onPress={handlePress}
+          />
+        </ActionBar>
+      }
+    >
+      <PageHeading overline="Is it covered?" title="What's the unit's serial?" />
+      <Stack gap="md">
+        <SerialField control={control} autoFocus={!lookup.serial} onSubmit={handlePress} />
+        {!query.isFetching && <LookupFailure query={query} />}
+        <FormTextField
+          control={control}
+          name="model"
+          label="Model number (optional)"
+          hint="Both are on the unit's data plate, often as S/N and M/N."
+          autoCapitalize="characters"
+          autoComplete="off"
+          autoCorrect={false}
+          spellCheck={false}
+          enterKeyHint="search"
+          onSubmitEditing={handlePress}
+        />
+      </Stack>
+      <AccessGate inline purpose="check a warranty">
+        <RecentLookups kinds={['serial']} />
+      </AccessGate>
+    </Screen>
+  );
+}
