@@ -6,9 +6,10 @@ import { useAddToCart } from '../shared';
 interface AddToOrderRowProps extends Pick<ButtonProps, 'variant'> {
   /** Undefined while the product reloads; the quantity is kept meanwhile. */
   product: ProductSummary | undefined;
+  orderNote?: string;
 }
 
-export function AddToOrderRow({ product, variant }: AddToOrderRowProps): ReactElement {
+export function AddToOrderRow({ product, orderNote, variant }: AddToOrderRowProps): ReactElement {
   const addToCart = useAddToCart();
   const [qty, setQty] = useState(1);
   return (
@@ -20,7 +21,7 @@ export function AddToOrderRow({ product, variant }: AddToOrderRowProps): ReactEl
         icon="add-shopping-cart"
         label="Add to order"
         disabled={!product}
-        onPress={() => product && addToCart([{ product, qty }])}
+        onPress={() => product && addToCart([{ product, qty }], orderNote)}
       />
     </Row>
   );

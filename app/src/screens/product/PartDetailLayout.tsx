@@ -11,6 +11,8 @@ interface PartDetailLayoutProps extends Pick<AppHeaderProps, 'title' | 'actions'
   leading?: ReactNode;
   /** An `ActionBar` with another main action. "Add to order" then follows the stock table. */
   footer?: ReactNode;
+  /** "Add to order" appends it to the order's note. */
+  orderNote?: string;
 }
 
 export function PartDetailLayout({
@@ -19,10 +21,11 @@ export function PartDetailLayout({
   actions,
   leading,
   footer,
+  orderNote,
 }: PartDetailLayoutProps): ReactElement {
   const { query, hasOrderControls } = usePartDetail(productId);
   const orderControls = hasOrderControls && (
-    <AddToOrderRow product={query.data} variant={footer ? 'outline' : 'primary'} />
+    <AddToOrderRow product={query.data} orderNote={orderNote} variant={footer ? 'outline' : 'primary'} />
   );
   return (
     <Screen

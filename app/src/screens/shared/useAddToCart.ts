@@ -2,7 +2,7 @@ import { MAX_LINE_QTY, MAX_ORDER_LINE_COUNT } from '@coilside/domain';
 import { useToast } from '../../components';
 import { useServices } from '../../context/RuntimeProvider';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { addLines, type CartLine } from '../../state/cart';
+import { addLines, appendNote, type CartLine } from '../../state/cart';
 
 const LIMIT_MESSAGES = {
   qty_limit: `Not added. An order can hold ${MAX_LINE_QTY} of one part.`,
@@ -15,12 +15,15 @@ function describeLines(lines: readonly CartLine[]): string {
   return line.qty > 1 ? `${line.qty} × ${line.product.partNo}` : line.product.partNo;
 }
 
-/** Returns a function that adds `lines` to the cart, shows the outcome in a toast and returns its success. */
-export function useAddToCart(): (lines: readonly CartLine[]) => boolean {
+/**
+ * Returns a function that adds `lines` to the cart and `orderNote` to its note, shows the outcome in a toast
+ * and returns whether `lines` were added.
+ */
+export function useAddToCart(): (lines: readonly CartLine[], orderNote?: string) => boolean {
   const navigation = useAppNavigation();
   const { haptics } = useServices();
   const { showToast } = useToast();
-  return (lines) => {
+  return (lines, orderNote) => {
     const result = addLines(lines);
     if (result !== 'added') {
       haptics.playFeedback('error');
@@ -28,8 +31,12 @@ export function useAddToCart(): (lines: readonly CartLine[]) => boolean {
       return false;
     }
     haptics.playFeedback('success');
+    const message = `Added ${describeLines(lines)}`;
+    const isNoteOmitted = orderNote !== undefined && !appendNote(orderNote);
     showToast({
-      message: `Added ${describeLines(lines)}`,
+      message: isNoteOmitted
+        ? `${message}. The order note is full, so tell the store: ${orderNote}`
+        : message,
       action: { label: 'View cart', onPress: () => navigation.navigate('Cart', undefined, { pop: true }) },
     });
     return true;
