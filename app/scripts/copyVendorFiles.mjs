@@ -1,0 +1,26 @@
+// Copies the files that the web app loads by URL into public/vendor, so that it needs no CDN.
+import { cp, rm } from 'node:fs/promises';
+import { createRequire } from 'node:module';
+import { basename, dirname, join } from 'node:path';
+
+const PDFJS_PATHS = [
+  'legacy/build/pdf.min.mjs',
+  'legacy/build/pdf.worker.min.mjs',
+  'standard_fonts',
+  'wasm',
+  'LICENSE',
+];
+
+const require = createRequire(import.meta.url);
+const vendorDirectory = join(import.meta.dirname, '../public/vendor');
+const pdfjsDirectory = dirname(require.resolve('pdfjs-dist/package.json'));
+// The WASM file must be the one of the zxing-wasm version that barcode-detector pins.
+const zxingPath = createRequire(require.resolve('barcode-detector')).resolve(
+  'zxing-wasm/reader/zxing_reader.wasm',
+);
+
+await rm(vendorDirectory, { recursive: true, force: true });
+await cp(zxingPath, join(vendorDirectory, basename(zxingPath)));
+for (const path of PDFJS_PATHS) {
+  await cp(join(pdfjsDirectory, path), join(vendorDirectory, 'pdfjs', basename(path)), { recursive: true });
+}
