@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { AppText, type AppTextProps } from '../../components';
-import { type Tone, TONES } from '../../constants/theme';
+import { SPACING, type Tone, TONES } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeProvider';
 
 interface MarkedTextProps extends Omit<AppTextProps, 'children'> {
@@ -28,7 +29,7 @@ export function MarkedText({ text, markedIndexes, tone, ...textProps }: MarkedTe
             key={start}
             weight="extraBold"
             color={tone ? TONES[tone].foreground : 'textHeading'}
-            style={tone && { backgroundColor: colors[TONES[tone].background] }}
+            style={tone && [styles.mark, { backgroundColor: colors[TONES[tone].background] }]}
           >
             {run}
           </AppText>
@@ -37,3 +38,7 @@ export function MarkedText({ text, markedIndexes, tone, ...textProps }: MarkedTe
     </AppText>
   );
 }
+
+const styles = StyleSheet.create({
+  mark: { marginHorizontal: SPACING.xxs, paddingHorizontal: SPACING.xs, borderRadius: SPACING.xs },
+});

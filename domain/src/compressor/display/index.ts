@@ -1,2 +1,3 @@
 export * from './modelDifference';
+export * from './partLabel';
 export * from './sourceSummary';

@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit';
+import { compact, upperFirst } from 'es-toolkit';
 import type { SourceCompressor } from '../../schemas/crossref';
 import { APPLICATION_LABELS } from '../matching/labels';
 import { formatBtuh, formatEvaporatingTemp } from '../matching/measurements';
@@ -30,9 +30,11 @@ export function listSourceFacts(source: SourceCompressor): { value: string; labe
   const { refrigerant, oil, voltage, phase, frequencyHz, capacityBtuh } = source;
   if (!refrigerant && !voltage && !capacityBtuh) return [];
 
+  // Without a rating on `refrigerant` the system may be a retrofit, which no longer holds the factory oil.
+  const oilLabel = refrigerant && capacityBtuh && oil && `${upperFirst(oil)} oil`;
   const supplyLabel = compact([phase && `${phase} ph`, frequencyHz && `${frequencyHz} Hz`]).join(' · ');
   return [
-    { value: refrigerant ?? 'Unknown', label: refrigerant && oil ? `${oil} oil` : 'Refrigerant' },
+    { value: refrigerant ?? 'Unknown', label: oilLabel || 'Refrigerant' },
     { value: voltage ? `${voltage} V` : 'Unknown', label: (voltage && supplyLabel) || 'Voltage' },
     capacityBtuh
       ? { value: formatBtuh(capacityBtuh), label: formatCapacityLabel(source) }

@@ -2,6 +2,7 @@ import { describePartialModel, MAX_QUERY_LENGTH } from '@coilside/domain';
 import { type ReactElement, useMemo, useState } from 'react';
 import { Keyboard } from 'react-native';
 import {
+  ActionBar,
   Button,
   Card,
   ListRow,
@@ -15,7 +16,7 @@ import type { RootScreenProps } from '../../../navigation/routes';
 import { ScreenHeader } from '../../shared';
 import { RecentLookups } from '../../shared/RecentLookups';
 import { pickUnitParams } from '../crossRefParams';
-import { SearchBySpecsBar } from '../SearchBySpecsBar';
+import { useCrossRefActions } from '../useCrossRefActions';
 import { CompletionList } from './CompletionList';
 import { ModelDecoder } from './ModelDecoder';
 import { useIsKeyboardVisible } from './useIsKeyboardVisible';
@@ -23,6 +24,7 @@ import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 export function CrossRefScreen({ navigation, route: { params } }: RootScreenProps<'CrossRef'>): ReactElement {
   const [text, setText] = useState(params?.model ?? '');
   const [appliedParams, setAppliedParams] = useState(params);
+  const { searchBySpecs } = useCrossRefActions(params ?? {});
   const description = useMemo(() => describePartialModel(text), [text]);
   // On a small phone the keyboard leaves room for only the field and the decoder.
   const isKeyboardVisible = useIsKeyboardVisible();
@@ -45,7 +47,13 @@ export function CrossRefScreen({ navigation, route: { params } }: RootScreenProp
     <Screen
       width="form"
       header={<ScreenHeader title="Compressor Cross-Ref" />}
-      footer={!isKeyboardVisible && <SearchBySpecsBar params={params} />}
+      footer={
+        !isKeyboardVisible && (
+          <ActionBar>
+            <Button variant="outline" prefix="Can’t read the plate?" {...searchBySpecs} />
+          </ActionBar>
+        )
+      }
     >
       {!isKeyboardVisible && (
         <PageHeading

@@ -5,9 +5,9 @@ import { AppText, HeroCard, Icon, Row, Stack } from '../../../components';
 import { BORDER_WIDTH, RADIUS, SPACING } from '../../../constants/theme';
 import { createStyleHook } from '../../../context/ThemeProvider';
 
-/** Breaks `meaning` at the space nearest to its middle, so that a segment is as narrow as two lines allow. */
+/** Breaks `meaning` at the space nearest to its middle, but not before an electrical unit. */
 function splitIntoTwoLines(meaning: string): string {
-  const [breakIndex] = [...meaning.matchAll(/ /g)]
+  const [breakIndex] = [...meaning.matchAll(/ (?!(V|ph|Hz)\b)/g)]
     .map(({ index }) => index)
     .sort(
       (left, right) => Math.abs(2 * left + 1 - meaning.length) - Math.abs(2 * right + 1 - meaning.length),

@@ -41,6 +41,7 @@ export function AddKitBar({ summary, claimNote }: { summary: KitSummary; claimNo
   const { products, pendingSlots, totalCents, note: requestNote } = summary;
   // Without stock figures, the kit has no basis for choosing a store.
   const store = hasTradeAccess ? summary.pickup?.store : undefined;
+  const shortCount = summary.pickup?.missingTitles.length ?? 0;
   const unpricedCount = summary.lines.filter(
     ({ isChecked, option, product }) => isChecked && option && product?.priceCents == null,
   ).length;
@@ -82,6 +83,11 @@ export function AddKitBar({ summary, claimNote }: { summary: KitSummary; claimNo
             <AppText color="textSupporting">
               {formatItemCount(products.length)}, your price before tax
             </AppText>
+            {store && (
+              <AppText variant="caption" color={shortCount > 0 ? 'danger' : undefined}>
+                {shortCount > 0 ? `${shortCount} out of stock` : 'Pick up'} at {store.name}
+              </AppText>
+            )}
             {unpricedCount > 0 && (
               <AppText variant="caption">Leaves out {unpricedCount} that the counter will price</AppText>
             )}

@@ -44,7 +44,7 @@ function OptionPicker({ line: { slot, option }, onOptionChange }: KitItemRowProp
       <AppText variant="bodySmall" weight="bold" color="textHeading">
         {choiceProps.label}
       </AppText>
-      <ChipGroup {...choiceProps} layout="fill" />
+      <ChipGroup {...choiceProps} />
     </Stack>
   );
 }

@@ -59,7 +59,7 @@ export function KitItems({ summary: { lines, pickup }, selection, onChange }: Ki
           <Switch
             leading={<IconTile icon="local-fire-department" tone="accent" />}
             label="It was a burnout"
-            description="Adds a suction drier and an acid test"
+            description="Adds suction drier, acid test"
             value={selection.isBurnout}
             onChange={(isBurnout) => onChange({ isBurnout })}
           />

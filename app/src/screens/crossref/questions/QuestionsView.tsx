@@ -8,13 +8,13 @@ import {
   BottomSheet,
   Button,
   PageHeading,
+  Row,
   Screen,
   SectionHeader,
   Stack,
 } from '../../../components';
 import type { CrossRefParams } from '../../../navigation/routes';
 import { ScreenHeader } from '../../shared';
-import { SearchBySpecsBar } from '../SearchBySpecsBar';
 import { useCrossRefActions } from '../useCrossRefActions';
 import { EnteredModelCard } from './EnteredModelCard';
 import { QuestionChoices } from './QuestionChoices';
@@ -44,22 +44,32 @@ export function QuestionsView({ params, response, onAnswer }: QuestionsViewProps
   const fields = questions.map(({ field }) => field);
   const openCount = fields.filter((field) => answers[field] === undefined).length;
 
-  const submitBar = (
+  const fallbackAction = { label: 'None of these', onPress: () => setIsFallbackVisible(true) };
+  const footer = (
     <ActionBar>
-      <Button
-        label={openCount > 0 ? `${openCount} left to answer` : 'Show replacements'}
-        disabled={openCount > 0}
-        onPress={() => onAnswer(pick(answers, fields))}
-      />
+      {soleQuestion ? (
+        <Row>
+          <Button flex variant="outline" size="small" {...fallbackAction} />
+          <Button
+            flex
+            variant="outline"
+            size="small"
+            label={searchBySpecs.label}
+            onPress={searchBySpecs.onPress}
+          />
+        </Row>
+      ) : (
+        <Button
+          label={openCount > 0 ? `${openCount} left to answer` : 'Show replacements'}
+          disabled={openCount > 0}
+          onPress={() => onAnswer(pick(answers, fields))}
+        />
+      )}
     </ActionBar>
   );
 
   return (
-    <Screen
-      width="form"
-      header={<ScreenHeader title="Compressor Cross-Ref" />}
-      footer={soleQuestion ? <SearchBySpecsBar params={params} /> : submitBar}
-    >
+    <Screen width="form" header={<ScreenHeader title="Compressor Cross-Ref" />} footer={footer}>
       <PageHeading
         overline={soleQuestion ? 'One thing to check' : `${questions.length} things to check`}
         title={soleQuestion?.prompt ?? 'What does the unit say?'}
@@ -97,7 +107,7 @@ export function QuestionsView({ params, response, onAnswer }: QuestionsViewProps
           />
         </Stack>
       ))}
-      <Button variant="outline" label="None of these" onPress={() => setIsFallbackVisible(true)} />
+      {!soleQuestion && <Button variant="outline" size="small" {...fallbackAction} />}
       <BottomSheet
         visible={isFallbackVisible}
         title="None of these?"

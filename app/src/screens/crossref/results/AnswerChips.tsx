@@ -35,7 +35,7 @@ export function AnswerChips({ params, response, onChange }: AnswerChipsProps): R
           onPress={() => setIsSheetVisible(true)}
         />
       )}
-      {hasAnswers && <Chip icon="undo" label="Change answers" onPress={clearAnswers} />}
+      {hasAnswers && <Chip label="Change answers" onPress={clearAnswers} />}
       <OptionSheet
         visible={isSheetVisible}
         label="Refrigerant in the system now"

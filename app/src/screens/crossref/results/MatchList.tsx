@@ -1,6 +1,14 @@
 import { type LocatedMatch, MATCH_ORDER_LABELS, type MatchOrder } from '@coilside/domain';
 import { type ReactElement, useState } from 'react';
-import { Button, Card, type Option, SectionHeader, SegmentedControl, Stack } from '../../../components';
+import {
+  type Action,
+  Button,
+  Card,
+  type Option,
+  SectionHeader,
+  SegmentedControl,
+  Stack,
+} from '../../../components';
 import { useAuth } from '../../../context/useAuth';
 import { DefaultStoreRow, useNearbyStores } from '../../shared';
 import { ReplacementCard } from './ReplacementCard';
@@ -11,6 +19,7 @@ interface MatchListProps {
   order: MatchOrder;
   isCached: boolean;
   selectedProductId: string | undefined;
+  callAction: Action;
   onOrderChange: (order: MatchOrder) => void;
   onSelect: (productId: string) => void;
 }
@@ -28,17 +37,19 @@ export function MatchList({
   order,
   isCached,
   selectedProductId,
+  callAction,
   onOrderChange,
   onSelect,
 }: MatchListProps): ReactElement {
   const { hasTradeAccess } = useAuth();
   const { origin, originLabel, locationPermission, isLocating, requestLocation } = useNearbyStores();
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+  const hasStock = matches.some(({ pickup }) => pickup !== null);
   const hiddenCount = matches.length - visibleCount;
 
   return (
     <>
-      {hasTradeAccess && matches.length > 1 && (
+      {hasStock && matches.length > 1 && (
         <SegmentedControl
           label="Sort replacements"
           options={ORDER_OPTIONS}
@@ -46,14 +57,14 @@ export function MatchList({
           onChange={onOrderChange}
         />
       )}
-      {hasTradeAccess && origin === 'none' && (
+      {hasStock && origin === 'none' && (
         <Card divided>
           <DefaultStoreRow />
         </Card>
       )}
       <SectionHeader
         title={matches.length === 1 ? '1 replacement' : `${matches.length} replacements`}
-        trailing={hasTradeAccess && origin !== 'none' && originLabel}
+        trailing={hasStock && origin !== 'none' && originLabel}
       />
       <Stack role="list" aria-label="Replacements">
         {matches.slice(0, visibleCount).map((match) => (
@@ -74,7 +85,10 @@ export function MatchList({
           onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
         />
       )}
-      {hasTradeAccess && origin !== 'device' && locationPermission !== 'blocked' && (
+      {hasTradeAccess && !hasStock && (
+        <Button variant="outline" size="small" prefix="None in stock." {...callAction} />
+      )}
+      {hasStock && origin !== 'device' && locationPermission !== 'blocked' && (
         <Button
           variant="text"
           icon="my-location"

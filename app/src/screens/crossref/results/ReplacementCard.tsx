@@ -1,9 +1,4 @@
-import {
-  formatBtuh,
-  formatCapacityDifference,
-  type LocatedMatch,
-  normalizePartNumber,
-} from '@coilside/domain';
+import { formatBtuh, formatCapacityDifference, formatPartLabel, type LocatedMatch } from '@coilside/domain';
 import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -21,6 +16,18 @@ interface ReplacementCardProps {
   onPress: () => void;
 }
 
+function CapacityDifference({ percent }: { percent: number }): ReactElement {
+  return (
+    <>
+      {' · '}
+      <AppText weight="bold" color="textSupporting">
+        {percent === 0 ? 'Same' : formatCapacityDifference(percent)}
+      </AppText>
+      {' capacity'}
+    </>
+  );
+}
+
 export function ReplacementCard({
   match,
   isCached,
@@ -28,12 +35,12 @@ export function ReplacementCard({
   onPress,
 }: ReplacementCardProps): ReactElement {
   const { hasTradeAccess } = useAuth();
-  const { model, partNo, capacityBtuh, capacityDifferencePercent, priceCents } = match;
+  const { model, capacityBtuh, capacityDifferencePercent, priceCents } = match;
   const specs = compact([
     match.refrigerant,
     match.voltagePhase,
     capacityBtuh && formatBtuh(capacityBtuh),
-    normalizePartNumber(partNo) !== normalizePartNumber(model) && `Part ${partNo}`,
+    formatPartLabel(match),
   ]);
 
   return (
@@ -41,36 +48,28 @@ export function ReplacementCard({
       <Touchable onPress={onPress} style={styles.target}>
         <Stack gap="xs" style={styles.body}>
           <MatchGradeRow match={match} labelLength="short" />
-          <Row align="flex-start">
-            <Stack flex gap="none">
+          <Stack gap="none">
+            <Row wrap gap="none" justify="space-between">
               <AppText variant="heading" tabular>
                 {model}
               </AppText>
-              <AppText variant="bodySmall">
-                {match.description}
-                {capacityDifferencePercent !== null && (
-                  <>
-                    {' · '}
-                    <AppText weight="bold" color="textSupporting">
-                      {capacityDifferencePercent === 0
-                        ? 'Same'
-                        : formatCapacityDifference(capacityDifferencePercent)}
-                    </AppText>
-                    {' capacity'}
-                  </>
-                )}
-              </AppText>
-            </Stack>
-            <Stack gap="none" align="flex-end">
               <PriceText variant="heading" priceCents={priceCents} />
+            </Row>
+            <Row align="flex-start">
+              <Stack flex>
+                <AppText variant="bodySmall">
+                  {match.description}
+                  {capacityDifferencePercent !== null && (
+                    <CapacityDifference percent={capacityDifferencePercent} />
+                  )}
+                </AppText>
+              </Stack>
               {priceCents != null && (
                 <AppText variant="caption">{isCached ? 'Last price' : 'Your price'}</AppText>
               )}
-            </Stack>
-          </Row>
-          <AppText variant="bodySmall" style={styles.specs}>
-            {specs.join(' · ')}
-          </AppText>
+            </Row>
+            <AppText variant="bodySmall">{specs.join(' · ')}</AppText>
+          </Stack>
           <AppText>{match.changeSummary}</AppText>
         </Stack>
         {hasTradeAccess && <PickupStrip pickup={match.pickup} isCached={isCached} />}
@@ -83,5 +82,4 @@ export function ReplacementCard({
 const styles = StyleSheet.create({
   target: { outlineOffset: -3 },
   body: { padding: SPACING.md, paddingBottom: SPACING.sm },
-  specs: { marginTop: -SPACING.xs },
 });

@@ -63,6 +63,10 @@ export function ResultsView({
   const comparedMatch = isSplit
     ? (matches.find(({ productId }) => productId === selectedProductId) ?? matches[0])
     : undefined;
+  const lacksCapacity =
+    source.capacityBtuh === null &&
+    matches.length > 0 &&
+    matches.every(({ matchBasis }) => matchBasis !== 'computed');
   const openPart = (id: string): void => navigation.navigate('PartDetail', { ...params, id });
 
   // Without the store list, every match would read as out of stock.
@@ -72,6 +76,7 @@ export function ResultsView({
       order={order}
       isCached={isCached}
       selectedProductId={comparedMatch?.productId}
+      callAction={callStore}
       onOrderChange={setOrder}
       onSelect={isSplit ? setSelectedProductId : openPart}
     />
@@ -106,6 +111,13 @@ export function ResultsView({
         >
           <Button variant="text" {...(params.model ? searchBySpecs : editSearch)} />
         </EmptyState>
+      )}
+      {lacksCapacity && (
+        <Banner
+          title="Other brands may fit too"
+          message="This model’s capacity isn’t on file. If you know it, search by specs."
+          onPress={searchBySpecs.onPress}
+        />
       )}
       <RuledOutLists response={response} callAction={callStore} />
     </Stack>

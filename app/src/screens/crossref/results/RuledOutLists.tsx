@@ -1,11 +1,11 @@
-import type { CrossRefResponse, ExcludedCompressor } from '@coilside/domain';
+import { type CrossRefResponse, type ExcludedCompressor, formatPartLabel } from '@coilside/domain';
 import type { ReactElement } from 'react';
 import { Accordion, type Action, AppText, ListRow } from '../../../components';
 import type { ColorName } from '../../../constants/theme';
 
 function renderRows(compressors: readonly ExcludedCompressor[], reasonColor: ColorName): ReactElement[] {
-  return compressors.map(({ productId, brand, model, reasons }) => (
-    <ListRow key={productId} title={`${brand} ${model}`.trim()}>
+  return compressors.map(({ productId, brand, model, partNo, reasons }) => (
+    <ListRow key={productId} title={`${brand} ${model}`.trim()} subtitle={formatPartLabel({ model, partNo })}>
       {reasons.map((reason) => (
         <AppText key={reason} variant="bodySmall" color={reasonColor}>
           {reason}

@@ -31,7 +31,7 @@ export function WarrantyClaimBanner({
   return part ? (
     <Banner
       {...bannerProps}
-      message={`Claim the original part, ${part.partNo}. Ask the store before you substitute.`}
+      message={`${part.partNo} is the original part to claim. Ask the store before you substitute.`}
       onPress={() => onOpenPart(part.id)}
     />
   ) : (
