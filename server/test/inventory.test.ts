@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { selectProductAvailability } from '../src/models/productAvailability';
 import {
   createTestAccount,
   createTestProduct,
@@ -41,6 +42,17 @@ test('counts open reservations, and picked-up ones until a later count', async (
     .execute();
   const { body } = await client.get(`/inventory?productId=${product.id}`).expect(200);
   expect(body.items.map((stock) => stock.reserved)).toEqual([3, 0]);
+});
+
+test('omitEmptyStores leaves out the stores that have none', async () => {
+  const product = await createTestProduct(server);
+  await setTestStock(server, product, garland, 0);
+  await setTestStock(server, product, plano, 3);
+  const viewer = { user: { role: 'staff', accountStatus: 'none' }, accountId: null };
+  const rows = await selectProductAvailability(server.database, viewer, [product.id], {
+    omitEmptyStores: true,
+  });
+  expect(rows).toMatchObject([{ priceCents: 1000, inventory: [{ storeId: plano.id, onHand: 3 }] }]);
 });
 
 test('returns 404 for the inventory of an unknown product', async () => {

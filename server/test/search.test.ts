@@ -19,7 +19,7 @@ const CATALOG = [
   ['CAP-4575', 'Dual run capacitor 45/7.5 MFD 440V'],
   ['97F9834', 'CAP 35+5UF 370V RND'],
   ['CAP-050V', 'Run capacitor 5 MFD 370V oval'],
-  ['45512', 'Service wrench'],
+  ['45512', 'Service wrench; replaces RW127C'],
   ['MTR-14825', 'Condenser fan motor 1/4 HP 825 RPM 208-230V'],
   ['MTR-12107', 'Blower motor 1/2 HP 1075 RPM 115V, 1/4 in shaft key'],
   ['MTR-3400', 'Belt drive motor', { specs: { Horsepower: '3/4', Voltage: '460/3/60' } }],
@@ -90,10 +90,12 @@ describe('numbers', () => {
     ['zp31k5e pfv', 'CMP-88120', 'exact'],
     ['blue heron 49967', '49967', 'exact'],
     ['cap-455r norvain', 'CAP-455R', 'exact'],
+    ['P/N: 49967', '49967', 'exact'],
     ['97f9', '97F9834', 'number'],
     ['14825', 'MTR-14825', 'number'],
     ['copeland zp31', 'CMP-88120', 'number'],
     ['ZP31K5E compressor', 'CMP-88120', 'number'],
+    ['rw127c', '45512', 'description'],
     ['NACI4O3OA', 'NAC14030A', 'approximate'],
     ['97F9384', '97F9834', 'approximate'],
     ['97F834', '97F9834', 'approximate'],
@@ -157,7 +159,7 @@ describe('descriptions', () => {
     ['¼ HP mtr 230v', ['MTR-14825']],
     ['.5 hp motors', ['MTR-12107']],
     ['three phase 3/4 hp 460v', ['MTR-3400']],
-    ['filter dryer', ['DRI-309S', 'DRI-083S'].sort()],
+    ['filter dryer', ['DRI-083S', 'DRI-309S']],
     ['3/8 drier', ['DRI-083S']],
     ['1 3/8 in sweat dryers', ['DRI-309S']],
     ['2 pole 30a contactor', ['CON-230']],
@@ -177,7 +179,7 @@ describe('descriptions', () => {
     expect(await listPartNumbers(q)).toEqual(expectedPartNumbers);
   });
 
-  test.each(['acme contactor 40a', 'contactor 40a 1075 rpm'])(
+  test.each(['acme contactor 40a', 'contactor 40a 1075 rpm', 'heavy duty contactor 40a'])(
     'marks a match of only some words of %j as approximate',
     async (q) => {
       expect((await search(q)).items).toMatchObject([{ partNo: 'CON-140', match: 'approximate' }]);

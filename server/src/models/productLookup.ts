@@ -69,7 +69,8 @@ export async function findListedCompressorModel(
 ): Promise<string | undefined> {
   const keys = numbers.map(normalizePartNumber);
   const { rows } = await sql<{ model: string }>`
-    SELECT model FROM compressors WHERE normalize_key(model) = ANY (${keys})
+    SELECT model FROM search_keys JOIN compressors USING (product_id)
+    WHERE key = ANY (${keys}) AND key = normalize_key(model)
     UNION ALL
     SELECT source_model FROM cross_references WHERE source_key = ANY (${keys})
     LIMIT 1

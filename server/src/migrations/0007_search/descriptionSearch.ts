@@ -1,5 +1,5 @@
 /** The number of matching texts that are scored. It bounds the time of a query that matches thousands. */
-const MAX_RANKED_TEXT_COUNT = 120;
+const MAX_RANKED_TEXT_COUNT = 64;
 const MAX_TERM_COUNT = 16;
 
 export const descriptionSearchSql = String.raw`
@@ -21,7 +21,7 @@ BEGIN
     FROM (
       SELECT id FROM (SELECT * FROM search_texts WHERE lexemes @@ condition LIMIT ${MAX_RANKED_TEXT_COUNT}) matched
       ORDER BY static_score * (
-        ts_rank(weights, lexemes, any_alternative) * alternative_count * 0.5
+        ts_rank(weights, lexemes, any_alternative) * alternative_count / 2
         + ts_rank(weights, lexemes, any_preferred_term) * preferred_term_count
         + CASE WHEN lexemes @@ phrase THEN 0.3::real ELSE 0 END) DESC, id
       LIMIT product_limit
@@ -36,29 +36,33 @@ CREATE FUNCTION match_conditions(conditions text[], query term_query, product_li
 LANGUAGE plpgsql STABLE AS $$
 DECLARE
   condition text := join_terms(conditions, '&');
-  product_ids bigint[] := rank_texts((condition || '&' || query.head_condition)::tsquery, query, product_limit);
+  product_ids bigint[];
 BEGIN
+  IF query.unknown_term_count IS DISTINCT FROM 0 THEN RETURN '{}'; END IF;
+  product_ids := rank_texts((query.head_condition || '&' || condition)::tsquery, query, product_limit);
   IF cardinality(product_ids) >= product_limit THEN RETURN product_ids; END IF;
   RETURN product_ids || rank_texts(concat_ws('&!', condition, query.head_condition)::tsquery, query,
     product_limit - cardinality(product_ids));
 END $$;
 
--- Returns products of the kind that the query names, ignoring its unknown terms and at most one other term.
--- A word is given up before a number, and a later term before an earlier one.
+-- Returns products of the kind that the query names, ignoring its unknown terms and as few others as possible:
+-- one, or in a long query two adjacent ones. A word goes before a number, and a later term before an earlier one.
 CREATE FUNCTION match_most_conditions(query term_query, product_limit integer) RETURNS bigint[]
 LANGUAGE plpgsql STABLE AS $$
 DECLARE
-  omitted_condition text;
+  conditions text[] := query.conditions;
+  kept_conditions text[];
   product_ids bigint[] := '{}';
 BEGIN
-  FOR omitted_condition IN
-    SELECT condition FROM unnest(array_append(query.conditions, '')) WITH ORDINALITY listed (condition, index)
-    WHERE condition <> '' OR query.unknown_term_count > 0
-    ORDER BY is_word(substr(condition, 2, 1)) DESC, index DESC LIMIT 6
+  FOR kept_conditions IN
+    SELECT conditions[:index - 1] || conditions[index + omitted_count:]
+    FROM generate_series(0, least(2, cardinality(conditions) / 2)) omitted_count,
+      generate_series(1, cardinality(conditions) - omitted_count + 1) index
+    WHERE omitted_count > 0 OR (index = 1 AND query.unknown_term_count > 0)
+    ORDER BY omitted_count, is_word(substr(conditions[index], 2, 1)) DESC, index DESC LIMIT 10
   LOOP
     product_ids := rank_texts(
-      (join_terms(array_remove(query.conditions, omitted_condition), '&') || '&' || query.head_condition)::tsquery,
-      query, product_limit);
+      (query.head_condition || '&' || join_terms(kept_conditions, '&'))::tsquery, query, product_limit);
     EXIT WHEN product_ids <> '{}';
   END LOOP;
   RETURN product_ids;

@@ -93,7 +93,7 @@ BEGIN
       CASE WHEN is_obsolete THEN 0.5 ELSE 1 END / (1 + length(description) / 400::real) AS static_score
     FROM sources WHERE (SELECT id FROM search_texts WHERE id = text_id) IS NULL
     -- A broad query ranks only the first matches in table order, so the best texts go first.
-    ORDER BY static_score DESC, text_id
+    ORDER BY static_score DESC, description, text_id
   ) added;
 
   DELETE FROM search_texts WHERE id IN (SELECT unnest(previous_text_ids))

@@ -48,7 +48,7 @@ DECLARE
   stems text[] := ARRAY[stem_term(query_term)];
   phrases text[] := '{}';
 BEGIN
-  IF is_word(query_term) THEN
+  IF query_term COLLATE "C" ~ '^\d*[a-z]' THEN
     stems := stems || stem_term(terms[term_index - 1] || query_term) || stem_term(query_term || terms[term_index + 1]);
   END IF;
   FOR first_index IN greatest(1, term_index - 2)..term_index LOOP
@@ -123,10 +123,8 @@ BEGIN
     IF term LIKE '__*__' THEN alternatives := alternatives || list_completions(term); END IF;
     alternatives := readings || alternatives;
     expansion.conditions := expansion.conditions || join_terms(alternatives, '|');
-    expansion.loose_conditions := expansion.loose_conditions || join_terms(alternatives || CASE
-      WHEN list_term_parts(term) <> ARRAY[term] THEN join_terms(list_term_parts(split_part(term, '#', 1)), '&')
-      WHEN is_last THEN term || ':*'
-    END, '|');
+    expansion.loose_conditions := expansion.loose_conditions || join_terms(alternatives
+      || concat(array_to_string(list_term_parts(split_part(term, '#', 1)), '&'), CASE WHEN is_last THEN ':*' END), '|');
     expansion.preferred_terms := expansion.preferred_terms || join_terms(coalesce(nullif(readings, '{}'), alternatives), '|');
     FOREACH alternative IN ARRAY readings || entry.word_forms || entry.synonyms LOOP
       IF is_word(split_part(alternative, '&', -1)) THEN
@@ -135,7 +133,10 @@ BEGIN
     END LOOP;
   END LOOP;
   IF expansion.conditions = '{}' THEN RETURN NULL; END IF;
-  expansion.head_condition := join_terms(head_words, '|');
+  IF head_words <> '{}' THEN
+    expansion.head_condition := join_terms(
+      ARRAY(SELECT search_terms.term FROM search_terms WHERE search_terms.term = ANY (head_words)), '|');
+  END IF;
   RETURN expansion;
 END $$;
 `;

@@ -41,7 +41,7 @@ const UNIT_BY_SPELLING = Object.fromEntries(
 
 const UNIT = Object.keys(UNIT_BY_SPELLING).join('|');
 /** Units that catalogs also write before the number: `HP 1/4`, `Length (In.) 20`. */
-const LEADING_UNIT = raw`amps|amperage|btuh?|cfm|hp|horsepower|mfd|phase|poles|rpm|tons|volts|voltage|(?:${UNIT})(?=\.?\))`;
+const LEADING_UNIT = raw`amps|amperage|btuh?|cfm|hp|horsepower|mfd|phase|poles|rpm|tons|volts|voltage|(?:amp|ft|gal|in|lbs?|mm|oz|psig?|vac|watts)(?=\.?\))`;
 const REFRIGERANT_NUMBER = '134a|4(?:0[1-9]|10|[1-5][1-9])[a-d]|50[78][ab]|513a|1234(?:yf|ze)';
 const SUPPLY_VOLTAGE = '115|120|200|208|220|230|240|265|277|380|400|460|480|575';
 const COMPRESSOR_MFD = raw`\m(15|[2-9][05]|100)(?:\.0)? ?(?:uf|mfd)?`;
@@ -77,7 +77,7 @@ const NUMBER_REWRITES: Rewrite[] = [
   [raw`\m(\d+)k(\M|btu)`, raw`\1000\2`],
   [raw`(^|[ (])\.(\d)`, raw`\10.\2`],
   // R-410A; 410a
-  [raw`\mr[- ]?(\d{2,4})(?:-([a-d])\M)?`, raw`r\1\2`],
+  [raw`\mr(?:-?(\d+)| (\d{2,4}))(?:-([a-d])\M)?`, raw`r\1\2\3`],
   [raw`\m(?:${REFRIGERANT_NUMBER})\M`, raw`r\&`],
   // 208-230/1/60; 460/60/3
   [raw`\m(${SUPPLY_VOLTAGE})v?[-/](?:([56]0)[-/])?([13])(?:[-/]([56]0))?\M`, raw`\1v \3ph \2\4`],
@@ -89,17 +89,17 @@ const NUMBER_REWRITES: Rewrite[] = [
   [raw`(\d)(?:"|'')`, raw`\1in `],
   [raw`(\d)'`, raw`\1ft `],
   // 3/8x1/2 is two sizes; 16 x 25 x 1 is one.
-  [raw`(\d|in )x(?=\d)`, raw`\1 x `],
+  [raw`(\d|in )x(?=\d|$)`, raw`\1 x `],
   [raw`(^|[^\w./])(\d\d)(?:in)? +x +(\d\d)(?:in)?\M`, raw`\1\2*\3`],
   [raw`(\*\d\d) +x +(\d\d?)(?:in)?\M`, raw`\1*\2`],
-  // 440V; 2-pole; HP 1/4
-  [raw`\m(\d+)[ -]?(${UNIT})\M`, raw`\1#\2`],
+  // 440V; 2-pole; HP 1/4. Capturing one of so many units is four times slower than looking ahead.
+  [raw`\m(\d+)[ -]?(?=(?:${UNIT})\M)`, raw`\1#`],
   [raw`(^|[ (])(${LEADING_UNIT})\.?\)?:? ?(\d+(?:[./_-]\d+)*)(?![\w#+]|[./-]\d)`, raw`\1\3#\2`],
 ];
 
 /** What follows these words no longer names the product: "Sensor for leak detector" is no leak detector. */
 const BOUNDARY_WORDS = 'for with without w less fits includes';
-const STOP_WORDS = 'a an and by in of on or the to x';
+const STOP_WORDS = 'a an and by i in need of on or the to x';
 
 function quoteWords(words: string): string {
   return `'{${words.replaceAll(' ', ',')}}'`;
@@ -152,7 +152,7 @@ BEGIN
     SELECT left((regexp_matches(line, '\d+(?:[./_+*-]\d+)*(?:#[a-z]+)?|[a-z0-9]+|[,;(]| - ', 'g'))[1], 60)
   LOOP
     IF token < '0' OR token = ';' OR token = ANY (${quoteWords(BOUNDARY_WORDS)}) THEN
-      terms := array_append(terms, ',');
+      terms := terms || CASE token WHEN 'with' THEN ARRAY[',', token] ELSE ARRAY[','] END;
     ELSIF token ~ '^[^a-z]+(#|$)' THEN
       unit_suffix := '#' || (${pg.escapeLiteral(JSON.stringify(UNIT_BY_SPELLING))}::jsonb ->> split_part(token, '#', 2));
       FOREACH number_value IN ARRAY list_number_values(split_part(token, '#', 1)) LOOP
@@ -170,7 +170,9 @@ BEGIN
   RETURN terms;
 END $$;
 
-CREATE FUNCTION split_phrase(input text) RETURNS text[] IMMUTABLE RETURN array_remove(split_terms(input), ',');
+-- The terms that a query or synonym requires. "with" is indexed only so that "wit" matches while it is typed.
+CREATE FUNCTION split_phrase(input text) RETURNS text[] IMMUTABLE
+  RETURN array_remove(array_remove(split_terms(input), ','), 'with');
 
 CREATE FUNCTION is_word(term text) RETURNS boolean IMMUTABLE RETURN ltrim(term, 'abcdefghijklmnopqrstuvwxyz') = '';
 

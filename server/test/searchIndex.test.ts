@@ -1,0 +1,66 @@
+import { sql } from 'kysely';
+import { expect, test } from 'vitest';
+import { createTestProduct } from './support/fixtures';
+import { setUpTestServer } from './support/testServer';
+
+const server = await setUpTestServer();
+const { database } = server;
+
+async function listIds(q) {
+  const { body } = await server.guest.get('/search').query({ q }).expect(200);
+  return body.items.map(({ id }) => id);
+}
+
+function updateProduct(product, values) {
+  return database.updateTable('products').set(values).where('id', '=', product.id).execute();
+}
+
+test('follows a changed number and description, and keeps a text that another product shares', async () => {
+  const changed = await createTestProduct(server, { partNo: 'OLD-7781', description: 'Flame sensor' });
+  const unchanged = await createTestProduct(server, { description: 'Flame sensor' });
+  await updateProduct(changed, { partNo: 'NEW-2230', description: 'Limit switch' });
+  expect(await listIds('flame sensor')).toEqual([unchanged.id]);
+  expect(await listIds('limit switches')).toEqual([changed.id]);
+  expect(await listIds('NEW-2230')).toEqual([changed.id]);
+  expect(await listIds('OLD-7781')).toEqual([]);
+});
+
+test('removes a word from the vocabulary with its last product', async () => {
+  const selectTerm = async () =>
+    (await sql`SELECT text_count FROM search_terms WHERE term = 'damper'`.execute(database)).rows;
+  const product = await createTestProduct(server, { description: 'Damper' });
+  expect(await selectTerm()).toEqual([{ textCount: 1 }]);
+  await database.deleteFrom('products').where('id', '=', product.id).execute();
+  expect(await selectTerm()).toEqual([]);
+});
+
+test("follows a compressor's model and ratings", async () => {
+  const { id: productId } = await createTestProduct(server, { kind: 'compressor' });
+  await database.insertInto('compressors').values({ productId, model: 'ZR32K5E' }).execute();
+  await database.insertInto('compressorRatings').values({ productId, refrigerant: 'R-407C' }).execute();
+  expect(await listIds('407c compressor')).toEqual([productId]);
+  await database.deleteFrom('compressorRatings').execute();
+  await database.updateTable('compressors').set({ model: 'AWG5530E' }).execute();
+  expect(await listIds('407c')).toEqual([]);
+  expect(await listIds('ZR32K5E')).toEqual([]);
+  expect(await listIds('AWG5530E')).toEqual([productId]);
+});
+
+test('rewrites no index row for a price change', async () => {
+  const product = await createTestProduct(server);
+  const selectVersion = async () =>
+    (await sql`SELECT xmin FROM search_text_products WHERE product_id = ${product.id}`.execute(database))
+      .rows[0].xmin;
+  const expectedVersion = await selectVersion();
+  await updateProduct(product, { listPriceCents: 1 });
+  expect(await selectVersion()).toBe(expectedVersion);
+});
+
+test('ranks the named product above hundreds of older ones that mention it', async () => {
+  await sql`
+    INSERT INTO products (kind, part_no, description)
+    SELECT 'part', 'GD' || size, 'Thermostat guard ' || size FROM generate_series(1, 300) size
+  `.execute(database);
+  const thermostat = await createTestProduct(server, { description: 'Wireless programmable thermostat' });
+  expect((await listIds('thermostat'))[0]).toBe(thermostat.id);
+});
