@@ -10,6 +10,9 @@ CREATE TABLE documents (
   size_kb integer NOT NULL,
   withdrawn boolean NOT NULL DEFAULT false
 );
+CREATE INDEX documents_title ON documents (title, id);
+CREATE EXTENSION IF NOT EXISTS pg_trgm;
+CREATE INDEX documents_text ON documents USING gin ((title || ' ' || type) gin_trgm_ops) WITH (fastupdate = off);
 
 CREATE TABLE document_models (
   model_id bigint NOT NULL REFERENCES products,

@@ -4,6 +4,9 @@ import type { Database } from '../database/connection';
 import { buildFileUrl } from './files';
 import { listModelKeyPrefixes } from './productLookup';
 
+const MAX_QUERY_WORD_COUNT = 8;
+const MIN_INFIX_LENGTH = 3;
+
 /** The columns of a `ProductDocument`, from the row `documents` of the enclosing query. */
 export const DOCUMENT_COLUMNS = sql`
   documents.id::text AS id, documents.title, documents.type, documents.size_kb AS "sizeKb",
@@ -16,27 +19,26 @@ function buildModelArray(element: RawBuilder<unknown>): RawBuilder<string[]> {
     WHERE document_id = documents.id ORDER BY model.part_key, model.id)`;
 }
 
-/** Matches a document of a model whose number holds `text`, or that `text` extends with a revision suffix. */
-function buildModelCondition(text: string): RawBuilder<boolean> {
-  const key = normalizePartNumber(text);
-  if (key === '') return sql`false`;
-  return sql`documents.id IN (
-    SELECT document_id FROM document_models JOIN products model ON model.id = model_id
-    WHERE strpos(model.part_key, ${key}) > 0 OR model.part_key = ANY (${listModelKeyPrefixes(key)}))`;
+/** Selects the documents of the models whose number holds `text`, or that `text` extends with a revision suffix. */
+function buildModelMatchQuery(text: string): RawBuilder<unknown> {
+  const key = normalizePartNumber(text) || null;
+  const infixKey = key && key.length >= MIN_INFIX_LENGTH ? key : null;
+  return sql`
+    SELECT document_id FROM search_keys JOIN document_models ON model_id = product_id
+    WHERE (key >= ${key} AND key < ${key} || '~') OR key = ANY (${listModelKeyPrefixes(key ?? '')})
+      OR (build_suffix_vector(folded_key) @@ (SELECT (fold_key(${infixKey}) || ':*')::tsquery) AND strpos(key, ${key}) > 0)`;
 }
 
-/** Matches when `text` is a model number, or when each of its words is in the title, type or a model number. */
-function buildTextCondition(text: string): RawBuilder<boolean> {
-  const wordConditions = text
-    .split(/\s+/)
-    .map(
-      (word) =>
-        sql`(strpos(lower(title || ' ' || type), lower(${word})) > 0 OR ${buildModelCondition(word)})`,
-    );
-  const allWordsCondition = sql<boolean>`${sql.join(wordConditions, sql` AND `)}`;
-  return wordConditions.length === 1
-    ? allWordsCondition
-    : sql`(${buildModelCondition(text)} OR ${allWordsCondition})`;
+/** Selects the documents that match `text` as one model number, or each word by title, type or model number. */
+function buildTextMatchQuery(text: string): RawBuilder<unknown> {
+  const wordQueries = text.split(/\s+/, MAX_QUERY_WORD_COUNT).map((word) => {
+    const pattern = `%${word.replace(/[\\%_]/g, '\\$&')}%`;
+    return sql`(SELECT id FROM documents WHERE title || ' ' || type ILIKE ${pattern} UNION ALL ${buildModelMatchQuery(word)})`;
+  });
+  const allWordsQuery = sql.join(wordQueries, sql` INTERSECT `);
+  return wordQueries.length === 1
+    ? allWordsQuery
+    : sql`${allWordsQuery} UNION ALL ${buildModelMatchQuery(text)}`;
 }
 
 /** Returns up to `limit + 1` rows, by title. */
@@ -48,7 +50,7 @@ export async function selectDocumentPage(
     sql`NOT withdrawn`,
     type && sql`type = ${type}`,
     modelId && sql`id IN (SELECT document_id FROM document_models WHERE model_id = ${modelId})`,
-    q && buildTextCondition(q),
+    q && sql`id IN (${buildTextMatchQuery(q)})`,
     cursor && sql`(title, id) > (SELECT title, id FROM documents WHERE id = ${cursor})`,
   ].filter(Boolean);
   const { rows } = await sql<ProductDocument>`

@@ -51,7 +51,7 @@ export async function findProductByCode(
     FROM (
       SELECT id, 0 AS priority FROM products WHERE upc IS NOT NULL AND lpad(upc, 14, '0') = ${gtin}
       UNION ALL
-      SELECT id, priority FROM unnest(${partNumbers}::text[]) WITH ORDINALITY scanned (number, priority)
+      SELECT id, priority FROM unnest((SELECT ${partNumbers}::text[])) WITH ORDINALITY scanned (number, priority)
       JOIN products ON part_key = normalize_key(number)
       WHERE upper(part_no) = upper(number)
         OR NOT EXISTS (SELECT FROM products other WHERE other.part_key = products.part_key AND other.id <> products.id)
