@@ -1,5 +1,6 @@
 export { expect } from '@playwright/test';
 export { captureScreens } from './captureScreens';
+export { addToCart, dropNextResponse, fetchOrders } from './cart';
 export { buildLaunchOptions } from './chromium';
 export { setOffline, signIn } from './device';
 export { test } from './fixtures';

@@ -1,5 +1,6 @@
 import {
   createListSchema,
+  type CreateOrderRequest,
   type Order,
   type OrderConflict,
   orderConflictSchema,
@@ -22,6 +23,7 @@ import {
 import { useApi } from '../context/RuntimeProvider';
 import { ApiError } from './ApiError';
 import type { ApiClient } from './client';
+import { encodePath } from './urls';
 import { useApiInfiniteQuery, useApiQuery } from './useApiQuery';
 
 /** The prefix of every order query's key. A notification invalidates it. */
@@ -29,7 +31,7 @@ export const ORDERS_KEY = ['orders'] as const;
 /** Polling only covers a notification that never arrived. */
 const FALLBACK_POLL_INTERVAL_MS = 30_000;
 
-export const orderListSchema = createListSchema(orderSummarySchema);
+const orderListSchema = createListSchema(orderSummarySchema);
 
 interface PollOptions {
   /** Pass false while the screen is covered. */
@@ -70,41 +72,73 @@ export function useOrdersQuery(
 export function useOrderQuery(orderId: string, { isPolling }: PollOptions): UseQueryResult<Order> {
   return useApiQuery({
     queryKey: [...ORDERS_KEY, 'detail', orderId],
-    path: `/orders/${encodeURIComponent(orderId)}`,
+    path: encodePath`/orders/${orderId}`,
     schema: orderSchema,
     access: 'signed_in',
     refetchInterval: isPolling && FALLBACK_POLL_INTERVAL_MS,
   });
 }
 
-/** Caches the changed order, or the current one that a refusal carries. */
-function useOrderMutation<Body>(
-  sendRequest: (api: ApiClient, body: Body) => Promise<Order>,
-): UseMutationResult<Order, ApiError, Body> {
+/** Caches the current order that a refusal carries. A lost response refetches, since the change may apply. */
+export function handleOrderError(queryClient: QueryClient, error: ApiError): void {
+  const conflict = parseOrderConflict(error);
+  if (conflict && 'order' in conflict) cacheOrder(queryClient, conflict.order);
+  else if (error.isUnreachable) void queryClient.invalidateQueries({ queryKey: ORDERS_KEY });
+}
+
+export function fetchOrder(api: ApiClient, orderId: string): Promise<Order> {
+  return api.get(`/orders/${orderId}`, orderSchema);
+}
+
+/** Resolves to the order that `idempotencyKey` created, if there is one. It never creates an order. */
+export async function findOrderByKey(api: ApiClient, idempotencyKey: string): Promise<Order | undefined> {
+  const { items } = await api.get('/orders', orderListSchema, { params: { idempotencyKey } });
+  return items[0] && fetchOrder(api, items[0].id);
+}
+
+/** If an earlier request used `idempotencyKey`, this resolves to its order, which can differ from `body`. */
+export async function createOrder(
+  api: ApiClient,
+  body: CreateOrderRequest,
+  idempotencyKey: string,
+): Promise<Order> {
+  try {
+    return await api.post('/orders', orderSchema, { body, headers: { 'Idempotency-Key': idempotencyKey } });
+  } catch (error) {
+    const conflict = parseOrderConflict(error);
+    if (conflict?.code === 'idempotency_conflict') return fetchOrder(api, conflict.orderId);
+    throw error;
+  }
+}
+
+export function updateOrder(api: ApiClient, orderId: string, body: UpdateOrderRequest): Promise<Order> {
+  return api.patch(`/orders/${orderId}`, orderSchema, { body });
+}
+
+export function transitionOrder(
+  api: ApiClient,
+  orderId: string,
+  body: TransitionOrderRequest,
+): Promise<Order> {
+  return api.post(`/orders/${orderId}/transition`, orderSchema, { body });
+}
+
+/** Runs a request that changes an existing order, and keeps the cache current whatever its outcome. */
+export function useOrderMutation<Variables>(
+  sendRequest: (api: ApiClient, variables: Variables) => Promise<Order>,
+): UseMutationResult<Order, ApiError, Variables> {
   const api = useApi();
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: (body) => sendRequest(api, body),
+    mutationFn: (variables) => sendRequest(api, variables),
     onSuccess: (order) => cacheOrder(queryClient, order),
-    onError(error) {
-      const conflict = parseOrderConflict(error);
-      if (conflict && 'order' in conflict) cacheOrder(queryClient, conflict.order);
-      // The server may have applied a request whose response was lost.
-      else if (error.isUnreachable) void queryClient.invalidateQueries({ queryKey: ORDERS_KEY });
-    },
+    onError: (error) => handleOrderError(queryClient, error),
   });
 }
 
-export function useUpdateOrderMutation(
-  orderId: string,
-): UseMutationResult<Order, ApiError, UpdateOrderRequest> {
-  return useOrderMutation((api, body) => api.patch(`/orders/${orderId}`, orderSchema, { body }));
-}
-
-export function useTransitionOrderMutation(
-  orderId: string,
-): UseMutationResult<Order, ApiError, TransitionOrderRequest> {
-  return useOrderMutation((api, body) => api.post(`/orders/${orderId}/transition`, orderSchema, { body }));
+/** The variable is the order's id. */
+export function useCancelOrderMutation(): UseMutationResult<Order, ApiError, string> {
+  return useOrderMutation((api, orderId) => transitionOrder(api, orderId, { to: 'cancelled' }));
 }
 
 export function useReportArrivalMutation(

@@ -1,6 +1,7 @@
 import { getFocusedRouteNameFromRoute, type StackNavigationState } from '@react-navigation/native';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { NavigationRail, Row, Stack, useBreakpoint } from '../components';
+import { useOrderRecovery } from '../screens/cart/useOrderRecovery';
 import type { RootStackParamList, TabName } from './routes';
 import { openTab, useAppNavigation } from './useAppNavigation';
 import { useSessionRefresh } from './useSessionRefresh';
@@ -13,6 +14,7 @@ interface RootLayoutProps {
 /** Surrounds the root stack for the app's whole life. App-wide hooks that navigate are called here. */
 export function RootLayout({ state, children }: PropsWithChildren<RootLayoutProps>): ReactElement {
   useSessionRefresh();
+  useOrderRecovery();
 
   const navigation = useAppNavigation();
   const tabItems = useTabItems();

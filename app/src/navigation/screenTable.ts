@@ -12,3 +12,7 @@ export { CrossRefResultsScreen as CrossRefResults } from '../screens/crossref/re
 export { ChangeOutKitScreen as ChangeOutKit } from '../screens/crossref/kit/ChangeOutKitScreen';
 export { SearchScreen as Parts } from '../screens/search/SearchScreen';
 export { WarrantyScreen as Warranty } from '../screens/warranty/WarrantyScreen';
+export { CartScreen as Cart } from '../screens/cart/CartScreen';
+export { OrdersScreen as Orders } from '../screens/orders/OrdersScreen';
+export { OrderStatusScreen as OrderStatus } from '../screens/orders/OrderStatusScreen';
+export { EditOrderScreen as EditOrder } from '../screens/orders/EditOrderScreen';

@@ -1,8 +1,10 @@
 import {
+  idempotencyKeySchema,
   idSchema,
   MAX_LINE_QTY,
   MAX_ORDER_LINE_COUNT,
   MAX_ORDER_NOTE_LENGTH,
+  type OrderInput,
   productSummarySchema,
 } from '@coilside/domain';
 import { omit } from 'es-toolkit';
@@ -16,19 +18,29 @@ const cartLineSchema = z.object({
 });
 export type CartLine = z.infer<typeof cartLineSchema>;
 
-export interface CartState {
-  lines: CartLine[];
-  /** Null until the user picks a store for this order. */
-  storeId: string | null;
-  poName: string;
-  note: string;
+export interface CartState extends OrderInput {
+  /** Set before the first request, and kept until the order that it created is found. */
+  idempotencyKey: string | null;
+  /** The time of the last request whose outcome is unknown, in epoch milliseconds. */
+  unconfirmedAt: number | null;
+  /** The edits that were made after the order had reached the server. */
+  unsentChanges: { orderId: string; descriptions: string[] } | null;
 }
 
-const EMPTY_CART: CartState = { lines: [], storeId: null, poName: '', note: '' };
+export const CART_LABEL = 'your cart';
+export const EMPTY_CART: CartState = {
+  lines: [],
+  storeId: null,
+  poName: '',
+  note: '',
+  idempotencyKey: null,
+  unconfirmedAt: null,
+  unsentChanges: null,
+};
 
 export const useCartStore = createPersistedStore<CartState>({
   name: 'cart',
-  label: 'your cart',
+  label: CART_LABEL,
   version: 1,
   initialState: EMPTY_CART,
   fieldSchemas: {
@@ -36,6 +48,9 @@ export const useCartStore = createPersistedStore<CartState>({
     storeId: idSchema.nullable(),
     poName: z.string(),
     note: z.string(),
+    idempotencyKey: idempotencyKeySchema.nullable(),
+    unconfirmedAt: z.number().nullable(),
+    unsentChanges: z.object({ orderId: idSchema, descriptions: z.array(z.string()) }).nullable(),
   },
   clearUserData: () => EMPTY_CART,
   clearAccountData: ({ lines }) => ({
@@ -71,4 +86,8 @@ export function appendNote(text: string): boolean {
 
 export function updateCartDetails(changes: Partial<Pick<CartState, 'storeId' | 'poName' | 'note'>>): void {
   useCartStore.setState(changes);
+}
+
+export function updateCart(update: (input: OrderInput) => Partial<OrderInput>): void {
+  useCartStore.setState(update);
 }

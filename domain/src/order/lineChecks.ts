@@ -1,4 +1,14 @@
-import type { PriceChange, Shortage } from '../schemas';
+import type { OrderLine, PriceChange, Shortage, StockLevel } from '../schemas';
+import { getAvailableCount } from '../store';
+
+/** Returns the count that a line can take. The reservation of its own `agreedLine` counts as available. */
+export function getLineAvailableCount(
+  stock: StockLevel | undefined,
+  agreedLine: Pick<OrderLine, 'qty' | 'backorderedQty'> | undefined,
+): number {
+  const ownReservedQty = agreedLine ? agreedLine.qty - agreedLine.backorderedQty : 0;
+  return getAvailableCount(stock && { ...stock, reserved: stock.reserved - ownReservedQty });
+}
 
 export function calculateShortQty({ qty, availableCount }: Pick<Shortage, 'qty' | 'availableCount'>): number {
   return Math.max(0, qty - availableCount);

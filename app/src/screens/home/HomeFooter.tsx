@@ -3,12 +3,13 @@ import { StyleSheet } from 'react-native';
 import { ContentColumn } from '../../components';
 import { SPACING } from '../../constants/theme';
 import { useAuth } from '../../context/useAuth';
+import { ActiveOrderBar } from '../orders/ActiveOrderBar';
 import { ViewerPrompt } from './ViewerPrompt';
 
 /** The viewer's next step, pinned above the tab bar. */
 export function HomeFooter(): ReactElement | null {
   const { isStaff, canOrder } = useAuth();
-  if (canOrder && !isStaff) return null;
+  if (canOrder && !isStaff) return <ActiveOrderBar />;
   return (
     <ContentColumn style={styles.footer}>
       <ViewerPrompt />

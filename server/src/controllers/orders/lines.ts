@@ -2,7 +2,7 @@ import {
   calculateShortQty,
   findPriceChanges,
   findShortages,
-  getAvailableCount,
+  getLineAvailableCount,
   type OrderLine,
   type OrderLineRequest,
   type Shortage,
@@ -39,10 +39,9 @@ export function assertCurbsideEnabled(store: Store): void {
   throw createConflictError({ code: 'curbside_unavailable' }, `Store ${store.id} offers no curbside pickup`);
 }
 
-/** An agreed line keeps its price, and its own reservation counts as available. */
+/** An agreed line keeps its price. */
 function quoteLine(request: OrderLineRequest, product: StockedProduct, agreedLine?: OrderLine): QuotedLine {
   const { id, priceCents = null, stock, ...snapshot } = product;
-  const ownReservedQty = agreedLine ? agreedLine.qty - agreedLine.backorderedQty : 0;
   return {
     ...snapshot,
     unitPriceCents: priceCents,
@@ -51,7 +50,7 @@ function quoteLine(request: OrderLineRequest, product: StockedProduct, agreedLin
     ...request,
     // Lowering the quantity is the customer's answer to a short mark.
     shortNote: agreedLine && request.qty >= agreedLine.qty ? agreedLine.shortNote : null,
-    availableCount: getAvailableCount(stock && { ...stock, reserved: stock.reserved - ownReservedQty }),
+    availableCount: getLineAvailableCount(stock, agreedLine),
   };
 }
 

@@ -1,0 +1,44 @@
+import { formatItemCount, type OrderSummary } from '@coilside/domain';
+import type { ReactElement } from 'react';
+import { ProductTile } from '../catalog/ProductTile';
+import { AppText } from '../display/AppText';
+import { Icon } from '../display/Icon';
+import { useCurrentMinute } from '../hooks/useCurrentMinute';
+import { Card } from '../layout/Card';
+import { Row } from '../layout/Row';
+import { Stack } from '../layout/Stack';
+import { formatEventTime } from './formatEventTime';
+import { OrderStateBadge } from './OrderStateBadge';
+import { formatSubtotal } from './OrderSubtotal';
+
+function describeContents({ firstLine, totals }: OrderSummary): string {
+  if (!firstLine) return 'No parts yet';
+  const otherItemCount = totals.itemCount - firstLine.qty;
+  return otherItemCount > 0 ? `${firstLine.description} and ${otherItemCount} more` : firstLine.description;
+}
+
+export function OrderCard({ order, onPress }: { order: OrderSummary; onPress: () => void }): ReactElement {
+  const { number, poName, state, storeName, totals, firstLine, submittedAt, updatedAt } = order;
+  const now = useCurrentMinute();
+  return (
+    <Card onPress={onPress}>
+      <Row wrap justify="space-between">
+        <OrderStateBadge state={state} />
+        <AppText variant="caption">{formatEventTime(submittedAt ?? updatedAt, now)}</AppText>
+      </Row>
+      <Row gap="md">
+        <ProductTile product={firstLine ?? {}} size={56} />
+        <Stack flex gap="none">
+          <AppText variant="bodyStrong">{poName ? `Order ${number} · ${poName}` : `Order ${number}`}</AppText>
+          <AppText variant="bodySmall" numberOfLines={2}>
+            {describeContents(order)}
+          </AppText>
+          <AppText variant="bodySmall" weight="bold" color="textSupporting">
+            {storeName} · {formatItemCount(totals.itemCount)} · {formatSubtotal(totals)}
+          </AppText>
+        </Stack>
+        <Icon name="chevron-right" color="textSecondary" />
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,55 @@
+import { type CreateOrderRequest, type Order, ORDER_ACTION_LABELS } from '@coilside/domain';
+import { useIsMutating } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { Banner, Button, useToast } from '../../components';
+import { useRuntime } from '../../context/RuntimeProvider';
+import type { RootScreenProps } from '../../navigation/routes';
+import { updateCart, useCartStore } from '../../state/cart';
+import { getOrderRouteName } from '../orders/getOrderRouteName';
+import { AccessGate } from '../shared';
+import { EmptyCart } from './EmptyCart';
+import { OrderForm } from './form/OrderForm';
+import { SEND_ORDER_KEY } from './form/useOrderSender';
+import { sendCart } from './sendCart';
+
+export function CartScreen({ navigation, route }: RootScreenProps<'Cart'>): ReactElement {
+  const runtime = useRuntime();
+  const cart = useCartStore();
+  const { showToast } = useToast();
+  const isSending = useIsMutating({ mutationKey: SEND_ORDER_KEY }) > 0;
+
+  function openOrder(order: Order, request: CreateOrderRequest): void {
+    const isCartOpen = navigation.getState().routes.some(({ key }) => key === route.key);
+    if (isCartOpen) navigation.replace(getOrderRouteName(order), { id: order.id });
+    if (order.state === 'draft' && request.submit) {
+      showToast({ tone: 'info', message: 'Not sent yet. This was saved as a draft: submit it from there.' });
+    } else if (order.state === 'draft') {
+      showToast({ message: 'Draft saved' });
+    } else if (!request.submit || !isCartOpen) {
+      showToast({ message: `Order ${order.number} went through` });
+    }
+  }
+
+  if (cart.lines.length === 0 && !isSending) return <EmptyCart />;
+  return (
+    <OrderForm
+      title="Curbside order"
+      input={cart}
+      onChange={updateCart}
+      sendRequest={(request) => sendCart(runtime, request)}
+      onSent={openOrder}
+      renderMainAction={({ send, pendingOptions, error }) => (
+        <AccessGate inline level="customer" purpose="place this order">
+          {cart.unconfirmedAt !== null && !isSending && !pendingOptions && !error && (
+            <Banner message="Your last try got no answer. Submitting again never orders twice." />
+          )}
+          <Button
+            label={ORDER_ACTION_LABELS.submitted}
+            loading={pendingOptions?.submit ?? isSending}
+            onPress={() => send({ submit: true })}
+          />
+        </AccessGate>
+      )}
+    />
+  );
+}

@@ -1,0 +1,44 @@
+import { type ContactDetails, contactDetailsSchema } from '@coilside/domain';
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm, type UseFormReturn } from 'react-hook-form';
+import { FormTextField, Section } from '../../../components';
+import { useAuth } from '../../../context/useAuth';
+
+export type ContactForm = UseFormReturn<ContactDetails>;
+
+/** Returns the form for the user's first order, or null once the store knows their name. */
+export function useContactForm(): ContactForm | null {
+  const { user, canOrder } = useAuth();
+  const form = useForm<ContactDetails>({
+    resolver: zodResolver(contactDetailsSchema),
+    defaultValues: { name: '', phone: user?.phone ?? '' },
+  });
+  // The name is saved before the order; an edited form stays, so that the page does not shift meanwhile.
+  const { isDirty } = form.formState;
+  return canOrder && (!user?.name || isDirty) ? form : null;
+}
+
+export function ContactFields({ form }: { form: ContactForm }): ReactElement {
+  return (
+    <Section title="Who's picking up" trailing="We only ask once">
+      <FormTextField
+        control={form.control}
+        name="name"
+        label="Your name"
+        placeholder="So the counter can find you"
+        autoComplete="name"
+        autoCapitalize="words"
+        enterKeyHint="next"
+        onSubmitEditing={() => form.setFocus('phone')}
+      />
+      <FormTextField
+        control={form.control}
+        name="phone"
+        label="Phone (optional)"
+        inputMode="tel"
+        autoComplete="tel"
+      />
+    </Section>
+  );
+}

@@ -1,0 +1,103 @@
+import {
+  formatItemCount,
+  MAX_LINE_QTY,
+  MAX_ORDER_LINE_COUNT,
+  type ProductSummary,
+  productSummarySchema,
+  type RequestedLine,
+} from '@coilside/domain';
+import { sumBy } from 'es-toolkit';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { AppText, Card, ListRow, Section, useToast } from '../../../components';
+import { AddPartSheet } from './AddPartSheet';
+import { LineRow } from './LineRow';
+import type { OrderQuote } from './useOrderQuote';
+
+function StockSummary({ quote: { lines, store, query, isCached } }: { quote: OrderQuote }): ReactNode {
+  if (!store || lines.length === 0 || isCached) return null;
+  if (lines.some((line) => line.availableCount === undefined)) {
+    return query.isFetching && <AppText variant="caption">Checking stock…</AppText>;
+  }
+  if (lines.some(({ qty, availableCount = 0 }) => availableCount < qty)) return null;
+  return (
+    <AppText variant="caption" weight="bold" color="success">
+      All in stock at {store.name}
+    </AppText>
+  );
+}
+
+function hasProduct(lines: readonly RequestedLine[], productId: string): boolean {
+  return lines.some((line) => line.product.id === productId);
+}
+
+interface LineListProps {
+  quote: OrderQuote;
+  disabled: boolean;
+  /** `update` receives the lines as they are then, which matters for an Undo after further edits. */
+  onChange: (update: (lines: RequestedLine[]) => RequestedLine[]) => void;
+}
+
+export function LineList({ quote, disabled, onChange }: LineListProps): ReactElement {
+  const { showToast } = useToast();
+  const [isSearchVisible, setIsSearchVisible] = useState(false);
+
+  function changeQty(productId: string, qty: number): void {
+    onChange((lines) => lines.map((line) => (line.product.id === productId ? { ...line, qty } : line)));
+  }
+
+  function insertLine(newLine: RequestedLine, index: number): void {
+    onChange((lines) =>
+      hasProduct(lines, newLine.product.id) || lines.length >= MAX_ORDER_LINE_COUNT
+        ? lines
+        : [...lines.slice(0, index), newLine, ...lines.slice(index)],
+    );
+  }
+
+  function addProduct(product: ProductSummary): void {
+    const existingLine = quote.lines.find((line) => line.product.id === product.id);
+    if (existingLine) changeQty(product.id, Math.min(existingLine.qty + 1, MAX_LINE_QTY));
+    else insertLine({ product: productSummarySchema.parse(product), qty: 1 }, quote.lines.length);
+  }
+
+  function removeLine({ product, qty }: RequestedLine, index: number): void {
+    onChange((lines) => lines.filter((line) => line.product.id !== product.id));
+    showToast({
+      tone: 'info',
+      message: `Removed ${product.partNo}`,
+      action: { label: 'Undo', onPress: () => insertLine({ product, qty }, index) },
+    });
+  }
+
+  return (
+    <Section
+      title={formatItemCount(sumBy(quote.lines, (line) => line.qty))}
+      trailing={<StockSummary quote={quote} />}
+    >
+      <Card divided>
+        {quote.lines.map((line, index) => (
+          <LineRow
+            key={line.product.id}
+            line={line}
+            quote={quote}
+            disabled={disabled}
+            onChangeQty={(qty) => changeQty(line.product.id, qty)}
+            onRemove={() => removeLine(line, index)}
+          />
+        ))}
+        {quote.lines.length < MAX_ORDER_LINE_COUNT && (
+          <ListRow
+            icon="add"
+            title="Add a part"
+            titleColor="accentText"
+            chevron={false}
+            disabled={disabled}
+            onPress={() => setIsSearchVisible(true)}
+          />
+        )}
+      </Card>
+      {isSearchVisible && (
+        <AddPartSheet store={quote.store} onSelect={addProduct} onClose={() => setIsSearchVisible(false)} />
+      )}
+    </Section>
+  );
+}

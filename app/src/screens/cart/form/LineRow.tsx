@@ -1,0 +1,88 @@
+import {
+  calculateShortQty,
+  describeShortage,
+  findStockLevel,
+  formatPrice,
+  type LineQuote,
+} from '@coilside/domain';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { AppText, PriceText, ProductTile, Row, Stack, Stepper, StockText } from '../../../components';
+import { SPACING } from '../../../constants/theme';
+import type { OrderQuote } from './useOrderQuote';
+
+interface LineProps {
+  line: LineQuote;
+  quote: OrderQuote;
+}
+
+function LineWarning({ children }: { children: string }): ReactElement {
+  return (
+    <AppText variant="bodySmall" weight="bold" color="warning">
+      {children}
+    </AppText>
+  );
+}
+
+function LineDetails({ line, quote: { store, nearby, isCached } }: LineProps): ReactNode {
+  const { product, qty, availableCount, inventory, isShort } = line;
+  const shortQty = calculateShortQty({ qty, availableCount: availableCount ?? qty });
+  return (
+    <>
+      <AppText variant="bodySmall">
+        <AppText tabular>{product.partNo}</AppText>
+        {store && inventory && shortQty === 0 && (
+          <>
+            {' · '}
+            <StockText stock={findStockLevel(inventory, store.id)} storeName={store.name} cached={isCached} />
+          </>
+        )}
+      </AppText>
+      {store && isShort && <LineWarning>{describeShortage(line, store, nearby.stores)}</LineWarning>}
+      {!isShort && shortQty > 0 && <LineWarning>{`${shortQty} backordered`}</LineWarning>}
+    </>
+  );
+}
+
+interface LineRowProps extends LineProps {
+  disabled: boolean;
+  onChangeQty: (qty: number) => void;
+  onRemove: () => void;
+}
+
+export function LineRow({ line, quote, disabled, onChangeQty, onRemove }: LineRowProps): ReactElement {
+  const { product, qty, unitPriceCents, hasPriceChanged } = line;
+  return (
+    <Row gap="md" align="flex-start" style={styles.row}>
+      <ProductTile product={product} size={56} />
+      <Stack flex gap="xs">
+        <Stack gap="none">
+          <AppText variant="bodyStrong">{product.description}</AppText>
+          <LineDetails line={line} quote={quote} />
+        </Stack>
+        <Row wrap justify="space-between">
+          <Stack gap="none">
+            <Row gap="xs" align="baseline">
+              <PriceText priceCents={unitPriceCents} />
+              {qty > 1 && unitPriceCents != null && <AppText variant="caption">each</AppText>}
+            </Row>
+            {hasPriceChanged && (
+              <LineWarning>
+                {product.priceCents == null ? 'New price' : `Was ${formatPrice(product.priceCents)}`}
+              </LineWarning>
+            )}
+          </Stack>
+          <Stepper
+            value={qty}
+            itemName={product.partNo}
+            disabled={disabled}
+            onChange={onChangeQty}
+            onRemove={onRemove}
+          />
+        </Row>
+      </Stack>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ row: { padding: SPACING.md } });

@@ -1,0 +1,6 @@
+import type { ReactElement } from 'react';
+import { MyOrdersScreen } from './MyOrdersScreen';
+
+export function OrdersScreen(): ReactElement {
+  return <MyOrdersScreen />;
+}

@@ -1,0 +1,23 @@
+import { type NavigationAction, usePreventRemove } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { ConfirmDialog } from '../../../components';
+import { useAppNavigation } from '../../../navigation/useAppNavigation';
+
+/** Asks before the screen closes while `hasChanges` is true. */
+export function DiscardGuard({ hasChanges }: { hasChanges: boolean }): ReactElement {
+  const navigation = useAppNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  usePreventRemove(hasChanges, ({ data }) => setBlockedAction(data.action));
+  return (
+    <ConfirmDialog
+      destructive
+      visible={blockedAction !== null}
+      title="Discard your changes?"
+      message="The order stays as it was."
+      confirmLabel="Discard changes"
+      cancelLabel="Keep editing"
+      onConfirm={() => blockedAction && navigation.dispatch(blockedAction)}
+      onCancel={() => setBlockedAction(null)}
+    />
+  );
+}

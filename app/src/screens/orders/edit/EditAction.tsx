@@ -1,0 +1,56 @@
+import { canEditOrder, canTransitionOrder, ORDER_ACTION_LABELS, ORDER_STATE_LABELS } from '@coilside/domain';
+import truncate from 'es-toolkit/compat/truncate';
+import type { ReactElement } from 'react';
+import { Banner, Button } from '../../../components';
+import type { OrderSender } from '../../cart/form/useOrderSender';
+import { useExternalActions } from '../../shared';
+import type { OrderEdit } from './useOrderEdit';
+
+const MAX_LISTED_CHANGE_COUNT = 4;
+const MAX_CHANGE_LENGTH = 80;
+
+function summarizeChanges(changes: readonly string[]): string {
+  const omittedCount = changes.length - MAX_LISTED_CHANGE_COUNT;
+  const listedChanges = changes
+    .slice(0, MAX_LISTED_CHANGE_COUNT)
+    .map((change) => truncate(change, { length: MAX_CHANGE_LENGTH }));
+  return [...listedChanges, ...(omittedCount > 0 ? [`${omittedCount} more`] : [])]
+    .map((text) => `• ${text}`)
+    .join('\n');
+}
+
+/** The editor's main button. Changes from elsewhere are listed beside it, where no scroll position hides them. */
+export function EditAction({ edit, sender }: { edit: OrderEdit; sender: OrderSender }): ReactElement {
+  const { order, input, externalChanges } = edit;
+  const { callPhone } = useExternalActions();
+  const submit = canTransitionOrder(order.state, 'submitted', 'customer');
+  if (!canEditOrder(order.state)) {
+    return (
+      <>
+        <Banner
+          tone="warning"
+          title="Too late to change it here"
+          message={`Status is now ${ORDER_STATE_LABELS[order.state]}. Tell ${order.store.name} what you need.`}
+        />
+        <Button icon="call" label="Call the store" onPress={() => callPhone(order.store.phone)} />
+      </>
+    );
+  }
+  return (
+    <>
+      {externalChanges.length > 0 && (
+        <Banner
+          tone="warning"
+          title="This order changed while you were editing"
+          message={`${summarizeChanges(externalChanges)}\nYour edits are still here. Check them and save.`}
+        />
+      )}
+      <Button
+        label={submit ? ORDER_ACTION_LABELS.submitted : 'Save changes'}
+        disabled={input.lines.length === 0}
+        loading={sender.pendingOptions?.submit === submit}
+        onPress={() => sender.send({ submit })}
+      />
+    </>
+  );
+}

@@ -1,0 +1,51 @@
+import {
+  convertToOrderInput,
+  describeOrderChanges,
+  hasUnsavedInput,
+  type Order,
+  type OrderInput,
+  rebaseOrderInput,
+} from '@coilside/domain';
+import { useState } from 'react';
+
+export interface OrderEdit {
+  /** The version that `input` is based on. */
+  order: Order;
+  input: OrderInput;
+  wasDraft: boolean;
+  /** What was changed elsewhere during this edit. */
+  externalChanges: string[];
+}
+
+function startEdit(order: Order): OrderEdit {
+  return { order, input: convertToOrderInput(order), wasDraft: order.state === 'draft', externalChanges: [] };
+}
+
+function rebaseEdit(edit: OrderEdit, order: Order): OrderEdit {
+  const isOwnSave = hasUnsavedInput(edit.input, edit.order) && !hasUnsavedInput(edit.input, order);
+  return {
+    ...edit,
+    order,
+    input: isOwnSave ? convertToOrderInput(order) : rebaseOrderInput(edit.input, edit.order, order),
+    externalChanges: isOwnSave ? [] : [...edit.externalChanges, ...describeOrderChanges(edit.order, order)],
+  };
+}
+
+/** Holds the user's input across new versions of `order`, and while an expired session leaves it undefined. */
+export function useOrderEdit(order: Order | undefined): {
+  edit: OrderEdit | undefined;
+  updateInput: (update: (input: OrderInput) => Partial<OrderInput>) => void;
+  /** Records `savedOrder` as the result of the user's own request. */
+  markSaved: (savedOrder: Order) => void;
+} {
+  const [edit, setEdit] = useState<OrderEdit>();
+  if (order && !edit) setEdit(startEdit(order));
+  if (order && edit && order.version > edit.order.version) setEdit(rebaseEdit(edit, order));
+  return {
+    edit: order && edit,
+    updateInput: (update) =>
+      setEdit((current) => current && { ...current, input: { ...current.input, ...update(current.input) } }),
+    markSaved: (savedOrder) =>
+      setEdit((current) => current && { ...rebaseEdit(current, savedOrder), externalChanges: [] }),
+  };
+}

@@ -1,0 +1,54 @@
+import { convertToRequestedLine, formatItemCount, type Order } from '@coilside/domain';
+import { sumBy } from 'es-toolkit';
+import { type ReactElement, useState } from 'react';
+import { ActionBar, AppText, Button, Dialog, useToast } from '../../../components';
+import { updateCart, useCartStore } from '../../../state/cart';
+import { useAddToCart, useCartAction } from '../../shared';
+
+/** The footer of a finished order. */
+export function OrderAgainBar({ order }: { order: Order }): ReactElement {
+  const { onPress: openCart } = useCartAction();
+  const addToCart = useAddToCart();
+  const { hideToast } = useToast();
+  const cartItemCount = useCartStore(({ lines }) => sumBy(lines, (line) => line.qty));
+  const [isDialogVisible, setIsDialogVisible] = useState(false);
+  const lines = order.lines.map(convertToRequestedLine);
+
+  function replaceCart(): void {
+    setIsDialogVisible(false);
+    updateCart(() => ({ lines, storeId: order.storeId, poName: '', note: '' }));
+    openCart();
+  }
+
+  function extendCart(): void {
+    setIsDialogVisible(false);
+    if (!addToCart(lines)) return;
+    hideToast();
+    openCart();
+  }
+
+  return (
+    <ActionBar>
+      <Button
+        icon="replay"
+        label="Order again"
+        onPress={cartItemCount > 0 ? () => setIsDialogVisible(true) : replaceCart}
+      />
+      <Dialog
+        visible={isDialogVisible}
+        title={`Your cart has ${formatItemCount(cartItemCount)}`}
+        onClose={() => setIsDialogVisible(false)}
+        footer={
+          <>
+            <Button label="Add to my cart" onPress={extendCart} />
+            <Button variant="outline" label="Replace my cart" onPress={replaceCart} />
+          </>
+        }
+      >
+        <AppText color="textSupporting">
+          Add the parts from order {order.number} to it, or replace it and its PO and note.
+        </AppText>
+      </Dialog>
+    </ActionBar>
+  );
+}

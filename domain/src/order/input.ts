@@ -1,0 +1,88 @@
+import { isEqual, keyBy, union } from 'es-toolkit';
+import type { Order, OrderDetails, OrderLine, ProductSummary } from '../schemas';
+
+export interface RequestedLine {
+  /** Its `priceCents` is the price that the customer saw when adding it. */
+  product: ProductSummary;
+  qty: number;
+}
+
+/** What a customer enters: the cart, or the unsaved edit of an order. */
+export interface OrderInput extends OrderDetails {
+  /** Null until the customer picks a store. */
+  storeId: string | null;
+  lines: RequestedLine[];
+}
+
+type SavedInput = Pick<Order, 'storeId' | 'poName' | 'note' | 'lines'>;
+
+export function convertToRequestedLine(line: OrderLine): RequestedLine {
+  const { productId, qty, unitPriceCents, backorderedQty, shortNote, ...snapshot } = line;
+  return { product: { ...snapshot, id: productId, priceCents: unitPriceCents, discontinued: false }, qty };
+}
+
+export function convertToOrderInput({ storeId, poName, note, lines }: SavedInput): OrderInput {
+  return { storeId, poName, note, lines: lines.map(convertToRequestedLine) };
+}
+
+function indexLines(lines: readonly RequestedLine[]): Partial<Record<string, RequestedLine>> {
+  return keyBy(lines, (line) => line.product.id);
+}
+
+/** Returns one sentence for each value of `input` that `order` does not have. A null `storeId` matches any. */
+export function describeUnsavedInput(input: OrderInput, order: SavedInput): string[] {
+  const savedLines = indexLines(order.lines.map(convertToRequestedLine));
+  const enteredLines = indexLines(input.lines);
+  const [poName, note] = [input.poName.trim(), input.note.trim()];
+  return [
+    ...input.lines
+      .filter(({ product, qty }) => qty !== savedLines[product.id]?.qty)
+      .map(({ product, qty }) => `${qty} × ${product.partNo}`),
+    ...order.lines.filter((line) => !enteredLines[line.productId]).map((line) => `Remove ${line.partNo}`),
+    ...(input.storeId === null || input.storeId === order.storeId ? [] : ['Another pickup store']),
+    ...(poName === order.poName ? [] : [poName ? `PO or job name “${poName}”` : 'No PO or job name']),
+    ...(note === order.note ? [] : [note ? `Note “${note}”` : 'No note']),
+  ];
+}
+
+export function hasUnsavedInput(input: OrderInput, order: SavedInput): boolean {
+  return describeUnsavedInput(input, order).length > 0;
+}
+
+/** Returns the quantities of `lines` beyond those of `orderedLines`. */
+export function subtractOrderedLines(
+  lines: readonly RequestedLine[],
+  orderedLines: readonly Pick<OrderLine, 'productId' | 'qty'>[],
+): RequestedLine[] {
+  const orderedQtys = new Map(orderedLines.map((line) => [line.productId, line.qty]));
+  return lines
+    .map((line) => ({ ...line, qty: line.qty - (orderedQtys.get(line.product.id) ?? 0) }))
+    .filter((line) => line.qty > 0);
+}
+
+/**
+ * Merges three ways: a value that `input` changed from `baseOrder` stays, and every other value comes from
+ * `currentOrder`. Saving the result therefore reverts nothing that was changed elsewhere.
+ */
+export function rebaseOrderInput(
+  input: OrderInput,
+  baseOrder: SavedInput,
+  currentOrder: SavedInput,
+): OrderInput {
+  const base = convertToOrderInput(baseOrder);
+  const current = convertToOrderInput(currentOrder);
+  const mergeField = <Field extends keyof OrderInput>(field: Field): OrderInput[Field] =>
+    isEqual(input[field], base[field]) ? current[field] : input[field];
+  const enteredLines = indexLines(input.lines);
+  const baseLines = indexLines(base.lines);
+  const currentLines = indexLines(current.lines);
+  const listProductIds = ({ lines }: OrderInput): string[] => lines.map((line) => line.product.id);
+  return {
+    storeId: mergeField('storeId'),
+    poName: mergeField('poName'),
+    note: mergeField('note'),
+    lines: union(listProductIds(input), listProductIds(current)).flatMap(
+      (id) => (enteredLines[id]?.qty === baseLines[id]?.qty ? currentLines[id] : enteredLines[id]) ?? [],
+    ),
+  };
+}

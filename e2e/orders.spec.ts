@@ -1,0 +1,104 @@
+import type { Page } from '@playwright/test';
+import { addToCart, captureScreens, expect, fetchOrders, test } from './support';
+
+test.use({ serviceWorkers: 'block' });
+
+const clickButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).click();
+const getQtyField = (page: Page, partNo: string) =>
+  page.getByRole('textbox', { name: `Quantity of ${partNo}` });
+
+test('edits a submitted order, then cancels it', async ({ technicianPage: page, technician, backend }) => {
+  const order = await backend.createOrder(technician);
+  await page.goto(`/orders/${order.id}`);
+  await clickButton(page, 'Edit or cancel');
+  await clickButton(page, 'Increase quantity of CAP-455R');
+  await expect(page.getByRole('button', { name: 'Change store' })).toBeHidden();
+  await clickButton(page, 'Add a part');
+  await page.getByLabel('Part number or name').fill('CON-130');
+  await page.getByRole('button', { name: /CON-130 ·/ }).click();
+  await page.getByLabel('Note (optional)').fill('Side door');
+  await clickButton(page, 'Back');
+  await clickButton(page, 'Keep editing');
+  await clickButton(page, 'Save changes');
+  await expect(page.getByRole('listitem', { name: /^Edited/ })).toContainText('CAP-455R: quantity 2 → 3');
+
+  await clickButton(page, 'Edit or cancel');
+  await clickButton(page, 'Cancel order');
+  await page.getByRole('dialog').getByRole('button', { name: 'Cancel order' }).click();
+  await expect(page.getByRole('heading', { name: 'Order cancelled' })).toBeVisible();
+  expect(await fetchOrders(technician)).toMatchObject([
+    { state: 'cancelled', note: 'Side door', lines: [{ qty: 3 }, { partNo: 'CON-130', qty: 1 }] },
+  ]);
+});
+
+test('a stale edit shows what changed, and saves both sets of changes', async ({
+  technicianPage: page,
+  technician,
+  backend,
+}) => {
+  const order = await backend.createOrder(technician);
+  await page.goto(`/orders/${order.id}/edit`);
+  await getQtyField(page, 'CAP-455R').fill('5');
+  await page.route(
+    `**/api/orders/${order.id}`,
+    async (route) => {
+      await technician.api.patch(`/orders/${order.id}`, { version: order.version, poName: 'Nguyen' });
+      await route.continue();
+    },
+    { times: 1 },
+  );
+  await clickButton(page, 'Save changes');
+  await expect(page.getByText('PO or job name is now “Nguyen”')).toBeVisible();
+  await expect(getQtyField(page, 'CAP-455R')).toHaveValue('5');
+  await captureScreens(page, 'edit-order-stale');
+
+  await clickButton(page, 'Save changes');
+  await expect(page.getByRole('heading', { name: 'Sent to Garland' })).toBeVisible();
+  expect(await fetchOrders(technician)).toMatchObject([{ poName: 'Nguyen', lines: [{ qty: 5 }] }]);
+});
+
+test('reports arrival while the store prepares, and remembers the vehicle', async ({
+  technicianPage: page,
+  technician,
+  staff,
+  backend,
+}) => {
+  const order = await backend.createOrder(technician, { state: 'preparing' });
+  await page.goto('/');
+  await page.getByRole('button', { name: `Order ${order.number} · Preparing` }).click();
+  await expect(page.getByRole('button', { name: 'Call the store' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Edit or cancel' })).toBeHidden();
+  await page.getByRole('radio', { name: '20 min' }).click();
+  await page.getByLabel('Vehicle (optional)').fill('White Transit');
+  await clickButton(page, "I'm on my way");
+  await expect(page.getByText('Expected around')).toBeVisible();
+
+  await staff.api.post(`/orders/${order.id}/transition`, { to: 'ready' });
+  await clickButton(page, "I'm here");
+  await expect(page.getByRole('status').filter({ hasText: "Garland knows you're here" })).toBeVisible();
+  expect(await fetchOrders(technician)).toMatchObject([
+    { state: 'ready', etaMinutes: 20, vehicle: 'White Transit', arrivedAt: expect.any(String) },
+  ]);
+
+  const nextOrder = await backend.createOrder(technician);
+  await page.goto(`/orders/${nextOrder.id}`);
+  await expect(page.getByLabel('Vehicle (optional)')).toHaveValue('White Transit');
+});
+
+test("shows the store's cancel reason, and Order again keeps the cart's lines", async ({
+  technicianPage: page,
+  technician,
+  backend,
+}) => {
+  const order = await backend.createOrder(technician, {
+    state: 'cancelled',
+    cancelReason: 'Damaged in storage',
+  });
+  await addToCart(page, backend, 'CON-130');
+  await page.goto(`/orders/${order.id}`);
+  await expect(page.getByRole('alert')).toContainText('Damaged in storage');
+  await clickButton(page, 'Order again');
+  await clickButton(page, 'Add to my cart');
+  await expect(getQtyField(page, 'CON-130')).toHaveValue('1');
+  await expect(getQtyField(page, 'CAP-455R')).toHaveValue('2');
+});
