@@ -84,6 +84,14 @@ export interface ChangeCounts {
   removedCount: number;
 }
 
+/** Keeps rows that need no write out of the staging table. */
+export interface RowFilter {
+  /** Sees every row, with `values` in column order, and returns true for a valid one that is not to be staged. */
+  omitRow(line: number, values: ReturnType<CellParser>[], isValid: boolean): boolean;
+  /** Runs after the last row. */
+  finishStaging(): Promise<void>;
+}
+
 /** The columns and the writer of one kind of file. */
 export interface Importer {
   columns: Record<string, Column>;
@@ -95,6 +103,7 @@ export interface Importer {
   references?: ReferenceTable[];
   /** The tables to analyze after a large change. */
   tables: string[];
+  createRowFilter?(run: ImportRun): Promise<RowFilter> | undefined;
   /** Prepares the staged rows before duplicates are looked for. */
   prepareRows?(run: ImportRun): Promise<void>;
   /** Rejects the staged rows that break a rule that spans several cells or rows. */

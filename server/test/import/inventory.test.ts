@@ -1,5 +1,6 @@
 import { utimes } from 'node:fs/promises';
 import { range } from 'es-toolkit';
+import fc from 'fast-check';
 import { beforeEach, expect, it } from 'vitest';
 import { importFile } from '../../src/importers/importFile';
 import { STORES_CSV, useImportFixture } from '../support/importFixture';
@@ -93,6 +94,44 @@ it('does not zero the stock of a skipped row', async () => {
   );
   expect(summary).toMatchObject({ skippedCount: 4, removedCount: 0 });
   expect(await fixture.selectRows('SELECT count(*) FROM inventory WHERE on_hand = 5')).toEqual([['10']]);
+});
+
+it('finds a conflict with a row that repeats the stored count', async () => {
+  await expect(importStock([...GARLAND_ROWS, 'P0,GAR,6'], 9)).rejects.toThrow(
+    'line 12, column on_hand, value "6": conflicts with line 2',
+  );
+  expect(await importStock([...GARLAND_ROWS, 'P0,GAR,5'], 9)).toMatchObject({
+    unchangedCount: 10,
+    duplicateCount: 1,
+  });
+});
+
+it('agrees with a simple model over any sequence of snapshots', async () => {
+  const expectedStock = new Map([...range(10).map((index) => [`P${index},GAR`, 5]), ['P0,IRV', 4]]);
+  const rowArbitrary = fc.record({
+    key: fc.stringMatching(/^P[0-5],(GAR|IRV)$/),
+    onHand: fc.constantFrom(0, 5, 6, 'many'),
+  });
+  for (const randomRows of fc.sample(fc.array(rowArbitrary, { maxLength: 12 }), { seed: 7, numRuns: 30 })) {
+    const rows = [...randomRows, { key: 'P10,GAR', onHand: 1 }, { key: 'P10,IRV', onHand: 1 }];
+    for (const key of new Set([...expectedStock.keys(), ...rows.map((row) => row.key)])) {
+      const counts = new Set(rows.filter((row) => row.key === key).map((row) => row.onHand));
+      if (counts.size === 0) expectedStock.set(key, 0);
+      counts.delete('many');
+      if (counts.size === 1) expectedStock.set(key, ...counts);
+    }
+    const summary = await importStock(
+      rows.map(({ key, onHand }) => `${key},${onHand}`),
+      9,
+      { force: true, skipInvalid: true },
+    );
+    const { addedCount, changedCount, unchangedCount, duplicateCount, skippedCount } = summary;
+    expect(addedCount + changedCount + unchangedCount + duplicateCount + skippedCount).toBe(rows.length);
+    const stock = await fixture.selectRows(`
+      SELECT part_no || ',' || code, on_hand FROM inventory
+      JOIN products ON products.id = product_id JOIN stores ON stores.id = store_id`);
+    expect(new Map(stock)).toEqual(expectedStock);
+  }
 });
 
 it('does not wait for locks on the rows that it leaves unchanged', async () => {

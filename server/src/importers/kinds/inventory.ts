@@ -3,6 +3,7 @@ import { formatCount, ImportError } from '../errors';
 import { createNumberParser } from '../parsers/numbers';
 import type { ChangeCounts, Importer, ImportRun } from '../types';
 import { createProductColumn, STORE_COLUMN } from './sharedColumns';
+import { createSnapshotFilter } from './snapshotFilter';
 
 const MAX_ZEROED_PERCENT = 30;
 const MAX_CLOCK_SKEW_MS = 5 * 60_000;
@@ -31,21 +32,13 @@ async function assertNotOutdated({ client }: ImportRun, storeIds: string[], coun
 }
 
 /** Fills `stock_changes` with the rows to write. A null `line` marks a stored row that a snapshot lacks. */
-async function compareStock(run: ImportRun, storeIds: string[], countedAt: Date): Promise<void> {
-  const { client, options } = run;
-  // A partial file also confirms the counts that it leaves unchanged, so it writes their time.
-  await client.query(
-    `CREATE TEMP TABLE stock_changes ON COMMIT DROP AS
-    SELECT line, product_id, store_id, coalesce(staged_rows.on_hand, 0) AS on_hand,
-      stored.on_hand AS stored_on_hand, stored.counted_at AS stored_counted_at
-    FROM staged_rows ${options.partial ? 'LEFT' : 'FULL'} JOIN (SELECT * FROM inventory WHERE store_id = ANY($1)) stored
-      USING (product_id, store_id)
-    ${options.partial ? '' : 'WHERE stored.on_hand IS DISTINCT FROM coalesce(staged_rows.on_hand, 0)'}`,
-    [storeIds],
-  );
+async function compareStock(run: ImportRun, countedAt: Date): Promise<void> {
+  const { client } = run;
   await client.query(`
-    DELETE FROM stock_changes changes USING invalid_rows
-    WHERE changes.line IS NULL AND (changes.product_id, changes.store_id) = (invalid_rows.product_id, invalid_rows.store_id)`);
+    CREATE TEMP TABLE stock_changes ON COMMIT DROP AS
+    SELECT line, product_id, store_id, staged_rows.on_hand,
+      inventory.on_hand AS stored_on_hand, inventory.counted_at AS stored_counted_at
+    FROM staged_rows LEFT JOIN inventory USING (product_id, store_id)`);
   const { rowCount } = await client.query('DELETE FROM stock_changes WHERE stored_counted_at > $1', [
     countedAt,
   ]);
@@ -116,15 +109,20 @@ export const inventoryImporter: Importer = {
   key: { part_no: 'product_id', store_code: 'store_id' },
   references: ['products', 'stores'],
   tables: ['inventory'],
+  // A partial file also confirms the counts that it repeats, so all of its rows get a new time.
+  createRowFilter: ({ client, options }) => (options.partial ? undefined : createSnapshotFilter(client)),
   async writeRows(run) {
     const { client, options } = run;
     const countedAt = getCountTime(run);
     const stores = await client.query<{ id: string; rowCount: number }>(
-      'SELECT store_id AS id, count(*)::integer AS "rowCount" FROM staged_rows GROUP BY store_id',
+      `SELECT store_id AS id, sum(row_count)::integer AS "rowCount" FROM (
+        SELECT store_id, count(line) AS row_count FROM staged_rows GROUP BY store_id
+        ${options.partial ? '' : 'UNION ALL TABLE omitted_counts'}
+      ) counts GROUP BY store_id`,
     );
     const storeIds = stores.rows.map((store) => store.id);
     await assertNotOutdated(run, storeIds, countedAt);
-    await compareStock(run, storeIds, countedAt);
+    await compareStock(run, countedAt);
     if (!options.partial && !options.force) await assertNotTruncated(run);
     if (!options.dryRun) await writeStockChanges(run, storeIds, countedAt);
     return countStockChanges(

@@ -57,8 +57,15 @@ async function loadIdParser(client: pg.PoolClient, table: ReferenceTable): Promi
   const idsByCode = new Map<string, number>();
   for (const { codes, ids } of rows) codes?.forEach((code, index) => idsByCode.set(code, Number(ids[index])));
   const matchCode = createCodeMatcher(() => idsByCode.keys(), noun);
-  return (text, context, numericCell) =>
-    idsByCode.get(text) ?? Number(idsByCode.get(matchCode(parseCode(text, context, numericCell))));
+  // A sorted file repeats a code on consecutive rows, and a comparison is cheaper than a lookup.
+  let lastText: string | undefined;
+  let lastId = 0;
+  return (text, context, numericCell) => {
+    if (text === lastText) return lastId;
+    lastId = idsByCode.get(text) ?? Number(idsByCode.get(matchCode(parseCode(text, context, numericCell))));
+    lastText = text;
+    return lastId;
+  };
 }
 
 export async function loadReferences(

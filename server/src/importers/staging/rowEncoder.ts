@@ -3,7 +3,7 @@ import { MAX_CELL_LENGTH } from '../limits';
 import { cleanCellText } from '../parsers/text';
 import type { Table } from '../tabular/openTable';
 import { type Cell, getCellText, type Row } from '../tabular/types';
-import type { BoundColumn, CellParser, ImportRun, ParseContext } from '../types';
+import type { BoundColumn, CellParser, ImportRun, ParseContext, RowFilter } from '../types';
 import type { ReferenceResolver } from './references';
 
 export interface EncodedRow {
@@ -49,6 +49,7 @@ export function createRowEncoder(
   { columns, headers, decimalMark, maxCellCount }: Table,
   resolveReference: ReferenceResolver,
   addWarning: ImportRun['addWarning'],
+  rowFilter?: RowFilter,
 ): (row: Row) => EncodedRow | undefined {
   let cellWarning: string | undefined;
   const context: ParseContext = {
@@ -62,7 +63,7 @@ export function createRowEncoder(
   return ({ line, cells }) => {
     if (!cells.some(hasText) || cells.every(isHeaderCell)) return undefined;
     let problems: ImportProblem[] = [];
-    let copyLine = String(line);
+    const values: ReturnType<CellParser>[] = [];
     for (const column of columns) {
       const cell = column.cellIndex < 0 ? '' : (cells[column.cellIndex] ?? '');
       let value: ReturnType<CellParser> = null;
@@ -75,7 +76,7 @@ export function createRowEncoder(
       if (cellWarning)
         addWarning({ line, column: column.name, value: getCellText(cell), message: cellWarning });
       cellWarning = undefined;
-      copyLine += `\t${encodeValue(value)}`;
+      values.push(value);
     }
     if (
       maxCellCount &&
@@ -85,11 +86,14 @@ export function createRowEncoder(
       const message = `has ${cells.length} values, but the header has ${headers.length}; quote any value that holds the delimiter`;
       problems = [{ value: truncateCell(cells.join(' | ')), message }];
     }
-    if (problems.length === 0) return { copyLine: `${copyLine}\t\\N\n`, isValid: true };
-    if (isTotalRow(cells, problems)) {
+    const isValid = problems.length === 0;
+    if (rowFilter?.omitRow(line, values, isValid)) return { copyLine: '', isValid };
+    if (!isValid && isTotalRow(cells, problems)) {
       addWarning({ line, message: 'is a row of totals, and was ignored' });
       return undefined;
     }
-    return { copyLine: `${copyLine}\t${encodeValue(JSON.stringify(problems))}\n`, isValid: false };
+    let copyLine = String(line);
+    for (const value of values) copyLine += `\t${encodeValue(value)}`;
+    return { copyLine: `${copyLine}\t${encodeValue(isValid ? null : JSON.stringify(problems))}\n`, isValid };
   };
 }

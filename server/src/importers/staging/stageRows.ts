@@ -14,26 +14,28 @@ export interface StagingResult {
   isComplete: boolean;
 }
 
+const COPY_CHUNK_LENGTH = 32 * 1024;
+
 /** Streams the rows of `table` into the temporary tables `staged_rows` and `invalid_rows`. */
 export async function stageRows(run: ImportRun, importer: Importer, table: Table): Promise<StagingResult> {
   const { client, options } = run;
-  const encodeRow = createRowEncoder(
-    table,
-    await loadReferences(client, importer.references ?? []),
-    run.addWarning,
-  );
-  const result: StagingResult = { rowCount: 0, isComplete: false };
+  const rowFilter = await importer.createRowFilter?.(run);
+  const resolveReference = await loadReferences(client, importer.references ?? []);
+
+  const encodeRow = createRowEncoder(table, resolveReference, run.addWarning, rowFilter);
+  const result: StagingResult = { rowCount: 0, isComplete: true };
   let invalidCount = 0;
 
   async function* generateCopyText(): AsyncGenerator<string> {
+    let copyText = '';
     for await (const rows of table.readRows()) {
-      if (invalidCount > MAX_REPORTED_COUNT && !options.skipInvalid) return;
+      result.isComplete = invalidCount <= MAX_REPORTED_COUNT || options.skipInvalid === true;
+      if (!result.isComplete) break;
       if ((rows.at(-1)?.line ?? 0) > MAX_ROW_COUNT) {
         throw new ImportError(
           `The file exceeds the limit of ${formatCount(MAX_ROW_COUNT, 'line')}. Split it.`,
         );
       }
-      let copyText = '';
       for (const row of rows) {
         const encodedRow = encodeRow(row);
         if (!encodedRow) continue;
@@ -42,9 +44,11 @@ export async function stageRows(run: ImportRun, importer: Importer, table: Table
         if (!encodedRow.isValid) invalidCount += 1;
       }
       options.onProgress?.(`Read ${formatCount(result.rowCount, 'row')}`);
-      if (copyText) yield copyText;
+      if (copyText.length < COPY_CHUNK_LENGTH) continue;
+      yield copyText;
+      copyText = '';
     }
-    result.isComplete = true;
+    if (copyText) yield copyText;
   }
 
   // `problems` is JSON in a text column, since jsonb cannot hold the NUL of an invalid value.
@@ -54,6 +58,7 @@ export async function stageRows(run: ImportRun, importer: Importer, table: Table
     CREATE TEMP TABLE invalid_rows (LIKE staged_rows) ON COMMIT DROP;
     CREATE TEMP TABLE row_changes (line integer, is_added boolean) ON COMMIT DROP`);
   await pipeline(generateCopyText, client.query(copyFrom('COPY staged_rows FROM STDIN')));
+  if (result.isComplete) await rowFilter?.finishStaging();
   if (invalidCount > 0) await moveInvalidRows(client);
   // A small sample suffices to plan joins that read the whole table.
   await client.query(`

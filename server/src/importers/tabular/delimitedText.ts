@@ -9,7 +9,9 @@ import { type ReadOptions, type Row, SAMPLE_ROW_COUNT, type TableSource } from '
 
 /** In order of preference. A delimiter with a space wins only where it aligns more rows, as in `a, "b, c"`. */
 const DELIMITERS = [',', ';', '\t', '|', ', ', '; '];
-const CHUNK_BYTES = 64 * 1024;
+/** Small enough that the rows of a chunk are garbage before V8 would move them to its old generation. */
+const CHUNK_BYTES = 16 * 1024;
+const SAMPLE_CHUNK_COUNT = 8;
 
 async function* decodeFile(filePath: string, encoding: string): AsyncGenerator<string> {
   let decoder: InstanceType<typeof TextDecoder> | undefined;
@@ -100,7 +102,7 @@ export async function openDelimitedText(
     );
   }
   const readText = (): AsyncGenerator<string> => normalizeLineEndings(decodeFile(filePath, encoding));
-  const sampleText = (await Readable.from(readText()).take(2).toArray()).join('');
+  const sampleText = (await Readable.from(readText()).take(SAMPLE_CHUNK_COUNT).toArray()).join('');
   return DELIMITERS.map((delimiter) => ({
     delimiter,
     sampleRows: Papa.parse<string[]>(sampleText, { delimiter, newline: '\n', preview: SAMPLE_ROW_COUNT })

@@ -8,7 +8,6 @@ import type { BoundColumn, DecimalMark, Importer, ImportOptions } from '../types
 import { openDelimitedText } from './delimitedText';
 import { createHeaderMatcher, type HeaderMatcher } from './header';
 import { type Cell, getCellText, type Row, type TableSource } from './types';
-import { openWorkbook } from './workbook';
 
 export interface Table {
   headers: string[];
@@ -35,7 +34,10 @@ const NUMBER_TYPES = ['integer', 'numeric', 'double precision'];
 
 async function openSources(options: ImportOptions): Promise<TableSource[]> {
   const { ext: fileType = '' } = (await fileTypeFromFile(options.filePath)) ?? {};
-  if (['xlsx', 'xlsm', 'zip'].includes(fileType)) return openWorkbook(options.filePath, options);
+  if (['xlsx', 'xlsm', 'zip'].includes(fileType)) {
+    const { openWorkbook } = await import('./workbook');
+    return openWorkbook(options.filePath, options);
+  }
   if (['cfb', 'ods', 'pdf', 'gz'].includes(fileType)) {
     const typeName = fileType === 'cfb' ? 'xls, or a workbook with a password' : fileType;
     throw new ImportError(`The file type is ${typeName}. Save it as CSV, TSV or unprotected xlsx.`);
