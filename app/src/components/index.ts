@@ -10,6 +10,7 @@ export * from './catalog/StoreSummaryCard';
 export * from './catalog/describeStock';
 export * from './catalog/formatStoreSummary';
 export type { IllustrationName } from './catalog/illustrations';
+export * from './catalog/joinUnits';
 export * from './display/AppText';
 export * from './display/Badge';
 export * from './display/Banner';

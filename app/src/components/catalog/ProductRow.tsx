@@ -1,9 +1,12 @@
 import type { StockedProduct } from '@coilside/domain';
 import type { ReactElement } from 'react';
+import { SPACING } from '../../constants/theme';
 import { AppText } from '../display/AppText';
 import { HighlightedText } from '../display/HighlightedText';
 import { ListRow, type ListRowProps } from '../layout/ListRow';
+import { Row } from '../layout/Row';
 import type { StockDisplayProps } from './describeStock';
+import { joinUnits } from './joinUnits';
 import { PriceText } from './PriceText';
 import { ProductTile } from './ProductTile';
 import { StockText } from './StockText';
@@ -17,37 +20,45 @@ interface ProductRowProps
   query?: string;
 }
 
-/** A model is titled by its number; a part by its description, with price and stock where `product` has them. */
+/** A model or compressor is titled by its number, a part by its description. Price and stock show if present. */
 export function ProductRow({
   product,
   query,
   storeName,
   cached,
+  children,
   ...rowProps
 }: ProductRowProps): ReactElement {
-  const { kind, partNo, brand, description, discontinued, priceCents, stock } = product;
+  const { kind, partNo, brand, discontinued, priceCents, stock } = product;
   const isModel = kind === 'model';
+  const isPart = kind === 'part';
   const hasPrice = !isModel && priceCents !== undefined;
-  const modelSummary = description.startsWith(brand) ? description : `${brand} · ${description}`;
+  const description = joinUnits(product.description);
+  const summary = product.description.startsWith(brand) ? description : `${brand} · ${description}`;
   return (
     <ListRow
       leading={<ProductTile product={product} />}
-      title={<HighlightedText text={isModel ? partNo : description} tabular={isModel} query={query} />}
-      subtitle={
-        <>
-          <HighlightedText text={isModel ? modelSummary : partNo} tabular={!isModel} query={query} />
-          {discontinued && <AppText color="warning"> · Discontinued</AppText>}
-          {!isModel && stock && (
-            <>
-              {' · '}
-              <StockText stock={stock} storeName={storeName} cached={cached} />
-            </>
-          )}
-        </>
-      }
+      title={<HighlightedText text={isPart ? description : partNo} tabular={!isPart} query={query} />}
       trailing={hasPrice && <PriceText priceCents={priceCents} />}
       chevron={!hasPrice && !!rowProps.onPress}
       {...rowProps}
-    />
+    >
+      <Row wrap gap="none" style={{ columnGap: SPACING.sm }}>
+        <HighlightedText
+          variant="bodySmall"
+          color={rowProps.selected ? 'textSupporting' : 'textSecondary'}
+          text={isPart ? partNo : summary}
+          tabular={isPart}
+          query={query}
+        />
+        {discontinued && (
+          <AppText variant="bodySmall" color="warning">
+            Discontinued
+          </AppText>
+        )}
+        {!isModel && stock && <StockText stock={stock} storeName={storeName} cached={cached} />}
+      </Row>
+      {children}
+    </ListRow>
   );
 }

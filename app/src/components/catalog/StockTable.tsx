@@ -27,11 +27,12 @@ export function StockTable({
 }: StockTableProps): ReactElement {
   const now = useCurrentMinute();
   return (
-    <Card divided>
+    <Card divided role="list">
       {stores.map((store) => (
         <ListRow
           key={store.id}
           accessible
+          role="listitem"
           title={
             <>
               {store.name}

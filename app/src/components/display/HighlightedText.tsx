@@ -8,18 +8,36 @@ interface HighlightedTextProps extends Omit<AppTextProps, 'children'> {
   query?: string;
 }
 
-/** Marks the first occurrence of `query` in `text`, ignoring case and punctuation. */
+function buildLoosePattern(text: string): string {
+  return [...normalizePartNumber(text)].join('[^a-z0-9]*');
+}
+
+/** Splits `text` so that the odd indexes hold the matches: all of `query`, or a word of it that starts a word. */
+function splitByMatches(text: string, query: string): string[] {
+  const wordPatterns = query.split(/\s+/).map(buildLoosePattern).filter(Boolean);
+  if (wordPatterns.length === 0) return [text];
+  return text.split(new RegExp(`(${buildLoosePattern(query)}|\\b(?:${wordPatterns.join('|')}))`, 'i'));
+}
+
+/** Marks the occurrences of `query` in `text`, ignoring case and punctuation. */
 export function HighlightedText({ text, query = '', ...textProps }: HighlightedTextProps): ReactElement {
   const { colors } = useTheme();
-  const match = new RegExp([...normalizePartNumber(query)].join('[^a-z0-9]*'), 'i').exec(text);
-  if (!match?.[0]) return <AppText {...textProps}>{text}</AppText>;
   return (
     <AppText {...textProps}>
-      {text.slice(0, match.index)}
-      <AppText color="accentText" style={{ backgroundColor: colors.accentTint }}>
-        {match[0]}
-      </AppText>
-      {text.slice(match.index + match[0].length)}
+      {splitByMatches(text, query).map((segment, index) =>
+        index % 2 === 0 ? (
+          segment
+        ) : (
+          <AppText
+            key={index}
+            color="accentText"
+            tabular={textProps.tabular}
+            style={{ backgroundColor: colors.accentTint }}
+          >
+            {segment}
+          </AppText>
+        ),
+      )}
     </AppText>
   );
 }
