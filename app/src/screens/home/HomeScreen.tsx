@@ -1,18 +1,16 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Screen, SearchButton, Stack, useBreakpoint } from '../../components';
+import { SearchButton, Stack, useBreakpoint } from '../../components';
 import { openTab, useAppNavigation } from '../../navigation/useAppNavigation';
-import { RecentLookups } from '../shared';
 import { CrossRefHero } from './CrossRefHero';
-import { HomeFooter } from './HomeFooter';
-import { HomeHeader } from './HomeHeader';
+import { HomeLayout } from './HomeLayout';
 import { ToolGrid } from './ToolGrid';
 
 export function HomeScreen(): ReactElement {
   const navigation = useAppNavigation();
   const { isTablet } = useBreakpoint();
   return (
-    <Screen header={<HomeHeader />} footer={<HomeFooter />} gap={isTablet ? 'lg' : 'md'}>
+    <HomeLayout>
       <SearchButton
         placeholder="Model, part or serial number"
         onPress={() => openTab(navigation, 'Parts', { focus: 'search' })}
@@ -22,8 +20,7 @@ export function HomeScreen(): ReactElement {
         <CrossRefHero />
         <ToolGrid />
       </Stack>
-      {isTablet && <RecentLookups limit={3} />}
-    </Screen>
+    </HomeLayout>
   );
 }
 

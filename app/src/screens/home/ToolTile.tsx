@@ -91,7 +91,7 @@ export function ToolTile({
 // Each `flexBasis` leaves room for the gaps; `flexGrow` then fills the row.
 const useStyles = createStyleHook(({ colors }) => ({
   tile: { flexGrow: 1 },
-  half: { flexBasis: '40%', justifyContent: 'space-between' },
+  half: { flexBasis: '40%', justifyContent: 'center' },
   third: {
     flexBasis: '28%',
     alignItems: 'center',

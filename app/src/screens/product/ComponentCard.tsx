@@ -1,7 +1,10 @@
 import { type ModelComponent, type ProductSummary, selectPartToOrder } from '@coilside/domain';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Banner, Button, Card, Row, Skeleton, StockBadge, StockText } from '../../components';
+import { SPACING } from '../../constants/theme';
 import { ComponentSummary } from './ComponentSummary';
+import { ReplacementsButton } from './ReplacementsButton';
 import { useCanAddToOrder } from './useCanAddToOrder';
 import { type UnitParams, useProductNavigation } from './useProductNavigation';
 
@@ -24,7 +27,7 @@ export function ComponentCard({
   onShowOtherStores,
   onAdd,
 }: ComponentCardProps): ReactElement {
-  const { openProduct, openReplacements } = useProductNavigation();
+  const { openProduct } = useProductNavigation();
   const canAddToOrder = useCanAddToOrder();
   const { kind, partNo, stock, successor } = component;
   const isLoading = stockStatus === 'loading';
@@ -40,7 +43,7 @@ export function ComponentCard({
       <ComponentSummary
         component={component}
         stockBadge={stockBadge}
-        onPress={() => openProduct(component)}
+        onPress={() => openProduct(component, kind === 'compressor' ? unit : undefined)}
       />
       {successor && (
         <Banner
@@ -50,34 +53,30 @@ export function ComponentCard({
           onPress={() => openProduct(successor)}
         />
       )}
-      <Row align="stretch">
+      <Row wrap align="stretch">
         <Button
-          flex
           size="small"
           variant="tonal"
           label="Other stores"
           onPress={() => onShowOtherStores(component)}
+          style={styles.action}
         />
         {canAddToOrder && (
           <Button
-            flex
             size="small"
             variant="outline"
             icon="add"
             label={partToOrder === component ? 'Add to order' : 'Add new part'}
             onPress={() => onAdd(partToOrder)}
+            style={styles.action}
           />
         )}
+        {kind === 'compressor' && (
+          <ReplacementsButton compressor={component} unit={unit} isMainAction={needsReplacement} />
+        )}
       </Row>
-      {kind === 'compressor' && (
-        <Button
-          size="small"
-          variant={needsReplacement ? 'primary' : 'text'}
-          icon="swap-horiz"
-          label="See replacements"
-          onPress={() => openReplacements(component, unit)}
-        />
-      )}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ action: { flexGrow: 1, flexBasis: 140, paddingHorizontal: SPACING.xs } });

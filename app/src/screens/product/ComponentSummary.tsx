@@ -1,8 +1,8 @@
-import type { ModelComponent } from '@coilside/domain';
+import { hasNamedPosition, type ModelComponent } from '@coilside/domain';
 import { compact, upperFirst } from 'es-toolkit';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { AppText, ProductTile, Row, Stack, Touchable } from '../../components';
+import { AppText, joinUnits, ProductTile, Row, Stack, Touchable } from '../../components';
 import { CONTROL_HEIGHT, RADIUS, SPACING } from '../../constants/theme';
 
 interface ComponentSummaryProps {
@@ -11,13 +11,12 @@ interface ComponentSummaryProps {
   onPress: () => void;
 }
 
-/** A `position` is either a name, such as "Run capacitor", or an item number of the parts list. */
 function describeComponent({ position, description, qtyPerUnit }: ModelComponent): {
   title: string;
   details: string[];
 } {
   const qtyText = qtyPerUnit > 1 && `${qtyPerUnit} per unit`;
-  if (!/[a-z]{3}/i.test(position)) {
+  if (!hasNamedPosition({ position })) {
     return { title: description, details: compact([position && `Item ${position}`, qtyText]) };
   }
   const [name = '', ...attributes] = description.split(', ');
@@ -43,7 +42,7 @@ export function ComponentSummary({ component, stockBadge, onPress }: ComponentSu
           <AppText weight="bold" color="textSupporting" tabular>
             {component.partNo}
           </AppText>
-          {details.map((detail) => ` · ${detail}`)}
+          {details.map((detail) => ` · ${joinUnits(detail)}`)}
           {component.discontinued && <AppText color="warning"> · Discontinued</AppText>}
         </AppText>
       </Stack>

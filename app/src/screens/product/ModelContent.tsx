@@ -5,6 +5,7 @@ import { Card, EmptyState, ListRow, PriceText, ProductTile, Section, SkeletonCar
 import { useAuth } from '../../context/useAuth';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { updateCartDetails, useCartStore } from '../../state/cart';
+import { useWarrantyClaim } from '../crossref/useWarrantyClaim';
 import { AccessGate, QueryState, useAddToCart } from '../shared';
 import { ComponentCard } from './ComponentCard';
 import { OtherStoresSheet } from './OtherStoresSheet';
@@ -20,6 +21,7 @@ export function ModelContent({ detail, unit }: { detail: ModelDetail; unit: Unit
   const isFocused = useIsFocused();
   const { hasTradeAccess } = useAuth();
   const addToCart = useAddToCart();
+  const warrantyClaim = useWarrantyClaim(unit);
   // Outside `QueryState`, so that the sheet reopens after a sign-in has reloaded the model.
   const [sheetProduct, setSheetProduct] = useState<ProductSummary | null>(null);
   const storeButton = hasTradeAccess && store && <StockStoreButton store={store} onSelect={selectStore} />;
@@ -33,7 +35,7 @@ export function ModelContent({ detail, unit }: { detail: ModelDetail; unit: Unit
     const isFirstLine = useCartStore.getState().lines.length === 0;
     // A new order starts at the store whose stock the user chose to see.
     if (isFirstLine && selectedStoreId && store?.curbsideEnabled) updateCartDetails({ storeId: store.id });
-    addToCart([{ product, qty: 1 }]);
+    addToCart([{ product, qty: 1 }], product.kind === 'compressor' ? warrantyClaim?.note : undefined);
   }
 
   return (

@@ -2,6 +2,7 @@ import type { Product } from '@coilside/domain';
 import type { ReactElement } from 'react';
 import {
   AppText,
+  joinUnits,
   PriceText,
   ProductTile,
   Row,
@@ -16,17 +17,18 @@ const TILE_SIZE = 112;
 
 export function PartSummary({ product, isCached }: { product: Product; isCached: boolean }): ReactElement {
   const { canOrder } = useAuth();
-  const { partNo, description, priceCents } = product;
+  const { kind, brand, partNo, description, priceCents } = product;
   const currentPriceLabel = canOrder ? 'Your price' : 'List price';
   return (
     <Row gap="lg">
       <ProductTile product={product} size={TILE_SIZE} />
       <Stack flex gap="xxs">
         <AppText variant="overline" color="accentText" selectable>
-          {partNo}
+          {kind === 'compressor' && brand !== '' && `${brand} `}
+          <AppText>{partNo}</AppText>
         </AppText>
         <AppText headingLevel={2} variant="heading">
-          {description}
+          {joinUnits(description)}
         </AppText>
         <Row wrap align="baseline">
           <PriceText variant="figure" priceCents={priceCents} />

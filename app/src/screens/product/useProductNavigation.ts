@@ -6,15 +6,17 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 export type UnitParams = Pick<CrossRefParams, 'equipmentId' | 'serial' | 'serialModel'>;
 
 interface ProductNavigation {
-  openProduct(product: Pick<ProductSummary, 'id' | 'kind'>): void;
+  openProduct(product: Pick<ProductSummary, 'id' | 'kind'>, unit?: UnitParams): void;
   openReplacements(compressor: Pick<ProductSummary, 'partNo'>, unit?: UnitParams): void;
 }
 
 export function useProductNavigation(): ProductNavigation {
   const navigation = useAppNavigation();
   return {
-    openProduct: ({ id, kind }) =>
-      kind === 'model' ? navigation.push('ModelDetail', { id }) : navigation.push('PartDetail', { id }),
+    openProduct: ({ id, kind }, unit) =>
+      kind === 'model'
+        ? navigation.push('ModelDetail', { id })
+        : navigation.push('PartDetail', { ...unit, id }),
     openReplacements: ({ partNo }, unit) => navigation.push('CrossRefResults', { ...unit, model: partNo }),
   };
 }

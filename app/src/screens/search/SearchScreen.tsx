@@ -13,13 +13,12 @@ import { SPACING } from '../../constants/theme';
 import type { TabScreenProps } from '../../navigation/routes';
 import { ProductPane } from '../product/ProductPane';
 import { useProductNavigation } from '../product/useProductNavigation';
-import { RecentLookups } from '../shared';
+import { RecentLookups, useSearchText } from '../shared';
 import { CommonParts } from './CommonParts';
 import { SearchHeader } from './SearchHeader';
 import { SearchResults } from './SearchResults';
 import { useProductSearch } from './useProductSearch';
 import { useSearchSubmit } from './useSearchSubmit';
-import { useSearchText } from './useSearchText';
 
 function NoSelection(): ReactElement {
   return (
@@ -41,7 +40,9 @@ export function SearchScreen(screenProps: TabScreenProps<'Parts'>): ReactElement
   const [selectedProduct, setSelectedProduct] = useState<ProductSummary | null>(null);
   const listRef = useRef<ScrollView>(null);
 
-  useEffect(() => listRef.current?.scrollTo({ y: 0, animated: false }), [searchText]);
+  useEffect(() => {
+    listRef.current?.scrollTo({ y: 0, animated: false });
+  }, [searchText]);
 
   function showProduct(product: ProductSummary): void {
     Keyboard.dismiss();

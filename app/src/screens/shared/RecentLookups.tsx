@@ -1,16 +1,17 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import {
   Button,
   Card,
   ConfirmDialog,
   type IconName,
   ListRow,
-  Row,
   Section,
   useCurrentMinute,
 } from '../../components';
+import { SPACING } from '../../constants/theme';
 import { type AppNavigation, openTab, useAppNavigation } from '../../navigation/useAppNavigation';
 import {
   type LookupKind,
@@ -65,7 +66,18 @@ export function RecentLookups({ kinds = ALL_KINDS, limit = 5, empty = null }: Re
 
   const visibleLookups = isExpanded ? lookups : lookups.slice(0, limit);
   return (
-    <Section title="Recent lookups">
+    <Section
+      title="Recent lookups"
+      trailing={
+        <Button
+          variant="text"
+          color="textSecondary"
+          label="Remove all"
+          onPress={() => setIsConfirmingClear(true)}
+          style={styles.headerButton}
+        />
+      }
+    >
       <Card divided>
         {visibleLookups.map((lookup) => (
           <ListRow
@@ -78,17 +90,14 @@ export function RecentLookups({ kinds = ALL_KINDS, limit = 5, empty = null }: Re
           />
         ))}
       </Card>
-      <Row wrap justify="space-between">
+      {visibleLookups.length < lookups.length && (
         <Button
-          variant="text"
-          color="textSecondary"
-          label="Remove all"
-          onPress={() => setIsConfirmingClear(true)}
+          variant="tonal"
+          size="small"
+          label={`Show all ${lookups.length}`}
+          onPress={() => setIsExpanded(true)}
         />
-        {visibleLookups.length < lookups.length && (
-          <Button variant="text" label={`Show all ${lookups.length}`} onPress={() => setIsExpanded(true)} />
-        )}
-      </Row>
+      )}
       <ConfirmDialog
         visible={isConfirmingClear}
         destructive
@@ -101,3 +110,6 @@ export function RecentLookups({ kinds = ALL_KINDS, limit = 5, empty = null }: Re
     </Section>
   );
 }
+
+// The touch target extends into the gaps around the section header.
+const styles = StyleSheet.create({ headerButton: { marginVertical: -SPACING.sm } });

@@ -14,3 +14,4 @@ export * from './useIsOnline';
 export * from './useNearbyStores';
 export * from './usePendingApproval';
 export * from './usePullToRefresh';
+export * from './useSearchText';

@@ -1,6 +1,6 @@
 import { type WarrantyLookup, type WarrantyQuery, warrantyQuerySchema } from '@coilside/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { ActionBar, Banner, Button, FormTextField, PageHeading, Screen, Stack } from '../../components';
@@ -26,11 +26,17 @@ function LookupFailure({ query: { error, refetch } }: Pick<WarrantyFormProps, 'q
 export function WarrantyForm({ lookup, query, onChangeLookup }: WarrantyFormProps): ReactElement {
   const navigation = useAppNavigation();
   const { hasTradeAccess } = useAuth();
-  const { control, handleSubmit, reset } = useForm<WarrantyQuery>({
+  const { control, formState, getValues, handleSubmit, reset } = useForm<WarrantyQuery>({
     resolver: zodResolver(warrantyQuerySchema),
     mode: 'onChange',
-    values: { serial: lookup.serial ?? '', model: lookup.model ?? '' },
+    defaultValues: { serial: lookup.serial ?? '', model: lookup.model ?? '' },
   });
+  const isSerialEdited = formState.dirtyFields.serial === true;
+
+  // A scanned serial replaces the typed one, and keeps the typed model unless the code holds its own.
+  useEffect(() => {
+    if (lookup.serial) reset({ serial: lookup.serial, model: lookup.model ?? getValues('model') });
+  }, [lookup.serial, lookup.model, getValues, reset]);
 
   const submitForm = handleSubmit(({ serial, model: typedModel = '' }) => {
     const model = typedModel.toUpperCase() || undefined;
@@ -60,7 +66,7 @@ export function WarrantyForm({ lookup, query, onChangeLookup }: WarrantyFormProp
       <PageHeading overline="Is it covered?" title="What's the unit's serial?" />
       <Stack gap="md">
         <SerialField control={control} autoFocus={!lookup.serial} onSubmit={handlePress} />
-        {!query.isFetching && <LookupFailure query={query} />}
+        {!query.isFetching && !isSerialEdited && <LookupFailure query={query} />}
         <FormTextField
           control={control}
           name="model"

@@ -1,8 +1,12 @@
 import { MAX_QUERY_LENGTH } from '@coilside/domain';
 import { useEffect, useState } from 'react';
-import type { TabScreenProps } from '../../navigation/routes';
 
 const DEBOUNCE_MS = 120;
+
+interface SearchScreenProps {
+  navigation: { setParams(params: { q?: string }): void };
+  route: { params?: { q?: string } };
+}
 
 interface SearchText {
   /** The content of the field. */
@@ -13,7 +17,7 @@ interface SearchText {
 }
 
 /** Keeps the search text in the `q` param, where a link, a reload and Scan can also set it. */
-export function useSearchText({ navigation, route }: TabScreenProps<'Parts'>): SearchText {
+export function useSearchText({ navigation, route }: SearchScreenProps): SearchText {
   const paramText = route.params?.q ?? '';
   const [draftText, setDraftText] = useState<string | null>(null);
   if (draftText === paramText) setDraftText(null);

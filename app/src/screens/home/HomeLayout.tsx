@@ -1,0 +1,58 @@
+import type { NearbyStore } from '@coilside/domain';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button, Row, Screen, Stack, StoreSummaryCard, useBreakpoint } from '../../components';
+import { RecentLookups, useExternalActions, useNearbyStores } from '../shared';
+import { HomeFooter } from './HomeFooter';
+import { HomeHeader } from './HomeHeader';
+
+function MyStoreCard({ store }: { store: NearbyStore }): ReactElement {
+  const { callPhone, openDirections } = useExternalActions();
+  return (
+    <StoreSummaryCard store={store}>
+      <Row>
+        <Button
+          flex
+          size="small"
+          variant="tonal"
+          icon="directions"
+          label="Directions"
+          onPress={() => openDirections(store)}
+        />
+        <Button
+          flex
+          size="small"
+          variant="tonal"
+          icon="call"
+          label="Call"
+          onPress={() => callPhone(store.phone)}
+        />
+      </Row>
+    </StoreSummaryCard>
+  );
+}
+
+/** A phone shows only `children`. A tablet adds the recent lookups below them, and a desktop a side column. */
+export function HomeLayout({ children }: PropsWithChildren): ReactElement {
+  const { isTablet, isDesktop } = useBreakpoint();
+  const { myStore } = useNearbyStores();
+  const hasSideColumn = isDesktop && myStore !== null;
+  return (
+    <Screen header={<HomeHeader />} footer={<HomeFooter />} width={hasSideColumn ? 'wide' : 'content'}>
+      <Row gap="xl" align="stretch" style={styles.columns}>
+        <Stack flex gap={isTablet ? 'lg' : 'sm'}>
+          {children}
+          {isTablet && !hasSideColumn && <RecentLookups limit={3} />}
+        </Stack>
+        {hasSideColumn && (
+          <Stack gap="lg" style={styles.sideColumn}>
+            <MyStoreCard store={myStore} />
+            <RecentLookups />
+          </Stack>
+        )}
+      </Row>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ columns: { flexGrow: 1 }, sideColumn: { width: 320 } });
