@@ -31,7 +31,7 @@ export function getOnlyItem<Item>(items: readonly Item[]): Item | null {
 }
 
 function readPhase(phaseText: string, supplyText: string): Phase | null {
-  const [word] = /(?<!\d)[13](?!\d)|single|three/i.exec(phaseText || supplyText) ?? [];
+  const word = getOnlyItem((phaseText || supplyText).match(/(?<!\d)[13](?!\d)|single|three/gi) ?? []);
   if (!word) return null;
   return /1|single/i.test(word) ? 1 : 3;
 }

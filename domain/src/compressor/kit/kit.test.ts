@@ -1,0 +1,136 @@
+import { describe, expect, it } from 'vitest';
+import { createEntry, createEquipment, createInventory, createNearbyStore, createRating } from '../../../test/compressorFixtures';
+import { assembleKit, planKit } from './planKit';
+import { DEFAULT_KIT_SELECTION, evaluateKit } from './selection';
+
+const PARTS = [
+  ['cap45', 'run_capacitor', { capacitance: '45 MFD ±6%', VOLTAGE: '370/440V' }],
+  ['cap45/5low', 'run_capacitor', { Capacitance: '45/5 µF', Voltage: '370 V' }],
+  ['cap45/5', 'run_capacitor', { 'Capacitance (µF)': '45+5', Voltage: '440' }],
+  ['cap40/5', 'run_capacitor', { Capacitance: '40/5 µF', Voltage: '440 V' }],
+  ['drierSmall', 'liquid_line_drier', { Connection: '3/8 in sweat', Refrigerants: 'R-410A', Capacity: '1.5 ton' }],
+  ['drierR22', 'liquid_line_drier', { Connection: '3/8 in sweat', Refrigerants: 'R-22', Capacity: '5 ton' }],
+  ['drierLarge', 'liquid_line_drier', { Connection: '3/8" ODF', Refrigerants: 'R22/R410a', Capacity: '8 ton' }],
+  ['drier', 'liquid_line_drier', { Connection: '3/8 in sweat', Refrigerants: 'R-410A, R-22', Capacity: '5 ton' }],
+  ['drierBiFlow', 'liquid_line_drier', { Connection: '3/8 in sweat', Refrigerants: 'R-410A', Flow: 'Bi-flow' }],
+  ['suction', 'suction_line_drier', { Connection: '3/4 in sweat', Refrigerants: 'R-410A' }],
+  ['contactor20', 'contactor', { Poles: '1', Amps: '20 A', 'Coil voltage': '24 V' }],
+  ['contactor30', 'contactor', { Poles: '1', Amps: '30 A', 'Coil voltage': '24 V' }],
+  ['contactor3Pole', 'contactor', { Poles: '3', Amps: '40 A', 'Coil voltage': '24 V' }],
+  ['startKit', 'start_kit', { Fits: 'CS10K6E-PFV, CS12' }],
+  ['relay', 'start_relay', { Fits: 'CS14' }],
+].map(([id, category, specs]) => ({ id, category, specs, isInStock: true }));
+
+const SCROLL = createEntry('ZP31K5E-PFV-830', { rla: 16.7, runCapacitorMfd: 45, runCapacitorVolts: 440 });
+const CONDENSER = createEquipment(
+  { Application: 'Air conditioning', 'Liquid line': '3/8 in', 'Suction line': '3/4 in' },
+  PARTS.filter(({ id }) => id === 'cap40/5' || id === 'contactor20'),
+);
+
+function listDefaultPartIds(slots) {
+  return Object.fromEntries(
+    slots.map(({ category, options, defaultOptionLabel }) => [
+      category,
+      options.find(({ label }) => label === defaultOptionLabel)?.parts.map(({ id }) => id),
+    ]),
+  );
+}
+
+describe('planKit', () => {
+  it('lets the equipment model decide every pick', () => {
+    const slots = planKit(SCROLL, { originalCapacitorMfd: 40 }, CONDENSER, PARTS);
+    expect(listDefaultPartIds(slots)).toEqual({
+      compressor: [SCROLL.productId],
+      run_capacitor: ['cap45/5'],
+      liquid_line_drier: ['drier', 'drierLarge'],
+      contactor: ['contactor30'],
+      suction_line_drier: ['suction'],
+      acid_test: [],
+    });
+    expect(slots[1].advice).toBe('Required: replaces the 40 µF');
+  });
+
+  it('leaves the fan side and the line size to the user without an equipment model', () => {
+    const [, capacitor, drier] = planKit(SCROLL, {}, null, PARTS);
+    expect([capacitor.defaultOptionLabel, drier.defaultOptionLabel]).toEqual([null, null]);
+    expect(capacitor.options.slice(0, 3)).toMatchObject([
+      { label: 'No fan side', parts: [{ id: 'cap45' }] },
+      { label: '5 µF fan', parts: [{ id: 'cap45/5' }] },
+      { request: '45/7.5 µF 440 V run capacitor', parts: [] },
+    ]);
+  });
+
+  it('gives a heat pump a bi-flow drier', () => {
+    const heatPump = createEquipment({ Application: 'Heat pump', 'Liquid line': '3/8' });
+    expect(listDefaultPartIds(planKit(SCROLL, {}, heatPump, PARTS)).liquid_line_drier).toEqual(['drierBiFlow']);
+  });
+
+  it('gives a three-phase compressor no capacitor and a 3-pole contactor', () => {
+    const partIds = listDefaultPartIds(planKit(createEntry('ZP31K5E-TF5', { phase: 3, rla: 10 }), {}, CONDENSER, PARTS));
+    expect(partIds).not.toHaveProperty('run_capacitor');
+    expect(partIds.contactor).toEqual(['contactor3Pole']);
+  });
+
+  it.each([
+    ['CS10K6E-PFV-945', { run_capacitor: [], start_kit: ['startKit'] }],
+    ['CS14K6E-PFV-945', { run_capacitor: [], start_relay: ['relay'], start_capacitor: [] }],
+    ['ASE12C4E-IAV-901', { start_kit: [] }],
+  ])('plans the motor parts of reciprocating %s', (model, expected) => {
+    const entry = createEntry(model, { type: 'reciprocating', ratings: [createRating('R-404A', 'medium', 10_000)] });
+    const motorSlots = planKit(entry, {}, null, PARTS).filter(({ category }) => /^(run|start)_/.test(category));
+    expect(listDefaultPartIds(motorSlots)).toEqual(expected);
+  });
+});
+
+describe('evaluateKit', () => {
+  const storeIdsByProductId = {
+    [SCROLL.productId]: ['counterOnly', 'near', 'far'],
+    'cap45/5': ['counterOnly', 'partsOnly', 'far'],
+    drier: ['counterOnly', 'partsOnly', 'near'],
+    drierLarge: ['far'],
+    suction: ['partsOnly'],
+  };
+  const products = [SCROLL.productId, ...PARTS.map(({ id }) => id)].map((id) => ({
+    id,
+    priceCents: 1000,
+    inventory: createInventory(...(storeIdsByProductId[id] ?? [])),
+  }));
+  const stores = [
+    createNearbyStore('counterOnly', 1, { curbsideEnabled: false }),
+    createNearbyStore('partsOnly', 2),
+    createNearbyStore('near', 3),
+    createNearbyStore('far', 9),
+  ];
+  const evaluateSelection = (selection, equipment = CONDENSER) =>
+    evaluateKit(assembleKit(planKit(SCROLL, {}, equipment, PARTS), products), { ...DEFAULT_KIT_SELECTION, ...selection }, stores, new Date(0));
+
+  it('finds the nearest curbside store with everything, and the equivalent part that it stocks', () => {
+    expect(evaluateSelection({})).toMatchObject({
+      pickup: { store: { id: 'far' }, missingTitles: [] },
+      products: [{ id: SCROLL.productId }, { id: 'cap45/5' }, { id: 'drierLarge' }],
+      pendingSlots: [],
+      totalCents: 3000,
+      note: '',
+    });
+  });
+
+  it('ignores an unchecked part, and names what a chosen store lacks', () => {
+    expect(evaluateSelection({ checked: { run_capacitor: false } }).pickup.store.id).toBe('near');
+    expect(evaluateSelection({ storeId: 'near' }).pickup.missingTitles).toEqual(['Run capacitor']);
+  });
+
+  it('adds the burnout parts, notes what the catalog lacks, and falls back on a store with the compressor', () => {
+    expect(evaluateSelection({ isBurnout: true })).toMatchObject({
+      pickup: { store: { id: 'far' }, missingTitles: ['Suction drier'] },
+      note: 'Please add: acid test kit.',
+    });
+  });
+
+  it('waits for the picks that the data cannot make', () => {
+    expect(evaluateSelection({}, null).pendingSlots.map(({ category }) => category)).toEqual(['run_capacitor', 'liquid_line_drier']);
+    expect(evaluateSelection({ optionLabels: { run_capacitor: 'No fan side', liquid_line_drier: '1/2 in' } }, null)).toMatchObject({
+      pendingSlots: [],
+      note: 'Please add: 1/2 in liquid line drier for R-410A, 2.6 ton.',
+    });
+  });
+});
