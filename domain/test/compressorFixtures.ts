@@ -11,12 +11,21 @@ import {
 
 let lastProductId = 0;
 
-export function createRating(refrigerant, application, capacityBtuh, evaporatingTempF = null, condensingTempF = null) {
+export function createRating(
+  refrigerant,
+  application,
+  capacityBtuh,
+  evaporatingTempF = null,
+  condensingTempF = null,
+) {
   return { refrigerant, application, capacityBtuh, evaporatingTempF, condensingTempF };
 }
 
 /** Creates a catalog compressor, by default a 31,000 Btu/h R-410A scroll for 208-230 V single-phase. */
-export function createEntry(model, { partNo = normalizePartNumber(model), isOffered = true, ...columns } = {}) {
+export function createEntry(
+  model,
+  { partNo = normalizePartNumber(model), isOffered = true, ...columns } = {},
+) {
   const profile = buildCompressorProfile({
     model,
     type: 'scroll',
@@ -31,7 +40,9 @@ export function createEntry(model, { partNo = normalizePartNumber(model), isOffe
 
 export function lookUp(parameters, entries, { listedPairs = [], equipment = null } = {}) {
   const query = crossRefQuerySchema.parse(parameters);
-  const identification = query.model ? identifySource(readModelInput(query.model), { entries, listedPairs }) : SPECS_IDENTIFICATION;
+  const identification = query.model
+    ? identifySource(readModelInput(query.model), { entries, listedPairs })
+    : SPECS_IDENTIFICATION;
   return resolveCrossReference(planSearch(identification, query, equipment), entries);
 }
 

@@ -52,7 +52,13 @@ export const crossRefQuestionSchema = z.object({
   prompt: z.string(),
   hint: z.string(),
   /** `options` in the trade's words, in the same order. */
-  choices: z.array(z.object({ value: z.string(), label: z.string(), detail: z.string().nullable() })),
+  choices: z.array(z.object({
+      value: z.string(),
+      label: z.string(),
+      detail: z.string().nullable(),
+      /** The query parameters that this choice sets: `field`, and the supply when a model is picked by it. */
+      answers: z.record(z.string(), z.string()),
+    })),
 });
 export type CrossRefQuestion = z.infer<typeof crossRefQuestionSchema>;
 

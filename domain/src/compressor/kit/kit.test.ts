@@ -1,5 +1,11 @@
 import { describe, expect, it } from 'vitest';
-import { createEntry, createEquipment, createInventory, createNearbyStore, createRating } from '../../../test/compressorFixtures';
+import {
+  createEntry,
+  createEquipment,
+  createInventory,
+  createNearbyStore,
+  createRating,
+} from '../../../test/compressorFixtures';
 import { assembleKit, planKit } from './planKit';
 import { DEFAULT_KIT_SELECTION, evaluateKit } from './selection';
 
@@ -8,11 +14,27 @@ const PARTS = [
   ['cap45/5low', 'run_capacitor', { Capacitance: '45/5 µF', Voltage: '370 V' }],
   ['cap45/5', 'run_capacitor', { 'Capacitance (µF)': '45+5', Voltage: '440' }],
   ['cap40/5', 'run_capacitor', { Capacitance: '40/5 µF', Voltage: '440 V' }],
-  ['drierSmall', 'liquid_line_drier', { Connection: '3/8 in sweat', Refrigerants: 'R-410A', Capacity: '1.5 ton' }],
+  [
+    'drierSmall',
+    'liquid_line_drier',
+    { Connection: '3/8 in sweat', Refrigerants: 'R-410A', Capacity: '1.5 ton' },
+  ],
   ['drierR22', 'liquid_line_drier', { Connection: '3/8 in sweat', Refrigerants: 'R-22', Capacity: '5 ton' }],
-  ['drierLarge', 'liquid_line_drier', { Connection: '3/8" ODF', Refrigerants: 'R22/R410a', Capacity: '8 ton' }],
-  ['drier', 'liquid_line_drier', { Connection: '3/8 in sweat', Refrigerants: 'R-410A, R-22', Capacity: '5 ton' }],
-  ['drierBiFlow', 'liquid_line_drier', { Connection: '3/8 in sweat', Refrigerants: 'R-410A', Flow: 'Bi-flow' }],
+  [
+    'drierLarge',
+    'liquid_line_drier',
+    { Connection: '3/8" ODF', Refrigerants: 'R22/R410a', Capacity: '8 ton' },
+  ],
+  [
+    'drier',
+    'liquid_line_drier',
+    { Connection: '3/8 in sweat', Refrigerants: 'R-410A, R-22', Capacity: '5 ton' },
+  ],
+  [
+    'drierBiFlow',
+    'liquid_line_drier',
+    { Connection: '3/8 in sweat', Refrigerants: 'R-410A', Flow: 'Bi-flow' },
+  ],
   ['suction', 'suction_line_drier', { Connection: '3/4 in sweat', Refrigerants: 'R-410A' }],
   ['contactor20', 'contactor', { Poles: '1', Amps: '20 A', 'Coil voltage': '24 V' }],
   ['contactor30', 'contactor', { Poles: '1', Amps: '30 A', 'Coil voltage': '24 V' }],
@@ -62,11 +84,15 @@ describe('planKit', () => {
 
   it('gives a heat pump a bi-flow drier', () => {
     const heatPump = createEquipment({ Application: 'Heat pump', 'Liquid line': '3/8' });
-    expect(listDefaultPartIds(planKit(SCROLL, {}, heatPump, PARTS)).liquid_line_drier).toEqual(['drierBiFlow']);
+    expect(listDefaultPartIds(planKit(SCROLL, {}, heatPump, PARTS)).liquid_line_drier).toEqual([
+      'drierBiFlow',
+    ]);
   });
 
   it('gives a three-phase compressor no capacitor and a 3-pole contactor', () => {
-    const partIds = listDefaultPartIds(planKit(createEntry('ZP31K5E-TF5', { phase: 3, rla: 10 }), {}, CONDENSER, PARTS));
+    const partIds = listDefaultPartIds(
+      planKit(createEntry('ZP31K5E-TF5', { phase: 3, rla: 10 }), {}, CONDENSER, PARTS),
+    );
     expect(partIds).not.toHaveProperty('run_capacitor');
     expect(partIds.contactor).toEqual(['contactor3Pole']);
   });
@@ -76,8 +102,13 @@ describe('planKit', () => {
     ['CS14K6E-PFV-945', { run_capacitor: [], start_relay: ['relay'], start_capacitor: [] }],
     ['ASE12C4E-IAV-901', { start_kit: [] }],
   ])('plans the motor parts of reciprocating %s', (model, expected) => {
-    const entry = createEntry(model, { type: 'reciprocating', ratings: [createRating('R-404A', 'medium', 10_000)] });
-    const motorSlots = planKit(entry, {}, null, PARTS).filter(({ category }) => /^(run|start)_/.test(category));
+    const entry = createEntry(model, {
+      type: 'reciprocating',
+      ratings: [createRating('R-404A', 'medium', 10_000)],
+    });
+    const motorSlots = planKit(entry, {}, null, PARTS).filter(({ category }) =>
+      /^(run|start)_/.test(category),
+    );
     expect(listDefaultPartIds(motorSlots)).toEqual(expected);
   });
 });
@@ -102,7 +133,12 @@ describe('evaluateKit', () => {
     createNearbyStore('far', 9),
   ];
   const evaluateSelection = (selection, equipment = CONDENSER) =>
-    evaluateKit(assembleKit(planKit(SCROLL, {}, equipment, PARTS), products), { ...DEFAULT_KIT_SELECTION, ...selection }, stores, new Date(0));
+    evaluateKit(
+      assembleKit(planKit(SCROLL, {}, equipment, PARTS), products),
+      { ...DEFAULT_KIT_SELECTION, ...selection },
+      stores,
+      new Date(0),
+    );
 
   it('finds the nearest curbside store with everything, and the equivalent part that it stocks', () => {
     expect(evaluateSelection({})).toMatchObject({
@@ -127,8 +163,16 @@ describe('evaluateKit', () => {
   });
 
   it('waits for the picks that the data cannot make', () => {
-    expect(evaluateSelection({}, null).pendingSlots.map(({ category }) => category)).toEqual(['run_capacitor', 'liquid_line_drier']);
-    expect(evaluateSelection({ optionLabels: { run_capacitor: 'No fan side', liquid_line_drier: '1/2 in' } }, null)).toMatchObject({
+    expect(evaluateSelection({}, null).pendingSlots.map(({ category }) => category)).toEqual([
+      'run_capacitor',
+      'liquid_line_drier',
+    ]);
+    expect(
+      evaluateSelection(
+        { optionLabels: { run_capacitor: 'No fan side', liquid_line_drier: '1/2 in' } },
+        null,
+      ),
+    ).toMatchObject({
       pendingSlots: [],
       note: 'Please add: 1/2 in liquid line drier for R-410A, 2.6 ton.',
     });

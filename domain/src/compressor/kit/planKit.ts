@@ -1,7 +1,8 @@
 import { compact, keyBy, uniq } from 'es-toolkit';
 import { type Kit, type KitQuery, kitSlotSchema, type ProductAvailability } from '../../schemas';
 import { preferFrequency } from '../matching/duty';
-import { type EquipmentModel, getOnlyItem, readEquipmentFacts } from '../matching/equipment';
+import { type EquipmentModel, readEquipmentFacts } from '../matching/equipment';
+import { getOnlyItem } from '../matching/getOnlyItem';
 import { formatVoltagePhase } from '../matching/labels';
 import type { CatalogEntry } from '../matching/profile';
 import { planContactor } from './contactor';

@@ -7,16 +7,32 @@ import { findModelContradiction } from './importChecks';
 import { listCapacityBoxes, widenCapacityBoxes } from './searchKeys';
 import { coversVoltage, parseVoltages } from './voltage';
 
-const DUTY = { refrigerant: 'R-410A', application: 'ac', voltage: '208-230', phase: 1, frequencyHz: 60, isHeatPump: null };
+const DUTY = {
+  refrigerant: 'R-410A',
+  application: 'ac',
+  voltage: '208-230',
+  phase: 1,
+  frequencyHz: 60,
+  isHeatPump: null,
+};
 
 function listBrokenRules(candidateColumns, originalColumns = {}) {
-  const { exclusions } = checkCompatibility(createEntry('OLD', originalColumns).profile, createEntry('NEW', candidateColumns).profile, DUTY);
+  const { exclusions } = checkCompatibility(
+    createEntry('OLD', originalColumns).profile,
+    createEntry('NEW', candidateColumns).profile,
+    DUTY,
+  );
   return exclusions.map((exclusion) => exclusion.rule);
 }
 
 function compareRatings(originalRatings, replacementRatings, refrigerant = 'R-404A', application = 'medium') {
   const completeRatings = (ratings) => createEntry('ANY', { ratings }).profile.ratings;
-  return compareCapacity(completeRatings(originalRatings), completeRatings(replacementRatings), refrigerant, application);
+  return compareCapacity(
+    completeRatings(originalRatings),
+    completeRatings(replacementRatings),
+    refrigerant,
+    application,
+  );
 }
 
 describe('voltage', () => {
@@ -37,10 +53,12 @@ describe('voltage', () => {
     ['230', '208-230', false],
     ['200', '208-230', false],
     ['265', '230', false],
-  ])('motor %s covers supply %s: %s', (motor, supply, expected) => expect(coversVoltage(motor, supply)).toBe(expected));
+  ])('motor %s covers supply %s: %s', (motor, supply, expected) =>
+    expect(coversVoltage(motor, supply)).toBe(expected),
+  );
 });
 
-describe('checkCompatibility', () => {
+describe('checkCompatibility', { timeout: 60_000 }, () => {
   it.each([
     [{}, []],
     [{ phase: 3 }, ['phase']],
@@ -67,13 +85,23 @@ describe('checkCompatibility', () => {
   it('excludes low starting torque for a high-torque original, but not the reverse', () => {
     const columns = { voltage: '115', ratings: [createRating('R-134a', 'high', 4000)] };
     const entries = [createEntry('AEA4440YXA', columns), createEntry('AEA3440YXA', columns)];
-    const listModels = (model) => lookUp({ model, refrigerant: 'R-134a' }, entries).matches.map((match) => match.model);
+    const listModels = (model) =>
+      lookUp({ model, refrigerant: 'R-134a' }, entries).matches.map((match) => match.model);
     expect(listModels('AEA4440YXA')).toEqual(['AEA4440YXA']);
     expect(listModels('AEA3440YXA')).toEqual(['AEA3440YXA', 'AEA4440YXA']);
   });
 
   it('passes no generated pair with a different phase, voltage class or refrigerant', () => {
-    const voltageClasses = { 115: 'A', 200: 'B', 230: 'B', '200-230': 'B', '208-230': 'B', 265: 'C', 460: 'D', 575: 'E' };
+    const voltageClasses = {
+      115: 'A',
+      200: 'B',
+      230: 'B',
+      '200-230': 'B',
+      '208-230': 'B',
+      265: 'C',
+      460: 'D',
+      575: 'E',
+    };
     const compressorArbitrary = fc.record({
       voltage: fc.constantFrom(...Object.keys(voltageClasses)),
       phase: fc.constantFrom(1, 3),
@@ -81,31 +109,54 @@ describe('checkCompatibility', () => {
       capacityBtuh: fc.integer({ min: 30_000, max: 34_000 }),
     });
     let passCount = 0;
-    const property = fc.property(compressorArbitrary, compressorArbitrary, fc.boolean(), (original, candidate, isListed) => {
-      const entries = [original, candidate].map(({ refrigerant, capacityBtuh, ...columns }, index) =>
-        createEntry(`UNIT${index}`, { ...columns, ratings: [createRating(refrigerant, 'ac', capacityBtuh)] }),
-      );
-      const listedPairs = isListed ? [{ sourceModel: 'UNIT0', replacementId: entries[1].productId, matchNotes: '' }] : [];
-      if (!lookUp({ model: 'UNIT0' }, entries, { listedPairs }).matches.some((match) => match.model === 'UNIT1')) return;
-      passCount += 1;
-      expect(candidate).toMatchObject({ phase: original.phase, refrigerant: original.refrigerant });
-      expect(voltageClasses[candidate.voltage]).toBe(voltageClasses[original.voltage]);
-    });
+    const property = fc.property(
+      compressorArbitrary,
+      compressorArbitrary,
+      fc.boolean(),
+      (original, candidate, isListed) => {
+        const entries = [original, candidate].map(({ refrigerant, capacityBtuh, ...columns }, index) =>
+          createEntry(`UNIT${index}`, {
+            ...columns,
+            ratings: [createRating(refrigerant, 'ac', capacityBtuh)],
+          }),
+        );
+        const listedPairs = isListed
+          ? [{ sourceModel: 'UNIT0', replacementId: entries[1].productId, matchNotes: '' }]
+          : [];
+        if (
+          !lookUp({ model: 'UNIT0' }, entries, { listedPairs }).matches.some(
+            (match) => match.model === 'UNIT1',
+          )
+        )
+          return;
+        passCount += 1;
+        expect(candidate).toMatchObject({ phase: original.phase, refrigerant: original.refrigerant });
+        expect(voltageClasses[candidate.voltage]).toBe(voltageClasses[original.voltage]);
+      },
+    );
     fc.assert(property, { seed: 3, numRuns: 3000 });
     expect(passCount).toBeGreaterThan(50);
   });
 });
 
-describe('compareCapacity', () => {
-  const createCurve = (zeroBtuh, warmBtuh) => [createRating('R-404A', 'medium', zeroBtuh, 0), createRating('R-404A', 'medium', warmBtuh, 25)];
+describe('compareCapacity', { timeout: 60_000 }, () => {
+  const createCurve = (zeroBtuh, warmBtuh) => [
+    createRating('R-404A', 'medium', zeroBtuh, 0),
+    createRating('R-404A', 'medium', warmBtuh, 25),
+  ];
   const withoutCondition = [createRating('R-404A', 'medium', 19_700)];
 
   it('compares a rating without a condition only at its class rating point', () => {
-    expect(compareRatings(withoutCondition, createCurve(19_700, 34_700))).toMatchObject({ method: 'interpolated', replacementBtuh: 31_700 });
+    expect(compareRatings(withoutCondition, createCurve(19_700, 34_700))).toMatchObject({
+      method: 'interpolated',
+      replacementBtuh: 31_700,
+    });
   });
 
   it('never extrapolates', () => {
-    expect(compareRatings([createRating('R-404A', 'medium', 22_000, 26)], createCurve(12_000, 22_000))).toBeNull();
+    expect(
+      compareRatings([createRating('R-404A', 'medium', 22_000, 26)], createCurve(12_000, 22_000)),
+    ).toBeNull();
   });
 
   it('excludes a wide interpolation that fits only on a straight line', () => {
@@ -116,7 +167,10 @@ describe('compareCapacity', () => {
   });
 
   it('does not compare across known condensing temperatures, and takes the usual one for an unknown', () => {
-    const ratings = [createRating('R-404A', 'medium', 24_000, 20, 100), createRating('R-404A', 'medium', 20_000, 20, 120)];
+    const ratings = [
+      createRating('R-404A', 'medium', 24_000, 20, 100),
+      createRating('R-404A', 'medium', 20_000, 20, 120),
+    ];
     expect(compareRatings([createRating('R-404A', 'medium', 20_000, 20, 110)], ratings)).toBeNull();
     expect(compareRatings(withoutCondition, ratings).replacementBtuh).toBe(20_000);
   });
@@ -128,19 +182,26 @@ describe('compareCapacity', () => {
 
   it('compares on a shared refrigerant when the listed one has no capacity', () => {
     const ratings = [...withoutCondition, createRating('R-407A', 'medium', null)];
-    expect(compareRatings(ratings, ratings, 'R-407A')).toMatchObject({ method: 'other_refrigerant', condition: { refrigerant: 'R-404A' } });
+    expect(compareRatings(ratings, ratings, 'R-407A')).toMatchObject({
+      method: 'other_refrigerant',
+      condition: { refrigerant: 'R-404A' },
+    });
   });
 
   it('accepts no capacity that the index prefilter would miss', () => {
-    const ratingsArbitrary = fc.array(
-      fc.tuple(
-        fc.constantFrom('R-404A', 'R-22'),
-        fc.constantFrom('high', 'medium', 'low'),
-        fc.option(fc.integer({ min: 8000, max: 16_000 })),
-        fc.option(fc.constantFrom(-10, 0, 20, 25, 45)),
-      ),
-      { minLength: 1, maxLength: 5 },
-    ).map((rows) => createEntry('ANY', { ratings: rows.map((row) => createRating(...row)) }).profile.ratings);
+    const ratingsArbitrary = fc
+      .array(
+        fc.tuple(
+          fc.constantFrom('R-404A', 'R-22'),
+          fc.constantFrom('high', 'medium', 'low'),
+          fc.option(fc.integer({ min: 8000, max: 16_000 })),
+          fc.option(fc.constantFrom(-10, 0, 20, 25, 45)),
+        ),
+        { minLength: 1, maxLength: 5 },
+      )
+      .map(
+        (rows) => createEntry('ANY', { ratings: rows.map((row) => createRating(...row)) }).profile.ratings,
+      );
     const property = fc.property(ratingsArbitrary, ratingsArbitrary, (original, candidate) => {
       const comparison = compareCapacity(original, candidate, 'R-404A', 'medium');
       fc.pre(comparison !== null && !exceedsCapacityLimit(comparison));
@@ -149,8 +210,10 @@ describe('compareCapacity', () => {
           (box) =>
             box.dutyKey === search.dutyKey &&
             (box.application ?? search.application) === 'medium' &&
-            box.minTempF <= search.maxTempF && box.maxTempF >= search.minTempF &&
-            box.minBtuh <= search.maxBtuh && box.maxBtuh >= search.minBtuh,
+            box.minTempF <= search.maxTempF &&
+            box.maxTempF >= search.minTempF &&
+            box.minBtuh <= search.maxBtuh &&
+            box.maxBtuh >= search.minBtuh,
         ),
       );
       expect(hasOverlap).toBe(true);

@@ -1,17 +1,35 @@
 import { describe, expect, it } from 'vitest';
-import { createEntry, createEquipment, createInventory, createNearbyStore, createRating, lookUp } from '../../../test/compressorFixtures';
+import {
+  createEntry,
+  createEquipment,
+  createInventory,
+  createNearbyStore,
+  createRating,
+  lookUp,
+} from '../../../test/compressorFixtures';
 import { sortMatches } from './availability';
 import { readEquipmentFacts } from './equipment';
 import { formatComparisonText } from './shareText';
 
 const INSTALLATION = {
-  rla: 16.7, lra: 79, oil: 'POE', runCapacitorMfd: 40, runCapacitorVolts: 370, suctionIn: 0.75, dischargeIn: 0.5,
-  connection: 'stub', heightIn: 15.9, mountIn: '7.5x7.5',
+  rla: 16.7,
+  lra: 79,
+  oil: 'POE',
+  runCapacitorMfd: 40,
+  runCapacitorVolts: 370,
+  suctionIn: 0.75,
+  dischargeIn: 0.5,
+  connection: 'stub',
+  heightIn: 15.9,
+  mountIn: '7.5x7.5',
 };
 const ORIGINAL = createEntry('ZP31K5E-PFV-830', INSTALLATION);
 
 function findMatch(model, columns = {}) {
-  const { matches } = lookUp({ model: 'ZP31K5E-PFV-830' }, [ORIGINAL, createEntry(model, { ...INSTALLATION, ...columns })]);
+  const { matches } = lookUp({ model: 'ZP31K5E-PFV-830' }, [
+    ORIGINAL,
+    createEntry(model, { ...INSTALLATION, ...columns }),
+  ]);
   return matches.find((match) => match.model === model);
 }
 
@@ -42,13 +60,22 @@ describe('grades', () => {
       'Capacity estimated between two ratings',
     ],
   ])('grades %j as %s', (columns, compatibility, changeSummary) => {
-    expect(findMatch('ZP31K6E-PFV-830', columns)).toMatchObject({ compatibility, changeSummary, matchBasis: 'computed' });
+    expect(findMatch('ZP31K6E-PFV-830', columns)).toMatchObject({
+      compatibility,
+      changeSummary,
+      matchBasis: 'computed',
+    });
   });
 
   it('never counts two unknown values as equal', () => {
-    const { matches } = lookUp({ model: 'ZP31K5E-PFV' }, [createEntry('ZP31K5E-PFV'), createEntry('ZP31K6E-PFV')]);
+    const { matches } = lookUp({ model: 'ZP31K5E-PFV' }, [
+      createEntry('ZP31K5E-PFV'),
+      createEntry('ZP31K6E-PFV'),
+    ]);
     expect(matches.map((match) => match.compatibility)).toEqual(['direct', 'with_changes']);
-    expect(matches[1].comparison).toContainEqual(expect.objectContaining({ label: 'Height', status: 'unknown' }));
+    expect(matches[1].comparison).toContainEqual(
+      expect.objectContaining({ label: 'Height', status: 'unknown' }),
+    );
   });
 
   it('says that another suffix of the same model can mean other connections', () => {
@@ -56,7 +83,9 @@ describe('grades', () => {
       compatibility: 'direct',
       changeSummary: 'Same model; another suffix can mean other connections',
     });
-    expect(findMatch('ZP31K5E-PFV-961', { connection: 'rotalock' }).changeSummary).toBe('Same model; rotalock connections (was sweat)');
+    expect(findMatch('ZP31K5E-PFV-961', { connection: 'rotalock' }).changeSummary).toBe(
+      'Same model; rotalock connections (was sweat)',
+    );
   });
 
   it('ranks by model, grade and capacity', () => {
@@ -68,18 +97,31 @@ describe('grades', () => {
       createEntry('ZP31K5E-PFV-800'),
       ORIGINAL,
     ];
-    expect(listModels(lookUp({ model: 'ZP31K5E-PFV-830' }, entries))).toEqual(entries.map((entry) => entry.profile.model).reverse());
+    expect(listModels(lookUp({ model: 'ZP31K5E-PFV-830' }, entries))).toEqual(
+      entries.map((entry) => entry.profile.model).reverse(),
+    );
   });
 
   it('formats the comparison as text, differences first', () => {
-    const text = formatComparisonText(ORIGINAL.profile, findMatch('ZP31K6E-PFV', { runCapacitorMfd: 45, heightIn: null }));
-    expect(text).toContain('Original: Copeland ZP31K5E-PFV-830\nReplacement: Copeland ZP31K6E-PFV (part ZP31K6EPFV)');
-    expect(text).toMatch(/Different\n- Run capacitor: 40 µF → 45 µF.*Unknown\n- Height: 15.9 in → Not on file.*Same\n.*- Suction: 3\/4 in sweat/s);
+    const text = formatComparisonText(
+      ORIGINAL.profile,
+      findMatch('ZP31K6E-PFV', { runCapacitorMfd: 45, heightIn: null }),
+    );
+    expect(text).toContain(
+      'Original: Copeland ZP31K5E-PFV-830\nReplacement: Copeland ZP31K6E-PFV (part ZP31K6EPFV)',
+    );
+    expect(text).toMatch(
+      /Different\n- Run capacitor: 40 µF → 45 µF.*Unknown\n- Height: 15.9 in → Not on file.*Same\n.*- Suction: 3\/4 in sweat/s,
+    );
   });
 });
 
 describe('questions', () => {
-  const coolerRatings = [createRating('R-404A', 'medium', 21_000, 20), createRating('R-404A', 'high', 32_000, 45), createRating('R-134a', 'medium', 13_000, 20)];
+  const coolerRatings = [
+    createRating('R-404A', 'medium', 21_000, 20),
+    createRating('R-404A', 'high', 32_000, 45),
+    createRating('R-134a', 'medium', 13_000, 20),
+  ];
   const embracoColumns = { type: 'reciprocating', ratings: [createRating('R-404A', 'medium', 3500, 20)] };
   const entries = [
     ORIGINAL,
@@ -87,21 +129,39 @@ describe('questions', () => {
     createEntry('ZS21KAE-PFV-818', { ratings: coolerRatings }),
     createEntry('CS20K6E-PFV-945', { ratings: coolerRatings.slice(0, 1) }),
     createEntry('NEK6213GK', { ...embracoColumns, partNo: 'NEK6213GK1', voltage: '115' }),
-    createEntry('4DA3F47KE-TSK', { voltage: '208-230/460', phase: 3, ratings: [createRating('R-404A', 'low', 47_000, -25)] }),
+    createEntry('4DA3F47KE-TSK', {
+      voltage: '208-230/460',
+      phase: 3,
+      ratings: [createRating('R-404A', 'low', 47_000, -25)],
+    }),
   ];
 
   it('asks for a missing voltage and phase together, and shows no match', () => {
     const result = lookUp({ model: 'ZP31K5E' }, entries);
-    expect(result).toMatchObject({ status: 'needs_input', matches: [], sourceCompressor: { model: 'ZP31K5E', voltage: null, refrigerant: 'R-410A' } });
+    expect(result).toMatchObject({
+      status: 'needs_input',
+      matches: [],
+      sourceCompressor: { model: 'ZP31K5E', voltage: null, refrigerant: 'R-410A' },
+    });
     expect(Object.keys(listOptions(result))).toEqual(['voltage', 'phase']);
-    expect(lookUp({ model: 'ZP31K5E', voltage: '460' }, entries).matches).toMatchObject([{ model: 'ZP31K5E-TFD-830', matchBasis: 'same_model' }]);
+    expect(lookUp({ model: 'ZP31K5E', voltage: '460' }, entries).matches).toMatchObject([
+      { model: 'ZP31K5E-TFD-830', matchBasis: 'same_model' },
+    ]);
   });
 
   it('asks for the voltage of an Embraco model that the catalog has in only one, but not of its part number', () => {
-    expect(listOptions(lookUp({ model: 'NEK6213GK' }, entries))).toEqual({ voltage: ['115', '208-230', '265'] });
-    expect(lookUp({ model: 'NEK6213GK', voltage: '208-230' }, entries)).toMatchObject({ matches: [], originalPartId: null });
+    expect(listOptions(lookUp({ model: 'NEK6213GK' }, entries))).toEqual({
+      voltage: ['115', '208-230', '265'],
+    });
+    expect(lookUp({ model: 'NEK6213GK', voltage: '208-230' }, entries)).toMatchObject({
+      matches: [],
+      originalPartId: null,
+    });
     expect(lookUp({ model: 'NEK6213GK1' }, entries).sourceCompressor.voltage).toBe('115');
-    expect(lookUp({ model: 'NEK6213GK2' }, entries)).toMatchObject({ matches: [], sourceCompressor: { voltage: '208-230' } });
+    expect(lookUp({ model: 'NEK6213GK2' }, entries)).toMatchObject({
+      matches: [],
+      sourceCompressor: { voltage: '208-230' },
+    });
   });
 
   it('asks a dual-voltage model for the supply of the site', () => {
@@ -109,27 +169,43 @@ describe('questions', () => {
   });
 
   it('asks for refrigerant and application only when they change the matches', () => {
-    expect(Object.keys(listOptions(lookUp({ model: 'ZS21KAE-PFV' }, entries)))).toEqual(['refrigerant', 'application']);
-    expect(lookUp({ model: 'ZS21KAE-PFV' }, entries.slice(0, 3))).toMatchObject({ status: 'resolved', notices: [expect.stringContaining('Shown for R-404A')] });
+    expect(Object.keys(listOptions(lookUp({ model: 'ZS21KAE-PFV' }, entries)))).toEqual([
+      'refrigerant',
+      'application',
+    ]);
+    expect(lookUp({ model: 'ZS21KAE-PFV' }, entries.slice(0, 3))).toMatchObject({
+      status: 'resolved',
+      notices: [expect.stringContaining('Shown for R-404A')],
+    });
   });
 
   it('has the user confirm unconfirmed facts unless a catalog row backs them', () => {
-    expect(Object.keys(listOptions(lookUp({ model: 'APG031KAA' }, entries)))).toEqual(['voltage', 'phase', 'refrigerant']);
+    expect(Object.keys(listOptions(lookUp({ model: 'APG031KAA' }, entries)))).toEqual([
+      'voltage',
+      'phase',
+      'refrigerant',
+    ]);
     expect(lookUp({ model: 'APG031KAB' }, [createEntry('APG031KAA')]).status).toBe('resolved');
   });
 
-  it.each([{ model: 'ZS21KAE' }, { model: 'NEK6213GK' }, { model: 'APG031KAA' }, { model: 'APG031PAA' }, { model: 'ZR22' }, { model: 'NT6222' }, { capacityBtuh: 21_000 }])(
-    'resolves %j with every combination of the offered options',
-    (query) => {
-      const { questions } = lookUp(query, entries);
-      expect(questions).not.toEqual([]);
-      const queries = questions.reduce(
-        (partials, { field, options }) => partials.flatMap((partial) => options.map((option) => ({ ...partial, [field]: option }))),
-        [query],
-      );
-      expect(queries.filter((answered) => lookUp(answered, entries).status !== 'resolved')).toEqual([]);
-    },
-  );
+  it.each([
+    { model: 'ZS21KAE' },
+    { model: 'NEK6213GK' },
+    { model: 'APG031KAA' },
+    { model: 'APG031PAA' },
+    { model: 'ZR22' },
+    { model: 'NT6222' },
+    { capacityBtuh: 21_000 },
+  ])('resolves %j with every combination of the offered options', (query) => {
+    const { questions } = lookUp(query, entries);
+    expect(questions).not.toEqual([]);
+    const queries = questions.reduce(
+      (partials, { field, options }) =>
+        partials.flatMap((partial) => options.map((option) => ({ ...partial, [field]: option }))),
+      [query],
+    );
+    expect(queries.filter((answered) => lookUp(answered, entries).status !== 'resolved')).toEqual([]);
+  });
 
   it.each([{ voltage: '460' }, { phase: 3 }])('offers nothing when %j contradicts the plate', (answer) => {
     expect(lookUp({ model: 'ZP31K5E-PFV-830', ...answer }, entries)).toMatchObject({
@@ -140,18 +216,32 @@ describe('questions', () => {
   });
 
   it('takes answers from the equipment model', () => {
-    const equipment = createEquipment({ REFRIGERANT: 'r404a', Voltage: '208/230-1-60', Application: 'Walk-in cooler' });
-    expect(listModels(lookUp({ model: 'ZS21KAE' }, entries, { equipment }))).toEqual(['ZS21KAE-PFV-818', 'CS20K6E-PFV-945']);
+    const equipment = createEquipment({
+      REFRIGERANT: 'r404a',
+      Voltage: '208/230-1-60',
+      Application: 'Walk-in cooler',
+    });
+    expect(listModels(lookUp({ model: 'ZS21KAE' }, entries, { equipment }))).toEqual([
+      'ZS21KAE-PFV-818',
+      'CS20K6E-PFV-945',
+    ]);
   });
 
   it('keeps the plate, and says so, when the equipment model disagrees', () => {
-    const result = lookUp({ model: 'ZP31K5E-PFV-830' }, entries, { equipment: createEquipment({ Voltage: '460 V', Refrigerant: 'R-22' }) });
+    const result = lookUp({ model: 'ZP31K5E-PFV-830' }, entries, {
+      equipment: createEquipment({ Voltage: '460 V', Refrigerant: 'R-22' }),
+    });
     expect(listModels(result)).toEqual(['ZP31K5E-PFV-830']);
     expect(result.notices).toHaveLength(2);
   });
 
   it('reads nothing from an equipment spec that allows several values', () => {
-    const specs = { Voltage: '208-230/460 V', Phase: '1 or 3', Refrigerant: 'R-404A, R-448A', Application: 'Cooler or freezer' };
+    const specs = {
+      Voltage: '208-230/460 V',
+      Phase: '1 or 3',
+      Refrigerant: 'R-404A, R-448A',
+      Application: 'Cooler or freezer',
+    };
     expect(Object.values(readEquipmentFacts(createEquipment(specs)))).toEqual([null, null, null, null, null]);
   });
 });
@@ -167,13 +257,22 @@ describe('refrigerants', () => {
 
   it('keeps the same model, and sets apart a candidate that is not listed for the refrigerant', () => {
     const result = lookUp({ model: 'ZR34K5E-PFV-800', refrigerant: 'R407C' }, entries);
-    expect(result.matches).toMatchObject([{ matchBasis: 'same_model' }, { model: 'BOTH', compatibility: 'unverified', capacityBtuh: null }]);
-    expect(result.notRated).toMatchObject([{ model: 'R22ONLY', reasons: ['Not rated for R-407C in this catalog. Ask the store.'] }]);
-    expect(result.excluded).toMatchObject([{ model: 'ZP34K5E-PFV-800', reasons: ['For R-410A, not R-407C'] }]);
+    expect(result.matches).toMatchObject([
+      { matchBasis: 'same_model' },
+      { model: 'BOTH', compatibility: 'unverified', capacityBtuh: null },
+    ]);
+    expect(result.notRated).toMatchObject([
+      { model: 'R22ONLY', reasons: ['Not rated for R-407C in this catalog. Ask the store.'] },
+    ]);
+    expect(result.excluded).toMatchObject([
+      { model: 'ZP34K5E-PFV-800', reasons: ['For R-410A, not R-407C'] },
+    ]);
   });
 
   it('treats R-410A as no retrofit of R-22', () => {
-    expect(lookUp({ model: 'ZR34K5E-PFV-800', refrigerant: 'R-22' }, entries).refrigerantOptions).not.toContain('R-410A');
+    expect(
+      lookUp({ model: 'ZR34K5E-PFV-800', refrigerant: 'R-22' }, entries).refrigerantOptions,
+    ).not.toContain('R-410A');
     expect(lookUp({ model: 'ZR34K5E-PFV-800', refrigerant: 'R-410A' }, entries)).toMatchObject({
       matches: [],
       notRated: [],
@@ -184,12 +283,24 @@ describe('refrigerants', () => {
 
 describe('sortMatches', () => {
   const now = new Date('2027-01-07T18:00:00Z');
-  const stores = [createNearbyStore('closed', 1, { isOpen: false }), createNearbyStore('near', 3), createNearbyStore('far', 20)];
+  const stores = [
+    createNearbyStore('closed', 1, { isOpen: false }),
+    createNearbyStore('near', 3),
+    createNearbyStore('far', 20),
+  ];
   const matches = [
-    { model: 'reserved', compatibility: 'direct', inventory: [{ storeId: 'near', onHand: 1, reserved: 1, updatedAt: null }] },
+    {
+      model: 'reserved',
+      compatibility: 'direct',
+      inventory: [{ storeId: 'near', onHand: 1, reserved: 1, updatedAt: null }],
+    },
     { model: 'closed', compatibility: 'direct', inventory: createInventory('closed') },
     { model: 'far', compatibility: 'direct', inventory: createInventory('closed', 'far') },
-    { model: 'near', compatibility: 'with_changes', inventory: [{ storeId: 'near', onHand: 3, reserved: 1, updatedAt: '2027-01-05T00:00:00Z' }] },
+    {
+      model: 'near',
+      compatibility: 'with_changes',
+      inventory: [{ storeId: 'near', onHand: 3, reserved: 1, updatedAt: '2027-01-05T00:00:00Z' }],
+    },
     { model: 'unverified', compatibility: 'unverified', inventory: createInventory('near') },
   ];
 
@@ -200,6 +311,8 @@ describe('sortMatches', () => {
   });
 
   it('ignores stock for best fit', () => {
-    expect(listModels({ matches: sortMatches(matches, 'best_fit', stores, now) })).toEqual(listModels({ matches }));
+    expect(listModels({ matches: sortMatches(matches, 'best_fit', stores, now) })).toEqual(
+      listModels({ matches }),
+    );
   });
 });

@@ -1,5 +1,6 @@
 import type { CompressorApplication, Phase } from '../../schemas';
 import type { Duty } from './duty';
+import { getOnlyItem } from './getOnlyItem';
 import { type ProductSpecs, readRefrigerants, readSpec } from './specs';
 import { parseVoltages } from './voltage';
 
@@ -25,10 +26,6 @@ const APPLICATION_PATTERNS: [CompressorApplication, RegExp][] = [
   ['medium', /^medium$|medium[\s_-]*temp|(?<!water )cooler/i],
   ['low', /^low$|low[\s_-]*temp|freezer/i],
 ];
-
-export function getOnlyItem<Item>(items: readonly Item[]): Item | null {
-  return items.length === 1 ? (items[0] ?? null) : null;
-}
 
 function readPhase(phaseText: string, supplyText: string): Phase | null {
   const word = getOnlyItem((phaseText || supplyText).match(/(?<!\d)[13](?!\d)|single|three/gi) ?? []);

@@ -2,6 +2,7 @@ import { compact, memoize, uniq, uniqBy } from 'es-toolkit';
 import type { CompressorApplication, CrossRefQuestion } from '../../schemas';
 import { assessCandidates, isOfferable } from './assessment';
 import { preferFrequency } from './duty';
+import { getOnlyItem } from './getOnlyItem';
 import { APPLICATION_LABELS, describeCompressor, formatVoltagePhase, PHASE_LABELS } from './labels';
 import { formatBtuh } from './measurements';
 import type { CatalogEntry, CompressorProfile } from './profile';
@@ -10,6 +11,7 @@ import { createScenario, listApplications, type SearchPlan, type SupplyOption } 
 import { classifyVoltage } from './voltage';
 
 type Field = CrossRefQuestion['field'];
+type Choice = Partial<CrossRefQuestion['choices'][number]> & { value: string; label: string };
 
 const QUESTION_TEXTS: Record<Field, Pick<CrossRefQuestion, 'prompt' | 'hint'>> = {
   model: {
@@ -33,13 +35,13 @@ const QUESTION_TEXTS: Record<Field, Pick<CrossRefQuestion, 'prompt' | 'hint'>> =
 
 function createQuestion(
   field: Field,
-  choices: { value: string; label: string; detail?: string }[],
+  choices: readonly Choice[],
 ): CrossRefQuestion {
   return {
     field,
     options: choices.map((choice) => choice.value),
     ...QUESTION_TEXTS[field],
-    choices: choices.map(({ value, label, detail = null }) => ({ value, label, detail })),
+    choices: choices.map(({ value, label, detail = null, answers }) => ({ value, label, detail, answers: { ...answers, [field]: value } })),
   };
 }
 
@@ -62,7 +64,9 @@ export function createModelQuestion(candidates: readonly CompressorProfile[]): C
       !isVoltageChoice && profile.hasElectricalCode && formatSupply(profile),
     ];
     const label = (isVoltageChoice && formatSupply(profile)) || profile.model;
-    return { value: profile.model, label, detail: compact(details).join(' · ') };
+    const supply = isVoltageChoice ? getOnlyItem(preferFrequency(profile.supplies)) : null;
+    const answers = supply ? { voltage: supply.voltage, phase: String(supply.phase) } : undefined;
+    return { value: profile.model, label, detail: compact(details).join(' · '), answers };
   });
   return { ...createQuestion('model', choices), ...(isVoltageChoice && QUESTION_TEXTS.voltage) };
 }
