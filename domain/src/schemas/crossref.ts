@@ -52,13 +52,15 @@ export const crossRefQuestionSchema = z.object({
   prompt: z.string(),
   hint: z.string(),
   /** `options` in the trade's words, in the same order. */
-  choices: z.array(z.object({
+  choices: z.array(
+    z.object({
       value: z.string(),
       label: z.string(),
       detail: z.string().nullable(),
       /** The query parameters that this choice sets: `field`, and the supply when a model is picked by it. */
       answers: z.record(z.string(), z.string()),
-    })),
+    }),
+  ),
 });
 export type CrossRefQuestion = z.infer<typeof crossRefQuestionSchema>;
 
@@ -77,7 +79,8 @@ export const sourceCompressorSchema = z.object({
   phase: phaseSchema.nullable(),
   frequencyHz: z.number().nullable(),
   capacityBtuh: z.number().nullable(),
-  evaporatingTempF: z.number().nullable(),
+  /** What `capacityBtuh` means: "About 2.5 ton" or "At +20 °F". */
+  capacityNote: z.string().nullable(),
   oil: z.string().nullable(),
   runCapacitorMfd: z.number().nullable(),
 });

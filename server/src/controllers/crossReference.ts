@@ -101,7 +101,7 @@ export async function findReplacements(
     : [];
   const productIds = compact([originalPartId, ...pricedIds]);
   const products = keyBy(
-    await selectProductAvailability(database, viewer, productIds),
+    await selectProductAvailability(database, viewer, productIds, { omitEmptyStores: true }),
     (product) => product.id,
   );
   return {

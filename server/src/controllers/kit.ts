@@ -21,5 +21,8 @@ export async function getChangeOutKit(
   const productIds = slots
     .flatMap((slot) => slot.options)
     .flatMap((option) => option.parts.map((part) => part.id));
-  return assembleKit(slots, await selectProductAvailability(database, viewer, productIds));
+  return assembleKit(
+    slots,
+    await selectProductAvailability(database, viewer, productIds, { omitEmptyStores: true }),
+  );
 }

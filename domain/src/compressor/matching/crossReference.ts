@@ -1,25 +1,17 @@
 import { compact, isEqual, partition, uniq, uniqBy } from 'es-toolkit';
-import type { CrossRefQuestion, CrossRefResponse, SourceCompressor } from '../../schemas';
+import type { CrossRefQuestion, CrossRefResponse } from '../../schemas';
 import { assessCandidates, isOfferable } from './assessment';
-import { CAPACITY_LIMIT_PERCENT } from './capacity';
 import { type Duty, preferFrequency } from './duty';
+import { describeSource, describeSupplyAnswer, explainNoMatch, listAssumptions } from './explanations';
+import { getOnlyItem } from './getOnlyItem';
+import { rankOffers } from './grading';
 import type { Identification } from './identification';
-import {
-  APPLICATION_LABELS,
-  describeCompressor,
-  formatVoltagePhase,
-  joinWords,
-  MODULATION_NAMES,
-  PHASE_LABELS,
-} from './labels';
-import { formatEvaporatingTemp } from './measurements';
+import { formatVoltagePhase } from './labels';
 import type { CatalogEntry, CompressorProfile } from './profile';
 import { createModelQuestion, listQuestions, listReplacementQuestions } from './questions';
-import { findMainRating } from './ratings';
-import { rankOffers } from './grading';
 import { addRetrofitRefrigerants, COMPRESSOR_REFRIGERANTS } from './refrigerantGroups';
 import { listRuledOut } from './ruledOut';
-import { createScenario, listApplications, type Scenario, type SearchPlan } from './searchPlan';
+import { createScenario, listApplications, listOpenApplications, type SearchPlan } from './searchPlan';
 import { buildOriginalProfile, createUndecodedSource, listOriginalEntries } from './source';
 
 /** A response without prices and stock. */
@@ -49,57 +41,6 @@ export const NOT_FOUND_RESULT: CrossRefResult = {
   noMatchReason: 'We don’t recognize this model number. Check it against the plate, or search by specs.',
 };
 
-function describeSource(original: CompressorProfile, duty: Partial<Duty>): SourceCompressor {
-  const { brand, model, type, modulation, oil, runCapacitorMfd } = original;
-  const { refrigerant = null, application = null, voltage = null, phase = null, frequencyHz = null } = duty;
-  const rating = application ? findMainRating(original.ratings, refrigerant, application) : undefined;
-  return {
-    brand,
-    model,
-    description: compact([
-      describeCompressor(original),
-      application && APPLICATION_LABELS[application].duty,
-    ]).join(' · '),
-    type,
-    modulation,
-    refrigerant,
-    application,
-    voltage,
-    phase,
-    frequencyHz,
-    capacityBtuh: rating?.capacityBtuh ?? null,
-    evaporatingTempF: rating?.evaporatingTempF ?? null,
-    oil,
-    runCapacitorMfd: voltage ? runCapacitorMfd : null,
-  };
-}
-
-function describeSupplyAnswer({ voltage, phase }: Partial<Duty>): string {
-  return compact([voltage && `${voltage} V`, phase && PHASE_LABELS[phase].toLowerCase()]).join(' ');
-}
-
-function explainNoMatch(
-  plan: SearchPlan,
-  { original, duty }: Scenario,
-  isRetrofitPlausible: boolean,
-): string {
-  const { model, modulation, ratings } = original;
-  if (plan.source.kind === 'listed')
-    return `None of the listed replacements for ${model} is available for this system.`;
-  if (modulation === 'inverter')
-    return `An inverter drive needs the original model, and this catalog has no ${model} for it.`;
-  if (!isRetrofitPlausible && plan.ownRefrigerants.length > 0) {
-    return `${model} is built for ${joinWords(plan.ownRefrigerants)}, not ${duty.refrigerant}. Check what is in the system.`;
-  }
-  const dutyName = duty.application && APPLICATION_LABELS[duty.application].duty;
-  if (!ratings.some((rating) => rating.application === duty.application && rating.capacityBtuh !== null)) {
-    return `The capacity of ${model} for ${dutyName} is not on file. If you know it, search by specs.`;
-  }
-  const kind =
-    modulation && modulation !== 'single_stage' ? `${MODULATION_NAMES[modulation]} compressor` : 'compressor';
-  return `This catalog has no ${describeSupplyAnswer(duty)} ${duty.refrigerant} ${kind} for ${dutyName} within ${CAPACITY_LIMIT_PERCENT}% of this size.`;
-}
-
 function createConflictResult(plan: SearchPlan): CrossRefResult {
   const original = buildOriginalProfile(plan.source);
   const supplies = preferFrequency(original.supplies);
@@ -110,19 +51,6 @@ function createConflictResult(plan: SearchPlan): CrossRefResult {
     notices: plan.notices,
     noMatchReason: `${original.model} is ${formatVoltagePhase(supplies)}, but you gave ${describeSupplyAnswer(plan.answers)}. Check the model number and the unit’s data plate.`,
   };
-}
-
-/** Says what the results take for granted because no answer would change the matches. */
-function listAssumptions(plan: SearchPlan, { original, duty }: Scenario): string[] {
-  const [firstRating] = original.ratings;
-  const assumedTempF =
-    plan.answers.capacityBtuh && firstRating?.origin === 'guessed' && firstRating.evaporatingTempF;
-  return compact([
-    duty.refrigerant &&
-      plan.refrigerants.length > 1 &&
-      `Shown for ${duty.refrigerant}. The matches are the same on this model’s other refrigerants.`,
-    assumedTempF && `Your capacity is taken at ${formatEvaporatingTemp(assumedTempF)} evaporating.`,
-  ]);
 }
 
 /** The equipment's own compressor comes first: the maker's warranty names that part. */
@@ -152,7 +80,11 @@ export function resolveCrossReference(plan: SearchPlan, candidates: readonly Cat
     : listQuestions(plan, candidates);
   if (questions.length > 0) {
     const openFacts = Object.fromEntries(questions.map(({ field }) => [field, null]));
-    const sourceCompressor = describeSource(original, { ...duty, ...openFacts });
+    const sourceCompressor = describeSource(original, {
+      ...duty,
+      application: getOnlyItem(listOpenApplications(plan)),
+      ...openFacts,
+    });
     return { ...EMPTY_RESULT, status: 'needs_input', sourceCompressor, questions, notices: plan.notices };
   }
 
@@ -168,7 +100,7 @@ export function resolveCrossReference(plan: SearchPlan, candidates: readonly Cat
     refrigerantOptions: uniq(
       compact([...retrofits, ...(plan.isRefrigerantConfirmed ? [] : COMPRESSOR_REFRIGERANTS), refrigerant]),
     ),
-    notices: [...plan.notices, ...listAssumptions(plan, scenario)],
+    notices: [...plan.notices, ...listAssumptions(plan, scenario, offers.length > 0)],
     noMatchReason: offers.length > 0 ? null : explainNoMatch(plan, scenario, isRetrofitPlausible),
   };
 }

@@ -32,6 +32,12 @@ function listChanges(findings: readonly Finding[]): string[] {
   return uniq(compact(findings.map((finding) => finding.change)));
 }
 
+/** Drops a check that a more general one includes, as "amps" includes "locked-rotor amps". */
+function listChecks(findings: readonly Finding[]): string[] {
+  const checks = uniq(compact(findings.map((finding) => finding.check)));
+  return checks.filter((check) => !checks.some((other) => check.endsWith(` ${other}`)));
+}
+
 function gradeSameModel(
   { original, duty }: Scenario,
   candidate: CompressorProfile,
@@ -71,7 +77,7 @@ function gradeOtherModel(
       isTandem(candidate) ? 'a tandem for a single compressor' : 'a single compressor for a tandem',
     );
   }
-  const checks = uniq(compact(findings.map((finding) => finding.check)));
+  const checks = listChecks(findings);
   if (changes.length + checks.length === 0) {
     const summary = `No changes: same tubes${duty.phase === 3 ? ' and feet' : ', feet and capacitor'}`;
     return { grade: 'direct', summary, findings };

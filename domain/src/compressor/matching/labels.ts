@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit';
+import { uniq, upperFirst } from 'es-toolkit';
 import type {
   ComparisonRow,
   CompressorApplication,
@@ -61,7 +61,7 @@ export const MODULATION_NAMES: Record<Modulation, string> = {
 
 /** Returns text such as "Copeland scroll". */
 export function describeCompressor({ brand, type }: { brand: string; type: CompressorType | null }): string {
-  return `${brand} ${type ? TYPE_NAMES[type] : 'compressor'}`.trim();
+  return upperFirst(`${brand} ${type ? TYPE_NAMES[type] : 'compressor'}`.trim());
 }
 
 function joinVoltages(supplies: readonly MotorSupply[]): string {

@@ -33,15 +33,17 @@ const QUESTION_TEXTS: Record<Field, Pick<CrossRefQuestion, 'prompt' | 'hint'>> =
   },
 };
 
-function createQuestion(
-  field: Field,
-  choices: readonly Choice[],
-): CrossRefQuestion {
+function createQuestion(field: Field, choices: readonly Choice[]): CrossRefQuestion {
   return {
     field,
     options: choices.map((choice) => choice.value),
     ...QUESTION_TEXTS[field],
-    choices: choices.map(({ value, label, detail = null, answers }) => ({ value, label, detail, answers: { ...answers, [field]: value } })),
+    choices: choices.map(({ value, label, detail = null, answers }) => ({
+      value,
+      label,
+      detail,
+      answers: { ...answers, [field]: value },
+    })),
   };
 }
 

@@ -94,6 +94,17 @@ export function measureConditionOffset({ application, evaporatingTempF, condensi
   );
 }
 
+/** True when `ratings` give a capacity at a known condition for `application`, on any refrigerant. */
+export function hasComparableCapacity(
+  ratings: readonly Rating[],
+  application: CompressorApplication | null,
+): boolean {
+  return ratings.some(
+    (rating) =>
+      rating.application === application && rating.capacityBtuh !== null && rating.evaporatingTempF !== null,
+  );
+}
+
 /** Returns the rating with a capacity that best stands for the compressor in this duty. */
 export function findMainRating(
   ratings: readonly Rating[],

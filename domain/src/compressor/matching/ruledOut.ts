@@ -1,10 +1,12 @@
 import { sortBy, uniqBy } from 'es-toolkit';
 import type { ExcludedCompressor } from '../../schemas';
 import type { Assessment } from './assessment';
+import type { CompressorProfile } from './profile';
 import { getLookAlikeKey } from './searchKeys';
 import type { Scenario } from './searchPlan';
 
 const MAX_LOOK_ALIKE_COUNT = 5;
+const MAX_LOOK_ALIKE_GAP_PERCENT = 60;
 const MAX_NOT_RATED_COUNT = 8;
 
 function createExcludedCompressor({ entry }: Assessment, reasons: string[]): ExcludedCompressor {
@@ -15,6 +17,22 @@ function createExcludedCompressor({ entry }: Assessment, reasons: string[]): Exc
 function lacksOnlyRefrigerant({ entry, basis, exclusions }: Assessment): boolean {
   return (
     entry.isOffered && basis !== null && exclusions.length === 1 && exclusions[0]?.rule === 'refrigerant'
+  );
+}
+
+function isLookAlike(
+  original: CompressorProfile,
+  { entry, basis, exclusions, capacity }: Assessment,
+): boolean {
+  if (entry.profile.frameKey === original.frameKey) return true;
+  const rules = exclusions.map((exclusion) => exclusion.rule);
+  if (rules.includes('voltage') || rules.includes('phase')) return false;
+  // The right size, refrigerant and supply, and wrong in a way that its box does not show.
+  if (basis === 'computed' && rules.length === 1 && (rules[0] === 'modulation' || rules[0] === 'torque'))
+    return true;
+  return (
+    Math.abs(capacity?.differencePercent ?? 0) <= MAX_LOOK_ALIKE_GAP_PERCENT &&
+    getLookAlikeKey(entry.profile) === getLookAlikeKey(original)
   );
 }
 
@@ -38,15 +56,8 @@ export function listRuledOut(
     (assessment) =>
       !notRated.includes(assessment) && (assessment.exclusions.length > 0 || assessment.basis !== null),
   );
-  const lookAlikeKey = getLookAlikeKey(original);
   const lookAlikes = explained.filter(
-    ({ entry, basis, exclusions }) =>
-      basis !== 'listed' &&
-      (getLookAlikeKey(entry.profile) === lookAlikeKey ||
-        // The right size, refrigerant and supply, and wrong in a way that the box does not show.
-        (basis === 'computed' &&
-          exclusions.length > 0 &&
-          exclusions.every(({ rule }) => rule === 'modulation' || rule === 'torque'))),
+    (assessment) => assessment.basis !== 'listed' && isLookAlike(original, assessment),
   );
   const excluded = [
     ...explained.filter(({ basis }) => basis === 'listed'),

@@ -5,8 +5,8 @@ import { type EquipmentModel, readEquipmentFacts } from './equipment';
 import type { Identification, ListedPair } from './identification';
 import { formatVoltagePhase } from './labels';
 import type { CompressorProfile, MotorSupply } from './profile';
-import { COMPRESSOR_APPLICATIONS, createEnteredRating } from './ratings';
-import { addRetrofitRefrigerants, COMPRESSOR_REFRIGERANTS } from './refrigerantGroups';
+import { COMPRESSOR_APPLICATIONS, createEnteredRating, hasComparableCapacity } from './ratings';
+import { addRetrofitRefrigerants, COMPRESSOR_REFRIGERANTS, sortRefrigerants } from './refrigerantGroups';
 import { type CapacityBox, listCapacityBoxes, widenCapacityBoxes } from './searchKeys';
 import { buildOriginalProfile, type CrossRefSource, listOriginalEntries } from './source';
 
@@ -140,7 +140,7 @@ export function planSearch(
     plateSupplies.length > 0 &&
     !plateSupplies.some((supply) => agreesWithSupply(supply, answers));
   const overruleNotice = `${original.model} reads as ${formatVoltagePhase(plateSupplies)}. These results use your answer instead, so check the plate.`;
-  const ownRefrigerants = uniq(
+  const ownRefrigerants = sortRefrigerants(
     supplyOptions.flatMap((option) => option.original.ratings).map((rating) => rating.refrigerant),
   );
   const isRefrigerantConfirmed = original.isRefrigerantConfirmed && ownRefrigerants.length > 0;
@@ -176,6 +176,15 @@ export function listApplications(
     : [...COMPRESSOR_APPLICATIONS];
 }
 
+/** Returns the applications of all the scenarios of `plan`. */
+export function listOpenApplications(plan: SearchPlan): CompressorApplication[] {
+  return uniq(
+    plan.supplyOptions.flatMap((option) =>
+      plan.refrigerants.flatMap((name) => listApplications(plan, option, name)),
+    ),
+  );
+}
+
 export function createScenario(
   plan: SearchPlan,
   { supply, original }: SupplyOption,
@@ -184,10 +193,7 @@ export function createScenario(
 ): Scenario {
   const duty = { ...supply, refrigerant, application, isHeatPump: plan.isHeatPump };
   const { capacityBtuh, evaporatingTempF } = plan.answers;
-  const hasCapacity = original.ratings.some(
-    (rating) =>
-      rating.application === application && rating.capacityBtuh !== null && rating.evaporatingTempF !== null,
-  );
+  const hasCapacity = hasComparableCapacity(original.ratings, application);
   if (hasCapacity || !capacityBtuh || !refrigerant || !application) return { original, duty };
   const enteredRating = createEnteredRating({ refrigerant, application, capacityBtuh }, evaporatingTempF);
   return { original: { ...original, ratings: [enteredRating, ...original.ratings] }, duty };
@@ -198,11 +204,7 @@ export function listSearchBoxes(plan: SearchPlan): {
   boxes: CapacityBox[];
   applications: CompressorApplication[];
 } {
-  const applications = uniq(
-    plan.supplyOptions.flatMap((option) =>
-      plan.refrigerants.flatMap((name) => listApplications(plan, option, name)),
-    ),
-  );
+  const applications = listOpenApplications(plan);
   const boxes = plan.supplyOptions.flatMap((option) => {
     const { voltage, phase } = option.supply;
     const ratings = plan.refrigerants.flatMap((refrigerant) =>
