@@ -175,7 +175,7 @@ describe('questions', () => {
     ]);
     expect(lookUp({ model: 'ZS21KAE-PFV' }, entries.slice(0, 3))).toMatchObject({
       status: 'resolved',
-      notices: [expect.stringContaining('Shown for R-404A')],
+      notices: expect.arrayContaining([expect.stringContaining('Shown for R-404A')]),
     });
   });
 
@@ -207,13 +207,16 @@ describe('questions', () => {
     expect(queries.filter((answered) => lookUp(answered, entries).status !== 'resolved')).toEqual([]);
   });
 
-  it.each([{ voltage: '460' }, { phase: 3 }])('offers nothing when %j contradicts the plate', (answer) => {
-    expect(lookUp({ model: 'ZP31K5E-PFV-830', ...answer }, entries)).toMatchObject({
-      matches: [],
-      questions: [],
-      noMatchReason: expect.stringContaining('is 208-230 V · 1 ph, but you gave'),
-    });
-  });
+  it.each([{ voltage: '460' }, { phase: 3 }, { model: 'ZP31K5E-PFV 460V' }])(
+    'offers nothing when %j contradicts the plate',
+    (answer) => {
+      expect(lookUp({ model: 'ZP31K5E-PFV-830', ...answer }, entries)).toMatchObject({
+        matches: [],
+        questions: [],
+        noMatchReason: expect.stringContaining('is 208-230 V · 1 ph, but you gave'),
+      });
+    },
+  );
 
   it('takes answers from the equipment model', () => {
     const equipment = createEquipment({
@@ -267,6 +270,14 @@ describe('refrigerants', () => {
     expect(result.excluded).toMatchObject([
       { model: 'ZP34K5E-PFV-800', reasons: ['For R-410A, not R-407C'] },
     ]);
+  });
+
+  it('takes the only refrigerant that the catalog rates the model on, and says so', () => {
+    expect(lookUp({ model: 'ZR34K5E-PFV-800' }, entries)).toMatchObject({
+      status: 'resolved',
+      notices: [expect.stringContaining('Shown for R-22')],
+      refrigerantOptions: expect.arrayContaining(['R-407C']),
+    });
   });
 
   it('treats R-410A as no retrofit of R-22', () => {

@@ -81,6 +81,9 @@ export function listAssumptions(
   return compact([
     plan.refrigerants.length > 1 &&
       `Shown for ${refrigerant}. The results are the same on this model’s other refrigerants.`,
+    !plan.answers.refrigerant &&
+      plan.refrigerants.length < plan.ownRefrigerants.length &&
+      `Shown for ${refrigerant}. If the system runs on another refrigerant, change it.`,
     listOpenApplications(plan).length > 1 &&
       `Shown for ${dutyName}. The results are the same for this model’s other uses.`,
     assumedTempF && `Your capacity is taken at ${formatEvaporatingTemp(assumedTempF)} evaporating.`,

@@ -32,10 +32,11 @@ function listChanges(findings: readonly Finding[]): string[] {
   return uniq(compact(findings.map((finding) => finding.change)));
 }
 
-/** Drops a check that a more general one includes, as "amps" includes "locked-rotor amps". */
+/** Drops a check whose subject a change already names. */
 function listChecks(findings: readonly Finding[]): string[] {
+  const changes = listChanges(findings);
   const checks = uniq(compact(findings.map((finding) => finding.check)));
-  return checks.filter((check) => !checks.some((other) => check.endsWith(` ${other}`)));
+  return checks.filter((check) => !changes.some((change) => change.endsWith(check)));
 }
 
 function gradeSameModel(

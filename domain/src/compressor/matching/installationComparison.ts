@@ -29,7 +29,7 @@ function createCurrentRule(label: string, field: 'rla' | 'lra'): AttributeRule {
   return {
     label,
     format: (profile) => (profile[field] === null ? null : `${profile[field]} A`),
-    check: field === 'rla' ? 'amps' : 'locked-rotor amps',
+    check: 'amps',
     checkAdvice: CIRCUIT_ADVICE,
     describeChange: (original, candidate) =>
       Number(candidate[field]) > Number(original[field]) ? ['higher amps', CIRCUIT_ADVICE] : null,

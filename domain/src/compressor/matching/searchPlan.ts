@@ -5,10 +5,11 @@ import { type EquipmentModel, readEquipmentFacts } from './equipment';
 import type { Identification, ListedPair } from './identification';
 import { formatVoltagePhase } from './labels';
 import type { CompressorProfile, MotorSupply } from './profile';
-import { COMPRESSOR_APPLICATIONS, createEnteredRating, hasComparableCapacity } from './ratings';
+import { COMPRESSOR_APPLICATIONS, createEnteredRating, hasComparableCapacity, type Rating } from './ratings';
 import { addRetrofitRefrigerants, COMPRESSOR_REFRIGERANTS, sortRefrigerants } from './refrigerantGroups';
 import { type CapacityBox, listCapacityBoxes, widenCapacityBoxes } from './searchKeys';
 import { buildOriginalProfile, type CrossRefSource, listOriginalEntries } from './source';
+import { findVoltageInText } from './voltage';
 
 type Answers = Omit<CrossRefQuery, 'model' | 'equipmentId'>;
 
@@ -82,6 +83,21 @@ function listSupplies(
   return uniqBy(supplies, (supply) => `${supply.voltage}/${supply.phase}`);
 }
 
+/** Returns the user's answer, else a voltage typed beside the model that contradicts `plateSupplies`. */
+function findStatedVoltage(query: CrossRefQuery, plateSupplies: MotorSupply[]): string | undefined {
+  // A dual voltage is no answer: the site has one of the two.
+  if (query.voltage && !query.voltage.includes('/')) return query.voltage;
+  const voltage = plateSupplies.length > 0 ? findVoltageInText(query.model ?? '') : undefined;
+  return plateSupplies.some((supply) => agreesWithSupply(supply, { voltage })) ? undefined : voltage;
+}
+
+/** When the catalog rates a model on one refrigerant, its retrofits are a change on the results, not a question. */
+function listLikelyRefrigerants(ratings: readonly Rating[], ownRefrigerants: string[]): string[] {
+  const rated = uniq(ratings.flatMap((rating) => (rating.origin === 'nominal' ? [] : rating.refrigerant)));
+  const retrofits = rated.length === 1 ? addRetrofitRefrigerants(rated) : [];
+  return ownRefrigerants.every((name) => retrofits.includes(name)) ? rated : ownRefrigerants;
+}
+
 /** Completes `query` from `equipment`, where that agrees with the plate; a disagreement becomes a notice. */
 function applyEquipment(
   query: CrossRefQuery,
@@ -99,8 +115,7 @@ function applyEquipment(
     ratings.length > 0 &&
     facts.refrigerant !== null &&
     !refrigerants.includes(facts.refrigerant);
-  // A dual voltage is no answer: the site has one of the two.
-  const voltage = query.voltage?.includes('/') ? undefined : query.voltage;
+  const voltage = findStatedVoltage(query, plateSupplies);
   const takesSupply = !hasSupplyConflict && plateSupplies.length !== 1;
   const takesApplication =
     ratings.length === 0 || ratings.some((rating) => rating.application === facts.application);
@@ -144,10 +159,9 @@ export function planSearch(
     supplyOptions.flatMap((option) => option.original.ratings).map((rating) => rating.refrigerant),
   );
   const isRefrigerantConfirmed = original.isRefrigerantConfirmed && ownRefrigerants.length > 0;
-  const possibleRefrigerants = uniq([
-    ...ownRefrigerants,
-    ...(isRefrigerantConfirmed ? [] : COMPRESSOR_REFRIGERANTS),
-  ]);
+  const possibleRefrigerants = isRefrigerantConfirmed
+    ? listLikelyRefrigerants(original.ratings, ownRefrigerants)
+    : uniq([...ownRefrigerants, ...COMPRESSOR_REFRIGERANTS]);
   return {
     source,
     listedPairs,
