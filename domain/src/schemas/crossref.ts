@@ -79,8 +79,7 @@ export const sourceCompressorSchema = z.object({
   phase: phaseSchema.nullable(),
   frequencyHz: z.number().nullable(),
   capacityBtuh: z.number().nullable(),
-  /** What `capacityBtuh` means: "About 2.5 ton" or "At +20 °F". */
-  capacityNote: z.string().nullable(),
+  evaporatingTempF: z.number().nullable(),
   oil: z.string().nullable(),
   runCapacitorMfd: z.number().nullable(),
 });

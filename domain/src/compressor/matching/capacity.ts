@@ -12,6 +12,8 @@ import { measureConditionOffset, type Rating } from './ratings';
 
 export const CAPACITY_LIMIT_PERCENT = 10;
 export const CLOSE_CAPACITY_PERCENT = 5;
+/** A pair beyond the limit at the usual condition is still offered when it is this close at another. */
+const OTHER_CONDITION_LIMIT_PERCENT = 8;
 
 export interface CapacityComparison {
   /** The rating at whose refrigerant and condition both capacities hold. */
@@ -23,7 +25,7 @@ export interface CapacityComparison {
   differencePercent: number;
   /** The difference at the less favorable end of an interpolation; without one, the unrounded difference. */
   worstDifferencePercent: number;
-  method: 'same_condition' | 'interpolated' | 'other_refrigerant' | 'unknown_condition';
+  method: 'same_condition' | 'other_condition' | 'interpolated' | 'other_refrigerant' | 'unknown_condition';
   isOriginalNominal: boolean;
 }
 
@@ -78,7 +80,12 @@ function compareCurves(
     comparisons.filter((comparison) => comparison.method !== 'interpolated'),
     (comparison) => comparison.condition.evaporatingTempF,
   );
-  return sharedPoints[0] ?? comparisons[0];
+  const [mainPoint] = sharedPoints;
+  if (!mainPoint || !exceedsCapacityLimit(mainPoint)) return mainPoint ?? comparisons[0];
+  const closePoint = sharedPoints.find(
+    (point) => Math.abs(point.worstDifferencePercent) <= OTHER_CONDITION_LIMIT_PERCENT,
+  );
+  return closePoint ? { ...closePoint, method: 'other_condition' } : mainPoint;
 }
 
 /**
@@ -104,6 +111,13 @@ export function compareCapacity(
         listDutySpans(replacement, name, application),
       ) ?? [],
   );
-  const substitute = minBy(substitutes, ({ method }) => Number(method !== 'same_condition'));
+  // A model number's capacity on another refrigerant is too loose to stand in where the catalog has its own rows.
+  const hasCatalogRating = original.some(
+    (rating) => rating.application === application && rating.origin !== 'nominal',
+  );
+  const usableSubstitutes = substitutes.filter(
+    ({ isOriginalNominal }) => !(isOriginalNominal && hasCatalogRating),
+  );
+  const substitute = minBy(usableSubstitutes, ({ method }) => Number(method !== 'same_condition'));
   return substitute ? { ...substitute, method: 'other_refrigerant' } : null;
 }

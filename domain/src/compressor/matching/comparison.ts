@@ -1,5 +1,5 @@
 import { compact, uniq } from 'es-toolkit';
-import { type CapacityComparison, CLOSE_CAPACITY_PERCENT } from './capacity';
+import { CAPACITY_LIMIT_PERCENT, type CapacityComparison, CLOSE_CAPACITY_PERCENT } from './capacity';
 import { type Duty, preferFrequency } from './duty';
 import { compareInstallation, type Finding } from './installationComparison';
 import { formatVoltages } from './labels';
@@ -9,6 +9,7 @@ import { findMainRating } from './ratings';
 
 const CAPACITY_METHOD_NOTES: Record<CapacityComparison['method'], (refrigerant: string) => string | null> = {
   same_condition: () => null,
+  other_condition: () => `capacity is over ${CAPACITY_LIMIT_PERCENT}% off at the usual rating point`,
   interpolated: () => 'capacity estimated between two ratings',
   other_refrigerant: (refrigerant) => `capacity compared on ${refrigerant}`,
   unknown_condition: () => 'rating condition assumed',
@@ -21,7 +22,7 @@ function describeCapacity(capacity: CapacityComparison): Finding {
   const sizeNote =
     !isClose && `${Math.round(Math.abs(differencePercent))}% ${differencePercent > 0 ? 'larger' : 'smaller'}`;
   const advice = [
-    `${method === 'same_condition' ? 'Both' : 'An estimate,'} on ${condition.refrigerant} at ${formatEvaporatingTemp(condition.evaporatingTempF)} evaporating.`,
+    `Compared on ${condition.refrigerant} at ${formatEvaporatingTemp(condition.evaporatingTempF)} evaporating.`,
     capacity.isOriginalNominal && 'The original’s is nominal, from its model number.',
     methodNote && 'Confirm it in the maker’s data.',
     sizeNote && 'Check the metering device and the load.',

@@ -153,6 +153,12 @@ describe('compareCapacity', { timeout: 60_000 }, () => {
     });
   });
 
+  it('marks a pair that fits only away from the usual condition', () => {
+    const original = createCurve(10_000, 20_000);
+    expect(compareRatings(original, createCurve(10_700, 22_400)).method).toBe('other_condition');
+    expect(exceedsCapacityLimit(compareRatings(original, createCurve(10_900, 22_400)))).toBe(true);
+  });
+
   it('never extrapolates', () => {
     expect(
       compareRatings([createRating('R-404A', 'medium', 22_000, 26)], createCurve(12_000, 22_000)),

@@ -3,17 +3,10 @@ import type { SourceCompressor } from '../../schemas';
 import { CAPACITY_LIMIT_PERCENT } from './capacity';
 import type { Duty } from './duty';
 import { APPLICATION_LABELS, describeCompressor, joinWords, MODULATION_NAMES, PHASE_LABELS } from './labels';
-import { convertToTons, formatEvaporatingTemp } from './measurements';
+import { formatEvaporatingTemp } from './measurements';
 import type { CompressorProfile } from './profile';
-import { findMainRating, hasComparableCapacity, type Rating } from './ratings';
+import { findMainRating, hasComparableCapacity } from './ratings';
 import { listOpenApplications, type Scenario, type SearchPlan } from './searchPlan';
-
-/** The trade sizes only air conditioning in tons, and only at its rating point. */
-function describeRating({ application, capacityBtuh, evaporatingTempF }: Rating): string | null {
-  const tons = Math.round(2 * convertToTons(capacityBtuh ?? 0)) / 2;
-  if (application === 'ac' && evaporatingTempF === 45 && tons > 0) return `About ${tons} ton`;
-  return evaporatingTempF === null ? null : `At ${formatEvaporatingTemp(evaporatingTempF)}`;
-}
 
 export function describeSource(original: CompressorProfile, duty: Partial<Duty>): SourceCompressor {
   const { brand, model, type, modulation, oil, runCapacitorMfd } = original;
@@ -34,7 +27,7 @@ export function describeSource(original: CompressorProfile, duty: Partial<Duty>)
     phase,
     frequencyHz,
     capacityBtuh: rating?.capacityBtuh ?? null,
-    capacityNote: rating ? describeRating(rating) : null,
+    evaporatingTempF: rating?.evaporatingTempF ?? null,
     oil,
     runCapacitorMfd: voltage ? runCapacitorMfd : null,
   };
