@@ -159,7 +159,8 @@ describe('GET /crossref', () => {
     const { status, questions, matches } = await lookUp({ model: 'ZP31K5E-TFS' });
     expect({ status, matches }).toEqual({ status: 'needs_input', matches: [] });
     expect(questions).toMatchObject([{ field: 'model', options: expect.arrayContaining(['ZP31K5E-TF5']) }]);
-    for (const { answers } of questions[0].choices) expect((await lookUp(answers)).status).toBe('resolved');
+    for (const { value, answers } of questions[0].choices)
+      expect((await lookUp({ model: value, ...answers })).status).toBe('resolved');
   });
 
   it.each(['2DF3FI6KE-TFD', '2DF3F16EK-TFD', '2DF3F16KE', 'Discus 2DF3F16K-TFD'])(

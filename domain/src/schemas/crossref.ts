@@ -57,8 +57,8 @@ export const crossRefQuestionSchema = z.object({
       value: z.string(),
       label: z.string(),
       detail: z.string().nullable(),
-      /** The query parameters that this choice sets: `field`, and the supply when a model is picked by it. */
-      answers: z.record(z.string(), z.string()),
+      /** Further query parameters that this choice sets: the supply, when a model is picked by it. */
+      answers: z.record(z.string(), z.string()).optional(),
     }),
   ),
 });

@@ -42,7 +42,7 @@ function createQuestion(field: Field, choices: readonly Choice[]): CrossRefQuest
       value,
       label,
       detail,
-      answers: { ...answers, [field]: value },
+      answers,
     })),
   };
 }
