@@ -43,7 +43,7 @@ async function* parseElements(chunks: AsyncIterable<string>): AsyncGenerator<Xml
     parser.write(chunk);
     incompleteLength = closedElements.length === 0 ? incompleteLength + chunk.length : 0;
     if (incompleteLength > MAX_ROW_LENGTH) {
-      throw new Error(`a cell exceeds the limit of ${formatCount(MAX_ROW_LENGTH, 'character')} for a row`);
+      throw new Error(`an XML element exceeds the limit of ${formatCount(MAX_ROW_LENGTH, 'character')}`);
     }
     yield closedElements.splice(0);
   }
