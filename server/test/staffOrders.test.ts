@@ -47,15 +47,15 @@ test("omits drafts, cancelled drafts and other stores' orders", async () => {
   await scenario.customer.client.get(`/staff/orders?storeId=${scenario.store.id}`).expect(403);
 });
 
-test('lists only the ten latest finished orders', async () => {
+test('lists only the 50 latest finished orders', async () => {
   const scenario = await createOrderScenario(server);
   const orders = [];
-  for (const state of [...Array(10).fill('cancelled'), 'picked_up']) {
+  for (const state of [...Array(50).fill('cancelled'), 'picked_up']) {
     orders.unshift(await scenario.createOrderInState(state));
   }
   const { items, finished } = await getQueue(scenario);
   expect(items).toEqual([]);
-  expect(listIds(finished)).toEqual(listIds(orders.slice(0, 10)));
+  expect(listIds(finished)).toEqual(listIds(orders.slice(0, 50)));
 });
 
 test('flags an overdue order, also at a withdrawn store', async () => {

@@ -2,6 +2,7 @@ export * from './arrival';
 export * from './changes';
 export * from './input';
 export * from './lineChecks';
+export * from './pickList';
 export * from './queue';
 export * from './quote';
 export * from './states';

@@ -3,7 +3,7 @@ import { set } from 'date-fns/set';
 import { startOfDay } from 'date-fns/startOfDay';
 import { subDays } from 'date-fns/subDays';
 import { sortBy } from 'es-toolkit';
-import type { OrderHeader, QueueOrder, Store } from '../schemas';
+import type { OrderHeader, OrderQueue, OrderState, QueueOrder, Store } from '../schemas';
 import { parseMinuteOfDay } from '../store';
 import { getArrivalStatus, getExpectedArrivalTime, type OrderArrival } from './arrival';
 import { isOrderOpen } from './states';
@@ -21,6 +21,34 @@ export function sortOrderQueue<Item extends OrderArrival & Pick<OrderHeader, 'su
       order.arrivedAt ? Date.parse(order.arrivedAt) : (getExpectedArrivalTime(order)?.getTime() ?? Infinity),
     (order) => order.submittedAt,
   ]);
+}
+
+/** `new` holds every open order that staff have not started preparing. */
+export type QueueStage = 'new' | 'preparing' | 'ready';
+
+/** `state` must be an open state. */
+export function getQueueStage(state: OrderState): QueueStage {
+  return state === 'preparing' || state === 'ready' ? state : 'new';
+}
+
+/** Replaces the open order that has the id of `order` and an earlier version. */
+export function applyOrderToQueue(queue: OrderQueue, order: QueueOrder): OrderQueue {
+  const otherOrders = queue.items.filter(({ id, version }) => id !== order.id || version >= order.version);
+  if (otherOrders.length === queue.items.length) return queue;
+  return isOrderOpen(order.state)
+    ? { ...queue, items: sortOrderQueue([...otherOrders, order]) }
+    : { items: otherOrders, finished: [order, ...queue.finished] };
+}
+
+/** Identifies the event that staff must notice: the customer's arrival, else the submission of a new order. */
+export function getOrderAlertKey({
+  id,
+  state,
+  arrivedAt,
+}: Pick<QueueOrder, 'id' | 'state' | 'arrivedAt'>): string | undefined {
+  if (!isOrderOpen(state)) return undefined;
+  if (arrivedAt) return `${id}:${arrivedAt}`;
+  return getQueueStage(state) === 'new' ? id : undefined;
 }
 
 /** The customer edited the order, and staff have not started preparing it since. */

@@ -15,7 +15,7 @@ import type { StaffViewer } from '../viewer';
 import { changeOrder } from './change';
 import { createConflictError } from './conflict';
 
-const MAX_FINISHED_ORDER_COUNT = 10;
+const MAX_FINISHED_ORDER_COUNT = 50;
 
 export async function getOrderQueue(
   { database, clock }: ServerContext,
