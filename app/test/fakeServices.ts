@@ -1,3 +1,4 @@
+import { FakePushChannel } from '../../dev/app/FakePushChannel';
 import type { LocationPermission, NetworkStatus, Services } from '../src/services/Services';
 import type { FakeApi } from './FakeApi';
 
@@ -29,6 +30,8 @@ export function createFakeServices(api: FakeApi) {
       deleteToken: async (key: string) => void tokens.delete(key),
     },
     network: new FakeNetwork(),
+    pushChannel: new FakePushChannel(),
+    playAlert: jest.fn(),
     location: {
       getPermission: jest.fn(async (): Promise<LocationPermission> => 'undetermined'),
       requestPermission: jest.fn(async (): Promise<LocationPermission> => 'granted'),

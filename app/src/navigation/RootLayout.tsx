@@ -2,6 +2,8 @@ import { getFocusedRouteNameFromRoute, type StackNavigationState } from '@react-
 import type { PropsWithChildren, ReactElement } from 'react';
 import { NavigationRail, Row, Stack, useBreakpoint } from '../components';
 import { useOrderRecovery } from '../screens/cart/useOrderRecovery';
+import { usePushDelivery } from '../screens/notifications/usePushDelivery';
+import { StaffMonitor } from '../screens/staff/StaffMonitor';
 import type { RootStackParamList, TabName } from './routes';
 import { openTab, useAppNavigation } from './useAppNavigation';
 import { useSessionRefresh } from './useSessionRefresh';
@@ -15,6 +17,7 @@ interface RootLayoutProps {
 export function RootLayout({ state, children }: PropsWithChildren<RootLayoutProps>): ReactElement {
   useSessionRefresh();
   useOrderRecovery();
+  usePushDelivery();
 
   const navigation = useAppNavigation();
   const tabItems = useTabItems();
@@ -31,6 +34,7 @@ export function RootLayout({ state, children }: PropsWithChildren<RootLayoutProp
         />
       )}
       <Stack flex>{children}</Stack>
+      <StaffMonitor />
     </Row>
   );
 }

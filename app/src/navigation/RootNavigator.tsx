@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { type ComponentType, type ReactElement, useEffect, useMemo } from 'react';
 import { useTheme } from '../context/ThemeProvider';
+import { useUnseenAlertKeys } from '../screens/staff/seenAlerts';
 import { createLinking } from './linking';
 import { RootLayout } from './RootLayout';
 import {
@@ -25,13 +26,15 @@ interface RootNavigatorProps {
   onReady?: () => void;
 }
 
-function formatDocumentTitle(options: { title?: string } | undefined): string {
-  return options?.title ? `${options.title} · Coilside` : 'Coilside';
+function formatDocumentTitle(options: { title?: string } | undefined, unseenAlertCount: number): string {
+  const title = options?.title ? `${options.title} · Coilside` : 'Coilside';
+  return unseenAlertCount > 0 ? `(${unseenAlertCount}) ${title}` : title;
 }
 
 export function RootNavigator({ screens, ...containerProps }: RootNavigatorProps): ReactElement {
   const { scheme, colors } = useTheme();
   const { background } = colors;
+  const unseenAlertCount = useUnseenAlertKeys()?.length ?? 0;
   const stackRouteNames = useMemo(() => listRegisteredRoutes(STACK_ROUTES, screens), [screens]);
   const linking = useMemo(
     () => createLinking(listRegisteredRoutes(TAB_ROUTES, screens), stackRouteNames),
@@ -51,7 +54,7 @@ export function RootNavigator({ screens, ...containerProps }: RootNavigatorProps
         {...containerProps}
         linking={linking}
         theme={navigationTheme}
-        documentTitle={{ formatter: formatDocumentTitle }}
+        documentTitle={{ formatter: (options) => formatDocumentTitle(options, unseenAlertCount) }}
       >
         <RootStack.Navigator
           screenOptions={{ headerShown: false }}

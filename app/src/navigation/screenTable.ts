@@ -2,6 +2,9 @@
 
 export { MoreScreen as More } from '../screens/more/MoreScreen';
 export { NotFoundScreen as NotFound } from '../screens/notFound/NotFoundScreen';
+export { NotificationsScreen as Notifications } from '../screens/notifications/NotificationsScreen';
+export { AccountRequestsScreen as AccountRequests } from '../screens/staff/AccountRequestsScreen';
+export { StaffOrderScreen as StaffOrder } from '../screens/staff/StaffOrderScreen';
 export { SignInScreen as SignIn } from '../screens/signIn/SignInScreen';
 export { HomeScreen as Home } from '../screens/home/HomeScreen';
 export { ModelDetailScreen as ModelDetail } from '../screens/product/ModelDetailScreen';

@@ -1,5 +1,6 @@
 import type { Coordinates } from '@coilside/domain';
 import type { AxiosRequestConfig } from 'axios';
+import type { PushChannel } from './push/PushChannel';
 
 /** `signedOutToken` holds the token of an offline sign-out until the server has revoked it. */
 export type TokenKey = 'coilside.token' | 'coilside.signedOutToken';
@@ -57,6 +58,9 @@ export interface Services {
   httpAdapter: AxiosRequestConfig['adapter'];
   tokenStorage: TokenStorage;
   network: NetworkMonitor;
+  pushChannel: PushChannel;
+  /** Draws attention to an event that the user did not cause: a vibration on a phone, a sound in a browser. */
+  playAlert(): void;
   location: LocationProvider;
   links: ExternalLinks;
   clipboard: Clipboard;

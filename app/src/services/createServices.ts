@@ -4,17 +4,22 @@ import { haptics } from './haptics';
 import { links } from './links';
 import { location } from './location';
 import { createNetworkMonitor } from './network';
+import { playAlert } from './playAlert';
+import { createPushChannel } from './push/createPushChannel';
 import type { Services } from './Services';
 import { sharing } from './sharing';
 import { tokenStorage } from './tokenStorage';
 
 /** Creates the platform's real services. `apiUrl` ends in `/api`. */
 export function createServices({ apiUrl }: { apiUrl: string }): Services {
+  const network = createNetworkMonitor(apiUrl);
   return {
     apiUrl,
     httpAdapter: 'xhr',
     tokenStorage,
-    network: createNetworkMonitor(apiUrl),
+    network,
+    pushChannel: createPushChannel(network),
+    playAlert,
     location,
     links,
     clipboard,

@@ -1,11 +1,20 @@
 import type { ReactElement } from 'react';
-import { AppHeader } from '../../components';
+import { StyleSheet } from 'react-native';
+import { AppHeader, Row, Stack } from '../../components';
+import { NotificationBell } from '../notifications/NotificationBell';
 import { MyStoreButton } from './MyStoreButton';
 
 export function HomeHeader(): ReactElement {
   return (
     <AppHeader variant="brand">
-      <MyStoreButton />
+      <Row gap="none" style={styles.controls}>
+        <Stack flex align="flex-end">
+          <MyStoreButton />
+        </Stack>
+        <NotificationBell />
+      </Row>
     </AppHeader>
   );
 }
+
+const styles = StyleSheet.create({ controls: { alignSelf: 'stretch' } });

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
+import { useAuth } from '../../context/useAuth';
+import { StaffQueueScreen } from '../staff/StaffQueueScreen';
 import { MyOrdersScreen } from './MyOrdersScreen';
 
 export function OrdersScreen(): ReactElement {
-  return <MyOrdersScreen />;
+  return useAuth().isStaff ? <StaffQueueScreen /> : <MyOrdersScreen />;
 }

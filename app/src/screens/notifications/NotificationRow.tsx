@@ -1,0 +1,37 @@
+import type { NotificationTarget, UserNotification } from '@coilside/domain';
+import type { ReactElement } from 'react';
+import { AppText, Badge, Card, formatEventTime, type IconName, IconTile, ListRow } from '../../components';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useNow } from '../shared';
+import { openNotificationTarget } from './openNotificationTarget';
+
+const TARGET_ICONS: Record<NotificationTarget['kind'], IconName> = {
+  order: 'receipt-long',
+  staff_order: 'storefront',
+  promotion: 'local-offer',
+  account: 'business',
+  account_requests: 'person-add',
+};
+
+export function NotificationRow({ notification }: { notification: UserNotification }): ReactElement {
+  const navigation = useAppNavigation();
+  const now = useNow();
+  const { title, body, target, read, createdAt } = notification;
+  const icon = target ? TARGET_ICONS[target.kind] : 'notifications';
+  return (
+    <Card divided>
+      <ListRow
+        leading={<IconTile icon={icon} tone={read ? 'neutral' : 'accent'} />}
+        title={title}
+        trailing={!read && <Badge tone="accent" label="New" />}
+        chevron={read && target !== null}
+        onPress={target ? () => openNotificationTarget(navigation, target) : undefined}
+      >
+        <AppText variant="bodySmall" color="textPrimary" numberOfLines={3}>
+          {body}
+        </AppText>
+        <AppText variant="caption">{formatEventTime(createdAt, now)}</AppText>
+      </ListRow>
+    </Card>
+  );
+}

@@ -1,0 +1,61 @@
+import { NavigationContainerRefContext } from '@react-navigation/native';
+import { noop } from 'es-toolkit';
+import { use, useEffect, useSyncExternalStore } from 'react';
+import { NOTIFICATIONS_KEY } from '../../api/notifications';
+import { ORDERS_KEY } from '../../api/orders';
+import { ACCOUNT_ACCESS_KEY } from '../../api/staff';
+import { useToast } from '../../components';
+import { useRuntime } from '../../context/RuntimeProvider';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useSessionStore } from '../../state/session';
+import { openNotificationTarget } from './openNotificationTarget';
+import { usePushRegistration } from './usePushRegistration';
+
+const AFFECTED_QUERY_KEYS = [ORDERS_KEY, NOTIFICATIONS_KEY, ACCOUNT_ACCESS_KEY, ['promotions']];
+
+function useIsNavigatorReady(): boolean {
+  const container = use(NavigationContainerRefContext);
+  return useSyncExternalStore(
+    (onChange) => container?.addListener('ready', onChange) ?? noop,
+    () => container?.isReady() ?? false,
+  );
+}
+
+/** Connects the push channel for the signed-in user, and handles its messages and taps. Call it once. */
+export function usePushDelivery(): void {
+  const { services, api, queryClient, profile } = useRuntime();
+  const { pushChannel } = services;
+  const navigation = useAppNavigation();
+  const isNavigatorReady = useIsNavigatorReady();
+  const { showToast } = useToast();
+  const registerDevice = usePushRegistration();
+  const userId = useSessionStore(({ user }) => user?.id);
+
+  useEffect(() => {
+    if (!userId) return;
+    // The server keeps the device token per session.
+    pushChannel.getPermission().then((permission) => {
+      if (permission === 'granted') void registerDevice();
+    }, noop);
+    return pushChannel.connect({ userId, api });
+  }, [pushChannel, api, userId, registerDevice]);
+
+  useEffect(() => {
+    if (!userId) return;
+    return pushChannel.onReceive(({ title, target, hasSystemBanner }) => {
+      for (const queryKey of AFFECTED_QUERY_KEYS) {
+        // Invalidation alone would keep a query's first request, whose response can predate the message.
+        void queryClient.cancelQueries({ queryKey }).then(() => queryClient.invalidateQueries({ queryKey }));
+      }
+      profile.refreshUser().catch(noop);
+      if (hasSystemBanner) return;
+      const action = { label: 'View', onPress: () => openNotificationTarget(navigation, target) };
+      showToast({ tone: 'info', message: title, action });
+    });
+  }, [pushChannel, userId, queryClient, profile, navigation, showToast]);
+
+  // The tap that launched the app is reported at once, and a navigator that is still mounting would drop it.
+  useEffect(() => {
+    if (isNavigatorReady) return pushChannel.onOpen((target) => openNotificationTarget(navigation, target));
+  }, [isNavigatorReady, pushChannel, navigation]);
+}

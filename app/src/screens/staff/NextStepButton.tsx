@@ -1,0 +1,71 @@
+import {
+  getNextStaffState,
+  getOrderAlertKey,
+  ORDER_ACTION_LABELS,
+  type OrderState,
+  type QueueOrder,
+} from '@coilside/domain';
+import { type ReactElement, useEffect, useState } from 'react';
+import type { ApiError } from '../../api/ApiError';
+import { useAdvanceOrderMutation } from '../../api/staff';
+import { Button, type ButtonProps, useToast } from '../../components';
+import { describeOrderFailure } from './describeOrderFailure';
+import { removePickup, schedulePickup, usePendingPickup } from './pendingPickups';
+import { markAlertSeen } from './seenAlerts';
+import { DOUBLE_TAP_INTERVAL_MS } from './usePressSnapshot';
+
+interface NextStepButtonProps extends Pick<ButtonProps, 'variant' | 'size' | 'style'> {
+  order: QueueOrder;
+}
+
+/** Moves `order` to its next state, or undoes its pending pickup. It renders nothing for a finished order. */
+export function NextStepButton({ order, ...buttonProps }: NextStepButtonProps): ReactElement | null {
+  const { showToast } = useToast();
+  const mutation = useAdvanceOrderMutation();
+  const pickup = usePendingPickup(order.id);
+  const nextState = getNextStaffState(order.state);
+  // The second tap of a double tap would otherwise take the following step, or undo this one.
+  const [isDebouncing, setIsDebouncing] = useState(false);
+
+  useEffect(() => {
+    if (!isDebouncing) return;
+    const timeoutId = setTimeout(() => setIsDebouncing(false), DOUBLE_TAP_INTERVAL_MS);
+    return () => clearTimeout(timeoutId);
+  }, [isDebouncing]);
+
+  function advanceOrder(to: OrderState): void {
+    setIsDebouncing(true);
+    markAlertSeen(getOrderAlertKey(order));
+    if (to === 'picked_up') return schedulePickup(order);
+    // `mutate` would drop the error if the card had left the queue by then.
+    mutation
+      .mutateAsync({ orderId: order.id, to, reviewedOrder: to === 'preparing' ? order : undefined })
+      .catch((error: ApiError) =>
+        showToast({ tone: 'danger', message: describeOrderFailure(error, order.number) }),
+      );
+  }
+
+  function undoPickup(): void {
+    setIsDebouncing(true);
+    removePickup(order.id);
+  }
+
+  if (!nextState) return null;
+  return pickup ? (
+    <Button
+      {...buttonProps}
+      variant="filled"
+      icon="undo"
+      label={pickup.isSending ? 'Saving' : 'Undo'}
+      loading={pickup.isSending || isDebouncing}
+      onPress={undoPickup}
+    />
+  ) : (
+    <Button
+      {...buttonProps}
+      label={ORDER_ACTION_LABELS[nextState]}
+      disabled={mutation.isPending || isDebouncing}
+      onPress={() => advanceOrder(nextState)}
+    />
+  );
+}

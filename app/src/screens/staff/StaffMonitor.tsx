@@ -1,0 +1,22 @@
+import { difference } from 'es-toolkit';
+import { type ReactNode, useEffect, useRef } from 'react';
+import { useServices } from '../../context/RuntimeProvider';
+import { usePendingPickups } from './pendingPickups';
+import { PickupSender } from './PickupSender';
+import { useUnseenAlertKeys } from './seenAlerts';
+
+/** On any screen, signals each new order or arrival and sends pending pickups. Mount it once. */
+export function StaffMonitor(): ReactNode {
+  const { playAlert } = useServices();
+  const unseenKeys = useUnseenAlertKeys();
+  const previousKeysRef = useRef(unseenKeys);
+
+  useEffect(() => {
+    const previousKeys = previousKeysRef.current;
+    previousKeysRef.current = unseenKeys;
+    if (!unseenKeys || !previousKeys || difference(unseenKeys, previousKeys).length === 0) return;
+    playAlert();
+  }, [unseenKeys, playAlert]);
+
+  return usePendingPickups().map((pickup) => <PickupSender key={pickup.orderId} pickup={pickup} />);
+}

@@ -1,0 +1,64 @@
+import type { QueueOrder } from '@coilside/domain';
+import { z } from 'zod';
+import { useShallow } from 'zustand/react/shallow';
+import { createPersistedStore, createRecordListSchema } from '../../state/createPersistedStore';
+import { useSessionStore } from '../../state/session';
+
+const UNDO_PERIOD_MS = 5_000;
+
+const pendingPickupSchema = z.object({
+  userId: z.string(),
+  orderId: z.string(),
+  orderNumber: z.string(),
+  /** The time of the next request, in epoch milliseconds. */
+  sendAt: z.number(),
+  isSending: z.boolean(),
+  hasFailed: z.boolean(),
+});
+
+/** A "Picked up" that the server has not confirmed yet. `PickupSender` sends it. */
+export type PendingPickup = z.infer<typeof pendingPickupSchema>;
+
+/** It outlasts a sign-out: the goods have left the store, so the pickup is sent at that user's next sign-in. */
+const usePickupStore = createPersistedStore<{ pickups: PendingPickup[] }>({
+  name: 'pendingPickups',
+  label: 'the pickup',
+  version: 1,
+  initialState: { pickups: [] },
+  fieldSchemas: { pickups: createRecordListSchema(pendingPickupSchema) },
+});
+
+/** Returns the signed-in user's pending pickups. */
+export function usePendingPickups(): PendingPickup[] {
+  const userId = useSessionStore(({ user }) => user?.id);
+  return usePickupStore(useShallow(({ pickups }) => pickups.filter((pickup) => pickup.userId === userId)));
+}
+
+export function usePendingPickup(orderId: string): PendingPickup | undefined {
+  return usePendingPickups().find((pickup) => pickup.orderId === orderId);
+}
+
+export function removePickup(orderId: string): void {
+  usePickupStore.setState(({ pickups }) => ({
+    pickups: pickups.filter((pickup) => pickup.orderId !== orderId),
+  }));
+}
+
+export function schedulePickup({
+  id: orderId,
+  number: orderNumber,
+}: Pick<QueueOrder, 'id' | 'number'>): void {
+  const userId = useSessionStore.getState().user?.id;
+  if (!userId) return;
+  const sendAt = Date.now() + UNDO_PERIOD_MS;
+  removePickup(orderId);
+  usePickupStore.setState(({ pickups }) => ({
+    pickups: [...pickups, { userId, orderId, orderNumber, sendAt, isSending: false, hasFailed: false }],
+  }));
+}
+
+export function updatePickup(orderId: string, changes: Partial<PendingPickup>): void {
+  usePickupStore.setState(({ pickups }) => ({
+    pickups: pickups.map((pickup) => (pickup.orderId === orderId ? { ...pickup, ...changes } : pickup)),
+  }));
+}

@@ -1,0 +1,61 @@
+import type { QueueOrder } from '@coilside/domain';
+import { partition } from 'es-toolkit';
+import type { ReactElement } from 'react';
+import { ScrollView } from 'react-native';
+import { AppText, Row, ScrollArea, SectionHeader, Stack } from '../../../components';
+import { BORDER_WIDTH, RADIUS, SPACING } from '../../../constants/theme';
+import { createStyleHook } from '../../../context/ThemeProvider';
+import { QueueCard } from './QueueCard';
+import { groupOrdersByStage } from './queueStages';
+import type { QueueView } from './useQueueView';
+
+/** The queue as a strip of arrived customers above one scrolling column per stage. */
+export function QueueBoard({ orders, view }: { orders: QueueOrder[]; view: QueueView }): ReactElement {
+  const styles = useStyles();
+  const [arrivedOrders, otherOrders] = partition(orders, ({ arrivedAt }) => arrivedAt !== null);
+  return (
+    <Stack flex gap="lg">
+      {arrivedOrders.length > 0 && (
+        <Stack role="region" aria-label="At the curb">
+          <SectionHeader title={`At the curb · ${arrivedOrders.length}`} />
+          <ScrollView horizontal contentContainerStyle={styles.strip}>
+            {arrivedOrders.map((order) => (
+              <QueueCard key={order.id} order={order} view={view} style={styles.arrivedCard} />
+            ))}
+          </ScrollView>
+        </Stack>
+      )}
+      <Row flex gap="lg" align="stretch">
+        {groupOrdersByStage(otherOrders).map((group) => (
+          <Stack key={group.stage} flex role="region" aria-label={group.label}>
+            <SectionHeader title={`${group.label} · ${group.orders.length}`} />
+            <ScrollArea contentContainerStyle={styles.column}>
+              {group.orders.map((order) => (
+                <QueueCard key={order.id} order={order} view={view} />
+              ))}
+              {group.orders.length === 0 && (
+                <AppText color="textSecondary" align="center" style={styles.emptyText}>
+                  {group.emptyText}
+                </AppText>
+              )}
+            </ScrollArea>
+          </Stack>
+        ))}
+      </Row>
+    </Stack>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  strip: { gap: SPACING.lg },
+  arrivedCard: { width: 340 },
+  column: { gap: SPACING.sm, paddingBottom: SPACING.lg },
+  emptyText: {
+    paddingVertical: SPACING.xxl,
+    paddingHorizontal: SPACING.md,
+    borderRadius: RADIUS.card,
+    borderWidth: BORDER_WIDTH.regular,
+    borderStyle: 'dashed',
+    borderColor: colors.border,
+  },
+}));

@@ -1,0 +1,67 @@
+import { notificationTargetSchema } from '@coilside/domain';
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+import type { PushPermission, SystemNotifier } from './PushChannel';
+
+const ANDROID_CHANNEL_ID = 'default';
+
+async function createAndroidChannel(): Promise<void> {
+  if (Platform.OS !== 'android') return;
+  await Notifications.setNotificationChannelAsync(ANDROID_CHANNEL_ID, {
+    name: 'Orders and offers',
+    importance: Notifications.AndroidImportance.HIGH,
+  });
+}
+
+async function getPermission(): Promise<PushPermission> {
+  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+  if (granted) return 'granted';
+  return canAskAgain ? 'undetermined' : 'denied';
+}
+
+export function createSystemNotifier(): SystemNotifier {
+  Notifications.setNotificationHandler({
+    async handleNotification({ request: { trigger } }) {
+      // In the foreground a remote push would duplicate the local notification for the same message.
+      const isLocal = !(trigger && 'type' in trigger && trigger.type === 'push');
+      return {
+        shouldShowBanner: isLocal,
+        shouldShowList: isLocal,
+        shouldPlaySound: isLocal,
+        shouldSetBadge: false,
+      };
+    },
+  });
+
+  return {
+    getPermission,
+    async register() {
+      // Android 13 shows the permission prompt only once a channel exists.
+      await createAndroidChannel();
+      const { granted } = await Notifications.requestPermissionsAsync();
+      if (!granted) return null;
+      // The request rejects in a build without FCM or APNs credentials.
+      const deviceToken = await Notifications.getDevicePushTokenAsync().catch(() => null);
+      return deviceToken && String(deviceToken.data);
+    },
+    async presentNotification({ id, title, body, target }) {
+      await createAndroidChannel();
+      await Notifications.scheduleNotificationAsync({
+        identifier: id,
+        content: { title, body, data: { target }, sound: true },
+        trigger: Platform.OS === 'android' ? { channelId: ANDROID_CHANNEL_ID } : null,
+      });
+      return true;
+    },
+    onOpen(handler) {
+      function handleResponse({ notification }: Notifications.NotificationResponse): void {
+        Notifications.clearLastNotificationResponse();
+        handler(notificationTargetSchema.safeParse(notification.request.content.data?.target).data ?? null);
+      }
+      const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
+      const launchResponse = Notifications.getLastNotificationResponse();
+      if (launchResponse) handleResponse(launchResponse);
+      return () => subscription.remove();
+    },
+  };
+}
