@@ -5,3 +5,4 @@ export { buildLaunchOptions } from './chromium';
 export { setOffline, signIn } from './device';
 export { test } from './fixtures';
 export { START_TIME } from './startTime';
+export { submitSignIn } from './submitSignIn';
