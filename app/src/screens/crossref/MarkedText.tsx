@@ -40,5 +40,5 @@ export function MarkedText({ text, markedIndexes, tone, ...textProps }: MarkedTe
 }
 
 const styles = StyleSheet.create({
-  mark: { marginHorizontal: SPACING.xxs, paddingHorizontal: SPACING.xs, borderRadius: SPACING.xs },
+  mark: { paddingHorizontal: SPACING.xxs, borderRadius: SPACING.xs },
 });

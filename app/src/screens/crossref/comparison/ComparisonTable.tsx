@@ -17,6 +17,7 @@ import {
   ProductIllustration,
   Row,
   Stack,
+  useBreakpoint,
 } from '../../../components';
 import { type ColorName, SPACING, type Tone, TONES } from '../../../constants/theme';
 import { useTheme } from '../../../context/ThemeProvider';
@@ -28,6 +29,9 @@ const STATUS_STYLES: Record<ComparisonRow['status'], { tone: Tone; icon: IconNam
   same: { tone: 'success', icon: 'check' },
 };
 
+/** At the body size, a phone would break this many characters without a hyphen in the middle of a code. */
+const LONG_RUN_PATTERN = /[^-]{10}/;
+
 interface ColumnHeaderProps {
   title: string;
   titleColor?: ColorName;
@@ -36,12 +40,17 @@ interface ColumnHeaderProps {
 }
 
 function ColumnHeader({ title, titleColor, model, description }: ColumnHeaderProps): ReactElement {
+  const { isTablet } = useBreakpoint();
+  const hasLongRun = LONG_RUN_PATTERN.test(model);
+
   return (
     <Stack role="columnheader" flex gap="xxs">
       <AppText variant="overline" color={titleColor}>
         {title}
       </AppText>
-      <AppText variant="bodyStrong">{model}</AppText>
+      <AppText variant={hasLongRun && !isTablet ? 'bodySmall' : 'body'} weight="bold" color="textHeading">
+        {model}
+      </AppText>
       {!!description && <AppText variant="bodySmall">{description}</AppText>}
     </Stack>
   );

@@ -50,7 +50,7 @@ export function CrossRefScreen({ navigation, route: { params } }: RootScreenProp
       footer={
         !isKeyboardVisible && (
           <ActionBar>
-            <Button variant="outline" prefix="Can’t read the plate?" {...searchBySpecs} />
+            <Button variant="outline" prefix="Can’t read it?" {...searchBySpecs} />
           </ActionBar>
         )
       }

@@ -1,9 +1,11 @@
 import type { ModelSegment, PartialModelDescription } from '@coilside/domain';
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { AppText, HeroCard, Icon, Row, Stack } from '../../../components';
+import { type ReactElement, useRef } from 'react';
+import { type ScrollView, View } from 'react-native';
+import { AppText, HeroCard, Icon, Row, ScrollArea, Stack } from '../../../components';
 import { BORDER_WIDTH, RADIUS, SPACING } from '../../../constants/theme';
 import { createStyleHook } from '../../../context/ThemeProvider';
+
+const MAX_WIDE_GAP_SEGMENT_COUNT = 6;
 
 /** Breaks `meaning` at the space nearest to its middle, but not before an electrical unit. */
 function splitIntoTwoLines(meaning: string): string {
@@ -21,7 +23,7 @@ function Segment({ text, meaning, isPending }: ModelSegment & { isPending?: bool
   const styles = useStyles();
 
   return (
-    <Stack accessible role="listitem" gap="xs" style={styles.segment}>
+    <Stack accessible role="listitem" gap="xs" style={styles.grow}>
       <View style={[styles.code, isPending && styles.pendingCode]}>
         <AppText variant="bodyStrong" align="center" color={isPending ? 'accentText' : undefined} tabular>
           {text}
@@ -37,6 +39,7 @@ function Segment({ text, meaning, isPending }: ModelSegment & { isPending?: bool
 /** Shows what each typed segment of a model number means, and which one comes next. */
 export function ModelDecoder({ description }: { description: PartialModelDescription }): ReactElement {
   const styles = useStyles();
+  const scrollRef = useRef<ScrollView>(null);
   const { summary, segments, expectedNext, completions } = description;
 
   return (
@@ -47,19 +50,34 @@ export function ModelDecoder({ description }: { description: PartialModelDescrip
           {summary}
         </AppText>
       </Row>
-      <Row role="list" aria-label="What the model number means" wrap align="flex-start">
-        {segments.map((segment, index) => (
-          <Segment key={index} {...segment} />
-        ))}
-        {expectedNext !== null && <Segment text="···" meaning={expectedNext} isPending />}
-      </Row>
+      {/* A second row would be under the keyboard of a small phone, so the row follows the typing instead. */}
+      <ScrollArea
+        ref={scrollRef}
+        horizontal
+        keyboardDismissMode="none"
+        showsHorizontalScrollIndicator={false}
+        onContentSizeChange={() => scrollRef.current?.scrollToEnd({ animated: false })}
+      >
+        <Row
+          role="list"
+          aria-label="What the model number means"
+          align="flex-start"
+          gap={segments.length > MAX_WIDE_GAP_SEGMENT_COUNT ? 'xs' : 'sm'}
+          style={styles.grow}
+        >
+          {segments.map((segment, index) => (
+            <Segment key={index} {...segment} />
+          ))}
+          {expectedNext !== null && <Segment text="···" meaning={expectedNext} isPending />}
+        </Row>
+      </ScrollArea>
     </HeroCard>
   );
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
   attached: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
-  segment: { flexGrow: 1, maxWidth: '100%' },
+  grow: { flexGrow: 1 },
   code: {
     padding: SPACING.sm,
     borderRadius: RADIUS.inner,

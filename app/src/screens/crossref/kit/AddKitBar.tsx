@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import {
   ActionBar,
   AppText,
+  Banner,
   BottomSheet,
   Button,
   Card,
@@ -45,6 +46,12 @@ export function AddKitBar({ summary, claimNote }: { summary: KitSummary; claimNo
   const unpricedCount = summary.lines.filter(
     ({ isChecked, option, product }) => isChecked && option && product?.priceCents == null,
   ).length;
+  const otherCompressor = useCartStore(
+    ({ lines }) =>
+      lines.find(
+        ({ product }) => product.kind === 'compressor' && !products.some(({ id }) => id === product.id),
+      )?.product,
+  );
   const openCart = (): void => navigation.navigate('Cart', undefined, { pop: true });
 
   function addKit(policy: OverlapPolicy): void {
@@ -107,6 +114,13 @@ export function AddKitBar({ summary, claimNote }: { summary: KitSummary; claimNo
             <ProductRow key={product.id} product={product} />
           ))}
         </Card>
+        {otherCompressor && (
+          <Banner
+            tone="warning"
+            title={`So is compressor ${otherCompressor.partNo}`}
+            message="If this kit takes its place, remove it and its parts in the cart."
+          />
+        )}
         <Button
           variant="filled"
           label={overlap.length < products.length ? 'Add only what’s missing' : 'Don’t add them again'}

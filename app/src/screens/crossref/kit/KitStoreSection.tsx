@@ -57,6 +57,7 @@ export function KitStoreSection({
       title={
         hasEverything && !isChosenByUser && origin !== 'none' ? 'Nearest store with everything' : 'Pick up at'
       }
+      trailing={!!store.distanceMiles && originLabel}
     >
       <StoreSummaryCard store={store} onChange={() => setIsPickerVisible(true)}>
         {products.length > 0 && (

@@ -1,9 +1,8 @@
 import type { ProductSummary } from '@coilside/domain';
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
 import type { ReactElement } from 'react';
 import { Banner } from '../../../components';
 import type { CrossRefParams } from '../../../navigation/routes';
+import { formatCalendarDate } from '../../warranty/formatCalendarDate';
 import { useWarrantyClaim } from '../useWarrantyClaim';
 
 interface WarrantyClaimBannerProps {
@@ -25,7 +24,7 @@ export function WarrantyClaimBanner({
   const bannerProps = {
     tone: 'success',
     icon: 'verified-user',
-    title: `Under warranty until ${format(parseISO(claim.coverage.endDate), 'MMM d, yyyy')}`,
+    title: `Under warranty until ${formatCalendarDate(claim.coverage.endDate)}`,
   } as const;
 
   return part ? (
