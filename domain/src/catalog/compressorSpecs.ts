@@ -6,37 +6,10 @@ import {
   TYPE_NAMES,
 } from '../compressor/matching/labels';
 import { formatBtuh, formatEvaporatingTemp, formatTubeSize } from '../compressor/matching/measurements';
-import type { CompressorApplication, CompressorType, Modulation, Phase } from '../schemas';
+import type { CatalogCompressor } from '../compressor/matching/profile';
+import type { CatalogRating } from '../compressor/matching/ratings';
 
-interface CatalogRating {
-  refrigerant: string;
-  application: CompressorApplication | null;
-  capacityBtuh: number | null;
-  evaporatingTempF: number | null;
-  condensingTempF: number | null;
-}
-
-/** A compressor's values as the distributor imported them; null is a value that is not on file. */
-export interface CompressorCatalogAttributes {
-  model: string;
-  type: CompressorType | null;
-  voltage: string | null;
-  phase: Phase | null;
-  frequenciesHz: number[] | null;
-  rla: number | null;
-  lra: number | null;
-  oil: string | null;
-  runCapacitorMfd: number | null;
-  runCapacitorVolts: number | null;
-  suctionIn: number | null;
-  dischargeIn: number | null;
-  connection: string | null;
-  heightIn: number | null;
-  mountIn: string | null;
-  stages: number | null;
-  modulation: Modulation | null;
-  ratings: CatalogRating[];
-}
+export type CompressorCatalogAttributes = Omit<CatalogCompressor, 'brand'>;
 
 /** A spec whose value is falsy is left out. */
 type SpecEntry = [label: string, value: string | 0 | null | undefined];
