@@ -1,8 +1,12 @@
-import { type DocumentQuery, normalizePartNumber, type ProductDocument } from '@coilside/domain';
+import {
+  type DocumentQuery,
+  listModelKeyPrefixes,
+  normalizePartNumber,
+  type ProductDocument,
+} from '@coilside/domain';
 import { type RawBuilder, sql } from 'kysely';
 import type { Database } from '../database/connection';
 import { buildFileUrl } from './files';
-import { listModelKeyPrefixes } from './productLookup';
 
 const MAX_QUERY_WORD_COUNT = 8;
 const MIN_INFIX_LENGTH = 3;
