@@ -50,10 +50,20 @@ test('Enter opens the obvious result, and shortcuts need no connection', async (
   await expect(page.getByRole('heading', { name: "You're offline" })).toBeVisible();
 });
 
-test('shows the detail beside the list in a wide window', async ({ technicianPage: page }) => {
+test('shows the detail beside the list in a wide window, and keeps the text across tabs', async ({
+  technicianPage: page,
+}) => {
   await page.setViewportSize({ width: 840, height: 800 });
   await page.goto('/parts?q=CAP-455R');
   await getRow(page, /CAP-455R .*\$14\.80/).click();
   await expect(page.getByRole('region', { name: 'Details of CAP-455R' })).toContainText('31 in stock');
-  await expect(getSearchField(page)).toBeVisible();
+
+  // The first width has the tab bar, the second the navigation rail.
+  for (const width of [840, 1280]) {
+    await page.setViewportSize({ width, height: 800 });
+    await page.getByRole('tab', { name: 'Home' }).click();
+    await page.getByRole('tab', { name: 'Parts' }).click();
+    await expect(page).toHaveURL('/parts?q=CAP-455R');
+    await expect(getSearchField(page)).toHaveValue('CAP-455R');
+  }
 });

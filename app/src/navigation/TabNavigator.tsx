@@ -13,7 +13,13 @@ function BottomTabBar({ state, navigation }: BottomTabBarProps): ReactElement | 
   const { isDesktop } = useBreakpoint();
   const activeRoute = state.routes[state.index];
   if (isDesktop || !activeRoute) return null;
-  return <TabBar items={items} activeKey={activeRoute.name} onSelect={(name) => navigation.navigate(name)} />;
+  return (
+    <TabBar
+      items={items}
+      activeKey={activeRoute.name}
+      onSelect={(name) => navigation.navigate(name, undefined, { merge: true })}
+    />
+  );
 }
 
 export function TabNavigator(): ReactElement {

@@ -9,11 +9,15 @@ export function useAppNavigation(): AppNavigation {
   return useNavigation<AppNavigation>();
 }
 
-/** Closes the screens above the tabs and selects the tab `name`. */
+/** Closes the screens above the tabs and selects the tab `name`. Without `params` the tab keeps its own. */
 export function openTab<Name extends TabName>(
   navigation: Pick<AppNavigation, 'navigate'>,
   name: Name,
   params?: TabParamList[Name],
 ): void {
-  navigation.navigate('Tabs', { screen: name, params } as NavigatorScreenParams<TabParamList>, { pop: true });
+  navigation.navigate(
+    'Tabs',
+    { screen: name, params, merge: params === undefined } as NavigatorScreenParams<TabParamList>,
+    { pop: true },
+  );
 }
