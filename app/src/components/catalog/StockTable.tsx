@@ -15,16 +15,9 @@ interface StockTableProps extends Pick<StockDisplayProps, 'cached'> {
   inventory: readonly StockLevel[];
   /** The store that is labeled "My store". */
   defaultStoreId?: string | null;
-  onSelect?: (store: NearbyStore) => void;
 }
 
-export function StockTable({
-  stores,
-  inventory,
-  defaultStoreId,
-  cached,
-  onSelect,
-}: StockTableProps): ReactElement {
+export function StockTable({ stores, inventory, defaultStoreId, cached }: StockTableProps): ReactElement {
   const now = useCurrentMinute();
   return (
     <Card divided role="list">
@@ -45,7 +38,6 @@ export function StockTable({
           }
           subtitle={formatStoreSummary(store, now)}
           trailing={<StockBadge stock={findStockLevel(inventory, store.id)} cached={cached} />}
-          onPress={onSelect && (() => onSelect(store))}
           style={styles.row}
         />
       ))}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText, HeroCard, Icon, ProductIllustration, Row, Stack, useBreakpoint } from '../../components';
 import { RADIUS, SPACING } from '../../constants/theme';
 import { createStyleHook } from '../../context/ThemeProvider';
@@ -7,17 +8,18 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 
 const TITLE = 'Compressor Cross-Ref';
 const SUBTITLE = 'What fits and who has it';
-/** In a shorter window the hero is a single row, which leaves room for the other tools. */
-const MIN_FULL_HERO_WINDOW_HEIGHT = 780;
+/** In a shorter safe area the hero is a single row, which leaves room for the other tools. */
+const MIN_FULL_HERO_SAFE_HEIGHT = 760;
 
 export function CrossRefHero(): ReactElement {
   const styles = useStyles();
   const navigation = useAppNavigation();
   const { isTablet, isDesktop } = useBreakpoint();
   const { height: windowHeight } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
   const cardProps = { 'aria-label': TITLE, onPress: () => navigation.navigate('CrossRef') };
 
-  if (windowHeight < MIN_FULL_HERO_WINDOW_HEIGHT && !isDesktop) {
+  if (windowHeight - insets.top - insets.bottom < MIN_FULL_HERO_SAFE_HEIGHT && !isDesktop) {
     return (
       <HeroCard {...cardProps} padding="sm" gap="md" style={styles.card}>
         <ProductIllustration name="compressor" />

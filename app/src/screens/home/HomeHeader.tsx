@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { AppHeader, Row, Stack } from '../../components';
+import { AppHeader, Row, Stack, useBreakpoint } from '../../components';
 import { NotificationBell } from '../notifications/NotificationBell';
 import { MyStoreButton } from './MyStoreButton';
 
 export function HomeHeader(): ReactElement {
+  // The navigation rail already shows the logo.
+  const { isDesktop } = useBreakpoint();
   return (
-    <AppHeader variant="brand">
+    <AppHeader variant={isDesktop ? 'large' : 'brand'} title="Coilside">
       <Row gap="none" style={styles.controls}>
         <Stack flex align="flex-end">
           <MyStoreButton />

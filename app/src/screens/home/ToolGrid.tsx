@@ -35,7 +35,7 @@ export function ToolGrid(): ReactElement {
       <ToolTile
         icon="speed"
         label="PT Calculator"
-        description="Superheat, subcooling"
+        description="Check the charge"
         onPress={() => openTab(navigation, 'Calculator')}
       />
       <ToolTile

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { AppText, Badge, Card, Icon, type IconName, IconTile, Stack, useBreakpoint } from '../../components';
 import { SPACING } from '../../constants/theme';
 import { createStyleHook } from '../../context/ThemeProvider';
@@ -22,6 +22,9 @@ interface ToolTileProps {
   onPress: () => void;
 }
 
+/** In a narrower window the longest label needs the smaller type to stay on one line. */
+const MIN_REGULAR_WINDOW_WIDTH = 375;
+
 /** A cell of `ToolGrid`. */
 export function ToolTile({
   icon,
@@ -37,6 +40,7 @@ export function ToolTile({
 }: ToolTileProps): ReactElement {
   const styles = useStyles();
   const { isTablet } = useBreakpoint();
+  const smallLabelVariant = useWindowDimensions().width < MIN_REGULAR_WINDOW_WIDTH ? 'caption' : 'bodySmall';
   const isLarge = featured || isTablet;
   const detail = note ?? (isLarge ? description : undefined);
   const align = isLarge ? 'left' : 'center';
@@ -62,7 +66,7 @@ export function ToolTile({
       )}
       <Stack gap="none">
         <AppText
-          variant={isLarge ? 'bodyStrong' : 'bodySmall'}
+          variant={isLarge ? 'bodyStrong' : smallLabelVariant}
           weight="bold"
           color={labelColor}
           align={align}
@@ -97,10 +101,10 @@ const useStyles = createStyleHook(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.xs,
-    paddingHorizontal: SPACING.xs,
+    paddingHorizontal: SPACING.xxs,
     paddingVertical: SPACING.sm,
   },
-  quarter: { flexBasis: '22%', justifyContent: 'flex-start' },
+  quarter: { flexBasis: '22%', justifyContent: 'flex-start', paddingVertical: SPACING.lg },
   active: { borderColor: colors.accent, backgroundColor: colors.accentTint },
   badge: { position: 'absolute', top: SPACING.xs, right: SPACING.xs },
 }));

@@ -11,7 +11,7 @@ interface ComponentSummaryProps {
   onPress: () => void;
 }
 
-function describeComponent({ position, description, qtyPerUnit }: ModelComponent): {
+function describeComponent({ kind, brand, position, description, qtyPerUnit }: ModelComponent): {
   title: string;
   details: string[];
 } {
@@ -19,6 +19,8 @@ function describeComponent({ position, description, qtyPerUnit }: ModelComponent
   if (!hasNamedPosition({ position })) {
     return { title: description, details: compact([position && `Item ${position}`, qtyText]) };
   }
+  // A compressor's description repeats the unit's capacity, refrigerant and voltage.
+  if (kind === 'compressor') return { title: position, details: compact([brand, qtyText]) };
   const [name = '', ...attributes] = description.split(', ');
   const repeatsPosition = name.toLowerCase() === position.toLowerCase();
   return {

@@ -6,7 +6,7 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 
 /** In the order of usefulness on a job. */
 const DOCUMENT_NAMES: [DocumentType, string][] = [
-  ['wiring', 'wiring diagram'],
+  ['wiring', 'wiring'],
   ['install', 'installation'],
   ['spec', 'spec sheet'],
 ];

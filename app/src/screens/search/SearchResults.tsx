@@ -52,12 +52,11 @@ export function SearchResults({
   onOpenShortcut,
 }: SearchResultsProps): ReactElement {
   const { myStore, stores } = useNearbyStores();
-  // Most part numbers are also valid serials, so that offer follows the results that contain the text.
+  const partKeys = query.data?.items.map(({ partNo }) => normalizePartNumber(partNo)) ?? [];
+  // Most part numbers are also valid serials. A whole one gets no warranty offer; a fragment gets it last.
   const [trailingShortcuts, leadingShortcuts] = partition(
-    shortcuts,
-    (shortcut) =>
-      shortcut.kind === 'warranty' &&
-      !!query.data?.items.some(({ partNo }) => normalizePartNumber(partNo).includes(shortcut.serial)),
+    shortcuts.filter((shortcut) => shortcut.kind !== 'warranty' || !partKeys.includes(shortcut.serial)),
+    (shortcut) => shortcut.kind === 'warranty' && partKeys.some((key) => key.includes(shortcut.serial)),
   );
   return (
     <>

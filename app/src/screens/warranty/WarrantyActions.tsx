@@ -24,12 +24,16 @@ function ActionButtons({ main, others }: { main: Action; others: Action[] }): Re
   );
 }
 
-function UnlistedModelActions({ model }: { model: string }): ReactElement {
+function UnlistedModelActions({ record: { model }, serialParams }: WarrantyActionsProps): ReactElement {
   const navigation = useAppNavigation();
   return (
     <ActionButtons
       others={[
-        { label: 'Cross-Ref', icon: 'swap-horiz', onPress: () => navigation.navigate('CrossRef') },
+        {
+          label: 'Cross-Ref',
+          icon: 'swap-horiz',
+          onPress: () => navigation.navigate('CrossRef', serialParams),
+        },
         {
           label: 'Documents',
           icon: 'description',
@@ -110,7 +114,7 @@ function CatalogModelActions({
 
 /** The footer of a warranty result: the ways to the unit's parts, documents and replacement compressor. */
 export function WarrantyActions(props: WarrantyActionsProps): ReactElement {
-  const { model, catalogModel } = props.record;
-  if (!catalogModel) return <UnlistedModelActions model={model} />;
+  const { catalogModel } = props.record;
+  if (!catalogModel) return <UnlistedModelActions {...props} />;
   return <CatalogModelActions {...props} catalogModel={catalogModel} />;
 }

@@ -71,7 +71,7 @@ export function WarrantyForm({ lookup, query, onChangeLookup }: WarrantyFormProp
           control={control}
           name="model"
           label="Model number (optional)"
-          hint="Both are on the unit's data plate, often as S/N and M/N."
+          hint="Look for S/N and M/N on the data plate."
           autoCapitalize="characters"
           autoComplete="off"
           autoCorrect={false}
