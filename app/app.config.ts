@@ -27,7 +27,7 @@ const config: ExpoConfig = {
       'android.permission.WRITE_EXTERNAL_STORAGE',
     ],
   },
-  web: { output: 'single', favicon: './assets/favicon.png', themeColor: BRAND_COLOR },
+  web: { output: 'single', favicon: './assets/favicon.png' },
   plugins: [
     [
       'expo-camera',

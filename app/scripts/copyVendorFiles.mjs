@@ -6,6 +6,11 @@ import { basename, dirname, join } from 'node:path';
 const PDFJS_PATHS = [
   'legacy/build/pdf.min.mjs',
   'legacy/build/pdf.worker.min.mjs',
+  'legacy/web/pdf_viewer.mjs',
+  'legacy/web/pdf_viewer.css',
+  'legacy/web/images',
+  'cmaps',
+  'iccs',
   'standard_fonts',
   'wasm',
   'LICENSE',

@@ -1,4 +1,4 @@
-/** Renders the PNG icons in app/assets from logo.svg. Usage: `npx tsx dev/scripts/renderIcons.ts`. */
+/** Renders the PNG icons in app/assets and app/public from logo.svg. Usage: `npx tsx dev/scripts/renderIcons.ts`. */
 import { readFileSync, writeFileSync } from 'node:fs';
 import { Resvg } from '@resvg/resvg-js';
 
@@ -21,6 +21,10 @@ const ICON_VARIANTS: IconVariant[] = [
   { fileName: 'adaptive-icon.png', sizePx: 1024, css: HIDDEN_BACKGROUND_CSS, foregroundScale: 0.7 },
   { fileName: 'splash-icon.png', sizePx: 1024, cornerRadius: CORNER_RADIUS },
   { fileName: 'favicon.png', sizePx: 96, cornerRadius: CORNER_RADIUS },
+  { fileName: '../public/icons/apple-touch-icon.png', sizePx: 180 },
+  { fileName: '../public/icons/icon-192.png', sizePx: 192, cornerRadius: CORNER_RADIUS },
+  { fileName: '../public/icons/icon-512.png', sizePx: 512, cornerRadius: CORNER_RADIUS },
+  { fileName: '../public/icons/icon-maskable-512.png', sizePx: 512, foregroundScale: 0.85 },
   // Android requires a white notification icon on a transparent background.
   {
     fileName: 'notification-icon.png',

@@ -1,9 +1,9 @@
 import { DarkTheme, DefaultTheme, type InitialState, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { setBackgroundColorAsync } from 'expo-system-ui';
 import { type ComponentType, type ReactElement, useEffect, useMemo } from 'react';
 import { useTheme } from '../context/ThemeProvider';
 import { useUnseenAlertKeys } from '../screens/staff/seenAlerts';
+import { applyWindowTheme } from './applyWindowTheme';
 import { createLinking } from './linking';
 import { RootLayout } from './RootLayout';
 import {
@@ -32,7 +32,8 @@ function formatDocumentTitle(options: { title?: string } | undefined, unseenAler
 }
 
 export function RootNavigator({ screens, ...containerProps }: RootNavigatorProps): ReactElement {
-  const { scheme, colors } = useTheme();
+  const theme = useTheme();
+  const { scheme, colors } = theme;
   const { background } = colors;
   const unseenAlertCount = useUnseenAlertKeys()?.length ?? 0;
   const stackRouteNames = useMemo(() => listRegisteredRoutes(STACK_ROUTES, screens), [screens]);
@@ -45,8 +46,7 @@ export function RootNavigator({ screens, ...containerProps }: RootNavigatorProps
     return { ...baseTheme, colors: { ...baseTheme.colors, background } };
   }, [scheme, background]);
 
-  // The window's own background shows during rotation and overscroll.
-  useEffect(() => void setBackgroundColorAsync(background), [background]);
+  useEffect(() => applyWindowTheme(theme), [theme]);
 
   return (
     <ScreenTableContext value={screens}>
