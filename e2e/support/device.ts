@@ -30,6 +30,16 @@ export async function setOffline(page: Page, offline: boolean) {
   });
 }
 
+/** Use it in place of `newCDPSession`: a second session resets the network emulation. */
+export function getCdpSession(page: Page) {
+  return devices.get(page)!.session;
+}
+
+/** Lets `page` receive `byteCount` more bytes, then nothing until the next `setOffline`. */
+export function stallDownloads(page: Page, byteCount: number) {
+  devices.get(page)!.proxy.setByteLimit(byteCount);
+}
+
 /** Replaces the browser's storage with the token of `user`. Call it before `page.goto`. */
 export async function signIn(page: Page, user: { token: string }) {
   const { origin } = devices.get(page)!.proxy;

@@ -2,7 +2,7 @@ export { expect } from '@playwright/test';
 export { captureScreens } from './captureScreens';
 export { addToCart, dropNextResponse, fetchOrders } from './cart';
 export { buildLaunchOptions } from './chromium';
-export { setOffline, signIn } from './device';
+export { getCdpSession, setOffline, signIn, stallDownloads } from './device';
 export { test } from './fixtures';
 export { START_TIME } from './startTime';
 export { submitSignIn } from './submitSignIn';

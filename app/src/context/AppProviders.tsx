@@ -1,9 +1,11 @@
 import { type PropsWithChildren, type ReactElement, useEffect } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ToastProvider, useToast } from '../components';
 import type { Services } from '../services/Services';
 import { subscribeToWriteFailures } from '../state/deviceData';
 import { usePreferencesStore } from '../state/preferences';
+import { AppErrorFallback } from './AppErrorFallback';
 import { RuntimeProvider } from './RuntimeProvider';
 import { ThemeProvider } from './ThemeProvider';
 
@@ -32,7 +34,9 @@ export function AppProviders({
       <ThemeProvider preference={themePreference}>
         <ToastProvider>
           <WriteFailureReporter />
-          <RuntimeProvider services={services}>{children}</RuntimeProvider>
+          <ErrorBoundary FallbackComponent={AppErrorFallback} onError={services.crashReporter.reportError}>
+            <RuntimeProvider services={services}>{children}</RuntimeProvider>
+          </ErrorBoundary>
         </ToastProvider>
       </ThemeProvider>
     </SafeAreaProvider>

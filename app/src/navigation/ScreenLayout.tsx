@@ -1,23 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type PropsWithChildren, type ReactElement, useMemo } from 'react';
-import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
-import { ErrorState, Screen, ScreenContext, Stack, TabBar, useBreakpoint } from '../components';
-import { ScreenHeader } from '../screens/shared';
+import { ScreenContext, Stack, TabBar, useBreakpoint } from '../components';
 import type { TabName } from './routes';
+import { ScreenErrorBoundary } from './ScreenErrorBoundary';
 import { openTab, useAppNavigation } from './useAppNavigation';
 import { useTabItems } from './useTabItems';
-
-function RenderErrorFallback({ resetErrorBoundary }: FallbackProps): ReactElement {
-  return (
-    <Screen header={<ScreenHeader />}>
-      <ErrorState
-        title="This screen stopped working"
-        message="Your cart and saved work are safe. Try again, or go back."
-        onRetry={() => resetErrorBoundary()}
-      />
-    </Screen>
-  );
-}
 
 function FooterTabBar({ activeTab }: { activeTab: TabName }): ReactElement {
   const navigation = useAppNavigation();
@@ -45,7 +32,7 @@ export function ScreenLayout({
   return (
     <Stack flex gap="none">
       <ScreenContext value={screenState}>
-        <ErrorBoundary FallbackComponent={RenderErrorFallback}>{children}</ErrorBoundary>
+        <ScreenErrorBoundary>{children}</ScreenErrorBoundary>
       </ScreenContext>
       {hasTabBar && footerTab && <FooterTabBar activeTab={footerTab} />}
     </Stack>

@@ -19,3 +19,5 @@ export { CartScreen as Cart } from '../screens/cart/CartScreen';
 export { OrdersScreen as Orders } from '../screens/orders/OrdersScreen';
 export { OrderStatusScreen as OrderStatus } from '../screens/orders/OrderStatusScreen';
 export { EditOrderScreen as EditOrder } from '../screens/orders/EditOrderScreen';
+export { DocumentsScreen as Documents } from '../screens/documents/DocumentsScreen';
+export { DocumentViewerScreen as DocumentViewer } from '../screens/documents/viewer/DocumentViewerScreen';

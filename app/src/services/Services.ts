@@ -51,6 +51,34 @@ export interface Haptics {
   playFeedback(kind: 'selection' | 'success' | 'error'): void;
 }
 
+export interface DownloadOptions {
+  expectedByteCount: number;
+  signal: AbortSignal;
+  onProgress(receivedByteCount: number): void;
+}
+
+export interface OpenedFile {
+  uri: string;
+  /** Releases `uri`. */
+  close?(): void;
+}
+
+/** Files that outlast a restart. A `localPath` is a file name, relative to the storage's own directory. */
+export interface FileStorage {
+  /** True in a browser that cannot start the app offline, so files open offline only until the tab closes. */
+  requiresOpenTab: boolean;
+  /** Resolves to the file's size in bytes. Rejects with `FileStorageError`, and can leave a partial file. */
+  downloadFile(url: string, localPath: string, options: DownloadOptions): Promise<number>;
+  /** Resolves to null if the file does not exist. */
+  openFile(localPath: string): Promise<OpenedFile | null>;
+  deleteFile(localPath: string): Promise<void>;
+  listFiles(): Promise<string[]>;
+}
+
+export interface CrashReporter {
+  reportError(error: unknown, info?: { componentStack?: string | null }): void;
+}
+
 /** Everything that the app needs from the device. The entry point passes it to `App`. */
 export interface Services {
   /** Ends in `/api`. */
@@ -65,6 +93,8 @@ export interface Services {
   links: ExternalLinks;
   clipboard: Clipboard;
   sharing: Sharing;
+  fileStorage: FileStorage;
+  crashReporter: CrashReporter;
   haptics: Haptics;
   /** Returns a random UUID. */
   generateId(): string;

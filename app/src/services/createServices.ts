@@ -1,4 +1,6 @@
 import { clipboard } from './clipboard';
+import { startCrashReporter } from './crashReporter';
+import { fileStorage } from './fileStorage';
 import { generateId } from './generateId';
 import { haptics } from './haptics';
 import { links } from './links';
@@ -11,7 +13,7 @@ import { sharing } from './sharing';
 import { tokenStorage } from './tokenStorage';
 
 /** Creates the platform's real services. `apiUrl` ends in `/api`. */
-export function createServices({ apiUrl }: { apiUrl: string }): Services {
+export function createServices({ apiUrl, sentryDsn }: { apiUrl: string; sentryDsn?: string }): Services {
   const network = createNetworkMonitor(apiUrl);
   return {
     apiUrl,
@@ -24,6 +26,8 @@ export function createServices({ apiUrl }: { apiUrl: string }): Services {
     links,
     clipboard,
     sharing,
+    fileStorage,
+    crashReporter: startCrashReporter(sentryDsn),
     haptics,
     generateId,
   };

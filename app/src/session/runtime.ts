@@ -9,6 +9,7 @@ import type { NetworkStatus, Services } from '../services/Services';
 import { hydrateDeviceData } from '../state/deviceData';
 import { selectUnsyncedPreferences, usePreferencesStore } from '../state/preferences';
 import { getViewerScope, selectViewerScope, useSessionStore } from '../state/session';
+import { createDocumentManager, type DocumentManager } from './documentManager';
 import { createProfileManager, type ProfileManager } from './profileManager';
 import { createSessionManager, type SessionManager } from './sessionManager';
 
@@ -19,6 +20,7 @@ export interface Runtime {
   queryClient: QueryClient;
   session: SessionManager;
   profile: ProfileManager;
+  documents: DocumentManager;
   stop(): void;
 }
 
@@ -36,6 +38,7 @@ export async function startRuntime(services: Services): Promise<Runtime> {
   );
   const api = createApiClient({ ...connection, getToken: session.getToken, onProblem: handleProblem });
   const profile = createProfileManager(api, session);
+  const documents = createDocumentManager(services);
   const queryClient = createQueryClient();
   const persistence = createQueryPersistence(queryClient);
 
@@ -57,6 +60,7 @@ export async function startRuntime(services: Services): Promise<Runtime> {
   });
 
   await hydrateDeviceData();
+  documents.removeOrphans().catch(noop);
   await session.restore();
   await persistence.start(getViewerScope());
 
@@ -77,5 +81,5 @@ export async function startRuntime(services: Services): Promise<Runtime> {
     queryClient.clear();
   }
 
-  return { services, api, queryClient, session, profile, stop };
+  return { services, api, queryClient, session, profile, documents, stop };
 }

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { attempt, isPlainObject } from 'es-toolkit';
+import { Platform } from 'react-native';
 import { z } from 'zod';
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
 import { persist, type PersistStorage } from 'zustand/middleware';
@@ -18,10 +19,17 @@ interface PersistedStoreOptions<State> {
   initialState: State;
   /** A stored field that fails its schema is ignored. Use `createRecordListSchema` for lists. */
   fieldSchemas: FieldSchemas<State>;
+  /** Loads what another browser tab writes, so that the next write here does not undo it. */
+  syncsAcrossTabs?: boolean;
   /** Returns the changes to apply at sign-out, and when a different user signs in. */
   clearUserData?: (state: State) => Partial<State>;
   /** Returns the changes to apply when the user, role or approved account changes, or the session expires. */
   clearAccountData?: (state: State) => Partial<State>;
+}
+
+interface ReadStatus {
+  /** False until hydration, and after a failed read: the state then says nothing about what is stored. */
+  hasReadStorage(): boolean;
 }
 
 /** A list schema that drops the records that fail `recordSchema` and keeps the others. */
@@ -45,9 +53,10 @@ function parseFields<State>(fieldSchemas: FieldSchemas<State>, storedState: unkn
 }
 
 /** Writes only after a successful read, so that the initial state never replaces stored data. */
-function createGuardedStorage(label: string): PersistStorage<unknown> {
+function createGuardedStorage(label: string): PersistStorage<unknown> & ReadStatus {
   let readStatus: 'pending' | 'succeeded' | 'failed' = 'pending';
   return {
+    hasReadStorage: () => readStatus === 'succeeded',
     async getItem(key) {
       try {
         const json = await AsyncStorage.getItem(key);
@@ -71,14 +80,15 @@ function createGuardedStorage(label: string): PersistStorage<unknown> {
 /** Creates a zustand store that survives a restart. `State` holds data only; actions are module functions. */
 export function createPersistedStore<State extends object>(
   options: PersistedStoreOptions<State>,
-): UseBoundStore<StoreApi<State>> {
+): UseBoundStore<StoreApi<State>> & ReadStatus {
   const { initialState, clearUserData, clearAccountData } = options;
   const storageKey = `coilside.${options.name}`;
+  const storage = createGuardedStorage(options.label);
   const store = create<State>()(
     persist<State, [], [], unknown>(() => initialState, {
       name: storageKey,
       version: options.version,
-      storage: createGuardedStorage(options.label),
+      storage,
       skipHydration: true,
       migrate: options.migrate ?? ((storedState) => storedState),
       merge: (storedState, state) => ({ ...state, ...parseFields(options.fieldSchemas, storedState) }),
@@ -93,5 +103,10 @@ export function createPersistedStore<State extends object>(
       await AsyncStorage.removeItem(storageKey);
     },
   });
-  return store;
+  if (options.syncsAcrossTabs && Platform.OS === 'web') {
+    window.addEventListener('storage', ({ key }) => {
+      if (key === storageKey) void store.persist.rehydrate();
+    });
+  }
+  return Object.assign(store, { hasReadStorage: storage.hasReadStorage });
 }

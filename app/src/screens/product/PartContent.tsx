@@ -1,6 +1,7 @@
 import { type Product, selectKeySpecs } from '@coilside/domain';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { Card, IconTile, ListRow, SpecSummary } from '../../components';
+import { ProductDocuments } from '../documents/ProductDocuments';
 import { AccessGate, type QueryResult, QueryState, StoreStock } from '../shared';
 import { PartSkeleton, PartSummary } from './PartSummary';
 import { ProductSpecs } from './ProductSpecs';
@@ -42,6 +43,7 @@ export function PartContent({
               />
             </AccessGate>
             {children}
+            <ProductDocuments documents={product.documents} />
             <ProductSpecs product={product} />
           </>
         );

@@ -1,6 +1,6 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SkeletonList, Stack } from '../../components';
 import { SPACING } from '../../constants/theme';
@@ -27,6 +27,8 @@ interface QueryListProps<Item>
   query: QueryResult<readonly Item[]> & Partial<Pagination>;
   /** Scrolls with the list, and stays mounted in every state. */
   header?: ReactNode;
+  /** The list scrolls to its top when this changes, such as with a filter. */
+  scrollResetKey?: string;
 }
 
 function ItemGap(): ReactElement {
@@ -37,6 +39,7 @@ function ItemGap(): ReactElement {
 export function QueryList<Item>({
   query,
   header,
+  scrollResetKey,
   skeleton,
   empty,
   notFound,
@@ -45,6 +48,9 @@ export function QueryList<Item>({
 }: QueryListProps<Item>): ReactElement {
   const items = query.data ?? [];
   const hasBanner = useCacheNotice(query) !== null && items.length > 0;
+  const listRef = useRef<FlashListRef<Item>>(null);
+
+  useEffect(() => listRef.current?.scrollToTop({ animated: false }), [scrollResetKey]);
 
   function loadNextPage(): void {
     if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage?.();
@@ -52,6 +58,7 @@ export function QueryList<Item>({
 
   return (
     <FlashList
+      ref={listRef}
       ItemSeparatorComponent={ItemGap}
       {...listProps}
       {...usePullToRefresh(query.refetch)}

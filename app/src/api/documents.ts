@@ -1,0 +1,32 @@
+import {
+  createListSchema,
+  type DocumentFilter,
+  documentSchema,
+  type ProductDocument,
+} from '@coilside/domain';
+import type { UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query';
+import { encodePath } from './urls';
+import { useApiInfiniteQuery, useApiQuery } from './useApiQuery';
+
+const documentListSchema = createListSchema(documentSchema);
+
+/** Lists the documents that match `filter`, by title. */
+export function useDocumentsQuery(filter: DocumentFilter): UseInfiniteQueryResult<ProductDocument[]> {
+  return useApiInfiniteQuery({
+    queryKey: ['documents', 'list', filter],
+    path: '/documents',
+    params: filter,
+    schema: documentListSchema,
+    keepsPreviousData: true,
+    meta: { isShared: true, isPersisted: !filter.q },
+  });
+}
+
+export function useDocumentQuery(documentId: string): UseQueryResult<ProductDocument> {
+  return useApiQuery({
+    queryKey: ['documents', 'detail', documentId],
+    path: encodePath`/documents/${documentId}`,
+    schema: documentSchema,
+    meta: { isShared: true },
+  });
+}

@@ -1,0 +1,3 @@
+export function formatPercent(fraction: number): string {
+  return `${Math.round(fraction * 100)}%`;
+}
