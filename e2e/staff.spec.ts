@@ -2,6 +2,8 @@ import type { Order } from '@coilside/domain';
 import type { Page } from '@playwright/test';
 import { expect, setOffline, signIn, test } from './support';
 
+test.use({ serviceWorkers: 'block' });
+
 const UNDO_PERIOD_MS = 5_000;
 
 function getOrderCard(page: Page, order: Pick<Order, 'number'>) {
@@ -75,7 +77,8 @@ test('an arrival is flagged, and neither moves a card during a press nor fails t
   await page.mouse.up();
 
   await expect(page.getByRole('region', { name: 'At the curb' })).toContainText('Red Tacoma');
-  await expect(card).toContainText(/Arrived.*Preparing.*New/);
+  await expect(card).toContainText(/Arrived.*Preparing/);
+  await expect(card.getByLabel('Not opened yet')).toBeVisible();
   await expect(page).toHaveTitle('(4) Orders · Coilside');
   await card.getByRole('button', { name: 'Sam Carter' }).click();
   await expect(page).toHaveTitle('(3) Order · Coilside');
@@ -115,19 +118,23 @@ test('Picked up can be undone, and survives navigation, a lost connection and a 
   expect(await getState()).toBe('picked_up');
 });
 
-test('staff review an edit, copy the lines, mark one short and cancel with a reason', async ({
+test('staff review an edit that races Start preparing, copy the lines, mark one short and cancel with a reason', async ({
   staffPage: page,
   technician,
   backend,
 }) => {
   const order = await backend.createOrder(technician, { lines: { 'CAP-455R': 2 } });
   const { productId, description } = order.lines[0]!;
-  await technician.api.patch(`/orders/${order.id}`, {
-    version: order.version,
-    lines: [{ productId, qty: 3 }],
-  });
   await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
   await page.goto('/orders');
+  await page.route('**/transition', async (route) => {
+    await technician.api.patch(`/orders/${order.id}`, {
+      version: order.version,
+      lines: [{ productId, qty: 3 }],
+    });
+    await route.continue();
+  });
+  await getOrderCard(page, order).getByRole('button', { name: 'Start preparing' }).click();
   await getOrderCard(page, order).getByRole('button', { name: 'Review edit' }).click();
   await expect(page.getByRole('status')).toContainText('CAP-455R: quantity 2 → 3');
 

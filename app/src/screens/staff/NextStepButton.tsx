@@ -63,7 +63,7 @@ export function NextStepButton({ order, ...buttonProps }: NextStepButtonProps): 
   ) : (
     <Button
       {...buttonProps}
-      label={ORDER_ACTION_LABELS[nextState]}
+      label={mutation.isPending && !isDebouncing ? 'Saving' : ORDER_ACTION_LABELS[nextState]}
       disabled={mutation.isPending || isDebouncing}
       onPress={() => advanceOrder(nextState)}
     />

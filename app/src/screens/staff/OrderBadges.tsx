@@ -13,7 +13,6 @@ import { usePendingPickup } from './pendingPickups';
 interface OrderBadgesProps {
   order: QueueOrder;
   now: Date;
-  isUnseen?: boolean;
 }
 
 function formatEstimate(order: QueueOrder, now: Date): string | undefined {
@@ -29,7 +28,7 @@ function formatWaitingTime(minuteCount: number): string {
 }
 
 /** Shows an order's state and flags, and its customer's arrival status with the estimate or waiting time. */
-export function OrderBadges({ order, now, isUnseen }: OrderBadgesProps): ReactElement {
+export function OrderBadges({ order, now }: OrderBadgesProps): ReactElement {
   const pickup = usePendingPickup(order.id);
   const arrivalStatus = getArrivalStatus(order);
   if (pickup?.hasFailed) return <Badge tone="danger" icon="sync-problem" label="Pickup not saved yet" />;
@@ -42,7 +41,6 @@ export function OrderBadges({ order, now, isUnseen }: OrderBadgesProps): ReactEl
           <OrderStateBadge state="on_the_way" detail={formatEstimate(order, now)} />
         )}
         {order.state !== arrivalStatus && <OrderStateBadge state={order.state} />}
-        {isUnseen && <Badge tone="accent" label="New" />}
         {hasUnreviewedEdit(order) && <Badge tone="warning" icon="edit" label="Edited" />}
         {order.overdue && <Badge tone="danger" icon="event-busy" label="Overdue" />}
       </Row>

@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useOrderQueueQuery } from '../../api/staff';
 import { useStoresQuery } from '../../api/stores';
 import {
@@ -13,6 +13,7 @@ import {
   Stack,
   useBreakpoint,
 } from '../../components';
+import { SPACING } from '../../constants/theme';
 import { useAuth } from '../../context/useAuth';
 import { QueryState } from '../shared';
 import { FinishedOrdersSheet } from './queue/FinishedOrdersSheet';
@@ -56,7 +57,7 @@ export function StaffQueueScreen(): ReactElement {
   return (
     <Screen scroll={false} width={hasBoard ? 'wide' : 'content'}>
       <Stack flex gap="md" {...pressHandlers}>
-        <Row wrap justify="space-between">
+        <Row wrap justify="space-between" style={hasBoard && styles.boardHeader}>
           <PageHeading overline={`${storeName} counter`} title="Staff queue" />
           <Row gap="lg">
             {orders && <SyncStatus isStale={staleReason !== null} />}
@@ -88,3 +89,5 @@ export function StaffQueueScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ boardHeader: { paddingVertical: SPACING.sm } });

@@ -31,7 +31,7 @@ export function RequestCard({ request, onDecide }: RequestCardProps): ReactEleme
         <Stack flex gap="none">
           <AppText variant="heading">{name ?? email}</AppText>
           <AppText variant="bodySmall" selectable>
-            {compact([name && email, phone]).join(' · ') || 'No name or phone given'}
+            {compact([name && email, phone]).join('\n') || 'No name or phone given'}
           </AppText>
         </Stack>
         {!!phone && (

@@ -2,7 +2,7 @@ import { MAX_STAFF_NOTE_LENGTH, type Order } from '@coilside/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { UseMutationResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import type { ApiError } from '../../../api/ApiError';
 import {
@@ -48,6 +48,9 @@ export function CustomerMessageSheet({
     resolver: zodResolver(z.object({ message: field.schema })),
     values: { message: field.value ?? '' },
   });
+  const text = useWatch({ control, name: 'message' });
+  // A suggestion replaces the text, so it is not offered over typed text.
+  const hasSuggestions = text === '' || field.suggestions.includes(text);
   const submitMessage = handleSubmit(({ message }) => mutation.mutate(message, { onSuccess: onClose }));
 
   function closeSheet(): void {
@@ -80,15 +83,17 @@ export function CustomerMessageSheet({
         showCounter
         maxLength={MAX_STAFF_NOTE_LENGTH}
       />
-      <Row wrap>
-        {field.suggestions.map((suggestion) => (
-          <Chip
-            key={suggestion}
-            label={suggestion}
-            onPress={() => setValue('message', suggestion, { shouldValidate: true })}
-          />
-        ))}
-      </Row>
+      {hasSuggestions && (
+        <Row wrap>
+          {field.suggestions.map((suggestion) => (
+            <Chip
+              key={suggestion}
+              label={suggestion}
+              onPress={() => setValue('message', suggestion, { shouldValidate: true })}
+            />
+          ))}
+        </Row>
+      )}
     </BottomSheet>
   );
 }

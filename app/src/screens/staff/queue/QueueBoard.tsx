@@ -1,6 +1,6 @@
 import type { QueueOrder } from '@coilside/domain';
 import { partition } from 'es-toolkit';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { ScrollView } from 'react-native';
 import { AppText, Row, ScrollArea, SectionHeader, Stack } from '../../../components';
 import { BORDER_WIDTH, RADIUS, SPACING } from '../../../constants/theme';
@@ -9,18 +9,23 @@ import { QueueCard } from './QueueCard';
 import { groupOrdersByStage } from './queueStages';
 import type { QueueView } from './useQueueView';
 
+const MIN_ARRIVED_CARD_WIDTH = 300;
+
 /** The queue as a strip of arrived customers above one scrolling column per stage. */
 export function QueueBoard({ orders, view }: { orders: QueueOrder[]; view: QueueView }): ReactElement {
   const styles = useStyles();
   const [arrivedOrders, otherOrders] = partition(orders, ({ arrivedAt }) => arrivedAt !== null);
+  const [boardWidth, setBoardWidth] = useState(0);
+  const columnWidth = (boardWidth - 2 * SPACING.lg) / 3;
+  const arrivedCardStyle = { width: Math.max(MIN_ARRIVED_CARD_WIDTH, Math.floor(columnWidth)) };
   return (
-    <Stack flex gap="lg">
+    <Stack flex gap="lg" onLayout={({ nativeEvent }) => setBoardWidth(nativeEvent.layout.width)}>
       {arrivedOrders.length > 0 && (
         <Stack role="region" aria-label="At the curb">
           <SectionHeader title={`At the curb · ${arrivedOrders.length}`} />
           <ScrollView horizontal contentContainerStyle={styles.strip}>
             {arrivedOrders.map((order) => (
-              <QueueCard key={order.id} order={order} view={view} style={styles.arrivedCard} />
+              <QueueCard key={order.id} order={order} view={view} style={arrivedCardStyle} />
             ))}
           </ScrollView>
         </Stack>
@@ -48,7 +53,6 @@ export function QueueBoard({ orders, view }: { orders: QueueOrder[]; view: Queue
 
 const useStyles = createStyleHook(({ colors }) => ({
   strip: { gap: SPACING.lg },
-  arrivedCard: { width: 340 },
   column: { gap: SPACING.sm, paddingBottom: SPACING.lg },
   emptyText: {
     paddingVertical: SPACING.xxl,

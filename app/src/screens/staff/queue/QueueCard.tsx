@@ -1,9 +1,18 @@
 import { formatItemCount, getOrderAlertKey, hasUnreviewedEdit, type QueueOrder } from '@coilside/domain';
 import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
-import { AppText, Button, type ButtonProps, Card, HeroCard, Stack, Touchable } from '../../../components';
-import { SPACING } from '../../../constants/theme';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
+import {
+  AppText,
+  Button,
+  type ButtonProps,
+  Card,
+  HeroCard,
+  Row,
+  Stack,
+  Touchable,
+} from '../../../components';
+import { RADIUS, SPACING } from '../../../constants/theme';
 import { createStyleHook } from '../../../context/ThemeProvider';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { NextStepButton } from '../NextStepButton';
@@ -25,7 +34,8 @@ export function QueueCard({ order, view, style }: QueueCardProps): ReactElement 
   const isUnseen = view.unseenKeys.some((key) => key === getOrderAlertKey(order));
   const summary = `Order ${number} · ${formatItemCount(order.totals.itemCount)}`;
   const cardProps = { role: 'group', 'aria-label': `Order ${number}` } as const;
-  const badges = <OrderBadges order={order} now={view.now} isUnseen={isUnseen} />;
+  const badges = <OrderBadges order={order} now={view.now} />;
+  const unseenDot = isUnseen && <View accessible role="img" aria-label="Not opened yet" style={styles.dot} />;
   const openOrder = (): void => navigation.navigate('StaffOrder', { id });
 
   function renderButton(buttonProps: Pick<ButtonProps, 'variant' | 'size' | 'style'>): ReactElement {
@@ -39,7 +49,12 @@ export function QueueCard({ order, view, style }: QueueCardProps): ReactElement 
         <Touchable onPress={openOrder} style={styles.heroSummary}>
           {badges}
           <Stack gap="none">
-            <AppText variant="heading">{compact([customerName ?? accountName, poName]).join(' · ')}</AppText>
+            <Row gap="xs">
+              {unseenDot}
+              <AppText variant="heading">
+                {compact([customerName ?? accountName, poName]).join(' · ')}
+              </AppText>
+            </Row>
             <AppText variant="bodySmall">
               {summary} · {accountName}
             </AppText>
@@ -55,7 +70,10 @@ export function QueueCard({ order, view, style }: QueueCardProps): ReactElement 
       <Touchable onPress={openOrder} style={styles.summary}>
         {badges}
         <Stack gap="none">
-          <AppText variant="bodyStrong">{summary}</AppText>
+          <Row gap="xs">
+            {unseenDot}
+            <AppText variant="bodyStrong">{summary}</AppText>
+          </Row>
           <AppText variant="bodySmall" numberOfLines={1}>
             {compact([customerName, accountName]).join(' · ')}
           </AppText>
@@ -70,7 +88,8 @@ const useStyles = createStyleHook(({ colors }) => ({
   // In a narrow column the button wraps below the summary and fills the width.
   card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   summary: { flexGrow: 1000, flexBasis: 150, gap: SPACING.xs },
-  button: { flexGrow: 1, minWidth: 140 },
+  button: { flexGrow: 1, minWidth: 132, paddingHorizontal: SPACING.sm },
   heroSummary: { flexGrow: 1, gap: SPACING.sm },
+  dot: { width: SPACING.sm, height: SPACING.sm, borderRadius: RADIUS.full, backgroundColor: colors.accent },
   unseen: { borderColor: colors.accent, boxShadow: `inset 0 0 0 1px ${colors.accent}` },
 }));
