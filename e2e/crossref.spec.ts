@@ -67,6 +67,10 @@ test('asks for the voltage of a damaged code, and reopens the question', async (
   await expect(getCards(page)).toHaveText([/ZP31K5E-TFD-830.*460 V/]);
 
   await getButton(page, 'Change answers').click();
+  await getButton(page, /^575 V/).click();
+  await expect(getHeading(page, 'No safe replacement found')).toBeVisible();
+
+  await getButton(page, 'Change answers').click();
   await getButton(page, 'None of these').click();
   await page.getByRole('dialog').getByRole('button', { name: 'Edit model number' }).click();
   await expect(getModelField(page)).toHaveValue('ZP31K5E-TFS');

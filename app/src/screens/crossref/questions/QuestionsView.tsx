@@ -1,5 +1,4 @@
 import type { CrossRefQuestion, CrossRefResponse } from '@coilside/domain';
-import { pick } from 'es-toolkit';
 import { type ReactElement, useState } from 'react';
 import {
   ActionBar,
@@ -41,8 +40,14 @@ export function QuestionsView({ params, response, onAnswer }: QuestionsViewProps
   const [isFallbackVisible, setIsFallbackVisible] = useState(false);
   const typedText = params.model ?? '';
   const soleQuestion = questions.length === 1 ? questions[0] : undefined;
-  const fields = questions.map(({ field }) => field);
-  const openCount = fields.filter((field) => answers[field] === undefined).length;
+  const openCount = questions.filter(({ field }) => answers[field] === undefined).length;
+
+  function submitAnswers(pickedAnswers: Answers): void {
+    const impliedAnswers = questions.map(
+      ({ field, choices }) => choices.find(({ value }) => value === pickedAnswers[field])?.answers,
+    );
+    onAnswer(Object.assign({}, ...impliedAnswers, pickedAnswers));
+  }
 
   const fallbackAction = { label: 'None of these', onPress: () => setIsFallbackVisible(true) };
   const footer = (
@@ -62,7 +67,7 @@ export function QuestionsView({ params, response, onAnswer }: QuestionsViewProps
         <Button
           label={openCount > 0 ? `${openCount} left to answer` : 'Show replacements'}
           disabled={openCount > 0}
-          onPress={() => onAnswer(pick(answers, fields))}
+          onPress={() => submitAnswers(answers)}
         />
       )}
     </ActionBar>
@@ -102,7 +107,7 @@ export function QuestionsView({ params, response, onAnswer }: QuestionsViewProps
             isImmediate={!!soleQuestion}
             value={answers[question.field]}
             onChange={(value) =>
-              (soleQuestion ? onAnswer : setAnswers)({ ...answers, [question.field]: value })
+              (soleQuestion ? submitAnswers : setAnswers)({ ...answers, [question.field]: value })
             }
           />
         </Stack>
