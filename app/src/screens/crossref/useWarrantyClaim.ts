@@ -6,6 +6,7 @@ import {
 } from '@coilside/domain';
 import { useWarrantyQuery } from '../../api/warranty';
 import type { CrossRefParams } from '../../navigation/routes';
+import { NOTE_PREFIXES } from '../../state/generatedNotes';
 import { useNow } from '../shared';
 
 export interface WarrantyClaim {
@@ -26,6 +27,6 @@ export function useWarrantyClaim({ serial, serialModel }: CrossRefParams): Warra
   return {
     coverage,
     originalPart: record.catalogModel?.compressor ?? null,
-    note: `Compressor under warranty: serial ${record.serial}, model ${record.model}.`,
+    note: `${NOTE_PREFIXES.warrantyClaim} serial ${record.serial}, model ${record.model}.`,
   };
 }

@@ -20,6 +20,8 @@ export interface KitSelection {
   storeId: string | null;
 }
 
+export const KIT_REQUEST_PREFIX = 'Please add:';
+
 export const DEFAULT_KIT_SELECTION: KitSelection = {
   isBurnout: false,
   checked: {},
@@ -125,6 +127,6 @@ export function evaluateKit(
     stores,
     products,
     totalCents: sumBy(products, (product) => product.priceCents ?? 0),
-    note: requests.length > 0 ? `Please add: ${requests.join('; ')}.` : '',
+    note: requests.length > 0 ? `${KIT_REQUEST_PREFIX} ${requests.join('; ')}.` : '',
   };
 }

@@ -61,6 +61,15 @@ it('repeats products and requests, but not the claim, with the add policy', () =
   ]);
 });
 
+it('drops the generated note lines of an emptied cart, and keeps typed ones', () => {
+  useCartStore.setState({
+    lines: [],
+    note: 'Compressor under warranty: serial OLD111.\nGate code 12\nPlease add: relay.',
+  });
+  addKitToCart(KIT, 'add');
+  expect(useCartStore.getState().note).toBe('Gate code 12\nSerial AB1234CD.\nPlease add: acid test kit.');
+});
+
 it('keeps the store of the cart when storeId is undefined', () => {
   addKitToCart({ ...KIT, storeId: undefined }, 'add');
   expect(useCartStore.getState().storeId).toBe('4');

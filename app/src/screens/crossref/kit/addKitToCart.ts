@@ -1,6 +1,7 @@
 import { MAX_ORDER_NOTE_LENGTH, type ProductSummary } from '@coilside/domain';
 import { compact, differenceBy, intersectionBy } from 'es-toolkit';
 import { addLines, type AddLinesResult, updateCartDetails, useCartStore } from '../../../state/cart';
+import { getRetainedNote, NOTE_PREFIXES } from '../../../state/generatedNotes';
 
 export interface KitOrder {
   products: readonly ProductSummary[];
@@ -25,15 +26,17 @@ export function listProductsInCart(products: readonly ProductSummary[]): Product
 function mergeNote(note: string, { requestNote, claimNote = '' }: KitOrder, policy: OverlapPolicy): string {
   const isRepeatedRequest = policy === 'add' && requestNote !== '' && note.includes(requestNote);
   const newLines = [claimNote, requestNote].filter((line) => !note.includes(line));
-  return compact([note.trimEnd(), ...newLines, isRepeatedRequest && `For another kit: ${requestNote}`]).join(
-    '\n',
-  );
+  return compact([
+    note.trimEnd(),
+    ...newLines,
+    isRepeatedRequest && `${NOTE_PREFIXES.repeatedRequest} ${requestNote}`,
+  ]).join('\n');
 }
 
 /** Adds the products, note lines and store of `kit` to the cart. Past a limit it changes nothing. */
 export function addKitToCart(kit: KitOrder, policy: OverlapPolicy): AddKitResult {
   const cart = useCartStore.getState();
-  const note = mergeNote(cart.note, kit, policy);
+  const note = mergeNote(getRetainedNote(cart), kit, policy);
   if (note.length > MAX_ORDER_NOTE_LENGTH) return 'note_limit';
 
   const skippedProducts = policy === 'skip' ? listProductsInCart(kit.products) : [];
