@@ -37,7 +37,7 @@ export const searchResponseSchema = z.object({
   items: z.array(searchResultSchema),
   /** Whether a larger `limit` returns more items. */
   hasMore: z.boolean(),
-  /** A few components of the models that lead `items`. */
+  /** When a model leads `items`: a few components of the exact match, else of every listed model. */
   modelParts: z.array(stockedProductSchema),
 });
 export type SearchResponse = z.infer<typeof searchResponseSchema>;

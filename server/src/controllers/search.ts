@@ -1,12 +1,11 @@
 import type { SearchQuery, SearchResponse, SearchResult, StockedProduct } from '@coilside/domain';
-import { compact, takeWhile, uniqBy } from 'es-toolkit';
+import { compact, uniqBy } from 'es-toolkit';
 import type { ServerContext } from '../context';
 import { selectStockedProducts } from '../models/productAvailability';
 import { type SearchRow, selectSearchRows, selectSharedComponents } from '../models/search';
 import type { Viewer } from './viewer';
 import { resolveStoreId } from './viewerStore';
 
-const MAX_LEADING_MODEL_COUNT = 3;
 const MAX_MODEL_PART_COUNT = 4;
 
 /** Names each row's successor, and lists it right after the best row and after an exact match. */
@@ -20,6 +19,14 @@ function attachSuccessors(rows: SearchRow[], successors: StockedProduct[]): Sear
   return uniqBy(results, ({ id }) => id);
 }
 
+/** Returns the models that the query can mean: an exact match alone, and none when a part ranks first. */
+function listMatchedModelIds(rows: SearchRow[]): string[] {
+  const [firstRow] = rows;
+  if (firstRow?.kind !== 'model') return [];
+  if (firstRow.match === 'exact') return [firstRow.id];
+  return rows.filter(({ kind }) => kind === 'model').map(({ id }) => id);
+}
+
 export async function searchProducts(
   { database }: ServerContext,
   viewer: Viewer | null,
@@ -27,19 +34,9 @@ export async function searchProducts(
 ): Promise<SearchResponse> {
   const storeId = resolveStoreId(viewer, query);
   const rows = await selectSearchRows(database, viewer, q, storeId, limit + 1);
-  const leadingModels = takeWhile(
-    rows.slice(0, MAX_LEADING_MODEL_COUNT),
-    ({ kind, match }) => kind === 'model' && match === rows[0]?.match,
-  );
   const [successors, modelParts] = await Promise.all([
     selectStockedProducts(database, viewer, compact(rows.map((row) => row.successorId)), storeId),
-    selectSharedComponents(
-      database,
-      viewer,
-      leadingModels.map(({ id }) => id),
-      storeId,
-      MAX_MODEL_PART_COUNT,
-    ),
+    selectSharedComponents(database, viewer, listMatchedModelIds(rows), storeId, MAX_MODEL_PART_COUNT),
   ]);
   const results = attachSuccessors(rows, successors);
   return { items: results.slice(0, limit), hasMore: results.length > limit, modelParts };

@@ -22,7 +22,7 @@ export async function selectSearchRows(
   return rows.map(omitNullStock);
 }
 
-/** Returns up to `limit` components of `modelIds`, those that most of the models share first. */
+/** Returns up to `limit` components that every one of `modelIds` has. */
 export async function selectSharedComponents(
   database: Database,
   viewer: CatalogViewer,
@@ -34,12 +34,13 @@ export async function selectSharedComponents(
   const { rows } = await sql<StockedProduct>`
     SELECT ${buildStockedColumns(viewer, storeId)}
     FROM (
-      SELECT part_id, count(DISTINCT model_id) AS model_count FROM model_components
+      SELECT part_id FROM model_components
       WHERE model_id = ANY ((SELECT ${modelIds}::bigint[])::bigint[])
-      GROUP BY part_id ORDER BY model_count DESC, part_id LIMIT ${sql.lit(limit)}
+      GROUP BY part_id HAVING count(DISTINCT model_id) = ${modelIds.length}
+      ORDER BY part_id LIMIT ${sql.lit(limit)}
     ) component
     JOIN products ON products.id = component.part_id
-    ORDER BY component.model_count DESC, component.part_id
+    ORDER BY component.part_id
   `.execute(database);
   return rows.map(omitNullStock);
 }

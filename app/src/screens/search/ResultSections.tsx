@@ -29,8 +29,9 @@ function groupResults({ items, modelParts }: SearchResponse): [title: string, pr
     }),
   );
   if (modelParts.length === 0) return sections;
-  const isSingleModel = items[1]?.kind !== 'model' || items[1].match !== items[0]?.match;
-  const title = isSingleModel ? 'Parts for this model' : 'Parts for these models';
+  const [firstModel, ...otherModels] = items.filter(({ kind }) => kind === 'model');
+  const isSingleModel = firstModel && (firstModel.match === 'exact' || otherModels.length === 0);
+  const title = `Parts for ${isSingleModel ? firstModel.partNo : 'these models'}`;
   return [...sections.slice(0, 1), [title, modelParts], ...sections.slice(1)];
 }
 
