@@ -4,9 +4,6 @@ import { expect, setOffline, test } from './support';
 const getSearchField = (page: Page) => page.getByRole('textbox', { name: 'Model, part or serial number' });
 const getRow = (page: Page, name: RegExp) => page.getByRole('button', { name });
 
-// `page.route` can miss the requests of a page that a service worker controls.
-test.use({ serviceWorkers: 'block' });
-
 test('keeps the previous results while loading, and ignores a slow earlier response', async ({
   technicianPage: page,
 }) => {

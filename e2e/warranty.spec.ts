@@ -8,9 +8,6 @@ const getButton = (page: Page, name: string | RegExp) => page.getByRole('button'
 const getSerialField = (page: Page) => page.getByRole('textbox', { name: 'Serial number', exact: true });
 const getCoverage = (page: Page, part: string) => page.getByRole('group', { name: `${part} coverage` });
 
-// `page.route` can miss the requests of a page that a service worker controls.
-test.use({ serviceWorkers: 'block' });
-
 test('acceptance check 4: rejects a serial with a space, and opens the record of a valid one', async ({
   technicianPage: page,
 }) => {
