@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import {
   addToCart,
   captureScreens,
+  clickButton,
   dropNextResponse,
   expect,
   fetchOrders,
@@ -10,9 +11,6 @@ import {
   test,
 } from './support';
 
-test.use({ serviceWorkers: 'block' });
-
-const clickButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).click();
 const getHeading = (page: Page, name: string) => page.getByRole('heading', { name });
 
 test('acceptance check 8: two of one part, submitted to a chosen store, appear in My Orders as Submitted', async ({
@@ -77,7 +75,7 @@ test.describe('after the response to a submit is lost', () => {
   test('Retry after a cart edit opens the one order and keeps the added part', async ({ page }) => {
     await clickButton(page, 'Add a part');
     await page.getByLabel('Part number or name').fill('CON-130');
-    await page.getByRole('button', { name: /CON-130 ·/ }).click();
+    await page.getByText('CON-130', { exact: true }).first().click();
     await clickButton(page, 'Retry');
     await expect(getHeading(page, 'Sent to Garland')).toBeVisible();
     await expect(page.getByText('1 × CON-130')).toBeVisible();
@@ -135,17 +133,22 @@ test('a saved draft is submitted as the same order, at another store, even if th
   const [draft] = await fetchOrders(technician);
   expect(draft).toMatchObject({ state: 'draft' });
 
+  await addToCart(page, backend, 'CON-130');
   await page.goto('/orders');
   await page.getByRole('radio', { name: 'Drafts' }).click();
   await page.getByRole('button', { name: `Order ${draft!.number}` }).click();
+  await clickButton(page, 'Add here');
   await clickButton(page, 'Submit order');
   await clickButton(page, 'Switch to Irving');
   await dropNextResponse(page, `/orders/${draft!.id}/transition`);
   await clickButton(page, 'Submit order');
   await expect(getHeading(page, 'Sent to Irving')).toBeVisible();
   expect(await fetchOrders(technician)).toMatchObject([
-    { id: draft!.id, state: 'submitted', lines: [{ qty: 3, backorderedQty: 0 }] },
+    { id: draft!.id, state: 'submitted', lines: [{ qty: 3, backorderedQty: 0 }, { partNo: 'CON-130' }] },
   ]);
+  await clickButton(page, 'Back');
+  await expect(getHeading(page, 'No drafts')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'in your cart' })).toBeHidden();
 });
 
 test('an offline submit is refused and is not sent after reconnecting', async ({

@@ -1,9 +1,6 @@
 import type { Page } from '@playwright/test';
-import { addToCart, captureScreens, expect, fetchOrders, test } from './support';
+import { addToCart, captureScreens, clickButton, expect, fetchOrders, test } from './support';
 
-test.use({ serviceWorkers: 'block' });
-
-const clickButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).click();
 const getQtyField = (page: Page, partNo: string) =>
   page.getByRole('textbox', { name: `Quantity of ${partNo}` });
 
@@ -15,7 +12,7 @@ test('edits a submitted order, then cancels it', async ({ technicianPage: page, 
   await expect(page.getByRole('button', { name: 'Change store' })).toBeHidden();
   await clickButton(page, 'Add a part');
   await page.getByLabel('Part number or name').fill('CON-130');
-  await page.getByRole('button', { name: /CON-130 ·/ }).click();
+  await page.getByText('CON-130', { exact: true }).first().click();
   await page.getByLabel('Note (optional)').fill('Side door');
   await clickButton(page, 'Back');
   await clickButton(page, 'Keep editing');
@@ -74,6 +71,7 @@ test('reports arrival while the store prepares, and remembers the vehicle', asyn
   await expect(page.getByText('Expected around')).toBeVisible();
 
   await staff.api.post(`/orders/${order.id}/transition`, { to: 'ready' });
+  await expect(page.getByRole('heading', { name: 'Ready at Garland' })).toBeVisible();
   await clickButton(page, "I'm here");
   await expect(page.getByRole('status').filter({ hasText: "Garland knows you're here" })).toBeVisible();
   expect(await fetchOrders(technician)).toMatchObject([

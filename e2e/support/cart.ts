@@ -2,6 +2,10 @@ import type { List, Order, OrderSummary } from '@coilside/domain';
 import { expect, type Page } from '@playwright/test';
 import type { TestBackend, TestUser } from './backend';
 
+export function clickButton(page: Page, name: string) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
 /** Adds `qty` of `partNo` on its detail screen, then opens the cart. */
 export async function addToCart(page: Page, backend: TestBackend, partNo: string, qty = 1) {
   await page.goto(`/parts/${await backend.getProductId(partNo)}`);

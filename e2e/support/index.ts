@@ -1,6 +1,6 @@
 export { expect } from '@playwright/test';
 export { captureScreens } from './captureScreens';
-export { addToCart, dropNextResponse, fetchOrders } from './cart';
+export { addToCart, clickButton, dropNextResponse, fetchOrders } from './cart';
 export { buildLaunchOptions } from './chromium';
 export { getCdpSession, setOffline, signIn, stallDownloads } from './device';
 export { test } from './fixtures';

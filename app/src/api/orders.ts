@@ -65,6 +65,7 @@ export function useOrdersQuery(
     params: { group },
     schema: orderListSchema,
     access: 'signed_in',
+    staleTime: 0,
     refetchInterval: isPolling && FALLBACK_POLL_INTERVAL_MS,
   });
 }
@@ -75,6 +76,7 @@ export function useOrderQuery(orderId: string, { isPolling }: PollOptions): UseQ
     path: encodePath`/orders/${orderId}`,
     schema: orderSchema,
     access: 'signed_in',
+    staleTime: 0,
     refetchInterval: isPolling && FALLBACK_POLL_INTERVAL_MS,
   });
 }

@@ -2,14 +2,16 @@ import {
   idempotencyKeySchema,
   idSchema,
   MAX_LINE_QTY,
-  MAX_ORDER_LINE_COUNT,
   MAX_ORDER_NOTE_LENGTH,
+  mergeRequestedLines,
   type OrderInput,
+  type OrderLimit,
   productSummarySchema,
 } from '@coilside/domain';
-import { omit } from 'es-toolkit';
+import { omit, sumBy } from 'es-toolkit';
 import { z } from 'zod';
 import { createPersistedStore, createRecordListSchema } from './createPersistedStore';
+import { getRetainedNote } from './generatedNotes';
 
 const cartLineSchema = z.object({
   /** A snapshot for display. Its `priceCents` is removed whenever the viewer changes. */
@@ -58,19 +60,14 @@ export const useCartStore = createPersistedStore<CartState>({
   }),
 });
 
-export type AddLinesResult = 'added' | 'qty_limit' | 'line_limit';
+export type AddLinesResult = 'added' | OrderLimit;
 
 /** Adds all of `newLines` or, past a limit, none. A product that is already in the cart gains the quantity. */
 export function addLines(newLines: readonly CartLine[]): AddLinesResult {
-  const linesByProductId = new Map(useCartStore.getState().lines.map((line) => [line.product.id, line]));
-  for (const { product, qty } of newLines) {
-    const totalQty = (linesByProductId.get(product.id)?.qty ?? 0) + qty;
-    if (totalQty > MAX_LINE_QTY) return 'qty_limit';
-    // Parsing drops what a wider product type carries, such as stock.
-    linesByProductId.set(product.id, cartLineSchema.parse({ product, qty: totalQty }));
-  }
-  if (linesByProductId.size > MAX_ORDER_LINE_COUNT) return 'line_limit';
-  useCartStore.setState({ lines: [...linesByProductId.values()] });
+  const cart = useCartStore.getState();
+  const result = mergeRequestedLines(cart.lines, newLines);
+  if (typeof result === 'string') return result;
+  useCartStore.setState({ lines: result, note: getRetainedNote(cart) });
   return 'added';
 }
 
@@ -90,4 +87,9 @@ export function updateCartDetails(changes: Partial<Pick<CartState, 'storeId' | '
 
 export function updateCart(update: (input: OrderInput) => Partial<OrderInput>): void {
   useCartStore.setState(update);
+}
+
+/** Returns the sum of the cart's quantities. */
+export function useCartItemCount(): number {
+  return useCartStore(({ lines }) => sumBy(lines, (line) => line.qty));
 }

@@ -1,5 +1,13 @@
 import { isEqual, keyBy, union } from 'es-toolkit';
-import type { Order, OrderDetails, OrderLine, ProductSummary } from '../schemas';
+import {
+  MAX_LINE_QTY,
+  MAX_ORDER_LINE_COUNT,
+  type Order,
+  type OrderDetails,
+  type OrderLine,
+  type ProductSummary,
+  productSummarySchema,
+} from '../schemas';
 
 export interface RequestedLine {
   /** Its `priceCents` is the price that the customer saw when adding it. */
@@ -23,6 +31,23 @@ export function convertToRequestedLine(line: OrderLine): RequestedLine {
 
 export function convertToOrderInput({ storeId, poName, note, lines }: SavedInput): OrderInput {
   return { storeId, poName, note, lines: lines.map(convertToRequestedLine) };
+}
+
+export type OrderLimit = 'qty_limit' | 'line_limit';
+
+/** Returns both lists with one line per product, or the limit that they exceed together. */
+export function mergeRequestedLines(
+  lines: readonly RequestedLine[],
+  newLines: readonly RequestedLine[],
+): RequestedLine[] | OrderLimit {
+  const linesByProductId = new Map<string, RequestedLine>();
+  for (const { product, qty } of [...lines, ...newLines]) {
+    const totalQty = (linesByProductId.get(product.id)?.qty ?? 0) + qty;
+    if (totalQty > MAX_LINE_QTY) return 'qty_limit';
+    // Parsing drops what a wider product type carries, such as stock.
+    linesByProductId.set(product.id, { product: productSummarySchema.parse(product), qty: totalQty });
+  }
+  return linesByProductId.size > MAX_ORDER_LINE_COUNT ? 'line_limit' : [...linesByProductId.values()];
 }
 
 function indexLines(lines: readonly RequestedLine[]): Partial<Record<string, RequestedLine>> {

@@ -5,6 +5,7 @@ import {
   findStoreWithStock,
   formatDistance,
   getAvailableCount,
+  isStockStale,
   type NearbyStore,
   type StockDemand,
 } from '../store';
@@ -59,7 +60,10 @@ export function quoteRequestedLines(lines: readonly RequestedLine[], context: Qu
 
 export type AcceptedPrice = Pick<PriceChange, 'productId'> & Pick<LineQuote, 'unitPriceCents'>;
 
-/** Each line expects its first price in `acceptedPrices`, or else its quoted price. */
+/**
+ * Each line expects its first price in `acceptedPrices`, or else its quoted price. A line without either
+ * expects null, so that the server refuses a price that the customer has not seen.
+ */
 export function buildLineRequests(
   lines: readonly LineQuote[],
   acceptedPrices: readonly AcceptedPrice[],
@@ -67,7 +71,14 @@ export function buildLineRequests(
   return lines.map((line) => {
     const productId = line.product.id;
     const { unitPriceCents } = acceptedPrices.find((price) => price.productId === productId) ?? line;
-    return { productId, qty: line.qty, expectedUnitPriceCents: unitPriceCents };
+    return { productId, qty: line.qty, expectedUnitPriceCents: unitPriceCents ?? null };
+  });
+}
+
+export function hasStaleStock(demands: readonly StockDemand[], storeId: string, now: Date): boolean {
+  return demands.some(({ inventory }) => {
+    const stock = findStockLevel(inventory, storeId);
+    return stock !== undefined && isStockStale(stock, now);
   });
 }
 

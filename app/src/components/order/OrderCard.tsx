@@ -24,12 +24,15 @@ export function OrderCard({ order, onPress }: { order: OrderSummary; onPress: ()
     <Card onPress={onPress}>
       <Row wrap justify="space-between">
         <OrderStateBadge state={state} />
-        <AppText variant="caption">{formatEventTime(submittedAt ?? updatedAt, now)}</AppText>
+        <AppText variant="caption">
+          {poName !== '' && `Order ${number} · `}
+          {formatEventTime(submittedAt ?? updatedAt, now)}
+        </AppText>
       </Row>
       <Row gap="md">
         <ProductTile product={firstLine ?? {}} size={56} />
         <Stack flex gap="none">
-          <AppText variant="bodyStrong">{poName ? `Order ${number} · ${poName}` : `Order ${number}`}</AppText>
+          <AppText variant="bodyStrong">{poName || `Order ${number}`}</AppText>
           <AppText variant="bodySmall" numberOfLines={2}>
             {describeContents(order)}
           </AppText>

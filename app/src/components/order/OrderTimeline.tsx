@@ -16,8 +16,8 @@ function describeEvent(
   return actor === 'staff' ? staffLabel : undefined;
 }
 
-/** Draws an order's history, followed by the states still ahead. */
-export function OrderTimeline({ order }: { order: Order }): ReactElement {
+/** Draws an order's history, followed by the states still ahead unless `historyOnly` is set. */
+export function OrderTimeline({ order, historyOnly }: { order: Order; historyOnly?: boolean }): ReactElement {
   const now = useCurrentMinute();
   const steps = buildOrderTimeline(order).map(({ label: title, status, event }): TimelineStep => {
     if (!event)
@@ -31,7 +31,7 @@ export function OrderTimeline({ order }: { order: Order }): ReactElement {
   });
   return (
     <Card padding="lg">
-      <Timeline steps={steps} />
+      <Timeline steps={historyOnly ? steps.filter(({ status }) => status === 'complete') : steps} />
     </Card>
   );
 }

@@ -1,6 +1,6 @@
-import { canTransitionOrder, hasUnsavedInput, type Order } from '@coilside/domain';
+import { type CreateOrderRequest, hasUnsavedInput, type Order } from '@coilside/domain';
 import { useIsFocused } from '@react-navigation/native';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useOrderQuery } from '../../api/orders';
 import { useToast } from '../../components';
 import { useRuntime } from '../../context/RuntimeProvider';
@@ -8,20 +8,13 @@ import type { RootScreenProps } from '../../navigation/routes';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { dismissUnsentChanges } from '../../state/cartRequest';
 import { OrderForm } from '../cart/form/OrderForm';
-import { CancelOrderButton } from './edit/CancelOrderButton';
+import { CartTransferBanner, useCartTransfer } from './edit/CartTransfer';
 import { DiscardGuard } from './edit/DiscardGuard';
 import { EditAction } from './edit/EditAction';
 import { saveOrderEdit } from './edit/saveOrderEdit';
-import { type OrderEdit, useOrderEdit } from './edit/useOrderEdit';
+import { useOrderEdit } from './edit/useOrderEdit';
 import { getLoadedOrder, OrderFallback } from './OrderFallback';
 import { UnsentChangesBanner } from './UnsentChangesBanner';
-
-/** Derived from the order, not from a response, so that it also holds when the response was lost. */
-function isEditComplete({ order, input, wasDraft }: OrderEdit): boolean {
-  return (
-    order.state === 'cancelled' || (wasDraft && order.state !== 'draft' && !hasUnsavedInput(input, order))
-  );
-}
 
 function OrderEditor({ orderId }: { orderId: string }): ReactElement {
   const runtime = useRuntime();
@@ -30,16 +23,19 @@ function OrderEditor({ orderId }: { orderId: string }): ReactElement {
   const { showToast } = useToast();
   const query = useOrderQuery(orderId, { isPolling: isFocused });
   const { edit, updateInput, markSaved } = useOrderEdit(getLoadedOrder(query));
-  const [isSent, setIsSent] = useState(false);
-  const isComplete = isSent || (edit !== undefined && isEditComplete(edit));
+  const cartTransfer = useCartTransfer(edit, updateInput);
+  const isComplete = edit?.isComplete ?? false;
 
   useEffect(() => {
     if (isComplete && isFocused) navigation.popTo('OrderStatus', { id: orderId });
   }, [isComplete, isFocused, navigation, orderId]);
 
-  function finishEdit({ state, store }: Order, { submit }: { submit: boolean }): void {
+  function recordSave(savedOrder: Order): void {
     dismissUnsentChanges(orderId);
-    setIsSent(state !== 'draft');
+    markSaved(savedOrder);
+  }
+
+  function confirmSave({ state, store }: Order, { submit }: CreateOrderRequest): void {
     if (!submit) showToast({ message: state === 'draft' ? 'Draft saved' : `${store.name} has your changes` });
   }
 
@@ -51,12 +47,16 @@ function OrderEditor({ orderId }: { orderId: string }): ReactElement {
       order={order}
       input={input}
       onChange={updateInput}
-      notice={<UnsentChangesBanner order={order} />}
-      sendRequest={(request) => saveOrderEdit(runtime, order, request, markSaved)}
-      onSent={finishEdit}
+      notice={
+        <>
+          <UnsentChangesBanner order={order} />
+          <CartTransferBanner transfer={cartTransfer} />
+        </>
+      }
+      sendRequest={(request) => saveOrderEdit(runtime, order, request, recordSave)}
+      onSent={confirmSave}
       renderMainAction={(sender) => !isComplete && <EditAction edit={edit} sender={sender} />}
     >
-      {canTransitionOrder(order.state, 'cancelled', 'customer') && <CancelOrderButton order={order} />}
       <DiscardGuard hasChanges={!isComplete && hasUnsavedInput(input, order)} />
     </OrderForm>
   );

@@ -1,11 +1,10 @@
 import { formatItemCount, type OrderGroup, orderGroupSchema } from '@coilside/domain';
 import { useIsFocused } from '@react-navigation/native';
-import { sumBy } from 'es-toolkit';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useOrdersQuery } from '../../api/orders';
-import { Banner, EmptyState, OrderCard, Screen, SegmentedControl, SkeletonCards } from '../../components';
+import { Banner, ChipGroup, EmptyState, OrderCard, Screen, SkeletonCards } from '../../components';
 import { openTab, useAppNavigation } from '../../navigation/useAppNavigation';
-import { useCartStore } from '../../state/cart';
+import { useCartItemCount } from '../../state/cart';
 import { AccessGate, QueryList, ScreenHeader, useCartAction } from '../shared';
 import { getOrderRouteName } from './getOrderRouteName';
 
@@ -34,7 +33,7 @@ const GROUP_TEXT: Record<OrderGroup, { label: string; emptyTitle: string; emptyM
 const GROUP_OPTIONS = orderGroupSchema.options.map((value) => ({ value, label: GROUP_TEXT[value].label }));
 
 function CartBanner(): ReactNode {
-  const itemCount = useCartStore(({ lines }) => sumBy(lines, (line) => line.qty));
+  const itemCount = useCartItemCount();
   const { onPress } = useCartAction();
   if (itemCount === 0) return null;
   return (
@@ -79,10 +78,16 @@ function OrderList({ group }: { group: OrderGroup }): ReactElement {
 export function MyOrdersScreen(): ReactElement {
   const [group, setGroup] = useState<OrderGroup>('active');
   return (
-    <Screen scroll={false} gap="md" header={<ScreenHeader variant="large" title="My Orders" showCart />}>
+    <Screen scroll={false} gap="md" header={<ScreenHeader variant="large" title="My Orders" />}>
       <CartBanner />
       <AccessGate level="signed_in" purpose="see your orders">
-        <SegmentedControl label="Order state" options={GROUP_OPTIONS} value={group} onChange={setGroup} />
+        <ChipGroup
+          layout="scroll"
+          label="Order state"
+          options={GROUP_OPTIONS}
+          value={group}
+          onChange={setGroup}
+        />
         <OrderList key={group} group={group} />
       </AccessGate>
     </Screen>

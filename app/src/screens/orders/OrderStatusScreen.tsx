@@ -1,6 +1,7 @@
 import { getNextArrivalStatus, isOrderOpen, type Order } from '@coilside/domain';
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useOrderQuery } from '../../api/orders';
 import { ActionBar, Button, OrderTimeline, Screen } from '../../components';
 import type { RootScreenProps } from '../../navigation/routes';
@@ -15,6 +16,9 @@ import { OrderNotices } from './status/OrderNotices';
 import { OrderStatusHeader } from './status/OrderStatusHeader';
 import { PickupDetails } from './status/PickupDetails';
 import { type ArrivalReport, useArrivalReport } from './status/useArrivalReport';
+
+/** In a shorter window the timeline would push the estimate out of view, so it comes second. */
+const MIN_TALL_WINDOW_HEIGHT = 760;
 
 function StatusFooter({ order, report }: { order: Order; report: ArrivalReport }): ReactNode {
   const navigation = useAppNavigation();
@@ -32,6 +36,7 @@ function OrderStatus({ orderId }: { orderId: string }): ReactElement {
   const order = getLoadedOrder(query);
   const report = useArrivalReport(orderId, order);
   const refreshProps = usePullToRefresh(query.refetch);
+  const isTallWindow = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
   if (!order) return <OrderFallback title="Order status" query={query} />;
   return (
     <Screen
@@ -42,8 +47,9 @@ function OrderStatus({ orderId }: { orderId: string }): ReactElement {
     >
       {!report.error && <CacheBanner query={query} message="The order may have moved on." />}
       <OrderNotices order={order} />
-      <OrderTimeline order={order} />
+      {isTallWindow && <OrderTimeline order={order} />}
       {getNextArrivalStatus(order) && <ArrivalFields order={order} report={report} />}
+      {!isTallWindow && <OrderTimeline order={order} />}
       <OrderLines order={order} />
       <PickupDetails order={order} />
     </Screen>

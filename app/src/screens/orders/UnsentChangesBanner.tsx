@@ -13,7 +13,7 @@ export function UnsentChangesBanner({ order }: { order: Order }): ReactNode {
   return (
     <Banner
       tone="warning"
-      title="This went through before your last changes"
+      title="Your last changes are not in this order"
       message={sentences.join('\n')}
       action={{ label: 'OK', onPress: () => dismissUnsentChanges(order.id) }}
     />

@@ -4,7 +4,7 @@ import { useServices } from '../../context/RuntimeProvider';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { addLines, appendNote, type CartLine } from '../../state/cart';
 
-const LIMIT_MESSAGES = {
+export const ORDER_LIMIT_MESSAGES = {
   qty_limit: `Not added. An order can hold ${MAX_LINE_QTY} of one part.`,
   line_limit: `Not added. An order can hold ${MAX_ORDER_LINE_COUNT} different parts.`,
 };
@@ -27,7 +27,7 @@ export function useAddToCart(): (lines: readonly CartLine[], orderNote?: string)
     const result = addLines(lines);
     if (result !== 'added') {
       haptics.playFeedback('error');
-      showToast({ tone: 'danger', message: LIMIT_MESSAGES[result] });
+      showToast({ tone: 'danger', message: ORDER_LIMIT_MESSAGES[result] });
       return false;
     }
     haptics.playFeedback('success');

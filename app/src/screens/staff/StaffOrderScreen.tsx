@@ -87,7 +87,7 @@ export function StaffOrderScreen({ route }: RootScreenProps<'StaffOrder'>): Reac
                 <OrderSubtotal totals={order.totals} accountNo={order.accountNo} />
               </Card>
               <Section title="History">
-                <OrderTimeline order={order} />
+                <OrderTimeline historyOnly order={order} />
               </Section>
               {isOrderOpen(order.state) && <CancelOrderButton order={order} />}
             </>

@@ -1,20 +1,22 @@
 import {
   formatItemCount,
-  MAX_LINE_QTY,
+  hasStaleStock,
   MAX_ORDER_LINE_COUNT,
+  mergeRequestedLines,
   type ProductSummary,
-  productSummarySchema,
   type RequestedLine,
 } from '@coilside/domain';
 import { sumBy } from 'es-toolkit';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { AppText, Card, ListRow, Section, useToast } from '../../../components';
+import { ORDER_LIMIT_MESSAGES, useNow } from '../../shared';
 import { AddPartSheet } from './AddPartSheet';
 import { LineRow } from './LineRow';
 import type { OrderQuote } from './useOrderQuote';
 
 function StockSummary({ quote: { lines, store, query, isCached } }: { quote: OrderQuote }): ReactNode {
-  if (!store || lines.length === 0 || isCached) return null;
+  const now = useNow();
+  if (!store || lines.length === 0 || isCached || hasStaleStock(lines, store.id, now)) return null;
   if (lines.some((line) => line.availableCount === undefined)) {
     return query.isFetching && <AppText variant="caption">Checking stock…</AppText>;
   }
@@ -54,9 +56,9 @@ export function LineList({ quote, disabled, onChange }: LineListProps): ReactEle
   }
 
   function addProduct(product: ProductSummary): void {
-    const existingLine = quote.lines.find((line) => line.product.id === product.id);
-    if (existingLine) changeQty(product.id, Math.min(existingLine.qty + 1, MAX_LINE_QTY));
-    else insertLine({ product: productSummarySchema.parse(product), qty: 1 }, quote.lines.length);
+    const result = mergeRequestedLines(quote.lines, [{ product, qty: 1 }]);
+    if (typeof result === 'string') showToast({ tone: 'danger', message: ORDER_LIMIT_MESSAGES[result] });
+    else onChange(() => result);
   }
 
   function removeLine({ product, qty }: RequestedLine, index: number): void {

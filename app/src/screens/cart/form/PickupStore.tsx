@@ -1,4 +1,10 @@
-import { findStoreWithStock, getOpeningStatus, type LineQuote, type Store } from '@coilside/domain';
+import {
+  findStoreWithStock,
+  getOpeningStatus,
+  hasStaleStock,
+  type LineQuote,
+  type Store,
+} from '@coilside/domain';
 import type { ReactElement, ReactNode } from 'react';
 import {
   AppText,
@@ -53,11 +59,13 @@ export function PickupStoreCard({ quote, onChange }: { quote: OrderQuote; onChan
   );
 }
 
-function renderCoverage(store: Store, lines: readonly LineQuote[]): ReactNode {
+function renderCoverage(store: Store, lines: readonly LineQuote[], now: Date): ReactNode {
   if (!store.curbsideEnabled) return <Badge label="No curbside" />;
   if (lines.length === 0 || lines.some((line) => !line.inventory)) return null;
   const shortCount = lines.filter((line) => !findStoreWithStock([store], [line])).length;
-  if (shortCount === 0) return <Badge tone="success" label="All in stock" />;
+  if (shortCount === 0) {
+    return <Badge tone={hasStaleStock(lines, store.id, now) ? 'neutral' : 'success'} label="All in stock" />;
+  }
   return <Badge tone="warning" label={`${shortCount} ${shortCount === 1 ? 'part' : 'parts'} short`} />;
 }
 
@@ -69,6 +77,7 @@ interface PickupStoreSheetProps {
 }
 
 export function PickupStoreSheet({ quote, ...sheetProps }: PickupStoreSheetProps): ReactElement {
+  const now = useNow();
   return (
     <StorePickerSheet
       {...sheetProps}
@@ -77,7 +86,7 @@ export function PickupStoreSheet({ quote, ...sheetProps }: PickupStoreSheetProps
       stores={quote.nearby.stores}
       selectedStoreId={quote.store?.id}
       isStoreDisabled={(store) => !store.curbsideEnabled}
-      renderDetail={(store) => renderCoverage(store, quote.isCached ? [] : quote.lines)}
+      renderDetail={(store) => renderCoverage(store, quote.isCached ? [] : quote.lines, now)}
     />
   );
 }

@@ -10,6 +10,7 @@ import { sumBy } from 'es-toolkit';
 import type { ReactElement, ReactNode } from 'react';
 import {
   AppText,
+  Banner,
   BottomSheet,
   Button,
   Card,
@@ -82,10 +83,12 @@ export function ShortageSheet(props: ShortageSheetProps): ReactNode {
         })}
       </Card>
       {alternativeStore && (
-        <AppText color="textSupporting">
-          <AppText weight="bold">{alternativeStore.name} has your whole order:</AppText>{' '}
-          {formatStoreSummary(alternativeStore, now)}
-        </AppText>
+        <Banner
+          tone="success"
+          icon="storefront"
+          title={`${alternativeStore.name} has your whole order`}
+          message={formatStoreSummary(alternativeStore, now)}
+        />
       )}
       <AppText color="textSupporting">
         {isDiscontinued
@@ -106,7 +109,7 @@ export function PriceChangeSheet({
   return (
     <BottomSheet
       visible
-      title={isSingle ? 'A price just changed' : 'Prices just changed'}
+      title={isSingle ? 'Check the new price' : 'Check the new prices'}
       onClose={onClose}
       footer={
         <>
@@ -118,11 +121,13 @@ export function PriceChangeSheet({
       <Card divided>
         {priceChanges.map(({ productId, partNo, expectedUnitPriceCents, unitPriceCents }) => {
           const line = findLine(quote, productId);
+          const previousPrice =
+            expectedUnitPriceCents === null ? '' : `${formatPrice(expectedUnitPriceCents)} → `;
           return (
             <ListRow
               key={productId}
               leading={line && <ProductTile product={line.product} />}
-              title={`${formatPrice(expectedUnitPriceCents)} → ${formatPrice(unitPriceCents)}`}
+              title={`${previousPrice}${formatPrice(unitPriceCents)}`}
               subtitle={line ? `${partNo} · ${line.product.description}` : partNo}
             />
           );

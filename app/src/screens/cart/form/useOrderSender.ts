@@ -8,12 +8,14 @@ import {
   orderDetailsSchema,
 } from '@coilside/domain';
 import { useMutation } from '@tanstack/react-query';
+import { noop } from 'es-toolkit';
 import { Keyboard } from 'react-native';
 import type { ApiError } from '../../../api/ApiError';
 import { parseOrderConflict } from '../../../api/orders';
 import { useToast } from '../../../components';
 import { useRuntime } from '../../../context/RuntimeProvider';
 import type { CartWriteError } from '../../../state/cartRequest';
+import { usePushRegistration } from '../../notifications/usePushRegistration';
 import type { ContactForm } from './ContactFields';
 import type { OrderQuote } from './useOrderQuote';
 
@@ -58,6 +60,7 @@ export function useOrderSender(senderOptions: SenderOptions): OrderSender {
   const { details, quote, contactForm, sendRequest, onSent, onStoreMissing } = senderOptions;
   const { profile, queryClient, services } = useRuntime();
   const { showToast, hideToast } = useToast();
+  const registerPush = usePushRegistration();
   const mutation = useMutation<Order, ApiError | CartWriteError, SendVariables>({
     mutationKey: SEND_ORDER_KEY,
     async mutationFn({ request, contact }) {
@@ -77,6 +80,10 @@ export function useOrderSender(senderOptions: SenderOptions): OrderSender {
     },
   });
 
+  async function requestPushPermissionOnce(): Promise<void> {
+    if ((await services.pushChannel.getPermission()) === 'undetermined') await registerPush();
+  }
+
   function send(options: SendOptions): void {
     const { store, canChangeStore, lines } = quote;
     const { acceptedPrices = [], ...flags } = options;
@@ -92,6 +99,8 @@ export function useOrderSender(senderOptions: SenderOptions): OrderSender {
       hideToast();
       Keyboard.dismiss();
       mutation.mutate({ options, request, contact });
+      // Browsers show the prompt only during a tap, so it does not wait for the response.
+      if (options.submit) requestPushPermissionOnce().catch(noop);
     }
 
     if (contactForm && (options.submit || contactForm.formState.isDirty))

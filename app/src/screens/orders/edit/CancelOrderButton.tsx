@@ -15,7 +15,7 @@ export function CancelOrderButton({ order }: { order: Order }): ReactElement {
 
   return (
     <>
-      <Button variant="danger" label={ORDER_ACTION_LABELS.cancelled} onPress={openDialog} />
+      <Button flex variant="danger" label={ORDER_ACTION_LABELS.cancelled} onPress={openDialog} />
       <ConfirmDialog
         destructive
         visible={isDialogVisible}

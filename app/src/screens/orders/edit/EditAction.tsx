@@ -1,9 +1,16 @@
-import { canEditOrder, canTransitionOrder, ORDER_ACTION_LABELS, ORDER_STATE_LABELS } from '@coilside/domain';
+import {
+  canEditOrder,
+  canTransitionOrder,
+  hasUnsavedInput,
+  ORDER_ACTION_LABELS,
+  ORDER_STATE_LABELS,
+} from '@coilside/domain';
 import truncate from 'es-toolkit/compat/truncate';
 import type { ReactElement } from 'react';
-import { Banner, Button } from '../../../components';
+import { Banner, Button, Row } from '../../../components';
 import type { OrderSender } from '../../cart/form/useOrderSender';
 import { useExternalActions } from '../../shared';
+import { CancelOrderButton } from './CancelOrderButton';
 import type { OrderEdit } from './useOrderEdit';
 
 const MAX_LISTED_CHANGE_COUNT = 4;
@@ -24,6 +31,7 @@ export function EditAction({ edit, sender }: { edit: OrderEdit; sender: OrderSen
   const { order, input, externalChanges } = edit;
   const { callPhone } = useExternalActions();
   const submit = canTransitionOrder(order.state, 'submitted', 'customer');
+  const hasEdits = hasUnsavedInput(input, order);
   if (!canEditOrder(order.state)) {
     return (
       <>
@@ -41,16 +49,23 @@ export function EditAction({ edit, sender }: { edit: OrderEdit; sender: OrderSen
       {externalChanges.length > 0 && (
         <Banner
           tone="warning"
-          title="This order changed while you were editing"
-          message={`${summarizeChanges(externalChanges)}\nYour edits are still here. Check them and save.`}
+          title="This order just changed"
+          message={
+            summarizeChanges(externalChanges) +
+            (hasEdits ? '\nYour edits are still here, not saved yet.' : '')
+          }
         />
       )}
-      <Button
-        label={submit ? ORDER_ACTION_LABELS.submitted : 'Save changes'}
-        disabled={input.lines.length === 0}
-        loading={sender.pendingOptions?.submit === submit}
-        onPress={() => sender.send({ submit })}
-      />
+      <Row align="stretch">
+        {canTransitionOrder(order.state, 'cancelled', 'customer') && <CancelOrderButton order={order} />}
+        <Button
+          flex
+          label={submit ? ORDER_ACTION_LABELS.submitted : 'Save changes'}
+          disabled={input.lines.length === 0 || (!submit && !hasEdits)}
+          loading={sender.pendingOptions?.submit === submit}
+          onPress={() => sender.send({ submit })}
+        />
+      </Row>
     </>
   );
 }

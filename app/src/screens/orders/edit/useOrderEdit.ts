@@ -12,20 +12,28 @@ export interface OrderEdit {
   /** The version that `input` is based on. */
   order: Order;
   input: OrderInput;
-  wasDraft: boolean;
+  /** The store has the input, or the order is cancelled. It follows from `order`, not from a response. */
+  isComplete: boolean;
   /** What was changed elsewhere during this edit. */
   externalChanges: string[];
 }
 
 function startEdit(order: Order): OrderEdit {
-  return { order, input: convertToOrderInput(order), wasDraft: order.state === 'draft', externalChanges: [] };
+  return {
+    order,
+    input: convertToOrderInput(order),
+    isComplete: order.state === 'cancelled',
+    externalChanges: [],
+  };
 }
 
 function rebaseEdit(edit: OrderEdit, order: Order): OrderEdit {
-  const isOwnSave = hasUnsavedInput(edit.input, edit.order) && !hasUnsavedInput(edit.input, order);
+  const isSaved = !hasUnsavedInput(edit.input, order);
+  const isOwnSave = isSaved && hasUnsavedInput(edit.input, edit.order);
+  const isSent = order.state !== 'draft' && (edit.order.state === 'draft' ? isSaved : isOwnSave);
   return {
-    ...edit,
     order,
+    isComplete: edit.isComplete || isSent || order.state === 'cancelled',
     input: isOwnSave ? convertToOrderInput(order) : rebaseOrderInput(edit.input, edit.order, order),
     externalChanges: isOwnSave ? [] : [...edit.externalChanges, ...describeOrderChanges(edit.order, order)],
   };

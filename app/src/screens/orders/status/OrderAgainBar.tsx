@@ -1,8 +1,7 @@
 import { convertToRequestedLine, formatItemCount, type Order } from '@coilside/domain';
-import { sumBy } from 'es-toolkit';
 import { type ReactElement, useState } from 'react';
 import { ActionBar, AppText, Button, Dialog, useToast } from '../../../components';
-import { updateCart, useCartStore } from '../../../state/cart';
+import { updateCart, useCartItemCount } from '../../../state/cart';
 import { useAddToCart, useCartAction } from '../../shared';
 
 /** The footer of a finished order. */
@@ -10,7 +9,7 @@ export function OrderAgainBar({ order }: { order: Order }): ReactElement {
   const { onPress: openCart } = useCartAction();
   const addToCart = useAddToCart();
   const { hideToast } = useToast();
-  const cartItemCount = useCartStore(({ lines }) => sumBy(lines, (line) => line.qty));
+  const cartItemCount = useCartItemCount();
   const [isDialogVisible, setIsDialogVisible] = useState(false);
   const lines = order.lines.map(convertToRequestedLine);
 

@@ -1,7 +1,9 @@
 import { canEditOrder, formatItemCount, isOrderOpen, type Order } from '@coilside/domain';
 import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
-import { Button, formatSubtotal, HeroHeader, OrderStateBadge, Row } from '../../../components';
+import { StyleSheet } from 'react-native';
+import { AppText, Button, formatSubtotal, HeroHeader, OrderStateBadge, Row } from '../../../components';
+import { SPACING } from '../../../constants/theme';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useExternalActions } from '../../shared';
 import { formatOrderHeadline } from '../orderText';
@@ -17,9 +19,12 @@ export function OrderStatusHeader({ order }: { order: Order }): ReactElement {
       onBack={() => navigation.goBack()}
       actions={canEditOrder(state) ? [editAction] : []}
       headline={formatOrderHeadline(state, store.name)}
-      subtitle={compact([poName, formatItemCount(totals.itemCount), formatSubtotal(totals)]).join(' · ')}
+
       illustration={<OrderStateBadge state={state} />}
     >
+      <AppText variant="bodySmall" style={styles.summary}>
+        {compact([poName, formatItemCount(totals.itemCount), formatSubtotal(totals)]).join(' · ')}
+      </AppText>
       <Row>
         {isOrderOpen(state) && (
           <Button
@@ -43,3 +48,6 @@ export function OrderStatusHeader({ order }: { order: Order }): ReactElement {
     </HeroHeader>
   );
 }
+
+// The summary is not the header's `subtitle`, so that it can extend under the badge.
+const styles = StyleSheet.create({ summary: { marginTop: -SPACING.sm } });

@@ -1,0 +1,42 @@
+import { calculateOrderTotals, type Order } from '@coilside/domain';
+import { createProductSummary, createStore } from './fixtures';
+
+const TIMESTAMP = '2026-01-07T20:39:00.000Z';
+
+/** A submitted order for 2 of the default product. */
+export function createOrder(overrides: Partial<Order> = {}): Order {
+  const { id, priceCents = null, discontinued, ...snapshot } = createProductSummary();
+  const lines = [
+    { ...snapshot, productId: id, qty: 2, unitPriceCents: priceCents, backorderedQty: 0, shortNote: null },
+  ];
+  return {
+    id: '7',
+    number: '1007',
+    userId: '1',
+    storeId: '1',
+    store: createStore(),
+    state: 'submitted',
+    version: 1,
+    poName: '',
+    note: '',
+    lines,
+    totals: calculateOrderTotals(lines),
+    history: [],
+    customerName: 'Marcus Reed',
+    customerPhone: null,
+    customerEmail: 'marcus@example.com',
+    accountNo: 'A-100',
+    accountName: 'Reed Air',
+    etaMinutes: null,
+    vehicle: null,
+    cancelReason: null,
+    overdue: false,
+    onTheWayAt: null,
+    arrivedAt: null,
+    editedAt: null,
+    submittedAt: TIMESTAMP,
+    createdAt: TIMESTAMP,
+    updatedAt: TIMESTAMP,
+    ...overrides,
+  };
+}
