@@ -20,7 +20,7 @@ const GROUP_TEXT: Record<OrderGroup, { label: string; emptyTitle: string; emptyM
     emptyMessage: 'Tap Save draft in your cart to keep a parts list for later.',
   },
   completed: {
-    label: 'Picked up',
+    label: 'Done',
     emptyTitle: 'Nothing picked up yet',
     emptyMessage: 'Past orders stay here, so you can order the same parts again.',
   },
@@ -82,7 +82,7 @@ export function MyOrdersScreen(): ReactElement {
       <CartBanner />
       <AccessGate level="signed_in" purpose="see your orders">
         <ChipGroup
-          layout="scroll"
+          layout="fill"
           label="Order state"
           options={GROUP_OPTIONS}
           value={group}
