@@ -10,7 +10,7 @@ import {
   WIRING_TITLE,
 } from './support/documents';
 
-test('a guest filters the library, then searches and removes a saved document offline', async ({
+test('a guest filters the library, then opens, searches and removes a saved document offline', async ({
   page,
   backend,
 }) => {
@@ -18,12 +18,18 @@ test('a guest filters the library, then searches and removes a saved document of
   await expect(page.getByText('5 documents for this model')).toBeVisible();
   await page.getByRole('radio', { name: 'Wiring' }).click();
   await expect(page.getByText('Spec sheet ·')).toHaveCount(0);
+  const pdfWorker = page.waitForEvent('worker');
   await page.getByRole('button', { name: `Save ${WIRING_TITLE} offline` }).click();
   await expect(getSavedSection(page)).toContainText(/Wiring diagram · \d+ KBNAC14030A/);
   await page.getByRole('checkbox', { name: 'NAC14030A only' }).click();
   await expect(page.getByText(/^BSC10 .*wiring diagram/)).toBeVisible();
+  await (await pdfWorker).evaluate(() => {});
+  await page.waitForFunction(() => 'pdfjsViewer' in globalThis);
 
   await setOffline(page, true);
+  await openWiringDiagram(page);
+  await expectRenderedPage(page);
+  await page.getByRole('button', { name: 'Back' }).click();
   const searchField = page.getByLabel('Model number or title', { exact: true });
   await searchField.fill('NHP15036A');
   await expect(getSavedSection(page)).toBeHidden();

@@ -1,11 +1,12 @@
 import { formatFileSize, type ProductDocument } from '@coilside/domain';
 import { sumBy } from 'es-toolkit';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { Banner, Card, Section } from '../../components';
 import { useServices } from '../../context/RuntimeProvider';
 import { type SavedDocument, selectNewerVersion } from '../../state/savedDocuments';
 import type { QueryResult } from '../shared';
 import { DocumentRow, type DocumentRowProps } from './DocumentRow';
+import { preloadPdfView } from './pdf/preloadPdfView';
 
 interface SavedDocumentsSectionProps {
   records: readonly SavedDocument[];
@@ -20,6 +21,7 @@ export function SavedDocumentsSection({
 }: SavedDocumentsSectionProps): ReactElement {
   const { requiresOpenTab } = useServices().fileStorage;
   const totalSize = formatFileSize(sumBy(records, ({ document }) => document.sizeKb));
+  useEffect(() => preloadPdfView(), []);
   return (
     <Section
       title="On this device"
