@@ -49,32 +49,22 @@ test('acceptance check 11: a saved wiring diagram renders in airplane mode, and 
   expect(cachedUrls).not.toContainEqual(expect.stringContaining('/api/'));
 });
 
-test('a reload switches to a new release only when no other tab is open', async ({ page }) => {
+test("a new release takes over, and an open tab can still load the old release's chunks", async ({
+  page,
+}) => {
+  const oldChunkUrl = '/_expo/static/js/web/old-chunk.js';
   await page.goto('/');
   await expect(page.getByRole('main')).toBeVisible();
   await waitForServiceWorker(page);
-  const otherTab = await page.context().newPage();
-  await otherTab.goto('/');
-  await expect(otherTab.getByRole('main')).toBeVisible();
 
-  // Another script URL installs like a new release. The app's own registration would replace it.
-  const disableRegistration = () =>
-    void (navigator.serviceWorker.register = () => navigator.serviceWorker.ready);
-  await page.addInitScript(disableRegistration);
-  await otherTab.evaluate(disableRegistration);
-  const registration = await page.evaluateHandle(() =>
-    navigator.serviceWorker.register('/serviceWorker.js?release=2'),
-  );
-  await expect.poll(() => registration.evaluate(({ waiting }) => waiting?.state)).toBe('installed');
-
-  await page.reload();
-  await expect(page.getByRole('main')).toBeVisible();
-  expect(await getControllerUrl(otherTab)).not.toContain('release=2');
-
-  await otherTab.close();
-  await page.reload({ waitUntil: 'commit' });
-  await expect(async () => expect(await getControllerUrl(page)).toContain('release=2')).toPass({
-    timeout: 15_000,
-  });
-  await expect(page.getByRole('main')).toBeVisible();
+  // Another script URL installs like a new release, whose precache list lacks the added chunk.
+  const registration = await page.evaluateHandle(async (url) => {
+    const precache = await caches.open((await caches.keys()).find((name) => name.includes('precache'))!);
+    await precache.put(url, new Response('old chunk'));
+    return navigator.serviceWorker.register('/serviceWorker.js?release=2');
+  }, oldChunkUrl);
+  await expect
+    .poll(() => registration.evaluate(({ active }) => `${active?.scriptURL} ${active?.state}`))
+    .toContain('release=2 activated');
+  expect(await page.evaluate(async (url) => (await fetch(url)).text(), oldChunkUrl)).toBe('old chunk');
 });

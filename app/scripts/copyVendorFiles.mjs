@@ -1,7 +1,8 @@
 // Copies the files that the web app loads by URL into public/vendor, so that it needs no CDN.
-import { cp, rm } from 'node:fs/promises';
+import { cp, rm, writeFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { basename, dirname, join } from 'node:path';
+import { ZXING_WASM_VERSION } from 'barcode-detector/ponyfill';
 
 const PDFJS_PATHS = [
   'legacy/build/pdf.min.mjs',
@@ -29,3 +30,6 @@ await cp(zxingPath, join(vendorDirectory, basename(zxingPath)));
 for (const path of PDFJS_PATHS) {
   await cp(join(pdfjsDirectory, path), join(vendorDirectory, 'pdfjs', basename(path)), { recursive: true });
 }
+// public/installRelease.js compares these between releases.
+const versions = { pdfjs: require('pdfjs-dist/package.json').version, zxing: ZXING_WASM_VERSION };
+await writeFile(join(vendorDirectory, 'versions.json'), JSON.stringify(versions));

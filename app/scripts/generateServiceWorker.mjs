@@ -13,7 +13,7 @@ const { count, size, warnings } = await generateSW({
     '**/*.{map,br,gz}',
     '**/LICENSE*',
     '_expo/static/js/web/sentry-*',
-    'activateRelease.js',
+    'installRelease.js',
     'vendor/pdfjs/cmaps/*',
     'vendor/pdfjs/images/*.svg',
     'vendor/pdfjs/wasm/*.js',
@@ -23,8 +23,10 @@ const { count, size, warnings } = await generateSW({
   dontCacheBustURLsMatching: /[.-][0-9a-f]{32}[.@]/,
   navigateFallback: '/index.html',
   navigateFallbackDenylist: [/^\/(api|_expo|assets|vendor)([/?]|$)/],
-  // Few PDFs need a CJK character map or an annotation icon, so those are cached on first use.
   runtimeCaching: [
+    // installRelease.js fills this cache for tabs that still run an earlier release.
+    { urlPattern: /\/_expo\/static\/[\w./-]+$/, handler: 'CacheFirst', options: { cacheName: 'chunks' } },
+    // Few PDFs need a CJK character map or an annotation icon, so those are cached on first use.
     {
       urlPattern: /\/vendor\/pdfjs\/(cmaps|images)\/[\w.-]+$/,
       handler: 'StaleWhileRevalidate',
@@ -33,7 +35,7 @@ const { count, size, warnings } = await generateSW({
   ],
   // The tab that installs the first release can load its chunks offline too.
   clientsClaim: true,
-  importScripts: ['activateRelease.js'],
+  importScripts: ['installRelease.js'],
   cleanupOutdatedCaches: true,
   inlineWorkboxRuntime: true,
   mode: 'production',
