@@ -4,7 +4,7 @@ import type { Database } from './database/connection';
 import type { Mailer } from './integrations/mailer';
 import type { NotificationListener } from './integrations/notificationListener';
 import type { PushChannel } from './integrations/pushChannel';
-import type { SignInLimiter } from './integrations/signInLimiter';
+import type { RequestLimiter } from './integrations/requestLimiter';
 import type { WarrantySource } from './integrations/warrantySource';
 
 export interface Clock {
@@ -25,5 +25,5 @@ export interface ServerContext extends ExternalServices {
   settings: ServerSettings;
   database: Database;
   notificationListener: NotificationListener;
-  signInLimiter: SignInLimiter;
+  requestLimiter: RequestLimiter;
 }

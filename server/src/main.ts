@@ -1,12 +1,14 @@
-import { once } from 'node:events';
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
+import { withTimeout } from 'es-toolkit';
 import { parseSettings, serverSettingsSchema } from './config/settings';
 import { createExternalServices } from './integrations/externalServices';
 import { createWebApp } from './middleware/webApp';
 import { startServer } from './startServer';
 
 const WEB_BUILD_DIRECTORY = join(import.meta.dirname, '../../app/dist');
+/** Shorter than the 30 s after which process managers commonly send SIGKILL. */
+const STOP_TIMEOUT_MS = 25_000;
 
 try {
   const settings = parseSettings(serverSettingsSchema, process.env);
@@ -14,10 +16,16 @@ try {
   const hasWebApp = existsSync(join(WEB_BUILD_DIRECTORY, 'index.html'));
   const webApp = hasWebApp ? createWebApp(WEB_BUILD_DIRECTORY) : undefined;
   const server = await startServer(settings, services, webApp);
+  // graphile-worker does not await the query that records a job's result, so a lost database rejects it unhandled.
+  process.on('unhandledRejection', (error) => services.logger.error({ err: error }, 'Unhandled rejection'));
+  // The handlers stay installed: npm forwards a signal that this process may also have received directly.
+  const stopSignal = new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
   services.logger.info({ host: settings.HOST, port: server.port, hasWebApp }, 'Server listening');
-  await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
-  services.logger.info('Server draining');
-  await server.stop();
+
+  services.logger.info({ signal: await stopSignal }, 'Server draining');
+  await withTimeout(() => server.stop(), STOP_TIMEOUT_MS);
+  // An SMTP connection that outlived its timeout would keep the process running.
+  process.exit(0);
 } catch (error) {
   console.error((error instanceof Error && error.message) || error);
   process.exit(1);

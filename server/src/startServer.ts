@@ -1,15 +1,21 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
+import { createServer, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import type { RequestHandler } from 'express';
 import { createHttpTerminator } from 'http-terminator';
 import type { ServerSettings } from './config/settings';
 import type { ExternalServices, ServerContext } from './context';
 import { createApp } from './createApp';
-import { createDatabase, createJobQueuePool, createPool } from './database/connection';
-import { listPendingMigrations } from './database/migrator';
+import {
+  assertReachable,
+  buildTimeoutConfig,
+  createDatabase,
+  createJobQueuePool,
+  createPool,
+} from './database/connection';
+import { assertMigrated } from './database/migrator';
 import { createNotificationListener } from './integrations/notificationListener';
-import { createSignInLimiter } from './integrations/signInLimiter';
+import { createRequestLimiter } from './integrations/requestLimiter';
 import { startJobRunner } from './jobs/startJobRunner';
 
 export interface RunningServer {
@@ -21,7 +27,13 @@ export interface RunningServer {
 
 const DRAIN_TIMEOUT_MS = 15_000;
 
-/** Starts the HTTP server and the job runner. Rejects when a migration is pending. */
+async function bindServer(server: Server, { HOST, PORT }: ServerSettings): Promise<void> {
+  await once(server.listen(PORT, HOST), 'listening').catch((error: Error) => {
+    throw new Error(`Cannot listen on HOST ${HOST} and PORT ${PORT}: ${error.message}`, { cause: error });
+  });
+}
+
+/** Starts the HTTP server and the job runner. Rejects with a message that names what stops the start. */
 export async function startServer(
   settings: ServerSettings,
   services: ExternalServices,
@@ -29,23 +41,28 @@ export async function startServer(
 ): Promise<RunningServer> {
   const logPoolError = (error: Error): void =>
     services.logger.warn({ err: error }, 'A database connection failed');
-  const pool = createPool(settings.DATABASE_URL, logPoolError);
-  const pendingMigrations = await listPendingMigrations(pool);
-  if (pendingMigrations.length > 0) {
+  const timeoutConfig = buildTimeoutConfig(settings.DATABASE_TIMEOUT_SECONDS * 1000);
+  const pool = createPool(settings.DATABASE_URL, logPoolError, timeoutConfig);
+  // Longer than the 60 s for which proxies keep an idle upstream connection.
+  const server = createServer({ keepAliveTimeout: 65_000 });
+  const terminator = createHttpTerminator({ server, gracefulTerminationTimeout: DRAIN_TIMEOUT_MS });
+  try {
+    await assertReachable(pool);
+    await assertMigrated(pool);
+    await bindServer(server, settings);
+  } catch (error) {
     await pool.end();
-    throw new Error(`Pending migrations: ${pendingMigrations.join(', ')}. Run "npm run admin -- migrate".`);
+    throw error;
   }
+
   const context: ServerContext = {
     ...services,
     settings,
     database: createDatabase(pool),
     notificationListener: createNotificationListener(settings.DATABASE_URL, services.logger),
-    signInLimiter: createSignInLimiter(pool),
+    requestLimiter: createRequestLimiter(pool),
   };
-  // Longer than the 60 s for which proxies keep an idle upstream connection.
-  const server = createServer({ keepAliveTimeout: 65_000 }, createApp(context, webApp));
-  const terminator = createHttpTerminator({ server, gracefulTerminationTimeout: DRAIN_TIMEOUT_MS });
-  await once(server.listen(settings.PORT, settings.HOST), 'listening');
+  server.on('request', createApp(context, webApp));
   const jobQueuePool = createJobQueuePool(settings.DATABASE_URL, logPoolError);
   const jobRunner = await startJobRunner(context, jobQueuePool);
   return {
@@ -54,6 +71,8 @@ export async function startServer(
     async stop() {
       // Closing the listener ends the long polls, which would otherwise hold the drain open.
       await Promise.all([terminator.terminate(), context.notificationListener.close(), jobRunner.stop()]);
+      // The results of the last jobs may still wait for a connection, and pool.end() drops its queue.
+      await jobQueuePool.query('SELECT').catch(logPoolError);
       await Promise.all([pool.end(), jobQueuePool.end()]);
     },
   };

@@ -1,5 +1,10 @@
-import { afterEach, expect, test } from 'vitest';
-import { setUpTestServer } from './support/testServer';
+import { range } from 'es-toolkit';
+import { pino } from 'pino';
+import { afterEach, expect, onTestFinished, test } from 'vitest';
+import { createSmtpMailer } from '../src/integrations/mailer';
+import { createTestUser } from './support/fixtures';
+import { startTcpServer } from './support/tcpServer';
+import { setUpTestServer, startScopedServer } from './support/testServer';
 
 const server = await setUpTestServer();
 const DAY_MS = 86_400_000;
@@ -75,4 +80,97 @@ test('returns problem JSON that names the invalid field and its value', async ()
     code: 'invalid_request',
     detail: expect.stringMatching(/^email: .*"nope"/),
   });
+});
+
+test('counts five of 40 concurrent guesses on two servers, and accepts a code on only one', async () => {
+  const servers = [server, await startScopedServer(server.databaseUrl)];
+  async function countAcceptedGuesses(email, code) {
+    const guesses = range(40).map((index) =>
+      servers[index % 2].guest.post('/auth/verify').send({ email, code }),
+    );
+    return (await Promise.all(guesses)).filter((response) => response.ok).length;
+  }
+  const email = 'guessed@example.com';
+  const code = await requestCode(email);
+  await countAcceptedGuesses(email, createWrongCode(code));
+  const query = server.database.selectFrom('signInCodes').select('attemptCount').where('email', '=', email);
+  expect(await query.execute()).toEqual([{ attemptCount: 5 }]);
+  expect(await countAcceptedGuesses(email, code)).toBe(0);
+  expect(await countAcceptedGuesses(email, await requestCode(email))).toBe(1);
+});
+
+test('refuses the 21st code request of one email in a day', async () => {
+  const email = 'daily@example.com';
+  for (let index = 0; index < 20; index += 1) {
+    await requestCode(email);
+    await server.database
+      .deleteFrom('rateLimits')
+      .where('key', 'like', 'code_requests_per_email-600:%')
+      .execute();
+  }
+  const { body } = await server.guest.post('/auth/request-code').send({ email }).expect(429);
+  expect(body.retryAfterSeconds).toBeGreaterThan(600);
+});
+
+test('allows 300 code requests from one address, whatever address the client claims', async () => {
+  const { guest } = await startScopedServer(server.databaseUrl, { environment: { TRUST_PROXY: 'loopback' } });
+  const requestCodeFrom = (address, index) =>
+    guest
+      .post('/auth/request-code')
+      .set('X-Forwarded-For', `198.51.100.${index % 250}, ${address}`)
+      .send({ email: `shop${index}@example.com` });
+  for (const index of range(300)) await requestCodeFrom('192.0.2.1', index).expect(204);
+  await requestCodeFrom('192.0.2.1', 300).expect(429);
+  await requestCodeFrom('192.0.2.2', 300).expect(204);
+});
+
+test('answers the same for an email with and without a user', async () => {
+  async function recordResponses(email) {
+    const { status, text } = await verifyCode(email, createWrongCode(await requestCode(email)));
+    return { status, text };
+  }
+  const { email } = await createTestUser(server);
+  expect(await recordResponses(email)).toEqual(await recordResponses('nobody@example.com'));
+});
+
+test.each([
+  ['drops the connection', (socket) => socket.destroy()],
+  ['refuses service', (socket) => socket.end('554 No service\r\n')],
+  ['never answers', undefined],
+  [
+    'never ends its answer',
+    (socket) => {
+      socket.write('220 Ready\r\n');
+      const timer = setInterval(() => socket.write('250-Wait\r\n'), 20);
+      socket.on('close', () => clearInterval(timer));
+    },
+  ],
+])('returns 502 mail_unavailable when the SMTP server %s', async (_behavior, handleConnection) => {
+  const smtpServer = await startTcpServer(handleConnection);
+  onTestFinished(smtpServer.stop);
+  const mailer = createSmtpMailer(`smtp://127.0.0.1:${smtpServer.port}`, 'a@example.com', 500);
+  const { guest } = await startScopedServer(server.databaseUrl, { services: { mailer } });
+  const { body } = await guest.post('/auth/request-code').send({ email: 'outage@example.com' });
+  expect(body).toMatchObject({ status: 502, code: 'mail_unavailable' });
+});
+
+test('logs no code, token or email', async () => {
+  const lines = [];
+  const logger = pino(
+    { level: 'debug', base: null, timestamp: false },
+    { write: (line) => lines.push(line) },
+  );
+  const { guest, sentMail, createClient } = await startScopedServer(server.databaseUrl, {
+    services: { logger },
+  });
+  const email = 'logged@example.com';
+  await guest.post('/auth/request-code').send({ email }).expect(204);
+  const [code] = /\d{6}/.exec(sentMail[0].text);
+  await guest.post('/auth/verify').type('json').send(`{"code":${code}x}`).expect(400);
+  const { token } = (await guest.post('/auth/verify').send({ email, code }).expect(200)).body;
+  await createClient(token).get('/me').query({ token }).expect(200);
+  await createClient(token).post('/auth/sign-out').expect(204);
+
+  expect(lines.join()).toContain('/api/auth/verify');
+  for (const secret of [code, token, email]) expect(lines.join()).not.toContain(secret);
 });

@@ -1,8 +1,8 @@
 import { noop } from 'es-toolkit';
 import type pg from 'pg';
 import { adminSettingsSchema, parseSettings } from '../config/settings';
-import { createDatabase, createPool, type Database } from '../database/connection';
-import { listPendingMigrations } from '../database/migrator';
+import { assertReachable, createDatabase, createPool, type Database } from '../database/connection';
+import { assertMigrated } from '../database/migrator';
 
 export interface AdminContext {
   pool: pg.Pool;
@@ -11,17 +11,6 @@ export interface AdminContext {
 }
 
 type AdminTask = (context: AdminContext) => Promise<void>;
-
-async function assertReachable(pool: pg.Pool): Promise<void> {
-  try {
-    (await pool.connect()).release();
-  } catch (error) {
-    const { message, code } = error as NodeJS.ErrnoException;
-    throw new Error(`Cannot connect to PostgreSQL: ${message || code}. Check DATABASE_URL.`, {
-      cause: error,
-    });
-  }
-}
 
 /** Runs `task` on the database that DATABASE_URL names, whatever its migration state. */
 export async function runConnected(task: AdminTask): Promise<void> {
@@ -39,10 +28,7 @@ export async function runConnected(task: AdminTask): Promise<void> {
 /** Runs `task`, unless a migration is pending. */
 export function runAdminTask(task: AdminTask): Promise<void> {
   return runConnected(async (context) => {
-    const pendingMigrations = await listPendingMigrations(context.pool);
-    if (pendingMigrations.length > 0) {
-      throw new Error(`Pending migrations: ${pendingMigrations.join(', ')}. Run "npm run admin -- migrate".`);
-    }
+    await assertMigrated(context.pool);
     await task(context);
   });
 }

@@ -4,6 +4,32 @@ import { z } from 'zod';
 
 const httpUrlSchema = z.url({ protocol: /^https?$/, error: 'must be an http:// or https:// URL' });
 
+/** fetch refuses a URL with credentials, and quotes it in the error. */
+const endpointUrlSchema = httpUrlSchema.refine(
+  (url) => !/^\w+:\/\/[^/?#]*@/.test(url),
+  'must hold no user name or password',
+);
+
+const proxyAddressSchema = z.union([
+  z.enum(['loopback', 'linklocal', 'uniquelocal']),
+  z.ipv4(),
+  z.ipv6(),
+  z.union([z.cidrv4(), z.cidrv6()]).refine((subnet) => !subnet.endsWith('/0')),
+]);
+
+/** `true` means one proxy: Express would trust every hop, and so an address that the client made up. */
+const trustProxySchema = z.string().transform((text, context): number | string[] => {
+  if (/^\d+$/.test(text)) return Number(text);
+  const flag = z.stringbool().safeParse(text);
+  if (flag.success) return Number(flag.data);
+  const addresses = text.trim().split(/[\s,]+/);
+  if (z.array(proxyAddressSchema).safeParse(addresses).success) return addresses;
+  context.addIssue(
+    'must be the number of proxies, or their addresses or subnets, such as 127.0.0.1,10.0.0.0/8',
+  );
+  return z.NEVER;
+});
+
 export const adminSettingsSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL'),
   FILES_DIRECTORY: z
@@ -16,20 +42,17 @@ export const serverSettingsSchema = adminSettingsSchema.extend({
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' }),
   MAIL_FROM: z.string().includes('@', 'must hold an email address'),
   AUTH_SECRET: z.string().min(32, 'must have 32 characters or more'),
-  WARRANTY_API_URL: httpUrlSchema,
+  WARRANTY_API_URL: endpointUrlSchema,
   WARRANTY_API_KEY: z.string().optional(),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   DISTRIBUTOR_NAME: z.string().default('Coilside'),
-  PUSH_WEBHOOK_URL: httpUrlSchema.optional(),
+  PUSH_WEBHOOK_URL: endpointUrlSchema.optional(),
   /** The DSN that the web app was built with; the Content-Security-Policy allows its origin. */
   EXPO_PUBLIC_SENTRY_DSN: httpUrlSchema.optional(),
-  /** The number of reverse proxies in front of the server. */
-  TRUST_PROXY: z.coerce
-    .number('must be the number of proxies in front of the server')
-    .int()
-    .min(0)
-    .default(0),
+  TRUST_PROXY: trustProxySchema.default(0),
+  /** The default is shorter than the app's 10 s request timeout. */
+  DATABASE_TIMEOUT_SECONDS: z.coerce.number().int().min(1).max(3600).default(8),
   RATE_LIMIT_PER_MINUTE: z.coerce.number().int().min(1).default(3000),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });

@@ -23,9 +23,10 @@ import {
   deleteOtherPendingRequests,
   deletePendingRequest,
   insertAccountRequest,
+  selectApproverIds,
   selectPendingRequests,
 } from '../models/accountRequests';
-import { selectStaffUserIds, updateUser } from '../models/users';
+import { lockUser, updateUser } from '../models/users';
 import { notifyUsers } from './notifications';
 import { createPage } from './pagination';
 import { loadViewer } from './sessions';
@@ -45,15 +46,22 @@ export async function chooseAccount(
   accountNo: string,
 ): Promise<User> {
   const { user } = viewer;
+  const accounts = await selectAccessibleAccounts(context.database, user.id);
+  const hasAccess = accounts.some((account) => account.accountNo === accountNo);
+  // Outside the transaction, since the limiter takes a connection of its own.
+  if (!hasAccess && accountNo !== user.customerAccountNo) {
+    await context.requestLimiter.countRequest('account_requests_per_email', user.email);
+  }
   await context.database.transaction().execute(async (transaction) => {
+    if (!(await lockUser(transaction, user.id))) return;
     await updateUser(transaction, user.id, { customerAccountNo: accountNo });
     await deleteOtherPendingRequests(transaction, user.id, accountNo);
-    const accounts = await selectAccessibleAccounts(transaction, user.id);
-    if (accounts.some((account) => account.accountNo === accountNo)) return;
+    if (hasAccess) return;
     if (!(await insertAccountRequest(transaction, user.id, accountNo, context.clock.getTime()))) return;
-    await notifyUsers(context, transaction, await selectStaffUserIds(transaction, user.defaultStoreId), {
+    await notifyUsers(context, transaction, await selectApproverIds(transaction, user.defaultStoreId), {
       title: 'New account request',
-      body: `${user.name ?? user.email} asks to use account ${accountNo}.`,
+      // Names no person, because it outlives the deletion of the user.
+      body: `A technician asks to use account ${accountNo}.`,
       target: { kind: 'account_requests' },
     });
   });

@@ -24,12 +24,9 @@ function createInvalidCodeError(): ApiError {
 /** Emails a new code. It reads no user row, so the response cannot reveal who has an account. */
 export async function sendSignInCode(context: ServerContext, email: string, address: string): Promise<void> {
   const { database, settings, clock, mailer, logger } = context;
-  const retryAfterSeconds = await context.signInLimiter.countCodeRequest({ email, address });
-  if (retryAfterSeconds > 0) {
-    throw new ApiError(429, 'rate_limited', `Too many code requests; retry in ${retryAfterSeconds} s`, {
-      retryAfterSeconds,
-    });
-  }
+  await context.requestLimiter.countRequest('code_requests_per_address', address);
+  await context.requestLimiter.countRequest('code_requests_per_email', email);
+
   const code = String(randomInt(1_000_000)).padStart(6, '0');
   await upsertSignInCode(database, {
     email,

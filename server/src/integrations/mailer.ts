@@ -1,3 +1,4 @@
+import { withTimeout } from 'es-toolkit';
 import { createTransport } from 'nodemailer';
 
 export interface MailMessage {
@@ -11,19 +12,20 @@ export interface Mailer {
 }
 
 /** Shorter than the app's 10 s request timeout, so that the user learns that mail is the cause. */
-const SMTP_TIMEOUT_MS = 7000;
+const DEFAULT_TIMEOUT_MS = 8000;
 
-export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
+export function createSmtpMailer(smtpUrl: string, from: string, timeoutMs = DEFAULT_TIMEOUT_MS): Mailer {
   const transport = createTransport({
     url: smtpUrl,
-    dnsTimeout: SMTP_TIMEOUT_MS,
-    connectionTimeout: SMTP_TIMEOUT_MS,
-    greetingTimeout: SMTP_TIMEOUT_MS,
-    socketTimeout: SMTP_TIMEOUT_MS,
+    dnsTimeout: timeoutMs,
+    connectionTimeout: timeoutMs,
+    greetingTimeout: timeoutMs,
+    socketTimeout: timeoutMs,
   });
   return {
     async send(message) {
-      await transport.sendMail({ from, ...message });
+      // nodemailer's timeouts apply to each step, so a slow server could use several of them in a row.
+      await withTimeout(() => transport.sendMail({ from, ...message }), timeoutMs);
     },
   };
 }

@@ -1,6 +1,7 @@
 import { EventEmitter } from 'node:events';
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { KEEP_ALIVE_CONFIG } from '../database/connection';
 import { NOTIFICATION_CHANNEL } from '../models/notifications';
 
 export interface NotificationListener {
@@ -23,7 +24,11 @@ export function createNotificationListener(databaseUrl: string, logger: Logger):
   let isClosed = false;
 
   async function connectClient(): Promise<void> {
-    client = new pg.Client({ connectionString: databaseUrl, keepAlive: true, connectionTimeoutMillis: 5000 });
+    client = new pg.Client({
+      connectionString: databaseUrl,
+      ...KEEP_ALIVE_CONFIG,
+      connectionTimeoutMillis: 5000,
+    });
     client.on('error', (error) => logger.warn({ err: error }, 'The LISTEN connection failed'));
     client.on('notification', ({ payload: userId = '' }) => emitter.emit(userId));
     client.once('end', () => {

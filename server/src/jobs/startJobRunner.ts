@@ -3,6 +3,7 @@ import { Logger, run, type Runner } from 'graphile-worker';
 import type pg from 'pg';
 import { z } from 'zod';
 import type { ServerContext } from '../context';
+import { unlockStaleJobs } from '../models/jobs';
 import { deleteExpiredRows } from './deleteExpiredRows';
 import { emailNotification, postNotificationWebhook } from './notificationDelivery';
 import { pushPromotions } from './pushPromotions';
@@ -10,7 +11,11 @@ import { pushPromotions } from './pushPromotions';
 const CRONTAB = `
 17 * * * * delete_expired_rows
 */15 * * * * push_promotions ?max=1
+* * * * * unlock_stale_jobs ?max=1
 `;
+
+/** Well above the timeouts of one delivery, so only a killed process or a lost database reaches it. */
+const MAX_DELIVERY_LOCK_SECONDS = 60;
 
 const deliveryPayloadSchema = z.object({ notificationId: idSchema });
 
@@ -31,6 +36,7 @@ export function startJobRunner(context: ServerContext, pool: pg.Pool): Promise<R
       post_notification_webhook: (payload) =>
         postNotificationWebhook(context, deliveryPayloadSchema.parse(payload).notificationId),
       push_promotions: () => pushPromotions(context),
+      unlock_stale_jobs: () => unlockStaleJobs(context.database, MAX_DELIVERY_LOCK_SECONDS),
     },
   });
 }

@@ -1,12 +1,16 @@
+import { once } from 'es-toolkit';
 import { json, Router } from 'express';
 import { ipKeyGenerator, rateLimit } from 'express-rate-limit';
 import { ApiError, createNotFoundError } from '../ApiError';
 import type { ServerContext } from '../context';
 import { ROUTES } from '../routes';
+import { buildOpenApiDocument } from '../routes/openApiDocument';
 import { authorizeRequest } from './authorizeRequest';
 import { parseInput } from './parseInput';
 
 const MAX_BODY_SIZE = '100kb';
+
+const getOpenApiDocument = once(() => buildOpenApiDocument(ROUTES));
 
 export function createApiRouter(context: ServerContext): Router {
   const requestLimit = context.settings.RATE_LIMIT_PER_MINUTE;
@@ -20,6 +24,8 @@ export function createApiRouter(context: ServerContext): Router {
     }),
     json({ limit: MAX_BODY_SIZE }),
   );
+  router.get('/openapi.json', (_request, response) => void response.json(getOpenApiDocument()));
+
   for (const route of ROUTES) {
     router[route.method](route.path, async (request, response) => {
       response.setHeader('Cache-Control', 'no-store');

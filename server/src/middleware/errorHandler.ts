@@ -4,6 +4,7 @@ import { snakeCase } from 'es-toolkit';
 import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
 import { ApiError } from '../ApiError';
+import { DatabaseUnavailableError } from '../database/errors';
 
 /** Express and its middleware mark a client's error, such as malformed JSON, with a 4xx `status`. */
 function isHttpClientError(error: unknown): error is Error & { status: number } {
@@ -15,9 +16,13 @@ function isHttpClientError(error: unknown): error is Error & { status: number } 
 function convertToApiError(error: unknown, logger: Logger): ApiError {
   if (error instanceof ApiError) return error;
   if (isHttpClientError(error)) {
-    return new ApiError(error.status, snakeCase(STATUS_CODES[error.status] ?? 'Bad Request'), error.message);
+    const detail = 'limit' in error ? `The body must have at most ${error.limit} bytes` : error.message;
+    return new ApiError(error.status, snakeCase(STATUS_CODES[error.status] ?? 'Bad Request'), detail);
   }
   logger.error({ err: error }, 'The request failed');
+  if (error instanceof DatabaseUnavailableError) {
+    return new ApiError(503, 'database_unavailable', 'The database did not answer; retry later');
+  }
   return new ApiError(500, 'internal_error', 'The server could not complete the request');
 }
 

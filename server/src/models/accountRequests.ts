@@ -1,5 +1,5 @@
 import type { AccountRequest } from '@coilside/domain';
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 import type { Database } from '../database/connection';
 
 /** Resolves to false when the same request is already stored. */
@@ -31,10 +31,28 @@ export async function deleteOtherPendingRequests(
     .execute();
 }
 
-/**
- * Returns the requests that the staff of `storeId` decide, oldest first: those of users whose default store it
- * is, and of users whose default store is unset or has no staff.
- */
+/** A request goes to the staff of the user's default store, or to all staff when that is unset or has none. */
+function buildApproverCondition(
+  staffStoreId: RawBuilder<unknown>,
+  defaultStoreId: RawBuilder<unknown>,
+): RawBuilder<boolean> {
+  return sql`(${staffStoreId} = ${defaultStoreId}
+    OR NOT EXISTS (SELECT FROM staff_members WHERE store_id = ${defaultStoreId}))`;
+}
+
+/** Returns the staff users who decide the request of a user with `defaultStoreId`. */
+export async function selectApproverIds(
+  database: Database,
+  defaultStoreId: string | null,
+): Promise<string[]> {
+  const { rows } = await sql<{ id: string }>`
+    SELECT users.id FROM staff_members JOIN users USING (email)
+    WHERE ${buildApproverCondition(sql`store_id`, sql`${defaultStoreId}`)}
+  `.execute(database);
+  return rows.map((row) => row.id);
+}
+
+/** Returns the requests that the staff of `storeId` decide, oldest first. */
 export async function selectPendingRequests(database: Database, storeId: string): Promise<AccountRequest[]> {
   const { rows } = await sql<AccountRequest>`
     SELECT requests.id, requests.user_id, users.email, users.name, users.phone, account_no,
@@ -44,8 +62,7 @@ export async function selectPendingRequests(database: Database, storeId: string)
     JOIN users ON users.id = requests.user_id
     LEFT JOIN accounts USING (account_no)
     WHERE status = 'pending'
-      AND (users.default_store_id = ${storeId}
-        OR NOT EXISTS (SELECT FROM staff_members WHERE store_id = users.default_store_id))
+      AND ${buildApproverCondition(sql`${storeId}`, sql`users.default_store_id`)}
       AND NOT EXISTS (SELECT FROM account_access WHERE user_id = users.id AND account_id = accounts.id)
     ORDER BY requests.id
   `.execute(database);

@@ -11,6 +11,11 @@ export const NOTIFICATION_CHANNEL = 'user_notifications';
 
 const NOTIFICATION_COLUMNS = ['id', 'title', 'body', 'target', 'read', 'createdAt'] as const;
 
+/** Hides the notifications of an order for as long as its customer has no access to the order's account. */
+const IS_VISIBLE = sql<boolean>`CASE WHEN target->>'kind' = 'order' THEN (
+  SELECT account_id IN (SELECT account_id FROM account_access WHERE user_id = notifications.user_id)
+  FROM orders WHERE id = (target->>'id')::bigint) END IS NOT FALSE`;
+
 function buildRecipientLock(userId: string): RawBuilder<unknown> {
   return sql`pg_advisory_xact_lock(hashtextextended(${`notifications:${userId}`}, 0))`;
 }
@@ -49,6 +54,7 @@ export function selectNotificationPage(
   const query = database
     .selectFrom('notifications')
     .select(NOTIFICATION_COLUMNS)
+    .where(IS_VISIBLE)
     .where('userId', '=', userId);
   return (cursor ? query.where('id', '<', cursor) : query)
     .orderBy('id', 'desc')
@@ -64,6 +70,7 @@ export function selectNotificationsAfter(
   return database
     .selectFrom('notifications')
     .select(NOTIFICATION_COLUMNS)
+    .where(IS_VISIBLE)
     .where('userId', '=', userId)
     .where('id', '>', afterId)
     .orderBy('id')
@@ -75,6 +82,7 @@ export async function countUnreadNotifications(database: Database, userId: strin
   const { unreadCount } = await database
     .selectFrom('notifications')
     .select(sql<number>`count(*)::integer`.as('unreadCount'))
+    .where(IS_VISIBLE)
     .where('userId', '=', userId)
     .where('read', '=', false)
     .executeTakeFirstOrThrow();
@@ -118,6 +126,7 @@ export function findNotificationDelivery(
       ),
     )
     .where('notifications.id', '=', notificationId)
+    .where(IS_VISIBLE)
     .executeTakeFirst();
 }
 

@@ -21,13 +21,14 @@ export async function updateUser(
   await database.updateTable('users').set(changes).where('id', '=', userId).execute();
 }
 
-/** Returns the staff of `storeId` who have signed in at least once, or of every store when it is null. */
-export async function selectStaffUserIds(database: Database, storeId: string | null): Promise<string[]> {
-  const query = database
+/** Returns the staff of `storeId` who have signed in at least once. */
+export async function selectStaffUserIds(database: Database, storeId: string): Promise<string[]> {
+  const rows = await database
     .selectFrom('staffMembers')
     .innerJoin('users', 'users.email', 'staffMembers.email')
-    .select('users.id');
-  const rows = await (storeId ? query.where('storeId', '=', storeId) : query).execute();
+    .select('users.id')
+    .where('storeId', '=', storeId)
+    .execute();
   return rows.map((row) => row.id);
 }
 

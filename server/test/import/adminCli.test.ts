@@ -1,6 +1,8 @@
 import { fileURLToPath } from 'node:url';
+import { noop } from 'es-toolkit';
 import { execa } from 'execa';
-import { expect, it, vi } from 'vitest';
+import { afterEach, beforeEach, expect, it, vi } from 'vitest';
+import { runAdminCommand } from '../../src/admin/runAdminCommand';
 import { STORES_CSV, useImportFixture } from '../support/importFixture';
 import { createTestDatabase } from '../support/testDatabase';
 
@@ -8,13 +10,21 @@ const fixture = useImportFixture();
 const { importContent, selectRows, writeInputFile } = fixture;
 const CLI_PATH = fileURLToPath(new URL('../../src/cli.ts', import.meta.url));
 
-function runAdmin(args, databaseUrl = fixture.databaseUrl) {
-  const env = {
-    DATABASE_URL: databaseUrl,
-    INIT_CWD: fixture.inputDirectory,
-    FILES_DIRECTORY: fixture.filesDirectory,
-  };
-  return execa(process.execPath, ['--import', 'tsx', CLI_PATH, ...args], { env, reject: false });
+beforeEach(() => {
+  vi.stubEnv('DATABASE_URL', fixture.databaseUrl);
+  vi.stubEnv('INIT_CWD', fixture.inputDirectory);
+  vi.stubEnv('FILES_DIRECTORY', fixture.filesDirectory);
+});
+
+afterEach(() => vi.unstubAllEnvs());
+
+async function runAdmin(args, databaseUrl = fixture.databaseUrl) {
+  vi.stubEnv('DATABASE_URL', databaseUrl);
+  const spies = ['log', 'error'].map((method) => vi.spyOn(console, method).mockImplementation(noop));
+  const exitCode = await runAdminCommand(args);
+  const [stdout, stderr] = spies.map((spy) => spy.mock.calls.join('\n'));
+  for (const spy of spies) spy.mockRestore();
+  return { exitCode, stdout, stderr };
 }
 
 function waitUntilBlocked(lockType) {
@@ -88,15 +98,11 @@ it('revokes staff, and account access in a way that outlasts an import', async (
   await importContent('stores', STORES_CSV);
   await importContent('staff', 'email,store_code\nsam@example.com,GAR\nkim@example.com,IRV');
   await importContent('accounts', accountsCsv);
-  await Promise.all([
-    runAdmin(['staff', 'revoke', 'Sam@example.com']),
-    runAdmin(['access', 'revoke', 'ann@example.com', 'a1']),
-  ]);
+  await runAdmin(['staff', 'revoke', 'Sam@example.com']);
+  await runAdmin(['access', 'revoke', 'ann@example.com', 'a1']);
   await importContent('accounts', accountsCsv);
-  const [staff, access] = await Promise.all([
-    runAdmin(['staff', 'list']),
-    runAdmin(['access', 'list', 'lakeside']),
-  ]);
+  const staff = await runAdmin(['staff', 'list']);
+  const access = await runAdmin(['access', 'list', 'lakeside']);
   expect(staff.stdout.match(/\w+@/g)).toEqual(['kim@']);
   expect(access.stdout).toMatch(/^A1 +Lakeside +ann@example.com +revoked$/m);
 });
@@ -112,7 +118,11 @@ it('changes nothing when killed after it has written rows, and holds up the next
   // The count time is the last write, so this lock stops the import with its stock rows written.
   const lockClient = await fixture.pool.connect();
   await lockClient.query('BEGIN; SELECT FROM stock_snapshots FOR UPDATE');
-  const adminProcess = runAdmin(['import', 'inventory', 'stock.csv']);
+  const adminProcess = execa(
+    process.execPath,
+    ['--import', 'tsx', CLI_PATH, 'import', 'inventory', 'stock.csv'],
+    { reject: false },
+  );
   let nextImport;
   try {
     await waitUntilBlocked('transactionid');

@@ -1,5 +1,5 @@
 import supertest from 'supertest';
-import { afterAll } from 'vitest';
+import { afterAll, onTestFinished } from 'vitest';
 import { parseSettings, serverSettingsSchema } from '../../src/config/settings';
 import { createExternalServices } from '../../src/integrations/externalServices';
 import { startServer } from '../../src/startServer';
@@ -20,6 +20,7 @@ export async function startTestServer(
     AUTH_SECRET: 'test-secret-test-secret-test-secret',
     WARRANTY_API_URL: 'http://unused.invalid',
     PORT: '0',
+    DATABASE_TIMEOUT_SECONDS: '60',
     RATE_LIMIT_PER_MINUTE: '1000000',
     LOG_LEVEL: process.env.LOG_LEVEL ?? 'silent',
     ...environment,
@@ -66,5 +67,12 @@ export async function setUpTestServer(options = {}) {
     await server.stop();
     await testDatabase.drop();
   });
+  return server;
+}
+
+/** Call inside a test: starts a server that stops when the test ends. */
+export async function startScopedServer(databaseUrl, options = {}) {
+  const server = await startTestServer(databaseUrl, options);
+  onTestFinished(() => server.stop());
   return server;
 }

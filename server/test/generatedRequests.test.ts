@@ -1,0 +1,104 @@
+import { problemSchema } from '@coilside/domain';
+import { mapValues, pick, pickBy } from 'es-toolkit';
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { z } from 'zod';
+import { ROUTES } from '../src/routes';
+import { createApiCatalog, formatRouteName, sendRouteRequest } from './support/apiScenario';
+import { createTestUser } from './support/fixtures';
+import { createOrderScenario } from './support/orderScenario';
+import { buildBrokenArbitrary, buildSchemaArbitrary } from './support/schemaArbitrary';
+import { setUpTestServer } from './support/testServer';
+
+const RUN_OPTIONS = {
+  seed: Number(process.env.FUZZ_SEED ?? 1),
+  numRuns: Number(process.env.FUZZ_RUN_COUNT ?? 60),
+};
+
+const server = await setUpTestServer();
+const catalog = await createApiCatalog(server);
+
+/** Creates a user who is both customer and staff, and the values with which requests get past a lookup. */
+async function createScenario({ path }) {
+  const { store, account, product, customer, postOrder } = await createOrderScenario(server);
+  const user = await createTestUser(server, { account, staffStore: store });
+  const orders = await Promise.all(
+    [true, false].map(async (submit) => (await postOrder({ submit }, { user })).body),
+  );
+  const applicant = await createTestUser(server, { defaultStoreId: store.id });
+  await applicant.client.put('/me/account').send({ customerAccountNo: account.accountNo });
+  await server.guest.post('/auth/request-code').send({ email: applicant.email });
+  const resources = {
+    products: [catalog.model, catalog.compressor, product],
+    documents: [catalog.document],
+    promotions: [catalog.promotion],
+    orders,
+    'account-requests': (await user.client.get('/staff/account-requests')).body.items,
+  };
+  const knownValues = {
+    id: resources[/([\w-]+)\/:id/.exec(path)?.[1]]?.map(({ id }) => id),
+    storeId: [store.id],
+    defaultStoreId: [store.id],
+    productId: [product.id, catalog.compressor.id],
+    productIds: [`${product.id},${catalog.compressor.id}`],
+    equipmentId: [catalog.model.id],
+    modelId: [catalog.model.id],
+    userId: [customer.id],
+    accountNo: [account.accountNo],
+    email: [applicant.email],
+    phone: ['214-555-0142'],
+    serial: [catalog.serial],
+    refrigerant: ['R-410A', 'R-22'],
+    voltage: ['208-230', '460'],
+    phase: [1, 3],
+    version: [1, 2, 3],
+    expectedUnitPriceCents: [1000],
+    ...(path === '/auth/verify' && { code: server.sentMail.at(-1).text.match(/\d{6}/g) }),
+  };
+  return { client: user.client, knownValues };
+}
+
+/** Converts generated values to what HTTP can carry. */
+function encodeRequest({ params = {}, query = {}, headers = {}, body = undefined }) {
+  const encodeText = (value) =>
+    (typeof value === 'string' ? value : String(JSON.stringify(value))).toWellFormed();
+  const entries = Object.entries(query).flatMap(([name, value]) =>
+    [value ?? []].flat().map((item) => [name, encodeText(item)]),
+  );
+  const searchParams = new URLSearchParams(entries);
+  // A long poll would wait for up to 25 s.
+  if (searchParams.has('after')) searchParams.set('waitSeconds', '0');
+  return {
+    params: mapValues(params, (value) => encodeText(value).replace(/^\.*$/, '-')),
+    query: searchParams.toString(),
+    headers: mapValues(headers, (value) => encodeText(value).replace(/[^ -~\u00a0-\u00ff]/g, '')),
+    body: JSON.stringify(body),
+  };
+}
+
+test.each(ROUTES.map((route) => [formatRouteName(route), route]))(
+  '%s answers valid and broken requests with its response schema or a 4xx problem',
+  async (_routeName, route) => {
+    const { client, knownValues } = await createScenario(route);
+    const arbitraries = mapValues(
+      pickBy(pick(route, ['params', 'query', 'headers', 'body']), Boolean),
+      (schema) => {
+        const jsonSchema = z.toJSONSchema(schema, { io: 'input' });
+        return fc.oneof(
+          { arbitrary: buildSchemaArbitrary(jsonSchema, knownValues), weight: 2 },
+          { arbitrary: buildBrokenArbitrary(jsonSchema, knownValues), weight: 1 },
+        );
+      },
+    );
+    let successCount = 0;
+    const property = fc.asyncProperty(fc.record(arbitraries), async (request) => {
+      const { ok, status, body } = await sendRouteRequest(client, route, encodeRequest(request));
+      expect(status).toBeLessThan(500);
+      if (ok) successCount += 1;
+      // Parsing drops undeclared members, so equality also rules those out.
+      expect(body).toEqual((ok ? route.response : problemSchema)?.parse(body) ?? {});
+    });
+    await fc.assert(property, Object.keys(arbitraries).length > 0 ? RUN_OPTIONS : { numRuns: 1 });
+    expect(successCount).toBeGreaterThan(0);
+  },
+);
