@@ -1,0 +1,36 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { noop } from 'es-toolkit';
+import { expect, onTestFinished, test } from 'vitest';
+import packageJson from '../../package.json' with { type: 'json' };
+import { createSession } from '../../src/controllers/sessions';
+import { createPool } from '../../src/database/connection';
+import { applyMigrations } from '../../src/database/migrator';
+import { createTestDatabase } from '../support/testDatabase';
+import { startScopedServer } from '../support/testServer';
+
+const VERSIONS = readdirSync(import.meta.dirname).filter((name) => /^\d/.test(name));
+
+test('has a fixture of the current version, which "npm run fixture -w server" writes', () => {
+  expect(VERSIONS).toContain(packageJson.version);
+});
+
+test.each(VERSIONS)('migrates and serves the database of release %s', async (version) => {
+  const readFixture = (fileName) => readFileSync(join(import.meta.dirname, version, fileName), 'utf8');
+  const database = await createTestDatabase('template0');
+  onTestFinished(database.drop);
+  const pool = createPool(database.url, noop);
+  onTestFinished(() => pool.end());
+  await pool.query(`${readFixture('database.sql')}; RESET ALL`);
+  await applyMigrations(pool);
+
+  const server = await startScopedServer(database.url);
+  const signIn = async (email) =>
+    server.createClient(await createSession(server.database, email, new Date()));
+  for (const line of readFixture('responses.jsonl').trim().split('\n')) {
+    const { email, path, body } = JSON.parse(line);
+    expect((await (await signIn(email)).get(path)).body, path).toMatchObject(body);
+  }
+  const technician = await signIn('marcus@example.com');
+  await technician.post('/orders/1003/transition').send({ to: 'submitted' }).expect(200);
+});

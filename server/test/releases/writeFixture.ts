@@ -1,0 +1,94 @@
+// Writes the database of the current version, and the API's responses for it. Needs pg_dump on PATH.
+import { randomBytes } from 'node:crypto';
+import { mkdir, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { createApiClient } from '@coilside/dev/server/apiClient';
+import { importExampleFiles } from '@coilside/dev/server/importExampleFiles';
+import { buildDatabaseUrl, createDatabaseIfMissing, dropDatabase } from '@coilside/dev/server/postgres';
+import { startBackend } from '@coilside/dev/server/startBackend';
+import { execa } from 'execa';
+import packageJson from '../../package.json' with { type: 'json' };
+import { createSession } from '../../src/controllers/sessions';
+import { createPool } from '../../src/database/connection';
+import { applyMigrations } from '../../src/database/migrator';
+
+const READ_PATHS_BY_EMAIL = {
+  'marcus@example.com': [
+    '/me',
+    '/orders',
+    '/orders/1001',
+    '/notifications',
+    '/products/1',
+    '/search?q=capacitor',
+  ],
+  'dana@example.com': ['/me', '/staff/account-requests', '/staff/account-members'],
+  'tyler@example.com': ['/me'],
+};
+
+async function createActivity([technician, staff, applicant]) {
+  await technician.patch('/me', { name: 'Marcus Reed', defaultStoreId: '1' });
+  for (const api of [technician, applicant]) await api.put('/me/account', { customerAccountNo: '204817' });
+  for (const [index, submit] of [true, true, false].entries()) {
+    const order = { storeId: '1', poName: 'Alvarez', lines: [{ productId: '1', qty: 2 }], submit };
+    await technician.post('/orders', order, { 'Idempotency-Key': `key-${index}` });
+  }
+  await technician.post('/orders/1001/arrival', {
+    status: 'on_the_way',
+    etaMinutes: 10,
+    vehicle: 'White van',
+  });
+  for (const to of ['preparing', 'ready', 'picked_up']) await staff.post('/orders/1001/transition', { to });
+}
+
+async function recordResponses(databaseUrl) {
+  const backend = await startBackend({
+    environment: { DATABASE_URL: databaseUrl, FILES_DIRECTORY: tmpdir() },
+  });
+  try {
+    const apisByEmail = {};
+    for (const email of Object.keys(READ_PATHS_BY_EMAIL)) {
+      const token = await createSession(backend.context.database, email, new Date());
+      apisByEmail[email] = createApiClient(`http://127.0.0.1:${backend.port}/api`, token);
+    }
+    await createActivity(Object.values(apisByEmail));
+    const responses = Object.entries(READ_PATHS_BY_EMAIL).flatMap(([email, paths]) =>
+      paths.map(async (path) => ({ email, path, body: await apisByEmail[email].get(path) })),
+    );
+    return await Promise.all(responses);
+  } finally {
+    await backend.stop();
+  }
+}
+
+/** Returns plain SQL without psql commands. The job queue migrates its own schema. */
+async function dumpDatabase(databaseUrl) {
+  const options = [
+    '--rows-per-insert=1000',
+    '--no-owner',
+    '--no-privileges',
+    '--exclude-schema=graphile_worker',
+  ];
+  const { stdout } = await execa('pg_dump', [...options, databaseUrl]);
+  return stdout.replace(/^(--|\\(un)?restrict).*\n/gm, '').replace(/\n+/g, '\n');
+}
+
+const outputDirectory = join(import.meta.dirname, packageJson.version);
+const databaseName = `coilside_test_${randomBytes(6).toString('hex')}`;
+const databaseUrl = buildDatabaseUrl(databaseName);
+await createDatabaseIfMissing(databaseName);
+const pool = createPool(databaseUrl, console.error);
+try {
+  await applyMigrations(pool);
+  await importExampleFiles(pool);
+  const responses = await recordResponses(databaseUrl);
+  await mkdir(outputDirectory, { recursive: true });
+  await writeFile(join(outputDirectory, 'database.sql'), await dumpDatabase(databaseUrl));
+  await writeFile(
+    join(outputDirectory, 'responses.jsonl'),
+    responses.map((response) => `${JSON.stringify(response)}\n`),
+  );
+} finally {
+  await pool.end();
+  await dropDatabase(databaseName);
+}
