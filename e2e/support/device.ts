@@ -22,6 +22,10 @@ export async function setOffline(page: Page, offline: boolean) {
   const { session, proxy, monitor } = devices.get(page)!;
   if (offline) monitor.allowProblem(/Failed to load resource: net::ERR_/);
   proxy.setOffline(offline);
+  await emulateNetwork(session, offline);
+}
+
+export async function emulateNetwork(session: CDPSession, offline: boolean) {
   await session.send('Network.emulateNetworkConditions', {
     offline,
     latency: 1,
