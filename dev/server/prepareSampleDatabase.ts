@@ -37,10 +37,9 @@ export async function prepareSampleDatabase(
   await createDatabaseIfMissing(databaseName);
   const pool = createPool(settings.DATABASE_URL, console.error);
   try {
-    const [imports] = await Promise.all([
-      writeImportFiles(join(dataDirectory, 'imports'), now),
-      applyMigrations(pool),
-    ]);
+    // In sequence: drawing the files blocks the event loop, which can time out a connection attempt.
+    const imports = await writeImportFiles(join(dataDirectory, 'imports'), now);
+    await applyMigrations(pool);
     // The importer refuses the backdated count of the stale store once a newer one has been imported by hand.
     await pool.query('DELETE FROM stock_snapshots');
     for (const options of imports) await importFile({ pool, filesDirectory, ...options });
