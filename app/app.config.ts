@@ -2,6 +2,8 @@ import type { ExpoConfig } from 'expo/config';
 
 const APPLICATION_ID = 'com.coilside.app';
 const BRAND_COLOR = '#0B1E3F';
+// Optional. Without it, Android draws the store map from bundled outlines.
+const GOOGLE_MAPS_API_KEY = process.env.ANDROID_GOOGLE_MAPS_API_KEY;
 
 const config: ExpoConfig = {
   name: 'Coilside',
@@ -28,6 +30,7 @@ const config: ExpoConfig = {
     ],
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
+  extra: { hasGoogleMapsKey: Boolean(GOOGLE_MAPS_API_KEY) },
   plugins: [
     [
       'expo-camera',
@@ -52,6 +55,7 @@ const config: ExpoConfig = {
       'expo-splash-screen',
       { image: './assets/splash-icon.png', imageWidth: 200, backgroundColor: BRAND_COLOR },
     ],
+    ['react-native-maps', { androidGoogleMapsApiKey: GOOGLE_MAPS_API_KEY }],
     'expo-font',
     ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOR }],
     '@config-plugins/react-native-blob-util',

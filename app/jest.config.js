@@ -8,8 +8,10 @@ module.exports = {
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/src'],
     setupFilesAfterEnv: ['<rootDir>/jest.setup.js'],
+    // d3-geo is published only as an .mjs file, which the preset does not transform.
+    transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [
-      nodeModulesPattern.replace('(?!(', '(?!(uuid|@shopify/flash-list|'),
+      nodeModulesPattern.replace('(?!(', '(?!(d3-|internmap|uuid|@shopify/flash-list|'),
       ...otherPatterns,
     ],
   })),

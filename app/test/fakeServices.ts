@@ -37,6 +37,12 @@ export function createFakeServices(api: FakeApi) {
       requestPermission: jest.fn(async (): Promise<LocationPermission> => 'granted'),
       getPosition: jest.fn(async () => ({ lat: 32.82, lng: -96.94 })),
     },
+    camera: {
+      getStatus: async () => 'missing',
+      requestPermission: async () => 'missing',
+      hasTorch: async () => false,
+      Preview: () => null,
+    } as Services['camera'],
     links: {
       openDirections: jest.fn(async () => {}),
       callPhone: jest.fn(async () => {}),

@@ -3,6 +3,7 @@ export { captureScreens } from './captureScreens';
 export { addToCart, clickButton, dropNextResponse, fetchOrders } from './cart';
 export { buildLaunchOptions } from './chromium';
 export { getCdpSession, setOffline, signIn, stallDownloads } from './device';
+export { cameraTest } from './fakeCamera';
 export { test } from './fixtures';
 export { START_TIME } from './startTime';
 export { submitSignIn } from './submitSignIn';

@@ -77,6 +77,28 @@ const DARK_COLORS: Colors = {
   shadow: '#00000080',
 };
 
+/** Colors of the outline map. Adjacent counties take different `areas`; `outside` is sea or foreign land. */
+export const MAP_COLORS = {
+  light: {
+    land: '#EEF1EA',
+    areas: ['#EEF1EA', '#E4ECDF', '#F1EEE3', '#E8EBE6', '#E9EFDD', '#EDE9E0'],
+    outside: '#DDE1E6',
+    countyLine: '#FFFFFF',
+    stateLine: '#94A3B8',
+    areaLabel: '#556274',
+    position: '#0369A1',
+  },
+  dark: {
+    land: '#1B2638',
+    areas: ['#1B2638', '#1C2C3A', '#222C40', '#192233', '#1E2F3D', '#242F42'],
+    outside: '#0A1222',
+    countyLine: '#334155',
+    stateLine: '#7C8BA1',
+    areaLabel: '#9DABBF',
+    position: '#38BDF8',
+  },
+} as const;
+
 /** `highlight` is solid orange; every other tone is a tint. */
 export type Tone = 'neutral' | 'accent' | 'highlight' | 'success' | 'info' | 'warning' | 'danger';
 

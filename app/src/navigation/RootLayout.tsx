@@ -2,6 +2,7 @@ import { getFocusedRouteNameFromRoute, type StackNavigationState } from '@react-
 import type { PropsWithChildren, ReactElement } from 'react';
 import { NavigationRail, Row, Stack, useBreakpoint } from '../components';
 import { useOrderRecovery } from '../screens/cart/useOrderRecovery';
+import { FlashlightHost } from '../screens/flashlight/FlashlightHost';
 import { usePushDelivery } from '../screens/notifications/usePushDelivery';
 import { StaffMonitor } from '../screens/staff/StaffMonitor';
 import type { RootStackParamList, TabName } from './routes';
@@ -35,6 +36,7 @@ export function RootLayout({ state, children }: PropsWithChildren<RootLayoutProp
       )}
       <Stack flex>{children}</Stack>
       <StaffMonitor />
+      <FlashlightHost />
     </Row>
   );
 }

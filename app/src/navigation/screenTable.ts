@@ -13,6 +13,9 @@ export { CrossRefScreen as CrossRef } from '../screens/crossref/entry/CrossRefSc
 export { CrossRefSpecsScreen as CrossRefSpecs } from '../screens/crossref/specs/CrossRefSpecsScreen';
 export { CrossRefResultsScreen as CrossRefResults } from '../screens/crossref/results/CrossRefResultsScreen';
 export { ChangeOutKitScreen as ChangeOutKit } from '../screens/crossref/kit/ChangeOutKitScreen';
+export { ScanScreen as Scan } from '../screens/scan/ScanScreen';
+export { StoreDetailScreen as StoreDetail } from '../screens/stores/StoreDetailScreen';
+export { StoresScreen as Stores } from '../screens/stores/StoresScreen';
 export { SearchScreen as Parts } from '../screens/search/SearchScreen';
 export { WarrantyScreen as Warranty } from '../screens/warranty/WarrantyScreen';
 export { CartScreen as Cart } from '../screens/cart/CartScreen';

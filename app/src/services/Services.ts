@@ -1,5 +1,6 @@
 import type { Coordinates } from '@coilside/domain';
 import type { AxiosRequestConfig } from 'axios';
+import type { CameraProvider } from './camera/CameraProvider';
 import type { PushChannel } from './push/PushChannel';
 
 /** `signedOutToken` holds the token of an offline sign-out until the server has revoked it. */
@@ -90,6 +91,7 @@ export interface Services {
   /** Draws attention to an event that the user did not cause: a vibration on a phone, a sound in a browser. */
   playAlert(): void;
   location: LocationProvider;
+  camera: CameraProvider;
   links: ExternalLinks;
   clipboard: Clipboard;
   sharing: Sharing;

@@ -1,3 +1,4 @@
+import { camera } from './camera/camera';
 import { clipboard } from './clipboard';
 import { startCrashReporter } from './crashReporter';
 import { fileStorage } from './fileStorage';
@@ -23,6 +24,7 @@ export function createServices({ apiUrl, sentryDsn }: { apiUrl: string; sentryDs
     pushChannel: createPushChannel(network),
     playAlert,
     location,
+    camera,
     links,
     clipboard,
     sharing,

@@ -1,11 +1,8 @@
 import { withTimeout } from 'es-toolkit';
 import * as Location from 'expo-location';
+import { convertPermission } from './convertPermission';
 import { MAX_POSITION_AGE_MS, POSITION_TIMEOUT_MS } from './locationLimits';
-import type { LocationPermission, LocationProvider } from './Services';
-
-function convertPermission({ status, canAskAgain }: Location.PermissionResponse): LocationPermission {
-  return status === 'denied' && !canAskAgain ? 'blocked' : status;
-}
+import type { LocationProvider } from './Services';
 
 function getCurrentPosition(): Promise<Location.LocationObject> {
   return Location.getCurrentPositionAsync({

@@ -36,3 +36,22 @@ export function getOpeningStatus(store: Pick<Store, 'hours' | 'timeZone'>, now: 
   }
   return { isOpen: false, label: 'Call for hours' };
 }
+
+export interface DailyHours {
+  dayName: string;
+  /** Such as "7 AM – 5:30 PM" or "Closed". */
+  label: string;
+  isToday: boolean;
+}
+
+/** Lists `store.hours` from Monday to Sunday. `isToday` uses the store's own time zone. */
+export function listWeeklyHours(store: Pick<Store, 'hours' | 'timeZone'>, now: Date): DailyHours[] {
+  const today = new TZDate(now, store.timeZone).getDay();
+  const dayNames = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'];
+  return dayNames.map((dayName, index) => {
+    const day = (index + 1) % 7;
+    const hours = store.hours.find((entry) => entry.day === day);
+    const label = hours ? `${formatStoreTime(hours.open)} – ${formatStoreTime(hours.close)}` : 'Closed';
+    return { dayName, label, isToday: day === today };
+  });
+}

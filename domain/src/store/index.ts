@@ -1,3 +1,4 @@
 export * from './distance';
 export * from './hours';
+export * from './mapExtent';
 export * from './stock';

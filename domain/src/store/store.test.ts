@@ -5,6 +5,7 @@ import {
   getAvailableCount,
   getOpeningStatus,
   isStockStale,
+  listWeeklyHours,
   sortStoresByDistance,
 } from '.';
 
@@ -51,4 +52,12 @@ test('findStoreWithStock skips a store whose stock is reserved', () => {
     { storeId: '2', onHand: 2, reserved: 0 },
   ];
   expect(findStoreWithStock([{ id: '1' }, { id: '2' }], [{ qty: 2, inventory }])).toEqual({ id: '2' });
+});
+
+test("listWeeklyHours starts on Monday and marks today in the store's time zone", () => {
+  const days = listWeeklyHours(weekdayStore, new Date('2027-01-09T03:00:00Z'));
+  expect(days.filter(({ isToday }) => isToday)).toEqual([
+    { dayName: 'Friday', label: '7:30 AM – 6 PM', isToday: true },
+  ]);
+  expect(days.at(-1)).toEqual({ dayName: 'Sunday', label: 'Closed', isToday: false });
 });

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Row, useBreakpoint } from '../../components';
 import { openTab, useAppNavigation } from '../../navigation/useAppNavigation';
 import { useCartStore } from '../../state/cart';
+import { FlashlightTile } from '../flashlight/FlashlightTile';
 import { ToolTile } from './ToolTile';
 
 export function ToolGrid(): ReactElement {
@@ -58,6 +59,7 @@ export function ToolGrid(): ReactElement {
         aria-label={cartLineCount > 0 ? `Curbside, ${formatItemCount(cartLineCount)}` : undefined}
         onPress={() => navigation.navigate('Cart')}
       />
+      <FlashlightTile />
     </Row>
   );
 }

@@ -9,7 +9,7 @@ interface ToolTileProps {
   label: string;
   /** Shown on a featured tile, and on every tile from the tablet breakpoint. */
   description?: string;
-  /** Shown at every width in place of `description`, such as the reason for `disabled`. */
+  /** Shown at every width in place of `description`, such as the reason for `disabled`. It widens a small tile. */
   note?: string;
   /** Takes half of a phone's row instead of a third. */
   featured?: boolean;
@@ -43,7 +43,8 @@ export function ToolTile({
   const smallLabelVariant = useWindowDimensions().width < MIN_REGULAR_WINDOW_WIDTH ? 'caption' : 'bodySmall';
   const isLarge = featured || isTablet;
   const detail = note ?? (isLarge ? description : undefined);
-  const align = isLarge ? 'left' : 'center';
+  const isFullWidth = !isLarge && note !== undefined;
+  const align = isLarge || isFullWidth ? 'left' : 'center';
   const labelColor = disabled ? 'textSecondary' : 'textHeading';
   return (
     <Card
@@ -56,6 +57,7 @@ export function ToolTile({
         styles.tile,
         isLarge ? styles.half : styles.third,
         isTablet && styles.quarter,
+        isFullWidth && styles.fullWidth,
         active && styles.active,
       ]}
     >
@@ -64,7 +66,7 @@ export function ToolTile({
       ) : (
         <Icon name={icon} size={28} color={active ? 'accentText' : labelColor} />
       )}
-      <Stack gap="none">
+      <Stack flex={isFullWidth} gap="none">
         <AppText
           variant={isLarge ? 'bodyStrong' : smallLabelVariant}
           weight="bold"
@@ -105,6 +107,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     paddingVertical: SPACING.sm,
   },
   quarter: { flexBasis: '22%', justifyContent: 'flex-start', paddingVertical: SPACING.lg },
+  fullWidth: { flexBasis: '100%', flexDirection: 'row', gap: SPACING.md, paddingHorizontal: SPACING.md },
   active: { borderColor: colors.accent, backgroundColor: colors.accentTint },
   badge: { position: 'absolute', top: SPACING.xs, right: SPACING.xs },
 }));

@@ -9,6 +9,7 @@ export * from './ScreenHeader';
 export * from './StoreStock';
 export * from './useAddToCart';
 export * from './useCacheNotice';
+export * from './useCameraAccess';
 export * from './useExternalActions';
 export * from './useIsOnline';
 export * from './useNearbyStores';

@@ -1,0 +1,59 @@
+import { type ReactElement, useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { type Action, AppText, Button, Icon, type IconName, Row, Stack } from '../../components';
+import { useServices } from '../../context/RuntimeProvider';
+import type { ScanField } from './scanNavigation';
+import { getScanText } from './scanText';
+
+interface CodeActions {
+  code: string;
+  action?: Action;
+  onScanAgain: () => void;
+}
+
+interface CodePanelProps extends CodeActions {
+  icon: IconName;
+  title: string;
+  message?: string;
+}
+
+/** Shows a captured code and its status under the viewfinder. */
+export function CodePanel({ code, icon, title, message, action, onScanAgain }: CodePanelProps): ReactElement {
+  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+  return (
+    <Stack gap="md">
+      <Stack role="alert" gap="xs">
+        <Row>
+          <Icon name={icon} color={action ? 'warning' : 'success'} />
+          <AppText headingLevel={2} variant="heading">
+            {title}
+          </AppText>
+        </Row>
+        <AppText variant="bodyStrong" tabular selectable numberOfLines={2}>
+          {code.replace(/\p{Cc}+/gu, ' ')}
+        </AppText>
+        {!!message && <AppText variant="bodySmall">{message}</AppText>}
+      </Stack>
+      <Stack>
+        {action && <Button {...action} />}
+        <Button variant="outline" icon="qr-code-scanner" label="Scan again" onPress={onScanAgain} />
+      </Stack>
+    </Stack>
+  );
+}
+
+export function UnrecognizedCode({
+  field,
+  ...panelProps
+}: CodeActions & { field?: ScanField }): ReactElement {
+  const { haptics } = useServices();
+  useEffect(() => haptics.playFeedback('error'), [haptics]);
+  return (
+    <CodePanel
+      {...panelProps}
+      icon="help-outline"
+      title="Code not recognized"
+      message={getScanText(field).unrecognizedMessage}
+    />
+  );
+}

@@ -1,0 +1,94 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { FakeResponse } from '../../../test/FakeApi';
+import { createProductSummary } from '../../../test/fixtures';
+import { createCameraDevice, emitAppState, listCameraViews } from '../../../test/phoneCamera';
+import { renderRoute } from '../../../test/renderWithProviders';
+import { ScanScreen } from './ScanScreen';
+
+const UPC = '036000291452';
+const PRODUCT_RESULT = { kind: 'product', product: createProductSummary(), serial: null };
+
+async function renderScan(options: Parameters<typeof createCameraDevice>[0], params?: object) {
+  const device = createCameraDevice(options);
+  await renderRoute('Scan', { device, params, screens: { Scan: ScanScreen } });
+  return device;
+}
+
+async function emitBarcodes(...events: { data: string; raw?: string }[]) {
+  await waitFor(() => expect(listCameraViews()).toHaveLength(1));
+  await act(async () => events.forEach(listCameraViews()[0].onBarcodeScanned));
+}
+
+test('prompts once, and looks up a repeated barcode once', async () => {
+  const device = await renderScan({ permission: 'undetermined', responses: { 'GET /scan': PRODUCT_RESULT } });
+  await emitBarcodes({ data: UPC }, { data: UPC }, { data: 'AB1234CD' });
+
+  await screen.findByText('PartDetail {"id":"10"}');
+  expect(device.requestPermission).toHaveBeenCalledTimes(1);
+  expect(device.api.getRequests('GET /scan').map(({ params }) => params)).toEqual([{ code: UPC }]);
+  expect(device.services.haptics.playFeedback.mock.calls).toEqual([['success']]);
+  expect(listCameraViews()).toEqual([]);
+});
+
+test('opens the system settings when blocked, and starts the camera after a grant there', async () => {
+  const { services, requestPermission } = await renderScan({ permission: 'blocked' });
+  fireEvent.press(await screen.findByText('Settings'));
+  expect(services.links.openSettings).toHaveBeenCalled();
+  expect(requestPermission).not.toHaveBeenCalled();
+
+  await emitAppState('background');
+  await requestPermission();
+  await emitAppState('active');
+  await waitFor(() => expect(listCameraViews()).toHaveLength(1));
+});
+
+test('stops the camera in the background, and restarts it with the torch off', async () => {
+  await renderScan({});
+  fireEvent.press(await screen.findByText('Turn torch on'));
+  expect(listCameraViews()).toMatchObject([{ enableTorch: true, facing: 'back' }]);
+  await emitAppState('background');
+  expect(listCameraViews()).toEqual([]);
+  await emitAppState('active');
+  expect(listCameraViews()).toMatchObject([{ enableTorch: false }]);
+});
+
+test('rejects a UPC for the serial field, then returns the serial in the raw value', async () => {
+  const { api } = await renderScan({}, { returnTo: 'serial' });
+  await emitBarcodes({ data: UPC });
+  fireEvent.press(await screen.findByText('Scan again'));
+  await emitBarcodes({ data: UPC }, { data: 'Nameplate', raw: 'MODEL NAC14030A S/N AB1234CD' });
+
+  await screen.findByText('Warranty {"serial":"AB1234CD","model":"NAC14030A"}');
+  expect(api.getRequests('GET /scan')).toEqual([]);
+});
+
+test('retries the captured code after a failed lookup', async () => {
+  const { api } = await renderScan({ responses: { 'GET /scan': new FakeResponse(503) } });
+  await emitBarcodes({ data: UPC });
+  await screen.findByText("You're offline");
+  api.setResponse('GET /scan', PRODUCT_RESULT);
+  fireEvent.press(screen.getByText('Retry'));
+  expect(await screen.findByText('PartDetail {"id":"10"}')).toBeTruthy();
+});
+
+test('does not send a code that exceeds the length limit', async () => {
+  const { api } = await renderScan({});
+  await emitBarcodes({ data: 'A1'.repeat(600) });
+  await screen.findByText('Code not recognized');
+  expect(api.getRequests('GET /scan')).toEqual([]);
+});
+
+test('remounts the camera on Retry after a mount error', async () => {
+  await renderScan({});
+  await emitBarcodes();
+  await act(async () => listCameraViews()[0].onMountError({ message: 'Camera in use' }));
+  expect(listCameraViews()).toEqual([]);
+  fireEvent.press(screen.getByText('Retry'));
+  await waitFor(() => expect(listCameraViews()).toHaveLength(1));
+});
+
+test('does not prompt on a device without a camera', async () => {
+  const { requestPermission } = await renderScan({ permission: 'undetermined', hasCamera: false });
+  await screen.findByText('No camera found');
+  expect(requestPermission).not.toHaveBeenCalled();
+});

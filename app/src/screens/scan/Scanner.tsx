@@ -1,0 +1,86 @@
+import { scanQuerySchema } from '@coilside/domain';
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactElement, useState } from 'react';
+import { ScrollView, useWindowDimensions } from 'react-native';
+import { type Action, ActionBar, AppText, Button, Screen, Stack } from '../../components';
+import { useServices } from '../../context/RuntimeProvider';
+import { ThemeScope } from '../../context/ThemeProvider';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import type { CameraFailure } from '../../services/camera/CameraProvider';
+import { useIsFlashlightOn } from '../flashlight/flashlightState';
+import { ScreenHeader } from '../shared';
+import { CodeLookup } from './CodeLookup';
+import { UnrecognizedCode } from './CodePanel';
+import { returnToField, type ScanField } from './scanNavigation';
+import { getScanText } from './scanText';
+import { useCodeCapture } from './useCodeCapture';
+import { useIsInBackground } from './useIsInBackground';
+import { Viewfinder } from './Viewfinder';
+
+/** With large text or a short window, the panel scrolls beyond this fraction of the window height. */
+const MAX_PANEL_HEIGHT_RATIO = 0.5;
+
+interface ScannerProps {
+  /** The field that started the scan. Without one, the catalog decides which screen opens. */
+  field: ScanField | undefined;
+  manualAction: Action;
+  onFailure: (failure: CameraFailure) => void;
+}
+
+/** The Scan screen once the camera is allowed. */
+export function Scanner({ field, manualAction, onFailure }: ScannerProps): ReactElement {
+  const navigation = useAppNavigation();
+  const { haptics } = useServices();
+  const { height: windowHeight } = useWindowDimensions();
+  const isFocused = useIsFocused();
+  const isInBackground = useIsInBackground();
+  // The flashlight's camera must be unmounted before this one is mounted.
+  const isCameraBusy = useIsFlashlightOn();
+  const { code, captureCode, resumeCapture } = useCodeCapture();
+  const [hasReturned, setHasReturned] = useState(false);
+  const { title, hint } = getScanText(field);
+
+  function handleCode(newCode: string): void {
+    if (!captureCode(newCode)) return;
+    haptics.playFeedback('success');
+    if (field) setHasReturned(returnToField(navigation, field, newCode));
+  }
+
+  function renderPanel(): ReactElement {
+    if (code === null || hasReturned) {
+      return (
+        <Stack gap="md">
+          <AppText align="center">{hint}</AppText>
+          <Button variant="outline" {...manualAction} />
+        </Stack>
+      );
+    }
+    if (field || !scanQuerySchema.safeParse({ code }).success) {
+      return <UnrecognizedCode code={code} field={field} action={manualAction} onScanAgain={resumeCapture} />;
+    }
+    return <CodeLookup code={code} onScanAgain={resumeCapture} />;
+  }
+
+  return (
+    <ThemeScope surface="hero">
+      <Screen
+        scroll={false}
+        padded={false}
+        header={<ScreenHeader title={title} />}
+        footer={
+          <ActionBar>
+            <ScrollView bounces={false} style={{ maxHeight: windowHeight * MAX_PANEL_HEIGHT_RATIO }}>
+              {renderPanel()}
+            </ScrollView>
+          </ActionBar>
+        }
+      >
+        {isFocused && <StatusBar style="light" />}
+        {isFocused && !isInBackground && !isCameraBusy && (
+          <Viewfinder isScanning={code === null} onCode={handleCode} onFailure={onFailure} />
+        )}
+      </Screen>
+    </ThemeScope>
+  );
+}

@@ -1,0 +1,53 @@
+import type { NearbyStore } from '@coilside/domain';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button, Card, IconButton, Row } from '../../components';
+import { SPACING } from '../../constants/theme';
+import { useExternalActions } from '../shared';
+import { StoreRow } from './StoreRow';
+import { useStoreActions } from './useStoreActions';
+
+/** The nearest store, or the one whose pin was pressed. */
+export function FeaturedStoreCard({
+  store,
+  isMyStore,
+}: {
+  store: NearbyStore;
+  isMyStore: boolean;
+}): ReactElement {
+  const { openDirections, callPhone } = useExternalActions();
+  const { startOrder } = useStoreActions();
+  return (
+    <Card selected padding="none" gap="none">
+      <StoreRow isExpanded store={store} isMyStore={isMyStore} />
+      <Row wrap style={styles.actions}>
+        <Button
+          size="small"
+          icon="directions"
+          label="Directions"
+          onPress={() => openDirections(store)}
+          style={styles.button}
+        />
+        <Button
+          size="small"
+          variant="outline"
+          label={store.curbsideEnabled ? 'Start order' : 'No curbside'}
+          disabled={!store.curbsideEnabled}
+          onPress={() => startOrder(store)}
+          style={styles.button}
+        />
+        <IconButton
+          variant="outline"
+          icon="call"
+          label={`Call ${store.name}`}
+          onPress={() => callPhone(store.phone)}
+        />
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.md },
+  button: { flexGrow: 1, paddingHorizontal: SPACING.sm },
+});

@@ -1,0 +1,36 @@
+import type { NearbyStore } from '@coilside/domain';
+import type { ReactElement } from 'react';
+import { Card, Section, Stack } from '../../components';
+import { CacheBanner } from '../shared';
+import { FeaturedStoreCard } from './FeaturedStoreCard';
+import { LocationPrompt } from './LocationPrompt';
+import { StoreRow } from './StoreRow';
+import type { StoreDirectory } from './useStoreDirectory';
+
+interface StoreListProps {
+  directory: StoreDirectory;
+  featuredStore: NearbyStore | undefined;
+}
+
+export function StoreList({ directory, featuredStore }: StoreListProps): ReactElement {
+  const { query, stores, myStore, position, locationPermission, originLabel } = directory;
+  const otherStores = stores.filter((store) => store !== featuredStore);
+  return (
+    <Stack gap="md">
+      <CacheBanner query={query} message="Hours may have changed." />
+      {featuredStore && (
+        <FeaturedStoreCard store={featuredStore} isMyStore={featuredStore.id === myStore?.id} />
+      )}
+      {!position && locationPermission && <LocationPrompt directory={directory} />}
+      {otherStores.length > 0 && (
+        <Section title={featuredStore ? 'Other stores' : 'All stores'} trailing={originLabel}>
+          <Card divided>
+            {otherStores.map((store) => (
+              <StoreRow key={store.id} store={store} isMyStore={store.id === myStore?.id} />
+            ))}
+          </Card>
+        </Section>
+      )}
+    </Stack>
+  );
+}

@@ -1,0 +1,36 @@
+import { formatDistance, type NearbyStore } from '@coilside/domain';
+import type { ReactElement } from 'react';
+import { AppText, Badge, ListRow, Stack } from '../../components';
+import { OpeningText } from './OpeningText';
+import { useStoreActions } from './useStoreActions';
+
+interface StoreRowProps {
+  store: NearbyStore;
+  isMyStore: boolean;
+  /** Adds the phone number and the street. */
+  isExpanded?: boolean;
+}
+
+export function StoreRow({ store, isMyStore, isExpanded = false }: StoreRowProps): ReactElement {
+  const { openDetail } = useStoreActions();
+  const curbsideNote = store.curbsideEnabled ? undefined : 'No curbside';
+  return (
+    <ListRow
+      title={store.name}
+      onPress={() => openDetail(store)}
+      trailing={
+        <Stack gap="xxs" align="flex-end">
+          {store.distanceMiles !== null && (
+            <AppText variant="bodyStrong" tabular>
+              {formatDistance(store.distanceMiles)}
+            </AppText>
+          )}
+          {isMyStore && <Badge tone="accent" label="My store" />}
+        </Stack>
+      }
+    >
+      <OpeningText store={store} suffix={isExpanded ? store.phone : curbsideNote} />
+      {isExpanded && <AppText variant="bodySmall">{`${store.street}, ${store.city}`}</AppText>}
+    </ListRow>
+  );
+}

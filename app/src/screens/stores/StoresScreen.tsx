@@ -1,0 +1,79 @@
+import { selectFramedPoints } from '@coilside/domain';
+import { type ReactElement, useMemo, useRef, useState } from 'react';
+import type { ScrollView } from 'react-native';
+import { EmptyState, Screen, useToast } from '../../components';
+import { useServices } from '../../context/RuntimeProvider';
+import { QueryState, ScreenHeader } from '../shared';
+import { StoreMap } from './map/StoreMap';
+import { StoreList } from './StoreList';
+import { StoresLayout } from './StoresLayout';
+import { useStoreDirectory } from './useStoreDirectory';
+
+export function StoresScreen(): ReactElement {
+  const { links } = useServices();
+  const { showToast } = useToast();
+  const directory = useStoreDirectory();
+  const { query, stores, position, myStore, locationPermission, requestLocation } = directory;
+  const scrollRef = useRef<ScrollView>(null);
+  const [selectedStoreId, setSelectedStoreId] = useState<string | null>(null);
+  const [mapResetCount, setMapResetCount] = useState(0);
+  const framedPoints = useMemo(
+    () => selectFramedPoints(stores, position ?? myStore),
+    [stores, position, myStore],
+  );
+  const featuredStore = stores.find(({ id }) => id === selectedStoreId) ?? (position ? stores[0] : undefined);
+
+  function selectStore(storeId: string | null): void {
+    setSelectedStoreId(storeId);
+    scrollRef.current?.scrollTo({ y: 0 });
+  }
+
+  function locateDevice(): void {
+    if (locationPermission === 'blocked' && !links.openSettings) {
+      showToast({ tone: 'info', message: 'Allow location for this site in your browser’s settings.' });
+    }
+    requestLocation();
+    selectStore(null);
+    setMapResetCount(mapResetCount + 1);
+  }
+
+  if (stores.length === 0) {
+    return (
+      <Screen header={<ScreenHeader title="Stores" />}>
+        <QueryState query={query}>
+          {() => (
+            <EmptyState
+              icon="storefront"
+              title="No stores yet"
+              message="Check back soon, or ask your sales rep."
+            />
+          )}
+        </QueryState>
+      </Screen>
+    );
+  }
+  return (
+    <StoresLayout
+      header={
+        <ScreenHeader
+          title="Stores"
+          actions={[{ label: 'Show stores near me', icon: 'my-location', onPress: locateDevice }]}
+        />
+      }
+      scrollRef={scrollRef}
+      renderMap={(bottomInset) => (
+        <StoreMap
+          key={mapResetCount}
+          stores={stores}
+          highlightedStoreId={(featuredStore ?? myStore)?.id}
+          position={position}
+          framedPoints={framedPoints}
+          bottomInset={bottomInset}
+          onSelectStore={selectStore}
+        />
+      )}
+    >
+      <StoreList directory={directory} featuredStore={featuredStore} />
+    </StoresLayout>
+  );
+}

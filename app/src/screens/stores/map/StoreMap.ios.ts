@@ -1,0 +1,1 @@
+export { PlatformMap as StoreMap } from './PlatformMap';
