@@ -10,6 +10,7 @@ import {
 } from '@coilside/domain';
 import { useMutation, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import { useApi, useRuntime } from '../context/RuntimeProvider';
+import { clearDeviceData } from '../state/deviceData';
 import type { ApiError } from './ApiError';
 import { noContentSchema } from './client';
 import { selectItems, useApiQuery } from './useApiQuery';
@@ -55,4 +56,16 @@ export function useSelectAccountMutation(): UseMutationResult<User, ApiError, st
 export function useUpdateUserMutation(): UseMutationResult<User, ApiError, UpdateUserRequest> {
   const { profile } = useRuntime();
   return useMutation({ mutationFn: (changes) => profile.updateUser(changes) });
+}
+
+/** Deletes the user on the server and, only after that succeeds, all data on this device. */
+export function useDeleteUserMutation(): UseMutationResult<void, ApiError, void> {
+  const { api, session } = useRuntime();
+  return useMutation({
+    async mutationFn() {
+      await api.delete('/me', noContentSchema);
+      await session.signOut();
+      await clearDeviceData();
+    },
+  });
 }

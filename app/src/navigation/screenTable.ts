@@ -24,3 +24,8 @@ export { OrderStatusScreen as OrderStatus } from '../screens/orders/OrderStatusS
 export { EditOrderScreen as EditOrder } from '../screens/orders/EditOrderScreen';
 export { DocumentsScreen as Documents } from '../screens/documents/DocumentsScreen';
 export { DocumentViewerScreen as DocumentViewer } from '../screens/documents/viewer/DocumentViewerScreen';
+export { CalculatorScreen as Calculator } from '../screens/calculator/CalculatorScreen';
+export { ReadingHistoryScreen as ReadingHistory } from '../screens/calculator/history/ReadingHistoryScreen';
+export { PromotionsScreen as Promotions } from '../screens/promotions/PromotionsScreen';
+export { PromotionDetailScreen as PromotionDetail } from '../screens/promotions/PromotionDetailScreen';
+export { SettingsScreen as Settings } from '../screens/settings/SettingsScreen';

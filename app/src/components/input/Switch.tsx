@@ -13,7 +13,7 @@ export function Switch({
   value,
   onChange,
   ...rowProps
-}: ToggleProps & Pick<ListRowProps, 'icon'>): ReactElement {
+}: ToggleProps & Pick<ListRowProps, 'icon' | 'leading'>): ReactElement {
   const styles = useStyles();
   return (
     <ListRow

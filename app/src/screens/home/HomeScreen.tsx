@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { SearchButton, Stack, useBreakpoint } from '../../components';
 import { openTab, useAppNavigation } from '../../navigation/useAppNavigation';
+import { PromotionBanner } from '../promotions/PromotionBanner';
 import { CrossRefHero } from './CrossRefHero';
 import { HomeLayout } from './HomeLayout';
 import { ToolGrid } from './ToolGrid';
@@ -16,6 +17,7 @@ export function HomeScreen(): ReactElement {
         onPress={() => openTab(navigation, 'Parts', { focus: 'search' })}
         onScan={() => navigation.navigate('Scan')}
       />
+      <PromotionBanner />
       <Stack gap={isTablet ? 'md' : 'sm'} style={!isTablet && styles.tools}>
         <CrossRefHero />
         <ToolGrid />

@@ -1,29 +1,78 @@
+import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
-import { Card, Screen, Section } from '../../components';
+import { useUnreadCountQuery } from '../../api/notifications';
+import { useAccountRequestsQuery } from '../../api/staff';
+import { AppText, Card, Logo, Row, Screen, Section } from '../../components';
 import { useAuth } from '../../context/useAuth';
+import { usePromotions } from '../promotions/usePromotions';
+import { SignOutRow } from '../settings/SignOutRow';
 import { DefaultStoreRow, ScreenHeader } from '../shared';
 import { AccountCard } from './AccountCard';
 import { CustomerAccountRow } from './CustomerAccountRow';
-import { SignOutRow } from './SignOutRow';
+import { LinkRow } from './LinkRow';
 
 export function MoreScreen(): ReactElement {
-  const { user } = useAuth();
+  const { user, isStaff } = useAuth();
+  const { unreadPromotions } = usePromotions();
+  const unreadCount = useUnreadCountQuery().data;
+  const accountRequests = useAccountRequestsQuery().data;
   return (
     <Screen header={<ScreenHeader variant="large" title="More" />}>
       <AccountCard />
+      <Card divided>
+        {user && (!isStaff || user.accountStatus !== 'none') && <CustomerAccountRow user={user} />}
+        {isStaff && (
+          <LinkRow
+            routeName="AccountRequests"
+            icon="how-to-reg"
+            subtitle="Approve or revoke access"
+            count={accountRequests?.length}
+            countLabel="waiting"
+          />
+        )}
+        {user && (
+          <LinkRow
+            routeName="Notifications"
+            icon="notifications-none"
+            subtitle="Order updates and offers"
+            count={unreadCount}
+          />
+        )}
+        <LinkRow routeName="Settings" icon="settings" subtitle="Units, refrigerant, alerts and theme" />
+      </Card>
+      <Section title="Tools">
+        <Card divided>
+          <LinkRow routeName="Documents" icon="description" subtitle="Wiring diagrams, specs and guides" />
+          <LinkRow routeName="Warranty" icon="verified-user" subtitle="Coverage and history by serial" />
+          <LinkRow routeName="CrossRef" icon="swap-horiz" subtitle="What fits and who has it" />
+          <LinkRow routeName="Scan" icon="qr-code-scanner" subtitle="Read a box or a nameplate" />
+        </Card>
+      </Section>
+      <Section title="Stores and offers">
+        <Card divided>
+          <LinkRow
+            routeName="Promotions"
+            icon="local-offer"
+            subtitle="Current offers"
+            count={unreadPromotions.length}
+          />
+          <LinkRow routeName="Stores" icon="map" subtitle="Map, hours and directions" />
+        </Card>
+      </Section>
       <Section title="My store">
         <Card divided>
           <DefaultStoreRow />
         </Card>
       </Section>
       {user && (
-        <Section title="Account">
-          <Card divided>
-            {(user.role === 'tech' || user.accountStatus !== 'none') && <CustomerAccountRow user={user} />}
-            <SignOutRow />
-          </Card>
-        </Section>
+        <Card divided>
+          <SignOutRow />
+        </Card>
       )}
+      <Row justify="center">
+        <Logo size={20} />
+        <AppText variant="caption">Coilside {Constants.expoConfig?.version}</AppText>
+      </Row>
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 export { useCurrentMinute as useNow } from '../../components';
 export * from './AccessGate';
+export * from './ContactInputs';
 export * from './DefaultStoreRow';
 export * from './ErrorBanner';
 export * from './QueryList';

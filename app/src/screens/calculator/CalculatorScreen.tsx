@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { type Option, Row, SegmentedControl, Stack } from '../../components';
+import { CalculatorLayout } from './CalculatorLayout';
+import { MeasurementFields } from './form/MeasurementFields';
+import { RefrigerantSelect } from './form/RefrigerantSelect';
+import { UnitsControl } from './form/UnitsControl';
+import { SaveReadingButton } from './SaveReadingButton';
+import { type CalculatorMode, type LookupDirection, useCalculator } from './useCalculator';
+
+const MODE_OPTIONS: Option<CalculatorMode>[] = [
+  { value: 'pt', label: 'P/T' },
+  { value: 'superheat', label: 'Superheat' },
+  { value: 'subcooling', label: 'Subcooling' },
+];
+
+const DIRECTION_OPTIONS: Option<LookupDirection>[] = [
+  { value: 'pressureToTemperature', label: 'P→T' },
+  { value: 'temperatureToPressure', label: 'T→P' },
+];
+
+export function CalculatorScreen(): ReactElement {
+  const { mode, direction, entries, calculation, setMode, setDirection, setRefrigerant, setEntries } =
+    useCalculator();
+  return (
+    <CalculatorLayout
+      calculation={calculation}
+      modeControl={
+        <SegmentedControl label="Calculation" options={MODE_OPTIONS} value={mode} onChange={setMode} />
+      }
+      optionControls={
+        <Row wrap>
+          <RefrigerantSelect
+            label="Refrigerant"
+            size="small"
+            value={calculation.input.refrigerant}
+            onChange={setRefrigerant}
+            style={styles.refrigerant}
+          />
+          <Stack style={styles.units}>
+            <UnitsControl />
+          </Stack>
+        </Row>
+      }
+    >
+      {mode === 'pt' && (
+        <SegmentedControl
+          label="Direction"
+          options={DIRECTION_OPTIONS}
+          value={direction}
+          onChange={setDirection}
+        />
+      )}
+      <MeasurementFields input={calculation.input} entries={entries} onChange={setEntries} />
+      <SaveReadingButton calculation={calculation} />
+    </CalculatorLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  refrigerant: { flexGrow: 1, minWidth: 120 },
+  units: { flexGrow: 2, flexBasis: 168 },
+});

@@ -1,0 +1,31 @@
+import { buildReadingValues, type Calculation, type Reading } from '@coilside/domain';
+import { type ReactElement, useState } from 'react';
+import { Keyboard } from 'react-native';
+import { Button } from '../../components';
+import { useServices } from '../../context/RuntimeProvider';
+import { createReading } from '../../state/readings';
+import { SavedReadingSheet } from './SavedReadingSheet';
+
+/** Saves on the first press, and then offers the job note. */
+export function SaveReadingButton({ calculation }: { calculation: Calculation }): ReactElement {
+  const { generateId } = useServices();
+  const [savedReading, setSavedReading] = useState<Reading | null>(null);
+
+  function saveReading(): void {
+    if (calculation.status !== 'complete' || savedReading) return;
+    Keyboard.dismiss();
+    setSavedReading(createReading(generateId(), buildReadingValues(calculation)));
+  }
+
+  return (
+    <>
+      <Button
+        label="Save reading"
+        icon="bookmark-border"
+        disabled={calculation.status !== 'complete'}
+        onPress={saveReading}
+      />
+      {savedReading && <SavedReadingSheet reading={savedReading} onClose={() => setSavedReading(null)} />}
+    </>
+  );
+}

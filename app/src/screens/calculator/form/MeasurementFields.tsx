@@ -1,0 +1,58 @@
+import { type CalculationInput, type MeasuredQuantity, UNIT_SYMBOLS, type Units } from '@coilside/domain';
+import { type ComponentProps, type ReactElement, useRef } from 'react';
+import type { TextInput } from 'react-native';
+import { NumberField, parseNumberText } from '../../../components';
+import { FIELD_LABELS, formatVacuum } from '../calculationText';
+import { type Entries, getEntryText } from './entries';
+
+const STEPS: Record<Units, Record<MeasuredQuantity, number>> = {
+  imperial: { pressure: 1, temperature: 1 },
+  metric: { pressure: 10, temperature: 0.5 },
+};
+
+interface MeasurementFieldsProps {
+  input: CalculationInput;
+  entries: Entries;
+  onChange(entries: Entries): void;
+}
+
+export function MeasurementFields({ input, entries, onChange }: MeasurementFieldsProps): ReactElement {
+  const { kind, units, pressure } = input;
+  const labels = FIELD_LABELS[kind];
+  const temperatureRef = useRef<TextInput>(null);
+
+  function getFieldProps(quantity: MeasuredQuantity): Omit<ComponentProps<typeof NumberField>, 'label'> {
+    return {
+      signed: true,
+      // A lone minus sign from the ± key must not be selected, or the first digit would replace it.
+      selectTextOnFocus: input[quantity] !== null,
+      step: STEPS[units][quantity],
+      unit: UNIT_SYMBOLS[units][quantity],
+      value: getEntryText(entries, quantity, units),
+      onChangeText: (text) =>
+        onChange({ ...entries, [quantity]: { text, value: parseNumberText(text), units } }),
+    };
+  }
+
+  return (
+    <>
+      {!!labels.pressure && (
+        <NumberField
+          {...getFieldProps('pressure')}
+          label={labels.pressure}
+          hint={formatVacuum(pressure, units)}
+          enterKeyHint={labels.temperature ? 'next' : 'done'}
+          onSubmitEditing={() => temperatureRef.current?.focus()}
+        />
+      )}
+      {!!labels.temperature && (
+        <NumberField
+          {...getFieldProps('temperature')}
+          ref={temperatureRef}
+          label={labels.temperature}
+          enterKeyHint="done"
+        />
+      )}
+    </>
+  );
+}

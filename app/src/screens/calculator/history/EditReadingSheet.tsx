@@ -1,0 +1,61 @@
+import {
+  buildReadingValues,
+  evaluateCalculation,
+  type Reading,
+  restoreCalculationInput,
+} from '@coilside/domain';
+import { isEqual } from 'es-toolkit';
+import { type ReactElement, useState } from 'react';
+import { BottomSheet, Button, ConfirmDialog, useToast } from '../../../components';
+import { updateReading } from '../../../state/readings';
+import { RESULT_TITLES } from '../calculationText';
+import { createEntries, getEntryValues } from '../form/entries';
+import { JobNoteField } from '../form/JobNoteField';
+import { MeasurementFields } from '../form/MeasurementFields';
+import { RefrigerantSelect } from '../form/RefrigerantSelect';
+import { CompactResultCard } from '../result/ResultCard';
+
+/** Edits `reading` in the units in which it was saved. */
+export function EditReadingSheet({ reading, onClose }: { reading: Reading; onClose(): void }): ReactElement {
+  const { showToast } = useToast();
+  const savedInput = restoreCalculationInput(reading);
+  const [refrigerant, setRefrigerant] = useState(reading.refrigerant);
+  const [entries, setEntries] = useState(() => createEntries(savedInput));
+  const [jobNote, setJobNote] = useState(reading.jobNote);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const input = { ...savedInput, refrigerant, ...getEntryValues(entries, reading.units) };
+  const calculation = evaluateCalculation(input);
+  const hasChanges = jobNote !== reading.jobNote || !isEqual(input, savedInput);
+
+  function saveChanges(): void {
+    if (calculation.status !== 'complete') return;
+    updateReading(reading, { ...buildReadingValues(calculation), jobNote });
+    showToast({ message: 'Reading updated' });
+    onClose();
+  }
+
+  return (
+    <BottomSheet
+      visible
+      title={`Edit ${RESULT_TITLES[input.kind].toLowerCase()}`}
+      onClose={hasChanges ? () => setIsConfirmingDiscard(true) : onClose}
+      header={<CompactResultCard calculation={calculation} />}
+    >
+      <RefrigerantSelect label="Refrigerant" value={refrigerant} onChange={setRefrigerant} />
+      <MeasurementFields input={input} entries={entries} onChange={setEntries} />
+      <JobNoteField value={jobNote} onChangeText={setJobNote} />
+      {/* With the result pinned above, a pinned button would leave no room for a field over the keyboard. */}
+      <Button label="Save changes" disabled={calculation.status !== 'complete'} onPress={saveChanges} />
+      <ConfirmDialog
+        destructive
+        visible={isConfirmingDiscard}
+        title="Discard your changes?"
+        message="The reading stays as it was."
+        confirmLabel="Discard changes"
+        cancelLabel="Keep editing"
+        onConfirm={onClose}
+        onCancel={() => setIsConfirmingDiscard(false)}
+      />
+    </BottomSheet>
+  );
+}

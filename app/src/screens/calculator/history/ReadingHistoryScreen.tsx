@@ -1,0 +1,95 @@
+import { normalizePartNumber, type Reading } from '@coilside/domain';
+import { FlashList } from '@shopify/flash-list';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
+import { isSameDay } from 'date-fns/isSameDay';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { EmptyState, Screen, SearchField, SectionHeader, Stack } from '../../../components';
+import { SPACING } from '../../../constants/theme';
+import type { RootScreenProps } from '../../../navigation/routes';
+import { openTab } from '../../../navigation/useAppNavigation';
+import { useReadingsStore } from '../../../state/readings';
+import { ScreenHeader, useNow } from '../../shared';
+import { DeleteReadingDialog } from './DeleteReadingDialog';
+import { EditReadingSheet } from './EditReadingSheet';
+import { ReadingCard } from './ReadingCard';
+
+const MIN_SEARCHABLE_COUNT = 5;
+
+function formatDay(timestamp: string, now: Date): string {
+  return ['Today', 'Yesterday'][differenceInCalendarDays(now, timestamp)] ?? format(timestamp, 'MMM d, yyyy');
+}
+
+function matchesQuery({ jobNote, refrigerant }: Reading, query: string): boolean {
+  const queryKey = normalizePartNumber(query);
+  return (
+    jobNote.toLowerCase().includes(query.trim().toLowerCase()) ||
+    (queryKey !== '' && normalizePartNumber(refrigerant).includes(queryKey))
+  );
+}
+
+export function ReadingHistoryScreen({ navigation }: RootScreenProps<'ReadingHistory'>): ReactElement {
+  const now = useNow();
+  const readings = useReadingsStore((state) => state.readings);
+  const [query, setQuery] = useState('');
+  const [readingToEdit, setReadingToEdit] = useState<Reading | null>(null);
+  const [readingToDelete, setReadingToDelete] = useState<Reading | null>(null);
+  const rows = readings
+    .filter((reading) => matchesQuery(reading, query))
+    .map((reading, index, matches) => {
+      const previous = matches[index - 1];
+      const startsDay = !previous || !isSameDay(previous.createdAt, reading.createdAt);
+      return { reading, dayTitle: startsDay ? formatDay(reading.createdAt, now) : null };
+    });
+
+  return (
+    <Screen header={<ScreenHeader title="History" />} scroll={readings.length === 0} gap="sm">
+      {(readings.length >= MIN_SEARCHABLE_COUNT || query !== '') && (
+        <SearchField
+          label="Search readings"
+          placeholder="Job note or refrigerant"
+          value={query}
+          onChangeText={setQuery}
+        />
+      )}
+      {readings.length === 0 ? (
+        <EmptyState
+          icon="history"
+          title="No saved readings yet"
+          message="Tap Save reading in the calculator to keep a result with a job note."
+          action={{ label: 'Open calculator', onPress: () => openTab(navigation, 'Calculator') }}
+        />
+      ) : (
+        <FlashList
+          data={rows}
+          keyExtractor={({ reading }) => reading.id}
+          keyboardShouldPersistTaps="handled"
+          maintainVisibleContentPosition={{ disabled: true }}
+          ListEmptyComponent={
+            <EmptyState icon="search-off" title="No matches" message="Check the spelling or type less." />
+          }
+          renderItem={({ item: { reading, dayTitle } }) => (
+            <Stack style={[styles.row, dayTitle !== null && styles.firstOfDay]}>
+              {dayTitle !== null && <SectionHeader title={dayTitle} />}
+              <ReadingCard
+                reading={reading}
+                onEdit={() => setReadingToEdit(reading)}
+                onDelete={() => setReadingToDelete(reading)}
+              />
+            </Stack>
+          )}
+        />
+      )}
+      {readingToEdit && <EditReadingSheet reading={readingToEdit} onClose={() => setReadingToEdit(null)} />}
+      {readingToDelete && (
+        <DeleteReadingDialog reading={readingToDelete} onClose={() => setReadingToDelete(null)} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingBottom: SPACING.sm },
+  firstOfDay: { paddingTop: SPACING.sm },
+});

@@ -1,0 +1,66 @@
+import { type Calculation, formatTenths } from '@coilside/domain';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { AppText, Icon, Row, Stack } from '../../../components';
+import { SPACING, type TextVariant, TYPOGRAPHY } from '../../../constants/theme';
+import { listResultFigures, OUT_OF_RANGE_MESSAGE } from '../calculationText';
+
+/** `single` is for one figure, and `paired` for the dew and bubble figures of a blend. */
+const TEXT_VARIANTS = {
+  large: { single: 'display', paired: 'figure', message: 'title' },
+  medium: { single: 'figure', paired: 'title', message: 'heading' },
+  small: { single: 'title', paired: 'title', message: 'heading' },
+} satisfies Record<string, Record<string, TextVariant>>;
+
+export interface ResultFiguresProps {
+  calculation: Calculation;
+  size: keyof typeof TEXT_VARIANTS;
+}
+
+export function ResultFigures({ calculation, size }: ResultFiguresProps): ReactElement {
+  const variants = TEXT_VARIANTS[size];
+  // A partly typed number is often out of range, so each state takes the same height.
+  const minHeight = TYPOGRAPHY[variants.single].lineHeight;
+  if (calculation.status === 'out_of_range') {
+    return (
+      <Row style={{ minHeight }}>
+        <Icon name="warning" color="warning" />
+        <AppText variant={variants.message}>{OUT_OF_RANGE_MESSAGE}</AppText>
+      </Row>
+    );
+  }
+  const figures = listResultFigures(calculation);
+  const variant = figures.length > 1 ? variants.paired : variants.single;
+  return (
+    <Row wrap align="flex-start" style={[styles.figures, { minHeight }]}>
+      {figures.map(({ label, value, unit, vacuumText }, index) => (
+        <Stack key={index} gap="none" style={size !== 'small' && styles.column}>
+          {!!label && <AppText variant="bodySmall">{label}</AppText>}
+          {value === null && calculation.status === 'complete' ? (
+            <AppText variant="bodyStrong" color="warning">
+              {OUT_OF_RANGE_MESSAGE}
+            </AppText>
+          ) : (
+            <AppText variant={variant} color={value === null ? 'textSecondary' : undefined} tabular>
+              {value === null ? '--' : formatTenths(value)}
+              <AppText style={variant === 'display' ? styles.largeUnit : styles.unit}> {unit}</AppText>
+            </AppText>
+          )}
+          {!!vacuumText && (
+            <AppText variant="bodySmall" weight="bold" color="info">
+              {vacuumText}
+            </AppText>
+          )}
+        </Stack>
+      ))}
+    </Row>
+  );
+}
+
+// The units set no line height: on a phone, that of a nested text would clip the figure.
+const styles = StyleSheet.create({
+  figures: { columnGap: SPACING.lg },
+  column: { minWidth: '45%' },
+  unit: { fontSize: TYPOGRAPHY.bodyStrong.fontSize },
+  largeUnit: { fontSize: TYPOGRAPHY.title.fontSize },
+});

@@ -1,0 +1,121 @@
+import {
+  buildSaturationPlot,
+  type Calculation,
+  formatTenths,
+  type PlotMarker,
+  type SaturationCurve,
+  UNIT_SYMBOLS,
+} from '@coilside/domain';
+import { capitalize, clamp } from 'es-toolkit';
+import { TYPOGRAPHY } from '../../../constants/theme';
+
+const LINE_HEIGHT = TYPOGRAPHY.caption.lineHeight;
+/** From the vertical center of a label to its baseline. */
+const BASELINE_OFFSET = 4;
+/** An upper estimate, since SVG text cannot be measured before it is drawn. */
+const CHARACTER_WIDTH = 7;
+const MARGIN = { top: 10, right: 14, bottom: LINE_HEIGHT + 2, left: 36 };
+
+export interface PlotSize {
+  width: number;
+  height: number;
+}
+
+interface Position {
+  x: number;
+  y: number;
+}
+
+export interface PlotLabel extends Position {
+  text: string;
+  anchor: 'start' | 'middle' | 'end';
+  role: 'axis' | 'value' | 'legend';
+}
+
+interface PlotGeometry {
+  frame: { left: number; right: number; bottom: number };
+  curves: { curve: SaturationCurve; linePath: string; areaPath: string }[];
+  markers: (PlotMarker & Position)[];
+  labels: PlotLabel[];
+}
+
+/** Maps the range of `values` linearly to the range from `start` to `end`. */
+function createScale(values: number[], start: number, end: number): (value: number) => number {
+  const min = Math.min(...values);
+  const max = Math.max(...values);
+  return (value) => start + ((value - min) / (max - min)) * (end - start);
+}
+
+export function calculatePlotGeometry(calculation: Calculation, { width, height }: PlotSize): PlotGeometry {
+  const { kind, units } = calculation.input;
+  const symbols = UNIT_SYMBOLS[units];
+  const plot = buildSaturationPlot(calculation);
+  const frame = { left: MARGIN.left, right: width - MARGIN.right, bottom: height - MARGIN.bottom };
+  const pressures = plot.curves.flatMap(({ points }) => points.map(({ pressure }) => pressure));
+  const getX = createScale(plot.temperatureTicks, frame.left, frame.right);
+  // The inset leaves room for a label under the lowest marker.
+  const getY = createScale(pressures, frame.bottom - LINE_HEIGHT, MARGIN.top);
+  const markers = plot.markers.map((marker) => ({
+    ...marker,
+    x: getX(marker.temperature),
+    y: getY(marker.pressure),
+  }));
+
+  const temperatureLabels = plot.temperatureTicks.map((tick, index, ticks): PlotLabel => {
+    const label = { y: height - 2, role: 'axis' } as const;
+    return index === ticks.length - 1
+      ? { ...label, x: width, anchor: 'end', text: `${tick} ${symbols.temperature}` }
+      : { ...label, x: getX(tick), anchor: 'middle', text: String(tick) };
+  });
+
+  function createPressureLabel(pressure: number, role: PlotLabel['role'], suffix = ''): PlotLabel {
+    return {
+      x: 0,
+      y: getY(pressure) + BASELINE_OFFSET,
+      anchor: 'start',
+      role,
+      text: `${Math.round(pressure)}${suffix}`,
+    };
+  }
+  const markedLabels = markers.slice(-1).map(({ pressure }) => createPressureLabel(pressure, 'value'));
+  const limitLabels = [
+    createPressureLabel(Math.max(...pressures), 'axis', ` ${symbols.pressure}`),
+    createPressureLabel(Math.min(...pressures), 'axis'),
+  ].filter(({ y }) => markedLabels.every((label) => Math.abs(label.y - y) >= LINE_HEIGHT));
+
+  // The curves rise to the right, so the space above and left of the liquid side is free, as is the opposite.
+  const markerLabels = markers.map((marker, index): PlotLabel => {
+    const value = kind === 'temperatureToPressure' ? marker.pressure : marker.temperature;
+    const text = `${capitalize(marker.kind)} ${formatTenths(value)}`;
+    const halfWidth = (text.length * CHARACTER_WIDTH) / 2;
+    const direction = index === markers.length - 1 ? 1 : -1;
+    const x = marker.x + direction * (halfWidth - CHARACTER_WIDTH);
+    return {
+      text,
+      x: clamp(x, frame.left + halfWidth, frame.right - halfWidth),
+      y: clamp(marker.y + direction * LINE_HEIGHT + BASELINE_OFFSET, MARGIN.top, frame.bottom - 2),
+      anchor: 'middle',
+      role: 'value',
+    };
+  });
+  const legendLabels = [
+    {
+      x: width * 0.58,
+      y: MARGIN.top + BASELINE_OFFSET,
+      anchor: 'middle',
+      role: 'legend',
+      text: 'Saturation curve',
+    } as const,
+  ].filter(({ y }) => markerLabels.every((label) => label.y - y >= LINE_HEIGHT));
+
+  return {
+    frame,
+    markers,
+    labels: [...temperatureLabels, ...limitLabels, ...markedLabels, ...legendLabels, ...markerLabels],
+    curves: plot.curves.map(({ curve, points }) => {
+      const linePath = `M${points.map(({ temperature, pressure }) => `${getX(temperature)},${getY(pressure)}`).join('L')}`;
+      const startX = Math.min(...points.map(({ temperature }) => getX(temperature)));
+      return { curve, linePath, areaPath: `${linePath}V${frame.bottom}H${startX}Z` };
+    }),
+  };
+}

@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { Card, type Option, Screen, Section, SegmentedControl } from '../../components';
+import { useAuth } from '../../context/useAuth';
+import { type Preferences, updatePreferences, usePreferencesStore } from '../../state/preferences';
+import { RefrigerantSelect } from '../calculator/form/RefrigerantSelect';
+import { UnitsControl } from '../calculator/form/UnitsControl';
+import { useDefaultRefrigerant } from '../calculator/form/useDefaultRefrigerant';
+import { PromotionOptIn } from '../promotions/PromotionOptIn';
+import { DefaultStoreRow, ScreenHeader } from '../shared';
+import { ContactDetailsRow } from './ContactDetailsRow';
+import { DeleteAccountRow } from './DeleteAccountRow';
+import { SignOutRow } from './SignOutRow';
+
+const THEME_OPTIONS: Option<Preferences['theme']>[] = [
+  { value: 'system', label: 'Auto', icon: 'brightness-auto' },
+  { value: 'light', label: 'Light', icon: 'light-mode' },
+  { value: 'dark', label: 'Dark', icon: 'dark-mode' },
+];
+
+export function SettingsScreen(): ReactElement {
+  const { user } = useAuth();
+  const theme = usePreferencesStore((state) => state.theme);
+  const defaultRefrigerant = useDefaultRefrigerant();
+  return (
+    <Screen header={<ScreenHeader title="Settings" />} width="form">
+      <Section title="Default store">
+        <Card divided>
+          <DefaultStoreRow />
+        </Card>
+      </Section>
+      <Section title="Units and refrigerant">
+        <UnitsControl />
+        <RefrigerantSelect
+          label="Default refrigerant"
+          value={defaultRefrigerant}
+          onChange={(name) => updatePreferences({ defaultRefrigerant: name })}
+        />
+      </Section>
+      <Section title="Notifications">
+        <PromotionOptIn />
+      </Section>
+      <Section title="Theme">
+        <SegmentedControl
+          label="Theme"
+          options={THEME_OPTIONS}
+          value={theme}
+          onChange={(value) => updatePreferences({ theme: value })}
+        />
+      </Section>
+      {user && (
+        <Section key={user.id} title="Account" trailing={user.email}>
+          <Card divided>
+            <ContactDetailsRow user={user} />
+            <SignOutRow />
+            <DeleteAccountRow />
+          </Card>
+        </Section>
+      )}
+    </Screen>
+  );
+}
