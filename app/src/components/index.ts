@@ -24,6 +24,7 @@ export * from './display/Timeline';
 export * from './hooks/useBottomInset';
 export * from './hooks/useBreakpoint';
 export * from './hooks/useCurrentMinute';
+export * from './hooks/useIsKeyboardVisible';
 export * from './hooks/useInputFocus';
 export * from './input/Button';
 export * from './input/Checkbox';

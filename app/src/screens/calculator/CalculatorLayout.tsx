@@ -1,14 +1,14 @@
 import type { Calculation } from '@coilside/domain';
 import { memo, type ReactElement, type ReactNode, useRef } from 'react';
 import { type LayoutChangeEvent, type ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
-import { Row, Screen, Stack, useBreakpoint } from '../../components';
+import { Row, Screen, Stack, useBreakpoint, useIsKeyboardVisible } from '../../components';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { useIsKeyboardVisible } from '../crossref/entry/useIsKeyboardVisible';
 import { ScreenHeader } from '../shared';
 import { CompactResultCard, ResultCard } from './result/ResultCard';
 
 /** A browser reports its keyboard only as a smaller window height. */
 const MIN_FULL_LAYOUT_HEIGHT = 600;
+const MIN_WIDE_GAP_HEIGHT = 800;
 
 interface CalculatorLayoutProps {
   calculation: Calculation;
@@ -69,7 +69,12 @@ export function CalculatorLayout({
     );
   }
   return (
-    <Screen header={<CalculatorHeader />} width="form" gap="md" scrollRef={scrollRef}>
+    <Screen
+      header={<CalculatorHeader />}
+      width="form"
+      gap={height < MIN_WIDE_GAP_HEIGHT ? 'sm' : 'md'}
+      scrollRef={scrollRef}
+    >
       {modeControl}
       {!isCompact && <ResultCard calculation={calculation} />}
       {optionControls}

@@ -59,5 +59,5 @@ export function CalculatorScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   refrigerant: { flexGrow: 1, minWidth: 120 },
-  units: { flexGrow: 2, flexBasis: 168 },
+  units: { flexGrow: 2, flexBasis: 156 },
 });

@@ -15,7 +15,6 @@ import {
 import { compact } from 'es-toolkit';
 
 export const OUT_OF_RANGE_MESSAGE = 'Outside table range';
-export const NEGATIVE_RESULT_MESSAGE = 'Check readings: negative value';
 
 export const RESULT_TITLES: Record<CalculationKind, string> = {
   pressureToTemperature: 'Saturation temp',
@@ -34,7 +33,7 @@ export const FIELD_LABELS: Record<CalculationKind, Partial<Record<MeasuredQuanti
 
 const CURVE_LABELS: Record<SaturationCurve, string> = { dew: 'Dew (vapor)', bubble: 'Bubble (liquid)' };
 
-export interface ResultFigure {
+interface ResultFigure {
   /** Present when the result has one figure for each curve. */
   label?: string;
   /** Null when an input is missing or outside the figure's curve. */

@@ -48,8 +48,9 @@ export function MoreScreen(): ReactElement {
           <LinkRow routeName="Scan" icon="qr-code-scanner" subtitle="Read a box or a nameplate" />
         </Card>
       </Section>
-      <Section title="Stores and offers">
+      <Section title="My store and offers">
         <Card divided>
+          <DefaultStoreRow />
           <LinkRow
             routeName="Promotions"
             icon="local-offer"
@@ -57,11 +58,6 @@ export function MoreScreen(): ReactElement {
             count={unreadPromotions.length}
           />
           <LinkRow routeName="Stores" icon="map" subtitle="Map, hours and directions" />
-        </Card>
-      </Section>
-      <Section title="My store">
-        <Card divided>
-          <DefaultStoreRow />
         </Card>
       </Section>
       {user && (

@@ -1,10 +1,9 @@
-import type { Promotion } from '@coilside/domain';
+import { formatCalendarDate, type Promotion } from '@coilside/domain';
 import { format } from 'date-fns/format';
 import { isSameYear } from 'date-fns/isSameYear';
 import { parseISO } from 'date-fns/parseISO';
 import { useStoresQuery } from '../../api/stores';
 import { useNow } from '../shared';
-import { formatCalendarDate } from '../warranty/formatCalendarDate';
 
 const MAX_SUMMARY_STORE_COUNT = 2;
 

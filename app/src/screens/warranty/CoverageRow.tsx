@@ -1,6 +1,7 @@
 import {
   calculateRemainingFraction,
   type Coverage,
+  formatCalendarDate,
   formatRemainingTerm,
   isCoverageActive,
 } from '@coilside/domain';
@@ -8,7 +9,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText, Badge, ProgressBar, Row, Stack } from '../../components';
 import { SPACING } from '../../constants/theme';
-import { formatCalendarDate } from './formatCalendarDate';
 
 /** A row of a divided `Card`. `today` is a calendar date. */
 export function CoverageRow({ coverage, today }: { coverage: Coverage; today: string }): ReactElement {

@@ -1,8 +1,7 @@
-import { formatProductName, type WarrantyLookup } from '@coilside/domain';
+import { formatCalendarDate, formatProductName, type WarrantyLookup } from '@coilside/domain';
 import type { ReactElement } from 'react';
 import { AppText, HeroHeader, ProductIllustration, SpecSummary } from '../../components';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { formatCalendarDate } from './formatCalendarDate';
 
 interface WarrantyHeaderProps {
   record: WarrantyLookup;

@@ -1,11 +1,15 @@
-import { getCalendarDate, type WarrantyLookup, type WarrantyQuery } from '@coilside/domain';
+import {
+  formatCalendarDate,
+  getCalendarDate,
+  type WarrantyLookup,
+  type WarrantyQuery,
+} from '@coilside/domain';
 import { compact, orderBy } from 'es-toolkit';
 import { type ReactElement, useEffect } from 'react';
 import { Card, ListRow, Screen, Section, Timeline, useCurrentMinute } from '../../components';
 import { addRecentLookup } from '../../state/recentLookups';
 import { CacheBanner, type QueryResult, usePullToRefresh } from '../shared';
 import { CoverageRow } from './CoverageRow';
-import { formatCalendarDate } from './formatCalendarDate';
 import { WarrantyActions } from './WarrantyActions';
 import { WarrantyHeader } from './WarrantyHeader';
 

@@ -1,6 +1,6 @@
 import { type CalculationInput, type MeasuredQuantity, UNIT_SYMBOLS, type Units } from '@coilside/domain';
 import { type ComponentProps, type ReactElement, useRef } from 'react';
-import type { TextInput } from 'react-native';
+import { Platform, type TextInput } from 'react-native';
 import { NumberField, parseNumberText } from '../../../components';
 import { FIELD_LABELS, formatVacuum } from '../calculationText';
 import { type Entries, getEntryText } from './entries';
@@ -25,7 +25,8 @@ export function MeasurementFields({ input, entries, onChange }: MeasurementField
     return {
       signed: true,
       // A lone minus sign from the ± key must not be selected, or the first digit would replace it.
-      selectTextOnFocus: input[quantity] !== null,
+      // Android also selects at the first layout after the focus, which can be in the middle of typing.
+      selectTextOnFocus: Platform.OS !== 'android' && input[quantity] !== null,
       step: STEPS[units][quantity],
       unit: UNIT_SYMBOLS[units][quantity],
       value: getEntryText(entries, quantity, units),

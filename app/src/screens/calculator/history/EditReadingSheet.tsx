@@ -8,7 +8,6 @@ import { isEqual } from 'es-toolkit';
 import { type ReactElement, useState } from 'react';
 import { BottomSheet, Button, ConfirmDialog, useToast } from '../../../components';
 import { updateReading } from '../../../state/readings';
-import { RESULT_TITLES } from '../calculationText';
 import { createEntries, getEntryValues } from '../form/entries';
 import { JobNoteField } from '../form/JobNoteField';
 import { MeasurementFields } from '../form/MeasurementFields';
@@ -37,7 +36,7 @@ export function EditReadingSheet({ reading, onClose }: { reading: Reading; onClo
   return (
     <BottomSheet
       visible
-      title={`Edit ${RESULT_TITLES[input.kind].toLowerCase()}`}
+      title="Edit reading"
       onClose={hasChanges ? () => setIsConfirmingDiscard(true) : onClose}
       header={<CompactResultCard calculation={calculation} />}
     >

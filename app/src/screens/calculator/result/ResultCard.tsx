@@ -42,8 +42,12 @@ export function CompactResultCard({
   calculation,
   ...cardProps
 }: { calculation: Calculation } & Pick<CardProps, 'onLayout' | 'style'>): ReactElement {
+  const { kind, refrigerant } = calculation.input;
   return (
-    <HeroCard {...cardProps}>
+    <HeroCard {...cardProps} gap="none">
+      <AppText variant="caption" weight="bold" color="accentText">
+        {RESULT_TITLES[kind]} · {refrigerant}
+      </AppText>
       <ResultStatus calculation={calculation} size="medium" />
     </HeroCard>
   );

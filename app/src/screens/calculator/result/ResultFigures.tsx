@@ -41,10 +41,19 @@ export function ResultFigures({ calculation, size }: ResultFiguresProps): ReactE
               {OUT_OF_RANGE_MESSAGE}
             </AppText>
           ) : (
-            <AppText variant={variant} color={value === null ? 'textSecondary' : undefined} tabular>
-              {value === null ? '--' : formatTenths(value)}
-              <AppText style={variant === 'display' ? styles.largeUnit : styles.unit}> {unit}</AppText>
-            </AppText>
+            <Row gap="none" align="baseline">
+              <AppText
+                variant={variant}
+                color={value === null ? 'textSecondary' : undefined}
+                tabular={value !== null}
+              >
+                {value === null ? '––' : formatTenths(value)}
+              </AppText>
+              <AppText
+                variant={variant === 'display' ? 'title' : 'bodyStrong'}
+                color={value === null ? 'textSecondary' : undefined}
+              >{` ${unit}`}</AppText>
+            </Row>
           )}
           {!!vacuumText && (
             <AppText variant="bodySmall" weight="bold" color="info">
@@ -57,10 +66,7 @@ export function ResultFigures({ calculation, size }: ResultFiguresProps): ReactE
   );
 }
 
-// The units set no line height: on a phone, that of a nested text would clip the figure.
 const styles = StyleSheet.create({
   figures: { columnGap: SPACING.lg },
   column: { minWidth: '45%' },
-  unit: { fontSize: TYPOGRAPHY.bodyStrong.fontSize },
-  largeUnit: { fontSize: TYPOGRAPHY.title.fontSize },
 });

@@ -2,7 +2,7 @@ import { type Calculation, isLineCalculation } from '@coilside/domain';
 import { memo, type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path, Text as SvgText } from 'react-native-svg';
-import { type ColorName, FONT_FAMILY, TYPOGRAPHY } from '../../../constants/theme';
+import { type ColorName, FONT_FAMILY, SPACING, TYPOGRAPHY } from '../../../constants/theme';
 import { useTheme } from '../../../context/ThemeProvider';
 import { calculatePlotGeometry, type PlotLabel, type PlotSize } from './plotGeometry';
 
@@ -101,6 +101,6 @@ export const SaturationPlot = memo(function SaturationPlot({
 });
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, minHeight: 84 },
+  container: { flexGrow: 1, minHeight: 84, marginTop: SPACING.sm },
   graphic: { position: 'absolute' },
 });

@@ -2,11 +2,12 @@ import {
   buildSaturationPlot,
   type Calculation,
   formatTenths,
+  isBlend,
   type PlotMarker,
   type SaturationCurve,
   UNIT_SYMBOLS,
 } from '@coilside/domain';
-import { capitalize, clamp } from 'es-toolkit';
+import { capitalize, clamp, round } from 'es-toolkit';
 import { TYPOGRAPHY } from '../../../constants/theme';
 
 const LINE_HEIGHT = TYPOGRAPHY.caption.lineHeight;
@@ -47,14 +48,14 @@ function createScale(values: number[], start: number, end: number): (value: numb
 }
 
 export function calculatePlotGeometry(calculation: Calculation, { width, height }: PlotSize): PlotGeometry {
-  const { kind, units } = calculation.input;
+  const { kind, refrigerant, units } = calculation.input;
   const symbols = UNIT_SYMBOLS[units];
   const plot = buildSaturationPlot(calculation);
   const frame = { left: MARGIN.left, right: width - MARGIN.right, bottom: height - MARGIN.bottom };
   const pressures = plot.curves.flatMap(({ points }) => points.map(({ pressure }) => pressure));
   const getX = createScale(plot.temperatureTicks, frame.left, frame.right);
   // The inset leaves room for a label under the lowest marker.
-  const getY = createScale(pressures, frame.bottom - LINE_HEIGHT, MARGIN.top);
+  const getY = createScale(pressures, frame.bottom - LINE_HEIGHT - BASELINE_OFFSET, MARGIN.top);
   const markers = plot.markers.map((marker) => ({
     ...marker,
     x: getX(marker.temperature),
@@ -74,7 +75,7 @@ export function calculatePlotGeometry(calculation: Calculation, { width, height 
       y: getY(pressure) + BASELINE_OFFSET,
       anchor: 'start',
       role,
-      text: `${Math.round(pressure)}${suffix}`,
+      text: `${round(pressure, role === 'value' && pressure < 100 ? 1 : 0)}${suffix}`,
     };
   }
   const markedLabels = markers.slice(-1).map(({ pressure }) => createPressureLabel(pressure, 'value'));
@@ -86,7 +87,8 @@ export function calculatePlotGeometry(calculation: Calculation, { width, height 
   // The curves rise to the right, so the space above and left of the liquid side is free, as is the opposite.
   const markerLabels = markers.map((marker, index): PlotLabel => {
     const value = kind === 'temperatureToPressure' ? marker.pressure : marker.temperature;
-    const text = `${capitalize(marker.kind)} ${formatTenths(value)}`;
+    const name = marker.kind === 'line' || isBlend(refrigerant) ? capitalize(marker.kind) : 'Sat.';
+    const text = `${name} ${formatTenths(value)}`;
     const halfWidth = (text.length * CHARACTER_WIDTH) / 2;
     const direction = index === markers.length - 1 ? 1 : -1;
     const x = marker.x + direction * (halfWidth - CHARACTER_WIDTH);

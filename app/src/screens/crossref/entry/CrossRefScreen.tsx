@@ -11,6 +11,7 @@ import {
   Screen,
   SearchField,
   Stack,
+  useIsKeyboardVisible,
 } from '../../../components';
 import type { RootScreenProps } from '../../../navigation/routes';
 import { ScreenHeader } from '../../shared';
@@ -19,7 +20,6 @@ import { pickUnitParams } from '../crossRefParams';
 import { useCrossRefActions } from '../useCrossRefActions';
 import { CompletionList } from './CompletionList';
 import { ModelDecoder } from './ModelDecoder';
-import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 
 export function CrossRefScreen({ navigation, route: { params } }: RootScreenProps<'CrossRef'>): ReactElement {
   const [text, setText] = useState(params?.model ?? '');

@@ -1,8 +1,7 @@
-import type { ProductSummary } from '@coilside/domain';
+import { formatCalendarDate, type ProductSummary } from '@coilside/domain';
 import type { ReactElement } from 'react';
 import { Banner } from '../../../components';
 import type { CrossRefParams } from '../../../navigation/routes';
-import { formatCalendarDate } from '../../warranty/formatCalendarDate';
 import { useWarrantyClaim } from '../useWarrantyClaim';
 
 interface WarrantyClaimBannerProps {
