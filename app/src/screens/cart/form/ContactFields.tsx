@@ -2,8 +2,9 @@ import { type ContactDetails, contactDetailsSchema } from '@coilside/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
-import { FormTextField, Section } from '../../../components';
+import { Section } from '../../../components';
 import { useAuth } from '../../../context/useAuth';
+import { ContactInputs } from '../../shared';
 
 export type ContactForm = UseFormReturn<ContactDetails>;
 
@@ -22,23 +23,7 @@ export function useContactForm(): ContactForm | null {
 export function ContactFields({ form }: { form: ContactForm }): ReactElement {
   return (
     <Section title="Who's picking up" trailing="We only ask once">
-      <FormTextField
-        control={form.control}
-        name="name"
-        label="Your name"
-        placeholder="So the counter can find you"
-        autoComplete="name"
-        autoCapitalize="words"
-        enterKeyHint="next"
-        onSubmitEditing={() => form.setFocus('phone')}
-      />
-      <FormTextField
-        control={form.control}
-        name="phone"
-        label="Phone (optional)"
-        inputMode="tel"
-        autoComplete="tel"
-      />
+      <ContactInputs form={form} />
     </Section>
   );
 }
