@@ -24,7 +24,8 @@ test('acceptance check 1: R-410A at 118 psig shows a dew temperature, and only S
   page,
 }) => {
   await selectRefrigerant(page, 'R-410A');
-  await getField(page, 'Pressure').fill('118');
+  await getField(page, 'Pressure').click();
+  await page.keyboard.type('118');
   await expect(getResult(page)).toContainText(/Dew \(vapor\)39\.8 °F.*Bubble \(liquid\)39\.7 °F/);
   await captureScreens(page, 'calculator-blend');
   await getButton(page, 'History').click();
@@ -70,7 +71,7 @@ test('converts typed values without drift, and keeps the result in view above a 
   await expect(getField(page, 'Suction pressure, psig')).toHaveValue('118.25');
 
   const temperatureField = getField(page, 'Suction line temp');
-  await temperatureField.focus();
+  await temperatureField.click({ position: { x: 20, y: 15 } });
   await page.setViewportSize({ width: 360, height: 400 });
   await expect(page.getByRole('img', { name: /Saturation curve/ })).toBeHidden();
   await expect(temperatureField).toBeFocused();

@@ -115,8 +115,16 @@ const VERTICAL_PADDING = 10;
 const LABEL_HEIGHT = VERTICAL_PADDING + TYPOGRAPHY.bodySmall.lineHeight;
 
 const styles = StyleSheet.create({
-  label: { paddingTop: VERTICAL_PADDING, paddingLeft: SPACING.md },
-  unitRow: { position: 'absolute', left: SPACING.md, right: 0, bottom: VERTICAL_PADDING, overflow: 'hidden' },
+  // In a browser the label and the unit are painted over the input, and would receive its taps.
+  label: { paddingTop: VERTICAL_PADDING, paddingLeft: SPACING.md, pointerEvents: 'none' },
+  unitRow: {
+    position: 'absolute',
+    left: SPACING.md,
+    right: 0,
+    bottom: VERTICAL_PADDING,
+    overflow: 'hidden',
+    pointerEvents: 'none',
+  },
   spacer: { flexShrink: 0, opacity: 0 },
   unit: { flexShrink: 0, marginLeft: SPACING.xxs },
   // The input extends over the label, so that the whole field is its touch target.
