@@ -9,7 +9,8 @@ const selectOption = (page: Page, name: string | RegExp) => page.getByRole('radi
 async function selectRefrigerant(page: Page, name: string) {
   await getButton(page, /^Refrigerant:/).click();
   await selectOption(page, new RegExp(`^${name}\\b`));
-  await expect(page.getByRole('dialog', { name: 'Refrigerant' })).toBeHidden();
+  // The sheet holds the focus until it has faded out.
+  await expect(getButton(page, `Refrigerant: ${name}`)).toBeFocused();
 }
 
 async function enterSuperheat(page: Page, pressure: string, temperature: string) {
