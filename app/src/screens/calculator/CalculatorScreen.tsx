@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { type Option, Row, SegmentedControl, Stack } from '../../components';
 import { CalculatorLayout } from './CalculatorLayout';
@@ -19,6 +19,9 @@ const DIRECTION_OPTIONS: Option<LookupDirection>[] = [
   { value: 'temperatureToPressure', label: 'T→P' },
 ];
 
+/** The screen renders on every keystroke. The assertion restores the type parameter that `memo` drops. */
+const MemoizedSegmentedControl = memo(SegmentedControl) as typeof SegmentedControl;
+
 export function CalculatorScreen(): ReactElement {
   const { mode, direction, entries, calculation, setMode, setDirection, setRefrigerant, setEntries } =
     useCalculator();
@@ -26,7 +29,12 @@ export function CalculatorScreen(): ReactElement {
     <CalculatorLayout
       calculation={calculation}
       modeControl={
-        <SegmentedControl label="Calculation" options={MODE_OPTIONS} value={mode} onChange={setMode} />
+        <MemoizedSegmentedControl
+          label="Calculation"
+          options={MODE_OPTIONS}
+          value={mode}
+          onChange={setMode}
+        />
       }
       optionControls={
         <Row wrap>
@@ -44,7 +52,7 @@ export function CalculatorScreen(): ReactElement {
       }
     >
       {mode === 'pt' && (
-        <SegmentedControl
+        <MemoizedSegmentedControl
           label="Direction"
           options={DIRECTION_OPTIONS}
           value={direction}
