@@ -1,5 +1,6 @@
 export * from './catalog';
 export * from './compressor';
+export * from './formatCount';
 export * from './order';
 export * from './promotion';
 export * from './refrigerant';

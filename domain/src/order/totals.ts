@@ -1,4 +1,5 @@
 import { sumBy } from 'es-toolkit';
+import { formatCount } from '../formatCount';
 import type { OrderLine, OrderTotals } from '../schemas';
 
 export function calculateOrderTotals(
@@ -12,5 +13,5 @@ export function calculateOrderTotals(
 }
 
 export function formatItemCount(itemCount: number): string {
-  return `${itemCount} ${itemCount === 1 ? 'item' : 'items'}`;
+  return formatCount(itemCount, 'item');
 }

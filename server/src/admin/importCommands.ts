@@ -1,6 +1,7 @@
 import { resolve } from 'node:path';
+import { formatCount } from '@coilside/domain';
 import { Argument, type Command, InvalidArgumentError, Option } from 'commander';
-import { formatCount, formatProblem, ImportError, quoteValue } from '../importers/errors';
+import { formatProblem, ImportError, quoteValue } from '../importers/errors';
 import { importFile } from '../importers/importFile';
 import { IMPORT_KINDS, IMPORTERS, type ImportKind } from '../importers/kinds';
 import { MAX_REPORTED_COUNT } from '../importers/limits';

@@ -23,11 +23,6 @@ export function formatProblem({ line, column, value, message }: ImportProblem): 
   return [location.filter(Boolean).join(', '), message].filter(Boolean).join(': ');
 }
 
-/** Formats `count` with `noun`, which takes an "s" in the plural. */
-export function formatCount(count: number, noun: string): string {
-  return `${count.toLocaleString('en-US')} ${noun}${count === 1 ? '' : 's'}`;
-}
-
 export function formatMegabytes(byteCount: number): string {
   return `${Math.ceil(byteCount / BYTES_PER_MB).toLocaleString('en-US')} MB`;
 }

@@ -1,5 +1,6 @@
+import { formatCount } from '@coilside/domain';
 import type pg from 'pg';
-import { formatCount, ImportError, type ImportProblem } from './errors';
+import { ImportError, type ImportProblem } from './errors';
 import { IMPORTERS, type ImportKind } from './kinds';
 import { MAX_REPORTED_COUNT } from './limits';
 import { resolveDuplicates } from './staging/duplicates';

@@ -5,9 +5,9 @@ import {
   type ProductSummary,
 } from '@coilside/domain';
 import { useWarrantyQuery } from '../../api/warranty';
+import { useCurrentMinute } from '../../components';
 import type { CrossRefParams } from '../../navigation/routes';
 import { NOTE_PREFIXES } from '../../state/generatedNotes';
-import { useNow } from '../shared';
 
 export interface WarrantyClaim {
   coverage: Coverage;
@@ -19,7 +19,7 @@ export interface WarrantyClaim {
 
 /** Returns null unless `params.serial` has active compressor coverage. It shares the warranty screen's cache. */
 export function useWarrantyClaim({ serial, serialModel }: CrossRefParams): WarrantyClaim | null {
-  const today = getCalendarDate(useNow());
+  const today = getCalendarDate(useCurrentMinute());
   const { data: record } = useWarrantyQuery({ serial, model: serialModel });
   const coverage = record && findActiveCompressorCoverage(record.coverages, today);
   if (!coverage) return null;

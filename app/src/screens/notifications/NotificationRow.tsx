@@ -1,8 +1,16 @@
 import type { NotificationTarget, UserNotification } from '@coilside/domain';
 import type { ReactElement } from 'react';
-import { AppText, Badge, Card, formatEventTime, type IconName, IconTile, ListRow } from '../../components';
+import {
+  AppText,
+  Badge,
+  Card,
+  formatEventTime,
+  type IconName,
+  IconTile,
+  ListRow,
+  useCurrentMinute,
+} from '../../components';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { useNow } from '../shared';
 import { openNotificationTarget } from './openNotificationTarget';
 
 const TARGET_ICONS: Record<NotificationTarget['kind'], IconName> = {
@@ -15,7 +23,7 @@ const TARGET_ICONS: Record<NotificationTarget['kind'], IconName> = {
 
 export function NotificationRow({ notification }: { notification: UserNotification }): ReactElement {
   const navigation = useAppNavigation();
-  const now = useNow();
+  const now = useCurrentMinute();
   const { title, body, target, read, createdAt } = notification;
   const icon = target ? TARGET_ICONS[target.kind] : 'notifications';
   return (

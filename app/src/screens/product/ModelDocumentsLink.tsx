@@ -1,4 +1,4 @@
-import type { DocumentType, Product } from '@coilside/domain';
+import { type DocumentType, formatCount, type Product } from '@coilside/domain';
 import { upperFirst } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { Card, ListRow } from '../../components';
@@ -21,7 +21,7 @@ export function ModelDocumentsLink({ model }: { model: Product }): ReactElement 
     <Card divided>
       <ListRow
         icon="description"
-        title={`${documents.length} ${documents.length === 1 ? 'document' : 'documents'}`}
+        title={formatCount(documents.length, 'document')}
         titleColor="textHeading"
         subtitle={upperFirst(names.map(([, name]) => name).join(', '))}
         onPress={() => navigation.navigate('Documents', { modelId: id, modelNo: partNo })}

@@ -3,7 +3,7 @@ import { format } from 'date-fns/format';
 import { isSameYear } from 'date-fns/isSameYear';
 import { parseISO } from 'date-fns/parseISO';
 import { useStoresQuery } from '../../api/stores';
-import { useNow } from '../shared';
+import { useCurrentMinute } from '../../components';
 
 const MAX_SUMMARY_STORE_COUNT = 2;
 
@@ -17,7 +17,7 @@ interface PromotionTerms {
 }
 
 export function usePromotionTerms({ storeIds, validFrom, validTo }: Promotion): PromotionTerms {
-  const now = useNow();
+  const now = useCurrentMinute();
   const stores = useStoresQuery().data ?? [];
   const storeNames = stores.filter(({ id }) => storeIds.includes(id)).map(({ name }) => name);
   const scope = storeIds.length === 0 ? 'All stores' : storeNames.join(', ') || 'Your store';

@@ -1,12 +1,12 @@
 import type { Promotion } from '@coilside/domain';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { usePromotionsQuery } from '../../api/promotions';
+import { useCurrentMinute } from '../../components';
 import { useReadPromotionsStore } from '../../state/readPromotions';
-import { useNow } from '../shared';
 
 /** Both lists are newest first. */
 export function usePromotions(): { query: UseQueryResult<Promotion[]>; unreadPromotions: Promotion[] } {
-  const query = usePromotionsQuery(useNow());
+  const query = usePromotionsQuery(useCurrentMinute());
   const readIds = useReadPromotionsStore((state) => state.ids);
   return { query, unreadPromotions: query.data?.filter(({ id }) => !readIds.includes(id)) ?? [] };
 }

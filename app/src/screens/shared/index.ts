@@ -1,4 +1,3 @@
-export { useCurrentMinute as useNow } from '../../components';
 export * from './AccessGate';
 export * from './ContactInputs';
 export * from './DefaultStoreRow';

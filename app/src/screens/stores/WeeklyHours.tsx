@@ -1,10 +1,9 @@
 import { listWeeklyHours, type Store } from '@coilside/domain';
 import type { ReactElement } from 'react';
-import { AppText, Badge, Card, Row, Section } from '../../components';
-import { useNow } from '../shared';
+import { AppText, Badge, Card, Row, Section, useCurrentMinute } from '../../components';
 
 export function WeeklyHours({ store }: { store: Store }): ReactElement {
-  const now = useNow();
+  const now = useCurrentMinute();
   return (
     <Section title="Hours" trailing="Store’s local time">
       <Card role="list">

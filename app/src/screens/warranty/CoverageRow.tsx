@@ -2,6 +2,7 @@ import {
   calculateRemainingFraction,
   type Coverage,
   formatCalendarDate,
+  formatCount,
   formatRemainingTerm,
   isCoverageActive,
 } from '@coilside/domain';
@@ -19,9 +20,7 @@ export function CoverageRow({ coverage, today }: { coverage: Coverage; today: st
       <Row justify="space-between">
         <AppText variant="bodyStrong">
           {part}
-          {termYears > 0 && (
-            <AppText variant="bodySmall">{`  ${termYears} ${termYears === 1 ? 'year' : 'years'}`}</AppText>
-          )}
+          {termYears > 0 && <AppText variant="bodySmall">{`  ${formatCount(termYears, 'year')}`}</AppText>}
         </AppText>
         {isActive ? (
           <Badge tone="success" icon="check-circle" label="Active" />

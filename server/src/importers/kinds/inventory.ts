@@ -1,5 +1,6 @@
+import { formatCount } from '@coilside/domain';
 import { sumBy } from 'es-toolkit';
-import { formatCount, ImportError } from '../errors';
+import { ImportError } from '../errors';
 import { createNumberParser } from '../parsers/numbers';
 import type { ChangeCounts, Importer, ImportRun } from '../types';
 import { createProductColumn, STORE_COLUMN } from './sharedColumns';

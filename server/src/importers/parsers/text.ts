@@ -1,5 +1,5 @@
-import { accountNoSchema, emailSchema } from '@coilside/domain';
-import { CellError, formatCount } from '../errors';
+import { accountNoSchema, emailSchema, formatCount } from '@coilside/domain';
+import { CellError } from '../errors';
 import { MAX_CELL_LENGTH } from '../limits';
 import type { NumericCell } from '../tabular/types';
 import type { CellParser } from '../types';

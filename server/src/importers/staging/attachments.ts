@@ -3,8 +3,9 @@ import { createReadStream, createWriteStream, existsSync } from 'node:fs';
 import { mkdir, realpath, rename, rm, stat } from 'node:fs/promises';
 import { dirname, isAbsolute, join, posix, relative, resolve, sep, win32 } from 'node:path';
 import { pipeline } from 'node:stream/promises';
+import { formatCount } from '@coilside/domain';
 import { fileTypeFromFile } from 'file-type';
-import { CellError, formatCount, formatMegabytes, ImportError, type ImportProblem } from '../errors';
+import { CellError, formatMegabytes, ImportError, type ImportProblem } from '../errors';
 import type { ImportRun } from '../types';
 import { rejectLines } from './invalidRows';
 

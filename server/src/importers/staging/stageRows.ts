@@ -1,6 +1,7 @@
 import { pipeline } from 'node:stream/promises';
+import { formatCount } from '@coilside/domain';
 import { from as copyFrom } from 'pg-copy-streams';
-import { formatCount, ImportError } from '../errors';
+import { ImportError } from '../errors';
 import { MAX_REPORTED_COUNT, MAX_ROW_COUNT } from '../limits';
 import type { Table } from '../tabular/openTable';
 import type { Importer, ImportRun } from '../types';

@@ -1,9 +1,10 @@
 import { createReadStream } from 'node:fs';
 import { Readable } from 'node:stream';
 // The TextDecoder of Node 20 reads windows-1252 as ISO 8859-1, which garbles dashes and quotation marks.
+import { formatCount } from '@coilside/domain';
 import { getBOMEncoding, normalizeEncoding, TextDecoder } from '@exodus/bytes/encoding.js';
 import Papa from 'papaparse';
-import { formatCount, ImportError, quoteValue } from '../errors';
+import { ImportError, quoteValue } from '../errors';
 import { MAX_ROW_LENGTH } from '../limits';
 import { type ReadOptions, type Row, SAMPLE_ROW_COUNT, type TableSource } from './types';
 

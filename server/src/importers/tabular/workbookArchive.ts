@@ -1,6 +1,7 @@
+import { formatCount } from '@coilside/domain';
 import { SaxesParser } from 'saxes';
 import yauzl from 'yauzl';
-import { formatCount, formatMegabytes, ImportError } from '../errors';
+import { formatMegabytes, ImportError } from '../errors';
 import { MAX_ROW_LENGTH, MAX_WORKBOOK_PART_BYTES, MAX_WORKBOOK_PART_COUNT } from '../limits';
 
 export interface XmlElement {

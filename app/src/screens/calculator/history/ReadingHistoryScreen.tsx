@@ -5,12 +5,12 @@ import { format } from 'date-fns/format';
 import { isSameDay } from 'date-fns/isSameDay';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { EmptyState, Screen, SearchField, SectionHeader, Stack } from '../../../components';
+import { EmptyState, Screen, SearchField, SectionHeader, Stack, useCurrentMinute } from '../../../components';
 import { SPACING } from '../../../constants/theme';
 import type { RootScreenProps } from '../../../navigation/routes';
 import { openTab } from '../../../navigation/useAppNavigation';
 import { useReadingsStore } from '../../../state/readings';
-import { ScreenHeader, useNow } from '../../shared';
+import { ScreenHeader } from '../../shared';
 import { DeleteReadingDialog } from './DeleteReadingDialog';
 import { EditReadingSheet } from './EditReadingSheet';
 import { ReadingCard } from './ReadingCard';
@@ -30,7 +30,7 @@ function matchesQuery({ jobNote, refrigerant }: Reading, query: string): boolean
 }
 
 export function ReadingHistoryScreen({ navigation }: RootScreenProps<'ReadingHistory'>): ReactElement {
-  const now = useNow();
+  const now = useCurrentMinute();
   const readings = useReadingsStore((state) => state.readings);
   const [query, setQuery] = useState('');
   const [readingToEdit, setReadingToEdit] = useState<Reading | null>(null);

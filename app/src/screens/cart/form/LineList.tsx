@@ -8,14 +8,14 @@ import {
 } from '@coilside/domain';
 import { sumBy } from 'es-toolkit';
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { AppText, Card, ListRow, Section, useToast } from '../../../components';
-import { ORDER_LIMIT_MESSAGES, useNow } from '../../shared';
+import { AppText, Card, ListRow, Section, useCurrentMinute, useToast } from '../../../components';
+import { ORDER_LIMIT_MESSAGES } from '../../shared';
 import { AddPartSheet } from './AddPartSheet';
 import { LineRow } from './LineRow';
 import type { OrderQuote } from './useOrderQuote';
 
 function StockSummary({ quote: { lines, store, query, isCached } }: { quote: OrderQuote }): ReactNode {
-  const now = useNow();
+  const now = useCurrentMinute();
   if (!store || lines.length === 0 || isCached || hasStaleStock(lines, store.id, now)) return null;
   if (lines.some((line) => line.availableCount === undefined)) {
     return query.isFetching && <AppText variant="caption">Checking stock…</AppText>;

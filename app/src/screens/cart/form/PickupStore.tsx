@@ -1,5 +1,6 @@
 import {
   findStoreWithStock,
+  formatCount,
   getOpeningStatus,
   hasStaleStock,
   type LineQuote,
@@ -15,8 +16,9 @@ import {
   SkeletonList,
   StorePickerSheet,
   StoreSummaryCard,
+  useCurrentMinute,
 } from '../../../components';
-import { ErrorBanner, useNow } from '../../shared';
+import { ErrorBanner } from '../../shared';
 import type { OrderQuote } from './useOrderQuote';
 
 function describeStoreLimit(store: Store, now: Date): string | null {
@@ -27,7 +29,7 @@ function describeStoreLimit(store: Store, now: Date): string | null {
 
 export function PickupStoreCard({ quote, onChange }: { quote: OrderQuote; onChange: () => void }): ReactNode {
   const { store, canChangeStore, nearby } = quote;
-  const now = useNow();
+  const now = useCurrentMinute();
   if (store) {
     const limit = describeStoreLimit(store, now);
     return (
@@ -66,7 +68,7 @@ function renderCoverage(store: Store, lines: readonly LineQuote[], now: Date): R
   if (shortCount === 0) {
     return <Badge tone={hasStaleStock(lines, store.id, now) ? 'neutral' : 'success'} label="All in stock" />;
   }
-  return <Badge tone="warning" label={`${shortCount} ${shortCount === 1 ? 'part' : 'parts'} short`} />;
+  return <Badge tone="warning" label={`${formatCount(shortCount, 'part')} short`} />;
 }
 
 interface PickupStoreSheetProps {
@@ -77,7 +79,7 @@ interface PickupStoreSheetProps {
 }
 
 export function PickupStoreSheet({ quote, ...sheetProps }: PickupStoreSheetProps): ReactElement {
-  const now = useNow();
+  const now = useCurrentMinute();
   return (
     <StorePickerSheet
       {...sheetProps}

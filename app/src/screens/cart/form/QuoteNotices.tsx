@@ -1,4 +1,4 @@
-import { describeStoreSupply, type Store } from '@coilside/domain';
+import { describeStoreSupply, formatCount, type Store } from '@coilside/domain';
 import type { ReactElement } from 'react';
 import { Banner } from '../../../components';
 import type { OrderQuote } from './useOrderQuote';
@@ -18,7 +18,7 @@ export function QuoteNotices({ quote, onSelectStore }: QuoteNoticesProps): React
       {store && shortCount > 0 && (
         <Banner
           tone="warning"
-          title={`${store.name} is short on ${shortCount} ${shortCount === 1 ? 'part' : 'parts'}`}
+          title={`${store.name} is short on ${formatCount(shortCount, 'part')}`}
           message={
             alternativeStore
               ? describeStoreSupply(alternativeStore, 'everything')

@@ -17,8 +17,8 @@ import {
   formatStoreSummary,
   ListRow,
   ProductTile,
+  useCurrentMinute,
 } from '../../../components';
-import { useNow } from '../../shared';
 import type { OrderQuote } from './useOrderQuote';
 
 interface RefusalSheetProps {
@@ -42,7 +42,7 @@ interface ShortageSheetProps extends RefusalSheetProps {
 export function ShortageSheet(props: ShortageSheetProps): ReactNode {
   const { quote, shortages, isDiscontinued, onAccept, onSelectStore, onClose } = props;
   const { store, alternativeStore, nearby } = quote;
-  const now = useNow();
+  const now = useCurrentMinute();
   if (!store) return null;
   const missingCount = sumBy(shortages, calculateShortQty);
   return (

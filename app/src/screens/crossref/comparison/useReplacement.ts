@@ -1,7 +1,8 @@
 import { buildKitQuery, type LocatedMatch, sortMatches, type SourceCompressor } from '@coilside/domain';
 import { useCrossRefQuery, useKitQuery } from '../../../api/crossref';
+import { useCurrentMinute } from '../../../components';
 import type { CrossRefParams } from '../../../navigation/routes';
-import { useCacheNotice, useNearbyStores, useNow } from '../../shared';
+import { useCacheNotice, useNearbyStores } from '../../shared';
 import { parseCrossRefQuery } from '../crossRefParams';
 
 /** One match of a cross-reference, with the compressor that it replaces. */
@@ -22,7 +23,7 @@ export function useReplacement({ id, ...params }: { id: string } & CrossRefParam
     matches.filter(({ productId }) => productId === id),
     'best_fit',
     stores,
-    useNow(),
+    useCurrentMinute(),
   );
 
   // The kit is the next step: on a weak signal it loads while the comparison is being read.

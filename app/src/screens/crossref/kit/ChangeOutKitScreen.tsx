@@ -9,9 +9,18 @@ import {
 import { compact } from 'es-toolkit';
 import { type ReactElement, useState } from 'react';
 import { useCrossRefQuery, useKitQuery } from '../../../api/crossref';
-import { AppText, Banner, Card, EmptyState, PageHeading, Screen, Section } from '../../../components';
+import {
+  AppText,
+  Banner,
+  Card,
+  EmptyState,
+  PageHeading,
+  Screen,
+  Section,
+  useCurrentMinute,
+} from '../../../components';
 import type { RootScreenProps } from '../../../navigation/routes';
-import { AccessGate, QueryState, ScreenHeader, useNearbyStores, useNow } from '../../shared';
+import { AccessGate, QueryState, ScreenHeader, useNearbyStores } from '../../shared';
 import { type Replacement, useReplacement } from '../comparison/useReplacement';
 import { parseCrossRefQuery } from '../crossRefParams';
 import { useWarrantyClaim } from '../useWarrantyClaim';
@@ -25,7 +34,7 @@ function KitView({ replacement: { params, source, match } }: { replacement: Repl
   const query = useKitQuery(buildKitQuery(source, match.productId, params.equipmentId));
   const claim = useWarrantyClaim(params);
   const { stores } = useNearbyStores();
-  const now = useNow();
+  const now = useCurrentMinute();
   const [selection, setSelection] = useState(DEFAULT_KIT_SELECTION);
 
   const summary = query.data && evaluateKit(query.data, selection, stores, now);

@@ -9,9 +9,10 @@ import {
   Section,
   StorePickerSheet,
   StoreSummaryCard,
+  useCurrentMinute,
 } from '../../../components';
 import { TONES } from '../../../constants/theme';
-import { ErrorBanner, useNearbyStores, useNow } from '../../shared';
+import { ErrorBanner, useNearbyStores } from '../../shared';
 
 interface KitStoreSectionProps {
   summary: KitSummary;
@@ -33,7 +34,7 @@ export function KitStoreSection({
 }: KitStoreSectionProps): ReactElement {
   const { pickup, products, stores } = summary;
   const { origin, originLabel, query } = useNearbyStores();
-  const now = useNow();
+  const now = useCurrentMinute();
   const [isPickerVisible, setIsPickerVisible] = useState(false);
   if (!pickup) return <ErrorBanner error={query.error} onRetry={() => void query.refetch()} />;
 

@@ -1,4 +1,4 @@
-import { type LocatedMatch, MATCH_ORDER_LABELS, type MatchOrder } from '@coilside/domain';
+import { formatCount, type LocatedMatch, MATCH_ORDER_LABELS, type MatchOrder } from '@coilside/domain';
 import { type ReactElement, useState } from 'react';
 import {
   type Action,
@@ -63,7 +63,7 @@ export function MatchList({
         </Card>
       )}
       <SectionHeader
-        title={matches.length === 1 ? '1 replacement' : `${matches.length} replacements`}
+        title={formatCount(matches.length, 'replacement')}
         trailing={hasStock && origin !== 'none' && originLabel}
       />
       <Stack role="list" aria-label="Replacements">

@@ -1,11 +1,10 @@
 import { formatDistance, type Pickup } from '@coilside/domain';
 import type { ReactElement } from 'react';
-import { AppText, describeStock, Icon, Row, Touchable } from '../../../components';
+import { AppText, describeStock, Icon, Row, Touchable, useCurrentMinute } from '../../../components';
 import { CONTROL_HEIGHT, SPACING, TONES } from '../../../constants/theme';
 import { createStyleHook } from '../../../context/ThemeProvider';
 import { useAuth } from '../../../context/useAuth';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
-import { useNow } from '../../shared';
 
 /** The last line of a `ReplacementCard`: the nearest store with unreserved stock. */
 export function PickupStrip({
@@ -18,7 +17,7 @@ export function PickupStrip({
   const styles = useStyles();
   const { label, tone, reservedNote, staleNote } = describeStock(
     { stock: pickup?.stock, storeName: pickup?.store.name ?? 'every store', cached: isCached },
-    useNow(),
+    useCurrentMinute(),
   );
   const color = TONES[tone].foreground;
 

@@ -14,6 +14,7 @@ import {
   SplitView,
   Stack,
   useBreakpoint,
+  useCurrentMinute,
 } from '../../../components';
 import { SPACING } from '../../../constants/theme';
 import type { CrossRefParams } from '../../../navigation/routes';
@@ -23,7 +24,6 @@ import {
   QueryState,
   useCacheNotice,
   useNearbyStores,
-  useNow,
   usePullToRefresh,
 } from '../../shared';
 import { ComparisonPane } from '../comparison/ComparisonPane';
@@ -59,7 +59,7 @@ export function ResultsView({
   const [selectedProductId, setSelectedProductId] = useState<string>();
 
   const isCached = cacheNotice !== null;
-  const matches = sortMatches(response.matches, order, stores, useNow());
+  const matches = sortMatches(response.matches, order, stores, useCurrentMinute());
   const comparedMatch = isSplit
     ? (matches.find(({ productId }) => productId === selectedProductId) ?? matches[0])
     : undefined;

@@ -1,4 +1,9 @@
-import { type CrossRefResponse, type ExcludedCompressor, formatPartLabel } from '@coilside/domain';
+import {
+  type CrossRefResponse,
+  type ExcludedCompressor,
+  formatCount,
+  formatPartLabel,
+} from '@coilside/domain';
 import type { ReactElement } from 'react';
 import { Accordion, type Action, AppText, ListRow } from '../../../components';
 import type { ColorName } from '../../../constants/theme';
@@ -49,7 +54,7 @@ export function RuledOutLists({ response, callAction }: RuledOutListsProps): Rea
           divided
           icon="block"
           iconColor="danger"
-          title={`${excluded.length} ${excluded.length === 1 ? 'look-alike' : 'look-alikes'} ruled out`}
+          title={`${formatCount(excluded.length, 'look-alike')} ruled out`}
           hint="See why"
         >
           {renderRows(excluded, 'danger')}

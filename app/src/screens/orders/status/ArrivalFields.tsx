@@ -1,13 +1,12 @@
 import { getExpectedArrivalTime, MAX_VEHICLE_LENGTH, type Order } from '@coilside/domain';
 import type { ReactElement } from 'react';
-import { ChipGroup, formatEventTime, Section, TextField } from '../../../components';
-import { useNow } from '../../shared';
+import { ChipGroup, formatEventTime, Section, TextField, useCurrentMinute } from '../../../components';
 import type { ArrivalReport } from './useArrivalReport';
 
 const ETA_OPTIONS = [10, 20, 30, 45].map((value) => ({ value, label: `${value} min` }));
 
 export function ArrivalFields({ order, report }: { order: Order; report: ArrivalReport }): ReactElement {
-  const now = useNow();
+  const now = useCurrentMinute();
   const expectedTime = getExpectedArrivalTime(order);
   return (
     <Section

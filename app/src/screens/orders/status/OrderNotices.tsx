@@ -1,11 +1,10 @@
 import { getOpeningStatus, isOrderOpen, type Order } from '@coilside/domain';
 import type { ReactElement } from 'react';
-import { Banner } from '../../../components';
+import { Banner, useCurrentMinute } from '../../../components';
 import { UnsentChangesBanner } from '../UnsentChangesBanner';
-import { useNow } from '../../shared';
 
 function OpenOrderNotices({ order: { lines, store } }: { order: Order }): ReactElement {
-  const opening = getOpeningStatus(store, useNow());
+  const opening = getOpeningStatus(store, useCurrentMinute());
   const shortLines = lines.filter((line) => line.shortNote !== null);
   const backorderedLines = lines.filter((line) => line.backorderedQty > 0);
   return (

@@ -6,12 +6,12 @@ import {
   type Order,
 } from '@coilside/domain';
 import type { ReactElement } from 'react';
-import { Card, ListRow, Section } from '../../../components';
-import { useExternalActions, useNow } from '../../shared';
+import { Card, ListRow, Section, useCurrentMinute } from '../../../components';
+import { useExternalActions } from '../../shared';
 
 export function PickupDetails({ order: { store, state, note } }: { order: Order }): ReactElement {
   const { callPhone } = useExternalActions();
-  const now = useNow();
+  const now = useCurrentMinute();
   return (
     <Section title="Pickup">
       <Card divided>

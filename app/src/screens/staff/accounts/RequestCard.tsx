@@ -11,8 +11,9 @@ import {
   IconTile,
   Row,
   Stack,
+  useCurrentMinute,
 } from '../../../components';
-import { useExternalActions, useNow } from '../../shared';
+import { useExternalActions } from '../../shared';
 
 interface RequestCardProps {
   request: AccountRequest;
@@ -20,7 +21,7 @@ interface RequestCardProps {
 }
 
 export function RequestCard({ request, onDecide }: RequestCardProps): ReactElement {
-  const now = useNow();
+  const now = useCurrentMinute();
   const { callPhone } = useExternalActions();
   const { name, email, phone, accountNo, accountName, wasRevoked, createdAt } = request;
   const requestTime = `Asked ${formatEventTime(createdAt, now)}`;

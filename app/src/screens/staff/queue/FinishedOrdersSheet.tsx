@@ -9,9 +9,9 @@ import {
   ListRow,
   OrderStateBadge,
   SearchField,
+  useCurrentMinute,
 } from '../../../components';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
-import { useNow } from '../../shared';
 
 interface FinishedOrdersSheetProps {
   visible: boolean;
@@ -25,7 +25,7 @@ function describeCustomer({ customerName, accountName, poName }: QueueOrder): st
 
 export function FinishedOrdersSheet({ visible, orders, onClose }: FinishedOrdersSheetProps): ReactElement {
   const navigation = useAppNavigation();
-  const now = useNow();
+  const now = useCurrentMinute();
   const [searchText, setSearchText] = useState('');
   const matches = orders.filter((order) =>
     `Order ${order.number} ${order.accountNo} ${describeCustomer(order)}`

@@ -1,4 +1,4 @@
-import type { QueueOrder, QueueStage } from '@coilside/domain';
+import { formatCount, type QueueOrder, type QueueStage } from '@coilside/domain';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Banner, EmptyState, ScrollArea, SegmentedControl } from '../../../components';
@@ -42,7 +42,7 @@ export function QueueList({ orders, view, footer }: QueueListProps): ReactElemen
           <Banner
             tone="accent"
             icon="person-add"
-            title={`${requestCount} account ${requestCount === 1 ? 'request' : 'requests'} waiting`}
+            title={`${formatCount(requestCount, 'account request')} waiting`}
             onPress={() => navigation.navigate('AccountRequests')}
           />
         )}
