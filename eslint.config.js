@@ -5,6 +5,12 @@ import globals from 'globals';
 import typescript from 'typescript-eslint';
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', '**/test/**', 'e2e/**'];
+const BROWSER_FILES = [
+  '**/*.web.{ts,tsx}',
+  'app/src/services/camera/browser*',
+  'app/src/screens/documents/pdf/{loadPdfjs,mountPdfViewer}.ts',
+];
+const HERMES_MESSAGE = 'It is missing or incomplete on phones.';
 
 export default defineConfig(
   globalIgnores(['**/dist', '**/.expo', '**/.output', '**/.data', '**/public', 'app/android', 'app/ios']),
@@ -44,6 +50,36 @@ export default defineConfig(
           selector: 'Literal[value=/^(#[0-9a-fA-F]{3,8}$|rgba?\\(|hsla?\\()/]',
           message: 'Color literals belong in app/src/constants/theme.ts.',
         },
+      ],
+    },
+  },
+  {
+    // This code also runs on Hermes, which neither Jest nor the browser tests use.
+    files: ['{app,domain}/src/**/*.{ts,tsx}'],
+    ignores: [...BROWSER_FILES, ...TEST_FILES],
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        ...['crypto', 'document', 'localStorage', 'navigator', 'window'].map((name) => ({
+          name,
+          message: HERMES_MESSAGE,
+        })),
+      ],
+      'no-restricted-properties': [
+        'error',
+        ...['formatToParts', 'throwIfAborted', 'toSorted'].map((property) => ({
+          property,
+          message: HERMES_MESSAGE,
+        })),
+        {
+          object: 'Intl',
+          allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'],
+          message: HERMES_MESSAGE,
+        },
+      ],
+      'no-restricted-imports': [
+        'error',
+        { name: '@date-fns/tz', message: 'It needs Intl polyfills on Hermes. Use convertToWallClock.' },
       ],
     },
   },

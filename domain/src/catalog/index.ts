@@ -10,3 +10,4 @@ export * from './partNumber';
 export * from './product';
 export * from './scannedCode';
 export * from './searchIntent';
+export * from './wallClock';

@@ -1,8 +1,6 @@
-import { TZDate } from '@date-fns/tz';
-import { set } from 'date-fns/set';
-import { startOfDay } from 'date-fns/startOfDay';
-import { subDays } from 'date-fns/subDays';
-import { sortBy } from 'es-toolkit';
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+import { range, sortBy } from 'es-toolkit';
+import { convertFromWallClock, convertToWallClock } from '../catalog/wallClock';
 import type { OrderHeader, OrderQueue, OrderState, QueueOrder, Store } from '../schemas';
 import { parseMinuteOfDay } from '../store';
 import { getArrivalStatus, getExpectedArrivalTime, type OrderArrival } from './arrival';
@@ -61,15 +59,15 @@ export function hasUnreviewedEdit({ state, editedAt }: Pick<QueueOrder, 'state' 
  * has been open through its next business day. For a store without hours, every day is a business day.
  */
 export function getOverdueCutoff({ hours, timeZone }: Pick<Store, 'hours' | 'timeZone'>, now: Date): Date {
-  const today = startOfDay(new TZDate(now, timeZone));
-  for (let dayOffset = 0; dayOffset <= 7; dayOffset += 1) {
-    const closingTime = hours.find(({ day }) => (day + dayOffset) % 7 === today.getDay())?.close;
-    if (!closingTime) continue;
-    if (dayOffset > 0 || set(today, { minutes: parseMinuteOfDay(closingTime) }) <= now) {
-      return subDays(today, dayOffset);
-    }
-  }
-  return subDays(today, 1);
+  const wallClock = convertToWallClock(now, timeZone);
+  const timeOfDayMs = wallClock.getTime() % millisecondsInDay;
+  const closedDayOffset = range(8).find((dayOffset) => {
+    const closingTime = hours.find(({ day }) => (day + dayOffset) % 7 === wallClock.getUTCDay())?.close;
+    if (!closingTime) return false;
+    return dayOffset > 0 || parseMinuteOfDay(closingTime) * millisecondsInMinute <= timeOfDayMs;
+  });
+  const dayStartMs = wallClock.getTime() - timeOfDayMs - (closedDayOffset ?? 1) * millisecondsInDay;
+  return convertFromWallClock(new Date(dayStartMs), timeZone);
 }
 
 /** `cutoff` comes from `getOverdueCutoff`. */

@@ -1,6 +1,5 @@
-import { TZDate } from '@date-fns/tz';
 import { countBy, maxBy } from 'es-toolkit';
-import { getCalendarDate } from '../catalog';
+import { convertToWallClock, getCalendarDate } from '../catalog';
 import type { Promotion, Store } from '../schemas';
 
 const FIRST_PUSH_HOUR = 8;
@@ -35,6 +34,6 @@ export function isPromotionVisible(
 
 /** Promotions are pushed from 8:00 until 18:00 in the audience's time zone. */
 export function isPromotionPushTime({ timeZone }: PromotionAudience, now: Date): boolean {
-  const hour = new TZDate(now, timeZone).getHours();
+  const hour = convertToWallClock(now, timeZone).getUTCHours();
   return hour >= FIRST_PUSH_HOUR && hour <= LAST_PUSH_HOUR;
 }

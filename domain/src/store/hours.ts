@@ -1,4 +1,4 @@
-import { TZDate } from '@date-fns/tz';
+import { convertToWallClock } from '../catalog/wallClock';
 import type { Store } from '../schemas';
 
 export const WEEKDAY_NAMES = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'] as const;
@@ -22,10 +22,10 @@ export function formatStoreTime(time: string): string {
 
 /** Evaluates `store.hours` at `now` in the store's own time zone. */
 export function getOpeningStatus(store: Pick<Store, 'hours' | 'timeZone'>, now: Date): OpeningStatus {
-  const localTime = new TZDate(now, store.timeZone);
-  const minuteOfDay = localTime.getHours() * 60 + localTime.getMinutes();
+  const localTime = convertToWallClock(now, store.timeZone);
+  const minuteOfDay = localTime.getUTCHours() * 60 + localTime.getUTCMinutes();
   for (let dayOffset = 0; dayOffset <= 7; dayOffset += 1) {
-    const day = (localTime.getDay() + dayOffset) % 7;
+    const day = (localTime.getUTCDay() + dayOffset) % 7;
     const hours = store.hours.find((entry) => entry.day === day);
     if (!hours || (dayOffset === 0 && minuteOfDay >= parseMinuteOfDay(hours.close))) continue;
     if (dayOffset === 0 && minuteOfDay >= parseMinuteOfDay(hours.open)) {
@@ -46,7 +46,7 @@ export interface DailyHours {
 
 /** Lists `store.hours` from Monday to Sunday. `isToday` uses the store's own time zone. */
 export function listWeeklyHours(store: Pick<Store, 'hours' | 'timeZone'>, now: Date): DailyHours[] {
-  const today = new TZDate(now, store.timeZone).getDay();
+  const today = convertToWallClock(now, store.timeZone).getUTCDay();
   const dayNames = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'];
   return dayNames.map((dayName, index) => {
     const day = (index + 1) % 7;
