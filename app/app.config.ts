@@ -4,6 +4,17 @@ const APPLICATION_ID = 'com.coilside.app';
 const BRAND_COLOR = '#0B1E3F';
 // Optional. Without it, Android draws the store map from bundled outlines.
 const GOOGLE_MAPS_API_KEY = process.env.ANDROID_GOOGLE_MAPS_API_KEY;
+const NATIVE_BUILD_COMMANDS = ['run:android', 'run:ios', 'export:embed'];
+
+// Without this check the build succeeds, and the app crashes at launch or has its plain HTTP requests blocked.
+const isNativeRelease =
+  process.env.NODE_ENV === 'production' &&
+  process.argv.some((argument) => NATIVE_BUILD_COMMANDS.includes(argument));
+if (isNativeRelease && !/^https:\/\/.+\/api\/?$/.test(process.env.EXPO_PUBLIC_API_URL ?? '')) {
+  throw new Error(
+    `EXPO_PUBLIC_API_URL must be an HTTPS URL that ends in /api, received ${process.env.EXPO_PUBLIC_API_URL}`,
+  );
+}
 
 const config: ExpoConfig = {
   name: 'Coilside',
@@ -20,11 +31,14 @@ const config: ExpoConfig = {
   },
   android: {
     package: APPLICATION_ID,
+    // Optional. Without it, Android gets no FCM token.
+    googleServicesFile: process.env.ANDROID_GOOGLE_SERVICES_FILE,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: BRAND_COLOR },
-    // Libraries declare these; the app writes only to its own directories and draws no overlay.
+    // Libraries declare these; the app writes only to its own directories, draws no overlay and schedules nothing.
     blockedPermissions: [
       'android.permission.DOWNLOAD_WITHOUT_NOTIFICATION',
       'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.RECEIVE_BOOT_COMPLETED',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.WRITE_EXTERNAL_STORAGE',
     ],
@@ -57,7 +71,10 @@ const config: ExpoConfig = {
     ],
     ['react-native-maps', { androidGoogleMapsApiKey: GOOGLE_MAPS_API_KEY }],
     'expo-font',
-    ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOR }],
+    [
+      'expo-notifications',
+      { icon: './assets/notification-icon.png', color: BRAND_COLOR, defaultChannel: 'default' },
+    ],
     '@config-plugins/react-native-blob-util',
     '@config-plugins/react-native-pdf',
   ],
