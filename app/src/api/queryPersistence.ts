@@ -1,6 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import type { QueryClient, QueryFilters } from '@tanstack/react-query';
+import {
+  hashKey,
+  type Query,
+  type QueryClient,
+  type QueryFilters,
+  type QueryKey,
+} from '@tanstack/react-query';
 import {
   type PersistedClient,
   type PersistedQueryClientSaveOptions,
@@ -9,13 +15,32 @@ import {
   persistQueryClientSubscribe,
 } from '@tanstack/react-query-persist-client';
 import { noop, orderBy } from 'es-toolkit';
-import Constants from 'expo-constants';
+import type { z } from 'zod';
 import { MAX_CACHE_AGE_MS } from './queryClient';
 
 export const QUERY_CACHE_KEY = 'coilside.queryCache';
 /** In characters of mostly ASCII JSON. Android reads rows of at most 2 MB; `localStorage` holds 5 MB in all. */
 export const MAX_CACHE_LENGTH = 1_000_000;
 const SHARED_QUERIES: QueryFilters = { predicate: ({ meta }) => meta?.isShared === true };
+
+const unvalidatedQueries = new WeakSet<Query>();
+
+/**
+ * Another release may have stored a result with another shape. Call this before the first read of `queryKey`:
+ * it parses a restored result as a response, and removes one that fails.
+ */
+export function validateRestoredResult(
+  queryClient: QueryClient,
+  queryKey: QueryKey,
+  getSchema: () => z.ZodType,
+): void {
+  const cache = queryClient.getQueryCache();
+  const query = cache.get(hashKey(queryKey));
+  if (!query || !unvalidatedQueries.delete(query)) return;
+  const result = getSchema().safeParse(query.state.data);
+  if (result.success) query.setState({ data: result.data });
+  else cache.remove(query);
+}
 
 /** Keeps the newest results that fit in `MAX_CACHE_LENGTH`. */
 export function serializeCache(client: PersistedClient): string {
@@ -57,8 +82,7 @@ export function createQueryPersistence(queryClient: QueryClient): QueryPersisten
     return {
       queryClient,
       persister,
-      // Another release may expect other response shapes.
-      buster: `${Constants.expoConfig?.version}:${viewerScope}`,
+      buster: viewerScope,
       dehydrateOptions: {
         shouldDehydrateQuery: ({ state, meta }) => state.data !== undefined && meta?.isPersisted !== false,
       },
@@ -70,6 +94,7 @@ export function createQueryPersistence(queryClient: QueryClient): QueryPersisten
       const options = createOptions(viewerScope);
       // The library deletes an unreadable cache before it rejects.
       await persistQueryClientRestore({ ...options, maxAge: MAX_CACHE_AGE_MS }).catch(noop);
+      for (const query of queryClient.getQueryCache().getAll()) unvalidatedQueries.add(query);
       unsubscribe = persistQueryClientSubscribe(options);
     },
     changeViewer(viewerScope) {

@@ -9,12 +9,13 @@ import {
   type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import type { z } from 'zod';
-import { useApi } from '../context/RuntimeProvider';
+import { z } from 'zod';
+import { useRuntime } from '../context/RuntimeProvider';
 import { type AccessLevel, hasAccess } from '../session/access';
 import { selectViewerScope, useSessionStore } from '../state/session';
 import type { ApiError } from './ApiError';
 import type { RequestOptions } from './client';
+import { validateRestoredResult } from './queryPersistence';
 
 interface EndpointOptions<Body> {
   /** Starts with the resource's name, and holds every value that `path` and `params` depend on. */
@@ -58,8 +59,9 @@ function useViewerOptions(options: EndpointOptions<unknown>): ViewerOptions {
 
 /** Runs a cached GET. Every API query uses this hook or `useApiInfiniteQuery`, never `useQuery` itself. */
 export function useApiQuery<Body, Data = Body>(options: ApiQueryOptions<Body, Data>): UseQueryResult<Data> {
-  const api = useApi();
+  const { api, queryClient } = useRuntime();
   const { path, params, schema, access, keepsPreviousData, ...queryOptions } = options;
+  validateRestoredResult(queryClient, options.queryKey, () => schema);
   return useQuery<Body, ApiError, Data>({
     ...queryOptions,
     ...useViewerOptions(options),
@@ -75,8 +77,11 @@ function flattenPages<Item>({ pages }: InfiniteData<List<Item>>): Item[] {
 export function useApiInfiniteQuery<Item>(
   options: EndpointOptions<List<Item>> & { refetchInterval?: number | false },
 ): UseInfiniteQueryResult<Item[]> {
-  const api = useApi();
+  const { api, queryClient } = useRuntime();
   const { path, params, schema, access, keepsPreviousData, ...queryOptions } = options;
+  validateRestoredResult(queryClient, options.queryKey, () =>
+    z.object({ pages: z.array(schema), pageParams: z.array(z.string().nullable()) }),
+  );
   return useInfiniteQuery<List<Item>, ApiError, Item[], QueryKey, string | null>({
     ...queryOptions,
     ...useViewerOptions(options),
