@@ -19,6 +19,9 @@ import { TabNavigator } from './TabNavigator';
 
 const RootStack = createNativeStackNavigator<RootStackParamList>();
 
+// Not a native modal: iOS cannot present one while a sheet opens or closes, and pushes later screens behind it.
+const MODAL_OPTIONS = { animation: 'slide_from_bottom', gestureEnabled: false } as const;
+
 interface RootNavigatorProps {
   screens: ScreenTable;
   /** Takes precedence over the launch URL. */
@@ -68,7 +71,7 @@ export function RootNavigator({ screens, ...containerProps }: RootNavigatorProps
                 key={name}
                 name={name}
                 component={screens[name] as ComponentType}
-                options={{ title, presentation: isModal ? 'fullScreenModal' : 'card' }}
+                options={{ title, ...(isModal && MODAL_OPTIONS) }}
                 layout={({ children }) => <ScreenLayout footerTab={footerTab}>{children}</ScreenLayout>}
               />
             );

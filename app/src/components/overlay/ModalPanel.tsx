@@ -1,11 +1,12 @@
-import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
+import { type ReactElement, type ReactNode, useContext } from 'react';
+import { KeyboardAvoidingView, Modal, Platform, Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACING } from '../../constants/theme';
 import { createStyleHook } from '../../context/ThemeProvider';
 import { AppText } from '../display/AppText';
 import { IconButton } from '../input/IconButton';
 import { Row } from '../layout/Row';
+import { ScreenContext } from '../layout/ScreenContext';
 import { ScrollArea } from '../layout/ScrollArea';
 import { Stack } from '../layout/Stack';
 import { SlideIn } from './SlideIn';
@@ -37,15 +38,18 @@ export function ModalPanel({
 }: ModalPanelProps & { placement: 'bottom' | 'center' }): ReactElement {
   const styles = useStyles();
   const { top: topInset, bottom: bottomInset } = useSafeAreaInsets();
+  const { isFocused } = useContext(ScreenContext);
   const isSheet = placement === 'bottom';
   return (
     <Modal
       aria-label={title}
-      visible={visible}
+      // A modal is drawn above the navigator, so it would also cover a screen that opens over its own.
+      visible={visible && isFocused}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      // iOS refuses to present a modal while another one fades out, and React Native does not retry.
+      animationType={Platform.OS === 'ios' ? 'none' : 'fade'}
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onClose}
     >
