@@ -7,7 +7,10 @@ import { useAppNavigation } from './useAppNavigation';
 const PENDING_REFRESH_INTERVAL_MS = 5_000;
 const REFRESH_INTERVAL_MS = 5 * 60_000;
 
-/** Refreshes the user at launch, on focus, on reconnect and periodically; opens Sign in after a 401. */
+/**
+ * Refreshes the user at launch, on focus, on reconnect and periodically. It opens Sign in after a 401, and
+ * closes the previous user's screens, whose params and fields can hold serials and notes.
+ */
 export function useSessionRefresh(): void {
   const navigation = useAppNavigation();
   const { user, refreshUser } = useAuth();
@@ -27,6 +30,15 @@ export function useSessionRefresh(): void {
     () =>
       useSessionStore.subscribe((state, previousState) => {
         if (previousState.user && selectIsSessionExpired(state)) navigation.navigate('SignIn');
+        if (previousState.owner && previousState.owner.id !== state.owner?.id) {
+          const tabsRoute = {
+            name: 'Tabs' as const,
+            state: { routes: [{ name: state.user ? 'Home' : 'More' }] },
+          };
+          // The new user may still have the account step to complete.
+          const signInRoutes = navigation.getState().routes.filter(({ name }) => name === 'SignIn');
+          navigation.reset({ routes: [tabsRoute, ...signInRoutes.map(({ key, name }) => ({ key, name }))] });
+        }
       }),
     [navigation],
   );

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import * as Location from 'expo-location';
 import * as SecureStore from 'expo-secure-store';
@@ -20,6 +21,12 @@ jest.mock('expo-location', () => ({
 
 const openUrl = jest.spyOn(Linking, 'openURL');
 beforeEach(() => void openUrl.mockReset().mockResolvedValue(undefined));
+
+it('ignores a token that the keychain kept from an earlier installation', async () => {
+  await tokenStorage.setToken('coilside.token', 'token');
+  await AsyncStorage.clear();
+  expect(await tokenStorage.getToken('coilside.token')).toBeNull();
+});
 
 it('keeps the token in secure storage, on this device only', async () => {
   const expectedOptions = { keychainAccessible: 'this-device-only' };

@@ -1,11 +1,22 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as SecureStore from 'expo-secure-store';
-import type { TokenStorage } from './Services';
+import type { TokenKey, TokenStorage } from './Services';
 
 // A token must not move to another phone with a backup.
 const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
+/** The iOS keychain outlasts an uninstall and AsyncStorage does not, so a token is valid only with its marker. */
+function getMarkerKey(key: TokenKey): string {
+  return `${key}.marker`;
+}
+
 export const tokenStorage: TokenStorage = {
-  getToken: (key) => SecureStore.getItemAsync(key, OPTIONS),
-  setToken: (key, token) => SecureStore.setItemAsync(key, token, OPTIONS),
+  async getToken(key) {
+    return (await AsyncStorage.getItem(getMarkerKey(key))) ? SecureStore.getItemAsync(key, OPTIONS) : null;
+  },
+  async setToken(key, token) {
+    await SecureStore.setItemAsync(key, token, OPTIONS);
+    await AsyncStorage.setItem(getMarkerKey(key), 'true');
+  },
   deleteToken: (key) => SecureStore.deleteItemAsync(key, OPTIONS),
 };

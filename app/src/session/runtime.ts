@@ -7,6 +7,7 @@ import { createQueryClient } from '../api/queryClient';
 import { createQueryPersistence } from '../api/queryPersistence';
 import type { NetworkStatus, Services } from '../services/Services';
 import { hydrateDeviceData } from '../state/deviceData';
+import '../state/persistedStores';
 import { selectUnsyncedPreferences, usePreferencesStore } from '../state/preferences';
 import { getViewerScope, selectViewerScope, useSessionStore } from '../state/session';
 import { createDocumentManager, type DocumentManager } from './documentManager';
@@ -61,6 +62,7 @@ export async function startRuntime(services: Services): Promise<Runtime> {
 
   await hydrateDeviceData();
   documents.removeOrphans().catch(noop);
+  const unsubscribeFromOtherTabs = session.subscribeToOtherTabs();
   await session.restore();
   await persistence.start(getViewerScope());
 
@@ -75,6 +77,7 @@ export async function startRuntime(services: Services): Promise<Runtime> {
   });
 
   function stop(): void {
+    unsubscribeFromOtherTabs();
     unsubscribeFromSession();
     unsubscribeFromPreferences();
     persistence.stop();

@@ -4,6 +4,7 @@ import { ApiError } from '../api/ApiError';
 import { type ApiClient, noContentSchema } from '../api/client';
 import type { TokenStorage } from '../services/Services';
 import { clearAccountData, clearUserData, reportWriteFailure } from '../state/deviceData';
+import { subscribeToExternalWrites } from '../state/externalWrites';
 import { applyServerPreferences } from '../state/preferences';
 import { getViewerScope, useSessionStore } from '../state/session';
 
@@ -15,6 +16,8 @@ export interface SessionManager {
   getToken(): string | null;
   /** Loads the stored session. It needs the network only for a token without a cached user. */
   restore(): Promise<void>;
+  /** Applies each sign-in and sign-out of another browser tab. Returns the unsubscribe function. */
+  subscribeToOtherTabs(): () => void;
   signIn(session: Session): Promise<void>;
   /** Stores a newer copy of the signed-in user. */
   applyUser(user: User): void;
@@ -54,18 +57,26 @@ export function createSessionManager(
     await tokenStorage.deleteToken(SIGNED_OUT_TOKEN_KEY).catch(noop);
   }
 
+  async function reloadSession(): Promise<void> {
+    token = await tokenStorage.getToken(TOKEN_KEY).catch(() => null);
+    await useSessionStore.reloadState();
+    if (!token && useSessionStore.getState().user) setUser(null);
+  }
+
   return {
-    getToken: () => token,
+    // A guest's requests must carry no token, or their cache would receive prices.
+    getToken: () => (useSessionStore.getState().user ? token : null),
     applyUser,
     async restore() {
-      const storedToken = await tokenStorage.getToken(TOKEN_KEY).catch(() => null);
-      if (!storedToken) return setUser(null);
-      if (!useSessionStore.getState().user) {
-        await createClientForToken(storedToken).get('/me', userSchema).then(applyUser, noop);
-      }
-      // A guest's requests must carry no token, or their cache would receive prices.
-      if (useSessionStore.getState().user) token = storedToken;
+      token = await tokenStorage.getToken(TOKEN_KEY).catch(() => null);
+      const { user, owner } = useSessionStore.getState();
+      // The stored user can fail its schema after an update, which leaves that account's prices to a guest.
+      if (owner && !user) clearAccountData();
+      if (!token) setUser(null);
+      else if (!user) await createClientForToken(token).get('/me', userSchema).then(applyUser, noop);
     },
+    subscribeToOtherTabs: () =>
+      subscribeToExternalWrites([TOKEN_KEY, useSessionStore.storageKey], () => void reloadSession()),
     async signIn(session) {
       await tokenStorage.setToken(TOKEN_KEY, session.token).catch(() => reportWriteFailure('your sign-in'));
       token = session.token;

@@ -1,10 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { attempt, isPlainObject } from 'es-toolkit';
-import { Platform } from 'react-native';
 import { z } from 'zod';
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
 import { persist, type PersistStorage } from 'zustand/middleware';
 import { registerDeviceData, reportWriteFailure } from './deviceData';
+import { subscribeToExternalWrites } from './externalWrites';
 
 type FieldSchemas<State> = { [Field in keyof State]: z.ZodType<State[Field]> };
 
@@ -19,7 +19,7 @@ interface PersistedStoreOptions<State> {
   initialState: State;
   /** A stored field that fails its schema is ignored. Use `createRecordListSchema` for lists. */
   fieldSchemas: FieldSchemas<State>;
-  /** Loads what another browser tab writes, so that the next write here does not undo it. */
+  /** Loads what another browser tab writes, so that the next write here does not undo it. Default: true. */
   syncsAcrossTabs?: boolean;
   /** Returns the changes to apply at sign-out, and when a different user signs in. */
   clearUserData?: (state: State) => Partial<State>;
@@ -30,6 +30,12 @@ interface PersistedStoreOptions<State> {
 interface ReadStatus {
   /** False until hydration, and after a failed read: the state then says nothing about what is stored. */
   hasReadStorage(): boolean;
+}
+
+interface StorageAccess extends ReadStatus {
+  storageKey: string;
+  /** Replaces the state with the stored one, or with the initial state if nothing is stored. */
+  reloadState(): Promise<void>;
 }
 
 /** A list schema that drops the records that fail `recordSchema` and keeps the others. */
@@ -80,10 +86,11 @@ function createGuardedStorage(label: string): PersistStorage<unknown> & ReadStat
 /** Creates a zustand store that survives a restart. `State` holds data only; actions are module functions. */
 export function createPersistedStore<State extends object>(
   options: PersistedStoreOptions<State>,
-): UseBoundStore<StoreApi<State>> & ReadStatus {
-  const { initialState, clearUserData, clearAccountData } = options;
+): UseBoundStore<StoreApi<State>> & StorageAccess {
+  const { initialState, clearUserData, clearAccountData, syncsAcrossTabs = true } = options;
   const storageKey = `coilside.${options.name}`;
   const storage = createGuardedStorage(options.label);
+  let isReloading = false;
   const store = create<State>()(
     persist<State, [], [], unknown>(() => initialState, {
       name: storageKey,
@@ -91,7 +98,10 @@ export function createPersistedStore<State extends object>(
       storage,
       skipHydration: true,
       migrate: options.migrate ?? ((storedState) => storedState),
-      merge: (storedState, state) => ({ ...state, ...parseFields(options.fieldSchemas, storedState) }),
+      merge: (storedState, state) => ({
+        ...(isReloading && storage.hasReadStorage() ? initialState : state),
+        ...parseFields(options.fieldSchemas, storedState),
+      }),
     }),
   );
   registerDeviceData(options.name, {
@@ -103,10 +113,13 @@ export function createPersistedStore<State extends object>(
       await AsyncStorage.removeItem(storageKey);
     },
   });
-  if (options.syncsAcrossTabs && Platform.OS === 'web') {
-    window.addEventListener('storage', ({ key }) => {
-      if (key === storageKey) void store.persist.rehydrate();
-    });
+
+  async function reloadState(): Promise<void> {
+    isReloading = true;
+    await store.persist.rehydrate();
+    isReloading = false;
   }
-  return Object.assign(store, { hasReadStorage: storage.hasReadStorage });
+
+  if (syncsAcrossTabs) subscribeToExternalWrites([storageKey], () => void reloadState());
+  return Object.assign(store, { storageKey, reloadState, hasReadStorage: storage.hasReadStorage });
 }

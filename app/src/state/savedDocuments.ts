@@ -20,7 +20,6 @@ export const useSavedDocumentsStore = createPersistedStore<{ records: SavedDocum
   version: 1,
   initialState: { records: [] },
   fieldSchemas: { records: createRecordListSchema(savedDocumentSchema) },
-  syncsAcrossTabs: true,
 });
 
 /** The received fraction of each running download, by document id. */

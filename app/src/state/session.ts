@@ -13,6 +13,8 @@ export const useSessionStore = createPersistedStore<SessionState>({
   name: 'session',
   label: 'your sign-in',
   version: 1,
+  // `SessionManager` reloads it together with the token.
+  syncsAcrossTabs: false,
   initialState: { user: null, owner: null },
   fieldSchemas: {
     user: userSchema.nullable(),

@@ -10,7 +10,7 @@ import type { ApiError } from '../../api/ApiError';
 import { useAdvanceOrderMutation } from '../../api/staff';
 import { Button, type ButtonProps, useToast } from '../../components';
 import { describeOrderFailure } from './describeOrderFailure';
-import { removePickup, schedulePickup, usePendingPickup } from './pendingPickups';
+import { removePickup, schedulePickup, usePendingPickup } from '../../state/pendingPickups';
 import { markAlertSeen } from './seenAlerts';
 import { DOUBLE_TAP_INTERVAL_MS } from './usePressSnapshot';
 

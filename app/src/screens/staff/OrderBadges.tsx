@@ -8,7 +8,7 @@ import {
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import type { ReactElement } from 'react';
 import { AppText, Badge, OrderStateBadge, Row } from '../../components';
-import { usePendingPickup } from './pendingPickups';
+import { usePendingPickup } from '../../state/pendingPickups';
 
 interface OrderBadgesProps {
   order: QueueOrder;

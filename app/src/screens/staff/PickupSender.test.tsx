@@ -3,7 +3,7 @@ import { AppState, Text } from 'react-native';
 import { createProblem } from '../../../test/FakeApi';
 import { createUser } from '../../../test/fixtures';
 import { renderWithProviders } from '../../../test/renderWithProviders';
-import { schedulePickup, usePendingPickups } from './pendingPickups';
+import { schedulePickup, usePendingPickups } from '../../state/pendingPickups';
 
 const TRANSITION_ROUTE = 'POST /orders/7/transition';
 

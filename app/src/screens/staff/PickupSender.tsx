@@ -4,7 +4,7 @@ import type { ApiError } from '../../api/ApiError';
 import { useAdvanceOrderMutation } from '../../api/staff';
 import { useToast } from '../../components';
 import { describeOrderFailure } from './describeOrderFailure';
-import { type PendingPickup, removePickup, updatePickup } from './pendingPickups';
+import { type PendingPickup, removePickup, updatePickup } from '../../state/pendingPickups';
 
 const RETRY_INTERVAL_MS = 5_000;
 const PERMANENT_FAILURE_STATUSES = [400, 403, 404, 409];

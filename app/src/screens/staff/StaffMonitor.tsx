@@ -1,7 +1,7 @@
 import { difference } from 'es-toolkit';
 import { type ReactNode, useEffect, useRef } from 'react';
 import { useServices } from '../../context/RuntimeProvider';
-import { usePendingPickups } from './pendingPickups';
+import { usePendingPickups } from '../../state/pendingPickups';
 import { PickupSender } from './PickupSender';
 import { useUnseenAlertKeys } from './seenAlerts';
 

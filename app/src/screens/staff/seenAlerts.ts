@@ -1,21 +1,10 @@
 import { getOrderAlertKey, type OrderQueue } from '@coilside/domain';
 import { compact, difference } from 'es-toolkit';
 import { useMemo } from 'react';
-import { z } from 'zod';
 import { useOrderQueueQuery } from '../../api/staff';
-import { createPersistedStore } from '../../state/createPersistedStore';
+import { useSeenAlertsStore } from '../../state/seenOrderAlerts';
 
 const MAX_SEEN_KEY_COUNT = 500;
-
-/** Holds the values of `getOrderAlertKey` whose order was opened or advanced on this device. */
-const useSeenAlertsStore = createPersistedStore<{ seenKeys: string[] }>({
-  name: 'seenOrderAlerts',
-  label: 'which orders you have seen',
-  version: 1,
-  initialState: { seenKeys: [] },
-  fieldSchemas: { seenKeys: z.array(z.string()) },
-  clearUserData: () => ({ seenKeys: [] }),
-});
 
 export function markAlertSeen(alertKey: string | undefined): void {
   const { seenKeys } = useSeenAlertsStore.getState();

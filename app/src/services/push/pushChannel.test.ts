@@ -4,9 +4,11 @@ import { AppState, Platform } from 'react-native';
 import { FakeNetwork } from '../../../test/fakeServices';
 import { ApiError } from '../../api/ApiError';
 import type { ApiClient, RequestOptions } from '../../api/client';
+import { clearUserData } from '../../state/deviceData';
 import { createPushChannel } from './createPushChannel';
 
 jest.mock('expo-notifications', () => ({
+  dismissAllNotificationsAsync: jest.fn(async () => {}),
   AndroidImportance: { HIGH: 6 },
   addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
   clearLastNotificationResponse: jest.fn(),
@@ -166,4 +168,11 @@ it('registers a device token, or null without the permission or a push service',
   expect(await channel.register()).toBeNull();
   expoNotifications.requestPermissionsAsync.mockResolvedValueOnce(DENIED);
   expect(await channel.register()).toBeNull();
+});
+
+it("removes the previous user's notifications from the notification center", () => {
+  createPushChannel(new FakeNetwork());
+  jest.mocked(Notifications.dismissAllNotificationsAsync).mockClear();
+  clearUserData();
+  expect(Notifications.dismissAllNotificationsAsync).toHaveBeenCalledTimes(1);
 });

@@ -1,6 +1,8 @@
 import { notificationTargetSchema } from '@coilside/domain';
+import { noop } from 'es-toolkit';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
+import { registerDeviceData } from '../../state/deviceData';
 import type { PushPermission, SystemNotifier } from './PushChannel';
 
 const ANDROID_CHANNEL_ID = 'default';
@@ -19,7 +21,16 @@ async function getPermission(): Promise<PushPermission> {
   return canAskAgain ? 'undetermined' : 'denied';
 }
 
+function dismissNotifications(): void {
+  Notifications.dismissAllNotificationsAsync().catch(noop);
+}
+
 export function createSystemNotifier(): SystemNotifier {
+  // Delivered notifications name the user's orders.
+  registerDeviceData('notifications', {
+    clearUserData: dismissNotifications,
+    clearAllData: dismissNotifications,
+  });
   Notifications.setNotificationHandler({
     async handleNotification({ request: { trigger } }) {
       // In the foreground a remote push would duplicate the local notification for the same message.

@@ -9,6 +9,7 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { parseOrderConflict } from '../../../api/orders';
 import { ActionBar, OfflineBanner, OrderSubtotal, PaymentNote, Screen } from '../../../components';
 import { useAuth } from '../../../context/useAuth';
+import { selectIsSessionExpired, useSessionStore } from '../../../state/session';
 import { ScreenHeader, useIsOnline, usePullToRefresh } from '../../shared';
 import { ContactFields, useContactForm } from './ContactFields';
 import { CounterFields } from './CounterFields';
@@ -45,6 +46,8 @@ function QuoteSubtotal({ quote, accountNo }: { quote: OrderQuote; accountNo?: st
 export function OrderForm(props: OrderFormProps): ReactElement {
   const { title, input, onChange, order, notice, renderMainAction, children, ...handlers } = props;
   const { user, canOrder } = useAuth();
+  // The PO and note are kept for their author's return; the next person at the device must not read them.
+  const isSessionExpired = useSessionStore(selectIsSessionExpired);
   const isOnline = useIsOnline();
   const [isPickerVisible, setIsPickerVisible] = useState(false);
   const openPicker = (): void => setIsPickerVisible(true);
@@ -109,7 +112,7 @@ export function OrderForm(props: OrderFormProps): ReactElement {
         disabled={isSending || (order !== undefined && !canEditOrder(order.state))}
         onChange={(update) => onChange(({ lines }) => ({ lines: update(lines) }))}
       />
-      <CounterFields details={input} onChange={(changes) => onChange(() => changes)} />
+      {!isSessionExpired && <CounterFields details={input} onChange={(changes) => onChange(() => changes)} />}
       <PaymentNote />
       {children}
       <PickupStoreSheet

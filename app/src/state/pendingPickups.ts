@@ -1,8 +1,8 @@
 import type { QueueOrder } from '@coilside/domain';
 import { z } from 'zod';
 import { useShallow } from 'zustand/react/shallow';
-import { createPersistedStore, createRecordListSchema } from '../../state/createPersistedStore';
-import { useSessionStore } from '../../state/session';
+import { createPersistedStore, createRecordListSchema } from './createPersistedStore';
+import { useSessionStore } from './session';
 
 const UNDO_PERIOD_MS = 5_000;
 
@@ -20,7 +20,7 @@ const pendingPickupSchema = z.object({
 export type PendingPickup = z.infer<typeof pendingPickupSchema>;
 
 /** It outlasts a sign-out: the goods have left the store, so the pickup is sent at that user's next sign-in. */
-const usePickupStore = createPersistedStore<{ pickups: PendingPickup[] }>({
+export const usePickupStore = createPersistedStore<{ pickups: PendingPickup[] }>({
   name: 'pendingPickups',
   label: 'the pickup',
   version: 1,

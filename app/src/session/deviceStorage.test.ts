@@ -1,0 +1,91 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { mapValues } from 'es-toolkit';
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+import releaseStorage from '../../test/deviceStorage-1.0.0.json';
+import { createUser, NO_ACCOUNT } from '../../test/fixtures';
+import { createTestDevice } from '../../test/testDevice';
+import { startRuntime } from './runtime';
+
+/** A published release's fixture never changes. Add one for a release that adds a store or changes a format. */
+const FIXTURES = { '1.0.0': releaseStorage };
+const SOURCE_DIRECTORY = path.join(__dirname, '..');
+const PRIVATE_DATA_PATTERN = /priceCents|AB1234CD|Oak Street|Transit|1 more|arrived|marcus|Reed|A-100/i;
+
+let runtime;
+afterEach(() => runtime.stop());
+
+async function launchWithStorage(storage) {
+  await AsyncStorage.multiSet(Object.entries(mapValues(storage, (value) => JSON.stringify(value))));
+  const { services } = createTestDevice({ user: createUser() });
+  services.network.setStatus('disconnected');
+  services.fileStorage.listFiles.mockResolvedValue(['saved.pdf']);
+  runtime = await startRuntime(services);
+}
+
+/** Finds the stores in the source, so that a new one cannot be missed. */
+function loadAllStores() {
+  return readdirSync(SOURCE_DIRECTORY, { recursive: true })
+    .filter((file) => /(?<!\.test)\.tsx?$/.test(file))
+    .map((file) => path.join(SOURCE_DIRECTORY, file))
+    .flatMap((file) =>
+      [...readFileSync(file, 'utf8').matchAll(/(\w+) =\s+createPersistedStore\b/g)].map(
+        ([, exportName]) => jest.requireActual(file)[exportName],
+      ),
+    );
+}
+
+async function dumpDeviceData() {
+  const entries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+  return JSON.stringify([entries, loadAllStores().map((store) => store.getState())]);
+}
+
+// It runs first, because `loadAllStores` itself registers the stores.
+it('reads every store at launch, and has a fixture for each', async () => {
+  await launchWithStorage({});
+  const readKeys = jest.mocked(AsyncStorage.getItem).mock.calls.map(([key]) => key);
+  const storageKeys = loadAllStores().map(({ storageKey }) => storageKey);
+  expect(readKeys).toEqual(expect.arrayContaining(storageKeys));
+  expect(Object.values(FIXTURES).flatMap(Object.keys)).toEqual(expect.arrayContaining(storageKeys));
+});
+
+it.each(Object.entries(FIXTURES))(
+  'opens the storage of release %s without loss',
+  async (_version, fixture) => {
+    await launchWithStorage(fixture);
+    const states = Object.fromEntries(loadAllStores().map((store) => [store.storageKey, store.getState()]));
+    expect(states).toMatchObject(mapValues(fixture, ({ state }) => state));
+  },
+);
+
+describe('private data', () => {
+  const otherUser = createUser({ ...NO_ACCOUNT, id: '2', email: 'sam@example.com', name: 'Sam' });
+
+  it('is removed from every store at sign-out', async () => {
+    await launchWithStorage(releaseStorage);
+    expect(await dumpDeviceData()).toMatch(PRIVATE_DATA_PATTERN);
+    await runtime.session.signOut();
+    expect(await dumpDeviceData()).not.toMatch(PRIVATE_DATA_PATTERN);
+    expect(await dumpDeviceData()).toContain('Rooftop unit 2');
+  });
+
+  it('is removed from every store when another user signs in after an expiry', async () => {
+    await launchWithStorage(releaseStorage);
+    runtime.session.expire();
+    await runtime.session.signIn({ token: 'new', user: otherUser });
+    expect(await dumpDeviceData()).not.toMatch(PRIVATE_DATA_PATTERN);
+  });
+
+  it('includes no price after a revocation', async () => {
+    await launchWithStorage(releaseStorage);
+    runtime.session.applyUser(createUser(NO_ACCOUNT));
+    expect(await dumpDeviceData()).not.toContain('priceCents');
+  });
+
+  it('includes no price when the stored user is unreadable', async () => {
+    const state = { ...releaseStorage['coilside.session'].state, user: { id: 1 } };
+    await launchWithStorage({ ...releaseStorage, 'coilside.session': { state, version: 1 } });
+    expect(runtime.session.getToken()).toBeNull();
+    expect(await dumpDeviceData()).not.toContain('priceCents');
+  });
+});
