@@ -9,7 +9,7 @@ const NATIVE_BUILD_COMMANDS = ['run:android', 'run:ios', 'export:embed'];
 // Without this check the build succeeds, and the app crashes at launch or has its plain HTTP requests blocked.
 const isNativeRelease =
   process.env.NODE_ENV === 'production' &&
-  process.argv.some((argument) => NATIVE_BUILD_COMMANDS.includes(argument));
+  NATIVE_BUILD_COMMANDS.some((command) => process.argv.includes(command));
 if (isNativeRelease && !/^https:\/\/.+\/api\/?$/.test(process.env.EXPO_PUBLIC_API_URL ?? '')) {
   throw new Error(
     `EXPO_PUBLIC_API_URL must be an HTTPS URL that ends in /api, received ${process.env.EXPO_PUBLIC_API_URL}`,
