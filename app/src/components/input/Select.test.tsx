@@ -1,4 +1,5 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { ToastProvider } from '../overlay/ToastProvider';
 import { Select } from './Select';
 
 const OPTIONS = [
@@ -13,7 +14,9 @@ function openSelect() {
 
 function renderOpenSelect() {
   const onChange = jest.fn();
-  render(<Select label="Refrigerant" options={OPTIONS} value="r410a" onChange={onChange} searchable />);
+  render(<Select label="Refrigerant" options={OPTIONS} value="r410a" onChange={onChange} searchable />, {
+    wrapper: ToastProvider,
+  });
   openSelect();
   return onChange;
 }

@@ -1,8 +1,9 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import { Button } from '../input/Button';
 import { Screen } from '../layout/Screen';
 import { ScreenContext } from '../layout/ScreenContext';
+import { ModalToastOutlet } from './ToastOutlet';
 import { ToastProvider, useToast } from './ToastProvider';
 
 function ToastTrigger({ options }) {
@@ -40,6 +41,27 @@ describe('Toast', () => {
     renderToast({ message: 'Reading saved' });
     expect(screen.getAllByText('Reading saved')).toHaveLength(1);
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Reading saved');
+  });
+
+  it('renders in an open modal, and moves to the screen when the modal closes', () => {
+    const renderTree = (isModalOpen) => (
+      <ToastProvider>
+        <Screen>
+          <ToastTrigger options={{ message: 'Order ready' }} />
+        </Screen>
+        {isModalOpen && (
+          <View testID="modal">
+            <ModalToastOutlet />
+          </View>
+        )}
+      </ToastProvider>
+    );
+    render(renderTree(true));
+    pressButton('Show');
+    expect(screen.getAllByText('Order ready')).toHaveLength(1);
+    expect(within(screen.getByTestId('modal')).getByText('Order ready')).toBeOnTheScreen();
+    screen.rerender(renderTree(false));
+    expect(screen.getByText('Order ready')).toBeOnTheScreen();
   });
 
   it('hides after a timeout that each call of showToast restarts', () => {

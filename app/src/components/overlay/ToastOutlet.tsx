@@ -1,21 +1,41 @@
-import { useContext, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useContext, useEffect, useId, type ReactElement } from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../../constants/theme';
 import { ThemeScope } from '../../context/ThemeProvider';
 import { Toast } from './Toast';
-import { CurrentToastContext } from './ToastProvider';
+import { CurrentToastContext, useToast } from './ToastProvider';
 
-/** Renders the current toast at the bottom of its parent. */
-export function ToastOutlet({ bottomInset }: { bottomInset: number }): ReactElement | null {
+function PositionedToast({
+  modalId,
+  position,
+}: {
+  modalId?: string;
+  position: ViewStyle;
+}): ReactElement | null {
   const toast = useContext(CurrentToastContext);
-  if (!toast) return null;
+  if (!toast || toast.modalId !== modalId) return null;
   return (
-    <View style={[styles.outlet, { bottom: bottomInset + SPACING.md }]}>
+    <View style={[styles.outlet, position]}>
       <ThemeScope surface="hero">
         <Toast {...toast} />
       </ThemeScope>
     </View>
   );
+}
+
+/** Renders the current toast at the bottom of its parent. */
+export function ToastOutlet({ bottomInset }: { bottomInset: number }): ReactElement {
+  return <PositionedToast position={{ bottom: bottomInset + SPACING.md }} />;
+}
+
+/** Renders the toasts that start while it is mounted, at the top of a modal, where they cover no main button. */
+export function ModalToastOutlet(): ReactElement {
+  const modalId = useId();
+  const { registerModal } = useToast();
+  const { top: topInset } = useSafeAreaInsets();
+  useEffect(() => registerModal(modalId), [registerModal, modalId]);
+  return <PositionedToast modalId={modalId} position={{ top: topInset + SPACING.sm }} />;
 }
 
 const styles = StyleSheet.create({

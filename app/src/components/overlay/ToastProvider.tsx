@@ -3,6 +3,7 @@ import {
   useContext,
   useEffect,
   useMemo,
+  useRef,
   useState,
   type PropsWithChildren,
   type ReactElement,
@@ -22,20 +23,39 @@ interface ToastControls {
   /** Replaces the current toast. */
   showToast: (toast: ToastOptions) => void;
   hideToast: () => void;
+  /** Sends new toasts to the outlet of `modalId`, until the returned function is called. */
+  registerModal: (modalId: string) => () => void;
+}
+
+interface CurrentToast extends ToastOptions {
+  /** The open modal that renders the toast. Without one, the focused screen does. */
+  modalId?: string;
 }
 
 const SHORT_TIMEOUT_MS = 4000;
 const LONG_TIMEOUT_MS = 8000;
 
-export const CurrentToastContext = createContext<ToastOptions | null>(null);
+export const CurrentToastContext = createContext<CurrentToast | null>(null);
 const ToastControlsContext = createContext<ToastControls | null>(null);
 
 /** Holds the current toast. The focused `Screen` renders it, so it persists across navigation. */
 export function ToastProvider({ children }: PropsWithChildren): ReactElement {
-  const [toast, setToast] = useState<ToastOptions | null>(null);
+  const [toast, setToast] = useState<CurrentToast | null>(null);
+  const modalIds = useRef<string[]>([]);
   const controls = useMemo<ToastControls>(
-    // The copy restarts the timeout when the same options object is shown twice.
-    () => ({ showToast: (options) => setToast({ ...options }), hideToast: () => setToast(null) }),
+    () => ({
+      showToast: (options) => setToast({ ...options, modalId: modalIds.current.at(-1) }),
+      hideToast: () => setToast(null),
+      registerModal(modalId) {
+        modalIds.current = [...modalIds.current, modalId];
+        return () => {
+          modalIds.current = modalIds.current.filter((id) => id !== modalId);
+          setToast((current) =>
+            current?.modalId === modalId ? { ...current, modalId: modalIds.current.at(-1) } : current,
+          );
+        };
+      },
+    }),
     [],
   );
 
