@@ -5,13 +5,23 @@ import { useOrderRecovery } from '../screens/cart/useOrderRecovery';
 import { FlashlightHost } from '../screens/flashlight/FlashlightHost';
 import { usePushDelivery } from '../screens/notifications/usePushDelivery';
 import { StaffMonitor } from '../screens/staff/StaffMonitor';
-import type { RootStackParamList, TabName } from './routes';
+import { type RootStackParamList, STACK_ROUTES, type TabName } from './routes';
 import { openTab, useAppNavigation } from './useAppNavigation';
 import { useSessionRefresh } from './useSessionRefresh';
 import { useTabItems } from './useTabItems';
 
 interface RootLayoutProps {
   state: StackNavigationState<RootStackParamList>;
+}
+
+/** Returns the tab that a phone's tab bar highlights on the topmost route that has one. */
+function getActiveTab({ routes }: RootLayoutProps['state']): TabName {
+  const tabNames = routes.map((route) =>
+    route.name === 'Tabs'
+      ? (getFocusedRouteNameFromRoute(route) as TabName | undefined)
+      : STACK_ROUTES[route.name].footerTab,
+  );
+  return tabNames.filter(Boolean).at(-1) ?? 'Home';
 }
 
 /** Surrounds the root stack for the app's whole life. App-wide hooks that navigate are called here. */
@@ -23,14 +33,12 @@ export function RootLayout({ state, children }: PropsWithChildren<RootLayoutProp
   const navigation = useAppNavigation();
   const tabItems = useTabItems();
   const { isDesktop } = useBreakpoint();
-  const tabsRoute = state.routes.find(({ name }) => name === 'Tabs');
-  const activeTab = ((tabsRoute && getFocusedRouteNameFromRoute(tabsRoute)) ?? 'Home') as TabName;
   return (
     <Row flex gap="none" align="stretch">
       {isDesktop && (
         <NavigationRail
           items={tabItems}
-          activeKey={activeTab}
+          activeKey={getActiveTab(state)}
           onSelect={(name) => openTab(navigation, name)}
         />
       )}

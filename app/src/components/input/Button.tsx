@@ -78,7 +78,9 @@ export function Button({
       style={[
         styles.button,
         { minHeight: CONTROL_HEIGHT[size] },
-        background && [styles.contained, { backgroundColor: colors[disabled ? 'border' : background] }],
+        background
+          ? [styles.contained, { backgroundColor: colors[disabled ? 'border' : background] }]
+          : styles.text,
         variant === 'outline' && {
           borderWidth: BORDER_WIDTH.regular,
           borderColor: disabled ? colors.border : colors.controlBorder,
@@ -114,5 +116,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.card,
   },
   contained: { paddingHorizontal: SPACING.md },
+  // A text button has no horizontal padding, so its focus ring is drawn outside it.
+  text: { outlineOffset: SPACING.xs },
   flex: { flex: 1 },
 });

@@ -4,6 +4,7 @@ import { SPACING } from '../../constants/theme';
 import { useBreakpoint } from '../hooks/useBreakpoint';
 import { Row } from '../layout/Row';
 import { Chip } from './Chip';
+import { getArrowKeyProps } from './getArrowKeyProps';
 import type { ChoiceProps, OptionValue } from './options';
 
 interface ChipGroupProps<Value extends OptionValue> extends ChoiceProps<Value> {
@@ -22,7 +23,7 @@ export function ChipGroup<Value extends OptionValue>({
   const { gutter, isTablet } = useBreakpoint();
   const isScrollable = layout === 'scroll' && !isTablet;
   const chips = (
-    <Row role="radiogroup" aria-label={label} wrap={!isScrollable}>
+    <Row role="radiogroup" aria-label={label} wrap={!isScrollable} {...getArrowKeyProps('select')}>
       {options.map((option) => (
         <Chip
           key={String(option.value)}

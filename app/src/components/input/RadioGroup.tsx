@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { Card } from '../layout/Card';
+import { getArrowKeyProps } from './getArrowKeyProps';
 import type { ChoiceProps, OptionValue } from './options';
 import { RadioRow } from './RadioRow';
 
+/** Arrow keys move only the focus, because a selection may close the surrounding sheet. */
 export function RadioGroup<Value extends OptionValue>({
   label,
   options,
@@ -10,7 +12,7 @@ export function RadioGroup<Value extends OptionValue>({
   onChange,
 }: ChoiceProps<Value>): ReactElement {
   return (
-    <Card divided role="radiogroup" aria-label={label}>
+    <Card divided role="radiogroup" aria-label={label} {...getArrowKeyProps('focus')}>
       {options.map((option) => (
         <RadioRow
           key={String(option.value)}

@@ -5,6 +5,7 @@ import { createStyleHook } from '../../context/ThemeProvider';
 import { AppText } from '../display/AppText';
 import { Icon } from '../display/Icon';
 import { Row } from '../layout/Row';
+import { getArrowKeyProps } from './getArrowKeyProps';
 import type { ChoiceProps, OptionValue } from './options';
 import { Touchable } from './Touchable';
 
@@ -24,6 +25,7 @@ export function SegmentedControl<Value extends OptionValue>({
       gap="none"
       align="stretch"
       wrap={hasCounts}
+      {...getArrowKeyProps('select')}
       style={styles.control}
     >
       <View style={[StyleSheet.absoluteFill, styles.track]} />

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { BORDER_WIDTH, CONTROL_HEIGHT, FONT_FAMILY, SPACING, TYPOGRAPHY } from '../../constants/theme';
+import { BORDER_WIDTH, CONTROL_HEIGHT, FONT_FAMILY, TYPOGRAPHY } from '../../constants/theme';
 import { useInputFocus } from '../hooks/useInputFocus';
 import { Row } from '../layout/Row';
 import { BaseInput } from './BaseInput';
@@ -87,17 +87,13 @@ export function Stepper({
   );
 }
 
-/** The buttons' padding overlaps the input by this width on each side, which keeps cart rows compact. */
-const INPUT_OVERLAP = SPACING.sm;
-
 const styles = StyleSheet.create({
-  stepper: { width: 3 * CONTROL_HEIGHT.small - 2 * INPUT_OVERLAP, justifyContent: 'center' },
-  button: { zIndex: 1, marginVertical: -BORDER_WIDTH.regular },
+  stepper: { width: 3 * CONTROL_HEIGHT.small, justifyContent: 'center' },
+  button: { marginVertical: -BORDER_WIDTH.regular },
   input: {
     flexShrink: 0,
     width: CONTROL_HEIGHT.small,
     height: CONTROL_HEIGHT.small,
-    marginHorizontal: -INPUT_OVERLAP,
     fontFamily: FONT_FAMILY.extraBold,
     fontSize: TYPOGRAPHY.heading.fontSize,
     textAlign: 'center',

@@ -5,6 +5,7 @@ import { createStyleHook } from '../../context/ThemeProvider';
 import { AppText } from '../display/AppText';
 import { CountBadge } from '../display/CountBadge';
 import { Icon, type IconName } from '../display/Icon';
+import { getArrowKeyProps } from '../input/getArrowKeyProps';
 import { Touchable } from '../input/Touchable';
 
 export interface TabItem<Key extends string = string> {
@@ -30,7 +31,12 @@ export function TabList<Key extends string>({
 }: TabListProps<Key> & { orientation: 'horizontal' | 'vertical' }): ReactElement {
   const styles = useStyles();
   return (
-    <View role="tablist" aria-orientation={orientation} style={styles[orientation]}>
+    <View
+      role="tablist"
+      aria-orientation={orientation}
+      {...getArrowKeyProps('focus')}
+      style={styles[orientation]}
+    >
       {items.map(({ key, label, icon, badge }) => {
         const isActive = key === activeKey;
         const color = isActive ? 'accentText' : 'textSecondary';
