@@ -1,5 +1,12 @@
+import { randomBytes } from 'node:crypto';
 import { userInfo } from 'node:os';
 import pg from 'pg';
+
+interface TemporaryDatabase {
+  name: string;
+  url: string;
+  drop(): Promise<void>;
+}
 
 /** Returns the URL of `databaseName` on the server that DATABASE_URL or the PG* variables name. */
 export function buildDatabaseUrl(databaseName: string, environment = process.env): string {
@@ -42,4 +49,11 @@ export async function createDatabaseIfMissing(name: string, templateName = 'temp
 
 export async function dropDatabase(name: string): Promise<void> {
   await runMaintenanceQuery(`DROP DATABASE IF EXISTS ${pg.escapeIdentifier(name)} WITH (FORCE)`);
+}
+
+/** Creates a copy of `templateName`, by default an empty database, under a random name. */
+export async function createTemporaryDatabase(templateName?: string): Promise<TemporaryDatabase> {
+  const name = `coilside_test_${randomBytes(6).toString('hex')}`;
+  await createDatabaseIfMissing(name, templateName);
+  return { name, url: buildDatabaseUrl(name), drop: () => dropDatabase(name) };
 }

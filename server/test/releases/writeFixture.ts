@@ -1,11 +1,10 @@
 // Writes the database of the current version, and the API's responses for it. Needs pg_dump on PATH.
-import { randomBytes } from 'node:crypto';
 import { mkdir, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createApiClient } from '@coilside/dev/server/apiClient';
 import { importExampleFiles } from '@coilside/dev/server/importExampleFiles';
-import { buildDatabaseUrl, createDatabaseIfMissing, dropDatabase } from '@coilside/dev/server/postgres';
+import { createTemporaryDatabase } from '@coilside/dev/server/postgres';
 import { startBackend } from '@coilside/dev/server/startBackend';
 import { execa } from 'execa';
 import packageJson from '../../package.json' with { type: 'json' };
@@ -74,9 +73,7 @@ async function dumpDatabase(databaseUrl) {
 }
 
 const outputDirectory = join(import.meta.dirname, packageJson.version);
-const databaseName = `coilside_test_${randomBytes(6).toString('hex')}`;
-const databaseUrl = buildDatabaseUrl(databaseName);
-await createDatabaseIfMissing(databaseName);
+const { url: databaseUrl, drop: dropDatabase } = await createTemporaryDatabase();
 const pool = createPool(databaseUrl, console.error);
 try {
   await applyMigrations(pool);
@@ -90,5 +87,5 @@ try {
   );
 } finally {
   await pool.end();
-  await dropDatabase(databaseName);
+  await dropDatabase();
 }
