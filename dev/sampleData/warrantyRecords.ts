@@ -1,6 +1,5 @@
-import type { WarrantyRecord } from '@coilside/domain';
+import { getCalendarDate, type WarrantyRecord } from '@coilside/domain';
 import { addMonths, addYears, parseISO, subDays } from 'date-fns';
-import { formatIsoDate } from './formatIsoDate';
 
 /** The warranty stand-in answers 500 for this serial. */
 export const FAILING_SERIAL = 'ERROR500';
@@ -50,7 +49,7 @@ function buildCoverages(terms: CoverageYears, startDate: Date): WarrantyRecord['
   return Object.entries(terms).map(([part, termYears]) => ({
     part,
     termYears,
-    endDate: formatIsoDate(addYears(startDate, termYears)),
+    endDate: getCalendarDate(addYears(startDate, termYears)),
   }));
 }
 
@@ -60,12 +59,12 @@ export function buildWarrantyRecords(now: Date): WarrantyRecord[] {
     return {
       serial,
       model,
-      installDate: formatIsoDate(installDate),
+      installDate: getCalendarDate(installDate),
       registered: terms !== UNREGISTERED_TERMS,
       coverages: buildCoverages(terms, installDate),
       history: visits
         .map(([months, work, dealer]) => ({
-          date: formatIsoDate(addMonths(installDate, months)),
+          date: getCalendarDate(addMonths(installDate, months)),
           work,
           dealer,
         }))

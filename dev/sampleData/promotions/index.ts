@@ -1,7 +1,7 @@
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { getCalendarDate } from '@coilside/domain';
 import { addDays } from 'date-fns';
-import { formatIsoDate } from '../formatIsoDate';
 import type { CsvRow } from '../sampleProduct';
 import { type PromotionArtwork, renderPromotionImage } from './renderPromotionImage';
 
@@ -71,8 +71,8 @@ export function writePromotions(directory: string, now: Date): Promise<CsvRow[]>
         body,
         image_path: imagePath,
         store_codes: storeCode,
-        valid_from: formatIsoDate(addDays(now, validDays[0])),
-        valid_to: formatIsoDate(addDays(now, validDays[1])),
+        valid_from: getCalendarDate(addDays(now, validDays[0])),
+        valid_to: getCalendarDate(addDays(now, validDays[1])),
       };
     }),
   );

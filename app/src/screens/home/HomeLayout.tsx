@@ -1,36 +1,9 @@
-import type { NearbyStore } from '@coilside/domain';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button, Row, Screen, Stack, StoreSummaryCard, useBreakpoint } from '../../components';
-import { RecentLookups, useExternalActions, useNearbyStores } from '../shared';
+import { Row, Screen, Stack, StoreSummaryCard, useBreakpoint } from '../../components';
+import { RecentLookups, StoreContactButtons, useNearbyStores } from '../shared';
 import { HomeFooter } from './HomeFooter';
 import { HomeHeader } from './HomeHeader';
-
-function MyStoreCard({ store }: { store: NearbyStore }): ReactElement {
-  const { callPhone, openDirections } = useExternalActions();
-  return (
-    <StoreSummaryCard store={store}>
-      <Row>
-        <Button
-          flex
-          size="small"
-          variant="tonal"
-          icon="directions"
-          label="Directions"
-          onPress={() => openDirections(store)}
-        />
-        <Button
-          flex
-          size="small"
-          variant="tonal"
-          icon="call"
-          label="Call"
-          onPress={() => callPhone(store.phone)}
-        />
-      </Row>
-    </StoreSummaryCard>
-  );
-}
 
 /** A phone shows only `children`. A tablet adds the recent lookups below them, and a desktop a side column. */
 export function HomeLayout({ children }: PropsWithChildren): ReactElement {
@@ -46,7 +19,9 @@ export function HomeLayout({ children }: PropsWithChildren): ReactElement {
         </Stack>
         {hasSideColumn && (
           <Stack gap="lg" style={styles.sideColumn}>
-            <MyStoreCard store={myStore} />
+            <StoreSummaryCard store={myStore}>
+              <StoreContactButtons store={myStore} callLabel="Call" />
+            </StoreSummaryCard>
             <RecentLookups />
           </Stack>
         )}

@@ -6,6 +6,7 @@ export * from './QueryList';
 export * from './QueryState';
 export * from './RecentLookups';
 export * from './ScreenHeader';
+export * from './StoreContactButtons';
 export * from './StoreStock';
 export * from './useAddToCart';
 export * from './useCacheNotice';

@@ -20,8 +20,8 @@ export function useCacheNotice({ error, dataUpdatedAt, isFetching }: QueryResult
   // On a weak signal an old result would otherwise look current until the request times out.
   useEffect(() => {
     if (!isFetching || dataUpdatedAt === 0 || Date.now() - dataUpdatedAt < OLD_RESULT_AGE_MS) return;
-    const timer = setTimeout(() => setSlowResultTimestamp(dataUpdatedAt), SLOW_REFETCH_MS);
-    return () => clearTimeout(timer);
+    const timeoutId = setTimeout(() => setSlowResultTimestamp(dataUpdatedAt), SLOW_REFETCH_MS);
+    return () => clearTimeout(timeoutId);
   }, [isFetching, dataUpdatedAt]);
 
   if (dataUpdatedAt === 0) return null;

@@ -1,5 +1,5 @@
 import { MAX_QUERY_LENGTH } from '@coilside/domain';
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 
 const DEBOUNCE_MS = 120;
 
@@ -16,21 +16,29 @@ interface SearchText {
   setText(text: string): void;
 }
 
-/** Keeps the search text in the `q` param, where a link, a reload and Scan can also set it. */
-export function useSearchText({ navigation, route }: SearchScreenProps): SearchText {
-  const paramText = route.params?.q ?? '';
+/** Holds typed text as a draft, and passes it to `commitText` after a pause. `commitText` must be stable. */
+export function useSearchDraft(committedText: string, commitText: (text: string) => void): SearchText {
   const [draftText, setDraftText] = useState<string | null>(null);
-  if (draftText === paramText) setDraftText(null);
+  if (draftText === committedText) setDraftText(null);
 
   useEffect(() => {
     if (draftText === null) return;
-    const timer = setTimeout(() => navigation.setParams({ q: draftText || undefined }), DEBOUNCE_MS);
-    return () => clearTimeout(timer);
-  }, [draftText, navigation]);
+    const timeoutId = setTimeout(() => commitText(draftText), DEBOUNCE_MS);
+    return () => clearTimeout(timeoutId);
+  }, [draftText, commitText]);
 
   return {
-    text: draftText ?? paramText,
-    searchText: paramText.slice(0, MAX_QUERY_LENGTH).trim(),
+    text: draftText ?? committedText,
+    searchText: committedText.slice(0, MAX_QUERY_LENGTH).trim(),
     setText: setDraftText,
   };
+}
+
+/** Keeps the search text in the `q` param, where a link, a reload and Scan can also set it. */
+export function useSearchText({ navigation, route }: SearchScreenProps): SearchText {
+  const setParam = useCallback(
+    (text: string) => navigation.setParams({ q: text || undefined }),
+    [navigation],
+  );
+  return useSearchDraft(route.params?.q ?? '', setParam);
 }

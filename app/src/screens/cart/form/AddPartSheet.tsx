@@ -1,8 +1,8 @@
 import { DEFAULT_SEARCH_LIMIT, MAX_QUERY_LENGTH, type ProductSummary, type Store } from '@coilside/domain';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useSearchQuery } from '../../../api/search';
 import { BottomSheet, Card, EmptyState, ProductRow, SearchField } from '../../../components';
-import { QueryState } from '../../shared';
+import { QueryState, useSearchDraft } from '../../shared';
 
 interface AddPartSheetProps {
   /** The store whose stock the results show. */
@@ -12,17 +12,10 @@ interface AddPartSheetProps {
   onClose: () => void;
 }
 
-const DEBOUNCE_MS = 120;
-
 export function AddPartSheet({ store, onSelect, onClose }: AddPartSheetProps): ReactElement {
-  const [text, setText] = useState('');
-  const [searchText, setSearchText] = useState('');
+  const [committedText, setCommittedText] = useState('');
+  const { text, searchText, setText } = useSearchDraft(committedText, setCommittedText);
   const query = useSearchQuery({ q: searchText, storeId: store?.id, limit: DEFAULT_SEARCH_LIMIT });
-
-  useEffect(() => {
-    const timeoutId = setTimeout(() => setSearchText(text.trim()), DEBOUNCE_MS);
-    return () => clearTimeout(timeoutId);
-  }, [text]);
 
   function selectProduct(product: ProductSummary): void {
     onSelect(product);
