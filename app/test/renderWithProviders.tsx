@@ -1,7 +1,7 @@
 import { render, waitFor } from '@testing-library/react-native';
-import { mapValues } from 'es-toolkit';
+import { mapValues, noop } from 'es-toolkit';
 import type { ReactElement } from 'react';
-import { Text } from 'react-native';
+import { Animated, Text } from 'react-native';
 import { Screen } from '../src/components';
 import { AppProviders } from '../src/context/AppProviders';
 import { RootNavigator } from '../src/navigation/RootNavigator';
@@ -19,6 +19,11 @@ function RouteProbe({ route }: { route: { name: string; params?: object } }) {
   return <Text>{`${route.name} ${JSON.stringify(route.params ?? {})}`}</Text>;
 }
 
+/** The end of a tab transition sets state from a timer, outside `act`, so tests never start one. */
+function stubTabTransitions() {
+  jest.spyOn(Animated, 'parallel').mockReturnValue({ start: noop, stop: noop, reset: noop });
+}
+
 /** Renders the route `name` in the real navigator and providers, on fake services. */
 export async function renderRoute(
   name: keyof ScreenTable,
@@ -30,6 +35,7 @@ export async function renderRoute(
   const routes =
     name in TAB_ROUTES ? [{ name: 'Tabs', state: { routes: [route] } }] : [{ name: 'Tabs' }, route];
   const onReady = jest.fn();
+  stubTabTransitions();
   render(
     <AppProviders services={device.services}>
       <RootNavigator screens={screens} initialState={{ routes }} onReady={onReady} />
