@@ -7,6 +7,8 @@ export * from './inventory';
 export * from './kit';
 export * from './notification';
 export * from './order';
+export * from './orderConflict';
+export * from './orderRequest';
 export * from './product';
 export * from './promotion';
 export * from './scan';

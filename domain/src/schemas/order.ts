@@ -1,15 +1,7 @@
 import { z } from 'zod';
-import { centsSchema, createTextSchema, idSchema, pageQuerySchema, timestampSchema } from './common';
+import { centsSchema, idSchema, timestampSchema } from './common';
 import { productSummarySchema } from './product';
 import { storeSchema } from './store';
-
-export const MAX_ORDER_LINE_COUNT = 200;
-export const MAX_LINE_QTY = 999;
-export const MAX_PO_NAME_LENGTH = 40;
-export const MAX_ORDER_NOTE_LENGTH = 500;
-export const MAX_VEHICLE_LENGTH = 80;
-export const MAX_STAFF_NOTE_LENGTH = 200;
-export const MAX_ETA_MINUTES = 480;
 
 /** In the sequence that the timeline shows. */
 export const orderStateSchema = z.enum([
@@ -70,7 +62,7 @@ export const orderEventSchema = z.object({
 });
 export type OrderEvent = z.infer<typeof orderEventSchema>;
 
-const orderHeaderSchema = z.object({
+export const orderHeaderSchema = z.object({
   id: idSchema,
   /** The short number to say aloud. */
   number: z.string(),
@@ -138,118 +130,3 @@ export const orderSchema = queueOrderSchema
   })
   .meta({ id: 'Order' });
 export type Order = z.infer<typeof orderSchema>;
-
-const QTY_MESSAGE = `qty must be an integer from 1 to ${MAX_LINE_QTY}`;
-
-const orderLineRequestSchema = z.object({
-  productId: idSchema,
-  qty: z.int(QTY_MESSAGE).min(1, QTY_MESSAGE).max(MAX_LINE_QTY, QTY_MESSAGE),
-  /** The price that the user saw, null for "Price at counter". When absent, the price is not checked. */
-  expectedUnitPriceCents: centsSchema.nullable().optional(),
-});
-export type OrderLineRequest = z.infer<typeof orderLineRequestSchema>;
-
-const orderLineRequestsSchema = z
-  .array(orderLineRequestSchema)
-  .max(MAX_ORDER_LINE_COUNT, `An order holds at most ${MAX_ORDER_LINE_COUNT} lines`)
-  .refine(
-    (lines) => new Set(lines.map((line) => line.productId)).size === lines.length,
-    'Each productId must appear in only one line',
-  );
-
-/** The cart's text fields. */
-export const orderDetailsSchema = z.object({
-  poName: createTextSchema(MAX_PO_NAME_LENGTH),
-  note: createTextSchema(MAX_ORDER_NOTE_LENGTH),
-});
-export type OrderDetails = z.infer<typeof orderDetailsSchema>;
-
-export const createOrderSchema = orderDetailsSchema.partial().extend({
-  storeId: idSchema,
-  lines: orderLineRequestsSchema,
-  submit: z.boolean(),
-  allowBackorder: z.boolean().optional(),
-});
-export type CreateOrderRequest = z.infer<typeof createOrderSchema>;
-
-/** An absent field keeps its value; `lines` replaces all lines. */
-export const updateOrderSchema = createOrderSchema
-  .omit({ submit: true })
-  .partial()
-  .extend({ version: z.int() });
-export type UpdateOrderRequest = z.infer<typeof updateOrderSchema>;
-
-export const idempotencyKeySchema = z
-  .string()
-  .regex(/^[ -~]{1,255}$/, 'Must be 1 to 255 printable ASCII characters');
-export const createOrderHeadersSchema = z.object({ 'idempotency-key': idempotencyKeySchema.optional() });
-
-export const arrivalDetailsSchema = z.object({
-  etaMinutes: z.int().min(0).max(MAX_ETA_MINUTES).nullish(),
-  /** Absent keeps the order's vehicle; null or empty removes it. */
-  vehicle: createTextSchema(MAX_VEHICLE_LENGTH).nullish(),
-});
-export type ArrivalDetails = z.infer<typeof arrivalDetailsSchema>;
-
-export const reportArrivalSchema = arrivalDetailsSchema.extend({ status: arrivalStatusSchema });
-export type ReportArrivalRequest = z.infer<typeof reportArrivalSchema>;
-
-export const transitionOrderSchema = arrivalDetailsSchema.extend({
-  to: orderStateSchema,
-  version: z.int().optional(),
-  allowBackorder: z.boolean().optional(),
-});
-export type TransitionOrderRequest = z.infer<typeof transitionOrderSchema>;
-
-export const staffCancelSchema = z.object({
-  reason: createTextSchema(MAX_STAFF_NOTE_LENGTH).min(1, 'Tell the customer why'),
-});
-export type StaffCancelRequest = z.infer<typeof staffCancelSchema>;
-
-export const markLineShortSchema = z.object({
-  note: createTextSchema(MAX_STAFF_NOTE_LENGTH).min(1, 'Tell the customer what is missing'),
-});
-export type MarkLineShortRequest = z.infer<typeof markLineShortSchema>;
-
-export const orderLineParamsSchema = z.object({ id: idSchema, productId: idSchema });
-
-export const orderListQuerySchema = pageQuerySchema.extend({
-  group: orderGroupSchema.optional(),
-  /** Selects the order, if any, that was created with this `Idempotency-Key`. */
-  idempotencyKey: idempotencyKeySchema.optional(),
-});
-export type OrderListQuery = z.infer<typeof orderListQuerySchema>;
-
-export const shortageSchema = z.object({
-  productId: idSchema,
-  partNo: z.string(),
-  qty: z.int(),
-  availableCount: z.int(),
-});
-export type Shortage = z.infer<typeof shortageSchema>;
-
-export const priceChangeSchema = z.object({
-  productId: idSchema,
-  partNo: z.string(),
-  expectedUnitPriceCents: centsSchema.nullable(),
-  unitPriceCents: centsSchema.nullable(),
-});
-export type PriceChange = z.infer<typeof priceChangeSchema>;
-
-/** The `code` and extra members of every 409 from the order endpoints and `DELETE /me`. */
-export const orderConflictSchema = z.discriminatedUnion('code', [
-  z.object({ code: z.literal('insufficient_stock'), lines: z.array(shortageSchema) }),
-  z.object({ code: z.literal('product_discontinued'), lines: z.array(shortageSchema) }),
-  z.object({ code: z.literal('price_changed'), lines: z.array(priceChangeSchema) }),
-  z.object({ code: z.literal('idempotency_conflict'), orderId: idSchema }),
-  z.object({ code: z.enum(['curbside_unavailable', 'empty_order']) }),
-  z.object({
-    code: z.enum(['version_conflict', 'illegal_transition', 'order_not_editable', 'store_locked']),
-    order: orderSchema,
-  }),
-  z.object({
-    code: z.literal('orders_in_progress'),
-    orders: z.array(orderHeaderSchema.pick({ id: true, number: true, state: true, storeId: true })),
-  }),
-]);
-export type OrderConflict = z.infer<typeof orderConflictSchema>;
