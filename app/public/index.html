@@ -12,6 +12,9 @@
     <title>%WEB_TITLE%</title>
     <link rel="manifest" href="/manifest.json" />
     <link rel="apple-touch-icon" href="/icons/apple-touch-icon.png" />
+    <link rel="preload" as="font" href="/vendor/fonts/Inter_500Medium.woff2" crossorigin />
+    <link rel="preload" as="font" href="/vendor/fonts/Inter_700Bold.woff2" crossorigin />
+    <link rel="preload" as="font" href="/vendor/fonts/Inter_800ExtraBold.woff2" crossorigin />
     <style>
       html,
       body,
