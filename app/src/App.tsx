@@ -4,8 +4,8 @@ import * as SplashScreen from 'expo-splash-screen';
 import type { ReactElement } from 'react';
 import { FONT_ASSETS } from './constants/fonts';
 import { AppProviders } from './context/AppProviders';
+import { APP_SCREENS } from './navigation/appScreens';
 import { RootNavigator } from './navigation/RootNavigator';
-import * as screens from './navigation/screenTable';
 import type { Services } from './services/Services';
 
 void SplashScreen.preventAutoHideAsync();
@@ -14,7 +14,7 @@ export function App({ services }: { services: Services }): ReactElement {
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   return (
     <AppProviders services={services}>
-      {(areFontsLoaded || fontError) && <RootNavigator screens={screens} onReady={SplashScreen.hide} />}
+      {(areFontsLoaded || fontError) && <RootNavigator screens={APP_SCREENS} onReady={SplashScreen.hide} />}
     </AppProviders>
   );
 }

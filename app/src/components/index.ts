@@ -1,3 +1,4 @@
+// FormTextField is imported by path, to keep react-hook-form out of the first web bundle.
 export * from './catalog/PriceText';
 export * from './catalog/ProductIllustration';
 export * from './catalog/ProductRow';
@@ -32,7 +33,6 @@ export * from './input/Chip';
 export * from './input/ChipGroup';
 export * from './input/CodeInput';
 export * from './input/FieldMessage';
-export * from './input/FormTextField';
 export * from './input/IconButton';
 export * from './input/NumberField';
 export * from './input/OptionButton';

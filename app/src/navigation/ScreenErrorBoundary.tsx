@@ -18,7 +18,7 @@ function ScreenErrorFallback({ error, resetErrorBoundary }: FallbackProps): Reac
     ? {
         offline: !isOnline,
         message: 'This screen has to download first. Check your signal, then try again.',
-        // React.lazy caches the rejection, and a new release may have replaced the chunk.
+        // A new release may have replaced the chunk.
         onRetry: () => (isOnline ? void reloadAppAsync() : resetErrorBoundary()),
       }
     : {

@@ -1,5 +1,6 @@
 import { round } from 'es-toolkit';
 import type { Units } from '../schemas';
+import { type CalculationKind, isLineCalculation } from './calculationKind';
 import type { RefrigerantName } from './refrigerants';
 import {
   calculateSaturationPressure,
@@ -13,7 +14,6 @@ import {
 import { MAX_TABLE_TEMP_F, MIN_TABLE_TEMP_F } from './saturationTable';
 import { convertQuantity } from './units';
 
-export type CalculationKind = 'pressureToTemperature' | 'temperatureToPressure' | 'superheat' | 'subcooling';
 export type MeasuredQuantity = 'pressure' | 'temperature';
 
 /** `pressure` and `temperature` are in `units`, and null until entered. */
@@ -100,9 +100,4 @@ export function evaluateCalculation(input: CalculationInput): Calculation {
   if (isLineCalculation(input.kind)) return { input, points, ...evaluateLineTemperature(input, point) };
   const result = quantity === 'pressure' ? point.temperature : point.pressure;
   return { input, points, status: 'complete', point, result, isNegative: false };
-}
-
-/** Returns true for the kinds that compare a line temperature with saturation. */
-export function isLineCalculation(kind: CalculationKind): kind is 'superheat' | 'subcooling' {
-  return kind === 'superheat' || kind === 'subcooling';
 }

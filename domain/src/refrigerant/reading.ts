@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { timestampSchema, unitsSchema } from '../schemas';
-import { type CalculationInput, type CompleteCalculation, isLineCalculation } from './calculation';
+import type { CalculationInput, CompleteCalculation } from './calculation';
+import { isLineCalculation } from './calculationKind';
 import { REFRIGERANT_NAMES } from './refrigerants';
 
 export const MAX_JOB_NOTE_LENGTH = 200;

@@ -3,11 +3,11 @@ import type { Units } from '../schemas';
 import {
   type Calculation,
   findSaturationPoint,
-  isLineCalculation,
   listApplicableCurves,
   type MeasuredQuantity,
   type SaturationPoint,
 } from './calculation';
+import { isLineCalculation } from './calculationKind';
 import { getTableRange, type SaturationCurve } from './saturation';
 import { convertQuantity } from './units';
 

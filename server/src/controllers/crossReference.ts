@@ -1,12 +1,14 @@
 import {
   type CompressorProfile,
-  createModelChoiceResult,
   type CrossRefQuery,
   type CrossRefResponse,
-  type CrossRefResult,
   type EquipmentModel,
-  getLookAlikeKey,
   hasTradeAccess,
+} from '@coilside/domain';
+import {
+  createModelChoiceResult,
+  type CrossRefResult,
+  getLookAlikeKey,
   type Identification,
   identifySource,
   listNearMissKeys,
@@ -16,7 +18,7 @@ import {
   readModelInput,
   resolveCrossReference,
   SPECS_IDENTIFICATION,
-} from '@coilside/domain';
+} from '@coilside/domain/matching';
 import { compact, keyBy } from 'es-toolkit';
 import { createNotFoundError } from '../ApiError';
 import type { ServerContext } from '../context';

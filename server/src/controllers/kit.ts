@@ -1,4 +1,5 @@
-import { assembleKit, type Kit, type KitQuery, planKit } from '@coilside/domain';
+import type { Kit, KitQuery } from '@coilside/domain';
+import { assembleKit, planKit } from '@coilside/domain/matching';
 import { createNotFoundError } from '../ApiError';
 import type { ServerContext } from '../context';
 import { selectCompressorEntry } from '../models/crossReferences';

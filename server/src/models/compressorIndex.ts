@@ -1,8 +1,7 @@
+import type { CatalogCompressor, CompressorProfile } from '@coilside/domain';
 import {
   buildCompressorProfile,
   buildPlainPartProfile,
-  type CatalogCompressor,
-  type CompressorProfile,
   findListedPairFailures,
   foldModelKey,
   getLookAlikeKey,
@@ -10,7 +9,7 @@ import {
   listCapacityBoxes,
   type PlainPart,
   readModelInput,
-} from '@coilside/domain';
+} from '@coilside/domain/matching';
 import { chunk } from 'es-toolkit';
 import { type RawBuilder, sql } from 'kysely';
 import type { Database } from '../database/connection';

@@ -1,13 +1,15 @@
+import type {
+  CatalogEntry,
+  CompressorApplication,
+  CompressorProfile,
+  EquipmentModel,
+} from '@coilside/domain';
 import {
   buildCompressorProfile,
   type CapacityBox,
-  type CatalogEntry,
-  type CompressorApplication,
-  type CompressorProfile,
-  type EquipmentModel,
   type ModelInput,
   type SourceRecords,
-} from '@coilside/domain';
+} from '@coilside/domain/matching';
 import { type RawBuilder, sql } from 'kysely';
 import type { Database } from '../database/connection';
 

@@ -1,4 +1,5 @@
-import { KIT_PART_CATEGORIES, type KitPart } from '@coilside/domain';
+import type { KitPart } from '@coilside/domain';
+import { KIT_PART_CATEGORIES } from '@coilside/domain/matching';
 import { sql } from 'kysely';
 import type { Database } from '../database/connection';
 import { IS_OFFERED } from './crossReferences';

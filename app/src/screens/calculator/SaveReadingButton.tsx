@@ -1,4 +1,5 @@
-import { buildReadingValues, type Calculation, type Reading } from '@coilside/domain';
+import { buildReadingValues, type Reading } from '@coilside/domain';
+import type { Calculation } from '@coilside/domain/calculator';
 import { type ReactElement, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { Button } from '../../components';

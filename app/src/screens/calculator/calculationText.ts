@@ -1,17 +1,19 @@
 import {
   calculateVacuumInHg,
-  type Calculation,
-  type CalculationInput,
   type CalculationKind,
   formatQuantity,
   formatTenths,
   isLineCalculation,
-  listApplicableCurves,
-  type MeasuredQuantity,
-  type SaturationCurve,
   UNIT_SYMBOLS,
   type Units,
 } from '@coilside/domain';
+import {
+  type Calculation,
+  type CalculationInput,
+  listApplicableCurves,
+  type MeasuredQuantity,
+  type SaturationCurve,
+} from '@coilside/domain/calculator';
 import { compact } from 'es-toolkit';
 
 export const OUT_OF_RANGE_MESSAGE = 'Outside table range';

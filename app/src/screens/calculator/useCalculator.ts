@@ -1,10 +1,5 @@
-import {
-  type Calculation,
-  type CalculationKind,
-  evaluateCalculation,
-  type Reading,
-  type RefrigerantName,
-} from '@coilside/domain';
+import type { CalculationKind, Reading, RefrigerantName } from '@coilside/domain';
+import { type Calculation, evaluateCalculation } from '@coilside/domain/calculator';
 import { useState } from 'react';
 import { usePreferencesStore } from '../../state/preferences';
 import { type Entries, getEntryValues } from './form/entries';

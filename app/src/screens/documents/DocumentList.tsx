@@ -9,7 +9,7 @@ import { StyleSheet } from 'react-native';
 import { useDocumentsQuery } from '../../api/documents';
 import { AppText, Card, Divider, EmptyState, SectionHeader, Stack } from '../../components';
 import { useSavedDocumentsStore } from '../../state/savedDocuments';
-import { QueryList } from '../shared';
+import { QueryList } from '../shared/QueryList';
 import { DocumentRow, type DocumentRowProps } from './DocumentRow';
 import { SavedDocumentsSection } from './SavedDocumentsSection';
 

@@ -2,7 +2,8 @@ import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useEffect } from 'react';
 import { useMarkNotificationsReadMutation, useNotificationsQuery } from '../../api/notifications';
 import { EmptyState, Screen } from '../../components';
-import { AccessGate, QueryList, ScreenHeader, useIsOnline } from '../shared';
+import { AccessGate, ScreenHeader, useIsOnline } from '../shared';
+import { QueryList } from '../shared/QueryList';
 import { NotificationRow } from './NotificationRow';
 import { PushPermissionBanner } from './PushPermissionBanner';
 

@@ -5,7 +5,8 @@ import { useOrdersQuery } from '../../api/orders';
 import { Banner, ChipGroup, EmptyState, OrderCard, Screen, SkeletonCards } from '../../components';
 import { openTab, useAppNavigation } from '../../navigation/useAppNavigation';
 import { useCartItemCount } from '../../state/cart';
-import { AccessGate, QueryList, ScreenHeader, useCartAction } from '../shared';
+import { AccessGate, ScreenHeader, useCartAction } from '../shared';
+import { QueryList } from '../shared/QueryList';
 import { getOrderRouteName } from './getOrderRouteName';
 
 const GROUP_TEXT: Record<OrderGroup, { label: string; emptyTitle: string; emptyMessage: string }> = {

@@ -5,7 +5,8 @@ import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useUpdateUserMutation } from '../../api/auth';
 import { AppText, BottomSheet, Button, IconTile, ListRow, useToast } from '../../components';
-import { ContactInputs, ErrorBanner } from '../shared';
+import { ErrorBanner } from '../shared';
+import { ContactInputs } from '../shared/ContactInputs';
 
 /** A row of a divided `Card` that edits the name and phone. Typed text is kept when its sheet closes unsaved. */
 export function ContactDetailsRow({ user }: { user: User }): ReactElement {

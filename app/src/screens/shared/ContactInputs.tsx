@@ -1,7 +1,7 @@
 import type { ContactDetails } from '@coilside/domain';
 import type { ReactElement } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
-import { FormTextField } from '../../components';
+import { FormTextField } from '../../components/input/FormTextField';
 
 export function ContactInputs({ form }: { form: UseFormReturn<ContactDetails> }): ReactElement {
   return (

@@ -10,7 +10,8 @@ import { createDeferred } from '../../../test/testDevice';
 import { useApiInfiniteQuery, useApiQuery } from '../../api/useApiQuery';
 import { Button } from '../../components';
 import { useAuth } from '../../context/useAuth';
-import { QueryList, QueryState } from '.';
+import { QueryState } from '.';
+import { QueryList } from './QueryList';
 
 const priceSchema = z.object({ label: z.string() });
 

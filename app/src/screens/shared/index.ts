@@ -1,8 +1,7 @@
+// QueryList and ContactInputs are imported by path, to keep their libraries out of the first web bundle.
 export * from './AccessGate';
-export * from './ContactInputs';
 export * from './DefaultStoreRow';
 export * from './ErrorBanner';
-export * from './QueryList';
 export * from './QueryState';
 export * from './RecentLookups';
 export * from './ScreenHeader';
@@ -13,6 +12,7 @@ export * from './useCacheNotice';
 export * from './useCameraAccess';
 export * from './useExternalActions';
 export * from './useIsOnline';
+export * from './useLazyModule';
 export * from './useNearbyStores';
 export * from './usePendingApproval';
 export * from './usePullToRefresh';

@@ -4,7 +4,8 @@ import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import type { ApiError } from '../../api/ApiError';
 import { useOwnAccountsQuery } from '../../api/auth';
-import { Banner, Button, Card, FormTextField, RadioGroup, Section, SkeletonList } from '../../components';
+import { Banner, Button, Card, RadioGroup, Section, SkeletonList } from '../../components';
+import { FormTextField } from '../../components/input/FormTextField';
 import { DefaultStoreRow, ErrorBanner, QueryState } from '../shared';
 import { SignInLayout } from './SignInLayout';
 

@@ -1,7 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { useAccountRequestsQuery } from '../../api/staff';
 import { AppText, EmptyState, Screen, SegmentedControl, SkeletonCards } from '../../components';
-import { AccessGate, QueryList, ScreenHeader } from '../shared';
+import { AccessGate, ScreenHeader } from '../shared';
+import { QueryList } from '../shared/QueryList';
 import { type AccessChange, AccessChangeDialog } from './accounts/AccessChangeDialog';
 import { MemberList } from './accounts/MemberList';
 import { RequestCard } from './accounts/RequestCard';

@@ -1,3 +1,2 @@
-export * from './planKit';
 export * from './selection';
 export type { KitPart } from './slotPlan';

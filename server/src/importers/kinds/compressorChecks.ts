@@ -1,4 +1,5 @@
-import { findModelContradiction, type Phase } from '@coilside/domain';
+import type { Phase } from '@coilside/domain';
+import { findModelContradiction } from '@coilside/domain/matching';
 import { rejectLines, rejectRows } from '../staging/invalidRows';
 import type { ImportRun } from '../types';
 

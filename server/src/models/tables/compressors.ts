@@ -1,11 +1,11 @@
 import type {
-  CapacityBox,
   CompressorApplication,
   CompressorProfile,
   CompressorType,
   Modulation,
   Phase,
 } from '@coilside/domain';
+import type { CapacityBox } from '@coilside/domain/matching';
 import type { Generated, GeneratedAlways, JSONColumnType } from 'kysely';
 
 export interface CompressorTables {

@@ -1,4 +1,5 @@
-import { type CalculationInput, type MeasuredQuantity, UNIT_SYMBOLS, type Units } from '@coilside/domain';
+import { UNIT_SYMBOLS, type Units } from '@coilside/domain';
+import type { CalculationInput, MeasuredQuantity } from '@coilside/domain/calculator';
 import { type ComponentProps, type ReactElement, useRef } from 'react';
 import { Platform, type TextInput } from 'react-native';
 import { NumberField, parseNumberText } from '../../../components';

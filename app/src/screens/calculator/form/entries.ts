@@ -1,4 +1,5 @@
-import { type CalculationInput, convertQuantity, type MeasuredQuantity, type Units } from '@coilside/domain';
+import { convertQuantity, type Units } from '@coilside/domain';
+import type { CalculationInput, MeasuredQuantity } from '@coilside/domain/calculator';
 import { round } from 'es-toolkit';
 
 /** A measurement in the units in which it was typed. It is converted only when read, so it never drifts. */

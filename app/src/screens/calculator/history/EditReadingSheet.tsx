@@ -1,9 +1,5 @@
-import {
-  buildReadingValues,
-  evaluateCalculation,
-  type Reading,
-  restoreCalculationInput,
-} from '@coilside/domain';
+import { buildReadingValues, type Reading, restoreCalculationInput } from '@coilside/domain';
+import { evaluateCalculation } from '@coilside/domain/calculator';
 import { isEqual } from 'es-toolkit';
 import { type ReactElement, useState } from 'react';
 import { BottomSheet, Button, ConfirmDialog, useToast } from '../../../components';

@@ -1,4 +1,5 @@
-import { evaluateCalculation, type Reading, restoreCalculationInput } from '@coilside/domain';
+import { type Reading, restoreCalculationInput } from '@coilside/domain';
+import { evaluateCalculation } from '@coilside/domain/calculator';
 import { format } from 'date-fns/format';
 import type { ReactElement, ReactNode } from 'react';
 import { AppText, Row, Stack } from '../../../components';

@@ -1,4 +1,4 @@
-import type { Calculation } from '@coilside/domain';
+import type { Calculation } from '@coilside/domain/calculator';
 import { type ReactElement, useDeferredValue } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText, type CardProps, HeroCard, Row, Stack } from '../../../components';

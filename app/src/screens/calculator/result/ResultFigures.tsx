@@ -1,4 +1,5 @@
-import { type Calculation, formatTenths } from '@coilside/domain';
+import { formatTenths } from '@coilside/domain';
+import type { Calculation } from '@coilside/domain/calculator';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText, Icon, Row, Stack } from '../../../components';

@@ -1,4 +1,5 @@
-import { type Calculation, isLineCalculation } from '@coilside/domain';
+import { isLineCalculation } from '@coilside/domain';
+import type { Calculation } from '@coilside/domain/calculator';
 import { memo, type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path, Text as SvgText } from 'react-native-svg';

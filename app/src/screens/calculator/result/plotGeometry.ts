@@ -1,12 +1,11 @@
+import { formatTenths, UNIT_SYMBOLS } from '@coilside/domain';
 import {
   buildSaturationPlot,
   type Calculation,
-  formatTenths,
   isBlend,
   type PlotMarker,
   type SaturationCurve,
-  UNIT_SYMBOLS,
-} from '@coilside/domain';
+} from '@coilside/domain/calculator';
 import { capitalize, clamp, round } from 'es-toolkit';
 import { TYPOGRAPHY } from '../../../constants/theme';
 

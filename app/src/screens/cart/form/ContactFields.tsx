@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { Section } from '../../../components';
 import { useAuth } from '../../../context/useAuth';
-import { ContactInputs } from '../../shared';
+import { ContactInputs } from '../../shared/ContactInputs';
 
 export type ContactForm = UseFormReturn<ContactDetails>;
 

@@ -5,16 +5,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import type { ApiError } from '../../../api/ApiError';
-import {
-  AppText,
-  Banner,
-  BottomSheet,
-  Button,
-  type ButtonProps,
-  Chip,
-  FormTextField,
-  Row,
-} from '../../../components';
+import { AppText, Banner, BottomSheet, Button, type ButtonProps, Chip, Row } from '../../../components';
+import { FormTextField } from '../../../components/input/FormTextField';
 import { describeOrderFailure } from '../describeOrderFailure';
 
 interface CustomerMessageSheetProps {

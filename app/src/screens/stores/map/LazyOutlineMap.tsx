@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { AppText, Button, Stack } from '../../../components';
 import { MAP_COLORS } from '../../../constants/theme';
 import { useTheme } from '../../../context/ThemeProvider';
+import { useLazyModule } from '../../shared';
 import type { StoreMapProps } from './StoreMapProps';
-import { useLazyModule } from './useLazyModule';
 
 /** Keeps the outline map and d3-geo out of the first bundle. */
 export function LazyOutlineMap(props: StoreMapProps): ReactElement {

@@ -3,7 +3,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { MAP_COLORS, SPACING } from '../../../../constants/theme';
 import { useTheme } from '../../../../context/ThemeProvider';
 import type { StoreMapProps } from '../StoreMapProps';
-import { useLazyModule } from '../useLazyModule';
+import { useLazyModule } from '../../../shared';
 import { loadAtlas } from './atlas';
 import { buildBaseMap, buildDistanceRings } from './baseMap';
 import { createCenteredBox, hasOverlap, layoutLabels } from './labelLayout';
