@@ -10,7 +10,6 @@ import {
 } from '@coilside/domain';
 import { useMutation, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import { useApi, useRuntime } from '../context/RuntimeProvider';
-import { clearDeviceData } from '../state/deviceData';
 import type { ApiError } from './ApiError';
 import { noContentSchema } from './client';
 import { selectItems, useApiQuery } from './useApiQuery';
@@ -60,12 +59,6 @@ export function useUpdateUserMutation(): UseMutationResult<User, ApiError, Updat
 
 /** Deletes the user on the server and, only after that succeeds, all data on this device. */
 export function useDeleteUserMutation(): UseMutationResult<void, ApiError, void> {
-  const { api, session } = useRuntime();
-  return useMutation({
-    async mutationFn() {
-      await api.delete('/me', noContentSchema);
-      await session.signOut();
-      await clearDeviceData();
-    },
-  });
+  const { session } = useRuntime();
+  return useMutation({ mutationFn: () => session.deleteUser() });
 }

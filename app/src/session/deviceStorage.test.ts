@@ -1,10 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { waitFor } from '@testing-library/react-native';
 import { mapValues } from 'es-toolkit';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import releaseStorage from '../../test/deviceStorage-1.0.0.json';
+import { createProblem, FakeResponse } from '../../test/FakeApi';
 import { createUser, NO_ACCOUNT } from '../../test/fixtures';
-import { createTestDevice } from '../../test/testDevice';
+import { createTestDevice, simulateRestart } from '../../test/testDevice';
 import { startRuntime } from './runtime';
 
 /** A published release's fixture never changes. Add one for a release that adds a store or changes a format. */
@@ -17,10 +19,11 @@ afterEach(() => runtime.stop());
 
 async function launchWithStorage(storage) {
   await AsyncStorage.multiSet(Object.entries(mapValues(storage, (value) => JSON.stringify(value))));
-  const { services } = createTestDevice({ user: createUser() });
+  const { api, services } = createTestDevice({ user: createUser() });
   services.network.setStatus('disconnected');
   services.fileStorage.listFiles.mockResolvedValue(['saved.pdf']);
   runtime = await startRuntime(services);
+  return { api, services };
 }
 
 /** Finds the stores in the source, so that a new one cannot be missed. */
@@ -87,5 +90,53 @@ describe('private data', () => {
     await launchWithStorage({ ...releaseStorage, 'coilside.session': { state, version: 1 } });
     expect(runtime.session.getToken()).toBeNull();
     expect(await dumpDeviceData()).not.toContain('priceCents');
+  });
+});
+
+describe('deleting the user', () => {
+  const READING_NOTE = 'Rooftop unit 2';
+  const unauthenticated = createProblem(401, 'unauthenticated');
+  const lostResponse = () => Promise.reject(new Error('Network Error'));
+
+  async function sendDeletions(responses) {
+    const device = await launchWithStorage(releaseStorage);
+    device.services.network.setStatus('online');
+    let error;
+    for (const response of responses) {
+      device.api.setResponse('DELETE /me', response);
+      error = await runtime.session.deleteUser().catch((cause) => cause);
+    }
+    return { ...device, error };
+  }
+
+  it.each([
+    ['204', [new FakeResponse(204)], true],
+    ['a lost response, then 401', [lostResponse, unauthenticated], true],
+    ['a lost response', [lostResponse], false],
+    ['401', [unauthenticated], false],
+    ['409, then 401', [createProblem(409, 'orders_in_progress'), unauthenticated], false],
+  ])('clears readings only if confirmed: %s', async (_outcome, responses, isDeleted) => {
+    const { error } = await sendDeletions(responses);
+    expect(error === undefined).toBe(isDeleted);
+    expect((await dumpDeviceData()).includes(READING_NOTE)).toBe(!isDeleted);
+  });
+
+  it('is confirmed by any 401 after a lost response and a restart', async () => {
+    const { api, services } = await sendDeletions([lostResponse]);
+    runtime.stop();
+    await simulateRestart();
+    api.setResponse('PATCH /me', unauthenticated);
+    runtime = await startRuntime(services);
+    await expect(runtime.profile.updateUser({ name: 'Marc' })).rejects.toMatchObject({ status: 401 });
+    await waitFor(async () => expect(await dumpDeviceData()).not.toContain(READING_NOTE));
+  });
+
+  it('is not confirmed by an expiry after the user was seen to exist', async () => {
+    await sendDeletions([lostResponse]);
+    const nowSpy = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 5 * 60_000);
+    await runtime.profile.refreshUser();
+    nowSpy.mockRestore();
+    runtime.session.expire();
+    expect(await dumpDeviceData()).toContain('Oak Street');
   });
 });

@@ -3,13 +3,15 @@ import { noop, pick } from 'es-toolkit';
 import { ApiError } from '../api/ApiError';
 import { type ApiClient, noContentSchema } from '../api/client';
 import type { TokenStorage } from '../services/Services';
-import { clearAccountData, clearUserData, reportWriteFailure } from '../state/deviceData';
+import { clearAccountData, clearDeviceData, clearUserData, reportWriteFailure } from '../state/deviceData';
 import { subscribeToExternalWrites } from '../state/externalWrites';
 import { applyServerPreferences } from '../state/preferences';
 import { getViewerScope, useSessionStore } from '../state/session';
 
 const TOKEN_KEY = 'coilside.token';
 const SIGNED_OUT_TOKEN_KEY = 'coilside.signedOutToken';
+/** A deletion has failed if the user still exists after this time. */
+const DELETION_TIMEOUT_MS = 2 * 60_000;
 
 /** Owns the bearer token and every change of the signed-in user. */
 export interface SessionManager {
@@ -21,10 +23,12 @@ export interface SessionManager {
   signIn(session: Session): Promise<void>;
   /** Stores a newer copy of the signed-in user. */
   applyUser(user: User): void;
-  /** Ends the session after a 401, and keeps the user's device data for their return. */
+  /** Ends the session after a 401. It keeps the user's device data, unless the 401 confirms a deletion. */
   expire(): void;
   /** Ends the session and clears the user's device data. It does not wait for the server. */
   signOut(): Promise<void>;
+  /** Deletes the user on the server and, only once that is known to have succeeded, all device data. */
+  deleteUser(): Promise<void>;
   /** Revokes the token of a sign-out that has not reached the server yet. Never rejects. */
   retryRevocation(): Promise<void>;
 }
@@ -34,10 +38,14 @@ export function createSessionManager(
   createClientForToken: (token: string) => ApiClient,
 ): SessionManager {
   let token: string | null = null;
+  let isDeleting = false;
 
   function setUser(user: User | null, owner = useSessionStore.getState().owner): void {
     const previousScope = getViewerScope();
-    useSessionStore.setState({ user, owner });
+    useSessionStore.setState(({ deletionSentAt }) => {
+      const isPending = user && deletionSentAt !== null && Date.now() - deletionSentAt < DELETION_TIMEOUT_MS;
+      return { user, owner, deletionSentAt: isPending ? deletionSentAt : null };
+    });
     if (getViewerScope() !== previousScope) clearAccountData();
   }
 
@@ -55,6 +63,42 @@ export function createSessionManager(
       if (!(error instanceof ApiError && error.status === 401)) return;
     }
     await tokenStorage.deleteToken(SIGNED_OUT_TOKEN_KEY).catch(noop);
+  }
+
+  async function signOut(): Promise<void> {
+    const signedOutToken = token;
+    token = null;
+    setUser(null, null);
+    clearUserData();
+    await tokenStorage.deleteToken(TOKEN_KEY).catch(() => reportWriteFailure('your sign-out'));
+    if (!signedOutToken) return;
+    await tokenStorage.setToken(SIGNED_OUT_TOKEN_KEY, signedOutToken).catch(noop);
+    void revokeToken(signedOutToken);
+  }
+
+  function expire(): void {
+    // The deletion's own response tells a deleted user from an expired session.
+    if (isDeleting) return;
+    if (useSessionStore.getState().deletionSentAt !== null) return void signOut().then(clearDeviceData);
+    token = null;
+    setUser(null);
+    tokenStorage.deleteToken(TOKEN_KEY).catch(noop);
+  }
+
+  async function deleteUser(): Promise<void> {
+    if (!token) throw new ApiError('cancelled', 'The session ended before DELETE /me was sent');
+    const { deletionSentAt: previousSentAt } = useSessionStore.getState();
+    useSessionStore.setState({ deletionSentAt: Date.now() });
+    isDeleting = true;
+    const error = await createClientForToken(token)
+      .delete('/me', noContentSchema)
+      .catch((cause: ApiError) => cause);
+    isDeleting = false;
+    if (!error || (error.status === 401 && previousSentAt !== null)) return signOut().then(clearDeviceData);
+    if (error.kind === 'problem' || error.kind === 'offline')
+      useSessionStore.setState({ deletionSentAt: previousSentAt });
+    if (error.status === 401) expire();
+    throw error;
   }
 
   async function reloadSession(): Promise<void> {
@@ -82,21 +126,9 @@ export function createSessionManager(
       token = session.token;
       applyUser(session.user);
     },
-    expire() {
-      token = null;
-      setUser(null);
-      tokenStorage.deleteToken(TOKEN_KEY).catch(noop);
-    },
-    async signOut() {
-      const signedOutToken = token;
-      token = null;
-      setUser(null, null);
-      clearUserData();
-      await tokenStorage.deleteToken(TOKEN_KEY).catch(() => reportWriteFailure('your sign-out'));
-      if (!signedOutToken) return;
-      await tokenStorage.setToken(SIGNED_OUT_TOKEN_KEY, signedOutToken).catch(noop);
-      void revokeToken(signedOutToken);
-    },
+    expire,
+    signOut,
+    deleteUser,
     async retryRevocation() {
       const signedOutToken = await tokenStorage.getToken(SIGNED_OUT_TOKEN_KEY).catch(() => null);
       if (signedOutToken) await revokeToken(signedOutToken);

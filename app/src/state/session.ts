@@ -1,4 +1,5 @@
 import { type User, userSchema } from '@coilside/domain';
+import { z } from 'zod';
 import { createPersistedStore } from './createPersistedStore';
 
 interface SessionState {
@@ -6,6 +7,8 @@ interface SessionState {
   user: User | null;
   /** The user whose data is on the device. It outlasts an expired session, but not a sign-out. */
   owner: Pick<User, 'id' | 'email'> | null;
+  /** The time of a `DELETE /me` whose outcome is unknown, in epoch milliseconds. */
+  deletionSentAt: number | null;
 }
 
 /** Only `session/` writes this store; screens read it through `useAuth`. */
@@ -15,10 +18,11 @@ export const useSessionStore = createPersistedStore<SessionState>({
   version: 1,
   // `SessionManager` reloads it together with the token.
   syncsAcrossTabs: false,
-  initialState: { user: null, owner: null },
+  initialState: { user: null, owner: null, deletionSentAt: null },
   fieldSchemas: {
     user: userSchema.nullable(),
     owner: userSchema.pick({ id: true, email: true }).nullable(),
+    deletionSentAt: z.number().nullable(),
   },
 });
 
