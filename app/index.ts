@@ -2,7 +2,7 @@ import { noop } from 'es-toolkit';
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { App } from './src/App';
-import { getApiUrl } from './src/services/apiUrl';
+import { getApiUrl } from './src/services/network/apiUrl';
 import { createServices } from './src/services/createServices';
 import { registerServiceWorker } from './src/services/serviceWorker';
 

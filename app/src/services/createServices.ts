@@ -1,17 +1,17 @@
 import { camera } from './camera/camera';
 import { clipboard } from './clipboard';
-import { startCrashReporter } from './crashReporter';
-import { fileStorage } from './fileStorage';
+import { startCrashReporter } from './crashReporting/crashReporter';
+import { fileStorage } from './storage/fileStorage';
 import { generateId } from './generateId';
 import { haptics } from './haptics';
-import { links } from './links';
-import { location } from './location';
-import { createNetworkMonitor } from './network';
+import { links } from './links/links';
+import { location } from './location/location';
+import { createNetworkMonitor } from './network/network';
 import { playAlert } from './playAlert';
 import { createPushChannel } from './push/createPushChannel';
 import type { Services } from './Services';
 import { sharing } from './sharing';
-import { tokenStorage } from './tokenStorage';
+import { tokenStorage } from './storage/tokenStorage';
 
 /** Creates the platform's real services. `apiUrl` ends in `/api`. */
 export function createServices({ apiUrl, sentryDsn }: { apiUrl: string; sentryDsn?: string }): Services {

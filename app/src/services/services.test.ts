@@ -3,10 +3,10 @@ import NetInfo from '@react-native-community/netinfo';
 import * as Location from 'expo-location';
 import * as SecureStore from 'expo-secure-store';
 import { Linking, Platform } from 'react-native';
-import { links } from './links';
-import { location } from './location';
-import { createNetworkMonitor } from './network';
-import { tokenStorage } from './tokenStorage';
+import { links } from './links/links';
+import { location } from './location/location';
+import { createNetworkMonitor } from './network/network';
+import { tokenStorage } from './storage/tokenStorage';
 
 jest.mock('expo-secure-store', () => ({
   AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'this-device-only',

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Directory, File, Paths } from 'expo-file-system';
 import { SAVED_WIRING_DIAGRAM, storeDocumentRecords, WIRING_DIAGRAM } from '../../test/documentFixtures';
 import { createTestDevice } from '../../test/testDevice';
-import { fileStorage } from '../services/fileStorage';
+import { fileStorage } from '../services/storage/fileStorage';
 import { clearDeviceData, hydrateDeviceData } from '../state/deviceData';
 import { useDownloadProgressStore, useSavedDocumentsStore } from '../state/savedDocuments';
 import { createDocumentManager, type DocumentManager, STALL_TIMEOUT_MS } from './documentManager';

@@ -1,7 +1,7 @@
 import { BYTES_PER_KB, type ProductDocument } from '@coilside/domain';
 import { debounce, difference, noop, partition } from 'es-toolkit';
 import { resolveServerUrl } from '../api/urls';
-import { FileStorageError } from '../services/FileStorageError';
+import { FileStorageError } from '../services/storage/FileStorageError';
 import type { Services } from '../services/Services';
 import { registerDeviceData } from '../state/deviceData';
 import {

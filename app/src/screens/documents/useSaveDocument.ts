@@ -1,7 +1,7 @@
 import { formatFileSize, type ProductDocument } from '@coilside/domain';
 import { useToast } from '../../components';
 import { useRuntime } from '../../context/RuntimeProvider';
-import { FileStorageError } from '../../services/FileStorageError';
+import { FileStorageError } from '../../services/storage/FileStorageError';
 
 function describeSaveError(error: unknown, { sizeKb }: ProductDocument): string {
   switch (error instanceof FileStorageError ? error.kind : 'unavailable') {

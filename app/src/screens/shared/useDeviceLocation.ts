@@ -1,7 +1,7 @@
 import type { Coordinates } from '@coilside/domain';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useServices } from '../../context/RuntimeProvider';
-import { MAX_POSITION_AGE_MS } from '../../services/locationLimits';
+import { MAX_POSITION_AGE_MS } from '../../services/location/locationLimits';
 import type { LocationPermission } from '../../services/Services';
 
 const PERMISSION_KEY = ['location', 'permission'];

@@ -1,6 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { FileStorageError } from './FileStorageError';
-import type { FileStorage } from './Services';
+import type { FileStorage } from '../Services';
 
 // Resolved on each use and never stored: the iOS container path changes when the app is updated.
 function getDirectory(): Directory {

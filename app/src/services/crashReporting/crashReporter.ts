@@ -1,5 +1,5 @@
 import { noop } from 'es-toolkit';
-import type { CrashReporter } from './Services';
+import type { CrashReporter } from '../Services';
 
 /** Starts Sentry if `dsn` is set. Errors wait for its chunk, and are dropped if that does not load. */
 export function startCrashReporter(dsn: string | undefined): CrashReporter {

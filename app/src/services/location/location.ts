@@ -1,8 +1,8 @@
 import { withTimeout } from 'es-toolkit';
 import * as Location from 'expo-location';
-import { convertPermission } from './convertPermission';
+import { convertPermission } from '../convertPermission';
 import { MAX_POSITION_AGE_MS, POSITION_TIMEOUT_MS } from './locationLimits';
-import type { LocationProvider } from './Services';
+import type { LocationProvider } from '../Services';
 
 function getCurrentPosition(): Promise<Location.LocationObject> {
   return Location.getCurrentPositionAsync({

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as SecureStore from 'expo-secure-store';
-import type { TokenKey, TokenStorage } from './Services';
+import type { TokenKey, TokenStorage } from '../Services';
 
 // A token must not move to another phone with a backup.
 const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };

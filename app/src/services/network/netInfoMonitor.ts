@@ -1,5 +1,5 @@
 import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
-import type { NetworkMonitor, NetworkStatus } from './Services';
+import type { NetworkMonitor, NetworkStatus } from '../Services';
 
 function getNetworkStatus(state: NetInfoState): NetworkStatus {
   if (state.isConnected === false) return 'disconnected';

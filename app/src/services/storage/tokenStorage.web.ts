@@ -1,4 +1,4 @@
-import type { TokenStorage } from './Services';
+import type { TokenStorage } from '../Services';
 
 /** Browsers have no keychain; `localStorage` keeps a counter PC signed in across restarts. */
 export const tokenStorage: TokenStorage = {

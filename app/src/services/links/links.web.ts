@@ -1,6 +1,6 @@
 import { Linking } from 'react-native';
 import { buildPhoneUrl } from './phoneUrl';
-import type { ExternalLinks } from './Services';
+import type { ExternalLinks } from '../Services';
 
 export const links: ExternalLinks = {
   openDirections: (address) =>

@@ -1,6 +1,6 @@
 import type { Coordinates } from '@coilside/domain';
 import { MAX_POSITION_AGE_MS, POSITION_TIMEOUT_MS } from './locationLimits';
-import type { LocationPermission, LocationProvider } from './Services';
+import type { LocationPermission, LocationProvider } from '../Services';
 
 const PERMISSION_BY_STATE: Record<PermissionState, LocationPermission> = {
   prompt: 'undetermined',

@@ -2,7 +2,7 @@ import axios from 'axios';
 import { noop } from 'es-toolkit';
 import { createStore, del, get, keys, set } from 'idb-keyval';
 import { FileStorageError } from './FileStorageError';
-import type { FileStorage } from './Services';
+import type { FileStorage } from '../Services';
 
 // IndexedDB, unlike Cache Storage, also exists on an insecure origin.
 const store = createStore('coilside', 'files');

@@ -1,6 +1,6 @@
 import { captureException, init } from '@sentry/react-native';
 import { redactBreadcrumb, redactEvent } from './redactReport';
-import type { CrashReporter } from './Services';
+import type { CrashReporter } from '../Services';
 
 /** Passed on to the iOS SDK, whose own breadcrumbs hold query strings and skip the JavaScript hooks. */
 const NATIVE_OPTIONS = { enableNetworkBreadcrumbs: false };
