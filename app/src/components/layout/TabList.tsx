@@ -5,7 +5,7 @@ import { createStyleHook } from '../../context/ThemeProvider';
 import { AppText } from '../display/AppText';
 import { CountBadge } from '../display/CountBadge';
 import { Icon, type IconName } from '../display/Icon';
-import { getArrowKeyProps } from '../input/getArrowKeyProps';
+import { getArrowKeyProps } from '../input/choice/getArrowKeyProps';
 import { Touchable } from '../input/Touchable';
 
 export interface TabItem<Key extends string = string> {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { Icon } from '../display/Icon';
-import { ListRow, type ListRowProps } from '../layout/ListRow';
+import { Icon } from '../../display/Icon';
+import { ListRow, type ListRowProps } from '../../layout/ListRow';
 
 interface RadioRowProps extends Pick<ListRowProps, 'trailing' | 'disabled' | 'children'> {
   label: string;

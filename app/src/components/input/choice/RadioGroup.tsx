@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Card } from '../layout/Card';
+import { Card } from '../../layout/Card';
 import { getArrowKeyProps } from './getArrowKeyProps';
 import type { ChoiceProps, OptionValue } from './options';
 import { RadioRow } from './RadioRow';

@@ -1,13 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { CONTROL_HEIGHT, SPACING } from '../../constants/theme';
-import { AppText } from '../display/AppText';
-import { Icon } from '../display/Icon';
-import { OptionSheet } from '../overlay/OptionSheet';
-import { FieldMessage } from './FieldMessage';
+import { CONTROL_HEIGHT, SPACING } from '../../../constants/theme';
+import { AppText } from '../../display/AppText';
+import { Icon } from '../../display/Icon';
+import { OptionSheet } from '../../overlay/OptionSheet';
+import { FieldMessage } from '../FieldMessage';
 import type { ChoiceProps, OptionValue } from './options';
-import { Touchable } from './Touchable';
-import { useFieldStyle } from './useFieldStyle';
+import { Touchable } from '../Touchable';
+import { useFieldStyle } from '../useFieldStyle';
 
 interface SelectProps<Value extends OptionValue> extends ChoiceProps<Value> {
   placeholder?: string;

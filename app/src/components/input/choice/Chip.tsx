@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { BORDER_WIDTH, CONTROL_HEIGHT, RADIUS, SPACING } from '../../constants/theme';
-import { createStyleHook } from '../../context/ThemeProvider';
-import { AppText } from '../display/AppText';
-import { Icon, type IconName } from '../display/Icon';
-import { Touchable, type TouchableProps } from './Touchable';
+import { BORDER_WIDTH, CONTROL_HEIGHT, RADIUS, SPACING } from '../../../constants/theme';
+import { createStyleHook } from '../../../context/ThemeProvider';
+import { AppText } from '../../display/AppText';
+import { Icon, type IconName } from '../../display/Icon';
+import { Touchable, type TouchableProps } from '../Touchable';
 
 interface ChipProps extends Omit<TouchableProps, 'children'> {
   label: string;

@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { BORDER_WIDTH, CONTROL_HEIGHT, FONT_FAMILY, TYPOGRAPHY } from '../../constants/theme';
-import { useInputFocus } from '../hooks/useInputFocus';
-import { Row } from '../layout/Row';
-import { BaseInput } from './BaseInput';
-import { IconButton } from './IconButton';
-import { useFieldStyle } from './useFieldStyle';
+import { BORDER_WIDTH, CONTROL_HEIGHT, FONT_FAMILY, TYPOGRAPHY } from '../../../constants/theme';
+import { useInputFocus } from '../../hooks/useInputFocus';
+import { Row } from '../../layout/Row';
+import { BaseInput } from '../BaseInput';
+import { IconButton } from '../IconButton';
+import { useFieldStyle } from '../useFieldStyle';
 
 interface StepperProps {
   value: number;

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { SPACING } from '../../constants/theme';
-import { useBreakpoint } from '../hooks/useBreakpoint';
-import { Row } from '../layout/Row';
+import { SPACING } from '../../../constants/theme';
+import { useBreakpoint } from '../../hooks/useBreakpoint';
+import { Row } from '../../layout/Row';
 import { Chip } from './Chip';
 import { getArrowKeyProps } from './getArrowKeyProps';
 import type { ChoiceProps, OptionValue } from './options';

@@ -1,17 +1,17 @@
 import { round } from 'es-toolkit';
 import { useId, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { BORDER_WIDTH, CONTROL_HEIGHT, SPACING, TABULAR_TEXT, TYPOGRAPHY } from '../../constants/theme';
-import { AppText } from '../display/AppText';
-import { useInputFocus } from '../hooks/useInputFocus';
-import { Row } from '../layout/Row';
-import { Stack } from '../layout/Stack';
-import { BaseInput } from './BaseInput';
-import { FieldMessage } from './FieldMessage';
+import { BORDER_WIDTH, CONTROL_HEIGHT, SPACING, TABULAR_TEXT, TYPOGRAPHY } from '../../../constants/theme';
+import { AppText } from '../../display/AppText';
+import { useInputFocus } from '../../hooks/useInputFocus';
+import { Row } from '../../layout/Row';
+import { Stack } from '../../layout/Stack';
+import { BaseInput } from '../BaseInput';
+import { FieldMessage } from '../FieldMessage';
 import { NumberFieldKeys } from './NumberFieldKeys';
 import { isInvalidNumberText, parseNumberText } from './numberText';
-import type { TextFieldProps } from './TextField';
-import { useFieldStyle } from './useFieldStyle';
+import type { TextFieldProps } from '../TextField';
+import { useFieldStyle } from '../useFieldStyle';
 
 interface NumberFieldProps extends Omit<TextFieldProps, 'showCounter' | 'trailing' | 'multiline'> {
   /** The typed text. Convert it with `parseNumberText`. */

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { BORDER_WIDTH, CONTROL_HEIGHT, RADIUS, SPACING } from '../../constants/theme';
-import { createStyleHook } from '../../context/ThemeProvider';
-import { AppText } from '../display/AppText';
-import { Icon } from '../display/Icon';
-import { Row } from '../layout/Row';
+import { BORDER_WIDTH, CONTROL_HEIGHT, RADIUS, SPACING } from '../../../constants/theme';
+import { createStyleHook } from '../../../context/ThemeProvider';
+import { AppText } from '../../display/AppText';
+import { Icon } from '../../display/Icon';
+import { Row } from '../../layout/Row';
 import { getArrowKeyProps } from './getArrowKeyProps';
 import type { ChoiceProps, OptionValue } from './options';
-import { Touchable } from './Touchable';
+import { Touchable } from '../Touchable';
 
 /** Segments have equal widths, unless an option has a `count`: they then take their content widths. */
 export function SegmentedControl<Value extends OptionValue>({

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { IconName } from '../display/Icon';
+import type { IconName } from '../../display/Icon';
 
 export type OptionValue = string | number | null;
 

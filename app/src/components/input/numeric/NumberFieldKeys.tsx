@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { CONTROL_HEIGHT, RADIUS } from '../../constants/theme';
-import { createStyleHook } from '../../context/ThemeProvider';
-import { AppText } from '../display/AppText';
-import { Row } from '../layout/Row';
-import { IconButton } from './IconButton';
-import { Touchable } from './Touchable';
+import { CONTROL_HEIGHT, RADIUS } from '../../../constants/theme';
+import { createStyleHook } from '../../../context/ThemeProvider';
+import { AppText } from '../../display/AppText';
+import { Row } from '../../layout/Row';
+import { IconButton } from '../IconButton';
+import { Touchable } from '../Touchable';
 
 interface NumberFieldKeysProps {
   label: string;

@@ -1,11 +1,11 @@
 import { range } from 'es-toolkit';
 import { useId, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useInputFocus } from '../hooks/useInputFocus';
-import { Row } from '../layout/Row';
-import { BaseInput, type BaseInputProps } from './BaseInput';
+import { useInputFocus } from '../../hooks/useInputFocus';
+import { Row } from '../../layout/Row';
+import { BaseInput, type BaseInputProps } from '../BaseInput';
 import { CodeInputCell } from './CodeInputCell';
-import { FieldMessage } from './FieldMessage';
+import { FieldMessage } from '../FieldMessage';
 
 interface CodeInputProps extends Omit<BaseInputProps, 'style' | 'maxLength'> {
   /** The accessible name. */

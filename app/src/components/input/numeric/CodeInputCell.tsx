@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { createStyleHook } from '../../context/ThemeProvider';
-import { AppText } from '../display/AppText';
-import { useFieldStyle } from './useFieldStyle';
+import { createStyleHook } from '../../../context/ThemeProvider';
+import { AppText } from '../../display/AppText';
+import { useFieldStyle } from '../useFieldStyle';
 
 interface CodeInputCellProps {
   digit: string | undefined;

@@ -1,5 +1,5 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { ToastProvider } from '../overlay/ToastProvider';
+import { ToastProvider } from '../../overlay/ToastProvider';
 import { Select } from './Select';
 
 const OPTIONS = [
