@@ -1,12 +1,23 @@
+import type { InsertObject } from 'kysely';
+import type { Agent } from 'supertest';
+import type { ServerContext } from '../../src/context';
 import { createSession } from '../../src/controllers/sessions';
+import type { Tables } from '../../src/models/tables';
+
+type Server = Pick<ServerContext, 'database' | 'clock'>;
+type Row = { id: string };
 
 let sequenceNumber = 0;
 
-function insertRow({ database }, table, values) {
+function insertRow<Table extends keyof Tables>(
+  { database }: Server,
+  table: Table,
+  values: InsertObject<Tables, Table>,
+) {
   return database.insertInto(table).values(values).returningAll().executeTakeFirstOrThrow();
 }
 
-export function createTestStore(server, { hours = undefined, ...overrides } = {}) {
+export function createTestStore(server: Server, { hours = undefined, ...overrides } = {}) {
   const code = `S${++sequenceNumber}`;
   return insertRow(server, 'stores', {
     code,
@@ -25,7 +36,7 @@ export function createTestStore(server, { hours = undefined, ...overrides } = {}
   });
 }
 
-export function createTestProduct(server, { specs = {}, ...overrides } = {}) {
+export function createTestProduct(server: Server, { specs = {}, ...overrides } = {}) {
   return insertRow(server, 'products', {
     kind: 'part',
     partNo: `PART-${++sequenceNumber}`,
@@ -36,7 +47,7 @@ export function createTestProduct(server, { specs = {}, ...overrides } = {}) {
   });
 }
 
-export function createTestAccount(server, overrides = {}) {
+export function createTestAccount(server: Server, overrides = {}) {
   return insertRow(server, 'accounts', {
     accountNo: `A${++sequenceNumber}`,
     name: 'Lakeside Air',
@@ -44,7 +55,13 @@ export function createTestAccount(server, overrides = {}) {
   });
 }
 
-export async function setTestStock(server, product, store, onHand, countedAt = server.clock.getTime()) {
+export async function setTestStock(
+  server: Server,
+  product: Row,
+  store: Row,
+  onHand: number,
+  countedAt = server.clock.getTime(),
+) {
   await server.database
     .insertInto('inventory')
     .values({ productId: product.id, storeId: store.id, onHand, countedAt })
@@ -52,13 +69,19 @@ export async function setTestStock(server, product, store, onHand, countedAt = s
     .execute();
 }
 
+interface TestUserOptions {
+  account?: Row & { accountNo: string };
+  staffStore?: Row;
+  [profileField: string]: unknown;
+}
+
 /**
  * Creates a signed-in user: approved on `account` and staff of `staffStore`, where those are given.
  * Returns the user's fields with `token` and `client`, a supertest agent that sends it.
  */
 export async function createTestUser(
-  server,
-  { account = undefined, staffStore = undefined, ...profile } = {},
+  server: Server & { createClient(token: string): Agent },
+  { account, staffStore, ...profile }: TestUserOptions = {},
 ) {
   const email = `user${++sequenceNumber}@example.com`;
   const token = await createSession(server.database, email, server.clock.getTime());
