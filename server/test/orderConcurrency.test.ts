@@ -41,7 +41,7 @@ test('20 concurrent submits with one key make one order and one notification', a
   expect((await staff.client.get('/notifications')).body.items).toHaveLength(1);
 });
 
-test('of a cancel and a Preparing that race, exactly one wins', async () => {
+test('of a cancel and a Preparing that race, exactly one succeeds', async () => {
   const { createOrderInState, customer, staff, getReservedCount } = await createOrderScenario(server);
   let preparingCount = 0;
   for (const index of range(10)) {
@@ -77,7 +77,7 @@ test('an arrival report that races Preparing never fails', async () => {
   }
 });
 
-test('of a user deletion and a Preparing that race, exactly one wins', async () => {
+test('of a user deletion and a Preparing that race, exactly one succeeds', async () => {
   for (const index of range(6)) {
     const { createOrderInState, customer, staff } = await createOrderScenario(server);
     const order = await createOrderInState('submitted');

@@ -20,7 +20,7 @@ async function createScopedDatabase() {
   return url;
 }
 
-/** Starts a server that reaches PostgreSQL through a proxy, whose `state` can refuse or swallow traffic. */
+/** Starts a server that reaches PostgreSQL through a proxy, whose `state` can refuse or discard traffic. */
 async function startProxiedServer() {
   const url = new URL(await createScopedDatabase());
   const { host, port } = new pg.Client(url.href);
@@ -55,7 +55,7 @@ describe('PostgreSQL', () => {
     await postOrder().expect(201);
   });
 
-  test('answers 503 when the database falls silent in a transaction, which no later request commits', async () => {
+  test('answers 503 when the database stops responding in a transaction, which no later request commits', async () => {
     const { state, customer, postOrder } = await startProxiedServer();
     state.swallowedPattern = /SAVEPOINT/;
     expect((await postOrder({ poName: 'Failed' })).body).toMatchObject(UNAVAILABLE_PROBLEM);
@@ -76,7 +76,7 @@ describe('PostgreSQL', () => {
   });
 });
 
-test('searches and orders while more requests than connections wait for silent outside services', async () => {
+test('searches and orders while more requests than connections wait for unresponsive outside services', async () => {
   const [smtp, warranty, webhook] = await Promise.all(range(3).map(() => startTcpServer()));
   const server = await startScopedServer(await createScopedDatabase(), {
     environment: { PUSH_WEBHOOK_URL: `http://127.0.0.1:${webhook.port}` },

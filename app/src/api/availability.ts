@@ -4,7 +4,7 @@ import { selectItems, useApiQuery } from './useApiQuery';
 
 const availabilityListSchema = createListSchema(productAvailabilitySchema);
 
-/** Reads current prices and stock. No result outlasts its screen, so that an order never starts from an old one. */
+/** Reads current prices and stock. No result outlives its screen, so that an order never starts from an old one. */
 export function useAvailabilityQuery(productIds: readonly string[]): UseQueryResult<ProductAvailability[]> {
   const params = { productIds: [...productIds].sort().join(',') };
   return useApiQuery({

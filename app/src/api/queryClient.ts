@@ -4,7 +4,7 @@ import type { ApiError } from './ApiError';
 export const MAX_CACHE_AGE_MS = 7 * 24 * 60 * 60_000;
 
 interface CacheMeta extends Record<string, unknown> {
-  /** The result is the same for every viewer, so it outlasts sign-in and sign-out. Default: false. */
+  /** The result is the same for every viewer, so it survives sign-in and sign-out. Default: false. */
   isShared?: boolean;
   /** The result is written to storage for offline use. Default: true. */
   isPersisted?: boolean;

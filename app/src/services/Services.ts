@@ -64,7 +64,7 @@ export interface OpenedFile {
   close?(): void;
 }
 
-/** Files that outlast a restart. A `localPath` is a file name, relative to the storage's own directory. */
+/** Files that survive a restart. A `localPath` is a file name, relative to the storage's own directory. */
 export interface FileStorage {
   /** True in a browser that cannot start the app offline, so files open offline only until the tab closes. */
   requiresOpenTab: boolean;

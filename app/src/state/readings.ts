@@ -2,7 +2,7 @@ import { MAX_JOB_NOTE_LENGTH, type Reading, readingSchema, type ReadingValues } 
 import { orderBy } from 'es-toolkit';
 import { createPersistedStore, createRecordListSchema } from './createPersistedStore';
 
-/** `readings` are newest first. They outlast sign-out. */
+/** `readings` are newest first. They survive sign-out. */
 export const useReadingsStore = createPersistedStore<{ readings: Reading[] }>({
   name: 'readings',
   label: 'your readings',

@@ -11,7 +11,7 @@ const recentLookupSchema = z.object({
   kind: z.enum(['serial', 'model', 'part', 'crossref']),
   /** The serial, part number or model number. */
   query: z.string().min(1),
-  /** A description of the result. It outlasts sign-out, so it must hold no price and no stock. */
+  /** A description of the result. It survives sign-out, so it must hold no price and no stock. */
   subtitle: z.string().optional(),
   /** For `model` and `part`: the product to reopen. */
   productId: idSchema.optional(),

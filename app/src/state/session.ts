@@ -5,7 +5,7 @@ import { createPersistedStore } from './createPersistedStore';
 interface SessionState {
   /** The signed-in user as last fetched, so that a cold start needs no connection. */
   user: User | null;
-  /** The user whose data is on the device. It outlasts an expired session, but not a sign-out. */
+  /** The user whose data is on the device. It survives an expired session, but not a sign-out. */
   owner: Pick<User, 'id' | 'email'> | null;
   /** The time of a `DELETE /me` whose outcome is unknown, in epoch milliseconds. */
   deletionSentAt: number | null;

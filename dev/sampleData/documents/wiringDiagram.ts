@@ -51,7 +51,7 @@ function drawLadder(
     pdf.lineWidth(1.3).moveTo(LEFT_RAIL_X, y).lineTo(RIGHT_RAIL_X, y).stroke(color);
     pdf.circle(LEFT_RAIL_X, y, 3).circle(RIGHT_RAIL_X, y, 3).fill(TEXT_COLOR);
     drawLabel(pdf, colorName, 405, y - 11, color);
-    // The load sits beside the right rail, and the devices that switch it start from the left.
+    // The load is beside the right rail, and the devices that switch it start from the left.
     rung.forEach((code, index) =>
       drawDevice(pdf, code, index === rung.length - 1 ? 470 : 140 + index * 95, y),
     );

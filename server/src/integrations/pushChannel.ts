@@ -16,7 +16,7 @@ export interface PushChannel {
   send(userId: string, title: string, body: string, options: PushOptions): Promise<void>;
 }
 
-/** Stores each notification for the app to receive from our API, and queues its outside deliveries. */
+/** Stores each notification for the app to receive from the API, and queues its outside deliveries. */
 export function createDatabasePushChannel({
   hasWebhook,
   clock,

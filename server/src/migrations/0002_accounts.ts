@@ -75,7 +75,7 @@ CREATE TABLE account_requests (
   UNIQUE (user_id, account_no)
 );
 
--- Keyed by email, so that a revocation outlasts imports, requests and the deletion of the user.
+-- Keyed by email, so that a revocation survives imports, requests and the deletion of the user.
 CREATE TABLE account_revocations (
   email text NOT NULL,
   account_id bigint NOT NULL REFERENCES accounts,

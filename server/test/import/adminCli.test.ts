@@ -93,7 +93,7 @@ it('withdraws a store, and reports counts, stock age and incomplete compressors'
   expect(stdout).not.toMatch(/^(phase|IRV)/m);
 });
 
-it('revokes staff, and account access in a way that outlasts an import', async () => {
+it('revokes staff, and account access in a way that survives an import', async () => {
   const accountsCsv = 'account_no,name,contact_email\nA1,Lakeside,ann@example.com';
   await importContent('stores', STORES_CSV);
   await importContent('staff', 'email,store_code\nsam@example.com,GAR\nkim@example.com,IRV');

@@ -40,7 +40,7 @@ function TorchCamera(): ReactElement {
   );
 }
 
-/** The torch needs a running camera. This one is outside the screens, so the light outlasts navigation. */
+/** The torch needs a running camera. This one is outside the screens, so the light survives navigation. */
 export function FlashlightHost(): ReactElement | null {
   return useIsFlashlightOn() ? <TorchCamera /> : null;
 }

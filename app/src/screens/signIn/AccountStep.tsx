@@ -13,7 +13,7 @@ interface AccountStepProps {
 export function AccountStep({ user, onApproved, onClose }: AccountStepProps): ReactElement {
   const selectAccount = useSelectAccountMutation();
   const [isEditing, setIsEditing] = useState(false);
-  // The server forgets a declined request, so its number is kept here to explain the outcome.
+  // The server does not return a declined request, so its number is kept here to explain the outcome.
   const [requestedAccountNo, setRequestedAccountNo] = useState<string | null>(null);
   const isPending = user.accountStatus === 'pending';
   if (isPending && requestedAccountNo !== user.customerAccountNo)

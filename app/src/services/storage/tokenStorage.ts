@@ -5,7 +5,7 @@ import type { TokenKey, TokenStorage } from '../Services';
 // A token must not move to another phone with a backup.
 const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
-/** The iOS keychain outlasts an uninstall and AsyncStorage does not, so a token is valid only with its marker. */
+/** The iOS keychain survives an uninstall and AsyncStorage does not, so a token is valid only with its marker. */
 function getMarkerKey(key: TokenKey): string {
   return `${key}.marker`;
 }

@@ -32,7 +32,7 @@ export function assertOrderVersion(order: Order, version: number | undefined): v
 
 /**
  * Appends `event` to the history, notifies the other party and returns the current order.
- * Call it last in `transaction`. Staff never hear of a draft, and nobody hears of their own action.
+ * Call it last in `transaction`. A draft sends no notification, and the actor is never a recipient.
  */
 export async function publishOrderEvent(
   context: ServerContext,

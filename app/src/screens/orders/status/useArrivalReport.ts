@@ -18,7 +18,7 @@ export interface ArrivalReport {
   retry(): void;
 }
 
-/** `order` is undefined while it loads and after the session expires; the input outlasts both. */
+/** `order` is undefined while it loads and after the session expires; the input survives both. */
 export function useArrivalReport(orderId: string, order: Order | undefined): ArrivalReport {
   const { haptics } = useServices();
   const mutation = useReportArrivalMutation(orderId);
