@@ -84,6 +84,8 @@ const LETTER_FIELDS: ModelField[] = [
       HAK: { ...R134A, ...LOW_OR_MEDIUM, startingTorque: 'low' },
       HHR: { ...R134A, ...ANY_TEMPERATURE },
       HER: { ...R134A, ...LOW_DUTY },
+      HLR: { ...R134A, ...LOW_DUTY },
+      HLP: { ...R134A, ...LOW_DUTY },
       HNR: { ...R134A, ...LOW_DUTY },
       UAX: { ...R290, ...LOW_OR_MEDIUM, startingTorque: 'high' },
       BX: { ...R12, ...ANY_TEMPERATURE, startingTorque: 'high' },
@@ -120,7 +122,7 @@ const SERIES_ROWS: [names: string, fields: ModelField[], minimumFieldCount: numb
   // One letter and four digits is a common part number, so these need their refrigerant code.
   ['J T E', ASPERA_FIELDS, 4],
   ['FF FFI', [DECIMAL_SIZE, ...LETTER_FIELDS], 3],
-  ['FFU EM EMI', [INTEGER_SIZE, ...LETTER_FIELDS], 3],
+  ['FFU EM EMI EG EGAS', [INTEGER_SIZE, ...LETTER_FIELDS], 3],
 ];
 
 export const EMBRACO_FORMATS: ModelFormat[] = SERIES_ROWS.map(([names, fields, minimumFieldCount]) => ({

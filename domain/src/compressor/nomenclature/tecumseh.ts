@@ -36,6 +36,7 @@ type FamilyRow = [
 const FAMILIES: FamilyRow[] = [
   ['AE CAE', 'reciprocating', 200, 9_900, 'XA XD AA DS NA'],
   ['AZ', 'reciprocating', 150, 4_000, 'XA XD'],
+  ['TH', 'reciprocating', 150, 4_000, 'XA XD'],
   ['TP', 'reciprocating', 300, 5_000, 'XA XD'],
   ['AK', 'reciprocating', 1_000, 17_000, 'XA XD XV'],
   ['AJ CAJ', 'reciprocating', 1_000, 26_000, 'XA XD XV'],

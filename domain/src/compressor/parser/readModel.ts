@@ -93,8 +93,12 @@ function readAlternativeCodes(exact: Match, phrase: Phrase): Reading | null {
 /** Reads a valid, complete model. Only a suffix after it may be repaired, as in `ZP31K5E-PFV-83O`. */
 function readCompleteModel(exact: Match, phrase: Phrase, startIndex: number): Reading {
   if (exact.endIndex === phrase.text.length) return createReading('decoded', exact);
+  // A separate word without a digit, such as the label in `AKA9446EXD BM`, is no damaged suffix.
+  const precedesWord =
+    phrase.boundaries.get(exact.endIndex) === 'space' && !/\d/.test(getRestOfWord(phrase, exact.endIndex));
   const extensions = searchModels(phrase, startIndex, LOOKALIKE_LIMITS).filter(
     (match) =>
+      !precedesWord &&
       match.endIndex > exact.endIndex &&
       listPath(match).every(({ field, lookalikeCount }) => field.role === 'suffix' || lookalikeCount === 0),
   );

@@ -8,7 +8,7 @@ export interface Phrase {
 
 export const MAX_MODEL_INPUT_LENGTH = 200;
 
-const VOLTS = '(?:1[012]0|115|20[08]|2[234]0|265|277|380|4[0468]0|575)';
+const VOLTS = '(?:1[012]0|115|20[08]|2[234]0|265|277|380|415|4[02468]0|575)';
 
 /** Ratings and words beside a model number, which must never supply one of its fields. */
 const NON_MODEL_PATTERN = new RegExp(
