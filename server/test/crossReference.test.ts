@@ -129,7 +129,7 @@ describe('GET /crossref', () => {
   });
 
   it('finds the same model among plain parts', async () => {
-    await createTestProduct(server, { partNo: 'ZB21KCETF5930', description: 'Hermetic compressor' });
+    await createTestProduct(server, { partNo: 'ZB21KCETF5930', description: '3 HP 200-230V' });
     await createTestProduct(server, {
       partNo: 'COM-77',
       category: 'compressor',
@@ -138,6 +138,23 @@ describe('GET /crossref', () => {
     await refreshCompressorIndex(database);
     const { matches } = await lookUp({ model: 'ZB21KCE-TF5-930', refrigerant: 'R-404A' });
     expect(listPartNos(matches)).toEqual(['ZB21KCETF5930', 'COM-77']);
+  });
+
+  it('does not take a short part number of another trade for a model', async () => {
+    await createTestProduct(server, { partNo: 'SM120-4', brand: 'Acme', description: 'Sheet metal screw' });
+    await refreshCompressorIndex(database);
+    expect((await lookUp({ model: 'SM120S4VC', refrigerant: 'R-22' })).matches).toEqual([]);
+  });
+
+  it('sizes a truncated model by the catalog models that complete it', async () => {
+    await createTestCompressor('NT6222GKV', [['R-404A', 'medium', 6200, 20]], { voltage: '115', phase: 1 });
+    const { matches } = await lookUp({
+      model: 'NT6222',
+      voltage: '115',
+      refrigerant: 'R-404A',
+      application: 'medium',
+    });
+    expect(matches).toMatchObject([{ model: 'NT6222GKV', matchBasis: 'computed' }]);
   });
 
   it('sizes a rating without a condition at its rating point, not at another model’s 0 °F', async () => {

@@ -22,7 +22,10 @@ interface IndexedProfile {
 
 const INSERT_BATCH_SIZE = 2000;
 const PAIR_BATCH_SIZE = 50;
-/** A plain part is decoded only when its brand or description suggests a compressor. */
+/** A part key of this shape is too long to be a valid model number by chance. */
+const DISTINCTIVE_KEY_PATTERN = '^[A-Z]{1,4}[0-9]';
+const MIN_DISTINCTIVE_KEY_LENGTH = 9;
+/** Any other plain part is decoded only when its brand or description suggests a compressor. */
 const COMPRESSOR_WORDS =
   'comp|scroll|recip|hermetic|rotary|copeland|emerson|tecumseh|bristol|danfoss|maneurop|embraco|aspera|^lg';
 
@@ -56,7 +59,9 @@ async function buildPlainPartProfiles(
     SELECT id, kind, part_no, brand, description, category, specs FROM products
     WHERE ${buildIdFilter('id', productIds)} AND kind <> 'model'
       AND NOT EXISTS (SELECT FROM compressors WHERE product_id = products.id)
-      AND (kind = 'compressor' OR category = 'compressor' OR (brand || ' ' || description) ~* ${COMPRESSOR_WORDS})
+      AND (kind = 'compressor' OR category = 'compressor'
+        OR (length(part_key) >= ${MIN_DISTINCTIVE_KEY_LENGTH} AND part_key ~ ${DISTINCTIVE_KEY_PATTERN})
+        OR (brand || ' ' || description) ~* ${COMPRESSOR_WORDS})
   `.execute(database);
   return rows.flatMap((row) => {
     const profile = buildPlainPartProfile(row);

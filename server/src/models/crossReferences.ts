@@ -24,6 +24,7 @@ export interface CandidateFilter {
 
 const MAX_LOOK_ALIKE_ROWS = 12;
 const MAX_NEAR_MISS_COUNT = 6;
+const MAX_COMPLETION_ROWS = 100;
 
 /** The members of `CapacityBox`, for `json_to_recordset`. */
 export const CAPACITY_BOX_FIELDS = sql`
@@ -78,8 +79,11 @@ export async function selectSourceRecords(
 ): Promise<SourceRecords> {
   const keys = inputs.flatMap((input) => [input.key, ...input.embeddedKeys]);
   const frameKeys = inputs.flatMap((input) => input.frameKeys);
+  const framePrefixes = inputs.flatMap((input) => input.framePrefixes);
   const { rows } = await sql<SourceRecords>`
-    WITH RECURSIVE input AS MATERIALIZED (SELECT ${keys}::text[] AS keys, ${frameKeys}::text[] AS frame_keys),
+    WITH RECURSIVE input AS MATERIALIZED (
+      SELECT ${keys}::text[] AS keys, ${frameKeys}::text[] AS frame_keys, ${framePrefixes}::text[] AS frame_prefixes
+    ),
     typed AS (
       SELECT id, superseded_by_id FROM products WHERE part_key = ANY((SELECT keys FROM input)::text[])
       UNION
@@ -91,6 +95,10 @@ export async function selectSourceRecords(
       SELECT unnest(frame_keys) COLLATE "C" AS frame_key FROM input
       UNION SELECT frame_key FROM compressor_profiles WHERE product_id = ANY(ARRAY(SELECT id FROM typed))
       UNION SELECT frame_key FROM compressor_profiles WHERE model_key = ANY((SELECT keys FROM input)::text[])
+      UNION SELECT frame_key FROM input, unnest(frame_prefixes) prefix, LATERAL (
+        SELECT frame_key FROM compressor_profiles WHERE frame_key BETWEEN prefix AND prefix || '~'
+        ORDER BY frame_key DESC LIMIT ${sql.lit(MAX_COMPLETION_ROWS)}
+      ) completions
     ),
     relatives AS MATERIALIZED (
       SELECT products.part_key, to_json(entry) AS entry

@@ -1,7 +1,7 @@
 import type { MatchBasis } from '../../schemas';
 import { checkCompatibility, type Compatibility } from './compatibility';
 import type { ListedPair } from './identification';
-import { type CatalogEntry, isSameModel } from './profile';
+import { type CatalogEntry, completesModel, isSameModel } from './profile';
 import type { Scenario } from './searchPlan';
 
 export interface Assessment extends Compatibility {
@@ -19,10 +19,11 @@ export function assessCandidates(
   return candidates.map((entry) => {
     const { exclusions, capacity } = checkCompatibility(original, entry.profile, duty);
     const listedPairs = sourcePairs.filter((pair) => pair.replacementId === entry.productId);
+    const hasUsableRatings = entry.profile.hasCatalogRatings || completesModel(entry.profile, original);
     let basis: MatchBasis | null = null;
     if (isSameModel(original, entry.profile)) basis = 'same_model';
     else if (listedPairs.length > 0) basis = 'listed';
-    else if (capacity && entry.profile.hasCatalogRatings && duty.voltage && duty.phase) basis = 'computed';
+    else if (capacity && hasUsableRatings && duty.voltage && duty.phase) basis = 'computed';
     return { entry, exclusions, capacity, basis, listedPairs };
   });
 }

@@ -25,7 +25,13 @@ export interface CapacityComparison {
   differencePercent: number;
   /** The difference at the less favorable end of an interpolation; without one, the unrounded difference. */
   worstDifferencePercent: number;
-  method: 'same_condition' | 'other_condition' | 'interpolated' | 'other_refrigerant' | 'unknown_condition';
+  method:
+    | 'same_condition'
+    | 'other_condition'
+    | 'interpolated'
+    | 'other_refrigerant'
+    | 'unknown_condition'
+    | 'nominal_replacement';
   isOriginalNominal: boolean;
 }
 
@@ -38,7 +44,8 @@ function compareSpans(original: CapacitySpan, replacement: CapacitySpan): Capaci
   const linearPercent = (replacementBtuh.linear / originalBtuh.linear - 1) * 100;
   const geometricPercent = (replacementBtuh.geometric / originalBtuh.geometric - 1) * 100;
   const isGuessed = original.low.origin === 'guessed' || replacement.low.origin === 'guessed';
-  const knownMethod = isPointSpan(otherSpan) ? 'same_condition' : 'interpolated';
+  const publishedMethod = isPointSpan(otherSpan) ? 'same_condition' : 'interpolated';
+  const knownMethod = replacement.low.origin === 'nominal' ? 'nominal_replacement' : publishedMethod;
   return [
     {
       condition,

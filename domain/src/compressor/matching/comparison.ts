@@ -13,6 +13,7 @@ const CAPACITY_METHOD_NOTES: Record<CapacityComparison['method'], (refrigerant: 
   interpolated: () => 'capacity estimated between two ratings',
   other_refrigerant: (refrigerant) => `capacity compared on ${refrigerant}`,
   unknown_condition: () => 'rating condition assumed',
+  nominal_replacement: () => 'capacity read from its model number',
 };
 
 function describeCapacity(capacity: CapacityComparison): Finding {

@@ -1,6 +1,6 @@
 import { capitalize, uniq } from 'es-toolkit';
 import { type CapacityComparison, compareCapacity, exceedsCapacityLimit } from './capacity';
-import { type Duty, preferFrequency } from './duty';
+import { type Duty, MAINS_FREQUENCY_HZ, preferFrequency } from './duty';
 import { APPLICATION_LABELS, formatVoltages, joinWords, MODULATION_NAMES, PHASE_LABELS } from './labels';
 import { formatEvaporatingTemp } from './measurements';
 import { type CompressorProfile, isSameModel } from './profile';
@@ -39,11 +39,12 @@ function checkSupply(candidate: CompressorProfile, duty: Duty, isSame: boolean):
   if (voltage && !supplies.some((entry) => coversVoltage(entry.voltage, voltage))) {
     exclusions.push({ rule: 'voltage', reason: `${formatVoltages(supplies)} only; yours is ${voltage} V` });
   }
-  if (frequencyHz && supply.frequencyHz && supply.frequencyHz !== frequencyHz) {
-    exclusions.push({
-      rule: 'frequency',
-      reason: `${supply.frequencyHz} Hz only; yours is ${frequencyHz} Hz`,
-    });
+  // A voltage without a frequency holds at the mains frequency only: a winding takes less voltage at 50 Hz.
+  if (frequencyHz && (supply.frequencyHz ?? MAINS_FREQUENCY_HZ) !== frequencyHz) {
+    const reason = supply.frequencyHz
+      ? `${supply.frequencyHz} Hz only; yours is ${frequencyHz} Hz`
+      : `Its voltage at ${frequencyHz} Hz is not on file`;
+    exclusions.push({ rule: 'frequency', reason });
   }
   return exclusions;
 }

@@ -47,7 +47,7 @@ export function explainNoMatch(
     return `None of the listed replacements for ${model} is available for this system.`;
   if (modulation === 'inverter')
     return `An inverter drive needs the original model, and this catalog has no ${model} for it.`;
-  if (!isRetrofitPlausible && plan.ownRefrigerants.length > 0) {
+  if (!isRetrofitPlausible && plan.source.plate.ratings.length > 0) {
     return `${model} is built for ${joinWords(plan.ownRefrigerants)}, not ${duty.refrigerant}. Check what is in the system.`;
   }
   const dutyName = duty.application && APPLICATION_LABELS[duty.application].duty;

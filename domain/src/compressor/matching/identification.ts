@@ -1,6 +1,6 @@
 import { uniq, uniqBy } from 'es-toolkit';
 import { normalizePartNumber } from '../../catalog';
-import type { ModelParseResult } from '../decodedModel';
+import type { DecodedModel, ModelParseResult } from '../decodedModel';
 import { decodeExactModel, parseCompressorModel } from '../parser';
 import { buildCompressorProfile, type CatalogEntry, type CompressorProfile, isSameModel } from './profile';
 import {
@@ -16,6 +16,8 @@ export interface ModelInput {
   /** The keys of each run of adjacent words, the longest first. */
   embeddedKeys: string[];
   frameKeys: string[];
+  /** The frame key of a model that stops before its electrical code, and so may be truncated. */
+  framePrefixes: string[];
   parsed: ModelParseResult;
 }
 
@@ -51,12 +53,14 @@ export function readModelInput(text: string): ModelInput {
       .map((_last, offset) => words.slice(start, start + offset + 1).join('')),
   );
   const parsed = parseCompressorModel(text);
+  const decoded = 'decoded' in parsed ? parsed.decoded : null;
   return {
     key: normalizePartNumber(text),
     embeddedKeys: uniq(wordRuns)
       .filter((key) => key.length >= MIN_EMBEDDED_KEY_LENGTH && /\d/.test(key))
       .sort((left, right) => right.length - left.length),
-    frameKeys: 'decoded' in parsed ? [parsed.decoded.frameKey] : [],
+    frameKeys: decoded ? [decoded.frameKey] : [],
+    framePrefixes: decoded && decoded.modelKey === decoded.frameKey ? [decoded.frameKey] : [],
     parsed,
   };
 }
@@ -105,6 +109,11 @@ function createIdentification(
   };
 }
 
+function createAmbiguousIdentification(models: readonly DecodedModel[]): Identification {
+  const candidates = models.map((decoded) => buildCompressorProfile({ model: decoded.model }, decoded));
+  return { status: 'ambiguous', candidates };
+}
+
 /** Looks `key` up as a part number, then as a model that does not decode, then as a superseded part number. */
 function identifyByCatalog(key: string, records: SourceRecords): Identification | undefined {
   const { entries, listedPairs } = records;
@@ -116,7 +125,8 @@ function identifyByCatalog(key: string, records: SourceRecords): Identification 
   if (modelEntries[0]) {
     const source = createCatalogSource(modelEntries[0], key, entries);
     const hasSeveralSupplies =
-      uniqBy(modelEntries, (entry) => JSON.stringify(entry.profile.supplies)).length > 1;
+      uniqBy(modelEntries, ({ profile }) => JSON.stringify([profile.supplies, profile.partialSupply]))
+        .length > 1;
     const plate = hasSeveralSupplies
       ? { ...source.plate, supplies: [], hasElectricalCode: false }
       : source.plate;
@@ -131,6 +141,25 @@ function identifyByCatalog(key: string, records: SourceRecords): Identification 
   return undefined;
 }
 
+/** A truncated model is a question when its missing characters decide the modulation (ZF13KVE) or size (ZR16M3E). */
+function identifyByModel(
+  decoded: DecodedModel,
+  key: string,
+  records: SourceRecords,
+  notices?: string[],
+): Identification {
+  const source = createDecodedSource(decoded, records.entries);
+  const completions = uniq(source.relatives.map(({ profile }) => profile.frameKey))
+    .filter((frameKey) => frameKey !== decoded.frameKey)
+    .flatMap((frameKey) => decodeExactModel(frameKey) ?? []);
+  const models = [decoded, ...completions];
+  const capacities = uniq(models.flatMap(({ nominalRating }) => nominalRating?.capacityBtuh ?? []));
+  const isAmbiguous = capacities.length > 1 || uniqBy(models, ({ modulation }) => modulation).length > 1;
+  return isAmbiguous
+    ? createAmbiguousIdentification(completions)
+    : createIdentification(source, key, records, notices);
+}
+
 function identifyByList(key: string, records: SourceRecords): Identification | undefined {
   const pair = records.listedPairs.find(
     ({ sourceModel, isSuccessor }) => !isSuccessor && normalizePartNumber(sourceModel) === key,
@@ -143,9 +172,7 @@ export function identifySource(input: ModelInput, records: SourceRecords): Ident
   const { key, parsed } = input;
   const catalogResult = key ? identifyByCatalog(key, records) : undefined;
   if (catalogResult) return catalogResult;
-  if (parsed.status === 'decoded') {
-    return createIdentification(createDecodedSource(parsed.decoded, records.entries), key, records);
-  }
+  if (parsed.status === 'decoded') return identifyByModel(parsed.decoded, key, records);
   for (const knownKey of uniq([key, ...input.embeddedKeys])) {
     const result = identifyByCatalog(knownKey, records) ?? identifyByList(knownKey, records);
     // A valid code inside an ambiguous input is one of several models, which the user chooses from.
@@ -153,11 +180,8 @@ export function identifySource(input: ModelInput, records: SourceRecords): Ident
   }
   if (parsed.status === 'repaired') {
     const notice = `Read as ${parsed.decoded.model}. Check it against the plate.`;
-    return createIdentification(createDecodedSource(parsed.decoded, records.entries), key, records, [notice]);
+    return identifyByModel(parsed.decoded, key, records, [notice]);
   }
   if (parsed.status === 'unrecognized') return parsed;
-  const candidates = parsed.candidates.map((decoded) =>
-    buildCompressorProfile({ model: decoded.model }, decoded),
-  );
-  return { status: 'ambiguous', candidates };
+  return createAmbiguousIdentification(parsed.candidates);
 }

@@ -1,9 +1,10 @@
+import { maxBy } from 'es-toolkit';
 import { normalizePartNumber } from '../../catalog';
 import type { CompressorType, Modulation, Phase } from '../../schemas';
 import type { DecodedModel } from '../decodedModel';
 import { classifySemiHermeticModel, decodeExactModel } from '../parser';
 import { normalizeConnection } from './measurements';
-import { type CatalogRating, completeRating, listDecodedRatings, type Rating } from './ratings';
+import { type CatalogRating, completeRatings, listDecodedRatings, type Rating } from './ratings';
 import { parseVoltages } from './voltage';
 
 export interface MotorSupply {
@@ -52,6 +53,8 @@ export interface CompressorProfile extends InstallationData {
   hasCatalogRatings: boolean;
   type: CompressorType | null;
   supplies: MotorSupply[];
+  /** Present when `supplies` is empty because the catalog gives only one of the two. */
+  partialSupply?: Partial<Pick<CatalogCompressor, 'voltage' | 'phase'>>;
   isSupplyConfirmed: boolean;
   isRefrigerantConfirmed: boolean;
   ratings: Rating[];
@@ -92,17 +95,19 @@ export function listCatalogSupplies({
 function resolveSupplies(
   data: CompressorData,
   decoded: DecodedModel | null,
-): Pick<CompressorProfile, 'supplies' | 'isSupplyConfirmed'> {
+): Pick<CompressorProfile, 'supplies' | 'partialSupply' | 'isSupplyConfirmed'> {
   const { supplies: decodedSupplies = [], unconfirmedFacts = [] } = decoded ?? {};
-  const is50HzOnly =
-    decodedSupplies.length > 0 && decodedSupplies.every((supply) => supply.frequencyHz === 50);
-  const supplies = listCatalogSupplies({
-    voltage: data.voltage,
-    phase: data.phase ?? decodedSupplies[0]?.phase,
-    frequenciesHz: data.frequenciesHz ?? (is50HzOnly ? [50] : null),
+  const { voltage, phase } = data;
+  const mainSupply = maxBy(decodedSupplies, (supply) => supply.frequencyHz);
+  const catalogSupplies = listCatalogSupplies({
+    voltage,
+    phase: phase ?? mainSupply?.phase,
+    frequenciesHz: data.frequenciesHz ?? (mainSupply && [mainSupply.frequencyHz]),
   });
+  const supplies = catalogSupplies.length > 0 ? catalogSupplies : decodedSupplies;
   return {
-    supplies: supplies.length > 0 ? supplies : decodedSupplies,
+    supplies,
+    partialSupply: supplies.length === 0 && (voltage || phase) ? { voltage, phase } : undefined,
     isSupplyConfirmed: unconfirmedFacts.every((fact) => fact === 'refrigerant' || Boolean(data[fact])),
   };
 }
@@ -139,7 +144,7 @@ export function buildCompressorProfile(
 ): CompressorProfile {
   const family = decoded ?? classifySemiHermeticModel(data.model);
   const brand = data.brand || family?.brand || '';
-  const catalogRatings = (data.ratings ?? []).flatMap((rating) => completeRating(rating, decoded));
+  const catalogRatings = completeRatings(data.ratings ?? [], decoded);
   const hasCatalogRatings = catalogRatings.length > 0;
   const supplyFacts = resolveSupplies(data, decoded);
   return {
@@ -168,6 +173,13 @@ export function buildCompressorProfile(
 export function isSameModel(left: CompressorProfile, right: CompressorProfile): boolean {
   if (left.modelKey === right.modelKey) return left.modelKey !== '';
   return left.frameKey === right.frameKey && !(left.hasElectricalCode && right.hasElectricalCode);
+}
+
+/** True when `truncated` may be the beginning of `candidate`: ZR22 begins ZR22K3, but not ZR225KC. */
+export function completesModel(candidate: CompressorProfile, truncated: CompressorProfile): boolean {
+  const prefix = truncated.frameKey;
+  if (truncated.hasElectricalCode || prefix === '' || !candidate.frameKey.startsWith(prefix)) return false;
+  return !/^\d\d/.test(candidate.frameKey.slice(prefix.length - 1));
 }
 
 /** True when the model numbers agree to the last character of the suffix. */

@@ -42,7 +42,7 @@ function inferApplications(rating: CatalogRating, decoded: DecodedModel | null):
 }
 
 /** Fills a missing application, and a missing condition from the family's rating point, else the class's. */
-export function completeRating(row: CatalogRating, decoded: DecodedModel | null): Rating[] {
+function completeRating(row: CatalogRating, decoded: DecodedModel | null): Rating[] {
   const rating = row.condensingTempF === null ? row : { ...row, isCondensingStated: true as const };
   const applications = inferApplications(rating, decoded);
   const origin = applications.length > 0 ? 'rating_point' : 'guessed';
@@ -56,6 +56,18 @@ export function completeRating(row: CatalogRating, decoded: DecodedModel | null)
     const condensingTempF = rating.condensingTempF ?? point.condensingTempF;
     return { ...rating, application, evaporatingTempF: point.evaporatingTempF, condensingTempF, origin };
   });
+}
+
+/** Completes a part's `rows`. When none has a capacity, the one that its model number encodes stands in. */
+export function completeRatings(rows: readonly CatalogRating[], decoded: DecodedModel | null): Rating[] {
+  const nominal = rows.every((row) => row.capacityBtuh === null) ? decoded?.nominalRating : null;
+  return rows
+    .flatMap((row) => completeRating(row, decoded))
+    .map((rating) =>
+      rating.refrigerant === nominal?.refrigerant && rating.application === nominal.application
+        ? { ...nominal, origin: 'nominal' }
+        : rating,
+    );
 }
 
 /** Returns a rating for each refrigerant and application of `decoded`. Only the nominal one has a capacity. */

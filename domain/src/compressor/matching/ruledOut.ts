@@ -1,6 +1,7 @@
 import { sortBy, uniqBy } from 'es-toolkit';
 import type { ExcludedCompressor } from '../../schemas';
 import type { Assessment } from './assessment';
+import { isTandem } from './installNotes';
 import type { CompressorProfile } from './profile';
 import { getLookAlikeKey } from './searchKeys';
 import type { Scenario } from './searchPlan';
@@ -31,6 +32,7 @@ function isLookAlike(
   if (basis === 'computed' && rules.length === 1 && (rules[0] === 'modulation' || rules[0] === 'torque'))
     return true;
   return (
+    isTandem(entry.profile) === isTandem(original) &&
     Math.abs(capacity?.differencePercent ?? 0) <= MAX_LOOK_ALIKE_GAP_PERCENT &&
     getLookAlikeKey(entry.profile) === getLookAlikeKey(original)
   );

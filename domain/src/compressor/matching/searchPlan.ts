@@ -8,8 +8,14 @@ import type { CompressorProfile, MotorSupply } from './profile';
 import { COMPRESSOR_APPLICATIONS, createEnteredRating, hasComparableCapacity, type Rating } from './ratings';
 import { addRetrofitRefrigerants, COMPRESSOR_REFRIGERANTS, sortRefrigerants } from './refrigerantGroups';
 import { type CapacityBox, listCapacityBoxes, widenCapacityBoxes } from './searchKeys';
-import { buildOriginalProfile, type CrossRefSource, listOriginalEntries } from './source';
-import { findVoltageInText } from './voltage';
+import {
+  buildOriginalProfile,
+  type CrossRefSource,
+  listOriginalEntries,
+  restrictToRefrigerant,
+} from './source';
+import { readStatedFacts } from './statedFacts';
+import { parseVoltages } from './voltage';
 
 type Answers = Omit<CrossRefQuery, 'model' | 'equipmentId'>;
 
@@ -42,8 +48,22 @@ export interface SearchPlan {
   notices: string[];
 }
 
+/** Returns the supplies that agree with a catalog row that gives only its voltage or only its phase. */
+function completeSupply({ voltage, phase }: NonNullable<CompressorProfile['partialSupply']>): MotorSupply[] {
+  if (!voltage) return STANDARD_SUPPLIES.filter((supply) => supply.phase === phase);
+  return parseVoltages(voltage).flatMap((ownVoltage) =>
+    STANDARD_SUPPLIES.filter((supply) => agreesWithSupply(supply, { voltage: ownVoltage })).map((supply) => ({
+      ...supply,
+      voltage: ownVoltage,
+    })),
+  );
+}
+
 /** Returns the supplies to choose from when the plate gives none that is confirmed. */
 function listPossibleSupplies(source: CrossRefSource, plateSupplies: MotorSupply[]): MotorSupply[] {
+  const { hasElectricalCode, partialSupply } = source.plate;
+  const completedSupplies = hasElectricalCode && partialSupply ? completeSupply(partialSupply) : [];
+  if (completedSupplies.length > 0) return completedSupplies;
   // Catalog rows of a complete model that carries no voltage do settle its phase.
   const catalogSupplies = listOriginalEntries(source).flatMap(({ profile }) =>
     profile.hasElectricalCode ? [] : preferFrequency(profile.supplies),
@@ -83,14 +103,6 @@ function listSupplies(
   return uniqBy(supplies, (supply) => `${supply.voltage}/${supply.phase}`);
 }
 
-/** Returns the user's answer, else a voltage typed beside the model that contradicts `plateSupplies`. */
-function findStatedVoltage(query: CrossRefQuery, plateSupplies: MotorSupply[]): string | undefined {
-  // A dual voltage is no answer: the site has one of the two.
-  if (query.voltage && !query.voltage.includes('/')) return query.voltage;
-  const voltage = plateSupplies.length > 0 ? findVoltageInText(query.model ?? '') : undefined;
-  return plateSupplies.some((supply) => agreesWithSupply(supply, { voltage })) ? undefined : voltage;
-}
-
 /** When the catalog rates a model on one refrigerant, its retrofits are a change on the results, not a question. */
 function listLikelyRefrigerants(ratings: readonly Rating[], ownRefrigerants: string[]): string[] {
   const rated = uniq(ratings.flatMap((rating) => (rating.origin === 'nominal' ? [] : rating.refrigerant)));
@@ -115,7 +127,7 @@ function applyEquipment(
     ratings.length > 0 &&
     facts.refrigerant !== null &&
     !refrigerants.includes(facts.refrigerant);
-  const voltage = findStatedVoltage(query, plateSupplies);
+  const { voltage, phase, refrigerant } = readStatedFacts(query, plateSupplies);
   const takesSupply = !hasSupplyConflict && plateSupplies.length !== 1;
   const takesApplication =
     ratings.length === 0 || ratings.some((rating) => rating.application === facts.application);
@@ -124,8 +136,8 @@ function applyEquipment(
     answers: {
       ...query,
       voltage: voltage ?? ((takesSupply && facts.voltage) || undefined),
-      phase: query.phase ?? ((takesSupply && facts.phase) || undefined),
-      refrigerant: query.refrigerant ?? ((!hasRefrigerantConflict && facts.refrigerant) || undefined),
+      phase: phase ?? ((takesSupply && facts.phase) || undefined),
+      refrigerant: refrigerant ?? ((!hasRefrigerantConflict && facts.refrigerant) || undefined),
       application: query.application ?? ((takesApplication && facts.application) || undefined),
     },
     isHeatPump: facts.isHeatPump,
@@ -201,11 +213,12 @@ export function listOpenApplications(plan: SearchPlan): CompressorApplication[] 
 
 export function createScenario(
   plan: SearchPlan,
-  { supply, original }: SupplyOption,
+  option: SupplyOption,
   refrigerant: string | null,
   application: CompressorApplication | null,
 ): Scenario {
-  const duty = { ...supply, refrigerant, application, isHeatPump: plan.isHeatPump };
+  const original = restrictToRefrigerant(plan.source, option.original, refrigerant);
+  const duty = { ...option.supply, refrigerant, application, isHeatPump: plan.isHeatPump };
   const { capacityBtuh, evaporatingTempF } = plan.answers;
   const hasCapacity = hasComparableCapacity(original.ratings, application);
   if (hasCapacity || !capacityBtuh || !refrigerant || !application) return { original, duty };

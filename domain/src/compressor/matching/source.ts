@@ -4,6 +4,7 @@ import { agreesWithSupply, type Duty, preferFrequency } from './duty';
 import {
   buildCompressorProfile,
   type CatalogEntry,
+  completesModel,
   type CompressorProfile,
   type InstallationData,
   isIdenticalModel,
@@ -18,20 +19,18 @@ export interface CrossRefSource {
   /** What the input itself says: the decoded model, or the catalog row of a part number. */
   plate: CompressorProfile;
   decoded: DecodedModel | null;
-  /** The catalog's products of the same frame at any voltage, a typed part number first. */
+  /** The catalog's products of the same frame, or that complete a truncated one; a typed part number first. */
   relatives: CatalogEntry[];
 }
 
 const SUFFIX_DEPENDENT_FIELDS = ['suctionIn', 'dischargeIn', 'connection'] as const;
 
 export function createDecodedSource(decoded: DecodedModel, entries: readonly CatalogEntry[]): CrossRefSource {
-  const relatives = entries.filter((entry) => entry.profile.frameKey === decoded.frameKey);
-  return {
-    kind: 'model',
-    plate: buildCompressorProfile({ model: decoded.model }, decoded),
-    decoded,
-    relatives,
-  };
+  const plate = buildCompressorProfile({ model: decoded.model }, decoded);
+  const frameEntries = entries.filter(({ profile }) => profile.frameKey === decoded.frameKey);
+  const relatives =
+    frameEntries.length > 0 ? frameEntries : entries.filter(({ profile }) => completesModel(profile, plate));
+  return { kind: 'model', plate, decoded, relatives };
 }
 
 export function createUndecodedSource(kind: 'listed' | 'specs', model: string): CrossRefSource {
@@ -116,7 +115,20 @@ export function buildOriginalProfile(source: CrossRefSource, supply?: Partial<Du
     hasElectricalCode: plate.hasElectricalCode,
     supplies: supplyOwner.supplies,
     isSupplyConfirmed: supplyOwner.isSupplyConfirmed,
-    isRefrigerantConfirmed: plate.isRefrigerantConfirmed || ratedRows.length > 0,
+    // The characters that a truncated model lacks may name another refrigerant than the catalog's.
+    isRefrigerantConfirmed:
+      (plate.isRefrigerantConfirmed && plate.ratings.length > 0) ||
+      ratedRows.some((row) => row.frameKey === plate.frameKey),
     ratings: collectRatings(source, ratedRows),
   };
+}
+
+/** A model that is cut off before its refrigerant code is another compressor on each refrigerant. */
+export function restrictToRefrigerant(
+  { plate }: CrossRefSource,
+  original: CompressorProfile,
+  refrigerant: string | null,
+): CompressorProfile {
+  if (plate.ratings.length > 0) return original;
+  return { ...original, ratings: original.ratings.filter((rating) => rating.refrigerant === refrigerant) };
 }

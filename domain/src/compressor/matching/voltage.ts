@@ -28,12 +28,6 @@ export function parseVoltages(text: string): string[] {
   return [...ranges.values()].map(([min, max]) => (min === max ? `${min}` : `${min}-${max}`));
 }
 
-/** Returns the voltage that `text` names as a word of its own, such as `460V`, unless it is a dual voltage. */
-export function findVoltageInText(text: string): string | undefined {
-  const voltages = parseVoltages(/\b\d{3}([-/]\d{3})*\s?V(AC|olts?)?\b/i.exec(text)?.[0] ?? '');
-  return voltages.length === 1 ? voltages[0] : undefined;
-}
-
 function parseNominalRange(voltage: string): { min: number; max: number } {
   const min = Number(voltage.slice(0, 3));
   const max = Number(voltage.slice(-3));
