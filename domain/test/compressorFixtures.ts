@@ -1,13 +1,12 @@
+import { crossRefQuerySchema, normalizePartNumber } from '../src';
 import {
   buildCompressorProfile,
-  crossRefQuerySchema,
   identifySource,
-  normalizePartNumber,
   planSearch,
   readModelInput,
   resolveCrossReference,
   SPECS_IDENTIFICATION,
-} from '../src';
+} from '../src/matching';
 
 let lastProductId = 0;
 
