@@ -3,14 +3,14 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Row, useBreakpoint } from '../../components';
 import { openTab, useAppNavigation } from '../../navigation/useAppNavigation';
-import { useCartStore } from '../../state/cart';
+import { useCartItemCount } from '../../state/cart';
 import { FlashlightTile } from '../flashlight/FlashlightTile';
 import { ToolTile } from './ToolTile';
 
 export function ToolGrid(): ReactElement {
   const navigation = useAppNavigation();
   const { isTablet } = useBreakpoint();
-  const cartLineCount = useCartStore((state) => state.lines.length);
+  const cartItemCount = useCartItemCount();
   return (
     <Row wrap align="stretch" gap={isTablet ? 'md' : 'sm'} style={styles.grid}>
       <ToolTile
@@ -55,8 +55,8 @@ export function ToolGrid(): ReactElement {
         icon="local-shipping"
         label="Curbside"
         description="Order for pickup"
-        badge={cartLineCount}
-        aria-label={cartLineCount > 0 ? `Curbside, ${formatItemCount(cartLineCount)}` : undefined}
+        badge={cartItemCount}
+        aria-label={cartItemCount > 0 ? `Curbside, ${formatItemCount(cartItemCount)}` : undefined}
         onPress={() => navigation.navigate('Cart')}
       />
       <FlashlightTile />

@@ -1,16 +1,17 @@
+import { formatItemCount } from '@coilside/domain';
 import type { ReactElement } from 'react';
 import { AppHeader, type AppHeaderProps, type HeaderAction } from '../../components';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { useCartStore } from '../../state/cart';
+import { useCartItemCount } from '../../state/cart';
 
-/** Returns the cart button of a header, with the line count as its badge. */
+/** Returns the cart button of a header, with the sum of the quantities as its badge. */
 export function useCartAction(): HeaderAction {
   const navigation = useAppNavigation();
-  const lineCount = useCartStore((state) => state.lines.length);
+  const itemCount = useCartItemCount();
   return {
-    label: lineCount > 0 ? `Cart, ${lineCount} ${lineCount === 1 ? 'item' : 'items'}` : 'Cart',
+    label: itemCount > 0 ? `Cart, ${formatItemCount(itemCount)}` : 'Cart',
     icon: 'shopping-cart',
-    badge: lineCount,
+    badge: itemCount,
     onPress: () => navigation.navigate('Cart', undefined, { pop: true }),
   };
 }

@@ -1,4 +1,5 @@
-import { MAX_LINE_QTY, MAX_ORDER_LINE_COUNT } from '@coilside/domain';
+import { formatItemCount, MAX_LINE_QTY, MAX_ORDER_LINE_COUNT } from '@coilside/domain';
+import { sumBy } from 'es-toolkit';
 import { useToast } from '../../components';
 import { useServices } from '../../context/RuntimeProvider';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
@@ -11,7 +12,7 @@ export const ORDER_LIMIT_MESSAGES = {
 
 function describeLines(lines: readonly CartLine[]): string {
   const [line] = lines;
-  if (!line || lines.length > 1) return `${lines.length} items`;
+  if (!line || lines.length > 1) return formatItemCount(sumBy(lines, ({ qty }) => qty));
   return line.qty > 1 ? `${line.qty} × ${line.product.partNo}` : line.product.partNo;
 }
 
