@@ -50,6 +50,23 @@ describe('POST /orders', () => {
     expect(await getReservedCount()).toBe(3);
   });
 
+  test('refuses a shortage that exceeds acceptedBackorders, for a new order and for a draft', async () => {
+    const { postOrder, buildLines, customer } = await createOrderScenario(server, { onHand: 3 });
+    const lines = buildLines(5);
+    const draft = await expectOrder(postOrder({ lines, submit: false }), 201);
+    await postOrder().expect(201);
+    const consent = { acceptedBackorders: buildLines(2) };
+    const expected = { code: 'insufficient_stock', lines: [{ qty: 5, availableCount: 2 }] };
+    expect(await expectConflict(postOrder({ lines, ...consent }))).toMatchObject(expected);
+    expect(await expectConflict(postTransition(customer, draft, 'submitted', consent))).toMatchObject(
+      expected,
+    );
+    const order = await expectOrder(
+      postTransition(customer, draft, 'submitted', { acceptedBackorders: buildLines(3) }),
+    );
+    expect(order.lines).toMatchObject([{ backorderedQty: 3 }]);
+  });
+
   test.each([900, null])(
     'refuses the expected price %s with the current one',
     async (expectedUnitPriceCents) => {

@@ -1,4 +1,4 @@
-import type { OrderLine, PriceChange, Shortage, StockLevel } from '../schemas';
+import type { BackorderConsent, OrderLine, PriceChange, Shortage, StockLevel } from '../schemas';
 import { getAvailableCount } from '../store';
 
 /** Returns the count that a line can take. The reservation of its own `agreedLine` counts as available. */
@@ -19,6 +19,24 @@ export function findShortages(lines: readonly (Shortage & { backorderedQty?: num
   return lines
     .filter((line) => calculateShortQty(line) > (line.backorderedQty ?? 0))
     .map(({ productId, partNo, qty, availableCount }) => ({ productId, partNo, qty, availableCount }));
+}
+
+export function isShortageAccepted(
+  shortage: Shortage,
+  { allowBackorder = false, acceptedBackorders = [] }: BackorderConsent,
+): boolean {
+  const backorder = acceptedBackorders.find(({ productId }) => productId === shortage.productId);
+  return allowBackorder || calculateShortQty(shortage) <= (backorder?.qty ?? 0);
+}
+
+/** Returns the consent to exactly `shortages`, so that a shortage that grows afterwards is refused. */
+export function acceptShortages(shortages: readonly Shortage[]): BackorderConsent {
+  return {
+    acceptedBackorders: shortages.map((line) => ({
+      productId: line.productId,
+      qty: calculateShortQty(line),
+    })),
+  };
 }
 
 type PricedLine = Omit<PriceChange, 'expectedUnitPriceCents'> & Partial<PriceChange>;

@@ -35,11 +35,22 @@ export const orderDetailsSchema = z.object({
 });
 export type OrderDetails = z.infer<typeof orderDetailsSchema>;
 
+const backorderConsentSchema = z.object({
+  /** Accepts any shortage as a backorder. */
+  allowBackorder: z.boolean().optional(),
+  /** Accepts a shortage of up to `qty` of each listed product. */
+  acceptedBackorders: z
+    .array(orderLineRequestSchema.pick({ productId: true, qty: true }))
+    .max(MAX_ORDER_LINE_COUNT)
+    .optional(),
+});
+export type BackorderConsent = z.infer<typeof backorderConsentSchema>;
+
 export const createOrderSchema = orderDetailsSchema.partial().extend({
   storeId: idSchema,
   lines: orderLineRequestsSchema,
   submit: z.boolean(),
-  allowBackorder: z.boolean().optional(),
+  ...backorderConsentSchema.shape,
 });
 export type CreateOrderRequest = z.infer<typeof createOrderSchema>;
 
@@ -68,7 +79,7 @@ export type ReportArrivalRequest = z.infer<typeof reportArrivalSchema>;
 export const transitionOrderSchema = arrivalDetailsSchema.extend({
   to: orderStateSchema,
   version: z.int().optional(),
-  allowBackorder: z.boolean().optional(),
+  ...backorderConsentSchema.shape,
 });
 export type TransitionOrderRequest = z.infer<typeof transitionOrderSchema>;
 

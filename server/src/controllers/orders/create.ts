@@ -19,7 +19,11 @@ function hashRequest(request: CreateOrderRequest): string {
     qty,
     expectedUnitPriceCents,
   }));
-  return hash('sha256', JSON.stringify([storeId, submit, poName, note, allowBackorder, lines]));
+  const backorders = (request.acceptedBackorders ?? []).map(({ productId, qty }) => [productId, qty]);
+  return hash(
+    'sha256',
+    JSON.stringify([storeId, submit, poName, note, allowBackorder, lines, ...backorders]),
+  );
 }
 
 /** Creates a draft or a submitted order. A repeated `idempotencyKey` and `request` return the first order. */

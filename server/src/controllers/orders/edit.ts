@@ -25,7 +25,13 @@ async function planDraftEdit(
 
 async function planSubmittedEdit(
   { transaction, order, accountId, now }: LockedOrder,
-  { poName = order.poName, note = order.note, lines: requestedLines, allowBackorder }: UpdateOrderRequest,
+  {
+    poName = order.poName,
+    note = order.note,
+    lines: requestedLines,
+    allowBackorder,
+    acceptedBackorders,
+  }: UpdateOrderRequest,
 ): Promise<OrderChange | null> {
   const lines =
     requestedLines &&
@@ -35,6 +41,7 @@ async function planSubmittedEdit(
       lines: requestedLines,
       agreedLines: order.lines,
       allowBackorder,
+      acceptedBackorders,
     }));
   const details = describeOrderChanges(order, { ...order, poName, note, lines: lines ?? order.lines });
   if (details.length === 0) return null;

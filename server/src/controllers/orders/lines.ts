@@ -1,8 +1,10 @@
 import {
+  type BackorderConsent,
   calculateShortQty,
   findPriceChanges,
   findShortages,
   getLineAvailableCount,
+  isShortageAccepted,
   type OrderLine,
   type OrderLineRequest,
   type Shortage,
@@ -17,13 +19,12 @@ import { lockStock } from '../../models/reservations';
 import { findStore } from '../../models/stores';
 import { createConflictError } from './conflict';
 
-interface LineInput {
+interface LineInput extends BackorderConsent {
   accountId: string;
   storeId: string;
   lines: OrderLineRequest[];
   /** The lines of the submitted order that is being edited. */
   agreedLines?: OrderLine[];
-  allowBackorder?: boolean;
 }
 
 type QuotedLine = OrderLine & OrderLineRequest & { availableCount: number; discontinued: boolean };
@@ -113,7 +114,11 @@ export async function buildSubmittedLines(
   const lines = await quoteLines(transaction, input);
   // A discontinued product sells until its stock is gone; a backorder of it would never be filled.
   assertNoShortages('product_discontinued', findShortages(lines.filter((line) => line.discontinued)));
-  if (!input.allowBackorder) assertNoShortages('insufficient_stock', findShortages(lines));
+  const shortages = findShortages(lines);
+  // The refusal lists the accepted shortages too, since the next consent replaces this one.
+  if (!shortages.every((shortage) => isShortageAccepted(shortage, input))) {
+    assertNoShortages('insufficient_stock', shortages);
+  }
   assertExpectedPrices(lines);
   return lines.map((line) => ({ ...line, backorderedQty: calculateShortQty(line) }));
 }

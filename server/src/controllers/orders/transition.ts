@@ -1,5 +1,6 @@
 import {
   applyArrivalReport,
+  type BackorderConsent,
   canReportArrival,
   findOrderTransition,
   type Order,
@@ -17,7 +18,7 @@ import { assertCurbsideEnabled, buildSubmittedLines } from './lines';
 async function planSubmission(
   { transaction, order, now }: LockedOrder,
   { accountId, user }: Viewer,
-  allowBackorder: boolean | undefined,
+  consent: BackorderConsent,
 ): Promise<OrderChange> {
   if (!accountId) {
     throw new ApiError(
@@ -35,7 +36,7 @@ async function planSubmission(
       qty,
       expectedUnitPriceCents: unitPriceCents,
     })),
-    allowBackorder,
+    ...consent,
   });
   return {
     update: { state: 'submitted', accountId, lines, submittedAt: now },
@@ -54,7 +55,7 @@ export function transitionOrder(
   context: ServerContext,
   viewer: Viewer,
   orderId: string,
-  { to, version, allowBackorder, ...arrivalDetails }: TransitionOrderRequest,
+  { to, version, allowBackorder, acceptedBackorders, ...arrivalDetails }: TransitionOrderRequest,
 ): Promise<Order> {
   return changeOrder(context, { orderId, viewer, actors: ['customer', 'staff'] }, (lockedOrder) => {
     const { order, actors } = lockedOrder;
@@ -66,7 +67,8 @@ export function transitionOrder(
       );
     }
     assertOrderVersion(order, version);
-    if (to === 'submitted') return planSubmission(lockedOrder, viewer, allowBackorder);
+    if (to === 'submitted')
+      return planSubmission(lockedOrder, viewer, { allowBackorder, acceptedBackorders });
     if (to === 'on_the_way' || to === 'arrived')
       return planArrival(lockedOrder, { ...arrivalDetails, status: to });
     return { update: { state: to }, event: { type: to, actor } };

@@ -1,4 +1,5 @@
 import {
+  acceptShortages,
   calculateOrderTotals,
   canEditOrder,
   type Order,
@@ -127,7 +128,7 @@ export function OrderForm(props: OrderFormProps): ReactElement {
           shortages={conflict.lines}
           isDiscontinued={conflict.code === 'product_discontinued'}
           onSelectStore={selectStore}
-          onAccept={() => sender.resend({ allowBackorder: true })}
+          onAccept={() => sender.resend(acceptShortages(conflict.lines))}
           onClose={sender.clearError}
         />
       )}

@@ -22,7 +22,7 @@ import type { OrderQuote } from './useOrderQuote';
 export const SEND_ORDER_KEY = ['sendOrder'];
 
 /** What the user asked for, and what they accepted after a refusal. */
-interface SendOptions extends Pick<CreateOrderRequest, 'submit' | 'allowBackorder'> {
+interface SendOptions extends Pick<CreateOrderRequest, 'submit' | 'acceptedBackorders'> {
   acceptedPrices?: readonly AcceptedPrice[];
 }
 

@@ -21,7 +21,7 @@ export async function saveOrderEdit(
     const submittedOrder = await transitionOrder(api, id, {
       to: 'submitted',
       version: savedOrder.version,
-      allowBackorder: changes.allowBackorder,
+      acceptedBackorders: changes.acceptedBackorders,
     });
     cacheOrder(queryClient, submittedOrder);
     return submittedOrder;
