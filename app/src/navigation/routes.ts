@@ -42,6 +42,8 @@ export type RootStackParamList = {
   CrossRefResults: CrossRefParams | undefined;
   ChangeOutKit: { id: string } & CrossRefParams;
   Cart: undefined;
+  /** For staff, whose Orders tab is the queue. */
+  MyOrders: undefined;
   OrderStatus: { id: string };
   EditOrder: { id: string };
   StaffOrder: { id: string };
@@ -107,6 +109,7 @@ export const STACK_ROUTES: Record<StackRouteName, StackRouteDefinition> = {
   CrossRefResults: { path: 'cross-ref/results', title: 'Replacements' },
   ChangeOutKit: { path: 'cross-ref/kit/:id', title: 'Change-out kit' },
   Cart: { path: 'cart', title: 'Curbside order' },
+  MyOrders: { path: 'my-orders', title: 'My Orders' },
   OrderStatus: { path: 'orders/:id', title: 'Order status' },
   EditOrder: { path: 'orders/:id/edit', title: 'Edit order' },
   StaffOrder: { path: 'staff/orders/:id', title: 'Order' },

@@ -20,6 +20,7 @@ export { SearchScreen as Parts } from '../screens/search/SearchScreen';
 export { WarrantyScreen as Warranty } from '../screens/warranty/WarrantyScreen';
 export { CartScreen as Cart } from '../screens/cart/CartScreen';
 export { OrdersScreen as Orders } from '../screens/orders/OrdersScreen';
+export { MyOrdersScreen as MyOrders } from '../screens/orders/MyOrdersScreen';
 export { OrderStatusScreen as OrderStatus } from '../screens/orders/OrderStatusScreen';
 export { EditOrderScreen as EditOrder } from '../screens/orders/EditOrderScreen';
 export { DocumentsScreen as Documents } from '../screens/documents/DocumentsScreen';

@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
 import { useStoresQuery } from '../../api/stores';
 import { Button, EmptyState, Screen } from '../../components';
+import { useAuth } from '../../context/useAuth';
 import { openTab, useAppNavigation } from '../../navigation/useAppNavigation';
 import { useCartStore } from '../../state/cart';
 import { ScreenHeader } from '../shared';
 
 export function EmptyCart(): ReactElement {
   const navigation = useAppNavigation();
+  const { isStaff } = useAuth();
   const storeId = useCartStore((cart) => cart.storeId);
   const store = useStoresQuery().data?.find(({ id }) => id === storeId);
   return (
@@ -23,7 +25,15 @@ export function EmptyCart(): ReactElement {
           label="Scan a barcode"
           onPress={() => navigation.navigate('Scan')}
         />
-        <Button variant="text" label="See my orders" onPress={() => openTab(navigation, 'Orders')} />
+        <Button
+          variant="text"
+          label="See my orders"
+          onPress={() =>
+            isStaff
+              ? navigation.navigate('MyOrders', undefined, { pop: true })
+              : openTab(navigation, 'Orders')
+          }
+        />
       </EmptyState>
     </Screen>
   );

@@ -11,9 +11,12 @@ export function HomeFooter(): ReactElement | null {
   const { isStaff, canOrder } = useAuth();
   if (canOrder && !isStaff) return <ActiveOrderBar />;
   return (
-    <ContentColumn style={styles.footer}>
-      <ViewerPrompt />
-    </ContentColumn>
+    <>
+      {canOrder && <ActiveOrderBar />}
+      <ContentColumn style={styles.footer}>
+        <ViewerPrompt />
+      </ContentColumn>
+    </>
   );
 }
 

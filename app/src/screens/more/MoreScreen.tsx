@@ -12,7 +12,7 @@ import { CustomerAccountRow } from './CustomerAccountRow';
 import { LinkRow } from './LinkRow';
 
 export function MoreScreen(): ReactElement {
-  const { user, isStaff } = useAuth();
+  const { user, isStaff, canOrder } = useAuth();
   const { unreadPromotions } = usePromotions();
   const unreadCount = useUnreadCountQuery().data;
   const accountRequests = useAccountRequestsQuery().data;
@@ -21,6 +21,9 @@ export function MoreScreen(): ReactElement {
       <AccountCard />
       <Card divided>
         {user && (!isStaff || user.accountStatus !== 'none') && <CustomerAccountRow user={user} />}
+        {isStaff && canOrder && (
+          <LinkRow routeName="MyOrders" icon="receipt-long" subtitle="Orders on your own account" />
+        )}
         {isStaff && (
           <LinkRow
             routeName="AccountRequests"

@@ -1,5 +1,5 @@
 import { formatItemCount, type OrderGroup, orderGroupSchema } from '@coilside/domain';
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useRoute } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useOrdersQuery } from '../../api/orders';
 import { Banner, ChipGroup, EmptyState, OrderCard, Screen, SkeletonCards } from '../../components';
@@ -78,8 +78,9 @@ function OrderList({ group }: { group: OrderGroup }): ReactElement {
 
 export function MyOrdersScreen(): ReactElement {
   const [group, setGroup] = useState<OrderGroup>('active');
+  const variant = useRoute().name === 'MyOrders' ? 'standard' : 'large';
   return (
-    <Screen scroll={false} gap="md" header={<ScreenHeader variant="large" title="My Orders" />}>
+    <Screen scroll={false} gap="md" header={<ScreenHeader variant={variant} title="My Orders" />}>
       <CartBanner />
       <AccessGate level="signed_in" purpose="see your orders">
         <ChipGroup
