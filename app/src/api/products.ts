@@ -5,7 +5,8 @@ import {
   type StockLevel,
   stockLevelSchema,
 } from '@coilside/domain';
-import type { UseQueryResult } from '@tanstack/react-query';
+import type { QueryClient, QueryState, UseQueryResult } from '@tanstack/react-query';
+import { maxBy } from 'es-toolkit';
 import { encodePath } from './urls';
 import { selectItems, useApiQuery } from './useApiQuery';
 
@@ -23,6 +24,16 @@ export function useProductQuery(productId: string, storeId?: string): UseQueryRe
     schema: productSchema,
     keepsPreviousData: storeId !== undefined,
   });
+}
+
+/** Returns the newest cached result of `useProductQuery` for `productId`, with any `storeId`. */
+export function findCachedProduct(
+  queryClient: QueryClient,
+  productId: string,
+): QueryState<Product> | undefined {
+  const queries = queryClient.getQueryCache().findAll({ queryKey: ['products', productId] });
+  const newestQuery = maxBy(queries, ({ state }) => state.dataUpdatedAt);
+  return newestQuery && queryClient.getQueryState<Product>(newestQuery.queryKey);
 }
 
 /** Lists the stock of a product at every store. */

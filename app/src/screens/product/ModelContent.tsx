@@ -25,6 +25,9 @@ export function ModelContent({ detail, unit }: { detail: ModelDetail; unit: Unit
   // Outside `QueryState`, so that the sheet reopens after a sign-in has reloaded the model.
   const [sheetProduct, setSheetProduct] = useState<ProductSummary | null>(null);
   const storeButton = hasTradeAccess && store && <StockStoreButton store={store} onSelect={selectStore} />;
+  const hasStock = query.data?.components.some(({ stock }) => stock);
+  const cacheMessage =
+    storeButton && !hasStock ? `Stock at ${store.name} needs a connection.` : 'Stock may have changed.';
 
   function showOtherStores(product: ProductSummary): void {
     setSheetProduct(product);
@@ -40,9 +43,7 @@ export function ModelContent({ detail, unit }: { detail: ModelDetail; unit: Unit
 
   return (
     <>
-      {/* Leads back to a store whose result is cached. */}
-      {query.error?.isUnreachable && !query.data && <Section title="Components" trailing={storeButton} />}
-      <QueryState query={query} skeleton={<SkeletonCards />} cacheMessage="Stock may have changed.">
+      <QueryState query={query} skeleton={<SkeletonCards />} cacheMessage={cacheMessage}>
         {(model, { isCached }) => {
           const { components } = model;
           const unavailableCompressor = findUnavailableCompressor(components);
