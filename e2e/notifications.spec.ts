@@ -43,6 +43,11 @@ test('tabs share one long poll, and another takes over when its holder leaves', 
   await expect.poll(listPollingTabIndexes).toHaveLength(1);
   await staff.api.post(`/orders/${order.id}/transition`, { to: 'ready' });
   await Promise.all(tabs.map((tab) => expect(tab.getByRole('alert')).toContainText('is ready')));
+
+  await technicianPage.getByRole('button', { name: 'View', exact: true }).click();
+  await expect
+    .poll(() => technician.api.get('/notifications'))
+    .toMatchObject({ items: [{ read: true }, { read: false }] });
 });
 
 test('a hidden tab signals a new order with a system notification, a sound and its title', async ({

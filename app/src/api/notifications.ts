@@ -1,4 +1,9 @@
-import { type NotificationList, notificationListSchema, type UserNotification } from '@coilside/domain';
+import {
+  type NotificationList,
+  notificationListSchema,
+  type NotificationRange,
+  type UserNotification,
+} from '@coilside/domain';
 import {
   type UseInfiniteQueryResult,
   useMutation,
@@ -40,12 +45,16 @@ export function useUnreadCountQuery(): UseQueryResult<number> {
   });
 }
 
-/** The variable is the newest id to mark. The list is not refetched, so the open screen keeps its unread marks. */
-export function useMarkNotificationsReadMutation(): UseMutationResult<undefined, ApiError, string> {
+/** The list is not refetched, so the open screen keeps its unread marks. */
+export function useMarkNotificationsReadMutation(): UseMutationResult<
+  undefined,
+  ApiError,
+  NotificationRange
+> {
   const api = useApi();
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: (throughId) => api.post('/notifications/read', noContentSchema, { body: { throughId } }),
+    mutationFn: (body) => api.post('/notifications/read', noContentSchema, { body }),
     onSuccess: () => queryClient.invalidateQueries({ queryKey: UNREAD_COUNT_KEY }),
   });
 }

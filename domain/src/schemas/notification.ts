@@ -43,4 +43,5 @@ export type NotificationPollQuery = z.infer<typeof notificationPollQuerySchema>;
 export const notificationPollSchema = z.object({ items: z.array(notificationSchema), cursor: z.string() });
 export type NotificationPoll = z.infer<typeof notificationPollSchema>;
 
-export const markNotificationsReadSchema = z.object({ throughId: idSchema });
+export const markNotificationsReadSchema = z.object({ fromId: idSchema.optional(), throughId: idSchema });
+export type NotificationRange = z.infer<typeof markNotificationsReadSchema>;

@@ -1,5 +1,11 @@
 import { setTimeout } from 'node:timers/promises';
-import type { NotificationList, NotificationPoll, NotificationPollQuery, PageQuery } from '@coilside/domain';
+import type {
+  NotificationList,
+  NotificationPoll,
+  NotificationPollQuery,
+  NotificationRange,
+  PageQuery,
+} from '@coilside/domain';
 import { noop } from 'es-toolkit';
 import type { ServerContext } from '../context';
 import type { DatabaseTransaction } from '../database/connection';
@@ -74,7 +80,7 @@ export async function pollNotifications(
 export function markNotificationsRead(
   { database }: ServerContext,
   { user }: Viewer,
-  throughId: string,
+  range: NotificationRange,
 ): Promise<void> {
-  return updateNotificationsRead(database, user.id, throughId);
+  return updateNotificationsRead(database, user.id, range);
 }

@@ -1,5 +1,6 @@
 import {
   MAX_PAGE_SIZE,
+  type NotificationRange,
   type NotificationTarget,
   type PageQuery,
   type UserNotification,
@@ -92,12 +93,13 @@ export async function countUnreadNotifications(database: Database, userId: strin
 export async function updateNotificationsRead(
   database: Database,
   userId: string,
-  throughId: string,
+  { fromId = '0', throughId }: NotificationRange,
 ): Promise<void> {
   await database
     .updateTable('notifications')
     .set({ read: true })
     .where('userId', '=', userId)
+    .where('id', '>=', fromId)
     .where('id', '<=', throughId)
     .where('read', '=', false)
     .execute();

@@ -30,9 +30,9 @@ export const notificationRoutes = [
   defineRoute({
     method: 'post',
     path: '/notifications/read',
-    summary: 'Mark notifications as read, up to and including one id',
+    summary: 'Mark an inclusive range of notifications as read',
     access: 'signed_in',
     body: markNotificationsReadSchema,
-    handle: (context, { viewer, body }) => markNotificationsRead(context, viewer, body.throughId),
+    handle: (context, { viewer, body }) => markNotificationsRead(context, viewer, body),
   }),
 ];

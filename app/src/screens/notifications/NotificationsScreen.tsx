@@ -15,7 +15,7 @@ export function NotificationsScreen(): ReactElement {
   const newestUnreadId = query.data?.find(({ read }) => !read)?.id;
 
   useEffect(() => {
-    if (isFocused && isOnline && newestUnreadId) markRead(newestUnreadId);
+    if (isFocused && isOnline && newestUnreadId) markRead({ throughId: newestUnreadId });
   }, [isFocused, isOnline, newestUnreadId, markRead]);
 
   return (

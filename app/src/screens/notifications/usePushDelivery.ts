@@ -1,12 +1,13 @@
 import { NavigationContainerRefContext } from '@react-navigation/native';
 import { noop } from 'es-toolkit';
-import { use, useEffect, useSyncExternalStore } from 'react';
-import { NOTIFICATIONS_KEY } from '../../api/notifications';
+import { use, useCallback, useEffect, useSyncExternalStore } from 'react';
+import { NOTIFICATIONS_KEY, useMarkNotificationsReadMutation } from '../../api/notifications';
 import { ORDERS_KEY } from '../../api/orders';
 import { ACCOUNT_ACCESS_KEY } from '../../api/staff';
 import { useToast } from '../../components';
 import { useRuntime } from '../../context/RuntimeProvider';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import type { OpenHandler } from '../../services/push/PushChannel';
 import { useSessionStore } from '../../state/session';
 import { openNotificationTarget } from './openNotificationTarget';
 import { usePushRegistration } from './usePushRegistration';
@@ -30,6 +31,14 @@ export function usePushDelivery(): void {
   const { showToast } = useToast();
   const registerDevice = usePushRegistration();
   const userId = useSessionStore(({ user }) => user?.id);
+  const { mutate: markRead } = useMarkNotificationsReadMutation();
+  const openNotification = useCallback<OpenHandler>(
+    (target, id) => {
+      if (id && useSessionStore.getState().user) markRead({ fromId: id, throughId: id });
+      openNotificationTarget(navigation, target);
+    },
+    [markRead, navigation],
+  );
 
   useEffect(() => {
     if (!userId) return;
@@ -42,20 +51,20 @@ export function usePushDelivery(): void {
 
   useEffect(() => {
     if (!userId) return;
-    return pushChannel.onReceive(({ title, target, hasSystemBanner }) => {
+    return pushChannel.onReceive(({ id, title, target, hasSystemBanner }) => {
       for (const queryKey of AFFECTED_QUERY_KEYS) {
         // Invalidation alone would keep a query's first request, whose response can predate the message.
         void queryClient.cancelQueries({ queryKey }).then(() => queryClient.invalidateQueries({ queryKey }));
       }
       profile.refreshUser().catch(noop);
       if (hasSystemBanner) return;
-      const action = { label: 'View', onPress: () => openNotificationTarget(navigation, target) };
+      const action = { label: 'View', onPress: () => openNotification(target, id) };
       showToast({ tone: 'info', message: title, action });
     });
-  }, [pushChannel, userId, queryClient, profile, navigation, showToast]);
+  }, [pushChannel, userId, queryClient, profile, openNotification, showToast]);
 
   // The tap that launched the app is reported at once, and a navigator that is still mounting would drop it.
   useEffect(() => {
-    if (isNavigatorReady) return pushChannel.onOpen((target) => openNotificationTarget(navigation, target));
-  }, [isNavigatorReady, pushChannel, navigation]);
+    if (isNavigatorReady) return pushChannel.onOpen(openNotification);
+  }, [isNavigatorReady, pushChannel, openNotification]);
 }

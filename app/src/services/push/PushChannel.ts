@@ -9,6 +9,9 @@ export interface PushMessage extends UserNotification {
   hasSystemBanner: boolean;
 }
 
+/** `notificationId` is absent for a remote push, whose identifier is the push service's. */
+export type OpenHandler = (target: NotificationTarget | null, notificationId?: string) => void;
+
 export interface PushSession {
   userId: string;
   api: ApiClient;
@@ -24,7 +27,7 @@ export interface PushChannel {
   connect(session: PushSession): () => void;
   onReceive(handler: (message: PushMessage) => void): () => void;
   /** Reports each tap on a system notification, including the one that launched the app. */
-  onOpen(handler: (target: NotificationTarget | null) => void): () => void;
+  onOpen(handler: OpenHandler): () => void;
 }
 
 /** The platform's notification center. */

@@ -1,4 +1,4 @@
-import { notificationTargetSchema } from '@coilside/domain';
+import { idSchema, notificationTargetSchema } from '@coilside/domain';
 import { noop } from 'es-toolkit';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
@@ -67,7 +67,9 @@ export function createSystemNotifier(): SystemNotifier {
     onOpen(handler) {
       function handleResponse({ notification }: Notifications.NotificationResponse): void {
         Notifications.clearLastNotificationResponse();
-        handler(notificationTargetSchema.safeParse(notification.request.content.data?.target).data ?? null);
+        const { content, identifier } = notification.request;
+        const target = notificationTargetSchema.safeParse(content.data?.target).data ?? null;
+        handler(target, idSchema.safeParse(identifier).data);
       }
       const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
       const launchResponse = Notifications.getLastNotificationResponse();

@@ -1,5 +1,4 @@
-import type { NotificationTarget } from '@coilside/domain';
-import type { PushPermission, SystemNotifier } from './PushChannel';
+import type { OpenHandler, PushPermission, SystemNotifier } from './PushChannel';
 
 function readPermission(): PushPermission {
   // A Safari tab on iOS has no Notification API.
@@ -8,7 +7,7 @@ function readPermission(): PushPermission {
 }
 
 export function createSystemNotifier(): SystemNotifier {
-  const openHandlers = new Set<(target: NotificationTarget | null) => void>();
+  const openHandlers = new Set<OpenHandler>();
   return {
     getPermission: async () => readPermission(),
     async register() {
@@ -23,7 +22,7 @@ export function createSystemNotifier(): SystemNotifier {
       notification.onclick = () => {
         window.focus();
         notification.close();
-        openHandlers.forEach((handler) => handler(target));
+        openHandlers.forEach((handler) => handler(target, id));
       };
       // The page cannot tell whether the operating system suppressed the notification.
       return false;
