@@ -3,7 +3,7 @@ import { type ReactElement, useCallback } from 'react';
 import { describeError } from '../../api/describeError';
 import { useScanQuery } from '../../api/scan';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { CodePanel, UnrecognizedCode } from './CodePanel';
+import { CodePanel, LOOKUP_STATUS, UnrecognizedCode } from './CodePanel';
 import { createSearchAction, openScanResult } from './scanNavigation';
 
 /** Looks `code` up and opens its screen. After a failure it keeps `code`, and retries on reconnect. */
@@ -33,5 +33,5 @@ export function CodeLookup(props: { code: string; onScanAgain: () => void }): Re
   if (result?.kind === 'unrecognized') {
     return <UnrecognizedCode {...props} action={createSearchAction(navigation, result.searchText)} />;
   }
-  return <CodePanel {...props} icon="check-circle" title="Got it. Looking it up…" />;
+  return <CodePanel {...props} {...LOOKUP_STATUS} />;
 }

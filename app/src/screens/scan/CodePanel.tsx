@@ -17,6 +17,8 @@ interface CodePanelProps extends CodeActions {
   message?: string;
 }
 
+export const LOOKUP_STATUS = { icon: 'check-circle', title: 'Got it. Looking it up…' } as const;
+
 /** Shows a captured code and its status under the viewfinder. */
 export function CodePanel({ code, icon, title, message, action, onScanAgain }: CodePanelProps): ReactElement {
   useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);

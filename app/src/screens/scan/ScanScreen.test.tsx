@@ -14,7 +14,7 @@ async function renderScan(options: Parameters<typeof createCameraDevice>[0], par
   return device;
 }
 
-async function emitBarcodes(...events: { data: string; raw?: string }[]) {
+async function emitBarcodes(...events: { data: string; raw?: string; bounds?: object }[]) {
   await waitFor(() => expect(listCameraViews()).toHaveLength(1));
   await act(async () => events.forEach(listCameraViews()[0].onBarcodeScanned));
 }
@@ -60,6 +60,22 @@ test('rejects a UPC for the serial field, then returns the serial in the raw val
 
   await screen.findByText('Warranty {"serial":"AB1234CD","model":"NAC14030A"}');
   expect(api.getRequests('GET /scan')).toEqual([]);
+});
+
+test('rejects an unlabelled model for the serial field, then takes the barcode nearest to the center', async () => {
+  const { api } = await renderScan({ responses: { 'GET /scan': PRODUCT_RESULT } }, { returnTo: 'serial' });
+  await emitBarcodes({ data: 'NAC14030A' });
+  await screen.findByText("That's a model number");
+  fireEvent.press(screen.getByText('Scan again'));
+
+  api.setResponse('GET /scan', new FakeResponse(503));
+  const buildBounds = (y: number) => ({ origin: { x: 100, y }, size: { width: 200, height: 40 } });
+  listCameraViews()[0].onLayout({ nativeEvent: { layout: { width: 400, height: 600 } } });
+  await emitBarcodes(
+    { data: 'LOT2024X1', bounds: buildBounds(40) },
+    { data: 'AB1234CD', bounds: buildBounds(270) },
+  );
+  await screen.findByText('Warranty {"serial":"AB1234CD"}');
 });
 
 test('retries the captured code after a failed lookup', async () => {

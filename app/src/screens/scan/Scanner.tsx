@@ -12,8 +12,9 @@ import { useIsFlashlightOn } from '../flashlight/flashlightState';
 import { ScreenHeader } from '../shared';
 import { CodeLookup } from './CodeLookup';
 import { UnrecognizedCode } from './CodePanel';
-import { returnToField, type ScanField } from './scanNavigation';
+import { isAmbiguousSerial, returnToField, type ScanField } from './scanNavigation';
 import { getScanText } from './scanText';
+import { SerialCheck } from './SerialCheck';
 import { useCodeCapture } from './useCodeCapture';
 import { useIsInBackground } from './useIsInBackground';
 import { Viewfinder } from './Viewfinder';
@@ -40,11 +41,12 @@ export function Scanner({ field, manualAction, onFailure }: ScannerProps): React
   const { code, captureCode, resumeCapture } = useCodeCapture();
   const [hasReturned, setHasReturned] = useState(false);
   const { title, hint } = getScanText(field);
+  const needsSerialCheck = (text: string): boolean => field === 'serial' && isAmbiguousSerial(text);
 
   function handleCode(newCode: string): void {
     if (!captureCode(newCode)) return;
     haptics.playFeedback('success');
-    if (field) setHasReturned(returnToField(navigation, field, newCode));
+    if (field && !needsSerialCheck(newCode)) setHasReturned(returnToField(navigation, field, newCode));
   }
 
   function renderPanel(): ReactElement {
@@ -56,6 +58,7 @@ export function Scanner({ field, manualAction, onFailure }: ScannerProps): React
         </Stack>
       );
     }
+    if (needsSerialCheck(code)) return <SerialCheck code={code} onScanAgain={resumeCapture} />;
     if (field || !scanQuerySchema.safeParse({ code }).success) {
       return <UnrecognizedCode code={code} field={field} action={manualAction} onScanAgain={resumeCapture} />;
     }

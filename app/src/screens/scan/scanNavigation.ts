@@ -1,4 +1,10 @@
-import { decodeExactModel, normalizeGtin, parseScannedCode, type ScanResult } from '@coilside/domain';
+import {
+  decodeExactModel,
+  normalizeGtin,
+  normalizePartNumber,
+  parseScannedCode,
+  type ScanResult,
+} from '@coilside/domain';
 import type { Action } from '../../components';
 import type { RootScreenProps, RootStackParamList } from '../../navigation/routes';
 import { openTab } from '../../navigation/useAppNavigation';
@@ -24,6 +30,12 @@ export function openScanResult(
   } else {
     navigation.replace('PartDetail', { id: result.product.id });
   }
+}
+
+/** Returns true if `code` has no label, and so reads both as a serial and as a model number. */
+export function isAmbiguousSerial(code: string): boolean {
+  const { partNumbers, serial } = parseScannedCode(code);
+  return partNumbers.some((text) => normalizePartNumber(text) === serial);
 }
 
 /** Fills `field` from `code` without a request. Returns false, and stays, if `code` has no value for it. */
