@@ -39,3 +39,6 @@ export class ImportError extends Error {
 
 /** One cell is invalid. The message is a predicate of the value, such as "must be a number". */
 export class CellError extends Error {}
+
+/** A cell that shows that other cells may be misread. It refuses the file, also with `skipInvalid`. */
+export class FileFormatError extends CellError {}

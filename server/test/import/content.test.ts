@@ -95,6 +95,13 @@ describe('promotions', () => {
     ).toEqual([['Line 1\nLine 2', `${hash('sha256', PNG_CONTENT)}.png`, 2, '2027-03-01', '2027-03-31']]);
   });
 
+  it('refuses a file with a day-first date, even with skipInvalid', async () => {
+    const content = `${header}\nA,Sale,x,01/02/2027,01/03/2027\nB,Sale,x,01/03/2027,31/03/2027`;
+    await expect(importContent('promotions', content, { skipInvalid: true })).rejects.toThrow(
+      'line 3, column valid_to, value "31/03/2027": has the day first',
+    );
+  });
+
   it('refuses an end before the start, and an SVG image', async () => {
     await writeInputFile('sale.png', '<svg xmlns="http://www.w3.org/2000/svg"/>');
     await expect(importContent('promotions', `${header}\nSALE,Sale,x,3/2/2027,3/1/2027`)).rejects.toThrow(

@@ -2,7 +2,7 @@ import { format } from 'date-fns/format';
 import { isValid } from 'date-fns/isValid';
 import { parse } from 'date-fns/parse';
 import { parseISO } from 'date-fns/parseISO';
-import { CellError } from '../errors';
+import { CellError, FileFormatError } from '../errors';
 import { normalizeSymbols } from './text';
 
 const DATE_FORMATS = [
@@ -10,6 +10,8 @@ const DATE_FORMATS = [
   ...['M/d/yyyy', 'M/d/yy', 'M-d-yyyy'],
   ...['MMMM d yyyy', 'EEEE MMMM d yyyy', 'd MMMM yyyy', 'd-MMM-yyyy', 'd-MMM-yy'],
 ];
+const DAY_FIRST_FORMATS = ['d/M/yyyy', 'd/M/yy', 'd-M-yyyy'];
+const DATE_ORDERS = 'ISO order (2027-03-31) or US order (3/31/2027)';
 const TIME_FORMATS = ['', ' H:mm', ' H:mm:ss', ' h:mm a', ' h:mm:ss a'];
 const TIME_SUFFIX = /[T ]\d{1,2}:\d\d(:\d\d(\.\d+)?)? ?([AP]M|Z|UTC|[+-]\d\d(:?\d\d)?)?$/i;
 /** Makes a two-digit year one from 2000 to 2099. */
@@ -29,9 +31,13 @@ function parseFormats(text: string, formats: string[]): Date | undefined {
 
 /** Parses an ISO or US date to `YYYY-MM-DD`. A time of day after it is dropped. */
 export function parseCalendarDate(text: string): string {
-  const date = parseFormats(text.replace(TIME_SUFFIX, ''), DATE_FORMATS);
-  if (!date) throw new CellError('must be a date in ISO order (2027-03-31) or US order (3/31/2027)');
-  return format(date, 'yyyy-MM-dd');
+  const dateText = text.replace(TIME_SUFFIX, '');
+  const date = parseFormats(dateText, DATE_FORMATS);
+  if (date) return format(date, 'yyyy-MM-dd');
+  if (parseFormats(dateText, DAY_FIRST_FORMATS)) {
+    throw new FileFormatError(`has the day first; write every date in ${DATE_ORDERS}`);
+  }
+  throw new CellError(`must be a date in ${DATE_ORDERS}`);
 }
 
 /** Parses an ISO or US date and time. Without an offset, it is in the local time zone. */

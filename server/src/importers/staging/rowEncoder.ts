@@ -1,4 +1,4 @@
-import { CellError, type ImportProblem } from '../errors';
+import { CellError, FileFormatError, ImportError, type ImportProblem } from '../errors';
 import { MAX_CELL_LENGTH } from '../limits';
 import { cleanCellText } from '../parsers/text';
 import type { Table } from '../tabular/openTable';
@@ -71,7 +71,13 @@ export function createRowEncoder(
         value = parseCell(cell, column, context);
       } catch (error) {
         if (!(error instanceof CellError)) throw error;
-        problems.push({ column: column.name, value: truncateCell(cell), message: error.message });
+        const problem = { column: column.name, value: truncateCell(cell), message: error.message };
+        if (error instanceof FileFormatError) {
+          throw new ImportError('The file has a format in which other rows would be misread.', [
+            { line, ...problem },
+          ]);
+        }
+        problems.push(problem);
       }
       if (cellWarning)
         addWarning({ line, column: column.name, value: getCellText(cell), message: cellWarning });
