@@ -4,6 +4,7 @@ import { EQUIPMENT_FAMILIES } from '../equipment';
 import type { CsvRow } from '../sampleProduct';
 import { drawInstallationGuide } from './installationGuide';
 import { drawOwnerGuide, drawPartsList, drawSpecSheet } from './literature';
+import { writePartDocuments } from './partDocuments';
 import { type DrawContent, renderPdf } from './pdfLayout';
 import { drawWiringDiagram } from './wiringDiagram';
 
@@ -15,13 +16,16 @@ const DOCUMENTS: [type: string, title: string, drawContent: DrawContent][] = [
   ['other', 'Repair parts list', drawPartsList],
 ];
 
-/** Writes each equipment family's PDFs to `directory`, and returns the import rows. */
-export function writeDocuments(directory: string): Promise<CsvRow[]> {
+function writeEquipmentDocuments(directory: string): Promise<CsvRow[]> {
   return Promise.all(
     EQUIPMENT_FAMILIES.flatMap((family) =>
       DOCUMENTS.map(async ([type, title, drawContent]) => {
         const filePath = `${family.code.toLowerCase()}-${type}.pdf`;
-        await writeFile(join(directory, filePath), await renderPdf(family, title, drawContent));
+        const header = { brand: family.brand, title, subtitle: `${family.code} series ${family.name}` };
+        await writeFile(
+          join(directory, filePath),
+          await renderPdf(header, (pdf) => drawContent(pdf, family)),
+        );
         return {
           title: `${family.code} ${family.name} ${title.toLowerCase()}`,
           type,
@@ -31,4 +35,9 @@ export function writeDocuments(directory: string): Promise<CsvRow[]> {
       }),
     ),
   );
+}
+
+/** Writes every sample PDF to `directory`, and returns the import rows. */
+export async function writeDocuments(directory: string): Promise<CsvRow[]> {
+  return [...(await writeEquipmentDocuments(directory)), ...(await writePartDocuments(directory))];
 }

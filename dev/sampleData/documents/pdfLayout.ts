@@ -5,17 +5,18 @@ import type { EquipmentFamily } from '../equipment/types';
 export type Pdf = PDFKit.PDFDocument;
 export type DrawContent = (pdf: Pdf, family: EquipmentFamily) => void;
 
+interface PdfHeader {
+  brand: string;
+  title: string;
+  subtitle: string;
+}
+
 export const MARGIN = 48;
 export const CONTENT_WIDTH = 516;
 export const TEXT_COLOR = '#111827';
 export const BRAND_COLOR = '#14467A';
 
-function drawHeaderAndFooter(
-  pdf: Pdf,
-  { brand, code, name }: EquipmentFamily,
-  title: string,
-  pageLabel: string,
-): void {
+function drawHeaderAndFooter(pdf: Pdf, { brand, title, subtitle }: PdfHeader, pageLabel: string): void {
   // An explicit height keeps text in the bottom margin from starting a new page.
   const line = { width: CONTENT_WIDTH, height: 30 };
   const rightLine = { ...line, align: 'right' } as const;
@@ -23,7 +24,7 @@ function drawHeaderAndFooter(
   pdf.fillColor('white').font('Helvetica-Bold').fontSize(22);
   pdf.text(brand.toUpperCase(), MARGIN, 28, { ...line, characterSpacing: 2 });
   pdf.fontSize(13).text(title, MARGIN, 23, rightLine);
-  pdf.font('Helvetica').fontSize(10).text(`${code} series ${name}`, MARGIN, 41, rightLine);
+  pdf.font('Helvetica').fontSize(10).text(subtitle, MARGIN, 41, rightLine);
   pdf.fillColor('#6B7280').fontSize(8);
   pdf.text(
     'Sample data for a fictional product. Do not use it to install or service equipment.',
@@ -34,18 +35,18 @@ function drawHeaderAndFooter(
   pdf.text(pageLabel, MARGIN, 756, rightLine);
 }
 
-export function renderPdf(family: EquipmentFamily, title: string, drawContent: DrawContent): Promise<Buffer> {
+export function renderPdf(header: PdfHeader, drawContent: (pdf: Pdf) => void): Promise<Buffer> {
   const pdf = new PDFDocument({
     margins: { top: 96, bottom: 56, left: MARGIN, right: MARGIN },
     bufferPages: true,
     // A fixed date keeps the bytes, and so the stored file's name, the same on every run.
-    info: { Title: `${family.code} ${title}`, CreationDate: new Date('2025-01-01T00:00:00Z') },
+    info: { Title: `${header.title}: ${header.subtitle}`, CreationDate: new Date('2025-01-01T00:00:00Z') },
   });
-  drawContent(pdf, family);
+  drawContent(pdf);
   const pageCount = pdf.bufferedPageRange().count;
   for (let pageIndex = 0; pageIndex < pageCount; pageIndex++) {
     pdf.switchToPage(pageIndex);
-    drawHeaderAndFooter(pdf, family, title, `Page ${pageIndex + 1} of ${pageCount}`);
+    drawHeaderAndFooter(pdf, header, `Page ${pageIndex + 1} of ${pageCount}`);
   }
   pdf.end();
   return buffer(pdf);
