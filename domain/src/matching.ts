@@ -8,4 +8,4 @@ export * from './compressor/matching/nearMiss';
 export * from './compressor/matching/plainParts';
 export { buildCompressorProfile } from './compressor/matching/profile';
 export { type CapacityBox, getLookAlikeKey, listCapacityBoxes } from './compressor/matching/searchKeys';
-export { listSearchBoxes, planSearch, type SearchPlan } from './compressor/matching/searchPlan';
+export { listSearchBoxes, planSearch } from './compressor/matching/searchPlan';

@@ -88,7 +88,7 @@ export function handleOrderError(queryClient: QueryClient, error: ApiError): voi
   else if (error.isUnreachable) void queryClient.invalidateQueries({ queryKey: ORDERS_KEY });
 }
 
-export function fetchOrder(api: ApiClient, orderId: string): Promise<Order> {
+function fetchOrder(api: ApiClient, orderId: string): Promise<Order> {
   return api.get(`/orders/${orderId}`, orderSchema);
 }
 
@@ -126,7 +126,7 @@ export function transitionOrder(
 }
 
 /** Runs a request that changes an existing order, and keeps the cache current whatever its outcome. */
-export function useOrderMutation<Variables>(
+function useOrderMutation<Variables>(
   sendRequest: (api: ApiClient, variables: Variables) => Promise<Order>,
 ): UseMutationResult<Order, ApiError, Variables> {
   const api = useApi();

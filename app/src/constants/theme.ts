@@ -41,7 +41,7 @@ const LIGHT_COLORS = {
   shadow: '#0B1E3F38',
 };
 
-export type Colors = typeof LIGHT_COLORS;
+type Colors = typeof LIGHT_COLORS;
 export type ColorName = keyof Colors;
 
 const DARK_COLORS: Colors = {

@@ -52,13 +52,13 @@ export interface Haptics {
   playFeedback(kind: 'selection' | 'success' | 'error'): void;
 }
 
-export interface DownloadOptions {
+interface DownloadOptions {
   expectedByteCount: number;
   signal: AbortSignal;
   onProgress(receivedByteCount: number): void;
 }
 
-export interface OpenedFile {
+interface OpenedFile {
   uri: string;
   /** Releases `uri`. */
   close?(): void;

@@ -19,7 +19,10 @@ const pendingPickupSchema = z.object({
 /** A "Picked up" that the server has not confirmed yet. `PickupSender` sends it. */
 export type PendingPickup = z.infer<typeof pendingPickupSchema>;
 
-/** It survives a sign-out: the goods have left the store, so the pickup is sent at that user's next sign-in. */
+/**
+ * It survives a sign-out: the goods have left the store, so the pickup is sent at that user's next sign-in.
+ * @public deviceStorage.test.ts finds the stores by their exports.
+ */
 export const usePickupStore = createPersistedStore<{ pickups: PendingPickup[] }>({
   name: 'pendingPickups',
   label: 'the pickup',

@@ -1,7 +1,7 @@
 import { attempt, chunk } from 'es-toolkit';
 import { normalizeGtin } from './gtin';
 
-export type ScannedFieldName = 'gtin' | 'partNo' | 'model' | 'serial';
+type ScannedFieldName = 'gtin' | 'partNo' | 'model' | 'serial';
 /** Raw values by meaning. Each reader returns null when the text is not in its format. */
 export type ScannedFields = Partial<Record<ScannedFieldName, string>>;
 

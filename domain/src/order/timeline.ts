@@ -11,7 +11,7 @@ export interface OrderTimelineStep {
 
 const STATE_SEQUENCE: readonly OrderState[] = orderStateSchema.exclude(['cancelled']).options;
 
-export const ORDER_EVENT_LABELS: Record<OrderEvent['type'], string> = {
+const ORDER_EVENT_LABELS: Record<OrderEvent['type'], string> = {
   ...ORDER_STATE_LABELS,
   draft: 'Draft saved',
   edited: 'Edited',

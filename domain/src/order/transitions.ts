@@ -6,7 +6,7 @@ export interface OrderTransition {
   actor: OrderActor;
 }
 
-export const ORDER_TRANSITIONS: readonly OrderTransition[] = [
+const ORDER_TRANSITIONS: readonly OrderTransition[] = [
   { from: 'draft', to: 'submitted', actor: 'customer' },
   { from: 'submitted', to: 'on_the_way', actor: 'customer' },
   { from: 'on_the_way', to: 'arrived', actor: 'customer' },

@@ -4,7 +4,6 @@ import { createTextSchema, idSchema, MAX_QUERY_LENGTH, pageQuerySchema, timestam
 export const accountNoSchema = createTextSchema(40).toUpperCase().min(1, 'Enter your account number');
 
 export const selectAccountSchema = z.object({ customerAccountNo: accountNoSchema });
-export type SelectAccountRequest = z.infer<typeof selectAccountSchema>;
 
 /** An account that the user may pick without waiting for approval. */
 export const customerAccountSchema = z.object({ accountNo: z.string(), name: z.string() });

@@ -14,7 +14,7 @@ export const refrigerantAnswerSchema = createTextSchema(20)
   .refine((text) => normalizeRefrigerantName(text) !== null, 'Use a refrigerant number, such as R-404A')
   .overwrite((text) => normalizeRefrigerantName(text) ?? text);
 
-export const voltageAnswerSchema = createTextSchema(20)
+const voltageAnswerSchema = createTextSchema(20)
   .refine((text) => parseVoltages(text).length > 0, 'Use volts as on the plate, such as 208-230')
   .overwrite((text) => parseVoltages(text).join('/'));
 
@@ -45,7 +45,7 @@ export const crossRefQuerySchema = z
   });
 export type CrossRefQuery = z.infer<typeof crossRefQuerySchema>;
 
-export const crossRefQuestionSchema = z.object({
+const crossRefQuestionSchema = z.object({
   /** The query parameter that takes the answer. */
   field: z.enum(['model', 'refrigerant', 'voltage', 'phase', 'application']),
   options: z.array(z.string()),
@@ -65,7 +65,7 @@ export const crossRefQuestionSchema = z.object({
 export type CrossRefQuestion = z.infer<typeof crossRefQuestionSchema>;
 
 /** The old compressor and the duty that it was matched for. Null is unknown or not yet answered. */
-export const sourceCompressorSchema = z.object({
+const sourceCompressorSchema = z.object({
   brand: z.string(),
   /** Canonical; empty in a search by specs. */
   model: z.string(),
@@ -95,36 +95,34 @@ export const comparisonRowSchema = z.object({
 });
 export type ComparisonRow = z.infer<typeof comparisonRowSchema>;
 
-export const crossRefMatchSchema = productAvailabilitySchema
-  .pick({ priceCents: true, inventory: true })
-  .extend({
-    productId: idSchema,
-    partNo: z.string(),
-    brand: z.string(),
-    model: z.string(),
-    /** Such as "LG scroll". */
-    description: z.string(),
-    /** On `refrigerant`, at the compared condition. */
-    capacityBtuh: z.number().nullable(),
-    capacityDifferencePercent: z.number().nullable(),
-    voltagePhase: z.string(),
-    refrigerant: z.string(),
-    compatibility: z.enum(['direct', 'with_changes', 'unverified']),
-    matchBasis: z.enum(['same_model', 'listed', 'computed']),
-    /** The card's line: the changes, and what to check. */
-    changeSummary: z.string(),
-    /** `changeSummary` after the distributor's own note on a listed pair. */
-    matchNotes: z.string(),
-    /** Different rows first, then unknown, then same. */
-    comparison: z.array(comparisonRowSchema),
-    /** Cautions that belong to no row of `comparison`. */
-    installNotes: z.array(z.string()),
-  });
+const crossRefMatchSchema = productAvailabilitySchema.pick({ priceCents: true, inventory: true }).extend({
+  productId: idSchema,
+  partNo: z.string(),
+  brand: z.string(),
+  model: z.string(),
+  /** Such as "LG scroll". */
+  description: z.string(),
+  /** On `refrigerant`, at the compared condition. */
+  capacityBtuh: z.number().nullable(),
+  capacityDifferencePercent: z.number().nullable(),
+  voltagePhase: z.string(),
+  refrigerant: z.string(),
+  compatibility: z.enum(['direct', 'with_changes', 'unverified']),
+  matchBasis: z.enum(['same_model', 'listed', 'computed']),
+  /** The card's line: the changes, and what to check. */
+  changeSummary: z.string(),
+  /** `changeSummary` after the distributor's own note on a listed pair. */
+  matchNotes: z.string(),
+  /** Different rows first, then unknown, then same. */
+  comparison: z.array(comparisonRowSchema),
+  /** Cautions that belong to no row of `comparison`. */
+  installNotes: z.array(z.string()),
+});
 export type CrossRefMatch = z.infer<typeof crossRefMatchSchema>;
 export type MatchGrade = CrossRefMatch['compatibility'];
 export type MatchBasis = CrossRefMatch['matchBasis'];
 
-export const excludedCompressorSchema = z.object({
+const excludedCompressorSchema = z.object({
   productId: idSchema,
   partNo: z.string(),
   brand: z.string(),

@@ -16,10 +16,10 @@ export const kitQuerySchema = z.object({
 export type KitQuery = z.infer<typeof kitQuerySchema>;
 
 /** `detail` is a line such as "45/5 µF · 440 V". `inventory` omits the stores that have none. */
-export const kitProductSchema = productAvailabilitySchema.extend({ detail: z.string() });
+const kitProductSchema = productAvailabilitySchema.extend({ detail: z.string() });
 export type KitProduct = z.infer<typeof kitProductSchema>;
 
-export const kitOptionSchema = z.object({
+const kitOptionSchema = z.object({
   /** Unique within the slot. */
   label: z.string(),
   /** Products that each do the job, the best first. Empty when the catalog has none. */

@@ -19,14 +19,14 @@ export type OrderState = z.infer<typeof orderStateSchema>;
 export const orderGroupSchema = z.enum(['active', 'draft', 'completed', 'cancelled']);
 export type OrderGroup = z.infer<typeof orderGroupSchema>;
 
-export const orderActorSchema = z.enum(['customer', 'staff']);
+const orderActorSchema = z.enum(['customer', 'staff']);
 export type OrderActor = z.infer<typeof orderActorSchema>;
 
 export const arrivalStatusSchema = orderStateSchema.extract(['on_the_way', 'arrived']);
 export type ArrivalStatus = z.infer<typeof arrivalStatusSchema>;
 
 /** The product fields are a snapshot: a later catalog import does not change them. */
-export const orderLineSchema = productSummarySchema
+const orderLineSchema = productSummarySchema
   .pick({ partNo: true, description: true, brand: true, kind: true, category: true, compressorModel: true })
   .extend({
     productId: idSchema,
@@ -41,7 +41,7 @@ export const orderLineSchema = productSummarySchema
   .meta({ id: 'OrderLine' });
 export type OrderLine = z.infer<typeof orderLineSchema>;
 
-export const orderTotalsSchema = z.object({
+const orderTotalsSchema = z.object({
   /** The sum of the lines' quantities. */
   itemCount: z.int(),
   /** Before tax, and without the lines that have no price. */
@@ -50,7 +50,7 @@ export const orderTotalsSchema = z.object({
 });
 export type OrderTotals = z.infer<typeof orderTotalsSchema>;
 
-export const orderEventSchema = z.object({
+const orderEventSchema = z.object({
   /** `on_the_way` and `arrived` also record an arrival report that left the state unchanged. */
   type: z.enum([...orderStateSchema.options, 'edited', 'line_short', 'line_short_cleared']),
   actor: orderActorSchema,
@@ -93,7 +93,7 @@ export const orderSummarySchema = orderHeaderSchema
   .meta({ id: 'OrderSummary' });
 export type OrderSummary = z.infer<typeof orderSummarySchema>;
 
-export const queueOrderSchema = orderHeaderSchema
+const queueOrderSchema = orderHeaderSchema
   .extend({
     customerName: z.string().nullable(),
     customerPhone: z.string().nullable(),

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { centsSchema, idSchema } from './common';
 import { orderHeaderSchema, orderSchema } from './order';
 
-export const shortageSchema = z.object({
+const shortageSchema = z.object({
   productId: idSchema,
   partNo: z.string(),
   qty: z.int(),
@@ -10,7 +10,7 @@ export const shortageSchema = z.object({
 });
 export type Shortage = z.infer<typeof shortageSchema>;
 
-export const priceChangeSchema = z.object({
+const priceChangeSchema = z.object({
   productId: idSchema,
   partNo: z.string(),
   expectedUnitPriceCents: centsSchema.nullable(),

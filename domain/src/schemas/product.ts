@@ -31,7 +31,7 @@ export const productAvailabilitySchema = productSummarySchema.extend({
 });
 export type ProductAvailability = z.infer<typeof productAvailabilitySchema>;
 
-export const modelComponentSchema = stockedProductSchema.extend({
+const modelComponentSchema = stockedProductSchema.extend({
   position: z.string(),
   qtyPerUnit: z.int(),
   /** The end of the component's supersession chain. */
@@ -57,7 +57,7 @@ export type Product = z.infer<typeof productSchema>;
 export const storeQuerySchema = z.object({ storeId: idSchema.optional() });
 export type StoreQuery = z.infer<typeof storeQuerySchema>;
 
-export const MAX_AVAILABILITY_PRODUCT_COUNT = 200;
+const MAX_AVAILABILITY_PRODUCT_COUNT = 200;
 
 export const availabilityQuerySchema = z.object({
   /** Comma-separated ids. The response leaves out those that do not exist. */

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { createTextSchema } from './common';
 import { productSummarySchema } from './product';
 
-export const MAX_SCANNED_CODE_LENGTH = 1000;
+const MAX_SCANNED_CODE_LENGTH = 1000;
 
 export const scanQuerySchema = z.object({ code: createTextSchema(MAX_SCANNED_CODE_LENGTH) });
 

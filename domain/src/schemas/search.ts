@@ -11,7 +11,7 @@ export const searchQuerySchema = storeQuerySchema.extend({
 });
 export type SearchQuery = z.infer<typeof searchQuerySchema>;
 
-export const searchMatchSchema = z.enum([
+const searchMatchSchema = z.enum([
   /** The part number, compressor model or UPC, ignoring case and punctuation. */
   'exact',
   /** The start or the middle of a number. */
@@ -23,9 +23,8 @@ export const searchMatchSchema = z.enum([
   /** Not a match itself: it replaces the item before it. */
   'successor',
 ]);
-export type SearchMatch = z.infer<typeof searchMatchSchema>;
 
-export const searchResultSchema = stockedProductSchema.extend({
+const searchResultSchema = stockedProductSchema.extend({
   match: searchMatchSchema,
   /** The part number at the end of the product's supersession chain. */
   successorPartNo: z.string().nullable(),

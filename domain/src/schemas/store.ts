@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { idSchema } from './common';
 
-export const storeHoursSchema = z.object({
+const storeHoursSchema = z.object({
   /** 0 is Sunday. */
   day: z.int().min(0).max(6),
   /** `HH:MM` in the store's time zone. */

@@ -18,7 +18,7 @@ export const warrantyQuerySchema = z.object({
 });
 export type WarrantyQuery = z.infer<typeof warrantyQuerySchema>;
 
-export const coverageSchema = z.object({ part: z.string(), termYears: z.int(), endDate: calendarDateSchema });
+const coverageSchema = z.object({ part: z.string(), termYears: z.int(), endDate: calendarDateSchema });
 export type Coverage = z.infer<typeof coverageSchema>;
 
 /** The record as the warranty source returns it. */
@@ -32,7 +32,7 @@ export const warrantyRecordSchema = z.object({
 });
 export type WarrantyRecord = z.infer<typeof warrantyRecordSchema>;
 
-export const warrantyCatalogModelSchema = productSummarySchema.extend({
+const warrantyCatalogModelSchema = productSummarySchema.extend({
   /** `prefix`: the record's model only starts with this one, as it does with a revision suffix. */
   match: z.enum(['exact', 'prefix']),
   compressor: productSummarySchema.nullable(),

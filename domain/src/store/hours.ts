@@ -14,7 +14,7 @@ export function parseMinuteOfDay(time: string): number {
 }
 
 /** Formats `HH:MM` as "7 AM" or "5:30 PM". */
-export function formatStoreTime(time: string): string {
+function formatStoreTime(time: string): string {
   const hour = Number(time.slice(0, 2)) % 24;
   const minuteSuffix = time.endsWith(':00') ? '' : time.slice(2);
   return `${hour % 12 || 12}${minuteSuffix} ${hour < 12 ? 'AM' : 'PM'}`;

@@ -4,7 +4,7 @@ import { adminSettingsSchema, parseSettings } from '../config/settings';
 import { assertReachable, createDatabase, createPool, type Database } from '../database/connection';
 import { assertMigrated } from '../database/migrator';
 
-export interface AdminContext {
+interface AdminContext {
   pool: pg.Pool;
   database: Database;
   filesDirectory: string;

@@ -1,7 +1,7 @@
 import { withTimeout } from 'es-toolkit';
 import { createTransport } from 'nodemailer';
 
-export interface MailMessage {
+interface MailMessage {
   to: string;
   subject: string;
   text: string;

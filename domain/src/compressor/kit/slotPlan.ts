@@ -20,7 +20,7 @@ export interface KitJob {
   parts: readonly KitPart[];
 }
 
-export interface PartChoice {
+interface PartChoice {
   id: string;
   detail: string;
   isInStock: boolean;

@@ -14,7 +14,7 @@ export function isPointSpan(span: CapacitySpan): boolean {
 }
 
 /** Two condensing temperatures that are both assumed from rating points are no known conflict. */
-export function hasCondensingConflict(left: Rating, right: Rating): boolean {
+function hasCondensingConflict(left: Rating, right: Rating): boolean {
   return (
     left.condensingTempF !== null &&
     right.condensingTempF !== null &&

@@ -7,7 +7,7 @@ import { type CompressorProfile, isSameModel } from './profile';
 import type { Rating } from './ratings';
 import { coversVoltage } from './voltage';
 
-export interface Exclusion {
+interface Exclusion {
   rule:
     'refrigerant' | 'voltage' | 'phase' | 'frequency' | 'application' | 'modulation' | 'torque' | 'capacity';
   /** In the technician's words. */

@@ -5,7 +5,6 @@ export {
   MATCH_BASIS_LABELS,
   MATCH_GRADE_LABELS,
   NOT_ON_FILE_LABEL,
-  PHASE_LABELS,
 } from './labels';
 export { formatBtuh, formatCapacityDifference, formatEvaporatingTemp, parseInches } from './measurements';
 export { type CatalogCompressor, type CatalogEntry, type CompressorProfile } from './profile';
@@ -13,5 +12,5 @@ export { COMPRESSOR_APPLICATIONS, FREEZER_RATING_TEMPS_F } from './ratings';
 export { addRetrofitRefrigerants, COMPRESSOR_REFRIGERANTS } from './refrigerantGroups';
 export { parseVoltages } from './voltage';
 export * from './availability';
-export type { EquipmentModel, SpecifiedPart } from './equipment';
+export type { EquipmentModel } from './equipment';
 export * from './shareText';

@@ -77,11 +77,7 @@ type CompressorData = Partial<CatalogCompressor> & { model: string };
 
 const OIL_NAMES: Record<string, string> = { MO: 'mineral', MINERAL: 'mineral', ALKYLBENZENE: 'AB' };
 
-export function listCatalogSupplies({
-  voltage,
-  phase,
-  frequenciesHz,
-}: Partial<CatalogCompressor>): MotorSupply[] {
+function listCatalogSupplies({ voltage, phase, frequenciesHz }: Partial<CatalogCompressor>): MotorSupply[] {
   if (!voltage || !phase) return [];
   return parseVoltages(voltage).flatMap((supplyVoltage) =>
     (frequenciesHz?.length ? frequenciesHz : [null]).map((frequencyHz) => ({

@@ -2,7 +2,7 @@ import { AC_DUTY, HIGH_DUTY, LOW_DUTY, MEDIUM_DUTY, UNCONFIRMED_REFRIGERANT, spl
 import type { FieldCode, ModelFacts } from './modelFormat';
 
 /** Valid capacities, the electrical codes to suggest for them, and their series when only some exist. */
-export type CapacityRange = [
+type CapacityRange = [
   minimumBtuh: number,
   maximumBtuh: number,
   commonElectricalCodes: string,

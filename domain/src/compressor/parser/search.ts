@@ -21,7 +21,7 @@ const LOOKALIKES: Record<string, string> = {
 };
 
 /** An operation that turns the typed text into a code, other than replacing a lookalike. */
-export type Edit = 'insertion' | 'deletion' | 'substitution' | 'transposition';
+type Edit = 'insertion' | 'deletion' | 'substitution' | 'transposition';
 
 export interface FieldValue {
   field: ModelField;

@@ -5,7 +5,7 @@ import { findSavedDocument, useSavedDocumentsStore } from '../../../state/savedD
 import type { PdfController, PdfFailure, PdfListeners } from '../pdf/pdfViewProps';
 
 /** One attempt to show one file. */
-export interface PdfSession {
+interface PdfSession {
   uri: string;
   isLocal: boolean;
   listeners: PdfListeners;

@@ -36,7 +36,7 @@ export function projectCoordinates(projection: GeoProjection, { lat, lng }: Coor
   return { x, y };
 }
 
-export function invertPoint(projection: GeoProjection, { x, y }: Point): Coordinates {
+function invertPoint(projection: GeoProjection, { x, y }: Point): Coordinates {
   const [lng, lat] = projection.invert?.([x, y]) ?? [NaN, NaN];
   return { lat, lng };
 }
