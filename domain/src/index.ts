@@ -6,4 +6,5 @@ export * from './promotion';
 export * from './refrigerant';
 export * from './schemas';
 export * from './store';
+export * from './time';
 export * from './warranty';

@@ -1,5 +1,4 @@
 export * from './access';
-export * from './calendarDate';
 export * from './components';
 export * from './compressorSpecs';
 export * from './documents';
@@ -10,4 +9,3 @@ export * from './partNumber';
 export * from './product';
 export * from './scannedCode';
 export * from './searchIntent';
-export * from './wallClock';

@@ -1,6 +1,6 @@
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { range, sortBy } from 'es-toolkit';
-import { convertFromWallClock, convertToWallClock } from '../catalog/wallClock';
+import { convertFromWallClock, convertToWallClock } from '../time/wallClock';
 import type { OrderHeader, OrderQueue, OrderState, QueueOrder, Store } from '../schemas';
 import { parseMinuteOfDay } from '../store';
 import { getArrivalStatus, getExpectedArrivalTime, type OrderArrival } from './arrival';

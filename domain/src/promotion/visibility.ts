@@ -1,6 +1,6 @@
 import { countBy, maxBy } from 'es-toolkit';
-import { convertToWallClock, getCalendarDate } from '../catalog';
 import type { Promotion, Store } from '../schemas';
+import { convertToWallClock, getCalendarDate } from '../time';
 
 const FIRST_PUSH_HOUR = 8;
 const LAST_PUSH_HOUR = 17;

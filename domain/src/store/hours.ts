@@ -1,4 +1,4 @@
-import { convertToWallClock } from '../catalog/wallClock';
+import { convertToWallClock } from '../time/wallClock';
 import type { Store } from '../schemas';
 
 export const WEEKDAY_NAMES = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'] as const;
