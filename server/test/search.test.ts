@@ -169,6 +169,8 @@ describe('descriptions', () => {
     ['16 x 25 filter merv8', ['FLT-1']],
     ['vacuum pump', ['49967', 'OIL-Q']],
     ['6cfm vaccum pump', ['49967']],
+    ['vacume pump', ['49967', 'OIL-Q']],
+    ['pipe cutter', expect.arrayContaining(['TC-1', 'TC-2'])],
     ['multi meter', ['DMM-7']],
     ['heatpump', ['NHP15036A']],
     ['tubing cutter', ['TC-2', 'TC-1']],

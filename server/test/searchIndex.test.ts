@@ -64,3 +64,11 @@ test('ranks the named product above hundreds of older ones that mention it', asy
   const thermostat = await createTestProduct(server, { description: 'Wireless programmable thermostat' });
   expect((await listIds('thermostat'))[0]).toBe(thermostat.id);
 });
+
+test('finds descriptions of every length, the shortest first', async () => {
+  const expectedIds = [];
+  for (const length of [20, 34, 35, 44, 45, 59, 60, 300]) {
+    expectedIds.push((await createTestProduct(server, { description: 'Grommet; '.padEnd(length, 'z') })).id);
+  }
+  expect(await listIds('grommet')).toEqual(expectedIds);
+});

@@ -8,13 +8,18 @@ import { resolveStoreId } from './viewerStore';
 
 const MAX_MODEL_PART_COUNT = 4;
 
-/** Names each row's successor, and lists it right after the best row and after an exact match. */
+/** A successor is listed right after the best row and after an exact match. Other rows only name theirs. */
+function getListedSuccessorId({ match, successor }: SearchRow, index: number): string | undefined {
+  return index === 0 || match === 'exact' ? successor?.id : undefined;
+}
+
 function attachSuccessors(rows: SearchRow[], successors: StockedProduct[]): SearchResult[] {
-  const results = rows.flatMap(({ successorId, ...row }, index): SearchResult[] => {
-    const successor = successors.find(({ id }) => id === successorId);
-    const result = { ...row, successorPartNo: successor?.partNo ?? null };
-    if (!successor || (index > 0 && row.match !== 'exact')) return [result];
-    return [result, { ...successor, match: 'successor', successorPartNo: null }];
+  const results = rows.flatMap((row, index): SearchResult[] => {
+    const { successor, ...product } = row;
+    const result = { ...product, successorPartNo: successor?.partNo ?? null };
+    const listedSuccessor = successors.find(({ id }) => id === getListedSuccessorId(row, index));
+    if (!listedSuccessor) return [result];
+    return [result, { ...listedSuccessor, match: 'successor', successorPartNo: null }];
   });
   return uniqBy(results, ({ id }) => id);
 }
@@ -35,7 +40,7 @@ export async function searchProducts(
   const storeId = resolveStoreId(viewer, query);
   const rows = await selectSearchRows(database, viewer, q, storeId, limit + 1);
   const [successors, modelParts] = await Promise.all([
-    selectStockedProducts(database, viewer, compact(rows.map((row) => row.successorId)), storeId),
+    selectStockedProducts(database, viewer, compact(rows.map(getListedSuccessorId)), storeId),
     selectSharedComponents(database, viewer, listMatchedModelIds(rows), storeId, MAX_MODEL_PART_COUNT),
   ]);
   const results = attachSuccessors(rows, successors);

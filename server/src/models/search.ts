@@ -3,7 +3,9 @@ import { sql } from 'kysely';
 import type { Database } from '../database/connection';
 import { buildStockedColumns, type CatalogViewer, omitNullStock } from './productAvailability';
 
-export type SearchRow = Omit<SearchResult, 'successorPartNo'> & { successorId: string | null };
+export type SearchRow = Omit<SearchResult, 'successorPartNo'> & {
+  successor: Pick<SearchResult, 'id' | 'partNo'> | null;
+};
 
 /** Returns up to `limit` products, best first. */
 export async function selectSearchRows(
@@ -15,7 +17,10 @@ export async function selectSearchRows(
 ): Promise<SearchRow[]> {
   const { rows } = await sql<SearchRow>`
     SELECT ${buildStockedColumns(viewer, storeId)}, hit.match,
-      find_successor_id(products.id, products.superseded_by_id) AS successor_id
+      CASE WHEN products.superseded_by_id IS NOT NULL THEN (
+        SELECT json_build_object('id', id::text, 'partNo', part_no) FROM products successor
+        WHERE id = find_successor_id(products.id, products.superseded_by_id)
+      ) END AS successor
     FROM search_products(${query}, ${limit}) WITH ORDINALITY hit JOIN products ON products.id = hit.product_id
     ORDER BY hit.ordinality
   `.execute(database);

@@ -1,6 +1,12 @@
+import { TEXT_TIER_CONDITIONS } from './indexTables';
+
 /** The number of matching texts that are scored. It bounds the time of a query that matches thousands. */
 const MAX_RANKED_TEXT_COUNT = 64;
 const MAX_TERM_COUNT = 16;
+
+const matchingTextsQuery = TEXT_TIER_CONDITIONS.map(
+  (tierCondition) => `SELECT * FROM search_texts WHERE lexemes @@ condition AND ${tierCondition}`,
+).join(' UNION ALL ');
 
 export const descriptionSearchSql = String.raw`
 -- Returns the products whose text satisfies condition, best first.
@@ -19,7 +25,7 @@ BEGIN
   RETURN ARRAY(
     SELECT product_id
     FROM (
-      SELECT id FROM (SELECT * FROM search_texts WHERE lexemes @@ condition LIMIT ${MAX_RANKED_TEXT_COUNT}) matched
+      SELECT id FROM (${matchingTextsQuery} LIMIT ${MAX_RANKED_TEXT_COUNT}) matched
       ORDER BY static_score * (
         ts_rank(weights, lexemes, any_alternative) * alternative_count / 2
         + ts_rank(weights, lexemes, any_preferred_term) * preferred_term_count

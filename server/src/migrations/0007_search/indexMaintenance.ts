@@ -1,3 +1,5 @@
+import { TEXT_TIER_CONDITIONS } from './indexTables';
+
 /** A trigger with a transition table handles one event, so each table needs three. */
 function buildCompressorTriggers(table: string): string {
   return Object.entries({ insert: 'NEW', update: 'NEW', delete: 'OLD' })
@@ -72,6 +74,8 @@ BEGIN
   SELECT product_id, unnest(keys) AS key FROM search_sources WHERE product_id IN (SELECT unnest(product_ids))
   EXCEPT SELECT product_id, key FROM search_keys WHERE product_id IN (SELECT unnest(product_ids))
   ORDER BY key;
+  -- A GIN index takes new entries in batches through its pending list, which every search would have to scan.
+  PERFORM gin_clean_pending_list('search_keys_suffixes');
 
   WITH unlinked AS (
     DELETE FROM search_text_products WHERE product_id IN (SELECT unnest(product_ids)) RETURNING text_id
@@ -95,6 +99,7 @@ BEGIN
     -- A broad query ranks only the first matches in table order, so the best texts go first.
     ORDER BY static_score DESC, description, text_id
   ) added;
+  PERFORM ${TEXT_TIER_CONDITIONS.map((_condition, index) => `gin_clean_pending_list('search_texts_tier_${index}')`).join(', ')};
 
   DELETE FROM search_texts WHERE id IN (SELECT unnest(previous_text_ids))
     AND (SELECT true FROM search_text_products WHERE text_id = search_texts.id LIMIT 1) IS NULL;

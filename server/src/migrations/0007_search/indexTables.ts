@@ -4,6 +4,23 @@ import { range } from 'es-toolkit';
 const KEY_SEGMENT_COUNT = 4;
 export const KEY_SEGMENT_INDEXES = range(KEY_SEGMENT_COUNT);
 
+/**
+ * Conditions that divide the texts by static score, best first: descriptions of up to about 35, 45 and 60 characters,
+ * and the rest. A GIN scan finds all of its matches before it returns one, so each tier has an index of its own,
+ * and a broad query never reads the later ones.
+ */
+export const TEXT_TIER_CONDITIONS = [
+  'static_score >= 0.92',
+  'static_score < 0.92 AND static_score >= 0.9',
+  'static_score < 0.9 AND static_score >= 0.87',
+  'static_score < 0.87',
+];
+
+const tierIndexStatements = TEXT_TIER_CONDITIONS.map(
+  (condition, index) =>
+    `CREATE INDEX search_texts_tier_${index} ON search_texts USING gin (lexemes) WHERE ${condition};`,
+);
+
 const maskIndexStatements = KEY_SEGMENT_INDEXES.map(
   (index) =>
     `CREATE INDEX search_keys_mask_${index} ON search_keys (mask_key(folded_key, length(folded_key), ${index}));`,
@@ -39,7 +56,7 @@ CREATE TABLE search_keys (
 CREATE INDEX search_keys_product ON search_keys (product_id);
 CREATE UNIQUE INDEX search_keys_key ON search_keys (key, product_id);
 CREATE INDEX search_keys_folded ON search_keys (folded_key);
-CREATE INDEX search_keys_suffixes ON search_keys USING gin (build_suffix_vector(folded_key)) WITH (fastupdate = off);
+CREATE INDEX search_keys_suffixes ON search_keys USING gin (build_suffix_vector(folded_key));
 ${maskIndexStatements.join('\n')}
 
 -- One row per distinct searchable text. Catalogs repeat descriptions, and each is tokenized and ranked once.
@@ -50,7 +67,7 @@ CREATE TABLE search_texts (
   static_score real NOT NULL,
   lexemes tsvector NOT NULL
 );
-CREATE INDEX search_texts_lexemes ON search_texts USING gin (lexemes) WITH (fastupdate = off);
+${tierIndexStatements.join('\n')}
 
 CREATE TABLE search_text_products (product_id bigint PRIMARY KEY, text_id bigint NOT NULL);
 CREATE INDEX search_text_products_text ON search_text_products (text_id, product_id);

@@ -87,7 +87,7 @@ BEGIN
       RETURN QUERY SELECT * FROM search_products(regexp_replace(query, number_label_pattern, '', 'i'), product_limit);
       RETURN;
     END IF;
-    IF query_key ~ '^\d{8,14}$' THEN
+    IF length(query_key) BETWEEN 8 AND 14 AND is_integer(query_key) THEN
       exact_ids := exact_ids
         || ARRAY(SELECT id FROM products WHERE upc IS NOT NULL AND lpad(upc, 14, '0') = lpad(query_key, 14, '0') COLLATE "default");
     END IF;

@@ -1,8 +1,9 @@
 export const queryExpansionSql = String.raw`
--- The catalog's words that are closest to word: one edit away, or two from 7 letters on.
+-- The catalog's words that are closest to word: one edit away, or two from 7 letters on. From 5 letters on, two
+-- edits also count between words that sound alike: "vacume" and "vacuum".
 CREATE FUNCTION list_corrections(word text, min_text_count integer) RETURNS text[] LANGUAGE plpgsql STABLE AS $$
 DECLARE
-  max_distance integer := CASE WHEN length(word) >= 7 AND min_text_count = 0 THEN 2 ELSE 1 END;
+  max_distance integer := CASE WHEN length(word) >= 5 AND min_text_count = 0 THEN 2 ELSE 1 END;
   transpositions text[] := list_transpositions(word);
 BEGIN
   RETURN ARRAY(
@@ -20,6 +21,7 @@ BEGIN
       SELECT CASE WHEN term = ANY (transpositions) THEN 1 ELSE levenshtein_less_equal(term, word, max_distance) END
     ) edit (distance)
     WHERE distance BETWEEN 1 AND max_distance
+      AND (distance = 1 OR length(word) >= 7 OR metaphone(term, 8) = metaphone(word, 8))
     ORDER BY distance FETCH FIRST ROW WITH TIES);
 END $$;
 

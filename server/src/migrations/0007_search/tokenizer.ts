@@ -112,7 +112,10 @@ const numberStatements = NUMBER_REWRITES.map(
   (rewrite) => `line := regexp_replace(line, ${rewrite.map(pg.escapeLiteral).join(', ')}, 'g');`,
 );
 
+// PostgreSQL keeps 32 compiled patterns per connection, and a search must stay well below that.
 export const tokenizerSql = raw`
+CREATE FUNCTION is_integer(term text) RETURNS boolean IMMUTABLE RETURN ltrim(term, '0123456789') = '';
+
 -- Returns each value of a number or range in decimal: 1_1/8 gives 1.125, and 208-230/460 gives three values.
 CREATE FUNCTION list_number_values(number text) RETURNS text[] LANGUAGE plpgsql IMMUTABLE STRICT AS $$
 DECLARE
@@ -120,6 +123,7 @@ DECLARE
   fraction numeric[];
   number_values text[] := '{}';
 BEGIN
+  IF is_integer(number) THEN RETURN ARRAY[number]; END IF;
   FOREACH piece IN ARRAY string_to_array(number, '-') LOOP
     fraction := regexp_match(piece, '^(?:(\d)_)?(\d+)/([1-9]\d*)$');
     IF fraction[2] = 1 OR (fraction[2] < fraction[3] AND fraction[3] IN (3, 4, 8, 16, 32, 64)) THEN
@@ -153,7 +157,7 @@ BEGIN
   LOOP
     IF token < '0' OR token = ';' OR token = ANY (${quoteWords(BOUNDARY_WORDS)}) THEN
       terms := terms || CASE token WHEN 'with' THEN ARRAY[',', token] ELSE ARRAY[','] END;
-    ELSIF token ~ '^[^a-z]+(#|$)' THEN
+    ELSIF token < 'a' AND rtrim(split_part(token, '#', 1), '0123456789./_+*-') = '' THEN
       unit_suffix := '#' || (${pg.escapeLiteral(JSON.stringify(UNIT_BY_SPELLING))}::jsonb ->> split_part(token, '#', 2));
       FOREACH number_value IN ARRAY list_number_values(split_part(token, '#', 1)) LOOP
         terms := terms || concat(number_value, unit_suffix);
