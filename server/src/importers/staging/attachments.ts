@@ -4,6 +4,7 @@ import { mkdir, realpath, rename, rm, stat } from 'node:fs/promises';
 import { dirname, isAbsolute, join, posix, relative, resolve, sep, win32 } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { formatCount } from '@coilside/domain';
+import { chunk } from 'es-toolkit';
 import { fileTypeFromFile } from 'file-type';
 import { CellError, formatMegabytes, ImportError, type ImportProblem } from '../errors';
 import type { ImportRun } from '../types';
@@ -25,6 +26,8 @@ interface Attachment {
 }
 
 const MAX_PATH_LENGTH = 500;
+/** A small file takes a dozen system calls and a flush, whose waits overlap across files. */
+const CONCURRENT_FILE_COUNT = 16;
 const OUTSIDE_DIRECTORY_MESSAGE = "must be a relative path that stays inside the imported file's directory";
 
 export function parseRelativePath(text: string): string {
@@ -74,7 +77,7 @@ export async function inspectAttachments(
   );
   const attachments: (Attachment & { line: number })[] = [];
   const problems: ImportProblem[] = [];
-  for (const { line, path } of rows) {
+  async function inspectRow({ line, path }: (typeof rows)[number]): Promise<void> {
     try {
       attachments.push({ line, ...(await inspectFile(baseDirectory, path, rule)) });
     } catch (error) {
@@ -82,6 +85,7 @@ export async function inspectAttachments(
     }
     options.onProgress?.(`Checked ${formatCount(attachments.length + problems.length, 'file')}`);
   }
+  for (const batch of chunk(rows, CONCURRENT_FILE_COUNT)) await Promise.all(batch.map(inspectRow));
   await client.query(
     `CREATE TEMP TABLE attachments (line, real_path, file_name, size_kb) ON COMMIT DROP AS
     SELECT * FROM json_to_recordset($1) AS attachment (line integer, "realPath" text, "fileName" text, "sizeKb" integer)`,
@@ -90,26 +94,35 @@ export async function inspectAttachments(
   await rejectLines(client, problems);
 }
 
+async function copyAttachment(
+  { realPath, fileName }: Omit<Attachment, 'sizeKb'>,
+  filesDirectory: string,
+): Promise<void> {
+  const targetPath = join(filesDirectory, fileName);
+  if (existsSync(targetPath)) return;
+  await mkdir(filesDirectory, { recursive: true });
+  const temporaryPath = join(filesDirectory, `.${randomUUID()}.tmp`);
+  try {
+    await pipeline(createReadStream(realPath), createWriteStream(temporaryPath, { flush: true }));
+    if (!fileName.startsWith(await hashFile(temporaryPath))) {
+      throw new ImportError(`${realPath} changed during the import. Run the import again.`);
+    }
+    await rename(temporaryPath, targetPath);
+  } finally {
+    await rm(temporaryPath, { force: true });
+  }
+}
+
 /** Copies the files of the staged rows into `filesDirectory`. A file appears there whole or not at all. */
 export async function copyAttachments({ client, options }: ImportRun): Promise<void> {
   if (options.dryRun) return;
   const { rows } = await client.query<Omit<Attachment, 'sizeKb'>>(
     'SELECT real_path AS "realPath", file_name AS "fileName" FROM attachments JOIN staged_rows USING (line)',
   );
-  for (const [index, { realPath, fileName }] of rows.entries()) {
-    const targetPath = join(options.filesDirectory, fileName);
-    if (existsSync(targetPath)) continue;
-    await mkdir(options.filesDirectory, { recursive: true });
-    const temporaryPath = join(options.filesDirectory, `.${randomUUID()}.tmp`);
-    try {
-      await pipeline(createReadStream(realPath), createWriteStream(temporaryPath, { flush: true }));
-      if (!fileName.startsWith(await hashFile(temporaryPath))) {
-        throw new ImportError(`${realPath} changed during the import. Run the import again.`);
-      }
-      await rename(temporaryPath, targetPath);
-    } finally {
-      await rm(temporaryPath, { force: true });
-    }
-    options.onProgress?.(`Copied ${formatCount(index + 1, 'file')}`);
+  let copiedCount = 0;
+  for (const batch of chunk(rows, CONCURRENT_FILE_COUNT)) {
+    await Promise.all(batch.map((attachment) => copyAttachment(attachment, options.filesDirectory)));
+    copiedCount += batch.length;
+    options.onProgress?.(`Copied ${formatCount(copiedCount, 'file')}`);
   }
 }
