@@ -32,7 +32,7 @@ export const CAPACITY_BOX_FIELDS = sql`
 
 /** False when the row `products` of the enclosing query is discontinued and no store has one unreserved. */
 export const IS_OFFERED = sql`(NOT products.discontinued
-  OR (SELECT true FROM list_stock_levels(products.id) WHERE on_hand > reserved LIMIT 1) IS TRUE)`;
+  OR (SELECT true FROM list_stock_levels(products.id) WHERE is_stocked AND on_hand > reserved LIMIT 1) IS TRUE)`;
 
 const ENTRY_COLUMNS = sql`
   products.id::text AS "productId", products.part_no AS "partNo", profile, ${IS_OFFERED} AS "isOffered"`;

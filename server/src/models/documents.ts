@@ -28,9 +28,10 @@ function buildModelMatchQuery(text: string): RawBuilder<unknown> {
   const key = normalizePartNumber(text) || null;
   const infixKey = key && key.length >= MIN_INFIX_LENGTH ? key : null;
   return sql`
-    SELECT document_id FROM search_keys JOIN document_models ON model_id = product_id
-    WHERE (key >= ${key} AND key < ${key} || '~') OR key = ANY (${listModelKeyPrefixes(key ?? '')})
-      OR (build_suffix_vector(folded_key) @@ (SELECT (fold_key(${infixKey}) || ':*')::tsquery) AND strpos(key, ${key}) > 0)`;
+    SELECT document_id FROM document_models WHERE model_id = ANY (ARRAY(
+      SELECT product_id FROM search_keys
+      WHERE (key >= ${key} AND key < ${key} || '~') OR key = ANY (${listModelKeyPrefixes(key ?? '')})
+        OR (build_suffix_vector(folded_key) @@ (SELECT (fold_key(${infixKey}) || ':*')::tsquery) AND strpos(key, ${key}) > 0)))`;
 }
 
 /** Selects the documents that match `text` as one model number, or each word by title, type or model number. */
@@ -54,7 +55,8 @@ export async function selectDocumentPage(
     sql`NOT withdrawn`,
     type && sql`type = ${type}`,
     modelId && sql`id IN (SELECT document_id FROM document_models WHERE model_id = ${modelId})`,
-    q && sql`id IN (${buildTextMatchQuery(q)})`,
+    // The planner cannot estimate the matches, and with IN it compares every document with each of them.
+    q && sql`id = ANY (ARRAY(${buildTextMatchQuery(q)}))`,
     cursor && sql`(title, id) > (SELECT title, id FROM documents WHERE id = ${cursor})`,
   ].filter(Boolean);
   const { rows } = await sql<ProductDocument>`

@@ -9,7 +9,7 @@ export async function selectKitParts(database: Database): Promise<KitPart[]> {
   const { rows } = await sql<KitPart>`
     SELECT id, category, specs,
       (SELECT true FROM inventory WHERE product_id = products.id AND on_hand > 0 LIMIT 1) IS TRUE AS is_in_stock
-    FROM products WHERE category = ANY(${KIT_PART_CATEGORIES}) AND ${IS_OFFERED}
+    FROM products WHERE category = ANY((SELECT ${KIT_PART_CATEGORIES}::text[])::text[]) AND ${IS_OFFERED}
     ORDER BY list_price_cents, id
   `.execute(database);
   return rows;

@@ -30,17 +30,21 @@ export async function lockRecipients(transaction: DatabaseTransaction, userIds: 
 export async function insertNotification(
   transaction: DatabaseTransaction,
   {
+    userId,
+    title,
+    body,
     target,
-    ...values
+    createdAt,
   }: { userId: string; title: string; body: string; target?: NotificationTarget; createdAt: string },
 ): Promise<string> {
   // The lock lasts until commit, so one user's ids become visible in order and a poll cursor skips none.
-  await sql`
-    SELECT ${buildRecipientLock(values.userId)}, pg_notify(${NOTIFICATION_CHANNEL}, ${values.userId})
-  `.execute(transaction);
+  const lockQuery = sql`SELECT ${buildRecipientLock(userId)}, pg_notify(${NOTIFICATION_CHANNEL}, ${userId})`;
+  const values = [userId, title, body, target ? JSON.stringify(target) : null, createdAt];
   const { id } = await transaction
     .insertInto('notifications')
-    .values({ ...values, target: target ? JSON.stringify(target) : null })
+    .columns(['userId', 'title', 'body', 'target', 'createdAt'])
+    // The subquery yields its row, and so holds the lock, before the id is drawn.
+    .expression(sql`SELECT ${sql.join(values)} FROM (${lockQuery} OFFSET 0) locked`)
     .returning('id')
     .executeTakeFirstOrThrow();
   return id;

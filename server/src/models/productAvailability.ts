@@ -40,7 +40,7 @@ export function buildSummaryColumns(viewer: CatalogViewer): RawBuilder<unknown> 
 export function buildStockedColumns(viewer: CatalogViewer, storeId: string | null): RawBuilder<unknown> {
   if (!isTradeViewer(viewer) || storeId === null) return buildSummaryColumns(viewer);
   return sql`${buildSummaryColumns(viewer)},
-    (SELECT to_json(level) FROM (${STOCK_LEVEL_QUERY} WHERE store_id = ${storeId}) level) AS stock`;
+    (SELECT to_json(level) FROM (${STOCK_LEVEL_QUERY} WHERE store_id = ${storeId} LIMIT 1) level) AS stock`;
 }
 
 /** The columns of a `ProductAvailability`. */
@@ -49,7 +49,7 @@ export function buildAvailabilityColumns(
   { omitEmptyStores }: InventoryOptions = {},
 ): RawBuilder<unknown> {
   if (!isTradeViewer(viewer)) return SUMMARY_COLUMNS;
-  const levels = omitEmptyStores ? sql`${STOCK_LEVEL_QUERY} WHERE on_hand > 0` : STOCK_LEVEL_QUERY;
+  const levels = omitEmptyStores ? sql`${STOCK_LEVEL_QUERY} WHERE is_stocked` : STOCK_LEVEL_QUERY;
   return sql`${buildSummaryColumns(viewer)},
     (SELECT coalesce(json_agg(level), '[]') FROM (${levels} ORDER BY store_id) level) AS inventory`;
 }

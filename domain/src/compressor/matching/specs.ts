@@ -1,14 +1,16 @@
+import { memoize } from 'es-toolkit';
 import { normalizePartNumber } from '../../catalog';
 import { normalizeRefrigerantName } from '../../refrigerant';
 
 export type ProductSpecs = Readonly<Record<string, string>>;
 
+/** A catalog has few spec names, and a kit reads them on thousands of parts. */
+const normalizeSpecName = memoize((name: string): string => normalizePartNumber(name.replace(/\(.*\)/, '')));
+
 /** Returns the value of the first of `names` in `specs`, ignoring case, punctuation and a unit in parentheses. */
 export function readSpec(specs: ProductSpecs, ...names: string[]): string {
-  const values = new Map(
-    Object.entries(specs).map(([name, value]) => [normalizePartNumber(name.replace(/\(.*\)/, '')), value]),
-  );
-  return names.map((name) => values.get(normalizePartNumber(name))).find(Boolean) ?? '';
+  const values = new Map(Object.keys(specs).map((name) => [normalizeSpecName(name), specs[name]]));
+  return names.map((name) => values.get(normalizeSpecName(name))).find(Boolean) ?? '';
 }
 
 /** Returns the numbers in `text`: `45/5 µF` gives 45 and 5. A tolerance such as `±6%` is skipped. */
