@@ -10,7 +10,7 @@ import { createTestDevice, type TestDeviceOptions } from './testDevice';
 
 interface RenderOptions extends TestDeviceOptions {
   /** Real screens by route name. Every other route renders its name and params: `PartDetail {"id":"10"}`. */
-  screens?: ScreenTable;
+  screens?: Partial<ScreenTable>;
   /** Replaces `user` and `responses`, for a test that configures the services before the first render. */
   device?: ReturnType<typeof createTestDevice>;
 }

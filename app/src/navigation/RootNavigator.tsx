@@ -4,15 +4,9 @@ import { type ComponentType, type ReactElement, useEffect, useMemo } from 'react
 import { useTheme } from '../context/ThemeProvider';
 import { useUnseenAlertKeys } from '../screens/staff/seenAlerts';
 import { applyWindowTheme } from './applyWindowTheme';
-import { createLinking } from './linking';
+import { linking } from './linking';
 import { RootLayout } from './RootLayout';
-import {
-  listRegisteredRoutes,
-  type RootStackParamList,
-  type ScreenTable,
-  STACK_ROUTES,
-  TAB_ROUTES,
-} from './routes';
+import { type RootStackParamList, type ScreenTable, STACK_ROUTE_NAMES, STACK_ROUTES } from './routes';
 import { ScreenLayout } from './ScreenLayout';
 import { ScreenTableContext } from './ScreenTableContext';
 import { TabNavigator } from './TabNavigator';
@@ -39,11 +33,6 @@ export function RootNavigator({ screens, ...containerProps }: RootNavigatorProps
   const { scheme, colors } = theme;
   const { background } = colors;
   const unseenAlertCount = useUnseenAlertKeys()?.length ?? 0;
-  const stackRouteNames = useMemo(() => listRegisteredRoutes(STACK_ROUTES, screens), [screens]);
-  const linking = useMemo(
-    () => createLinking(listRegisteredRoutes(TAB_ROUTES, screens), stackRouteNames),
-    [screens, stackRouteNames],
-  );
   const navigationTheme = useMemo(() => {
     const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
     return { ...baseTheme, colors: { ...baseTheme.colors, background } };
@@ -64,7 +53,7 @@ export function RootNavigator({ screens, ...containerProps }: RootNavigatorProps
           layout={({ state, children }) => <RootLayout state={state}>{children}</RootLayout>}
         >
           <RootStack.Screen name="Tabs" component={TabNavigator} />
-          {stackRouteNames.map((name) => {
+          {STACK_ROUTE_NAMES.map((name) => {
             const { title, isModal, footerTab } = STACK_ROUTES[name];
             return (
               <RootStack.Screen

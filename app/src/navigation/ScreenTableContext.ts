@@ -1,4 +1,4 @@
 import { createContext } from 'react';
 import type { ScreenTable } from './routes';
 
-export const ScreenTableContext = createContext<ScreenTable>({});
+export const ScreenTableContext = createContext<Partial<ScreenTable>>({});

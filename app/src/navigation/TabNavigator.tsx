@@ -1,7 +1,7 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { type ComponentType, type ReactElement, use } from 'react';
 import { TabBar, useBreakpoint } from '../components';
-import { listRegisteredRoutes, TAB_ROUTES, type TabName, type TabParamList } from './routes';
+import { TAB_NAMES, TAB_ROUTES, type TabParamList } from './routes';
 import { ScreenLayout } from './ScreenLayout';
 import { ScreenTableContext } from './ScreenTableContext';
 import { useTabItems } from './useTabItems';
@@ -31,7 +31,7 @@ export function TabNavigator(): ReactElement {
       screenLayout={({ children }) => <ScreenLayout isTab>{children}</ScreenLayout>}
       tabBar={(props) => <BottomTabBar {...props} />}
     >
-      {listRegisteredRoutes<TabName>(TAB_ROUTES, screens).map((name) => (
+      {TAB_NAMES.map((name) => (
         <Tabs.Screen
           key={name}
           name={name}

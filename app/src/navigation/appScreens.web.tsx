@@ -6,7 +6,7 @@ import { HomeScreen } from '../screens/home/HomeScreen';
 import { useLazyModule } from '../screens/shared';
 import { type ScreenTable, STACK_ROUTES, TAB_ROUTES } from './routes';
 
-const BUNDLED_SCREENS: ScreenTable = { Home: HomeScreen };
+const BUNDLED_SCREENS: Partial<ScreenTable> = { Home: HomeScreen };
 
 /** The screens share one chunk, because Expo moves code that two chunks share into the first download. */
 function useScreenChunk(): UseQueryResult<ScreenTable> {

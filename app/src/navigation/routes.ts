@@ -75,8 +75,8 @@ export type TabScreenProps<Name extends TabName> = CompositeScreenProps<
   NativeStackScreenProps<RootStackParamList>
 >;
 
-export type ScreenTable = { [Name in TabName]?: ComponentType<TabScreenProps<Name>> } & {
-  [Name in StackRouteName]?: ComponentType<RootScreenProps<Name>>;
+export type ScreenTable = { [Name in TabName]: ComponentType<TabScreenProps<Name>> } & {
+  [Name in StackRouteName]: ComponentType<RootScreenProps<Name>>;
 };
 
 interface RouteDefinition {
@@ -128,10 +128,5 @@ export const STACK_ROUTES: Record<StackRouteName, StackRouteDefinition> = {
   NotFound: { path: '*', title: 'Page not found' },
 };
 
-/** Returns the names in `routes` that have a component in `screens`. */
-export function listRegisteredRoutes<Name extends keyof ScreenTable>(
-  routes: Record<Name, RouteDefinition>,
-  screens: ScreenTable,
-): Name[] {
-  return (Object.keys(routes) as Name[]).filter((name) => screens[name]);
-}
+export const TAB_NAMES = Object.keys(TAB_ROUTES) as TabName[];
+export const STACK_ROUTE_NAMES = Object.keys(STACK_ROUTES) as StackRouteName[];

@@ -1,13 +1,11 @@
-import { use } from 'react';
 import type { TabItem } from '../components';
 import { useUnseenAlertKeys } from '../screens/staff/seenAlerts';
-import { listRegisteredRoutes, TAB_ROUTES, type TabName } from './routes';
-import { ScreenTableContext } from './ScreenTableContext';
+import { TAB_NAMES, TAB_ROUTES, type TabName } from './routes';
 
 /** Returns the items of the tab bar and of the rail. */
 export function useTabItems(): TabItem<TabName>[] {
   const unseenAlertCount = useUnseenAlertKeys()?.length;
-  return listRegisteredRoutes(TAB_ROUTES, use(ScreenTableContext)).map((name) => ({
+  return TAB_NAMES.map((name) => ({
     key: name,
     label: TAB_ROUTES[name].title,
     icon: TAB_ROUTES[name].icon,
