@@ -1,7 +1,7 @@
 import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
+import { useAccountRequestsQuery } from '../../api/accountAccess';
 import { useUnreadCountQuery } from '../../api/notifications';
-import { useAccountRequestsQuery } from '../../api/staff';
 import { AppText, Card, Logo, Row, Screen, Section } from '../../components';
 import { useAuth } from '../../context/useAuth';
 import { usePromotions } from '../promotions/usePromotions';

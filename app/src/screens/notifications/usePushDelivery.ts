@@ -1,9 +1,9 @@
 import { NavigationContainerRefContext } from '@react-navigation/native';
 import { noop } from 'es-toolkit';
 import { use, useCallback, useEffect, useSyncExternalStore } from 'react';
+import { ACCOUNT_ACCESS_KEY } from '../../api/accountAccess';
 import { NOTIFICATIONS_KEY, useMarkNotificationsReadMutation } from '../../api/notifications';
 import { ORDERS_KEY } from '../../api/orders';
-import { ACCOUNT_ACCESS_KEY } from '../../api/staff';
 import { useToast } from '../../components';
 import { useRuntime } from '../../context/RuntimeProvider';
 import { useAppNavigation } from '../../navigation/useAppNavigation';

@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { useAccountRequestsQuery } from '../../api/staff';
+import { useAccountRequestsQuery } from '../../api/accountAccess';
 import { AppText, EmptyState, Screen, SegmentedControl, SkeletonCards } from '../../components';
 import { AccessGate, ScreenHeader } from '../shared';
 import { QueryList } from '../shared/QueryList';

@@ -7,7 +7,7 @@ import {
 } from '@coilside/domain';
 import { type ReactElement, useEffect, useState } from 'react';
 import type { ApiError } from '../../api/ApiError';
-import { useAdvanceOrderMutation } from '../../api/staff';
+import { useAdvanceOrderMutation } from '../../api/staffOrders';
 import { Button, type ButtonProps, useToast } from '../../components';
 import { describeOrderFailure } from './describeOrderFailure';
 import { removePickup, schedulePickup, usePendingPickup } from '../../state/pendingPickups';

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { AppState } from 'react-native';
 import type { ApiError } from '../../api/ApiError';
-import { useAdvanceOrderMutation } from '../../api/staff';
+import { useAdvanceOrderMutation } from '../../api/staffOrders';
 import { useToast } from '../../components';
 import { describeOrderFailure } from './describeOrderFailure';
 import { type PendingPickup, removePickup, updatePickup } from '../../state/pendingPickups';

@@ -2,7 +2,7 @@ import { getOrderAlertKey, isOrderOpen, type Order } from '@coilside/domain';
 import { useIsFocused } from '@react-navigation/native';
 import { focusManager } from '@tanstack/react-query';
 import { type ReactElement, useEffect } from 'react';
-import { useStaffOrderQuery } from '../../api/staff';
+import { useStaffOrderQuery } from '../../api/staffOrders';
 import {
   ActionBar,
   AppText,

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { useOrderQueueQuery } from '../../api/staff';
+import { useOrderQueueQuery } from '../../api/staffOrders';
 import { useStoresQuery } from '../../api/stores';
 import {
   AppText,

@@ -1,7 +1,7 @@
 import { getOrderAlertKey, type OrderQueue } from '@coilside/domain';
 import { compact, difference } from 'es-toolkit';
 import { useMemo } from 'react';
-import { useOrderQueueQuery } from '../../api/staff';
+import { useOrderQueueQuery } from '../../api/staffOrders';
 import { useSeenAlertsStore } from '../../state/seenOrderAlerts';
 
 const MAX_SEEN_KEY_COUNT = 500;

@@ -1,7 +1,7 @@
 import type { AccountDecision, AccountMember, AccountRequest } from '@coilside/domain';
 import type { ReactElement } from 'react';
+import { useAccountDecisionMutation, useRevokeAccessMutation } from '../../../api/accountAccess';
 import type { ApiError } from '../../../api/ApiError';
-import { useAccountDecisionMutation, useRevokeAccessMutation } from '../../../api/staff';
 import { ConfirmDialog, type ToastOptions, useToast } from '../../../components';
 import { ErrorBanner } from '../../shared';
 

@@ -1,7 +1,7 @@
 import { type AccountMember, MAX_QUERY_LENGTH } from '@coilside/domain';
 import { compact } from 'es-toolkit';
 import { type ReactElement, useState } from 'react';
-import { useAccountMembersQuery } from '../../../api/staff';
+import { useAccountMembersQuery } from '../../../api/accountAccess';
 import { Button, Card, EmptyState, ListRow, SearchField } from '../../../components';
 import { QueryList } from '../../shared/QueryList';
 

@@ -1,6 +1,6 @@
 import { type Order, staffCancelSchema } from '@coilside/domain';
 import { type ReactElement, useState } from 'react';
-import { useStaffCancelMutation } from '../../../api/staff';
+import { useStaffCancelMutation } from '../../../api/staffOrders';
 import { Button } from '../../../components';
 import { CustomerMessageSheet } from './CustomerMessageSheet';
 

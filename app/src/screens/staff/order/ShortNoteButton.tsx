@@ -1,6 +1,6 @@
 import { markLineShortSchema, type Order, type OrderLine } from '@coilside/domain';
 import { type ReactElement, useState } from 'react';
-import { useShortNoteMutation } from '../../../api/staff';
+import { useShortNoteMutation } from '../../../api/staffOrders';
 import { Button } from '../../../components';
 import { CustomerMessageSheet } from './CustomerMessageSheet';
 

@@ -1,5 +1,6 @@
 import type { QueueOrder } from '@coilside/domain';
-import { useAccountRequestsQuery, useOrderQueueQuery } from '../../../api/staff';
+import { useAccountRequestsQuery } from '../../../api/accountAccess';
+import { useOrderQueueQuery } from '../../../api/staffOrders';
 import { useCacheNotice } from '../../shared';
 import { useUnseenAlertKeys } from '../seenAlerts';
 import { usePollTime } from '../usePollTime';

@@ -1,22 +1,14 @@
 import {
-  type AccountDecision,
-  type AccountMember,
-  accountMemberSchema,
-  type AccountRequest,
-  accountRequestSchema,
   applyOrderToQueue,
-  createListSchema,
   type Order,
   type OrderQueue,
   orderQueueSchema,
   orderSchema,
   type OrderState,
   type QueueOrder,
-  type RevokeAccessRequest,
 } from '@coilside/domain';
 import {
   type QueryClient,
-  type UseInfiniteQueryResult,
   useMutation,
   type UseMutationResult,
   useQueryClient,
@@ -24,20 +16,14 @@ import {
 } from '@tanstack/react-query';
 import { useApi } from '../context/RuntimeProvider';
 import type { ApiError } from './ApiError';
-import { type ApiClient, noContentSchema } from './client';
-import { ORDERS_KEY, parseOrderConflict } from './orders';
-import { selectItems, useApiInfiniteQuery, useApiQuery } from './useApiQuery';
+import type { ApiClient } from './client';
+import { ORDERS_KEY, parseOrderConflict, transitionOrder } from './orders';
+import { encodePath } from './urls';
+import { useApiQuery } from './useApiQuery';
 
-/** The prefix of the request and member queries' keys. A notification invalidates it. */
-export const ACCOUNT_ACCESS_KEY = ['accountAccess'] as const;
 const QUEUE_KEY = [...ORDERS_KEY, 'queue'];
 const STAFF_ORDER_KEY = [...ORDERS_KEY, 'staffDetail'];
 const ORDER_POLL_INTERVAL_MS = 5_000;
-/** A colleague's decision on a request sends staff no notification. */
-const REQUEST_POLL_INTERVAL_MS = 30_000;
-
-const requestListSchema = createListSchema(accountRequestSchema);
-const memberListSchema = createListSchema(accountMemberSchema);
 
 /** Polls the queue of the staff member's store, in a hidden browser tab too. Idle for other viewers. */
 export function useOrderQueueQuery<Data = OrderQueue>(
@@ -61,7 +47,7 @@ export function useStaffOrderQuery(
 ): UseQueryResult<Order> {
   return useApiQuery({
     queryKey: [...STAFF_ORDER_KEY, orderId],
-    path: `/staff/orders/${encodeURIComponent(orderId)}`,
+    path: encodePath`/staff/orders/${orderId}`,
     schema: orderSchema,
     access: 'staff',
     staleTime: 0,
@@ -104,8 +90,7 @@ interface AdvanceOrderVariables {
 async function advanceOrder(api: ApiClient, variables: AdvanceOrderVariables): Promise<Order> {
   const { orderId, to, reviewedOrder } = variables;
   try {
-    const body = { to, version: reviewedOrder?.version };
-    return await api.post(`/orders/${orderId}/transition`, orderSchema, { body });
+    return await transitionOrder(api, orderId, { to, version: reviewedOrder?.version });
   } catch (error) {
     const conflict = parseOrderConflict(error);
     // A colleague, or an earlier request whose response was lost, made the same transition.
@@ -138,60 +123,5 @@ export function useShortNoteMutation(
   const path = `/staff/orders/${orderId}/lines/${productId}/short`;
   return useStaffOrderMutation((api, note) =>
     note === null ? api.delete(path, orderSchema) : api.put(path, orderSchema, { body: { note } }),
-  );
-}
-
-export function useAccountRequestsQuery(): UseQueryResult<AccountRequest[]> {
-  return useApiQuery({
-    queryKey: [...ACCOUNT_ACCESS_KEY, 'requests'],
-    path: '/staff/account-requests',
-    schema: requestListSchema,
-    select: selectItems,
-    access: 'staff',
-    staleTime: 0,
-    refetchInterval: REQUEST_POLL_INTERVAL_MS,
-  });
-}
-
-export function useAccountMembersQuery(searchText: string): UseInfiniteQueryResult<AccountMember[]> {
-  return useApiInfiniteQuery({
-    queryKey: [...ACCOUNT_ACCESS_KEY, 'members', searchText],
-    path: '/staff/account-members',
-    params: { q: searchText },
-    schema: memberListSchema,
-    access: 'staff',
-    staleTime: 0,
-    keepsPreviousData: true,
-    meta: { isPersisted: false },
-  });
-}
-
-/** Stays pending until the request and member lists show the outcome. */
-function useAccountAccessMutation<Variables>(
-  sendRequest: (api: ApiClient, variables: Variables) => Promise<undefined>,
-): UseMutationResult<undefined, ApiError, Variables> {
-  const api = useApi();
-  const queryClient = useQueryClient();
-  const refetchLists = (): Promise<void> => queryClient.invalidateQueries({ queryKey: ACCOUNT_ACCESS_KEY });
-  return useMutation({
-    mutationFn: (variables) => sendRequest(api, variables),
-    onSuccess: refetchLists,
-    onError: () => void refetchLists(),
-  });
-}
-
-export function useAccountDecisionMutation(): UseMutationResult<
-  undefined,
-  ApiError,
-  { requestId: string; decision: AccountDecision }
-> {
-  return useAccountAccessMutation((api, { requestId, decision }) =>
-    api.post(`/staff/account-requests/${requestId}/decision`, noContentSchema, { body: { decision } }),
-  );
-}
-
-export function useRevokeAccessMutation(): UseMutationResult<undefined, ApiError, RevokeAccessRequest> {
-  return useAccountAccessMutation((api, body) =>
-    api.post('/staff/account-revocations', noContentSchema, { body }),
   );
 }
