@@ -11,7 +11,7 @@ import { START_TIME } from './startTime';
 const APP_DIRECTORY = join(import.meta.dirname, '../../app');
 const LAST_BUILD_DIRECTORY = join(import.meta.dirname, '../.output/web');
 
-async function buildWebApp(outputDirectory: string) {
+export async function buildWebApp(outputDirectory: string) {
   if (process.env.REUSE_BUILD === '1' && existsSync(LAST_BUILD_DIRECTORY)) {
     return cp(LAST_BUILD_DIRECTORY, outputDirectory, { recursive: true });
   }
