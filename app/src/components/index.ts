@@ -27,6 +27,8 @@ export * from './hooks/useBreakpoint';
 export * from './hooks/useCurrentMinute';
 export * from './hooks/useIsKeyboardVisible';
 export * from './hooks/useInputFocus';
+export * from './hooks/useProgressiveList';
+export * from './hooks/useStableCallback';
 export * from './input/Button';
 export * from './input/Checkbox';
 export * from './input/choice/Chip';

@@ -1,6 +1,6 @@
 import type { NearbyStore } from '@coilside/domain';
 import type { ReactElement } from 'react';
-import { Card, Section, Stack } from '../../components';
+import { Card, Section, Stack, useProgressiveList } from '../../components';
 import { CacheBanner } from '../shared';
 import { FeaturedStoreCard } from './FeaturedStoreCard';
 import { LocationPrompt } from './LocationPrompt';
@@ -14,7 +14,7 @@ interface StoreListProps {
 
 export function StoreList({ directory, featuredStore }: StoreListProps): ReactElement {
   const { query, stores, myStore, position, locationPermission, originLabel } = directory;
-  const otherStores = stores.filter((store) => store !== featuredStore);
+  const otherStores = useProgressiveList(stores.filter((store) => store !== featuredStore));
   return (
     <Stack gap="md">
       <CacheBanner query={query} message="Hours may have changed." />

@@ -1,8 +1,8 @@
 import { UNIT_SYMBOLS, type Units } from '@coilside/domain';
 import type { CalculationInput, MeasuredQuantity } from '@coilside/domain/calculator';
-import { type ComponentProps, type ReactElement, useRef } from 'react';
+import { type ComponentProps, memo, type ReactElement, useRef } from 'react';
 import { Platform, type TextInput } from 'react-native';
-import { NumberField, parseNumberText } from '../../../components';
+import { NumberField, parseNumberText, useStableCallback } from '../../../components';
 import { FIELD_LABELS, formatVacuum } from '../calculationText';
 import { type Entries, getEntryText } from './entries';
 
@@ -10,6 +10,8 @@ const STEPS: Record<Units, Record<MeasuredQuantity, number>> = {
   imperial: { pressure: 1, temperature: 1 },
   metric: { pressure: 10, temperature: 0.5 },
 };
+
+const MemoizedNumberField = memo(NumberField);
 
 interface MeasurementFieldsProps {
   input: CalculationInput;
@@ -21,6 +23,16 @@ export function MeasurementFields({ input, entries, onChange }: MeasurementField
   const { kind, units, pressure } = input;
   const labels = FIELD_LABELS[kind];
   const temperatureRef = useRef<TextInput>(null);
+  const focusTemperature = useStableCallback(() => temperatureRef.current?.focus());
+
+  function setText(quantity: MeasuredQuantity, text: string): void {
+    onChange({ ...entries, [quantity]: { text, value: parseNumberText(text), units } });
+  }
+
+  const changeHandlers = {
+    pressure: useStableCallback((text: string) => setText('pressure', text)),
+    temperature: useStableCallback((text: string) => setText('temperature', text)),
+  };
 
   function getFieldProps(quantity: MeasuredQuantity): Omit<ComponentProps<typeof NumberField>, 'label'> {
     return {
@@ -31,24 +43,23 @@ export function MeasurementFields({ input, entries, onChange }: MeasurementField
       step: STEPS[units][quantity],
       unit: UNIT_SYMBOLS[units][quantity],
       value: getEntryText(entries, quantity, units),
-      onChangeText: (text) =>
-        onChange({ ...entries, [quantity]: { text, value: parseNumberText(text), units } }),
+      onChangeText: changeHandlers[quantity],
     };
   }
 
   return (
     <>
       {!!labels.pressure && (
-        <NumberField
+        <MemoizedNumberField
           {...getFieldProps('pressure')}
           label={labels.pressure}
           hint={formatVacuum(pressure, units)}
           enterKeyHint={labels.temperature ? 'next' : 'done'}
-          onSubmitEditing={() => temperatureRef.current?.focus()}
+          onSubmitEditing={focusTemperature}
         />
       )}
       {!!labels.temperature && (
-        <NumberField
+        <MemoizedNumberField
           {...getFieldProps('temperature')}
           ref={temperatureRef}
           label={labels.temperature}

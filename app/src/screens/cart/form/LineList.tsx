@@ -8,7 +8,16 @@ import {
 } from '@coilside/domain';
 import { sumBy } from 'es-toolkit';
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { AppText, Card, ListRow, Section, useCurrentMinute, useToast } from '../../../components';
+import {
+  AppText,
+  Card,
+  ListRow,
+  Section,
+  useCurrentMinute,
+  useProgressiveList,
+  useStableCallback,
+  useToast,
+} from '../../../components';
 import { ORDER_LIMIT_MESSAGES } from '../../shared';
 import { AddPartSheet } from './AddPartSheet';
 import { LineRow } from './LineRow';
@@ -42,10 +51,11 @@ interface LineListProps {
 export function LineList({ quote, disabled, onChange }: LineListProps): ReactElement {
   const { showToast } = useToast();
   const [isSearchVisible, setIsSearchVisible] = useState(false);
+  const visibleLines = useProgressiveList(quote.lines);
 
-  function changeQty(productId: string, qty: number): void {
+  const changeQty = useStableCallback((productId: string, qty: number) => {
     onChange((lines) => lines.map((line) => (line.product.id === productId ? { ...line, qty } : line)));
-  }
+  });
 
   function insertLine(newLine: RequestedLine, index: number): void {
     onChange((lines) =>
@@ -61,14 +71,15 @@ export function LineList({ quote, disabled, onChange }: LineListProps): ReactEle
     else onChange(() => result);
   }
 
-  function removeLine({ product, qty }: RequestedLine, index: number): void {
+  const removeLine = useStableCallback(({ product, qty }: RequestedLine) => {
+    const index = quote.lines.findIndex((line) => line.product.id === product.id);
     onChange((lines) => lines.filter((line) => line.product.id !== product.id));
     showToast({
       tone: 'info',
       message: `Removed ${product.partNo}`,
       action: { label: 'Undo', onPress: () => insertLine({ product, qty }, index) },
     });
-  }
+  });
 
   return (
     <Section
@@ -76,14 +87,16 @@ export function LineList({ quote, disabled, onChange }: LineListProps): ReactEle
       trailing={<StockSummary quote={quote} />}
     >
       <Card divided>
-        {quote.lines.map((line, index) => (
+        {visibleLines.map((line) => (
           <LineRow
             key={line.product.id}
             line={line}
-            quote={quote}
+            store={quote.store}
+            stores={quote.nearby.stores}
+            isCached={quote.isCached}
             disabled={disabled}
-            onChangeQty={(qty) => changeQty(line.product.id, qty)}
-            onRemove={() => removeLine(line, index)}
+            onChangeQty={changeQty}
+            onRemove={removeLine}
           />
         ))}
         {quote.lines.length < MAX_ORDER_LINE_COUNT && (

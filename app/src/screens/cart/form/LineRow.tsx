@@ -4,16 +4,19 @@ import {
   findStockLevel,
   formatPrice,
   type LineQuote,
+  type NearbyStore,
 } from '@coilside/domain';
-import type { ReactElement, ReactNode } from 'react';
+import { isEqual } from 'es-toolkit';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText, PriceText, ProductTile, Row, Stack, Stepper, StockText } from '../../../components';
 import { SPACING } from '../../../constants/theme';
-import type { OrderQuote } from './useOrderQuote';
 
 interface LineProps {
   line: LineQuote;
-  quote: OrderQuote;
+  store: NearbyStore | undefined;
+  stores: NearbyStore[];
+  isCached: boolean;
 }
 
 function LineWarning({ children }: { children: string }): ReactElement {
@@ -24,7 +27,7 @@ function LineWarning({ children }: { children: string }): ReactElement {
   );
 }
 
-function LineDetails({ line, quote: { store, nearby, isCached } }: LineProps): ReactNode {
+function LineDetails({ line, store, stores, isCached }: LineProps): ReactNode {
   const { product, qty, availableCount, inventory, isShort } = line;
   const shortQty = calculateShortQty({ qty, availableCount: availableCount ?? qty });
   return (
@@ -38,7 +41,7 @@ function LineDetails({ line, quote: { store, nearby, isCached } }: LineProps): R
           </>
         )}
       </AppText>
-      {store && isShort && <LineWarning>{describeShortage(line, store, nearby.stores)}</LineWarning>}
+      {store && isShort && <LineWarning>{describeShortage(line, store, stores)}</LineWarning>}
       {!isShort && shortQty > 0 && <LineWarning>{`${shortQty} backordered`}</LineWarning>}
     </>
   );
@@ -46,11 +49,18 @@ function LineDetails({ line, quote: { store, nearby, isCached } }: LineProps): R
 
 interface LineRowProps extends LineProps {
   disabled: boolean;
-  onChangeQty: (qty: number) => void;
-  onRemove: () => void;
+  onChangeQty: (productId: string, qty: number) => void;
+  onRemove: (line: LineQuote) => void;
 }
 
-export function LineRow({ line, quote, disabled, onChangeQty, onRemove }: LineRowProps): ReactElement {
+/** Compared by value, since each keystroke in the form quotes all lines again. */
+export const LineRow = memo(function LineRow({
+  line,
+  disabled,
+  onChangeQty,
+  onRemove,
+  ...detailProps
+}: LineRowProps): ReactElement {
   const { product, qty, unitPriceCents, hasPriceChanged } = line;
   return (
     <Row gap="md" align="flex-start" style={styles.row}>
@@ -58,7 +68,7 @@ export function LineRow({ line, quote, disabled, onChangeQty, onRemove }: LineRo
       <Stack flex gap="xs">
         <Stack gap="none">
           <AppText variant="bodyStrong">{product.description}</AppText>
-          <LineDetails line={line} quote={quote} />
+          <LineDetails {...detailProps} line={line} />
         </Stack>
         <Row wrap justify="space-between">
           <Stack gap="none">
@@ -76,13 +86,13 @@ export function LineRow({ line, quote, disabled, onChangeQty, onRemove }: LineRo
             value={qty}
             itemName={product.partNo}
             disabled={disabled}
-            onChange={onChangeQty}
-            onRemove={onRemove}
+            onChange={(nextQty) => onChangeQty(product.id, nextQty)}
+            onRemove={() => onRemove(line)}
           />
         </Row>
       </Stack>
     </Row>
   );
-}
+}, isEqual);
 
 const styles = StyleSheet.create({ row: { padding: SPACING.md } });

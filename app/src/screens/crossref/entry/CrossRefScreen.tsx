@@ -1,5 +1,5 @@
 import { describePartialModel, MAX_QUERY_LENGTH } from '@coilside/domain';
-import { type ReactElement, useMemo, useState } from 'react';
+import { memo, type ReactElement, useMemo, useState } from 'react';
 import { Keyboard } from 'react-native';
 import {
   ActionBar,
@@ -13,7 +13,7 @@ import {
   Stack,
   useIsKeyboardVisible,
 } from '../../../components';
-import type { RootScreenProps } from '../../../navigation/routes';
+import type { CrossRefParams, RootScreenProps } from '../../../navigation/routes';
 import { ScreenHeader } from '../../shared';
 import { RecentLookups } from '../../shared/RecentLookups';
 import { pickUnitParams } from '../crossRefParams';
@@ -21,10 +21,21 @@ import { useCrossRefActions } from '../useCrossRefActions';
 import { CompletionList } from './CompletionList';
 import { ModelDecoder } from './ModelDecoder';
 
+// A keystroke renders none of these three again.
+const HEADER = <ScreenHeader title="Compressor Cross-Ref" />;
+const RECENT_LOOKUPS = <RecentLookups kinds={['crossref']} />;
+const SpecsBar = memo(function SpecsBar({ params }: { params: CrossRefParams | undefined }): ReactElement {
+  const { searchBySpecs } = useCrossRefActions(params ?? {});
+  return (
+    <ActionBar>
+      <Button variant="outline" prefix="Can’t read it?" {...searchBySpecs} />
+    </ActionBar>
+  );
+});
+
 export function CrossRefScreen({ navigation, route: { params } }: RootScreenProps<'CrossRef'>): ReactElement {
   const [text, setText] = useState(params?.model ?? '');
   const [appliedParams, setAppliedParams] = useState(params);
-  const { searchBySpecs } = useCrossRefActions(params ?? {});
   const description = useMemo(() => describePartialModel(text), [text]);
   // On a small phone the keyboard leaves room for only the field and the decoder.
   const isKeyboardVisible = useIsKeyboardVisible();
@@ -44,17 +55,7 @@ export function CrossRefScreen({ navigation, route: { params } }: RootScreenProp
   }
 
   return (
-    <Screen
-      width="form"
-      header={<ScreenHeader title="Compressor Cross-Ref" />}
-      footer={
-        !isKeyboardVisible && (
-          <ActionBar>
-            <Button variant="outline" prefix="Can’t read it?" {...searchBySpecs} />
-          </ActionBar>
-        )
-      }
-    >
+    <Screen width="form" header={HEADER} footer={!isKeyboardVisible && <SpecsBar params={params} />}>
       {!isKeyboardVisible && (
         <PageHeading
           overline={params?.serial ? `Old compressor in ${params.serial}` : 'Old compressor'}
@@ -96,7 +97,7 @@ export function CrossRefScreen({ navigation, route: { params } }: RootScreenProp
           onPress={() => openResults(typedModel)}
         />
       )}
-      <RecentLookups kinds={['crossref']} />
+      {RECENT_LOOKUPS}
     </Screen>
   );
 }

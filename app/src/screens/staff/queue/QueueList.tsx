@@ -1,7 +1,7 @@
 import { formatCount, type QueueOrder, type QueueStage } from '@coilside/domain';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Banner, EmptyState, ScrollArea, SegmentedControl } from '../../../components';
+import { Banner, EmptyState, ScrollArea, SegmentedControl, useProgressiveList } from '../../../components';
 import { SPACING } from '../../../constants/theme';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { QueueCard } from './QueueCard';
@@ -21,6 +21,7 @@ export function QueueList({ orders, view, footer }: QueueListProps): ReactElemen
   const groups = groupOrdersByStage(orders);
   const selectedGroup = groups.find(({ stage }) => stage === filter);
   const selectedOrders = selectedGroup?.orders ?? orders;
+  const waitingOrders = useProgressiveList(selectedOrders.filter(({ arrivedAt }) => !arrivedAt));
   const { requestCount } = view;
   const renderCard = (order: QueueOrder): ReactElement => (
     <QueueCard key={order.id} order={order} view={view} />
@@ -46,7 +47,7 @@ export function QueueList({ orders, view, footer }: QueueListProps): ReactElemen
             onPress={() => navigation.navigate('AccountRequests')}
           />
         )}
-        {selectedOrders.filter(({ arrivedAt }) => !arrivedAt).map(renderCard)}
+        {waitingOrders.map(renderCard)}
         {selectedOrders.length === 0 && (
           <EmptyState
             icon="task-alt"
