@@ -1,7 +1,16 @@
 import { findUnavailableCompressor, type ProductSummary } from '@coilside/domain';
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
-import { Card, EmptyState, ListRow, PriceText, ProductTile, Section, SkeletonCards } from '../../components';
+import {
+  Card,
+  EmptyState,
+  ListRow,
+  PriceText,
+  ProductTile,
+  Section,
+  SkeletonCards,
+  useProgressiveList,
+} from '../../components';
 import { useAuth } from '../../context/useAuth';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { updateCartDetails, useCartStore } from '../../state/cart';
@@ -24,6 +33,7 @@ export function ModelContent({ detail, unit }: { detail: ModelDetail; unit: Unit
   const warrantyClaim = useWarrantyClaim(unit);
   // Outside `QueryState`, so that the sheet reopens after a sign-in has reloaded the model.
   const [sheetProduct, setSheetProduct] = useState<ProductSummary | null>(null);
+  const visibleComponents = useProgressiveList(query.data?.components ?? []);
   const storeButton = hasTradeAccess && store && <StockStoreButton store={store} onSelect={selectStore} />;
   const hasStock = query.data?.components.some(({ stock }) => stock);
   const cacheMessage =
@@ -63,7 +73,7 @@ export function ModelContent({ detail, unit }: { detail: ModelDetail; unit: Unit
                   title={`${components.length} ${components.length === 1 ? 'component' : 'components'}`}
                   trailing={storeButton}
                 >
-                  {components.map((component) => (
+                  {visibleComponents.map((component) => (
                     <ComponentCard
                       key={`${component.id}:${component.position}`}
                       component={component}
