@@ -37,7 +37,7 @@ export function createEntry(
   return { productId: String(++lastProductId), partNo, isOffered, profile };
 }
 
-export function lookUp(parameters, entries, { listedPairs = [], equipment = null } = {}) {
+export function lookUpReplacements(parameters, entries, { listedPairs = [], equipment = null } = {}) {
   const query = crossRefQuerySchema.parse(parameters);
   const identification = query.model
     ? identifySource(readModelInput(query.model), { entries, listedPairs })

@@ -52,7 +52,7 @@ function createListedPair(sourceModel, replacement, matchNotes = '') {
     .execute();
 }
 
-async function lookUp(query, client = server.guest) {
+async function lookUpReplacements(query, client = server.guest) {
   return crossRefResponseSchema.parse((await client.get('/crossref').query(query).expect(200)).body);
 }
 
@@ -78,7 +78,7 @@ await setTestStock(server, threePhase, store, 9);
 
 describe('GET /crossref', () => {
   it('returns matches, look-alikes with reasons and the original part, without price or stock for a guest', async () => {
-    const response = await lookUp({ model: 'copeland zp31k5e pfv 830' });
+    const response = await lookUpReplacements({ model: 'copeland zp31k5e pfv 830' });
     expect(response).toMatchObject({
       status: 'resolved',
       sourceCompressor: { brand: 'Copeland', model: 'ZP31K5E-PFV-830', capacityBtuh: 31_000 },
@@ -104,7 +104,8 @@ describe('GET /crossref', () => {
   });
 
   it('sends an approved account its price and the current stock of the stores that have any', async () => {
-    const findLgMatch = async () => (await lookUp({ model: 'ZP31K5E-PFV' }, technician.client)).matches[1];
+    const findLgMatch = async () =>
+      (await lookUpReplacements({ model: 'ZP31K5E-PFV' }, technician.client)).matches[1];
     expect(await findLgMatch()).toMatchObject({
       priceCents: 900,
       inventory: [{ storeId: store.id, onHand: 3 }],
@@ -115,7 +116,7 @@ describe('GET /crossref', () => {
 
   it('sends no price or stock to a user without an approved account', async () => {
     const { client } = await createTestUser(server);
-    expect(JSON.stringify(await lookUp({ model: 'ZP31K5E-PFV' }, client))).not.toMatch(
+    expect(JSON.stringify(await lookUpReplacements({ model: 'ZP31K5E-PFV' }, client))).not.toMatch(
       /priceCents|inventory/,
     );
   });
@@ -124,7 +125,7 @@ describe('GET /crossref', () => {
     const middle = await createTestProduct(server, { supersededById: original.id });
     await createTestProduct(server, { partNo: 'B13400-238', supersededById: middle.id });
     for (const model of ['p0323122', 'Carrier P032-3122 compressor', 'B13400-238']) {
-      expect((await lookUp({ model })).sourceCompressor.model).toBe('ZP31K5E-PFV-830');
+      expect((await lookUpReplacements({ model })).sourceCompressor.model).toBe('ZP31K5E-PFV-830');
     }
   });
 
@@ -136,19 +137,19 @@ describe('GET /crossref', () => {
       description: 'Scroll ZB21KCE-TF5-940',
     });
     await refreshCompressorIndex(database);
-    const { matches } = await lookUp({ model: 'ZB21KCE-TF5-930', refrigerant: 'R-404A' });
+    const { matches } = await lookUpReplacements({ model: 'ZB21KCE-TF5-930', refrigerant: 'R-404A' });
     expect(listPartNos(matches)).toEqual(['ZB21KCETF5930', 'COM-77']);
   });
 
   it('does not take a short part number of another trade for a model', async () => {
     await createTestProduct(server, { partNo: 'SM120-4', brand: 'Acme', description: 'Sheet metal screw' });
     await refreshCompressorIndex(database);
-    expect((await lookUp({ model: 'SM120S4VC', refrigerant: 'R-22' })).matches).toEqual([]);
+    expect((await lookUpReplacements({ model: 'SM120S4VC', refrigerant: 'R-22' })).matches).toEqual([]);
   });
 
   it('sizes a truncated model by the catalog models that complete it', async () => {
     await createTestCompressor('NT6222GKV', [['R-404A', 'medium', 6200, 20]], { voltage: '115', phase: 1 });
-    const { matches } = await lookUp({
+    const { matches } = await lookUpReplacements({
       model: 'NT6222',
       voltage: '115',
       refrigerant: 'R-404A',
@@ -165,7 +166,7 @@ describe('GET /crossref', () => {
     await createTestCompressor('MLZ021T4LP9', [['R-404A', 'medium', 19_700]], THREE_PHASE_460);
     await createTestCompressor('MTZ56HL4', createCurve(19_500, 35_000), THREE_PHASE_460);
     await createTestCompressor('MTZ36JG4', createCurve(12_000, 22_000), THREE_PHASE_460);
-    const { matches } = await lookUp({ model: 'MLZ021T4LP9', refrigerant: 'R-404A' });
+    const { matches } = await lookUpReplacements({ model: 'MLZ021T4LP9', refrigerant: 'R-404A' });
     expect(matches).toMatchObject([
       { partNo: 'MLZ021T4LP9' },
       { partNo: 'MTZ36JG4', compatibility: 'unverified' },
@@ -173,17 +174,17 @@ describe('GET /crossref', () => {
   });
 
   it('asks which voltage a damaged electrical code means', async () => {
-    const { status, questions, matches } = await lookUp({ model: 'ZP31K5E-TFS' });
+    const { status, questions, matches } = await lookUpReplacements({ model: 'ZP31K5E-TFS' });
     expect({ status, matches }).toEqual({ status: 'needs_input', matches: [] });
     expect(questions).toMatchObject([{ field: 'model', options: expect.arrayContaining(['ZP31K5E-TF5']) }]);
     for (const { value, answers } of questions[0].choices)
-      expect((await lookUp({ model: value, ...answers })).status).toBe('resolved');
+      expect((await lookUpReplacements({ model: value, ...answers })).status).toBe('resolved');
   });
 
   it.each(['2DF3FI6KE-TFD', '2DF3F16EK-TFD', '2DF3F16KE', 'Discus 2DF3F16K-TFD'])(
     'suggests the catalog model for near miss %s',
     async (model) => {
-      expect((await lookUp({ model })).questions).toMatchObject([
+      expect((await lookUpReplacements({ model })).questions).toMatchObject([
         { field: 'model', options: ['2DF3F16KE-TFD'] },
       ]);
     },
@@ -192,7 +193,7 @@ describe('GET /crossref', () => {
   it('applies the exclusions to listed pairs, whatever the suffix of their source', async () => {
     await createListedPair('ZP32K3E-PFV-930', lgScroll, 'Use the new plug.');
     await createListedPair('ZP32K3E-PFV-930', threePhase);
-    const { matches, excluded } = await lookUp({ model: 'ZP32K3E-PFV-130' });
+    const { matches, excluded } = await lookUpReplacements({ model: 'ZP32K3E-PFV-130' });
     expect(matches[0]).toMatchObject({
       partNo: 'APG031KAA',
       matchBasis: 'listed',
@@ -207,15 +208,15 @@ describe('GET /crossref', () => {
 
   it('offers the listed replacements of an unknown source unverified, and asks when their supplies differ', async () => {
     await createListedPair('OLD-4471', lgScroll);
-    expect((await lookUp({ model: 'old4471' })).matches).toMatchObject([
+    expect((await lookUpReplacements({ model: 'old4471' })).matches).toMatchObject([
       { matchBasis: 'listed', compatibility: 'unverified' },
     ]);
     await createListedPair('OLD-4471', threePhase);
-    expect((await lookUp({ model: 'OLD-4471' })).questions).toMatchObject([
+    expect((await lookUpReplacements({ model: 'OLD-4471' })).questions).toMatchObject([
       { field: 'voltage' },
       { field: 'phase' },
     ]);
-    expect(listPartNos((await lookUp({ model: 'OLD-4471', voltage: '460' })).matches)).toEqual([
+    expect(listPartNos((await lookUpReplacements({ model: 'OLD-4471', voltage: '460' })).matches)).toEqual([
       threePhase.partNo,
     ]);
   });
@@ -226,24 +227,30 @@ describe('GET /crossref', () => {
       discontinued: true,
       supersededById: successor.id,
     });
-    expect((await lookUp({ model: 'ZP54K5E-PFV' })).matches).toMatchObject([
+    expect((await lookUpReplacements({ model: 'ZP54K5E-PFV' })).matches).toMatchObject([
       { productId: successor.id, matchBasis: 'listed' },
     ]);
     await setTestStock(server, discontinued, store, 1);
-    expect((await lookUp({ model: 'ZP54K5E-PFV' })).matches).toHaveLength(2);
+    expect((await lookUpReplacements({ model: 'ZP54K5E-PFV' })).matches).toHaveLength(2);
   });
 
   it('searches by specs', async () => {
     const specs = { refrigerant: 'R-410A', voltage: '208-230', phase: 1, application: 'ac' };
-    expect(listPartNos((await lookUp({ ...specs, capacityBtuh: 30_000 })).matches)).toEqual([
+    expect(listPartNos((await lookUpReplacements({ ...specs, capacityBtuh: 30_000 })).matches)).toEqual([
       'P032-3122',
       'APG031KAA',
     ]);
-    expect((await lookUp({ ...specs, capacityBtuh: 12_000 })).noMatchReason).toContain('within 10%');
+    expect((await lookUpReplacements({ ...specs, capacityBtuh: 12_000 })).noMatchReason).toContain(
+      'within 10%',
+    );
   });
 
   it.each(['no such thing', '---', '%'])('answers not_found for %s', async (model) => {
-    expect(await lookUp({ model })).toMatchObject({ status: 'not_found', matches: [], questions: [] });
+    expect(await lookUpReplacements({ model })).toMatchObject({
+      status: 'not_found',
+      matches: [],
+      questions: [],
+    });
   });
 
   it.each([
@@ -275,7 +282,9 @@ describe('GET /crossref/kit', () => {
       .values({ modelId: equipment.id, partId: oldCapacitor.id, qtyPerUnit: 1 })
       .execute();
     await setTestStock(server, capacitor, store, 7);
-    expect((await lookUp({ model: 'ZP31K5E', equipmentId: equipment.id })).status).toBe('resolved');
+    expect((await lookUpReplacements({ model: 'ZP31K5E', equipmentId: equipment.id })).status).toBe(
+      'resolved',
+    );
 
     const query = { productId: lgScroll.id, refrigerant: 'R-410A', equipmentId: equipment.id };
     const { slots } = kitSchema.parse(

@@ -1,4 +1,4 @@
-import { findUnavailableCompressor, type ProductSummary } from '@coilside/domain';
+import { findUnavailableCompressor, formatCount, type ProductSummary } from '@coilside/domain';
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import {
@@ -69,10 +69,7 @@ export function ModelContent({ detail, unit }: { detail: ModelDetail; unit: Unit
                   message="Search by the number on the part, or call the store."
                 />
               ) : (
-                <Section
-                  title={`${components.length} ${components.length === 1 ? 'component' : 'components'}`}
-                  trailing={storeButton}
-                >
+                <Section title={formatCount(components.length, 'component')} trailing={storeButton}>
                   {visibleComponents.map((component) => (
                     <ComponentCard
                       key={`${component.id}:${component.position}`}

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { createEntry, createRating, lookUp } from '../../../test/compressorFixtures';
+import { createEntry, createRating, lookUpReplacements } from '../../../test/compressorFixtures';
 import { compareCapacity, exceedsCapacityLimit } from './capacity';
 import { checkCompatibility } from './compatibility';
 import { findModelContradiction } from './importChecks';
@@ -86,7 +86,7 @@ describe('checkCompatibility', { timeout: 60_000 }, () => {
     const columns = { voltage: '115', ratings: [createRating('R-134a', 'high', 4000)] };
     const entries = [createEntry('AEA4440YXA', columns), createEntry('AEA3440YXA', columns)];
     const listModels = (model) =>
-      lookUp({ model, refrigerant: 'R-134a' }, entries).matches.map((match) => match.model);
+      lookUpReplacements({ model, refrigerant: 'R-134a' }, entries).matches.map((match) => match.model);
     expect(listModels('AEA4440YXA')).toEqual(['AEA4440YXA']);
     expect(listModels('AEA3440YXA')).toEqual(['AEA3440YXA', 'AEA4440YXA']);
   });
@@ -124,7 +124,7 @@ describe('checkCompatibility', { timeout: 60_000 }, () => {
           ? [{ sourceModel: 'UNIT0', replacementId: entries[1].productId, matchNotes: '' }]
           : [];
         if (
-          !lookUp({ model: 'UNIT0' }, entries, { listedPairs }).matches.some(
+          !lookUpReplacements({ model: 'UNIT0' }, entries, { listedPairs }).matches.some(
             (match) => match.model === 'UNIT1',
           )
         )

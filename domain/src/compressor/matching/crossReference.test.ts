@@ -5,7 +5,7 @@ import {
   createInventory,
   createNearbyStore,
   createRating,
-  lookUp,
+  lookUpReplacements,
 } from '../../../test/compressorFixtures';
 import { sortMatches } from './availability';
 import { readEquipmentFacts } from './equipment';
@@ -26,7 +26,7 @@ const INSTALLATION = {
 const ORIGINAL = createEntry('ZP31K5E-PFV-830', INSTALLATION);
 
 function findMatch(model, columns = {}) {
-  const { matches } = lookUp({ model: 'ZP31K5E-PFV-830' }, [
+  const { matches } = lookUpReplacements({ model: 'ZP31K5E-PFV-830' }, [
     ORIGINAL,
     createEntry(model, { ...INSTALLATION, ...columns }),
   ]);
@@ -68,7 +68,7 @@ describe('grades', () => {
   });
 
   it('never counts two unknown values as equal', () => {
-    const { matches } = lookUp({ model: 'ZP31K5E-PFV' }, [
+    const { matches } = lookUpReplacements({ model: 'ZP31K5E-PFV' }, [
       createEntry('ZP31K5E-PFV'),
       createEntry('ZP31K6E-PFV'),
     ]);
@@ -97,7 +97,7 @@ describe('grades', () => {
       createEntry('ZP31K5E-PFV-800'),
       ORIGINAL,
     ];
-    expect(listModels(lookUp({ model: 'ZP31K5E-PFV-830' }, entries))).toEqual(
+    expect(listModels(lookUpReplacements({ model: 'ZP31K5E-PFV-830' }, entries))).toEqual(
       entries.map((entry) => entry.profile.model).reverse(),
     );
   });
@@ -137,55 +137,57 @@ describe('questions', () => {
   ];
 
   it('asks for a missing voltage and phase together, and shows no match', () => {
-    const result = lookUp({ model: 'ZP31K5E' }, entries);
+    const result = lookUpReplacements({ model: 'ZP31K5E' }, entries);
     expect(result).toMatchObject({
       status: 'needs_input',
       matches: [],
       sourceCompressor: { model: 'ZP31K5E', voltage: null, refrigerant: 'R-410A' },
     });
     expect(Object.keys(listOptions(result))).toEqual(['voltage', 'phase']);
-    expect(lookUp({ model: 'ZP31K5E', voltage: '460' }, entries).matches).toMatchObject([
+    expect(lookUpReplacements({ model: 'ZP31K5E', voltage: '460' }, entries).matches).toMatchObject([
       { model: 'ZP31K5E-TFD-830', matchBasis: 'same_model' },
     ]);
   });
 
   it('asks for the voltage of an Embraco model that the catalog has in only one, but not of its part number', () => {
-    expect(listOptions(lookUp({ model: 'NEK6213GK' }, entries))).toEqual({
+    expect(listOptions(lookUpReplacements({ model: 'NEK6213GK' }, entries))).toEqual({
       voltage: ['115', '208-230', '265'],
     });
-    expect(lookUp({ model: 'NEK6213GK', voltage: '208-230' }, entries)).toMatchObject({
+    expect(lookUpReplacements({ model: 'NEK6213GK', voltage: '208-230' }, entries)).toMatchObject({
       matches: [],
       originalPartId: null,
     });
-    expect(lookUp({ model: 'NEK6213GK1' }, entries).sourceCompressor.voltage).toBe('115');
-    expect(lookUp({ model: 'NEK6213GK2' }, entries)).toMatchObject({
+    expect(lookUpReplacements({ model: 'NEK6213GK1' }, entries).sourceCompressor.voltage).toBe('115');
+    expect(lookUpReplacements({ model: 'NEK6213GK2' }, entries)).toMatchObject({
       matches: [],
       sourceCompressor: { voltage: '208-230' },
     });
   });
 
   it('asks a dual-voltage model for the supply of the site', () => {
-    expect(listOptions(lookUp({ model: '4DA3F47KE-TSK' }, entries))).toEqual({ voltage: ['208-230', '460'] });
+    expect(listOptions(lookUpReplacements({ model: '4DA3F47KE-TSK' }, entries))).toEqual({
+      voltage: ['208-230', '460'],
+    });
   });
 
   it('asks for refrigerant and application only when they change the matches', () => {
-    expect(Object.keys(listOptions(lookUp({ model: 'ZS21KAE-PFV' }, entries)))).toEqual([
+    expect(Object.keys(listOptions(lookUpReplacements({ model: 'ZS21KAE-PFV' }, entries)))).toEqual([
       'refrigerant',
       'application',
     ]);
-    expect(lookUp({ model: 'ZS21KAE-PFV' }, entries.slice(0, 3))).toMatchObject({
+    expect(lookUpReplacements({ model: 'ZS21KAE-PFV' }, entries.slice(0, 3))).toMatchObject({
       status: 'resolved',
       notices: expect.arrayContaining([expect.stringContaining('Shown for R-404A')]),
     });
   });
 
   it('has the user confirm unconfirmed facts unless a catalog row backs them', () => {
-    expect(Object.keys(listOptions(lookUp({ model: 'APG031KAA' }, entries)))).toEqual([
+    expect(Object.keys(listOptions(lookUpReplacements({ model: 'APG031KAA' }, entries)))).toEqual([
       'voltage',
       'phase',
       'refrigerant',
     ]);
-    expect(lookUp({ model: 'APG031KAB' }, [createEntry('APG031KAA')]).status).toBe('resolved');
+    expect(lookUpReplacements({ model: 'APG031KAB' }, [createEntry('APG031KAA')]).status).toBe('resolved');
   });
 
   it.each([
@@ -197,20 +199,22 @@ describe('questions', () => {
     { model: 'NT6222' },
     { capacityBtuh: 21_000 },
   ])('resolves %j with every combination of the offered options', (query) => {
-    const { questions } = lookUp(query, entries);
+    const { questions } = lookUpReplacements(query, entries);
     expect(questions).not.toEqual([]);
     const queries = questions.reduce(
       (partials, { field, options }) =>
         partials.flatMap((partial) => options.map((option) => ({ ...partial, [field]: option }))),
       [query],
     );
-    expect(queries.filter((answered) => lookUp(answered, entries).status !== 'resolved')).toEqual([]);
+    expect(queries.filter((answered) => lookUpReplacements(answered, entries).status !== 'resolved')).toEqual(
+      [],
+    );
   });
 
   it.each([{ voltage: '460' }, { phase: 3 }, { model: 'ZP31K5E-PFV 460V' }])(
     'offers nothing when %j contradicts the plate',
     (answer) => {
-      expect(lookUp({ model: 'ZP31K5E-PFV-830', ...answer }, entries)).toMatchObject({
+      expect(lookUpReplacements({ model: 'ZP31K5E-PFV-830', ...answer }, entries)).toMatchObject({
         matches: [],
         questions: [],
         noMatchReason: expect.stringContaining('is 208-230 V · 1 ph, but you gave'),
@@ -224,14 +228,14 @@ describe('questions', () => {
       Voltage: '208/230-1-60',
       Application: 'Walk-in cooler',
     });
-    expect(listModels(lookUp({ model: 'ZS21KAE' }, entries, { equipment }))).toEqual([
+    expect(listModels(lookUpReplacements({ model: 'ZS21KAE' }, entries, { equipment }))).toEqual([
       'ZS21KAE-PFV-818',
       'CS20K6E-PFV-945',
     ]);
   });
 
   it('keeps the plate, and says so, when the equipment model disagrees', () => {
-    const result = lookUp({ model: 'ZP31K5E-PFV-830' }, entries, {
+    const result = lookUpReplacements({ model: 'ZP31K5E-PFV-830' }, entries, {
       equipment: createEquipment({ Voltage: '460 V', Refrigerant: 'R-22' }),
     });
     expect(listModels(result)).toEqual(['ZP31K5E-PFV-830']);
@@ -259,7 +263,7 @@ describe('refrigerants', () => {
   ];
 
   it('keeps the same model, and sets apart a candidate that is not listed for the refrigerant', () => {
-    const result = lookUp({ model: 'ZR34K5E-PFV-800', refrigerant: 'R407C' }, entries);
+    const result = lookUpReplacements({ model: 'ZR34K5E-PFV-800', refrigerant: 'R407C' }, entries);
     expect(result.matches).toMatchObject([
       { matchBasis: 'same_model' },
       { model: 'BOTH', compatibility: 'unverified', capacityBtuh: null },
@@ -273,7 +277,7 @@ describe('refrigerants', () => {
   });
 
   it('takes the only refrigerant that the catalog rates the model on, and says so', () => {
-    expect(lookUp({ model: 'ZR34K5E-PFV-800' }, entries)).toMatchObject({
+    expect(lookUpReplacements({ model: 'ZR34K5E-PFV-800' }, entries)).toMatchObject({
       status: 'resolved',
       notices: [expect.stringContaining('Shown for R-22')],
       refrigerantOptions: expect.arrayContaining(['R-407C']),
@@ -282,9 +286,9 @@ describe('refrigerants', () => {
 
   it('treats R-410A as no retrofit of R-22', () => {
     expect(
-      lookUp({ model: 'ZR34K5E-PFV-800', refrigerant: 'R-22' }, entries).refrigerantOptions,
+      lookUpReplacements({ model: 'ZR34K5E-PFV-800', refrigerant: 'R-22' }, entries).refrigerantOptions,
     ).not.toContain('R-410A');
-    expect(lookUp({ model: 'ZR34K5E-PFV-800', refrigerant: 'R-410A' }, entries)).toMatchObject({
+    expect(lookUpReplacements({ model: 'ZR34K5E-PFV-800', refrigerant: 'R-410A' }, entries)).toMatchObject({
       matches: [],
       notRated: [],
       noMatchReason: expect.stringContaining('not R-410A'),

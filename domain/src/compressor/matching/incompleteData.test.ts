@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { createEntry, createRating, lookUp } from '../../../test/compressorFixtures';
+import { createEntry, createRating, lookUpReplacements } from '../../../test/compressorFixtures';
 import { identifySource, readModelInput } from './identification';
 
 const REQUIRED_COLUMNS_ONLY = {
@@ -13,7 +13,7 @@ const REQUIRED_COLUMNS_ONLY = {
 describe('a catalog row with missing columns', () => {
   it('is sized by its model number when it has no capacity', () => {
     const entries = ['ZP42K5E-PFV', 'ZP51K5E-PFV'].map((model) => createEntry(model, REQUIRED_COLUMNS_ONLY));
-    expect(lookUp({ model: 'ZP42K6E-PFV' }, entries).matches).toMatchObject([
+    expect(lookUpReplacements({ model: 'ZP42K6E-PFV' }, entries).matches).toMatchObject([
       {
         model: 'ZP42K5E-PFV',
         compatibility: 'unverified',
@@ -27,7 +27,7 @@ describe('a catalog row with missing columns', () => {
     const listedPairs = [
       { sourceModel: 'ZP31K5E-PFV', replacementId: entry.productId, matchNotes: '', isSuccessor: false },
     ];
-    expect(lookUp({ model: 'ZP31K5E-PFV' }, [entry], { listedPairs })).toMatchObject({
+    expect(lookUpReplacements({ model: 'ZP31K5E-PFV' }, [entry], { listedPairs })).toMatchObject({
       matches: [],
       excluded: [{ reasons: [expect.stringContaining('too large')] }],
     });
@@ -39,21 +39,23 @@ describe('a catalog row with missing columns', () => {
       createEntry('QX-BLANK', { frequenciesHz: null }),
       createEntry('ZP31K5E-PFV', { frequenciesHz: null }),
     ];
-    expect(lookUp({ model: 'QX-50' }, entries).matches).toMatchObject([{ model: 'QX-50' }]);
+    expect(lookUpReplacements({ model: 'QX-50' }, entries).matches).toMatchObject([{ model: 'QX-50' }]);
   });
 
   it.each([
     [{ phase: null }, [{ field: 'phase', options: ['1', '3'] }]],
     [{ voltage: null }, [{ field: 'voltage', options: ['115', '208-230', '265'] }]],
   ])('asks only for what %j leaves open', (columns, expected) => {
-    expect(lookUp({ model: 'QX-300' }, [createEntry('QX-300', columns)]).questions).toMatchObject(expected);
+    expect(lookUpReplacements({ model: 'QX-300' }, [createEntry('QX-300', columns)]).questions).toMatchObject(
+      expected,
+    );
   });
 
   it('asks for the voltage when rows of one model differ in it', () => {
     const entries = ['115', '460'].map((voltage) =>
       createEntry('QX-300', { partNo: `P${voltage}`, voltage, phase: null }),
     );
-    expect(lookUp({ model: 'QX-300' }, entries).questions[0].field).toBe('voltage');
+    expect(lookUpReplacements({ model: 'QX-300' }, entries).questions[0].field).toBe('voltage');
   });
 });
 
@@ -64,9 +66,9 @@ describe('a truncated model', () => {
       ratings: [createRating('R-404A', 'medium', 6200, 20)],
     });
     const query = { model: 'NT6222', voltage: '115', application: 'medium' };
-    expect(lookUp(query, [entry]).questions).toMatchObject([{ field: 'refrigerant' }]);
-    expect(lookUp({ ...query, refrigerant: 'R-404A' }, [entry]).matches).toHaveLength(1);
-    expect(lookUp({ ...query, refrigerant: 'R-290' }, [entry]).matches).toEqual([]);
+    expect(lookUpReplacements(query, [entry]).questions).toMatchObject([{ field: 'refrigerant' }]);
+    expect(lookUpReplacements({ ...query, refrigerant: 'R-404A' }, [entry]).matches).toHaveLength(1);
+    expect(lookUpReplacements({ ...query, refrigerant: 'R-290' }, [entry]).matches).toEqual([]);
   });
 
   it('is not sized by a completion for another refrigerant', () => {
@@ -75,7 +77,9 @@ describe('a truncated model', () => {
       createEntry('AE4440E-AA1A', { voltage: '115', ratings: [rating] }),
       createEntry('QX-40', { voltage: '115', ratings: [rating, createRating('R-134a', 'high', 2400, 45)] }),
     ];
-    expect(lookUp({ model: 'AE4440', voltage: '115', refrigerant: 'R-134a' }, entries)).toMatchObject({
+    expect(
+      lookUpReplacements({ model: 'AE4440', voltage: '115', refrigerant: 'R-134a' }, entries),
+    ).toMatchObject({
       matches: [],
       noMatchReason: expect.stringContaining('search by specs'),
     });
@@ -86,10 +90,10 @@ describe('a truncated model', () => {
       createEntry(model, { ratings: [] }),
     );
     const query = { voltage: '208-230', phase: 1, refrigerant: 'R-404A' };
-    expect(lookUp({ ...query, model: 'ZB21' }, entries).matches).toMatchObject([
+    expect(lookUpReplacements({ ...query, model: 'ZB21' }, entries).matches).toMatchObject([
       { model: 'ZB21KCE-PFV', compatibility: 'unverified' },
     ]);
-    expect(lookUp({ ...query, model: 'ZB22' }, entries).matches).toEqual([]);
+    expect(lookUpReplacements({ ...query, model: 'ZB22' }, entries).matches).toEqual([]);
   });
 
   it.each([

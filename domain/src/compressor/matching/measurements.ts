@@ -1,4 +1,5 @@
-const BTUH_PER_TON = 12_000;
+import { BTUH_PER_TON } from '../parser/formatModel';
+
 const INTEGER_FORMAT = new Intl.NumberFormat('en-US', { maximumFractionDigits: 0 });
 
 /** Reads the first length in `text`: `1-1/8`, `1 1/8 in`, `3/8"` or `0.375`. */

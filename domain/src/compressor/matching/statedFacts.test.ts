@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { createEntry, createRating, lookUp } from '../../../test/compressorFixtures';
+import { createEntry, createRating, lookUpReplacements } from '../../../test/compressorFixtures';
 import { readStatedFacts } from './statedFacts';
 
 const PLATE_SUPPLIES = [{ voltage: '460', phase: 3, frequencyHz: 60 }];
@@ -27,7 +27,7 @@ describe('readStatedFacts', () => {
   it('keeps an R-22 compressor from a system that the text says runs on R-407C', () => {
     const ratings = [createRating('R-22', 'ac', 32_000)];
     const entries = ['ZR32K5E-PFV', 'H22J32BABCA'].map((model) => createEntry(model, { ratings }));
-    expect(lookUp({ model: 'ZR32K5E-PFV R407C' }, entries).matches).toMatchObject([
+    expect(lookUpReplacements({ model: 'ZR32K5E-PFV R407C' }, entries).matches).toMatchObject([
       { model: 'ZR32K5E-PFV', refrigerant: 'R-407C' },
     ]);
   });
