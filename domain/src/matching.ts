@@ -2,10 +2,10 @@
 // of an entry point, so exporting them from index.ts would add them to the app.
 export * from './compressor/kit/planKit';
 export * from './compressor/matching/crossReference';
-export * from './compressor/matching/identification';
 export * from './compressor/matching/importChecks';
-export * from './compressor/matching/nearMiss';
-export * from './compressor/matching/plainParts';
-export { buildCompressorProfile } from './compressor/matching/profile';
+export * from './compressor/matching/source/identification';
+export * from './compressor/matching/source/nearMiss';
+export * from './compressor/matching/source/plainParts';
+export { buildCompressorProfile } from './compressor/matching/attributes/profile';
 export { type CapacityBox, getLookAlikeKey, listCapacityBoxes } from './compressor/matching/searchKeys';
 export { listSearchBoxes, planSearch } from './compressor/matching/searchPlan';

@@ -5,9 +5,13 @@ import {
   PHASE_LABELS,
   TYPE_NAMES,
 } from '../compressor/matching/labels';
-import { formatBtuh, formatEvaporatingTemp, formatTubeSize } from '../compressor/matching/measurements';
-import type { CatalogCompressor } from '../compressor/matching/profile';
-import type { CatalogRating } from '../compressor/matching/ratings';
+import {
+  formatBtuh,
+  formatEvaporatingTemp,
+  formatTubeSize,
+} from '../compressor/matching/attributes/measurements';
+import type { CatalogCompressor } from '../compressor/matching/attributes/profile';
+import type { CatalogRating } from '../compressor/matching/attributes/ratings';
 
 export type CompressorCatalogAttributes = Omit<CatalogCompressor, 'brand'>;
 

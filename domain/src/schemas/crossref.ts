@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { parseVoltages } from '../compressor/matching/voltage';
+import { parseVoltages } from '../compressor/matching/attributes/voltage';
 import { normalizeRefrigerantName } from '../refrigerant/refrigerantName';
 import { createTextSchema, idSchema, MAX_QUERY_LENGTH } from './common';
 import {

@@ -1,7 +1,7 @@
 import { compact, upperFirst } from 'es-toolkit';
 import type { SourceCompressor } from '../../schemas/crossref';
 import { APPLICATION_LABELS } from '../matching/labels';
-import { formatBtuh, formatEvaporatingTemp } from '../matching/measurements';
+import { formatBtuh, formatEvaporatingTemp } from '../matching/attributes/measurements';
 import { roundToHalfTons } from '../parser/formatModel';
 
 /** Returns the model, or for a search by specs text such as "36,000 Btu/h A/C". */

@@ -1,5 +1,5 @@
 import { compact, sortBy, uniq } from 'es-toolkit';
-import { type ProductSpecs, readNumbers, readSpec } from '../matching/specs';
+import { type ProductSpecs, readNumbers, readSpec } from '../matching/attributes/specs';
 import { createSlotPlan, type KitJob, listComponentSpecs, listParts, type SlotPlan } from './slotPlan';
 
 /** The same margin over rated load amps as the circuit's minimum ampacity. */

@@ -1,7 +1,12 @@
 import { compact, groupBy, round, sortBy } from 'es-toolkit';
-import { convertToTons, formatTubeSize, normalizeConnection, parseInches } from '../matching/measurements';
-import { findMainRating } from '../matching/ratings';
-import { type ProductSpecs, readNumbers, readRefrigerants, readSpec } from '../matching/specs';
+import {
+  convertToTons,
+  formatTubeSize,
+  normalizeConnection,
+  parseInches,
+} from '../matching/attributes/measurements';
+import { findMainRating } from '../matching/attributes/ratings';
+import { type ProductSpecs, readNumbers, readRefrigerants, readSpec } from '../matching/attributes/specs';
 import {
   createSlotPlan,
   type KitJob,

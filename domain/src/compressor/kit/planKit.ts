@@ -1,10 +1,10 @@
 import { compact, keyBy, uniq } from 'es-toolkit';
 import { type Kit, type KitQuery, kitSlotSchema, type ProductAvailability } from '../../schemas';
-import { preferFrequency } from '../matching/duty';
-import { type EquipmentModel, readEquipmentFacts } from '../matching/equipment';
+import { preferFrequency } from '../matching/attributes/duty';
+import { type EquipmentModel, readEquipmentFacts } from '../matching/source/equipment';
 import { getOnlyItem } from '../matching/getOnlyItem';
 import { formatVoltagePhase } from '../matching/labels';
-import type { CatalogEntry } from '../matching/profile';
+import type { CatalogEntry } from '../matching/attributes/profile';
 import { planContactor } from './contactor';
 import { planDrier } from './driers';
 import { planRunCapacitor } from './runCapacitor';

@@ -1,8 +1,8 @@
 import { sortBy } from 'es-toolkit';
 import type { CompressorApplication, KitCategory, KitOption, KitSlot } from '../../schemas';
-import type { EquipmentModel, SpecifiedPart } from '../matching/equipment';
-import type { CompressorProfile } from '../matching/profile';
-import type { ProductSpecs } from '../matching/specs';
+import type { EquipmentModel, SpecifiedPart } from '../matching/source/equipment';
+import type { CompressorProfile } from '../matching/attributes/profile';
+import type { ProductSpecs } from '../matching/attributes/specs';
 
 /** A catalog product of one of the kit's categories. */
 export interface KitPart extends SpecifiedPart {

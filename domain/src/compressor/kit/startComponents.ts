@@ -1,7 +1,7 @@
 import { compact } from 'es-toolkit';
 import { normalizePartNumber } from '../../catalog';
-import { needsStartComponents } from '../matching/profile';
-import { readSpec } from '../matching/specs';
+import { needsStartComponents } from '../matching/attributes/profile';
+import { readSpec } from '../matching/attributes/specs';
 import { createSlotPlan, type KitJob, listParts, type SlotPlan } from './slotPlan';
 
 const TITLES = {

@@ -8,7 +8,7 @@ import {
   lookUpReplacements,
 } from '../../../test/compressorFixtures';
 import { sortMatches } from './availability';
-import { readEquipmentFacts } from './equipment';
+import { readEquipmentFacts } from './source/equipment';
 import { formatComparisonText } from './shareText';
 
 const INSTALLATION = {

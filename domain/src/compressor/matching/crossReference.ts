@@ -1,18 +1,18 @@
 import { compact, isEqual, partition, uniq, uniqBy } from 'es-toolkit';
 import type { CrossRefQuestion, CrossRefResponse } from '../../schemas';
-import { assessCandidates, isOfferable } from './assessment';
-import { type Duty, preferFrequency } from './duty';
+import { assessCandidates, isOfferable } from './fit/assessment';
+import { type Duty, preferFrequency } from './attributes/duty';
 import { describeSource, describeSupplyAnswer, explainNoMatch, listAssumptions } from './explanations';
 import { getOnlyItem } from './getOnlyItem';
-import { rankOffers } from './grading';
-import type { Identification } from './identification';
+import { rankOffers } from './fit/grading';
+import type { Identification } from './source/identification';
 import { formatVoltagePhase } from './labels';
-import type { CatalogEntry, CompressorProfile } from './profile';
+import type { CatalogEntry, CompressorProfile } from './attributes/profile';
 import { createModelQuestion, listQuestions, listReplacementQuestions } from './questions';
-import { addRetrofitRefrigerants, COMPRESSOR_REFRIGERANTS } from './refrigerantGroups';
-import { listRuledOut } from './ruledOut';
+import { addRetrofitRefrigerants, COMPRESSOR_REFRIGERANTS } from './attributes/refrigerantGroups';
+import { listRuledOut } from './fit/ruledOut';
 import { createScenario, listApplications, listOpenApplications, type SearchPlan } from './searchPlan';
-import { buildOriginalProfile, createUndecodedSource, listOriginalEntries } from './source';
+import { buildOriginalProfile, createUndecodedSource, listOriginalEntries } from './source/source';
 
 /** A response without prices and stock. */
 export type CrossRefResult = Omit<CrossRefResponse, 'originalPart'> & { originalPartId: string | null };

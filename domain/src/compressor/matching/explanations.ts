@@ -1,11 +1,11 @@
 import { compact } from 'es-toolkit';
 import type { SourceCompressor } from '../../schemas';
-import { CAPACITY_LIMIT_PERCENT } from './capacity';
-import type { Duty } from './duty';
+import { CAPACITY_LIMIT_PERCENT } from './fit/capacity';
+import type { Duty } from './attributes/duty';
 import { APPLICATION_LABELS, describeCompressor, joinWords, MODULATION_NAMES, PHASE_LABELS } from './labels';
-import { formatEvaporatingTemp } from './measurements';
-import type { CompressorProfile } from './profile';
-import { findMainRating, hasComparableCapacity } from './ratings';
+import { formatEvaporatingTemp } from './attributes/measurements';
+import type { CompressorProfile } from './attributes/profile';
+import { findMainRating, hasComparableCapacity } from './attributes/ratings';
 import { listOpenApplications, type Scenario, type SearchPlan } from './searchPlan';
 
 export function describeSource(original: CompressorProfile, duty: Partial<Duty>): SourceCompressor {

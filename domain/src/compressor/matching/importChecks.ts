@@ -1,11 +1,11 @@
 import { minBy } from 'es-toolkit';
 import { decodeExactModel } from '../parser';
-import { checkCompatibility } from './compatibility';
-import { agreesWithSupply, type Duty, preferFrequency } from './duty';
+import { checkCompatibility } from './fit/compatibility';
+import { agreesWithSupply, type Duty, preferFrequency } from './attributes/duty';
 import { formatVoltages } from './labels';
-import type { CatalogCompressor, CompressorProfile } from './profile';
-import { buildOriginalProfile, type CrossRefSource } from './source';
-import { parseVoltages } from './voltage';
+import type { CatalogCompressor, CompressorProfile } from './attributes/profile';
+import { buildOriginalProfile, type CrossRefSource } from './source/source';
+import { parseVoltages } from './attributes/voltage';
 
 type ElectricalColumns = Partial<Pick<CatalogCompressor, 'voltage' | 'phase' | 'frequenciesHz'>>;
 

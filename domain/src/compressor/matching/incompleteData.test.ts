@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { createEntry, createRating, lookUpReplacements } from '../../../test/compressorFixtures';
-import { identifySource, readModelInput } from './identification';
+import { identifySource, readModelInput } from './source/identification';
 
 const REQUIRED_COLUMNS_ONLY = {
   type: null,

@@ -1,4 +1,4 @@
-export { STANDARD_SUPPLIES } from './duty';
+export { STANDARD_SUPPLIES } from './attributes/duty';
 export {
   APPLICATION_LABELS,
   describeCompressor,
@@ -6,11 +6,16 @@ export {
   MATCH_GRADE_LABELS,
   NOT_ON_FILE_LABEL,
 } from './labels';
-export { formatBtuh, formatCapacityDifference, formatEvaporatingTemp, parseInches } from './measurements';
-export { type CatalogCompressor, type CatalogEntry, type CompressorProfile } from './profile';
-export { COMPRESSOR_APPLICATIONS, FREEZER_RATING_TEMPS_F } from './ratings';
-export { addRetrofitRefrigerants, COMPRESSOR_REFRIGERANTS } from './refrigerantGroups';
-export { parseVoltages } from './voltage';
+export {
+  formatBtuh,
+  formatCapacityDifference,
+  formatEvaporatingTemp,
+  parseInches,
+} from './attributes/measurements';
+export { type CatalogCompressor, type CatalogEntry, type CompressorProfile } from './attributes/profile';
+export { COMPRESSOR_APPLICATIONS, FREEZER_RATING_TEMPS_F } from './attributes/ratings';
+export { addRetrofitRefrigerants, COMPRESSOR_REFRIGERANTS } from './attributes/refrigerantGroups';
+export { parseVoltages } from './attributes/voltage';
 export * from './availability';
-export type { EquipmentModel } from './equipment';
+export type { EquipmentModel } from './source/equipment';
 export * from './shareText';

@@ -9,7 +9,7 @@ import type {
   Phase,
 } from '../../schemas';
 import { formatPowerSupply } from '../parser';
-import type { MotorSupply } from './profile';
+import type { MotorSupply } from './attributes/profile';
 
 export const NOT_ON_FILE_LABEL = 'Not on file';
 

@@ -1,14 +1,14 @@
 import { compact, memoize, uniq, uniqBy } from 'es-toolkit';
 import type { CompressorApplication, CrossRefQuestion } from '../../schemas';
-import { assessCandidates, isOfferable } from './assessment';
-import { preferFrequency } from './duty';
+import { assessCandidates, isOfferable } from './fit/assessment';
+import { preferFrequency } from './attributes/duty';
 import { getOnlyItem } from './getOnlyItem';
 import { APPLICATION_LABELS, describeCompressor, formatVoltagePhase, PHASE_LABELS } from './labels';
-import { formatBtuh } from './measurements';
-import type { CatalogEntry, CompressorProfile } from './profile';
-import { COMPRESSOR_APPLICATIONS } from './ratings';
+import { formatBtuh } from './attributes/measurements';
+import type { CatalogEntry, CompressorProfile } from './attributes/profile';
+import { COMPRESSOR_APPLICATIONS } from './attributes/ratings';
 import { createScenario, listApplications, type SearchPlan, type SupplyOption } from './searchPlan';
-import { classifyVoltage } from './voltage';
+import { classifyVoltage } from './attributes/voltage';
 
 type Field = CrossRefQuestion['field'];
 type Choice = Partial<CrossRefQuestion['choices'][number]> & { value: string; label: string };

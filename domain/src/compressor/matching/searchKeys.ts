@@ -1,10 +1,10 @@
 import { uniq, uniqBy } from 'es-toolkit';
 import type { CompressorApplication } from '../../schemas';
-import { CAPACITY_LIMIT_PERCENT } from './capacity';
-import { isPointSpan, listCapacitySpans } from './capacitySpans';
-import type { CompressorProfile, MotorSupply } from './profile';
-import type { Rating } from './ratings';
-import { classifyVoltage } from './voltage';
+import { CAPACITY_LIMIT_PERCENT } from './fit/capacity';
+import { isPointSpan, listCapacitySpans } from './fit/capacitySpans';
+import type { CompressorProfile, MotorSupply } from './attributes/profile';
+import type { Rating } from './attributes/ratings';
+import { classifyVoltage } from './attributes/voltage';
 
 /**
  * The bounding box of a capacity span on one supply. A candidate's capacity can be within the limit only where one

@@ -1,21 +1,36 @@
 import { uniq, uniqBy } from 'es-toolkit';
 import type { CompressorApplication, CrossRefQuery } from '../../schemas';
-import { agreesWithSupply, type Duty, MAINS_FREQUENCY_HZ, preferFrequency, STANDARD_SUPPLIES } from './duty';
-import { type EquipmentModel, readEquipmentFacts } from './equipment';
-import type { Identification, ListedPair } from './identification';
+import {
+  agreesWithSupply,
+  type Duty,
+  MAINS_FREQUENCY_HZ,
+  preferFrequency,
+  STANDARD_SUPPLIES,
+} from './attributes/duty';
+import { type EquipmentModel, readEquipmentFacts } from './source/equipment';
+import type { Identification, ListedPair } from './source/identification';
 import { formatVoltagePhase } from './labels';
-import type { CompressorProfile, MotorSupply } from './profile';
-import { COMPRESSOR_APPLICATIONS, createEnteredRating, hasComparableCapacity, type Rating } from './ratings';
-import { addRetrofitRefrigerants, COMPRESSOR_REFRIGERANTS, sortRefrigerants } from './refrigerantGroups';
+import type { CompressorProfile, MotorSupply } from './attributes/profile';
+import {
+  COMPRESSOR_APPLICATIONS,
+  createEnteredRating,
+  hasComparableCapacity,
+  type Rating,
+} from './attributes/ratings';
+import {
+  addRetrofitRefrigerants,
+  COMPRESSOR_REFRIGERANTS,
+  sortRefrigerants,
+} from './attributes/refrigerantGroups';
 import { type CapacityBox, listCapacityBoxes, widenCapacityBoxes } from './searchKeys';
 import {
   buildOriginalProfile,
   type CrossRefSource,
   listOriginalEntries,
   restrictToRefrigerant,
-} from './source';
-import { readStatedFacts } from './statedFacts';
-import { parseVoltages } from './voltage';
+} from './source/source';
+import { readStatedFacts } from './source/statedFacts';
+import { parseVoltages } from './attributes/voltage';
 
 type Answers = Omit<CrossRefQuery, 'model' | 'equipmentId'>;
 

@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { createEntry, createRating, lookUpReplacements } from '../../../test/compressorFixtures';
+import { createEntry, createRating, lookUpReplacements } from '../../../../test/compressorFixtures';
 import { compareCapacity, exceedsCapacityLimit } from './capacity';
 import { checkCompatibility } from './compatibility';
-import { findModelContradiction } from './importChecks';
-import { listCapacityBoxes, widenCapacityBoxes } from './searchKeys';
-import { coversVoltage, parseVoltages } from './voltage';
+import { findModelContradiction } from '../importChecks';
+import { listCapacityBoxes, widenCapacityBoxes } from '../searchKeys';
+import { coversVoltage, parseVoltages } from '../attributes/voltage';
 
 const DUTY = {
   refrigerant: 'R-410A',

@@ -1,7 +1,7 @@
 import { compact } from 'es-toolkit';
-import type { Duty } from './duty';
-import { type CompressorProfile, isSameModel, needsStartComponents } from './profile';
-import { isFlammableRefrigerant } from './refrigerantGroups';
+import type { Duty } from '../attributes/duty';
+import { type CompressorProfile, isSameModel, needsStartComponents } from '../attributes/profile';
+import { isFlammableRefrigerant } from '../attributes/refrigerantGroups';
 
 export function isTandem({ modelKey }: CompressorProfile): boolean {
   return /^Z[PR]D?T\d/.test(modelKey);

@@ -1,4 +1,4 @@
-import type { CompressorApplication, Phase } from '../../schemas';
+import type { CompressorApplication, Phase } from '../../../schemas';
 import type { MotorSupply } from './profile';
 import { overlapsVoltage } from './voltage';
 

@@ -1,8 +1,8 @@
 import { maxBy } from 'es-toolkit';
-import { normalizePartNumber } from '../../catalog';
-import type { CompressorType, Modulation, Phase } from '../../schemas';
-import type { DecodedModel } from '../decodedModel';
-import { classifySemiHermeticModel, decodeExactModel } from '../parser';
+import { normalizePartNumber } from '../../../catalog';
+import type { CompressorType, Modulation, Phase } from '../../../schemas';
+import type { DecodedModel } from '../../decodedModel';
+import { classifySemiHermeticModel, decodeExactModel } from '../../parser';
 import { normalizeConnection } from './measurements';
 import { type CatalogRating, completeRatings, listDecodedRatings, type Rating } from './ratings';
 import { parseVoltages } from './voltage';

@@ -1,5 +1,5 @@
 import { minBy } from 'es-toolkit';
-import type { Rating } from './ratings';
+import type { Rating } from '../attributes/ratings';
 
 export type RatedPoint = Rating & { capacityBtuh: number; evaporatingTempF: number };
 

@@ -1,6 +1,6 @@
 import { uniqBy } from 'es-toolkit';
-import type { DecodedModel } from '../decodedModel';
-import { agreesWithSupply, type Duty, preferFrequency } from './duty';
+import type { DecodedModel } from '../../decodedModel';
+import { agreesWithSupply, type Duty, preferFrequency } from '../attributes/duty';
 import {
   buildCompressorProfile,
   type CatalogEntry,
@@ -9,8 +9,8 @@ import {
   type InstallationData,
   isIdenticalModel,
   isSameModel,
-} from './profile';
-import { listDecodedRatings, type Rating } from './ratings';
+} from '../attributes/profile';
+import { listDecodedRatings, type Rating } from '../attributes/ratings';
 
 /** The old compressor, as far as the input identifies it. */
 export interface CrossRefSource {

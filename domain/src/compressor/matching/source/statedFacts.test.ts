@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { createEntry, createRating, lookUpReplacements } from '../../../test/compressorFixtures';
+import { createEntry, createRating, lookUpReplacements } from '../../../../test/compressorFixtures';
 import { readStatedFacts } from './statedFacts';
 
 const PLATE_SUPPLIES = [{ voltage: '460', phase: 3, frequencyHz: 60 }];

@@ -1,10 +1,10 @@
 import { sortBy, uniqBy } from 'es-toolkit';
-import type { ExcludedCompressor } from '../../schemas';
+import type { ExcludedCompressor } from '../../../schemas';
 import type { Assessment } from './assessment';
 import { isTandem } from './installNotes';
-import type { CompressorProfile } from './profile';
-import { getLookAlikeKey } from './searchKeys';
-import type { Scenario } from './searchPlan';
+import type { CompressorProfile } from '../attributes/profile';
+import { getLookAlikeKey } from '../searchKeys';
+import type { Scenario } from '../searchPlan';
 
 const MAX_LOOK_ALIKE_COUNT = 5;
 const MAX_LOOK_ALIKE_GAP_PERCENT = 60;

@@ -1,9 +1,9 @@
 import { capitalize, compact } from 'es-toolkit';
-import type { ComparisonRow } from '../../schemas';
-import { TYPE_NAMES } from './labels';
-import { formatTubeSize } from './measurements';
-import type { CompressorProfile } from './profile';
-import { readNumbers } from './specs';
+import type { ComparisonRow } from '../../../schemas';
+import { TYPE_NAMES } from '../labels';
+import { formatTubeSize } from '../attributes/measurements';
+import type { CompressorProfile } from '../attributes/profile';
+import { readNumbers } from '../attributes/specs';
 
 /** A row of the side-by-side table, and its effect on the job. */
 export interface Finding {

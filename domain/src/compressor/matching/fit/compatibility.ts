@@ -1,11 +1,11 @@
 import { capitalize, uniq } from 'es-toolkit';
 import { type CapacityComparison, compareCapacity, exceedsCapacityLimit } from './capacity';
-import { type Duty, MAINS_FREQUENCY_HZ, preferFrequency } from './duty';
-import { APPLICATION_LABELS, formatVoltages, joinWords, MODULATION_NAMES, PHASE_LABELS } from './labels';
-import { formatEvaporatingTemp } from './measurements';
-import { type CompressorProfile, isSameModel } from './profile';
-import type { Rating } from './ratings';
-import { coversVoltage } from './voltage';
+import { type Duty, MAINS_FREQUENCY_HZ, preferFrequency } from '../attributes/duty';
+import { APPLICATION_LABELS, formatVoltages, joinWords, MODULATION_NAMES, PHASE_LABELS } from '../labels';
+import { formatEvaporatingTemp } from '../attributes/measurements';
+import { type CompressorProfile, isSameModel } from '../attributes/profile';
+import type { Rating } from '../attributes/ratings';
+import { coversVoltage } from '../attributes/voltage';
 
 interface Exclusion {
   rule:

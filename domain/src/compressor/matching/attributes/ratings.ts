@@ -1,5 +1,5 @@
-import type { CompressorApplication } from '../../schemas';
-import type { DecodedModel } from '../decodedModel';
+import type { CompressorApplication } from '../../../schemas';
+import type { DecodedModel } from '../../decodedModel';
 
 /** One row of the catalog's ratings. */
 export interface CatalogRating {

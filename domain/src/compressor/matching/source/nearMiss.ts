@@ -1,5 +1,5 @@
 import { uniq } from 'es-toolkit';
-import { normalizePartNumber } from '../../catalog';
+import { normalizePartNumber } from '../../../catalog';
 
 const CONFUSED_CHARACTERS: Record<string, string> = { O: '0', S: '5', G: '6', I: '1', B: '8' };
 const FOLDED_ALPHABET = [...'0123456789ACDEFHJKLMNPQRTUVWXYZ'];

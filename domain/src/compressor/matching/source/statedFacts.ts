@@ -1,11 +1,11 @@
 import { compact, uniq } from 'es-toolkit';
-import { normalizeRefrigerantName } from '../../refrigerant/refrigerantName';
-import type { CrossRefQuery, Phase } from '../../schemas';
-import { agreesWithSupply } from './duty';
-import { getOnlyItem } from './getOnlyItem';
-import type { MotorSupply } from './profile';
-import { addRetrofitRefrigerants, COMPRESSOR_REFRIGERANTS } from './refrigerantGroups';
-import { parseVoltages } from './voltage';
+import { normalizeRefrigerantName } from '../../../refrigerant/refrigerantName';
+import type { CrossRefQuery, Phase } from '../../../schemas';
+import { agreesWithSupply } from '../attributes/duty';
+import { getOnlyItem } from '../getOnlyItem';
+import type { MotorSupply } from '../attributes/profile';
+import { addRetrofitRefrigerants, COMPRESSOR_REFRIGERANTS } from '../attributes/refrigerantGroups';
+import { parseVoltages } from '../attributes/voltage';
 
 const KNOWN_REFRIGERANTS = addRetrofitRefrigerants(COMPRESSOR_REFRIGERANTS);
 /** `460V`, or the first part of `208/230-1-60`. */

@@ -1,4 +1,4 @@
-import { BTUH_PER_TON } from '../parser/formatModel';
+import { BTUH_PER_TON } from '../../parser/formatModel';
 
 const INTEGER_FORMAT = new Intl.NumberFormat('en-US', { maximumFractionDigits: 0 });
 

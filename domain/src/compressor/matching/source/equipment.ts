@@ -1,8 +1,8 @@
-import type { CompressorApplication, Phase } from '../../schemas';
-import type { Duty } from './duty';
-import { getOnlyItem } from './getOnlyItem';
-import { type ProductSpecs, readRefrigerants, readSpec } from './specs';
-import { parseVoltages } from './voltage';
+import type { CompressorApplication, Phase } from '../../../schemas';
+import type { Duty } from '../attributes/duty';
+import { getOnlyItem } from '../getOnlyItem';
+import { type ProductSpecs, readRefrigerants, readSpec } from '../attributes/specs';
+import { parseVoltages } from '../attributes/voltage';
 
 export interface SpecifiedPart {
   id: string;

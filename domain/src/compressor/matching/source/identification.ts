@@ -1,8 +1,13 @@
 import { uniq, uniqBy } from 'es-toolkit';
-import { normalizePartNumber } from '../../catalog';
-import type { DecodedModel, ModelParseResult } from '../decodedModel';
-import { decodeExactModel, parseCompressorModel } from '../parser';
-import { buildCompressorProfile, type CatalogEntry, type CompressorProfile, isSameModel } from './profile';
+import { normalizePartNumber } from '../../../catalog';
+import type { DecodedModel, ModelParseResult } from '../../decodedModel';
+import { decodeExactModel, parseCompressorModel } from '../../parser';
+import {
+  buildCompressorProfile,
+  type CatalogEntry,
+  type CompressorProfile,
+  isSameModel,
+} from '../attributes/profile';
 import {
   createDecodedSource,
   createUndecodedSource,

@@ -1,8 +1,8 @@
-import type { MatchBasis } from '../../schemas';
+import type { MatchBasis } from '../../../schemas';
 import { checkCompatibility, type Compatibility } from './compatibility';
-import type { ListedPair } from './identification';
-import { type CatalogEntry, completesModel, isSameModel } from './profile';
-import type { Scenario } from './searchPlan';
+import type { ListedPair } from '../source/identification';
+import { type CatalogEntry, completesModel, isSameModel } from '../attributes/profile';
+import type { Scenario } from '../searchPlan';
 
 export interface Assessment extends Compatibility {
   entry: CatalogEntry;

@@ -1,5 +1,5 @@
 import { maxBy, minBy, round, uniq, uniqBy } from 'es-toolkit';
-import type { CompressorApplication } from '../../schemas';
+import type { CompressorApplication } from '../../../schemas';
 import {
   type CapacitySpan,
   containsCondition,
@@ -8,7 +8,7 @@ import {
   listCapacitySpans,
   type RatedPoint,
 } from './capacitySpans';
-import { measureConditionOffset, type Rating } from './ratings';
+import { measureConditionOffset, type Rating } from '../attributes/ratings';
 
 export const CAPACITY_LIMIT_PERCENT = 10;
 export const CLOSE_CAPACITY_PERCENT = 5;

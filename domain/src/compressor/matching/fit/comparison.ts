@@ -1,11 +1,11 @@
 import { compact, uniq } from 'es-toolkit';
 import { CAPACITY_LIMIT_PERCENT, type CapacityComparison, CLOSE_CAPACITY_PERCENT } from './capacity';
-import { type Duty, preferFrequency } from './duty';
+import { type Duty, preferFrequency } from '../attributes/duty';
 import { compareInstallation, type Finding } from './installationComparison';
-import { formatVoltages } from './labels';
-import { formatBtuh, formatCapacityDifference, formatEvaporatingTemp } from './measurements';
-import type { CompressorProfile } from './profile';
-import { findMainRating } from './ratings';
+import { formatVoltages } from '../labels';
+import { formatBtuh, formatCapacityDifference, formatEvaporatingTemp } from '../attributes/measurements';
+import type { CompressorProfile } from '../attributes/profile';
+import { findMainRating } from '../attributes/ratings';
 
 const CAPACITY_METHOD_NOTES: Record<CapacityComparison['method'], (refrigerant: string) => string | null> = {
   same_condition: () => null,

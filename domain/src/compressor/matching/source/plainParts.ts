@@ -1,8 +1,8 @@
-import type { ProductSummary } from '../../schemas';
-import type { DecodedModel } from '../decodedModel';
-import { decodeExactModel, parseCompressorModel } from '../parser';
-import { buildCompressorProfile, type CompressorProfile } from './profile';
-import { type ProductSpecs, readSpec } from './specs';
+import type { ProductSummary } from '../../../schemas';
+import type { DecodedModel } from '../../decodedModel';
+import { decodeExactModel, parseCompressorModel } from '../../parser';
+import { buildCompressorProfile, type CompressorProfile } from '../attributes/profile';
+import { type ProductSpecs, readSpec } from '../attributes/specs';
 
 export type PlainPart = Pick<ProductSummary, 'kind' | 'partNo' | 'brand' | 'description' | 'category'> & {
   specs: ProductSpecs;

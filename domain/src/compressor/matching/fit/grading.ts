@@ -1,9 +1,9 @@
 import { compact, sortBy, uniq, upperFirst } from 'es-toolkit';
-import type { CrossRefMatch, MatchBasis, MatchGrade } from '../../schemas';
+import type { CrossRefMatch, MatchBasis, MatchGrade } from '../../../schemas';
 import type { Assessment } from './assessment';
 import { CLOSE_CAPACITY_PERCENT } from './capacity';
 import { compareCompressors, describeRefrigerant } from './comparison';
-import { preferFrequency } from './duty';
+import { preferFrequency } from '../attributes/duty';
 import type { Finding } from './installationComparison';
 import { isTandem, listInstallNotes } from './installNotes';
 import {
@@ -12,10 +12,10 @@ import {
   formatVoltagePhase,
   joinWords,
   NOT_ON_FILE_LABEL,
-} from './labels';
-import { type CompressorProfile, isIdenticalModel } from './profile';
-import { findMainRating } from './ratings';
-import type { Scenario } from './searchPlan';
+} from '../labels';
+import { type CompressorProfile, isIdenticalModel } from '../attributes/profile';
+import { findMainRating } from '../attributes/ratings';
+import type { Scenario } from '../searchPlan';
 
 type Offer = Assessment & { basis: MatchBasis };
 
