@@ -1,9 +1,7 @@
 export { expect } from '@playwright/test';
 export { captureScreens } from './captureScreens';
 export { addToCart, clickButton, dropNextResponse, fetchOrders } from './cart';
-export { buildLaunchOptions } from './chromium';
 export { getCdpSession, setOffline, signIn, stallDownloads } from './device';
 export { cameraTest } from './fakeCamera';
 export { test } from './fixtures';
-export { START_TIME } from './startTime';
 export { submitSignIn } from './submitSignIn';

@@ -12,7 +12,7 @@ interface PdfHeader {
 }
 
 export const MARGIN = 48;
-export const CONTENT_WIDTH = 516;
+const CONTENT_WIDTH = 516;
 export const TEXT_COLOR = '#111827';
 export const BRAND_COLOR = '#14467A';
 

@@ -8,7 +8,7 @@ export const notificationTargetSchema = z.discriminatedUnion('kind', [
 ]);
 export type NotificationTarget = z.infer<typeof notificationTargetSchema>;
 
-export const notificationSchema = z
+const notificationSchema = z
   .object({
     id: idSchema,
     title: z.string(),

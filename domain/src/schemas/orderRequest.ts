@@ -8,7 +8,7 @@ export const MAX_PO_NAME_LENGTH = 40;
 export const MAX_ORDER_NOTE_LENGTH = 500;
 export const MAX_VEHICLE_LENGTH = 80;
 export const MAX_STAFF_NOTE_LENGTH = 200;
-export const MAX_ETA_MINUTES = 480;
+const MAX_ETA_MINUTES = 480;
 
 const QTY_MESSAGE = `qty must be an integer from 1 to ${MAX_LINE_QTY}`;
 
@@ -71,7 +71,6 @@ export const arrivalDetailsSchema = z.object({
   /** Absent keeps the order's vehicle; null or empty removes it. */
   vehicle: createTextSchema(MAX_VEHICLE_LENGTH).nullish(),
 });
-export type ArrivalDetails = z.infer<typeof arrivalDetailsSchema>;
 
 export const reportArrivalSchema = arrivalDetailsSchema.extend({ status: arrivalStatusSchema });
 export type ReportArrivalRequest = z.infer<typeof reportArrivalSchema>;
@@ -86,12 +85,10 @@ export type TransitionOrderRequest = z.infer<typeof transitionOrderSchema>;
 export const staffCancelSchema = z.object({
   reason: createTextSchema(MAX_STAFF_NOTE_LENGTH).min(1, 'Tell the customer why'),
 });
-export type StaffCancelRequest = z.infer<typeof staffCancelSchema>;
 
 export const markLineShortSchema = z.object({
   note: createTextSchema(MAX_STAFF_NOTE_LENGTH).min(1, 'Tell the customer what is missing'),
 });
-export type MarkLineShortRequest = z.infer<typeof markLineShortSchema>;
 
 export const orderLineParamsSchema = z.object({ id: idSchema, productId: idSchema });
 
