@@ -1,4 +1,5 @@
 import { type CreateOrderRequest, type Order, ORDER_ACTION_LABELS } from '@coilside/domain';
+import { CommonActions } from '@react-navigation/native';
 import { useIsMutating } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { Banner, Button, useToast } from '../../components';
@@ -19,8 +20,15 @@ export function CartScreen({ navigation, route }: RootScreenProps<'Cart'>): Reac
   const isSending = useIsMutating({ mutationKey: SEND_ORDER_KEY }) > 0;
 
   function openOrder(order: Order, request: CreateOrderRequest): void {
-    const isCartOpen = navigation.getState().routes.some(({ key }) => key === route.key);
-    if (isCartOpen) navigation.replace(getOrderRouteName(order), { id: order.id });
+    const state = navigation.getState();
+    const isCartOpen = state.routes.some(({ key }) => key === route.key);
+    if (isCartOpen) {
+      // Back then leads to the tabs, not to the screens that would add the same parts again.
+      const orderRoute = { name: getOrderRouteName(order), params: { id: order.id } };
+      navigation.dispatch(
+        CommonActions.reset({ ...state, index: 1, routes: [...state.routes.slice(0, 1), orderRoute] }),
+      );
+    }
     if (order.state === 'draft' && request.submit) {
       showToast({ tone: 'info', message: 'Not sent yet. This was saved as a draft: submit it from there.' });
     } else if (order.state === 'draft') {
