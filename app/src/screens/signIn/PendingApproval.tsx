@@ -22,7 +22,8 @@ export function PendingApproval({ user, onChangeAccount, onClose }: PendingAppro
           <AppText weight="bold" color="textHeading">
             {user.customerAccountNo}
           </AppText>
-          . This screen updates by itself. In a hurry? Call the store.
+          . This screen updates by itself. In a hurry?{' '}
+          {callAction ? 'Call the store.' : 'Choose your store, then call it.'}
         </>
       }
       actions={

@@ -26,6 +26,13 @@ interface QuestionsViewProps {
   onAnswer: (answers: Answers) => void;
 }
 
+/** Names the last open question, which can be scrolled out of view. */
+function formatSubmitLabel([question, ...otherQuestions]: readonly CrossRefQuestion[]): string {
+  if (!question) return 'Show replacements';
+  if (otherQuestions.length > 0) return `${otherQuestions.length + 1} left to answer`;
+  return `1 left to answer: ${question.field === 'application' ? 'what it cools' : question.field}`;
+}
+
 /** Shows the first sentence of a longer `hint` as the title. */
 function HintBanner({ hint }: { hint: string }): ReactElement {
   const [, title, message = hint] = /^(.+?\.) (.+)$/.exec(hint) ?? [];
@@ -40,7 +47,7 @@ export function QuestionsView({ params, response, onAnswer }: QuestionsViewProps
   const [isFallbackVisible, setIsFallbackVisible] = useState(false);
   const typedText = params.model ?? '';
   const soleQuestion = questions.length === 1 ? questions[0] : undefined;
-  const openCount = questions.filter(({ field }) => answers[field] === undefined).length;
+  const openQuestions = questions.filter(({ field }) => answers[field] === undefined);
 
   function submitAnswers(pickedAnswers: Answers): void {
     const impliedAnswers = questions.map(
@@ -65,8 +72,8 @@ export function QuestionsView({ params, response, onAnswer }: QuestionsViewProps
         </Row>
       ) : (
         <Button
-          label={openCount > 0 ? `${openCount} left to answer` : 'Show replacements'}
-          disabled={openCount > 0}
+          label={formatSubmitLabel(openQuestions)}
+          disabled={openQuestions.length > 0}
           onPress={() => submitAnswers(answers)}
         />
       )}
