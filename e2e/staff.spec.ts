@@ -189,3 +189,20 @@ test('staff approve an account request and later revoke it', async ({ page, staf
   await expect(page.getByRole('alert')).toHaveText('Account access removed');
   await expect(page.getByText('$14.80')).toHaveCount(0);
 });
+
+test('staff with a customer account reach their own orders', async ({
+  technicianPage: page,
+  technician,
+  backend,
+}) => {
+  const order = await backend.createOrder(technician);
+  const storeId = await backend.getStoreId('ARL');
+  await backend.database.insertInto('staffMembers').values({ email: technician.email, storeId }).execute();
+  await page.goto('/');
+  await expect(page.getByRole('button', { name: 'Open the staff queue' })).toBeVisible();
+  await expect(page.getByRole('button', { name: `Order ${order.number} · Submitted` })).toBeVisible();
+  await page.getByRole('tab', { name: 'More' }).click();
+  await page.getByRole('button', { name: 'My Orders' }).click();
+  await page.getByRole('button', { name: /Submitted.*Garland · 2 items/ }).click();
+  await expect(page).toHaveURL(`/orders/${order.id}`);
+});

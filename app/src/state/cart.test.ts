@@ -23,3 +23,11 @@ it('appends a note once and never truncates it', () => {
   expect(appendNote('x'.repeat(490))).toBe(false);
   expect(useCartStore.getState().note).toBe('Roof unit\nSerial AB1234CD');
 });
+
+it('drops the generated note lines of an emptied cart at the next add', () => {
+  useCartStore.setState({
+    note: 'Compressor under warranty: serial AB1234CD.\nRoof unit\nPlease add: relay.',
+  });
+  addLines([{ product: capacitor, qty: 1 }]);
+  expect(useCartStore.getState().note).toBe('Roof unit');
+});
