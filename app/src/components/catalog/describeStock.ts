@@ -39,7 +39,7 @@ export function describeStock({ stock, storeName, cached }: StockDisplayProps, n
   return {
     label: onHand > 0 ? `${onHand}${storeSuffix || ' in stock'}` : `Out of stock${storeSuffix}`,
     tone: isStale ? 'neutral' : getAvailabilityTone(stock),
-    reservedNote: reserved > 0 ? `${reserved} reserved` : null,
+    reservedNote: reserved > 0 ? `${reserved}\u00A0reserved` : null,
     staleNote: isStale && updatedAt ? `Stock as of ${formatCountTime(updatedAt, now)}` : null,
   };
 }

@@ -35,7 +35,10 @@ const DEFAULT_COLORS: Record<TextVariant, ColorName> = {
 };
 
 /** Large variants scale less than body text, as the system text styles do. */
-const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = { display: 1.3, figure: 1.5, title: 2 };
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = { display: 1.3, figure: 1.5, title: 1.5 };
+
+/** Limits the font scale of the text inside it. */
+export const MaxFontScaleContext = createContext<number | undefined>(undefined);
 
 const NestedTextContext = createContext(false);
 
@@ -67,6 +70,7 @@ export function AppText({
 }: AppTextProps): ReactElement {
   const { colors } = useTheme();
   const isNested = useContext(NestedTextContext);
+  const maxFontScale = useContext(MaxFontScaleContext);
   const textVariant = variant ?? (isNested ? undefined : 'body');
   const colorName = color ?? (textVariant && DEFAULT_COLORS[textVariant]);
   return (
@@ -74,7 +78,7 @@ export function AppText({
       <Text
         role={headingLevel && 'heading'}
         aria-level={headingLevel}
-        maxFontSizeMultiplier={textVariant && MAX_FONT_SCALES[textVariant]}
+        maxFontSizeMultiplier={maxFontScale ?? (textVariant && MAX_FONT_SCALES[textVariant])}
         {...textProps}
         style={[
           styles.wrapping,

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CONTROL_HEIGHT, RADIUS, SPACING, TONES, type Tone } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeProvider';
+import { useBreakpoint } from '../hooks/useBreakpoint';
 import { Button, type Action } from '../input/Button';
 import { Touchable } from '../input/Touchable';
 import { Stack } from '../layout/Stack';
@@ -25,8 +26,10 @@ const DEFAULT_ICONS: Partial<Record<Tone, IconName>> = {
 export function Banner({ tone = 'info', icon, title, message, action, onPress }: BannerProps): ReactElement {
   const { colors } = useTheme();
   const { foreground, background } = TONES[tone];
+  const { hasLargeText } = useBreakpoint();
   const isAccent = tone === 'accent';
   const style = [styles.banner, { backgroundColor: colors[background] }];
+  const actionButton = action && <Button variant="text" {...action} color={foreground} />;
   const content = (
     <>
       <Icon name={icon ?? DEFAULT_ICONS[tone] ?? 'info'} color={foreground} />
@@ -41,8 +44,9 @@ export function Banner({ tone = 'info', icon, title, message, action, onPress }:
             {message}
           </AppText>
         )}
+        {hasLargeText && <Stack align="flex-start">{actionButton}</Stack>}
       </Stack>
-      {action && <Button variant="text" {...action} color={foreground} />}
+      {!hasLargeText && actionButton}
       {onPress && <Icon name="chevron-right" color={foreground} />}
     </>
   );

@@ -2,6 +2,7 @@ import { Fragment, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { BORDER_WIDTH, SPACING } from '../../constants/theme';
 import { createStyleHook } from '../../context/ThemeProvider';
+import { useBreakpoint } from '../hooks/useBreakpoint';
 import { Card } from '../layout/Card';
 import { AppText } from './AppText';
 
@@ -14,12 +15,20 @@ interface SpecSummaryProps {
 /** A strip of key figures, on the page or on a hero surface. */
 export function SpecSummary({ items, align = 'left' }: SpecSummaryProps): ReactElement {
   const styles = useStyles();
+  const { hasLargeText } = useBreakpoint();
   return (
-    <Card gap={align === 'left' ? 'md' : 'xs'} padding="sm" style={[styles.strip, styles[align]]}>
+    <Card
+      gap={align === 'left' ? 'md' : 'xs'}
+      padding="sm"
+      style={[styles.strip, styles[align], hasLargeText && styles.wrap]}
+    >
       {items.map(({ value, label }, index) => (
         <Fragment key={index}>
-          {index > 0 && <View style={styles.divider} />}
-          <View accessible style={[styles.item, index === 0 && align === 'left' && styles.firstItem]}>
+          {index > 0 && !hasLargeText && <View style={styles.divider} />}
+          <View
+            accessible
+            style={[styles.item, (index === 0 || hasLargeText) && align === 'left' && styles.firstItem]}
+          >
             <AppText variant="bodyStrong" align={align}>
               {value}
             </AppText>
@@ -35,6 +44,7 @@ export function SpecSummary({ items, align = 'left' }: SpecSummaryProps): ReactE
 
 const useStyles = createStyleHook(({ colors }) => ({
   strip: { flexDirection: 'row' },
+  wrap: { flexWrap: 'wrap' },
   left: { paddingVertical: 6.5 },
   center: { paddingVertical: 10, paddingHorizontal: SPACING.xs },
   item: { flexGrow: 1, flexShrink: 1 },

@@ -10,18 +10,24 @@ interface Breakpoint {
   isSplit: boolean;
   /** From 1024: the navigation rail replaces the tab bar. */
   isDesktop: boolean;
+  /** The system font scale leaves too few characters per line for texts side by side. */
+  hasLargeText: boolean;
   /** The horizontal padding of a screen. */
   gutter: number;
 }
 
+/** The narrowest window width, divided by the font scale, that the regular layouts fit. */
+const MIN_SCALED_WIDTH = 290;
+
 export function useBreakpoint(): Breakpoint {
-  const { width } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const isTablet = width >= BREAKPOINTS.tablet;
   return {
     isTablet,
     hasColumns: width >= BREAKPOINTS.columns,
     isSplit: width >= BREAKPOINTS.split,
     isDesktop: width >= BREAKPOINTS.desktop,
+    hasLargeText: width / fontScale < MIN_SCALED_WIDTH,
     gutter: isTablet ? SPACING.xl : SPACING.lg,
   };
 }

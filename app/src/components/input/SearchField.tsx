@@ -9,6 +9,7 @@ import {
   TYPOGRAPHY,
 } from '../../constants/theme';
 import { Icon } from '../display/Icon';
+import { useBreakpoint } from '../hooks/useBreakpoint';
 import { useInputFocus } from '../hooks/useInputFocus';
 import { Row } from '../layout/Row';
 import { BaseInput, type BaseInputProps } from './BaseInput';
@@ -44,9 +45,10 @@ export function SearchField({
   useImperativeHandle<TextInput | null, TextInput | null>(ref, () => inputRef.current);
   const { isFocused, focusHandlers } = useInputFocus(inputProps);
   const fieldStyle = useFieldStyle({ isFocused, error });
+  const { hasLargeText } = useBreakpoint();
   const isLarge = size === 'large';
   const hasText = inputProps.value !== '';
-  const hasLargeText = isLarge && inputProps.value.length <= MAX_LARGE_TEXT_LENGTH;
+  const hasLargeFont = isLarge && !hasLargeText && inputProps.value.length <= MAX_LARGE_TEXT_LENGTH;
 
   function clearText(): void {
     inputProps.onChangeText('');
@@ -69,13 +71,13 @@ export function SearchField({
           spellCheck={false}
           {...inputProps}
           {...focusHandlers}
-          style={[styles.input, hasText && (hasLargeText ? styles.large : styles.medium)]}
+          style={[styles.input, hasText && (hasLargeFont ? styles.large : styles.medium)]}
         />
       </Row>
       {hasText && (
         <IconButton icon="cancel" iconSize={20} label="Clear" color="textSecondary" onPress={clearText} />
       )}
-      {onScan && hasLargeText && (
+      {onScan && hasLargeFont && (
         <Button
           variant="filled"
           size="small"
@@ -85,7 +87,7 @@ export function SearchField({
           style={styles.scan}
         />
       )}
-      {onScan && !hasLargeText && (
+      {onScan && !hasLargeFont && (
         <IconButton variant="filled" icon="qr-code-scanner" label="Scan" onPress={onScan} />
       )}
     </Row>

@@ -24,7 +24,7 @@ export function Switch({
       subtitle={description}
       chevron={false}
       onPress={() => onChange(!value)}
-      trailing={
+      accessory={
         <View style={[styles.track, value && styles.checkedTrack]}>
           <View style={styles.thumb}>{value && <Icon name="check" size={16} color="selected" />}</View>
         </View>

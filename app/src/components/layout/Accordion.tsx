@@ -34,7 +34,7 @@ export function Accordion({
         title={title}
         leading={icon && <Icon name={icon} size={20} color={iconColor} />}
         value={isExpanded ? undefined : hint}
-        trailing={<Icon name={isExpanded ? 'expand-less' : 'expand-more'} color="textSecondary" />}
+        accessory={<Icon name={isExpanded ? 'expand-less' : 'expand-more'} color="textSecondary" />}
         chevron={false}
         onPress={() => setIsExpanded(!isExpanded)}
         style={styles.header}

@@ -4,6 +4,7 @@ import { CONTROL_HEIGHT, SPACING, type ColorName } from '../../constants/theme';
 import { createStyleHook } from '../../context/ThemeProvider';
 import { AppText } from '../display/AppText';
 import { Icon, type IconName } from '../display/Icon';
+import { useBreakpoint } from '../hooks/useBreakpoint';
 import { Touchable } from '../input/Touchable';
 import { Stack } from './Stack';
 
@@ -16,8 +17,10 @@ export interface ListRowProps extends ViewProps {
   leading?: ReactNode;
   /** Secondary text at the right edge. */
   value?: string;
-  /** Must contain no control when `onPress` is set. */
+  /** Must contain no control when `onPress` is set. With large text, it and `value` move under the title. */
   trailing?: ReactNode;
+  /** An icon or switch that stays at the right edge at every text size. */
+  accessory?: ReactNode;
   /** Defaults to true when `onPress` is set. */
   chevron?: boolean;
   /** Highlights the row whose detail is open. */
@@ -35,6 +38,7 @@ export function ListRow({
   leading,
   value,
   trailing,
+  accessory,
   onPress,
   chevron = !!onPress,
   selected,
@@ -44,6 +48,7 @@ export function ListRow({
   ...viewProps
 }: ListRowProps): ReactElement {
   const styles = useStyles();
+  const { hasLargeText } = useBreakpoint();
   const secondaryColor = selected ? 'textSupporting' : 'textSecondary';
   const rowStyle = [styles.row, selected && styles.highlighted, disabled && styles.disabled, style];
   const content = (
@@ -60,13 +65,20 @@ export function ListRow({
           </AppText>
         )}
         {children}
+        {hasLargeText && !!value && (
+          <AppText variant="bodySmall" color={secondaryColor}>
+            {value}
+          </AppText>
+        )}
+        {hasLargeText && !!trailing && <View style={styles.stackedTrailing}>{trailing}</View>}
       </Stack>
-      {!!value && (
+      {!hasLargeText && !!value && (
         <AppText variant="bodySmall" color={secondaryColor} align="right" style={styles.value}>
           {value}
         </AppText>
       )}
-      {!!trailing && <View style={styles.trailing}>{trailing}</View>}
+      {!hasLargeText && !!trailing && <View style={styles.trailing}>{trailing}</View>}
+      {accessory}
       {chevron && (
         <View style={styles.chevron}>
           <Icon name="chevron-right" color={secondaryColor} />
@@ -108,5 +120,6 @@ const useStyles = createStyleHook(({ colors }) => ({
   disabled: { opacity: 0.5 },
   value: { maxWidth: '45%' },
   trailing: { maxWidth: '55%' },
+  stackedTrailing: { alignItems: 'flex-start', marginTop: SPACING.xs },
   chevron: { marginLeft: -SPACING.sm, marginRight: -SPACING.xs },
 }));

@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, RefreshControl, View, type ScrollView } from 'rea
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_WIDTH, SPACING, type SpacingName } from '../../constants/theme';
 import { createStyleHook, useTheme } from '../../context/ThemeProvider';
+import { MaxFontScaleContext } from '../display/AppText';
 import { useBottomInset } from '../hooks/useBottomInset';
 import { ToastOutlet } from '../overlay/ToastOutlet';
 import { ContentColumn, ContentWidthContext } from './ContentColumn';
@@ -29,6 +30,9 @@ export interface ScreenProps {
   scrollRef?: Ref<ScrollView>;
   children?: ReactNode;
 }
+
+/** The header and footer do not scroll, so larger text in them would leave no height for the body. */
+const MAX_BAR_FONT_SCALE = 1.35;
 
 /** The root of every screen. It must start at the top of the window, because it avoids the keyboard. */
 export function Screen({
@@ -77,7 +81,7 @@ export function Screen({
         keyboardVerticalOffset={-bottomInset}
         style={[styles.screen, !header && { paddingTop: topInset }]}
       >
-        {header}
+        <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>{header}</MaxFontScaleContext>
         <View style={styles.fill}>
           {scroll ? (
             <ScrollArea ref={scrollRef} refreshControl={refreshControl}>
@@ -88,7 +92,7 @@ export function Screen({
           )}
           {isFocused && <ToastOutlet bottomInset={footer ? 0 : bottomInset} />}
         </View>
-        {footer}
+        <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>{footer}</MaxFontScaleContext>
       </KeyboardAvoidingView>
     </ContentWidthContext>
   );

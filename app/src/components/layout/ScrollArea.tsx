@@ -1,5 +1,6 @@
 import type { ReactElement, Ref } from 'react';
 import { Platform, ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
+import { MaxFontScaleContext } from '../display/AppText';
 
 const PLATFORM_PROPS = Platform.select<ScrollViewProps>({
   // A tab stop lets the keyboard scroll content that has no controls.
@@ -11,6 +12,7 @@ const PLATFORM_PROPS = Platform.select<ScrollViewProps>({
 /** A vertical `ScrollView` whose controls respond to the first tap while the keyboard is open. */
 export function ScrollArea({
   contentContainerStyle,
+  children,
   ...scrollProps
 }: ScrollViewProps & { ref?: Ref<ScrollView> }): ReactElement {
   return (
@@ -19,7 +21,10 @@ export function ScrollArea({
       {...PLATFORM_PROPS}
       {...scrollProps}
       contentContainerStyle={[styles.content, contentContainerStyle]}
-    />
+    >
+      {/* A sheet that a header or footer opens would otherwise inherit that bar's limit. */}
+      <MaxFontScaleContext value={undefined}>{children}</MaxFontScaleContext>
+    </ScrollView>
   );
 }
 

@@ -1,25 +1,22 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { View } from 'react-native';
 import { AppText, HeroCard, Icon, ProductIllustration, Row, Stack, useBreakpoint } from '../../components';
 import { RADIUS, SPACING } from '../../constants/theme';
 import { createStyleHook } from '../../context/ThemeProvider';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useIsCompactHome } from './useIsCompactHome';
 
 const TITLE = 'Compressor Cross-Ref';
 const SUBTITLE = 'What fits and who has it';
-/** In a shorter safe area the hero is a single row, which leaves room for the other tools. */
-const MIN_FULL_HERO_SAFE_HEIGHT = 760;
 
 export function CrossRefHero(): ReactElement {
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const { isTablet, isDesktop } = useBreakpoint();
-  const { height: windowHeight } = useWindowDimensions();
-  const insets = useSafeAreaInsets();
+  const { isTablet } = useBreakpoint();
+  const isCompact = useIsCompactHome();
   const cardProps = { 'aria-label': TITLE, onPress: () => navigation.navigate('CrossRef') };
 
-  if (windowHeight - insets.top - insets.bottom < MIN_FULL_HERO_SAFE_HEIGHT && !isDesktop) {
+  if (isCompact) {
     return (
       <HeroCard {...cardProps} padding="sm" gap="md" style={styles.card}>
         <ProductIllustration name="compressor" />

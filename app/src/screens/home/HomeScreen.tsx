@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { SearchButton, Stack, useBreakpoint } from '../../components';
 import { openTab, useAppNavigation } from '../../navigation/useAppNavigation';
 import { PromotionBanner } from '../promotions/PromotionBanner';
@@ -7,9 +7,12 @@ import { CrossRefHero } from './CrossRefHero';
 import { HomeLayout } from './HomeLayout';
 import { ToolGrid } from './ToolGrid';
 
+const MAX_TABLET_TOOLS_HEIGHT = 600;
+
 export function HomeScreen(): ReactElement {
   const navigation = useAppNavigation();
   const { isTablet } = useBreakpoint();
+  const { fontScale } = useWindowDimensions();
   return (
     <HomeLayout>
       <SearchButton
@@ -18,7 +21,10 @@ export function HomeScreen(): ReactElement {
         onScan={() => navigation.navigate('Scan')}
       />
       <PromotionBanner />
-      <Stack gap={isTablet ? 'md' : 'sm'} style={!isTablet && styles.tools}>
+      <Stack
+        gap={isTablet ? 'md' : 'sm'}
+        style={[styles.tools, isTablet && { maxHeight: MAX_TABLET_TOOLS_HEIGHT * fontScale }]}
+      >
         <CrossRefHero />
         <ToolGrid />
       </Stack>
@@ -26,5 +32,5 @@ export function HomeScreen(): ReactElement {
   );
 }
 
-// On a phone the tools grow into the free height, which enlarges their touch targets.
+// The tools grow into the free height, which enlarges their touch targets.
 const styles = StyleSheet.create({ tools: { flexGrow: 1 } });

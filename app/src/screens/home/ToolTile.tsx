@@ -3,6 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { AppText, Badge, Card, Icon, type IconName, IconTile, Stack, useBreakpoint } from '../../components';
 import { SPACING } from '../../constants/theme';
 import { createStyleHook } from '../../context/ThemeProvider';
+import { useIsCompactHome } from './useIsCompactHome';
 
 interface ToolTileProps {
   icon: IconName;
@@ -39,11 +40,12 @@ export function ToolTile({
   onPress,
 }: ToolTileProps): ReactElement {
   const styles = useStyles();
-  const { isTablet } = useBreakpoint();
+  const { isTablet, hasLargeText } = useBreakpoint();
+  const isCompact = useIsCompactHome();
   const smallLabelVariant = useWindowDimensions().width < MIN_REGULAR_WINDOW_WIDTH ? 'caption' : 'bodySmall';
-  const isLarge = featured || isTablet;
+  const isLarge = (featured && !isCompact) || isTablet;
   const detail = note ?? (isLarge ? description : undefined);
-  const isFullWidth = !isLarge && note !== undefined;
+  const isFullWidth = !isLarge && (note !== undefined || hasLargeText);
   const align = isLarge || isFullWidth ? 'left' : 'center';
   const labelColor = disabled ? 'textSecondary' : 'textHeading';
   return (
@@ -53,9 +55,11 @@ export function ToolTile({
       aria-label={accessibleName}
       aria-disabled={disabled}
       onPress={disabled ? undefined : onPress}
+      padding={isLarge || isFullWidth ? 'md' : 'xs'}
       style={[
         styles.tile,
-        isLarge ? styles.half : styles.third,
+        !isLarge && styles.third,
+        featured && styles.half,
         isTablet && styles.quarter,
         isFullWidth && styles.fullWidth,
         active && styles.active,
@@ -64,7 +68,7 @@ export function ToolTile({
       {isLarge ? (
         <IconTile icon={icon} size={36} tone={featured || active ? 'accent' : 'neutral'} />
       ) : (
-        <Icon name={icon} size={28} color={active ? 'accentText' : labelColor} />
+        <Icon name={icon} size={28} color={featured || active ? 'accentText' : labelColor} />
       )}
       <Stack flex={isFullWidth} gap="none">
         <AppText
@@ -103,11 +107,10 @@ const useStyles = createStyleHook(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.xs,
-    paddingHorizontal: SPACING.xxs,
-    paddingVertical: SPACING.sm,
+    minHeight: 66,
   },
-  quarter: { flexBasis: '22%', justifyContent: 'flex-start', paddingVertical: SPACING.lg },
-  fullWidth: { flexBasis: '100%', flexDirection: 'row', gap: SPACING.md, paddingHorizontal: SPACING.md },
+  quarter: { flexBasis: '22%', justifyContent: 'space-between' },
+  fullWidth: { flexBasis: '100%', flexDirection: 'row', gap: SPACING.md },
   active: { borderColor: colors.accent, backgroundColor: colors.accentTint },
   badge: { position: 'absolute', top: SPACING.xs, right: SPACING.xs },
 }));

@@ -2,7 +2,7 @@ import { hasNamedPosition, type ModelComponent } from '@coilside/domain';
 import { compact, upperFirst } from 'es-toolkit';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { AppText, joinUnits, ProductTile, Row, Stack, Touchable } from '../../components';
+import { AppText, joinUnits, ProductTile, Row, Stack, Touchable, useBreakpoint } from '../../components';
 import { CONTROL_HEIGHT, RADIUS, SPACING } from '../../constants/theme';
 
 interface ComponentSummaryProps {
@@ -31,12 +31,13 @@ function describeComponent({ kind, brand, position, description, qtyPerUnit }: M
 
 /** The first row of a `ComponentCard`, which opens the part. */
 export function ComponentSummary({ component, stockBadge, onPress }: ComponentSummaryProps): ReactElement {
+  const { hasLargeText } = useBreakpoint();
   const { title, details } = describeComponent(component);
   return (
     <Touchable onPress={onPress} style={styles.summary}>
       <ProductTile product={component} size={48} />
       <Stack flex gap="xxs">
-        <Row justify="space-between">
+        <Row wrap={hasLargeText} justify="space-between">
           <AppText variant="bodyStrong">{title}</AppText>
           {stockBadge}
         </Row>

@@ -10,6 +10,7 @@ import {
   SkeletonGroup,
   SkeletonList,
   Stack,
+  useBreakpoint,
 } from '../../components';
 import { useAuth } from '../../context/useAuth';
 
@@ -17,11 +18,12 @@ const TILE_SIZE = 112;
 
 export function PartSummary({ product, isCached }: { product: Product; isCached: boolean }): ReactElement {
   const { canOrder } = useAuth();
+  const { hasLargeText } = useBreakpoint();
   const { kind, brand, partNo, description, priceCents } = product;
   const currentPriceLabel = canOrder ? 'Your price' : 'List price';
   return (
     <Row gap="lg">
-      <ProductTile product={product} size={TILE_SIZE} />
+      {!hasLargeText && <ProductTile product={product} size={TILE_SIZE} />}
       <Stack flex gap="xxs">
         <AppText variant="overline" color="accentText" selectable>
           {kind === 'compressor' && brand !== '' && `${brand} `}

@@ -1,6 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { AppText, Card, type IllustrationName, ProductIllustration, Row, Section } from '../../components';
+import {
+  AppText,
+  Card,
+  type IllustrationName,
+  ProductIllustration,
+  Row,
+  Section,
+  useBreakpoint,
+} from '../../components';
 
 const COMMON_PARTS: { label: string; searchText: string; illustration: IllustrationName }[] = [
   { label: 'Capacitors', searchText: 'capacitor', illustration: 'capacitor' },
@@ -13,6 +21,7 @@ const COMMON_PARTS: { label: string; searchText: string; illustration: Illustrat
 
 /** Starts a search for a kind of part with one tap. */
 export function CommonParts({ onSelect }: { onSelect: (searchText: string) => void }): ReactElement {
+  const { hasLargeText } = useBreakpoint();
   return (
     <Section title="Common parts">
       <Row wrap align="stretch">
@@ -22,7 +31,7 @@ export function CommonParts({ onSelect }: { onSelect: (searchText: string) => vo
             padding="sm"
             gap="xs"
             onPress={() => onSelect(`${searchText} `)}
-            style={styles.tile}
+            style={[styles.tile, hasLargeText && styles.wideTile]}
           >
             <ProductIllustration name={illustration} />
             <AppText variant="caption" weight="bold" color="textHeading" align="center">
@@ -35,4 +44,7 @@ export function CommonParts({ onSelect }: { onSelect: (searchText: string) => vo
   );
 }
 
-const styles = StyleSheet.create({ tile: { flexGrow: 1, flexBasis: '28%', alignItems: 'center' } });
+const styles = StyleSheet.create({
+  tile: { flexGrow: 1, flexBasis: '28%', alignItems: 'center' },
+  wideTile: { flexBasis: 'auto', minWidth: '40%' },
+});

@@ -53,4 +53,4 @@ export function CompactResultCard({
   );
 }
 
-const styles = StyleSheet.create({ card: { flexGrow: 1 } });
+const styles = StyleSheet.create({ card: { flexGrow: 1, maxHeight: 600 } });

@@ -31,6 +31,8 @@ const STATUS_STYLES: Record<ComparisonRow['status'], { tone: Tone; icon: IconNam
 
 /** At the body size, a phone would break this many characters without a hyphen in the middle of a code. */
 const LONG_RUN_PATTERN = /[^-]{10}/;
+/** Above this scale, a model number does not fit half of a phone's width. */
+const MAX_HEADER_FONT_SCALE = 1.5;
 
 interface ColumnHeaderProps {
   title: string;
@@ -45,10 +47,15 @@ function ColumnHeader({ title, titleColor, model, description }: ColumnHeaderPro
 
   return (
     <Stack role="columnheader" flex gap="xxs">
-      <AppText variant="overline" color={titleColor}>
+      <AppText variant="overline" color={titleColor} maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
         {title}
       </AppText>
-      <AppText variant={hasLongRun && !isTablet ? 'bodySmall' : 'body'} weight="bold" color="textHeading">
+      <AppText
+        variant={hasLongRun && !isTablet ? 'bodySmall' : 'body'}
+        weight="bold"
+        color="textHeading"
+        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+      >
         {model}
       </AppText>
       {!!description && <AppText variant="bodySmall">{description}</AppText>}
@@ -77,6 +84,7 @@ function RowGroup({ group: { status, heading, rows } }: { group: ComparisonGroup
   const { colors } = useTheme();
   const { tone, icon } = STATUS_STYLES[status];
   const { foreground, background } = TONES[tone];
+  const { hasLargeText } = useBreakpoint();
 
   return (
     <View role="rowgroup">
@@ -89,8 +97,12 @@ function RowGroup({ group: { status, heading, rows } }: { group: ComparisonGroup
       {rows.map(({ label, original, replacement, advice }, index) => (
         <Fragment key={label}>
           {index > 0 && <Divider />}
-          <Row accessible role="row" align="baseline" style={styles.row}>
-            <AppText role="rowheader" variant="bodySmall" style={styles.labelCell}>
+          <Row accessible role="row" wrap={hasLargeText} align="baseline" style={styles.row}>
+            <AppText
+              role="rowheader"
+              variant="bodySmall"
+              style={hasLargeText ? styles.labelLine : styles.labelCell}
+            >
               {label}
             </AppText>
             <Stack flex gap="xxs">
@@ -113,12 +125,16 @@ function RowGroup({ group: { status, heading, rows } }: { group: ComparisonGroup
 
 /** The original beside the replacement: differences first, then unknown values, then equal ones. */
 export function ComparisonTable({ source, match }: Pick<Replacement, 'source' | 'match'>): ReactElement {
+  const { hasLargeText } = useBreakpoint();
+
   return (
     <Card role="table" aria-label="Original and replacement" padding="none" gap="none">
       <HeroCard role="row" style={styles.header}>
-        <View role="columnheader" aria-label="Specification" style={styles.labelCell}>
-          <ProductIllustration name="compressor" size={58} />
-        </View>
+        {!hasLargeText && (
+          <View role="columnheader" aria-label="Specification" style={styles.labelCell}>
+            <ProductIllustration name="compressor" size={58} />
+          </View>
+        )}
         <ColumnHeader
           title="Original"
           model={source.model || 'Your specs'}
@@ -143,5 +159,6 @@ const styles = StyleSheet.create({
   groupHeading: { paddingVertical: SPACING.sm, paddingHorizontal: SPACING.md },
   row: { paddingVertical: SPACING.sm, paddingHorizontal: SPACING.md },
   labelCell: { width: '27%', flexShrink: 0 },
+  labelLine: { width: '100%' },
   valueCell: { flex: 1 },
 });

@@ -38,7 +38,7 @@ export function CompletionList({ typedText, completions, onSelect }: CompletionL
         <ListRow
           title={`${completions.length - COLLAPSED_ROW_COUNT} more codes`}
           titleColor="accentText"
-          trailing={<Icon name="expand-more" color="accentText" />}
+          accessory={<Icon name="expand-more" color="accentText" />}
           chevron={false}
           onPress={() => setIsExpanded(true)}
         />

@@ -47,7 +47,7 @@ export function KitItems({ summary: { lines, pickup }, selection, onChange }: Ki
           <ListRow
             title="Change sizes"
             titleColor="accentText"
-            trailing={<Icon name="expand-more" color="accentText" />}
+            accessory={<Icon name="expand-more" color="accentText" />}
             chevron={false}
             onPress={() => setShowsAllOptions(true)}
           />

@@ -1,7 +1,18 @@
 import { formatItemCount, formatLinesAsTsv, isOrderOpen, type Order, type OrderLine } from '@coilside/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText, Badge, Banner, Button, Card, Row, SectionHeader, Stack } from '../../../components';
+import {
+  AppText,
+  Badge,
+  Banner,
+  Button,
+  Card,
+  joinUnits,
+  Row,
+  SectionHeader,
+  Stack,
+  useBreakpoint,
+} from '../../../components';
 import { CONTROL_HEIGHT, RADIUS, SPACING } from '../../../constants/theme';
 import { createStyleHook } from '../../../context/ThemeProvider';
 import { useExternalActions } from '../../shared';
@@ -9,7 +20,9 @@ import { ShortNoteButton } from './ShortNoteButton';
 
 function PickListRow({ order, line }: { order: Order; line: OrderLine }): ReactElement {
   const styles = useStyles();
+  const { hasLargeText } = useBreakpoint();
   const { qty, partNo, description, backorderedQty, shortNote } = line;
+  const shortNoteButton = isOrderOpen(order.state) && <ShortNoteButton order={order} line={line} />;
   return (
     <Stack role="group" aria-label={partNo} style={styles.row}>
       <Row gap="md">
@@ -22,10 +35,11 @@ function PickListRow({ order, line }: { order: Order; line: OrderLine }): ReactE
           <AppText variant="heading" tabular selectable>
             {partNo}
           </AppText>
-          <AppText variant="bodySmall">{description}</AppText>
+          <AppText variant="bodySmall">{joinUnits(description)}</AppText>
         </Stack>
-        {isOrderOpen(order.state) && <ShortNoteButton order={order} line={line} />}
+        {!hasLargeText && shortNoteButton}
       </Row>
+      {hasLargeText && shortNoteButton}
       {backorderedQty > 0 && (
         <Badge
           tone="warning"
