@@ -1,0 +1,88 @@
+import AxeBuilder from '@axe-core/playwright';
+import type { Page } from '@playwright/test';
+import { chunk } from 'es-toolkit';
+import { listScreenNames, openScreen, prepareSampleState } from './screens';
+import { expect, signIn, test } from './support';
+
+const MIN_TARGET_SIZE = 48;
+const SCREENS_PER_TEST = 9;
+const CONTROL_SELECTOR = ['button', 'link', 'radio', 'checkbox', 'switch', 'tab']
+  .map((role) => `[role="${role}"]`)
+  .concat('button', 'a[href]', 'input', 'textarea')
+  .join();
+
+async function listViolations(page: Page, ruleIds?: string[]) {
+  // The app has no iframes, and legacy mode saves opening a second page for each analysis.
+  const builder = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });
+  const { violations } = await (ruleIds ? builder.withRules(ruleIds) : builder).analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map(({ html, failureSummary }) => `${id}: ${html} ${failureSummary}`));
+}
+
+function listSmallControls(page: Page) {
+  return page
+    .locator(CONTROL_SELECTOR)
+    .filter({ visible: true })
+    .evaluateAll(
+      (controls, minSize) =>
+        controls.flatMap((control) => {
+          const { width, height } = control.getBoundingClientRect();
+          const isSmall = Math.round(Math.min(width, height)) < minSize;
+          if (!isSmall || control.closest('[aria-hidden="true"]')) return [];
+          return `${control.ariaLabel ?? control.textContent}: ${width} x ${height}`;
+        }),
+      MIN_TARGET_SIZE,
+    );
+}
+
+async function listUnnamedControls(page: Page) {
+  const snapshot = await page.locator('body').ariaSnapshot();
+  return snapshot.match(/^ *- (button|link|radio|checkbox|switch|tab|textbox|searchbox)\b(?! ").*/gm) ?? [];
+}
+
+async function setColorScheme(page: Page, colorScheme: 'light' | 'dark') {
+  await page.emulateMedia({ colorScheme });
+  await expect(page.locator('html')).toHaveCSS('color-scheme', colorScheme);
+}
+
+async function expectAccessible(page: Page, name: string) {
+  expect.soft(await listViolations(page), `${name}: axe violations`).toEqual([]);
+  expect.soft(await listUnnamedControls(page), `${name}: controls without a name`).toEqual([]);
+  expect.soft(await listSmallControls(page), `${name}: controls under ${MIN_TARGET_SIZE} px`).toEqual([]);
+  await setColorScheme(page, 'dark');
+  expect.soft(await listViolations(page, ['color-contrast']), `${name}: dark contrast`).toEqual([]);
+  await setColorScheme(page, 'light');
+}
+
+for (const viewer of ['technician', 'guest', 'staff'] as const) {
+  for (const names of chunk(listScreenNames(viewer), SCREENS_PER_TEST)) {
+    test(`${viewer} screens are accessible: ${names.join(', ')}`, async ({ page, backend }) => {
+      test.slow();
+      const { users, ids } = await prepareSampleState(backend);
+      if (viewer !== 'guest') await signIn(page, users[viewer]);
+      for (const name of names) {
+        await test.step(name, async () => {
+          await openScreen(page, name, ids);
+          await expectAccessible(page, name);
+        });
+      }
+    });
+  }
+}
+
+test('arrow keys select in a radio group and move the focus between tabs', async ({ page }) => {
+  await page.goto('/calculator');
+  await page.getByRole('radio', { name: 'Superheat' }).press('ArrowRight');
+  await expect(page.getByRole('radio', { name: 'Subcooling', checked: true })).toBeFocused();
+  await page.getByRole('tab', { name: 'Home' }).press('ArrowLeft');
+  await expect(page.getByRole('tab', { name: 'More', selected: false })).toBeFocused();
+});
+
+test('the checks report an unnamed control, a small control and low contrast', async ({ page }) => {
+  await page.setContent('<button style="width: 48px; height: 32px"></button><p style="color: #ccc">Text</p>');
+  expect(await listViolations(page)).toContainEqual(expect.stringMatching(/^button-name/));
+  expect(await listViolations(page, ['color-contrast'])).toHaveLength(1);
+  expect(await listUnnamedControls(page)).toHaveLength(1);
+  expect(await listSmallControls(page)).toHaveLength(1);
+});
