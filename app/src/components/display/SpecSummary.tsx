@@ -18,7 +18,7 @@ export function SpecSummary({ items, align = 'left' }: SpecSummaryProps): ReactE
   const { hasLargeText } = useBreakpoint();
   return (
     <Card
-      gap={align === 'left' ? 'md' : 'xs'}
+      gap={align === 'left' || hasLargeText ? 'md' : 'xs'}
       padding="sm"
       style={[styles.strip, styles[align], hasLargeText && styles.wrap]}
     >

@@ -10,6 +10,7 @@ import { ScreenContext } from '../layout/ScreenContext';
 import { ScrollArea } from '../layout/ScrollArea';
 import { Stack } from '../layout/Stack';
 import { SlideIn } from './SlideIn';
+import { ModalToastOutlet } from './ToastOutlet';
 
 export interface ModalPanelProps {
   visible: boolean;
@@ -86,6 +87,7 @@ export function ModalPanel({
           style={[StyleSheet.absoluteFill, styles.backdrop]}
         />
       </KeyboardAvoidingView>
+      {visible && isFocused && <ModalToastOutlet />}
     </Modal>
   );
 }

@@ -75,6 +75,6 @@ export function SignInStrip(): ReactElement {
 
 const useStyles = createStyleHook(({ colors }) => ({
   strip: { padding: SPACING.sm, paddingLeft: SPACING.md, backgroundColor: colors.surfaceInset },
-  details: { columnGap: SPACING.sm, marginRight: -SPACING.xs },
+  details: { columnGap: SPACING.md, marginRight: -SPACING.xs },
   signIn: { minHeight: CONTROL_HEIGHT.small },
 }));
