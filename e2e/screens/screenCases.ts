@@ -81,6 +81,7 @@ export const SCREEN_CASES: Record<TabName | StackRouteName, [ScreenCase, ...Scre
     },
     { variant: 'empty', viewer: 'guest', path: '/cart', readyText: 'Curbside order' },
   ],
+  MyOrders: [{ viewer: 'staff', path: '/my-orders', readyText: 'Drafts' }],
   OrderStatus: [{ path: (ids) => `/orders/${ids.readyOrder}`, readyText: 'on my way' }],
   EditOrder: [{ path: (ids) => `/orders/${ids.submittedOrder}/edit`, readyText: 'CAP-455R' }],
   StaffOrder: [{ viewer: 'staff', path: (ids) => `/staff/orders/${ids.readyOrder}`, readyText: 'APG031KAA' }],
