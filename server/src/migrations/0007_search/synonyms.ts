@@ -98,6 +98,11 @@ const EQUIVALENT_PHRASES = [
   'volt, voltage',
   'amp, amperage',
   'hp, horsepower',
+  'pound, lb, lbs',
+  'ounce, oz',
+  'foot, feet, ft',
+  'gallon, gal',
+  'quart, qt',
 ];
 
 /** A query for the key also finds the values, but not the reverse. */
