@@ -4,7 +4,7 @@ import { expect } from '../support';
 import type { SampleIds, Viewer } from './sampleState';
 import { SCREEN_CASES } from './screenCases';
 
-export { prepareSampleState, type Viewer } from './sampleState';
+export { prepareSampleState } from './sampleState';
 
 // Playwright loads the app package as CommonJS, without named exports.
 const { STACK_ROUTES, TAB_ROUTES } = createRequire(import.meta.url)('../../app/src/navigation/routes.ts');

@@ -4,16 +4,16 @@ import { RADIUS, SPACING } from '../../constants/theme';
 import { createStyleHook } from '../../context/ThemeProvider';
 import { Icon } from '../display/Icon';
 import { ListRow, type ListRowProps } from '../layout/ListRow';
-import type { ToggleProps } from './Checkbox';
+
+interface SwitchProps extends Pick<ListRowProps, 'icon' | 'leading' | 'disabled' | 'style' | 'children'> {
+  label: string;
+  description?: string;
+  value: boolean;
+  onChange: (value: boolean) => void;
+}
 
 /** A `ListRow` that is one switch as a whole; the platform switch is smaller than the minimum touch target. */
-export function Switch({
-  label,
-  description,
-  value,
-  onChange,
-  ...rowProps
-}: ToggleProps & Pick<ListRowProps, 'icon' | 'leading'>): ReactElement {
+export function Switch({ label, description, value, onChange, ...rowProps }: SwitchProps): ReactElement {
   const styles = useStyles();
   return (
     <ListRow
