@@ -20,7 +20,7 @@ const ALL_USERS_EVENT = 'all';
 export function createNotificationListener(databaseUrl: string, logger: Logger): NotificationListener {
   const emitter = new EventEmitter().setMaxListeners(0);
   let client: pg.Client;
-  let reconnectTimer: NodeJS.Timeout | undefined;
+  let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
   let isClosed = false;
 
   async function connectClient(): Promise<void> {
