@@ -1,4 +1,4 @@
-import type { Calculation } from '@coilside/domain/calculator';
+import type { Calculation } from '@coilside/domain/refrigerant';
 import { memo, type ReactElement, type ReactNode, useRef } from 'react';
 import { type LayoutChangeEvent, type ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Row, Screen, Stack, useBreakpoint, useIsKeyboardVisible } from '../../components';

@@ -1,5 +1,5 @@
 import { buildReadingValues, type Reading } from '@coilside/domain';
-import type { Calculation } from '@coilside/domain/calculator';
+import type { Calculation } from '@coilside/domain/refrigerant';
 import { memo, type ReactElement, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { Button, useStableCallback } from '../../components';

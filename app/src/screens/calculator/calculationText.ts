@@ -13,7 +13,7 @@ import {
   listApplicableCurves,
   type MeasuredQuantity,
   type SaturationCurve,
-} from '@coilside/domain/calculator';
+} from '@coilside/domain/refrigerant';
 import { compact } from 'es-toolkit';
 
 export const OUT_OF_RANGE_MESSAGE = 'Outside table range';

@@ -1,5 +1,5 @@
 import type { CalculationKind, Reading, RefrigerantName } from '@coilside/domain';
-import { type Calculation, evaluateCalculation } from '@coilside/domain/calculator';
+import { type Calculation, evaluateCalculation } from '@coilside/domain/refrigerant';
 import { useState } from 'react';
 import { usePreferencesStore } from '../../state/preferences';
 import { type Entries, getEntryValues } from './form/entries';

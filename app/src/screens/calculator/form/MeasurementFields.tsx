@@ -1,5 +1,5 @@
 import { UNIT_SYMBOLS, type Units } from '@coilside/domain';
-import type { CalculationInput, MeasuredQuantity } from '@coilside/domain/calculator';
+import type { CalculationInput, MeasuredQuantity } from '@coilside/domain/refrigerant';
 import { type ComponentProps, memo, type ReactElement, useRef } from 'react';
 import { Platform, type TextInput } from 'react-native';
 import { NumberField, parseNumberText, useStableCallback } from '../../../components';

@@ -1,5 +1,5 @@
 import { convertQuantity, type Units } from '@coilside/domain';
-import type { CalculationInput, MeasuredQuantity } from '@coilside/domain/calculator';
+import type { CalculationInput, MeasuredQuantity } from '@coilside/domain/refrigerant';
 import { round } from 'es-toolkit';
 
 /** A measurement in the units in which it was typed. It is converted only when read, so it never drifts. */

@@ -1,5 +1,5 @@
 import { buildReadingValues, type Reading, restoreCalculationInput } from '@coilside/domain';
-import { evaluateCalculation } from '@coilside/domain/calculator';
+import { evaluateCalculation } from '@coilside/domain/refrigerant';
 import { isEqual } from 'es-toolkit';
 import { type ReactElement, useState } from 'react';
 import { BottomSheet, Button, ConfirmDialog, useToast } from '../../../components';

@@ -1,5 +1,5 @@
 import { type Reading, restoreCalculationInput } from '@coilside/domain';
-import { evaluateCalculation } from '@coilside/domain/calculator';
+import { evaluateCalculation } from '@coilside/domain/refrigerant';
 import { format } from 'date-fns/format';
 import type { ReactElement, ReactNode } from 'react';
 import { AppText, Row, Stack } from '../../../components';

@@ -1,4 +1,4 @@
-import type { Calculation } from '@coilside/domain/calculator';
+import type { Calculation } from '@coilside/domain/refrigerant';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../../components';

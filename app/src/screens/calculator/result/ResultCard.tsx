@@ -1,4 +1,4 @@
-import type { Calculation } from '@coilside/domain/calculator';
+import type { Calculation } from '@coilside/domain/refrigerant';
 import { type ReactElement, useDeferredValue } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText, type CardProps, HeroCard, Row, Stack } from '../../../components';

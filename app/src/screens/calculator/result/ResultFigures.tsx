@@ -1,5 +1,5 @@
 import { formatTenths } from '@coilside/domain';
-import type { Calculation } from '@coilside/domain/calculator';
+import type { Calculation } from '@coilside/domain/refrigerant';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText, Icon, Row, Stack } from '../../../components';

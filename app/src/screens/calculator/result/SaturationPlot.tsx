@@ -1,5 +1,5 @@
 import { isLineCalculation } from '@coilside/domain';
-import type { Calculation } from '@coilside/domain/calculator';
+import type { Calculation } from '@coilside/domain/refrigerant';
 import { memo, type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path, Text as SvgText } from 'react-native-svg';

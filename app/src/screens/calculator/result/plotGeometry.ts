@@ -5,7 +5,7 @@ import {
   isBlend,
   type PlotMarker,
   type SaturationCurve,
-} from '@coilside/domain/calculator';
+} from '@coilside/domain/refrigerant';
 import { capitalize, clamp, round } from 'es-toolkit';
 import { TYPOGRAPHY } from '../../../constants/theme';
 

@@ -1,6 +1,6 @@
 import { memoize } from 'es-toolkit';
 import { normalizePartNumber } from '../../../catalog';
-import { normalizeRefrigerantName } from '../../../refrigerant';
+import { normalizeRefrigerantName } from '../../../refrigerant/refrigerantName';
 
 export type ProductSpecs = Readonly<Record<string, string>>;
 
