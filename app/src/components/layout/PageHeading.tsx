@@ -14,7 +14,7 @@ interface PageHeadingProps {
 export function PageHeading({ overline, title, description }: PageHeadingProps): ReactElement {
   const styles = useStyles();
   return (
-    <Stack gap="xxs">
+    <Stack gap="xxs" style={styles.heading}>
       {!!overline && (
         <AppText variant="overline" color="accentText">
           {overline}
@@ -34,6 +34,7 @@ export function PageHeading({ overline, title, description }: PageHeadingProps):
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
+  heading: { maxWidth: '100%' },
   rule: {
     width: 32,
     height: 3,
