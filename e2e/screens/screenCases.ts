@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import type { StackRouteName, TabName } from '../../app/src/navigation/routes';
+import type { StackParamList, TabParamList } from '../../app/src/navigation/routeParams';
 import { clickButton } from '../support';
 import { expectRenderedPage } from '../support/documents';
 import type { SampleIds, Viewer } from './sampleState';
@@ -38,7 +38,7 @@ async function saveReading(page: Page) {
 }
 
 /** Every route of the app. The accessibility tests and `npm run screenshots` read this table. */
-export const SCREEN_CASES: Record<TabName | StackRouteName, [ScreenCase, ...ScreenCase[]]> = {
+export const SCREEN_CASES: Record<keyof (TabParamList & StackParamList), [ScreenCase, ...ScreenCase[]]> = {
   Home: [
     { path: '/', readyText: '15% off' },
     { variant: 'guest', viewer: 'guest', path: '/', readyText: '15% off' },

@@ -1,0 +1,57 @@
+// Params are strings because they are part of the URL. A link can hold any text: validate before use.
+
+/** Identifies the compressor to replace, and the unit that it is in. */
+export type CrossRefParams = {
+  model?: string;
+  /** The text that the answer to a `model` question replaced. */
+  typedModel?: string;
+  refrigerant?: string;
+  voltage?: string;
+  phase?: string;
+  application?: string;
+  capacityBtuh?: string;
+  evaporatingTempF?: string;
+  equipmentId?: string;
+  serial?: string;
+  /** The model number that was entered with `serial` in the warranty lookup. */
+  serialModel?: string;
+};
+
+export type TabParamList = {
+  Home: undefined;
+  /** `focus` opens the keyboard once; the screen then removes it. */
+  Parts: { q?: string; focus?: 'search' } | undefined;
+  Calculator: undefined;
+  Orders: undefined;
+  More: undefined;
+};
+
+export type StackParamList = {
+  Warranty: { serial?: string; model?: string } | undefined;
+  ModelDetail: { id: string } & Pick<CrossRefParams, 'serial' | 'serialModel'>;
+  PartDetail: { id: string } & CrossRefParams;
+  CrossRef: CrossRefParams | undefined;
+  CrossRefSpecs: CrossRefParams | undefined;
+  CrossRefResults: CrossRefParams | undefined;
+  ChangeOutKit: { id: string } & CrossRefParams;
+  Cart: undefined;
+  /** For staff, whose Orders tab is the queue. */
+  MyOrders: undefined;
+  OrderStatus: { id: string };
+  EditOrder: { id: string };
+  StaffOrder: { id: string };
+  AccountRequests: undefined;
+  Notifications: undefined;
+  Scan: { returnTo?: 'search' | 'serial' | 'compressor' } | undefined;
+  Documents: { modelId?: string; modelNo?: string; q?: string } | undefined;
+  DocumentViewer: { id: string };
+  Stores: undefined;
+  StoreDetail: { id: string };
+  Promotions: undefined;
+  PromotionDetail: { id: string };
+  ReadingHistory: undefined;
+  Settings: undefined;
+  /** For a signed-in user it shows the customer account step. */
+  SignIn: undefined;
+  NotFound: undefined;
+};
