@@ -179,7 +179,7 @@ test('requires the kit picks, notes a missing part and never doubles a kit', asy
   await getRadio(page, /^Fort Worth/).click();
   await expect(page.getByRole('main')).toContainText('Stock as of');
   await getButton(page, 'Add kit to order').click();
-  await getButton(page, 'Don’t add them again').click();
+  await getButton(page, "Don't add them again").click();
   await expect(getHeading(page, '3 items')).toBeVisible();
   await expect(getNoteField(page)).toHaveValue('Please add: acid test kit.');
   await expect(page.getByRole('main')).toContainText('Pick up at Fort Worth');

@@ -102,7 +102,7 @@ export function CameraAccessState({
           <ListRow
             icon="tune"
             title="1. Open the site menu"
-            subtitle="It’s the icon at the left of the address bar."
+            subtitle="It's the icon at the left of the address bar."
           />
           <ListRow
             icon="settings"

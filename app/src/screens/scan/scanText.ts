@@ -22,7 +22,7 @@ const TEXT_BY_FIELD: Record<ScanField, ScanText> = {
   },
   compressor: {
     title: 'Scan compressor',
-    hint: 'Point at the barcode next to “Model” on the compressor’s label.',
+    hint: "Point at the barcode next to “Model” on the compressor's label.",
     unrecognizedMessage: 'There is no model number in it. Try the code next to “Model”.',
   },
 };

@@ -30,7 +30,7 @@ export function StoresScreen(): ReactElement {
 
   function locateDevice(): void {
     if (locationPermission === 'blocked' && !links.openSettings) {
-      showToast({ tone: 'info', message: 'Allow location for this site in your browser’s settings.' });
+      showToast({ tone: 'info', message: "Allow location for this site in your browser's settings." });
     }
     requestLocation();
     selectStore(null);

@@ -5,7 +5,7 @@ import { AppText, Badge, Card, Row, Section, useCurrentMinute } from '../../comp
 export function WeeklyHours({ store }: { store: Store }): ReactElement {
   const now = useCurrentMinute();
   return (
-    <Section title="Hours" trailing="Store’s local time">
+    <Section title="Hours" trailing="Store's local time">
       <Card role="list">
         {listWeeklyHours(store, now).map(({ dayName, label, isToday }) => (
           <Row key={dayName} accessible role="listitem" wrap justify="space-between">

@@ -38,7 +38,7 @@ const EMPTY_RESULT = {
 export const NOT_FOUND_RESULT: CrossRefResult = {
   ...EMPTY_RESULT,
   status: 'not_found',
-  noMatchReason: 'We don’t recognize this model number. Check it against the plate, or search by specs.',
+  noMatchReason: "We don't recognize this model number. Check it against the plate, or search by specs.",
 };
 
 function createConflictResult(plan: SearchPlan): CrossRefResult {
@@ -49,7 +49,7 @@ function createConflictResult(plan: SearchPlan): CrossRefResult {
     status: 'resolved',
     sourceCompressor: describeSource(original, supplies[0] ?? {}),
     notices: plan.notices,
-    noMatchReason: `${original.model} is ${formatVoltagePhase(supplies)}, but you gave ${describeSupplyAnswer(plan.answers)}. Check the model number and the unit’s data plate.`,
+    noMatchReason: `${original.model} is ${formatVoltagePhase(supplies)}, but you gave ${describeSupplyAnswer(plan.answers)}. Check the model number and the unit's data plate.`,
   };
 }
 

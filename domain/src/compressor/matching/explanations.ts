@@ -73,15 +73,15 @@ export function listAssumptions(
     plan.answers.capacityBtuh && firstRating?.origin === 'guessed' && firstRating.evaporatingTempF;
   return compact([
     plan.refrigerants.length > 1 &&
-      `Shown for ${refrigerant}. The results are the same on this model’s other refrigerants.`,
+      `Shown for ${refrigerant}. The results are the same on this model's other refrigerants.`,
     !plan.answers.refrigerant &&
       plan.refrigerants.length < plan.ownRefrigerants.length &&
       `Shown for ${refrigerant}. If the system runs on another refrigerant, change it.`,
     listOpenApplications(plan).length > 1 &&
-      `Shown for ${dutyName}. The results are the same for this model’s other uses.`,
+      `Shown for ${dutyName}. The results are the same for this model's other uses.`,
     assumedTempF && `Your capacity is taken at ${formatEvaporatingTemp(assumedTempF)} evaporating.`,
     hasMatches &&
       !hasComparableCapacity(original.ratings, application) &&
-      `This model’s rating for ${dutyName} is not on file, so other models can’t be sized against it.`,
+      `This model's rating for ${dutyName} is not on file, so other models can't be sized against it.`,
   ]);
 }

@@ -20,9 +20,9 @@ const QUESTION_TEXTS: Record<Field, Pick<CrossRefQuestion, 'prompt' | 'hint'>> =
   },
   voltage: {
     prompt: 'Which voltage is it?',
-    hint: 'The wrong voltage ruins a compressor. Check the unit’s data plate before you pick.',
+    hint: "The wrong voltage ruins a compressor. Check the unit's data plate before you pick.",
   },
-  phase: { prompt: 'Single-phase or three-phase?', hint: 'The unit’s data plate says 1 PH or 3 PH.' },
+  phase: { prompt: 'Single-phase or three-phase?', hint: "The unit's data plate says 1 PH or 3 PH." },
   refrigerant: {
     prompt: 'Which refrigerant is in it now?',
     hint: 'Look for a retrofit tag as well as the data plate.',

@@ -10,7 +10,7 @@ it('hides the heading and footer, but not the decoder, while the keyboard is ope
 
   await act(async () => DeviceEventEmitter.emit('keyboardDidShow', KEYBOARD_EVENT));
   expect(screen.getByText('Copeland scroll, about 2.5 ton')).toBeOnTheScreen();
-  expect(screen.queryByText('What’s on the plate?')).toBeNull();
+  expect(screen.queryByText("What's on the plate?")).toBeNull();
   expect(screen.queryByText(/Search by specs/)).toBeNull();
 
   await act(async () => DeviceEventEmitter.emit('keyboardDidHide', KEYBOARD_EVENT));

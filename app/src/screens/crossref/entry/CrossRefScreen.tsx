@@ -28,7 +28,7 @@ const SpecsBar = memo(function SpecsBar({ params }: { params: CrossRefParams | u
   const { searchBySpecs } = useCrossRefActions(params ?? {});
   return (
     <ActionBar>
-      <Button variant="outline" prefix="Can’t read it?" {...searchBySpecs} />
+      <Button variant="outline" prefix="Can't read it?" {...searchBySpecs} />
     </ActionBar>
   );
 });
@@ -59,7 +59,7 @@ export function CrossRefScreen({ navigation, route: { params } }: RootScreenProp
       {!isKeyboardVisible && (
         <PageHeading
           overline={params?.serial ? `Old compressor in ${params.serial}` : 'Old compressor'}
-          title="What’s on the plate?"
+          title="What's on the plate?"
         />
       )}
       <SearchField
@@ -86,7 +86,7 @@ export function CrossRefScreen({ navigation, route: { params } }: RootScreenProp
           <ListRow
             leading={<ProductTile name="compressor" size={56} />}
             title={typedModel ? 'Keep typing, or look it up as is' : 'Type it as you see it'}
-            subtitle="Copeland, Tecumseh, Bristol, Danfoss, Embraco, LG, or the unit maker’s part number."
+            subtitle="Copeland, Tecumseh, Bristol, Danfoss, Embraco, LG, or the unit maker's part number."
           />
         </Card>
       )}

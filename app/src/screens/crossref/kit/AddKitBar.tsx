@@ -20,7 +20,7 @@ import { useCartStore } from '../../../state/cart';
 import { useNearbyStores } from '../../shared';
 import { addKitToCart, listProductsInCart, type OverlapPolicy } from './addKitToCart';
 
-const NOTE_LIMIT_MESSAGE = 'Not added. Shorten the order’s note to make room for this kit.';
+const NOTE_LIMIT_MESSAGE = "Not added. Shorten the order's note to make room for this kit.";
 const CART_LIMIT_MESSAGE = 'Not added. This order has no room for the kit.';
 
 function formatButtonLabel({ pendingSlots: [slot, ...otherSlots] }: KitSummary): string {
@@ -123,7 +123,7 @@ export function AddKitBar({ summary, claimNote }: { summary: KitSummary; claimNo
         )}
         <Button
           variant="filled"
-          label={overlap.length < products.length ? 'Add only what’s missing' : 'Don’t add them again'}
+          label={overlap.length < products.length ? "Add only what's missing" : "Don't add them again"}
           onPress={() => addKit('skip')}
         />
         <Button variant="outline" label="Add another full kit" onPress={() => addKit('add')} />

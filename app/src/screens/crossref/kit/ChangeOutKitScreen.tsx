@@ -66,7 +66,7 @@ function KitView({ replacement: { params, source, match } }: { replacement: Repl
                 />
               </AccessGate>
               {noteLines.length > 0 && (
-                <Section title="Goes in the order’s note">
+                <Section title="Goes in the order's note">
                   <Card>
                     {noteLines.map((line) => (
                       <AppText key={line}>{line}</AppText>

@@ -32,7 +32,7 @@ function OptionPicker({ line: { slot, option }, onOptionChange }: KitItemRowProp
     options: slot.options.map(({ label, products }) => ({
       value: label,
       label,
-      description: products.length === 0 ? 'Not in the catalog. We’ll ask the counter.' : undefined,
+      description: products.length === 0 ? "Not in the catalog. We'll ask the counter." : undefined,
     })),
     value: option?.label,
     onChange: onOptionChange,
@@ -81,7 +81,7 @@ export function KitItemRow(props: KitItemRowProps): ReactElement {
             </AppText>
             {isChecked && option && !product && (
               <AppText variant="bodySmall" weight="bold" color="warning">
-                We’ll ask for it in the order’s note
+                We&apos;ll ask for it in the order&apos;s note
               </AppText>
             )}
             {product && !!storeName && !isInStock && (

@@ -18,8 +18,8 @@ interface EnteredModelCardProps {
 }
 
 function explainDoubt(doubtfulCharacterCount: number): string {
-  if (doubtfulCharacterCount === 0) return 'This isn’t exactly one model. A character may be missing.';
-  return `We can’t find this number. Look again at the marked ${doubtfulCharacterCount > 1 ? 'characters' : 'character'}.`;
+  if (doubtfulCharacterCount === 0) return "This isn't exactly one model. A character may be missing.";
+  return `We can't find this number. Look again at the marked ${doubtfulCharacterCount > 1 ? 'characters' : 'character'}.`;
 }
 
 export function EnteredModelCard({

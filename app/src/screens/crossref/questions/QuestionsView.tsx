@@ -126,7 +126,7 @@ export function QuestionsView({ params, response, onAnswer }: QuestionsViewProps
         onClose={() => setIsFallbackVisible(false)}
       >
         <AppText color="textSupporting">
-          Don’t guess. Check the number again, go by the unit’s data plate, or ask the counter.
+          Don&apos;t guess. Check the number again, go by the unit&apos;s data plate, or ask the counter.
         </AppText>
         {[editSearch, searchBySpecs, callStore].map((action) => (
           <Button

@@ -115,7 +115,7 @@ export function ResultsView({
       {lacksCapacity && (
         <Banner
           title="Other brands may fit too"
-          message="This model’s capacity isn’t on file. If you know it, search by specs."
+          message="This model's capacity isn't on file. If you know it, search by specs."
           onPress={searchBySpecs.onPress}
         />
       )}

@@ -82,7 +82,7 @@ export function CrossRefSpecsScreen({
         </ActionBar>
       }
     >
-      <PageHeading overline="No model number" title="Go by the unit’s data plate" />
+      <PageHeading overline="No model number" title="Go by the unit's data plate" />
       <ChipField control={control} name="application" label="What it cools" options={APPLICATION_OPTIONS} />
       <Controller
         control={control}
@@ -119,7 +119,7 @@ export function CrossRefSpecsScreen({
               unit="Btu/h"
               hint={
                 application === 'ac'
-                  ? 'A compressor can be smaller than the unit’s tons. Compare its RLA and LRA with the data plate.'
+                  ? "A compressor can be smaller than the unit's tons. Compare its RLA and LRA with the data plate."
                   : 'Use Btu/h. Horsepower is not a reliable size.'
               }
               error={fieldState.error?.message}

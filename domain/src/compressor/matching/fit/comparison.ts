@@ -24,8 +24,8 @@ function describeCapacity(capacity: CapacityComparison): Finding {
     !isClose && `${Math.round(Math.abs(differencePercent))}% ${differencePercent > 0 ? 'larger' : 'smaller'}`;
   const advice = [
     `Compared on ${condition.refrigerant} at ${formatEvaporatingTemp(condition.evaporatingTempF)} evaporating.`,
-    capacity.isOriginalNominal && 'The original’s is nominal, from its model number.',
-    methodNote && 'Confirm it in the maker’s data.',
+    capacity.isOriginalNominal && "The original's is nominal, from its model number.",
+    methodNote && "Confirm it in the maker's data.",
     sizeNote && 'Check the metering device and the load.',
   ];
   const equalStatus = methodNote ? 'unknown' : 'same';

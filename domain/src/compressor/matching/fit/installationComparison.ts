@@ -23,7 +23,7 @@ interface AttributeRule {
   describeChange(original: CompressorProfile, candidate: CompressorProfile): [string, string] | null;
 }
 
-const CIRCUIT_ADVICE = 'Check wire, breaker and contactor against the unit’s nameplate.';
+const CIRCUIT_ADVICE = "Check wire, breaker and contactor against the unit's nameplate.";
 
 function createCurrentRule(label: string, field: 'rla' | 'lra'): AttributeRule {
   return {
@@ -56,7 +56,7 @@ const RUN_CAPACITOR_RULE: AttributeRule = {
     return runCapacitorMfd === null ? null : `${runCapacitorMfd} µF`;
   },
   check: 'capacitor',
-  checkAdvice: 'Use the value on the new compressor’s label.',
+  checkAdvice: "Use the value on the new compressor's label.",
   describeChange: (original, candidate) =>
     candidate.usesRunCapacitor === false
       ? ['takes no run capacitor', 'Remove the old one.']
