@@ -52,6 +52,15 @@ test.each([
   expect((await user.client.get('/notifications')).body.items[0].title).toBe(expectedTitle);
 });
 
+test('lets a colleague, but not the staff member, decide their own request', async () => {
+  const requester = await createTestUser(server, { staffStore: store, defaultStoreId: store.id });
+  await requestAccount(requester);
+  const request = await findRequest(staff, requester);
+  expect(await findRequest(requester, requester)).toBeUndefined();
+  await postDecision(requester, request, 'approve').expect(404);
+  await postDecision(staff, request, 'approve').expect(204);
+});
+
 test('keeps a revoked contact out until staff approve a new request', async () => {
   const user = await createTestUser(server, { account });
   const { body: members } = await staff.client

@@ -72,7 +72,7 @@ export async function listAccountRequests(
   { database }: ServerContext,
   viewer: StaffViewer,
 ): Promise<List<AccountRequest>> {
-  return { items: await selectPendingRequests(database, viewer.user.staffStoreId) };
+  return { items: await selectPendingRequests(database, viewer.user) };
 }
 
 export function decideAccountRequest(
@@ -82,7 +82,7 @@ export function decideAccountRequest(
   decision: AccountDecision,
 ): Promise<void> {
   return context.database.transaction().execute(async (transaction) => {
-    const requests = await selectPendingRequests(transaction, viewer.user.staffStoreId);
+    const requests = await selectPendingRequests(transaction, viewer.user);
     const request = requests.find(({ id }) => id === requestId);
     const isApproval = decision === 'approve';
     const applyDecision = isApproval ? approvePendingRequest : deletePendingRequest;

@@ -52,8 +52,11 @@ export async function selectApproverIds(
   return rows.map((row) => row.id);
 }
 
-/** Returns the requests that the staff of `storeId` decide, oldest first. */
-export async function selectPendingRequests(database: Database, storeId: string): Promise<AccountRequest[]> {
+/** Returns the requests that `approver` may decide, oldest first. Nobody decides their own. */
+export async function selectPendingRequests(
+  database: Database,
+  approver: { id: string; staffStoreId: string },
+): Promise<AccountRequest[]> {
   const { rows } = await sql<AccountRequest>`
     SELECT requests.id, requests.user_id, users.email, users.name, users.phone, account_no,
       accounts.name AS account_name, requests.created_at,
@@ -61,8 +64,8 @@ export async function selectPendingRequests(database: Database, storeId: string)
     FROM account_requests requests
     JOIN users ON users.id = requests.user_id
     LEFT JOIN accounts USING (account_no)
-    WHERE status = 'pending'
-      AND ${buildApproverCondition(sql`${storeId}`, sql`users.default_store_id`)}
+    WHERE status = 'pending' AND requests.user_id <> ${approver.id}
+      AND ${buildApproverCondition(sql`${approver.staffStoreId}`, sql`users.default_store_id`)}
       AND NOT EXISTS (SELECT FROM account_access WHERE user_id = users.id AND account_id = accounts.id)
     ORDER BY requests.id
   `.execute(database);
