@@ -30,7 +30,8 @@ function selectPickupStore(storeId: string | null, nearby: NearbyStores): Nearby
   const { stores, myStore, origin } = nearby;
   if (storeId !== null) return stores.find(({ id }) => id === storeId);
   if (myStore?.curbsideEnabled) return myStore;
-  return origin === 'none' ? undefined : stores.find(({ curbsideEnabled }) => curbsideEnabled);
+  const curbsideStores = stores.filter(({ curbsideEnabled }) => curbsideEnabled);
+  return origin === 'none' && curbsideStores.length > 1 ? undefined : curbsideStores[0];
 }
 
 /** Resolves the store, prices and stock of `input`. `order` is the saved order that it edits, if any. */
