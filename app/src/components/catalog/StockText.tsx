@@ -12,7 +12,7 @@ export function StockText(props: StockDisplayProps): ReactElement {
       <AppText weight="bold" color={TONES[tone].foreground}>
         {label}
       </AppText>
-      {!!reservedNote && ` · ${reservedNote}`}
+      {!!reservedNote && `, ${reservedNote}`}
       {!!staleNote && <AppText color="warning"> · {staleNote}</AppText>}
     </AppText>
   );

@@ -11,6 +11,7 @@ export interface BaseInputProps extends TextInputProps {
 export function BaseInput({ style, ...inputProps }: BaseInputProps): ReactElement {
   const { colors, scheme } = useTheme();
   const styles = useStyles();
+  const valueStyle = inputProps.autoCapitalize === 'characters' && styles.uppercase;
   return (
     <TextInput
       placeholderTextColor={colors.textSecondary}
@@ -18,7 +19,7 @@ export function BaseInput({ style, ...inputProps }: BaseInputProps): ReactElemen
       cursorColor={colors.accent}
       keyboardAppearance={scheme}
       {...inputProps}
-      style={[styles.input, style, inputProps.value === '' && styles.placeholder]}
+      style={[styles.input, style, inputProps.value === '' ? styles.placeholder : valueStyle]}
     />
   );
 }
@@ -36,4 +37,6 @@ const useStyles = createStyleHook(({ colors }) => ({
     ...Platform.select({ web: { caretColor: colors.accent } }),
   },
   placeholder: { fontFamily: FONT_FAMILY.medium },
+  // Browsers apply `autoCapitalize` to on-screen keyboards only.
+  uppercase: Platform.select({ web: { textTransform: 'uppercase' }, default: {} }),
 }));
