@@ -3,26 +3,35 @@ import { sql } from 'kysely';
 import type { Database } from '../database/connection';
 import { buildStockedColumns, type CatalogViewer, omitNullStock } from './productAvailability';
 
-export type SearchRow = Omit<SearchResult, 'successorPartNo'> & {
-  successor: Pick<SearchResult, 'id' | 'partNo'> | null;
-};
-
-/** Returns up to `limit` products, best first. */
+/**
+ * Returns up to `limit` matches, best first. The best match and each exact match are followed by their successor,
+ * so a product can occur twice. Other matches only name their successor.
+ */
 export async function selectSearchRows(
   database: Database,
   viewer: CatalogViewer,
   query: string,
   storeId: string | null,
   limit: number,
-): Promise<SearchRow[]> {
-  const { rows } = await sql<SearchRow>`
-    SELECT ${buildStockedColumns(viewer, storeId)}, hit.match,
-      CASE WHEN products.superseded_by_id IS NOT NULL THEN (
-        SELECT json_build_object('id', id::text, 'partNo', part_no) FROM products successor
-        WHERE id = find_successor_id(products.id, products.superseded_by_id)
-      ) END AS successor
-    FROM search_products(${query}, ${limit}) WITH ORDINALITY hit JOIN products ON products.id = hit.product_id
-    ORDER BY hit.ordinality
+): Promise<SearchResult[]> {
+  const { rows } = await sql<SearchResult>`
+    WITH hit AS MATERIALIZED (
+      SELECT *, (
+        SELECT find_successor_id(id, superseded_by_id) FROM products
+        WHERE id = product_id AND superseded_by_id IS NOT NULL
+      ) AS successor_id
+      FROM search_products(${query}, ${limit}) WITH ORDINALITY
+    )
+    SELECT ${buildStockedColumns(viewer, storeId)},
+      CASE listed.index WHEN 1 THEN hit.match ELSE 'successor' END AS match,
+      CASE WHEN hit.successor_id <> products.id THEN
+        (SELECT part_no FROM products WHERE id = hit.successor_id)
+      END AS "successorPartNo"
+    FROM hit,
+      unnest(ARRAY[hit.product_id, CASE WHEN hit.ordinality = 1 OR hit.match = 'exact' THEN hit.successor_id END])
+        WITH ORDINALITY listed (id, index)
+    JOIN products ON products.id = listed.id
+    ORDER BY hit.ordinality, listed.index
   `.execute(database);
   return rows.map(omitNullStock);
 }

@@ -9,9 +9,14 @@ BEGIN
   RETURN ARRAY(
     SELECT term
     FROM (
-      SELECT term FROM search_terms
-      WHERE is_word(term) AND (left(term, 1) = left(word, 1) OR right(term, 3) = right(word, 3))
-        AND length(term) BETWEEN length(word) - max_distance AND length(word) + max_distance
+      SELECT term
+      FROM (
+        -- With OR, the generic plan reads one index in full.
+        SELECT * FROM search_terms WHERE left(term, 1) = left(word, 1)
+        UNION ALL
+        SELECT * FROM search_terms WHERE right(term, 3) = right(word, 3) AND left(term, 1) <> left(word, 1)
+      ) neighbor
+      WHERE is_word(term) AND length(term) BETWEEN length(word) - max_distance AND length(word) + max_distance
         AND text_count >= min_text_count
       UNION ALL
       -- A catalog that only abbreviates a word still has it as a synonym.

@@ -250,9 +250,14 @@ BEGIN
   RETURN ARRAY(
     SELECT term
     FROM (
-      SELECT term FROM search_terms
-      WHERE is_word(term) AND (left(term, 1) = left(word, 1) OR right(term, 3) = right(word, 3))
-        AND length(term) BETWEEN length(word) - max_distance AND length(word) + max_distance
+      SELECT term
+      FROM (
+        -- With OR, the generic plan reads one index in full.
+        SELECT * FROM search_terms WHERE left(term, 1) = left(word, 1)
+        UNION ALL
+        SELECT * FROM search_terms WHERE right(term, 3) = right(word, 3) AND left(term, 1) <> left(word, 1)
+      ) neighbor
+      WHERE is_word(term) AND length(term) BETWEEN length(word) - max_distance AND length(word) + max_distance
         AND text_count >= min_text_count
       UNION ALL
       -- A catalog that only abbreviates a word still has it as a synonym.
@@ -1180,55 +1185,55 @@ ALTER TABLE public.users ALTER COLUMN id ADD GENERATED ALWAYS AS IDENTITY (
 INSERT INTO public.account_contacts VALUES
 	('marcus@example.com', 1);
 INSERT INTO public.account_requests OVERRIDING SYSTEM VALUE VALUES
-	(1, 3, '204817', 'pending', '2027-01-08 00:27:36.302+00');
+	(1, 3, '204817', 'pending', '2027-01-08 00:46:54.524+00');
 INSERT INTO public.accounts OVERRIDING SYSTEM VALUE VALUES
 	(1, '204817', 'Lakeside Air', 20.000);
 INSERT INTO public.inventory VALUES
 	(1, 1, 31, NULL),
 	(2, 1, 18, NULL);
 INSERT INTO public.kysely_migration VALUES
-	('0001_catalog', '2027-01-08T00:27:35.642Z'),
-	('0002_accounts', '2027-01-08T00:27:35.665Z'),
-	('0003_inventory', '2027-01-08T00:27:35.670Z'),
-	('0004_compressors', '2027-01-08T00:27:35.684Z'),
-	('0005_content', '2027-01-08T00:27:35.702Z'),
-	('0006_orders', '2027-01-08T00:27:35.712Z'),
-	('0007_search', '2027-01-08T00:27:35.801Z');
+	('0001_catalog', '2027-01-08T00:46:53.859Z'),
+	('0002_accounts', '2027-01-08T00:46:53.888Z'),
+	('0003_inventory', '2027-01-08T00:46:53.893Z'),
+	('0004_compressors', '2027-01-08T00:46:53.907Z'),
+	('0005_content', '2027-01-08T00:46:53.942Z'),
+	('0006_orders', '2027-01-08T00:46:53.960Z'),
+	('0007_search', '2027-01-08T00:46:54.127Z');
 INSERT INTO public.kysely_migration_lock VALUES
 	('migration_lock', 0);
 INSERT INTO public.notifications OVERRIDING SYSTEM VALUE VALUES
-	(1, 2, 'New account request', 'A technician asks to use account 204817.', '{"kind": "account_requests"}', false, '2027-01-08 00:27:36.309+00'),
-	(2, 2, 'New order 1001', 'Marcus Reed · 2 items · Alvarez', '{"id": "1001", "kind": "staff_order"}', false, '2027-01-08 00:27:36.403+00'),
-	(3, 2, 'New order 1002', 'Marcus Reed · 2 items · Alvarez', '{"id": "1002", "kind": "staff_order"}', false, '2027-01-08 00:27:36.505+00'),
-	(4, 2, 'Marcus Reed is on the way', 'Order 1001 · About 10 min · White van', '{"id": "1001", "kind": "staff_order"}', false, '2027-01-08 00:27:36.57+00'),
-	(5, 1, 'Order 1001 is being prepared', 'Garland is preparing your order.', '{"id": "1001", "kind": "order"}', false, '2027-01-08 00:27:36.605+00'),
-	(6, 1, 'Order 1001 is ready', 'Pick it up at Garland, 2410 Foundry Ln, Garland.', '{"id": "1001", "kind": "order"}', false, '2027-01-08 00:27:36.633+00'),
-	(7, 1, 'Order 1001 was picked up', 'Thanks for ordering from Garland.', '{"id": "1001", "kind": "order"}', false, '2027-01-08 00:27:36.73+00');
+	(1, 2, 'New account request', 'A technician asks to use account 204817.', '{"kind": "account_requests"}', false, '2027-01-08 00:46:54.528+00'),
+	(2, 2, 'New order 1001', 'Marcus Reed · 2 items · Alvarez', '{"id": "1001", "kind": "staff_order"}', false, '2027-01-08 00:46:54.591+00'),
+	(3, 2, 'New order 1002', 'Marcus Reed · 2 items · Alvarez', '{"id": "1002", "kind": "staff_order"}', false, '2027-01-08 00:46:54.632+00'),
+	(4, 2, 'Marcus Reed is on the way', 'Order 1001 · About 10 min · White van', '{"id": "1001", "kind": "staff_order"}', false, '2027-01-08 00:46:54.677+00'),
+	(5, 1, 'Order 1001 is being prepared', 'Garland is preparing your order.', '{"id": "1001", "kind": "order"}', false, '2027-01-08 00:46:54.697+00'),
+	(6, 1, 'Order 1001 is ready', 'Pick it up at Garland, 2410 Foundry Ln, Garland.', '{"id": "1001", "kind": "order"}', false, '2027-01-08 00:46:54.713+00'),
+	(7, 1, 'Order 1001 was picked up', 'Thanks for ordering from Garland.', '{"id": "1001", "kind": "order"}', false, '2027-01-08 00:46:54.771+00');
 INSERT INTO public.order_events OVERRIDING SYSTEM VALUE VALUES
-	(1001, 1, 'submitted', 'customer', 1, '{}', '2027-01-08 00:27:36.34+00'),
-	(1002, 2, 'submitted', 'customer', 1, '{}', '2027-01-08 00:27:36.443+00'),
-	(1003, 3, 'draft', 'customer', 1, '{}', '2027-01-08 00:27:36.519+00'),
-	(1001, 4, 'on_the_way', 'customer', 1, '{}', '2027-01-08 00:27:36.554+00'),
-	(1001, 5, 'preparing', 'staff', 2, '{}', '2027-01-08 00:27:36.594+00'),
-	(1001, 6, 'ready', 'staff', 2, '{}', '2027-01-08 00:27:36.625+00'),
-	(1001, 7, 'picked_up', 'staff', 2, '{}', '2027-01-08 00:27:36.702+00');
+	(1001, 1, 'submitted', 'customer', 1, '{}', '2027-01-08 00:46:54.55+00'),
+	(1002, 2, 'submitted', 'customer', 1, '{}', '2027-01-08 00:46:54.612+00'),
+	(1003, 3, 'draft', 'customer', 1, '{}', '2027-01-08 00:46:54.644+00'),
+	(1001, 4, 'on_the_way', 'customer', 1, '{}', '2027-01-08 00:46:54.665+00'),
+	(1001, 5, 'preparing', 'staff', 2, '{}', '2027-01-08 00:46:54.69+00'),
+	(1001, 6, 'ready', 'staff', 2, '{}', '2027-01-08 00:46:54.709+00'),
+	(1001, 7, 'picked_up', 'staff', 2, '{}', '2027-01-08 00:46:54.76+00');
 INSERT INTO public.order_lines VALUES
 	(1001, 0, 1, 'CAP-455R', 'Run capacitor 45/5 µF 440 V round', '', 'part', 'run_capacitor', NULL, 2, 1480, 0, NULL),
 	(1002, 0, 1, 'CAP-455R', 'Run capacitor 45/5 µF 440 V round', '', 'part', 'run_capacitor', NULL, 2, 1480, 0, NULL),
 	(1003, 0, 1, 'CAP-455R', 'Run capacitor 45/5 µF 440 V round', '', 'part', 'run_capacitor', NULL, 2, 1480, 0, NULL);
 INSERT INTO public.orders OVERRIDING SYSTEM VALUE VALUES
-	(1002, 1, 1, 1, 'submitted', 'active', '{"itemCount": 2, "subtotalCents": 2960, "unpricedLineCount": 0}', 1, 'Alvarez', '', NULL, NULL, NULL, 'key-1', '0fa43f422df731e4f1e29bdf3b14f8e04ab8f419f68ceeb719aaf202d3fac106', '2027-01-08 00:27:36.443+00', NULL, NULL, NULL, '2027-01-08 00:27:36.443+00', '2027-01-08 00:27:36.443+00'),
-	(1003, 1, 1, 1, 'draft', 'draft', '{"itemCount": 2, "subtotalCents": 2960, "unpricedLineCount": 0}', 1, 'Alvarez', '', NULL, NULL, NULL, 'key-2', '9ca4a20f955a1e584f33a2e8731bf69b0c780805f8a3b43334fb44f48a999f79', NULL, NULL, NULL, NULL, '2027-01-08 00:27:36.519+00', '2027-01-08 00:27:36.519+00'),
-	(1001, 1, 1, 1, 'picked_up', 'completed', '{"itemCount": 2, "subtotalCents": 2960, "unpricedLineCount": 0}', 5, 'Alvarez', '', 10, 'White van', NULL, 'key-0', '0fa43f422df731e4f1e29bdf3b14f8e04ab8f419f68ceeb719aaf202d3fac106', '2027-01-08 00:27:36.34+00', NULL, '2027-01-08 00:27:36.554+00', NULL, '2027-01-08 00:27:36.34+00', '2027-01-08 00:27:36.702+00');
+	(1002, 1, 1, 1, 'submitted', 'active', '{"itemCount": 2, "subtotalCents": 2960, "unpricedLineCount": 0}', 1, 'Alvarez', '', NULL, NULL, NULL, 'key-1', '0fa43f422df731e4f1e29bdf3b14f8e04ab8f419f68ceeb719aaf202d3fac106', '2027-01-08 00:46:54.612+00', NULL, NULL, NULL, '2027-01-08 00:46:54.612+00', '2027-01-08 00:46:54.612+00'),
+	(1003, 1, 1, 1, 'draft', 'draft', '{"itemCount": 2, "subtotalCents": 2960, "unpricedLineCount": 0}', 1, 'Alvarez', '', NULL, NULL, NULL, 'key-2', '9ca4a20f955a1e584f33a2e8731bf69b0c780805f8a3b43334fb44f48a999f79', NULL, NULL, NULL, NULL, '2027-01-08 00:46:54.644+00', '2027-01-08 00:46:54.644+00'),
+	(1001, 1, 1, 1, 'picked_up', 'completed', '{"itemCount": 2, "subtotalCents": 2960, "unpricedLineCount": 0}', 5, 'Alvarez', '', 10, 'White van', NULL, 'key-0', '0fa43f422df731e4f1e29bdf3b14f8e04ab8f419f68ceeb719aaf202d3fac106', '2027-01-08 00:46:54.55+00', NULL, '2027-01-08 00:46:54.665+00', NULL, '2027-01-08 00:46:54.55+00', '2027-01-08 00:46:54.76+00');
 INSERT INTO public.products OVERRIDING SYSTEM VALUE VALUES
 	(1, 'part', 'CAP-455R', DEFAULT, '', 'Run capacitor 45/5 µF 440 V round', NULL, 1850, 'run_capacitor', NULL, '{"Voltage": "440 V", "Capacitance": "45/5 µF"}', false),
 	(2, 'part', 'CON-130', DEFAULT, '', 'Contactor 1 pole 30 A 24 V coil', NULL, 2030, 'contactor', NULL, '{}', false);
 INSERT INTO public.rate_limits VALUES
-	('account_requests_per_email-3600:20a935224491b3351e0b2e8c89ff1485c11ee9e543d49155e7d64b98fee0563f', 1, 1799371656290),
-	('account_requests_per_email-86400:20a935224491b3351e0b2e8c89ff1485c11ee9e543d49155e7d64b98fee0563f', 1, 1799454456298);
+	('account_requests_per_email-3600:20a935224491b3351e0b2e8c89ff1485c11ee9e543d49155e7d64b98fee0563f', 1, 1799372814515),
+	('account_requests_per_email-86400:20a935224491b3351e0b2e8c89ff1485c11ee9e543d49155e7d64b98fee0563f', 1, 1799455614518);
 INSERT INTO public.reservations VALUES
 	(1002, 1, 1, 2, NULL),
-	(1001, 1, 1, 2, '2027-01-08 00:27:36.702+00');
+	(1001, 1, 1, 2, '2027-01-08 00:46:54.76+00');
 INSERT INTO public.search_keys VALUES
 	(1, 'CAP455R', DEFAULT),
 	(2, 'CON130', DEFAULT);
@@ -1722,19 +1727,19 @@ INSERT INTO public.search_texts VALUES
 	(-2916717593374763067, 0.92807424, '''1'':2C ''1#pole'':2C ''24'':4C ''24#volt'':4C ''30'':3C ''30#amp'':3C ''^contactor'' ''amp'':3C ''coil'':5C ''contactor'':1A,6C ''pole'':2C ''volt'':4C'),
 	(5174381481582843678, 0.92378753, '''440'':4C,9 ''440#volt'':4C,9 ''45'':3C,12 ''45+5#mfd'':3C,12 ''5'':3C,12 ''^capacitor'' ''capacitance'':11 ''capacitor'':2A,7C ''mfd'':3C,12 ''round'':5C ''run'':1B,6 ''volt'':4C,9 ''voltage'':8');
 INSERT INTO public.sessions VALUES
-	('\x96f8410fffbff46f67a8f73c84db64a34765f76b26d2e65854712fe7e7f2024d', 1, NULL, '2027-01-08 00:27:36.091+00'),
-	('\xee8de2afb731f5f2b17516083e5cf115c5c43f995b23c9150abf9fb89f20a3cd', 2, NULL, '2027-01-08 00:27:36.105+00'),
-	('\x4ff7c6d081cfde1159fe68bfbd6a9dbe75ff7b8c59d15b60142b33586ba40cbe', 3, NULL, '2027-01-08 00:27:36.11+00');
+	('\x5763b81fc018cfffc62181da2aebe01863cdc2c559d8600d0543a9a9a11676b5', 1, NULL, '2027-01-08 00:46:54.402+00'),
+	('\x3bef0962d4d85fddfa6d047296e8f607d7329f6575519d8f511941bb937149b1', 2, NULL, '2027-01-08 00:46:54.412+00'),
+	('\x40e7b9f99bfc6c44e0a341800930ab79496002e25be5ee3b94ac636f4eeff713', 3, NULL, '2027-01-08 00:46:54.414+00');
 INSERT INTO public.staff_members VALUES
 	('dana@example.com', 1);
 INSERT INTO public.stock_snapshots VALUES
-	(1, '2027-01-08 00:07:22.23+00');
+	(1, '2027-01-08 00:41:46.022+00');
 INSERT INTO public.stores OVERRIDING SYSTEM VALUE VALUES
 	(1, 'GAR', 'Garland', '2410 Foundry Ln', 'Garland', 'TX', '75041', 32.8801, -96.6512, '972-555-0110', 'America/Chicago', '[{"day": 1, "open": "07:00", "close": "17:00"}, {"day": 2, "open": "07:00", "close": "17:00"}, {"day": 3, "open": "07:00", "close": "17:00"}, {"day": 4, "open": "07:00", "close": "17:00"}, {"day": 5, "open": "07:00", "close": "17:00"}, {"day": 6, "open": "08:00", "close": "12:00"}]', true, false);
 INSERT INTO public.users OVERRIDING SYSTEM VALUE VALUES
-	(2, 'dana@example.com', NULL, NULL, NULL, NULL, 'imperial', 'R-410A', false, '2027-01-08 00:27:36.105+00'),
-	(1, 'marcus@example.com', 'Marcus Reed', NULL, '204817', 1, 'imperial', 'R-410A', false, '2027-01-08 00:27:36.091+00'),
-	(3, 'tyler@example.com', NULL, NULL, '204817', NULL, 'imperial', 'R-410A', false, '2027-01-08 00:27:36.11+00');
+	(2, 'dana@example.com', NULL, NULL, NULL, NULL, 'imperial', 'R-410A', false, '2027-01-08 00:46:54.412+00'),
+	(1, 'marcus@example.com', 'Marcus Reed', NULL, '204817', 1, 'imperial', 'R-410A', false, '2027-01-08 00:46:54.402+00'),
+	(3, 'tyler@example.com', NULL, NULL, '204817', NULL, 'imperial', 'R-410A', false, '2027-01-08 00:46:54.414+00');
 SELECT pg_catalog.setval('public.account_requests_id_seq', 1, true);
 SELECT pg_catalog.setval('public.accounts_id_seq', 1, true);
 SELECT pg_catalog.setval('public.documents_id_seq', 1, false);
