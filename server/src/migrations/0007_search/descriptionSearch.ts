@@ -1,16 +1,26 @@
+import { range } from 'es-toolkit';
 import { TEXT_TIER_CONDITIONS } from './indexTables';
 
 /** The number of matching texts that are scored. It bounds the time of a query that matches thousands. */
 const MAX_RANKED_TEXT_COUNT = 64;
 const MAX_TERM_COUNT = 16;
 
+/**
+ * GIN evaluates a whole tsquery for each candidate, but skips ahead between separate scan keys. So the conditions
+ * of a query are distributed over this many keys.
+ */
+const SCAN_KEY_COUNT = 4;
+
+const scanCondition = range(SCAN_KEY_COUNT)
+  .map((index) => `lexemes @@ scan_keys[${index}]`)
+  .join(' AND ');
 const matchingTextsQuery = TEXT_TIER_CONDITIONS.map(
-  (tierCondition) => `SELECT * FROM search_texts WHERE lexemes @@ condition AND ${tierCondition}`,
+  (tierCondition) => `SELECT * FROM search_texts WHERE ${scanCondition} AND ${tierCondition}`,
 ).join(' UNION ALL ');
 
 export const descriptionSearchSql = String.raw`
--- Returns the products whose text satisfies condition, best first.
-CREATE FUNCTION rank_texts(condition tsquery, query term_query, product_limit integer) RETURNS bigint[]
+-- Returns the products whose text satisfies all conditions, best first.
+CREATE FUNCTION rank_texts(conditions text[], query term_query, product_limit integer) RETURNS bigint[]
 LANGUAGE plpgsql STABLE AS $$
 DECLARE
   weights CONSTANT real[] := '{0.15, 0.35, 0.6, 1}';
@@ -20,8 +30,14 @@ DECLARE
   -- ts_rank averages over the operands of a query, and these factors turn that into a sum.
   alternative_count integer := (numnode(any_alternative) + 1) / 2;
   preferred_term_count integer := (numnode(any_preferred_term) + 1) / 2;
+  scan_keys tsquery[];
+  condition tsquery;
 BEGIN
-  IF condition IS NULL THEN RETURN '{}'; END IF;
+  -- Conditions repeat until each key has one.
+  FOR index IN 0..greatest(cardinality(conditions), ${SCAN_KEY_COUNT}) - 1 LOOP
+    condition := conditions[index % cardinality(conditions) + 1];
+    scan_keys[index % ${SCAN_KEY_COUNT}] := coalesce(scan_keys[index % ${SCAN_KEY_COUNT}] && condition, condition);
+  END LOOP;
   RETURN ARRAY(
     SELECT product_id
     FROM (
@@ -41,14 +57,14 @@ END $$;
 CREATE FUNCTION match_conditions(conditions text[], query term_query, product_limit integer) RETURNS bigint[]
 LANGUAGE plpgsql STABLE AS $$
 DECLARE
-  condition text := join_terms(conditions, '&');
   product_ids bigint[];
 BEGIN
   IF query.unknown_term_count IS DISTINCT FROM 0 THEN RETURN '{}'; END IF;
-  product_ids := rank_texts((query.head_condition || '&' || condition)::tsquery, query, product_limit);
+  IF query.head_condition IS NULL THEN RETURN rank_texts(conditions, query, product_limit); END IF;
+  product_ids := rank_texts(conditions || query.head_condition, query, product_limit);
   IF cardinality(product_ids) >= product_limit THEN RETURN product_ids; END IF;
-  RETURN product_ids || rank_texts(concat_ws('&!', condition, query.head_condition)::tsquery, query,
-    product_limit - cardinality(product_ids));
+  RETURN product_ids
+    || rank_texts(conditions || ('!' || query.head_condition), query, product_limit - cardinality(product_ids));
 END $$;
 
 -- Returns products of the kind that the query names, ignoring its unknown terms and as few others as possible:
@@ -67,8 +83,7 @@ BEGIN
     WHERE omitted_count > 0 OR (index = 1 AND query.unknown_term_count > 0)
     ORDER BY omitted_count, is_word(substr(conditions[index], 2, 1)) DESC, index DESC LIMIT 10
   LOOP
-    product_ids := rank_texts(
-      (query.head_condition || '&' || join_terms(kept_conditions, '&'))::tsquery, query, product_limit);
+    product_ids := rank_texts(kept_conditions || query.head_condition, query, product_limit);
     EXIT WHEN product_ids <> '{}';
   END LOOP;
   RETURN product_ids;

@@ -72,14 +72,17 @@ ${tierIndexStatements.join('\n')}
 CREATE TABLE search_text_products (product_id bigint PRIMARY KEY, text_id bigint NOT NULL);
 CREATE INDEX search_text_products_text ON search_text_products (text_id, product_id);
 
--- The catalog's vocabulary, for completion, stemming and spelling correction.
+-- The catalog's vocabulary, for completion, stemming and spelling correction. Its indexes cover those lookups.
 CREATE TABLE search_terms (
-  term text COLLATE "C" PRIMARY KEY,
+  term text COLLATE "C",
   stem text COLLATE "C" NOT NULL GENERATED ALWAYS AS (stem_term(term)) STORED,
-  text_count integer NOT NULL
+  text_count integer NOT NULL,
+  PRIMARY KEY (term) INCLUDE (text_count)
 );
-CREATE INDEX search_terms_stem ON search_terms (stem);
-CREATE INDEX search_terms_initial ON search_terms (left(term, 1), length(term)) WHERE is_word(term);
-CREATE INDEX search_terms_ending ON search_terms (right(term, 3), length(term)) WHERE is_word(term);
+CREATE INDEX search_terms_stem ON search_terms (stem) INCLUDE (term, text_count);
+CREATE INDEX search_terms_initial ON search_terms (left(term, 1), length(term)) INCLUDE (term, text_count)
+  WHERE is_word(term);
+CREATE INDEX search_terms_ending ON search_terms (right(term, 3), length(term)) INCLUDE (term, text_count)
+  WHERE is_word(term);
 CREATE INDEX search_terms_unused ON search_terms (text_count) WHERE text_count = 0;
 `;

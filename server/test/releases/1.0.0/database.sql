@@ -352,14 +352,14 @@ CREATE FUNCTION public.match_conditions(conditions text[], query public.term_que
     LANGUAGE plpgsql STABLE
     AS $$
 DECLARE
-  condition text := join_terms(conditions, '&');
   product_ids bigint[];
 BEGIN
   IF query.unknown_term_count IS DISTINCT FROM 0 THEN RETURN '{}'; END IF;
-  product_ids := rank_texts((query.head_condition || '&' || condition)::tsquery, query, product_limit);
+  IF query.head_condition IS NULL THEN RETURN rank_texts(conditions, query, product_limit); END IF;
+  product_ids := rank_texts(conditions || query.head_condition, query, product_limit);
   IF cardinality(product_ids) >= product_limit THEN RETURN product_ids; END IF;
-  RETURN product_ids || rank_texts(concat_ws('&!', condition, query.head_condition)::tsquery, query,
-    product_limit - cardinality(product_ids));
+  RETURN product_ids
+    || rank_texts(conditions || ('!' || query.head_condition), query, product_limit - cardinality(product_ids));
 END $$;
 CREATE FUNCTION public.match_described_number(words text[]) RETURNS bigint[]
     LANGUAGE plpgsql STABLE
@@ -476,8 +476,7 @@ BEGIN
     WHERE omitted_count > 0 OR (index = 1 AND query.unknown_term_count > 0)
     ORDER BY omitted_count, is_word(substr(conditions[index], 2, 1)) DESC, index DESC LIMIT 10
   LOOP
-    product_ids := rank_texts(
-      (query.head_condition || '&' || join_terms(kept_conditions, '&'))::tsquery, query, product_limit);
+    product_ids := rank_texts(kept_conditions || query.head_condition, query, product_limit);
     EXIT WHEN product_ids <> '{}';
   END LOOP;
   RETURN product_ids;
@@ -505,7 +504,7 @@ DECLARE
 BEGIN
   RETURN expand_terms(terms, CASE WHEN input LIKE '% %' THEN cardinality(terms) / 2 ELSE 0 END);
 END $$;
-CREATE FUNCTION public.rank_texts(condition tsquery, query public.term_query, product_limit integer) RETURNS bigint[]
+CREATE FUNCTION public.rank_texts(conditions text[], query public.term_query, product_limit integer) RETURNS bigint[]
     LANGUAGE plpgsql STABLE
     AS $$
 DECLARE
@@ -516,12 +515,18 @@ DECLARE
   -- ts_rank averages over the operands of a query, and these factors turn that into a sum.
   alternative_count integer := (numnode(any_alternative) + 1) / 2;
   preferred_term_count integer := (numnode(any_preferred_term) + 1) / 2;
+  scan_keys tsquery[];
+  condition tsquery;
 BEGIN
-  IF condition IS NULL THEN RETURN '{}'; END IF;
+  -- Conditions repeat until each key has one.
+  FOR index IN 0..greatest(cardinality(conditions), 4) - 1 LOOP
+    condition := conditions[index % cardinality(conditions) + 1];
+    scan_keys[index % 4] := coalesce(scan_keys[index % 4] && condition, condition);
+  END LOOP;
   RETURN ARRAY(
     SELECT product_id
     FROM (
-      SELECT id FROM (SELECT * FROM search_texts WHERE lexemes @@ condition AND static_score >= 0.92 UNION ALL SELECT * FROM search_texts WHERE lexemes @@ condition AND static_score < 0.92 AND static_score >= 0.9 UNION ALL SELECT * FROM search_texts WHERE lexemes @@ condition AND static_score < 0.9 AND static_score >= 0.87 UNION ALL SELECT * FROM search_texts WHERE lexemes @@ condition AND static_score < 0.87 LIMIT 64) matched
+      SELECT id FROM (SELECT * FROM search_texts WHERE lexemes @@ scan_keys[0] AND lexemes @@ scan_keys[1] AND lexemes @@ scan_keys[2] AND lexemes @@ scan_keys[3] AND static_score >= 0.92 UNION ALL SELECT * FROM search_texts WHERE lexemes @@ scan_keys[0] AND lexemes @@ scan_keys[1] AND lexemes @@ scan_keys[2] AND lexemes @@ scan_keys[3] AND static_score < 0.92 AND static_score >= 0.9 UNION ALL SELECT * FROM search_texts WHERE lexemes @@ scan_keys[0] AND lexemes @@ scan_keys[1] AND lexemes @@ scan_keys[2] AND lexemes @@ scan_keys[3] AND static_score < 0.9 AND static_score >= 0.87 UNION ALL SELECT * FROM search_texts WHERE lexemes @@ scan_keys[0] AND lexemes @@ scan_keys[1] AND lexemes @@ scan_keys[2] AND lexemes @@ scan_keys[3] AND static_score < 0.87 LIMIT 64) matched
       ORDER BY static_score * (
         ts_rank(weights, lexemes, any_alternative) * alternative_count / 2
         + ts_rank(weights, lexemes, any_preferred_term) * preferred_term_count
@@ -1185,55 +1190,55 @@ ALTER TABLE public.users ALTER COLUMN id ADD GENERATED ALWAYS AS IDENTITY (
 INSERT INTO public.account_contacts VALUES
 	('marcus@example.com', 1);
 INSERT INTO public.account_requests OVERRIDING SYSTEM VALUE VALUES
-	(1, 3, '204817', 'pending', '2027-01-08 00:46:54.524+00');
+	(1, 3, '204817', 'pending', '2027-01-08 00:48:55.168+00');
 INSERT INTO public.accounts OVERRIDING SYSTEM VALUE VALUES
 	(1, '204817', 'Lakeside Air', 20.000);
 INSERT INTO public.inventory VALUES
 	(1, 1, 31, NULL),
 	(2, 1, 18, NULL);
 INSERT INTO public.kysely_migration VALUES
-	('0001_catalog', '2027-01-08T00:46:53.859Z'),
-	('0002_accounts', '2027-01-08T00:46:53.888Z'),
-	('0003_inventory', '2027-01-08T00:46:53.893Z'),
-	('0004_compressors', '2027-01-08T00:46:53.907Z'),
-	('0005_content', '2027-01-08T00:46:53.942Z'),
-	('0006_orders', '2027-01-08T00:46:53.960Z'),
-	('0007_search', '2027-01-08T00:46:54.127Z');
+	('0001_catalog', '2027-01-08T00:48:54.662Z'),
+	('0002_accounts', '2027-01-08T00:48:54.681Z'),
+	('0003_inventory', '2027-01-08T00:48:54.685Z'),
+	('0004_compressors', '2027-01-08T00:48:54.694Z'),
+	('0005_content', '2027-01-08T00:48:54.707Z'),
+	('0006_orders', '2027-01-08T00:48:54.715Z'),
+	('0007_search', '2027-01-08T00:48:54.786Z');
 INSERT INTO public.kysely_migration_lock VALUES
 	('migration_lock', 0);
 INSERT INTO public.notifications OVERRIDING SYSTEM VALUE VALUES
-	(1, 2, 'New account request', 'A technician asks to use account 204817.', '{"kind": "account_requests"}', false, '2027-01-08 00:46:54.528+00'),
-	(2, 2, 'New order 1001', 'Marcus Reed · 2 items · Alvarez', '{"id": "1001", "kind": "staff_order"}', false, '2027-01-08 00:46:54.591+00'),
-	(3, 2, 'New order 1002', 'Marcus Reed · 2 items · Alvarez', '{"id": "1002", "kind": "staff_order"}', false, '2027-01-08 00:46:54.632+00'),
-	(4, 2, 'Marcus Reed is on the way', 'Order 1001 · About 10 min · White van', '{"id": "1001", "kind": "staff_order"}', false, '2027-01-08 00:46:54.677+00'),
-	(5, 1, 'Order 1001 is being prepared', 'Garland is preparing your order.', '{"id": "1001", "kind": "order"}', false, '2027-01-08 00:46:54.697+00'),
-	(6, 1, 'Order 1001 is ready', 'Pick it up at Garland, 2410 Foundry Ln, Garland.', '{"id": "1001", "kind": "order"}', false, '2027-01-08 00:46:54.713+00'),
-	(7, 1, 'Order 1001 was picked up', 'Thanks for ordering from Garland.', '{"id": "1001", "kind": "order"}', false, '2027-01-08 00:46:54.771+00');
+	(1, 2, 'New account request', 'A technician asks to use account 204817.', '{"kind": "account_requests"}', false, '2027-01-08 00:48:55.173+00'),
+	(2, 2, 'New order 1001', 'Marcus Reed · 2 items · Alvarez', '{"id": "1001", "kind": "staff_order"}', false, '2027-01-08 00:48:55.226+00'),
+	(3, 2, 'New order 1002', 'Marcus Reed · 2 items · Alvarez', '{"id": "1002", "kind": "staff_order"}', false, '2027-01-08 00:48:55.259+00'),
+	(4, 2, 'Marcus Reed is on the way', 'Order 1001 · About 10 min · White van', '{"id": "1001", "kind": "staff_order"}', false, '2027-01-08 00:48:55.31+00'),
+	(5, 1, 'Order 1001 is being prepared', 'Garland is preparing your order.', '{"id": "1001", "kind": "order"}', false, '2027-01-08 00:48:55.33+00'),
+	(6, 1, 'Order 1001 is ready', 'Pick it up at Garland, 2410 Foundry Ln, Garland.', '{"id": "1001", "kind": "order"}', false, '2027-01-08 00:48:55.349+00'),
+	(7, 1, 'Order 1001 was picked up', 'Thanks for ordering from Garland.', '{"id": "1001", "kind": "order"}', false, '2027-01-08 00:48:55.377+00');
 INSERT INTO public.order_events OVERRIDING SYSTEM VALUE VALUES
-	(1001, 1, 'submitted', 'customer', 1, '{}', '2027-01-08 00:46:54.55+00'),
-	(1002, 2, 'submitted', 'customer', 1, '{}', '2027-01-08 00:46:54.612+00'),
-	(1003, 3, 'draft', 'customer', 1, '{}', '2027-01-08 00:46:54.644+00'),
-	(1001, 4, 'on_the_way', 'customer', 1, '{}', '2027-01-08 00:46:54.665+00'),
-	(1001, 5, 'preparing', 'staff', 2, '{}', '2027-01-08 00:46:54.69+00'),
-	(1001, 6, 'ready', 'staff', 2, '{}', '2027-01-08 00:46:54.709+00'),
-	(1001, 7, 'picked_up', 'staff', 2, '{}', '2027-01-08 00:46:54.76+00');
+	(1001, 1, 'submitted', 'customer', 1, '{}', '2027-01-08 00:48:55.193+00'),
+	(1002, 2, 'submitted', 'customer', 1, '{}', '2027-01-08 00:48:55.24+00'),
+	(1003, 3, 'draft', 'customer', 1, '{}', '2027-01-08 00:48:55.273+00'),
+	(1001, 4, 'on_the_way', 'customer', 1, '{}', '2027-01-08 00:48:55.302+00'),
+	(1001, 5, 'preparing', 'staff', 2, '{}', '2027-01-08 00:48:55.324+00'),
+	(1001, 6, 'ready', 'staff', 2, '{}', '2027-01-08 00:48:55.343+00'),
+	(1001, 7, 'picked_up', 'staff', 2, '{}', '2027-01-08 00:48:55.369+00');
 INSERT INTO public.order_lines VALUES
 	(1001, 0, 1, 'CAP-455R', 'Run capacitor 45/5 µF 440 V round', '', 'part', 'run_capacitor', NULL, 2, 1480, 0, NULL),
 	(1002, 0, 1, 'CAP-455R', 'Run capacitor 45/5 µF 440 V round', '', 'part', 'run_capacitor', NULL, 2, 1480, 0, NULL),
 	(1003, 0, 1, 'CAP-455R', 'Run capacitor 45/5 µF 440 V round', '', 'part', 'run_capacitor', NULL, 2, 1480, 0, NULL);
 INSERT INTO public.orders OVERRIDING SYSTEM VALUE VALUES
-	(1002, 1, 1, 1, 'submitted', 'active', '{"itemCount": 2, "subtotalCents": 2960, "unpricedLineCount": 0}', 1, 'Alvarez', '', NULL, NULL, NULL, 'key-1', '0fa43f422df731e4f1e29bdf3b14f8e04ab8f419f68ceeb719aaf202d3fac106', '2027-01-08 00:46:54.612+00', NULL, NULL, NULL, '2027-01-08 00:46:54.612+00', '2027-01-08 00:46:54.612+00'),
-	(1003, 1, 1, 1, 'draft', 'draft', '{"itemCount": 2, "subtotalCents": 2960, "unpricedLineCount": 0}', 1, 'Alvarez', '', NULL, NULL, NULL, 'key-2', '9ca4a20f955a1e584f33a2e8731bf69b0c780805f8a3b43334fb44f48a999f79', NULL, NULL, NULL, NULL, '2027-01-08 00:46:54.644+00', '2027-01-08 00:46:54.644+00'),
-	(1001, 1, 1, 1, 'picked_up', 'completed', '{"itemCount": 2, "subtotalCents": 2960, "unpricedLineCount": 0}', 5, 'Alvarez', '', 10, 'White van', NULL, 'key-0', '0fa43f422df731e4f1e29bdf3b14f8e04ab8f419f68ceeb719aaf202d3fac106', '2027-01-08 00:46:54.55+00', NULL, '2027-01-08 00:46:54.665+00', NULL, '2027-01-08 00:46:54.55+00', '2027-01-08 00:46:54.76+00');
+	(1002, 1, 1, 1, 'submitted', 'active', '{"itemCount": 2, "subtotalCents": 2960, "unpricedLineCount": 0}', 1, 'Alvarez', '', NULL, NULL, NULL, 'key-1', '0fa43f422df731e4f1e29bdf3b14f8e04ab8f419f68ceeb719aaf202d3fac106', '2027-01-08 00:48:55.24+00', NULL, NULL, NULL, '2027-01-08 00:48:55.24+00', '2027-01-08 00:48:55.24+00'),
+	(1003, 1, 1, 1, 'draft', 'draft', '{"itemCount": 2, "subtotalCents": 2960, "unpricedLineCount": 0}', 1, 'Alvarez', '', NULL, NULL, NULL, 'key-2', '9ca4a20f955a1e584f33a2e8731bf69b0c780805f8a3b43334fb44f48a999f79', NULL, NULL, NULL, NULL, '2027-01-08 00:48:55.273+00', '2027-01-08 00:48:55.273+00'),
+	(1001, 1, 1, 1, 'picked_up', 'completed', '{"itemCount": 2, "subtotalCents": 2960, "unpricedLineCount": 0}', 5, 'Alvarez', '', 10, 'White van', NULL, 'key-0', '0fa43f422df731e4f1e29bdf3b14f8e04ab8f419f68ceeb719aaf202d3fac106', '2027-01-08 00:48:55.193+00', NULL, '2027-01-08 00:48:55.302+00', NULL, '2027-01-08 00:48:55.193+00', '2027-01-08 00:48:55.369+00');
 INSERT INTO public.products OVERRIDING SYSTEM VALUE VALUES
 	(1, 'part', 'CAP-455R', DEFAULT, '', 'Run capacitor 45/5 µF 440 V round', NULL, 1850, 'run_capacitor', NULL, '{"Voltage": "440 V", "Capacitance": "45/5 µF"}', false),
 	(2, 'part', 'CON-130', DEFAULT, '', 'Contactor 1 pole 30 A 24 V coil', NULL, 2030, 'contactor', NULL, '{}', false);
 INSERT INTO public.rate_limits VALUES
-	('account_requests_per_email-3600:20a935224491b3351e0b2e8c89ff1485c11ee9e543d49155e7d64b98fee0563f', 1, 1799372814515),
-	('account_requests_per_email-86400:20a935224491b3351e0b2e8c89ff1485c11ee9e543d49155e7d64b98fee0563f', 1, 1799455614518);
+	('account_requests_per_email-3600:20a935224491b3351e0b2e8c89ff1485c11ee9e543d49155e7d64b98fee0563f', 1, 1799372935159),
+	('account_requests_per_email-86400:20a935224491b3351e0b2e8c89ff1485c11ee9e543d49155e7d64b98fee0563f', 1, 1799455735165);
 INSERT INTO public.reservations VALUES
 	(1002, 1, 1, 2, NULL),
-	(1001, 1, 1, 2, '2027-01-08 00:46:54.76+00');
+	(1001, 1, 1, 2, '2027-01-08 00:48:55.369+00');
 INSERT INTO public.search_keys VALUES
 	(1, 'CAP455R', DEFAULT),
 	(2, 'CON130', DEFAULT);
@@ -1727,9 +1732,9 @@ INSERT INTO public.search_texts VALUES
 	(-2916717593374763067, 0.92807424, '''1'':2C ''1#pole'':2C ''24'':4C ''24#volt'':4C ''30'':3C ''30#amp'':3C ''^contactor'' ''amp'':3C ''coil'':5C ''contactor'':1A,6C ''pole'':2C ''volt'':4C'),
 	(5174381481582843678, 0.92378753, '''440'':4C,9 ''440#volt'':4C,9 ''45'':3C,12 ''45+5#mfd'':3C,12 ''5'':3C,12 ''^capacitor'' ''capacitance'':11 ''capacitor'':2A,7C ''mfd'':3C,12 ''round'':5C ''run'':1B,6 ''volt'':4C,9 ''voltage'':8');
 INSERT INTO public.sessions VALUES
-	('\x5763b81fc018cfffc62181da2aebe01863cdc2c559d8600d0543a9a9a11676b5', 1, NULL, '2027-01-08 00:46:54.402+00'),
-	('\x3bef0962d4d85fddfa6d047296e8f607d7329f6575519d8f511941bb937149b1', 2, NULL, '2027-01-08 00:46:54.412+00'),
-	('\x40e7b9f99bfc6c44e0a341800930ab79496002e25be5ee3b94ac636f4eeff713', 3, NULL, '2027-01-08 00:46:54.414+00');
+	('\xd512b96673f3e6909d263605fb8d0d4ac5e5649acbf6245eec93e03ba007513f', 1, NULL, '2027-01-08 00:48:55.039+00'),
+	('\xd83f7131998ddcfdc53fb48c13e20787d83f2b1d8e0e14acdd1115273496ec52', 2, NULL, '2027-01-08 00:48:55.049+00'),
+	('\x1901567a257d7548aec75ac445a253661704e1fd68e9da2c1a067d7cfe4a0120', 3, NULL, '2027-01-08 00:48:55.051+00');
 INSERT INTO public.staff_members VALUES
 	('dana@example.com', 1);
 INSERT INTO public.stock_snapshots VALUES
@@ -1737,9 +1742,9 @@ INSERT INTO public.stock_snapshots VALUES
 INSERT INTO public.stores OVERRIDING SYSTEM VALUE VALUES
 	(1, 'GAR', 'Garland', '2410 Foundry Ln', 'Garland', 'TX', '75041', 32.8801, -96.6512, '972-555-0110', 'America/Chicago', '[{"day": 1, "open": "07:00", "close": "17:00"}, {"day": 2, "open": "07:00", "close": "17:00"}, {"day": 3, "open": "07:00", "close": "17:00"}, {"day": 4, "open": "07:00", "close": "17:00"}, {"day": 5, "open": "07:00", "close": "17:00"}, {"day": 6, "open": "08:00", "close": "12:00"}]', true, false);
 INSERT INTO public.users OVERRIDING SYSTEM VALUE VALUES
-	(2, 'dana@example.com', NULL, NULL, NULL, NULL, 'imperial', 'R-410A', false, '2027-01-08 00:46:54.412+00'),
-	(1, 'marcus@example.com', 'Marcus Reed', NULL, '204817', 1, 'imperial', 'R-410A', false, '2027-01-08 00:46:54.402+00'),
-	(3, 'tyler@example.com', NULL, NULL, '204817', NULL, 'imperial', 'R-410A', false, '2027-01-08 00:46:54.414+00');
+	(2, 'dana@example.com', NULL, NULL, NULL, NULL, 'imperial', 'R-410A', false, '2027-01-08 00:48:55.049+00'),
+	(1, 'marcus@example.com', 'Marcus Reed', NULL, '204817', 1, 'imperial', 'R-410A', false, '2027-01-08 00:48:55.039+00'),
+	(3, 'tyler@example.com', NULL, NULL, '204817', NULL, 'imperial', 'R-410A', false, '2027-01-08 00:48:55.051+00');
 SELECT pg_catalog.setval('public.account_requests_id_seq', 1, true);
 SELECT pg_catalog.setval('public.accounts_id_seq', 1, true);
 SELECT pg_catalog.setval('public.documents_id_seq', 1, false);
@@ -1811,7 +1816,7 @@ ALTER TABLE ONLY public.reservations
 ALTER TABLE ONLY public.search_synonyms
     ADD CONSTRAINT search_synonyms_pkey PRIMARY KEY (phrase, alternative);
 ALTER TABLE ONLY public.search_terms
-    ADD CONSTRAINT search_terms_pkey PRIMARY KEY (term);
+    ADD CONSTRAINT search_terms_pkey PRIMARY KEY (term) INCLUDE (text_count);
 ALTER TABLE ONLY public.search_text_products
     ADD CONSTRAINT search_text_products_pkey PRIMARY KEY (product_id);
 ALTER TABLE ONLY public.search_texts
@@ -1862,9 +1867,9 @@ CREATE INDEX search_keys_mask_2 ON public.search_keys USING btree (public.mask_k
 CREATE INDEX search_keys_mask_3 ON public.search_keys USING btree (public.mask_key(folded_key, length(folded_key), 3));
 CREATE INDEX search_keys_product ON public.search_keys USING btree (product_id);
 CREATE INDEX search_keys_suffixes ON public.search_keys USING gin (public.build_suffix_vector(folded_key));
-CREATE INDEX search_terms_ending ON public.search_terms USING btree ("right"(term, 3), length(term)) WHERE public.is_word(term);
-CREATE INDEX search_terms_initial ON public.search_terms USING btree ("left"(term, 1), length(term)) WHERE public.is_word(term);
-CREATE INDEX search_terms_stem ON public.search_terms USING btree (stem);
+CREATE INDEX search_terms_ending ON public.search_terms USING btree ("right"(term, 3), length(term)) INCLUDE (term, text_count) WHERE public.is_word(term);
+CREATE INDEX search_terms_initial ON public.search_terms USING btree ("left"(term, 1), length(term)) INCLUDE (term, text_count) WHERE public.is_word(term);
+CREATE INDEX search_terms_stem ON public.search_terms USING btree (stem) INCLUDE (term, text_count);
 CREATE INDEX search_terms_unused ON public.search_terms USING btree (text_count) WHERE (text_count = 0);
 CREATE INDEX search_text_products_text ON public.search_text_products USING btree (text_id, product_id);
 CREATE INDEX search_texts_tier_0 ON public.search_texts USING gin (lexemes) WHERE (static_score >= (0.92)::double precision);
