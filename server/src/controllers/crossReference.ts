@@ -110,7 +110,7 @@ export async function findReplacements(
     ...result,
     matches: result.matches.map((match) => {
       const { priceCents, inventory } = products[match.productId] ?? {};
-      return { ...match, priceCents, inventory };
+      return Object.assign(match, { priceCents, inventory });
     }),
     originalPart: (originalPartId && products[originalPartId]) || null,
   };

@@ -26,15 +26,14 @@ interface Verdict {
 }
 
 const GRADE_ORDER: readonly MatchGrade[] = ['direct', 'with_changes', 'unverified'];
-const STATUS_ORDER = ['different', 'unknown', 'same'];
+const STATUS_RANKS = { different: 0, unknown: 1, same: 2 };
 
 function listChanges(findings: readonly Finding[]): string[] {
   return uniq(compact(findings.map((finding) => finding.change)));
 }
 
 /** Drops a check whose subject a change already names. */
-function listChecks(findings: readonly Finding[]): string[] {
-  const changes = listChanges(findings);
+function listChecks(findings: readonly Finding[], changes: readonly string[]): string[] {
   const checks = uniq(compact(findings.map((finding) => finding.check)));
   return checks.filter((check) => !changes.some((change) => change.endsWith(check)));
 }
@@ -78,7 +77,7 @@ function gradeOtherModel(
       isTandem(candidate) ? 'a tandem for a single compressor' : 'a single compressor for a tandem',
     );
   }
-  const checks = listChecks(findings);
+  const checks = listChecks(findings, changes);
   if (changes.length + checks.length === 0) {
     const summary = `No changes: same tubes${duty.phase === 3 ? ' and feet' : ', feet and capacitor'}`;
     return { grade: 'direct', summary, findings };
@@ -130,7 +129,7 @@ function createMatch(
     matchBasis: offer.basis,
     changeSummary: summary,
     matchNotes: uniq(compact([...listedNotes, summary])).join('. '),
-    comparison: STATUS_ORDER.flatMap((status) => rows.filter((row) => row.status === status)),
+    comparison: rows.sort((left, right) => STATUS_RANKS[left.status] - STATUS_RANKS[right.status]),
     installNotes: listInstallNotes(original, candidate, duty),
   };
 }

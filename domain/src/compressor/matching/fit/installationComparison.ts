@@ -107,14 +107,23 @@ const FIT_RULES = [
   createCurrentRule('Locked rotor', 'lra'),
 ];
 
+/** Copies `values` by name: in V8, a spread that further members follow is many times slower. */
+function createRow(
+  { label, original, replacement }: Pick<ComparisonRow, 'label' | 'original' | 'replacement'>,
+  status: ComparisonRow['status'],
+  advice?: string,
+): ComparisonRow {
+  return advice ? { label, original, replacement, status, advice } : { label, original, replacement, status };
+}
+
 function applyRule(rule: AttributeRule, original: CompressorProfile, candidate: CompressorProfile): Finding {
   const values = { label: rule.label, original: rule.format(original), replacement: rule.format(candidate) };
   if (values.original === null || values.replacement === null) {
-    return { row: { ...values, status: 'unknown', advice: rule.checkAdvice }, check: rule.check };
+    return { row: createRow(values, 'unknown', rule.checkAdvice), check: rule.check };
   }
-  if (values.original === values.replacement) return { row: { ...values, status: 'same' } };
+  if (values.original === values.replacement) return { row: createRow(values, 'same') };
   const [change, advice] = rule.describeChange(original, candidate) ?? [];
-  return { row: { ...values, status: 'different', advice }, change };
+  return { row: createRow(values, 'different', advice), change };
 }
 
 function compareRunCapacitors(original: CompressorProfile, candidate: CompressorProfile): Finding | null {
@@ -147,19 +156,19 @@ function compareTubes(
   const values = { label, original: formatTube(original), replacement: formatTube(candidate) };
   if (original.connection && candidate.connection && original.connection !== candidate.connection) {
     const change = `${candidate.connection} connections (was ${original.connection})`;
-    return { row: { ...values, status: 'different', advice: 'Needs adapters and new seals.' }, change };
+    return { row: createRow(values, 'different', 'Needs adapters and new seals.'), change };
   }
   const areSizesKnown = original[field] !== null && candidate[field] !== null;
   if (areSizesKnown && original[field] !== candidate[field]) {
     return {
-      row: { ...values, status: 'different', advice: 'Bring fittings for both sizes.' },
+      row: createRow(values, 'different', 'Bring fittings for both sizes.'),
       change: 'different tubes',
     };
   }
   return areSizesKnown && original.connection && candidate.connection
-    ? { row: { ...values, status: 'same' } }
+    ? { row: createRow(values, 'same') }
     : {
-        row: { ...values, status: 'unknown', advice: 'Measure it, and note sweat or rotalock.' },
+        row: createRow(values, 'unknown', 'Measure it, and note sweat or rotalock.'),
         check: 'tubes',
       };
 }
