@@ -1,9 +1,15 @@
 import type { Kit, KitQuery } from '@coilside/domain';
-import { assembleKit, planKit } from '@coilside/domain/matching';
+import {
+  assembleKit,
+  limitKitParts,
+  listPartIdsByOption,
+  MAX_PARTS_PER_OPTION,
+  planKit,
+} from '@coilside/domain/matching';
 import { createNotFoundError } from '../ApiError';
 import type { ServerContext } from '../context';
 import { selectCompressorEntry } from '../models/crossReferences';
-import { selectKitParts } from '../models/kitParts';
+import { selectFirstInStockIds, selectKitParts } from '../models/kitParts';
 import { selectProductAvailability } from '../models/productAvailability';
 import { getEquipmentModel } from './crossReference';
 import type { Viewer } from './viewer';
@@ -18,10 +24,10 @@ export async function getChangeOutKit(
     selectKitParts(database),
   ]);
   if (!replacement) throw createNotFoundError('Product', query.productId);
-  const slots = planKit(replacement, query, equipment, parts);
-  const productIds = slots
-    .flatMap((slot) => slot.options)
-    .flatMap((option) => option.parts.map((part) => part.id));
+  const plan = planKit(replacement, query, equipment, parts);
+  const inStockIds = await selectFirstInStockIds(database, listPartIdsByOption(plan), MAX_PARTS_PER_OPTION);
+  const slots = limitKitParts(plan, inStockIds);
+  const productIds = listPartIdsByOption(slots).flat();
   return assembleKit(
     slots,
     await selectProductAvailability(database, viewer, productIds, { omitEmptyStores: true }),

@@ -1,6 +1,6 @@
 import { compact, sortBy, uniq } from 'es-toolkit';
 import { type ProductSpecs, readNumbers, readSpec } from '../matching/attributes/specs';
-import { createSlotPlan, type KitJob, listComponentSpecs, listParts, type SlotPlan } from './slotPlan';
+import { createSlotPlan, type KitJob, listComponentSpecs, readParts, type SlotPlan } from './slotPlan';
 
 /** The same margin over rated load amps as the circuit's minimum ampacity. */
 const AMPACITY_FACTOR = 1.25;
@@ -41,9 +41,9 @@ export function planContactor(job: KitJob): SlotPlan {
   const singlePhasePoleCounts = unitContactor?.poleCount ? [unitContactor.poleCount] : [2, 1];
   const poleCounts = supplies[0]?.phase === 3 ? [3] : singlePhasePoleCounts;
   const contactors = sortBy(
-    listParts(job, 'contactor')
-      .map((part) => ({ ...part, ...readContactor(part.specs) }))
-      .filter(({ poleCount, amps }) => poleCounts.includes(poleCount) && minAmps > 0 && amps >= minAmps),
+    readParts(job, 'contactor', readContactor).filter(
+      ({ poleCount, amps }) => poleCounts.includes(poleCount) && minAmps > 0 && amps >= minAmps,
+    ),
     [({ poleCount }) => poleCounts.indexOf(poleCount), 'amps'],
   );
   const unitCoilLabel =
@@ -66,7 +66,7 @@ export function planContactor(job: KitJob): SlotPlan {
       request: `${size}, ${label}`,
       parts: contactors
         .filter((contactor) => contactor.coilLabel === label)
-        .map((part) => ({ ...part, detail: `${part.poleCount} pole · ${part.amps} A · ${label}` })),
+        .map((part) => ({ id: part.id, detail: `${part.poleCount} pole · ${part.amps} A · ${label}` })),
     })),
   });
 }

@@ -11,8 +11,8 @@ import {
   createSlotPlan,
   type KitJob,
   listComponentSpecs,
-  listParts,
   type OptionPlan,
+  readParts,
   type SlotPlan,
 } from './slotPlan';
 
@@ -91,8 +91,7 @@ function listOptions(job: KitJob, category: DrierCategory, unitFitting: Fitting)
       request: compact(request).join(' ') + (systemTons ? `, ${systemTons} ton` : ''),
     };
   };
-  const driers = listParts(job, category)
-    .map((part) => ({ ...part, ...readDrier(part.specs) }))
+  const driers = readParts(job, category, readDrier)
     .filter(({ sizeIn, refrigerants }) => sizeIn !== null && refrigerants.includes(job.refrigerant ?? ''))
     .filter(
       ({ tons, isBiFlow }) =>
@@ -106,7 +105,7 @@ function listOptions(job: KitJob, category: DrierCategory, unitFitting: Fitting)
     createOption(
       readFitting(label),
       label,
-      parts.map((part) => ({ ...part, detail: `${line} · ${label}` })),
+      parts.map(({ id }) => ({ id, detail: `${line} · ${label}` })),
     ),
   );
   const requiredFittings = unitFitting.sizeIn

@@ -1,4 +1,4 @@
-import { compact, keyBy, uniq } from 'es-toolkit';
+import { compact, keyBy, sortBy, uniq } from 'es-toolkit';
 import { type Kit, type KitQuery, kitSlotSchema, type ProductAvailability } from '../../schemas';
 import { preferFrequency } from '../matching/attributes/duty';
 import { type EquipmentModel, readEquipmentFacts } from '../matching/source/equipment';
@@ -14,6 +14,8 @@ import { planStartComponents } from './startComponents';
 /** The categories of the parts that `planKit` chooses from. */
 export const KIT_PART_CATEGORIES = kitSlotSchema.shape.category.exclude(['compressor']).options;
 
+export const MAX_PARTS_PER_OPTION = 3;
+
 function planCompressor({ productId, profile }: CatalogEntry, refrigerant: string | null): SlotPlan {
   const name = compact([profile.brand, profile.model]).join(' ');
   return createSlotPlan({
@@ -21,12 +23,12 @@ function planCompressor({ productId, profile }: CatalogEntry, refrigerant: strin
     title: 'Compressor',
     advice: compact([refrigerant, formatVoltagePhase(preferFrequency(profile.supplies))]).join(' · '),
     inclusion: 'required',
-    options: [{ label: name, request: name, parts: [{ id: productId, detail: name, isInStock: true }] }],
+    options: [{ label: name, request: name, parts: [{ id: productId, detail: name }] }],
   });
 }
 
 function planAcidTest(job: KitJob): SlotPlan {
-  const parts = listParts(job, 'acid_test').map((part) => ({ ...part, detail: 'Oil test kit' }));
+  const parts = listParts(job, 'acid_test').map(({ id }) => ({ id, detail: 'Oil test kit' }));
   return createSlotPlan({
     category: 'acid_test',
     title: 'Acid test',
@@ -36,7 +38,7 @@ function planAcidTest(job: KitJob): SlotPlan {
   });
 }
 
-/** Chooses, from `parts`, everything that changing a compressor for `replacement` needs. */
+/** Returns the slots of a change-out. Each option holds all of `parts` that suit it, the best fit first. */
 export function planKit(
   replacement: CatalogEntry,
   query: Omit<KitQuery, 'productId' | 'equipmentId'>,
@@ -69,6 +71,21 @@ export function planKit(
     planDrier(job, 'suction_line_drier'),
     planAcidTest(job),
   ];
+}
+
+export function listPartIdsByOption(slots: readonly SlotPlan[]): string[][] {
+  return slots.flatMap((slot) => slot.options).map((option) => option.parts.map((part) => part.id));
+}
+
+/** Keeps the first `MAX_PARTS_PER_OPTION` parts of each option of `slots`, those of `inStockIds` first. */
+export function limitKitParts(slots: readonly SlotPlan[], inStockIds: ReadonlySet<string>): SlotPlan[] {
+  return slots.map((slot) => ({
+    ...slot,
+    options: slot.options.map((option) => ({
+      ...option,
+      parts: sortBy(option.parts, [({ id }) => !inStockIds.has(id)]).slice(0, MAX_PARTS_PER_OPTION),
+    })),
+  }));
 }
 
 /** Replaces the part ids of `slots` with `products`, which carry price and stock. */

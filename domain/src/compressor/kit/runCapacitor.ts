@@ -4,8 +4,8 @@ import {
   createSlotPlan,
   type KitJob,
   listComponentSpecs,
-  listParts,
   type OptionPlan,
+  readParts,
   type SlotPlan,
 } from './slotPlan';
 
@@ -40,9 +40,9 @@ function formatOptionLabel(fanMfd: number): string {
 
 function listOptions(job: KitJob, mfd: number, unitFanMfd: number | undefined): OptionPlan[] {
   const minVolts = job.compressor.runCapacitorVolts ?? DEFAULT_CAPACITOR_VOLTS;
-  const capacitors = listParts(job, 'run_capacitor')
-    .map((part) => ({ ...part, ...readCapacitor(part.specs) }))
-    .filter((capacitor) => capacitor.mfd === mfd && capacitor.volts >= minVolts);
+  const capacitors = readParts(job, 'run_capacitor', readCapacitor).filter(
+    (capacitor) => capacitor.mfd === mfd && capacitor.volts >= minVolts,
+  );
   const fanMfds = uniq([
     NO_FAN_MFD,
     ...(unitFanMfd === undefined ? COMMON_FAN_MFDS : [unitFanMfd]),
@@ -57,7 +57,7 @@ function listOptions(job: KitJob, mfd: number, unitFanMfd: number | undefined): 
     return {
       label: formatOptionLabel(fanMfd),
       request: `${size} ${minVolts} V run capacitor`,
-      parts: parts.map((part) => ({ ...part, detail: `${size} · ${part.volts} V` })),
+      parts: parts.map(({ id, volts }) => ({ id, detail: `${size} · ${volts} V` })),
     };
   });
 }

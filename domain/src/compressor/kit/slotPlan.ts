@@ -1,13 +1,11 @@
-import { sortBy } from 'es-toolkit';
+import { memoize } from 'es-toolkit';
 import type { CompressorApplication, KitCategory, KitOption, KitSlot } from '../../schemas';
 import type { EquipmentModel, SpecifiedPart } from '../matching/source/equipment';
 import type { CompressorProfile } from '../matching/attributes/profile';
 import type { ProductSpecs } from '../matching/attributes/specs';
 
 /** A catalog product of one of the kit's categories. */
-export interface KitPart extends SpecifiedPart {
-  isInStock: boolean;
-}
+export type KitPart = SpecifiedPart;
 
 /** The job that a kit is for, and the parts to choose from. */
 export interface KitJob {
@@ -23,24 +21,31 @@ export interface KitJob {
 interface PartChoice {
   id: string;
   detail: string;
-  isInStock: boolean;
 }
 
 /** An option and a slot before prices and stock are read. */
 export type OptionPlan = Omit<KitOption, 'products'> & { parts: PartChoice[] };
 export type SlotPlan = Omit<KitSlot, 'options'> & { options: OptionPlan[] };
 
-const MAX_PARTS_PER_OPTION = 3;
-
 export function listParts({ parts }: KitJob, category: KitCategory): KitPart[] {
   return parts.filter((part) => part.category === category);
+}
+
+/** Adds the result of `readSpecs` to each part of `category`. Parts that share a `specs` object share one call. */
+export function readParts<Attributes extends object>(
+  job: KitJob,
+  category: KitCategory,
+  readSpecs: (specs: ProductSpecs) => Attributes,
+): ({ id: string } & Attributes)[] {
+  const readMemoizedSpecs = memoize(readSpecs);
+  return listParts(job, category).map(({ id, specs }) => ({ id, ...readMemoizedSpecs(specs) }));
 }
 
 export function listComponentSpecs({ equipment }: KitJob, category: KitCategory): ProductSpecs[] {
   return (equipment?.components ?? []).filter((part) => part.category === category).map((part) => part.specs);
 }
 
-/** Keeps the best few `parts` of each option, those in stock first. A sole option needs no pick. */
+/** A sole option needs no pick. */
 export function createSlotPlan(
   slot: Omit<SlotPlan, 'prompt' | 'defaultOptionLabel'> & { prompt?: string; defaultOptionLabel?: string },
 ): SlotPlan {
@@ -49,10 +54,6 @@ export function createSlotPlan(
     ...slot,
     prompt: soleOption ? null : (slot.prompt ?? null),
     defaultOptionLabel: soleOption?.label ?? slot.defaultOptionLabel ?? null,
-    options: slot.options.map(({ label, request, parts }) => ({
-      label,
-      request,
-      parts: sortBy(parts, [(part) => !part.isInStock]).slice(0, MAX_PARTS_PER_OPTION),
-    })),
+    options: slot.options.map(({ label, request, parts }) => ({ label, request, parts })),
   };
 }

@@ -1,8 +1,8 @@
 import { compact } from 'es-toolkit';
 import { normalizePartNumber } from '../../catalog';
 import { needsStartComponents } from '../matching/attributes/profile';
-import { readSpec } from '../matching/attributes/specs';
-import { createSlotPlan, type KitJob, listParts, type SlotPlan } from './slotPlan';
+import { type ProductSpecs, readSpec } from '../matching/attributes/specs';
+import { createSlotPlan, type KitJob, readParts, type SlotPlan } from './slotPlan';
 
 const TITLES = {
   start_kit: 'Start components',
@@ -10,16 +10,16 @@ const TITLES = {
   start_capacitor: 'Start capacitor',
 };
 
+function readStartComponent(specs: ProductSpecs): { modelPrefixes: string[] } {
+  return { modelPrefixes: compact(readSpec(specs, 'Fits').split(/[,;|]/).map(normalizePartNumber)) };
+}
+
 function planStartSlot(job: KitJob, category: keyof typeof TITLES): SlotPlan {
   const { model } = job.compressor;
   const modelKey = normalizePartNumber(model);
-  const parts = listParts(job, category)
-    .filter(({ specs }) =>
-      compact(readSpec(specs, 'Fits').split(/[,;|]/).map(normalizePartNumber)).some((prefix) =>
-        modelKey.startsWith(prefix),
-      ),
-    )
-    .map((part) => ({ ...part, detail: `For ${model}` }));
+  const parts = readParts(job, category, readStartComponent)
+    .filter(({ modelPrefixes }) => modelPrefixes.some((prefix) => modelKey.startsWith(prefix)))
+    .map(({ id }) => ({ id, detail: `For ${model}` }));
   const title = TITLES[category];
   return createSlotPlan({
     category,

@@ -9,8 +9,12 @@ const normalizeSpecName = memoize((name: string): string => normalizePartNumber(
 
 /** Returns the value of the first of `names` in `specs`, ignoring case, punctuation and a unit in parentheses. */
 export function readSpec(specs: ProductSpecs, ...names: string[]): string {
-  const values = new Map(Object.keys(specs).map((name) => [normalizeSpecName(name), specs[name]]));
-  return names.map((name) => values.get(normalizeSpecName(name))).find(Boolean) ?? '';
+  const specNames = Object.keys(specs).reverse();
+  for (const name of names) {
+    const specName = specNames.find((candidate) => normalizeSpecName(candidate) === normalizeSpecName(name));
+    if (specName && specs[specName]) return specs[specName];
+  }
+  return '';
 }
 
 /** Returns the numbers in `text`: `45/5 µF` gives 45 and 5. A tolerance such as `±6%` is skipped. */
