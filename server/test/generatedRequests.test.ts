@@ -51,6 +51,7 @@ async function createScenario({ path }) {
     refrigerant: ['R-410A', 'R-22'],
     voltage: ['208-230', '460'],
     phase: [1, 3],
+    to: ['submitted', 'on_the_way', 'preparing', 'cancelled'],
     version: [1, 2, 3],
     expectedUnitPriceCents: [1000],
     ...(path === '/auth/verify' && { code: server.sentMail.at(-1).text.match(/\d{6}/g) }),
