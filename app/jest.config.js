@@ -3,6 +3,7 @@ const [nodeModulesPattern, ...otherPatterns] = require('jest-expo/jest-preset').
 module.exports = {
   // The first test of a file also pays for Babel's transform of the modules that React Native loads lazily.
   testTimeout: 60_000,
+  maxWorkers: '100%',
   projects: ['ios', 'android'].map((platform) => ({
     displayName: platform,
     preset: `jest-expo/${platform}`,
