@@ -32,19 +32,26 @@ async function assertNotOutdated({ client }: ImportRun, storeIds: string[], coun
   );
 }
 
-/** Fills `stock_changes` with the rows to write. A null `line` marks a stored row that a snapshot lacks. */
-async function compareStock(run: ImportRun, countedAt: Date): Promise<void> {
+/**
+ * Fills `stock_changes` with the staged rows that have a stored one, and returns how many of them the file lists.
+ * A null `line` marks a stored row that a snapshot lacks.
+ */
+async function compareStock(run: ImportRun, countedAt: Date): Promise<number> {
   const { client } = run;
   await client.query(`
     CREATE TEMP TABLE stock_changes ON COMMIT DROP AS
     SELECT line, product_id, store_id, staged_rows.on_hand,
       inventory.on_hand AS stored_on_hand, inventory.counted_at AS stored_counted_at
-    FROM staged_rows LEFT JOIN inventory USING (product_id, store_id)`);
-  const { rowCount } = await client.query('DELETE FROM stock_changes WHERE stored_counted_at > $1', [
-    countedAt,
-  ]);
+    FROM staged_rows JOIN inventory USING (product_id, store_id)`);
+  const { rows } = await client.query<{ count: number }>('SELECT count(line)::integer FROM stock_changes');
+  const { rowCount } = await client.query(
+    `WITH kept AS (DELETE FROM stock_changes WHERE stored_counted_at > $1 RETURNING product_id, store_id)
+    DELETE FROM staged_rows WHERE EXISTS (TABLE kept) AND (product_id, store_id) IN (TABLE kept)`,
+    [countedAt],
+  );
   if (rowCount)
     run.addWarning({ message: `Kept ${formatCount(rowCount, 'stored count')} newer than the file.` });
+  return rows[0]?.count ?? 0;
 }
 
 async function assertNotTruncated({ client }: ImportRun): Promise<void> {
@@ -71,13 +78,14 @@ async function writeStockChanges(
   const rowCountedAt = options.partial ? countedAt : null;
   await client.query(
     `UPDATE inventory SET on_hand = changes.on_hand, counted_at = $1 FROM stock_changes changes
-    WHERE (inventory.product_id, inventory.store_id) = (changes.product_id, changes.store_id) AND stored_on_hand IS NOT NULL
+    WHERE (inventory.product_id, inventory.store_id) = (changes.product_id, changes.store_id)
       AND (stored_on_hand, stored_counted_at) IS DISTINCT FROM (changes.on_hand, $1)`,
     [rowCountedAt],
   );
   await client.query(
     `INSERT INTO inventory (product_id, store_id, on_hand, counted_at)
-    SELECT product_id, store_id, on_hand, $1::timestamptz FROM stock_changes WHERE stored_on_hand IS NULL ORDER BY 1, 2`,
+    SELECT product_id, store_id, on_hand, $1::timestamptz FROM staged_rows
+    WHERE line IS NOT NULL AND NOT EXISTS (SELECT FROM stock_changes WHERE line = staged_rows.line) ORDER BY 1, 2`,
     [rowCountedAt],
   );
   if (options.partial) return;
@@ -88,13 +96,16 @@ async function writeStockChanges(
   );
 }
 
-async function countStockChanges({ client }: ImportRun, rowCount: number): Promise<ChangeCounts> {
+async function countStockChanges(
+  { client }: ImportRun,
+  rowCount: number,
+  addedCount: number,
+): Promise<ChangeCounts> {
   const { rows } = await client.query<Partial<ChangeCounts>>(`
-    SELECT count(*) FILTER (WHERE stored_on_hand IS NULL)::integer AS "addedCount",
-      count(line) FILTER (WHERE stored_on_hand <> on_hand)::integer AS "changedCount",
+    SELECT count(line) FILTER (WHERE stored_on_hand <> on_hand)::integer AS "changedCount",
       count(*) FILTER (WHERE line IS NULL)::integer AS "removedCount"
     FROM stock_changes`);
-  const { addedCount = 0, changedCount = 0, removedCount = 0 } = rows[0] ?? {};
+  const { changedCount = 0, removedCount = 0 } = rows[0] ?? {};
   return { addedCount, changedCount, unchangedCount: rowCount - addedCount - changedCount, removedCount };
 }
 
@@ -115,20 +126,24 @@ export const inventoryImporter: Importer = {
   async writeRows(run) {
     const { client, options } = run;
     const countedAt = getCountTime(run);
-    const stores = await client.query<{ id: string; rowCount: number }>(
-      `SELECT store_id AS id, sum(row_count)::integer AS "rowCount" FROM (
-        SELECT store_id, count(line) AS row_count FROM staged_rows GROUP BY store_id
-        ${options.partial ? '' : 'UNION ALL TABLE omitted_counts'}
-      ) counts GROUP BY store_id`,
+    // Lookups keep the stock in memory, where probing the index for each change beats reading every row.
+    await client.query('SET LOCAL random_page_cost = 1');
+    const stores = await client.query<{ id: string; stagedCount: number; omittedCount: number }>(
+      `SELECT store_id AS id, sum(staged)::integer AS "stagedCount", sum(omitted)::integer AS "omittedCount" FROM (
+        SELECT store_id, count(line), 0 FROM staged_rows GROUP BY store_id
+        ${options.partial ? '' : 'UNION ALL SELECT store_id, 0, row_count FROM omitted_counts'}
+      ) counts (store_id, staged, omitted) GROUP BY store_id`,
     );
     const storeIds = stores.rows.map((store) => store.id);
     await assertNotOutdated(run, storeIds, countedAt);
-    await compareStock(run, countedAt);
+    const stagedCount = sumBy(stores.rows, (store) => store.stagedCount);
+    const addedCount = stagedCount - (await compareStock(run, countedAt));
     if (!options.partial && !options.force) await assertNotTruncated(run);
     if (!options.dryRun) await writeStockChanges(run, storeIds, countedAt);
     return countStockChanges(
       run,
-      sumBy(stores.rows, (store) => store.rowCount),
+      stagedCount + sumBy(stores.rows, (store) => store.omittedCount),
+      addedCount,
     );
   },
 };

@@ -39,9 +39,10 @@ export async function loadStoredStock(client: pg.PoolClient): Promise<StoredStoc
   const { rowCount = 0, maxProductId = 0 } = rows[0] ?? {};
   const packedRows = Buffer.alloc(rowCount * ROW_BYTES);
   await readPackedRows(client, packedRows, maxProductId);
-  const getProductId = (index: number): number => packedRows.readInt32BE(index * ROW_BYTES);
-  const getStoreId = (index: number): number => packedRows.readInt32BE(index * ROW_BYTES + 4);
-  const getOnHand = (index: number): number => packedRows.readInt32BE(index * ROW_BYTES + 8);
+  const view = new DataView(packedRows.buffer, packedRows.byteOffset, packedRows.length);
+  const getProductId = (index: number): number => view.getInt32(index * ROW_BYTES);
+  const getStoreId = (index: number): number => view.getInt32(index * ROW_BYTES + 4);
+  const getOnHand = (index: number): number => view.getInt32(index * ROW_BYTES + 8);
 
   // The rows of a product form a linked list.
   const firstIndexes = new Int32Array(maxProductId + 1).fill(-1);
