@@ -27,11 +27,13 @@ function buildModelArray(element: RawBuilder<unknown>): RawBuilder<string[]> {
 function buildModelMatchQuery(text: string): RawBuilder<unknown> {
   const key = normalizePartNumber(text) || null;
   const infixKey = key && key.length >= MIN_INFIX_LENGTH ? key : null;
-  return sql`
-    SELECT document_id FROM document_models WHERE model_id = ANY (ARRAY(
-      SELECT product_id FROM search_keys
-      WHERE (key >= ${key} AND key < ${key} || '~') OR key = ANY (${listModelKeyPrefixes(key ?? '')})
-        OR (build_suffix_vector(folded_key) @@ (SELECT (fold_key(${infixKey}) || ':*')::tsquery) AND strpos(key, ${key}) > 0)))`;
+  const idQuery = sql`
+    SELECT product_id FROM search_keys
+    WHERE (key >= ${key} AND key < ${key} || '~') OR key = ANY (${listModelKeyPrefixes(key ?? '')})
+      OR (build_suffix_vector(folded_key) @@ (SELECT (fold_key(${infixKey}) || ':*')::tsquery) AND strpos(key, ${key}) > 0)`;
+  // A short prefix matches thousands of products, which a join handles faster than an index probe for each.
+  const idCondition = infixKey ? sql`= ANY (ARRAY(${idQuery}))` : sql`IN (${idQuery})`;
+  return sql`SELECT document_id FROM document_models WHERE model_id ${idCondition}`;
 }
 
 /** Selects the documents that match `text` as one model number, or each word by title, type or model number. */
