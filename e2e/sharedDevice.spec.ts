@@ -50,8 +50,10 @@ test('the cart and readings keep the changes of two tabs', async ({ technicianPa
   await page.goto(partPath);
   await expect(getButton(page, 'Add to order')).toBeVisible();
   const secondTab = await openSecondTab(page, partPath);
-  for (const tab of [page, secondTab]) await getButton(tab, 'Add to order').click();
-  await getButton(page, 'Cart, 1 item').click();
+  await getButton(page, 'Add to order').click();
+  await expect(getButton(secondTab, 'Cart, 1 item')).toBeVisible();
+  await getButton(secondTab, 'Add to order').click();
+  await getButton(page, 'Cart, 2 items').click();
   await expect(page.getByRole('textbox', { name: 'Quantity' })).toHaveValue('2');
 
   for (const tab of [page, secondTab]) {
