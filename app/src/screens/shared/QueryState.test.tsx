@@ -9,14 +9,14 @@ import { renderWithProviders } from '../../../test/renderWithProviders';
 import { createDeferred } from '../../../test/testDevice';
 import { useApiInfiniteQuery, useApiQuery } from '../../api/useApiQuery';
 import { Button } from '../../components';
-import { useAuth } from '../../context/useAuth';
+import { useRuntime } from '../../context/RuntimeProvider';
 import { QueryState } from '.';
 import { QueryList } from './QueryList';
 
 const priceSchema = z.object({ label: z.string() });
 
 function Price() {
-  const { signOut } = useAuth();
+  const { session } = useRuntime();
   const [productId, setProductId] = useState('1');
   const query = useApiQuery({
     queryKey: ['price', productId],
@@ -30,7 +30,7 @@ function Price() {
         {({ label }, { isCached }) => <Text>{isCached ? `${label} (cached)` : label}</Text>}
       </QueryState>
       <Button label="Next product" onPress={() => setProductId('2')} />
-      <Button label="Sign out" onPress={signOut} />
+      <Button label="End session" onPress={session.expire} />
     </>
   );
 }
@@ -69,7 +69,7 @@ it.each([
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
-it("shows neither the previous viewer's placeholder nor their late response after sign-out", async () => {
+it("shows neither the previous viewer's placeholder nor their late response after the session ends", async () => {
   const { api } = await renderPrice({ label: '$18.50' });
   await screen.findByText('$18.50');
   const [userResponse, guestResponse] = [createDeferred(), createDeferred()];
@@ -79,7 +79,7 @@ it("shows neither the previous viewer's placeholder nor their late response afte
   );
   pressButton('Next product');
   expect(screen.getByText('$18.50')).toBeOnTheScreen();
-  pressButton('Sign out');
+  pressButton('End session');
   expect(screen.queryByText(/\$/)).toBeNull();
   guestResponse.resolve({ label: 'No price' });
   await screen.findByText('No price');
