@@ -80,11 +80,13 @@ it("shows neither the previous viewer's placeholder nor their late response afte
   pressButton('Next product');
   expect(screen.getByText('$18.50')).toBeOnTheScreen();
   pressButton('End session');
-  expect(screen.queryByText(/\$/)).toBeNull();
+  // Sign in covers the screen, which stays mounted.
+  const queryOptions = { includeHiddenElements: true };
+  expect(screen.queryByText(/\$/, queryOptions)).toBeNull();
   guestResponse.resolve({ label: 'No price' });
-  await screen.findByText('No price');
+  await screen.findByText('No price', queryOptions);
   await act(async () => userResponse.resolve({ label: '$99.00' }));
-  expect(screen.getByText('No price')).toBeOnTheScreen();
+  expect(screen.getByText('No price', queryOptions)).toBeOnTheScreen();
 });
 
 function OrderList() {
