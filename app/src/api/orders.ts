@@ -43,13 +43,16 @@ export function parseOrderConflict(error: unknown): OrderConflict | undefined {
   return error instanceof ApiError ? orderConflictSchema.safeParse(error.problem).data : undefined;
 }
 
+/** Responses can arrive out of order, so the higher `version` wins. */
+export function selectLatestOrder(cached: Order | undefined, order: Order): Order {
+  return cached && cached.version > order.version ? cached : order;
+}
+
 /** Stores `order` unless a later version is cached, and refetches every other order query. */
 export function cacheOrder(queryClient: QueryClient, order: Order): void {
   const queryKey = [...ORDERS_KEY, 'detail', order.id];
   void queryClient.cancelQueries({ queryKey });
-  queryClient.setQueryData<Order>(queryKey, (cached) =>
-    cached && cached.version > order.version ? cached : order,
-  );
+  queryClient.setQueryData<Order>(queryKey, (cached) => selectLatestOrder(cached, order));
   const detailQuery = queryClient.getQueryCache().find({ queryKey });
   void queryClient.invalidateQueries({ queryKey: ORDERS_KEY, predicate: (query) => query !== detailQuery });
 }

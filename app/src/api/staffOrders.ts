@@ -17,7 +17,7 @@ import {
 import { useApi } from '../context/RuntimeProvider';
 import type { ApiError } from './ApiError';
 import type { ApiClient } from './client';
-import { ORDERS_KEY, parseOrderConflict, transitionOrder } from './orders';
+import { ORDERS_KEY, parseOrderConflict, selectLatestOrder, transitionOrder } from './orders';
 import { encodePath } from './urls';
 import { useApiQuery } from './useApiQuery';
 
@@ -57,7 +57,7 @@ export function useStaffOrderQuery(
 
 function cacheStaffOrder(queryClient: QueryClient, order: Order): void {
   queryClient.setQueryData<Order>([...STAFF_ORDER_KEY, order.id], (cached) =>
-    cached && cached.version > order.version ? cached : order,
+    selectLatestOrder(cached, order),
   );
   queryClient.setQueryData<OrderQueue>(QUEUE_KEY, (queue) => queue && applyOrderToQueue(queue, order));
 }
