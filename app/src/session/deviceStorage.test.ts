@@ -74,7 +74,7 @@ describe('private data', () => {
 
   it('is removed from every store when another user signs in after an expiry', async () => {
     await launchWithStorage(releaseStorage);
-    runtime.session.expire();
+    runtime.session.expireSession();
     await runtime.session.signIn({ token: 'new', user: otherUser });
     expect(await dumpDeviceData()).not.toMatch(PRIVATE_DATA_PATTERN);
   });
@@ -136,7 +136,7 @@ describe('deleting the user', () => {
     const nowSpy = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 5 * 60_000);
     await runtime.profile.refreshUser();
     nowSpy.mockRestore();
-    runtime.session.expire();
+    runtime.session.expireSession();
     expect(await dumpDeviceData()).toContain('Oak Street');
   });
 });

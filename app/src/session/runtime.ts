@@ -44,7 +44,7 @@ export async function startRuntime(services: Services): Promise<Runtime> {
   const persistence = createQueryPersistence(queryClient);
 
   function handleProblem({ status, code }: ApiError): void {
-    if (status === 401) session.expire();
+    if (status === 401) session.expireSession();
     if (code === 'account_required' || code === 'staff_required') void profile.handleAccessLoss(code);
   }
 

@@ -24,7 +24,7 @@ export interface SessionManager {
   /** Stores a newer copy of the signed-in user. */
   applyUser(user: User): void;
   /** Ends the session after a 401. It keeps the user's device data, unless the 401 confirms a deletion. */
-  expire(): void;
+  expireSession(): void;
   /** Ends the session and clears the user's device data. It does not wait for the server. */
   signOut(): Promise<void>;
   /** Deletes the user on the server and, only once that is known to have succeeded, all device data. */
@@ -76,7 +76,7 @@ export function createSessionManager(
     void revokeToken(signedOutToken);
   }
 
-  function expire(): void {
+  function expireSession(): void {
     // The deletion's own response tells a deleted user from an expired session.
     if (isDeleting) return;
     if (useSessionStore.getState().deletionSentAt !== null) return void signOut().then(clearDeviceData);
@@ -97,7 +97,7 @@ export function createSessionManager(
     if (!error || (error.status === 401 && previousSentAt !== null)) return signOut().then(clearDeviceData);
     if (error.kind === 'problem' || error.kind === 'offline')
       useSessionStore.setState({ deletionSentAt: previousSentAt });
-    if (error.status === 401) expire();
+    if (error.status === 401) expireSession();
     throw error;
   }
 
@@ -126,7 +126,7 @@ export function createSessionManager(
       token = session.token;
       applyUser(session.user);
     },
-    expire,
+    expireSession,
     signOut,
     deleteUser,
     async retryRevocation() {

@@ -46,7 +46,7 @@ export function CartScreen({ navigation, route }: RootScreenProps<'Cart'>): Reac
       onChange={updateCart}
       sendRequest={(request) => sendCart(runtime, request)}
       onSent={openOrder}
-      renderMainAction={({ send, pendingOptions, error }) => (
+      renderMainAction={({ sendOrder, pendingOptions, error }) => (
         <AccessGate inline level="customer" purpose="place this order">
           {cart.unconfirmedAt !== null && !isSending && !pendingOptions && !error && (
             <Banner message="Your last try got no answer. Submitting again never orders twice." />
@@ -54,7 +54,7 @@ export function CartScreen({ navigation, route }: RootScreenProps<'Cart'>): Reac
           <Button
             label={ORDER_ACTION_LABELS.submitted}
             loading={pendingOptions?.submit ?? isSending}
-            onPress={() => send({ submit: true })}
+            onPress={() => sendOrder({ submit: true })}
           />
         </AccessGate>
       )}

@@ -30,7 +30,7 @@ function Price() {
         {({ label }, { isCached }) => <Text>{isCached ? `${label} (cached)` : label}</Text>}
       </QueryState>
       <Button label="Next product" onPress={() => setProductId('2')} />
-      <Button label="End session" onPress={session.expire} />
+      <Button label="End session" onPress={session.expireSession} />
     </>
   );
 }

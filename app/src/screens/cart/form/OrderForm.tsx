@@ -69,7 +69,7 @@ export function OrderForm(props: OrderFormProps): ReactElement {
   const saveDraftAction = {
     label: sender.pendingOptions?.submit === false ? 'Saving…' : 'Save draft',
     disabled: isSending,
-    onPress: () => sender.send({ submit: false }),
+    onPress: () => sender.sendOrder({ submit: false }),
   };
 
   function selectStore(store: Store): void {
@@ -87,7 +87,7 @@ export function OrderForm(props: OrderFormProps): ReactElement {
           <SendErrorBanner
             error={sender.error}
             getPartNo={(id) => input.lines.find(({ product }) => product.id === id)?.product.partNo}
-            onRetry={() => sender.resend()}
+            onRetry={() => sender.resendOrder()}
           />
           <QuoteSubtotal
             quote={quote}
@@ -128,7 +128,7 @@ export function OrderForm(props: OrderFormProps): ReactElement {
           shortages={conflict.lines}
           isDiscontinued={conflict.code === 'product_discontinued'}
           onSelectStore={selectStore}
-          onAccept={() => sender.resend(acceptShortages(conflict.lines))}
+          onAccept={() => sender.resendOrder(acceptShortages(conflict.lines))}
           onClose={sender.clearError}
         />
       )}
@@ -136,7 +136,7 @@ export function OrderForm(props: OrderFormProps): ReactElement {
         <PriceChangeSheet
           quote={quote}
           priceChanges={conflict.lines}
-          onAccept={() => sender.resend({ acceptedPrices: conflict.lines })}
+          onAccept={() => sender.resendOrder({ acceptedPrices: conflict.lines })}
           onClose={sender.clearError}
         />
       )}

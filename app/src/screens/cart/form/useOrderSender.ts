@@ -47,9 +47,9 @@ interface SenderOptions extends SendHandlers {
 
 export interface OrderSender {
   /** Validates the form and sends it as it is now. */
-  send(options: SendOptions): void;
+  sendOrder(options: SendOptions): void;
   /** Sends again with the last options and prices, extended by `options`. */
-  resend(options?: Partial<SendOptions>): void;
+  resendOrder(options?: Partial<SendOptions>): void;
   /** The options of the request in flight. */
   pendingOptions: SendOptions | undefined;
   error: ApiError | CartWriteError | null;
@@ -84,7 +84,7 @@ export function useOrderSender(senderOptions: SenderOptions): OrderSender {
     if ((await services.pushChannel.getPermission()) === 'undetermined') await registerPush();
   }
 
-  function send(options: SendOptions): void {
+  function sendOrder(options: SendOptions): void {
     const { store, canChangeStore, lines } = quote;
     const { acceptedPrices = [], ...flags } = options;
     if (!store || (canChangeStore && !store.curbsideEnabled)) return onStoreMissing();
@@ -108,7 +108,7 @@ export function useOrderSender(senderOptions: SenderOptions): OrderSender {
     else startRequest();
   }
 
-  function resend({ acceptedPrices = [], ...flags }: Partial<SendOptions> = {}): void {
+  function resendOrder({ acceptedPrices = [], ...flags }: Partial<SendOptions> = {}): void {
     if (!mutation.variables) return;
     const { options, request } = mutation.variables;
     // A refetch can change a quoted price behind a sheet, where the user does not see it.
@@ -116,12 +116,12 @@ export function useOrderSender(senderOptions: SenderOptions): OrderSender {
       productId,
       unitPriceCents: expectedUnitPriceCents,
     }));
-    send({ ...options, ...flags, acceptedPrices: [...acceptedPrices, ...sentPrices] });
+    sendOrder({ ...options, ...flags, acceptedPrices: [...acceptedPrices, ...sentPrices] });
   }
 
   return {
-    send,
-    resend,
+    sendOrder,
+    resendOrder,
     pendingOptions: mutation.isPending ? mutation.variables.options : undefined,
     error: mutation.error,
     clearError: mutation.reset,

@@ -63,7 +63,7 @@ export function EditAction({ edit, sender }: { edit: OrderEdit; sender: OrderSen
           label={submit ? ORDER_ACTION_LABELS.submitted : 'Save changes'}
           disabled={input.lines.length === 0 || (!submit && !hasEdits)}
           loading={sender.pendingOptions?.submit === submit}
-          onPress={() => sender.send({ submit })}
+          onPress={() => sender.sendOrder({ submit })}
         />
       </Row>
     </>
