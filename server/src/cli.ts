@@ -1,5 +1,5 @@
 import { setFlagsFromString } from 'node:v8';
-import { runAdminCommand } from './admin/runAdminCommand';
+import { runAdminCommand } from './cli/runAdminCommand';
 
 // When a collection finds the first rows of a file still in use, V8 allocates all later ones in its old
 // generation, which adds 90 MB to the import of a million rows.

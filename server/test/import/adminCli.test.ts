@@ -2,7 +2,7 @@ import { fileURLToPath } from 'node:url';
 import { noop } from 'es-toolkit';
 import { execa } from 'execa';
 import { afterEach, beforeEach, expect, it, vi } from 'vitest';
-import { runAdminCommand } from '../../src/admin/runAdminCommand';
+import { runAdminCommand } from '../../src/cli/runAdminCommand';
 import { STORES_CSV, useImportFixture } from '../support/importFixture';
 import { createTestDatabase } from '../support/testDatabase';
 

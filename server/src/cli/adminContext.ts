@@ -13,7 +13,7 @@ interface AdminContext {
 type AdminTask = (context: AdminContext) => Promise<void>;
 
 /** Runs `task` on the database that DATABASE_URL names, whatever its migration state. */
-export async function runConnected(task: AdminTask): Promise<void> {
+export async function runWithDatabase(task: AdminTask): Promise<void> {
   const settings = parseSettings(adminSettingsSchema, process.env);
   // A lost connection also rejects the query that uses it, which reports the error.
   const pool = createPool(settings.DATABASE_URL, noop);
@@ -27,7 +27,7 @@ export async function runConnected(task: AdminTask): Promise<void> {
 
 /** Runs `task`, unless a migration is pending. */
 export function runAdminTask(task: AdminTask): Promise<void> {
-  return runConnected(async (context) => {
+  return runWithDatabase(async (context) => {
     await assertMigrated(context.pool);
     await task(context);
   });

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { applyMigrations } from '../database/migrator';
 import { IMPORT_LOCK_KEY_SQL } from '../importers/importFile';
 import { refreshCompressorIndex } from '../models/compressorIndex';
-import { runConnected } from './adminContext';
+import { runWithDatabase } from './adminContext';
 import { printLine } from './terminal';
 
 export function addMigrateCommand(program: Command): void {
@@ -11,7 +11,7 @@ export function addMigrateCommand(program: Command): void {
     .command('migrate')
     .description('apply pending database migrations, and rebuild the cross-reference index')
     .action(() =>
-      runConnected(async ({ pool, database }) => {
+      runWithDatabase(async ({ pool, database }) => {
         const migrationNames = await applyMigrations(pool);
         for (const name of migrationNames) printLine(`Applied ${name}`);
         await database.transaction().execute(async (transaction) => {
