@@ -5,8 +5,12 @@ import { compressorsMigration } from './0004_compressors';
 import { contentMigration } from './0005_content';
 import { ordersMigration } from './0006_orders';
 import { searchMigration } from './0007_search';
+import { routinesMigration } from './0008_routines';
 
-/** SQL by migration name, applied in name order. A released migration is never edited. */
+/**
+ * SQL by migration name, applied in name order. A released migration is never edited. Migrations run while the
+ * routines of `database/routines` are dropped, so they cannot call one, and their writes fire no trigger.
+ */
 export const MIGRATIONS: Record<string, string> = {
   '0001_catalog': catalogMigration,
   '0002_accounts': accountsMigration,
@@ -15,4 +19,5 @@ export const MIGRATIONS: Record<string, string> = {
   '0005_content': contentMigration,
   '0006_orders': ordersMigration,
   '0007_search': searchMigration,
+  '0008_routines': routinesMigration,
 };
