@@ -3,6 +3,7 @@ export * from './components';
 export * from './compressorSpecs';
 export * from './documents';
 export * from './gtin';
+export * from './lookalikes';
 export * from './modelPrefix';
 export * from './money';
 export * from './partNumber';

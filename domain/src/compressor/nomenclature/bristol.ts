@@ -19,7 +19,7 @@ import {
   splitCodes,
   type MotorRow,
 } from './fields';
-import type { FieldCode, ModelFormat } from './modelFormat';
+import type { BrandNomenclature, FieldCode, FormatDefinition } from './modelFormat';
 
 const AC_REFRIGERANTS: Record<string, FieldCode> = {
   2: { meaning: 'R-22', refrigerants: ['R-22'] },
@@ -88,9 +88,8 @@ function defineApplicationFormat([
   refrigerants,
   number,
   commonElectricalCodes,
-]: ApplicationRow): ModelFormat {
+]: ApplicationRow): FormatDefinition {
   return {
-    brand: 'Bristol',
     type: 'reciprocating',
     minimumFieldCount: 5,
     fields: [
@@ -114,4 +113,8 @@ function defineApplicationFormat([
   };
 }
 
-export const BRISTOL_FORMATS: ModelFormat[] = APPLICATIONS.map(defineApplicationFormat);
+export const BRISTOL: BrandNomenclature = {
+  name: 'Bristol',
+  aliases: [],
+  defineFormats: () => APPLICATIONS.map(defineApplicationFormat),
+};

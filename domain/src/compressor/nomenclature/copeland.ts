@@ -19,9 +19,8 @@ import {
   splitCodes,
   type MotorRow,
 } from './fields';
-import type { FieldCode, ModelFacts, ModelField, ModelFormat } from './modelFormat';
+import type { BrandNomenclature, FieldCode, ModelFacts, ModelField, FormatDefinition } from './modelFormat';
 
-const BRAND = 'Copeland';
 const MULTIPLIERS: Record<string, number> = { C: 100, K: 1_000, L: 1_000, M: 10_000 };
 const MIN_LARGE_SCROLL_BTUH = 100_000;
 const SERIES_CHARACTERS = '12345678ACFQWX';
@@ -93,7 +92,7 @@ function defineCapacityField(family: CopelandFamily, minimumBtuh: number, maximu
   });
 }
 
-function defineFamilyFormats([name, family]: [string, CopelandFamily]): ModelFormat[] {
+function defineFamilyFormats([name, family]: [string, CopelandFamily]): FormatDefinition[] {
   const { design: type, seriesCodes = {} } = family;
   const familyField = defineCodeField(FAMILY, { [name]: family });
   const defineFamilySeries = (characters = SERIES_CHARACTERS): ModelField =>
@@ -113,7 +112,6 @@ function defineFamilyFormats([name, family]: [string, CopelandFamily]): ModelFor
     family.oilCodes,
   );
   return family.ranges.map(([minimumBtuh, maximumBtuh, commonElectricalCodes, seriesCharacters]) => ({
-    brand: BRAND,
     type,
     minimumFieldCount: 2,
     fields: [
@@ -147,8 +145,7 @@ const HORSEPOWER_FIELD = defineCodeField(
 );
 
 /** `CRNQ-0500-TFD-556`: the number is horsepower and encodes no capacity. */
-const LEGACY_CR_FORMAT: ModelFormat = {
-  brand: BRAND,
+const LEGACY_CR_FORMAT: FormatDefinition = {
   type: 'reciprocating',
   minimumFieldCount: 4,
   fields: [
@@ -163,8 +160,7 @@ const LEGACY_CR_FORMAT: ModelFormat = {
 
 /** `ZPV0382E-2E9-130`: the number is displacement, and the motor code names a drive, not a line supply. */
 const INVERTER: ModelFacts = { ...AC_DUTY, modulation: 'inverter', usesRunCapacitor: false };
-const INVERTER_FORMAT: ModelFormat = {
-  brand: BRAND,
+const INVERTER_FORMAT: FormatDefinition = {
   type: 'scroll',
   minimumFieldCount: 2,
   fields: [
@@ -188,8 +184,12 @@ const INVERTER_FORMAT: ModelFormat = {
   ],
 };
 
-export const COPELAND_FORMATS: ModelFormat[] = [
-  ...Object.entries(COPELAND_FAMILIES).flatMap(defineFamilyFormats),
-  LEGACY_CR_FORMAT,
-  INVERTER_FORMAT,
-];
+export const COPELAND: BrandNomenclature = {
+  name: 'Copeland',
+  aliases: ['emerson'],
+  defineFormats: () => [
+    ...Object.entries(COPELAND_FAMILIES).flatMap(defineFamilyFormats),
+    LEGACY_CR_FORMAT,
+    INVERTER_FORMAT,
+  ],
+};

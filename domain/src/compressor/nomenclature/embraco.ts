@@ -15,7 +15,7 @@ import {
   defineSupplyCode,
   splitCodes,
 } from './fields';
-import type { FieldCode, ModelFacts, ModelField, ModelFormat } from './modelFormat';
+import type { BrandNomenclature, FieldCode, ModelFacts, ModelField } from './modelFormat';
 
 const R12: FieldCode = { meaning: 'R-12', refrigerants: ['R-12'] };
 const R22: FieldCode = { meaning: 'R-22', refrigerants: ['R-22'] };
@@ -125,15 +125,19 @@ const SERIES_ROWS: [names: string, fields: ModelField[], minimumFieldCount: numb
   ['FFU EM EMI EG EGAS', [INTEGER_SIZE, ...LETTER_FIELDS], 3],
 ];
 
-export const EMBRACO_FORMATS: ModelFormat[] = SERIES_ROWS.map(([names, fields, minimumFieldCount]) => ({
-  brand: 'Embraco',
-  type: 'reciprocating',
-  minimumFieldCount,
-  fields: [
-    defineCodeField(
-      FAMILY,
-      Object.fromEntries(splitCodes(names).map((name) => [name, { meaning: 'Recip' }])),
-    ),
-    ...fields,
-  ],
-}));
+export const EMBRACO: BrandNomenclature = {
+  name: 'Embraco',
+  aliases: ['aspera'],
+  defineFormats: () =>
+    SERIES_ROWS.map(([names, fields, minimumFieldCount]) => ({
+      type: 'reciprocating',
+      minimumFieldCount,
+      fields: [
+        defineCodeField(
+          FAMILY,
+          Object.fromEntries(splitCodes(names).map((name) => [name, { meaning: 'Recip' }])),
+        ),
+        ...fields,
+      ],
+    })),
+};

@@ -1,26 +1,32 @@
-import { BRISTOL_FORMATS } from './bristol';
-import { COPELAND_FORMATS } from './copeland';
-import { DANFOSS_FORMATS } from './danfoss';
-import { EMBRACO_FORMATS } from './embraco';
-import { LG_FORMATS } from './lg';
-import type { ModelFormat } from './modelFormat';
-import { TECUMSEH_FORMATS } from './tecumseh';
+import { once } from 'es-toolkit';
+import { BRISTOL } from './bristol';
+import { COPELAND } from './copeland';
+import { DANFOSS } from './danfoss';
+import { EMBRACO } from './embraco';
+import { LG } from './lg';
+import type { BrandNomenclature, ModelFormat } from './modelFormat';
+import { TECUMSEH } from './tecumseh';
 
-export const MODEL_FORMATS: ModelFormat[] = [
-  ...COPELAND_FORMATS,
-  ...TECUMSEH_FORMATS,
-  ...BRISTOL_FORMATS,
-  ...DANFOSS_FORMATS,
-  ...EMBRACO_FORMATS,
-  ...LG_FORMATS,
-];
+const BRANDS: BrandNomenclature[] = [COPELAND, TECUMSEH, BRISTOL, DANFOSS, EMBRACO, LG];
 
-/** The names under which each brand appears on plates and in listings. */
-export const BRAND_NAME_PATTERNS: Record<string, RegExp> = {
-  Copeland: /copeland|emerson/i,
-  Tecumseh: /tecumseh|hermetique/i,
-  Bristol: /bristol/i,
-  Danfoss: /danfoss|maneurop/i,
-  Embraco: /embraco|aspera/i,
-  LG: /\blg\b/i,
-};
+function listBrandWords({ name, aliases }: BrandNomenclature): string[] {
+  return [name.toLowerCase(), ...aliases];
+}
+
+/** The makers whose model numbers decode, the most common in the US first. */
+export const COMPRESSOR_BRAND_NAMES: readonly string[] = BRANDS.map(({ name }) => name);
+
+/** Every word that names one of those makers, in lower case: `copeland`, `emerson`, `lg`. Match whole words only. */
+export const COMPRESSOR_BRAND_WORDS: readonly string[] = BRANDS.flatMap(listBrandWords);
+
+/** Returns the makers that `text` names: `Copeland` for `Emerson scroll`. */
+export function listNamedBrands(text: string): string[] {
+  const words = text.toLowerCase().split(/[^a-z]+/);
+  return BRANDS.filter((brand) => listBrandWords(brand).some((word) => words.includes(word))).map(
+    ({ name }) => name,
+  );
+}
+
+export const getModelFormats = once((): ModelFormat[] =>
+  BRANDS.flatMap(({ name, defineFormats }) => defineFormats().map((format) => ({ ...format, brand: name }))),
+);

@@ -13,7 +13,7 @@ import {
   defineSupplyCode,
   splitCodes,
 } from './fields';
-import type { FieldCode, ModelFacts, ModelField, ModelFormat } from './modelFormat';
+import type { BrandNomenclature, FieldCode, ModelFacts, ModelField } from './modelFormat';
 
 type FamilyRow = [names: string, refrigerant: string, facts: ModelFacts];
 
@@ -60,30 +60,32 @@ function defineFamilyField(typeName: string, rows: FamilyRow[]): ModelField {
   return defineCodeField(FAMILY, Object.fromEntries(entries));
 }
 
-export const LG_FORMATS: ModelFormat[] = [
-  {
-    brand: 'LG',
-    type: 'scroll',
-    minimumFieldCount: 3,
-    fields: [
-      defineFamilyField('Scroll', SCROLL_FAMILIES),
-      defineCodeField({ label: 'Series', commonCodes: splitCodes('A G M') }, SCROLL_SERIES),
-      definePatternField(CAPACITY, [['0', '12345678', DIGIT]], (text) =>
-        defineCapacityCode(Number(text) * 1_000),
-      ),
-      ...MOTOR_FIELDS,
-    ],
-  },
-  {
-    brand: 'LG',
-    type: 'rotary',
-    minimumFieldCount: 3,
-    fields: [
-      defineFamilyField('Rotary', ROTARY_FAMILIES),
-      definePatternField({ label: 'Size' }, [['012345', DIGIT, DIGIT]], (text) => ({
-        meaning: `${Number(text) / 10} cc`,
-      })),
-      ...MOTOR_FIELDS,
-    ],
-  },
-];
+export const LG: BrandNomenclature = {
+  name: 'LG',
+  aliases: [],
+  defineFormats: () => [
+    {
+      type: 'scroll',
+      minimumFieldCount: 3,
+      fields: [
+        defineFamilyField('Scroll', SCROLL_FAMILIES),
+        defineCodeField({ label: 'Series', commonCodes: splitCodes('A G M') }, SCROLL_SERIES),
+        definePatternField(CAPACITY, [['0', '12345678', DIGIT]], (text) =>
+          defineCapacityCode(Number(text) * 1_000),
+        ),
+        ...MOTOR_FIELDS,
+      ],
+    },
+    {
+      type: 'rotary',
+      minimumFieldCount: 3,
+      fields: [
+        defineFamilyField('Rotary', ROTARY_FAMILIES),
+        definePatternField({ label: 'Size' }, [['012345', DIGIT, DIGIT]], (text) => ({
+          meaning: `${Number(text) / 10} cc`,
+        })),
+        ...MOTOR_FIELDS,
+      ],
+    },
+  ],
+};

@@ -60,10 +60,22 @@ export interface ModelField extends FieldOptions {
 }
 
 /** The grammar of one family of model numbers. The first field names the family. */
-export interface ModelFormat {
-  brand: string;
+export interface FormatDefinition {
   type: DecodedModel['type'];
   fields: ModelField[];
   /** How many leading fields identify a truncated model, such as `ZR22`. */
   minimumFieldCount: number;
+}
+
+export interface ModelFormat extends FormatDefinition {
+  brand: string;
+}
+
+/** One maker's model numbers. */
+export interface BrandNomenclature {
+  name: string;
+  /** Other single words that name the maker on plates and in listings, in lower case. */
+  aliases: string[];
+  /** Called on the first decode, so that loading the app builds no table. */
+  defineFormats: () => FormatDefinition[];
 }

@@ -22,7 +22,7 @@ import {
   defineSupplyCode,
   splitCodes,
 } from './fields';
-import type { FieldCode, ModelFormat } from './modelFormat';
+import type { BrandNomenclature, FieldCode, FormatDefinition } from './modelFormat';
 
 /** The capacity range rejects a wrong digit count, which would change the capacity tenfold. */
 type FamilyRow = [
@@ -123,10 +123,9 @@ function defineFamilyFormat([
   minimumBtuh,
   maximumBtuh,
   commonVoltageCodes,
-]: FamilyRow): ModelFormat {
+]: FamilyRow): FormatDefinition {
   const familyCode: FieldCode = { meaning: TYPE_MEANINGS[type] ?? 'Recip' };
   return {
-    brand: 'Tecumseh',
     type,
     minimumFieldCount: 4,
     fields: [
@@ -148,4 +147,8 @@ function defineFamilyFormat([
   };
 }
 
-export const TECUMSEH_FORMATS: ModelFormat[] = FAMILIES.map(defineFamilyFormat);
+export const TECUMSEH: BrandNomenclature = {
+  name: 'Tecumseh',
+  aliases: ['hermetique'],
+  defineFormats: () => FAMILIES.map(defineFamilyFormat),
+};

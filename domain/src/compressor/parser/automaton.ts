@@ -1,5 +1,5 @@
 import { once } from 'es-toolkit';
-import { MODEL_FORMATS } from '../nomenclature';
+import { getModelFormats } from '../nomenclature';
 import type { ModelField, ModelFormat } from '../nomenclature/modelFormat';
 
 /** One field of one format, and what holds once it has been read. */
@@ -55,5 +55,5 @@ function addFields(root: TrieNode, format: ModelFormat, fieldIndex: number): Tri
 
 /** Returns the trie of every family name. The tries of later fields are built on first use. */
 export const getRootNode = once((): TrieNode =>
-  MODEL_FORMATS.reduce((root, format) => addFields(root, format, 0), createNode()),
+  getModelFormats().reduce((root, format) => addFields(root, format, 0), createNode()),
 );

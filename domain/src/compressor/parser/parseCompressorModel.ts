@@ -1,6 +1,6 @@
 import { uniqBy } from 'es-toolkit';
 import type { DecodedModel, ModelParseResult } from '../decodedModel';
-import { BRAND_NAME_PATTERNS } from '../nomenclature';
+import { listNamedBrands } from '../nomenclature';
 import { readModel } from './readModel';
 import { MAX_CANDIDATE_COUNT, type RecognizedResult } from './resolveRepairs';
 import { splitPhrases, type Phrase } from './tokenize';
@@ -40,9 +40,7 @@ function isCoveredBy(result: RecognizedResult, other: RecognizedResult): boolean
 export function parseCompressorModel(input: string): ModelParseResult {
   const phrases = splitPhrases(input);
   if (phrases.length === 0) return { status: 'unrecognized' };
-  const namedBrands = Object.entries(BRAND_NAME_PATTERNS).flatMap(([brand, pattern]) =>
-    pattern.test(input) ? brand : [],
-  );
+  const namedBrands = listNamedBrands(input);
 
   let results: RecognizedResult[] = [];
   for (const result of phrases.flatMap((phrase) => readPhrase(phrase, namedBrands))) {

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { decodeExactModel, describePartialModel, parseCompressorModel } from '.';
-import { MODEL_FORMATS } from '../nomenclature';
+import { getModelFormats } from '../nomenclature';
 import { ALPHANUMERIC } from '../nomenclature/fields';
 import { buildModel } from './buildModel';
 
@@ -22,7 +22,7 @@ function createValueArbitrary(field) {
 }
 
 const modelArbitrary = fc.oneof(
-  ...MODEL_FORMATS.map((format) =>
+  ...getModelFormats().map((format) =>
     fc
       .tuple(...format.fields.filter((field) => !field.isAnnotation).map(createValueArbitrary))
       .map((values) => buildModel(format, values.filter(Boolean))),

@@ -1,24 +1,6 @@
+import { getLookalikes } from '../../catalog/lookalikes';
 import type { FieldCode, ModelField } from '../nomenclature/modelFormat';
 import { getRootNode, type FieldPosition, type TrieNode } from './automaton';
-
-/** For each typed character, the characters that the plate may have shown. */
-const LOOKALIKES: Record<string, string> = {
-  O: '0QD',
-  0: 'OQD',
-  Q: '0O',
-  D: '0',
-  S: '5',
-  5: 'S',
-  G: '6',
-  6: 'G',
-  I: '1',
-  L: '1I',
-  1: 'IL',
-  B: '8',
-  8: 'B',
-  Z: '2',
-  2: 'Z',
-};
 
 /** An operation that turns the typed text into a code, other than replacing a lookalike. */
 type Edit = 'insertion' | 'deletion' | 'substitution' | 'transposition';
@@ -85,30 +67,30 @@ export function searchMatches(text: string, startIndex: number, limits: SearchLi
     }
     if (node.edges.length === 0) return;
 
-    const typed = swappedCharacter || text.charAt(index);
-    const following = text.charAt(index + 1);
-    const lookalikes = (lookalikeCount < limits.maxLookalikeCount && LOOKALIKES[typed]) || '';
+    const typedCharacter = swappedCharacter || text.charAt(index);
+    const nextCharacter = text.charAt(index + 1);
+    const lookalikes = lookalikeCount < limits.maxLookalikeCount ? getLookalikes(typedCharacter) : '';
     const canEdit = limits.allowsEdit && edit === null;
     for (const { characters, target } of node.edges) {
-      if (typed !== '' && characters.includes(typed)) {
-        visitNode(target, index + 1, fieldText + typed, previous, lookalikeCount, edit, '');
+      if (typedCharacter !== '' && characters.includes(typedCharacter)) {
+        visitNode(target, index + 1, fieldText + typedCharacter, previous, lookalikeCount, edit, '');
       }
       for (const character of canEdit ? characters : lookalikes) {
         if (!characters.includes(character)) continue;
         const nextText = fieldText + character;
         if (lookalikes.includes(character)) {
           visitNode(target, index + 1, nextText, previous, lookalikeCount + 1, edit, '');
-        } else if (typed !== '' && character !== typed) {
+        } else if (typedCharacter !== '' && character !== typedCharacter) {
           visitNode(target, index + 1, nextText, previous, lookalikeCount, 'substitution', '');
         }
         if (!canEdit) continue;
         visitNode(target, index, nextText, previous, lookalikeCount, 'insertion', '');
-        if (character === following && character !== typed) {
-          visitNode(target, index + 1, nextText, previous, lookalikeCount, 'transposition', typed);
+        if (character === nextCharacter && character !== typedCharacter) {
+          visitNode(target, index + 1, nextText, previous, lookalikeCount, 'transposition', typedCharacter);
         }
       }
     }
-    if (canEdit && following !== '') {
+    if (canEdit && nextCharacter !== '') {
       visitNode(
         { edges: node.edges, endings: [] },
         index + 1,
