@@ -77,7 +77,7 @@ await setTestStock(server, lgScroll, store, 3);
 await setTestStock(server, threePhase, store, 9);
 
 describe('GET /crossref', () => {
-  it('returns matches, look-alikes with reasons and the original part, without price or stock for a guest', async () => {
+  it('returns matches, lookalikes with reasons and the original part, without price or stock for a guest', async () => {
     const response = await lookUpReplacements({ model: 'copeland zp31k5e pfv 830' });
     expect(response).toMatchObject({
       status: 'resolved',
@@ -173,7 +173,7 @@ describe('GET /crossref', () => {
     ]);
   });
 
-  it('asks which voltage a damaged electrical code means', async () => {
+  it('asks which voltage a misread electrical code means', async () => {
     const { status, questions, matches } = await lookUpReplacements({ model: 'ZP31K5E-TFS' });
     expect({ status, matches }).toEqual({ status: 'needs_input', matches: [] });
     expect(questions).toMatchObject([{ field: 'model', options: expect.arrayContaining(['ZP31K5E-TF5']) }]);

@@ -138,7 +138,7 @@ export const crossRefResponseSchema = z
     questions: z.array(crossRefQuestionSchema),
     /** Best fit first. `inventory` omits the stores that have none. */
     matches: z.array(crossRefMatchSchema),
-    /** Look-alikes that are ruled out. */
+    /** Lookalikes that are ruled out. */
     excluded: z.array(excludedCompressorSchema),
     /** Compressors that fit, except that the catalog does not list them for the refrigerant. */
     notRated: z.array(excludedCompressorSchema),

@@ -4,7 +4,7 @@ import {
   buildPlainPartProfile,
   findListedPairFailures,
   foldModelKey,
-  getLookAlikeKey,
+  getLookalikeKey,
   identifySource,
   listCapacityBoxes,
   type PlainPart,
@@ -75,7 +75,7 @@ async function insertProfiles(database: Database, profiles: readonly IndexedProf
     model: profile.modelKey,
     frame: profile.frameKey,
     folded: foldModelKey(profile.modelKey),
-    lookAlike: getLookAlikeKey(profile),
+    lookalike: getLookalikeKey(profile),
     profile,
   }));
   const boxRows = profiles
@@ -87,7 +87,7 @@ async function insertProfiles(database: Database, profiles: readonly IndexedProf
     WITH inserted_profiles AS (
       INSERT INTO compressor_profiles (product_id, model_key, frame_key, folded_key, look_alike_key, profile)
       SELECT * FROM json_to_recordset(${JSON.stringify(profileRows)})
-        AS (id bigint, model text, frame text, folded text, "lookAlike" text, profile json)
+        AS (id bigint, model text, frame text, folded text, "lookalike" text, profile json)
     )
     INSERT INTO compressor_capacity_boxes
       (product_id, duty_key, application, min_temp_f, max_temp_f, min_btuh, max_btuh)

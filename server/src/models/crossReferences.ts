@@ -1,28 +1,15 @@
-import type {
-  CatalogEntry,
-  CompressorApplication,
-  CompressorProfile,
-  EquipmentModel,
-} from '@coilside/domain';
+import type { CatalogEntry, CompressorProfile, EquipmentModel } from '@coilside/domain';
 import {
   buildCompressorProfile,
-  type CapacityBox,
+  type CandidateFilter,
+  type CompressorCatalog,
   type ModelInput,
   type SourceRecords,
 } from '@coilside/domain/matching';
 import { type RawBuilder, sql } from 'kysely';
 import type { Database } from '../database/connection';
 
-export interface CandidateFilter {
-  boxes: CapacityBox[];
-  applications: CompressorApplication[];
-  listedIds: string[];
-  lookAlikeKey: string;
-  /** Products that the caller has already. */
-  knownIds: string[];
-}
-
-const MAX_LOOK_ALIKE_ROWS = 12;
+const MAX_LOOKALIKE_ROWS = 12;
 const MAX_NEAR_MISS_COUNT = 6;
 const MAX_COMPLETION_ROWS = 100;
 
@@ -84,28 +71,28 @@ export async function selectSourceRecords(
     WITH RECURSIVE input AS MATERIALIZED (
       SELECT ${keys}::text[] AS keys, ${frameKeys}::text[] AS frame_keys, ${framePrefixes}::text[] AS frame_prefixes
     ),
-    typed AS (
+    typed_products AS (
       SELECT id, superseded_by_id FROM products WHERE part_key = ANY((SELECT keys FROM input)::text[])
       UNION
-      SELECT successor.* FROM typed, LATERAL (
-        SELECT id, superseded_by_id FROM products WHERE id = typed.superseded_by_id LIMIT 1
+      SELECT successor.* FROM typed_products, LATERAL (
+        SELECT id, superseded_by_id FROM products WHERE id = typed_products.superseded_by_id LIMIT 1
       ) successor
     ),
     frames AS MATERIALIZED (
       SELECT unnest(frame_keys) COLLATE "C" AS frame_key FROM input
-      UNION SELECT frame_key FROM compressor_profiles WHERE product_id = ANY(ARRAY(SELECT id FROM typed))
+      UNION SELECT frame_key FROM compressor_profiles WHERE product_id = ANY(ARRAY(SELECT id FROM typed_products))
       UNION SELECT frame_key FROM compressor_profiles WHERE model_key = ANY((SELECT keys FROM input)::text[])
       UNION SELECT frame_key FROM input, unnest(frame_prefixes) prefix, LATERAL (
         SELECT frame_key FROM compressor_profiles WHERE frame_key BETWEEN prefix AND prefix || '~'
         ORDER BY frame_key DESC LIMIT ${sql.lit(MAX_COMPLETION_ROWS)}
       ) completions
     ),
-    relatives AS MATERIALIZED (
+    frame_entries AS MATERIALIZED (
       SELECT products.part_key, to_json(entry) AS entry
       FROM compressor_profiles JOIN products ON products.id = product_id, LATERAL (SELECT ${ENTRY_COLUMNS}) entry
       WHERE frame_key = ANY(ARRAY(SELECT frame_key FROM frames))
     ),
-    source_keys AS MATERIALIZED (SELECT keys || ARRAY(SELECT part_key FROM relatives) AS keys FROM input),
+    source_keys AS MATERIALIZED (SELECT keys || ARRAY(SELECT part_key FROM frame_entries) AS keys FROM input),
     successors AS (
       SELECT part_no, superseded_by_id AS id, 1 AS depth FROM products
       WHERE part_key = ANY((SELECT keys FROM source_keys)::text[]) AND superseded_by_id IS NOT NULL
@@ -126,7 +113,7 @@ export async function selectSourceRecords(
       ) listed
     )
     SELECT
-      (SELECT coalesce(json_agg(entry ORDER BY part_key), '[]') FROM relatives) AS entries,
+      (SELECT coalesce(json_agg(entry ORDER BY part_key), '[]') FROM frame_entries) AS entries,
       (SELECT coalesce(json_agg(json_build_object(
         'sourceModel', source_model, 'replacementId', replacement_id::text, 'matchNotes', match_notes,
         'isSuccessor', depth > 0
@@ -136,7 +123,7 @@ export async function selectSourceRecords(
 }
 
 /** Returns the products that overlap one of `filter.boxes`, are listed, or look like the source. */
-export function selectCandidates(database: Database, filter: CandidateFilter): Promise<CatalogEntry[]> {
+function selectCandidates(database: Database, filter: CandidateFilter): Promise<CatalogEntry[]> {
   return selectEntries(
     database,
     sql`
@@ -150,15 +137,15 @@ export function selectCandidates(database: Database, filter: CandidateFilter): P
       ) overlapping
       UNION SELECT unnest((SELECT ${filter.listedIds}::bigint[]))
       UNION (
-        SELECT product_id FROM compressor_profiles WHERE look_alike_key = (SELECT ${filter.lookAlikeKey}::text)
-        ORDER BY model_key LIMIT ${sql.lit(MAX_LOOK_ALIKE_ROWS)}
+        SELECT product_id FROM compressor_profiles WHERE look_alike_key = (SELECT ${filter.lookalikeKey}::text)
+        ORDER BY model_key LIMIT ${sql.lit(MAX_LOOKALIKE_ROWS)}
       )
       EXCEPT SELECT unnest((SELECT ${filter.knownIds}::bigint[]))`,
   );
 }
 
 /** Returns one profile for each catalog model whose folded key is in `keys` or starts with one of `prefixes`. */
-export async function selectNearMissProfiles(
+async function selectNearMissProfiles(
   database: Database,
   { keys, prefixes }: { keys: string[]; prefixes: string[] },
 ): Promise<CompressorProfile[]> {
@@ -174,6 +161,14 @@ export async function selectNearMissProfiles(
     GROUP BY model_key ORDER BY min(edit_count), model_key LIMIT ${sql.lit(MAX_NEAR_MISS_COUNT)}
   `.execute(database);
   return rows.map((row) => row.profile);
+}
+
+export function createSqlCompressorCatalog(database: Database): CompressorCatalog {
+  return {
+    findSourceRecords: (input) => selectSourceRecords(database, [input]),
+    findCandidates: (filter) => selectCandidates(database, filter),
+    findNearMisses: (nearMissKeys) => selectNearMissProfiles(database, nearMissKeys),
+  };
 }
 
 export async function selectEquipmentModel(

@@ -59,7 +59,7 @@ function findOriginalPartId({ source, equipment }: SearchPlan, duty: Duty): stri
   return equipment?.components.find(({ id }) => ids.includes(id))?.id ?? ids[0] ?? null;
 }
 
-/** Answers `plan` from `candidates`, which must hold the source's relatives and listed replacements. */
+/** Answers `plan` from `candidates`, which must hold `plan.source.frameEntries` and the listed replacements. */
 export function resolveCrossReference(plan: SearchPlan, candidates: readonly CatalogEntry[]): CrossRefResult {
   const { source, answers, ownRefrigerants } = plan;
   const [option] = plan.supplyOptions;

@@ -53,7 +53,7 @@ export function widenCapacityBoxes(boxes: readonly CapacityBox[]): CapacityBox[]
 }
 
 /** Models that look alike on a shelf share brand, first character and size digits: ZP31K5E, ZR31K5E, ZPS31K5E. */
-export function getLookAlikeKey({ brand, frameKey }: CompressorProfile): string {
+export function getLookalikeKey({ brand, frameKey }: CompressorProfile): string {
   const [sizeDigits = frameKey] = (frameKey.match(/\d+/g) ?? []).sort(
     (left, right) => right.length - left.length,
   );

@@ -103,14 +103,14 @@ function listSupplies(
   const plateSupplies = preferFrequency(original.supplies);
   const isOnPlate = plateSupplies.length > 0 && original.isSupplyConfirmed;
   const possibleSupplies = isOnPlate ? plateSupplies : listPossibleSupplies(source, plateSupplies);
-  const agreeing = possibleSupplies.filter((supply) => agreesWithSupply(supply, answers));
-  if (!isOnPlate && agreeing.length === 0) {
+  const compatibleSupplies = possibleSupplies.filter((supply) => agreesWithSupply(supply, answers));
+  if (!isOnPlate && compatibleSupplies.length === 0) {
     const phases = phase ? [phase] : ([1, 3] as const);
     return phases.map((option) => ({ voltage, phase: option, frequencyHz: MAINS_FREQUENCY_HZ }));
   }
   // 220-240 V at 50 Hz overlaps 208-230 V at 60 Hz; the option that was picked decides between them.
-  const picked = agreeing.filter((supply) => supply.voltage === voltage);
-  const supplies = (picked.length > 0 ? picked : agreeing).map((supply) => ({
+  const picked = compatibleSupplies.filter((supply) => supply.voltage === voltage);
+  const supplies = (picked.length > 0 ? picked : compatibleSupplies).map((supply) => ({
     voltage: voltage ?? supply.voltage,
     phase: supply.phase,
     frequencyHz: supply.frequencyHz ?? MAINS_FREQUENCY_HZ,
@@ -177,11 +177,11 @@ export function planSearch(
     original: buildOriginalProfile(source, supply),
   }));
   const plateSupplies = preferFrequency(original.supplies);
-  const overrulesPlate =
+  const contradictsModelCode =
     !original.isSupplyConfirmed &&
     plateSupplies.length > 0 &&
     !plateSupplies.some((supply) => agreesWithSupply(supply, answers));
-  const overruleNotice = `${original.model} reads as ${formatVoltagePhase(plateSupplies)}. These results use your answer instead, so check the plate.`;
+  const contradictionNotice = `${original.model} reads as ${formatVoltagePhase(plateSupplies)}. These results use your answer instead, so check the plate.`;
   const ownRefrigerants = sortRefrigerants(
     supplyOptions.flatMap((option) => option.original.ratings).map((rating) => rating.refrigerant),
   );
@@ -199,7 +199,7 @@ export function planSearch(
     refrigerants: answers.refrigerant ? [answers.refrigerant] : possibleRefrigerants,
     isRefrigerantConfirmed,
     isHeatPump,
-    notices: [...notices, ...equipmentNotices, ...(overrulesPlate ? [overruleNotice] : [])],
+    notices: [...notices, ...equipmentNotices, ...(contradictsModelCode ? [contradictionNotice] : [])],
   };
 }
 

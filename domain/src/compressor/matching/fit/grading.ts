@@ -19,7 +19,7 @@ import type { Scenario } from '../searchPlan';
 
 type Offer = Assessment & { basis: MatchBasis };
 
-interface Verdict {
+interface Grading {
   grade: MatchGrade;
   summary: string;
   findings: Finding[];
@@ -42,7 +42,7 @@ function gradeSameModel(
   { original, duty }: Scenario,
   candidate: CompressorProfile,
   allFindings: Finding[],
-): Verdict {
+): Grading {
   const isIdentical = isIdenticalModel(original, candidate);
   // Within one model only the suffix varies, and it selects the connections and the feet.
   const findings = allFindings.filter(
@@ -69,7 +69,7 @@ function gradeOtherModel(
   { original, duty }: Scenario,
   { entry, basis, capacity }: Offer,
   findings: Finding[],
-): Verdict {
+): Grading {
   const candidate = entry.profile;
   const changes = listChanges(findings);
   if (isTandem(original) !== isTandem(candidate)) {
@@ -94,7 +94,7 @@ function gradeOtherModel(
   };
 }
 
-function gradeOffer(scenario: Scenario, offer: Offer): Verdict {
+function gradeOffer(scenario: Scenario, offer: Offer): Grading {
   const candidate = offer.entry.profile;
   const findings = compareCompressors(scenario.original, candidate, scenario.duty, offer.capacity);
   return offer.basis === 'same_model'
@@ -105,7 +105,7 @@ function gradeOffer(scenario: Scenario, offer: Offer): Verdict {
 function createMatch(
   { original, duty }: Scenario,
   offer: Offer,
-  { grade, summary, findings }: Verdict,
+  { grade, summary, findings }: Grading,
 ): CrossRefMatch {
   const { entry, capacity } = offer;
   const candidate = entry.profile;
@@ -137,18 +137,18 @@ function createMatch(
 /** Grades `offers` and returns them as matches, the best fit first. */
 export function rankOffers(scenario: Scenario, offers: readonly Offer[]): CrossRefMatch[] {
   const gradedOffers = offers.map((offer) => {
-    const verdict = gradeOffer(scenario, offer);
+    const grading = gradeOffer(scenario, offer);
     const capacityGapPercent = Math.abs(offer.capacity?.differencePercent ?? 0);
     return {
-      match: createMatch(scenario, offer, verdict),
-      isUnverified: verdict.grade === 'unverified',
+      match: createMatch(scenario, offer, grading),
+      isUnverified: grading.grade === 'unverified',
       isOtherSuffix: !isIdenticalModel(scenario.original, offer.entry.profile),
       isOtherModel: offer.basis !== 'same_model',
       isNoSuccessor: !offer.listedPairs.some((pair) => pair.isSuccessor),
-      gradeIndex: GRADE_ORDER.indexOf(verdict.grade),
+      gradeIndex: GRADE_ORDER.indexOf(grading.grade),
       isUnlisted: offer.basis === 'computed',
       hasWideCapacityGap: capacityGapPercent > CLOSE_CAPACITY_PERCENT,
-      changeCount: verdict.findings.filter(({ change, check }) => change ?? check).length,
+      changeCount: grading.findings.filter(({ change, check }) => change ?? check).length,
       capacityGapPercent,
       partNo: offer.entry.partNo,
     };

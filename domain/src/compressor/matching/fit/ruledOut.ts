@@ -3,11 +3,11 @@ import type { ExcludedCompressor } from '../../../schemas';
 import type { Assessment } from './assessment';
 import { isTandem } from './installNotes';
 import type { CompressorProfile } from '../attributes/profile';
-import { getLookAlikeKey } from '../searchKeys';
+import { getLookalikeKey } from '../searchKeys';
 import type { Scenario } from '../searchPlan';
 
-const MAX_LOOK_ALIKE_COUNT = 5;
-const MAX_LOOK_ALIKE_GAP_PERCENT = 60;
+const MAX_LOOKALIKE_COUNT = 5;
+const MAX_LOOKALIKE_GAP_PERCENT = 60;
 const MAX_NOT_RATED_COUNT = 8;
 
 function createExcludedCompressor({ entry }: Assessment, reasons: string[]): ExcludedCompressor {
@@ -21,7 +21,7 @@ function lacksOnlyRefrigerant({ entry, basis, exclusions }: Assessment): boolean
   );
 }
 
-function isLookAlike(
+function isLookalike(
   original: CompressorProfile,
   { entry, basis, exclusions, capacity }: Assessment,
 ): boolean {
@@ -33,8 +33,8 @@ function isLookAlike(
     return true;
   return (
     isTandem(entry.profile) === isTandem(original) &&
-    Math.abs(capacity?.differencePercent ?? 0) <= MAX_LOOK_ALIKE_GAP_PERCENT &&
-    getLookAlikeKey(entry.profile) === getLookAlikeKey(original)
+    Math.abs(capacity?.differencePercent ?? 0) <= MAX_LOOKALIKE_GAP_PERCENT &&
+    getLookalikeKey(entry.profile) === getLookalikeKey(original)
   );
 }
 
@@ -58,12 +58,12 @@ export function listRuledOut(
     (assessment) =>
       !notRated.includes(assessment) && (assessment.exclusions.length > 0 || assessment.basis !== null),
   );
-  const lookAlikes = explained.filter(
-    (assessment) => assessment.basis !== 'listed' && isLookAlike(original, assessment),
+  const lookalikes = explained.filter(
+    (assessment) => assessment.basis !== 'listed' && isLookalike(original, assessment),
   );
   const excluded = [
     ...explained.filter(({ basis }) => basis === 'listed'),
-    ...uniqBy(lookAlikes, ({ entry }) => entry.profile.modelKey).slice(0, MAX_LOOK_ALIKE_COUNT),
+    ...uniqBy(lookalikes, ({ entry }) => entry.profile.modelKey).slice(0, MAX_LOOKALIKE_COUNT),
   ];
   return {
     excluded: excluded.map((assessment) => {

@@ -87,7 +87,7 @@ function createCatalogSource(
       supplies: isVoltageOpen ? [] : profile.supplies,
     },
     decoded,
-    relatives: uniq([entry, ...entries.filter((other) => other.profile.frameKey === profile.frameKey)]),
+    frameEntries: uniq([entry, ...entries.filter((other) => other.profile.frameKey === profile.frameKey)]),
   };
 }
 
@@ -154,7 +154,7 @@ function identifyByModel(
   notices?: string[],
 ): Identification {
   const source = createDecodedSource(decoded, records.entries);
-  const completions = uniq(source.relatives.map(({ profile }) => profile.frameKey))
+  const completions = uniq(source.frameEntries.map(({ profile }) => profile.frameKey))
     .filter((frameKey) => frameKey !== decoded.frameKey)
     .flatMap((frameKey) => decodeExactModel(frameKey) ?? []);
   const models = [decoded, ...completions];

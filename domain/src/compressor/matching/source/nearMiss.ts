@@ -27,7 +27,7 @@ function listSingleEdits(key: string): string[] {
 }
 
 /**
- * Lists the folded keys of the catalog models that `text` may be a damaged form of: `keys` are one edit or a short
+ * Lists the folded keys of the catalog models that `text` may be a misspelling of: `keys` are one edit or a short
  * suffix away, and `prefixes` are their possible beginnings.
  */
 export function listNearMissKeys(text: string): { keys: string[]; prefixes: string[] } {

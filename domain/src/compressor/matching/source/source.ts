@@ -20,26 +20,26 @@ export interface CrossRefSource {
   plate: CompressorProfile;
   decoded: DecodedModel | null;
   /** The catalog's products of the same frame, or that complete a truncated one; a typed part number first. */
-  relatives: CatalogEntry[];
+  frameEntries: CatalogEntry[];
 }
 
 const SUFFIX_DEPENDENT_FIELDS = ['suctionIn', 'dischargeIn', 'connection'] as const;
 
 export function createDecodedSource(decoded: DecodedModel, entries: readonly CatalogEntry[]): CrossRefSource {
   const plate = buildCompressorProfile({ model: decoded.model }, decoded);
-  const frameEntries = entries.filter(({ profile }) => profile.frameKey === decoded.frameKey);
-  const relatives =
-    frameEntries.length > 0 ? frameEntries : entries.filter(({ profile }) => completesModel(profile, plate));
-  return { kind: 'model', plate, decoded, relatives };
+  const exactEntries = entries.filter(({ profile }) => profile.frameKey === decoded.frameKey);
+  const frameEntries =
+    exactEntries.length > 0 ? exactEntries : entries.filter(({ profile }) => completesModel(profile, plate));
+  return { kind: 'model', plate, decoded, frameEntries };
 }
 
 export function createUndecodedSource(kind: 'listed' | 'specs', model: string): CrossRefSource {
-  return { kind, plate: buildCompressorProfile({ model }, null), decoded: null, relatives: [] };
+  return { kind, plate: buildCompressorProfile({ model }, null), decoded: null, frameEntries: [] };
 }
 
 /** Returns the catalog's products of the source's own model on `supply`, the closest first. */
 export function listOriginalEntries(
-  { plate, relatives }: CrossRefSource,
+  { plate, frameEntries }: CrossRefSource,
   supply: Partial<Duty> = {},
 ): CatalogEntry[] {
   // A catalog row with the same electrical code outranks an unconfirmed reading of that code.
@@ -49,7 +49,7 @@ export function listOriginalEntries(
     ownSupplies.length === 0 ||
     preferFrequency(ownSupplies).some((own) => supplies.some((stated) => agreesWithSupply(own, stated)));
   const rankEntry = ({ profile }: CatalogEntry): number => Number(!isIdenticalModel(plate, profile));
-  return relatives
+  return frameEntries
     .filter(({ profile }) => isSameModel(plate, profile) && runsOnSupply(profile))
     .sort((left, right) => rankEntry(left) - rankEntry(right));
 }
@@ -103,7 +103,7 @@ export function buildOriginalProfile(source: CrossRefSource, supply?: Partial<Du
     entries.map((entry) => entry.profile).filter((profile) => profile.hasCatalogRatings);
   const rows = listRows(listOriginalEntries(source, supply));
   const [closestRow] = rows;
-  const ratedRows = closestRow ? rows : listRows(source.relatives);
+  const ratedRows = closestRow ? rows : listRows(source.frameEntries);
   const hasRowSupply = plate.supplies.length > 0 || plate.hasElectricalCode;
   const supplyOwner = hasRowSupply && closestRow?.supplies.length ? closestRow : plate;
   return {

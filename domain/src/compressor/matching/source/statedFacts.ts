@@ -40,7 +40,9 @@ export function readStatedFacts(
   const text = query.model && /[\s,]/.test(query.model) ? query.model : '';
   const contradictsPlate = (typedSupplies: Partial<MotorSupply>[]): boolean =>
     plateSupplies.length > 0 &&
-    !plateSupplies.some((supply) => typedSupplies.some((typed) => agreesWithSupply(supply, typed)));
+    !plateSupplies.some((supply) =>
+      typedSupplies.some((typedSupply) => agreesWithSupply(supply, typedSupply)),
+    );
   const voltages = listTypedVoltages(text);
   const phases = listTypedPhases(text);
   const conflictingVoltage = contradictsPlate(voltages.map((voltage) => ({ voltage })))
