@@ -31,12 +31,25 @@ export interface DecodedModel {
   modelKey: string;
   suffix: string | null;
   family: string;
+  /** Shared by the models that a maker builds as one line: `Copeland ZR` for ZR32K3 and ZR32K5E, `Danfoss MT` for MT and MTZ. */
+  familyKey: string;
+  /**
+   * The body of a semi-hermetic, which fixes its displacement: `3DB` for `3DB3-0750` and `3DB3F33KE`. A body is built
+   * with several motors and for several applications, so models that share it are not equivalent.
+   */
+  bodyKey: string | null;
   type: CompressorType;
+  /** Two compressors piped as one assembly. The capacity is that of both. */
+  isTandem: boolean;
+  /** A code of the model is in no table, so the facts that it would state are missing. */
+  isPartial: boolean;
   /** Canonical names, such as `R-410A`, of every refrigerant that the model can run on. */
   refrigerants: string[];
   applications: CompressorApplication[];
   /** Several 60 Hz entries mean a dual-voltage motor. */
   supplies: PowerSupply[];
+  /** Also known for some models without `supplies`: `ZP31K5E-TF`, `TAJ4519Z`. */
+  phase: Phase | null;
   /** The capacity that the number encodes, at the family's rating point. */
   nominalRating: {
     capacityBtuh: number;
@@ -58,8 +71,15 @@ export interface DecodedModel {
   segments: ModelSegment[];
 }
 
+export interface ModelParseOptions {
+  /** The user confirmed the spelling, so nothing is repaired, and a code that is in no table states no facts. */
+  isAsTyped?: boolean;
+  /** The refrigerant that the user stated. It limits repairs, and takes precedence over one in the text. */
+  refrigerant?: string;
+}
+
 export type ModelParseResult =
-  /** The input holds a valid code. It may lack its electrical code, and then `supplies` is empty. */
+  /** The input is read as typed. It may lack its electrical code, and then `supplies` is empty. */
   | { status: 'decoded'; decoded: DecodedModel }
   /** One repair makes the input valid, and it decides none of voltage, refrigerant and capacity. */
   | { status: 'repaired'; decoded: DecodedModel }

@@ -44,7 +44,8 @@ const AC_SCROLL_RANGES: CapacityRange[] = [
   [150_000, 499_000, LARGE_SCROLL_CODES, '13CW'],
   [700_000, 750_000, LARGE_SCROLL_CODES, '13CW'],
 ];
-const TANDEM: Pick<CopelandFamily, 'commonSizes' | 'ranges'> = {
+const TANDEM: Pick<CopelandFamily, 'isTandem' | 'commonSizes' | 'ranges'> = {
+  isTandem: true,
   commonSizes: undefined,
   ranges: [
     [40_000, 299_000, 'TF5 TFD TFE'],

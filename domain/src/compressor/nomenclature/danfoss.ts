@@ -98,6 +98,7 @@ function defineManeuropFormat(sizes: string, commonVoltageCodes: string): Format
         MTZ: {
           ...AC_DUTY,
           meaning: 'Recip, POE oil',
+          familyGroup: 'MT',
           applications: ['ac', 'medium', 'low'],
           refrigerants: splitCodes('R-407C R-404A R-507A R-134a R-502'),
           oil: 'POE',

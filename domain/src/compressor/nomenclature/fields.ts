@@ -27,6 +27,8 @@ export const UNCONFIRMED_REFRIGERANT: ModelFacts = { unconfirmedFacts: ['refrige
 export const UNCONFIRMED_VOLTAGE: ModelFacts = { unconfirmedFacts: ['voltage'] };
 export const UNCONFIRMED_SUPPLY: ModelFacts = { unconfirmedFacts: ['voltage', 'phase'] };
 
+export const UNLISTED_CODE: FieldCode = { meaning: 'Unknown', isUnlisted: true };
+
 type Options = Pick<FieldOptions, 'label'> & Partial<FieldOptions>;
 
 export const FAMILY: Options = { label: 'Family' };

@@ -5,9 +5,11 @@ export interface ModelFacts extends Partial<
   Pick<
     DecodedModel,
     | 'type'
+    | 'isTandem'
     | 'refrigerants'
     | 'applications'
     | 'supplies'
+    | 'phase'
     | 'ratingPoint'
     | 'modulation'
     | 'startingTorque'
@@ -19,6 +21,8 @@ export interface ModelFacts extends Partial<
 > {
   /** Nominal capacity at `ratingPoint`, for the first entries of `refrigerants` and `applications`. */
   capacityBtuh?: number;
+  /** The name that several families share in `familyKey`: `MT` for MT and MTZ. */
+  familyGroup?: string;
 }
 
 /** One valid value of a field. */
@@ -31,6 +35,8 @@ export interface FieldCode extends ModelFacts {
   keyText?: string;
   /** A shortened code that no other field may follow: the `22` of `ZR22`. */
   isTerminal?: boolean;
+  /** A plausible code that no source lists. It is read as typed, and no repair produces it. */
+  isUnlisted?: boolean;
 }
 
 export interface FieldOptions {
@@ -65,6 +71,8 @@ export interface FormatDefinition {
   fields: ModelField[];
   /** How many leading fields identify a truncated model, such as `ZR22`. */
   minimumFieldCount: number;
+  /** How many leading fields form `bodyKey`. */
+  bodyFieldCount?: number;
 }
 
 export interface ModelFormat extends FormatDefinition {

@@ -18,7 +18,7 @@ function buildNominalRating({
 
 /** Merges the facts of `values`, which are fields of `format` in order. */
 export function buildModel(format: ModelFormat, values: FieldValue[]): DecodedModel {
-  const facts: ModelFacts = {};
+  const facts: ModelFacts = { modulation: 'single_stage' };
   const keys = { frame: '', electrical: '', suffix: '' };
   let model = '';
   for (const { field, text, code } of values) {
@@ -30,20 +30,27 @@ export function buildModel(format: ModelFormat, values: FieldValue[]): DecodedMo
     const omittedFields = format.fields.filter((field) => !values.some((value) => value.field === field));
     keys.frame += omittedFields.map(({ impliedKeyText = '' }) => impliedKeyText).join('');
   }
+  const family = values[0]?.text ?? '';
+  const bodyValues = values.slice(0, format.bodyFieldCount ?? 0);
   return {
     brand: format.brand,
     model,
     frameKey: keys.frame,
     modelKey: keys.frame + keys.electrical,
     suffix: keys.suffix || null,
-    family: values[0]?.text ?? '',
+    family,
+    familyKey: `${format.brand} ${facts.familyGroup ?? family}`,
+    bodyKey: bodyValues.map(({ text }) => text).join('') || null,
     type: facts.type ?? format.type,
+    isTandem: facts.isTandem ?? false,
+    isPartial: values.some(({ code }) => code.isUnlisted),
     refrigerants: [...(facts.refrigerants ?? [])],
     applications: [...(facts.applications ?? [])],
     supplies: [...(facts.supplies ?? [])],
+    phase: facts.supplies?.[0]?.phase ?? facts.phase ?? null,
     nominalRating: buildNominalRating(facts),
     ratingPoint: facts.ratingPoint ?? null,
-    modulation: facts.modulation ?? 'single_stage',
+    modulation: facts.modulation ?? null,
     startingTorque: facts.startingTorque ?? null,
     heatPumpRated: facts.heatPumpRated ?? null,
     usesRunCapacitor: facts.usesRunCapacitor ?? null,

@@ -1,3 +1,5 @@
+import { uniq } from 'es-toolkit';
+import type { Phase } from '../../schemas';
 import type { DecodedModel } from '../decodedModel';
 import type { ModelField } from '../nomenclature/modelFormat';
 import { buildModel } from './buildModel';
@@ -24,6 +26,12 @@ export function listCompletions(match: Match, typedText: string): DecodedModel[]
   return listCommonValues(missingField)
     .filter(({ text }) => text.startsWith(typedText))
     .map((value) => buildModel(format, [...listPath(match), ...usualValues, value]));
+}
+
+/** Returns the phase that all of `models` have, or null. */
+export function findSharedPhase(models: DecodedModel[]): Phase | null {
+  const [phase = null, ...otherPhases] = uniq(models.map((model) => model.phase));
+  return otherPhases.length === 0 ? phase : null;
 }
 
 /**

@@ -1,7 +1,7 @@
-import { maxBy, uniq } from 'es-toolkit';
+import { maxBy } from 'es-toolkit';
 import type { DecodedModel, PartialModelDescription } from '../decodedModel';
 import { decodeMatch } from './buildModel';
-import { listCompletions } from './completions';
+import { findSharedPhase, listCompletions } from './completions';
 import { formatModelHeadline, formatModelSummary, formatMotorSupplies } from './formatModel';
 import { parseCompressorModel } from './parseCompressorModel';
 import { EXACT_LIMITS, isFieldPrefix, listPath, searchMatches, type Match } from './search';
@@ -37,10 +37,8 @@ function findTypedPrefix(input: string): TypedPrefix | null {
 }
 
 function describePhase(models: DecodedModel[]): string | null {
-  const [phase, ...otherPhases] = uniq(
-    models.flatMap(({ supplies }) => supplies.map((supply) => supply.phase)),
-  );
-  if (!phase || otherPhases.length > 0) return null;
+  const phase = findSharedPhase(models);
+  if (!phase) return null;
   return phase === 1 ? 'Single phase' : 'Three phase';
 }
 

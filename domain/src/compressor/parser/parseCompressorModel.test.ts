@@ -1,8 +1,8 @@
 import { describe, expect, it } from 'vitest';
 import { parseCompressorModel } from './parseCompressorModel';
 
-function summarizeResult(input) {
-  const result = parseCompressorModel(input);
+function summarizeResult(input, options) {
+  const result = parseCompressorModel(input, options);
   const models = result.candidates ?? (result.decoded ? [result.decoded] : []);
   return [result.status, ...models.map(({ model }) => model)].join(' ');
 }
@@ -108,8 +108,53 @@ describe('parseCompressorModel', () => {
     expect(summarizeResult('AE4440-AA')).toMatch(/^ambiguous .*AE4440Z-AA/);
   });
 
+  it.each([
+    ['ZP31K5E-TF', 3],
+    ['ZP31K5E-PF', 1],
+    ['ZP31K5E', null],
+  ])('reads the phase of %s as %s', (input, phase) => {
+    expect(parseCompressorModel(input).decoded).toMatchObject({ phase, supplies: [] });
+  });
+
   it('does not read input over 200 characters', () => {
     expect(summarizeResult('ZP31K5E-PFV'.padEnd(200))).toBe('decoded ZP31K5E-PFV');
     expect(summarizeResult('ZP31K5E-PFV'.padEnd(201))).toBe('unrecognized');
+  });
+});
+
+describe('repairs beside a stated brand or refrigerant', () => {
+  it.each([
+    ['P31K5E-PFV R410A', 'ambiguous ZP31K5E-PFV'],
+    ['P31K5E-PFV r-32', 'ambiguous YP31K5E-PFV'],
+    ['2R32K3-PFV R-438A', 'ambiguous ZR32K3-PFV'],
+    ['P31K5E-PFV R-134a', 'unrecognized'],
+    ['Tecumseh P31K5E-PFV', 'unrecognized'],
+    ['Tecumseh for ZP31KSE-PFV', 'repaired ZP31K5E-PFV'],
+    ['ZP31K5E-PFV R-22', 'decoded ZP31K5E-PFV'],
+  ])('reads %s as %s', (input, expected) => {
+    expect(summarizeResult(input)).toBe(expected);
+  });
+
+  it('prefers the refrigerant option to the one in the text', () => {
+    expect(summarizeResult('P31K5E-PFV R-410A', { refrigerant: 'R-32' })).toBe('ambiguous YP31K5E-PFV');
+  });
+});
+
+describe('parseCompressorModel with isAsTyped', () => {
+  it.each([
+    ['ZP31K5E-TFS', { refrigerants: ['R-410A'], nominalRating: { capacityBtuh: 31_000 }, supplies: [] }],
+    ['ZP540K5E-TFD', { family: 'ZP', nominalRating: null, unconfirmedFacts: ['refrigerant'] }],
+    ['ZFJ50KQE-TFD', { brand: 'Copeland', refrigerants: [], nominalRating: null, modulation: null }],
+    ['ZP31KSE-PFV', { modelKey: 'ZP31KSEPFV' }],
+  ])('keeps %s and decodes its valid fields', (model, expected) => {
+    expect(parseCompressorModel(model, { isAsTyped: true })).toMatchObject({
+      status: 'decoded',
+      decoded: { model, isPartial: true, ...expected },
+    });
+  });
+
+  it('names no brand for a short model of an unknown family', () => {
+    expect(summarizeResult('QQK6213GK', { isAsTyped: true })).toBe('unrecognized');
+    expect(summarizeResult('QEK6213GK', { isAsTyped: true })).toBe('unrecognized');
   });
 });

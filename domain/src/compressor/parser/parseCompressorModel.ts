@@ -1,16 +1,16 @@
 import { uniqBy } from 'es-toolkit';
-import type { DecodedModel, ModelParseResult } from '../decodedModel';
-import { listNamedBrands } from '../nomenclature';
+import type { DecodedModel, ModelParseOptions, ModelParseResult } from '../decodedModel';
+import { createReadContext, type ReadContext } from './readContext';
 import { readModel } from './readModel';
 import { MAX_CANDIDATE_COUNT, type RecognizedResult } from './resolveRepairs';
 import { splitPhrases, type Phrase } from './tokenize';
 
-function readPhrase(phrase: Phrase, namedBrands: string[]): RecognizedResult[] {
+function readPhrase(phrase: Phrase, context: ReadContext): RecognizedResult[] {
   const results: RecognizedResult[] = [];
   let nextIndex = 0;
   for (const startIndex of phrase.boundaries.keys()) {
     if (startIndex < nextIndex || startIndex === phrase.text.length) continue;
-    const reading = readModel(phrase, startIndex, namedBrands);
+    const reading = readModel(phrase, startIndex, context);
     if (!reading) continue;
     results.push(reading.result);
     nextIndex = reading.endIndex;
@@ -37,13 +37,13 @@ function isCoveredBy(result: RecognizedResult, other: RecognizedResult): boolean
  * Finds and decodes the compressor model in free text. A valid code is never repaired, and a repair that decides
  * voltage, refrigerant or capacity is returned as `ambiguous`. Input over `MAX_MODEL_INPUT_LENGTH` is `unrecognized`.
  */
-export function parseCompressorModel(input: string): ModelParseResult {
+export function parseCompressorModel(input: string, options: ModelParseOptions = {}): ModelParseResult {
   const phrases = splitPhrases(input);
   if (phrases.length === 0) return { status: 'unrecognized' };
-  const namedBrands = listNamedBrands(input);
+  const context = createReadContext(input, options);
 
   let results: RecognizedResult[] = [];
-  for (const result of phrases.flatMap((phrase) => readPhrase(phrase, namedBrands))) {
+  for (const result of phrases.flatMap((phrase) => readPhrase(phrase, context))) {
     if (results.some((other) => isCoveredBy(result, other))) continue;
     results = [...results.filter((other) => !isCoveredBy(other, result)), result];
   }

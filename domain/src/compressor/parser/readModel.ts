@@ -1,6 +1,9 @@
 import { maxBy } from 'es-toolkit';
 import { classifySemiHermeticModel } from '../nomenclature/semiHermetic';
 import { buildModel, decodeMatch } from './buildModel';
+import { findSharedPhase, listCompletions } from './completions';
+import { decodeAsTyped } from './decodeAsTyped';
+import type { ReadContext } from './readContext';
 import { rankRepairs } from './repairs';
 import { resolveRepairs, type RecognizedResult } from './resolveRepairs';
 import {
@@ -70,14 +73,14 @@ function precedesVoltageDigit({ field, text, endIndex }: Match, phrase: Phrase):
 }
 
 /** Reads a model with two electrical codes, as in `ZP31K5E-TF5/TFD`. Shorter codes are also words and suffixes. */
-function readAlternativeCodes(exact: Match, phrase: Phrase): Reading | null {
-  const { field, previous, position } = exact;
-  const text = getRestOfWord(phrase, exact.endIndex);
+function readAlternativeCodes(exactMatch: Match, phrase: Phrase): Reading | null {
+  const { field, previous, position } = exactMatch;
+  const text = getRestOfWord(phrase, exactMatch.endIndex);
   if (
     !previous ||
     field.role !== 'electrical' ||
     text.length < 3 ||
-    text === exact.text ||
+    text === exactMatch.text ||
     !isFieldPrefix(previous, text)
   )
     return null;
@@ -85,31 +88,38 @@ function readAlternativeCodes(exact: Match, phrase: Phrase): Reading | null {
   if (!code) return null;
   const alternative = buildModel(position.format, [...listPath(previous), { field, text, code }]);
   return {
-    result: { status: 'ambiguous', candidates: [decodeMatch(exact), alternative] },
-    endIndex: exact.endIndex + text.length,
+    result: { status: 'ambiguous', candidates: [decodeMatch(exactMatch), alternative] },
+    endIndex: exactMatch.endIndex + text.length,
   };
 }
 
 /** Reads a valid, complete model. Only a suffix after it may be repaired, as in `ZP31K5E-PFV-83O`. */
-function readCompleteModel(exact: Match, phrase: Phrase, startIndex: number): Reading {
-  if (exact.endIndex === phrase.text.length) return createReading('decoded', exact);
-  // A separate word without a digit, such as the label in `AKA9446EXD BM`, is no damaged suffix.
+function readCompleteModel(
+  exactMatch: Match,
+  phrase: Phrase,
+  startIndex: number,
+  context: ReadContext,
+): Reading {
+  if (exactMatch.endIndex === phrase.text.length) return createReading('decoded', exactMatch);
+  // A separate word without a digit, such as the label in `AKA9446EXD BM`, is not a mistyped suffix.
   const precedesWord =
-    phrase.boundaries.get(exact.endIndex) === 'space' && !/\d/.test(getRestOfWord(phrase, exact.endIndex));
+    phrase.boundaries.get(exactMatch.endIndex) === 'space' &&
+    !/\d/.test(getRestOfWord(phrase, exactMatch.endIndex));
   const extensions = searchModels(phrase, startIndex, LOOKALIKE_LIMITS).filter(
     (match) =>
       !precedesWord &&
-      match.endIndex > exact.endIndex &&
+      match.endIndex > exactMatch.endIndex &&
       listPath(match).every(({ field, lookalikeCount }) => field.role === 'suffix' || lookalikeCount === 0),
   );
   const extension = findLongestMatch(extensions, phrase);
-  if (extension) return createReading('repaired', extension);
+  if (extension && !context.isAsTyped) return createReading('repaired', extension);
   // A lone character between words, as in `MT160 4 cylinders`, is not trusted as the voltage code.
-  const isLoneCharacter = [exact.endIndex - 1, exact.endIndex].every(
+  const isLoneCharacter = [exactMatch.endIndex - 1, exactMatch.endIndex].every(
     (index) => phrase.boundaries.get(index) === 'space',
   );
-  const isDoubtful = exact.field.role === 'electrical' && exact.text.length === 1 && isLoneCharacter;
-  return createReading('decoded', (isDoubtful && exact.previous) || exact);
+  const isDoubtful =
+    exactMatch.field.role === 'electrical' && exactMatch.text.length === 1 && isLoneCharacter;
+  return createReading('decoded', (isDoubtful && exactMatch.previous) || exactMatch);
 }
 
 /** Reads a whole frame whose word continues with an unreadable electrical code, as in `CF04K6E05945`. */
@@ -134,43 +144,55 @@ function readPrefixedModel(phrase: Phrase, startIndex: number): Reading | null {
   return null;
 }
 
-/** Reads a damaged model that extends past `validEndIndex`, the end of what is valid as typed. */
-function readDamagedModel(
+/** Reads a model that has an invalid code and extends past `validEndIndex`, the end of what is valid as typed. */
+function readInvalidModel(
   phrase: Phrase,
   startIndex: number,
   validEndIndex: number,
-  namedBrands: string[],
+  context: ReadContext,
 ): Reading | null {
   if (classifySemiHermeticModel(phrase.text.slice(startIndex))) return null;
-  // Any one-letter word is one edit from a code, so it is no evidence of damage.
+  // Any one-letter word is one edit from a code, so it is no evidence of a typing error.
   const allowsEdit =
     getRestOfWord(phrase, validEndIndex).length > 1 || phrase.boundaries.get(validEndIndex) === 'hyphen';
   const matches = searchModels(phrase, startIndex, allowsEdit ? REPAIR_LIMITS : LOOKALIKE_LIMITS);
-  const repairs = rankRepairs(matches, phrase, startIndex, namedBrands);
+  const repairs = rankRepairs(matches, phrase, startIndex, context);
   const [best] = repairs;
-  return best && best.endIndex > validEndIndex
-    ? { result: resolveRepairs(best, repairs), endIndex: best.endIndex }
-    : null;
+  if (!best || best.endIndex <= validEndIndex) return null;
+  const { endIndex } = best;
+  const result = resolveRepairs(best, repairs);
+  if (!context.isAsTyped || result.status === 'decoded') return { result, endIndex };
+  const decoded = decodeAsTyped(repairs, phrase, startIndex, context);
+  return decoded && { result: { status: 'decoded', decoded }, endIndex };
+}
+
+/** Reads a frame and the beginning of its electrical code, which may already state the phase: `ZP31K5E-TF`. */
+function readUnfinishedModel(match: Match, phrase: Phrase): Reading {
+  const decoded = decodeMatch(match);
+  const phase = decoded.phase ?? findSharedPhase(listCompletions(match, phrase.text.slice(match.endIndex)));
+  return { result: { status: 'decoded', decoded: { ...decoded, phase } }, endIndex: phrase.text.length };
 }
 
 /** Tells whether text that looks unfinished is also a complete model with a dropped character: `AE4440-AA`. */
-function offersOtherFrame(damaged: Reading | null, unfinished: Match): boolean {
-  if (damaged?.result.status !== 'ambiguous') return false;
-  const { frameKey } = decodeMatch(unfinished);
-  return damaged.result.candidates.some(
+function offersOtherFrame(repairedReading: Reading | null, unfinishedMatch: Match): boolean {
+  if (repairedReading?.result.status !== 'ambiguous') return false;
+  const { frameKey } = decodeMatch(unfinishedMatch);
+  return repairedReading.result.candidates.some(
     (candidate) => candidate.supplies.length > 0 && !candidate.frameKey.startsWith(frameKey),
   );
 }
 
 /** Reads the model that starts with the word at `startIndex`. Returns null when there is none. */
-export function readModel(phrase: Phrase, startIndex: number, namedBrands: string[]): Reading | null {
+export function readModel(phrase: Phrase, startIndex: number, context: ReadContext): Reading | null {
   const exactMatches = searchModels(phrase, startIndex, EXACT_LIMITS);
-  const exact = findLongestMatch(exactMatches, phrase);
-  if (exact?.position.isComplete && !precedesVoltageDigit(exact, phrase))
-    return readAlternativeCodes(exact, phrase) ?? readCompleteModel(exact, phrase, startIndex);
-  if (exact?.endIndex === phrase.text.length) return createReading('decoded', exact);
+  const exactMatch = findLongestMatch(exactMatches, phrase);
+  if (exactMatch?.position.isComplete && !precedesVoltageDigit(exactMatch, phrase))
+    return (
+      readAlternativeCodes(exactMatch, phrase) ?? readCompleteModel(exactMatch, phrase, startIndex, context)
+    );
+  if (exactMatch?.endIndex === phrase.text.length) return createReading('decoded', exactMatch);
 
-  const unfinished = maxBy(
+  const unfinishedMatch = maxBy(
     exactMatches.filter(
       (match) =>
         match.position.hasFrame &&
@@ -179,18 +201,18 @@ export function readModel(phrase: Phrase, startIndex: number, namedBrands: strin
     ),
     ({ endIndex }) => endIndex,
   );
-  const damaged = readDamagedModel(phrase, startIndex, exact?.endIndex ?? startIndex, namedBrands);
-  if (unfinished && !offersOtherFrame(damaged, unfinished))
-    return createReading('decoded', unfinished, phrase.text.length);
-  if (damaged) return damaged;
+  const repairedReading = readInvalidModel(phrase, startIndex, exactMatch?.endIndex ?? startIndex, context);
+  if (unfinishedMatch && !offersOtherFrame(repairedReading, unfinishedMatch))
+    return readUnfinishedModel(unfinishedMatch, phrase);
+  if (repairedReading) return repairedReading;
 
   const frameReading = readFrame(exactMatches, phrase, startIndex);
-  if (frameReading || !exact) return frameReading ?? readPrefixedModel(phrase, startIndex);
+  if (frameReading || !exactMatch) return frameReading ?? readPrefixedModel(phrase, startIndex);
 
   // A few valid characters that continue with other digits, such as the coil `CR33-48C`, are some other number.
   const isOtherNumber =
-    exact.endIndex - startIndex < MIN_DISTINCTIVE_LENGTH - 1 &&
-    phrase.boundaries.get(exact.endIndex) === 'hyphen' &&
-    /\d/.test(getRestOfWord(phrase, exact.endIndex));
-  return isOtherNumber ? null : createReading('decoded', exact);
+    exactMatch.endIndex - startIndex < MIN_DISTINCTIVE_LENGTH - 1 &&
+    phrase.boundaries.get(exactMatch.endIndex) === 'hyphen' &&
+    /\d/.test(getRestOfWord(phrase, exactMatch.endIndex));
+  return isOtherNumber ? null : createReading('decoded', exactMatch);
 }

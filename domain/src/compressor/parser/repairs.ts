@@ -1,6 +1,7 @@
 import { sumBy, uniq } from 'es-toolkit';
 import type { ModelField } from '../nomenclature/modelFormat';
-import { listPath, type Match } from './search';
+import { contradictsContext, isBrandNamed, type ReadContext } from './readContext';
+import { isChanged, listPath, type Match } from './search';
 import { findWordEnd, type Phrase } from './tokenize';
 
 /** A match that differs from the typed text. */
@@ -46,10 +47,7 @@ function createRepair(match: Match, phrase: Phrase, endIndex: number): Repair {
   const path = listPath(match);
   const editedValue = path.find(({ edit }) => edit !== null);
   const discardsSuffix = endIndex > match.endIndex;
-  const changedValues = path.filter(
-    ({ previous, edit, lookalikeCount }) =>
-      edit !== (previous?.edit ?? null) || lookalikeCount !== (previous?.lookalikeCount ?? 0),
-  );
+  const changedValues = path.filter(isChanged);
   const omitsUsualField = match.position.format.fields.some(
     (field) => field.presence === 'usual' && !path.some((value) => value.field === field),
   );
@@ -69,16 +67,16 @@ function createRepair(match: Match, phrase: Phrase, endIndex: number): Repair {
   };
 }
 
-/** Tells whether enough of the text is intact that it is a damaged model and not some other number. */
+/** Tells whether enough of the text is intact that it is a mistyped model and not some other number. */
 function hasEnoughEvidence(
   match: Match,
   length: number,
   discardedLength: number,
-  isBrandNamed: boolean,
+  hasBrandName: boolean,
 ): boolean {
   const { edit, lookalikeCount, position } = match;
   if (edit === null && discardedLength === 0) {
-    const minimumLength = position.isComplete || isBrandNamed ? MIN_LITERAL_LENGTH : MIN_LITERAL_LENGTH + 1;
+    const minimumLength = position.isComplete || hasBrandName ? MIN_LITERAL_LENGTH : MIN_LITERAL_LENGTH + 1;
     return lookalikeCount > 0 && length - lookalikeCount >= minimumLength;
   }
   if (
@@ -86,12 +84,16 @@ function hasEnoughEvidence(
     (edit !== null || !position.isComplete || discardedLength > MAX_DISCARDED_LENGTH)
   )
     return false;
-  if (!isBrandNamed && !position.isComplete && listPath(match)[0]?.edit) return false;
+  if (!hasBrandName && !position.isComplete && listPath(match)[0]?.edit) return false;
   const intactLength = length - LENGTH_PER_LOOKALIKE * lookalikeCount - Number(edit !== 'insertion');
   return (
     position.hasFrame &&
-    intactLength >= MIN_INTACT_LENGTH[isBrandNamed ? 'withBrandName' : 'withoutBrandName']
+    intactLength >= MIN_INTACT_LENGTH[hasBrandName ? 'withBrandName' : 'withoutBrandName']
   );
+}
+
+function changesCriticalField(match: Match): boolean {
+  return listPath(match).some((value) => value.field.isCritical && isChanged(value));
 }
 
 function countSuffixLookalikes({ field, previous, lookalikeCount }: Match): number {
@@ -108,29 +110,35 @@ export function rankRepairs(
   matches: Match[],
   phrase: Phrase,
   startIndex: number,
-  namedBrands: string[],
+  context: ReadContext,
 ): Repair[] {
   const getEndIndex = (match: Match): number => findWordEnd(phrase, match.endIndex - 1);
   const countOperations = (match: Match): number =>
     match.lookalikeCount + Number(match.edit !== null || getEndIndex(match) > match.endIndex);
-  const plausibleMatches = matches.filter((match) =>
-    hasEnoughEvidence(
-      match,
-      match.endIndex - startIndex,
-      getEndIndex(match) - match.endIndex,
-      namedBrands.includes(match.position.format.brand),
-    ),
+  const plausibleMatches = matches.filter(
+    (match) =>
+      hasEnoughEvidence(
+        match,
+        match.endIndex - startIndex,
+        getEndIndex(match) - match.endIndex,
+        isBrandNamed(match, context),
+      ) && !(contradictsContext(match, context) && changesCriticalField(match)),
   );
-  // The least changed complete model sets the span, so that no operation is spent on absorbing the next word.
+  // The complete model with the fewest operations decides `endIndex`. In `ZP31KSE-PFV 12` that is the end of PFV,
+  // although one more edit would turn the next word into a suffix.
   const completeMatches = plausibleMatches.filter(({ position }) => position.isComplete);
-  const leastChanged = keepHighest(
+  const leastChangedMatches = keepHighest(
     completeMatches,
     (match) => countSuffixLookalikes(match) - countOperations(match),
   );
-  const longestMatches = keepHighest(leastChanged.length > 0 ? leastChanged : plausibleMatches, getEndIndex);
+  const longestMatches = keepHighest(
+    leastChangedMatches.length > 0 ? leastChangedMatches : plausibleMatches,
+    getEndIndex,
+  );
   const endIndex = longestMatches[0] ? getEndIndex(longestMatches[0]) : startIndex;
   const spanMatches = plausibleMatches.filter((match) => getEndIndex(match) === endIndex);
-  // Lookalikes come several at a time, so a repair that needs nothing else always competes.
+  // A worn plate causes several misreadings at once. So the best repair of lookalikes alone (two, in `ZPSIK5E` for
+  // ZP51K5E) is kept even when a repair with an edit needs fewer operations.
   const lookalikeMatches = spanMatches.filter((match) => countOperations(match) === match.lookalikeCount);
   return uniq(
     [spanMatches, lookalikeMatches].flatMap((group) =>

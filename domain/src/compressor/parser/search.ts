@@ -31,6 +31,11 @@ export const EXACT_LIMITS: SearchLimits = { maxLookalikeCount: 0, allowsEdit: fa
 export const LOOKALIKE_LIMITS: SearchLimits = { maxLookalikeCount: 8, allowsEdit: false };
 export const REPAIR_LIMITS: SearchLimits = { ...LOOKALIKE_LIMITS, allowsEdit: true };
 
+/** Tells whether the last field of `match` needed a lookalike or an edit. */
+export function isChanged({ previous, edit, lookalikeCount }: Match): boolean {
+  return edit !== (previous?.edit ?? null) || lookalikeCount !== (previous?.lookalikeCount ?? 0);
+}
+
 /**
  * Returns every sequence of fields that `text` starts with at `startIndex`, within `limits`.
  * The search is depth-first; a path has at most one edit, and no path is longer than a model number.
@@ -61,6 +66,7 @@ export function searchMatches(text: string, startIndex: number, limits: SearchLi
         lookalikeCount,
         edit,
       };
+      if (code.isUnlisted && isChanged(match)) continue;
       if (swappedCharacter === '') matches.push(match);
       if (!code.isTerminal)
         visitNode(position.getNextNode(), index, '', match, lookalikeCount, edit, swappedCharacter);

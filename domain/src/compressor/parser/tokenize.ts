@@ -9,6 +9,8 @@ export interface Phrase {
 export const MAX_MODEL_INPUT_LENGTH = 200;
 
 const VOLTS = '(?:1[012]0|115|20[08]|2[234]0|265|277|380|415|4[02468]0|575)';
+const REFRIGERANT = 'R-?(?:12|22|32|134|290|[456]\\d\\d)[A-C]?';
+const REFRIGERANT_WORD_PATTERN = new RegExp(`^${REFRIGERANT}$`, 'i');
 
 /** Ratings and words beside a model number, which must never supply one of its fields. */
 const NON_MODEL_PATTERN = new RegExp(
@@ -16,7 +18,7 @@ const NON_MODEL_PATTERN = new RegExp(
     `${VOLTS}(?:[-/]${VOLTS})* ?V?[-/](?:[13][-/][56]0|[56]0[-/][13])`,
     `${VOLTS}(?:[-/]${VOLTS})* ?(?:V|VAC|VOLTS?)`,
     `${VOLTS}(?:[-/]${VOLTS})+`,
-    'R-?(?:12|22|32|134|290|[456]\\d\\d)[A-C]?',
+    REFRIGERANT,
     '(?:\\d[- ])?[1357]/\\d{1,2}(?: ?(?:HP|TONS?))?',
     '[12]?\\d(?:[.,]\\d+)?[- ]?(?:HP|TONS?|PH|PHASE|EA|PCS|UNITS?)',
     '[56]0 ?HZ',
@@ -55,6 +57,11 @@ export function splitPhrases(input: string): Phrase[] {
     .split(/[^A-Z0-9 ./_*?-]+/)
     .map(createPhrase)
     .filter((phrase) => phrase.text !== '');
+}
+
+/** Returns the words of `input` that name a refrigerant, such as `r410a`. */
+export function listRefrigerantWords(input: string): string[] {
+  return input.split(/[^\w-]+/).filter((word) => REFRIGERANT_WORD_PATTERN.test(word));
 }
 
 /** Returns the index at which the word that contains `index` ends. */
