@@ -24,20 +24,28 @@ module.exports = {
     forbidImport(
       'components-know-no-api-or-navigation',
       '^app/src/components/',
-      '^app/src/(api|navigation|screens|state)/|node_modules/@react-navigation/',
+      '^app/src/(api|navigation|state)/|node_modules/@react-navigation/',
     ),
+    forbidImport(
+      'only-the-entry-point-imports-the-shell',
+      '^app/src/(?!shell/|App\\.tsx)',
+      '^app/src/shell/',
+    ),
+    forbidImport('only-the-shell-imports-screens', '^app/src/(?!shell/|screens/)', '^app/src/screens/'),
+    forbidImport('screen-areas-are-independent', '^app/src/screens/([^/]+)/', '^app/src/screens/(?!$1/)'),
+    forbidImport(
+      'lower-layers-import-no-feature',
+      '^app/src/(?!shell/|screens/|features/)',
+      '^app/src/features/',
+    ),
+    forbidImport('contexts-import-no-component', '^app/src/context/', '^app/src/components/'),
     {
       name: 'domain-has-no-io',
       severity: 'error',
       from: { path: '^domain/', pathNot: TEST_PATH },
       to: { dependencyTypes: ['core'] },
     },
-    {
-      name: 'no-circular',
-      severity: 'error',
-      from: {},
-      to: { circular: true, viaOnly: { dependencyTypesNot: ['type-only'] } },
-    },
+    { name: 'no-circular', severity: 'error', from: {}, to: { circular: true } },
   ],
   options: {
     doNotFollow: { path: 'node_modules' },

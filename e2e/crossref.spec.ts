@@ -1,3 +1,4 @@
+import { TEST_LOGINS } from '@coilside/dev/sampleData/testLogins';
 import AxeBuilder from '@axe-core/playwright';
 import type { Locator, Page } from '@playwright/test';
 import { expect, fetchOrders, setOffline, signIn, test } from './support';
@@ -100,10 +101,10 @@ test('shows a guest the matches, and price and stock after sign-in', async ({ pa
   await expect(page.getByText('Two-stage; yours is single-stage')).toBeVisible();
 
   await card.getByRole('button', { name: 'Sign in for price and stock' }).click();
-  await page.getByRole('textbox', { name: 'Email' }).fill('tech@example.com');
+  await page.getByRole('textbox', { name: 'Email' }).fill(TEST_LOGINS.technician.email);
   await getButton(page, 'Send code').click();
   await page.getByLabel('Sign-in code').waitFor();
-  await page.getByLabel('Sign-in code').fill(backend.readLatestCode('tech@example.com'));
+  await page.getByLabel('Sign-in code').fill(backend.readLatestCode(TEST_LOGINS.technician.email));
   await expect(card).toContainText(/\$689\.00.*3 at Garland/);
 });
 

@@ -1,15 +1,16 @@
+import { TEST_LOGINS } from '@coilside/dev/sampleData/testLogins';
 import { captureScreens, expect, setOffline, test } from './support';
 
 test('signs in with an emailed code', async ({ page, backend }) => {
   await page.goto('/sign-in');
-  await page.getByLabel('Email', { exact: true }).fill('tech@example.com');
+  await page.getByLabel('Email', { exact: true }).fill(TEST_LOGINS.technician.email);
   await captureScreens(page, 'sign-in');
   await page.getByRole('button', { name: 'Send code' }).click();
   const codeField = page.getByLabel('Sign-in code');
   await codeField.waitFor();
 
   const verification = page.waitForResponse('/api/auth/verify');
-  await codeField.fill(backend.readLatestCode('tech@example.com'));
+  await codeField.fill(backend.readLatestCode(TEST_LOGINS.technician.email));
   expect(await (await verification).json()).toMatchObject({ user: { accountName: 'Lakeside Air' } });
   await expect(codeField).toBeHidden();
 });

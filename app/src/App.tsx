@@ -3,10 +3,10 @@ import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import type { ReactElement } from 'react';
 import { FONT_ASSETS } from './constants/fonts';
-import { AppProviders } from './context/AppProviders';
-import { APP_SCREENS } from './navigation/appScreens';
-import { RootNavigator } from './navigation/RootNavigator';
 import type { Services } from './services/Services';
+import { AppProviders } from './shell/AppProviders';
+import { APP_SCREENS } from './shell/appScreens';
+import { RootNavigator } from './shell/RootNavigator';
 
 void SplashScreen.preventAutoHideAsync();
 

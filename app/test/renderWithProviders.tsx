@@ -3,9 +3,9 @@ import { mapValues, noop } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { Animated, Text } from 'react-native';
 import { Screen } from '../src/components';
-import { AppProviders } from '../src/context/AppProviders';
-import { RootNavigator } from '../src/navigation/RootNavigator';
 import { type ScreenTable, STACK_ROUTES, TAB_ROUTES } from '../src/navigation/routes';
+import { AppProviders } from '../src/shell/AppProviders';
+import { RootNavigator } from '../src/shell/RootNavigator';
 import { createTestDevice, type TestDeviceOptions } from './testDevice';
 
 interface RenderOptions extends TestDeviceOptions {

@@ -1,3 +1,4 @@
+import { TEST_LOGINS } from '@coilside/dev/sampleData/testLogins';
 import type { TestBackend } from '../support/backend';
 import { WIRING_TITLE } from '../support/documents';
 
@@ -11,7 +12,7 @@ export async function prepareSampleState(backend: TestBackend) {
     return (await query.executeTakeFirstOrThrow()).id;
   }
 
-  const technician = await backend.createUser('tech@example.com');
+  const technician = await backend.createUser(TEST_LOGINS.technician.email);
   const submittedOrder = await backend.createOrder(technician);
   const readyOrder = await backend.createOrder(technician, {
     state: 'ready',

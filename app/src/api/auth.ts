@@ -9,7 +9,7 @@ import {
   type VerifyCodeRequest,
 } from '@coilside/domain';
 import { useMutation, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
-import { useApi, useRuntime } from '../context/RuntimeProvider';
+import { useApi, useRuntime } from '../context/RuntimeContext';
 import type { ApiError } from './ApiError';
 import { noContentSchema } from './client';
 import { selectItems, useApiQuery } from './useApiQuery';

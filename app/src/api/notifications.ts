@@ -11,7 +11,7 @@ import {
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useApi } from '../context/RuntimeProvider';
+import { useApi } from '../context/RuntimeContext';
 import type { ApiError } from './ApiError';
 import { noContentSchema } from './client';
 import { useApiInfiniteQuery, useApiQuery } from './useApiQuery';

@@ -20,7 +20,7 @@ import {
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useApi } from '../context/RuntimeProvider';
+import { useApi } from '../context/RuntimeContext';
 import { ApiError } from './ApiError';
 import type { ApiClient } from './client';
 import { encodePath } from './urls';

@@ -14,7 +14,7 @@ import {
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useApi } from '../context/RuntimeProvider';
+import { useApi } from '../context/RuntimeContext';
 import type { ApiError } from './ApiError';
 import type { ApiClient } from './client';
 import { ORDERS_KEY, parseOrderConflict, selectLatestOrder, transitionOrder } from './orders';

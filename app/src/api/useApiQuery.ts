@@ -10,7 +10,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { z } from 'zod';
-import { useRuntime } from '../context/RuntimeProvider';
+import { useRuntime } from '../context/RuntimeContext';
 import { type AccessLevel, hasAccess } from '../session/access';
 import { selectViewerScope, useSessionStore } from '../state/session';
 import type { ApiError } from './ApiError';

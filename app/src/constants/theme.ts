@@ -1,7 +1,7 @@
 import type { TextStyle } from 'react-native';
 
 /** Colors of the logo, equal in both color schemes. */
-export const BRAND_COLORS = { navy: '#0B1E3F', orange: '#FF6B00', white: '#FFFFFF' };
+export const LOGO_COLORS = { navy: '#0B1E3F', orange: '#FF6B00', white: '#FFFFFF' };
 
 const LIGHT_COLORS = {
   background: '#FAF9F6',
@@ -20,8 +20,8 @@ const LIGHT_COLORS = {
   onHero: '#FFFFFF',
   heroSecondary: '#B8C6DC',
   heroAccent: '#FF9A4D',
-  accent: BRAND_COLORS.orange,
-  onAccent: BRAND_COLORS.navy,
+  accent: LOGO_COLORS.orange,
+  onAccent: LOGO_COLORS.navy,
   accentText: '#C2410C',
   accentTint: '#FFEFEB',
   selected: '#0B1E3F',
@@ -112,8 +112,8 @@ export const TONES: Record<Tone, { foreground: ColorName; background: ColorName 
   danger: { foreground: 'danger', background: 'dangerTint' },
 };
 
-export const SPACING = { none: 0, xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, xxxl: 40 } as const;
-export type SpacingName = keyof typeof SPACING;
+export const SPACE = { none: 0, xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, xxxl: 40 } as const;
+export type SpaceName = keyof typeof SPACE;
 
 export const RADIUS = { inner: 8, card: 12, sheet: 24, full: 999 } as const;
 export const BORDER_WIDTH = { thin: 1, regular: 1.5, focused: 2 } as const;

@@ -1,7 +1,7 @@
 import type { User } from '@coilside/domain';
 import { hasAccess } from '../session/access';
 import { useSessionStore } from '../state/session';
-import { useRuntime } from './RuntimeProvider';
+import { useRuntime } from './RuntimeContext';
 
 export interface Auth {
   /** Null for a guest. */

@@ -8,7 +8,7 @@ import { subscribeToExternalWrites } from '../state/externalWrites';
 import { applyServerPreferences } from '../state/preferences';
 import { getViewerScope, useSessionStore } from '../state/session';
 
-const TOKEN_KEY = 'coilside.token';
+const SESSION_TOKEN_KEY = 'coilside.token';
 const SIGNED_OUT_TOKEN_KEY = 'coilside.signedOutToken';
 /** A deletion has failed if the user still exists after this time. */
 const DELETION_TIMEOUT_MS = 2 * 60_000;
@@ -70,7 +70,7 @@ export function createSessionManager(
     token = null;
     setUser(null, null);
     clearUserData();
-    await tokenStorage.deleteToken(TOKEN_KEY).catch(() => reportWriteFailure('your sign-out'));
+    await tokenStorage.deleteToken(SESSION_TOKEN_KEY).catch(() => reportWriteFailure('your sign-out'));
     if (!signedOutToken) return;
     await tokenStorage.setToken(SIGNED_OUT_TOKEN_KEY, signedOutToken).catch(noop);
     void revokeToken(signedOutToken);
@@ -82,7 +82,7 @@ export function createSessionManager(
     if (useSessionStore.getState().deletionSentAt !== null) return void signOut().then(clearDeviceData);
     token = null;
     setUser(null);
-    tokenStorage.deleteToken(TOKEN_KEY).catch(noop);
+    tokenStorage.deleteToken(SESSION_TOKEN_KEY).catch(noop);
   }
 
   async function deleteUser(): Promise<void> {
@@ -102,7 +102,7 @@ export function createSessionManager(
   }
 
   async function reloadSession(): Promise<void> {
-    token = await tokenStorage.getToken(TOKEN_KEY).catch(() => null);
+    token = await tokenStorage.getToken(SESSION_TOKEN_KEY).catch(() => null);
     await useSessionStore.reloadState();
     if (!token && useSessionStore.getState().user) setUser(null);
   }
@@ -112,7 +112,7 @@ export function createSessionManager(
     getToken: () => (useSessionStore.getState().user ? token : null),
     applyUser,
     async restore() {
-      token = await tokenStorage.getToken(TOKEN_KEY).catch(() => null);
+      token = await tokenStorage.getToken(SESSION_TOKEN_KEY).catch(() => null);
       const { user, owner } = useSessionStore.getState();
       // The stored user can fail its schema after an update, which leaves that account's prices to a guest.
       if (owner && !user) clearAccountData();
@@ -120,9 +120,11 @@ export function createSessionManager(
       else if (!user) await createClientForToken(token).get('/me', userSchema).then(applyUser, noop);
     },
     subscribeToOtherTabs: () =>
-      subscribeToExternalWrites([TOKEN_KEY, useSessionStore.storageKey], () => void reloadSession()),
+      subscribeToExternalWrites([SESSION_TOKEN_KEY, useSessionStore.storageKey], () => void reloadSession()),
     async signIn(session) {
-      await tokenStorage.setToken(TOKEN_KEY, session.token).catch(() => reportWriteFailure('your sign-in'));
+      await tokenStorage
+        .setToken(SESSION_TOKEN_KEY, session.token)
+        .catch(() => reportWriteFailure('your sign-in'));
       token = session.token;
       applyUser(session.user);
     },

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import Svg, { Path } from 'react-native-svg';
-import { useTheme } from '../../context/ThemeProvider';
+import { useTheme } from '../../context/ThemeContext';
 import { ILLUSTRATIONS, type IllustrationName } from './illustrations';
 import { selectIllustration, type IllustratedProduct } from './selectIllustration';
 

@@ -1,6 +1,6 @@
 import type { StockedProduct } from '@coilside/domain';
 import type { ReactElement } from 'react';
-import { SPACING } from '../../constants/theme';
+import { SPACE } from '../../constants/theme';
 import { AppText } from '../display/AppText';
 import { HighlightedText } from '../display/HighlightedText';
 import { ListRow, type ListRowProps } from '../layout/ListRow';
@@ -43,7 +43,7 @@ export function ProductRow({
       chevron={!hasPrice && !!rowProps.onPress}
       {...rowProps}
     >
-      <Row wrap gap="none" style={{ columnGap: SPACING.sm }}>
+      <Row wrap gap="none" style={{ columnGap: SPACE.sm }}>
         <HighlightedText
           variant="bodySmall"
           color={rowProps.selected ? 'textSupporting' : 'textSecondary'}

@@ -7,7 +7,7 @@ import {
   type ColorName,
   type TextVariant,
 } from '../../constants/theme';
-import { useTheme } from '../../context/ThemeProvider';
+import { useTheme } from '../../context/ThemeContext';
 
 export interface AppTextProps extends TextProps {
   /** Defaults to `body`. */

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { BORDER_WIDTH, RADIUS, SPACING, TONES, type Tone } from '../../constants/theme';
-import { useTheme } from '../../context/ThemeProvider';
+import { BORDER_WIDTH, RADIUS, SPACE, TONES, type Tone } from '../../constants/theme';
+import { useTheme } from '../../context/ThemeContext';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
@@ -38,7 +38,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexShrink: 1,
     alignItems: 'center',
-    gap: SPACING.xs,
+    gap: SPACE.xs,
     paddingVertical: 3,
     paddingHorizontal: 9,
     borderRadius: RADIUS.full,

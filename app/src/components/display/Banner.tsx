@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CONTROL_HEIGHT, RADIUS, SPACING, TONES, type Tone } from '../../constants/theme';
-import { useTheme } from '../../context/ThemeProvider';
+import { CONTROL_HEIGHT, RADIUS, SPACE, TONES, type Tone } from '../../constants/theme';
+import { useTheme } from '../../context/ThemeContext';
 import { useBreakpoint } from '../hooks/useBreakpoint';
 import { Button, type Action } from '../input/Button';
 import { Touchable } from '../input/Touchable';
@@ -67,9 +67,9 @@ const styles = StyleSheet.create({
   banner: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.md,
+    gap: SPACE.md,
     minHeight: CONTROL_HEIGHT.small,
-    paddingHorizontal: SPACING.md,
+    paddingHorizontal: SPACE.md,
     borderRadius: RADIUS.card,
   },
   text: { paddingVertical: 9 },

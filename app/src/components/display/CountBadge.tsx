@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { RADIUS, SPACING } from '../../constants/theme';
-import { createStyleHook } from '../../context/ThemeProvider';
+import { RADIUS, SPACE } from '../../constants/theme';
+import { createStyleHook } from '../../context/ThemeContext';
 import { AppText } from './AppText';
 
 const MAX_DISPLAYED_COUNT = 99;
@@ -22,12 +22,12 @@ export function CountBadge({ value }: { value?: number | boolean }): ReactElemen
 
 const useStyles = createStyleHook(({ colors }) => ({
   badge: { position: 'absolute', bottom: '50%', borderRadius: RADIUS.full, backgroundColor: colors.accent },
-  dot: { right: SPACING.md, marginBottom: SPACING.xs, width: 8, height: 8 },
+  dot: { right: SPACE.md, marginBottom: SPACE.xs, width: 8, height: 8 },
   count: {
-    right: SPACING.xs,
+    right: SPACE.xs,
     minWidth: 18,
     alignItems: 'center',
     paddingVertical: 1,
-    paddingHorizontal: SPACING.xs,
+    paddingHorizontal: SPACE.xs,
   },
 }));

@@ -1,6 +1,6 @@
 import { normalizePartNumber } from '@coilside/domain';
 import type { ReactElement } from 'react';
-import { useTheme } from '../../context/ThemeProvider';
+import { useTheme } from '../../context/ThemeContext';
 import { AppText, type AppTextProps } from './AppText';
 
 interface HighlightedTextProps extends Omit<AppTextProps, 'children'> {

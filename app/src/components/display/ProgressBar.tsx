@@ -2,7 +2,7 @@ import { clamp } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { RADIUS, type ColorName } from '../../constants/theme';
-import { createStyleHook, useTheme } from '../../context/ThemeProvider';
+import { createStyleHook, useTheme } from '../../context/ThemeContext';
 
 interface ProgressBarProps {
   /** The accessible name. */

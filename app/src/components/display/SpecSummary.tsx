@@ -1,7 +1,7 @@
 import { Fragment, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { BORDER_WIDTH, SPACING } from '../../constants/theme';
-import { createStyleHook } from '../../context/ThemeProvider';
+import { BORDER_WIDTH, SPACE } from '../../constants/theme';
+import { createStyleHook } from '../../context/ThemeContext';
 import { useBreakpoint } from '../hooks/useBreakpoint';
 import { Card } from '../layout/Card';
 import { AppText } from './AppText';
@@ -46,8 +46,8 @@ const useStyles = createStyleHook(({ colors }) => ({
   strip: { flexDirection: 'row' },
   wrap: { flexWrap: 'wrap' },
   left: { paddingVertical: 6.5 },
-  center: { paddingVertical: 10, paddingHorizontal: SPACING.xs },
+  center: { paddingVertical: 10, paddingHorizontal: SPACE.xs },
   item: { flexGrow: 1, flexShrink: 1 },
-  firstItem: { paddingLeft: SPACING.xxs },
+  firstItem: { paddingLeft: SPACE.xxs },
   divider: { width: BORDER_WIDTH.thin, backgroundColor: colors.divider },
 }));

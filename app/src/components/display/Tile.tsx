@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, TONES, type Tone } from '../../constants/theme';
-import { useTheme } from '../../context/ThemeProvider';
+import { useTheme } from '../../context/ThemeContext';
 
 export interface TileProps {
   size: number;

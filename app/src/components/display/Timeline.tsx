@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { RADIUS, SPACING } from '../../constants/theme';
-import { createStyleHook } from '../../context/ThemeProvider';
+import { RADIUS, SPACE } from '../../constants/theme';
+import { createStyleHook } from '../../context/ThemeContext';
 import { Row } from '../layout/Row';
 import { Stack } from '../layout/Stack';
 import { AppText } from './AppText';
@@ -45,10 +45,7 @@ export function Timeline({ steps }: { steps: readonly TimelineStep[] }): ReactEl
             <Stack
               flex
               gap="none"
-              style={[
-                styles.text,
-                !isLast && { paddingBottom: status === 'event' ? SPACING.lg : SPACING.xl },
-              ]}
+              style={[styles.text, !isLast && { paddingBottom: status === 'event' ? SPACE.lg : SPACE.xl }]}
             >
               <Row justify="space-between" align="baseline">
                 {status === 'upcoming' ? (
@@ -99,5 +96,5 @@ const useStyles = createStyleHook(({ colors }) => ({
   current: { width: 16, height: 16, marginTop: 4, borderWidth: 4, borderColor: colors.accent },
   upcoming: { width: 16, height: 16, marginTop: 4, borderWidth: 2, borderColor: colors.controlBorder },
   event: { width: 12, height: 12, marginTop: 6, borderWidth: 3, borderColor: colors.selected },
-  text: { paddingTop: SPACING.xxs },
+  text: { paddingTop: SPACE.xxs },
 }));

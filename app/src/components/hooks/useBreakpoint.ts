@@ -1,5 +1,5 @@
 import { useWindowDimensions } from 'react-native';
-import { BREAKPOINTS, SPACING } from '../../constants/theme';
+import { BREAKPOINTS, SPACE } from '../../constants/theme';
 
 interface Breakpoint {
   /** From 600: sheets are dialogs. */
@@ -28,6 +28,6 @@ export function useBreakpoint(): Breakpoint {
     isSplit: width >= BREAKPOINTS.split,
     isDesktop: width >= BREAKPOINTS.desktop,
     hasLargeText: width / fontScale < MIN_SCALED_WIDTH,
-    gutter: isTablet ? SPACING.xl : SPACING.lg,
+    gutter: isTablet ? SPACE.xl : SPACE.lg,
   };
 }

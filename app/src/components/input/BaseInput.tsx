@@ -1,7 +1,7 @@
 import type { ReactElement, Ref } from 'react';
 import { Platform, TextInput, type TextInputProps } from 'react-native';
 import { FONT_FAMILY } from '../../constants/theme';
-import { createStyleHook, useTheme } from '../../context/ThemeProvider';
+import { createStyleHook, useTheme } from '../../context/ThemeContext';
 
 export interface BaseInputProps extends TextInputProps {
   ref?: Ref<TextInput>;

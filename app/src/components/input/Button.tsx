@@ -4,12 +4,12 @@ import {
   BORDER_WIDTH,
   CONTROL_HEIGHT,
   RADIUS,
-  SPACING,
+  SPACE,
   type ColorName,
   type ControlSize,
   type TextVariant,
 } from '../../constants/theme';
-import { useTheme } from '../../context/ThemeProvider';
+import { useTheme } from '../../context/ThemeContext';
 import { AppText } from '../display/AppText';
 import { Icon, type IconName } from '../display/Icon';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -109,14 +109,14 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: SPACING.sm,
+    gap: SPACE.sm,
     minWidth: CONTROL_HEIGHT.small,
     maxWidth: '100%',
-    paddingVertical: SPACING.xs,
+    paddingVertical: SPACE.xs,
     borderRadius: RADIUS.card,
   },
-  contained: { paddingHorizontal: SPACING.md },
+  contained: { paddingHorizontal: SPACE.md },
   // A text button has no horizontal padding, so its focus ring is drawn outside it.
-  text: { outlineOffset: SPACING.xs },
+  text: { outlineOffset: SPACE.xs },
   flex: { flex: 1 },
 });

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { SPACING } from '../../constants/theme';
+import { SPACE } from '../../constants/theme';
 import { AppText } from '../display/AppText';
 import { Icon } from '../display/Icon';
 import { Row } from '../layout/Row';
@@ -38,6 +38,6 @@ export function FieldMessage({ id, error, hint, counter }: FieldMessageProps): R
 }
 
 const styles = StyleSheet.create({
-  message: { paddingTop: SPACING.xs, paddingHorizontal: SPACING.xs },
+  message: { paddingTop: SPACE.xs, paddingHorizontal: SPACE.xs },
   counter: { flexShrink: 0, marginLeft: 'auto' },
 });

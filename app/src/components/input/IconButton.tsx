@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { BORDER_WIDTH, CONTROL_HEIGHT, RADIUS, type ColorName } from '../../constants/theme';
-import { createStyleHook } from '../../context/ThemeProvider';
+import { createStyleHook } from '../../context/ThemeContext';
 import { CountBadge } from '../display/CountBadge';
 import { Icon, type IconName } from '../display/Icon';
 import { Touchable, type TouchableProps } from './Touchable';

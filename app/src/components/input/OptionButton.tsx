@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { CONTROL_HEIGHT, RADIUS, SPACING } from '../../constants/theme';
-import { createStyleHook } from '../../context/ThemeProvider';
+import { CONTROL_HEIGHT, RADIUS, SPACE } from '../../constants/theme';
+import { createStyleHook } from '../../context/ThemeContext';
 import { AppText } from '../display/AppText';
 import { Icon } from '../display/Icon';
 import { Card } from '../layout/Card';
@@ -56,7 +56,7 @@ export function OptionButton({
 
 const useStyles = createStyleHook(({ colors }) => ({
   card: { flexDirection: 'row', alignItems: 'center', borderColor: colors.controlBorder },
-  label: { marginRight: SPACING.sm },
+  label: { marginRight: SPACE.sm },
   arrow: {
     width: CONTROL_HEIGHT.small,
     height: CONTROL_HEIGHT.small,

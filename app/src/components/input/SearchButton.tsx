@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { BORDER_WIDTH, CONTROL_HEIGHT, RADIUS, SPACING } from '../../constants/theme';
+import { BORDER_WIDTH, CONTROL_HEIGHT, RADIUS, SPACE } from '../../constants/theme';
 import { AppText } from '../display/AppText';
 import { Icon } from '../display/Icon';
 import { Row } from '../layout/Row';
@@ -28,14 +28,14 @@ export function SearchButton({ placeholder, onPress, onScan }: SearchButtonProps
 }
 
 const styles = StyleSheet.create({
-  field: { paddingRight: SPACING.xs - BORDER_WIDTH.regular },
+  field: { paddingRight: SPACE.xs - BORDER_WIDTH.regular },
   button: {
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.sm,
+    gap: SPACE.sm,
     minHeight: CONTROL_HEIGHT.medium - 2 * BORDER_WIDTH.regular,
-    paddingLeft: SPACING.md,
+    paddingLeft: SPACE.md,
     borderRadius: RADIUS.card,
   },
 });

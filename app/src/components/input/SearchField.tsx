@@ -1,13 +1,6 @@
 import { useImperativeHandle, useRef, type ReactElement } from 'react';
 import { StyleSheet, type TextInput } from 'react-native';
-import {
-  BORDER_WIDTH,
-  CONTROL_HEIGHT,
-  FONT_FAMILY,
-  RADIUS,
-  SPACING,
-  TYPOGRAPHY,
-} from '../../constants/theme';
+import { BORDER_WIDTH, CONTROL_HEIGHT, FONT_FAMILY, RADIUS, SPACE, TYPOGRAPHY } from '../../constants/theme';
 import { Icon } from '../display/Icon';
 import { useBreakpoint } from '../hooks/useBreakpoint';
 import { useInputFocus } from '../hooks/useInputFocus';
@@ -97,10 +90,10 @@ export function SearchField({
 const styles = StyleSheet.create({
   field: {
     minHeight: CONTROL_HEIGHT.medium,
-    paddingLeft: SPACING.md,
-    paddingRight: SPACING.xs - BORDER_WIDTH.regular,
+    paddingLeft: SPACE.md,
+    paddingRight: SPACE.xs - BORDER_WIDTH.regular,
   },
-  largeField: { minHeight: 64, paddingRight: SPACING.sm - BORDER_WIDTH.regular },
+  largeField: { minHeight: 64, paddingRight: SPACE.sm - BORDER_WIDTH.regular },
   input: { flex: 1, minHeight: CONTROL_HEIGHT.medium - 2 * BORDER_WIDTH.regular },
   medium: { fontFamily: FONT_FAMILY.extraBold, fontSize: TYPOGRAPHY.heading.fontSize, letterSpacing: 0.5 },
   large: { fontFamily: FONT_FAMILY.extraBold, fontSize: TYPOGRAPHY.title.fontSize, letterSpacing: 0.5 },

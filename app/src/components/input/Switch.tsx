@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { RADIUS, SPACING } from '../../constants/theme';
-import { createStyleHook } from '../../context/ThemeProvider';
+import { RADIUS, SPACE } from '../../constants/theme';
+import { createStyleHook } from '../../context/ThemeContext';
 import { Icon } from '../display/Icon';
 import { ListRow, type ListRowProps } from '../layout/ListRow';
 
@@ -34,7 +34,7 @@ export function Switch({ label, description, value, onChange, ...rowProps }: Swi
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
-  track: { width: 52, padding: SPACING.xs, borderRadius: RADIUS.full, backgroundColor: colors.controlBorder },
+  track: { width: 52, padding: SPACE.xs, borderRadius: RADIUS.full, backgroundColor: colors.controlBorder },
   checkedTrack: { alignItems: 'flex-end', backgroundColor: colors.selected },
   thumb: {
     width: 24,

@@ -1,6 +1,6 @@
 import { useId, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { BORDER_WIDTH, CONTROL_HEIGHT, SPACING, TYPOGRAPHY } from '../../constants/theme';
+import { BORDER_WIDTH, CONTROL_HEIGHT, SPACE, TYPOGRAPHY } from '../../constants/theme';
 import { AppText } from '../display/AppText';
 import { useInputFocus } from '../hooks/useInputFocus';
 import { Row } from '../layout/Row';
@@ -57,12 +57,12 @@ export function TextField({
   );
 }
 
-const LABEL_HEIGHT = SPACING.sm + TYPOGRAPHY.caption.lineHeight;
+const LABEL_HEIGHT = SPACE.sm + TYPOGRAPHY.caption.lineHeight;
 
 const styles = StyleSheet.create({
-  field: { minHeight: CONTROL_HEIGHT.medium, paddingRight: SPACING.xxs },
-  label: { paddingTop: SPACING.sm, paddingHorizontal: SPACING.md, pointerEvents: 'none' },
-  input: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.sm },
+  field: { minHeight: CONTROL_HEIGHT.medium, paddingRight: SPACE.xxs },
+  label: { paddingTop: SPACE.sm, paddingHorizontal: SPACE.md, pointerEvents: 'none' },
+  input: { paddingHorizontal: SPACE.md, paddingBottom: SPACE.sm },
   // The input extends over the label, so that the whole field is its touch target.
   singleLine: {
     minHeight: CONTROL_HEIGHT.medium - 2 * BORDER_WIDTH.regular,

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
-import { createStyleHook } from '../../context/ThemeProvider';
+import { createStyleHook } from '../../context/ThemeContext';
 import { getSpaceKeyProps } from './getSpaceKeyProps';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {

@@ -1,6 +1,6 @@
 import type { StyleProp, ViewStyle } from 'react-native';
 import { BORDER_WIDTH, RADIUS } from '../../constants/theme';
-import { useTheme } from '../../context/ThemeProvider';
+import { useTheme } from '../../context/ThemeContext';
 
 /** Returns the border and background that every field shares. */
 export function useFieldStyle({

@@ -1,6 +1,6 @@
 import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { CONTROL_HEIGHT, SPACING, type ColorName } from '../../constants/theme';
+import { CONTROL_HEIGHT, SPACE, type ColorName } from '../../constants/theme';
 import { Icon, type IconName } from '../display/Icon';
 import { Card } from './Card';
 import { ListRow } from './ListRow';
@@ -45,6 +45,6 @@ export function Accordion({
 }
 
 const styles = StyleSheet.create({
-  header: { gap: SPACING.sm, minHeight: CONTROL_HEIGHT.small, paddingRight: SPACING.sm },
-  body: { padding: SPACING.md },
+  header: { gap: SPACE.sm, minHeight: CONTROL_HEIGHT.small, paddingRight: SPACE.sm },
+  body: { padding: SPACE.md },
 });

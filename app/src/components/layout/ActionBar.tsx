@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
-import { BORDER_WIDTH, SPACING } from '../../constants/theme';
-import { createStyleHook } from '../../context/ThemeProvider';
+import { BORDER_WIDTH, SPACE } from '../../constants/theme';
+import { createStyleHook } from '../../context/ThemeContext';
 import { useBottomInset } from '../hooks/useBottomInset';
 import { ContentColumn } from './ContentColumn';
 
@@ -10,7 +10,7 @@ export function ActionBar({ children }: PropsWithChildren): ReactElement {
   const styles = useStyles();
   const bottomInset = useBottomInset();
   return (
-    <View style={[styles.bar, { paddingBottom: Math.max(bottomInset + SPACING.sm, SPACING.md) }]}>
+    <View style={[styles.bar, { paddingBottom: Math.max(bottomInset + SPACE.sm, SPACE.md) }]}>
       <ContentColumn>{children}</ContentColumn>
     </View>
   );
@@ -18,7 +18,7 @@ export function ActionBar({ children }: PropsWithChildren): ReactElement {
 
 const useStyles = createStyleHook(({ colors }) => ({
   bar: {
-    paddingTop: SPACING.md,
+    paddingTop: SPACE.md,
     borderTopWidth: BORDER_WIDTH.thin,
     borderColor: colors.border,
     backgroundColor: colors.surface,

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { CONTROL_HEIGHT, SPACING } from '../../constants/theme';
+import { CONTROL_HEIGHT, SPACE } from '../../constants/theme';
 import { AppText } from '../display/AppText';
 import type { IconName } from '../display/Icon';
 import { Logo } from '../display/Logo';
@@ -45,7 +45,7 @@ export function AppHeader({
   const { top: topInset } = useSafeAreaInsets();
   const isSearch = variant === 'search';
   return (
-    <ContentColumn style={{ paddingTop: Math.max(topInset, SPACING.sm) }}>
+    <ContentColumn style={{ paddingTop: Math.max(topInset, SPACE.sm) }}>
       <Row gap="none" style={[styles.bar, isSearch && styles.searchBar]}>
         {onBack && <IconButton icon="arrow-back" label="Back" onPress={onBack} style={styles.back} />}
         <Row flex>
@@ -91,9 +91,9 @@ export function AppHeader({
 // Negative margins align the glyphs, not their touch targets, with the gutter.
 const styles = StyleSheet.create({
   bar: { minHeight: CONTROL_HEIGHT.small },
-  searchBar: { paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
+  searchBar: { paddingTop: SPACE.xs, paddingBottom: SPACE.sm },
   hiddenTitle: { position: 'absolute', width: 1, height: 1, overflow: 'hidden' },
-  back: { marginLeft: -SPACING.md },
-  actions: { marginLeft: SPACING.sm, marginRight: -SPACING.md },
-  textAction: { paddingHorizontal: SPACING.md },
+  back: { marginLeft: -SPACE.md },
+  actions: { marginLeft: SPACE.sm, marginRight: -SPACE.md },
+  textAction: { paddingHorizontal: SPACE.md },
 });

@@ -1,15 +1,15 @@
 import { Children, type ReactElement } from 'react';
 import { View, type ViewProps } from 'react-native';
-import { BORDER_WIDTH, RADIUS, SPACING, type SpacingName } from '../../constants/theme';
-import { createStyleHook } from '../../context/ThemeProvider';
+import { BORDER_WIDTH, RADIUS, SPACE, type SpaceName } from '../../constants/theme';
+import { createStyleHook } from '../../context/ThemeContext';
 import { Touchable } from '../input/Touchable';
 import { Divider } from './Divider';
 
 export interface CardProps extends ViewProps {
   /** Draws a divider between direct children, and makes `padding` and `gap` default to `none`. */
   divided?: boolean;
-  padding?: SpacingName;
-  gap?: SpacingName;
+  padding?: SpaceName;
+  gap?: SpaceName;
   /** Emphasizes the border. */
   selected?: boolean;
   /** Makes the whole card one target, which must then contain no other control. */
@@ -30,7 +30,7 @@ export function Card({
   const cardStyle = [
     styles.card,
     selected && styles.selected,
-    { padding: SPACING[padding], gap: SPACING[gap] },
+    { padding: SPACE[padding], gap: SPACE[gap] },
     style,
   ];
   const content = divided

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ThemeScope, useTheme } from '../../context/ThemeProvider';
+import { ThemeScope, useTheme } from '../../context/ThemeContext';
 import { Card, type CardProps } from './Card';
 
 /** A navy `Card`. The components inside it take hero colors. */

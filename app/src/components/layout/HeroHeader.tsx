@@ -1,8 +1,8 @@
 import { StatusBar } from 'expo-status-bar';
 import { useContext, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
-import { RADIUS, SPACING } from '../../constants/theme';
-import { createStyleHook, ThemeScope } from '../../context/ThemeProvider';
+import { RADIUS, SPACE } from '../../constants/theme';
+import { createStyleHook, ThemeScope } from '../../context/ThemeContext';
 import { AppText } from '../display/AppText';
 import { AppHeader, type AppHeaderProps } from './AppHeader';
 import { ContentColumn } from './ContentColumn';
@@ -63,12 +63,12 @@ export function HeroHeader({
 
 const useStyles = createStyleHook(({ colors }) => ({
   header: {
-    marginBottom: SPACING.xxs,
-    paddingBottom: SPACING.md,
+    marginBottom: SPACE.xxs,
+    paddingBottom: SPACE.md,
     borderBottomLeftRadius: RADIUS.sheet,
     borderBottomRightRadius: RADIUS.sheet,
     backgroundColor: colors.hero,
   },
-  summary: { gap: 10, paddingBottom: SPACING.xxs },
-  illustration: { marginVertical: -SPACING.xxs },
+  summary: { gap: 10, paddingBottom: SPACE.xxs },
+  illustration: { marginVertical: -SPACE.xxs },
 }));

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
-import { CONTROL_HEIGHT, SPACING, type ColorName } from '../../constants/theme';
-import { createStyleHook } from '../../context/ThemeProvider';
+import { CONTROL_HEIGHT, SPACE, type ColorName } from '../../constants/theme';
+import { createStyleHook } from '../../context/ThemeContext';
 import { AppText } from '../display/AppText';
 import { Icon, type IconName } from '../display/Icon';
 import { useBreakpoint } from '../hooks/useBreakpoint';
@@ -109,10 +109,10 @@ const useStyles = createStyleHook(({ colors }) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.md,
+    gap: SPACE.md,
     minHeight: CONTROL_HEIGHT.medium,
     paddingVertical: 10,
-    paddingHorizontal: SPACING.md,
+    paddingHorizontal: SPACE.md,
     outlineOffset: -3,
   },
   highlighted: { backgroundColor: colors.surfaceInset },
@@ -120,6 +120,6 @@ const useStyles = createStyleHook(({ colors }) => ({
   disabled: { opacity: 0.5 },
   value: { maxWidth: '45%' },
   trailing: { maxWidth: '55%' },
-  stackedTrailing: { alignItems: 'flex-start', marginTop: SPACING.xs },
-  chevron: { marginLeft: -SPACING.sm, marginRight: -SPACING.xs },
+  stackedTrailing: { alignItems: 'flex-start', marginTop: SPACE.xs },
+  chevron: { marginLeft: -SPACE.sm, marginRight: -SPACE.xs },
 }));

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { BORDER_WIDTH, SPACING } from '../../constants/theme';
-import { createStyleHook } from '../../context/ThemeProvider';
+import { BORDER_WIDTH, SPACE } from '../../constants/theme';
+import { createStyleHook } from '../../context/ThemeContext';
 import { Logo } from '../display/Logo';
 import { TabList, type TabListProps } from './TabList';
 
@@ -11,7 +11,7 @@ export function NavigationRail<Key extends string>(props: TabListProps<Key>): Re
   const styles = useStyles();
   const { top: topInset } = useSafeAreaInsets();
   return (
-    <View role="navigation" aria-label="Main" style={[styles.rail, { paddingTop: topInset + SPACING.md }]}>
+    <View role="navigation" aria-label="Main" style={[styles.rail, { paddingTop: topInset + SPACE.md }]}>
       <Logo size={40} />
       <TabList {...props} orientation="vertical" />
     </View>
@@ -22,8 +22,8 @@ const useStyles = createStyleHook(({ colors }) => ({
   rail: {
     width: 96,
     alignItems: 'center',
-    gap: SPACING.xl,
-    paddingHorizontal: SPACING.sm,
+    gap: SPACE.xl,
+    paddingHorizontal: SPACE.sm,
     borderRightWidth: BORDER_WIDTH.thin,
     borderColor: colors.border,
     backgroundColor: colors.surface,

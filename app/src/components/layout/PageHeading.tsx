@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { RADIUS, SPACING } from '../../constants/theme';
-import { createStyleHook } from '../../context/ThemeProvider';
+import { RADIUS, SPACE } from '../../constants/theme';
+import { createStyleHook } from '../../context/ThemeContext';
 import { AppText } from '../display/AppText';
 import { Stack } from './Stack';
 
@@ -38,7 +38,7 @@ const useStyles = createStyleHook(({ colors }) => ({
   rule: {
     width: 32,
     height: 3,
-    marginTop: SPACING.xs,
+    marginTop: SPACE.xs,
     borderRadius: RADIUS.full,
     backgroundColor: colors.accent,
   },

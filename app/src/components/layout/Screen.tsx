@@ -2,8 +2,8 @@ import { StatusBar } from 'expo-status-bar';
 import { useContext, type ReactElement, type ReactNode, type Ref } from 'react';
 import { KeyboardAvoidingView, RefreshControl, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { MAX_WIDTH, SPACING, type SpacingName } from '../../constants/theme';
-import { createStyleHook, useTheme } from '../../context/ThemeProvider';
+import { MAX_WIDTH, SPACE, type SpaceName } from '../../constants/theme';
+import { createStyleHook, useTheme } from '../../context/ThemeContext';
 import { MaxFontScaleContext } from '../display/AppText';
 import { useBottomInset } from '../hooks/useBottomInset';
 import { ToastOutlet } from '../overlay/ToastOutlet';
@@ -23,7 +23,7 @@ export interface ScreenProps {
   /** The maximum content width: 560, 760 (default) or 1200. */
   width?: keyof typeof MAX_WIDTH;
   /** The gap between `children`; defaults to 16. */
-  gap?: SpacingName;
+  gap?: SpaceName;
   /** Enables pull to refresh. Requires `scroll`. Adding or removing it remounts `children`. */
   onRefresh?: () => void;
   refreshing?: boolean;
@@ -52,8 +52,8 @@ export function Screen({
   const { isFocused } = useContext(ScreenContext);
   const { top: topInset } = useSafeAreaInsets();
   const bottomInset = useBottomInset();
-  const paddingTop = padded ? SPACING.sm : 0;
-  const paddingBottom = (footer ? 0 : bottomInset) + (padded && scroll ? SPACING.lg : 0);
+  const paddingTop = padded ? SPACE.sm : 0;
+  const paddingBottom = (footer ? 0 : bottomInset) + (padded && scroll ? SPACE.lg : 0);
   const body = (
     <ContentColumn
       gap={gap}

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { View, type FlexStyle, type ViewProps } from 'react-native';
-import { SPACING, type SpacingName } from '../../constants/theme';
+import { SPACE, type SpaceName } from '../../constants/theme';
 
 export interface StackProps extends ViewProps {
-  gap?: SpacingName;
+  gap?: SpaceName;
   align?: FlexStyle['alignItems'];
   justify?: FlexStyle['justifyContent'];
   /** Fills the free space of the parent. */
@@ -15,7 +15,7 @@ export function Stack({ gap = 'sm', align, justify, flex, style, ...viewProps }:
   return (
     <View
       {...viewProps}
-      style={[{ gap: SPACING[gap], alignItems: align, justifyContent: justify }, flex && { flex: 1 }, style]}
+      style={[{ gap: SPACE[gap], alignItems: align, justifyContent: justify }, flex && { flex: 1 }, style]}
     />
   );
 }

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { BORDER_WIDTH, SPACING } from '../../constants/theme';
-import { createStyleHook } from '../../context/ThemeProvider';
+import { BORDER_WIDTH, SPACE } from '../../constants/theme';
+import { createStyleHook } from '../../context/ThemeContext';
 import { TabList, type TabListProps } from './TabList';
 
 export function TabBar<Key extends string>(props: TabListProps<Key>): ReactElement {
@@ -14,7 +14,7 @@ export function TabBar<Key extends string>(props: TabListProps<Key>): ReactEleme
       aria-label="Main"
       style={[
         styles.bar,
-        { paddingBottom: Math.max(bottom, SPACING.sm), paddingHorizontal: Math.max(left, right, SPACING.xs) },
+        { paddingBottom: Math.max(bottom, SPACE.sm), paddingHorizontal: Math.max(left, right, SPACE.xs) },
       ]}
     >
       <TabList {...props} orientation="horizontal" />

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { CONTROL_HEIGHT, RADIUS, SPACING } from '../../constants/theme';
-import { createStyleHook } from '../../context/ThemeProvider';
+import { CONTROL_HEIGHT, RADIUS, SPACE } from '../../constants/theme';
+import { createStyleHook } from '../../context/ThemeContext';
 import { AppText } from '../display/AppText';
 import { CountBadge } from '../display/CountBadge';
 import { Icon, type IconName } from '../display/Icon';
@@ -72,12 +72,12 @@ export function TabList<Key extends string>({
 
 const useStyles = createStyleHook(({ colors }) => ({
   horizontal: { flexDirection: 'row' },
-  vertical: { alignSelf: 'stretch', gap: SPACING.sm },
+  vertical: { alignSelf: 'stretch', gap: SPACE.sm },
   tab: {
     alignItems: 'center',
-    gap: SPACING.xxs,
+    gap: SPACE.xxs,
     minHeight: CONTROL_HEIGHT.medium,
-    paddingTop: SPACING.sm,
+    paddingTop: SPACE.sm,
     borderRadius: RADIUS.card,
   },
   equalWidth: { flex: 1 },

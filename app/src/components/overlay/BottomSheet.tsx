@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ThemeScope } from '../../context/ThemeProvider';
+import { ThemeScope } from '../../context/ThemeContext';
 import { useBreakpoint } from '../hooks/useBreakpoint';
 import { ModalPanel, type ModalPanelProps } from './ModalPanel';
 

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ThemeScope } from '../../context/ThemeProvider';
+import { ThemeScope } from '../../context/ThemeContext';
 import { ModalPanel, type ModalPanelProps } from './ModalPanel';
 
 /** A modal panel that is centered at every window width. */

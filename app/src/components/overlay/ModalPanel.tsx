@@ -1,8 +1,8 @@
 import { type ReactElement, type ReactNode, useContext } from 'react';
 import { KeyboardAvoidingView, Modal, Platform, Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { RADIUS, SPACING } from '../../constants/theme';
-import { createStyleHook } from '../../context/ThemeProvider';
+import { RADIUS, SPACE } from '../../constants/theme';
+import { createStyleHook } from '../../context/ThemeContext';
 import { AppText } from '../display/AppText';
 import { IconButton } from '../input/IconButton';
 import { Row } from '../layout/Row';
@@ -57,7 +57,7 @@ export function ModalPanel({
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-bottomInset}
-        style={[styles.scrim, isSheet ? styles.bottom : styles.center, { paddingTop: topInset + SPACING.xl }]}
+        style={[styles.scrim, isSheet ? styles.bottom : styles.center, { paddingTop: topInset + SPACE.xl }]}
       >
         <SlideIn
           onAccessibilityEscape={onClose}
@@ -65,7 +65,7 @@ export function ModalPanel({
             styles.panel,
             isSheet
               ? [styles.sheet, { paddingBottom: bottomInset }]
-              : [styles.dialog, { marginBottom: bottomInset + SPACING.xl }],
+              : [styles.dialog, { marginBottom: bottomInset + SPACE.xl }],
             fullHeight && styles.fill,
           ]}
         >
@@ -95,7 +95,7 @@ export function ModalPanel({
 const useStyles = createStyleHook(({ colors, floatingShadow }) => ({
   scrim: { flex: 1, alignItems: 'center', backgroundColor: colors.scrim },
   bottom: { justifyContent: 'flex-end' },
-  center: { justifyContent: 'center', paddingHorizontal: SPACING.xl },
+  center: { justifyContent: 'center', paddingHorizontal: SPACE.xl },
   backdrop: { zIndex: 0 },
   panel: {
     zIndex: 1,
@@ -108,16 +108,16 @@ const useStyles = createStyleHook(({ colors, floatingShadow }) => ({
   dialog: { maxWidth: 480, maxHeight: 720, borderRadius: RADIUS.sheet },
   fill: { flex: 1 },
   titleRow: {
-    paddingTop: SPACING.sm,
-    paddingBottom: SPACING.xs,
-    paddingLeft: SPACING.lg,
-    paddingRight: SPACING.sm,
+    paddingTop: SPACE.sm,
+    paddingBottom: SPACE.xs,
+    paddingLeft: SPACE.lg,
+    paddingRight: SPACE.sm,
   },
-  pinned: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+  pinned: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.lg },
   body: {
-    gap: SPACING.md,
-    paddingTop: SPACING.xxs,
-    paddingHorizontal: SPACING.lg,
-    paddingBottom: SPACING.lg,
+    gap: SPACE.md,
+    paddingTop: SPACE.xxs,
+    paddingHorizontal: SPACE.lg,
+    paddingBottom: SPACE.lg,
   },
 }));

@@ -1,12 +1,12 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { Animated, Easing, Platform, type ViewProps } from 'react-native';
-import { SPACING } from '../../constants/theme';
+import { SPACE } from '../../constants/theme';
 
 const DURATION_MS = 200;
 
 /** A view that moves up a short distance into position when it mounts. */
 export function SlideIn({ style, ...viewProps }: ViewProps): ReactElement {
-  const [translateY] = useState(() => new Animated.Value(SPACING.xxl));
+  const [translateY] = useState(() => new Animated.Value(SPACE.xxl));
 
   useEffect(() => {
     const animation = Animated.timing(translateY, {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { BORDER_WIDTH, CONTROL_HEIGHT, MAX_WIDTH, RADIUS, SPACING } from '../../constants/theme';
-import { createStyleHook } from '../../context/ThemeProvider';
+import { BORDER_WIDTH, CONTROL_HEIGHT, MAX_WIDTH, RADIUS, SPACE } from '../../constants/theme';
+import { createStyleHook } from '../../context/ThemeContext';
 import { AppText } from '../display/AppText';
 import { Icon } from '../display/Icon';
 import { Button } from '../input/Button';
@@ -36,13 +36,13 @@ const useStyles = createStyleHook(({ colors, floatingShadow }) => ({
     width: '100%',
     maxWidth: MAX_WIDTH.form,
     minHeight: CONTROL_HEIGHT.medium,
-    paddingLeft: SPACING.md,
-    paddingRight: SPACING.xxs,
+    paddingLeft: SPACE.md,
+    paddingRight: SPACE.xxs,
     borderRadius: RADIUS.card,
     borderWidth: BORDER_WIDTH.thin,
     borderColor: colors.divider,
     backgroundColor: colors.hero,
     boxShadow: floatingShadow,
   },
-  message: { flex: 1, padding: SPACING.sm },
+  message: { flex: 1, padding: SPACE.sm },
 }));

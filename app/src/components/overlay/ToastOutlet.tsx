@@ -1,8 +1,8 @@
 import { useContext, useEffect, useId, type ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SPACING } from '../../constants/theme';
-import { ThemeScope } from '../../context/ThemeProvider';
+import { SPACE } from '../../constants/theme';
+import { ThemeScope } from '../../context/ThemeContext';
 import { Toast } from './Toast';
 import { CurrentToastContext, useToast } from './ToastProvider';
 
@@ -26,7 +26,7 @@ function PositionedToast({
 
 /** Renders the current toast at the bottom of its parent. */
 export function ToastOutlet({ bottomInset }: { bottomInset: number }): ReactElement {
-  return <PositionedToast position={{ bottom: bottomInset + SPACING.md }} />;
+  return <PositionedToast position={{ bottom: bottomInset + SPACE.md }} />;
 }
 
 /** Renders the toasts that start while it is mounted, at the top of a modal, where they cover no main button. */
@@ -35,14 +35,14 @@ export function ModalToastOutlet(): ReactElement {
   const { registerModal } = useToast();
   const { top: topInset } = useSafeAreaInsets();
   useEffect(() => registerModal(modalId), [registerModal, modalId]);
-  return <PositionedToast modalId={modalId} position={{ top: topInset + SPACING.sm }} />;
+  return <PositionedToast modalId={modalId} position={{ top: topInset + SPACE.sm }} />;
 }
 
 const styles = StyleSheet.create({
   outlet: {
     position: 'absolute',
-    left: SPACING.lg,
-    right: SPACING.lg,
+    left: SPACE.lg,
+    right: SPACE.lg,
     alignItems: 'center',
     pointerEvents: 'box-none',
   },

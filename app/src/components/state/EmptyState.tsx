@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { RADIUS, SPACING, TONES, type Tone } from '../../constants/theme';
-import { useTheme } from '../../context/ThemeProvider';
+import { RADIUS, SPACE, TONES, type Tone } from '../../constants/theme';
+import { useTheme } from '../../context/ThemeContext';
 import { AppText } from '../display/AppText';
 import { Icon, type IconName } from '../display/Icon';
 import { Button, type Action } from '../input/Button';
@@ -57,7 +57,7 @@ export function EmptyState({
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, paddingVertical: SPACING.xl, paddingHorizontal: SPACING.lg },
+  container: { flexGrow: 1, paddingVertical: SPACE.xl, paddingHorizontal: SPACE.lg },
   graphic: {
     width: 104,
     height: 104,

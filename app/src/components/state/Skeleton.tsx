@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View, type DimensionValue } from 'react-native';
 import { RADIUS } from '../../constants/theme';
-import { useTheme } from '../../context/ThemeProvider';
+import { useTheme } from '../../context/ThemeContext';
 
 interface SkeletonProps {
   width?: DimensionValue;

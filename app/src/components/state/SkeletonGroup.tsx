@@ -1,6 +1,6 @@
 import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { Animated, Platform } from 'react-native';
-import { SPACING } from '../../constants/theme';
+import { SPACE } from '../../constants/theme';
 
 const PULSE_DURATION_MS = 1600;
 
@@ -31,7 +31,7 @@ export function SkeletonGroup({
       role="progressbar"
       aria-label={label}
       aria-busy
-      style={{ gap: SPACING.sm, opacity }}
+      style={{ gap: SPACE.sm, opacity }}
     >
       {children}
     </Animated.View>

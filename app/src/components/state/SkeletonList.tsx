@@ -1,6 +1,6 @@
 import { range } from 'es-toolkit';
 import type { ReactElement } from 'react';
-import { SPACING } from '../../constants/theme';
+import { SPACE } from '../../constants/theme';
 import { Card } from '../layout/Card';
 import { Row } from '../layout/Row';
 import { Stack } from '../layout/Stack';
@@ -13,7 +13,7 @@ export function SkeletonList({ count = 4, label }: { count?: number; label?: str
     <SkeletonGroup label={label}>
       <Card divided>
         {range(count).map((index) => (
-          <Row key={index} gap="md" style={{ padding: SPACING.md }}>
+          <Row key={index} gap="md" style={{ padding: SPACE.md }}>
             <Skeleton width={40} height={40} />
             <Stack flex>
               <Skeleton width="55%" />

@@ -2,8 +2,8 @@ import type { Calculation } from '@coilside/domain/refrigerant';
 import { memo, type ReactElement, type ReactNode, useRef } from 'react';
 import { type LayoutChangeEvent, type ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Row, Screen, Stack, useBreakpoint, useIsKeyboardVisible } from '../../components';
+import { ScreenHeader } from '../../features/header/ScreenHeader';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { ScreenHeader } from '../shared';
 import { CompactResultCard, ResultCard } from './result/ResultCard';
 
 /** A browser reports its keyboard only as a smaller window height. */

@@ -1,10 +1,10 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { type Option, Row, SegmentedControl, Stack } from '../../components';
+import { RefrigerantSelect } from '../../features/refrigerants/RefrigerantSelect';
+import { UnitsControl } from '../../features/refrigerants/UnitsControl';
 import { CalculatorLayout } from './CalculatorLayout';
 import { MeasurementFields } from './form/MeasurementFields';
-import { RefrigerantSelect } from './form/RefrigerantSelect';
-import { UnitsControl } from './form/UnitsControl';
 import { SaveReadingButton } from './SaveReadingButton';
 import { type CalculatorMode, type LookupDirection, useCalculator } from './useCalculator';
 

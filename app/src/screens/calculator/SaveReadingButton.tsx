@@ -3,7 +3,7 @@ import type { Calculation } from '@coilside/domain/refrigerant';
 import { memo, type ReactElement, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { Button, useStableCallback } from '../../components';
-import { useServices } from '../../context/RuntimeProvider';
+import { useServices } from '../../context/RuntimeContext';
 import { createReading } from '../../state/readings';
 import { SavedReadingSheet } from './SavedReadingSheet';
 

@@ -1,9 +1,9 @@
 import type { CalculationKind, Reading, RefrigerantName } from '@coilside/domain';
 import { type Calculation, evaluateCalculation } from '@coilside/domain/refrigerant';
 import { useState } from 'react';
+import { useDefaultRefrigerant } from '../../features/refrigerants/useDefaultRefrigerant';
 import { usePreferencesStore } from '../../state/preferences';
 import { type Entries, getEntryValues } from './form/entries';
-import { useDefaultRefrigerant } from './form/useDefaultRefrigerant';
 
 export type CalculatorMode = Reading['mode'];
 export type LookupDirection = Exclude<CalculationKind, CalculatorMode>;

@@ -3,14 +3,14 @@ import { CommonActions } from '@react-navigation/native';
 import { useIsMutating } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { Banner, Button, useToast } from '../../components';
-import { useRuntime } from '../../context/RuntimeProvider';
+import { useRuntime } from '../../context/RuntimeContext';
+import { AccessGate } from '../../features/account/AccessGate';
+import { OrderForm } from '../../features/orderForm/OrderForm';
+import { SEND_ORDER_KEY } from '../../features/orderForm/useOrderSender';
+import { getOrderRouteName } from '../../features/orders/getOrderRouteName';
 import type { RootScreenProps } from '../../navigation/routes';
 import { updateCart, useCartStore } from '../../state/cart';
-import { getOrderRouteName } from '../orders/getOrderRouteName';
-import { AccessGate } from '../shared';
 import { EmptyCart } from './EmptyCart';
-import { OrderForm } from './form/OrderForm';
-import { SEND_ORDER_KEY } from './form/useOrderSender';
 import { sendCart } from './sendCart';
 
 export function CartScreen({ navigation, route }: RootScreenProps<'Cart'>): ReactElement {

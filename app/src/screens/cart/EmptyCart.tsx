@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useStoresQuery } from '../../api/stores';
 import { Button, EmptyState, Screen } from '../../components';
 import { useAuth } from '../../context/useAuth';
+import { ScreenHeader } from '../../features/header/ScreenHeader';
 import { openTab, useAppNavigation } from '../../navigation/useAppNavigation';
 import { useCartStore } from '../../state/cart';
-import { ScreenHeader } from '../shared';
 
 export function EmptyCart(): ReactElement {
   const navigation = useAppNavigation();

@@ -1,12 +1,12 @@
 import { StackActions } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useToast } from '../../components';
-import { useRuntime } from '../../context/RuntimeProvider';
+import { useRuntime } from '../../context/RuntimeContext';
 import { useAuth } from '../../context/useAuth';
+import { SEND_ORDER_KEY } from '../../features/orderForm/useOrderSender';
+import { getOrderRouteName } from '../../features/orders/getOrderRouteName';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useCartStore } from '../../state/cart';
-import { getOrderRouteName } from '../orders/getOrderRouteName';
-import { SEND_ORDER_KEY } from './form/useOrderSender';
 import { recoverCartOrder } from './sendCart';
 
 const LOOKUP_INTERVAL_MS = 20_000;

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText, type AppTextProps } from '../../components';
-import { SPACING, type Tone, TONES } from '../../constants/theme';
-import { useTheme } from '../../context/ThemeProvider';
+import { SPACE, type Tone, TONES } from '../../constants/theme';
+import { useTheme } from '../../context/ThemeContext';
 
 interface MarkedTextProps extends Omit<AppTextProps, 'children'> {
   text: string;
@@ -40,5 +40,5 @@ export function MarkedText({ text, markedIndexes, tone, ...textProps }: MarkedTe
 }
 
 const styles = StyleSheet.create({
-  mark: { paddingHorizontal: SPACING.xxs, borderRadius: SPACING.xs },
+  mark: { paddingHorizontal: SPACE.xxs, borderRadius: SPACE.xs },
 });

@@ -1,8 +1,9 @@
 import type { Action } from '../../components';
+import { pickUnitParams } from '../../features/crossref/crossRefParams';
+import { useExternalActions } from '../../features/stores/useExternalActions';
+import { useNearbyStores } from '../../features/stores/useNearbyStores';
 import type { CrossRefParams } from '../../navigation/routes';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { useExternalActions, useNearbyStores } from '../shared';
-import { pickUnitParams } from './crossRefParams';
 
 /** Returns the ways out of a lookup that gave no usable answer. */
 export function useCrossRefActions(

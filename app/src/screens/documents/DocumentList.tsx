@@ -8,9 +8,9 @@ import { type ReactElement, useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDocumentsQuery } from '../../api/documents';
 import { AppText, Card, Divider, EmptyState, SectionHeader, Stack } from '../../components';
+import { DocumentRow, type DocumentRowProps } from '../../features/documents/DocumentRow';
+import { QueryList } from '../../features/query/QueryList';
 import { useSavedDocumentsStore } from '../../state/savedDocuments';
-import { QueryList } from '../shared/QueryList';
-import { DocumentRow, type DocumentRowProps } from './DocumentRow';
 import { SavedDocumentsSection } from './SavedDocumentsSection';
 
 interface DocumentListProps {

@@ -11,10 +11,11 @@ import {
   Stack,
   useBreakpoint,
 } from '../../components';
+import { TYPE_OPTIONS } from '../../features/documents/documentTypes';
+import { ScreenHeader } from '../../features/header/ScreenHeader';
+import { useSearchText } from '../../features/query/useSearchText';
 import type { RootScreenProps } from '../../navigation/routes';
-import { ScreenHeader, useSearchText } from '../shared';
 import { DocumentList } from './DocumentList';
-import { TYPE_OPTIONS } from './documentTypes';
 import { DocumentPane } from './viewer/DocumentPane';
 
 export function DocumentsScreen(screenProps: RootScreenProps<'Documents'>): ReactElement {

@@ -2,10 +2,10 @@ import { formatFileSize, type ProductDocument } from '@coilside/domain';
 import { sumBy } from 'es-toolkit';
 import { type ReactElement, useEffect } from 'react';
 import { Banner, Card, Section } from '../../components';
-import { useServices } from '../../context/RuntimeProvider';
+import { useServices } from '../../context/RuntimeContext';
+import { DocumentRow, type DocumentRowProps } from '../../features/documents/DocumentRow';
+import type { QueryResult } from '../../features/query/useCacheNotice';
 import { type SavedDocument, selectNewerVersion } from '../../state/savedDocuments';
-import type { QueryResult } from '../shared';
-import { DocumentRow, type DocumentRowProps } from './DocumentRow';
 import { preloadPdfView } from './pdf/preloadPdfView';
 
 interface SavedDocumentsSectionProps {

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText, HeroCard, Icon, ProductIllustration, Row, Stack, useBreakpoint } from '../../components';
-import { RADIUS, SPACING } from '../../constants/theme';
-import { createStyleHook } from '../../context/ThemeProvider';
+import { RADIUS, SPACE } from '../../constants/theme';
+import { createStyleHook } from '../../context/ThemeContext';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useIsCompactHome } from './useIsCompactHome';
 
@@ -55,6 +55,6 @@ export function CrossRefHero(): ReactElement {
 
 const useStyles = createStyleHook(({ colors }) => ({
   card: { flexGrow: 1, flexDirection: 'row', alignItems: 'center' },
-  text: { paddingLeft: SPACING.xs },
-  illustration: { padding: SPACING.sm, borderRadius: RADIUS.full, backgroundColor: colors.heroInset },
+  text: { paddingLeft: SPACE.xs },
+  illustration: { padding: SPACE.sm, borderRadius: RADIUS.full, backgroundColor: colors.heroInset },
 }));

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { ContentColumn } from '../../components';
-import { SPACING } from '../../constants/theme';
+import { SPACE } from '../../constants/theme';
 import { useAuth } from '../../context/useAuth';
-import { ActiveOrderBar } from '../orders/ActiveOrderBar';
+import { ActiveOrderBar } from './ActiveOrderBar';
 import { ViewerPrompt } from './ViewerPrompt';
 
 /** The viewer's next step, pinned above the tab bar. */
@@ -20,4 +20,4 @@ export function HomeFooter(): ReactElement | null {
   );
 }
 
-const styles = StyleSheet.create({ footer: { paddingBottom: SPACING.sm } });
+const styles = StyleSheet.create({ footer: { paddingBottom: SPACE.sm } });

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppHeader, Row, Stack, useBreakpoint } from '../../components';
-import { NotificationBell } from '../notifications/NotificationBell';
 import { MyStoreButton } from './MyStoreButton';
+import { NotificationBell } from './NotificationBell';
 
 export function HomeHeader(): ReactElement {
   // The navigation rail already shows the logo.

@@ -1,7 +1,9 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Row, Screen, Stack, StoreSummaryCard, useBreakpoint } from '../../components';
-import { RecentLookups, StoreContactButtons, useNearbyStores } from '../shared';
+import { RecentLookups } from '../../features/recentLookups/RecentLookups';
+import { StoreContactButtons } from '../../features/stores/StoreContactButtons';
+import { useNearbyStores } from '../../features/stores/useNearbyStores';
 import { HomeFooter } from './HomeFooter';
 import { HomeHeader } from './HomeHeader';
 

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { SearchButton, Stack, useBreakpoint } from '../../components';
 import { openTab, useAppNavigation } from '../../navigation/useAppNavigation';
-import { PromotionBanner } from '../promotions/PromotionBanner';
 import { CrossRefHero } from './CrossRefHero';
 import { HomeLayout } from './HomeLayout';
+import { PromotionBanner } from './PromotionBanner';
 import { ToolGrid } from './ToolGrid';
 
 const MAX_TABLET_TOOLS_HEIGHT = 600;

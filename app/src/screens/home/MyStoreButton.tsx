@@ -3,8 +3,8 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText, Icon, Row, StorePickerSheet, Touchable, useCurrentMinute } from '../../components';
 import { CONTROL_HEIGHT, RADIUS } from '../../constants/theme';
+import { useNearbyStores } from '../../features/stores/useNearbyStores';
 import { updatePreferences } from '../../state/preferences';
-import { useNearbyStores } from '../shared';
 
 /** Shows the default store with its hours, and changes it. It renders nothing until the stores have loaded. */
 export function MyStoreButton(): ReactElement | null {

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Row, useBreakpoint } from '../../components';
 import { openTab, useAppNavigation } from '../../navigation/useAppNavigation';
 import { useCartItemCount } from '../../state/cart';
-import { FlashlightTile } from '../flashlight/FlashlightTile';
+import { FlashlightTile } from './FlashlightTile';
 import { ToolTile } from './ToolTile';
 
 export function ToolGrid(): ReactElement {

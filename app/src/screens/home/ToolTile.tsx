@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { AppText, Badge, Card, Icon, type IconName, IconTile, Stack, useBreakpoint } from '../../components';
-import { SPACING } from '../../constants/theme';
-import { createStyleHook } from '../../context/ThemeProvider';
+import { SPACE } from '../../constants/theme';
+import { createStyleHook } from '../../context/ThemeContext';
 import { useIsCompactHome } from './useIsCompactHome';
 
 interface ToolTileProps {
@@ -106,11 +106,11 @@ const useStyles = createStyleHook(({ colors }) => ({
     flexBasis: '28%',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: SPACING.xs,
+    gap: SPACE.xs,
     minHeight: 66,
   },
   quarter: { flexBasis: '22%', justifyContent: 'space-between' },
-  fullWidth: { flexBasis: '100%', flexDirection: 'row', gap: SPACING.md },
+  fullWidth: { flexBasis: '100%', flexDirection: 'row', gap: SPACE.md },
   active: { borderColor: colors.accent, backgroundColor: colors.accentTint },
-  badge: { position: 'absolute', top: SPACING.xs, right: SPACING.xs },
+  badge: { position: 'absolute', top: SPACE.xs, right: SPACE.xs },
 }));

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useStoresQuery } from '../../api/stores';
 import { Banner } from '../../components';
 import { useAuth } from '../../context/useAuth';
+import { usePendingApproval } from '../../features/account/usePendingApproval';
 import { openTab, useAppNavigation } from '../../navigation/useAppNavigation';
-import { usePendingApproval } from '../shared';
 
 /** Leads staff to the queue, and anyone without an approved account to their next sign-in step. */
 export function ViewerPrompt(): ReactElement | null {

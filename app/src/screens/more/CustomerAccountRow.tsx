@@ -1,8 +1,8 @@
 import type { User } from '@coilside/domain';
 import type { ReactElement } from 'react';
 import { Badge, IconTile, ListRow } from '../../components';
+import { usePendingApproval } from '../../features/account/usePendingApproval';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { usePendingApproval } from '../shared';
 
 /** A row of a divided `Card` that shows the customer account and opens the step that changes it. */
 export function CustomerAccountRow({ user }: { user: User }): ReactElement {

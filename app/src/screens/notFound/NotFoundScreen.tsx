@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { EmptyState, Screen } from '../../components';
+import { ScreenHeader } from '../../features/header/ScreenHeader';
 import type { RootScreenProps } from '../../navigation/routes';
 import { openTab } from '../../navigation/useAppNavigation';
-import { ScreenHeader } from '../shared';
 
 export function NotFoundScreen({ navigation }: RootScreenProps<'NotFound'>): ReactElement {
   return (

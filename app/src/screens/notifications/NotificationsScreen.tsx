@@ -2,10 +2,12 @@ import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useEffect } from 'react';
 import { useMarkNotificationsReadMutation, useNotificationsQuery } from '../../api/notifications';
 import { EmptyState, Screen } from '../../components';
-import { AccessGate, ScreenHeader, useIsOnline } from '../shared';
-import { QueryList } from '../shared/QueryList';
+import { AccessGate } from '../../features/account/AccessGate';
+import { ScreenHeader } from '../../features/header/ScreenHeader';
+import { PushPermissionBanner } from '../../features/notifications/PushPermissionBanner';
+import { QueryList } from '../../features/query/QueryList';
+import { useIsOnline } from '../../features/query/useIsOnline';
 import { NotificationRow } from './NotificationRow';
-import { PushPermissionBanner } from './PushPermissionBanner';
 
 export function NotificationsScreen(): ReactElement {
   const query = useNotificationsQuery();

@@ -5,12 +5,12 @@ import { ACCOUNT_ACCESS_KEY } from '../../api/accountAccess';
 import { NOTIFICATIONS_KEY, useMarkNotificationsReadMutation } from '../../api/notifications';
 import { ORDERS_KEY } from '../../api/orders';
 import { useToast } from '../../components';
-import { useRuntime } from '../../context/RuntimeProvider';
+import { useRuntime } from '../../context/RuntimeContext';
+import { usePushRegistration } from '../../features/notifications/usePushRegistration';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import type { OpenHandler } from '../../services/push/PushChannel';
 import { useSessionStore } from '../../state/session';
 import { openNotificationTarget } from './openNotificationTarget';
-import { usePushRegistration } from './usePushRegistration';
 
 const AFFECTED_QUERY_KEYS = [ORDERS_KEY, NOTIFICATIONS_KEY, ACCOUNT_ACCESS_KEY, ['promotions']];
 

@@ -3,11 +3,12 @@ import { useIsFocused, useRoute } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useOrdersQuery } from '../../api/orders';
 import { Banner, ChipGroup, EmptyState, OrderCard, Screen, SkeletonCards } from '../../components';
+import { AccessGate } from '../../features/account/AccessGate';
+import { ScreenHeader, useCartAction } from '../../features/header/ScreenHeader';
+import { getOrderRouteName } from '../../features/orders/getOrderRouteName';
+import { QueryList } from '../../features/query/QueryList';
 import { openTab, useAppNavigation } from '../../navigation/useAppNavigation';
 import { useCartItemCount } from '../../state/cart';
-import { AccessGate, ScreenHeader, useCartAction } from '../shared';
-import { QueryList } from '../shared/QueryList';
-import { getOrderRouteName } from './getOrderRouteName';
 
 const GROUP_TEXT: Record<OrderGroup, { label: string; emptyTitle: string; emptyMessage: string }> = {
   active: {

@@ -1,7 +1,10 @@
 import type { Order } from '@coilside/domain';
 import type { ReactElement } from 'react';
 import { Screen, SkeletonCards } from '../../components';
-import { AccessGate, type QueryResult, QueryState, ScreenHeader } from '../shared';
+import { AccessGate } from '../../features/account/AccessGate';
+import { ScreenHeader } from '../../features/header/ScreenHeader';
+import { QueryState } from '../../features/query/QueryState';
+import type { QueryResult } from '../../features/query/useCacheNotice';
 
 /** A cached order is hidden after a 404, since the user has lost access to its account. */
 export function getLoadedOrder({ data, error }: QueryResult<Order>): Order | undefined {

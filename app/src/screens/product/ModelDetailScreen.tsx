@@ -1,11 +1,12 @@
 import { formatEquipmentSummary } from '@coilside/domain';
 import type { ReactElement } from 'react';
 import { HeroHeader, ProductIllustration, Screen } from '../../components';
+import { ScreenHeader, useCartAction } from '../../features/header/ScreenHeader';
+import { ModelContent } from '../../features/product/ModelContent';
+import { ModelDocumentsLink } from '../../features/product/ModelDocumentsLink';
+import { useModelDetail } from '../../features/product/useModelDetail';
+import { usePullToRefresh } from '../../features/query/usePullToRefresh';
 import type { RootScreenProps } from '../../navigation/routes';
-import { ScreenHeader, useCartAction, usePullToRefresh } from '../shared';
-import { ModelContent } from './ModelContent';
-import { ModelDocumentsLink } from './ModelDocumentsLink';
-import { useModelDetail } from './useModelDetail';
 
 const TITLE = 'Model';
 

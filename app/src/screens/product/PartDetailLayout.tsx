@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ActionBar, type AppHeaderProps, Screen } from '../../components';
-import { ScreenHeader, usePullToRefresh } from '../shared';
-import { AddToOrderRow } from './AddToOrderRow';
-import { PartContent } from './PartContent';
-import { usePartDetail } from './usePartDetail';
+import { ScreenHeader } from '../../features/header/ScreenHeader';
+import { AddToOrderRow } from '../../features/product/AddToOrderRow';
+import { PartContent } from '../../features/product/PartContent';
+import { usePartDetail } from '../../features/product/usePartDetail';
+import { usePullToRefresh } from '../../features/query/usePullToRefresh';
 
 interface PartDetailLayoutProps extends Pick<AppHeaderProps, 'title' | 'actions'> {
   productId: string;

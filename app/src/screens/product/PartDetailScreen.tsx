@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
+import { useComparisonLayout } from '../../features/crossref/comparison/useComparisonLayout';
+import { useWarrantyClaim } from '../../features/crossref/useWarrantyClaim';
 import type { RootScreenProps } from '../../navigation/routes';
-import { useComparisonLayout } from '../crossref/comparison/useComparisonLayout';
-import { useWarrantyClaim } from '../crossref/useWarrantyClaim';
 import { PartDetailLayout } from './PartDetailLayout';
 
 export function PartDetailScreen({ route }: RootScreenProps<'PartDetail'>): ReactElement {

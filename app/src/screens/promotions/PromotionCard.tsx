@@ -2,9 +2,9 @@ import type { Promotion } from '@coilside/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText, Badge, Card, ListRow } from '../../components';
+import { usePromotionTerms } from '../../features/promotions/usePromotionTerms';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { PromotionImage } from './PromotionImage';
-import { usePromotionTerms } from './usePromotionTerms';
 
 export function PromotionCard({
   promotion,

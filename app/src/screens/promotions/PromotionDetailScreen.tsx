@@ -12,14 +12,17 @@ import {
   Screen,
   Stack,
 } from '../../components';
+import { ScreenHeader } from '../../features/header/ScreenHeader';
+import { usePromotions } from '../../features/promotions/usePromotions';
+import { usePromotionTerms } from '../../features/promotions/usePromotionTerms';
+import { QueryState } from '../../features/query/QueryState';
+import { useExternalActions } from '../../features/stores/useExternalActions';
+import { useNearbyStores } from '../../features/stores/useNearbyStores';
 import type { RootScreenProps } from '../../navigation/routes';
 import { openTab, useAppNavigation } from '../../navigation/useAppNavigation';
 import { markPromotionsRead } from '../../state/readPromotions';
-import { QueryState, ScreenHeader, useExternalActions, useNearbyStores } from '../shared';
 import { PromotionImage } from './PromotionImage';
 import { PromotionSkeleton } from './PromotionSkeleton';
-import { usePromotions } from './usePromotions';
-import { usePromotionTerms } from './usePromotionTerms';
 
 function PromotionContent({ promotion }: { promotion: Promotion }): ReactElement {
   const { scope, validity } = usePromotionTerms(promotion);

@@ -2,9 +2,9 @@ import { type ReactElement, useCallback, useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { resolveServerUrl } from '../../api/urls';
 import { Icon } from '../../components';
-import { RADIUS, SPACING } from '../../constants/theme';
-import { useServices } from '../../context/RuntimeProvider';
-import { createStyleHook } from '../../context/ThemeProvider';
+import { RADIUS, SPACE } from '../../constants/theme';
+import { useServices } from '../../context/RuntimeContext';
+import { createStyleHook } from '../../context/ThemeContext';
 
 /** Shows a tag while the image is absent, loading or unreachable. An image is never cropped: it may hold text. */
 export function PromotionImage({ imageUrl }: { imageUrl: string | null }): ReactElement {
@@ -42,6 +42,6 @@ const useStyles = createStyleHook(({ colors }) => ({
     overflow: 'hidden',
     backgroundColor: colors.hero,
   },
-  ring: { padding: SPACING.lg, borderRadius: RADIUS.full, borderWidth: 2, borderColor: colors.heroInset },
-  disc: { padding: SPACING.xl, borderRadius: RADIUS.full, backgroundColor: colors.heroInset },
+  ring: { padding: SPACE.lg, borderRadius: RADIUS.full, borderWidth: 2, borderColor: colors.heroInset },
+  disc: { padding: SPACE.xl, borderRadius: RADIUS.full, backgroundColor: colors.heroInset },
 }));

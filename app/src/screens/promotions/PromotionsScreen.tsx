@@ -1,12 +1,15 @@
 import { chunk, range } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { Card, EmptyState, Row, Screen, Section, Stack, useBreakpoint } from '../../components';
+import { ScreenHeader } from '../../features/header/ScreenHeader';
+import { PromotionOptIn } from '../../features/promotions/PromotionOptIn';
+import { usePromotions } from '../../features/promotions/usePromotions';
+import { QueryState } from '../../features/query/QueryState';
+import { usePullToRefresh } from '../../features/query/usePullToRefresh';
+import { DefaultStoreRow } from '../../features/stores/DefaultStoreRow';
 import { markPromotionsRead } from '../../state/readPromotions';
-import { DefaultStoreRow, QueryState, ScreenHeader, usePullToRefresh } from '../shared';
 import { PromotionCard } from './PromotionCard';
-import { PromotionOptIn } from './PromotionOptIn';
 import { PromotionSkeleton } from './PromotionSkeleton';
-import { usePromotions } from './usePromotions';
 
 export function PromotionsScreen(): ReactElement {
   const { query, unreadPromotions } = usePromotions();

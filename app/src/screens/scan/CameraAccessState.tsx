@@ -9,7 +9,7 @@ import {
   ListRow,
   useToast,
 } from '../../components';
-import { useServices } from '../../context/RuntimeProvider';
+import { useServices } from '../../context/RuntimeContext';
 import type { CameraStatus } from '../../services/camera/CameraProvider';
 
 type UnusableStatus = Exclude<CameraStatus, 'granted'>;

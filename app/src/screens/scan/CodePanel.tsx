@@ -1,7 +1,7 @@
 import { type ReactElement, useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { type Action, AppText, Button, Icon, type IconName, Row, Stack } from '../../components';
-import { useServices } from '../../context/RuntimeProvider';
+import { useServices } from '../../context/RuntimeContext';
 import type { ScanField } from './scanNavigation';
 import { getScanText } from './scanText';
 

@@ -1,10 +1,11 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { type ReactElement, useCallback, useEffect, useState } from 'react';
 import { type Action, Button, ErrorState, Screen } from '../../components';
+import { setFlashlightOn, useIsFlashlightOn } from '../../features/camera/flashlightState';
+import { useCameraAccess } from '../../features/camera/useCameraAccess';
+import { ScreenHeader } from '../../features/header/ScreenHeader';
 import type { RootScreenProps } from '../../navigation/routes';
 import type { CameraFailure } from '../../services/camera/CameraProvider';
-import { setFlashlightOn, useIsFlashlightOn } from '../flashlight/flashlightState';
-import { ScreenHeader, useCameraAccess } from '../shared';
 import { CameraAccessState } from './CameraAccessState';
 import { createSearchAction } from './scanNavigation';
 import { Scanner } from './Scanner';

@@ -1,11 +1,11 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components';
-import { RADIUS, SPACING } from '../../constants/theme';
-import { useServices } from '../../context/RuntimeProvider';
-import { createStyleHook } from '../../context/ThemeProvider';
+import { RADIUS, SPACE } from '../../constants/theme';
+import { useServices } from '../../context/RuntimeContext';
+import { createStyleHook } from '../../context/ThemeContext';
+import { useCameraAccess } from '../../features/camera/useCameraAccess';
 import type { CameraPreviewProps } from '../../services/camera/CameraProvider';
-import { useCameraAccess } from '../shared';
 import { ScanFrame } from './ScanFrame';
 
 interface ViewfinderProps extends Pick<CameraPreviewProps, 'onCode' | 'onFailure'> {
@@ -44,5 +44,5 @@ export function Viewfinder({ isScanning, onCode, onFailure }: ViewfinderProps): 
 
 const useStyles = createStyleHook(({ colors }) => ({
   viewfinder: { flex: 1, justifyContent: 'flex-end', overflow: 'hidden', backgroundColor: colors.scrim },
-  torchButton: { alignSelf: 'center', marginBottom: SPACING.lg, borderRadius: RADIUS.full },
+  torchButton: { alignSelf: 'center', marginBottom: SPACE.lg, borderRadius: RADIUS.full },
 }));

@@ -3,8 +3,8 @@ import { useFocusEffect } from '@react-navigation/native';
 import { type ReactElement, useCallback, useRef } from 'react';
 import type { TextInput } from 'react-native';
 import { SearchField, useBreakpoint } from '../../components';
+import { ScreenHeader } from '../../features/header/ScreenHeader';
 import type { TabScreenProps } from '../../navigation/routes';
-import { ScreenHeader } from '../shared';
 
 interface SearchHeaderProps extends TabScreenProps<'Parts'> {
   text: string;

@@ -2,7 +2,11 @@ import { normalizePartNumber, type ProductSummary, type SearchShortcut } from '@
 import { partition } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { AppText, Button, Card, EmptyState, SkeletonList } from '../../components';
-import { AccessGate, DefaultStoreRow, QueryState, useExternalActions, useNearbyStores } from '../shared';
+import { AccessGate } from '../../features/account/AccessGate';
+import { QueryState } from '../../features/query/QueryState';
+import { DefaultStoreRow } from '../../features/stores/DefaultStoreRow';
+import { useExternalActions } from '../../features/stores/useExternalActions';
+import { useNearbyStores } from '../../features/stores/useNearbyStores';
 import { ResultSections } from './ResultSections';
 import { ShortcutCard } from './ShortcutCard';
 import type { ProductSearch } from './useProductSearch';

@@ -9,11 +9,12 @@ import {
   SplitView,
   useBreakpoint,
 } from '../../components';
-import { SPACING } from '../../constants/theme';
+import { SPACE } from '../../constants/theme';
+import { ProductPane } from '../../features/product/ProductPane';
+import { useProductNavigation } from '../../features/product/useProductNavigation';
+import { useSearchText } from '../../features/query/useSearchText';
+import { RecentLookups } from '../../features/recentLookups/RecentLookups';
 import type { TabScreenProps } from '../../navigation/routes';
-import { ProductPane } from '../product/ProductPane';
-import { useProductNavigation } from '../product/useProductNavigation';
-import { RecentLookups, useSearchText } from '../shared';
 import { CommonParts } from './CommonParts';
 import { SearchHeader } from './SearchHeader';
 import { SearchResults } from './SearchResults';
@@ -88,4 +89,4 @@ export function SearchScreen(screenProps: TabScreenProps<'Parts'>): ReactElement
   );
 }
 
-const styles = StyleSheet.create({ list: { gap: SPACING.lg, paddingBottom: SPACING.lg } });
+const styles = StyleSheet.create({ list: { gap: SPACE.lg, paddingBottom: SPACE.lg } });

@@ -8,7 +8,7 @@ import {
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import { useSearchQuery } from '../../api/search';
-import { useNearbyStores } from '../shared';
+import { useNearbyStores } from '../../features/stores/useNearbyStores';
 
 export interface ProductSearch {
   query: UseQueryResult<SearchResponse>;

@@ -5,8 +5,8 @@ import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useUpdateUserMutation } from '../../api/auth';
 import { AppText, BottomSheet, Button, IconTile, ListRow, useToast } from '../../components';
-import { ErrorBanner } from '../shared';
-import { ContactInputs } from '../shared/ContactInputs';
+import { ContactInputs } from '../../features/account/ContactInputs';
+import { ErrorBanner } from '../../features/query/ErrorBanner';
 
 /** A row of a divided `Card` that edits the name and phone. Typed text is kept when its sheet closes unsaved. */
 export function ContactDetailsRow({ user }: { user: User }): ReactElement {

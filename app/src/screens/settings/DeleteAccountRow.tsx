@@ -13,8 +13,8 @@ import {
   OrderStateBadge,
   useToast,
 } from '../../components';
+import { ErrorBanner } from '../../features/query/ErrorBanner';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { ErrorBanner } from '../shared';
 
 const CONFIRMATION_TEXT = {
   title: 'Delete your account?',

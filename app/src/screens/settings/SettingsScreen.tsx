@@ -1,15 +1,16 @@
 import type { ReactElement } from 'react';
 import { Card, type Option, Screen, Section, SegmentedControl } from '../../components';
 import { useAuth } from '../../context/useAuth';
+import { SignOutRow } from '../../features/account/SignOutRow';
+import { ScreenHeader } from '../../features/header/ScreenHeader';
+import { PromotionOptIn } from '../../features/promotions/PromotionOptIn';
+import { RefrigerantSelect } from '../../features/refrigerants/RefrigerantSelect';
+import { UnitsControl } from '../../features/refrigerants/UnitsControl';
+import { useDefaultRefrigerant } from '../../features/refrigerants/useDefaultRefrigerant';
+import { DefaultStoreRow } from '../../features/stores/DefaultStoreRow';
 import { type Preferences, updatePreferences, usePreferencesStore } from '../../state/preferences';
-import { RefrigerantSelect } from '../calculator/form/RefrigerantSelect';
-import { UnitsControl } from '../calculator/form/UnitsControl';
-import { useDefaultRefrigerant } from '../calculator/form/useDefaultRefrigerant';
-import { PromotionOptIn } from '../promotions/PromotionOptIn';
-import { DefaultStoreRow, ScreenHeader } from '../shared';
 import { ContactDetailsRow } from './ContactDetailsRow';
 import { DeleteAccountRow } from './DeleteAccountRow';
-import { SignOutRow } from './SignOutRow';
 
 const THEME_OPTIONS: Option<Preferences['theme']>[] = [
   { value: 'system', label: 'Auto', icon: 'brightness-auto' },

@@ -6,7 +6,9 @@ import type { ApiError } from '../../api/ApiError';
 import { useOwnAccountsQuery } from '../../api/auth';
 import { Banner, Button, Card, RadioGroup, Section, SkeletonList } from '../../components';
 import { FormTextField } from '../../components/input/FormTextField';
-import { DefaultStoreRow, ErrorBanner, QueryState } from '../shared';
+import { ErrorBanner } from '../../features/query/ErrorBanner';
+import { QueryState } from '../../features/query/QueryState';
+import { DefaultStoreRow } from '../../features/stores/DefaultStoreRow';
 import { SignInLayout } from './SignInLayout';
 
 /** The radio value that shows the number field. No account number is empty. */

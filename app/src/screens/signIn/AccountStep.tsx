@@ -19,7 +19,7 @@ export function AccountStep({ user, onApproved, onClose }: AccountStepProps): Re
   if (isPending && requestedAccountNo !== user.customerAccountNo)
     setRequestedAccountNo(user.customerAccountNo);
 
-  function handleSelected({ accountStatus }: User): void {
+  function finishAccountSelection({ accountStatus }: User): void {
     setIsEditing(false);
     if (accountStatus === 'approved') onApproved();
   }
@@ -33,7 +33,7 @@ export function AccountStep({ user, onApproved, onClose }: AccountStepProps): Re
       declinedAccountNo={user.accountStatus === 'none' ? requestedAccountNo : null}
       isSubmitting={selectAccount.isPending}
       error={selectAccount.error}
-      onSubmit={(accountNo) => selectAccount.mutate(accountNo, { onSuccess: handleSelected })}
+      onSubmit={(accountNo) => selectAccount.mutate(accountNo, { onSuccess: finishAccountSelection })}
       onBack={isPending ? () => setIsEditing(false) : onClose}
     />
   );

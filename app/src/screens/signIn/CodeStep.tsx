@@ -5,8 +5,8 @@ import { Controller, useForm } from 'react-hook-form';
 import type { ApiError } from '../../api/ApiError';
 import { useRequestCodeMutation, useVerifyCodeMutation } from '../../api/auth';
 import { AppText, Banner, Button, CodeInput, Row } from '../../components';
-import { useServices } from '../../context/RuntimeProvider';
-import { ErrorBanner } from '../shared';
+import { useServices } from '../../context/RuntimeContext';
+import { ErrorBanner } from '../../features/query/ErrorBanner';
 import { SignInLayout } from './SignInLayout';
 
 const INVALID_CODE_MESSAGE = 'That code is wrong or has expired. Check the newest email, or send a new code.';

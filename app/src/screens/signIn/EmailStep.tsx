@@ -5,8 +5,8 @@ import { useForm } from 'react-hook-form';
 import { useRequestCodeMutation } from '../../api/auth';
 import { Button, Row } from '../../components';
 import { FormTextField } from '../../components/input/FormTextField';
+import { ErrorBanner } from '../../features/query/ErrorBanner';
 import { selectIsSessionExpired, useSessionStore } from '../../state/session';
-import { ErrorBanner } from '../shared';
 import { SignInLayout } from './SignInLayout';
 
 interface EmailStepProps {

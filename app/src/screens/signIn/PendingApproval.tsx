@@ -1,7 +1,8 @@
 import type { User } from '@coilside/domain';
 import type { ReactElement } from 'react';
 import { AppText, Banner, Button, Card, Row } from '../../components';
-import { DefaultStoreRow, usePendingApproval } from '../shared';
+import { usePendingApproval } from '../../features/account/usePendingApproval';
+import { DefaultStoreRow } from '../../features/stores/DefaultStoreRow';
 import { SignInLayout } from './SignInLayout';
 
 interface PendingApprovalProps {

@@ -7,7 +7,7 @@ import { createUser, NO_ACCOUNT } from '../../../test/fixtures';
 import { renderRoute, renderWithProviders } from '../../../test/renderWithProviders';
 import { useApiQuery } from '../../api/useApiQuery';
 import { TextField } from '../../components';
-import { AccessGate } from '../shared';
+import { AccessGate } from '../../features/account/AccessGate';
 import { SignInScreen } from './SignInScreen';
 
 const screens = { SignIn: SignInScreen };

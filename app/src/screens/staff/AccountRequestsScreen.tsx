@@ -1,8 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import { useAccountRequestsQuery } from '../../api/accountAccess';
 import { AppText, EmptyState, Screen, SegmentedControl, SkeletonCards } from '../../components';
-import { AccessGate, ScreenHeader } from '../shared';
-import { QueryList } from '../shared/QueryList';
+import { AccessGate } from '../../features/account/AccessGate';
+import { ScreenHeader } from '../../features/header/ScreenHeader';
+import { QueryList } from '../../features/query/QueryList';
 import { type AccessChange, AccessChangeDialog } from './accounts/AccessChangeDialog';
 import { MemberList } from './accounts/MemberList';
 import { RequestCard } from './accounts/RequestCard';

@@ -1,6 +1,6 @@
 import { difference } from 'es-toolkit';
 import { type ReactNode, useEffect, useRef } from 'react';
-import { useServices } from '../../context/RuntimeProvider';
+import { useServices } from '../../context/RuntimeContext';
 import { usePendingPickups } from '../../state/pendingPickups';
 import { PickupSender } from './PickupSender';
 import { useUnseenAlertKeys } from './seenAlerts';

@@ -14,8 +14,10 @@ import {
   SkeletonCards,
   Stack,
 } from '../../components';
+import { AccessGate } from '../../features/account/AccessGate';
+import { ScreenHeader } from '../../features/header/ScreenHeader';
+import { QueryState } from '../../features/query/QueryState';
 import type { RootScreenProps } from '../../navigation/routes';
-import { AccessGate, QueryState, ScreenHeader } from '../shared';
 import { NextStepButton } from './NextStepButton';
 import { CancelOrderButton } from './order/CancelOrderButton';
 import { CustomerCard } from './order/CustomerCard';

@@ -13,9 +13,9 @@ import {
   Stack,
   useBreakpoint,
 } from '../../components';
-import { SPACING } from '../../constants/theme';
+import { SPACE } from '../../constants/theme';
 import { useAuth } from '../../context/useAuth';
-import { QueryState } from '../shared';
+import { QueryState } from '../../features/query/QueryState';
 import { FinishedOrdersSheet } from './queue/FinishedOrdersSheet';
 import { QueueBoard } from './queue/QueueBoard';
 import { QueueList } from './queue/QueueList';
@@ -90,4 +90,4 @@ export function StaffQueueScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ boardHeader: { paddingVertical: SPACING.sm } });
+const styles = StyleSheet.create({ boardHeader: { paddingVertical: SPACE.sm } });

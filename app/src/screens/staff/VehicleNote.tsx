@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { AppText, Icon, Row } from '../../components';
-import { RADIUS, SPACING } from '../../constants/theme';
-import { createStyleHook } from '../../context/ThemeProvider';
+import { RADIUS, SPACE } from '../../constants/theme';
+import { createStyleHook } from '../../context/ThemeContext';
 
 export function VehicleNote({ vehicle }: { vehicle: string }): ReactElement {
   const styles = useStyles();
@@ -15,8 +15,8 @@ export function VehicleNote({ vehicle }: { vehicle: string }): ReactElement {
 
 const useStyles = createStyleHook(({ colors }) => ({
   note: {
-    paddingVertical: SPACING.sm,
-    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACE.sm,
+    paddingHorizontal: SPACE.md,
     borderRadius: RADIUS.inner,
     backgroundColor: colors.surfaceInset,
   },

@@ -2,8 +2,8 @@ import type { NearbyStore } from '@coilside/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, Card, IconButton, Row } from '../../components';
-import { SPACING } from '../../constants/theme';
-import { useExternalActions } from '../shared';
+import { SPACE } from '../../constants/theme';
+import { useExternalActions } from '../../features/stores/useExternalActions';
 import { StoreRow } from './StoreRow';
 import { useStoreActions } from './useStoreActions';
 
@@ -48,6 +48,6 @@ export function FeaturedStoreCard({
 }
 
 const styles = StyleSheet.create({
-  actions: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.md },
-  button: { flexGrow: 1, paddingHorizontal: SPACING.sm },
+  actions: { paddingHorizontal: SPACE.md, paddingBottom: SPACE.md },
+  button: { flexGrow: 1, paddingHorizontal: SPACE.sm },
 });

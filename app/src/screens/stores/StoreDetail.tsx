@@ -2,8 +2,9 @@ import { formatDistance, formatStoreAddress, type NearbyStore, selectFramedPoint
 import { type ReactElement, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { ActionBar, Banner, Button, Card, HeroHeader, Row, Screen } from '../../components';
+import { CacheBanner } from '../../features/query/QueryState';
+import { useExternalActions } from '../../features/stores/useExternalActions';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { CacheBanner, useExternalActions } from '../shared';
 import { StoreMap } from './map/StoreMap';
 import { OpeningText } from './OpeningText';
 import { useStoreActions } from './useStoreActions';

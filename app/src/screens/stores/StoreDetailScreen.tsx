@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { EmptyState, Screen } from '../../components';
+import { ScreenHeader } from '../../features/header/ScreenHeader';
+import { QueryState } from '../../features/query/QueryState';
 import type { RootScreenProps } from '../../navigation/routes';
-import { QueryState, ScreenHeader } from '../shared';
 import { StoreDetail } from './StoreDetail';
 import { useStoreDirectory } from './useStoreDirectory';
 

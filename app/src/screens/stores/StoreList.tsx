@@ -1,7 +1,7 @@
 import type { NearbyStore } from '@coilside/domain';
 import type { ReactElement } from 'react';
 import { Card, Section, Stack, useProgressiveList } from '../../components';
-import { CacheBanner } from '../shared';
+import { CacheBanner } from '../../features/query/QueryState';
 import { FeaturedStoreCard } from './FeaturedStoreCard';
 import { LocationPrompt } from './LocationPrompt';
 import { StoreRow } from './StoreRow';

@@ -1,11 +1,11 @@
 import type { PropsWithChildren, ReactElement, ReactNode, Ref } from 'react';
 import { type ScrollView, useWindowDimensions, View } from 'react-native';
 import { Card, Screen, ScrollArea, SplitView, useBreakpoint } from '../../components';
-import { RADIUS, SPACING } from '../../constants/theme';
-import { createStyleHook } from '../../context/ThemeProvider';
+import { RADIUS, SPACE } from '../../constants/theme';
+import { createStyleHook } from '../../context/ThemeContext';
 
 const MAP_HEIGHT_RATIO = 0.4;
-const PANEL_OVERLAP = SPACING.lg;
+const PANEL_OVERLAP = SPACE.lg;
 
 interface StoresLayoutProps {
   header: ReactNode;
@@ -55,8 +55,8 @@ export function StoresLayout({
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
-  splitList: { paddingBottom: SPACING.xl },
-  splitMap: { flex: 1, marginBottom: SPACING.xl },
+  splitList: { paddingBottom: SPACE.xl },
+  splitMap: { flex: 1, marginBottom: SPACE.xl },
   panel: {
     flex: 1,
     marginTop: -PANEL_OVERLAP,

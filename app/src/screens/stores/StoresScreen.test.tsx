@@ -17,7 +17,7 @@ jest.mock('react-native-maps', () => {
   return { __esModule: true, default: MockMapView, Marker: () => null };
 });
 // Jest does not run `import()` without experimental VM modules.
-jest.mock('../shared/useLazyModule', () => ({
+jest.mock('../../features/query/useLazyModule', () => ({
   useLazyModule: (name: string) =>
     name === 'OutlineMap' ? { data: jest.requireActual('./map/outline/OutlineMap') } : {},
 }));

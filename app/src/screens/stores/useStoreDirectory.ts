@@ -1,6 +1,6 @@
 import { sortStoresByDistance } from '@coilside/domain';
 import { useMemo } from 'react';
-import { type NearbyStores, useNearbyStores } from '../shared';
+import { type NearbyStores, useNearbyStores } from '../../features/stores/useNearbyStores';
 
 export type StoreDirectory = Omit<NearbyStores, 'origin'>;
 

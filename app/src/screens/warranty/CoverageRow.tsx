@@ -9,7 +9,7 @@ import {
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText, Badge, ProgressBar, Row, Stack } from '../../components';
-import { SPACING } from '../../constants/theme';
+import { SPACE } from '../../constants/theme';
 
 /** A row of a divided `Card`. `today` is a calendar date. */
 export function CoverageRow({ coverage, today }: { coverage: Coverage; today: string }): ReactElement {
@@ -41,4 +41,4 @@ export function CoverageRow({ coverage, today }: { coverage: Coverage; today: st
   );
 }
 
-const styles = StyleSheet.create({ row: { padding: SPACING.md } });
+const styles = StyleSheet.create({ row: { padding: SPACE.md } });

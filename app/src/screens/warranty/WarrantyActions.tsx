@@ -1,8 +1,8 @@
 import type { WarrantyCatalogModel, WarrantyLookup } from '@coilside/domain';
 import { type ReactElement, useState } from 'react';
 import { type Action, ActionBar, Button, Row } from '../../components';
+import { type UnitParams, useProductNavigation } from '../../features/product/useProductNavigation';
 import { openTab, useAppNavigation } from '../../navigation/useAppNavigation';
-import { type UnitParams, useProductNavigation } from '../product/useProductNavigation';
 import { SimilarModelSheet } from './SimilarModelSheet';
 
 interface WarrantyActionsProps {

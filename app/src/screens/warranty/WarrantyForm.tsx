@@ -6,8 +6,12 @@ import { Keyboard } from 'react-native';
 import { ActionBar, Banner, Button, PageHeading, Screen, Stack } from '../../components';
 import { FormTextField } from '../../components/input/FormTextField';
 import { useAuth } from '../../context/useAuth';
+import { AccessGate } from '../../features/account/AccessGate';
+import { ScreenHeader } from '../../features/header/ScreenHeader';
+import { ErrorBanner } from '../../features/query/ErrorBanner';
+import type { QueryResult } from '../../features/query/useCacheNotice';
+import { RecentLookups } from '../../features/recentLookups/RecentLookups';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { AccessGate, ErrorBanner, type QueryResult, RecentLookups, ScreenHeader } from '../shared';
 import { SerialField } from './SerialField';
 
 interface WarrantyFormProps {

@@ -7,8 +7,10 @@ import {
 import { compact, orderBy } from 'es-toolkit';
 import { type ReactElement, useEffect } from 'react';
 import { Card, ListRow, Screen, Section, Timeline, useCurrentMinute } from '../../components';
+import { CacheBanner } from '../../features/query/QueryState';
+import type { QueryResult } from '../../features/query/useCacheNotice';
+import { usePullToRefresh } from '../../features/query/usePullToRefresh';
 import { addRecentLookup } from '../../state/recentLookups';
-import { CacheBanner, type QueryResult, usePullToRefresh } from '../shared';
 import { CoverageRow } from './CoverageRow';
 import { WarrantyActions } from './WarrantyActions';
 import { WarrantyHeader } from './WarrantyHeader';

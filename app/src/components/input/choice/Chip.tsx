@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { BORDER_WIDTH, CONTROL_HEIGHT, RADIUS, SPACING } from '../../../constants/theme';
-import { createStyleHook } from '../../../context/ThemeProvider';
+import { BORDER_WIDTH, CONTROL_HEIGHT, RADIUS, SPACE } from '../../../constants/theme';
+import { createStyleHook } from '../../../context/ThemeContext';
 import { AppText } from '../../display/AppText';
 import { Icon, type IconName } from '../../display/Icon';
 import { Touchable, type TouchableProps } from '../Touchable';
@@ -38,7 +38,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     gap: 6,
     minHeight: CONTROL_HEIGHT.small,
     minWidth: CONTROL_HEIGHT.medium,
-    paddingHorizontal: SPACING.lg,
+    paddingHorizontal: SPACE.lg,
     borderRadius: RADIUS.full,
     borderWidth: BORDER_WIDTH.regular,
     borderColor: colors.border,

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { SPACING } from '../../../constants/theme';
+import { SPACE } from '../../../constants/theme';
 import { useBreakpoint } from '../../hooks/useBreakpoint';
 import { Row } from '../../layout/Row';
 import { Chip } from './Chip';
@@ -53,6 +53,6 @@ export function ChipGroup<Value extends OptionValue>({
 
 const styles = StyleSheet.create({
   wrap: { maxWidth: '100%' },
-  fill: { flexGrow: 1, paddingHorizontal: SPACING.sm },
+  fill: { flexGrow: 1, paddingHorizontal: SPACE.sm },
   scroll: { flexGrow: 0, flexShrink: 0 },
 });

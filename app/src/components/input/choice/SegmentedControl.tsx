@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { BORDER_WIDTH, CONTROL_HEIGHT, RADIUS, SPACING } from '../../../constants/theme';
-import { createStyleHook } from '../../../context/ThemeProvider';
+import { BORDER_WIDTH, CONTROL_HEIGHT, RADIUS, SPACE } from '../../../constants/theme';
+import { createStyleHook } from '../../../context/ThemeContext';
 import { AppText } from '../../display/AppText';
 import { Icon } from '../../display/Icon';
 import { Row } from '../../layout/Row';
+import { Touchable } from '../Touchable';
 import { getArrowKeyProps } from './getArrowKeyProps';
 import type { ChoiceProps, OptionValue } from './options';
-import { Touchable } from '../Touchable';
 
 /** Segments have equal widths, unless an option has a `count`: they then take their content widths. */
 export function SegmentedControl<Value extends OptionValue>({
@@ -70,7 +70,7 @@ export function SegmentedControl<Value extends OptionValue>({
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
-  control: { paddingHorizontal: SPACING.xs },
+  control: { paddingHorizontal: SPACE.xs },
   // The border is a separate layer, so that each segment spans the control's full height.
   track: {
     borderRadius: RADIUS.card,
@@ -81,19 +81,19 @@ const useStyles = createStyleHook(({ colors }) => ({
   segment: {
     minHeight: CONTROL_HEIGHT.small,
     minWidth: CONTROL_HEIGHT.small,
-    paddingVertical: SPACING.xs,
+    paddingVertical: SPACE.xs,
     borderRadius: RADIUS.card,
     outlineOffset: 1,
   },
   contentWidth: { flexGrow: 1 },
   equalWidth: { flex: 1 },
-  thumb: { flexGrow: 1, gap: 5, paddingHorizontal: SPACING.xs, borderRadius: RADIUS.inner },
+  thumb: { flexGrow: 1, gap: 5, paddingHorizontal: SPACE.xs, borderRadius: RADIUS.inner },
   selectedThumb: { backgroundColor: colors.selected },
   count: {
     minWidth: 18,
     alignItems: 'center',
     paddingVertical: 1,
-    paddingHorizontal: SPACING.xs,
+    paddingHorizontal: SPACE.xs,
     borderRadius: RADIUS.full,
     backgroundColor: colors.surfaceInset,
   },

@@ -1,13 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { CONTROL_HEIGHT, SPACING } from '../../../constants/theme';
+import { CONTROL_HEIGHT, SPACE } from '../../../constants/theme';
 import { AppText } from '../../display/AppText';
 import { Icon } from '../../display/Icon';
 import { OptionSheet } from '../../overlay/OptionSheet';
 import { FieldMessage } from '../FieldMessage';
-import type { ChoiceProps, OptionValue } from './options';
 import { Touchable } from '../Touchable';
 import { useFieldStyle } from '../useFieldStyle';
+import type { ChoiceProps, OptionValue } from './options';
 
 interface SelectProps<Value extends OptionValue> extends ChoiceProps<Value> {
   placeholder?: string;
@@ -64,10 +64,10 @@ const styles = StyleSheet.create({
   trigger: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.xs,
-    paddingVertical: SPACING.xs,
-    paddingLeft: SPACING.md,
-    paddingRight: SPACING.sm,
+    gap: SPACE.xs,
+    paddingVertical: SPACE.xs,
+    paddingLeft: SPACE.md,
+    paddingRight: SPACE.sm,
   },
   text: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { createStyleHook } from '../../../context/ThemeProvider';
+import { createStyleHook } from '../../../context/ThemeContext';
 import { AppText } from '../../display/AppText';
 import { useFieldStyle } from '../useFieldStyle';
 

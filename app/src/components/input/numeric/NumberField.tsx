@@ -1,17 +1,17 @@
 import { round } from 'es-toolkit';
 import { useId, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { BORDER_WIDTH, CONTROL_HEIGHT, SPACING, TABULAR_TEXT, TYPOGRAPHY } from '../../../constants/theme';
+import { BORDER_WIDTH, CONTROL_HEIGHT, SPACE, TABULAR_TEXT, TYPOGRAPHY } from '../../../constants/theme';
 import { AppText } from '../../display/AppText';
 import { useInputFocus } from '../../hooks/useInputFocus';
 import { Row } from '../../layout/Row';
 import { Stack } from '../../layout/Stack';
 import { BaseInput } from '../BaseInput';
 import { FieldMessage } from '../FieldMessage';
-import { NumberFieldKeys } from './NumberFieldKeys';
-import { isInvalidNumberText, parseNumberText } from './numberText';
 import type { TextFieldProps } from '../TextField';
 import { useFieldStyle } from '../useFieldStyle';
+import { NumberFieldKeys } from './NumberFieldKeys';
+import { isInvalidNumberText, parseNumberText } from './numberText';
 
 interface NumberFieldProps extends Omit<TextFieldProps, 'showCounter' | 'trailing' | 'multiline'> {
   /** The typed text. Convert it with `parseNumberText`. */
@@ -116,17 +116,17 @@ const LABEL_HEIGHT = VERTICAL_PADDING + TYPOGRAPHY.bodySmall.lineHeight;
 
 const styles = StyleSheet.create({
   // In a browser the label and the unit are painted over the input, and would receive its taps.
-  label: { paddingTop: VERTICAL_PADDING, paddingLeft: SPACING.md, pointerEvents: 'none' },
+  label: { paddingTop: VERTICAL_PADDING, paddingLeft: SPACE.md, pointerEvents: 'none' },
   unitRow: {
     position: 'absolute',
-    left: SPACING.md,
+    left: SPACE.md,
     right: 0,
     bottom: VERTICAL_PADDING,
     overflow: 'hidden',
     pointerEvents: 'none',
   },
   spacer: { flexShrink: 0, opacity: 0 },
-  unit: { flexShrink: 0, marginLeft: SPACING.xxs },
+  unit: { flexShrink: 0, marginLeft: SPACE.xxs },
   // The input extends over the label, so that the whole field is its touch target.
   input: {
     fontFamily: TYPOGRAPHY.title.fontFamily,
@@ -136,6 +136,6 @@ const styles = StyleSheet.create({
     marginTop: -LABEL_HEIGHT,
     paddingTop: LABEL_HEIGHT,
     paddingBottom: VERTICAL_PADDING,
-    paddingLeft: SPACING.md,
+    paddingLeft: SPACE.md,
   },
 });

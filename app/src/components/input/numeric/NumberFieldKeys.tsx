@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { CONTROL_HEIGHT, RADIUS } from '../../../constants/theme';
-import { createStyleHook } from '../../../context/ThemeProvider';
+import { createStyleHook } from '../../../context/ThemeContext';
 import { AppText } from '../../display/AppText';
 import { Row } from '../../layout/Row';
 import { IconButton } from '../IconButton';

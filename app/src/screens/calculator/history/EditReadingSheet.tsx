@@ -3,11 +3,11 @@ import { evaluateCalculation } from '@coilside/domain/refrigerant';
 import { isEqual } from 'es-toolkit';
 import { type ReactElement, useState } from 'react';
 import { BottomSheet, Button, ConfirmDialog, useToast } from '../../../components';
+import { RefrigerantSelect } from '../../../features/refrigerants/RefrigerantSelect';
 import { updateReading } from '../../../state/readings';
 import { createEntries, getEntryValues } from '../form/entries';
 import { JobNoteField } from '../form/JobNoteField';
 import { MeasurementFields } from '../form/MeasurementFields';
-import { RefrigerantSelect } from '../form/RefrigerantSelect';
 import { CompactResultCard } from '../result/ResultCard';
 
 /** Edits `reading` in the units in which it was saved. */

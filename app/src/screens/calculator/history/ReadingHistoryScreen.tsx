@@ -6,11 +6,11 @@ import { isSameDay } from 'date-fns/isSameDay';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { EmptyState, Screen, SearchField, SectionHeader, Stack, useCurrentMinute } from '../../../components';
-import { SPACING } from '../../../constants/theme';
+import { SPACE } from '../../../constants/theme';
+import { ScreenHeader } from '../../../features/header/ScreenHeader';
 import type { RootScreenProps } from '../../../navigation/routes';
 import { openTab } from '../../../navigation/useAppNavigation';
 import { useReadingsStore } from '../../../state/readings';
-import { ScreenHeader } from '../../shared';
 import { DeleteReadingDialog } from './DeleteReadingDialog';
 import { EditReadingSheet } from './EditReadingSheet';
 import { ReadingCard } from './ReadingCard';
@@ -90,6 +90,6 @@ export function ReadingHistoryScreen({ navigation }: RootScreenProps<'ReadingHis
 }
 
 const styles = StyleSheet.create({
-  row: { paddingBottom: SPACING.sm },
-  firstOfDay: { paddingTop: SPACING.sm },
+  row: { paddingBottom: SPACE.sm },
+  firstOfDay: { paddingTop: SPACE.sm },
 });

@@ -2,7 +2,7 @@ import type { Calculation } from '@coilside/domain/refrigerant';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../../components';
-import { SPACING } from '../../../constants/theme';
+import { SPACE } from '../../../constants/theme';
 
 /** Renders nothing unless `calculation` is a negative superheat or subcooling. */
 export function NegativeResultBadge({ calculation }: { calculation: Calculation }): ReactElement | null {
@@ -14,4 +14,4 @@ export function NegativeResultBadge({ calculation }: { calculation: Calculation 
   );
 }
 
-const styles = StyleSheet.create({ container: { paddingTop: SPACING.xs } });
+const styles = StyleSheet.create({ container: { paddingTop: SPACE.xs } });

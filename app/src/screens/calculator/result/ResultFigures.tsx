@@ -3,7 +3,7 @@ import type { Calculation } from '@coilside/domain/refrigerant';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText, Icon, Row, Stack } from '../../../components';
-import { SPACING, type TextVariant, TYPOGRAPHY } from '../../../constants/theme';
+import { SPACE, type TextVariant, TYPOGRAPHY } from '../../../constants/theme';
 import { listResultFigures, OUT_OF_RANGE_MESSAGE } from '../calculationText';
 
 /** `single` is for one figure, and `paired` for the dew and bubble figures of a blend. */
@@ -68,6 +68,6 @@ export function ResultFigures({ calculation, size }: ResultFiguresProps): ReactE
 }
 
 const styles = StyleSheet.create({
-  figures: { columnGap: SPACING.lg },
+  figures: { columnGap: SPACE.lg },
   column: { minWidth: '45%' },
 });

@@ -3,8 +3,8 @@ import type { Calculation } from '@coilside/domain/refrigerant';
 import { memo, type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path, Text as SvgText } from 'react-native-svg';
-import { type ColorName, FONT_FAMILY, SPACING, TYPOGRAPHY } from '../../../constants/theme';
-import { useTheme } from '../../../context/ThemeProvider';
+import { type ColorName, FONT_FAMILY, SPACE, TYPOGRAPHY } from '../../../constants/theme';
+import { useTheme } from '../../../context/ThemeContext';
 import { calculatePlotGeometry, type PlotLabel, type PlotSize } from './plotGeometry';
 
 const LABEL_COLORS: Record<PlotLabel['role'], ColorName> = {
@@ -102,6 +102,6 @@ export const SaturationPlot = memo(function SaturationPlot({
 });
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, minHeight: 84, marginTop: SPACING.sm },
+  container: { flexGrow: 1, minHeight: 84, marginTop: SPACE.sm },
   graphic: { position: 'absolute' },
 });

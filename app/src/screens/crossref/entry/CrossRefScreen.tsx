@@ -13,10 +13,10 @@ import {
   Stack,
   useIsKeyboardVisible,
 } from '../../../components';
+import { pickUnitParams } from '../../../features/crossref/crossRefParams';
+import { ScreenHeader } from '../../../features/header/ScreenHeader';
+import { RecentLookups } from '../../../features/recentLookups/RecentLookups';
 import type { CrossRefParams, RootScreenProps } from '../../../navigation/routes';
-import { ScreenHeader } from '../../shared';
-import { RecentLookups } from '../../shared/RecentLookups';
-import { pickUnitParams } from '../crossRefParams';
 import { useCrossRefActions } from '../useCrossRefActions';
 import { CompletionList } from './CompletionList';
 import { ModelDecoder } from './ModelDecoder';

@@ -2,8 +2,8 @@ import type { ModelSegment, PartialModelDescription } from '@coilside/domain';
 import { type ReactElement, useRef } from 'react';
 import { type ScrollView, View } from 'react-native';
 import { AppText, HeroCard, Icon, Row, ScrollArea, Stack } from '../../../components';
-import { BORDER_WIDTH, RADIUS, SPACING } from '../../../constants/theme';
-import { createStyleHook } from '../../../context/ThemeProvider';
+import { BORDER_WIDTH, RADIUS, SPACE } from '../../../constants/theme';
+import { createStyleHook } from '../../../context/ThemeContext';
 
 const MAX_WIDE_GAP_SEGMENT_COUNT = 6;
 
@@ -79,7 +79,7 @@ const useStyles = createStyleHook(({ colors }) => ({
   attached: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
   grow: { flexGrow: 1 },
   code: {
-    padding: SPACING.sm,
+    padding: SPACE.sm,
     borderRadius: RADIUS.inner,
     borderWidth: BORDER_WIDTH.regular,
     borderColor: colors.heroInset,

@@ -13,11 +13,11 @@ import {
   Stack,
   useToast,
 } from '../../../components';
-import { useServices } from '../../../context/RuntimeProvider';
+import { useServices } from '../../../context/RuntimeContext';
 import { useAuth } from '../../../context/useAuth';
+import { useNearbyStores } from '../../../features/stores/useNearbyStores';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useCartStore } from '../../../state/cart';
-import { useNearbyStores } from '../../shared';
 import { addKitToCart, listProductsInCart, type OverlapPolicy } from './addKitToCart';
 
 const NOTE_LIMIT_MESSAGE = "Not added. Shorten the order's note to make room for this kit.";

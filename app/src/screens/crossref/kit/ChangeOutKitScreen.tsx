@@ -19,11 +19,14 @@ import {
   Section,
   useCurrentMinute,
 } from '../../../components';
+import { AccessGate } from '../../../features/account/AccessGate';
+import { type Replacement, useReplacement } from '../../../features/crossref/comparison/useReplacement';
+import { parseCrossRefQuery } from '../../../features/crossref/crossRefParams';
+import { useWarrantyClaim } from '../../../features/crossref/useWarrantyClaim';
+import { ScreenHeader } from '../../../features/header/ScreenHeader';
+import { QueryState } from '../../../features/query/QueryState';
+import { useNearbyStores } from '../../../features/stores/useNearbyStores';
 import type { RootScreenProps } from '../../../navigation/routes';
-import { AccessGate, QueryState, ScreenHeader, useNearbyStores } from '../../shared';
-import { type Replacement, useReplacement } from '../comparison/useReplacement';
-import { parseCrossRefQuery } from '../crossRefParams';
-import { useWarrantyClaim } from '../useWarrantyClaim';
 import { AddKitBar } from './AddKitBar';
 import { KitItems } from './KitItems';
 import { KitStoreSection } from './KitStoreSection';

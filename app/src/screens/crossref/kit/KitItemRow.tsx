@@ -12,7 +12,7 @@ import {
   Stack,
   Touchable,
 } from '../../../components';
-import { SPACING } from '../../../constants/theme';
+import { SPACE } from '../../../constants/theme';
 
 interface KitItemRowProps {
   line: KitLine;
@@ -98,6 +98,6 @@ export function KitItemRow(props: KitItemRowProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  target: { padding: SPACING.md, paddingLeft: SPACING.sm, outlineOffset: -3 },
-  picker: { padding: SPACING.md, paddingTop: SPACING.none },
+  target: { padding: SPACE.md, paddingLeft: SPACE.sm, outlineOffset: -3 },
+  picker: { padding: SPACE.md, paddingTop: SPACE.none },
 });

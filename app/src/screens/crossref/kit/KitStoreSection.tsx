@@ -12,7 +12,8 @@ import {
   useCurrentMinute,
 } from '../../../components';
 import { TONES } from '../../../constants/theme';
-import { ErrorBanner, useNearbyStores } from '../../shared';
+import { ErrorBanner } from '../../../features/query/ErrorBanner';
+import { useNearbyStores } from '../../../features/stores/useNearbyStores';
 
 interface KitStoreSectionProps {
   summary: KitSummary;

@@ -12,8 +12,8 @@ import {
   SectionHeader,
   Stack,
 } from '../../../components';
+import { ScreenHeader } from '../../../features/header/ScreenHeader';
 import type { CrossRefParams } from '../../../navigation/routes';
-import { ScreenHeader } from '../../shared';
 import { useCrossRefActions } from '../useCrossRefActions';
 import { EnteredModelCard } from './EnteredModelCard';
 import { QuestionChoices } from './QuestionChoices';

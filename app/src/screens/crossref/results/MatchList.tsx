@@ -10,7 +10,8 @@ import {
   Stack,
 } from '../../../components';
 import { useAuth } from '../../../context/useAuth';
-import { DefaultStoreRow, useNearbyStores } from '../../shared';
+import { DefaultStoreRow } from '../../../features/stores/DefaultStoreRow';
+import { useNearbyStores } from '../../../features/stores/useNearbyStores';
 import { ReplacementCard } from './ReplacementCard';
 
 interface MatchListProps {

@@ -1,8 +1,8 @@
 import { formatDistance, type Pickup } from '@coilside/domain';
 import type { ReactElement } from 'react';
 import { AppText, describeStock, Icon, Row, Touchable, useCurrentMinute } from '../../../components';
-import { CONTROL_HEIGHT, SPACING, TONES } from '../../../constants/theme';
-import { createStyleHook } from '../../../context/ThemeProvider';
+import { CONTROL_HEIGHT, SPACE, TONES } from '../../../constants/theme';
+import { createStyleHook } from '../../../context/ThemeContext';
 import { useAuth } from '../../../context/useAuth';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 
@@ -74,7 +74,7 @@ export function SignInStrip(): ReactElement {
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
-  strip: { padding: SPACING.sm, paddingLeft: SPACING.md, backgroundColor: colors.surfaceInset },
-  details: { columnGap: SPACING.md, marginRight: -SPACING.xs },
+  strip: { padding: SPACE.sm, paddingLeft: SPACE.md, backgroundColor: colors.surfaceInset },
+  details: { columnGap: SPACE.md, marginRight: -SPACE.xs },
   signIn: { minHeight: CONTROL_HEIGHT.small },
 }));

@@ -3,9 +3,9 @@ import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText, Card, PriceText, Row, Stack, Touchable } from '../../../components';
-import { SPACING } from '../../../constants/theme';
+import { SPACE } from '../../../constants/theme';
 import { useAuth } from '../../../context/useAuth';
-import { MatchGradeRow } from '../MatchGradeRow';
+import { MatchGradeRow } from '../../../features/crossref/MatchGradeRow';
 import { PickupStrip, SignInStrip } from './PickupStrip';
 
 interface ReplacementCardProps {
@@ -81,5 +81,5 @@ export function ReplacementCard({
 
 const styles = StyleSheet.create({
   target: { outlineOffset: -3 },
-  body: { padding: SPACING.md, paddingBottom: SPACING.sm },
+  body: { padding: SPACE.md, paddingBottom: SPACE.sm },
 });

@@ -16,17 +16,14 @@ import {
   useBreakpoint,
   useCurrentMinute,
 } from '../../../components';
-import { SPACING } from '../../../constants/theme';
+import { SPACE } from '../../../constants/theme';
+import { ComparisonPane } from '../../../features/crossref/comparison/ComparisonPane';
+import { QueryState } from '../../../features/query/QueryState';
+import { type QueryResult, useCacheNotice } from '../../../features/query/useCacheNotice';
+import { usePullToRefresh } from '../../../features/query/usePullToRefresh';
+import { useNearbyStores } from '../../../features/stores/useNearbyStores';
 import type { CrossRefParams } from '../../../navigation/routes';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
-import {
-  type QueryResult,
-  QueryState,
-  useCacheNotice,
-  useNearbyStores,
-  usePullToRefresh,
-} from '../../shared';
-import { ComparisonPane } from '../comparison/ComparisonPane';
 import { useCrossRefActions } from '../useCrossRefActions';
 import { AnswerChips } from './AnswerChips';
 import { MatchList } from './MatchList';
@@ -163,4 +160,4 @@ export function ResultsView({
   );
 }
 
-const styles = StyleSheet.create({ list: { paddingBottom: SPACING.lg } });
+const styles = StyleSheet.create({ list: { paddingBottom: SPACE.lg } });

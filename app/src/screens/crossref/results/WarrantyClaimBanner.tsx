@@ -1,8 +1,8 @@
 import { formatCalendarDate, type ProductSummary } from '@coilside/domain';
 import type { ReactElement } from 'react';
 import { Banner } from '../../../components';
+import { useWarrantyClaim } from '../../../features/crossref/useWarrantyClaim';
 import type { CrossRefParams } from '../../../navigation/routes';
-import { useWarrantyClaim } from '../useWarrantyClaim';
 
 interface WarrantyClaimBannerProps {
   params: CrossRefParams;

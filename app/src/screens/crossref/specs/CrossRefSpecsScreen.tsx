@@ -15,9 +15,9 @@ import {
   Select,
   Stack,
 } from '../../../components';
+import { pickUnitParams } from '../../../features/crossref/crossRefParams';
+import { ScreenHeader } from '../../../features/header/ScreenHeader';
 import type { RootScreenProps } from '../../../navigation/routes';
-import { ScreenHeader } from '../../shared';
-import { pickUnitParams } from '../crossRefParams';
 import {
   convertToFormValues,
   convertToParams,

@@ -1,8 +1,8 @@
 import { type ReactElement, useRef, useState } from 'react';
 import { View } from 'react-native';
 import Pdf, { type PdfRef } from 'react-native-pdf';
-import { SPACING } from '../../../constants/theme';
-import { createStyleHook } from '../../../context/ThemeProvider';
+import { SPACE } from '../../../constants/theme';
+import { createStyleHook } from '../../../context/ThemeContext';
 import type { PdfFailure, PdfViewProps } from './pdfViewProps';
 import { MAX_ZOOM, MIN_ZOOM } from './zoomLevels';
 
@@ -44,7 +44,7 @@ export function PdfView({ uri, listeners }: PdfViewProps): ReactElement {
       scale={scale}
       minScale={MIN_ZOOM}
       maxScale={MAX_ZOOM}
-      spacing={SPACING.sm}
+      spacing={SPACE.sm}
       renderActivityIndicator={() => <View />}
       onLoadProgress={listeners.onProgress}
       onLoadComplete={handleLoad}

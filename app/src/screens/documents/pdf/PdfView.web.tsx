@@ -1,5 +1,5 @@
 import { type CSSProperties, type ReactElement, useEffect, useRef } from 'react';
-import { SPACING } from '../../../constants/theme';
+import { SPACE } from '../../../constants/theme';
 import { mountPdfViewer } from './mountPdfViewer';
 import type { PdfFailure, PdfViewProps } from './pdfViewProps';
 
@@ -34,7 +34,7 @@ export function PdfView({ uri, label, listeners }: PdfViewProps): ReactElement {
 
   return (
     <div ref={containerRef} role="document" aria-label={label} tabIndex={0} style={CONTAINER_STYLE}>
-      <div className="pdfViewer" style={{ paddingTop: SPACING.sm }} />
+      <div className="pdfViewer" style={{ paddingTop: SPACE.sm }} />
     </div>
   );
 }

@@ -1,5 +1,5 @@
 import { clamp } from 'es-toolkit';
-import { SPACING } from '../../../constants/theme';
+import { SPACE } from '../../../constants/theme';
 import { addZoomGestures, type Point } from './addZoomGestures';
 import { loadPdfjs, PDFJS_URL } from './loadPdfjs';
 import type { PdfListeners } from './pdfViewProps';
@@ -64,7 +64,7 @@ export async function mountPdfViewer(
   let zoom = 1;
 
   function calculateScale(): number {
-    return (zoom * (container.clientWidth - 2 * SPACING.sm)) / pageWidth;
+    return (zoom * (container.clientWidth - 2 * SPACE.sm)) / pageWidth;
   }
 
   /** Keeps the content at `anchor`, in window coordinates, where it is. */

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText, Card, IconButton, Row, Stack } from '../../../components';
-import { SPACING } from '../../../constants/theme';
+import { SPACE } from '../../../constants/theme';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useDocumentViewer } from './useDocumentViewer';
 import { ViewerBody } from './ViewerBody';
@@ -32,6 +32,6 @@ export function DocumentPane({ documentId }: { documentId: string }): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  pane: { flex: 1, marginBottom: SPACING.lg },
-  header: { padding: SPACING.xs, paddingLeft: SPACING.lg },
+  pane: { flex: 1, marginBottom: SPACE.lg },
+  header: { padding: SPACE.xs, paddingLeft: SPACE.lg },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Screen } from '../../../components';
+import { ScreenHeader } from '../../../features/header/ScreenHeader';
 import type { RootScreenProps } from '../../../navigation/routes';
-import { ScreenHeader } from '../../shared';
 import { useDocumentViewer } from './useDocumentViewer';
 import { ViewerBody } from './ViewerBody';
 import { ViewerControls } from './ViewerControls';

@@ -1,8 +1,8 @@
 import type { ProductDocument } from '@coilside/domain';
 import type { ReactElement } from 'react';
 import { EmptyState, ErrorState } from '../../../components';
-import { useIsOnline } from '../../shared';
-import { useSaveDocument } from '../useSaveDocument';
+import { useSaveDocument } from '../../../features/documents/useSaveDocument';
+import { useIsOnline } from '../../../features/query/useIsOnline';
 import type { DocumentViewer } from './useDocumentViewer';
 
 export function PdfFailureState({

@@ -1,9 +1,9 @@
 import { formatFileSize, type ProductDocument } from '@coilside/domain';
 import { type ReactElement, useState } from 'react';
 import { AppText, Button, Icon, ProgressBar, Row, Stack } from '../../../components';
-import { useRuntime } from '../../../context/RuntimeProvider';
-import { RemoveDocumentDialog } from '../RemoveDocumentDialog';
-import { useSaveDocument } from '../useSaveDocument';
+import { useRuntime } from '../../../context/RuntimeContext';
+import { RemoveDocumentDialog } from '../../../features/documents/RemoveDocumentDialog';
+import { useSaveDocument } from '../../../features/documents/useSaveDocument';
 import { formatPercent } from './formatPercent';
 
 interface SaveControlProps {

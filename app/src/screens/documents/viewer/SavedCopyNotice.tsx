@@ -1,8 +1,8 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../../components';
-import { SPACING } from '../../../constants/theme';
-import { useSaveDocument } from '../useSaveDocument';
+import { SPACE } from '../../../constants/theme';
+import { useSaveDocument } from '../../../features/documents/useSaveDocument';
 import type { DocumentViewer } from './useDocumentViewer';
 
 /** Says how the saved copy differs from the library. It renders nothing when they agree. */
@@ -47,4 +47,4 @@ export function SavedCopyNotice({ viewer }: { viewer: DocumentViewer }): ReactEl
   );
 }
 
-const styles = StyleSheet.create({ notice: { padding: SPACING.sm } });
+const styles = StyleSheet.create({ notice: { padding: SPACE.sm } });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { ActionBar, Row, Stack } from '../../../components';
-import { CONTROL_HEIGHT, SPACING } from '../../../constants/theme';
+import { CONTROL_HEIGHT, SPACE } from '../../../constants/theme';
 import { PageButton } from './PageButton';
 import { SaveControl } from './SaveControl';
 import type { DocumentViewer } from './useDocumentViewer';
@@ -34,7 +34,7 @@ export function ViewerControls({ viewer }: { viewer: DocumentViewer }): ReactEle
 }
 
 const styles = StyleSheet.create({
-  controls: { columnGap: SPACING.xl },
+  controls: { columnGap: SPACE.xl },
   group: { flexGrow: 1, flexShrink: 1, flexBasis: 320, minHeight: CONTROL_HEIGHT.medium },
   saveGroup: { flexBasis: 260 },
 });

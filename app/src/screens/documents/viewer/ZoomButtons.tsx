@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText, IconButton, Row, Touchable } from '../../../components';
-import { CONTROL_HEIGHT, SPACING } from '../../../constants/theme';
+import { CONTROL_HEIGHT, SPACE } from '../../../constants/theme';
 import { findAdjacentZoomLevels } from '../pdf/zoomLevels';
 import { formatPercent } from './formatPercent';
 
@@ -46,7 +46,7 @@ export function ZoomButtons({
 
 const styles = StyleSheet.create({
   level: {
-    minWidth: CONTROL_HEIGHT.medium + SPACING.sm,
+    minWidth: CONTROL_HEIGHT.medium + SPACE.sm,
     minHeight: CONTROL_HEIGHT.medium,
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,11 +1,11 @@
 import type { ProductDocument } from '@coilside/domain';
 import { useDocumentQuery } from '../../../api/documents';
+import type { QueryResult } from '../../../features/query/useCacheNotice';
 import {
   selectNewerVersion,
   useDownloadProgressStore,
   useSavedDocument,
 } from '../../../state/savedDocuments';
-import type { QueryResult } from '../../shared';
 import { type PdfSessionState, usePdfSession } from './usePdfSession';
 
 export interface DocumentViewer extends PdfSessionState {

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { resolveServerUrl } from '../../../api/urls';
-import { useRuntime } from '../../../context/RuntimeProvider';
+import { useRuntime } from '../../../context/RuntimeContext';
 import { findSavedDocument, useSavedDocumentsStore } from '../../../state/savedDocuments';
 import type { PdfController, PdfFailure, PdfListeners } from '../pdf/pdfViewProps';
 

@@ -2,7 +2,7 @@ import { type Order, ORDER_ACTION_LABELS } from '@coilside/domain';
 import { type ReactElement, useState } from 'react';
 import { useCancelOrderMutation } from '../../../api/orders';
 import { Button, ConfirmDialog } from '../../../components';
-import { ErrorBanner } from '../../shared';
+import { ErrorBanner } from '../../../features/query/ErrorBanner';
 
 export function CancelOrderButton({ order }: { order: Order }): ReactElement {
   const cancelOrder = useCancelOrderMutation();

@@ -10,8 +10,8 @@ import {
 } from '@coilside/domain';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { Banner, useToast } from '../../../components';
+import { ORDER_LIMIT_MESSAGES } from '../../../features/orders/useAddToCart';
 import { updateCart, useCartItemCount, useCartStore } from '../../../state/cart';
-import { ORDER_LIMIT_MESSAGES } from '../../shared';
 import type { OrderEdit } from './useOrderEdit';
 
 interface CartTransfer {

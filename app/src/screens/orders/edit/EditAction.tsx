@@ -8,8 +8,8 @@ import {
 import truncate from 'es-toolkit/compat/truncate';
 import type { ReactElement } from 'react';
 import { Banner, Button, Row } from '../../../components';
-import type { OrderSender } from '../../cart/form/useOrderSender';
-import { useExternalActions } from '../../shared';
+import type { OrderSender } from '../../../features/orderForm/useOrderSender';
+import { useExternalActions } from '../../../features/stores/useExternalActions';
 import { CancelOrderButton } from './CancelOrderButton';
 import type { OrderEdit } from './useOrderEdit';
 

@@ -2,8 +2,8 @@ import { type ArrivalStatus, getNextArrivalStatus, type Order, ORDER_ACTION_LABE
 import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { ActionBar, AppText, Banner, Button, ORDER_STATE_STYLES } from '../../../components';
-import { ErrorBanner } from '../../shared';
-import { describeNextStep } from '../orderText';
+import { describeNextStep } from '../../../features/orders/orderText';
+import { ErrorBanner } from '../../../features/query/ErrorBanner';
 import type { ArrivalReport } from './useArrivalReport';
 
 const DOUBLE_TAP_INTERVAL_MS = 500;

@@ -1,8 +1,9 @@
 import { convertToRequestedLine, formatItemCount, type Order } from '@coilside/domain';
 import { type ReactElement, useState } from 'react';
 import { ActionBar, AppText, Button, Dialog, useToast } from '../../../components';
+import { useCartAction } from '../../../features/header/ScreenHeader';
+import { useAddToCart } from '../../../features/orders/useAddToCart';
 import { updateCart, useCartItemCount } from '../../../state/cart';
-import { useAddToCart, useCartAction } from '../../shared';
 
 /** The footer of a finished order. */
 export function OrderAgainBar({ order }: { order: Order }): ReactElement {

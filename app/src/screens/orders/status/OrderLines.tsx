@@ -12,7 +12,7 @@ import {
   Section,
   Stack,
 } from '../../../components';
-import { SPACING } from '../../../constants/theme';
+import { SPACE } from '../../../constants/theme';
 
 function OrderLineRow({ line }: { line: OrderLine }): ReactElement {
   const { description, partNo, qty, unitPriceCents, backorderedQty, shortNote } = line;
@@ -54,4 +54,4 @@ export function OrderLines({ order }: { order: Order }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ subtotal: { padding: SPACING.md } });
+const styles = StyleSheet.create({ subtotal: { padding: SPACE.md } });

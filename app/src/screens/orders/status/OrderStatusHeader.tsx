@@ -3,10 +3,10 @@ import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText, formatSubtotal, HeroHeader, OrderStateBadge } from '../../../components';
-import { SPACING } from '../../../constants/theme';
+import { SPACE } from '../../../constants/theme';
+import { formatOrderHeadline } from '../../../features/orders/orderText';
+import { StoreContactButtons } from '../../../features/stores/StoreContactButtons';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
-import { StoreContactButtons } from '../../shared';
-import { formatOrderHeadline } from '../orderText';
 
 export function OrderStatusHeader({ order }: { order: Order }): ReactElement {
   const { id, number, state, store, poName, totals } = order;
@@ -29,4 +29,4 @@ export function OrderStatusHeader({ order }: { order: Order }): ReactElement {
 }
 
 // The summary is not the header's `subtitle`, so that it can extend under the badge.
-const styles = StyleSheet.create({ summary: { marginTop: -SPACING.sm } });
+const styles = StyleSheet.create({ summary: { marginTop: -SPACE.sm } });

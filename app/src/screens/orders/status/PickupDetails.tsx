@@ -7,7 +7,7 @@ import {
 } from '@coilside/domain';
 import type { ReactElement } from 'react';
 import { Card, ListRow, Section, useCurrentMinute } from '../../../components';
-import { useExternalActions } from '../../shared';
+import { useExternalActions } from '../../../features/stores/useExternalActions';
 
 export function PickupDetails({ order: { store, state, note } }: { order: Order }): ReactElement {
   const { callPhone } = useExternalActions();

@@ -2,7 +2,7 @@ import { arrivalDetailsSchema, type ArrivalStatus, type Order } from '@coilside/
 import { useState } from 'react';
 import type { ApiError } from '../../../api/ApiError';
 import { useReportArrivalMutation } from '../../../api/orders';
-import { useServices } from '../../../context/RuntimeProvider';
+import { useServices } from '../../../context/RuntimeContext';
 import { setVehicle, useVehicleStore } from '../../../state/vehicle';
 
 export interface ArrivalReport {

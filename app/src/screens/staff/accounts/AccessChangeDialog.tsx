@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useAccountDecisionMutation, useRevokeAccessMutation } from '../../../api/accountAccess';
 import type { ApiError } from '../../../api/ApiError';
 import { ConfirmDialog, type ToastOptions, useToast } from '../../../components';
-import { ErrorBanner } from '../../shared';
+import { ErrorBanner } from '../../../features/query/ErrorBanner';
 
 export type AccessChange =
   { kind: AccountDecision; user: AccountRequest } | { kind: 'revoke'; user: AccountMember };

@@ -3,7 +3,7 @@ import { compact } from 'es-toolkit';
 import { type ReactElement, useState } from 'react';
 import { useAccountMembersQuery } from '../../../api/accountAccess';
 import { Button, Card, EmptyState, ListRow, SearchField } from '../../../components';
-import { QueryList } from '../../shared/QueryList';
+import { QueryList } from '../../../features/query/QueryList';
 
 function MemberRow({ member, onRevoke }: { member: AccountMember; onRevoke(): void }): ReactElement {
   const { name, email, accountName, accountNo } = member;

@@ -13,7 +13,7 @@ import {
   Stack,
   useCurrentMinute,
 } from '../../../components';
-import { useExternalActions } from '../../shared';
+import { useExternalActions } from '../../../features/stores/useExternalActions';
 
 interface RequestCardProps {
   request: AccountRequest;

@@ -1,7 +1,7 @@
 import type { Order } from '@coilside/domain';
 import type { ReactElement } from 'react';
 import { AppText, Button, HeroCard, Stack } from '../../../components';
-import { useExternalActions } from '../../shared';
+import { useExternalActions } from '../../../features/stores/useExternalActions';
 import { OrderBadges } from '../OrderBadges';
 import { VehicleNote } from '../VehicleNote';
 

@@ -13,9 +13,9 @@ import {
   Stack,
   useBreakpoint,
 } from '../../../components';
-import { CONTROL_HEIGHT, RADIUS, SPACING } from '../../../constants/theme';
-import { createStyleHook } from '../../../context/ThemeProvider';
-import { useExternalActions } from '../../shared';
+import { CONTROL_HEIGHT, RADIUS, SPACE } from '../../../constants/theme';
+import { createStyleHook } from '../../../context/ThemeContext';
+import { useExternalActions } from '../../../features/stores/useExternalActions';
 import { ShortNoteButton } from './ShortNoteButton';
 
 function PickListRow({ order, line }: { order: Order; line: OrderLine }): ReactElement {
@@ -79,13 +79,13 @@ export function PickList({ order }: { order: Order }): ReactElement {
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
-  row: { padding: SPACING.md },
+  row: { padding: SPACE.md },
   quantity: {
     minWidth: CONTROL_HEIGHT.small,
     minHeight: CONTROL_HEIGHT.small,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: SPACING.xs,
+    paddingHorizontal: SPACE.xs,
     borderRadius: RADIUS.inner,
     backgroundColor: colors.surfaceInset,
   },

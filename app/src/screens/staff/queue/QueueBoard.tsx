@@ -3,8 +3,8 @@ import { partition } from 'es-toolkit';
 import { type ReactElement, useState } from 'react';
 import { ScrollView } from 'react-native';
 import { AppText, Row, ScrollArea, SectionHeader, Stack } from '../../../components';
-import { BORDER_WIDTH, RADIUS, SPACING } from '../../../constants/theme';
-import { createStyleHook } from '../../../context/ThemeProvider';
+import { BORDER_WIDTH, RADIUS, SPACE } from '../../../constants/theme';
+import { createStyleHook } from '../../../context/ThemeContext';
 import { QueueCard } from './QueueCard';
 import { groupOrdersByStage } from './queueStages';
 import type { QueueView } from './useQueueView';
@@ -16,7 +16,7 @@ export function QueueBoard({ orders, view }: { orders: QueueOrder[]; view: Queue
   const styles = useStyles();
   const [arrivedOrders, otherOrders] = partition(orders, ({ arrivedAt }) => arrivedAt !== null);
   const [boardWidth, setBoardWidth] = useState(0);
-  const columnWidth = (boardWidth - 2 * SPACING.lg) / 3;
+  const columnWidth = (boardWidth - 2 * SPACE.lg) / 3;
   const arrivedCardStyle = { width: Math.max(MIN_ARRIVED_CARD_WIDTH, Math.floor(columnWidth)) };
   return (
     <Stack flex gap="lg" onLayout={({ nativeEvent }) => setBoardWidth(nativeEvent.layout.width)}>
@@ -52,11 +52,11 @@ export function QueueBoard({ orders, view }: { orders: QueueOrder[]; view: Queue
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
-  strip: { gap: SPACING.lg },
-  column: { gap: SPACING.sm, paddingBottom: SPACING.lg },
+  strip: { gap: SPACE.lg },
+  column: { gap: SPACE.sm, paddingBottom: SPACE.lg },
   emptyText: {
-    paddingVertical: SPACING.xxl,
-    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACE.xxl,
+    paddingHorizontal: SPACE.md,
     borderRadius: RADIUS.card,
     borderWidth: BORDER_WIDTH.regular,
     borderStyle: 'dashed',

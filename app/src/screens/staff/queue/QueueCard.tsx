@@ -12,8 +12,8 @@ import {
   Stack,
   Touchable,
 } from '../../../components';
-import { RADIUS, SPACING } from '../../../constants/theme';
-import { createStyleHook } from '../../../context/ThemeProvider';
+import { RADIUS, SPACE } from '../../../constants/theme';
+import { createStyleHook } from '../../../context/ThemeContext';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { NextStepButton } from '../NextStepButton';
 import { OrderBadges } from '../OrderBadges';
@@ -87,9 +87,9 @@ export function QueueCard({ order, view, style }: QueueCardProps): ReactElement 
 const useStyles = createStyleHook(({ colors }) => ({
   // In a narrow column the button wraps below the summary and fills the width.
   card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
-  summary: { flexGrow: 1000, flexBasis: 150, gap: SPACING.xs },
-  button: { flexGrow: 1, minWidth: 132, paddingHorizontal: SPACING.sm },
-  heroSummary: { flexGrow: 1, gap: SPACING.sm },
-  dot: { width: SPACING.sm, height: SPACING.sm, borderRadius: RADIUS.full, backgroundColor: colors.accent },
+  summary: { flexGrow: 1000, flexBasis: 150, gap: SPACE.xs },
+  button: { flexGrow: 1, minWidth: 132, paddingHorizontal: SPACE.sm },
+  heroSummary: { flexGrow: 1, gap: SPACE.sm },
+  dot: { width: SPACE.sm, height: SPACE.sm, borderRadius: RADIUS.full, backgroundColor: colors.accent },
   unseen: { borderColor: colors.accent, boxShadow: `inset 0 0 0 1px ${colors.accent}` },
 }));

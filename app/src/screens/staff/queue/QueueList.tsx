@@ -2,7 +2,7 @@ import { formatCount, type QueueOrder, type QueueStage } from '@coilside/domain'
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Banner, EmptyState, ScrollArea, SegmentedControl, useProgressiveList } from '../../../components';
-import { SPACING } from '../../../constants/theme';
+import { SPACE } from '../../../constants/theme';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { QueueCard } from './QueueCard';
 import { groupOrdersByStage } from './queueStages';
@@ -62,4 +62,4 @@ export function QueueList({ orders, view, footer }: QueueListProps): ReactElemen
   );
 }
 
-const styles = StyleSheet.create({ content: { gap: SPACING.sm, paddingBottom: SPACING.lg } });
+const styles = StyleSheet.create({ content: { gap: SPACE.sm, paddingBottom: SPACE.lg } });

@@ -9,8 +9,8 @@ import {
   Row,
   useBreakpoint,
 } from '../../../components';
+import { usePushPermission } from '../../../features/notifications/usePushPermission';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
-import { usePushPermission } from '../../notifications/usePushPermission';
 
 interface QueueShortcutsProps {
   layout: 'toolbar' | 'list';

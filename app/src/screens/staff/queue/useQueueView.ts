@@ -1,7 +1,7 @@
 import type { QueueOrder } from '@coilside/domain';
 import { useAccountRequestsQuery } from '../../../api/accountAccess';
 import { useOrderQueueQuery } from '../../../api/staffOrders';
-import { useCacheNotice } from '../../shared';
+import { useCacheNotice } from '../../../features/query/useCacheNotice';
 import { useUnseenAlertKeys } from '../seenAlerts';
 import { usePollTime } from '../usePollTime';
 

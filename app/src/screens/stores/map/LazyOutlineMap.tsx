@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { AppText, Button, Stack } from '../../../components';
 import { MAP_COLORS } from '../../../constants/theme';
-import { useTheme } from '../../../context/ThemeProvider';
-import { useLazyModule } from '../../shared';
+import { useTheme } from '../../../context/ThemeContext';
+import { useLazyModule } from '../../../features/query/useLazyModule';
 import type { StoreMapProps } from './StoreMapProps';
 
 /** Keeps the outline map and d3-geo out of the first bundle. */

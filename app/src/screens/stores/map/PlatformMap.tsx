@@ -2,8 +2,8 @@ import type { Coordinates } from '@coilside/domain';
 import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import MapView, { Marker, type Region } from 'react-native-maps';
-import { BRAND_COLORS } from '../../../constants/theme';
-import { useTheme } from '../../../context/ThemeProvider';
+import { LOGO_COLORS } from '../../../constants/theme';
+import { useTheme } from '../../../context/ThemeContext';
 import type { StoreMapProps } from './StoreMapProps';
 
 const REGION_PADDING_RATIO = 1.5;
@@ -67,7 +67,7 @@ export function PlatformMap({
           coordinate={{ latitude: lat, longitude: lng }}
           title={name}
           titleVisibility="adaptive"
-          pinColor={id === highlightedStoreId ? BRAND_COLORS.orange : BRAND_COLORS.navy}
+          pinColor={id === highlightedStoreId ? LOGO_COLORS.orange : LOGO_COLORS.navy}
           onPress={() => onSelectStore?.(id)}
         />
       ))}

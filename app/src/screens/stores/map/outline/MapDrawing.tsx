@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import Svg, { Circle, G, Path, Rect, Text, type TextProps } from 'react-native-svg';
-import { BRAND_COLORS, FONT_FAMILY, MAP_COLORS, TYPOGRAPHY } from '../../../../constants/theme';
-import { useTheme } from '../../../../context/ThemeProvider';
+import { LOGO_COLORS, FONT_FAMILY, MAP_COLORS, TYPOGRAPHY } from '../../../../constants/theme';
+import { useTheme } from '../../../../context/ThemeContext';
 import type { AreaShape, BaseMap, DistanceRing } from './baseMap';
 import type { Label, LabelKind } from './labelLayout';
 import { getBoxCenter, type Point, type Size } from './viewport';
@@ -93,7 +93,7 @@ export function MapDrawing({ size, baseMap, rings, positionPoint, labels }: MapD
             cx={positionPoint.x}
             cy={positionPoint.y}
             r={6.5}
-            stroke={BRAND_COLORS.white}
+            stroke={LOGO_COLORS.white}
             strokeWidth={2.5}
           />
         </G>

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText, Row } from '../../../../components';
-import { BORDER_WIDTH, MAP_COLORS, SPACING } from '../../../../constants/theme';
-import { createStyleHook } from '../../../../context/ThemeProvider';
+import { BORDER_WIDTH, MAP_COLORS, SPACE } from '../../../../constants/theme';
+import { createStyleHook } from '../../../../context/ThemeContext';
 
-export const LEGEND_HEIGHT = SPACING.xl;
+export const LEGEND_HEIGHT = SPACE.xl;
 
 interface MapLegendProps {
   scaleBar: { miles: number; length: number };
@@ -29,11 +29,11 @@ export function MapLegend({ scaleBar, bottomInset }: MapLegendProps): ReactEleme
 }
 
 const useStyles = createStyleHook(({ scheme, colors }) => ({
-  item: { paddingHorizontal: SPACING.xs, borderRadius: SPACING.xs, backgroundColor: MAP_COLORS[scheme].land },
+  item: { paddingHorizontal: SPACE.xs, borderRadius: SPACE.xs, backgroundColor: MAP_COLORS[scheme].land },
   legend: {
     position: 'absolute',
-    left: SPACING.md,
-    right: SPACING.md,
+    left: SPACE.md,
+    right: SPACE.md,
     height: LEGEND_HEIGHT,
     pointerEvents: 'none',
   },

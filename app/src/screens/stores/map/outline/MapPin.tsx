@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path, Text } from 'react-native-svg';
 import { Touchable } from '../../../../components';
 import { CONTROL_HEIGHT, FONT_FAMILY, RADIUS, TYPOGRAPHY } from '../../../../constants/theme';
-import { useTheme } from '../../../../context/ThemeProvider';
+import { useTheme } from '../../../../context/ThemeContext';
 import { PIN_SIZE, type StoreMarker } from './markerLayout';
 import { getBoxCenter } from './viewport';
 

@@ -1,9 +1,9 @@
 import { type ReactElement, useMemo, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import { MAP_COLORS, SPACING } from '../../../../constants/theme';
-import { useTheme } from '../../../../context/ThemeProvider';
+import { MAP_COLORS, SPACE } from '../../../../constants/theme';
+import { useTheme } from '../../../../context/ThemeContext';
+import { useLazyModule } from '../../../../features/query/useLazyModule';
 import type { StoreMapProps } from '../StoreMapProps';
-import { useLazyModule } from '../../../shared';
 import { loadAtlas } from './atlas';
 import { buildBaseMap, buildDistanceRings } from './baseMap';
 import { createCenteredBox, hasOverlap, layoutLabels } from './labelLayout';
@@ -33,13 +33,13 @@ const POSITION_DOT_SIZE = { width: 18, height: 18 };
 
 /** Returns the part of the map in which a pin and its label clear the edges and the controls. */
 function calculateContentBox({ width, height }: Size, bottomInset: number): Box {
-  const margin = Math.max(SPACING.sm, Math.min(width, height) * 0.16 - SPACING.xxxl);
-  const [x, y] = [margin + SPACING.xl, margin + PIN_SIZE.height];
+  const margin = Math.max(SPACE.sm, Math.min(width, height) * 0.16 - SPACE.xxxl);
+  const [x, y] = [margin + SPACE.xl, margin + PIN_SIZE.height];
   return {
     x,
     y,
     width: width - x - margin - ZOOM_BUTTONS_SIZE.width,
-    height: height - y - margin - SPACING.md - LEGEND_HEIGHT - bottomInset,
+    height: height - y - margin - SPACE.md - LEGEND_HEIGHT - bottomInset,
   };
 }
 

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { Card, IconButton } from '../../../../components';
-import { CONTROL_HEIGHT, SPACING } from '../../../../constants/theme';
-import { createStyleHook } from '../../../../context/ThemeProvider';
+import { CONTROL_HEIGHT, SPACE } from '../../../../constants/theme';
+import { createStyleHook } from '../../../../context/ThemeContext';
 import { MAX_SCALE, MIN_SCALE } from './viewport';
 
 /** The top right corner of the map that the buttons take, margins included. */
 export const ZOOM_BUTTONS_SIZE = {
-  width: CONTROL_HEIGHT.small + SPACING.lg,
-  height: 2 * CONTROL_HEIGHT.small + SPACING.lg,
+  width: CONTROL_HEIGHT.small + SPACE.lg,
+  height: 2 * CONTROL_HEIGHT.small + SPACE.lg,
 };
 
 export function ZoomButtons({
@@ -27,5 +27,5 @@ export function ZoomButtons({
 }
 
 const useStyles = createStyleHook(({ floatingShadow }) => ({
-  buttons: { position: 'absolute', top: SPACING.sm, right: SPACING.sm, boxShadow: floatingShadow },
+  buttons: { position: 'absolute', top: SPACE.sm, right: SPACE.sm, boxShadow: floatingShadow },
 }));

@@ -1,0 +1,42 @@
+import {
+  MAX_ORDER_NOTE_LENGTH,
+  MAX_PO_NAME_LENGTH,
+  type OrderDetails,
+  orderDetailsSchema,
+} from '@coilside/domain';
+import type { ReactElement } from 'react';
+import { Section, TextField, type TextFieldProps } from '../../components';
+
+interface CounterFieldsProps {
+  details: OrderDetails;
+  onChange: (changes: Partial<OrderDetails>) => void;
+}
+
+/** A field shows its length from this fraction of its limit. */
+const COUNTER_THRESHOLD = 0.75;
+
+export function CounterFields({ details, onChange }: CounterFieldsProps): ReactElement {
+  function getFieldProps(field: keyof OrderDetails, maxLength: number): Omit<TextFieldProps, 'label'> {
+    const value = details[field];
+    return {
+      value,
+      maxLength,
+      showCounter: value.length >= maxLength * COUNTER_THRESHOLD,
+      error: orderDetailsSchema.shape[field].safeParse(value).error?.issues[0]?.message,
+      onChangeText: (text) => onChange({ [field]: text }),
+    };
+  }
+
+  return (
+    <Section title="For the counter">
+      <TextField
+        label="PO or job name"
+        autoCapitalize="words"
+        autoCorrect={false}
+        enterKeyHint="done"
+        {...getFieldProps('poName', MAX_PO_NAME_LENGTH)}
+      />
+      <TextField label="Note (optional)" multiline {...getFieldProps('note', MAX_ORDER_NOTE_LENGTH)} />
+    </Section>
+  );
+}

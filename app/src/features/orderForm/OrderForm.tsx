@@ -1,0 +1,147 @@
+import {
+  acceptShortages,
+  calculateOrderTotals,
+  canEditOrder,
+  type Order,
+  type OrderInput,
+  type Store,
+} from '@coilside/domain';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { parseOrderConflict } from '../../api/orders';
+import { ActionBar, OfflineBanner, OrderSubtotal, PaymentNote, Screen } from '../../components';
+import { useAuth } from '../../context/useAuth';
+import { selectIsSessionExpired, useSessionStore } from '../../state/session';
+import { ScreenHeader } from '../header/ScreenHeader';
+import { useIsOnline } from '../query/useIsOnline';
+import { usePullToRefresh } from '../query/usePullToRefresh';
+import { ContactFields, useContactForm } from './ContactFields';
+import { CounterFields } from './CounterFields';
+import { LineList } from './LineList';
+import { PickupStoreCard, PickupStoreSheet } from './PickupStore';
+import { QuoteNotices } from './QuoteNotices';
+import { PriceChangeSheet, ShortageSheet } from './RefusalSheets';
+import { SendErrorBanner } from './SendErrorBanner';
+import { type OrderQuote, useOrderQuote } from './useOrderQuote';
+import { type OrderSender, type SendHandlers, useOrderSender } from './useOrderSender';
+
+interface OrderFormProps extends SendHandlers {
+  title: string;
+  input: OrderInput;
+  onChange: (update: (input: OrderInput) => Partial<OrderInput>) => void;
+  /** The saved order that `input` edits; absent for the cart. */
+  order?: Order;
+  /** Shown above the store. */
+  notice?: ReactNode;
+  renderMainAction: (sender: OrderSender) => ReactNode;
+  /** Shown after the fields. */
+  children?: ReactNode;
+}
+
+function QuoteSubtotal({ quote, accountNo }: { quote: OrderQuote; accountNo?: string | null }): ReactNode {
+  const pricedLines = quote.lines.flatMap(({ qty, unitPriceCents }) =>
+    unitPriceCents === undefined ? [] : [{ qty, unitPriceCents }],
+  );
+  if (pricedLines.length < quote.lines.length) return null;
+  return <OrderSubtotal totals={calculateOrderTotals(pricedLines)} accountNo={accountNo} />;
+}
+
+/** The screen on which the cart, a draft or a submitted order is edited and sent. */
+export function OrderForm(props: OrderFormProps): ReactElement {
+  const { title, input, onChange, order, notice, renderMainAction, children, ...handlers } = props;
+  const { user, canOrder } = useAuth();
+  // The PO and note are kept for their author's return; the next person at the device must not read them.
+  const isSessionExpired = useSessionStore(selectIsSessionExpired);
+  const isOnline = useIsOnline();
+  const [isPickerVisible, setIsPickerVisible] = useState(false);
+  const openPicker = (): void => setIsPickerVisible(true);
+  const quote = useOrderQuote(input, order);
+  const isUnsubmitted = !order || order.state === 'draft';
+  const firstOrderForm = useContactForm();
+  const contactForm = isUnsubmitted ? firstOrderForm : null;
+  const sender = useOrderSender({
+    ...handlers,
+    details: input,
+    quote,
+    contactForm,
+    onStoreMissing: openPicker,
+  });
+  const isSending = sender.pendingOptions !== undefined;
+  const conflict = parseOrderConflict(sender.error);
+  const isOffline = !isOnline || quote.query.error?.isUnreachable;
+  const saveDraftAction = {
+    label: sender.pendingOptions?.submit === false ? 'Saving…' : 'Save draft',
+    disabled: isSending,
+    onPress: () => sender.sendOrder({ submit: false }),
+  };
+
+  function selectStore(store: Store): void {
+    if (sender.error) sender.clearError();
+    onChange(() => ({ storeId: store.id }));
+  }
+
+  return (
+    <Screen
+      width="form"
+      {...usePullToRefresh(quote.query.refetch)}
+      header={<ScreenHeader title={title} actions={canOrder && isUnsubmitted ? [saveDraftAction] : []} />}
+      footer={
+        <ActionBar>
+          <SendErrorBanner
+            error={sender.error}
+            getPartNo={(id) => input.lines.find(({ product }) => product.id === id)?.product.partNo}
+            onRetry={() => sender.resendOrder()}
+          />
+          <QuoteSubtotal
+            quote={quote}
+            accountNo={isUnsubmitted ? user?.customerAccountNo : order.accountNo}
+          />
+          {renderMainAction(sender)}
+        </ActionBar>
+      }
+    >
+      {notice}
+      {isOffline && !sender.error && quote.nearby.query.data && (
+        <OfflineBanner
+          message="Stock and prices may have changed. Ordering needs a connection."
+          retrying={quote.query.isFetching}
+          onRetry={() => void quote.query.refetch()}
+        />
+      )}
+      <PickupStoreCard quote={quote} onChange={openPicker} />
+      <QuoteNotices quote={quote} onSelectStore={selectStore} />
+      {contactForm && <ContactFields form={contactForm} />}
+      <LineList
+        quote={quote}
+        disabled={isSending || (order !== undefined && !canEditOrder(order.state))}
+        onChange={(update) => onChange(({ lines }) => ({ lines: update(lines) }))}
+      />
+      {!isSessionExpired && <CounterFields details={input} onChange={(changes) => onChange(() => changes)} />}
+      <PaymentNote />
+      {children}
+      <PickupStoreSheet
+        quote={quote}
+        visible={isPickerVisible}
+        onSelect={selectStore}
+        onClose={() => setIsPickerVisible(false)}
+      />
+      {(conflict?.code === 'insufficient_stock' || conflict?.code === 'product_discontinued') && (
+        <ShortageSheet
+          quote={quote}
+          shortages={conflict.lines}
+          isDiscontinued={conflict.code === 'product_discontinued'}
+          onSelectStore={selectStore}
+          onAccept={() => sender.resendOrder(acceptShortages(conflict.lines))}
+          onClose={sender.clearError}
+        />
+      )}
+      {conflict?.code === 'price_changed' && (
+        <PriceChangeSheet
+          quote={quote}
+          priceChanges={conflict.lines}
+          onAccept={() => sender.resendOrder({ acceptedPrices: conflict.lines })}
+          onClose={sender.clearError}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,94 @@
+import {
+  findStoreWithStock,
+  formatCount,
+  getOpeningStatus,
+  hasStaleStock,
+  type LineQuote,
+  type Store,
+} from '@coilside/domain';
+import type { ReactElement, ReactNode } from 'react';
+import {
+  AppText,
+  Badge,
+  HeroCard,
+  IconTile,
+  ListRow,
+  SkeletonList,
+  StorePickerSheet,
+  StoreSummaryCard,
+  useCurrentMinute,
+} from '../../components';
+import { ErrorBanner } from '../query/ErrorBanner';
+import type { OrderQuote } from './useOrderQuote';
+
+function describeStoreLimit(store: Store, now: Date): string | null {
+  if (!store.curbsideEnabled) return `${store.name} has no curbside pickup. Choose another store.`;
+  if (store.hours.length === 0 || getOpeningStatus(store, now).isOpen) return null;
+  return 'Closed right now. Order now, and the counter sees it when it opens.';
+}
+
+export function PickupStoreCard({ quote, onChange }: { quote: OrderQuote; onChange: () => void }): ReactNode {
+  const { store, canChangeStore, nearby } = quote;
+  const now = useCurrentMinute();
+  if (store) {
+    const limit = describeStoreLimit(store, now);
+    return (
+      <StoreSummaryCard
+        store={store}
+        title={`Pick up at ${store.name}`}
+        onChange={canChangeStore ? onChange : undefined}
+      >
+        {canChangeStore && limit !== null && (
+          <AppText variant="bodySmall" color="warning">
+            {limit}
+          </AppText>
+        )}
+      </StoreSummaryCard>
+    );
+  }
+  const { data, error, refetch } = nearby.query;
+  if (!data && error) return <ErrorBanner error={error} onRetry={() => void refetch()} />;
+  if (!data) return <SkeletonList count={1} label="Loading stores" />;
+  return (
+    <HeroCard padding="none">
+      <ListRow
+        leading={<IconTile icon="storefront" size={48} />}
+        title="Choose a pickup store"
+        subtitle="Any store with curbside pickup"
+        onPress={onChange}
+      />
+    </HeroCard>
+  );
+}
+
+function renderCoverage(store: Store, lines: readonly LineQuote[], now: Date): ReactNode {
+  if (!store.curbsideEnabled) return <Badge label="No curbside" />;
+  if (lines.length === 0 || lines.some((line) => !line.inventory)) return null;
+  const shortCount = lines.filter((line) => !findStoreWithStock([store], [line])).length;
+  if (shortCount === 0) {
+    return <Badge tone={hasStaleStock(lines, store.id, now) ? 'neutral' : 'success'} label="All in stock" />;
+  }
+  return <Badge tone="warning" label={`${formatCount(shortCount, 'part')} short`} />;
+}
+
+interface PickupStoreSheetProps {
+  quote: OrderQuote;
+  visible: boolean;
+  onSelect: (store: Store) => void;
+  onClose: () => void;
+}
+
+export function PickupStoreSheet({ quote, ...sheetProps }: PickupStoreSheetProps): ReactElement {
+  const now = useCurrentMinute();
+  return (
+    <StorePickerSheet
+      {...sheetProps}
+      title="Pickup store"
+      hint={quote.nearby.originLabel}
+      stores={quote.nearby.stores}
+      selectedStoreId={quote.store?.id}
+      isStoreDisabled={(store) => !store.curbsideEnabled}
+      renderDetail={(store) => renderCoverage(store, quote.isCached ? [] : quote.lines, now)}
+    />
+  );
+}

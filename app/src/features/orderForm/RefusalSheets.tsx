@@ -1,0 +1,139 @@
+import {
+  calculateShortQty,
+  describeShortage,
+  formatPrice,
+  type PriceChange,
+  type Shortage,
+  type Store,
+} from '@coilside/domain';
+import { sumBy } from 'es-toolkit';
+import type { ReactElement, ReactNode } from 'react';
+import {
+  AppText,
+  Banner,
+  BottomSheet,
+  Button,
+  Card,
+  formatStoreSummary,
+  ListRow,
+  ProductTile,
+  useCurrentMinute,
+} from '../../components';
+import type { OrderQuote } from './useOrderQuote';
+
+interface RefusalSheetProps {
+  quote: OrderQuote;
+  /** Resends the order with the refusal's cause accepted. */
+  onAccept: () => void;
+  onClose: () => void;
+}
+
+function findLine({ lines }: OrderQuote, productId: string): OrderQuote['lines'][number] | undefined {
+  return lines.find((line) => line.product.id === productId);
+}
+
+interface ShortageSheetProps extends RefusalSheetProps {
+  shortages: readonly Shortage[];
+  /** A discontinued product cannot be backordered. */
+  isDiscontinued: boolean;
+  onSelectStore: (store: Store) => void;
+}
+
+export function ShortageSheet(props: ShortageSheetProps): ReactNode {
+  const { quote, shortages, isDiscontinued, onAccept, onSelectStore, onClose } = props;
+  const { store, alternativeStore, nearby } = quote;
+  const now = useCurrentMinute();
+  if (!store) return null;
+  const missingCount = sumBy(shortages, calculateShortQty);
+  return (
+    <BottomSheet
+      visible
+      title={`Not enough at ${store.name}`}
+      onClose={onClose}
+      footer={
+        <>
+          {alternativeStore && (
+            <Button
+              label={`Switch to ${alternativeStore.name}`}
+              onPress={() => onSelectStore(alternativeStore)}
+            />
+          )}
+          {!isDiscontinued && (
+            <Button
+              variant={alternativeStore ? 'outline' : 'primary'}
+              label="Order anyway"
+              onPress={onAccept}
+            />
+          )}
+          <Button variant="text" color="textHeading" label="Change my order" onPress={onClose} />
+        </>
+      }
+    >
+      <Card divided>
+        {shortages.map((shortage) => {
+          const line = findLine(quote, shortage.productId);
+          return (
+            <ListRow
+              key={shortage.productId}
+              leading={line && <ProductTile product={line.product} />}
+              title={`${shortage.qty} × ${shortage.partNo}`}
+              subtitle={describeShortage({ ...shortage, inventory: line?.inventory }, store, nearby.stores)}
+            />
+          );
+        })}
+      </Card>
+      {alternativeStore && (
+        <Banner
+          tone="success"
+          icon="storefront"
+          title={`${alternativeStore.name} has your whole order`}
+          message={formatStoreSummary(alternativeStore, now)}
+        />
+      )}
+      <AppText color="textSupporting">
+        {isDiscontinued
+          ? "Discontinued parts can't be backordered."
+          : `If you order anyway, ${store.name} holds what it has and backorders the missing ${missingCount}.`}
+      </AppText>
+    </BottomSheet>
+  );
+}
+
+export function PriceChangeSheet({
+  quote,
+  priceChanges,
+  onAccept,
+  onClose,
+}: RefusalSheetProps & { priceChanges: readonly PriceChange[] }): ReactElement {
+  const isSingle = priceChanges.length === 1;
+  return (
+    <BottomSheet
+      visible
+      title={isSingle ? 'Check the new price' : 'Check the new prices'}
+      onClose={onClose}
+      footer={
+        <>
+          <Button label={isSingle ? 'Accept new price' : 'Accept new prices'} onPress={onAccept} />
+          <Button variant="text" color="textHeading" label="Change my order" onPress={onClose} />
+        </>
+      }
+    >
+      <Card divided>
+        {priceChanges.map(({ productId, partNo, expectedUnitPriceCents, unitPriceCents }) => {
+          const line = findLine(quote, productId);
+          const previousPrice =
+            expectedUnitPriceCents === null ? '' : `${formatPrice(expectedUnitPriceCents)} → `;
+          return (
+            <ListRow
+              key={productId}
+              leading={line && <ProductTile product={line.product} />}
+              title={`${previousPrice}${formatPrice(unitPriceCents)}`}
+              subtitle={line ? `${partNo} · ${line.product.description}` : partNo}
+            />
+          );
+        })}
+      </Card>
+      <AppText color="textSupporting">Nothing goes to the store until you accept.</AppText>
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,27 @@
+import { listSpecs, type Product } from '@coilside/domain';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { AppText, Card, Row, Section } from '../../components';
+import { SPACE } from '../../constants/theme';
+
+/** A section with every specification on file. It renders nothing when there is none. */
+export function ProductSpecs({ product }: { product: Product }): ReactElement | null {
+  const specs = listSpecs({ Brand: product.brand, ...product.specs }).filter(({ value }) => value);
+  if (specs.length === 0) return null;
+  return (
+    <Section title="Specifications">
+      <Card divided>
+        {specs.map(({ label, value }) => (
+          <Row key={label} accessible gap="lg" justify="space-between" style={styles.row}>
+            <AppText variant="bodySmall">{label}</AppText>
+            <AppText variant="bodyStrong" align="right" selectable>
+              {value}
+            </AppText>
+          </Row>
+        ))}
+      </Card>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({ row: { padding: SPACE.md } });

@@ -1,0 +1,51 @@
+import type { NearbyStore, Product } from '@coilside/domain';
+import { useQueryClient } from '@tanstack/react-query';
+import { useState } from 'react';
+import { findCachedProduct, useProductQuery } from '../../api/products';
+import type { QueryResult } from '../query/useCacheNotice';
+import { useNearbyStores } from '../stores/useNearbyStores';
+import { useRecordProductLookup } from './useRecordProductLookup';
+
+export interface ModelDetail {
+  query: QueryResult<Product> & { isPlaceholderData: boolean };
+  /** The store of the components' stock: the selected one, else the default, else the first listed. */
+  store: NearbyStore | undefined;
+  /** Null until the user selects a store on this screen. */
+  selectedStoreId: string | null;
+  selectStore(storeId: string): void;
+}
+
+function removeComponentStock(model: Product): Product {
+  const components = model.components.map(({ stock, successor, ...component }) => ({
+    ...component,
+    successor: successor && { ...successor, stock: undefined },
+  }));
+  return { ...model, components };
+}
+
+/** When the server is unreachable and `storeId` is not cached, returns another store's result without its stock. */
+function useModelQuery(modelId: string, storeId: string | undefined): ModelDetail['query'] {
+  const queryClient = useQueryClient();
+  const query = useProductQuery(modelId, storeId);
+  const { data, error, isFetching, refetch } = query;
+  const cached = error?.isUnreachable && !data ? findCachedProduct(queryClient, modelId) : undefined;
+  if (!cached?.data) return query;
+  return {
+    data: removeComponentStock(cached.data),
+    dataUpdatedAt: cached.dataUpdatedAt,
+    isPlaceholderData: false,
+    error,
+    isFetching,
+    refetch,
+  };
+}
+
+/** Loads an equipment model and records the lookup. */
+export function useModelDetail(modelId: string): ModelDetail {
+  const { stores, myStore } = useNearbyStores();
+  const [selectedStoreId, selectStore] = useState<string | null>(null);
+  const store = stores.find(({ id }) => id === selectedStoreId) ?? myStore ?? stores[0];
+  const query = useModelQuery(modelId, store?.id);
+  useRecordProductLookup(query.data);
+  return { query, store, selectedStoreId, selectStore };
+}

@@ -1,0 +1,54 @@
+import { getArrivalStatus, ORDER_STATE_LABELS, type OrderSummary } from '@coilside/domain';
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useOrdersQuery } from '../../api/orders';
+import { AppText, ContentColumn, Icon, Stack, Touchable } from '../../components';
+import { CONTROL_HEIGHT, RADIUS, SPACE } from '../../constants/theme';
+import { createStyleHook } from '../../context/ThemeContext';
+import { describeNextStep } from '../../features/orders/orderText';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+
+/** Prefers the order that the user is picking up, then a ready one, then the newest. */
+function selectFeaturedOrder(orders: readonly OrderSummary[]): OrderSummary | undefined {
+  return orders.find(getArrivalStatus) ?? orders.find(({ state }) => state === 'ready') ?? orders[0];
+}
+
+/** Leads to the user's open order. It renders nothing without one. */
+export function ActiveOrderBar(): ReactNode {
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const { data: orders = [] } = useOrdersQuery('active', { isPolling: useIsFocused() });
+  const order = selectFeaturedOrder(orders);
+  if (!order) return null;
+  return (
+    <ContentColumn style={styles.column}>
+      <Touchable style={styles.bar} onPress={() => navigation.navigate('OrderStatus', { id: order.id })}>
+        <Icon name={order.state === 'ready' ? 'check-circle' : 'local-shipping'} color="onAccent" />
+        <Stack flex gap="none">
+          <AppText variant="bodyStrong" weight="extraBold" color="onAccent">
+            Order {order.number} · {ORDER_STATE_LABELS[order.state]}
+          </AppText>
+          <AppText variant="bodySmall" weight="bold" color="onAccent">
+            {describeNextStep(order, order.storeName)}
+          </AppText>
+        </Stack>
+        <Icon name="arrow-forward" color="onAccent" />
+      </Touchable>
+    </ContentColumn>
+  );
+}
+
+const useStyles = createStyleHook(({ colors, floatingShadow }) => ({
+  column: { paddingBottom: SPACE.sm },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    minHeight: CONTROL_HEIGHT.medium,
+    paddingVertical: SPACE.sm,
+    paddingHorizontal: SPACE.md,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.accent,
+    boxShadow: floatingShadow,
+  },
+}));

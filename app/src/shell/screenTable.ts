@@ -1,0 +1,32 @@
+// One line per screen, exported under its name in `routes.ts`.
+
+export { CalculatorScreen as Calculator } from '../screens/calculator/CalculatorScreen';
+export { ReadingHistoryScreen as ReadingHistory } from '../screens/calculator/history/ReadingHistoryScreen';
+export { CartScreen as Cart } from '../screens/cart/CartScreen';
+export { CrossRefScreen as CrossRef } from '../screens/crossref/entry/CrossRefScreen';
+export { ChangeOutKitScreen as ChangeOutKit } from '../screens/crossref/kit/ChangeOutKitScreen';
+export { CrossRefResultsScreen as CrossRefResults } from '../screens/crossref/results/CrossRefResultsScreen';
+export { CrossRefSpecsScreen as CrossRefSpecs } from '../screens/crossref/specs/CrossRefSpecsScreen';
+export { DocumentsScreen as Documents } from '../screens/documents/DocumentsScreen';
+export { DocumentViewerScreen as DocumentViewer } from '../screens/documents/viewer/DocumentViewerScreen';
+export { HomeScreen as Home } from '../screens/home/HomeScreen';
+export { MoreScreen as More } from '../screens/more/MoreScreen';
+export { NotFoundScreen as NotFound } from '../screens/notFound/NotFoundScreen';
+export { NotificationsScreen as Notifications } from '../screens/notifications/NotificationsScreen';
+export { EditOrderScreen as EditOrder } from '../screens/orders/EditOrderScreen';
+export { MyOrdersScreen as MyOrders } from '../screens/orders/MyOrdersScreen';
+export { OrdersScreen as Orders } from './OrdersScreen';
+export { OrderStatusScreen as OrderStatus } from '../screens/orders/OrderStatusScreen';
+export { ModelDetailScreen as ModelDetail } from '../screens/product/ModelDetailScreen';
+export { PartDetailScreen as PartDetail } from '../screens/product/PartDetailScreen';
+export { PromotionDetailScreen as PromotionDetail } from '../screens/promotions/PromotionDetailScreen';
+export { PromotionsScreen as Promotions } from '../screens/promotions/PromotionsScreen';
+export { ScanScreen as Scan } from '../screens/scan/ScanScreen';
+export { SearchScreen as Parts } from '../screens/search/SearchScreen';
+export { SettingsScreen as Settings } from '../screens/settings/SettingsScreen';
+export { SignInScreen as SignIn } from '../screens/signIn/SignInScreen';
+export { AccountRequestsScreen as AccountRequests } from '../screens/staff/AccountRequestsScreen';
+export { StaffOrderScreen as StaffOrder } from '../screens/staff/StaffOrderScreen';
+export { StoreDetailScreen as StoreDetail } from '../screens/stores/StoreDetailScreen';
+export { StoresScreen as Stores } from '../screens/stores/StoresScreen';
+export { WarrantyScreen as Warranty } from '../screens/warranty/WarrantyScreen';
