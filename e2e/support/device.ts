@@ -1,5 +1,6 @@
 import type { CDPSession, Page } from '@playwright/test';
 import type { ProblemMonitor } from './problemMonitor';
+import { spaceClicks } from './taps';
 import type { TcpProxy } from './tcpProxy';
 
 const TOKEN_STORAGE_KEY = 'coilside.token';
@@ -10,6 +11,7 @@ export async function setUpDevice(page: Page, proxy: TcpProxy, monitor: ProblemM
   const context = page.context();
   await monitor.watchContext(context, proxy.origin);
   await context.clock.install({ time });
+  await spaceClicks(context);
   const session = await context.newCDPSession(page);
   await session.send('Network.enable');
   devices.set(page, { session, proxy, monitor });

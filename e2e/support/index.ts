@@ -5,3 +5,4 @@ export { getCdpSession, setOffline, signIn, stallDownloads } from './device';
 export { cameraTest } from './fakeCamera';
 export { test } from './fixtures';
 export { submitSignIn } from './submitSignIn';
+export { doubleTap } from './taps';

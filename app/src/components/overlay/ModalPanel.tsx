@@ -5,6 +5,7 @@ import { RADIUS, SPACE } from '../../constants/theme';
 import { createStyleHook } from '../../context/ThemeContext';
 import { AppText } from '../display/AppText';
 import { IconButton } from '../input/IconButton';
+import { dispatchTap } from '../input/repeatedTap';
 import { Row } from '../layout/Row';
 import { ScreenContext } from '../layout/ScreenContext';
 import { ScrollArea } from '../layout/ScrollArea';
@@ -83,7 +84,7 @@ export function ModalPanel({
         <Pressable
           aria-hidden
           tabIndex={-1}
-          onPress={onClose}
+          onPress={(event) => dispatchTap(event, onClose)}
           style={[StyleSheet.absoluteFill, styles.backdrop]}
         />
       </KeyboardAvoidingView>

@@ -5,14 +5,13 @@ import {
   type OrderState,
   type QueueOrder,
 } from '@coilside/domain';
-import { type ReactElement, useEffect, useState } from 'react';
+import type { ReactElement } from 'react';
 import type { ApiError } from '../../api/ApiError';
 import { useAdvanceOrderMutation } from '../../api/staffOrders';
 import { Button, type ButtonProps, useToast } from '../../components';
 import { describeOrderFailure } from './describeOrderFailure';
 import { removePickup, schedulePickup, usePendingPickup } from '../../state/pendingPickups';
 import { markAlertSeen } from './seenAlerts';
-import { DOUBLE_TAP_INTERVAL_MS } from './usePressSnapshot';
 
 interface NextStepButtonProps extends Pick<ButtonProps, 'variant' | 'size' | 'style'> {
   order: QueueOrder;
@@ -24,17 +23,8 @@ export function NextStepButton({ order, ...buttonProps }: NextStepButtonProps): 
   const mutation = useAdvanceOrderMutation();
   const pickup = usePendingPickup(order.id);
   const nextState = getNextStaffState(order.state);
-  // The second tap of a double tap would otherwise take the following step, or undo this one.
-  const [isDebouncing, setIsDebouncing] = useState(false);
-
-  useEffect(() => {
-    if (!isDebouncing) return;
-    const timeoutId = setTimeout(() => setIsDebouncing(false), DOUBLE_TAP_INTERVAL_MS);
-    return () => clearTimeout(timeoutId);
-  }, [isDebouncing]);
 
   function advanceOrder(to: OrderState): void {
-    setIsDebouncing(true);
     markAlertSeen(getOrderAlertKey(order));
     if (to === 'picked_up') return schedulePickup(order);
     // `mutate` would drop the error if the card had left the queue by then.
@@ -45,11 +35,6 @@ export function NextStepButton({ order, ...buttonProps }: NextStepButtonProps): 
       );
   }
 
-  function undoPickup(): void {
-    setIsDebouncing(true);
-    removePickup(order.id);
-  }
-
   if (!nextState) return null;
   return pickup ? (
     <Button
@@ -57,14 +42,14 @@ export function NextStepButton({ order, ...buttonProps }: NextStepButtonProps): 
       variant="filled"
       icon="undo"
       label={pickup.isSending ? 'Saving' : 'Undo'}
-      loading={pickup.isSending || isDebouncing}
-      onPress={undoPickup}
+      loading={pickup.isSending}
+      onPress={() => removePickup(order.id)}
     />
   ) : (
     <Button
       {...buttonProps}
-      label={mutation.isPending && !isDebouncing ? 'Saving' : ORDER_ACTION_LABELS[nextState]}
-      disabled={mutation.isPending || isDebouncing}
+      label={mutation.isPending ? 'Saving' : ORDER_ACTION_LABELS[nextState]}
+      disabled={mutation.isPending}
       onPress={() => advanceOrder(nextState)}
     />
   );

@@ -1,7 +1,8 @@
 import { useEffect, useState } from 'react';
 import type { ViewProps } from 'react-native';
 
-export const DOUBLE_TAP_INTERVAL_MS = 350;
+/** A browser sends the click after the release event. */
+const RELEASE_DELAY_MS = 350;
 /** Ends a snapshot whose release event never arrived. */
 const MAX_PRESS_DURATION_MS = 30_000;
 
@@ -23,7 +24,7 @@ export function usePressSnapshot<Value>(value: Value): [Value, ViewProps] {
   }
 
   function handleRelease(): void {
-    setSnapshot((current) => current && { ...current, lifetimeMs: DOUBLE_TAP_INTERVAL_MS });
+    setSnapshot((current) => current && { ...current, lifetimeMs: RELEASE_DELAY_MS });
   }
 
   return [

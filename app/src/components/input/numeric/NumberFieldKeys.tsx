@@ -22,6 +22,7 @@ export function NumberFieldKeys({ label, step, onStep, onToggleSign }: NumberFie
       {onToggleSign && (
         <Touchable
           aria-label={`Change sign of ${label}`}
+          changesNumber
           onPress={onToggleSign}
           style={[keyStyle, styles.signKey]}
         >
@@ -36,6 +37,7 @@ export function NumberFieldKeys({ label, step, onStep, onToggleSign }: NumberFie
             variant="tonal"
             icon="remove"
             label={`Decrease ${label}`}
+            changesNumber
             onPress={() => onStep(-step)}
             style={keyStyle}
           />
@@ -43,6 +45,7 @@ export function NumberFieldKeys({ label, step, onStep, onToggleSign }: NumberFie
             variant="tonal"
             icon="add"
             label={`Increase ${label}`}
+            changesNumber
             onPress={() => onStep(step)}
             style={keyStyle}
           />

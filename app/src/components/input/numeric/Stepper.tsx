@@ -60,6 +60,7 @@ export function Stepper({
           icon="remove"
           label={`Decrease quantity${labelSuffix}`}
           disabled={disabled || value <= MIN_VALUE}
+          changesNumber
           onPress={() => changeValue(value - 1)}
           style={styles.button}
         />
@@ -80,6 +81,7 @@ export function Stepper({
         icon="add"
         label={`Increase quantity${labelSuffix}`}
         disabled={disabled || value >= MAX_VALUE}
+        changesNumber
         onPress={() => changeValue(value + 1)}
         style={styles.button}
       />

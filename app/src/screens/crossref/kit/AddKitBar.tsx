@@ -75,8 +75,6 @@ export function AddKitBar({ summary, claimNote }: { summary: KitSummary; claimNo
   }
 
   function addKitOrAsk(): void {
-    // A second tap can arrive during the transition to the cart.
-    if (!navigation.isFocused()) return;
     const productsInCart = listProductsInCart(products);
     if (productsInCart.length > 0) setOverlap(productsInCart);
     else addKit('add');

@@ -21,6 +21,7 @@ export function ZoomButtons({
         variant="outline"
         size="medium"
         disabled={!lower}
+        changesNumber
         onPress={() => onChange(lower ?? zoom)}
       />
       <Touchable
@@ -38,6 +39,7 @@ export function ZoomButtons({
         variant="outline"
         size="medium"
         disabled={!higher}
+        changesNumber
         onPress={() => onChange(higher ?? zoom)}
       />
     </Row>

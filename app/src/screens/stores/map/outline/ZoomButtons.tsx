@@ -20,8 +20,20 @@ export function ZoomButtons({
   const styles = useStyles();
   return (
     <Card divided style={styles.buttons}>
-      <IconButton icon="add" label="Zoom in" disabled={scale >= MAX_SCALE} onPress={() => onZoom(2)} />
-      <IconButton icon="remove" label="Zoom out" disabled={scale <= MIN_SCALE} onPress={() => onZoom(0.5)} />
+      <IconButton
+        icon="add"
+        label="Zoom in"
+        disabled={scale >= MAX_SCALE}
+        changesNumber
+        onPress={() => onZoom(2)}
+      />
+      <IconButton
+        icon="remove"
+        label="Zoom out"
+        disabled={scale <= MIN_SCALE}
+        changesNumber
+        onPress={() => onZoom(0.5)}
+      />
     </Card>
   );
 }
