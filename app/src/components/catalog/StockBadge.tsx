@@ -14,12 +14,12 @@ export function StockBadge({
     <Stack gap="xxs" align={align === 'right' ? 'flex-end' : 'flex-start'}>
       <Badge label={label} tone={tone} />
       {!!reservedNote && (
-        <AppText variant="caption" color="textSupporting">
+        <AppText variant="bodySmall" color="textSupporting">
           {reservedNote}
         </AppText>
       )}
       {!!staleNote && (
-        <AppText variant="caption" color="warning" align={align}>
+        <AppText variant="bodySmall" color="warning" align={align}>
           {staleNote}
         </AppText>
       )}

@@ -30,7 +30,7 @@ export function StockTable({ stores, inventory, defaultStoreId, cached }: StockT
             <>
               {store.name}
               {store.id === defaultStoreId && (
-                <AppText variant="caption" weight="bold" color="accentText">
+                <AppText variant="bodySmall" weight="bold" color="accentText">
                   {'  My store'}
                 </AppText>
               )}

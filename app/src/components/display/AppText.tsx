@@ -30,7 +30,6 @@ const DEFAULT_COLORS: Record<TextVariant, ColorName> = {
   body: 'textPrimary',
   bodyStrong: 'textHeading',
   bodySmall: 'textSecondary',
-  caption: 'textSecondary',
   overline: 'textSecondary',
 };
 

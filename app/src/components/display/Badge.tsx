@@ -23,7 +23,7 @@ export function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactEleme
         style={[styles.badge, icon && styles.withIcon, { backgroundColor: colors[background], borderColor }]}
       >
         {icon && <Icon name={icon} size={15} color={foreground} />}
-        <AppText variant="caption" weight="bold" color={foreground}>
+        <AppText variant="bodySmall" weight="bold" color={foreground}>
           {label}
         </AppText>
       </View>

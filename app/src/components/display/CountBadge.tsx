@@ -13,7 +13,7 @@ export function CountBadge({ value }: { value?: number | boolean }): ReactElemen
   if (value === true) return <View style={[styles.badge, styles.dot]} />;
   return (
     <View aria-hidden style={[styles.badge, styles.count]}>
-      <AppText variant="caption" weight="extraBold" color="onAccent" maxFontSizeMultiplier={1.2}>
+      <AppText variant="bodySmall" weight="extraBold" color="onAccent" maxFontSizeMultiplier={1.2}>
         {value > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : value}
       </AppText>
     </View>

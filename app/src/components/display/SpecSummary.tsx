@@ -32,7 +32,7 @@ export function SpecSummary({ items, align = 'left' }: SpecSummaryProps): ReactE
             <AppText variant="bodyStrong" align={align}>
               {value}
             </AppText>
-            <AppText variant="caption" align={align}>
+            <AppText variant="bodySmall" align={align}>
               {label}
             </AppText>
           </View>

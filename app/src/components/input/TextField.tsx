@@ -38,7 +38,7 @@ export function TextField({
     <View style={style}>
       <Row gap="none" style={[fieldStyle, styles.field]}>
         <Stack flex gap="none">
-          <AppText aria-hidden variant="caption" style={styles.label}>
+          <AppText aria-hidden variant="bodySmall" style={styles.label}>
             {label}
           </AppText>
           <BaseInput
@@ -57,7 +57,7 @@ export function TextField({
   );
 }
 
-const LABEL_HEIGHT = SPACE.sm + TYPOGRAPHY.caption.lineHeight;
+const LABEL_HEIGHT = SPACE.sm + TYPOGRAPHY.bodySmall.lineHeight;
 
 const styles = StyleSheet.create({
   field: { minHeight: CONTROL_HEIGHT.medium, paddingRight: SPACE.xxs },

@@ -14,7 +14,7 @@ export function SectionHeader({ title, trailing }: SectionHeaderProps): ReactEle
       <AppText headingLevel={2} variant="overline">
         {title}
       </AppText>
-      {typeof trailing === 'string' ? <AppText variant="caption">{trailing}</AppText> : trailing}
+      {typeof trailing === 'string' ? <AppText variant="bodySmall">{trailing}</AppText> : trailing}
     </Row>
   );
 }

@@ -47,15 +47,15 @@ export function TabList<Key extends string>({
             aria-label={badge ? `${label}, ${badge === true ? 'new' : badge}` : label}
             aria-selected={isActive}
             onPress={() => onSelect(key)}
-            style={[styles.tab, orientation === 'horizontal' && styles.equalWidth]}
+            style={[styles.tab, orientation === 'horizontal' && styles.horizontalTab]}
           >
             <View collapsable={false} style={[styles.indicator, isActive && styles.activeIndicator]}>
               <Icon name={icon} color={color} />
               <CountBadge value={badge} />
             </View>
             <AppText
-              variant="caption"
-              weight={isActive ? 'extraBold' : 'bold'}
+              variant="bodySmall"
+              weight="bold"
               color={color}
               numberOfLines={1}
               adjustsFontSizeToFit
@@ -80,7 +80,8 @@ const useStyles = createStyleHook(({ colors }) => ({
     paddingTop: SPACE.sm,
     borderRadius: RADIUS.card,
   },
-  equalWidth: { flex: 1 },
+  // A long label takes more than an equal share, so that it fits on a narrow phone.
+  horizontalTab: { flexGrow: 1, flexShrink: 1 },
   indicator: {
     width: 56,
     height: 30,

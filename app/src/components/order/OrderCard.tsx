@@ -24,7 +24,7 @@ export function OrderCard({ order, onPress }: { order: OrderSummary; onPress: ()
     <Card onPress={onPress}>
       <Row wrap justify="space-between">
         <OrderStateBadge state={state} />
-        <AppText variant="caption">
+        <AppText variant="bodySmall">
           {poName !== '' && `Order ${number} · `}
           {formatEventTime(submittedAt ?? updatedAt, now)}
         </AppText>

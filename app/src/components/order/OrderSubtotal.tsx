@@ -26,12 +26,12 @@ export function OrderSubtotal({ totals, accountNo }: OrderSubtotalProps): ReactE
     <Row wrap justify="space-between">
       <Stack gap="none">
         <AppText variant="bodyStrong">Subtotal before tax</AppText>
-        {!!accountNo && <AppText variant="caption">Account {accountNo}</AppText>}
+        {!!accountNo && <AppText variant="bodySmall">Account {accountNo}</AppText>}
       </Stack>
       <Stack gap="none" align="flex-end">
         <PriceText variant="title" priceCents={hasAmount ? totals.subtotalCents : null} />
         {hasAmount && totals.unpricedLineCount > 0 && (
-          <AppText variant="caption">+ {totals.unpricedLineCount} priced at counter</AppText>
+          <AppText variant="bodySmall">+ {totals.unpricedLineCount} priced at counter</AppText>
         )}
       </Stack>
     </Row>

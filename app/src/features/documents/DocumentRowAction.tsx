@@ -68,7 +68,7 @@ export function DocumentRowAction({
         pressedStyle={styles.pressed}
       >
         <Icon name={icon} color={color} />
-        <AppText variant="caption" weight="bold" color={color}>
+        <AppText variant="bodySmall" weight="bold" color={color}>
           {label}
         </AppText>
       </Touchable>

@@ -27,11 +27,11 @@ function StockSummary({ quote: { lines, store, query, isCached } }: { quote: Ord
   const now = useCurrentMinute();
   if (!store || lines.length === 0 || isCached || hasStaleStock(lines, store.id, now)) return null;
   if (lines.some((line) => line.availableCount === undefined)) {
-    return query.isFetching && <AppText variant="caption">Checking stock…</AppText>;
+    return query.isFetching && <AppText variant="bodySmall">Checking stock…</AppText>;
   }
   if (lines.some(({ qty, availableCount = 0 }) => availableCount < qty)) return null;
   return (
-    <AppText variant="caption" weight="bold" color="success">
+    <AppText variant="bodySmall" weight="bold" color="success">
       All in stock at {store.name}
     </AppText>
   );

@@ -74,7 +74,7 @@ export const LineRow = memo(function LineRow({
           <Stack gap="none">
             <Row gap="xs" align="baseline">
               <PriceText priceCents={unitPriceCents} />
-              {qty > 1 && unitPriceCents != null && <AppText variant="caption">each</AppText>}
+              {qty > 1 && unitPriceCents != null && <AppText variant="bodySmall">each</AppText>}
             </Row>
             {hasPriceChanged && (
               <LineWarning>

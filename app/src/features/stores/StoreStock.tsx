@@ -16,7 +16,7 @@ function LocationPrompt({ locationPermission, isLocating, requestLocation }: Nea
   const { links } = useServices();
   if (locationPermission === 'blocked' && !links.openSettings) {
     return (
-      <AppText variant="caption" align="center">
+      <AppText variant="bodySmall" align="center">
         Allow location in your browser to measure from where you are.
       </AppText>
     );

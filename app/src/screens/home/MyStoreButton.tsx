@@ -28,7 +28,7 @@ export function MyStoreButton(): ReactElement | null {
           </AppText>
         </Row>
         {!!hoursLabel && (
-          <AppText variant="caption" align="right">
+          <AppText variant="bodySmall" align="right">
             {hoursLabel}
           </AppText>
         )}

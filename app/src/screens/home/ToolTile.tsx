@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText, Badge, Card, Icon, type IconName, IconTile, Stack, useBreakpoint } from '../../components';
 import { SPACE } from '../../constants/theme';
 import { createStyleHook } from '../../context/ThemeContext';
@@ -23,9 +23,6 @@ interface ToolTileProps {
   onPress: () => void;
 }
 
-/** In a narrower window the longest label needs the smaller type to stay on one line. */
-const MIN_REGULAR_WINDOW_WIDTH = 375;
-
 /** A cell of `ToolGrid`. */
 export function ToolTile({
   icon,
@@ -42,7 +39,6 @@ export function ToolTile({
   const styles = useStyles();
   const { isTablet, hasLargeText } = useBreakpoint();
   const isCompact = useIsCompactHome();
-  const smallLabelVariant = useWindowDimensions().width < MIN_REGULAR_WINDOW_WIDTH ? 'caption' : 'bodySmall';
   const isLarge = (featured && !isCompact) || isTablet;
   const detail = note ?? (isLarge ? description : undefined);
   const isFullWidth = !isLarge && (note !== undefined || hasLargeText);
@@ -72,7 +68,7 @@ export function ToolTile({
       )}
       <Stack flex={isFullWidth} gap="none">
         <AppText
-          variant={isLarge ? 'bodyStrong' : smallLabelVariant}
+          variant={isLarge ? 'bodyStrong' : 'bodySmall'}
           weight="bold"
           color={labelColor}
           align={align}
@@ -80,11 +76,7 @@ export function ToolTile({
           {label}
         </AppText>
         {!!detail && (
-          <AppText
-            variant={isLarge ? 'bodySmall' : 'caption'}
-            color={active ? 'textSupporting' : 'textSecondary'}
-            align={align}
-          >
+          <AppText variant="bodySmall" color={active ? 'textSupporting' : 'textSecondary'} align={align}>
             {detail}
           </AppText>
         )}

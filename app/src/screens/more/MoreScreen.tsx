@@ -71,7 +71,7 @@ export function MoreScreen(): ReactElement {
       )}
       <Row justify="center">
         <Logo size={20} />
-        <AppText variant="caption">Coilside {Constants.expoConfig?.version}</AppText>
+        <AppText variant="bodySmall">Coilside {Constants.expoConfig?.version}</AppText>
       </Row>
     </Screen>
   );

@@ -38,7 +38,7 @@ export function NotificationRow({ notification }: { notification: UserNotificati
         <AppText variant="bodySmall" color="textPrimary" numberOfLines={3}>
           {body}
         </AppText>
-        <AppText variant="caption">{formatEventTime(createdAt, now)}</AppText>
+        <AppText variant="bodySmall">{formatEventTime(createdAt, now)}</AppText>
       </ListRow>
     </Card>
   );

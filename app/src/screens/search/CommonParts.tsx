@@ -34,7 +34,7 @@ export function CommonParts({ onSelect }: { onSelect: (searchText: string) => vo
             style={[styles.tile, hasLargeText && styles.wideTile]}
           >
             <ProductIllustration name={illustration} />
-            <AppText variant="caption" weight="bold" color="textHeading" align="center">
+            <AppText variant="bodySmall" weight="bold" color="textHeading" align="center">
               {label}
             </AppText>
           </Card>

@@ -36,7 +36,7 @@ function OrderDetails({ order }: { order: Order }): ReactElement | null {
     <Card>
       {details.map(([label, text]) => (
         <Stack key={label} gap="none">
-          <AppText variant="caption">{label}</AppText>
+          <AppText variant="bodySmall">{label}</AppText>
           <AppText variant="bodyStrong" selectable>
             {text}
           </AppText>

@@ -52,7 +52,7 @@ export function SegmentedControl<Value extends OptionValue>({
               {option.count !== undefined && (
                 <View style={[styles.count, isSelected && styles.selectedCount]}>
                   <AppText
-                    variant="caption"
+                    variant="bodySmall"
                     weight="extraBold"
                     color="textHeading"
                     maxFontSizeMultiplier={1.3}

@@ -45,7 +45,7 @@ export function Select<Value extends OptionValue>({
         style={[fieldStyle, styles.trigger, { minHeight: CONTROL_HEIGHT[size] }]}
       >
         <View style={styles.text}>
-          {size === 'medium' && <AppText variant="caption">{label}</AppText>}
+          {size === 'medium' && <AppText variant="bodySmall">{label}</AppText>}
           {selectedOption ? (
             <AppText variant={size === 'small' ? 'heading' : 'bodyStrong'}>{selectedOption.label}</AppText>
           ) : (

@@ -22,7 +22,7 @@ export function ReadingSummary({
         <AppText variant="bodyStrong" color="accentText">
           {RESULT_TITLES[input.kind]} <AppText color="textHeading">· {reading.refrigerant}</AppText>
         </AppText>
-        <AppText variant="caption">{format(reading.createdAt, 'h:mm a')}</AppText>
+        <AppText variant="bodySmall">{format(reading.createdAt, 'h:mm a')}</AppText>
       </Row>
       <Row gap="xs">
         <Stack flex gap="none">

@@ -45,7 +45,7 @@ export function CompactResultCard({
   const { kind, refrigerant } = calculation.input;
   return (
     <HeroCard {...cardProps} gap="none">
-      <AppText variant="caption" weight="bold" color="accentText">
+      <AppText variant="bodySmall" weight="bold" color="accentText">
         {RESULT_TITLES[kind]} · {refrigerant}
       </AppText>
       <ResultStatus calculation={calculation} size="medium" />

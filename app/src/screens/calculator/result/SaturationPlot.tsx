@@ -72,7 +72,7 @@ function PlotGraphic({ calculation, size }: { calculation: Calculation; size: Pl
           textAnchor={anchor}
           fill={colors[LABEL_COLORS[role]]}
           fontFamily={role === 'value' ? FONT_FAMILY.bold : FONT_FAMILY.medium}
-          fontSize={TYPOGRAPHY.caption.fontSize}
+          fontSize={TYPOGRAPHY.bodySmall.fontSize}
         >
           {text}
         </SvgText>

@@ -9,7 +9,7 @@ import {
 import { capitalize, clamp, round } from 'es-toolkit';
 import { TYPOGRAPHY } from '../../../constants/theme';
 
-const LINE_HEIGHT = TYPOGRAPHY.caption.lineHeight;
+const LINE_HEIGHT = TYPOGRAPHY.bodySmall.lineHeight;
 /** From the vertical center of a label to its baseline. */
 const BASELINE_OFFSET = 4;
 /** An upper estimate, since SVG text cannot be measured before it is drawn. */

@@ -29,7 +29,7 @@ function Segment({ text, meaning, isPending }: ModelSegment & { isPending?: bool
           {text}
         </AppText>
       </View>
-      <AppText variant="caption" align="center" color={isPending ? 'accentText' : undefined}>
+      <AppText variant="bodySmall" align="center" color={isPending ? 'accentText' : undefined}>
         {splitIntoTwoLines(meaning)}
       </AppText>
     </Stack>

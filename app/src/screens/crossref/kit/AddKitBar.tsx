@@ -89,12 +89,12 @@ export function AddKitBar({ summary, claimNote }: { summary: KitSummary; claimNo
               {formatItemCount(products.length)}, your price before tax
             </AppText>
             {store && (
-              <AppText variant="caption" color={shortCount > 0 ? 'danger' : undefined}>
+              <AppText variant="bodySmall" color={shortCount > 0 ? 'danger' : undefined}>
                 {shortCount > 0 ? `${shortCount} out of stock` : 'Pick up'} at {store.name}
               </AppText>
             )}
             {unpricedCount > 0 && (
-              <AppText variant="caption">Leaves out {unpricedCount} that the counter will price</AppText>
+              <AppText variant="bodySmall">Leaves out {unpricedCount} that the counter will price</AppText>
             )}
           </Stack>
           <PriceText variant="title" priceCents={totalCents} />

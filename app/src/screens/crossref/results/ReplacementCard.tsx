@@ -65,7 +65,7 @@ export function ReplacementCard({
                 </AppText>
               </Stack>
               {priceCents != null && (
-                <AppText variant="caption">{isCached ? 'Last price' : 'Your price'}</AppText>
+                <AppText variant="bodySmall">{isCached ? 'Last price' : 'Your price'}</AppText>
               )}
             </Row>
             <AppText variant="bodySmall">{specs.join(' · ')}</AppText>

@@ -48,7 +48,7 @@ function AreaLayer({ baseMap: { states, counties }, size }: { baseMap: BaseMap; 
 
 function MapLabel({ label: { kind, text, box } }: { label: Label }): ReactElement {
   const { scheme, colors } = useTheme();
-  const { fontSize } = TYPOGRAPHY.caption;
+  const { fontSize } = TYPOGRAPHY.bodySmall;
   const propsByKind: Record<LabelKind, TextProps> = {
     store: {
       fill: colors.textHeading,

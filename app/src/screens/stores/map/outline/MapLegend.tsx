@@ -14,7 +14,7 @@ interface MapLegendProps {
 /** The scale bar and the credit for the outline data. */
 export function MapLegend({ scaleBar, bottomInset }: MapLegendProps): ReactElement {
   const styles = useStyles();
-  const textProps = { variant: 'caption', color: 'textSupporting', allowFontScaling: false } as const;
+  const textProps = { variant: 'bodySmall', color: 'textSupporting', allowFontScaling: false } as const;
   return (
     <Row justify="space-between" style={[styles.legend, { bottom: bottomInset }]}>
       <Row gap="xs" style={styles.item}>
