@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import { simpleParser } from 'mailparser';
-import { SMTPServer } from 'smtp-server';
+import { SMTPServer, type SMTPServerOptions } from 'smtp-server';
 
 export interface ReceivedMail {
   to: string;
@@ -17,7 +17,10 @@ export interface RunningStandIn {
 }
 
 /** Starts an SMTP server on a free loopback port. It passes each message to `onMail` and relays nothing. */
-export async function startSmtpServer(onMail: (mail: ReceivedMail) => void): Promise<RunningStandIn> {
+export async function startSmtpServer(
+  onMail: (mail: ReceivedMail) => void,
+  options?: SMTPServerOptions,
+): Promise<RunningStandIn> {
   const smtpServer = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
@@ -30,6 +33,7 @@ export async function startSmtpServer(onMail: (mail: ReceivedMail) => void): Pro
         })
         .then(() => callback(), callback);
     },
+    ...options,
   });
   smtpServer.on('error', (error) => console.error(`The SMTP stand-in failed: ${error.message}`));
   const listener = smtpServer.listen(0, '127.0.0.1');

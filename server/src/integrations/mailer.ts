@@ -1,5 +1,6 @@
 import { withTimeout } from 'es-toolkit';
 import { createTransport } from 'nodemailer';
+import { isLoopbackHost } from './isLoopbackHost';
 
 interface MailMessage {
   to: string;
@@ -14,9 +15,20 @@ export interface Mailer {
 /** Shorter than the app's 10 s request timeout, so that the user learns that mail is the cause. */
 const DEFAULT_TIMEOUT_MS = 8000;
 
+/**
+ * Adds nodemailer's `requireTLS` option to a URL whose credentials would cross a network. Without it, a server that
+ * offers no STARTTLS receives them unencrypted.
+ */
+export function addTlsRequirement(smtpUrl: string): string {
+  const url = new URL(smtpUrl);
+  if (!(url.username || url.password) || isLoopbackHost(url.hostname)) return smtpUrl;
+  url.searchParams.set('requireTLS', 'true');
+  return url.href;
+}
+
 export function createSmtpMailer(smtpUrl: string, from: string, timeoutMs = DEFAULT_TIMEOUT_MS): Mailer {
   const transport = createTransport({
-    url: smtpUrl,
+    url: addTlsRequirement(smtpUrl),
     dnsTimeout: timeoutMs,
     connectionTimeout: timeoutMs,
     greetingTimeout: timeoutMs,
