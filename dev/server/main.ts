@@ -5,6 +5,7 @@ import { Router } from 'express';
 import getPort, { portNumbers } from 'get-port';
 import { SIGN_IN_CODE_PATH, type SignInCode } from '../signInCode';
 import { createExpoProxy, runExpoServer } from './expoServer';
+import { isLocalRequest } from './isLocalRequest';
 import { dropDatabase } from './postgres';
 import { prepareSampleDatabase } from './prepareSampleDatabase';
 import { printInstructions } from './printInstructions';
@@ -44,9 +45,10 @@ async function runDevServer(): Promise<void> {
       console.log(code ? `Sign-in code for ${to}: ${code}` : `Email to ${to}: ${subject}`);
     },
   });
-  devRouter.get(SIGN_IN_CODE_PATH, async (_request, response) => {
-    const isValid = latestCode && (await hasValidCode(backend.context, latestCode.email));
-    response.set('Cache-Control', 'no-store').json(isValid ? latestCode : null);
+  devRouter.get(SIGN_IN_CODE_PATH, async (request, response) => {
+    const isShown =
+      isLocalRequest(request) && latestCode && (await hasValidCode(backend.context, latestCode.email));
+    response.set('Cache-Control', 'no-store').json(isShown ? latestCode : null);
   });
   devRouter.use(createExpoProxy(expoPort));
 

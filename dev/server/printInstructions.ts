@@ -15,7 +15,7 @@ export function printInstructions(port: number): void {
       `Coilside is running with sample data at http://localhost:${port}`,
       ...(lanAddress ? [`On a phone in the same network, use ${lanAddress} in place of localhost.`] : []),
       '',
-      'Test logins (the emailed code appears here and in the app):',
+      'Test logins (the emailed code appears here, and in a browser on this computer):',
       ...Object.values(TEST_LOGINS).map(({ email, description }) => `  ${email.padEnd(22)}${description}`),
       '',
       'Try serial AB1234CD or compressor ZP31K5E-PFV-830. Ctrl-C stops everything.',
