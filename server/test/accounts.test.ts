@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { createTestAccount, createTestStore, createTestUser } from './support/fixtures';
 import { setUpTestServer } from './support/testServer';
 
@@ -50,6 +50,90 @@ test.each([
   await postDecision(staff, request, decision).expect(204);
   expect(await getAccountStatus(user)).toBe(expectedStatus);
   expect((await user.client.get('/notifications')).body.items[0].title).toBe(expectedTitle);
+  await expect
+    .poll(() => server.sentMail.filter(({ to }) => to === user.email), { timeout: 20_000 })
+    .toMatchObject([{ subject: expectedTitle, text: expect.stringContaining(account.accountNo) }]);
+});
+
+test('shows staff the name and phone number of a request', async () => {
+  const user = await createTestUser(server);
+  const contactDetails = { name: 'Tyler Brooks', phone: '214-555-0142' };
+  const body = { customerAccountNo: account.accountNo, ...contactDetails };
+  await user.client
+    .put('/me/account')
+    .send({ ...body, phone: 'none' })
+    .expect(400);
+  await user.client.put('/me/account').send(body).expect(200);
+  expect(await findRequest(staff, user)).toMatchObject(contactDetails);
+});
+
+describe('a request for a second account', () => {
+  const firstAccountFields = { accountStatus: 'approved', customerAccountNo: account.accountNo };
+
+  async function requestSecondAccount() {
+    const user = await createTestUser(server, { account });
+    const secondAccount = await createTestAccount(server);
+    const response = await requestAccount(user, secondAccount.accountNo);
+    const getUser = async () => (await user.client.get('/me')).body;
+    return { user, secondAccount, response, getUser, request: await findRequest(staff, user) };
+  }
+
+  test.each(['approve', 'decline'])('keeps the first one before and after staff %s it', async (decision) => {
+    const { user, secondAccount, response, request, getUser } = await requestSecondAccount();
+    const waitingFields = { ...firstAccountFields, pendingAccountNo: secondAccount.accountNo };
+    expect(response).toMatchObject(waitingFields);
+    expect(await requestAccount(user)).toMatchObject(waitingFields);
+    await postDecision(staff, request, decision).expect(204);
+    expect(await getUser()).toMatchObject({ ...firstAccountFields, pendingAccountNo: null });
+    expect((await requestAccount(user, secondAccount.accountNo)).customerAccountNo).toBe(
+      (decision === 'approve' ? secondAccount : account).accountNo,
+    );
+  });
+
+  test('is selected at approval when the first one was revoked meanwhile', async () => {
+    const { user, secondAccount, request, getUser } = await requestSecondAccount();
+    await staff.client
+      .post('/staff/account-revocations')
+      .send({ userId: user.id, ...account })
+      .expect(204);
+    expect(await getUser()).toMatchObject({ accountStatus: 'pending' });
+    await postDecision(staff, request, 'approve').expect(204);
+    expect(await getUser()).toMatchObject({
+      accountStatus: 'approved',
+      customerAccountNo: secondAccount.accountNo,
+    });
+  });
+
+  test('stops waiting when an import makes the user a contact', async () => {
+    const { user, secondAccount, getUser } = await requestSecondAccount();
+    await server.database
+      .insertInto('accountContacts')
+      .values({ email: user.email, accountId: secondAccount.id })
+      .execute();
+    expect(await getUser()).toMatchObject({ ...firstAccountFields, pendingAccountNo: null });
+  });
+});
+
+test('finds contacts and approved users by name or company, in pages, without revoked ones', async () => {
+  const company = await createTestAccount(server, { name: '100% Cooling' });
+  const contact = await createTestUser(server, { account: company, name: 'Priya Nair' });
+  const revokedUser = await createTestUser(server, { account: company });
+  const approvedUser = await createTestUser(server);
+  await requestAccount(await createTestUser(server), company.accountNo);
+  await requestAccount(approvedUser, company.accountNo);
+  await postDecision(staff, await findRequest(staff, approvedUser), 'approve').expect(204);
+  await staff.client
+    .post('/staff/account-revocations')
+    .send({ userId: revokedUser.id, ...company })
+    .expect(204);
+  const searchMembers = async (query) => (await staff.client.get('/staff/account-members').query(query)).body;
+
+  const firstPage = await searchMembers({ q: '0% cool', limit: 1 });
+  expect(firstPage.items).toMatchObject([{ userId: approvedUser.id }]);
+  const secondPage = await searchMembers({ q: '%', limit: 1, cursor: firstPage.nextCursor });
+  expect(secondPage).toEqual({ items: [expect.objectContaining({ userId: contact.id })] });
+  expect(await searchMembers({ q: 'PRIYA n' })).toEqual(secondPage);
+  expect((await searchMembers({ limit: 1 })).items).toEqual(firstPage.items);
 });
 
 test('lets a colleague, but not the staff member, decide their own request', async () => {

@@ -99,13 +99,13 @@ test('counts five of 40 concurrent guesses on two servers, and accepts a code on
   expect(await countAcceptedGuesses(email, await requestCode(email))).toBe(1);
 });
 
-test('refuses the 21st code request of one email in a day', async () => {
+test('refuses the 21st code request of one email from one address in a day', async () => {
   const email = 'daily@example.com';
   for (let index = 0; index < 20; index += 1) {
     await requestCode(email);
     await server.database
       .deleteFrom('rateLimits')
-      .where('key', 'like', 'code_requests_per_email-600:%')
+      .where('key', 'like', 'code_requests_per_client-600:%')
       .execute();
   }
   const { body } = await server.guest.post('/auth/request-code').send({ email }).expect(429);

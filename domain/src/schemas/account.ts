@@ -1,9 +1,19 @@
 import { z } from 'zod';
 import { createTextSchema, idSchema, MAX_QUERY_LENGTH, pageQuerySchema, timestampSchema } from './common';
+import { contactDetailsSchema } from './user';
 
 export const accountNoSchema = createTextSchema(40).toUpperCase().min(1, 'Enter your account number');
 
-export const selectAccountSchema = z.object({ customerAccountNo: accountNoSchema });
+/** Staff need the name and phone number to confirm that the user works for the account's company. */
+export const accountRequestFormSchema = z.object({
+  customerAccountNo: accountNoSchema,
+  name: contactDetailsSchema.shape.name,
+  phone: contactDetailsSchema.shape.phone.min(1, 'Enter a number that the store can call'),
+});
+
+/** `name` and `phone` are stored in the user's profile. */
+export const selectAccountSchema = accountRequestFormSchema.partial({ name: true, phone: true });
+export type SelectAccountRequest = z.infer<typeof selectAccountSchema>;
 
 /** An account that the user may pick without waiting for approval. */
 export const customerAccountSchema = z.object({ accountNo: z.string(), name: z.string() });

@@ -11,6 +11,9 @@ export const emailSchema = z
   .max(254, 'Use 254 characters or fewer')
   .regex(z.regexes.email, 'Enter an email like name@company.com');
 
+export const accountStatusSchema = z.enum(['none', 'pending', 'approved']);
+export const roleSchema = z.enum(['tech', 'staff']);
+
 export const userSchema = z
   .object({
     id: idSchema,
@@ -20,8 +23,10 @@ export const userSchema = z
     customerAccountNo: z.string().nullable(),
     /** Null until `accountStatus` is `approved`, so that a request does not reveal whether a number exists. */
     accountName: z.string().nullable(),
-    accountStatus: z.enum(['none', 'pending', 'approved']),
-    role: z.enum(['tech', 'staff']),
+    accountStatus: accountStatusSchema,
+    /** A second account that waits for approval while an approved one is in use. Release 1.0.0 cached none. */
+    pendingAccountNo: z.string().nullable().default(null),
+    role: roleSchema,
     staffStoreId: idSchema.nullable(),
     defaultStoreId: idSchema.nullable(),
     units: unitsSchema,

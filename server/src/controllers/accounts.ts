@@ -6,17 +6,20 @@ import type {
   CustomerAccount,
   List,
   RevokeAccessRequest,
+  SelectAccountRequest,
   User,
 } from '@coilside/domain';
 import { uniq } from 'es-toolkit';
 import { ApiError, createNotFoundError } from '../ApiError';
 import type { ServerContext } from '../context';
+import type { DatabaseTransaction } from '../database/connection';
 import {
   deleteRevocation,
   findMemberEmail,
   insertRevocation,
   selectAccessibleAccounts,
   selectAccountMembers,
+  setAccountUnlessApproved,
 } from '../models/accountAccess';
 import {
   approvePendingRequest,
@@ -27,7 +30,7 @@ import {
   selectPendingRequests,
 } from '../models/accountRequests';
 import { lockUser, updateUser } from '../models/users';
-import { notifyUsers } from './notifications';
+import { type NotificationMessage, notifyUsers } from './notifications';
 import { createPage } from './pagination';
 import { loadViewer } from './sessions';
 import type { StaffViewer, Viewer } from './viewer';
@@ -39,28 +42,37 @@ export async function listOwnAccounts(
   return { items: await selectAccessibleAccounts(database, viewer.user.id) };
 }
 
-/** Selects an account that the user has access to; any other `accountNo`, real or not, becomes a request. */
+/**
+ * Selects an account that the user has access to. Any other number, real or not, becomes a request, and an
+ * approved account stays selected while that request waits.
+ */
 export async function chooseAccount(
   context: ServerContext,
   viewer: Viewer,
-  accountNo: string,
+  { customerAccountNo: accountNo, ...contactDetails }: SelectAccountRequest,
 ): Promise<User> {
   const { user } = viewer;
   const accounts = await selectAccessibleAccounts(context.database, user.id);
   const hasAccess = accounts.some((account) => account.accountNo === accountNo);
   // Outside the transaction, since the limiter takes a connection of its own.
-  if (!hasAccess && accountNo !== user.customerAccountNo) {
-    await context.requestLimiter.countRequest('account_requests_per_email', user.email);
+  if (!hasAccess && accountNo !== (user.pendingAccountNo ?? user.customerAccountNo)) {
+    await context.requestLimiter.countRequest({ account_requests_per_email: user.email });
   }
   await context.database.transaction().execute(async (transaction) => {
     if (!(await lockUser(transaction, user.id))) return;
-    await updateUser(transaction, user.id, { customerAccountNo: accountNo });
+    await updateUser(transaction, user.id, {
+      ...contactDetails,
+      ...(hasAccess && { customerAccountNo: accountNo }),
+    });
+    // A switch between two approved accounts leaves the request for a third one waiting.
+    if (hasAccess && viewer.accountId) return;
     await deleteOtherPendingRequests(transaction, user.id, accountNo);
     if (hasAccess) return;
+    await setAccountUnlessApproved(transaction, user.id, accountNo);
     if (!(await insertAccountRequest(transaction, user.id, accountNo, context.clock.getTime()))) return;
     await notifyUsers(context, transaction, await selectApproverIds(transaction, user.defaultStoreId), {
       title: 'New account request',
-      // Names no person, because it outlives the deletion of the user.
+      // Staff keep this notification after the user is deleted, so it holds no name.
       body: `A technician asks to use account ${accountNo}.`,
       target: { kind: 'account_requests' },
     });
@@ -75,6 +87,35 @@ export async function listAccountRequests(
   return { items: await selectPendingRequests(database, viewer.user) };
 }
 
+/** Resolves to the message for the user, or to undefined when the request is no longer pending. */
+type ApplyDecision = (
+  transaction: DatabaseTransaction,
+  request: AccountRequest,
+) => Promise<NotificationMessage | undefined>;
+
+const APPLY_BY_DECISION: Record<AccountDecision, ApplyDecision> = {
+  async approve(transaction, { id, userId, email, accountNo, accountName }) {
+    if (accountName === null)
+      throw new ApiError(409, 'unknown_account', `No account has number ${accountNo}`);
+    if (!(await approvePendingRequest(transaction, id))) return undefined;
+    await deleteRevocation(transaction, email, accountNo);
+    const isSelected = await setAccountUnlessApproved(transaction, userId, accountNo);
+    return {
+      title: 'Account approved',
+      body: isSelected
+        ? `You can now see prices and order on account ${accountNo}.`
+        : `You can now use account ${accountNo}. To switch to it, open More and tap your account.`,
+    };
+  },
+  async decline(transaction, { id, accountNo }) {
+    if (!(await deletePendingRequest(transaction, id))) return undefined;
+    return {
+      title: 'Account request declined',
+      body: `The store couldn't confirm you for account ${accountNo}. Check the number or call the store.`,
+    };
+  },
+};
+
 export function decideAccountRequest(
   context: ServerContext,
   viewer: StaffViewer,
@@ -84,23 +125,14 @@ export function decideAccountRequest(
   return context.database.transaction().execute(async (transaction) => {
     const requests = await selectPendingRequests(transaction, viewer.user);
     const request = requests.find(({ id }) => id === requestId);
-    const isApproval = decision === 'approve';
-    const applyDecision = isApproval ? approvePendingRequest : deletePendingRequest;
-    if (!request || !(await applyDecision(transaction, requestId))) {
-      throw createNotFoundError('Pending account request', requestId);
-    }
-    const { accountNo, email, userId } = request;
-    if (isApproval) {
-      if (request.accountName === null)
-        throw new ApiError(409, 'unknown_account', `No account has number ${accountNo}`);
-      await deleteRevocation(transaction, email, accountNo);
-    }
-    await notifyUsers(context, transaction, [userId], {
-      title: isApproval ? 'Account approved' : 'Account request declined',
-      body: isApproval
-        ? `You can now see prices and order on account ${accountNo}.`
-        : `The store couldn't confirm you for account ${accountNo}. Check the number or call the store.`,
+    // The user's row is locked before the request's, as in `chooseAccount`, so the two cannot deadlock.
+    if (request) await lockUser(transaction, request.userId);
+    const message = request && (await APPLY_BY_DECISION[decision](transaction, request));
+    if (!request || !message) throw createNotFoundError('Pending account request', requestId);
+    await notifyUsers(context, transaction, [request.userId], {
+      ...message,
       target: { kind: 'account' },
+      emailCopy: true,
     });
   });
 }

@@ -17,7 +17,7 @@ export async function updateProfile(
       throw new ApiError(422, 'unknown_store', `defaultStoreId ${changes.defaultStoreId} is not a store`);
     }
     if (changes.phone === '') changes.phone = null;
-    if (Object.keys(changes).length > 0) await updateUser(transaction, viewer.user.id, changes);
+    await updateUser(transaction, viewer.user.id, changes);
     if (pushToken !== undefined) await assignPushToken(transaction, viewer.tokenHash, pushToken);
   });
   return (await loadViewer(context, viewer.tokenHash)).user;

@@ -6,6 +6,7 @@ import { contentMigration } from './0005_content';
 import { ordersMigration } from './0006_orders';
 import { searchMigration } from './0007_search';
 import { routinesMigration } from './0008_routines';
+import { deliveryMigration } from './0010_delivery';
 
 /**
  * SQL by migration name, applied in name order. A released migration is never edited. Migrations run while the
@@ -20,4 +21,5 @@ export const MIGRATIONS: Record<string, string> = {
   '0006_orders': ordersMigration,
   '0007_search': searchMigration,
   '0008_routines': routinesMigration,
+  '0010_delivery': deliveryMigration,
 };

@@ -1,6 +1,7 @@
 import type { AccountMember, AccountMemberQuery, CustomerAccount } from '@coilside/domain';
 import { sql } from 'kysely';
 import type { Database } from '../database/connection';
+import { buildContainsPattern } from './likePattern';
 
 export function selectAccessibleAccounts(database: Database, userId: string): Promise<CustomerAccount[]> {
   return database
@@ -12,20 +13,50 @@ export function selectAccessibleAccounts(database: Database, userId: string): Pr
     .execute();
 }
 
+/** Makes `accountNo` the user's account, unless another, approved one is selected. Resolves to true if it did. */
+export async function setAccountUnlessApproved(
+  database: Database,
+  userId: string,
+  accountNo: string,
+): Promise<boolean> {
+  const { numAffectedRows } = await sql`
+    UPDATE users SET customer_account_no = ${accountNo}
+    WHERE id = ${userId} AND NOT EXISTS (
+      SELECT FROM account_access JOIN accounts ON accounts.id = account_id
+      WHERE user_id = ${userId} AND account_no = users.customer_account_no AND account_no <> ${accountNo})
+  `.execute(database);
+  return Boolean(numAffectedRows);
+}
+
+/** The expressions of the trigram indexes `users_text` and `accounts_text`. */
+const USER_TEXT = sql`(users.email || ' ' || coalesce(users.name, ''))`;
+const ACCOUNT_TEXT = sql`(accounts.account_no || ' ' || accounts.name)`;
+
 /** Returns every membership of up to `limit + 1` users that match `q`, newest user first. */
 export async function selectAccountMembers(
   database: Database,
   { q, cursor, limit }: AccountMemberQuery,
 ): Promise<AccountMember[]> {
+  const pattern = buildContainsPattern(q);
+  // `account_access` is computed for one user at a time, so the indexes first narrow the users down.
+  const isCandidate = sql`id = ANY (ARRAY(
+    WITH matching_accounts AS (SELECT id, account_no FROM accounts WHERE ${ACCOUNT_TEXT} ILIKE ${pattern})
+    SELECT id FROM users WHERE ${USER_TEXT} ILIKE ${pattern}
+    UNION ALL SELECT users.id FROM account_contacts JOIN users USING (email)
+    WHERE account_id IN (SELECT id FROM matching_accounts)
+    UNION ALL SELECT user_id FROM account_requests JOIN matching_accounts USING (account_no)))`;
+  const matchingMemberships = sql`
+    SELECT account_no, accounts.name AS account_name FROM account_access JOIN accounts ON accounts.id = account_id
+    WHERE user_id = users.id AND (${USER_TEXT} ILIKE ${pattern} OR ${ACCOUNT_TEXT} ILIKE ${pattern})
+    ORDER BY account_no`;
   const { rows } = await sql<AccountMember>`
-    SELECT user_id, email, name, phone, account_no, account_name FROM (
-      SELECT user_id, email, users.name, phone, account_no, accounts.name AS account_name,
-        dense_rank() OVER (ORDER BY user_id DESC) AS user_rank
-      FROM account_access JOIN users ON users.id = user_id JOIN accounts ON accounts.id = account_id
-      WHERE (user_id < ${cursor ?? null}) IS NOT FALSE
-        AND strpos(lower(concat_ws(' ', email, users.name, account_no, accounts.name)), lower(${q})) > 0
-    ) members
-    WHERE user_rank <= ${limit + 1} ORDER BY user_rank, account_no
+    SELECT id AS user_id, email, name, phone, account_no, account_name
+    FROM (
+      SELECT users.* FROM users, LATERAL (${matchingMemberships} LIMIT 1) first_membership
+      WHERE ${cursor ? sql`id < ${cursor}` : sql`true`} AND ${q ? isCandidate : sql`true`}
+      ORDER BY id DESC LIMIT ${sql.lit(limit + 1)}
+    ) users, LATERAL (${matchingMemberships}) memberships
+    ORDER BY id DESC, account_no
   `.execute(database);
   return rows;
 }

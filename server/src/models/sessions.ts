@@ -20,6 +20,7 @@ export async function findSessionUser(
       CASE WHEN staff_members.store_id IS NULL THEN 'tech' ELSE 'staff' END AS role,
       accounts.id AS account_id, accounts.name AS account_name,
       coalesce(accounts.account_no, pending.account_no) AS customer_account_no,
+      CASE WHEN accounts.id IS NOT NULL THEN pending.account_no END AS pending_account_no,
       CASE WHEN accounts.id IS NOT NULL THEN 'approved' WHEN pending.id IS NOT NULL THEN 'pending' ELSE 'none' END
         AS account_status
     FROM sessions
@@ -27,8 +28,10 @@ export async function findSessionUser(
     LEFT JOIN staff_members ON staff_members.email = users.email
     LEFT JOIN accounts ON accounts.account_no = users.customer_account_no
       AND (SELECT true FROM account_access WHERE user_id = users.id AND account_id = accounts.id)
-    LEFT JOIN account_requests pending ON pending.user_id = users.id
-      AND pending.account_no = users.customer_account_no AND pending.status = 'pending'
+    LEFT JOIN account_requests pending ON pending.user_id = users.id AND pending.status = 'pending'
+      -- An import may have made the user a contact of the requested account.
+      AND (SELECT true FROM account_access JOIN accounts requested ON requested.id = account_id
+        WHERE user_id = pending.user_id AND requested.account_no = pending.account_no) IS NULL
     WHERE sessions.token_hash = ${tokenHash}
   `.execute(database);
   return rows[0];

@@ -1,48 +1,60 @@
+import { sql } from 'kysely';
 import type { Database } from '../database/connection';
 
-/** Stores the code of `email`, replacing an earlier one. */
+/** An email, and the IP address from which it is signing in. */
+export interface SignInClient {
+  email: string;
+  address: string;
+}
+
+/** Stores the code of a client, replacing that client's earlier one. */
 export async function upsertSignInCode(
   database: Database,
-  code: { email: string; codeHash: Buffer; expiresAt: Date },
+  code: SignInClient & { codeHash: Buffer; expiresAt: Date },
 ): Promise<void> {
   const values = { ...code, attemptCount: 0 };
   await database
     .insertInto('signInCodes')
     .values(values)
-    .onConflict((conflict) => conflict.column('email').doUpdateSet(values))
+    .onConflict((conflict) => conflict.columns(['email', 'address']).doUpdateSet(values))
     .execute();
 }
 
-/** Atomically counts one attempt, and returns the stored hash unless the code is expired or out of attempts. */
+/**
+ * Atomically counts one attempt on the code that `address` requested, or else on the newest code of `email`.
+ * Returns that code's hash, unless it is expired or has had the attempts that `attemptLimits` allow.
+ */
 export async function claimSignInAttempt(
   database: Database,
-  email: string,
-  maxAttemptCount: number,
+  { email, address }: SignInClient,
+  attemptLimits: { sameAddress: number; otherAddress: number },
   now: Date,
 ): Promise<Buffer | undefined> {
-  const row = await database
-    .updateTable('signInCodes')
-    .set((expression) => ({ attemptCount: expression('attemptCount', '+', 1) }))
-    .where('email', '=', email)
-    .where('attemptCount', '<', maxAttemptCount)
-    .where('expiresAt', '>', now.toISOString())
-    .returning('codeHash')
-    .executeTakeFirst();
-  return row?.codeHash;
+  const { rows } = await sql<{ codeHash: Buffer }>`
+    UPDATE sign_in_codes SET attempt_count = attempt_count + 1
+    WHERE email = ${email}
+      AND address = (
+        SELECT address FROM sign_in_codes WHERE email = ${email} AND expires_at > ${now}
+        ORDER BY address = ${address} DESC, expires_at DESC LIMIT 1)
+      AND attempt_count < CASE address
+        WHEN ${address} THEN ${attemptLimits.sameAddress}::integer ELSE ${attemptLimits.otherAddress} END
+    RETURNING code_hash
+  `.execute(database);
+  return rows[0]?.codeHash;
 }
 
-/** Resolves to false when a concurrent request used or replaced the code first. */
-export async function deleteSignInCode(
+/** Deletes every code of `email`. Resolves to false when a concurrent request used or replaced `codeHash` first. */
+export async function deleteSignInCodes(
   database: Database,
   email: string,
   codeHash: Buffer,
 ): Promise<boolean> {
-  const { numDeletedRows } = await database
+  const rows = await database
     .deleteFrom('signInCodes')
     .where('email', '=', email)
-    .where('codeHash', '=', codeHash)
-    .executeTakeFirst();
-  return numDeletedRows > 0;
+    .returning('codeHash')
+    .execute();
+  return rows.some((row) => row.codeHash.equals(codeHash));
 }
 
 /** Deletes expired codes and the expired counters that limit code requests. */

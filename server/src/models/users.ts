@@ -18,6 +18,7 @@ export async function updateUser(
   userId: string,
   changes: Updateable<Tables['users']>,
 ): Promise<void> {
+  if (Object.keys(changes).length === 0) return;
   await database.updateTable('users').set(changes).where('id', '=', userId).execute();
 }
 

@@ -36,7 +36,7 @@ export const accountRoutes = [
     access: 'signed_in',
     body: selectAccountSchema,
     response: userSchema,
-    handle: (context, { viewer, body }) => chooseAccount(context, viewer, body.customerAccountNo),
+    handle: (context, { viewer, body }) => chooseAccount(context, viewer, body),
   }),
   defineRoute({
     method: 'get',

@@ -10,7 +10,7 @@ export const authRoutes = [
     summary: 'Email a six-digit sign-in code',
     access: 'public',
     body: requestCodeSchema,
-    handle: (context, { body, address }) => sendSignInCode(context, body.email, address),
+    handle: (context, { body, address }) => sendSignInCode(context, { ...body, address }),
   }),
   defineRoute({
     method: 'post',
@@ -19,7 +19,7 @@ export const authRoutes = [
     access: 'public',
     body: verifyCodeSchema,
     response: sessionSchema,
-    handle: (context, { body }) => verifySignInCode(context, body),
+    handle: (context, { body, address }) => verifySignInCode(context, { ...body, address }),
   }),
   defineRoute({
     method: 'post',

@@ -34,7 +34,13 @@ export interface AccountTables {
     createdAt: Timestamp;
   };
   sessions: { tokenHash: Buffer; userId: string; pushToken: string | null; lastUsedAt: Timestamp };
-  signInCodes: { email: string; codeHash: Buffer; attemptCount: number; expiresAt: Timestamp };
+  signInCodes: {
+    email: string;
+    address: string;
+    codeHash: Buffer;
+    attemptCount: number;
+    expiresAt: Timestamp;
+  };
   rateLimits: { key: string; points: number; expire: string | null };
   notifications: {
     id: GeneratedAlways<string>;
@@ -42,6 +48,7 @@ export interface AccountTables {
     title: string;
     body: string;
     target: JSONColumnType<NotificationTarget | null, string | null>;
+    orderState: string | null;
     read: Generated<boolean>;
     createdAt: Generated<string>;
   };
