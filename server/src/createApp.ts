@@ -3,6 +3,7 @@ import express, { type Express, type RequestHandler } from 'express';
 import { createNotFoundError } from './ApiError';
 import type { ServerContext } from './context';
 import { createApiRouter } from './middleware/apiRouter';
+import { createAppVersionCheck } from './middleware/appVersion';
 import { createErrorHandler } from './middleware/errorHandler';
 import { createFileRouter } from './middleware/fileRouter';
 import { createRequestLogger } from './middleware/requestLogger';
@@ -23,7 +24,13 @@ export function createApp(context: ServerContext, webApp?: RequestHandler): Expr
     createSecurityHeaders(context.settings.EXPO_PUBLIC_SENTRY_DSN),
   );
   app.use(FILES_PATH, createFileRouter(context.settings.FILES_DIRECTORY));
-  app.use('/api', compression({ threshold: '4kb' }), createApiRouter(context), rejectUnknownPath);
+  app.use(
+    '/api',
+    compression({ threshold: '4kb' }),
+    createAppVersionCheck(context.settings.MIN_APP_VERSION),
+    createApiRouter(context),
+    rejectUnknownPath,
+  );
   if (webApp) app.use(webApp);
   app.use(rejectUnknownPath, createErrorHandler(context.logger));
   return app;

@@ -17,6 +17,7 @@ import { assertMigrated } from './database/migrator';
 import { createNotificationListener } from './integrations/notificationListener';
 import { createRequestLimiter } from './integrations/requestLimiter';
 import { startJobRunner } from './jobs/startJobRunner';
+import { advanceNotificationIds } from './models/notifications';
 
 export interface RunningServer {
   context: ServerContext;
@@ -26,9 +27,11 @@ export interface RunningServer {
 }
 
 const DRAIN_TIMEOUT_MS = 15_000;
+/** Every open app reconnects within a second of a restart. Past the default of 511, a client waits seconds to retry. */
+const MAX_PENDING_CONNECTION_COUNT = 8192;
 
 async function bindServer(server: Server, { HOST, PORT }: ServerSettings): Promise<void> {
-  await once(server.listen(PORT, HOST), 'listening').catch((error: Error) => {
+  await once(server.listen(PORT, HOST, MAX_PENDING_CONNECTION_COUNT), 'listening').catch((error: Error) => {
     throw new Error(`Cannot listen on HOST ${HOST} and PORT ${PORT}: ${error.message}`, { cause: error });
   });
 }
@@ -43,12 +46,14 @@ export async function startServer(
     services.logger.warn({ err: error }, 'A database connection failed');
   const timeoutConfig = buildTimeoutConfig(settings.DATABASE_TIMEOUT_SECONDS * 1000);
   const pool = createPool(settings.DATABASE_URL, logPoolError, timeoutConfig);
+  const database = createDatabase(pool);
   // Longer than the 60 s for which proxies keep an idle upstream connection.
   const server = createServer({ keepAliveTimeout: 65_000 });
   const terminator = createHttpTerminator({ server, gracefulTerminationTimeout: DRAIN_TIMEOUT_MS });
   try {
     await assertReachable(pool);
     await assertMigrated(pool);
+    await advanceNotificationIds(database);
     await bindServer(server, settings);
   } catch (error) {
     await pool.end();
@@ -58,7 +63,7 @@ export async function startServer(
   const context: ServerContext = {
     ...services,
     settings,
-    database: createDatabase(pool),
+    database,
     notificationListener: createNotificationListener(settings.DATABASE_URL, services.logger),
     requestLimiter: createRequestLimiter(pool),
   };

@@ -79,7 +79,10 @@ describe('PostgreSQL', () => {
 test('searches and orders while more requests than connections wait for unresponsive outside services', async () => {
   const [smtp, warranty, webhook] = await Promise.all(range(3).map(() => startTcpServer()));
   const server = await startScopedServer(await createScopedDatabase(), {
-    environment: { PUSH_WEBHOOK_URL: `http://127.0.0.1:${webhook.port}` },
+    environment: {
+      PUSH_WEBHOOK_URL: `http://127.0.0.1:${webhook.port}`,
+      WEBHOOK_SECRET: 'test-webhook-secret',
+    },
     services: {
       mailer: createSmtpMailer(`smtp://127.0.0.1:${smtp.port}`, 'a@example.com', 120_000),
       warrantySource: createHttpWarrantySource(`http://127.0.0.1:${warranty.port}`, undefined, 120_000),

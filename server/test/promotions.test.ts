@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { beforeEach, expect, test } from 'vitest';
+import { beforeEach, expect, test, vi } from 'vitest';
 import { pushPromotions } from '../src/jobs/pushPromotions';
 import { createTestStore, createTestUser } from './support/fixtures';
 import { setUpTestServer } from './support/testServer';
@@ -103,13 +103,29 @@ test('pushes once, in store-local daytime from the first valid day, to opted-in 
   expect(body.items).toMatchObject([{ title: 'Motors', body: '15% off', target: { kind: 'promotion', id } }]);
 });
 
-test('reaches each of several batches of users once when two jobs run concurrently', async () => {
-  const rows = Array.from({ length: 120 }, (_, index) => ({
+function createSubscribers(userCount) {
+  const rows = Array.from({ length: userCount }, (_, index) => ({
     email: `batch${index}@example.com`,
     notifyPromos: true,
     createdAt: now,
   }));
-  const users = await database.insertInto('users').values(rows).returning('id').execute();
+  return database.insertInto('users').values(rows).returning('id').execute();
+}
+
+test('reaches each of several batches of users once when two jobs run concurrently', async () => {
+  const users = await createSubscribers(120);
   await createPromotion();
   expect(await listRecipientIdsAfterPush('2030-06-10T17:00:00Z')).toEqual(users.map(({ id }) => id));
+});
+
+test('stops between batches at shutdown, and reaches the remaining users in the next run', async () => {
+  const users = await createSubscribers(60);
+  await createPromotion();
+  now = new Date('2030-06-10T17:00:00Z');
+  const shutdown = new AbortController();
+  const { pushChannel } = server.context;
+  const send = vi.fn((...parameters) => pushChannel.send(...parameters).then(() => shutdown.abort()));
+  await pushPromotions({ ...server.context, pushChannel: { send } }, shutdown.signal);
+  expect(send).toHaveBeenCalledTimes(50);
+  expect(await listRecipientIdsAfterPush(now)).toEqual(users.map(({ id }) => id));
 });

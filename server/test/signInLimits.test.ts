@@ -20,7 +20,7 @@ function createClient(email, hostNumber) {
     verifyCode: async (code) => (await post('/auth/verify', { code })).status,
     async guessWrongly(code, guessCount) {
       const statuses = [];
-      for (const _ of range(guessCount))
+      for (let index = 0; index < guessCount; index += 1)
         statuses.push(await this.verifyCode(code === '000000' ? '000001' : '000000'));
       return statuses;
     },
@@ -35,10 +35,10 @@ test('counts no request during an SMTP outage, and keeps the code that arrived b
   const receivedCode = await user.requestCode();
   const send = vi.spyOn(server.context.mailer, 'send').mockRejectedValue(new Error('ECONNREFUSED'));
   await Promise.all(range(12).map(user.requestCode));
-  for (const _ of range(35)) expect(await user.requestCode()).toBe(502);
+  for (let index = 0; index < 35; index += 1) expect(await user.requestCode()).toBe(502);
   send.mockRestore();
   expect(await user.verifyCode(receivedCode)).toBe(200);
-  for (const _ of range(4)) expect(await user.requestCode()).toMatch(/\d{6}/);
+  for (let index = 0; index < 4; index += 1) expect(await user.requestCode()).toMatch(/\d{6}/);
 });
 
 test('replaces a code with the next one that the same client requests', async () => {
@@ -51,7 +51,7 @@ test("keeps a user's code, attempts and requests from a stranger who uses up eve
   const [user, stranger] = [1, 2].map((hostNumber) => createClient('target@example.com', hostNumber));
   const code = await user.requestCode();
   await stranger.guessWrongly(code, 10);
-  for (const _ of range(20)) {
+  for (let index = 0; index < 20; index += 1) {
     await stranger.guessWrongly(await stranger.requestCode(), 5);
     await endTenMinuteWindows();
   }

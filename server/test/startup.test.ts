@@ -18,6 +18,9 @@ describe('the start fails and names', () => {
   test.each([
     ['AUTH_SECRET', 'hunter2'],
     ['PUSH_WEBHOOK_URL', 'http://user:hunter2@127.0.0.1'],
+    ['WEBHOOK_SECRET', 'hunter2'],
+    ['WEBHOOK_SECRET', server.context.settings.AUTH_SECRET],
+    ['MIN_APP_VERSION', 'latest'],
     ['TRUST_PROXY', 'nginx'],
     ['TRUST_PROXY', '0.0.0.0/0'],
   ])('an invalid %s, but not its value %s', async (name, value) => {
@@ -26,6 +29,13 @@ describe('the start fails and names', () => {
     );
     expect(error).toContain(`${name}: must`);
     expect(error).not.toContain(value);
+  });
+
+  test.each(['PUSH_WEBHOOK_URL', 'ORDER_WEBHOOK_URL'])('the WEBHOOK_SECRET that %s needs', async (name) => {
+    const environment = { [name]: server.origin };
+    await expect(startScopedServer(server.databaseUrl, { environment })).rejects.toThrow(
+      'WEBHOOK_SECRET is required',
+    );
   });
 
   test('a busy port', async () => {
@@ -73,6 +83,16 @@ test.each([
     await requestFrom('192.0.2.2').expect(expectedStatus);
   },
 );
+
+test('refuses only an app that is older than MIN_APP_VERSION', async () => {
+  const { guest } = await startScopedServer(server.databaseUrl, {
+    environment: { MIN_APP_VERSION: '1.9.0' },
+  });
+  const requestWith = (version) => guest.get('/stores').set('X-App-Version', version);
+  expect((await requestWith('1.8.12')).body).toMatchObject({ status: 426, code: 'update_required' });
+  for (const version of ['1.9.0', '1.10.0', '2.0.0', 'nightly']) await requestWith(version).expect(200);
+  await guest.get('/stores').expect(200);
+});
 
 test('serves a valid OpenAPI document with every route', async () => {
   const { body: document } = await server.guest.get('/openapi.json').expect(200);

@@ -3,6 +3,10 @@ import { z } from 'zod';
 export const MAX_QUERY_LENGTH = 100;
 export const MAX_PAGE_SIZE = 100;
 
+/** The request header in which the app sends its version. */
+export const APP_VERSION_HEADER = 'X-App-Version';
+export const APP_VERSION_PATTERN = /^\d+\.\d+\.\d+$/;
+
 export const idSchema = z.string().regex(/^[1-9]\d{0,17}$/, 'Must be an id that the API returned');
 export const timestampSchema = z.iso.datetime({ offset: true });
 /** A calendar date, `YYYY-MM-DD`, that never shifts with the time zone. */

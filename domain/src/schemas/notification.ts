@@ -20,7 +20,11 @@ const notificationSchema = z
   .meta({ id: 'Notification' });
 export type UserNotification = z.infer<typeof notificationSchema>;
 
-export const notificationListSchema = createListSchema(notificationSchema).extend({ unreadCount: z.int() });
+export const MAX_UNREAD_COUNT = 100;
+
+export const notificationListSchema = createListSchema(notificationSchema).extend({
+  unreadCount: z.int().describe(`${MAX_UNREAD_COUNT} means ${MAX_UNREAD_COUNT} or more`),
+});
 export type NotificationList = z.infer<typeof notificationListSchema>;
 
 export const MAX_NOTIFICATION_WAIT_SECONDS = 25;

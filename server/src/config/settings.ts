@@ -1,4 +1,5 @@
 import { resolve } from 'node:path';
+import { APP_VERSION_PATTERN } from '@coilside/domain';
 import { pickBy } from 'es-toolkit';
 import { z } from 'zod';
 
@@ -17,7 +18,7 @@ const proxyAddressSchema = z.union([
   z.union([z.cidrv4(), z.cidrv6()]).refine((subnet) => !subnet.endsWith('/0')),
 ]);
 
-/** `true` means one proxy: Express would trust every hop, and so an address that the client made up. */
+/** `true` is read as 1 proxy. Passed to Express, it would trust an X-Forwarded-For address that the client made up. */
 const trustProxySchema = z.string().transform((text, context): number | string[] => {
   if (/^\d+$/.test(text)) return Number(text);
   const flag = z.stringbool().safeParse(text);
@@ -38,7 +39,10 @@ export const adminSettingsSchema = z.object({
     .transform((directory) => resolve(directory)),
 });
 
-export const serverSettingsSchema = adminSettingsSchema.extend({
+const WEBHOOK_SETTING_NAMES = ['PUSH_WEBHOOK_URL', 'ORDER_WEBHOOK_URL'] as const;
+export type WebhookSettingName = (typeof WEBHOOK_SETTING_NAMES)[number];
+
+const serverFieldsSchema = adminSettingsSchema.extend({
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' }),
   MAIL_FROM: z.string().includes('@', 'must hold an email address'),
   AUTH_SECRET: z.string().min(32, 'must have 32 characters or more'),
@@ -48,6 +52,9 @@ export const serverSettingsSchema = adminSettingsSchema.extend({
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   DISTRIBUTOR_NAME: z.string().default('Coilside'),
   PUSH_WEBHOOK_URL: endpointUrlSchema.optional(),
+  ORDER_WEBHOOK_URL: endpointUrlSchema.optional(),
+  WEBHOOK_SECRET: z.string().min(16, 'must have 16 characters or more').optional(),
+  MIN_APP_VERSION: z.string().regex(APP_VERSION_PATTERN, 'must be a version such as 1.1.0').optional(),
   /** The DSN that the web app was built with; the Content-Security-Policy allows its origin. */
   EXPO_PUBLIC_SENTRY_DSN: httpUrlSchema.optional(),
   TRUST_PROXY: trustProxySchema.default(0),
@@ -56,6 +63,15 @@ export const serverSettingsSchema = adminSettingsSchema.extend({
   RATE_LIMIT_PER_MINUTE: z.coerce.number().int().min(1).default(3000),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
+
+export const serverSettingsSchema = serverFieldsSchema
+  .refine((settings) => settings.WEBHOOK_SECRET || !WEBHOOK_SETTING_NAMES.some((name) => settings[name]), {
+    path: ['WEBHOOK_SECRET'],
+  })
+  .refine((settings) => settings.WEBHOOK_SECRET !== settings.AUTH_SECRET, {
+    path: ['WEBHOOK_SECRET'],
+    message: 'must differ from AUTH_SECRET, because each webhook receiver holds a copy',
+  });
 export type ServerSettings = z.infer<typeof serverSettingsSchema>;
 
 /** Validates `environment`. The error names each bad variable but not its value, which may be a secret. */

@@ -64,12 +64,15 @@ export async function pollNotifications(
     return { items: [], cursor: newest?.id ?? '0' };
   }
   const waitController = new AbortController();
-  const unsubscribe = notificationListener.subscribe(user.id, () => waitController.abort());
+  const unsubscribe = notificationListener.subscribe(user.id, (reason) => waitController.abort(reason));
   try {
     let items = await selectNotificationsAfter(database, user.id, after);
     if (items.length === 0) {
       await setTimeout(waitSeconds * 1000, undefined, { signal: waitController.signal }).catch(noop);
-      items = await selectNotificationsAfter(database, user.id, after);
+      // After a timeout or at shutdown there is nothing to read, and every open app would query at once.
+      if (waitController.signal.reason === 'notification') {
+        items = await selectNotificationsAfter(database, user.id, after);
+      }
     }
     return { items, cursor: items.at(-1)?.id ?? after };
   } finally {

@@ -6,10 +6,10 @@ import { NOTIFICATION_CHANNEL } from '../models/notifications';
 
 export interface NotificationListener {
   /**
-   * Calls `handler` when any server process stores a notification for `userId`. It is also called after a
-   * reconnect, since one may have been missed, and on close. Returns the function that unsubscribes.
+   * Calls `handler` with `notification` when any server process stores one for `userId`, and after a reconnect,
+   * since one may have been missed. Calls it with `close` at shutdown. Returns the function that unsubscribes.
    */
-  subscribe(userId: string, handler: () => void): () => void;
+  subscribe(userId: string, handler: (reason: 'notification' | 'close') => void): () => void;
   close(): Promise<void>;
 }
 
@@ -30,14 +30,14 @@ export function createNotificationListener(databaseUrl: string, logger: Logger):
       connectionTimeoutMillis: 5000,
     });
     client.on('error', (error) => logger.warn({ err: error }, 'The LISTEN connection failed'));
-    client.on('notification', ({ payload: userId = '' }) => emitter.emit(userId));
+    client.on('notification', ({ payload: userId = '' }) => emitter.emit(userId, 'notification'));
     client.once('end', () => {
       if (!isClosed) reconnectTimer = setTimeout(() => (connecting = connectClient()), RECONNECT_DELAY_MS);
     });
     try {
       await client.connect();
       await client.query(`LISTEN ${NOTIFICATION_CHANNEL}`);
-      emitter.emit(ALL_USERS_EVENT);
+      emitter.emit(ALL_USERS_EVENT, 'notification');
     } catch (error) {
       logger.warn({ err: error }, 'The LISTEN connection could not be opened');
       await client.end();
@@ -48,13 +48,13 @@ export function createNotificationListener(databaseUrl: string, logger: Logger):
   return {
     subscribe(userId, handler) {
       emitter.on(userId, handler).on(ALL_USERS_EVENT, handler);
-      if (isClosed) handler();
+      if (isClosed) handler('close');
       return () => emitter.off(userId, handler).off(ALL_USERS_EVENT, handler);
     },
     async close() {
       isClosed = true;
       clearTimeout(reconnectTimer);
-      emitter.emit(ALL_USERS_EVENT);
+      emitter.emit(ALL_USERS_EVENT, 'close');
       await connecting;
       await client.end();
     },

@@ -33,7 +33,9 @@ export function createDatabasePushChannel({
         target,
         createdAt: clock.getTime().toISOString(),
       });
-      if (hasWebhook) await enqueueJob(transaction, 'post_notification_webhook', { notificationId });
+      const webhookJobName =
+        target?.kind === 'promotion' ? 'post_promotion_webhook' : 'post_notification_webhook';
+      if (hasWebhook) await enqueueJob(transaction, webhookJobName, { notificationId });
       if (emailCopy) await enqueueJob(transaction, 'email_notification', { notificationId });
     },
   };

@@ -1,7 +1,5 @@
-import { idSchema } from '@coilside/domain';
-import { Logger, run, type Runner } from 'graphile-worker';
+import { Logger, run, type Runner, type RunnerOptions, type TaskList } from 'graphile-worker';
 import type pg from 'pg';
-import { z } from 'zod';
 import type { ServerContext } from '../context';
 import { unlockStaleJobs } from '../models/jobs';
 import { deleteExpiredRows } from './deleteExpiredRows';
@@ -17,26 +15,37 @@ const CRONTAB = `
 /** Well above the timeouts of one delivery, so only a killed process or a lost database reaches it. */
 const MAX_DELIVERY_LOCK_SECONDS = 60;
 
-const deliveryPayloadSchema = z.object({ notificationId: idSchema });
+/** The deliveries that a user is waiting for. They have workers of their own, which no other task can occupy. */
+function createUrgentTasks(context: ServerContext): TaskList {
+  return {
+    email_notification: (_payload, { job }) => emailNotification(context, job),
+    post_notification_webhook: (_payload, { job }) => postNotificationWebhook(context, job),
+  };
+}
+
+function createBackgroundTasks(context: ServerContext): TaskList {
+  return {
+    delete_expired_rows: () => deleteExpiredRows(context),
+    post_promotion_webhook: (_payload, { job }) => postNotificationWebhook(context, job),
+    push_promotions: (_payload, { abortSignal }) => pushPromotions(context, abortSignal),
+    unlock_stale_jobs: () => unlockStaleJobs(context.database, MAX_DELIVERY_LOCK_SECONDS),
+  };
+}
 
 /** Runs queued and scheduled jobs in this process. Each job runs once, however many processes there are. */
-export function startJobRunner(context: ServerContext, pool: pg.Pool): Promise<Runner> {
-  return run({
+export async function startJobRunner(context: ServerContext, pool: pg.Pool): Promise<Pick<Runner, 'stop'>> {
+  const options: RunnerOptions = {
     pgPool: pool,
     concurrency: 4,
     noHandleSignals: true,
-    crontab: CRONTAB,
+    gracefulShutdownAbortTimeout: 0,
     logger: new Logger(
       () => (level, message) => context.logger[level === 'error' ? 'error' : 'debug'](message),
     ),
-    taskList: {
-      delete_expired_rows: () => deleteExpiredRows(context),
-      email_notification: (payload) =>
-        emailNotification(context, deliveryPayloadSchema.parse(payload).notificationId),
-      post_notification_webhook: (payload) =>
-        postNotificationWebhook(context, deliveryPayloadSchema.parse(payload).notificationId),
-      push_promotions: () => pushPromotions(context),
-      unlock_stale_jobs: () => unlockStaleJobs(context.database, MAX_DELIVERY_LOCK_SECONDS),
-    },
-  });
+  };
+  const runners = [
+    await run({ ...options, taskList: createUrgentTasks(context), parsedCronItems: [] }),
+    await run({ ...options, taskList: createBackgroundTasks(context), crontab: CRONTAB }),
+  ];
+  return { stop: async () => void (await Promise.all(runners.map((runner) => runner.stop()))) };
 }

@@ -2,7 +2,11 @@ import { sql } from 'kysely';
 import type { Database } from '../database/connection';
 
 /** A lower number runs first, so a backlog for a slow webhook does not hold up email. */
-const PRIORITY_BY_JOB_NAME = { email_notification: 0, post_notification_webhook: 1 };
+const PRIORITY_BY_JOB_NAME = {
+  email_notification: 0,
+  post_notification_webhook: 1,
+  post_promotion_webhook: 2,
+};
 
 export type DeliveryJobName = keyof typeof PRIORITY_BY_JOB_NAME;
 
@@ -12,7 +16,7 @@ const MAX_ATTEMPT_COUNT = 10;
 export async function enqueueJob(
   database: Database,
   jobName: DeliveryJobName,
-  payload: { notificationId: string },
+  payload: Record<string, string>,
 ): Promise<void> {
   await sql`
     SELECT graphile_worker.add_job(${jobName}, ${JSON.stringify(payload)}::json,

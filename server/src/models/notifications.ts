@@ -1,5 +1,6 @@
 import {
   MAX_PAGE_SIZE,
+  MAX_UNREAD_COUNT,
   type NotificationRange,
   type NotificationTarget,
   type PageQuery,
@@ -16,6 +17,12 @@ const NOTIFICATION_COLUMNS = ['id', 'title', 'body', 'target', 'read', 'createdA
 const IS_VISIBLE = sql<boolean>`CASE WHEN target->>'kind' = 'order' THEN (
   SELECT account_id IN (SELECT account_id FROM account_access WHERE user_id = notifications.user_id)
   FROM orders WHERE id = (target->>'id')::bigint) END IS NOT FALSE`;
+
+const IS_OUTDATED = sql<boolean>`CASE
+  WHEN order_state IS NULL THEN EXISTS (
+    SELECT FROM notifications newer
+    WHERE newer.user_id = notifications.user_id AND newer.id > notifications.id AND newer.target = notifications.target)
+  ELSE order_state IS DISTINCT FROM (SELECT state FROM orders WHERE id = (target->>'id')::bigint) END`;
 
 function buildRecipientLock(userId: string): RawBuilder<unknown> {
   return sql`pg_advisory_xact_lock(hashtextextended(${`notifications:${userId}`}, 0))`;
@@ -39,15 +46,33 @@ export async function insertNotification(
 ): Promise<string> {
   // The lock lasts until commit, so one user's ids become visible in order and a poll cursor skips none.
   const lockQuery = sql`SELECT ${buildRecipientLock(userId)}, pg_notify(${NOTIFICATION_CHANNEL}, ${userId})`;
-  const values = [userId, title, body, target ? JSON.stringify(target) : null, createdAt];
+  const orderId = target?.kind === 'order' || target?.kind === 'staff_order' ? target.id : null;
+  const orderState = sql`(SELECT state FROM orders WHERE id = ${orderId})`;
+  const values = [userId, title, body, target ? JSON.stringify(target) : null, orderState, createdAt];
   const { id } = await transaction
     .insertInto('notifications')
-    .columns(['userId', 'title', 'body', 'target', 'createdAt'])
-    // The subquery yields its row, and so holds the lock, before the id is drawn.
+    .columns(['userId', 'title', 'body', 'target', 'orderState', 'createdAt'])
+    // OFFSET 0 makes PostgreSQL run `lockQuery` before it takes the next id from the sequence.
     .expression(sql`SELECT ${sql.join(values)} FROM (${lockQuery} OFFSET 0) locked`)
     .returning('id')
     .executeTakeFirstOrThrow();
   return id;
+}
+
+/**
+ * Moves the id sequence forward to the current time in microseconds. A restored backup would otherwise reuse ids:
+ * an open app would wait for ids above its cursor, and a push relay would ignore ids that it has seen.
+ */
+export function advanceNotificationIds(database: Database): Promise<void> {
+  return database.transaction().execute(async (transaction) => {
+    // Without the lock, a server that starts at the same moment could set an earlier time afterwards.
+    await sql`SELECT pg_advisory_xact_lock(hashtextextended('notification_ids', 0))`.execute(transaction);
+    await sql`
+      SELECT setval('notifications_id_seq', microseconds)
+      FROM notifications_id_seq, CAST(extract(epoch FROM clock_timestamp()) * 1e6 AS bigint) microseconds
+      WHERE last_value < microseconds
+    `.execute(transaction);
+  });
 }
 
 /** Returns up to `limit + 1` rows, newest first. */
@@ -83,13 +108,20 @@ export function selectNotificationsAfter(
     .execute();
 }
 
+/** Stops at `MAX_UNREAD_COUNT`: counter staff who never open the list have tens of thousands of unread rows. */
 export async function countUnreadNotifications(database: Database, userId: string): Promise<number> {
-  const { unreadCount } = await database
+  const unreadQuery = database
     .selectFrom('notifications')
-    .select(sql<number>`count(*)::integer`.as('unreadCount'))
+    .select('id')
     .where(IS_VISIBLE)
     .where('userId', '=', userId)
-    .where('read', '=', false)
+    // A parameter in place of the literal would keep a prepared statement from using the partial index.
+    .where('read', '=', sql.lit(false))
+    .orderBy('id', 'desc')
+    .limit(sql.lit(MAX_UNREAD_COUNT));
+  const { unreadCount } = await database
+    .selectFrom(unreadQuery.as('unread'))
+    .select(sql<number>`count(*)::integer`.as('unreadCount'))
     .executeTakeFirstOrThrow();
   return unreadCount;
 }
@@ -105,7 +137,7 @@ export async function updateNotificationsRead(
     .where('userId', '=', userId)
     .where('id', '>=', fromId)
     .where('id', '<=', throughId)
-    .where('read', '=', false)
+    .where('read', '=', sql.lit(false))
     .execute();
 }
 
@@ -113,6 +145,8 @@ export interface NotificationDelivery extends Pick<UserNotification, 'id' | 'tit
   userId: string;
   email: string;
   pushTokens: string[];
+  /** True when its order has changed state since, or when another kind of target has a newer notification. */
+  isOutdated: boolean;
 }
 
 /** Resolves to undefined when the recipient was deleted after the job was queued. */
@@ -123,7 +157,7 @@ export function findNotificationDelivery(
   return database
     .selectFrom('notifications')
     .innerJoin('users', 'users.id', 'notifications.userId')
-    .select(['notifications.id', 'title', 'body', 'target', 'userId', 'email'])
+    .select(['notifications.id', 'title', 'body', 'target', 'userId', 'email', IS_OUTDATED.as('isOutdated')])
     .select(
       sql<
         string[]
