@@ -21,31 +21,46 @@ export const productSummarySchema = z.object({
 });
 export type ProductSummary = z.infer<typeof productSummarySchema>;
 
+export const aliasTypeSchema = z.enum(['manufacturer', 'oem', 'competitor', 'barcode']);
+export type AliasType = z.infer<typeof aliasTypeSchema>;
+
+const storeStockSchema = stockLevelSchema.extend({
+  /** When the store has none to sell: the store closest to it that has some. Otherwise null. */
+  nearestAvailable: z.object({ storeId: idSchema, availableCount: z.int() }).nullish(),
+});
+
+const stockedSummarySchema = productSummarySchema.extend({ stock: storeStockSchema.optional() });
+
 /** A product with its stock at one store. `stock` is absent without a store or the right to see stock. */
-export const stockedProductSchema = productSummarySchema.extend({ stock: stockLevelSchema.optional() });
+export const stockedProductSchema = stockedSummarySchema.extend({
+  /** The end of the product's supersession chain. It has no `successor` member itself. */
+  successor: stockedSummarySchema.nullish(),
+});
 export type StockedProduct = z.infer<typeof stockedProductSchema>;
 
+const inventorySummarySchema = productSummarySchema.extend({ inventory: z.array(stockLevelSchema).optional() });
+
 /** A product with its stock at every store. `inventory` is absent without the right to see stock. */
-export const productAvailabilitySchema = productSummarySchema.extend({
-  inventory: z.array(stockLevelSchema).optional(),
+export const productAvailabilitySchema = inventorySummarySchema.extend({
+  /** The end of the product's supersession chain. It has no `successor` member itself. */
+  successor: inventorySummarySchema.nullish(),
 });
 export type ProductAvailability = z.infer<typeof productAvailabilitySchema>;
 
 const modelComponentSchema = stockedProductSchema.extend({
   position: z.string(),
   qtyPerUnit: z.int(),
-  /** The end of the component's supersession chain. */
-  successor: stockedProductSchema.nullable(),
 });
 export type ModelComponent = z.infer<typeof modelComponentSchema>;
 
 export const productSchema = productAvailabilitySchema
   .extend({
     upc: z.string().nullable(),
+    mfgPartNo: z.string().nullish(),
+    /** The product's other numbers, in order of type and number. */
+    aliases: z.array(z.object({ alias: z.string(), type: aliasTypeSchema.nullable() })).optional(),
     /** Values by label. A compressor's catalog attributes come first. */
     specs: z.record(z.string(), z.string()),
-    /** The end of the product's supersession chain. */
-    successor: productAvailabilitySchema.nullable(),
     /** Empty unless `kind` is `model`. Compressors come first. */
     components: z.array(modelComponentSchema),
     documents: z.array(documentSchema),

@@ -11,14 +11,6 @@ export type DatabaseTransaction = Transaction<Tables>;
 const { DATE, TIMESTAMPTZ } = pg.types.builtins;
 const parseTimestamp: (text: string) => Date = pg.types.getTypeParser(TIMESTAMPTZ);
 
-const UTC_TIMESTAMP_PATTERN = /^(\d{4}-\d\d-\d\d) (\d\d:\d\d:\d\d)\.?(\d{0,3})\d*\+00$/;
-
-/** Rearranging the text of a UTC timestamp is several times faster than parsing and formatting a Date. */
-function convertToIsoTimestamp(text: string): string {
-  const [, date, time, fraction = ''] = UTC_TIMESTAMP_PATTERN.exec(text) ?? [];
-  return date ? `${date}T${time}.${fraction.padEnd(3, '0')}Z` : parseTimestamp(text).toISOString();
-}
-
 /** Without an initial delay, the system's default applies, which notices a vanished host after two hours. */
 export const KEEP_ALIVE_CONFIG: pg.ClientConfig = { keepAlive: true, keepAliveInitialDelayMillis: 10_000 };
 
@@ -57,7 +49,7 @@ export function createPool(
 ): pg.Pool {
   const types = new pg.TypeOverrides();
   types.setTypeParser(DATE, (text: string) => text);
-  types.setTypeParser(TIMESTAMPTZ, convertToIsoTimestamp);
+  types.setTypeParser(TIMESTAMPTZ, (text: string) => parseTimestamp(text).toISOString());
   const options = '-c jit=off -c timezone=UTC';
   return createResilientPool({ connectionString: databaseUrl, max: 10, options, types, ...config }, onError);
 }

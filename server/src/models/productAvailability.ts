@@ -36,11 +36,26 @@ export function buildSummaryColumns(viewer: CatalogViewer): RawBuilder<unknown> 
       AS "priceCents"`;
 }
 
+/** Appends the column `successor`, which holds `columns` for the end of the product's supersession chain. */
+function addSuccessorColumn(columns: RawBuilder<unknown>): RawBuilder<unknown> {
+  // The first FROM item reads the enclosing `products` before the join shadows it.
+  return sql`${columns}, CASE WHEN products.superseded_by_id IS NOT NULL THEN (
+    SELECT to_json(successor) FROM (
+      SELECT ${columns}
+      FROM find_successor_id(products.id, products.superseded_by_id) successor_id
+      JOIN products ON products.id = successor_id
+    ) successor) END AS successor`;
+}
+
 /** The columns of a `StockedProduct`. Pass each row through `omitNullStock`. */
 export function buildStockedColumns(viewer: CatalogViewer, storeId: string | null): RawBuilder<unknown> {
-  if (!isTradeViewer(viewer) || storeId === null) return buildSummaryColumns(viewer);
-  return sql`${buildSummaryColumns(viewer)},
-    (SELECT to_json(level) FROM (${STOCK_LEVEL_QUERY} WHERE store_id = ${storeId} LIMIT 1) level) AS stock`;
+  if (!isTradeViewer(viewer) || storeId === null) return addSuccessorColumn(buildSummaryColumns(viewer));
+  return addSuccessorColumn(sql`${buildSummaryColumns(viewer)}, (
+    SELECT to_json(store_stock) FROM (
+      SELECT level.*,
+        CASE WHEN "onHand" <= reserved THEN find_nearest_stock(products.id, ${storeId}) END AS "nearestAvailable"
+      FROM (${STOCK_LEVEL_QUERY} WHERE store_id = ${storeId} LIMIT 1) level
+    ) store_stock) AS stock`);
 }
 
 /** The columns of a `ProductAvailability`. */
@@ -48,15 +63,16 @@ export function buildAvailabilityColumns(
   viewer: CatalogViewer,
   { omitEmptyStores }: InventoryOptions = {},
 ): RawBuilder<unknown> {
-  if (!isTradeViewer(viewer)) return SUMMARY_COLUMNS;
+  if (!isTradeViewer(viewer)) return addSuccessorColumn(SUMMARY_COLUMNS);
   const levels = omitEmptyStores ? sql`${STOCK_LEVEL_QUERY} WHERE is_stocked` : STOCK_LEVEL_QUERY;
-  return sql`${buildSummaryColumns(viewer)},
-    (SELECT coalesce(json_agg(level), '[]') FROM (${levels} ORDER BY store_id) level) AS inventory`;
+  return addSuccessorColumn(sql`${buildSummaryColumns(viewer)},
+    (SELECT coalesce(json_agg(level), '[]') FROM (${levels} ORDER BY store_id) level) AS inventory`);
 }
 
 /** SQL yields a null `stock` for an unknown or withdrawn store, where the API has no such member. */
 export function omitNullStock<Row extends StockedProduct>(row: Row): Row {
-  return row.stock === null ? { ...row, stock: undefined } : row;
+  if (row.stock !== null) return row;
+  return { ...row, stock: undefined, successor: row.successor && omitNullStock(row.successor) };
 }
 
 async function selectProductRows<Row>(

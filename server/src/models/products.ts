@@ -31,21 +31,11 @@ const DOCUMENTS_COLUMN = sql`(
     WHERE link.model_id = products.id AND NOT documents.withdrawn ORDER BY documents.title, documents.id
   ) document) AS documents`;
 
-// In the two builders below, the first FROM item reads the enclosing `products` before the join shadows it.
-
-function buildSuccessorColumn(columns: RawBuilder<unknown>): RawBuilder<unknown> {
-  return sql`CASE WHEN products.superseded_by_id IS NOT NULL THEN (
-    SELECT to_json(successor) FROM (
-      SELECT ${columns}
-      FROM find_successor_id(products.id, products.superseded_by_id) successor_id
-      JOIN products ON products.id = successor_id
-    ) successor) END AS successor`;
-}
-
 function buildComponentsColumn(columns: RawBuilder<unknown>): RawBuilder<unknown> {
+  // The first FROM item reads the enclosing `products` before the join shadows it.
   return sql`(
     SELECT coalesce(json_agg(component), '[]') FROM (
-      SELECT ${columns}, link.position, link.qty_per_unit AS "qtyPerUnit", ${buildSuccessorColumn(columns)}
+      SELECT ${columns}, link.position, link.qty_per_unit AS "qtyPerUnit"
       FROM (SELECT * FROM model_components WHERE model_id = products.id) link
       JOIN products ON products.id = link.part_id
     ) component) AS components`;
@@ -58,16 +48,11 @@ export async function findProduct(
   productId: string,
   storeId: string | null,
 ): Promise<ProductRow | undefined> {
-  const columns = buildAvailabilityColumns(viewer);
   const { rows } = await sql<ProductRow>`
-    SELECT ${columns}, products.upc, products.specs, ${COMPRESSOR_COLUMN}, ${DOCUMENTS_COLUMN},
-      ${buildSuccessorColumn(columns)}, ${buildComponentsColumn(buildStockedColumns(viewer, storeId))}
+    SELECT ${buildAvailabilityColumns(viewer)}, products.upc, products.specs,
+      ${COMPRESSOR_COLUMN}, ${DOCUMENTS_COLUMN}, ${buildComponentsColumn(buildStockedColumns(viewer, storeId))}
     FROM products WHERE id = ${productId}
   `.execute(database);
   const [product] = rows;
-  if (!product) return undefined;
-  const components = product.components.map((component) =>
-    omitNullStock({ ...component, successor: component.successor && omitNullStock(component.successor) }),
-  );
-  return { ...product, components };
+  return product && { ...product, components: product.components.map(omitNullStock) };
 }

@@ -1,4 +1,5 @@
 import { deleteStaffNotificationsSql } from './deleteStaffNotifications';
+import { findNearestStockSql } from './findNearestStock';
 import { findSuccessorIdSql } from './findSuccessorId';
 import { getPriceSql } from './getPrice';
 import { listStockLevelsSql } from './listStockLevels';
@@ -14,6 +15,7 @@ export const ROUTINES_SQL = [
   findSuccessorIdSql,
   getPriceSql,
   listStockLevelsSql,
+  findNearestStockSql,
   deleteStaffNotificationsSql,
   ...SEARCH_INDEXING_ROUTINES,
   ...SEARCH_QUERY_ROUTINES,
