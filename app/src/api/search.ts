@@ -7,7 +7,7 @@ export function useSearchQuery(query: SearchQuery): UseQueryResult<SearchRespons
   return useApiQuery({
     queryKey: ['search', { ...query, q: query.q.toUpperCase() }],
     path: '/search',
-    params: query,
+    params: { ...query, specs: query.specs && JSON.stringify(query.specs) },
     schema: searchResponseSchema,
     enabled: query.q !== '',
     keepsPreviousData: true,

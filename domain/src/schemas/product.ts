@@ -38,7 +38,9 @@ export const stockedProductSchema = stockedSummarySchema.extend({
 });
 export type StockedProduct = z.infer<typeof stockedProductSchema>;
 
-const inventorySummarySchema = productSummarySchema.extend({ inventory: z.array(stockLevelSchema).optional() });
+const inventorySummarySchema = productSummarySchema.extend({
+  inventory: z.array(stockLevelSchema).optional(),
+});
 
 /** A product with its stock at every store. `inventory` is absent without the right to see stock. */
 export const productAvailabilitySchema = inventorySummarySchema.extend({

@@ -1,0 +1,45 @@
+import { CAPACITOR_NOUN_PATTERN, type CapacitorRatings, compareCapacitors, readCapacitor } from './capacitor';
+import { compareContactors, CONTACTOR_NOUN_PATTERN, type ContactorRatings, readContactor } from './contactor';
+import type { RatingFit } from './fit';
+import { compareMotors, MOTOR_NOUN_PATTERN, type MotorRatings, readMotor } from './motor';
+import { type DescribedPart, namesPart, type RatedText, tokenizePart } from './ratedText';
+
+/** The ratings that decide whether one everyday part replaces another. An unstated rating is undefined. */
+export type PartRatings = CapacitorRatings | ContactorRatings | MotorRatings;
+
+/** The words of an ERP description that has no noun, such as `45/5 MFD 440V DUAL RND`. */
+const CAPACITOR_ONLY_PATTERN = /^(\d.*|,|dual|run|start|round|rnd|oval|ovl|hz)$/;
+
+function readNamedPart(text: RatedText): PartRatings | null {
+  const motor = namesPart(text, MOTOR_NOUN_PATTERN) ? readMotor(text, true) : null;
+  // "Capacitor start motor, 1 hp" is a motor, and "Motor run capacitor, 5 µF, 230 V" is not.
+  if (namesPart(text, CONTACTOR_NOUN_PATTERN) && !motor?.rpm) return readContactor(text, true);
+  if (namesPart(text, CAPACITOR_NOUN_PATTERN) && !motor?.rpm && !motor?.horsepower)
+    return readCapacitor(text, true);
+  return motor;
+}
+
+/** Reads a product's specs and, for what they lack, its description. Returns null for any other kind of part. */
+export function readPartRatings(part: DescribedPart): PartRatings | null {
+  const text = tokenizePart(part);
+  const hasNoNoun =
+    text.categoryWords.length === 0 && text.tokens.every((token) => CAPACITOR_ONLY_PATTERN.test(token));
+  return readNamedPart(text) ?? (hasNoNoun ? readCapacitor(text, false) : null);
+}
+
+/** Like `readPartRatings`, for a query, which need not name the part: `45/5 370v`, `2p30a`, `1/4 hp 1075`. */
+export function readRequiredRatings(query: DescribedPart): PartRatings | null {
+  const text = tokenizePart(query);
+  return (
+    readNamedPart(text) ?? readMotor(text, false) ?? readContactor(text, false) ?? readCapacitor(text, false)
+  );
+}
+
+export function compareRatings(required: PartRatings, offered: PartRatings): RatingFit {
+  if (required.family === 'capacitor' && offered.family === 'capacitor')
+    return compareCapacitors(required, offered);
+  if (required.family === 'contactor' && offered.family === 'contactor')
+    return compareContactors(required, offered);
+  if (required.family === 'motor' && offered.family === 'motor') return compareMotors(required, offered);
+  return { fit: 'violation' };
+}
