@@ -7,6 +7,7 @@ import { ordersMigration } from './0006_orders';
 import { searchMigration } from './0007_search';
 import { routinesMigration } from './0008_routines';
 import { deliveryMigration } from './0010_delivery';
+import { aliasesMigration } from './0012_aliases';
 
 /**
  * SQL by migration name, applied in name order. A released migration is never edited. Migrations run while the
@@ -22,4 +23,5 @@ export const MIGRATIONS: Record<string, string> = {
   '0007_search': searchMigration,
   '0008_routines': routinesMigration,
   '0010_delivery': deliveryMigration,
+  '0012_aliases': aliasesMigration,
 };

@@ -31,6 +31,11 @@ const DOCUMENTS_COLUMN = sql`(
     WHERE link.model_id = products.id AND NOT documents.withdrawn ORDER BY documents.title, documents.id
   ) document) AS documents`;
 
+const ALIASES_COLUMN = sql`(
+  SELECT coalesce(json_agg(listed), '[]') FROM (
+    SELECT alias, type FROM product_aliases WHERE product_id = products.id ORDER BY type, alias_key
+  ) listed) AS aliases`;
+
 function buildComponentsColumn(columns: RawBuilder<unknown>): RawBuilder<unknown> {
   // The first FROM item reads the enclosing `products` before the join shadows it.
   return sql`(
@@ -49,7 +54,7 @@ export async function findProduct(
   storeId: string | null,
 ): Promise<ProductRow | undefined> {
   const { rows } = await sql<ProductRow>`
-    SELECT ${buildAvailabilityColumns(viewer)}, products.upc, products.specs,
+    SELECT ${buildAvailabilityColumns(viewer)}, products.upc, products.mfg_part_no, products.specs, ${ALIASES_COLUMN},
       ${COMPRESSOR_COLUMN}, ${DOCUMENTS_COLUMN}, ${buildComponentsColumn(buildStockedColumns(viewer, storeId))}
     FROM products WHERE id = ${productId}
   `.execute(database);

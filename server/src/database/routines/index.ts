@@ -3,6 +3,7 @@ import { findNearestStockSql } from './findNearestStock';
 import { findSuccessorIdSql } from './findSuccessorId';
 import { getPriceSql } from './getPrice';
 import { listStockLevelsSql } from './listStockLevels';
+import { productNumbersSql } from './productNumbers';
 import { SEARCH_INDEXING_ROUTINES, SEARCH_QUERY_ROUTINES } from './search';
 
 /**
@@ -16,6 +17,7 @@ export const ROUTINES_SQL = [
   getPriceSql,
   listStockLevelsSql,
   findNearestStockSql,
+  productNumbersSql,
   deleteStaffNotificationsSql,
   ...SEARCH_INDEXING_ROUTINES,
   ...SEARCH_QUERY_ROUTINES,

@@ -1,4 +1,4 @@
-import type { ProductKind, StoreHours } from '@coilside/domain';
+import type { AliasType, ProductKind, StoreHours } from '@coilside/domain';
 import type { Generated, GeneratedAlways, JSONColumnType } from 'kysely';
 
 export interface CatalogTables {
@@ -23,6 +23,7 @@ export interface CatalogTables {
     kind: ProductKind;
     partNo: string;
     partKey: GeneratedAlways<string>;
+    mfgPartNo: string | null;
     brand: Generated<string>;
     description: string;
     upc: string | null;
@@ -32,5 +33,6 @@ export interface CatalogTables {
     specs: JSONColumnType<Record<string, string>, string | undefined>;
     discontinued: Generated<boolean>;
   };
+  productAliases: { productId: string; alias: string; aliasKey: GeneratedAlways<string>; type: AliasType | null };
   modelComponents: { modelId: string; partId: string; position: Generated<string>; qtyPerUnit: number };
 }
