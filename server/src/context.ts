@@ -1,6 +1,6 @@
 import type { Logger } from 'pino';
 import type { ServerSettings } from './config/settings';
-import type { Database } from './database/connection';
+import type { Database, RequestKind } from './database/connection';
 import type { Mailer } from './integrations/mailer';
 import type { NotificationListener } from './integrations/notificationListener';
 import type { PushChannel } from './integrations/pushChannel';
@@ -23,7 +23,9 @@ export interface ExternalServices {
 /** The first argument of every controller. */
 export interface ServerContext extends ExternalServices {
   settings: ServerSettings;
+  /** In a request, the one of `databases` that serves its kind. Elsewhere, the one for writes. */
   database: Database;
+  databases: Record<RequestKind, Database>;
   notificationListener: NotificationListener;
   requestLimiter: RequestLimiter;
 }

@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { createServer, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
+import { mapValues } from 'es-toolkit';
 import type { RequestHandler } from 'express';
 import { createHttpTerminator } from 'http-terminator';
 import type { ServerSettings } from './config/settings';
@@ -8,10 +9,9 @@ import type { ExternalServices, ServerContext } from './context';
 import { createApp } from './createApp';
 import {
   assertReachable,
-  buildTimeoutConfig,
   createDatabase,
   createJobQueuePool,
-  createPool,
+  createRequestPools,
 } from './database/connection';
 import { assertMigrated } from './database/migrator';
 import { createNotificationListener } from './integrations/notificationListener';
@@ -44,9 +44,13 @@ export async function startServer(
 ): Promise<RunningServer> {
   const logPoolError = (error: Error): void =>
     services.logger.warn({ err: error }, 'A database connection failed');
-  const timeoutConfig = buildTimeoutConfig(settings.DATABASE_TIMEOUT_SECONDS * 1000);
-  const pool = createPool(settings.DATABASE_URL, logPoolError, timeoutConfig);
-  const database = createDatabase(pool);
+  const pools = createRequestPools(
+    settings.DATABASE_URL,
+    logPoolError,
+    settings.DATABASE_TIMEOUT_SECONDS * 1000,
+  );
+  const databases = mapValues(pools, createDatabase);
+  const [pool, database] = [pools.write, databases.write];
   // Longer than the 60 s for which proxies keep an idle upstream connection.
   const server = createServer({ keepAliveTimeout: 65_000 });
   const terminator = createHttpTerminator({ server, gracefulTerminationTimeout: DRAIN_TIMEOUT_MS });
@@ -64,6 +68,7 @@ export async function startServer(
     ...services,
     settings,
     database,
+    databases,
     notificationListener: createNotificationListener(settings.DATABASE_URL, services.logger),
     requestLimiter: createRequestLimiter(pool),
   };
@@ -78,7 +83,7 @@ export async function startServer(
       await Promise.all([terminator.terminate(), context.notificationListener.close(), jobRunner.stop()]);
       // The results of the last jobs may still wait for a connection, and pool.end() drops its queue.
       await jobQueuePool.query('SELECT').catch(logPoolError);
-      await Promise.all([pool.end(), jobQueuePool.end()]);
+      await Promise.all([...Object.values(pools), jobQueuePool].map((openPool) => openPool.end()));
     },
   };
 }

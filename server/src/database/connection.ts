@@ -32,7 +32,7 @@ function createResilientPool(config: pg.PoolConfig, onError: (error: Error) => v
 }
 
 /** Bounds every wait: for a connection, for a statement, for a silent host, and for a stalled client's locks. */
-export function buildTimeoutConfig(timeoutMs: number): pg.PoolConfig {
+function buildTimeoutConfig(timeoutMs: number): pg.PoolConfig {
   return {
     connectionTimeoutMillis: timeoutMs,
     statement_timeout: timeoutMs,
@@ -54,9 +54,27 @@ export function createPool(
   return createResilientPool({ connectionString: databaseUrl, max: 10, options, types, ...config }, onError);
 }
 
+const READ_POOL_SIZE = 4;
+
+/** Each kind of request has connections of its own, so a flood of one kind cannot hold up another. */
+export type RequestKind = 'write' | 'publicRead' | 'signedInRead';
+
+export function createRequestPools(
+  databaseUrl: string,
+  onError: (error: Error) => void,
+  timeoutMs: number,
+): Record<RequestKind, pg.Pool> {
+  const config = buildTimeoutConfig(timeoutMs);
+  return {
+    write: createPool(databaseUrl, onError, config),
+    publicRead: createPool(databaseUrl, onError, { ...config, max: READ_POOL_SIZE }),
+    signedInRead: createPool(databaseUrl, onError, { ...config, max: READ_POOL_SIZE }),
+  };
+}
+
 /** The job queue has a pool of its own: it needs pg's default type parsers, and must not starve requests. */
 export function createJobQueuePool(databaseUrl: string, onError: (error: Error) => void): pg.Pool {
-  return createResilientPool({ connectionString: databaseUrl, max: 4 }, onError);
+  return createResilientPool({ connectionString: databaseUrl, max: 6 }, onError);
 }
 
 /** Rejects with a message for the operator when `pool` cannot open a connection. */

@@ -3,7 +3,9 @@ import { json, Router } from 'express';
 import { ipKeyGenerator, rateLimit } from 'express-rate-limit';
 import { ApiError, createNotFoundError } from '../ApiError';
 import type { ServerContext } from '../context';
+import type { RequestKind } from '../database/connection';
 import { ROUTES } from '../routes';
+import type { Route } from '../routes/defineRoute';
 import { buildOpenApiDocument } from '../routes/openApiDocument';
 import { authorizeRequest } from './authorizeRequest';
 import { parseInput } from './parseInput';
@@ -12,8 +14,14 @@ const MAX_BODY_SIZE = '100kb';
 
 const getOpenApiDocument = once(() => buildOpenApiDocument(ROUTES));
 
-export function createApiRouter(context: ServerContext): Router {
-  const requestLimit = context.settings.RATE_LIMIT_PER_MINUTE;
+/** The counter must see its orders, and a load balancer must not drop a server that can still take them. */
+function classifyRoute({ method, path, access }: Route): RequestKind {
+  if (method !== 'get' || access === 'staff' || path === '/health') return 'write';
+  return access === 'public' ? 'publicRead' : 'signedInRead';
+}
+
+export function createApiRouter(serverContext: ServerContext): Router {
+  const requestLimit = serverContext.settings.RATE_LIMIT_PER_MINUTE;
   const router = Router();
   router.use(
     rateLimit({
@@ -27,6 +35,7 @@ export function createApiRouter(context: ServerContext): Router {
   router.get('/openapi.json', (_request, response) => void response.json(getOpenApiDocument()));
 
   for (const route of ROUTES) {
+    const context = { ...serverContext, database: serverContext.databases[classifyRoute(route)] };
     router[route.method](route.path, async (request, response) => {
       response.setHeader('Cache-Control', 'no-store');
       const viewer = await authorizeRequest(context, route.access, request.headers.authorization);

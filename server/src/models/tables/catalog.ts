@@ -33,6 +33,11 @@ export interface CatalogTables {
     specs: JSONColumnType<Record<string, string>, string | undefined>;
     discontinued: Generated<boolean>;
   };
-  productAliases: { productId: string; alias: string; aliasKey: GeneratedAlways<string>; type: AliasType | null };
+  productAliases: {
+    productId: string;
+    alias: string;
+    aliasKey: GeneratedAlways<string>;
+    type: AliasType | null;
+  };
   modelComponents: { modelId: string; partId: string; position: Generated<string>; qtyPerUnit: number };
 }
