@@ -9,14 +9,21 @@ import type { Coverage } from '../schemas';
 const COMPRESSOR_PART_PATTERN = /\bcompressors?\b/i;
 const WHOLE_UNIT_PART_PATTERN = /\b(parts|unit replacement|entire unit|sealed system)\b/i;
 const EXCLUDES_COMPRESSOR_PATTERN = /\b(other|except|excl\w*|non|without|less)\b/i;
+/** Providers end a lifetime warranty on a date such as 2099-12-31 or 9999-12-31, or after 99 years. */
+const MIN_LIFETIME_END_DATE = '2099-01-01';
+
+export function isLifetimeCoverage({ endDate }: Coverage): boolean {
+  return endDate >= MIN_LIFETIME_END_DATE;
+}
 
 export function isCoverageActive({ endDate }: Coverage, today: string): boolean {
   return today <= endDate;
 }
 
-/** Returns text such as "5 yr 3 mo left", "12 days left" or "Ends today"; null when `coverage` has expired. */
+/** Returns text such as "5 yr 3 mo left", "Ends today" or "Lifetime"; null when `coverage` has expired. */
 export function formatRemainingTerm(coverage: Coverage, today: string): string | null {
   if (!isCoverageActive(coverage, today)) return null;
+  if (isLifetimeCoverage(coverage)) return 'Lifetime';
   const [todayDate, endDate] = [parseISO(today), parseISO(coverage.endDate)];
   const monthCount = differenceInMonths(endDate, todayDate);
   if (monthCount === 0) {
@@ -31,6 +38,7 @@ export function formatRemainingTerm(coverage: Coverage, today: string): string |
 /** Returns the share of the term that remains, from 0 to 1. It is above 0 while `coverage` is active. */
 export function calculateRemainingFraction(coverage: Coverage, today: string): number {
   if (!isCoverageActive(coverage, today)) return 0;
+  if (isLifetimeCoverage(coverage)) return 1;
   const endDate = parseISO(coverage.endDate);
   const remainingDayCount = differenceInCalendarDays(endDate, parseISO(today)) + 1;
   const termDayCount = differenceInCalendarDays(endDate, subYears(endDate, coverage.termYears)) + 1;

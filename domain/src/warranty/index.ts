@@ -1,2 +1,3 @@
 export * from './coverage';
 export * from './serial';
+export * from './unit';

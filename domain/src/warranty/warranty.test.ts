@@ -3,8 +3,10 @@ import {
   calculateRemainingFraction,
   detectSerial,
   findActiveCompressorCoverage,
+  findNamedCompressor,
   formatRemainingTerm,
   isCoverageActive,
+  isOtherUnitModel,
   suggestSerial,
 } from '.';
 
@@ -20,6 +22,9 @@ test('a coverage is active through its end date', () => {
 });
 
 test.each([
+  ['9999-12-31', 'Lifetime'],
+  ['2121-05-01', 'Lifetime'],
+  ['2052-01-07', '25 yr left'],
   ['2032-05-01', '5 yr 3 mo left'],
   ['2029-01-07', '2 yr left'],
   ['2027-05-01', '3 mo left'],
@@ -72,3 +77,30 @@ test.each(['capacitor', '1075rpm', '16x25x1', '036000291452', 'CAP-4550R'])(
     expect(detectSerial(query)).toBeNull();
   },
 );
+
+test.each([
+  ['NGF96080A', 'NAC14030A', true],
+  ['NAC14036A', 'NAC14030A', true],
+  ['nac-14o36a', 'NAC14036A01', false],
+  ['NAC14036A01', 'NAC14036A', false],
+  ['', 'NAC14030A', false],
+  ['NAC14030A', '', false],
+])('isOtherUnitModel(%j, %j) is %s', (enteredModel, recordModel, expectedResult) => {
+  expect(isOtherUnitModel(enteredModel, recordModel)).toBe(expectedResult);
+});
+
+test.each([
+  ['COM-100', 'COM-100'],
+  ['zp31k5e pfv', 'COM-100'],
+  ['ZP31K5E-PFV-130', 'COM-100'],
+  ['ZP54K5E-TFD-830', 'ZP54K5E-TFD-830'],
+  ['ZP31K5E', undefined],
+  ['ZP31K5E-TFD', undefined],
+  ['ZP34K5E-PFV', undefined],
+])('findNamedCompressor finds for %j the part %s', (plateText, expectedPartNo) => {
+  const compressors = [
+    { partNo: 'COM-100', compressorModel: 'ZP31K5E-PFV-830' },
+    { partNo: 'ZP54K5E-TFD-830', compressorModel: null },
+  ];
+  expect(findNamedCompressor(compressors, plateText)?.partNo).toBe(expectedPartNo);
+});

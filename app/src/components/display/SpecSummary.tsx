@@ -1,8 +1,7 @@
-import { Fragment, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { BORDER_WIDTH, SPACE } from '../../constants/theme';
 import { createStyleHook } from '../../context/ThemeContext';
-import { useBreakpoint } from '../hooks/useBreakpoint';
 import { Card } from '../layout/Card';
 import { AppText } from './AppText';
 
@@ -12,23 +11,14 @@ interface SpecSummaryProps {
   align?: 'left' | 'center';
 }
 
-/** A strip of key figures, on the page or on a hero surface. */
+/** A strip of key figures, on the page or on a hero surface. An item that does not fit moves to the next line whole. */
 export function SpecSummary({ items, align = 'left' }: SpecSummaryProps): ReactElement {
   const styles = useStyles();
-  const { hasLargeText } = useBreakpoint();
   return (
-    <Card
-      gap={align === 'left' || hasLargeText ? 'md' : 'xs'}
-      padding="sm"
-      style={[styles.strip, styles[align], hasLargeText && styles.wrap]}
-    >
-      {items.map(({ value, label }, index) => (
-        <Fragment key={index}>
-          {index > 0 && !hasLargeText && <View style={styles.divider} />}
-          <View
-            accessible
-            style={[styles.item, (index === 0 || hasLargeText) && align === 'left' && styles.firstItem]}
-          >
+    <Card padding="none">
+      <View style={[styles.strip, styles[align]]}>
+        {items.map(({ value, label }, index) => (
+          <View key={index} accessible style={styles.item}>
             <AppText variant="bodyStrong" align={align}>
               {value}
             </AppText>
@@ -36,18 +26,22 @@ export function SpecSummary({ items, align = 'left' }: SpecSummaryProps): ReactE
               {label}
             </AppText>
           </View>
-        </Fragment>
-      ))}
+        ))}
+      </View>
     </Card>
   );
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
-  strip: { flexDirection: 'row' },
-  wrap: { flexWrap: 'wrap' },
+  // The negative margin lets the card clip the divider of each line's first item.
+  strip: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACE.sm, marginLeft: -BORDER_WIDTH.focused },
   left: { paddingVertical: 6.5 },
-  center: { paddingVertical: 10, paddingHorizontal: SPACE.xs },
-  item: { flexGrow: 1, flexShrink: 1 },
-  firstItem: { paddingLeft: SPACE.xxs },
-  divider: { width: BORDER_WIDTH.thin, backgroundColor: colors.divider },
+  center: { paddingVertical: 10 },
+  item: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    paddingHorizontal: 10,
+    borderLeftWidth: BORDER_WIDTH.thin,
+    borderColor: colors.divider,
+  },
 }));

@@ -5,6 +5,7 @@ import {
   formatCount,
   formatRemainingTerm,
   isCoverageActive,
+  isLifetimeCoverage,
 } from '@coilside/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -15,12 +16,13 @@ import { SPACE } from '../../constants/theme';
 export function CoverageRow({ coverage, today }: { coverage: Coverage; today: string }): ReactElement {
   const { part, termYears, endDate } = coverage;
   const isActive = isCoverageActive(coverage, today);
+  const isLifetime = isLifetimeCoverage(coverage);
   return (
     <Stack role="group" aria-label={`${part} coverage`} style={styles.row}>
-      <Row justify="space-between">
+      <Row wrap justify="space-between">
         <AppText variant="bodyStrong">
           {part}
-          {termYears > 0 && <AppText variant="bodySmall">{`  ${formatCount(termYears, 'year')}`}</AppText>}
+          {termYears > 0 && !isLifetime && <AppText variant="bodySmall">{`  ${formatCount(termYears, 'year')}`}</AppText>}
         </AppText>
         {isActive ? (
           <Badge tone="success" icon="check-circle" label="Active" />
@@ -31,7 +33,7 @@ export function CoverageRow({ coverage, today }: { coverage: Coverage; today: st
       <ProgressBar label="Term left" value={calculateRemainingFraction(coverage, today)} anchor="end" />
       <Row wrap justify="space-between">
         <AppText variant="bodySmall">
-          {isActive ? 'Ends' : 'Ended'} {formatCalendarDate(endDate)}
+          {isLifetime ? 'No end date' : `${isActive ? 'Ends' : 'Ended'} ${formatCalendarDate(endDate)}`}
         </AppText>
         <AppText variant="bodySmall" weight="bold" color="success">
           {formatRemainingTerm(coverage, today)}

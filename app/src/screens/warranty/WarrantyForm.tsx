@@ -15,8 +15,9 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { SerialField } from './SerialField';
 
 interface WarrantyFormProps {
-  /** The lookup that `query` runs. It prefills the fields. */
+  /** The lookup that `query` runs. */
   lookup: Partial<WarrantyQuery>;
+  initialValues: Partial<WarrantyQuery>;
   query: QueryResult<WarrantyLookup>;
   onChangeLookup: (lookup: WarrantyQuery) => void;
 }
@@ -28,13 +29,13 @@ function LookupFailure({ query: { error, refetch } }: Pick<WarrantyFormProps, 'q
   return <ErrorBanner error={error} onRetry={() => void refetch()} />;
 }
 
-export function WarrantyForm({ lookup, query, onChangeLookup }: WarrantyFormProps): ReactElement {
+export function WarrantyForm({ lookup, initialValues, query, onChangeLookup }: WarrantyFormProps): ReactElement {
   const navigation = useAppNavigation();
   const { hasTradeAccess } = useAuth();
   const { control, formState, getValues, handleSubmit, reset } = useForm<WarrantyQuery>({
     resolver: zodResolver(warrantyQuerySchema),
     mode: 'onChange',
-    defaultValues: { serial: lookup.serial ?? '', model: lookup.model ?? '' },
+    defaultValues: { serial: initialValues.serial ?? '', model: initialValues.model ?? '' },
   });
   const isSerialEdited = formState.dirtyFields.serial === true;
 

@@ -1,12 +1,13 @@
 import {
   formatCalendarDate,
   getCalendarDate,
+  isOtherUnitModel,
   type WarrantyLookup,
   type WarrantyQuery,
 } from '@coilside/domain';
 import { compact, orderBy } from 'es-toolkit';
 import { type ReactElement, useEffect } from 'react';
-import { Card, ListRow, Screen, Section, Timeline, useCurrentMinute } from '../../components';
+import { Banner, Card, ListRow, Screen, Section, Timeline, useCurrentMinute } from '../../components';
 import { CacheBanner } from '../../features/query/QueryState';
 import type { QueryResult } from '../../features/query/useCacheNotice';
 import { usePullToRefresh } from '../../features/query/usePullToRefresh';
@@ -19,6 +20,7 @@ interface WarrantyResultProps {
   lookup: WarrantyQuery;
   record: WarrantyLookup;
   query: QueryResult<WarrantyLookup>;
+  onEditLookup: () => void;
   onNewLookup: () => void;
 }
 
@@ -41,7 +43,7 @@ function ServiceHistory({ history }: Pick<WarrantyLookup, 'history'>): ReactElem
   );
 }
 
-export function WarrantyResult({ lookup, record, query, onNewLookup }: WarrantyResultProps): ReactElement {
+export function WarrantyResult({ lookup, record, query, onEditLookup, onNewLookup }: WarrantyResultProps): ReactElement {
   const today = getCalendarDate(useCurrentMinute());
   const { serial, model } = lookup;
   const { catalogModel, coverages } = record;
@@ -60,6 +62,14 @@ export function WarrantyResult({ lookup, record, query, onNewLookup }: WarrantyR
       header={<WarrantyHeader record={record} onNewLookup={onNewLookup} />}
       footer={<WarrantyActions record={record} serialParams={{ serial, serialModel: model }} />}
     >
+      {isOtherUnitModel(model ?? '', record.model) && (
+        <Banner
+          tone="warning"
+          title={`This serial is on record for ${record.model}, not ${model}`}
+          message={`The coverage below is for ${record.model}. Check both numbers on the data plate before you quote the job.`}
+          action={{ label: 'Edit', onPress: onEditLookup }}
+        />
+      )}
       <CacheBanner query={query} />
       <Section title="Coverage">
         <Card divided>
