@@ -20,6 +20,7 @@ export class FakeNetwork {
 
 export function createFakeServices(api: FakeApi) {
   const tokens = new Map<string, string>();
+  const snapshots = new Map<string, string>();
   let idCount = 0;
   return {
     apiUrl: 'http://127.0.0.1/api',
@@ -54,6 +55,11 @@ export function createFakeServices(api: FakeApi) {
       openFile: jest.fn(async (localPath: string) => ({ uri: `file:///documents/${localPath}` })),
       deleteFile: jest.fn(async () => {}),
       listFiles: jest.fn(async (): Promise<string[]> => []),
+    },
+    snapshotStorage: {
+      readText: async (name: string) => snapshots.get(name) ?? null,
+      replaceText: jest.fn(async (name: string, text: string) => void snapshots.set(name, text)),
+      deleteText: async (name: string) => void snapshots.delete(name),
     },
     crashReporter: { reportError: jest.fn() },
     clipboard: { copyText: jest.fn(async () => {}) },

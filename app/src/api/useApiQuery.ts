@@ -57,7 +57,7 @@ function useViewerOptions(options: EndpointOptions<unknown>): ViewerOptions {
   };
 }
 
-/** Runs a cached GET. Every API query uses this hook or `useApiInfiniteQuery`, never `useQuery` itself. */
+/** Runs a cached GET. Every API query uses a hook of this module, never `useQuery` itself. */
 export function useApiQuery<Body, Data = Body>(options: ApiQueryOptions<Body, Data>): UseQueryResult<Data> {
   const { api, queryClient } = useRuntime();
   const { path, params, schema, access, keepsPreviousData, ...queryOptions } = options;
@@ -69,28 +69,36 @@ export function useApiQuery<Body, Data = Body>(options: ApiQueryOptions<Body, Da
   });
 }
 
-function flattenPages<Item>({ pages }: InfiniteData<List<Item>>): Item[] {
-  return pages.flatMap((page) => page.items);
-}
+type PagesQueryOptions<Page> = EndpointOptions<Page> & { refetchInterval?: number | false };
 
-/** Runs a cached GET of a list that is paged by `cursor`. `data` holds the items of all loaded pages. */
-export function useApiInfiniteQuery<Item>(
-  options: EndpointOptions<List<Item>> & { refetchInterval?: number | false },
-): UseInfiniteQueryResult<Item[]> {
+/** Runs a cached GET that is paged by `cursor`. `data` is the result of `select` for all loaded pages. */
+export function useApiPagesQuery<Page extends Pick<List<unknown>, 'nextCursor'>, Data>(
+  options: PagesQueryOptions<Page> & { select(data: InfiniteData<Page>): Data },
+): UseInfiniteQueryResult<Data> {
   const { api, queryClient } = useRuntime();
   const { path, params, schema, access, keepsPreviousData, ...queryOptions } = options;
   validateRestoredResult(queryClient, options.queryKey, () =>
     z.object({ pages: z.array(schema), pageParams: z.array(z.string().nullable()) }),
   );
-  return useInfiniteQuery<List<Item>, ApiError, Item[], QueryKey, string | null>({
+  return useInfiniteQuery<Page, ApiError, Data, QueryKey, string | null>({
     ...queryOptions,
     ...useViewerOptions(options),
     queryFn: ({ pageParam, signal }) =>
       api.get(path, schema, { params: { ...params, cursor: pageParam }, signal }),
     initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
-    select: flattenPages,
   });
+}
+
+function flattenPages<Item>({ pages }: InfiniteData<List<Item>>): Item[] {
+  return pages.flatMap((page) => page.items);
+}
+
+/** Runs a cached GET of a list that is paged by `cursor`. `data` holds the items of all loaded pages. */
+export function useApiInfiniteQuery<Item>(
+  options: PagesQueryOptions<List<Item>>,
+): UseInfiniteQueryResult<Item[]> {
+  return useApiPagesQuery({ ...options, select: flattenPages<Item> });
 }
 
 /** A `select` function for an unpaged list. */

@@ -28,6 +28,7 @@ export * from './hooks/useCurrentMinute';
 export * from './hooks/useInputFocus';
 export * from './hooks/useIsKeyboardVisible';
 export * from './hooks/useProgressiveList';
+export * from './hooks/useScrollTargets';
 export * from './hooks/useStableCallback';
 export * from './input/Button';
 export * from './input/choice/Chip';

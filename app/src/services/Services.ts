@@ -76,6 +76,15 @@ export interface FileStorage {
   listFiles(): Promise<string[]>;
 }
 
+/** Named JSON texts that survive a restart and are too large for a persisted store. */
+export interface SnapshotStorage {
+  /** Resolves to null if nothing is stored under `name`. */
+  readText(name: string): Promise<string | null>;
+  /** Atomic: if it rejects, or the app is killed meanwhile, the previous text stays whole. */
+  replaceText(name: string, text: string): Promise<void>;
+  deleteText(name: string): Promise<void>;
+}
+
 export interface CrashReporter {
   reportError(error: unknown, info?: { componentStack?: string | null }): void;
 }
@@ -96,6 +105,7 @@ export interface Services {
   clipboard: Clipboard;
   sharing: Sharing;
   fileStorage: FileStorage;
+  snapshotStorage: SnapshotStorage;
   crashReporter: CrashReporter;
   haptics: Haptics;
   /** Returns a random UUID. */

@@ -11,6 +11,7 @@ import { playAlert } from './playAlert';
 import { createPushChannel } from './push/createPushChannel';
 import type { Services } from './Services';
 import { sharing } from './sharing';
+import { snapshotStorage } from './storage/snapshotStorage';
 import { tokenStorage } from './storage/tokenStorage';
 
 /** Creates the platform's real services. `apiUrl` ends in `/api`. */
@@ -29,6 +30,7 @@ export function createServices({ apiUrl, sentryDsn }: { apiUrl: string; sentryDs
     clipboard,
     sharing,
     fileStorage,
+    snapshotStorage,
     crashReporter: startCrashReporter(sentryDsn),
     haptics,
     generateId,

@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import { useContext, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useContext, type ReactElement, type ReactNode, type Ref, type RefObject } from 'react';
 import { KeyboardAvoidingView, RefreshControl, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_WIDTH, SPACE, type SpaceName } from '../../constants/theme';
@@ -28,11 +28,15 @@ export interface ScreenProps {
   onRefresh?: () => void;
   refreshing?: boolean;
   scrollRef?: Ref<ScrollView>;
+  /** The scrolled content. `useScrollTargets` provides it together with `scrollRef`. */
+  contentRef?: RefObject<View | null>;
+  onScroll?: () => void;
   children?: ReactNode;
 }
 
 /** The header and footer do not scroll, so larger text in them would leave no height for the body. */
 const MAX_BAR_FONT_SCALE = 1.35;
+const SCROLL_THROTTLE_MS = 100;
 
 /** The root of every screen. It must start at the top of the window, because it avoids the keyboard. */
 export function Screen({
@@ -45,6 +49,8 @@ export function Screen({
   onRefresh,
   refreshing = false,
   scrollRef,
+  contentRef,
+  onScroll,
   children,
 }: ScreenProps): ReactElement {
   const styles = useStyles();
@@ -84,7 +90,13 @@ export function Screen({
         <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>{header}</MaxFontScaleContext>
         <View style={styles.fill}>
           {scroll ? (
-            <ScrollArea ref={scrollRef} refreshControl={refreshControl}>
+            <ScrollArea
+              ref={scrollRef}
+              innerViewRef={contentRef as RefObject<View>}
+              onScroll={onScroll}
+              scrollEventThrottle={SCROLL_THROTTLE_MS}
+              refreshControl={refreshControl}
+            >
               {body}
             </ScrollArea>
           ) : (

@@ -22,7 +22,9 @@ export function CoverageRow({ coverage, today }: { coverage: Coverage; today: st
       <Row wrap justify="space-between">
         <AppText variant="bodyStrong">
           {part}
-          {termYears > 0 && !isLifetime && <AppText variant="bodySmall">{`  ${formatCount(termYears, 'year')}`}</AppText>}
+          {termYears > 0 && !isLifetime && (
+            <AppText variant="bodySmall">{`  ${formatCount(termYears, 'year')}`}</AppText>
+          )}
         </AppText>
         {isActive ? (
           <Badge tone="success" icon="check-circle" label="Active" />

@@ -29,7 +29,12 @@ function LookupFailure({ query: { error, refetch } }: Pick<WarrantyFormProps, 'q
   return <ErrorBanner error={error} onRetry={() => void refetch()} />;
 }
 
-export function WarrantyForm({ lookup, initialValues, query, onChangeLookup }: WarrantyFormProps): ReactElement {
+export function WarrantyForm({
+  lookup,
+  initialValues,
+  query,
+  onChangeLookup,
+}: WarrantyFormProps): ReactElement {
   const navigation = useAppNavigation();
   const { hasTradeAccess } = useAuth();
   const { control, formState, getValues, handleSubmit, reset } = useForm<WarrantyQuery>({

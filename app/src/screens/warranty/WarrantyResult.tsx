@@ -43,7 +43,13 @@ function ServiceHistory({ history }: Pick<WarrantyLookup, 'history'>): ReactElem
   );
 }
 
-export function WarrantyResult({ lookup, record, query, onEditLookup, onNewLookup }: WarrantyResultProps): ReactElement {
+export function WarrantyResult({
+  lookup,
+  record,
+  query,
+  onEditLookup,
+  onNewLookup,
+}: WarrantyResultProps): ReactElement {
   const today = getCalendarDate(useCurrentMinute());
   const { serial, model } = lookup;
   const { catalogModel, coverages } = record;

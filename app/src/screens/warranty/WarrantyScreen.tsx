@@ -20,7 +20,14 @@ export function WarrantyScreen({ navigation, route }: RootScreenProps<'Warranty'
 
   // A 404 withdraws a record that is still cached.
   if (!lookup || !query.data || query.error?.status === 404) {
-    return <WarrantyForm lookup={params} initialValues={params.serial ? params : { ...closedLookup, ...params }} query={query} onChangeLookup={navigation.replaceParams} />;
+    return (
+      <WarrantyForm
+        lookup={params}
+        initialValues={params.serial ? params : { ...closedLookup, ...params }}
+        query={query}
+        onChangeLookup={navigation.replaceParams}
+      />
+    );
   }
   return (
     <WarrantyResult
