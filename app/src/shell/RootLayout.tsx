@@ -2,6 +2,7 @@ import { getFocusedRouteNameFromRoute, type StackNavigationState } from '@react-
 import type { PropsWithChildren, ReactElement } from 'react';
 import { NavigationRail, Row, Stack, useBreakpoint } from '../components';
 import { FlashlightHost } from '../features/camera/FlashlightHost';
+import { CartConflictSheet } from '../features/orders/CartConflictSheet';
 import { type RootStackParamList, STACK_ROUTES, type TabName } from '../navigation/routes';
 import { openTab, useAppNavigation } from '../navigation/useAppNavigation';
 import { useOrderRecovery } from '../screens/cart/useOrderRecovery';
@@ -44,6 +45,7 @@ export function RootLayout({ state, children }: PropsWithChildren<RootLayoutProp
       )}
       <Stack flex>{children}</Stack>
       <StaffMonitor />
+      <CartConflictSheet />
       <FlashlightHost />
     </Row>
   );

@@ -2,25 +2,29 @@ import {
   idempotencyKeySchema,
   idSchema,
   MAX_LINE_QTY,
-  MAX_ORDER_NOTE_LENGTH,
-  mergeRequestedLines,
   type OrderInput,
-  type OrderLimit,
   productSummarySchema,
 } from '@coilside/domain';
 import { omit, sumBy } from 'es-toolkit';
 import { z } from 'zod';
+import {
+  applyCartAddition,
+  type CartAddition,
+  type CartKit,
+  cartKitSchema,
+  type CartLimit,
+  type ConflictResolution,
+} from './cartKits';
 import { createPersistedStore, createRecordListSchema } from './createPersistedStore';
-import { getRetainedNote } from './generatedNotes';
 
 const cartLineSchema = z.object({
   /** A snapshot for display. Its `priceCents` is removed whenever the viewer changes. */
   product: productSummarySchema,
   qty: z.int().min(1).max(MAX_LINE_QTY),
 });
-export type CartLine = z.infer<typeof cartLineSchema>;
 
 export interface CartState extends OrderInput {
+  kits: CartKit[];
   /** Set before the first request, and kept until the order that it created is found. */
   idempotencyKey: string | null;
   /** The time of the last request whose outcome is unknown, in epoch milliseconds. */
@@ -35,6 +39,7 @@ export const EMPTY_CART: CartState = {
   storeId: null,
   poName: '',
   note: '',
+  kits: [],
   idempotencyKey: null,
   unconfirmedAt: null,
   unsentChanges: null,
@@ -50,6 +55,7 @@ export const useCartStore = createPersistedStore<CartState>({
     storeId: idSchema.nullable(),
     poName: z.string(),
     note: z.string(),
+    kits: createRecordListSchema(cartKitSchema),
     idempotencyKey: idempotencyKeySchema.nullable(),
     unconfirmedAt: z.number().nullable(),
     unsentChanges: z.object({ orderId: idSchema, descriptions: z.array(z.string()) }).nullable(),
@@ -60,25 +66,19 @@ export const useCartStore = createPersistedStore<CartState>({
   }),
 });
 
-export type AddLinesResult = 'added' | OrderLimit;
+export type AddLinesResult = 'added' | CartLimit;
 
-/** Adds all of `newLines` or, past a limit, none. A product that is already in the cart gains the quantity. */
-export function addLines(newLines: readonly CartLine[]): AddLinesResult {
+/** Adds all of `lines` or, past a limit, nothing. A product that is already in the cart gains the quantity. */
+export function addLines(
+  lines: CartAddition['lines'],
+  options: Omit<CartAddition, 'lines'> = {},
+  resolution: ConflictResolution = {},
+): AddLinesResult {
   const cart = useCartStore.getState();
-  const result = mergeRequestedLines(cart.lines, newLines);
+  const result = applyCartAddition(cart, { ...options, lines }, resolution);
   if (typeof result === 'string') return result;
-  useCartStore.setState({ lines: result, note: getRetainedNote(cart) });
+  useCartStore.setState({ ...result, storeId: options.storeId ?? cart.storeId });
   return 'added';
-}
-
-/** Adds `text` to the order note once. Returns false, and changes nothing, if it does not fit. */
-export function appendNote(text: string): boolean {
-  const { note } = useCartStore.getState();
-  if (note.includes(text)) return true;
-  const combinedNote = `${note.trimEnd()}\n${text}`.trimStart();
-  if (combinedNote.length > MAX_ORDER_NOTE_LENGTH) return false;
-  useCartStore.setState({ note: combinedNote });
-  return true;
 }
 
 export function updateCartDetails(changes: Partial<Pick<CartState, 'storeId' | 'poName' | 'note'>>): void {
@@ -87,6 +87,14 @@ export function updateCartDetails(changes: Partial<Pick<CartState, 'storeId' | '
 
 export function updateCart(update: (input: OrderInput) => Partial<OrderInput>): void {
   useCartStore.setState(update);
+}
+
+/** Replaces everything that the user entered. An unconfirmed request keeps its key, so its order is still found. */
+export function resetCart(input: Partial<OrderInput> = {}): void {
+  useCartStore.setState({
+    ...omit(EMPTY_CART, ['idempotencyKey', 'unconfirmedAt', 'unsentChanges']),
+    ...input,
+  });
 }
 
 /** Returns the sum of the cart's quantities. */

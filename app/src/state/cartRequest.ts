@@ -35,7 +35,7 @@ export function completeCartRequest(idempotencyKey: string, order: Order): void 
   const lines = subtractOrderedLines(cart.lines, order.lines);
   const descriptions = describeUnsavedInput(cart, order);
   useCartStore.setState({
-    ...(lines.length > 0 ? { lines, idempotencyKey: null, unconfirmedAt: null } : EMPTY_CART),
+    ...(lines.length > 0 ? { lines, kits: [], idempotencyKey: null, unconfirmedAt: null } : EMPTY_CART),
     unsentChanges: descriptions.length > 0 ? { orderId: order.id, descriptions } : null,
   });
 }

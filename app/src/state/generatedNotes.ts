@@ -7,12 +7,7 @@ export const NOTE_PREFIXES = {
   warrantyClaim: 'Compressor under warranty:',
 };
 
-/** Returns the note that new lines join. An emptied cart drops the generated lines, which were about removed parts. */
-export function getRetainedNote({ lines, note }: { lines: readonly unknown[]; note: string }): string {
-  if (lines.length > 0) return note;
+export function listGeneratedLines(note: string): string[] {
   const prefixes = Object.values(NOTE_PREFIXES);
-  return note
-    .split('\n')
-    .filter((line) => !prefixes.some((prefix) => line.startsWith(prefix)))
-    .join('\n');
+  return note.split('\n').filter((line) => prefixes.some((prefix) => line.startsWith(prefix)));
 }

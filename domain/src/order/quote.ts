@@ -3,14 +3,16 @@ import type { OrderLine, OrderLineRequest, PriceChange, ProductAvailability } fr
 import {
   findStockLevel,
   findStoreWithStock,
-  formatDistance,
   getAvailableCount,
   isStockStale,
   type NearbyStore,
   type StockDemand,
 } from '../store';
+import { describeStoreSupply } from '../store/pickupStore';
 import type { RequestedLine } from './input';
 import { calculateShortQty, getLineAvailableCount } from './lineChecks';
+
+export * from '../store/pickupStore';
 
 /** A requested line with its current price, and its stock at the pickup store. */
 export interface LineQuote extends RequestedLine, StockDemand {
@@ -90,11 +92,6 @@ export function findAlternativeStore(
 ): NearbyStore | undefined {
   const candidates = stores.filter(({ id, curbsideEnabled }) => curbsideEnabled && id !== storeId);
   return findStoreWithStock(candidates, demands);
-}
-
-/** Returns such as "Irving has 4, 6.2 mi away." */
-export function describeStoreSupply({ name, distanceMiles }: NearbyStore, supply: string | number): string {
-  return `${name} has ${supply}${distanceMiles ? `, ${formatDistance(distanceMiles)} away` : ''}.`;
 }
 
 /** Returns such as "Garland has only 1. Irving has 4, 6.2 mi away." Pass `stores` nearest first. */

@@ -24,12 +24,15 @@ export interface StockDemand {
   inventory?: readonly StockLevel[];
 }
 
+/** Returns true if `store` has unreserved stock for every demand. */
+export function hasStock(store: { id: string }, demands: readonly StockDemand[]): boolean {
+  return demands.every(({ qty, inventory }) => getAvailableCount(findStockLevel(inventory, store.id)) >= qty);
+}
+
 /** Returns the first of `stores` that has unreserved stock for every demand. Pass `stores` nearest first. */
 export function findStoreWithStock<StoreLike extends { id: string }>(
   stores: readonly StoreLike[],
   demands: readonly StockDemand[],
 ): StoreLike | undefined {
-  return stores.find((store) =>
-    demands.every(({ qty, inventory }) => getAvailableCount(findStockLevel(inventory, store.id)) >= qty),
-  );
+  return stores.find((store) => hasStock(store, demands));
 }

@@ -21,7 +21,7 @@ export function AddToOrderRow({ product, orderNote, variant }: AddToOrderRowProp
         icon="add-shopping-cart"
         label="Add to order"
         disabled={!product}
-        onPress={() => product && addToCart([{ product, qty }], orderNote)}
+        onPress={() => product && addToCart([{ product, qty }], { noteLines: [orderNote] })}
       />
     </Row>
   );

@@ -13,7 +13,7 @@ import {
 } from '../../components';
 import { useAuth } from '../../context/useAuth';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { updateCartDetails, useCartStore } from '../../state/cart';
+import { useCartStore } from '../../state/cart';
 import { AccessGate } from '../account/AccessGate';
 import { useWarrantyClaim } from '../crossref/useWarrantyClaim';
 import { useAddToCart } from '../orders/useAddToCart';
@@ -48,9 +48,11 @@ export function ModelContent({ detail, unit }: { detail: ModelDetail; unit: Unit
 
   function addProduct(product: ProductSummary): void {
     const isFirstLine = useCartStore.getState().lines.length === 0;
-    // A new order starts at the store whose stock the user chose to see.
-    if (isFirstLine && selectedStoreId && store?.curbsideEnabled) updateCartDetails({ storeId: store.id });
-    addToCart([{ product, qty: 1 }], product.kind === 'compressor' ? warrantyClaim?.note : undefined);
+    addToCart([{ product, qty: 1 }], {
+      noteLines: product.kind === 'compressor' ? [warrantyClaim?.note] : [],
+      // A new order starts at the store whose stock the user chose to see.
+      storeId: isFirstLine && selectedStoreId ? store?.id : undefined,
+    });
   }
 
   return (

@@ -1,27 +1,9 @@
-import { formatItemCount, type KitSummary, type ProductSummary } from '@coilside/domain';
-import { type ReactElement, useState } from 'react';
-import {
-  ActionBar,
-  AppText,
-  Banner,
-  BottomSheet,
-  Button,
-  Card,
-  PriceText,
-  ProductRow,
-  Row,
-  Stack,
-  useToast,
-} from '../../../components';
-import { useServices } from '../../../context/RuntimeContext';
+import { formatItemCount, type KitSummary } from '@coilside/domain';
+import type { ReactElement } from 'react';
+import { ActionBar, AppText, Button, PriceText, Row, Stack } from '../../../components';
 import { useAuth } from '../../../context/useAuth';
-import { useNearbyStores } from '../../../features/stores/useNearbyStores';
+import { useAddToCart } from '../../../features/orders/useAddToCart';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
-import { useCartStore } from '../../../state/cart';
-import { addKitToCart, listProductsInCart, type OverlapPolicy } from './addKitToCart';
-
-const NOTE_LIMIT_MESSAGE = "Not added. Shorten the order's note to make room for this kit.";
-const CART_LIMIT_MESSAGE = 'Not added. This order has no room for the kit.';
 
 function formatButtonLabel({ pendingSlots: [slot, ...otherSlots] }: KitSummary): string {
   if (!slot) return 'Add kit to order';
@@ -30,14 +12,11 @@ function formatButtonLabel({ pendingSlots: [slot, ...otherSlots] }: KitSummary):
     : `Pick the ${slot.title.toLowerCase()} first`;
 }
 
-/** The kit's total and its button. It asks before it adds a part that the cart already holds. */
+/** The kit's total and its button. */
 export function AddKitBar({ summary, claimNote }: { summary: KitSummary; claimNote?: string }): ReactElement {
   const navigation = useAppNavigation();
   const { hasTradeAccess } = useAuth();
-  const { haptics } = useServices();
-  const { showToast } = useToast();
-  const { myStore } = useNearbyStores();
-  const [overlap, setOverlap] = useState<ProductSummary[]>([]);
+  const addToCart = useAddToCart();
 
   const { products, pendingSlots, totalCents, note: requestNote } = summary;
   // Without stock figures, the kit has no basis for choosing a store.
@@ -46,38 +25,17 @@ export function AddKitBar({ summary, claimNote }: { summary: KitSummary; claimNo
   const unpricedCount = summary.lines.filter(
     ({ isChecked, option, product }) => isChecked && option && product?.priceCents == null,
   ).length;
-  const otherCompressor = useCartStore(
-    ({ lines }) =>
-      lines.find(
-        ({ product }) => product.kind === 'compressor' && !products.some(({ id }) => id === product.id),
-      )?.product,
-  );
-  const openCart = (): void => navigation.navigate('Cart', undefined, { pop: true });
 
-  function addKit(policy: OverlapPolicy): void {
-    const { lines, storeId } = useCartStore.getState();
-    const previousStoreId = storeId ?? myStore?.id;
-    const result = addKitToCart({ products, requestNote, claimNote, storeId: store?.id }, policy);
-    setOverlap([]);
-    haptics.playFeedback(result === 'added' ? 'success' : 'error');
-    if (result !== 'added') {
-      showToast({
-        tone: 'danger',
-        message: result === 'note_limit' ? NOTE_LIMIT_MESSAGE : CART_LIMIT_MESSAGE,
-        action: { label: 'View cart', onPress: openCart },
-      });
-      return;
-    }
-    if (store && lines.length > 0 && previousStoreId && previousStoreId !== store.id) {
-      showToast({ tone: 'info', message: `Pickup for the whole order is now at ${store.name}.` });
-    }
-    openCart();
-  }
-
-  function addKitOrAsk(): void {
-    const productsInCart = listProductsInCart(products);
-    if (productsInCart.length > 0) setOverlap(productsInCart);
-    else addKit('add');
+  function addKit(): void {
+    addToCart(
+      products.map((product) => ({ product, qty: 1 })),
+      {
+        kitCompressor: summary.lines.find(({ slot }) => slot.category === 'compressor')?.product ?? undefined,
+        noteLines: [claimNote, requestNote],
+        storeId: store?.id,
+        onAdded: () => navigation.navigate('Cart', undefined, { pop: true }),
+      },
+    );
   }
 
   return (
@@ -104,28 +62,8 @@ export function AddKitBar({ summary, claimNote }: { summary: KitSummary; claimNo
         icon={pendingSlots.length > 0 ? undefined : 'add-shopping-cart'}
         label={formatButtonLabel(summary)}
         disabled={pendingSlots.length > 0 || products.length === 0}
-        onPress={addKitOrAsk}
+        onPress={addKit}
       />
-      <BottomSheet visible={overlap.length > 0} title="Already in your order" onClose={() => setOverlap([])}>
-        <Card divided>
-          {overlap.map((product) => (
-            <ProductRow key={product.id} product={product} />
-          ))}
-        </Card>
-        {otherCompressor && (
-          <Banner
-            tone="warning"
-            title={`So is compressor ${otherCompressor.partNo}`}
-            message="If this kit takes its place, remove it and its parts in the cart."
-          />
-        )}
-        <Button
-          variant="filled"
-          label={overlap.length < products.length ? "Add only what's missing" : "Don't add them again"}
-          onPress={() => addKit('skip')}
-        />
-        <Button variant="outline" label="Add another full kit" onPress={() => addKit('add')} />
-      </BottomSheet>
     </ActionBar>
   );
 }

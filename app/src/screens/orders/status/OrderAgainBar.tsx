@@ -1,30 +1,27 @@
 import { convertToRequestedLine, formatItemCount, type Order } from '@coilside/domain';
 import { type ReactElement, useState } from 'react';
-import { ActionBar, AppText, Button, Dialog, useToast } from '../../../components';
+import { ActionBar, AppText, Button, Dialog } from '../../../components';
 import { useCartAction } from '../../../features/header/ScreenHeader';
 import { useAddToCart } from '../../../features/orders/useAddToCart';
-import { updateCart, useCartItemCount } from '../../../state/cart';
+import { resetCart, useCartItemCount } from '../../../state/cart';
 
 /** The footer of a finished order. */
 export function OrderAgainBar({ order }: { order: Order }): ReactElement {
   const { onPress: openCart } = useCartAction();
   const addToCart = useAddToCart();
-  const { hideToast } = useToast();
   const cartItemCount = useCartItemCount();
   const [isDialogVisible, setIsDialogVisible] = useState(false);
   const lines = order.lines.map(convertToRequestedLine);
 
   function replaceCart(): void {
     setIsDialogVisible(false);
-    updateCart(() => ({ lines, storeId: order.storeId, poName: '', note: '' }));
+    resetCart({ lines, storeId: order.storeId });
     openCart();
   }
 
   function extendCart(): void {
     setIsDialogVisible(false);
-    if (!addToCart(lines)) return;
-    hideToast();
-    openCart();
+    addToCart(lines, { onAdded: openCart });
   }
 
   return (
