@@ -2,7 +2,7 @@ import { subDays } from 'date-fns';
 import type { ServerContext } from '../context';
 import { SESSION_IDLE_DAYS } from '../controllers/sessions';
 import { deleteNotificationsBefore } from '../models/notifications';
-import { deleteSpentReservations } from '../models/reservations';
+import { deleteRecountedReservations } from '../models/reservations';
 import { deleteSessionsIdleSince } from '../models/sessions';
 import { deleteExpiredSignInCodes } from '../models/signInCodes';
 
@@ -13,5 +13,5 @@ export async function deleteExpiredRows({ database, clock }: ServerContext): Pro
   await deleteExpiredSignInCodes(database, now);
   await deleteSessionsIdleSince(database, subDays(now, SESSION_IDLE_DAYS));
   await deleteNotificationsBefore(database, subDays(now, NOTIFICATION_RETENTION_DAYS));
-  await deleteSpentReservations(database);
+  await deleteRecountedReservations(database);
 }

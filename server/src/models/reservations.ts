@@ -39,11 +39,11 @@ export async function markReservationsPickedUp(
 }
 
 /** Deletes the reservations that `list_stock_levels` no longer counts: those recounted after their pickup. */
-export async function deleteSpentReservations(database: Database): Promise<void> {
+export async function deleteRecountedReservations(database: Database): Promise<void> {
   await sql`
     DELETE FROM reservations
     WHERE picked_up_at < (
-      SELECT updated_at FROM list_stock_levels(reservations.product_id) stock
+      SELECT pickup_cutoff_at FROM list_stock_levels(reservations.product_id) stock
       WHERE stock.store_id = reservations.store_id)
   `.execute(database);
 }
