@@ -2,6 +2,7 @@ import { join } from 'node:path';
 import { createPool } from '@coilside/server/src/database/connection';
 import { applyMigrations } from '@coilside/server/src/database/migrator';
 import { importFile } from '@coilside/server/src/importers/importFile';
+import { describeLocalFile } from '@coilside/server/src/importers/localFile';
 import { createSampleActivity } from '../sampleData/createSampleActivity';
 import { writeImportFiles } from '../sampleData/writeImportFiles';
 import { buildDatabaseUrl, createDatabaseIfMissing } from './postgres';
@@ -42,7 +43,9 @@ export async function prepareSampleDatabase(
     await applyMigrations(pool);
     // The importer refuses the backdated count of the stale store once a newer one has been imported by hand.
     await pool.query('DELETE FROM stock_snapshots');
-    for (const options of imports) await importFile({ pool, filesDirectory, ...options });
+    for (const options of imports) {
+await importFile({ pool, filesDirectory, ...describeLocalFile(options.filePath), ...options });
+}
   } finally {
     await pool.end();
   }

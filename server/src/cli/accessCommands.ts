@@ -1,134 +1,85 @@
 import { accountNoSchema, emailSchema } from '@coilside/domain';
-import { type Command, InvalidArgumentError } from 'commander';
-import { sql } from 'kysely';
-import type { z } from 'zod';
-import type { Database } from '../database/connection';
-import { deleteRevocation, insertRevocation } from '../models/accountAccess';
-import { runAdminTask } from './adminContext';
+import { Argument, type Command } from 'commander';
+import { listAccess, restoreAccess, revokeAccess } from '../controllers/admin/access';
+import { listStaff, restoreStaff, revokeStaff } from '../controllers/admin/staff';
+import { createAction } from './adminContext';
+import { createArgumentParser } from './arguments';
 import { printLine, printTable } from './terminal';
 
-interface AccessEntry {
-  accountNo: string;
-  accountName: string | null;
-  email: string;
-  status: 'revoked' | 'imported contact' | 'approved' | 'pending';
-}
+const EMAIL_ARGUMENT = new Argument('<email>', "the person's email").argParser(createArgumentParser(emailSchema));
+const ACCOUNT_ARGUMENT = new Argument('<account_no>', 'the account number').argParser(createArgumentParser(accountNoSchema));
 
-function createArgumentParser(schema: z.ZodType<string>): (text: string) => string {
-  return (text) => {
-    const result = schema.safeParse(text);
-    if (!result.success) throw new InvalidArgumentError(`${result.error.issues[0]?.message}.`);
-    return result.data;
-  };
-}
-
-const parseEmailArgument = createArgumentParser(emailSchema);
-const parseAccountNoArgument = createArgumentParser(accountNoSchema);
-
-/** Lists each email's standing with each account, whether or not that person has signed in yet. */
-async function selectAccessEntries(database: Database, searchText: string): Promise<AccessEntry[]> {
-  const { rows } = await sql<AccessEntry>`
-    SELECT DISTINCT ON (account_no, email) account_no, accounts.name AS account_name, email, status FROM (
-      SELECT account_no, email, 'revoked', 1 FROM account_revocations JOIN accounts ON id = account_id
-      UNION ALL SELECT account_no, email, 'imported contact', 2 FROM account_contacts JOIN accounts ON id = account_id
-      UNION ALL SELECT account_no, email, status, 3 FROM account_requests JOIN users ON users.id = user_id
-    ) entries (account_no, email, status, precedence) LEFT JOIN accounts USING (account_no)
-    WHERE strpos(lower(concat_ws(' ', account_no, accounts.name, email)), lower(${searchText})) > 0
-    ORDER BY account_no, email, precedence
-  `.execute(database);
-  return rows;
-}
-
-async function findAccessStatus(
-  database: Database,
-  email: string,
-  accountNo: string,
-): Promise<AccessEntry['status'] | undefined> {
-  const entries = await selectAccessEntries(database, email);
-  return entries.find((entry) => entry.email === email && entry.accountNo === accountNo)?.status;
-}
-
-function listAccess(searchText = ''): Promise<void> {
-  return runAdminTask(async ({ database }) => {
-    const entries = await selectAccessEntries(database, searchText);
-    printTable(
-      ['Account', 'Name', 'Email', 'Status'],
-      entries.map(({ accountNo, accountName, email, status }) => [accountNo, accountName, email, status]),
+export function addStaffCommands(program: Command): void {
+  const staff = program.command('staff').description('list, revoke or restore counter staff');
+  staff
+    .command('list')
+    .description('list the staff of every store')
+    .action(
+      createAction(async (context) => {
+        const members = await listStaff(context);
+        printTable(
+          ['Store', 'Name', 'Email'],
+          members.map(({ storeCode, storeName, email }) => [storeCode, storeName, email]),
+        );
+      }),
     );
-  });
-}
-
-function revokeAccess(email: string, accountNo: string): Promise<void> {
-  return runAdminTask(async ({ database }) => {
-    if (!(await findAccessStatus(database, email, accountNo))) {
-      throw new Error(`${email} has no access to account ${accountNo}. "access list" shows who has.`);
-    }
-    await insertRevocation(database, email, accountNo);
-    printLine(`Revoked the access of ${email} to account ${accountNo}. Later imports do not restore it.`);
-  });
-}
-
-function restoreAccess(email: string, accountNo: string): Promise<void> {
-  return runAdminTask(async ({ database }) => {
-    if ((await findAccessStatus(database, email, accountNo)) !== 'revoked') {
-      throw new Error(`The access of ${email} to account ${accountNo} is not revoked.`);
-    }
-    await deleteRevocation(database, email, accountNo);
-    const status = (await findAccessStatus(database, email, accountNo)) ?? 'must request access again';
-    printLine(`Lifted the revocation of ${email} on account ${accountNo}. Status: ${status}.`);
-  });
-}
-
-function listStaff(): Promise<void> {
-  return runAdminTask(async ({ database }) => {
-    const members = await database
-      .selectFrom('staffMembers')
-      .innerJoin('stores', 'stores.id', 'staffMembers.storeId')
-      .select(['email', 'code', 'name'])
-      .orderBy('code')
-      .orderBy('email')
-      .execute();
-    printTable(
-      ['Store', 'Name', 'Email'],
-      members.map(({ code, name, email }) => [code, name, email]),
-    );
-  });
-}
-
-function revokeStaff(email: string): Promise<void> {
-  return runAdminTask(async ({ database }) => {
-    const result = await database.deleteFrom('staffMembers').where('email', '=', email).executeTakeFirst();
-    if (!result.numDeletedRows) throw new Error(`${email} is not a staff member. "staff list" shows who is.`);
-    printLine(
-      `${email} is no longer staff. Remove the row from your staff file, or its next import adds it again.`,
-    );
-  });
-}
-
-export function addAccessCommands(program: Command): void {
-  const staff = program.command('staff').description('list or revoke counter staff');
-  staff.command('list').description('list the staff of every store').action(listStaff);
   staff
     .command('revoke')
     .description('remove a staff member')
-    .argument('<email>', "the person's email", parseEmailArgument)
-    .action(revokeStaff);
+    .addArgument(EMAIL_ARGUMENT)
+    .action(
+      createAction(async (context, email: string) => {
+        await revokeStaff(context, email);
+        printLine(`${email} is no longer staff. Later imports do not restore that; "staff restore" does.`);
+      }),
+    );
+  staff
+    .command('restore')
+    .description('undo "staff revoke"')
+    .addArgument(EMAIL_ARGUMENT)
+    .action(
+      createAction(async (context, email: string) => {
+        await restoreStaff(context, email);
+        printLine(`${email} is staff again.`);
+      }),
+    );
+}
 
+export function addAccessCommands(program: Command): void {
   const access = program.command('access').description('list, revoke or restore access to customer accounts');
   access
     .command('list')
     .description('list contacts, approvals, pending requests and revocations')
     .argument('[text]', 'part of an account number, account name or email')
-    .action(listAccess);
-  for (const [name, description, action] of [
-    ['revoke', "end a person's access to an account", revokeAccess],
-    ['restore', 'lift a revocation', restoreAccess],
-  ] as const) {
-    access
-      .command(name)
-      .description(description)
-      .argument('<email>', "the person's email", parseEmailArgument)
-      .argument('<account_no>', 'the account number', parseAccountNoArgument)
-      .action(action);
-  }
+    .action(
+      createAction(async (context, searchText?: string) => {
+        const entries = await listAccess(context, searchText ?? '');
+        printTable(
+          ['Account', 'Name', 'Email', 'Status'],
+          entries.map(({ accountNo, accountName, email, status }) => [accountNo, accountName, email, status]),
+        );
+      }),
+    );
+  access
+    .command('revoke')
+    .description("end a person's access to an account")
+    .addArgument(EMAIL_ARGUMENT)
+    .addArgument(ACCOUNT_ARGUMENT)
+    .action(
+      createAction(async (context, email: string, accountNo: string) => {
+        await revokeAccess(context, email, accountNo);
+        printLine(`Revoked the access of ${email} to account ${accountNo}. Later imports do not restore it.`);
+      }),
+    );
+  access
+    .command('restore')
+    .description('lift a revocation')
+    .addArgument(EMAIL_ARGUMENT)
+    .addArgument(ACCOUNT_ARGUMENT)
+    .action(
+      createAction(async (context, email: string, accountNo: string) => {
+        const status = (await restoreAccess(context, email, accountNo)) ?? 'must request access again';
+        printLine(`Lifted the revocation of ${email} on account ${accountNo}. Status: ${status}.`);
+      }),
+    );
 }

@@ -34,13 +34,13 @@ export function printTable(headers: string[], rows: (string | number | null)[][]
     );
 }
 
-/** Runs `task`, and prints its latest progress message at intervals. A short task prints none. */
+/** Runs `task`, and prints its latest progress message at intervals, but only to a terminal: cron would mail it. */
 export async function runWithProgress<Result>(
   task: (onProgress: (message: string) => void) => Promise<Result>,
 ): Promise<Result> {
   let pendingMessage: string | undefined;
   const timer = setInterval(() => {
-    if (pendingMessage) printError(`${pendingMessage}...`);
+    if (pendingMessage && process.stderr.isTTY) printError(`${pendingMessage}...`);
     pendingMessage = undefined;
   }, PROGRESS_INTERVAL_MS);
   try {

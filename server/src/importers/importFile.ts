@@ -1,40 +1,31 @@
 import { formatCount } from '@coilside/domain';
 import type pg from 'pg';
-import { ImportError, type ImportProblem } from './errors';
-import { IMPORTERS, type ImportKind } from './kinds';
+import { ImportError, type ImportProblem, type ImportRefusal } from './errors';
+import { beginLockedTransaction, isLockTimeout } from './importLock';
+import { IMPORT_KINDS, IMPORTERS, type ImportKind, KIND_DETAILS, RESTRICTED_OPTIONS } from './kinds';
 import { MAX_REPORTED_COUNT } from './limits';
 import { resolveDuplicates } from './staging/duplicates';
 import { summarizeInvalidRows, writeInvalidRowReport } from './staging/invalidRows';
+import { resolveSkippedRows } from './staging/skippedRows';
 import { stageRows } from './staging/stageRows';
 import { openTable, type Table } from './tabular/openTable';
 import type { Importer, ImportOptions, ImportRun, ImportSummary } from './types';
 
-export interface ImportRequest extends ImportOptions {
+interface ImportRequest extends ImportOptions {
   pool: pg.Pool;
   kind: ImportKind;
 }
 
-export const IMPORT_LOCK_KEY_SQL = "hashtextextended('coilside.import', 0)";
 /** The share of a file's rows whose change makes the planner's statistics out of date. */
 const LARGE_CHANGE_RATIO = 0.1;
 const MIN_LARGE_CHANGE_COUNT = 500;
 
-/** Opens the transaction and waits until no other import runs. */
-async function beginImport(client: pg.PoolClient, options: ImportOptions): Promise<void> {
-  // The memory keeps the comparison of a million rows off the disk.
-  await client.query("BEGIN; SET LOCAL work_mem = '128MB'");
-  const { rowCount } = await client.query(`SELECT WHERE pg_try_advisory_xact_lock(${IMPORT_LOCK_KEY_SQL})`);
-  if (rowCount) return;
-  options.onProgress?.('Waiting for another import to finish');
-  await client.query(`SELECT pg_advisory_xact_lock(${IMPORT_LOCK_KEY_SQL})`);
-}
-
-function describeInvalidRows(invalidCount: number, isComplete: boolean): string {
-  const listNote = invalidCount > MAX_REPORTED_COUNT ? ` The first ${MAX_REPORTED_COUNT}:` : '';
-  return (
-    `The file has ${isComplete ? '' : 'at least '}${formatCount(invalidCount, 'invalid row')}. ` +
-    `Correct the file, or pass --skip-invalid to import the valid rows.${listNote}`
-  );
+function assertOptionsSupported(kind: ImportKind, options: ImportOptions): void {
+  for (const name of RESTRICTED_OPTIONS) {
+    const kinds = IMPORT_KINDS.filter((other) => KIND_DETAILS[other].options?.includes(name));
+    if (!options[name] || kinds.includes(kind)) continue;
+    throw new ImportError('option_unsupported', `${name} applies only to ${kinds.join(', ')}.`, [], [name]);
+  }
 }
 
 async function importTable(
@@ -44,32 +35,38 @@ async function importTable(
   options: ImportOptions,
 ): Promise<ImportSummary> {
   const warnings: ImportProblem[] = [];
+  const refusals: ImportRefusal[] = [];
   let warningCount = 0;
   const run: ImportRun = {
     client,
     options,
     columns: table.columns,
-    fileModifiedAt: table.modifiedAt,
     addWarning(warning) {
       if (++warningCount <= MAX_REPORTED_COUNT) warnings.push(warning);
     },
+    addRefusal: (refusal) => refusals.push(refusal),
   };
   const { rowCount, isComplete } = await stageRows(run, importer, table);
-  if (rowCount === 0 && !options.partial) throw new ImportError('The file has a header but no rows.');
+  if (rowCount === 0 && !options.partial) throw new ImportError('file_empty', 'The file has a header but no rows.');
 
-  options.onProgress?.(`Checking ${formatCount(rowCount, 'row')}`);
+  options.onProgress?.({ stage: 'checking', count: rowCount });
   await importer.prepareRows?.(run);
   const duplicateCount = await resolveDuplicates(run, importer.key);
   if (isComplete) await importer.validateRows?.(run);
   const { invalidCount, problems } = await summarizeInvalidRows(client);
   if (invalidCount > 0 && !options.skipInvalid) {
-    throw new ImportError(describeInvalidRows(invalidCount, isComplete), problems);
+    const reason = `The file has ${isComplete ? '' : 'at least '}${formatCount(invalidCount, 'invalid row')}.`;
+    throw new ImportError('rows_invalid', reason, problems);
   }
   if (options.skippedFilePath) await writeInvalidRowReport(client, options.skippedFilePath);
   const validCount = rowCount - invalidCount - duplicateCount;
-  if (validCount === 0 && invalidCount > 0) throw new ImportError('The file has no valid row.', problems);
+  const skipsOnlyNewCodes = (await resolveSkippedRows(run)) === 0;
+  // A file of stock changes may list nothing but a part that is not in the catalog yet.
+  if (validCount === 0 && !(options.partial && skipsOnlyNewCodes)) {
+ throw new ImportError('no_valid_rows', 'The file has no valid row.', problems);
+}
 
-  options.onProgress?.(`Comparing and writing ${formatCount(validCount, 'row')}`);
+  options.onProgress?.({ stage: 'writing', count: validCount });
   const changes = await importer.writeRows(run);
   return {
     ...changes,
@@ -79,6 +76,7 @@ async function importTable(
     warningCount,
     warnings,
     ignoredColumns: table.ignoredColumns,
+    refusals,
   };
 }
 
@@ -92,12 +90,18 @@ async function analyzeAfterLargeChange(
   await client.query(`ANALYZE ${importer.tables.join(', ')}`);
 }
 
-/** Imports a CSV, TSV or xlsx file in one transaction. Throws an ImportError when the file is refused. */
+/**
+ * Imports a CSV, TSV or xlsx file in one transaction. Throws an ImportError when the file is refused. It can take
+ * minutes and keeps the event loop busy, so `pool` must have no statement timeout, and the thread no requests.
+ */
 export async function importFile({ pool, kind, ...options }: ImportRequest): Promise<ImportSummary> {
   const importer: Importer = IMPORTERS[kind];
+  assertOptionsSupported(kind, options);
   const client = await pool.connect();
   try {
-    await beginImport(client, options);
+    await beginLockedTransaction(client, () => options.onProgress?.({ stage: 'waiting', count: 0 }));
+    // The memory keeps the comparison of a million rows off the disk.
+    await client.query("SET LOCAL work_mem = '128MB'");
     const summary = await importTable(client, importer, await openTable(importer, options), options);
     if (!options.dryRun) await analyzeAfterLargeChange(client, importer, summary);
     await client.query(options.dryRun ? 'ROLLBACK' : 'COMMIT');
@@ -106,6 +110,7 @@ export async function importFile({ pool, kind, ...options }: ImportRequest): Pro
   } catch (error) {
     // Closing the connection rolls the transaction back in any state, an interrupted COPY included.
     client.release(true);
-    throw error;
+    if (!isLockTimeout(error)) throw error;
+    throw new ImportError('import_busy', 'Another database session holds a lock on the data. Try again when it has ended.');
   }
 }

@@ -1,30 +1,47 @@
 import type pg from 'pg';
-import type { ImportProblem } from './errors';
+import type { ImportProblem, ImportRefusal } from './errors';
 import type { ReferenceResolver, ReferenceTable } from './staging/references';
 import type { NumericCell, ReadOptions } from './tabular/types';
 
 export type DecimalMark = 'point' | 'comma';
 
-export interface ImportOptions extends ReadOptions {
+/** How to read the files of one export. It can be saved under a name. */
+export interface ImportMapping extends ReadOptions {
+  /** The column or columns that each of the file's own headers fills. An empty name ignores the header. */
+  columnMap?: Record<string, string | string[]>;
+  /** The text of a column in every row, by column name. It replaces the file's own column. */
+  constants?: Record<string, string>;
+  decimalMark?: DecimalMark;
+}
+
+export interface ImportProgress {
+  stage: 'waiting' | 'reading' | 'checking' | 'checking_files' | 'writing' | 'copying_files';
+  /** The rows or files so far; all rows for `checking` and `writing`. */
+  count: number;
+}
+
+/** Apart from `onProgress`, these are plain data, which a front end can send to another thread or process. */
+export interface ImportOptions extends ImportMapping {
   filePath: string;
+  /** Documents and promotions: the directory that their paths are relative to, and must stay inside. */
+  attachmentDirectory?: string;
   /** Receives the files of documents and promotions. */
   filesDirectory: string;
   dryRun?: boolean;
   skipInvalid?: boolean;
   /** A CSV file that receives the problems of every skipped row. */
   skippedFilePath?: string;
-  /** Column names by the file's own headers. An empty name ignores the header. */
-  columnMap?: Record<string, string>;
-  decimalMark?: DecimalMark;
-  /** Inventory: accepts a snapshot that looks truncated. */
+  /** Inventory and prices: accepts a file that looks truncated. */
   force?: boolean;
-  /** Inventory: the file lists changes, so a missing row keeps its count. */
+  /** Inventory: a missing row keeps its count. Prices: `replace` leaves a missing account alone. */
   partial?: boolean;
-  /** Inventory: the time of the count. Defaults to the file's modification time. */
+  /** Inventory: the exact time of the count. */
   asOf?: Date;
-  /** Components, crossrefs and prices: removes the unlisted rows of each model or account in the file. */
+  /** Inventory: when the export was written. It estimates the time of the count when `asOf` is absent. */
+  fileModifiedAt?: Date;
+  /** Kinds that link products to a model or an account: removes the stored rows that the file lacks. */
   replace?: boolean;
-  onProgress?: (message: string) => void;
+  onProgress?: (progress: ImportProgress) => void;
 }
 
 export interface ParseContext {
@@ -53,27 +70,40 @@ export interface Column {
   field?: string;
   /** The column may be absent, and its cells empty. */
   optional?: boolean;
+  /** An optional column that only stored rows can do without. The kind rejects the new rows that lack it. */
+  requiredForNewRows?: boolean;
   /** The value of an empty cell. Defaults to null. */
   emptyValue?: string | boolean;
+  /** Makes an empty cell, like an absent column, keep the stored value. A new row gets the value of this SQL expression. */
+  defaultSql?: string;
   /** An SQL expression that turns the staged value back into what the file says, for messages. */
   displaySql?: string;
 }
 
-/** A column, located in one file. */
-export interface BoundColumn extends Column {
+export interface NamedColumn extends Column {
   name: string;
+}
+
+/** A column, located in one file. */
+export interface BoundColumn extends NamedColumn {
   field: string;
   /** -1 when the file does not have the column. */
   cellIndex: number;
+  /** The text that the mapping gives every row. */
+  constant?: string;
 }
 
-/** An import in progress. Its valid rows are in the table `staged_rows`, the others in `invalid_rows`. */
+/**
+ * An import in progress. Its valid rows are in the table `staged_rows`, and the others in `invalid_rows`.
+ * `writeRows` can also read `skipped_rows`, which `resolveSkippedRows` describes.
+ */
 export interface ImportRun {
   client: pg.PoolClient;
   options: ImportOptions;
   columns: BoundColumn[];
-  fileModifiedAt: Date;
   addWarning(warning: ImportProblem): void;
+  /** Reports a part of the file that is left out while the rest is imported. */
+  addRefusal(refusal: ImportRefusal): void;
 }
 
 export interface ChangeCounts {
@@ -84,26 +114,17 @@ export interface ChangeCounts {
   removedCount: number;
 }
 
-/** Keeps rows that need no write out of the staging table. */
-export interface RowFilter {
-  /** Sees every row, with `values` in column order, and returns true for a valid one that is not to be staged. */
-  omitRow(line: number, values: ReturnType<CellParser>[], isValid: boolean): boolean;
-  /** Runs after the last row. */
-  finishStaging(): Promise<void>;
-}
-
 /** The columns and the writer of one kind of file. */
 export interface Importer {
   columns: Record<string, Column>;
   /** Defines the column for a header that `columns` does not name. */
-  createExtraColumn?(header: string, cellIndex: number): BoundColumn | undefined;
+  createExtraColumn?(header: string): NamedColumn | undefined;
   /** The columns that identify a row, each with the SQL expression by which it compares. */
   key: Record<string, string>;
   /** The tables that `ParseContext.resolveReference` is called with. */
   references?: ReferenceTable[];
   /** The tables to analyze after a large change. */
   tables: string[];
-  createRowFilter?(run: ImportRun): Promise<RowFilter> | undefined;
   /** Prepares the staged rows before duplicates are looked for. */
   prepareRows?(run: ImportRun): Promise<void>;
   /** Rejects the staged rows that break a rule that spans several cells or rows. */
@@ -121,4 +142,6 @@ export interface ImportSummary extends ChangeCounts {
   /** The first MAX_REPORTED_COUNT warnings. */
   warnings: ImportProblem[];
   ignoredColumns: string[];
+  /** The parts of the file that were not imported, such as the stock of a store that looks truncated. */
+  refusals: ImportRefusal[];
 }

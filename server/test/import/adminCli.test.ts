@@ -72,7 +72,7 @@ it('exits 0 only when it imports, and prints no control characters', async () =>
 it('prints a template without a database', async () => {
   expect(await runAdmin(['template', 'inventory'], '')).toMatchObject({
     exitCode: 0,
-    stdout: 'part_no,store_code,on_hand',
+    stdout: 'part_no,store_code,on_hand,bin',
   });
 });
 

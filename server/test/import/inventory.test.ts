@@ -3,6 +3,7 @@ import { range } from 'es-toolkit';
 import fc from 'fast-check';
 import { beforeEach, expect, it } from 'vitest';
 import { importFile } from '../../src/importers/importFile';
+import { describeLocalFile } from '../../src/importers/localFile';
 import { STORES_CSV, useImportFixture } from '../support/importFixture';
 
 const fixture = useImportFixture();
@@ -82,7 +83,7 @@ it('repeats a count, and refuses an older or a future one', async () => {
 it("takes the count time from the file's modification time", async () => {
   const filePath = await fixture.writeInputFile('stock.csv', [HEADER, ...GARLAND_ROWS].join('\n'));
   await utimes(filePath, createTime(11), createTime(11));
-  await importFile({ pool: fixture.pool, kind: 'inventory', filePath });
+  await importFile({ pool: fixture.pool, kind: 'inventory', ...describeLocalFile(filePath) });
   expect(await selectStock('P0')).toEqual([5, 11]);
 });
 

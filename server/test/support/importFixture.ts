@@ -3,8 +3,10 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import ExcelJS from 'exceljs';
 import { afterAll, beforeAll, beforeEach } from 'vitest';
+import { describeError } from '../../src/cli/runAdminCommand';
 import { createPool } from '../../src/database/connection';
 import { importFile } from '../../src/importers/importFile';
+import { describeLocalFile } from '../../src/importers/localFile';
 import { createTestDatabase } from './testDatabase';
 
 export const STORES_CSV = `store_code,name,street,city,state,zip,lat,lng,phone,time_zone,curbside_enabled,hours_mon,hours_sun
@@ -28,15 +30,18 @@ export function useImportFixture() {
       await writeFile(filePath, content);
       return filePath;
     },
+    /** Rejects with the wording of the command line. */
     async importContent(kind, content, options = {}) {
       const filePath = await fixture.writeInputFile(kind, content);
       return importFile({
         pool: fixture.pool,
         filesDirectory: fixture.filesDirectory,
         kind,
-        filePath,
+        ...describeLocalFile(filePath),
         ...options,
-      });
+      }).catch((error) => {
+ throw Object.assign(error, { message: describeError(error) });
+});
     },
     /** Returns each result row as an array of values. */
     async selectRows(text) {
@@ -55,7 +60,7 @@ export function useImportFixture() {
     });
   });
   beforeEach(async () => {
-    await fixture.pool.query('TRUNCATE stores, products, inventory, accounts, documents, promotions CASCADE');
+    await fixture.pool.query('TRUNCATE stores, products, inventory, accounts, documents, promotions, import_mappings CASCADE');
     await rm(fixture.rootDirectory, { recursive: true });
     await mkdir(fixture.inputDirectory, { recursive: true });
   });

@@ -4,18 +4,19 @@ import { buildParentRowsSql, rejectParentConflicts } from '../staging/duplicates
 import { countChanges, hasField, mergeRows } from '../staging/mergeRows';
 import { alignWithStoredCodes } from '../staging/storedCodes';
 import type { Importer, ImportRun } from '../types';
-import { createTextColumn } from './sharedColumns';
+import { createTextColumn, WITHDRAWN_COLUMN } from './sharedColumns';
 
-const ACCOUNT_FIELDS = ['name', 'discount_percent'];
+const ACCOUNT_FIELDS = ['name', 'discount_percent', 'closed'];
 
 /** Makes the listed contacts the only ones of their accounts, and returns the number that it removed. */
 async function replaceContacts(run: ImportRun): Promise<number | null> {
-  // The contact of a skipped row is still listed, and so keeps any access.
+  // A skipped row keeps the contact that it names, also in an invalid cell such as "ann@a.com; bob@a.com".
   const { rowCount } = await run.client.query(`
     DELETE FROM account_contacts stored USING accounts
     WHERE accounts.id = account_id AND account_no IN (SELECT account_no FROM staged_rows)
-      AND NOT EXISTS (SELECT FROM (TABLE staged_rows UNION ALL TABLE invalid_rows) listed
-        WHERE listed.account_no = accounts.account_no AND listed.email = stored.email)`);
+      AND NOT EXISTS (SELECT FROM staged_rows WHERE account_no = accounts.account_no AND email = stored.email)
+      AND NOT EXISTS (SELECT FROM invalid_rows WHERE ltrim(account_no, '0') = ltrim(accounts.account_no, '0')
+        AND (email = stored.email OR stored.email = ANY(regexp_split_to_array(lower(problems), '[\\s",;<>]'))))`);
   await mergeRows(run, {
     table: 'account_contacts',
     keyFields: ['email', 'account_id'],
@@ -36,6 +37,8 @@ export const accountsImporter: Importer = {
       parse: createNumberParser({ min: 0, max: 100, unit: /%$/ }),
       optional: true,
     },
+    // Staged as text, because the rows of an account are combined with max(), which takes no boolean.
+    closed: { ...WITHDRAWN_COLUMN, type: 'text' },
   },
   key: { account_no: 'account_no', contact_email: 'email' },
   tables: ['accounts', 'account_contacts'],
@@ -48,7 +51,7 @@ export const accountsImporter: Importer = {
       valueFields: ACCOUNT_FIELDS,
       // No discount is 0, unless it may have been on a skipped row.
       sourceSql: `
-        SELECT line, account_no, staged.name, coalesce(
+        SELECT line, account_no, staged.name, staged.closed::boolean, coalesce(
           round(staged.discount_percent, 3), CASE WHEN has_skipped_rows THEN accounts.discount_percent END, 0
         ) AS discount_percent
         FROM (${buildParentRowsSql('account_no', ACCOUNT_FIELDS)}) staged LEFT JOIN accounts USING (account_no)`,

@@ -5,7 +5,7 @@ import { copyAttachments, inspectAttachments, parseRelativePath } from '../stagi
 import { countChanges, mergeRows, recordChanges } from '../staging/mergeRows';
 import { createReferenceListParser } from '../staging/references';
 import type { Importer } from '../types';
-import { createTextColumn, FLAG_COLUMN } from './sharedColumns';
+import { createTextColumn, WITHDRAWN_COLUMN } from './sharedColumns';
 
 const parseDocumentType = createKeywordParser(documentTypeSchema.options, {
   spec: ['specs', 'spec sheet', 'specification', 'specifications'],
@@ -25,7 +25,7 @@ export const documentsImporter: Importer = {
       displaySql: "(SELECT string_agg(part_no, '; ') FROM products WHERE id = ANY(model_ids))",
     },
     file_path: { field: 'source_path', type: 'text', parse: parseRelativePath },
-    withdrawn: FLAG_COLUMN,
+    withdrawn: WITHDRAWN_COLUMN,
   },
   key: { file_path: 'source_path' },
   references: ['products'],

@@ -27,3 +27,28 @@ export const IMPORTERS = {
 
 export type ImportKind = keyof typeof IMPORTERS;
 export const IMPORT_KINDS = Object.keys(IMPORTERS) as ImportKind[];
+
+/** Options that change what a file means. A kind that would ignore one refuses it. */
+export const RESTRICTED_OPTIONS = ['partial', 'asOf', 'replace'] as const;
+
+interface KindDetails {
+  /** The table whose rows the status report counts. */
+  table: string;
+  /** The field that marks a row of `table` as withdrawn. */
+  withdrawnField?: string;
+  options?: (typeof RESTRICTED_OPTIONS)[number][];
+}
+
+export const KIND_DETAILS: Record<ImportKind, KindDetails> = {
+  stores: { table: 'stores', withdrawnField: 'withdrawn' },
+  products: { table: 'products', withdrawnField: 'discontinued' },
+  compressors: { table: 'compressors' },
+  components: { table: 'model_components', options: ['replace'] },
+  crossrefs: { table: 'cross_references', options: ['replace'] },
+  inventory: { table: 'inventory', options: ['partial', 'asOf'] },
+  accounts: { table: 'accounts', withdrawnField: 'closed' },
+  prices: { table: 'account_prices', options: ['replace', 'partial'] },
+  staff: { table: 'staff_members' },
+  documents: { table: 'documents', withdrawnField: 'withdrawn' },
+  promotions: { table: 'promotions', withdrawnField: 'withdrawn' },
+};

@@ -4,10 +4,12 @@ import { parseUpc } from '../parsers/codes';
 import { createKeywordParser } from '../parsers/keywords';
 import { createTextParser, parseCode } from '../parsers/text';
 import { createClientDatabase } from '../staging/clientDatabase';
+import { rejectRows } from '../staging/invalidRows';
 import { countChanges, mergeRows } from '../staging/mergeRows';
+import { TOTAL_LABEL, TOTAL_ROW_MESSAGE } from '../staging/rowEncoder';
 import { alignWithStoredCodes } from '../staging/storedCodes';
 import type { CellParser, Importer, ImportRun } from '../types';
-import { createMoneyColumn, createTextColumn, FLAG_COLUMN } from './sharedColumns';
+import { createMoneyColumn, createTextColumn, WITHDRAWN_COLUMN } from './sharedColumns';
 import { resolveSuccessors, writeSuccessors } from './supersession';
 
 const SPEC_PREFIX = 'spec:';
@@ -21,6 +23,20 @@ const parseCategory: CellParser<string | null> = (...cell) =>
     .toLowerCase()
     .match(/[\p{L}\p{N}]+/gu)
     ?.join('_') ?? null;
+
+/** A stored product keeps its description, and a new one needs one. */
+async function rejectUndescribedProducts({ client, addWarning }: ImportRun): Promise<void> {
+  const rowsSql = `staged_rows staged
+    WHERE description IS NULL AND NOT EXISTS (SELECT FROM products WHERE part_no = staged.part_no)`;
+  const totals = await client.query<{ line: number }>(`DELETE FROM ${rowsSql} AND part_no ~* $1 RETURNING line`, [
+    TOTAL_LABEL.source,
+  ]);
+  for (const { line } of totals.rows) addWarning({ line, message: TOTAL_ROW_MESSAGE });
+  await rejectRows(
+    client,
+    `SELECT line, 'part_no', part_no, 'is not in the catalog, and a new product needs a description' FROM ${rowsSql}`,
+  );
+}
 
 function writeProducts(run: ImportRun): Promise<void> {
   const specColumns = run.columns.filter((column) => column.name.startsWith(SPEC_PREFIX));
@@ -41,7 +57,8 @@ function writeProducts(run: ImportRun): Promise<void> {
     // A product with compressor data stays a compressor, and keeps its brand unless the file gives one.
     // A stored spec stays unless the file has its column, in any letter case.
     sourceSql: `
-      SELECT line, part_no, staged.description, staged.upc, staged.list_price_cents, staged.category, staged.discontinued,
+      SELECT line, part_no, staged.upc, staged.list_price_cents, staged.category, staged.discontinued,
+        coalesce(staged.description, products.description) AS description,
         CASE WHEN compressors.product_id IS NULL THEN staged.kind ELSE 'compressor' END AS kind,
         CASE WHEN compressors.product_id IS NULL OR staged.brand <> '' THEN staged.brand ELSE products.brand END AS brand,
         coalesce(products.specs - ARRAY(
@@ -73,16 +90,18 @@ export const productsImporter: Importer = {
         model: ['models', 'equipment'],
         compressor: ['compressors'],
       }),
+      optional: true,
+      defaultSql: "'part'",
     },
     brand: { ...createTextColumn(100), optional: true, emptyValue: '' },
-    description: createTextColumn(1000),
+    description: { ...createTextColumn(1000), optional: true, requiredForNewRows: true },
     upc: { type: 'text', parse: parseUpc, optional: true },
     list_price: { ...createMoneyColumn('list_price_cents'), optional: true },
     category: { type: 'text', parse: parseCategory, optional: true },
     superseded_by: { type: 'text', parse: parseCode, optional: true },
-    discontinued: FLAG_COLUMN,
+    discontinued: WITHDRAWN_COLUMN,
   },
-  createExtraColumn(header, cellIndex) {
+  createExtraColumn(header) {
     const specName = /^spec ?: ?(\S.*)$/i.exec(
       header
         .normalize('NFC')
@@ -90,13 +109,15 @@ export const productsImporter: Importer = {
         .trim(),
     )?.[1];
     if (!specName) return undefined;
-    const name = SPEC_PREFIX + specName;
-    return { ...createTextColumn(500), optional: true, name, field: `spec_${cellIndex}`, cellIndex };
+    return { ...createTextColumn(500), optional: true, name: SPEC_PREFIX + specName };
   },
   key: { part_no: 'upper(part_no)' },
   tables: ['products'],
   prepareRows: (run) => alignWithStoredCodes(run, { table: 'products', column: 'part_no' }),
-  validateRows: resolveSuccessors,
+  async validateRows(run) {
+    await rejectUndescribedProducts(run);
+    await resolveSuccessors(run);
+  },
   async writeRows(run) {
     await writeProducts(run);
     await writeSuccessors(run);

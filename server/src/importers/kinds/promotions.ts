@@ -7,7 +7,7 @@ import { countChanges, hasField, mergeRows } from '../staging/mergeRows';
 import { createReferenceListParser } from '../staging/references';
 import { alignWithStoredCodes } from '../staging/storedCodes';
 import type { Importer } from '../types';
-import { createTextColumn, FLAG_COLUMN } from './sharedColumns';
+import { createTextColumn, WITHDRAWN_COLUMN } from './sharedColumns';
 
 export const promotionsImporter: Importer = {
   columns: {
@@ -25,7 +25,7 @@ export const promotionsImporter: Importer = {
     },
     valid_from: { type: 'date', parse: parseCalendarDate },
     valid_to: { type: 'date', parse: parseCalendarDate },
-    withdrawn: FLAG_COLUMN,
+    withdrawn: WITHDRAWN_COLUMN,
   },
   key: { promotion_code: 'upper(code)' },
   references: ['stores'],

@@ -12,6 +12,9 @@ export const FLAG_COLUMN: Column = {
   emptyValue: false,
 };
 
+/** Withdraws a stored row, or restores it. An empty cell does neither. */
+export const WITHDRAWN_COLUMN: Column = { type: 'boolean', parse: parseBoolean, optional: true, defaultSql: 'false' };
+
 export const DATA_SOURCE_COLUMN: Column = { ...createTextColumn(1000), optional: true };
 
 export const STORE_COLUMN: Column = {

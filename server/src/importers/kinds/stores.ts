@@ -7,7 +7,7 @@ import { parseCode } from '../parsers/text';
 import { countChanges, hasField, mergeRows } from '../staging/mergeRows';
 import { alignWithStoredCodes } from '../staging/storedCodes';
 import type { CellParser, Column, Importer } from '../types';
-import { createTextColumn, FLAG_COLUMN } from './sharedColumns';
+import { createTextColumn, WITHDRAWN_COLUMN } from './sharedColumns';
 
 /** By `StoreHours.day`, so Sunday is first. */
 const HOURS_FIELDS = WEEKDAY_NAMES.map((dayName) => `hours_${dayName.toLowerCase()}`);
@@ -47,7 +47,7 @@ export const storesImporter: Importer = {
     store_code: { field: 'code', type: 'text', parse: parseCode },
     ...DETAIL_COLUMNS,
     ...Object.fromEntries([...HOURS_FIELDS.slice(1), 'hours_sun'].map((field) => [field, HOURS_COLUMN])),
-    withdrawn: FLAG_COLUMN,
+    withdrawn: WITHDRAWN_COLUMN,
   },
   key: { store_code: 'upper(code)' },
   tables: ['stores'],

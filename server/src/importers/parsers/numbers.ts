@@ -50,11 +50,12 @@ function parseNumberText(text: string, decimalMark: DecimalMark | null, { max, u
   if (decimalMark) {
     const value = values[decimalMark];
     if (value !== undefined) return value;
-    throw new CellError(`does not use the file's decimal ${decimalMark}; correct it, or set --decimal-mark`);
+    throw new CellError(`does not use the file's decimal ${decimalMark}`, 'decimal_mark_mismatch');
   }
   if (values.comma === undefined || values.comma === anyValue) return anyValue;
   throw new CellError(
-    `is ambiguous: pass --decimal-mark point for ${values.point}, or comma for ${values.comma}`,
+    `is ambiguous: ${values.point} with a decimal point, or ${values.comma} with a decimal comma`,
+'decimal_mark_ambiguous',
   );
 }
 

@@ -75,7 +75,7 @@ describe('cell parsers', () => {
     ['parseCalendarDate', '01.02.2027', 'US order'],
     ['parseCalendarDate', '2027-02-30', 'ISO order'],
     ['parseCents', '($5.00)', 'from 0 to'],
-    ['parseCents', '12,5', '--decimal-mark'],
+    ['parseCents', '12,5', "the file's decimal point"],
     ['parseCode', '1-Dec', 'turned into a date'],
     ['parseEmail', 'a@example.com; b@example.com', 'one email'],
     ['parseHours', '7-5', 'close later'],

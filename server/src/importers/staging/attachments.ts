@@ -1,13 +1,12 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { createReadStream, createWriteStream, existsSync } from 'node:fs';
 import { mkdir, realpath, rename, rm, stat } from 'node:fs/promises';
-import { dirname, isAbsolute, join, posix, relative, resolve, sep, win32 } from 'node:path';
+import { basename, isAbsolute, join, posix, relative, resolve, sep, win32 } from 'node:path';
 import { pipeline } from 'node:stream/promises';
-import { formatCount } from '@coilside/domain';
 import { chunk } from 'es-toolkit';
 import { fileTypeFromFile } from 'file-type';
 import { CellError, formatMegabytes, ImportError, type ImportProblem } from '../errors';
-import type { ImportRun } from '../types';
+import type { ImportProgress, ImportRun } from '../types';
 import { rejectLines } from './invalidRows';
 
 /** The files that the paths in one column may name. */
@@ -28,7 +27,7 @@ interface Attachment {
 const MAX_PATH_LENGTH = 500;
 /** A small file takes a dozen system calls and a flush, whose waits overlap across files. */
 const CONCURRENT_FILE_COUNT = 16;
-const OUTSIDE_DIRECTORY_MESSAGE = "must be a relative path that stays inside the imported file's directory";
+const OUTSIDE_DIRECTORY_MESSAGE = 'must be a relative path that stays inside the directory of the attachments';
 
 export function parseRelativePath(text: string): string {
   const path = posix.normalize(text.replaceAll('\\', '/'));
@@ -45,10 +44,10 @@ async function hashFile(filePath: string): Promise<string> {
   return hash.digest('hex');
 }
 
-async function inspectFile(baseDirectory: string, path: string, rule: AttachmentRule): Promise<Attachment> {
-  const realPath = await realpath(resolve(baseDirectory, path)).catch(() => undefined);
-  if (!realPath) throw new CellError(`does not exist in ${baseDirectory}`);
-  const relativePath = relative(baseDirectory, realPath);
+async function inspectFile(directory: string | undefined, path: string, rule: AttachmentRule): Promise<Attachment> {
+  const realPath = directory && (await realpath(resolve(directory, path)).catch(() => undefined));
+  if (!realPath) throw new CellError('does not exist among the attachments', 'attachment_not_found');
+  const relativePath = relative(await realpath(directory), realPath);
   if (relativePath.split(sep)[0] === '..' || isAbsolute(relativePath))
     throw new CellError(OUTSIDE_DIRECTORY_MESSAGE);
   const file = await stat(realPath);
@@ -66,12 +65,25 @@ async function inspectFile(baseDirectory: string, path: string, rule: Attachment
   };
 }
 
-/** Checks the file that each staged row names, and describes the valid ones in the table `attachments`. */
-export async function inspectAttachments(
+async function processFiles<File>(
   { client, options }: ImportRun,
-  rule: AttachmentRule,
+  stage: ImportProgress['stage'],
+  files: File[],
+  processFile: (file: File) => Promise<void>,
 ): Promise<void> {
-  const baseDirectory = await realpath(dirname(options.filePath));
+  let count = 0;
+  for (const batch of chunk(files, CONCURRENT_FILE_COUNT)) {
+    await Promise.all(batch.map(processFile));
+    count += batch.length;
+    options.onProgress?.({ stage, count });
+    // A waiting import takes a session that sends no statement for a stalled one.
+    await client.query('SELECT');
+  }
+}
+
+/** Checks the file that each staged row names, and describes the valid ones in the table `attachments`. */
+export async function inspectAttachments(run: ImportRun, rule: AttachmentRule): Promise<void> {
+  const { client, options } = run;
   const { rows } = await client.query<{ line: number; path: string }>(
     `SELECT line, ${rule.field} AS path FROM staged_rows WHERE ${rule.field} IS NOT NULL`,
   );
@@ -79,13 +91,13 @@ export async function inspectAttachments(
   const problems: ImportProblem[] = [];
   async function inspectRow({ line, path }: (typeof rows)[number]): Promise<void> {
     try {
-      attachments.push({ line, ...(await inspectFile(baseDirectory, path, rule)) });
+      attachments.push({ line, ...(await inspectFile(options.attachmentDirectory, path, rule)) });
     } catch (error) {
-      problems.push({ line, column: rule.column, value: path, message: (error as Error).message });
+      const code = error instanceof CellError ? error.code : undefined;
+      problems.push({ line, column: rule.column, value: path, message: (error as Error).message, code });
     }
-    options.onProgress?.(`Checked ${formatCount(attachments.length + problems.length, 'file')}`);
   }
-  for (const batch of chunk(rows, CONCURRENT_FILE_COUNT)) await Promise.all(batch.map(inspectRow));
+  await processFiles(run, 'checking_files', rows, inspectRow);
   await client.query(
     `CREATE TEMP TABLE attachments (line, real_path, file_name, size_kb) ON COMMIT DROP AS
     SELECT * FROM json_to_recordset($1) AS attachment (line integer, "realPath" text, "fileName" text, "sizeKb" integer)`,
@@ -94,7 +106,8 @@ export async function inspectAttachments(
   await rejectLines(client, problems);
 }
 
-async function copyAttachment(
+/** Copies a file into `filesDirectory`, where it appears whole or not at all. `fileName` starts with its SHA-256. */
+export async function storeFile(
   { realPath, fileName }: Omit<Attachment, 'sizeKb'>,
   filesDirectory: string,
 ): Promise<void> {
@@ -105,7 +118,7 @@ async function copyAttachment(
   try {
     await pipeline(createReadStream(realPath), createWriteStream(temporaryPath, { flush: true }));
     if (!fileName.startsWith(await hashFile(temporaryPath))) {
-      throw new ImportError(`${realPath} changed during the import. Run the import again.`);
+      throw new ImportError('attachment_changed', `${basename(realPath)} changed during the import. Run the import again.`);
     }
     await rename(temporaryPath, targetPath);
   } finally {
@@ -113,16 +126,12 @@ async function copyAttachment(
   }
 }
 
-/** Copies the files of the staged rows into `filesDirectory`. A file appears there whole or not at all. */
-export async function copyAttachments({ client, options }: ImportRun): Promise<void> {
+/** Copies the files of the staged rows into `filesDirectory`. */
+export async function copyAttachments(run: ImportRun): Promise<void> {
+  const { client, options } = run;
   if (options.dryRun) return;
   const { rows } = await client.query<Omit<Attachment, 'sizeKb'>>(
     'SELECT real_path AS "realPath", file_name AS "fileName" FROM attachments JOIN staged_rows USING (line)',
   );
-  let copiedCount = 0;
-  for (const batch of chunk(rows, CONCURRENT_FILE_COUNT)) {
-    await Promise.all(batch.map((attachment) => copyAttachment(attachment, options.filesDirectory)));
-    copiedCount += batch.length;
-    options.onProgress?.(`Copied ${formatCount(copiedCount, 'file')}`);
-  }
+  await processFiles(run, 'copying_files', rows, (file) => storeFile(file, options.filesDirectory));
 }

@@ -16,29 +16,32 @@ export async function moveInvalidRows(client: pg.PoolClient): Promise<void> {
     INSERT INTO invalid_rows SELECT * FROM moved`);
 }
 
-/** Invalidates the staged rows that `problemsSql` selects as (line, column, value, message). */
-export async function rejectRows(
-  client: pg.PoolClient,
-  problemsSql: string,
-  values?: unknown[],
-): Promise<void> {
+/** Invalidates the staged rows that `problemsSql` selects as (line, problem as JSON). */
+async function invalidateRows(client: pg.PoolClient, problemsSql: string, values?: unknown[]): Promise<void> {
   const { rowCount } = await client.query(
     `UPDATE staged_rows SET problems = rejected.problems FROM (
-      SELECT line, json_agg(json_build_object('column', name, 'value', coalesce(value::text, ''), 'message', message))
-      FROM (${problemsSql}) problem (line, name, value, message) GROUP BY line
+      SELECT line, json_agg(problem) FROM (${problemsSql}) problems (line, problem) GROUP BY line
     ) rejected (line, problems) WHERE rejected.line = staged_rows.line`,
     values,
   );
   if (rowCount) await moveInvalidRows(client);
 }
 
+/** Invalidates the staged rows that `problemsSql` selects as (line, column, value, message). */
+export function rejectRows(client: pg.PoolClient, problemsSql: string, values?: unknown[]): Promise<void> {
+  return invalidateRows(
+    client,
+    `SELECT line, json_build_object('column', name, 'value', coalesce(value::text, ''), 'message', message)
+    FROM (${problemsSql}) problem (line, name, value, message)`,
+    values,
+  );
+}
+
 /** Invalidates the staged rows on the lines of `problems`. */
 export function rejectLines(client: pg.PoolClient, problems: ImportProblem[]): Promise<void> {
-  return rejectRows(
-    client,
-    'SELECT * FROM json_to_recordset($1) AS problem (line integer, "column" text, value text, message text)',
-    [JSON.stringify(problems)],
-  );
+  return invalidateRows(client, "SELECT (problem ->> 'line')::integer, problem FROM json_array_elements($1) problem", [
+    JSON.stringify(problems),
+  ]);
 }
 
 function listProblems({ line, problems }: InvalidRow): ImportProblem[] {

@@ -6,6 +6,8 @@ interface LinkTarget extends Pick<MergeTarget, 'table' | 'valueFields'> {
   keyFields: [string, ...string[]];
   /** The SQL expression of each key field that the table generates. */
   generatedKeys?: Record<string, string>;
+  /** Makes `replace` also remove the rows of the parents that the file does not name. */
+  coversAllParents?: boolean;
 }
 
 /** Writes rows that link a parent to a product. No order refers to them, so they can be deleted. */
@@ -16,21 +18,24 @@ export async function writeLinkRows(run: ImportRun, target: LinkTarget): Promise
   );
   const buildExistsSql = (rowsSql: string, fields: string[]): string =>
     `EXISTS (SELECT FROM (SELECT ${selectList} FROM ${rowsSql}) source WHERE ${buildKeyCondition({ keyFields: fields })})`;
+  // NOT IN is not true of a row that a null field could match, so a skipped row keeps all that it may mean.
   const removalCondition = run.options.replace
-    ? `${buildExistsSql('staged_rows', [keyFields[0]])}
+    ? `${target.coversAllParents ? 'true' : buildExistsSql('staged_rows', [keyFields[0]])}
       AND NOT ${buildExistsSql('staged_rows WHERE NOT remove', keyFields)}
-      AND NOT ${buildExistsSql('invalid_rows', keyFields)}`
+      AND (${keyFields.join(', ')}) NOT IN (
+        SELECT DISTINCT ${keyFields.map((field) => generatedKeys[field] ?? field).join(', ')}
+        FROM skipped_rows)`
     : buildExistsSql('staged_rows WHERE remove', keyFields);
-  const unmatched = await run.client.query<{ line: number }>(`
+  const unmatchedRemovals = await run.client.query<{ line: number }>(`
     SELECT line FROM (SELECT ${selectList} FROM staged_rows WHERE remove) source
     WHERE NOT EXISTS (SELECT FROM ${table} stored WHERE ${buildKeyCondition(target)}) ORDER BY line`);
-  for (const { line } of unmatched.rows) run.addWarning({ line, message: 'has no stored row to remove' });
-  const removed = await run.client.query(`DELETE FROM ${table} stored WHERE ${removalCondition}`);
+  for (const { line } of unmatchedRemovals.rows) run.addWarning({ line, message: 'has no stored row to remove' });
+  const deletion = await run.client.query(`DELETE FROM ${table} stored WHERE ${removalCondition}`);
   await run.client.query('DELETE FROM staged_rows WHERE remove');
   await mergeRows(run, {
     ...target,
     generatedFields: Object.keys(generatedKeys),
     sourceSql: `SELECT ${selectList} FROM staged_rows`,
   });
-  return countChanges(run, removed.rowCount);
+  return countChanges(run, deletion.rowCount);
 }

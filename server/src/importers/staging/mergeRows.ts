@@ -19,7 +19,7 @@ export interface MergeTarget {
 }
 
 export function hasField({ columns }: ImportRun, field: string): boolean {
-  return !columns.some((column) => column.field === field && column.cellIndex < 0);
+  return !columns.some((column) => column.field === field && column.cellIndex < 0 && column.constant === undefined);
 }
 
 /** Runs `statement`, and records each `line` that it returns as added or as changed. */
@@ -55,13 +55,15 @@ export async function mergeRows(run: ImportRun, target: MergeTarget): Promise<vo
     sourceSql = 'TABLE staged_rows',
     values,
   } = target;
-  const valueFields = target.valueFields.filter((field) => hasField(run, field));
+  const getDefaultSql = (field: string): string | undefined =>
+    run.columns.find((column) => column.field === field)?.defaultSql;
+  const valueFields = target.valueFields.filter((field) => hasField(run, field) || getDefaultSql(field));
   const storedValues = valueFields.map((field) => `stored.${field}`).join(', ');
   const newValues = valueFields
-    .map(
-      (field) =>
-        `coalesce(source.${field}, CASE WHEN ${target.isIncompleteSql ?? false} THEN stored.${field} END)`,
-    )
+    .map((field) => {
+      const keepsStoredSql = getDefaultSql(field) ? 'true' : (target.isIncompleteSql ?? 'false');
+      return `coalesce(source.${field}, CASE WHEN ${keepsStoredSql} THEN stored.${field} END)`;
+    })
     .join(', ');
   const keyCondition = buildKeyCondition(target);
   if (valueFields.length > 0) {
@@ -72,12 +74,14 @@ export async function mergeRows(run: ImportRun, target: MergeTarget): Promise<vo
     await recordChanges(run, 'changed', updateSql, values);
   }
   const fields = [...keyFields, ...nullableKeyFields, ...valueFields]
-    .filter((field) => !generatedFields.includes(field))
-    .join(', ');
+    .filter((field) => !generatedFields.includes(field));
+  const insertedValues = fields.map((field) => `coalesce(${field}, ${getDefaultSql(field) ?? 'NULL'})`);
   await run.client.query(
     `WITH new_rows AS (
       SELECT * FROM (${sourceSql}) source WHERE NOT EXISTS (SELECT FROM ${table} stored WHERE ${keyCondition})
-    ), inserted AS (INSERT INTO ${table} (${fields}) SELECT ${fields} FROM new_rows ORDER BY line)
+    ), inserted AS (
+      INSERT INTO ${table} (${fields.join(', ')}) SELECT ${insertedValues.join(', ')} FROM new_rows ORDER BY line
+    )
     INSERT INTO row_changes SELECT line, ${!target.isDetail} FROM new_rows`,
     values,
   );

@@ -13,6 +13,16 @@ const REFERENCE_TABLES = {
 
 export type ReferenceTable = keyof typeof REFERENCE_TABLES;
 
+/** A well-formed code that names no single stored row. `candidates` are the rows that it may mean. */
+export class UnmatchedCodeError<Candidate> extends CellError {
+  constructor(
+    message: string,
+    readonly candidates: Candidate[],
+  ) {
+    super(message);
+  }
+}
+
 /** Returns the id of the row of `table` that a cell names, or throws a CellError. */
 export type ReferenceResolver = (table: ReferenceTable, ...cell: Parameters<CellParser>) => number;
 
@@ -37,14 +47,15 @@ export function createCodeMatcher(listCodes: () => Iterable<string>, noun: strin
     const caseMatches = keyMatches.filter((other) => other.toUpperCase() === code.toUpperCase());
     const [match, ...otherMatches] = caseMatches.length > 0 ? caseMatches : keyMatches;
     if (otherMatches.length > 0) {
-      throw new CellError(`matches several ${noun}s: ${keyMatches.sort().map(quoteValue).join(', ')}`);
+      const message = `matches several ${noun}s: ${keyMatches.sort().map(quoteValue).join(', ')}`;
+      throw new UnmatchedCodeError(message, keyMatches);
     }
     if (match !== undefined) return match;
     const [similarCode] = similarCodes;
     const hint = similarCode
       ? `; ${quoteValue(similarCode)} differs in leading zeros, which spreadsheets drop`
       : '';
-    throw new CellError(`is not a known ${noun}${hint}`);
+    throw new UnmatchedCodeError(`is not a known ${noun}${hint}`, similarCodes);
   };
 }
 
@@ -57,12 +68,22 @@ async function loadIdParser(client: pg.PoolClient, table: ReferenceTable): Promi
   const idsByCode = new Map<string, number>();
   for (const { codes, ids } of rows) codes?.forEach((code, index) => idsByCode.set(code, Number(ids[index])));
   const matchCode = createCodeMatcher(() => idsByCode.keys(), noun);
+  function matchId(code: string): number {
+    try {
+      return Number(idsByCode.get(matchCode(code)));
+    } catch (error) {
+      if (!(error instanceof UnmatchedCodeError)) throw error;
+      // Products and accounts are added daily, but an unknown store code may be a wrong one for any store.
+      if (table === 'stores' && error.candidates.length === 0) throw new CellError(error.message);
+      throw new UnmatchedCodeError(error.message, error.candidates.map((candidate) => idsByCode.get(candidate)));
+    }
+  }
   // A sorted file repeats a code on consecutive rows, and a comparison is cheaper than a lookup.
   let lastText: string | undefined;
   let lastId = 0;
   return (text, context, numericCell) => {
     if (text === lastText) return lastId;
-    lastId = idsByCode.get(text) ?? Number(idsByCode.get(matchCode(parseCode(text, context, numericCell))));
+    lastId = idsByCode.get(text) ?? matchId(parseCode(text, context, numericCell));
     lastText = text;
     return lastId;
   };

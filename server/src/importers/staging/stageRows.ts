@@ -20,10 +20,9 @@ const COPY_CHUNK_LENGTH = 32 * 1024;
 /** Streams the rows of `table` into the temporary tables `staged_rows` and `invalid_rows`. */
 export async function stageRows(run: ImportRun, importer: Importer, table: Table): Promise<StagingResult> {
   const { client, options } = run;
-  const rowFilter = await importer.createRowFilter?.(run);
   const resolveReference = await loadReferences(client, importer.references ?? []);
 
-  const encodeRow = createRowEncoder(table, resolveReference, run.addWarning, rowFilter);
+  const encodeRow = createRowEncoder(table, resolveReference, run.addWarning);
   const result: StagingResult = { rowCount: 0, isComplete: true };
   let invalidCount = 0;
 
@@ -34,6 +33,7 @@ export async function stageRows(run: ImportRun, importer: Importer, table: Table
       if (!result.isComplete) break;
       if ((rows.at(-1)?.line ?? 0) > MAX_ROW_COUNT) {
         throw new ImportError(
+'limit_exceeded',
           `The file exceeds the limit of ${formatCount(MAX_ROW_COUNT, 'line')}. Split it.`,
         );
       }
@@ -44,7 +44,7 @@ export async function stageRows(run: ImportRun, importer: Importer, table: Table
         result.rowCount += 1;
         if (!encodedRow.isValid) invalidCount += 1;
       }
-      options.onProgress?.(`Read ${formatCount(result.rowCount, 'row')}`);
+      options.onProgress?.({ stage: 'reading', count: result.rowCount });
       if (copyText.length < COPY_CHUNK_LENGTH) continue;
       yield copyText;
       copyText = '';
@@ -55,11 +55,11 @@ export async function stageRows(run: ImportRun, importer: Importer, table: Table
   // `problems` is JSON in a text column, since jsonb cannot hold the NUL of an invalid value.
   const fieldDefinitions = table.columns.map(({ field, type }) => `${field} ${type}`);
   await client.query(`
-    CREATE TEMP TABLE staged_rows (line integer, ${fieldDefinitions.join(', ')}, problems text) ON COMMIT DROP;
+    CREATE TEMP TABLE staged_rows (line integer, ${fieldDefinitions.join(', ')}, problems text, candidate_ids jsonb)
+      ON COMMIT DROP;
     CREATE TEMP TABLE invalid_rows (LIKE staged_rows) ON COMMIT DROP;
     CREATE TEMP TABLE row_changes (line integer, is_added boolean) ON COMMIT DROP`);
   await pipeline(generateCopyText, client.query(copyFrom('COPY staged_rows FROM STDIN')));
-  if (result.isComplete) await rowFilter?.finishStaging();
   if (invalidCount > 0) await moveInvalidRows(client);
   // A small sample suffices to plan joins that read the whole table.
   await client.query(`

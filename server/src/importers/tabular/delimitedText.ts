@@ -1,18 +1,38 @@
 import { createReadStream } from 'node:fs';
-import { Readable } from 'node:stream';
-// The TextDecoder of Node 20 reads windows-1252 as ISO 8859-1, which garbles dashes and quotation marks.
+import { pipeline, Readable } from 'node:stream';
 import { formatCount } from '@coilside/domain';
+// The TextDecoder of Node 20 reads windows-1252 as ISO 8859-1, which garbles dashes and quotation marks.
 import { getBOMEncoding, normalizeEncoding, TextDecoder } from '@exodus/bytes/encoding.js';
-import Papa from 'papaparse';
+import { CsvError, type Options, parse } from 'csv-parse';
+import { parse as parseText } from 'csv-parse/sync';
+import { attempt, noop, sumBy } from 'es-toolkit';
 import { ImportError, quoteValue } from '../errors';
 import { MAX_ROW_LENGTH } from '../limits';
 import { type ReadOptions, type Row, SAMPLE_ROW_COUNT, type TableSource } from './types';
 
-/** In order of preference. A delimiter with a space wins only where it aligns more rows, as in `a, "b, c"`. */
-const DELIMITERS = [',', ';', '\t', '|', ', ', '; '];
+interface RawRecord {
+  record: string[];
+  /** The text of the record, up to the first character of its line ending. */
+  raw: string;
+}
+
+/** In order of preference. */
+const DELIMITERS = [',', ';', '\t', '|'];
 /** Small enough that the rows of a chunk are garbage before V8 would move them to its old generation. */
 const CHUNK_BYTES = 16 * 1024;
 const SAMPLE_CHUNK_COUNT = 8;
+const MAX_SPREADSHEET_COLUMN_COUNT = 16_384;
+
+const PARSER_OPTIONS = {
+  record_delimiter: ['\r\n', '\n', '\r'],
+  trim: true,
+  // Exports leave the inch mark of `3/8" flare` unquoted.
+  relax_quotes: true,
+  relax_column_count: true,
+  max_record_size: MAX_ROW_LENGTH,
+  // Further delimiters are text, and so count toward max_record_size.
+  ignore_last_delimiters: MAX_SPREADSHEET_COLUMN_COUNT,
+} satisfies Options;
 
 async function* decodeFile(filePath: string, encoding: string): AsyncGenerator<string> {
   let decoder: InstanceType<typeof TextDecoder> | undefined;
@@ -24,71 +44,59 @@ async function* decodeFile(filePath: string, encoding: string): AsyncGenerator<s
     yield decoder?.decode() ?? '';
   } catch (error) {
     if (!(error instanceof TypeError)) throw error;
-    throw new ImportError(
-      `The file is not valid ${decoder?.encoding} text. Save it as "CSV UTF-8", or name its encoding: ` +
-        'most Windows programs need --encoding windows-1252.',
-    );
+    throw new ImportError('encoding_mismatch', `The file is not valid ${decoder?.encoding} text.`);
   }
 }
 
-/** Converts CRLF and CR to LF. The parser takes one line ending, and an edited file can mix them. */
-async function* normalizeLineEndings(chunks: AsyncIterable<string>): AsyncGenerator<string> {
-  let followsCarriageReturn = false;
-  for await (const chunk of chunks) {
-    yield chunk.slice(followsCarriageReturn && chunk.startsWith('\n') ? 1 : 0).replace(/\r\n?/g, '\n');
-    followsCarriageReturn = chunk.endsWith('\r');
-  }
+/** It refuses the file and not the row, since an open quotation mark absorbs the rows after it. */
+function createQuoteError(line: number): ImportError {
+  return new ImportError(
+    'file_malformed',
+    `A quoted value on line ${line} is not closed, or holds a quotation mark that is not doubled.`,
+  );
 }
 
-function parseChunks(text: Readable, delimiter: string): AsyncIterable<Papa.ParseResult<string[]>> {
-  const results = new Readable({ objectMode: true, highWaterMark: 1, read: () => text.resume() });
-  results.once('close', () => text.destroy());
-  Papa.parse<string[]>(text, {
-    delimiter,
-    newline: '\n',
-    chunk: (result) => results.push(result) || text.pause(),
-    complete: () => results.push(null),
-    error: (error) => results.destroy(error),
-  });
-  return results;
+/** With `relax_quotes`, the two values of `"3/8"","Mars"` become the one cell `"3/8","Mars"`, quotation marks included. */
+function hasMisquotedCell({ record, raw }: RawRecord): boolean {
+  return record.some((cell) => cell.startsWith('"') && !raw.includes(`"${cell.replaceAll('"', '""')}"`));
 }
 
+/** The parser's own `info.lines` counts a CRLF inside a value as two lines, and triples the parsing time. */
 function countLines(cells: string[]): number {
-  let lineCount = 1;
-  for (const cell of cells) if (cell.includes('\n')) lineCount += cell.split('\n').length - 1;
-  return lineCount;
+  return cells.reduce((lineCount, cell) => lineCount + (cell.match(/\r\n?|\n/g)?.length ?? 0), 1);
 }
 
-/** The parser takes a quotation mark after a space, as in `a, "b"`, for part of the value. */
-function unquotePaddedCell(cell: string): string {
-  const quotedText = cell[0] === ' ' ? /^ +"((?:[^"]|"")*)" *$/.exec(cell)?.[1] : undefined;
-  return quotedText?.replaceAll('""', '"') ?? cell;
-}
-
-async function* readRows(text: Readable, delimiter: string, headerIndex: number): AsyncGenerator<Row[]> {
-  let line = 1;
-  let rowIndex = 0;
-  let incompleteRowLength = 0;
-  for await (const { data, errors } of parseChunks(text, delimiter)) {
-    incompleteRowLength = data.length === 0 ? incompleteRowLength + CHUNK_BYTES : 0;
-    if (incompleteRowLength > MAX_ROW_LENGTH) {
-      throw new ImportError(
-        `The row on line ${line} exceeds the limit of ${formatCount(MAX_ROW_LENGTH, 'byte')}. ` +
-          'Look for a quotation mark that is not closed.',
-      );
-    }
+/** Reads the rows below the header, which starts on `headerLine`, or on `parserLine` as the parser counts. */
+async function* readRows(
+  text: AsyncIterable<string>,
+  delimiter: string,
+  headerLine: number,
+  parserLine: number,
+): AsyncGenerator<Row[]> {
+  // The parser builds an Error for each row that is not as wide as its first, so it must not start on a title.
+  const parser = parse({ ...PARSER_OPTIONS, delimiter, raw: true, from_line: parserLine });
+  let line = headerLine;
+  function readBatch(firstRecord: RawRecord | null): Row[] {
     const rows: Row[] = [];
-    data.forEach((cells, index) => {
-      // This refuses the file and not the row, since an open quotation mark absorbs the rows after it.
-      if (errors[0]?.row === index) {
-        throw new ImportError(
-          `A quoted value on line ${line} is not closed, or holds a quotation mark that is not doubled.`,
-        );
-      }
-      if (rowIndex++ > headerIndex) rows.push({ line, cells: cells.map(unquotePaddedCell) });
-      line += countLines(cells);
-    });
-    yield rows;
+    for (let next = firstRecord; next; next = parser.read()) {
+      if (hasMisquotedCell(next)) throw createQuoteError(line);
+      if (line > headerLine) rows.push({ line, cells: next.record });
+      line += countLines(next.record);
+    }
+    return rows;
+  }
+  try {
+    for await (const record of pipeline(Readable.from(text), parser, noop)) yield readBatch(record);
+  } catch (error) {
+    if (!(error instanceof CsvError)) throw error;
+    // Advances `line` past the buffered records, to the one that failed.
+    readBatch(parser.read());
+    if (error.code !== 'CSV_MAX_RECORD_SIZE') throw createQuoteError(line);
+    throw new ImportError(
+      'limit_exceeded',
+      `The row on line ${line} exceeds the limit of ${formatCount(MAX_ROW_LENGTH, 'byte')}. ` +
+        'Look for a quotation mark that is not closed.',
+    );
   }
 }
 
@@ -99,15 +107,35 @@ export async function openDelimitedText(
 ): Promise<TableSource[]> {
   if (!normalizeEncoding(encoding)) {
     throw new ImportError(
-      `--encoding must be a name such as windows-1252, received ${quoteValue(encoding)}.`,
+      'encoding_unknown',
+      `The encoding must be a name such as windows-1252, received ${quoteValue(encoding)}.`,
     );
   }
-  const readText = (): AsyncGenerator<string> => normalizeLineEndings(decodeFile(filePath, encoding));
+  const readText = (): AsyncGenerator<string> => decodeFile(filePath, encoding);
   const sampleText = (await Readable.from(readText()).take(SAMPLE_CHUNK_COUNT).toArray()).join('');
-  return DELIMITERS.map((delimiter) => ({
-    delimiter,
-    sampleRows: Papa.parse<string[]>(sampleText, { delimiter, newline: '\n', preview: SAMPLE_ROW_COUNT })
-      .data,
-    readRows: (headerIndex) => readRows(Readable.from(readText()), delimiter, headerIndex),
-  }));
+  return DELIMITERS.map((delimiter) => {
+    const sampleRows: string[][] = [];
+    const parserLines = [1];
+    // An error ends the sample: its text may stop inside a value, or have another delimiter.
+    attempt(() =>
+      parseText(sampleText, {
+        ...PARSER_OPTIONS,
+        delimiter,
+        to: SAMPLE_ROW_COUNT,
+        on_record(cells, { lines }) {
+          sampleRows.push(cells);
+          parserLines.push(lines + 1);
+          return null;
+        },
+      }),
+    );
+    return {
+      delimiter,
+      sampleRows,
+      readRows(headerIndex) {
+        const headerLine = 1 + sumBy(sampleRows.slice(0, headerIndex), countLines);
+        return readRows(readText(), delimiter, headerLine, parserLines[headerIndex] ?? 1);
+      },
+    };
+  });
 }

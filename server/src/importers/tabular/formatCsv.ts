@@ -1,9 +1,6 @@
-import Papa from 'papaparse';
+import { stringify } from 'csv-stringify/sync';
 
 /** Formats `rows` as CSV lines in which no cell can run as a spreadsheet formula. */
-export function formatCsv(rows: (string | number | undefined)[][]): string {
-  // Papa's default pattern misses a formula that holds a line break.
-  return rows.length === 0
-    ? ''
-    : `${Papa.unparse(rows, { escapeFormulae: /^[=+\-@\t\r]/, newline: '\n' })}\n`;
+export function formatCsv(rows: (string | number | null | undefined)[][]): string {
+  return stringify(rows, { escape_formulas: true, quoted_match: /^[=+\-@\t]|\r/ });
 }

@@ -1,12 +1,17 @@
+import { uniq } from 'es-toolkit';
 import { ImportError, quoteValue } from '../errors';
 import { MAX_CELL_LENGTH, MAX_COLUMN_COUNT } from '../limits';
 import { normalizeKeyword } from '../parsers/keywords';
-import type { BoundColumn, Importer } from '../types';
+import type { BoundColumn, Importer, ImportMapping, NamedColumn } from '../types';
 
 export interface HeaderMatcher {
+  /** Returns the columns that the cells below `header` fill. */
+  listColumnNames(header: string): string[];
   /** Counts the importer's columns that `headers` name. */
   countMatches(headers: string[]): number;
   listMissingColumns(headers: string[]): string[];
+  /** Whether a file with `headers` has the columns that new rows need, so that it does more than update. */
+  canAddRows(headers: string[]): boolean;
   /** Locates every column. Throws when one is repeated, or a required one is missing. */
   bindColumns(headers: string[]): { columns: BoundColumn[]; ignoredColumns: string[] };
 }
@@ -16,83 +21,115 @@ function normalizeHeader(header: string): string {
   return normalizeKeyword(header.slice(0, MAX_CELL_LENGTH).replace('#', 'no')).replace(/number(s?)$/, 'no$1');
 }
 
+function getColumnKey(column: NamedColumn): string {
+  return column.name.toLowerCase();
+}
+
 export function createHeaderMatcher(
   importer: Importer,
-  columnMap: Record<string, string> = {},
+  { columnMap = {}, constants = {} }: ImportMapping,
 ): HeaderMatcher {
-  const columnEntries = Object.entries(importer.columns);
-  const columnNames = new Map(columnEntries.map(([name]) => [normalizeHeader(name), name]));
-  const mappedHeaders = new Map(Object.entries(columnMap).map(([from, to]) => [normalizeHeader(from), to]));
-  for (const target of mappedHeaders.values()) {
-    if (!target || columnNames.has(normalizeHeader(target)) || importer.createExtraColumn?.(target, 0))
-      continue;
-    const expectedNames = [...columnNames.values()].join(', ');
+  const fixedColumns = Object.entries(importer.columns).map(([name, column]) => ({ ...column, name }));
+  const columnsByHeader = new Map(fixedColumns.map((column) => [normalizeHeader(column.name), column]));
+  const findColumn = (name: string): NamedColumn | undefined =>
+    importer.createExtraColumn?.(name) ?? columnsByHeader.get(normalizeHeader(name));
+
+  function getColumn(name: string): NamedColumn {
+    const column = findColumn(name);
+    if (column) return column;
     throw new ImportError(
-      `--map must name one of the columns ${expectedNames}; received ${quoteValue(target)}.`,
+      'column_unknown',
+      `There is no column ${quoteValue(name)}. The columns are ${Object.keys(importer.columns).join(', ')}.`,
     );
   }
 
-  const mapHeader = (header: string): string => mappedHeaders.get(normalizeHeader(header)) ?? header;
-  const listColumnNames = (headers: string[]): (string | undefined)[] =>
-    headers.map((header) => columnNames.get(normalizeHeader(mapHeader(header))));
+  const mappedColumnsByHeader = new Map(
+    Object.entries(columnMap).map(([header, names]) => [
+      normalizeHeader(header),
+      uniq([names].flat().filter(Boolean)).map(getColumn),
+    ]),
+  );
+  const constantColumns = new Map<string, NamedColumn & Pick<BoundColumn, 'constant' | 'cellIndex'>>(
+    Object.entries(constants).map(([name, constant]) => {
+      const column = getColumn(name);
+      return [getColumnKey(column), { ...column, constant, cellIndex: -1 }];
+    }),
+  );
+
+  /** A constant replaces the file's own column. */
+  function listColumns(header: string): NamedColumn[] {
+    const columns = mappedColumnsByHeader.get(normalizeHeader(header)) ?? [findColumn(header) ?? []].flat();
+    return columns.filter((column) => !constantColumns.has(getColumnKey(column)));
+  }
+
+  const listColumnNames = (header: string): string[] => listColumns(header).map((column) => column.name);
+  const listPresentNames = (headers: string[]): string[] => [
+    ...constantColumns.keys(),
+    ...headers.flatMap(listColumnNames),
+  ];
+  const listRequiredNames = (forNewRows: boolean): string[] =>
+    fixedColumns
+      .filter((column) => !column.optional || (forNewRows && column.requiredForNewRows))
+      .map((column) => column.name);
 
   function listMissingColumns(headers: string[]): string[] {
-    const names = listColumnNames(headers);
-    return columnEntries.flatMap(([name, column]) => (column.optional || names.includes(name) ? [] : name));
+    const presentNames = listPresentNames(headers);
+    const hasNothingToUpdate = presentNames.every((name) => name in importer.key);
+    return listRequiredNames(hasNothingToUpdate).filter((name) => !presentNames.includes(name));
   }
 
   function assertHeadersComplete(headers: string[]): void {
     if (headers.findLastIndex(Boolean) >= MAX_COLUMN_COUNT) {
-      throw new ImportError(`The header exceeds the limit of ${MAX_COLUMN_COUNT} columns.`);
+      throw new ImportError('limit_exceeded', `The header exceeds the limit of ${MAX_COLUMN_COUNT} columns.`);
     }
     const actualHeaders = `The header has ${headers.filter(Boolean).map(quoteValue).join(', ')}.`;
-    const missingNames = listMissingColumns(headers);
     const headerKeys = headers.map(normalizeHeader);
     const unusedHeader = Object.keys(columnMap).find(
       (header) => !headerKeys.includes(normalizeHeader(header)),
     );
     if (unusedHeader !== undefined) {
       throw new ImportError(
-        `--map names ${quoteValue(unusedHeader)}, which is not in the file. ${actualHeaders}`,
+        'header_not_found',
+        `The mapped header ${quoteValue(unusedHeader)} is not in the file. ${actualHeaders}`,
       );
     }
+    const missingNames = listMissingColumns(headers);
     if (missingNames.length > 0) {
-      throw new ImportError(
-        `Required columns are missing: ${missingNames.join(', ')}. ${actualHeaders} ` +
-          `Rename a header with --map "Your header=${missingNames[0]}".`,
-      );
+      const reason = `Required columns are missing: ${missingNames.join(', ')}. ${actualHeaders}`;
+      throw new ImportError('columns_missing', reason, [], missingNames);
     }
   }
 
   return {
-    countMatches: (headers) => new Set(listColumnNames(headers).filter(Boolean)).size,
+    listColumnNames,
+    countMatches: (headers) => new Set(headers.flatMap(listColumnNames)).size,
     listMissingColumns,
+    canAddRows: (headers) => listRequiredNames(true).every((name) => listPresentNames(headers).includes(name)),
     bindColumns(headers) {
       assertHeadersComplete(headers);
-      const names = listColumnNames(headers);
-      const columns: BoundColumn[] = columnEntries.map(([name, column]) => ({
-        ...column,
-        name,
-        field: column.field ?? name,
-        cellIndex: names.indexOf(name),
-      }));
-      const ignoredColumns: string[] = [];
-      const boundNames = new Set<string>();
+      const presentColumns = new Map(constantColumns);
       headers.forEach((header, cellIndex) => {
-        const extraColumn = importer.createExtraColumn?.(mapHeader(header), cellIndex);
-        const name = extraColumn?.name ?? names[cellIndex];
-        if (extraColumn) columns.push(extraColumn);
-        if (name === undefined) {
-          if (header) ignoredColumns.push(header);
-        } else if (boundNames.has(name.toLowerCase())) {
-          throw new ImportError(
-            `The header names the column ${name} twice. Remove or rename one of the two.`,
-          );
-        } else {
-          boundNames.add(name.toLowerCase());
+        for (const column of listColumns(header)) {
+          if (presentColumns.has(getColumnKey(column))) {
+            throw new ImportError(
+              'column_repeated',
+              `The header names the column ${column.name} twice. Remove or rename one of the two.`,
+            );
+          }
+          presentColumns.set(getColumnKey(column), { ...column, cellIndex });
         }
       });
-      return { columns, ignoredColumns };
+      const extraColumns = [...presentColumns.values()].filter(({ name }) => !(name in importer.columns));
+      return {
+        columns: [
+          ...fixedColumns.map((column) => ({
+            ...(presentColumns.get(column.name) ?? { ...column, cellIndex: -1 }),
+            field: column.field ?? column.name,
+          })),
+          ...extraColumns.map((column, index) => ({ ...column, field: `extra_${index}` })),
+        ],
+        ignoredColumns: headers.filter((header) => header !== '' && listColumns(header).length === 0),
+      };
     },
   };
 }

@@ -7,7 +7,7 @@ import { inferDecimalMark } from '../parsers/numbers';
 import type { BoundColumn, DecimalMark, Importer, ImportOptions } from '../types';
 import { openDelimitedText } from './delimitedText';
 import { createHeaderMatcher, type HeaderMatcher } from './header';
-import { type Cell, getCellText, type Row, type TableSource } from './types';
+import { type Cell, getCellText, type ReadOptions, type Row, type TableSource } from './types';
 
 export interface Table {
   headers: string[];
@@ -16,7 +16,6 @@ export interface Table {
   decimalMark: DecimalMark | null;
   /** A row with more cells holds an unquoted delimiter, which shifts its values. Undefined for a worksheet. */
   maxCellCount: number | undefined;
-  modifiedAt: Date;
   readRows(): AsyncIterable<Row[]>;
 }
 
@@ -32,26 +31,35 @@ interface HeaderLocation {
 const MAX_TITLE_ROW_COUNT = 50;
 const NUMBER_TYPES = ['integer', 'numeric', 'double precision'];
 
-async function openSources(options: ImportOptions): Promise<TableSource[]> {
-  const { ext: fileType = '' } = (await fileTypeFromFile(options.filePath)) ?? {};
+async function openSources(filePath: string, options: ReadOptions): Promise<TableSource[]> {
+  const file = await stat(filePath).catch(() => undefined);
+  if (!file?.isFile()) throw new ImportError('file_not_found', `There is no readable file at ${filePath}.`);
+  if (file.size > MAX_FILE_BYTES) {
+    throw new ImportError(
+      'limit_exceeded',
+      `The file has ${formatMegabytes(file.size)}, and the limit is ${formatMegabytes(MAX_FILE_BYTES)}. Split it.`,
+    );
+  }
+  const { ext: fileType = '' } = (await fileTypeFromFile(filePath)) ?? {};
   if (['xlsx', 'xlsm', 'zip'].includes(fileType)) {
     const { openWorkbook } = await import('./workbook');
-    return openWorkbook(options.filePath, options);
+    return openWorkbook(filePath, options);
   }
   if (['cfb', 'ods', 'pdf', 'gz'].includes(fileType)) {
     const typeName = fileType === 'cfb' ? 'xls, or a workbook with a password' : fileType;
-    throw new ImportError(`The file type is ${typeName}. Save it as CSV, TSV or unprotected xlsx.`);
+    throw new ImportError('file_type_unsupported', `The file type is ${typeName}. Save it as CSV, TSV or unprotected xlsx.`);
   }
-  return openDelimitedText(options.filePath, options);
+  return openDelimitedText(filePath, options);
 }
 
-/** The header is the first row that names the most columns; any row above it is a title. */
+/** The header is the first row that names the most columns, or else the first widest. Any row above it is a title. */
 function locateHeader(source: TableSource, matcher: HeaderMatcher): HeaderLocation | undefined {
   const candidates = source.sampleRows.slice(0, MAX_TITLE_ROW_COUNT + 1).flatMap((cells, headerIndex) => {
     const headers = cells.map((cell) => getCellText(cell).trim());
     return headers.some(Boolean) ? { headerIndex, headers, matchCount: matcher.countMatches(headers) } : [];
   });
-  const header = maxBy(candidates, (candidate) => candidate.matchCount);
+  const hasMatches = candidates.some(({ matchCount }) => matchCount > 0);
+  const header = maxBy(candidates, ({ matchCount, headers }) => hasMatches ? matchCount : headers.filter(Boolean).length);
   if (!header) return undefined;
   const alignedRows = source.sampleRows.filter((cells) => cells.length === header.headers.length);
   return { ...header, source, alignedRowCount: header.headers.length > 1 ? alignedRows.length : 0 };
@@ -59,18 +67,18 @@ function locateHeader(source: TableSource, matcher: HeaderMatcher): HeaderLocati
 
 function selectHeader(sources: TableSource[], matcher: HeaderMatcher): HeaderLocation {
   const locations = sources.flatMap((source) => locateHeader(source, matcher) ?? []);
-  const completeLocations = locations.filter(
-    ({ headers }) => matcher.listMissingColumns(headers).length === 0,
-  );
-  const sheetNames = completeLocations.flatMap(({ source }) => source.sheetName ?? []);
+  const completeLocations = [
+    locations.filter(({ headers }) => matcher.canAddRows(headers)),
+    locations.filter(({ headers }) => matcher.listMissingColumns(headers).length === 0),
+  ].find((group) => group.length > 0);
+  const sheetNames = completeLocations?.flatMap(({ source }) => source.sheetName ?? []) ?? [];
   if (sheetNames.length > 1) {
-    throw new ImportError(
-      `Several worksheets have the required columns: ${sheetNames.map(quoteValue).join(', ')}. Select one with --sheet.`,
-    );
+    const reason = `Several worksheets have the required columns: ${sheetNames.map(quoteValue).join(', ')}.`;
+    throw new ImportError('sheet_ambiguous', reason, [], sheetNames);
   }
-  const candidates = completeLocations.length > 0 ? completeLocations : locations;
+  const candidates = completeLocations ?? locations;
   const [location] = orderBy(candidates, ['matchCount', 'alignedRowCount'], ['desc', 'desc']);
-  if (!location) throw new ImportError('The file is empty.');
+  if (!location) throw new ImportError('file_empty', 'The file is empty.');
   return location;
 }
 
@@ -86,17 +94,15 @@ function getMaxCellCount(headers: string[], rows: Cell[][]): number {
   return rows.some((cells) => cells.length === headers.length) ? headers.length : headers.length + 1;
 }
 
-/** Opens a CSV, TSV or xlsx file and locates the columns of `importer` in it. */
+/** Finds the delimiter or worksheet of a CSV, TSV or xlsx file, and its header row. */
+export async function locateTable(filePath: string, options: ReadOptions, matcher: HeaderMatcher): Promise<HeaderLocation> {
+  return selectHeader(await openSources(filePath, options), matcher);
+}
+
+/** Opens a file and locates the columns of `importer` in it. */
 export async function openTable(importer: Importer, options: ImportOptions): Promise<Table> {
-  const file = await stat(options.filePath).catch(() => undefined);
-  if (!file?.isFile()) throw new ImportError(`There is no readable file at ${options.filePath}.`);
-  if (file.size > MAX_FILE_BYTES) {
-    throw new ImportError(
-      `The file has ${formatMegabytes(file.size)}, and the limit is ${formatMegabytes(MAX_FILE_BYTES)}. Split it.`,
-    );
-  }
-  const matcher = createHeaderMatcher(importer, options.columnMap);
-  const { source, headerIndex, headers } = selectHeader(await openSources(options), matcher);
+  const matcher = createHeaderMatcher(importer, options);
+  const { source, headerIndex, headers } = await locateTable(options.filePath, options, matcher);
   const { columns, ignoredColumns } = matcher.bindColumns(headers);
   // Spreadsheets write semicolons where the comma is the decimal mark, but other programs do so anywhere.
   const defaultDecimalMark = source.delimiter?.startsWith(';') ? null : 'point';
@@ -108,7 +114,6 @@ export async function openTable(importer: Importer, options: ImportOptions): Pro
     ignoredColumns,
     decimalMark: options.decimalMark ?? inferDecimalMark(numberTexts) ?? defaultDecimalMark,
     maxCellCount: source.delimiter ? getMaxCellCount(headers, dataRows) : undefined,
-    modifiedAt: file.mtime,
     readRows: () => source.readRows(headerIndex),
   };
 }

@@ -35,3 +35,7 @@ export const SAMPLE_ROW_COUNT = 500;
 export function getCellText(cell: Cell): string {
   return typeof cell === 'string' ? cell : cell.text;
 }
+
+export function hasText(cell: Cell): boolean {
+  return getCellText(cell).trim() !== '';
+}

@@ -1,3 +1,5 @@
+// Libraries do not serve here: the streaming readers of exceljs and xlstream corrupt non-ASCII text, and
+// read-excel-file reads a number that is formatted as `00123` as `123`.
 import { memoize } from 'es-toolkit';
 import { format, isDateFormat, isPercentFormat } from 'numfmt';
 import { ImportError, quoteValue } from '../errors';
@@ -11,7 +13,7 @@ import {
   type TableSource,
 } from './types';
 import { readPartElements, type XmlElement } from './workbookArchive';
-import { getStringFragment, readWorkbookMetadata, type WorkbookMetadata } from './workbookMetadata';
+import { decodeEscapes, getStringFragment, readWorkbookMetadata, type WorkbookMetadata } from './workbookMetadata';
 
 const DATE_1904_OFFSET_DAYS = 1462;
 /** Formats such as `00000` and `00000\-0000`, which keep the leading zeros of a code. */
@@ -54,7 +56,7 @@ function parseColumnIndex(reference: string): number {
 function assertNoMergedRows(range: string, headerLine: number): void {
   const [firstLine = 0, lastLine = 0] = range.match(/\d+/g)?.map(Number) ?? [];
   if (firstLine > headerLine && lastLine > firstLine) {
-    throw new ImportError(`The cells ${range} are merged across rows. Unmerge them and fill in each row.`);
+    throw new ImportError('file_malformed', `The cells ${range} are merged across rows. Unmerge them and fill in each row.`);
   }
 }
 
@@ -78,7 +80,7 @@ async function* readRows(
           while (cells.length < cellIndex) cells.push('');
           cells[cellIndex] = createCell(content, element, workbook);
         } else if (content !== '') {
-          throw new ImportError(`The worksheet exceeds the limit of ${MAX_COLUMN_COUNT} columns.`);
+          throw new ImportError('limit_exceeded', `The worksheet exceeds the limit of ${MAX_COLUMN_COUNT} columns.`);
         }
         content = '';
       } else if (name === 'row') {
@@ -90,7 +92,7 @@ async function* readRows(
         // The saved result follows and replaces this, unless the formula was never calculated.
         content = '#UNCALCULATED!';
       } else if (name === 'v') {
-        if (element.text !== '' || element.parent?.attributes.t === 'str') content = element.text;
+        if (element.text !== '' || element.parent?.attributes.t === 'str') content = decodeEscapes(element.text);
       } else if (name === 'mergeCell') {
         assertNoMergedRows(attributes.ref ?? '', headerLine);
       } else if (content.length <= MAX_CELL_LENGTH) {
@@ -117,6 +119,8 @@ export async function openWorkbook(filePath: string, { sheetName }: ReadOptions)
     sources.push({ sheetName: name, sampleRows, readRows: readSheetRows });
   }
   if (sources.length > 0) return sources;
-  const sheetNames = workbook.sheets.map((sheet) => quoteValue(sheet.name));
-  throw new ImportError(`--sheet must name one of the worksheets: ${sheetNames.join(', ')}.`);
+  const sheetNames = workbook.sheets.map((sheet) => sheet.name);
+  const cause = sheetName === undefined ? 'No worksheet is visible' : `There is no worksheet ${quoteValue(sheetName)}`;
+  const reason = `${cause}. The workbook has ${sheetNames.map(quoteValue).join(', ')}.`;
+  throw new ImportError('sheet_not_found', reason, [], sheetNames);
 }

@@ -16,10 +16,14 @@ function getBuiltInFormat(formatId: number): string {
   return (formatId >= 14 && formatId <= 22) || (formatId >= 45 && formatId <= 47) ? 'yyyy-mm-dd' : 'General';
 }
 
+/** A workbook writes a control character by its code: a carriage return is `_x000D_`. */
+export function decodeEscapes(text: string): string {
+  return text.replace(/_x([\dA-F]{4})_/gi, (_, hex: string) => String.fromCharCode(parseInt(hex, 16)));
+}
+
 /** Returns what `element` adds to a string, whose formatted runs are separate elements. */
 export function getStringFragment({ name, text, parent }: XmlElement): string {
-  if (name !== 't' || parent?.name === 'rPh') return '';
-  return text.replace(/_x([\dA-F]{4})_/gi, (_, hex: string) => String.fromCharCode(parseInt(hex, 16)));
+  return name === 't' && parent?.name !== 'rPh' ? decodeEscapes(text) : '';
 }
 
 export async function readWorkbookMetadata(filePath: string): Promise<WorkbookMetadata> {
@@ -45,13 +49,15 @@ export async function readWorkbookMetadata(filePath: string): Promise<WorkbookMe
 
   await visitPart('xl/workbook.xml', ({ name, attributes }) => {
     if (name === 'workbookPr') metadata.usesDate1904 ||= /^(1|true)$/.test(attributes.date1904 ?? '');
-    const partName = partNamesByIdOrType.get(attributes['r:id']);
+    // Excel names this attribute `r:id`, but a writer may choose any namespace prefix.
+    const relationshipId = Object.entries(attributes).find(([key]) => key.endsWith(':id'))?.[1];
+    const partName = partNamesByIdOrType.get(relationshipId);
     if (name !== 'sheet' || !partName) return;
     const isVisible = (attributes.state ?? 'visible') === 'visible';
     metadata.sheets.push({ name: attributes.name ?? '', partName, isVisible });
   });
   if (metadata.sheets.length === 0) {
-    throw new ImportError('The file is a ZIP archive, not an xlsx workbook. Extract it first.');
+    throw new ImportError('file_type_unsupported', 'The file is a ZIP archive, not an xlsx workbook. Extract it first.');
   }
 
   let text = '';

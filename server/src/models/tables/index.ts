@@ -1,4 +1,5 @@
 import type { AccountTables } from './accounts';
+import type { AdminTables } from './admin';
 import type { CatalogTables } from './catalog';
 import type { CompressorTables } from './compressors';
 import type { ContentTables } from './content';
@@ -6,6 +7,7 @@ import type { InventoryTables } from './inventory';
 import type { OrderTables } from './orders';
 
 export type Tables = AccountTables &
+  AdminTables &
   CatalogTables &
   CompressorTables &
   ContentTables &

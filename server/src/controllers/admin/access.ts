@@ -1,0 +1,31 @@
+import { ApiError } from '../../ApiError';
+import { type AccessEntry, selectAccessEntries } from '../../models/accessEntries';
+import { deleteRevocation, insertRevocation } from '../../models/accountAccess';
+import type { AdminContext } from './context';
+
+type AccessStatus = AccessEntry['status'] | undefined;
+
+export function listAccess({ database }: AdminContext, searchText: string): Promise<AccessEntry[]> {
+  return selectAccessEntries(database, searchText);
+}
+
+async function findAccessStatus(context: AdminContext, email: string, accountNo: string): Promise<AccessStatus> {
+  const entries = await listAccess(context, email);
+  return entries.find((entry) => entry.email === email && entry.accountNo === accountNo)?.status;
+}
+
+export async function revokeAccess(context: AdminContext, email: string, accountNo: string): Promise<void> {
+  if (!(await findAccessStatus(context, email, accountNo))) {
+    throw new ApiError(404, 'access_not_found', `${email} has no access to account ${accountNo}.`);
+  }
+  await insertRevocation(context.database, email, accountNo);
+}
+
+/** Lifts a revocation, and returns the resulting status: none when the person must request access again. */
+export async function restoreAccess(context: AdminContext, email: string, accountNo: string): Promise<AccessStatus> {
+  if ((await findAccessStatus(context, email, accountNo)) !== 'revoked') {
+    throw new ApiError(404, 'revocation_not_found', `The access of ${email} to account ${accountNo} is not revoked.`);
+  }
+  await deleteRevocation(context.database, email, accountNo);
+  return findAccessStatus(context, email, accountNo);
+}
