@@ -50,6 +50,27 @@ it('adds, changes and removes account prices', async () => {
   expect(await selectRows('SELECT price_cents FROM account_prices ORDER BY 1')).toEqual([[1099], [3000]]);
 });
 
+it('keeps a contact that only a skipped row names', async () => {
+  await importContent('accounts', ACCOUNTS_CSV);
+  const content = ACCOUNTS_CSV.replace('bob@example.com', 'bob@example.com; dee@example.com');
+  expect(await importContent('accounts', content, { skipInvalid: true })).toMatchObject({ skippedCount: 1, removedCount: 0 });
+});
+
+it.each([
+  ['removes those of an account that the file dropped', 'A1,007,1\nA2,P2,3', {}, [1, 3]],
+  ['keeps those of other accounts in a partial file', 'A1,007,1\nA2,P2,3', { partial: true }, [1, 3, 4]],
+  ['keeps those of other accounts when the file lacks most', 'A1,007,1', {}, [1, 3, 4]],
+  ['removes those of most accounts with force', 'A1,007,1', { force: true }, [1]],
+  ['keeps what a skipped row means', 'A1,7,9\nA1,NEW,9\nA2,P2,3\nA3,P2,4', { skipInvalid: true }, [1, 3, 4]],
+])('replaces prices, and %s', async (_, rows, options, expectedDollars) => {
+  const header = 'account_no,part_no,price';
+  await importContent('accounts', `${ACCOUNTS_CSV}\nA3,Polar,,`);
+  await importContent('products', 'part_no,description\n007,x\nP2,y');
+  await importContent('prices', `${header}\nA1,007,1\nA1,P2,2\nA2,P2,3\nA3,P2,4`);
+  await importContent('prices', `${header}\n${rows}`, { replace: true, ...options });
+  expect((await selectRows('SELECT price_cents / 100 FROM account_prices ORDER BY 1')).flat()).toEqual(expectedDollars);
+});
+
 it('moves a staff member, and refuses one at two stores', async () => {
   await importContent('stores', STORES_CSV);
   await importContent('staff', 'email,store_code\nSam@Example.com,GAR');

@@ -1,31 +1,16 @@
+import { mkdir, readdir } from 'node:fs/promises';
+import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
-import { noop } from 'es-toolkit';
 import { execa } from 'execa';
-import { afterEach, beforeEach, expect, it, vi } from 'vitest';
-import { runAdminCommand } from '../../src/cli/runAdminCommand';
+import { expect, it, vi } from 'vitest';
+import { useAdminCli } from '../support/adminCli';
 import { STORES_CSV, useImportFixture } from '../support/importFixture';
 import { createTestDatabase } from '../support/testDatabase';
 
 const fixture = useImportFixture();
 const { importContent, selectRows, writeInputFile } = fixture;
+const runAdmin = useAdminCli(fixture);
 const CLI_PATH = fileURLToPath(new URL('../../src/cli.ts', import.meta.url));
-
-beforeEach(() => {
-  vi.stubEnv('DATABASE_URL', fixture.databaseUrl);
-  vi.stubEnv('INIT_CWD', fixture.inputDirectory);
-  vi.stubEnv('FILES_DIRECTORY', fixture.filesDirectory);
-});
-
-afterEach(() => vi.unstubAllEnvs());
-
-async function runAdmin(args, databaseUrl = fixture.databaseUrl) {
-  vi.stubEnv('DATABASE_URL', databaseUrl);
-  const spies = ['log', 'error'].map((method) => vi.spyOn(console, method).mockImplementation(noop));
-  const exitCode = await runAdminCommand(args);
-  const [stdout, stderr] = spies.map((spy) => spy.mock.calls.join('\n'));
-  for (const spy of spies) spy.mockRestore();
-  return { exitCode, stdout, stderr };
-}
 
 function waitUntilBlocked(lockType) {
   const query = `SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event = '${lockType}'`;
@@ -105,6 +90,47 @@ it('revokes staff, and account access in a way that survives an import', async (
   const access = await runAdmin(['access', 'list', 'lakeside']);
   expect(staff.stdout.match(/\w+@/g)).toEqual(['kim@']);
   expect(access.stdout).toMatch(/^A1 +Lakeside +ann@example.com +revoked$/m);
+});
+
+it('keeps a staff member revoked through an unchanged file, until restored', async () => {
+  const staffCsv = 'email,store_code\nsam@example.com,GAR';
+  await importContent('stores', STORES_CSV);
+  await importContent('staff', staffCsv);
+  await runAdmin(['staff', 'revoke', 'sam@example.com']);
+  expect(await importContent('staff', staffCsv)).toMatchObject({ addedCount: 0, warnings: [{ code: 'staff_revoked' }] });
+  expect(await selectRows('TABLE staff_members')).toEqual([]);
+  await runAdmin(['staff', 'restore', 'sam@example.com']);
+  expect(await importContent('staff', staffCsv)).toMatchObject({ unchangedCount: 1, warnings: [] });
+});
+
+it('closes an account to its members, through later imports too', async () => {
+  const accountsCsv = 'account_no,name,contact_email,closed\nA1,Lakeside,ann@example.com,';
+  const countMembers = async () => (await selectRows('TABLE account_access')).length;
+  await fixture.pool.query("INSERT INTO users (email, created_at) VALUES ('ann@example.com', now())");
+  await importContent('accounts', accountsCsv);
+  expect(await runAdmin(['withdraw', 'account', 'a1'])).toMatchObject({ stdout: 'The account A1 is closed.' });
+  await importContent('accounts', accountsCsv);
+  expect(await countMembers()).toBe(0);
+  expect((await runAdmin(['access', 'list'])).stdout).toContain('account closed');
+  await runAdmin(['restore', 'account', 'a1']);
+  expect(await countMembers()).toBe(1);
+  await importContent('accounts', `${accountsCsv}\nA1,Lakeside,bob@example.com,yes`);
+  expect(await countMembers()).toBe(0);
+});
+
+it('warns of missing documents, and copies those that 1.0.0 stored in its own clone', async () => {
+  const newClone = join(fixture.rootDirectory, 'new');
+  const documentsCsv = 'title,type,model_nos,file_path\nWiring,wiring,M1,wiring.pdf';
+  await mkdir(newClone);
+  await writeInputFile('wiring.pdf', '%PDF-1.4\n%%EOF\n');
+  await importContent('products', 'part_no,kind,description\nM1,model,x');
+  await importContent('documents', documentsCsv, { filesDirectory: join(fixture.rootDirectory, 'old/files') });
+  expect((await runAdmin(['status'])).stderr).toContain('lacks 1 file');
+
+  const env = { HOME: fixture.rootDirectory, FILES_DIRECTORY: '' };
+  const { stderr } = await execa('tsx', [CLI_PATH, 'migrate'], { cwd: newClone, env, preferLocal: true, localDir: import.meta.dirname });
+  expect(stderr).not.toContain('lacks');
+  expect(await readdir(join(fixture.rootDirectory, '.local/share/coilside/files'))).toEqual([expect.stringMatching(/\.pdf$/)]);
 });
 
 it('changes nothing when killed after it has written rows, and holds up the next import until then', async () => {

@@ -15,6 +15,14 @@ describe('stores', () => {
       ['GAR', [0, 6].map((day) => ({ day, open: '09:00', close: '12:00' }))],
     ]);
   });
+
+  it('reopens a withdrawn store on "no", and not on an empty cell', async () => {
+    const [header, row] = STORES_CSV.split('\n');
+    for (const [cell, expectedWithdrawn] of [['', false], ['yes', true], ['', true], ['no', false]]) {
+      await importContent('stores', `${header},withdrawn\n${row},${cell}`);
+      expect(await selectRows('SELECT withdrawn FROM stores')).toEqual([[expectedWithdrawn]]);
+    }
+  });
 });
 
 describe('products', () => {

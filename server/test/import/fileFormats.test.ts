@@ -1,6 +1,7 @@
 import { readFile, truncate } from 'node:fs/promises';
 import { join } from 'node:path';
 import { range } from 'es-toolkit';
+import JSZip from 'jszip';
 import { describe, expect, it } from 'vitest';
 import { importFile } from '../../src/importers/importFile';
 import { MAX_FILE_BYTES, MAX_WORKSHEET_BYTES } from '../../src/importers/limits';
@@ -41,6 +42,7 @@ describe('delimited text', () => {
       CLEAN_CSV.replace(/,(?![ "])/g, ', ').replace('45 µF', '"45 µF"'),
     ],
     ['a delimiter after each row but the header', CLEAN_CSV.replace(/(?<!price)\n/g, ',\n')],
+    ['a title with a line break', `"Price\r\nlist"\r\n\r\n${CLEAN_CSV}`],
     ['a space after each comma', CLEAN_CSV.replace(/,(?! )/g, ', ')],
   ])('reads %s like the clean file', async (_, content) => {
     await importProducts(content);
@@ -118,6 +120,9 @@ describe('delimited text', () => {
       `${CLEAN_CSV}B,part,x\0y,1`,
       String.raw`value "x\u0000y": holds a control character`,
     ],
+    ['a quotation mark that a later row closes', `${CLEAN_CSV}B,part,"x,1\nC,part,"y",2`, 'line 4 is not closed'],
+    ['an inch mark that is not doubled', `${CLEAN_CSV}B,part,"3/8"","5"`, 'line 4 is not closed'],
+    ['a long row of delimiters', `${CLEAN_CSV}B${','.repeat(2_000_000)}`, 'line 4 exceeds the limit'],
     ['a long cell', `${CLEAN_CSV}B,part,${'x'.repeat(5000)},1`, 'limit of 4,000 characters'],
     ['a long row', `${CLEAN_CSV}B,part,"${'x'.repeat(2_000_000)}`, 'line 4 exceeds the limit'],
     ['too many columns', `${HEADER},${range(300).join(',')}\nA,part,x,1`, 'limit of 300 columns'],
@@ -178,6 +183,15 @@ describe('workbooks', () => {
     expect(await selectProducts()).toEqual(
       rows.map(([partNo, , description]) => [partNo, description, null]),
     );
+  });
+
+  it('accepts any namespace prefix, and decodes escapes in the text of a formula', async () => {
+    const description = { formula: 'A1', result: 'Drier,_x000D_\nflare' };
+    const archive = await JSZip.loadAsync(await createWorkbook({ Parts: [headers, ['A', 'part', description]] }));
+    const workbookXml = await archive.file('xl/workbook.xml').async('string');
+    archive.file('xl/workbook.xml', workbookXml.replace('xmlns:r=', 'xmlns:d3p1=').replace(' r:id=', ' d3p1:id='));
+    await importProducts(await archive.generateAsync({ type: 'nodebuffer' }));
+    expect(await selectProducts()).toEqual([['A', 'Drier, flare', null]]);
   });
 
   it('asks which worksheet to read when several fit', async () => {
