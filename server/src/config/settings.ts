@@ -1,3 +1,4 @@
+import { homedir } from 'node:os';
 import { resolve } from 'node:path';
 import { APP_VERSION_PATTERN } from '@coilside/domain';
 import { pickBy } from 'es-toolkit';
@@ -33,9 +34,10 @@ const trustProxySchema = z.string().transform((text, context): number | string[]
 
 export const adminSettingsSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL'),
+  /** The default is outside the clone, which an upgrade replaces. */
   FILES_DIRECTORY: z
     .string()
-    .default('files')
+    .default(() => resolve(homedir(), '.local/share/coilside/files'))
     .transform((directory) => resolve(directory)),
 });
 

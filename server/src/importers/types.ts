@@ -1,6 +1,5 @@
 import type pg from 'pg';
 import type { ImportProblem, ImportRefusal } from './errors';
-import type { ReferenceResolver, ReferenceTable } from './staging/references';
 import type { NumericCell, ReadOptions } from './tabular/types';
 
 export type DecimalMark = 'point' | 'comma';
@@ -43,6 +42,11 @@ export interface ImportOptions extends ImportMapping {
   replace?: boolean;
   onProgress?: (progress: ImportProgress) => void;
 }
+
+export type ReferenceTable = 'products' | 'stores' | 'accounts';
+
+/** Returns the id of the row of `table` that a cell names, or throws a CellError. */
+export type ReferenceResolver = (table: ReferenceTable, ...cell: Parameters<CellParser>) => number;
 
 export interface ParseContext {
   /** Null when the file does not show which mark it uses. */

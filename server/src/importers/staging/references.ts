@@ -3,15 +3,13 @@ import { once, uniq } from 'es-toolkit';
 import type pg from 'pg';
 import { CellError, quoteValue } from '../errors';
 import { parseCode } from '../parsers/text';
-import type { CellParser } from '../types';
+import type { CellParser, ReferenceResolver, ReferenceTable } from '../types';
 
-const REFERENCE_TABLES = {
+const REFERENCE_TABLES: Record<ReferenceTable, { codeField: string; noun: string }> = {
   products: { codeField: 'part_no', noun: 'product' },
   stores: { codeField: 'code', noun: 'store' },
   accounts: { codeField: 'account_no', noun: 'account' },
 };
-
-export type ReferenceTable = keyof typeof REFERENCE_TABLES;
 
 /** A well-formed code that names no single stored row. `candidates` are the rows that it may mean. */
 export class UnmatchedCodeError<Candidate> extends CellError {
@@ -22,9 +20,6 @@ export class UnmatchedCodeError<Candidate> extends CellError {
     super(message);
   }
 }
-
-/** Returns the id of the row of `table` that a cell names, or throws a CellError. */
-export type ReferenceResolver = (table: ReferenceTable, ...cell: Parameters<CellParser>) => number;
 
 /** Creates a function that returns the one of `listCodes()` that a code means: the same but for case, else but for punctuation. */
 export function createCodeMatcher(listCodes: () => Iterable<string>, noun: string): (code: string) => string {

@@ -3,8 +3,8 @@ import { MAX_CELL_LENGTH } from '../limits';
 import { cleanCellText } from '../parsers/text';
 import type { Table } from '../tabular/openTable';
 import { type Cell, getCellText, hasText, type Row } from '../tabular/types';
-import type { BoundColumn, CellParser, ImportRun, ParseContext } from '../types';
-import { type ReferenceResolver, UnmatchedCodeError } from './references';
+import type { BoundColumn, CellParser, ImportRun, ParseContext, ReferenceResolver } from '../types';
+import { UnmatchedCodeError } from './references';
 
 export interface EncodedRow {
   /** One line of COPY text: the line number, the value of each column, then `problems` and `candidate_ids` as JSON. */
