@@ -15,6 +15,6 @@ export const EXAMPLE_FILES = (['stores', 'products', 'inventory', 'accounts', 's
 export async function importExampleFiles(pool: pg.Pool): Promise<void> {
   // None of these kinds stores a file.
   for (const { kind, filePath } of EXAMPLE_FILES) {
-await importFile({ pool, kind, filesDirectory: tmpdir(), ...describeLocalFile(filePath) });
-}
+    await importFile({ pool, kind, filesDirectory: tmpdir(), ...describeLocalFile(filePath) });
+  }
 }

@@ -44,8 +44,8 @@ export async function prepareSampleDatabase(
     // The importer refuses the backdated count of the stale store once a newer one has been imported by hand.
     await pool.query('DELETE FROM stock_snapshots');
     for (const options of imports) {
-await importFile({ pool, filesDirectory, ...describeLocalFile(options.filePath), ...options });
-}
+      await importFile({ pool, filesDirectory, ...describeLocalFile(options.filePath), ...options });
+    }
   } finally {
     await pool.end();
   }

@@ -6,8 +6,12 @@ import { createAction } from './adminContext';
 import { createArgumentParser } from './arguments';
 import { printLine, printTable } from './terminal';
 
-const EMAIL_ARGUMENT = new Argument('<email>', "the person's email").argParser(createArgumentParser(emailSchema));
-const ACCOUNT_ARGUMENT = new Argument('<account_no>', 'the account number').argParser(createArgumentParser(accountNoSchema));
+const EMAIL_ARGUMENT = new Argument('<email>', "the person's email").argParser(
+  createArgumentParser(emailSchema),
+);
+const ACCOUNT_ARGUMENT = new Argument('<account_no>', 'the account number').argParser(
+  createArgumentParser(accountNoSchema),
+);
 
 export function addStaffCommands(program: Command): void {
   const staff = program.command('staff').description('list, revoke or restore counter staff');

@@ -32,7 +32,12 @@ function parseAsOfOption(text: string): Date {
   return time;
 }
 
-async function runImport(context: CommandContext, kind: ImportKind, filePath: string, flags: ImportFlags): Promise<void> {
+async function runImport(
+  context: CommandContext,
+  kind: ImportKind,
+  filePath: string,
+  flags: ImportFlags,
+): Promise<void> {
   if (flags.skippedFile === filePath) throw new Error('--skipped-file must not be the imported file.');
   const mapping = await resolveMapping(context, kind, flags);
   const localFile = describeLocalFile(filePath);
@@ -59,8 +64,17 @@ async function runImport(context: CommandContext, kind: ImportKind, filePath: st
   }
 }
 
-async function printPreview(context: CommandContext, kind: ImportKind, filePath: string, flags: MappingFlags): Promise<void> {
-  const { headers, missingColumnNames } = await previewFile(kind, filePath, await resolveMapping(context, kind, flags));
+async function printPreview(
+  context: CommandContext,
+  kind: ImportKind,
+  filePath: string,
+  flags: MappingFlags,
+): Promise<void> {
+  const { headers, missingColumnNames } = await previewFile(
+    kind,
+    filePath,
+    await resolveMapping(context, kind, flags),
+  );
   printTable(
     ['Header', 'Column', 'First values'],
     headers.map(({ header, columnNames, sampleValues }) => [
@@ -69,14 +83,21 @@ async function printPreview(context: CommandContext, kind: ImportKind, filePath:
       sampleValues.map(quoteValue).join(', '),
     ]),
   );
-  if (missingColumnNames.length > 0) printLine(`Required columns are missing: ${missingColumnNames.join(', ')}.`);
+  if (missingColumnNames.length > 0)
+    printLine(`Required columns are missing: ${missingColumnNames.join(', ')}.`);
 }
 
 export function addImportCommands(program: Command): void {
   const addFileCommand = (name: string, description: string): Command =>
-    addMappingOptions(program.command(name).description(description).addArgument(KIND_ARGUMENT).addArgument(FILE_ARGUMENT));
+    addMappingOptions(
+      program.command(name).description(description).addArgument(KIND_ARGUMENT).addArgument(FILE_ARGUMENT),
+    );
   addFileCommand('import', 'import a file in one transaction')
-    .option('--save-mapping <name>', 'save those five options under a name, once the file is imported', parseMappingName)
+    .option(
+      '--save-mapping <name>',
+      'save those five options under a name, once the file is imported',
+      parseMappingName,
+    )
     .option('--dry-run', 'report what would change, and write nothing')
     .option('--skip-invalid', 'import the valid rows, and list the others')
     .addOption(
@@ -84,13 +105,26 @@ export function addImportCommands(program: Command): void {
         .argParser(resolveUserPath)
         .implies({ skipInvalid: true }),
     )
-    .option('--attachments <directory>', "documents, promotions: where their files are (default: the file's directory)", resolveUserPath)
-    .option('--as-of <time>', "inventory: the time of the count (default: the file's modification time)", parseAsOfOption)
-    .option('--replace', 'links to products, such as components and prices: remove the stored rows that the file lacks')
+    .option(
+      '--attachments <directory>',
+      "documents, promotions: where their files are (default: the file's directory)",
+      resolveUserPath,
+    )
+    .option(
+      '--as-of <time>',
+      "inventory: the time of the count (default: the file's modification time)",
+      parseAsOfOption,
+    )
+    .option(
+      '--replace',
+      'links to products, such as components and prices: remove the stored rows that the file lacks',
+    )
     .option('--partial', 'inventory: the file lists only changes; prices: it lists only some accounts')
     .option('--force', 'inventory, prices: accept a file that looks truncated')
     .action(createAction(runImport));
-  addFileCommand('preview', 'show the headers of a file, their columns and their first values').action(createAction(printPreview));
+  addFileCommand('preview', 'show the headers of a file, their columns and their first values').action(
+    createAction(printPreview),
+  );
   program
     .command('template')
     .description('print the header row of a kind as CSV')

@@ -1,6 +1,13 @@
 import { formatCount } from '@coilside/domain';
 import { kebabCase } from 'es-toolkit';
-import { formatProblem, type ImportErrorCode, type ImportProblem, type ImportRefusal, type ProblemCode, quoteValue } from '../importers/errors';
+import {
+  formatProblem,
+  type ImportErrorCode,
+  type ImportProblem,
+  type ImportRefusal,
+  type ProblemCode,
+  quoteValue,
+} from '../importers/errors';
 import type { ImportKind } from '../importers/kinds';
 import { MAX_REPORTED_COUNT } from '../importers/limits';
 import type { ImportProgress, ImportSummary } from '../importers/types';
@@ -9,7 +16,8 @@ import { printError, printLine } from './terminal';
 const REFUSAL_REMEDIES: Partial<Record<ImportErrorCode, string>> = {
   count_outdated: 'If that time is wrong, set it with --as-of.',
   count_time_in_future: 'Correct --as-of.',
-  encoding_mismatch: 'Save it as "CSV UTF-8", or name its encoding: most Windows programs need --encoding windows-1252.',
+  encoding_mismatch:
+    'Save it as "CSV UTF-8", or name its encoding: most Windows programs need --encoding windows-1252.',
   file_truncated: 'Pass --partial if it lists only changes, or --force if it is right.',
   rows_invalid: 'Correct the file, or pass --skip-invalid to import the valid rows.',
   sheet_ambiguous: 'Select one with --sheet.',
@@ -61,13 +69,20 @@ export function describeProgress({ stage, count }: ImportProgress): string {
 }
 
 function describeCounts(kind: ImportKind, summary: ImportSummary): string {
-  const requiredCounts = { added: summary.addedCount, changed: summary.changedCount, unchanged: summary.unchangedCount };
+  const requiredCounts = {
+    added: summary.addedCount,
+    changed: summary.changedCount,
+    unchanged: summary.unchangedCount,
+  };
   const optionalCounts = {
     [kind === 'inventory' ? 'missing and set to 0' : 'removed']: summary.removedCount,
     repeated: summary.duplicateCount,
     skipped: summary.skippedCount,
   };
-  return [...Object.entries(requiredCounts), ...Object.entries(optionalCounts).filter(([, count]) => count > 0)]
+  return [
+    ...Object.entries(requiredCounts),
+    ...Object.entries(optionalCounts).filter(([, count]) => count > 0),
+  ]
     .map(([label, count]) => `${count.toLocaleString('en-US')} ${label}`)
     .join(', ');
 }
@@ -75,11 +90,15 @@ function describeCounts(kind: ImportKind, summary: ImportSummary): string {
 export function printSummary(kind: ImportKind, summary: ImportSummary, isDryRun = false): void {
   const { ignoredColumns, skippedCount, warningCount } = summary;
   const counts = describeCounts(kind, summary);
-  printLine(isDryRun ? `Dry run of ${kind}: ${counts}. Nothing was written.` : `Imported ${kind}: ${counts}.`);
+  printLine(
+    isDryRun ? `Dry run of ${kind}: ${counts}. Nothing was written.` : `Imported ${kind}: ${counts}.`,
+  );
   if (ignoredColumns.length > 0) printLine(`Ignored columns: ${ignoredColumns.map(quoteValue).join(', ')}`);
   for (const problem of summary.problems) printLine(`Skipped ${describeProblem(problem)}`);
   if (skippedCount > MAX_REPORTED_COUNT) {
-    printLine(`Skipped ${formatCount(skippedCount - MAX_REPORTED_COUNT, 'more row')}; --skipped-file lists all.`);
+    printLine(
+      `Skipped ${formatCount(skippedCount - MAX_REPORTED_COUNT, 'more row')}; --skipped-file lists all.`,
+    );
   }
   for (const warning of summary.warnings) {
     // A warning with a code needs the operator, so it goes to standard error, which cron mails.

@@ -35,19 +35,33 @@ export function addMappingOptions(command: Command): Command {
     .option('--set <column=value>', 'give a column the same value in every row', parseSetOption)
     .option('--encoding <name>', 'the encoding of text without a byte order mark, such as windows-1252')
     .option('--sheet <name>', 'the worksheet to read')
-    .addOption(new Option('--decimal-mark <mark>', 'decide what 1.234 and 1,234 mean').choices(['point', 'comma']))
+    .addOption(
+      new Option('--decimal-mark <mark>', 'decide what 1.234 and 1,234 mean').choices(['point', 'comma']),
+    )
     .option('--mapping <name>', 'take the five options above from a saved mapping', parseMappingName);
 }
 
-export async function resolveMapping(context: AdminContext, kind: ImportKind, flags: MappingFlags): Promise<ImportMapping> {
+export async function resolveMapping(
+  context: AdminContext,
+  kind: ImportKind,
+  flags: MappingFlags,
+): Promise<ImportMapping> {
   const { map: columnMap, set: constants, sheet: sheetName, encoding, decimalMark } = flags;
   const mapping = { columnMap, constants, sheetName, encoding, decimalMark };
   return flags.mapping ? loadMapping(context, kind, flags.mapping, mapping) : mapping;
 }
 
-function formatMappingOptions({ columnMap = {}, constants = {}, encoding, sheetName, decimalMark }: ImportMapping): string {
+function formatMappingOptions({
+  columnMap = {},
+  constants = {},
+  encoding,
+  sheetName,
+  decimalMark,
+}: ImportMapping): string {
   const options = [
-    ...Object.entries(columnMap).flatMap(([header, names]) => [names].flat().map((name) => ['map', `${header}=${name}`])),
+    ...Object.entries(columnMap).flatMap(([header, names]) =>
+      [names].flat().map((name) => ['map', `${header}=${name}`]),
+    ),
     ...Object.entries(constants).map(([name, value]) => ['set', `${name}=${value}`]),
     ...Object.entries({ encoding, sheet: sheetName, 'decimal-mark': decimalMark }),
   ];

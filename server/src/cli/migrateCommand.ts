@@ -24,7 +24,9 @@ export function addMigrateCommand(program: Command): void {
         printLine('The database is up to date.');
         const copiedCount = await recoverMissingFiles(context, await listCloneFileDirectories());
         if (copiedCount > 0) {
-          printLine(`Copied ${formatCount(copiedCount, 'stored file')} to ${context.settings.FILES_DIRECTORY}.`);
+          printLine(
+            `Copied ${formatCount(copiedCount, 'stored file')} to ${context.settings.FILES_DIRECTORY}.`,
+          );
         }
         await warnOfMissingFiles(context);
       }),

@@ -19,7 +19,8 @@ const REMEDIES_BY_ERROR_CODE: Record<string, string> = {
 
 export function describeError(error: unknown): string {
   if (error instanceof ImportError) return `Nothing was imported. ${describeRefusal(error)}`;
-  if (error instanceof ApiError) return [error.message, REMEDIES_BY_ERROR_CODE[error.code]].join(' ').trimEnd();
+  if (error instanceof ApiError)
+    return [error.message, REMEDIES_BY_ERROR_CODE[error.code]].join(' ').trimEnd();
   return error instanceof Error ? error.message : String(error);
 }
 

@@ -3,7 +3,10 @@ import { KEY_COLUMNS, setWithdrawn, type WithdrawableType } from '../controllers
 import { createAction } from './adminContext';
 import { printLine } from './terminal';
 
-const WITHDRAWN_LABELS: Partial<Record<WithdrawableType, string>> = { product: 'discontinued', account: 'closed' };
+const WITHDRAWN_LABELS: Partial<Record<WithdrawableType, string>> = {
+  product: 'discontinued',
+  account: 'closed',
+};
 
 export function addWithdrawalCommands(program: Command): void {
   for (const [name, description] of [

@@ -47,7 +47,8 @@ async function importTable(
     addRefusal: (refusal) => refusals.push(refusal),
   };
   const { rowCount, isComplete } = await stageRows(run, importer, table);
-  if (rowCount === 0 && !options.partial) throw new ImportError('file_empty', 'The file has a header but no rows.');
+  if (rowCount === 0 && !options.partial)
+    throw new ImportError('file_empty', 'The file has a header but no rows.');
 
   options.onProgress?.({ stage: 'checking', count: rowCount });
   await importer.prepareRows?.(run);
@@ -63,8 +64,8 @@ async function importTable(
   const skipsOnlyNewCodes = (await resolveSkippedRows(run)) === 0;
   // A file of stock changes may list nothing but a part that is not in the catalog yet.
   if (validCount === 0 && !(options.partial && skipsOnlyNewCodes)) {
- throw new ImportError('no_valid_rows', 'The file has no valid row.', problems);
-}
+    throw new ImportError('no_valid_rows', 'The file has no valid row.', problems);
+  }
 
   options.onProgress?.({ stage: 'writing', count: validCount });
   const changes = await importer.writeRows(run);
@@ -111,6 +112,9 @@ export async function importFile({ pool, kind, ...options }: ImportRequest): Pro
     // Closing the connection rolls the transaction back in any state, an interrupted COPY included.
     client.release(true);
     if (!isLockTimeout(error)) throw error;
-    throw new ImportError('import_busy', 'Another database session holds a lock on the data. Try again when it has ended.');
+    throw new ImportError(
+      'import_busy',
+      'Another database session holds a lock on the data. Try again when it has ended.',
+    );
   }
 }

@@ -6,6 +6,7 @@ import { contentMigration } from './0005_content';
 import { ordersMigration } from './0006_orders';
 import { searchMigration } from './0007_search';
 import { routinesMigration } from './0008_routines';
+import { stockCountsMigration } from './0009_stock_counts';
 import { deliveryMigration } from './0010_delivery';
 import { aliasesMigration } from './0012_aliases';
 
@@ -22,6 +23,7 @@ export const MIGRATIONS: Record<string, string> = {
   '0006_orders': ordersMigration,
   '0007_search': searchMigration,
   '0008_routines': routinesMigration,
+  '0009_stock_counts': stockCountsMigration,
   '0010_delivery': deliveryMigration,
   '0012_aliases': aliasesMigration,
 };

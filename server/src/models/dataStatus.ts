@@ -22,7 +22,11 @@ export interface IncompleteCompressors {
   partNos: string[];
 }
 
-export async function countRows(database: Database, table: string, withdrawnField?: string): Promise<RowCounts> {
+export async function countRows(
+  database: Database,
+  table: string,
+  withdrawnField?: string,
+): Promise<RowCounts> {
   const { rows } = await sql<RowCounts>`
     SELECT count(*)::integer AS row_count,
       count(*) FILTER (WHERE ${withdrawnField ? sql.ref(withdrawnField) : sql.lit(false)})::integer AS withdrawn_count

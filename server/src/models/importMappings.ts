@@ -11,7 +11,11 @@ export function selectMappings(database: Database): Promise<SavedMapping[]> {
   return database.selectFrom('importMappings').selectAll().orderBy('kind').orderBy('name').execute();
 }
 
-export async function findMapping(database: Database, kind: string, name: string): Promise<ImportMapping | undefined> {
+export async function findMapping(
+  database: Database,
+  kind: string,
+  name: string,
+): Promise<ImportMapping | undefined> {
   const row = await database
     .selectFrom('importMappings')
     .select('mapping')

@@ -17,7 +17,12 @@ export function selectStaffMembers(database: Database): Promise<StaffMember[]> {
     .execute();
 }
 
-async function moveStaffRow(database: Database, email: string, source: string, target: string): Promise<boolean> {
+async function moveStaffRow(
+  database: Database,
+  email: string,
+  source: string,
+  target: string,
+): Promise<boolean> {
   const { numAffectedRows } = await sql`
     WITH moved AS (DELETE FROM ${sql.table(source)} WHERE email = ${email} RETURNING email, store_id)
     INSERT INTO ${sql.table(target)} (email, store_id) TABLE moved

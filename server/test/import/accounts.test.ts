@@ -53,7 +53,10 @@ it('adds, changes and removes account prices', async () => {
 it('keeps a contact that only a skipped row names', async () => {
   await importContent('accounts', ACCOUNTS_CSV);
   const content = ACCOUNTS_CSV.replace('bob@example.com', 'bob@example.com; dee@example.com');
-  expect(await importContent('accounts', content, { skipInvalid: true })).toMatchObject({ skippedCount: 1, removedCount: 0 });
+  expect(await importContent('accounts', content, { skipInvalid: true })).toMatchObject({
+    skippedCount: 1,
+    removedCount: 0,
+  });
 });
 
 it.each([
@@ -68,7 +71,9 @@ it.each([
   await importContent('products', 'part_no,description\n007,x\nP2,y');
   await importContent('prices', `${header}\nA1,007,1\nA1,P2,2\nA2,P2,3\nA3,P2,4`);
   await importContent('prices', `${header}\n${rows}`, { replace: true, ...options });
-  expect((await selectRows('SELECT price_cents / 100 FROM account_prices ORDER BY 1')).flat()).toEqual(expectedDollars);
+  expect((await selectRows('SELECT price_cents / 100 FROM account_prices ORDER BY 1')).flat()).toEqual(
+    expectedDollars,
+  );
 });
 
 it('moves a staff member, and refuses one at two stores', async () => {

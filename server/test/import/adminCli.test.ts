@@ -97,7 +97,10 @@ it('keeps a staff member revoked through an unchanged file, until restored', asy
   await importContent('stores', STORES_CSV);
   await importContent('staff', staffCsv);
   await runAdmin(['staff', 'revoke', 'sam@example.com']);
-  expect(await importContent('staff', staffCsv)).toMatchObject({ addedCount: 0, warnings: [{ code: 'staff_revoked' }] });
+  expect(await importContent('staff', staffCsv)).toMatchObject({
+    addedCount: 0,
+    warnings: [{ code: 'staff_revoked' }],
+  });
   expect(await selectRows('TABLE staff_members')).toEqual([]);
   await runAdmin(['staff', 'restore', 'sam@example.com']);
   expect(await importContent('staff', staffCsv)).toMatchObject({ unchangedCount: 1, warnings: [] });
@@ -108,7 +111,9 @@ it('closes an account to its members, through later imports too', async () => {
   const countMembers = async () => (await selectRows('TABLE account_access')).length;
   await fixture.pool.query("INSERT INTO users (email, created_at) VALUES ('ann@example.com', now())");
   await importContent('accounts', accountsCsv);
-  expect(await runAdmin(['withdraw', 'account', 'a1'])).toMatchObject({ stdout: 'The account A1 is closed.' });
+  expect(await runAdmin(['withdraw', 'account', 'a1'])).toMatchObject({
+    stdout: 'The account A1 is closed.',
+  });
   await importContent('accounts', accountsCsv);
   expect(await countMembers()).toBe(0);
   expect((await runAdmin(['access', 'list'])).stdout).toContain('account closed');
@@ -124,13 +129,22 @@ it('warns of missing documents, and copies those that 1.0.0 stored in its own cl
   await mkdir(newClone);
   await writeInputFile('wiring.pdf', '%PDF-1.4\n%%EOF\n');
   await importContent('products', 'part_no,kind,description\nM1,model,x');
-  await importContent('documents', documentsCsv, { filesDirectory: join(fixture.rootDirectory, 'old/files') });
+  await importContent('documents', documentsCsv, {
+    filesDirectory: join(fixture.rootDirectory, 'old/files'),
+  });
   expect((await runAdmin(['status'])).stderr).toContain('lacks 1 file');
 
   const env = { HOME: fixture.rootDirectory, FILES_DIRECTORY: '' };
-  const { stderr } = await execa('tsx', [CLI_PATH, 'migrate'], { cwd: newClone, env, preferLocal: true, localDir: import.meta.dirname });
+  const { stderr } = await execa('tsx', [CLI_PATH, 'migrate'], {
+    cwd: newClone,
+    env,
+    preferLocal: true,
+    localDir: import.meta.dirname,
+  });
   expect(stderr).not.toContain('lacks');
-  expect(await readdir(join(fixture.rootDirectory, '.local/share/coilside/files'))).toEqual([expect.stringMatching(/\.pdf$/)]);
+  expect(await readdir(join(fixture.rootDirectory, '.local/share/coilside/files'))).toEqual([
+    expect.stringMatching(/\.pdf$/),
+  ]);
 });
 
 it('changes nothing when killed after it has written rows, and holds up the next import until then', async () => {

@@ -18,7 +18,12 @@ describe('stores', () => {
 
   it('reopens a withdrawn store on "no", and not on an empty cell', async () => {
     const [header, row] = STORES_CSV.split('\n');
-    for (const [cell, expectedWithdrawn] of [['', false], ['yes', true], ['', true], ['no', false]]) {
+    for (const [cell, expectedWithdrawn] of [
+      ['', false],
+      ['yes', true],
+      ['', true],
+      ['no', false],
+    ]) {
       await importContent('stores', `${header},withdrawn\n${row},${cell}`);
       expect(await selectRows('SELECT withdrawn FROM stores')).toEqual([[expectedWithdrawn]]);
     }

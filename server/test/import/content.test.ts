@@ -64,8 +64,12 @@ describe('documents', () => {
 
   it('reads the files from the attachment directory, and from nowhere without one', async () => {
     await writeInputFile('../manual.pdf', PDF_CONTENT);
-    expect(await importDocument('M1', 'manual.pdf', { attachmentDirectory: fixture.rootDirectory })).toMatchObject({ addedCount: 1 });
-    await expect(importDocument('M1', 'wiring.pdf', { attachmentDirectory: undefined })).rejects.toMatchObject({ problems: [{ code: 'attachment_not_found' }] });
+    expect(
+      await importDocument('M1', 'manual.pdf', { attachmentDirectory: fixture.rootDirectory }),
+    ).toMatchObject({ addedCount: 1 });
+    await expect(
+      importDocument('M1', 'wiring.pdf', { attachmentDirectory: undefined }),
+    ).rejects.toMatchObject({ problems: [{ code: 'attachment_not_found' }] });
   });
 
   it('refuses a missing file, a page named as a PDF and an unknown model', async () => {

@@ -120,7 +120,11 @@ describe('delimited text', () => {
       `${CLEAN_CSV}B,part,x\0y,1`,
       String.raw`value "x\u0000y": holds a control character`,
     ],
-    ['a quotation mark that a later row closes', `${CLEAN_CSV}B,part,"x,1\nC,part,"y",2`, 'line 4 is not closed'],
+    [
+      'a quotation mark that a later row closes',
+      `${CLEAN_CSV}B,part,"x,1\nC,part,"y",2`,
+      'line 4 is not closed',
+    ],
     ['an inch mark that is not doubled', `${CLEAN_CSV}B,part,"3/8"","5"`, 'line 4 is not closed'],
     ['a long row of delimiters', `${CLEAN_CSV}B${','.repeat(2_000_000)}`, 'line 4 exceeds the limit'],
     ['a long cell', `${CLEAN_CSV}B,part,${'x'.repeat(5000)},1`, 'limit of 4,000 characters'],
@@ -187,9 +191,14 @@ describe('workbooks', () => {
 
   it('accepts any namespace prefix, and decodes escapes in the text of a formula', async () => {
     const description = { formula: 'A1', result: 'Drier,_x000D_\nflare' };
-    const archive = await JSZip.loadAsync(await createWorkbook({ Parts: [headers, ['A', 'part', description]] }));
+    const archive = await JSZip.loadAsync(
+      await createWorkbook({ Parts: [headers, ['A', 'part', description]] }),
+    );
     const workbookXml = await archive.file('xl/workbook.xml').async('string');
-    archive.file('xl/workbook.xml', workbookXml.replace('xmlns:r=', 'xmlns:d3p1=').replace(' r:id=', ' d3p1:id='));
+    archive.file(
+      'xl/workbook.xml',
+      workbookXml.replace('xmlns:r=', 'xmlns:d3p1=').replace(' r:id=', ' d3p1:id='),
+    );
     await importProducts(await archive.generateAsync({ type: 'nodebuffer' }));
     expect(await selectProducts()).toEqual([['A', 'Drier, flare', null]]);
   });

@@ -19,7 +19,10 @@ afterEach(() => [holder, waiter].forEach((client) => client.release(true)));
 
 it.each([
   ['between statements', noop],
-  ['inside a COPY', () => holder.query(copyFrom('COPY accounts (account_no, name) FROM STDIN')).on('error', noop).write('A2')],
+  [
+    'inside a COPY',
+    () => holder.query(copyFrom('COPY accounts (account_no, name) FROM STDIN')).on('error', noop).write('A2'),
+  ],
 ])('rolls back an import that stalls %s, once another waits', async (_, stall) => {
   stall();
   const onWait = vi.fn();
@@ -32,7 +35,9 @@ it('stops waiting for an import that is still working, and leaves it running', a
   const blocker = await fixture.pool.connect();
   await blocker.query('SELECT pg_advisory_lock(1)');
   const statement = holder.query('SELECT pg_advisory_xact_lock(1)');
-  await expect(beginLockedTransaction(waiter, noop, STALL_TIMEOUT_MS)).rejects.toMatchObject({ code: 'import_busy' });
+  await expect(beginLockedTransaction(waiter, noop, STALL_TIMEOUT_MS)).rejects.toMatchObject({
+    code: 'import_busy',
+  });
   blocker.release(true);
   await statement;
   await holder.query('COMMIT');

@@ -12,8 +12,10 @@ const STOCK_ROWS = PART_NOS.flatMap((partNo) => [`${partNo},GAR,5`, `${partNo},I
 const FIRST_COUNT_TIME = subHours(new Date(), 6);
 const PICKUP_TIME = addHours(FIRST_COUNT_TIME, 1);
 
-const importStock = (rows, options) => fixture.importContent('inventory', [HEADER, ...rows].join('\n'), options);
-const omitRows = (...prefixes) => STOCK_ROWS.filter((row) => !prefixes.some((prefix) => row.startsWith(prefix)));
+const importStock = (rows, options) =>
+  fixture.importContent('inventory', [HEADER, ...rows].join('\n'), options);
+const omitRows = (...prefixes) =>
+  STOCK_ROWS.filter((row) => !prefixes.some((prefix) => row.startsWith(prefix)));
 
 async function runStockCommand(rows, ...flags) {
   await fixture.writeInputFile('stock.csv', [HEADER, ...rows].join('\n'));
@@ -37,7 +39,10 @@ function insertPickup(partNo, time = PICKUP_TIME) {
 
 beforeEach(async () => {
   await fixture.importContent('stores', STORES_CSV);
-  await fixture.importContent('products', ['part_no,description', ...PART_NOS.map((partNo) => `${partNo},x`)].join('\n'));
+  await fixture.importContent(
+    'products',
+    ['part_no,description', ...PART_NOS.map((partNo) => `${partNo},x`)].join('\n'),
+  );
   await importStock(STOCK_ROWS, { asOf: FIRST_COUNT_TIME });
 });
 
@@ -57,7 +62,10 @@ describe('a skipped row', () => {
   ])('keeps the count, time and reservations of %s when it reads %j', async (partNo, row) => {
     await insertPickup(partNo);
     const rows = [...omitRows(`${partNo},GAR`, 'P0,GAR'), row];
-    expect(await importStock(rows, { skipInvalid: true })).toMatchObject({ skippedCount: 1, removedCount: 1 });
+    expect(await importStock(rows, { skipInvalid: true })).toMatchObject({
+      skippedCount: 1,
+      removedCount: 1,
+    });
     await importStock(rows, { skipInvalid: true });
     expect(await selectStock(partNo)).toEqual({ onHand: 5, reserved: 1, time: FIRST_COUNT_TIME });
     expect(await selectStock('P0')).toMatchObject({ onHand: 0 });
@@ -95,12 +103,15 @@ describe('the count time', () => {
     ['fileModifiedAt', 11, true, 0],
     ['asOf', 1, false, 0],
     ['asOf', 1, true, 0],
-  ])('from %s, %i minutes after a pickup and with partial %s, leaves %i reserved', async (option, minutes, partial, reserved) => {
-    await insertPickup('P1');
-    const time = addMinutes(PICKUP_TIME, minutes);
-    await importStock(STOCK_ROWS, { [option]: time, partial });
-    expect(await selectStock('P1')).toEqual({ onHand: 5, reserved, time });
-  });
+  ])(
+    'from %s, %i minutes after a pickup and with partial %s, leaves %i reserved',
+    async (option, minutes, partial, reserved) => {
+      await insertPickup('P1');
+      const time = addMinutes(PICKUP_TIME, minutes);
+      await importStock(STOCK_ROWS, { [option]: time, partial });
+      expect(await selectStock('P1')).toEqual({ onHand: 5, reserved, time });
+    },
+  );
 
   it('of a file that is dated in the future stays that of its first import, also once the date has passed', async () => {
     const firstImportTime = addMinutes(PICKUP_TIME, 14);
@@ -116,12 +127,16 @@ describe('the count time', () => {
   });
 
   it('is required of a file that has no time of its own', async () => {
-    await expect(importStock(STOCK_ROWS, { fileModifiedAt: undefined })).rejects.toMatchObject({ code: 'count_time_missing' });
+    await expect(importStock(STOCK_ROWS, { fileModifiedAt: undefined })).rejects.toMatchObject({
+      code: 'count_time_missing',
+    });
   });
 });
 
 it('reports a store that gets partial files without a nightly full one', async () => {
-  await fixture.pool.query("UPDATE stock_snapshots SET counted_at = now() - interval '2 days' FROM stores WHERE id = store_id AND code = 'GAR'");
+  await fixture.pool.query(
+    "UPDATE stock_snapshots SET counted_at = now() - interval '2 days' FROM stores WHERE id = store_id AND code = 'GAR'",
+  );
   await insertPickup('P1');
   expect(await runStockCommand(['P2,GAR,4', 'P2,IRV,4'], '--partial')).toMatchObject({
     exitCode: 0,
@@ -148,22 +163,36 @@ it('imports the other stores when one looks truncated, and exits 1', async () =>
 it('imports the other stores when one has a newer count', async () => {
   await importStock(STOCK_ROWS.filter((row) => row.includes('IRV')));
   const rows = STOCK_ROWS.map((row) => row.replace(/5$/, '6'));
-  expect(await importStock(rows, { asOf: PICKUP_TIME })).toMatchObject({ changedCount: 12, refusals: [{ code: 'count_outdated' }] });
+  expect(await importStock(rows, { asOf: PICKUP_TIME })).toMatchObject({
+    changedCount: 12,
+    refusals: [{ code: 'count_outdated' }],
+  });
   expect(await selectStock('P0', 'IRV')).toMatchObject({ onHand: 5 });
 });
 
 it('stores bins, and keeps them when the column or the row is absent', async () => {
-  const content = [`${HEADER},bin`, ...STOCK_ROWS.map((row) => `${row},${/^P[01],GAR/.test(row) ? 'A-07' : ''}`)];
+  const content = [
+    `${HEADER},bin`,
+    ...STOCK_ROWS.map((row) => `${row},${/^P[01],GAR/.test(row) ? 'A-07' : ''}`),
+  ];
   expect(await fixture.importContent('inventory', content.join('\n'))).toMatchObject({ changedCount: 2 });
   await importStock([...omitRows('P0,GAR', 'P1,GAR'), 'P1,GAR,4']);
-  expect(await fixture.selectRows('SELECT on_hand, bin FROM inventory WHERE bin IS NOT NULL ORDER BY 1')).toEqual([
+  expect(
+    await fixture.selectRows('SELECT on_hand, bin FROM inventory WHERE bin IS NOT NULL ORDER BY 1'),
+  ).toEqual([
     [0, 'A-07'],
     [4, 'A-07'],
   ]);
 });
 
-it.each(['dry_run', 'dryrun', 'partial', 'as_of'])('changes nothing when npm has taken the option %s', async (name) => {
-  vi.stubEnv(`npm_config_${name}`, 'true');
-  expect(await runStockCommand(omitRows('P0'))).toMatchObject({ exitCode: 1, stderr: expect.stringContaining('npm run admin -- ') });
-  expect(await selectStock('P0')).toMatchObject({ onHand: 5, time: FIRST_COUNT_TIME });
-});
+it.each(['dry_run', 'dryrun', 'partial', 'as_of'])(
+  'changes nothing when npm has taken the option %s',
+  async (name) => {
+    vi.stubEnv(`npm_config_${name}`, 'true');
+    expect(await runStockCommand(omitRows('P0'))).toMatchObject({
+      exitCode: 1,
+      stderr: expect.stringContaining('npm run admin -- '),
+    });
+    expect(await selectStock('P0')).toMatchObject({ onHand: 5, time: FIRST_COUNT_TIME });
+  },
+);

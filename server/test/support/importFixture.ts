@@ -40,8 +40,8 @@ export function useImportFixture() {
         ...describeLocalFile(filePath),
         ...options,
       }).catch((error) => {
- throw Object.assign(error, { message: describeError(error) });
-});
+        throw Object.assign(error, { message: describeError(error) });
+      });
     },
     /** Returns each result row as an array of values. */
     async selectRows(text) {
@@ -60,7 +60,9 @@ export function useImportFixture() {
     });
   });
   beforeEach(async () => {
-    await fixture.pool.query('TRUNCATE stores, products, inventory, accounts, documents, promotions, import_mappings CASCADE');
+    await fixture.pool.query(
+      'TRUNCATE stores, products, inventory, accounts, documents, promotions, import_mappings CASCADE',
+    );
     await rm(fixture.rootDirectory, { recursive: true });
     await mkdir(fixture.inputDirectory, { recursive: true });
   });

@@ -9,7 +9,11 @@ export function listAccess({ database }: AdminContext, searchText: string): Prom
   return selectAccessEntries(database, searchText);
 }
 
-async function findAccessStatus(context: AdminContext, email: string, accountNo: string): Promise<AccessStatus> {
+async function findAccessStatus(
+  context: AdminContext,
+  email: string,
+  accountNo: string,
+): Promise<AccessStatus> {
   const entries = await listAccess(context, email);
   return entries.find((entry) => entry.email === email && entry.accountNo === accountNo)?.status;
 }
@@ -22,9 +26,17 @@ export async function revokeAccess(context: AdminContext, email: string, account
 }
 
 /** Lifts a revocation, and returns the resulting status: none when the person must request access again. */
-export async function restoreAccess(context: AdminContext, email: string, accountNo: string): Promise<AccessStatus> {
+export async function restoreAccess(
+  context: AdminContext,
+  email: string,
+  accountNo: string,
+): Promise<AccessStatus> {
   if ((await findAccessStatus(context, email, accountNo)) !== 'revoked') {
-    throw new ApiError(404, 'revocation_not_found', `The access of ${email} to account ${accountNo} is not revoked.`);
+    throw new ApiError(
+      404,
+      'revocation_not_found',
+      `The access of ${email} to account ${accountNo} is not revoked.`,
+    );
   }
   await deleteRevocation(context.database, email, accountNo);
   return findAccessStatus(context, email, accountNo);

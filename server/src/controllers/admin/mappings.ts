@@ -3,7 +3,13 @@ import { ApiError } from '../../ApiError';
 import { quoteValue } from '../../importers/errors';
 import type { ImportKind } from '../../importers/kinds';
 import type { ImportMapping } from '../../importers/types';
-import { deleteMapping, findMapping, type SavedMapping, selectMappings, upsertMapping } from '../../models/importMappings';
+import {
+  deleteMapping,
+  findMapping,
+  type SavedMapping,
+  selectMappings,
+  upsertMapping,
+} from '../../models/importMappings';
 import type { AdminContext } from './context';
 
 function createMappingNotFoundError(kind: ImportKind, name: string): ApiError {
@@ -32,10 +38,19 @@ export async function loadMapping(
 }
 
 /** Replaces any mapping of `kind` that has the same `name`. */
-export function saveMapping({ database }: AdminContext, kind: ImportKind, name: string, mapping: ImportMapping): Promise<void> {
+export function saveMapping(
+  { database }: AdminContext,
+  kind: ImportKind,
+  name: string,
+  mapping: ImportMapping,
+): Promise<void> {
   return upsertMapping(database, { kind, name, mapping });
 }
 
-export async function removeMapping({ database }: AdminContext, kind: ImportKind, name: string): Promise<void> {
+export async function removeMapping(
+  { database }: AdminContext,
+  kind: ImportKind,
+  name: string,
+): Promise<void> {
   if (!(await deleteMapping(database, kind, name))) throw createMappingNotFoundError(kind, name);
 }

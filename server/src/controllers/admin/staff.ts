@@ -1,5 +1,10 @@
 import { ApiError } from '../../ApiError';
-import { deleteStaffRevocation, insertStaffRevocation, selectStaffMembers, type StaffMember } from '../../models/staffMembers';
+import {
+  deleteStaffRevocation,
+  insertStaffRevocation,
+  selectStaffMembers,
+  type StaffMember,
+} from '../../models/staffMembers';
 import type { AdminContext } from './context';
 
 export function listStaff({ database }: AdminContext): Promise<StaffMember[]> {

@@ -10,7 +10,9 @@ import {
 } from '../../models/dataStatus';
 import type { AdminContext } from './context';
 
-export async function listRowCounts({ database }: AdminContext): Promise<(RowCounts & { kind: ImportKind })[]> {
+export async function listRowCounts({
+  database,
+}: AdminContext): Promise<(RowCounts & { kind: ImportKind })[]> {
   const rowCounts = [];
   for (const kind of IMPORT_KINDS) {
     const { table, withdrawnField } = KIND_DETAILS[kind];
@@ -19,7 +21,9 @@ export async function listRowCounts({ database }: AdminContext): Promise<(RowCou
   return rowCounts;
 }
 
-export async function listStockStatuses({ database }: AdminContext): Promise<(StoreStockStatus & { lacksFullCount: boolean })[]> {
+export async function listStockStatuses({
+  database,
+}: AdminContext): Promise<(StoreStockStatus & { lacksFullCount: boolean })[]> {
   return (await selectStoreStockStatuses(database)).map((store) => ({
     ...store,
     lacksFullCount: store.partialCountAt !== null && lacksFullCount(store.fullCountAt, new Date()),

@@ -11,7 +11,10 @@ export async function listMissingFiles({ database, settings }: AdminContext): Pr
 }
 
 /** Copies each missing file from the first of `sourceDirectories` that has it. Returns the number copied. */
-export async function recoverMissingFiles(context: AdminContext, sourceDirectories: string[]): Promise<number> {
+export async function recoverMissingFiles(
+  context: AdminContext,
+  sourceDirectories: string[],
+): Promise<number> {
   let copiedCount = 0;
   for (const fileName of await listMissingFiles(context)) {
     const realPath = sourceDirectories.map((directory) => join(directory, fileName)).find(existsSync);

@@ -28,9 +28,10 @@ const parseCategory: CellParser<string | null> = (...cell) =>
 async function rejectUndescribedProducts({ client, addWarning }: ImportRun): Promise<void> {
   const rowsSql = `staged_rows staged
     WHERE description IS NULL AND NOT EXISTS (SELECT FROM products WHERE part_no = staged.part_no)`;
-  const totals = await client.query<{ line: number }>(`DELETE FROM ${rowsSql} AND part_no ~* $1 RETURNING line`, [
-    TOTAL_LABEL.source,
-  ]);
+  const totals = await client.query<{ line: number }>(
+    `DELETE FROM ${rowsSql} AND part_no ~* $1 RETURNING line`,
+    [TOTAL_LABEL.source],
+  );
   for (const { line } of totals.rows) addWarning({ line, message: TOTAL_ROW_MESSAGE });
   await rejectRows(
     client,
@@ -48,6 +49,7 @@ function writeProducts(run: ImportRun): Promise<void> {
       'kind',
       'brand',
       'description',
+      'mfg_part_no',
       'upc',
       'list_price_cents',
       'category',
@@ -57,8 +59,8 @@ function writeProducts(run: ImportRun): Promise<void> {
     // A product with compressor data stays a compressor, and keeps its brand unless the file gives one.
     // A stored spec stays unless the file has its column, in any letter case.
     sourceSql: `
-      SELECT line, part_no, staged.upc, staged.list_price_cents, staged.category, staged.discontinued,
-        coalesce(staged.description, products.description) AS description,
+      SELECT line, part_no, staged.mfg_part_no, staged.upc, staged.list_price_cents, staged.category,
+        staged.discontinued, coalesce(staged.description, products.description) AS description,
         CASE WHEN compressors.product_id IS NULL THEN staged.kind ELSE 'compressor' END AS kind,
         CASE WHEN compressors.product_id IS NULL OR staged.brand <> '' THEN staged.brand ELSE products.brand END AS brand,
         coalesce(products.specs - ARRAY(
@@ -95,6 +97,7 @@ export const productsImporter: Importer = {
     },
     brand: { ...createTextColumn(100), optional: true, emptyValue: '' },
     description: { ...createTextColumn(1000), optional: true, requiredForNewRows: true },
+    mfg_part_no: { type: 'text', parse: parseCode, optional: true },
     upc: { type: 'text', parse: parseUpc, optional: true },
     list_price: { ...createMoneyColumn('list_price_cents'), optional: true },
     category: { type: 'text', parse: parseCategory, optional: true },

@@ -13,7 +13,12 @@ export const FLAG_COLUMN: Column = {
 };
 
 /** Withdraws a stored row, or restores it. An empty cell does neither. */
-export const WITHDRAWN_COLUMN: Column = { type: 'boolean', parse: parseBoolean, optional: true, defaultSql: 'false' };
+export const WITHDRAWN_COLUMN: Column = {
+  type: 'boolean',
+  parse: parseBoolean,
+  optional: true,
+  defaultSql: 'false',
+};
 
 export const DATA_SOURCE_COLUMN: Column = { ...createTextColumn(1000), optional: true };
 

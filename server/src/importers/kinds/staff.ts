@@ -9,7 +9,13 @@ async function dropRevokedRows({ client, addWarning }: ImportRun): Promise<void>
     'DELETE FROM staged_rows WHERE email IN (SELECT email FROM staff_revocations) RETURNING line, email',
   );
   for (const { line, email } of rows) {
-    addWarning({ code: 'staff_revoked', line, column: 'email', value: email, message: 'is revoked, and was ignored' });
+    addWarning({
+      code: 'staff_revoked',
+      line,
+      column: 'email',
+      value: email,
+      message: 'is revoked, and was ignored',
+    });
   }
 }
 

@@ -55,7 +55,7 @@ function parseNumberText(text: string, decimalMark: DecimalMark | null, { max, u
   if (values.comma === undefined || values.comma === anyValue) return anyValue;
   throw new CellError(
     `is ambiguous: ${values.point} with a decimal point, or ${values.comma} with a decimal comma`,
-'decimal_mark_ambiguous',
+    'decimal_mark_ambiguous',
   );
 }
 

@@ -27,7 +27,8 @@ interface Attachment {
 const MAX_PATH_LENGTH = 500;
 /** A small file takes a dozen system calls and a flush, whose waits overlap across files. */
 const CONCURRENT_FILE_COUNT = 16;
-const OUTSIDE_DIRECTORY_MESSAGE = 'must be a relative path that stays inside the directory of the attachments';
+const OUTSIDE_DIRECTORY_MESSAGE =
+  'must be a relative path that stays inside the directory of the attachments';
 
 export function parseRelativePath(text: string): string {
   const path = posix.normalize(text.replaceAll('\\', '/'));
@@ -44,7 +45,11 @@ async function hashFile(filePath: string): Promise<string> {
   return hash.digest('hex');
 }
 
-async function inspectFile(directory: string | undefined, path: string, rule: AttachmentRule): Promise<Attachment> {
+async function inspectFile(
+  directory: string | undefined,
+  path: string,
+  rule: AttachmentRule,
+): Promise<Attachment> {
   const realPath = directory && (await realpath(resolve(directory, path)).catch(() => undefined));
   if (!realPath) throw new CellError('does not exist among the attachments', 'attachment_not_found');
   const relativePath = relative(await realpath(directory), realPath);
@@ -118,7 +123,10 @@ export async function storeFile(
   try {
     await pipeline(createReadStream(realPath), createWriteStream(temporaryPath, { flush: true }));
     if (!fileName.startsWith(await hashFile(temporaryPath))) {
-      throw new ImportError('attachment_changed', `${basename(realPath)} changed during the import. Run the import again.`);
+      throw new ImportError(
+        'attachment_changed',
+        `${basename(realPath)} changed during the import. Run the import again.`,
+      );
     }
     await rename(temporaryPath, targetPath);
   } finally {

@@ -39,9 +39,11 @@ export function rejectRows(client: pg.PoolClient, problemsSql: string, values?: 
 
 /** Invalidates the staged rows on the lines of `problems`. */
 export function rejectLines(client: pg.PoolClient, problems: ImportProblem[]): Promise<void> {
-  return invalidateRows(client, "SELECT (problem ->> 'line')::integer, problem FROM json_array_elements($1) problem", [
-    JSON.stringify(problems),
-  ]);
+  return invalidateRows(
+    client,
+    "SELECT (problem ->> 'line')::integer, problem FROM json_array_elements($1) problem",
+    [JSON.stringify(problems)],
+  );
 }
 
 function listProblems({ line, problems }: InvalidRow): ImportProblem[] {

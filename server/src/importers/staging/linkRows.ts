@@ -29,7 +29,8 @@ export async function writeLinkRows(run: ImportRun, target: LinkTarget): Promise
   const unmatchedRemovals = await run.client.query<{ line: number }>(`
     SELECT line FROM (SELECT ${selectList} FROM staged_rows WHERE remove) source
     WHERE NOT EXISTS (SELECT FROM ${table} stored WHERE ${buildKeyCondition(target)}) ORDER BY line`);
-  for (const { line } of unmatchedRemovals.rows) run.addWarning({ line, message: 'has no stored row to remove' });
+  for (const { line } of unmatchedRemovals.rows)
+    run.addWarning({ line, message: 'has no stored row to remove' });
   const deletion = await run.client.query(`DELETE FROM ${table} stored WHERE ${removalCondition}`);
   await run.client.query('DELETE FROM staged_rows WHERE remove');
   await mergeRows(run, {

@@ -19,7 +19,9 @@ export interface MergeTarget {
 }
 
 export function hasField({ columns }: ImportRun, field: string): boolean {
-  return !columns.some((column) => column.field === field && column.cellIndex < 0 && column.constant === undefined);
+  return !columns.some(
+    (column) => column.field === field && column.cellIndex < 0 && column.constant === undefined,
+  );
 }
 
 /** Runs `statement`, and records each `line` that it returns as added or as changed. */
@@ -73,8 +75,9 @@ export async function mergeRows(run: ImportRun, target: MergeTarget): Promise<vo
       RETURNING source.line`;
     await recordChanges(run, 'changed', updateSql, values);
   }
-  const fields = [...keyFields, ...nullableKeyFields, ...valueFields]
-    .filter((field) => !generatedFields.includes(field));
+  const fields = [...keyFields, ...nullableKeyFields, ...valueFields].filter(
+    (field) => !generatedFields.includes(field),
+  );
   const insertedValues = fields.map((field) => `coalesce(${field}, ${getDefaultSql(field) ?? 'NULL'})`);
   await run.client.query(
     `WITH new_rows AS (

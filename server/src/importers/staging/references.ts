@@ -70,7 +70,10 @@ async function loadIdParser(client: pg.PoolClient, table: ReferenceTable): Promi
       if (!(error instanceof UnmatchedCodeError)) throw error;
       // Products and accounts are added daily, but an unknown store code may be a wrong one for any store.
       if (table === 'stores' && error.candidates.length === 0) throw new CellError(error.message);
-      throw new UnmatchedCodeError(error.message, error.candidates.map((candidate) => idsByCode.get(candidate)));
+      throw new UnmatchedCodeError(
+        error.message,
+        error.candidates.map((candidate) => idsByCode.get(candidate)),
+      );
     }
   }
   // A sorted file repeats a code on consecutive rows, and a comparison is cheaper than a lookup.

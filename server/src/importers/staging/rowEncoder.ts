@@ -33,15 +33,20 @@ function parseCell(cell: Cell, column: BoundColumn, context: ParseContext): Retu
   if (typeof cell !== 'string') return column.parse(cell.text, context, cell);
   const text = cleanCellText(cell);
   if (column.optional && (text === '' || (!column.requiredForNewRows && NULL_MARKER.test(text)))) {
-return column.emptyValue ?? null;
-}
+    return column.emptyValue ?? null;
+  }
   if (text === '') throw new CellError(EMPTY_CELL_MESSAGE);
   return column.parse(text, context);
 }
 
 /** Describes an invalid cell, or throws when its cause is not limited to its row. */
 function createProblem(error: CellError, line: number, cell: Cell, column: BoundColumn): ImportProblem {
-  const problem = { column: column.name, value: truncateCell(cell), message: error.message, code: error.code };
+  const problem = {
+    column: column.name,
+    value: truncateCell(cell),
+    message: error.message,
+    code: error.code,
+  };
   if (column.constant !== undefined) {
     throw new ImportError('constant_invalid', 'The constant value of a column is invalid.', [problem]);
   }

@@ -33,7 +33,7 @@ export async function stageRows(run: ImportRun, importer: Importer, table: Table
       if (!result.isComplete) break;
       if ((rows.at(-1)?.line ?? 0) > MAX_ROW_COUNT) {
         throw new ImportError(
-'limit_exceeded',
+          'limit_exceeded',
           `The file exceeds the limit of ${formatCount(MAX_ROW_COUNT, 'line')}. Split it.`,
         );
       }

@@ -104,7 +104,8 @@ export function createHeaderMatcher(
     listColumnNames,
     countMatches: (headers) => new Set(headers.flatMap(listColumnNames)).size,
     listMissingColumns,
-    canAddRows: (headers) => listRequiredNames(true).every((name) => listPresentNames(headers).includes(name)),
+    canAddRows: (headers) =>
+      listRequiredNames(true).every((name) => listPresentNames(headers).includes(name)),
     bindColumns(headers) {
       assertHeadersComplete(headers);
       const presentColumns = new Map(constantColumns);

@@ -47,7 +47,10 @@ async function openSources(filePath: string, options: ReadOptions): Promise<Tabl
   }
   if (['cfb', 'ods', 'pdf', 'gz'].includes(fileType)) {
     const typeName = fileType === 'cfb' ? 'xls, or a workbook with a password' : fileType;
-    throw new ImportError('file_type_unsupported', `The file type is ${typeName}. Save it as CSV, TSV or unprotected xlsx.`);
+    throw new ImportError(
+      'file_type_unsupported',
+      `The file type is ${typeName}. Save it as CSV, TSV or unprotected xlsx.`,
+    );
   }
   return openDelimitedText(filePath, options);
 }
@@ -59,7 +62,9 @@ function locateHeader(source: TableSource, matcher: HeaderMatcher): HeaderLocati
     return headers.some(Boolean) ? { headerIndex, headers, matchCount: matcher.countMatches(headers) } : [];
   });
   const hasMatches = candidates.some(({ matchCount }) => matchCount > 0);
-  const header = maxBy(candidates, ({ matchCount, headers }) => hasMatches ? matchCount : headers.filter(Boolean).length);
+  const header = maxBy(candidates, ({ matchCount, headers }) =>
+    hasMatches ? matchCount : headers.filter(Boolean).length,
+  );
   if (!header) return undefined;
   const alignedRows = source.sampleRows.filter((cells) => cells.length === header.headers.length);
   return { ...header, source, alignedRowCount: header.headers.length > 1 ? alignedRows.length : 0 };
@@ -95,7 +100,11 @@ function getMaxCellCount(headers: string[], rows: Cell[][]): number {
 }
 
 /** Finds the delimiter or worksheet of a CSV, TSV or xlsx file, and its header row. */
-export async function locateTable(filePath: string, options: ReadOptions, matcher: HeaderMatcher): Promise<HeaderLocation> {
+export async function locateTable(
+  filePath: string,
+  options: ReadOptions,
+  matcher: HeaderMatcher,
+): Promise<HeaderLocation> {
   return selectHeader(await openSources(filePath, options), matcher);
 }
 

@@ -13,7 +13,12 @@ import {
   type TableSource,
 } from './types';
 import { readPartElements, type XmlElement } from './workbookArchive';
-import { decodeEscapes, getStringFragment, readWorkbookMetadata, type WorkbookMetadata } from './workbookMetadata';
+import {
+  decodeEscapes,
+  getStringFragment,
+  readWorkbookMetadata,
+  type WorkbookMetadata,
+} from './workbookMetadata';
 
 const DATE_1904_OFFSET_DAYS = 1462;
 /** Formats such as `00000` and `00000\-0000`, which keep the leading zeros of a code. */
@@ -56,7 +61,10 @@ function parseColumnIndex(reference: string): number {
 function assertNoMergedRows(range: string, headerLine: number): void {
   const [firstLine = 0, lastLine = 0] = range.match(/\d+/g)?.map(Number) ?? [];
   if (firstLine > headerLine && lastLine > firstLine) {
-    throw new ImportError('file_malformed', `The cells ${range} are merged across rows. Unmerge them and fill in each row.`);
+    throw new ImportError(
+      'file_malformed',
+      `The cells ${range} are merged across rows. Unmerge them and fill in each row.`,
+    );
   }
 }
 
@@ -80,7 +88,10 @@ async function* readRows(
           while (cells.length < cellIndex) cells.push('');
           cells[cellIndex] = createCell(content, element, workbook);
         } else if (content !== '') {
-          throw new ImportError('limit_exceeded', `The worksheet exceeds the limit of ${MAX_COLUMN_COUNT} columns.`);
+          throw new ImportError(
+            'limit_exceeded',
+            `The worksheet exceeds the limit of ${MAX_COLUMN_COUNT} columns.`,
+          );
         }
         content = '';
       } else if (name === 'row') {
@@ -92,7 +103,8 @@ async function* readRows(
         // The saved result follows and replaces this, unless the formula was never calculated.
         content = '#UNCALCULATED!';
       } else if (name === 'v') {
-        if (element.text !== '' || element.parent?.attributes.t === 'str') content = decodeEscapes(element.text);
+        if (element.text !== '' || element.parent?.attributes.t === 'str')
+          content = decodeEscapes(element.text);
       } else if (name === 'mergeCell') {
         assertNoMergedRows(attributes.ref ?? '', headerLine);
       } else if (content.length <= MAX_CELL_LENGTH) {
@@ -120,7 +132,8 @@ export async function openWorkbook(filePath: string, { sheetName }: ReadOptions)
   }
   if (sources.length > 0) return sources;
   const sheetNames = workbook.sheets.map((sheet) => sheet.name);
-  const cause = sheetName === undefined ? 'No worksheet is visible' : `There is no worksheet ${quoteValue(sheetName)}`;
+  const cause =
+    sheetName === undefined ? 'No worksheet is visible' : `There is no worksheet ${quoteValue(sheetName)}`;
   const reason = `${cause}. The workbook has ${sheetNames.map(quoteValue).join(', ')}.`;
   throw new ImportError('sheet_not_found', reason, [], sheetNames);
 }

@@ -76,7 +76,7 @@ export async function* readPartElements(
     }
   } catch (error) {
     throw new ImportError(
-'file_malformed',
+      'file_malformed',
       `The workbook cannot be read: ${(error as Error).message}. Export it again as CSV.`,
     );
   } finally {

@@ -57,7 +57,10 @@ export async function readWorkbookMetadata(filePath: string): Promise<WorkbookMe
     metadata.sheets.push({ name: attributes.name ?? '', partName, isVisible });
   });
   if (metadata.sheets.length === 0) {
-    throw new ImportError('file_type_unsupported', 'The file is a ZIP archive, not an xlsx workbook. Extract it first.');
+    throw new ImportError(
+      'file_type_unsupported',
+      'The file is a ZIP archive, not an xlsx workbook. Extract it first.',
+    );
   }
 
   let text = '';

@@ -42,7 +42,9 @@ async function findSkippedStock(run: ImportRun, storeIds: string[]): Promise<voi
  */
 export async function compareStock(run: ImportRun, storeIds: string[], countedAt: Date): Promise<void> {
   const { client, options } = run;
-  const binSql = hasField(run, 'bin') ? 'CASE WHEN line IS NULL THEN stored.bin ELSE staged.bin END' : 'stored.bin';
+  const binSql = hasField(run, 'bin')
+    ? 'CASE WHEN line IS NULL THEN stored.bin ELSE staged.bin END'
+    : 'stored.bin';
   // A partial file also confirms the counts that it repeats, so all of its rows get a new time.
   const changeCondition = options.partial
     ? 'line IS NOT NULL'
@@ -51,7 +53,7 @@ export async function compareStock(run: ImportRun, storeIds: string[], countedAt
     `CREATE TEMP TABLE stock_changes ON COMMIT DROP AS
     SELECT line, product_id, store_id, coalesce(staged.on_hand, 0) AS on_hand, ${binSql} AS bin,
       stored.on_hand AS stored_on_hand, stored.bin AS stored_bin, stored.counted_at AS stored_counted_at
-    FROM staged_rows staged
+    FROM (SELECT * FROM staged_rows WHERE store_id = ANY($1)) staged
     FULL JOIN (SELECT * FROM inventory WHERE store_id = ANY($1)) stored USING (product_id, store_id)
     WHERE ${changeCondition}`,
     [storeIds],
@@ -60,6 +62,9 @@ export async function compareStock(run: ImportRun, storeIds: string[], countedAt
     await findSkippedStock(run, storeIds);
     await client.query('DELETE FROM stock_changes WHERE (product_id, store_id) IN (TABLE skipped_stock)');
   }
-  const { rowCount } = await client.query('DELETE FROM stock_changes WHERE stored_counted_at > $1', [countedAt]);
-  if (rowCount) run.addWarning({ message: `Kept ${formatCount(rowCount, 'stored count')} newer than the file.` });
+  const { rowCount } = await client.query('DELETE FROM stock_changes WHERE stored_counted_at > $1', [
+    countedAt,
+  ]);
+  if (rowCount)
+    run.addWarning({ message: `Kept ${formatCount(rowCount, 'stored count')} newer than the file.` });
 }

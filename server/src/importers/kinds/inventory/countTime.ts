@@ -49,7 +49,8 @@ export async function resolveCountTime(run: ImportRun): Promise<CountTime> {
     }
     return { countedAt: min([asOf, now]), marginMinutes: 0 };
   }
-  if (!fileModifiedAt) throw new ImportError('count_time_missing', 'A stock file needs the time of its count.');
+  if (!fileModifiedAt)
+    throw new ImportError('count_time_missing', 'A stock file needs the time of its count.');
   const firstImportedAt = await findFirstImportTime(run, fileModifiedAt, now);
   return firstImportedAt
     ? { countedAt: firstImportedAt, marginMinutes: POSTDATED_FILE_MARGIN_MINUTES }

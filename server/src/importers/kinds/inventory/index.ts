@@ -57,7 +57,9 @@ async function writeSnapshotTimes(
 }
 
 function reportMissingFullCounts(run: ImportRun, stores: ListedStore[], countedAt: Date): void {
-  const storeCodes = stores.filter((store) => lacksFullCount(store.fullCountAt, countedAt)).map(({ code }) => code);
+  const storeCodes = stores
+    .filter((store) => lacksFullCount(store.fullCountAt, countedAt))
+    .map(({ code }) => code);
   if (storeCodes.length === 0) return;
   run.addWarning({ code: 'full_count_missing', message: describeMissingFullCount(storeCodes) });
 }

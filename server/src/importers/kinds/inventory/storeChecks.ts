@@ -44,7 +44,9 @@ function dropRefusedStores(
 export function dropOutdatedStores(run: ImportRun, stores: ListedStore[], countedAt: Date): ListedStore[] {
   const reason = `The file's count of ${countedAt.toISOString()} is older than the stored one.`;
   return dropRefusedStores(run, stores, { code: 'count_outdated', reason }, ({ code, fullCountAt }) =>
-    fullCountAt && new Date(fullCountAt) > countedAt ? `store ${code} was counted at ${fullCountAt}` : undefined,
+    fullCountAt && new Date(fullCountAt) > countedAt
+      ? `store ${code} was counted at ${fullCountAt}`
+      : undefined,
   );
 }
 
@@ -58,14 +60,21 @@ export async function dropTruncatedStores(run: ImportRun, stores: ListedStore[])
     JOIN (SELECT store_id, count(*) AS stocked_count FROM inventory WHERE on_hand > 0 GROUP BY 1) stock USING (store_id)
     WHERE zeroed_count * 100 > stocked_count * ${MAX_ZEROED_PERCENT}`);
   const reason = `The file is probably truncated: it would zero more than ${MAX_ZEROED_PERCENT}% of a store's stocked rows.`;
-  const acceptedStores = dropRefusedStores(run, stores, { code: 'file_truncated', reason }, ({ id, code }) => {
-    const row = rows.find(({ storeId }) => storeId === id);
-    return (
-      row &&
-      `store ${code}: ${row.zeroedCount.toLocaleString('en-US')} of ${formatCount(row.stockedCount, 'stocked row')}`
-    );
-  });
-  await run.client.query('DELETE FROM stock_changes WHERE store_id = ANY($1)', [rows.map((row) => row.storeId)]);
+  const acceptedStores = dropRefusedStores(
+    run,
+    stores,
+    { code: 'file_truncated', reason },
+    ({ id, code }) => {
+      const row = rows.find(({ storeId }) => storeId === id);
+      return (
+        row &&
+        `store ${code}: ${row.zeroedCount.toLocaleString('en-US')} of ${formatCount(row.stockedCount, 'stocked row')}`
+      );
+    },
+  );
+  await run.client.query('DELETE FROM stock_changes WHERE store_id = ANY($1)', [
+    rows.map((row) => row.storeId),
+  ]);
   return acceptedStores;
 }
 
