@@ -1,6 +1,7 @@
 // FormTextField is imported by path, to keep react-hook-form out of the first web bundle.
 export * from './catalog/describeStock';
 export * from './catalog/formatStoreSummary';
+export * from './catalog/joinIdentifiers';
 export * from './catalog/joinUnits';
 export * from './catalog/PriceText';
 export * from './catalog/ProductIllustration';

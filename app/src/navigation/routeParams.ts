@@ -22,7 +22,8 @@ export type TabParamList = {
   /** `focus` opens the keyboard once; the screen then removes it. */
   Parts: { q?: string; focus?: 'search' } | undefined;
   Calculator: undefined;
-  Orders: undefined;
+  /** `orderId` is the order that staff have open beside the queue. */
+  Orders: { orderId?: string } | undefined;
   More: undefined;
 };
 

@@ -6,10 +6,13 @@ import { AppText, type AppTextProps } from '../display/AppText';
 interface PriceTextProps extends Omit<AppTextProps, 'children'> {
   /** null shows "Price at counter". undefined, a price that the viewer may not see, renders nothing. */
   priceCents: number | null | undefined;
+  /** Puts words around the price, such as "Was $12.90". They are shown only when the price is. */
+  formatText?: (price: string) => string;
 }
 
 export function PriceText({
   priceCents,
+  formatText = (price) => price,
   variant = 'bodyStrong',
   style,
   ...textProps
@@ -23,7 +26,7 @@ export function PriceText({
       {...textProps}
       style={[hasPrice && styles.price, style]}
     >
-      {formatPrice(priceCents)}
+      {formatText(formatPrice(priceCents))}
     </AppText>
   );
 }

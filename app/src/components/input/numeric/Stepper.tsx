@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { BORDER_WIDTH, CONTROL_HEIGHT, FONT_FAMILY, TYPOGRAPHY } from '../../../constants/theme';
+import { BORDER_WIDTH, CONTROL_HEIGHT, FONT_FAMILY, SPACE, TYPOGRAPHY } from '../../../constants/theme';
+import { AppText } from '../../display/AppText';
 import { useInputFocus } from '../../hooks/useInputFocus';
 import { Row } from '../../layout/Row';
 import { BaseInput } from '../BaseInput';
@@ -9,9 +10,13 @@ import { useFieldStyle } from '../useFieldStyle';
 
 interface StepperProps {
   value: number;
-  /** Receives only integers from 1 to 999. */
+  /** Receives only integers from `min` to `max`. */
   onChange: (value: number) => void;
-  /** Makes the minus button a delete button at 1. */
+  /** Defaults to 1. */
+  min?: number;
+  /** Defaults to 999. When given, it is shown: "1 of 2". */
+  max?: number;
+  /** Makes the minus button a delete button at `min`. */
   onRemove?: () => void;
   /** Distinguishes the accessible names of steppers in a list. */
   itemName?: string;
@@ -19,12 +24,13 @@ interface StepperProps {
   disabled?: boolean;
 }
 
-const MIN_VALUE = 1;
 const MAX_VALUE = 999;
 
 export function Stepper({
   value,
   onChange,
+  min = 1,
+  max,
   onRemove,
   itemName,
   size = 'small',
@@ -34,20 +40,30 @@ export function Stepper({
   const [isEmpty, setIsEmpty] = useState(false);
   const { isFocused, focusHandlers } = useInputFocus({ onBlur: () => setIsEmpty(false) });
   const fieldStyle = useFieldStyle({ isFocused });
+  const maxValue = max ?? MAX_VALUE;
   const labelSuffix = itemName ? ` of ${itemName}` : '';
 
   function changeValue(nextValue: number): void {
-    setIsEmpty(nextValue < MIN_VALUE);
-    if (nextValue >= MIN_VALUE && nextValue <= MAX_VALUE) onChange(nextValue);
+    setIsEmpty(nextValue < min);
+    if (nextValue >= min && nextValue <= maxValue) onChange(nextValue);
   }
 
   function handleChangeText(text: string): void {
-    if (/^\d*$/.test(text)) changeValue(Number(text));
+    if (text === '') setIsEmpty(true);
+    else if (/^\d+$/.test(text)) changeValue(Number(text));
   }
 
   return (
-    <Row gap="none" style={[fieldStyle, styles.stepper, { height: CONTROL_HEIGHT[size] }]}>
-      {onRemove && value <= MIN_VALUE ? (
+    <Row
+      gap="none"
+      style={[
+        fieldStyle,
+        styles.stepper,
+        max === undefined && styles.fixedWidth,
+        { height: CONTROL_HEIGHT[size] },
+      ]}
+    >
+      {onRemove && value <= min ? (
         <IconButton
           icon="delete-outline"
           label={`Remove ${itemName ?? 'item'}`}
@@ -59,7 +75,7 @@ export function Stepper({
         <IconButton
           icon="remove"
           label={`Decrease quantity${labelSuffix}`}
-          disabled={disabled || value <= MIN_VALUE}
+          disabled={disabled || value <= min}
           changesNumber
           onPress={() => changeValue(value - 1)}
           style={styles.button}
@@ -75,12 +91,17 @@ export function Stepper({
         {...focusHandlers}
         value={isEmpty ? '' : String(value)}
         onChangeText={handleChangeText}
-        style={styles.input}
+        style={[styles.input, max !== undefined && styles.inputBeforeMax]}
       />
+      {max !== undefined && (
+        <AppText variant="bodySmall" maxFontSizeMultiplier={1.3} style={styles.max}>
+          of {max}
+        </AppText>
+      )}
       <IconButton
         icon="add"
         label={`Increase quantity${labelSuffix}`}
-        disabled={disabled || value >= MAX_VALUE}
+        disabled={disabled || value >= maxValue}
         changesNumber
         onPress={() => changeValue(value + 1)}
         style={styles.button}
@@ -90,7 +111,8 @@ export function Stepper({
 }
 
 const styles = StyleSheet.create({
-  stepper: { width: 3 * CONTROL_HEIGHT.small, justifyContent: 'center' },
+  stepper: { justifyContent: 'center' },
+  fixedWidth: { width: 3 * CONTROL_HEIGHT.small },
   button: { marginVertical: -BORDER_WIDTH.regular },
   input: {
     flexShrink: 0,
@@ -100,4 +122,7 @@ const styles = StyleSheet.create({
     fontSize: TYPOGRAPHY.heading.fontSize,
     textAlign: 'center',
   },
+  // The input extends under "of 2", so that it stays a full touch target in less width.
+  inputBeforeMax: { marginRight: -SPACE.sm, paddingRight: SPACE.md, textAlign: 'right' },
+  max: { flexShrink: 0, minWidth: 38, pointerEvents: 'none' },
 });
