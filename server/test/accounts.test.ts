@@ -167,3 +167,17 @@ test('moves a device token to the user who registered it last', async () => {
   expect(secondUser.pushToken).toBe('device-1');
   expect((await firstUser.client.get('/me')).body.pushToken).toBeNull();
 });
+
+test('ends the access to a closed account, and approves no request for it', async () => {
+  const closedAccount = await createTestAccount(server);
+  const user = await createTestUser(server, { account: closedAccount });
+  await server.database
+    .updateTable('accounts')
+    .set({ closed: true })
+    .where('id', '=', closedAccount.id)
+    .execute();
+  expect(await getAccountStatus(user)).toBe('none');
+  await requestAccount(user, closedAccount.accountNo);
+  const { body } = await postDecision(staff, await findRequest(staff, user), 'approve').expect(409);
+  expect(body.code).toBe('unknown_account');
+});

@@ -63,7 +63,7 @@ export async function selectPendingRequests(
       EXISTS (SELECT FROM account_revocations WHERE email = users.email AND account_id = accounts.id) AS was_revoked
     FROM account_requests requests
     JOIN users ON users.id = requests.user_id
-    LEFT JOIN accounts USING (account_no)
+    LEFT JOIN (SELECT * FROM accounts WHERE NOT closed) accounts USING (account_no)
     WHERE status = 'pending' AND requests.user_id <> ${approver.id}
       AND ${buildApproverCondition(sql`${approver.staffStoreId}`, sql`users.default_store_id`)}
       AND NOT EXISTS (SELECT FROM account_access WHERE user_id = users.id AND account_id = accounts.id)

@@ -79,9 +79,10 @@ async function* readRows(
   function readBatch(firstRecord: RawRecord | null): Row[] {
     const rows: Row[] = [];
     for (let next = firstRecord; next; next = parser.read()) {
-      if (hasMisquotedCell(next)) throw createQuoteError(line);
+      const hasQuotes = next.raw.includes('"');
+      if (hasQuotes && hasMisquotedCell(next)) throw createQuoteError(line);
       if (line > headerLine) rows.push({ line, cells: next.record });
-      line += countLines(next.record);
+      line += hasQuotes ? countLines(next.record) : 1;
     }
     return rows;
   }

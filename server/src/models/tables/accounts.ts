@@ -8,6 +8,7 @@ export interface AccountTables {
     accountNo: string;
     name: string;
     discountPercent: ColumnType<string, number | undefined, number>;
+    closed: Generated<boolean>;
   };
   accountContacts: { email: string; accountId: string };
   accountPrices: { accountId: string; productId: string; priceCents: number };

@@ -47,15 +47,16 @@ export async function compareStock(run: ImportRun, storeIds: string[], countedAt
     : 'stored.bin';
   // A partial file also confirms the counts that it repeats, so all of its rows get a new time.
   const changeCondition = options.partial
-    ? 'line IS NOT NULL'
+    ? 'true'
     : `(stored.on_hand, stored.bin) IS DISTINCT FROM (coalesce(staged.on_hand, 0), ${binSql}) OR stored.skipped`;
   await client.query(
     `CREATE TEMP TABLE stock_changes ON COMMIT DROP AS
     SELECT line, product_id, store_id, coalesce(staged.on_hand, 0) AS on_hand, ${binSql} AS bin,
       stored.on_hand AS stored_on_hand, stored.bin AS stored_bin, stored.counted_at AS stored_counted_at
-    FROM (SELECT * FROM staged_rows WHERE store_id = ANY($1)) staged
-    FULL JOIN (SELECT * FROM inventory WHERE store_id = ANY($1)) stored USING (product_id, store_id)
-    WHERE ${changeCondition}`,
+    FROM staged_rows staged
+    ${options.partial ? 'LEFT' : 'FULL'} JOIN (SELECT * FROM inventory WHERE store_id = ANY($1)) stored
+      USING (product_id, store_id)
+    WHERE store_id = ANY($1) AND (${changeCondition})`,
     [storeIds],
   );
   if (!options.partial) {
