@@ -1,14 +1,17 @@
-import { calculateOrderTotals, type Order } from '@coilside/domain';
+import {
+  calculateOrderTotals,
+  createOrderLine,
+  createPricedItem,
+  type Order,
+  summarizeFulfillment,
+} from '@coilside/domain';
 import { createProductSummary, createStore } from './fixtures';
 
 const TIMESTAMP = '2026-01-07T20:39:00.000Z';
 
 /** A submitted order for 2 of the default product. */
 export function createOrder(overrides: Partial<Order> = {}): Order {
-  const { id, priceCents = null, discontinued, ...snapshot } = createProductSummary();
-  const lines = [
-    { ...snapshot, productId: id, qty: 2, unitPriceCents: priceCents, backorderedQty: 0, shortNote: null },
-  ];
+  const { lines = [createOrderLine(createPricedItem(createProductSummary(), 2))] } = overrides;
   return {
     id: '7',
     number: '1007',
@@ -21,6 +24,13 @@ export function createOrder(overrides: Partial<Order> = {}): Order {
     note: '',
     lines,
     totals: calculateOrderTotals(lines),
+    fulfillment: summarizeFulfillment(lines),
+    shelfStock: {},
+    erpNumber: null,
+    remainderOrderId: null,
+    movedToOrderId: null,
+    previousOrder: null,
+    accessRevoked: false,
     history: [],
     customerName: 'Marcus Reed',
     customerPhone: null,

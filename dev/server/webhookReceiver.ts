@@ -11,8 +11,8 @@ export interface WebhookReceiver extends RunningStandIn {
   secret: string;
   /** The bodies of the accepted requests, oldest first. */
   payloads: unknown[];
-  /** Runs before a request is accepted. Replace it to delay the response, or throw to answer 500. */
-  onPayload(payload: unknown): Promise<void> | void;
+  /** Runs before a request is accepted. Replace it to delay the response or return its body, or throw to answer 500. */
+  onPayload(payload: unknown): unknown;
 }
 
 /** Starts a webhook endpoint on a free loopback port. It verifies signatures with the standard's own library. */
@@ -22,8 +22,9 @@ export async function startWebhookReceiver(): Promise<WebhookReceiver> {
   const server = createServer(async (request, response) => {
     try {
       const payload = verifier.verify(await text(request), request.headers as Record<string, string>);
-      await receiver.onPayload(payload);
+      const result = await receiver.onPayload(payload);
       receiver.payloads.push(payload);
+      if (result !== undefined) response.write(JSON.stringify(result));
     } catch {
       response.statusCode = 500;
     }

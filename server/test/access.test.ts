@@ -2,7 +2,7 @@ import { describe, expect, test } from 'vitest';
 import { ROUTES } from '../src/routes';
 import { createApiCatalog, formatRouteName, sendRouteRequest } from './support/apiScenario';
 import { createTestAccount, createTestStore, createTestUser, setTestStock } from './support/fixtures';
-import { createOrderScenario } from './support/orderScenario';
+import { createOrderScenario, readNotifications } from './support/orderScenario';
 import { setUpTestServer } from './support/testServer';
 
 const server = await setUpTestServer();
@@ -59,6 +59,18 @@ async function createScenario() {
     const path = `/staff/orders/${body.id}/lines/${product.id}/short`;
     return (await staff.client.put(path).send({ note: poName }).expect(200)).body;
   }
+  /** Returns the request parts for the backordered line of a new order, for which staff propose `product`. */
+  async function createWaitingLine(user, poName) {
+    const lines = [{ productId: model.id, qty: 1 }];
+    const { id } = (await postOrder({ poName, lines, allowBackorder: true }, { user }).expect(201)).body;
+    const request = staff.client.put(`/staff/orders/${id}/lines/${model.id}/substitute`);
+    const { body } = await request.send({ productId: product.id }).expect(200);
+    const answer = { substituteId: body.lines[0].substitute.id, decision: 'accept' };
+    const move = { storeId: otherStaff.staffStoreId, version: body.version, allowBackorder: true };
+    return { params: { id, productId: model.id }, answer, move };
+  }
+  const waitingLine = await createWaitingLine(customer, 'OWNER-ORDER');
+  const revokedLine = await createWaitingLine(revoked, 'REVOKED-ORDER');
   const order = await createShortOrder(customer, 'OWNER-ORDER');
   const revokedOrder = await createShortOrder(revoked, 'REVOKED-ORDER');
   const { body: draft } = await postOrder({ poName: 'OWNER-DRAFT', submit: false }).expect(201);
@@ -76,7 +88,7 @@ async function createScenario() {
       submit: true,
       lines: buildLines(...lineArguments),
     }),
-    ...{ accountNo, order, revokedOrder, draft },
+    ...{ accountNo, order, revokedOrder, draft, waitingLine, revokedLine },
   };
 }
 
@@ -95,6 +107,19 @@ const defineOrderCase = (statuses, body = undefined) =>
   defineCase(statuses, ['order'], ({ lineParams }) => ({ params: lineParams, body }));
 const defineRevokedCase = (statuses, body = undefined) =>
   defineCase(statuses, [], ({ revokedOrder }) => ({ params: revokedOrder, body }));
+
+const defineWaitingCase = (statuses, buildBody = (_waitingLine, _productId) => undefined) =>
+  defineCase(statuses, ['order'], ({ waitingLine, lineParams }) => ({
+    params: waitingLine.params,
+    body: buildBody(waitingLine, lineParams.productId),
+  }));
+const defineCustomerCases = (bodyName) => [
+  defineWaitingCase(allowOwner(), (waitingLine) => waitingLine[bodyName]),
+  defineCase(allowOwner(404), [], ({ revokedLine }) => ({
+    params: revokedLine.params,
+    body: revokedLine[bodyName],
+  })),
+];
 
 const CASES_BY_ROUTE = {
   'GET /health': [defineCase(allowAnyone())],
@@ -170,7 +195,10 @@ const CASES_BY_ROUTE = {
     defineOrderCase(allowOwner(409), { status: 'arrived' }),
     defineRevokedCase(allowOwner(404), { status: 'arrived' }),
   ],
+  'POST /orders/:id/move': defineCustomerCases('move'),
+  'POST /orders/:id/lines/:productId/substitute/answer': defineCustomerCases('answer'),
 
+  'GET /staff/orders/search': [defineCase(allowStaff(), ['order', 'revokedOrder'])],
   'GET /staff/orders': [
     defineCase(allowStaff(), ['order', 'revokedOrder']),
     defineCase(allowStaff(200, 403), ['order'], ({ storeId }) => ({ query: { storeId } })),
@@ -184,6 +212,33 @@ const CASES_BY_ROUTE = {
     defineOrderCase(allowStaff(200, 404), { note: 'None left' }),
   ],
   'DELETE /staff/orders/:id/lines/:productId/short': [defineOrderCase(allowStaff(200, 404))],
+  'PUT /staff/orders/:id/erp-number': [defineOrderCase(allowStaff(200, 404), { erpNumber: 'SO-1' })],
+  'POST /staff/orders/:id/lines': [
+    defineOrderCase(allowStaff(200, 404), { productId: compressor.id, qty: 1, version: 2 }),
+    defineOrderCase(allowStaff(409, 404), { productId: compressor.id, qty: 1, version: 99 }),
+  ],
+  'PUT /staff/orders/:id/lines/:productId/pick': [defineOrderCase(allowStaff(200, 404), { pickedQty: 0 })],
+  'DELETE /staff/orders/:id/lines/:productId/pick': [defineOrderCase(allowStaff(200, 404))],
+  'PUT /staff/orders/:id/lines/:productId/expected-date': [
+    defineWaitingCase(allowStaff(200, 404), () => ({ expectedDate: '2999-01-01' })),
+  ],
+  'GET /staff/orders/:id/lines/:productId/substitute-quote': [
+    defineCase(allowStaff(200, 404), ['accountPrice', 'stock'], ({ waitingLine, lineParams }) => ({
+      params: waitingLine.params,
+      query: { productId: lineParams.productId },
+    })),
+  ],
+  'PUT /staff/orders/:id/lines/:productId/substitute': [
+    defineWaitingCase(allowStaff(200, 404), (_waitingLine, productId) => ({ productId, note: 'Same size' })),
+  ],
+  'DELETE /staff/orders/:id/lines/:productId/substitute': [defineWaitingCase(allowStaff(200, 404))],
+  'POST /staff/orders/:id/lines/:productId/substitute/answer': [
+    defineWaitingCase(allowStaff(200, 404), ({ answer }) => answer),
+  ],
+  'GET /staff/shortages': [defineCase(allowStaff())],
+  'DELETE /staff/shortages/:productId': [
+    defineCase(allowStaff(204), [], ({ lineParams }) => ({ params: lineParams })),
+  ],
   'GET /staff/account-requests': [defineCase(allowStaff())],
   'POST /staff/account-requests/:id/decision': [
     defineCase(allowStaff(204, 404), [], ({ accountRequest }) => ({
@@ -234,8 +289,6 @@ describe.each(ROUTES.map((route) => [formatRouteName(route), route]))('%s', (rou
   );
 });
 
-const readNotifications = async (user) => (await user.client.get('/notifications').expect(200)).body.items;
-
 test.each(['revoked', 'moved'])('takes orders and their notifications from %s staff', async (change) => {
   const { users, order } = await createScenario();
   const { database } = server;
@@ -243,7 +296,7 @@ test.each(['revoked', 'moved'])('takes orders and their notifications from %s st
     change === 'revoked'
       ? database.deleteFrom('staffMembers')
       : database.updateTable('staffMembers').set({ storeId: users.otherStaff.staffStoreId });
-  expect(await readNotifications(users.staff)).toHaveLength(3);
+  expect(await readNotifications(users.staff)).toHaveLength(7);
   await query.where('email', '=', users.staff.email).execute();
   await users.staff.client.get(`/staff/orders/${order.id}`).expect(change === 'revoked' ? 403 : 404);
   expect(await readNotifications(users.staff)).toEqual([]);

@@ -5,7 +5,7 @@ import { expect, test } from 'vitest';
 import { z } from 'zod';
 import { ROUTES } from '../src/routes';
 import { createApiCatalog, formatRouteName, sendRouteRequest } from './support/apiScenario';
-import { createTestUser } from './support/fixtures';
+import { createTestProduct, createTestStore, createTestUser, setTestStock } from './support/fixtures';
 import { createOrderScenario } from './support/orderScenario';
 import { buildBrokenArbitrary, buildSchemaArbitrary } from './support/schemaArbitrary';
 import { setUpTestServer } from './support/testServer';
@@ -17,6 +17,30 @@ const RUN_OPTIONS = {
 
 const server = await setUpTestServer();
 const catalog = await createApiCatalog(server);
+
+/** Returns the values for the routes that need a backordered line with a proposed substitute. */
+async function createWaitingOrder({ product, postOrder }, user) {
+  const [waitingProduct, otherStore] = await Promise.all([
+    createTestProduct(server),
+    createTestStore(server),
+  ]);
+  await setTestStock(server, waitingProduct, otherStore, 1);
+  const lines = [{ productId: waitingProduct.id, qty: 1 }];
+  const { id } = (await postOrder({ lines, allowBackorder: true }, { user })).body;
+  const { body } = await user.client
+    .put(`/staff/orders/${id}/lines/${waitingProduct.id}/substitute`)
+    .send({ productId: product.id });
+  return {
+    id: [id],
+    version: [body.version],
+    storeId: [otherStore.id],
+    productId: [waitingProduct.id, product.id],
+    substituteId: [body.lines[0].substitute.id],
+    qty: [1],
+    pickedQty: [0, 1],
+    expectedDate: ['2999-01-01'],
+  };
+}
 
 /** Creates a user who is both customer and staff, and the values with which requests get past a lookup. */
 async function createScenario({ path }) {
@@ -54,6 +78,7 @@ async function createScenario({ path }) {
     to: ['submitted', 'on_the_way', 'preparing', 'cancelled'],
     version: [1, 2, 3],
     expectedUnitPriceCents: [1000],
+    ...(/orders\/:id\/(lines|move)/.test(path) && (await createWaitingOrder({ product, postOrder }, user))),
     ...(path === '/auth/verify' && { code: server.sentMail.at(-1).text.match(/\d{6}/g) }),
   };
   return { client: user.client, knownValues };

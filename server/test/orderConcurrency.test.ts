@@ -113,12 +113,15 @@ const RANDOM_TEST_ON_HAND = 12;
 async function assertReservationInvariant(storeIds) {
   const { rows: mismatchedLines } = await sql`
     SELECT order_id, product_id FROM (
-      SELECT order_id, product_id, store_id, qty - backordered_qty AS qty
-      FROM order_lines JOIN orders ON orders.id = order_id
-      WHERE state NOT IN ('draft', 'cancelled', 'picked_up') AND qty > backordered_qty
+      SELECT order_id, item.product_id, store_id, sum(item.qty) AS qty, sum(item.backordered_qty) AS backordered_qty
+      FROM order_lines JOIN orders ON orders.id = order_id, LATERAL (VALUES
+        (product_id, qty - backordered_qty, backordered_qty),
+        ((substitute->>'productId')::bigint, (substitute->>'qty')::integer, 0)
+      ) item (product_id, qty, backordered_qty)
+      WHERE state NOT IN ('draft', 'cancelled', 'picked_up') AND item.product_id IS NOT NULL GROUP BY 1, 2, 3
     ) expected
     FULL JOIN (SELECT * FROM reservations WHERE picked_up_at IS NULL) actual USING (order_id, product_id, store_id)
-    WHERE expected.qty IS DISTINCT FROM actual.qty
+    WHERE (expected.qty, expected.backordered_qty) IS DISTINCT FROM (actual.qty, actual.backordered_qty)
   `.execute(server.database);
   expect(mismatchedLines).toEqual([]);
   const { rows: oversoldProducts } = await sql`
@@ -146,6 +149,7 @@ test.each([1, 2])(
         ...'submit submit submit draft edit edit advance advance advance cancel storeCancel delete'.split(
           ' ',
         ),
+        ...'pick clearShortage propose accept move'.split(' '),
       ),
       index: fc.nat(1000),
       allowBackorder: fc.boolean(),
@@ -179,6 +183,21 @@ test.each([1, 2])(
       if (kind === 'cancel') return postTransition(customer, order, 'cancelled');
       if (kind === 'storeCancel')
         return staff.client.post(`/staff/orders/${order.id}/cancel`).send({ reason: 'Closed' });
+      const line = order.lines.find(({ substitute }) => substitute) ?? order.lines[0];
+      const linePath = `/staff/orders/${order.id}/lines/${line.productId}`;
+      if (kind === 'pick') return staff.client.put(`${linePath}/pick`).send({ pickedQty: index % 2 });
+      if (kind === 'clearShortage') return staff.client.delete(`/staff/shortages/${line.productId}`);
+      if (kind === 'accept' && line.substitute) {
+        const answer = { substituteId: line.substitute.id, decision: 'accept' };
+        return staff.client.post(`${linePath}/substitute/answer`).send(answer);
+      }
+      if (kind === 'propose' || kind === 'accept') {
+        return staff.client.put(`${linePath}/substitute`).send({ productId: lines[0].productId, qty: 1 });
+      }
+      if (kind === 'move') {
+        const body = { version: order.version, storeId: scenarios[index % 2].store.id, allowBackorder };
+        return customer.client.post(`/orders/${order.id}/move`).send(body);
+      }
       if (order.state === 'draft') return postTransition(customer, order, 'submitted', { allowBackorder });
       return postTransition(
         staff,

@@ -94,7 +94,7 @@ test("returns 404 to another user, another store's staff and a revoked customer"
   await otherStaff.client.get(staffPath).expect(404);
   await otherStaff.client.post(`${staffPath}/cancel`).send({ reason: 'Closed' }).expect(404);
   await otherStaff.client.put(`${staffPath}/lines/${product.id}/short`).send({ note: 'None' }).expect(404);
-  expect(await expectOrder(staff.client.get(staffPath))).toEqual(order);
+  expect(await expectOrder(staff.client.get(staffPath))).toEqual({ ...order, accessRevoked: true });
 });
 
 test('gives both roles to staff who order at their own store, and notifies them of nothing', async () => {

@@ -102,7 +102,7 @@ test('marks a line short and removes the mark, without changing the state or the
   await staff.client.put(path).send({ note }).expect(409);
 });
 
-test('keeps a short mark through an edit, unless the quantity is lowered', async () => {
+test('keeps a short mark without a quantity through every edit', async () => {
   const { createOrderInState, patchOrder, buildLines, staff, product } = await createOrderScenario(server);
   const { id } = await createOrderInState('submitted', { lines: buildLines(3) });
   const path = `/staff/orders/${id}/lines/${product.id}/short`;
@@ -110,5 +110,5 @@ test('keeps a short mark through an edit, unless the quantity is lowered', async
   order = await expectOrder(patchOrder(order, { lines: buildLines(3), poName: 'Alvarez' }));
   expect(order.lines[0].shortNote).toBe('Only 2');
   order = await expectOrder(patchOrder(order, { lines: buildLines(2) }));
-  expect(order.lines[0].shortNote).toBeNull();
+  expect(order.lines[0].shortNote).toBe('Only 2');
 });

@@ -1,6 +1,8 @@
-import { compact } from 'es-toolkit';
+import { compact, isEqual } from 'es-toolkit';
 import { formatPrice } from '../catalog';
 import type { Order, OrderLine, Store } from '../schemas';
+import { formatCalendarDate } from '../time';
+import { getMissingQty, getPickedQty } from './picking';
 import { ORDER_STATE_LABELS } from './states';
 
 type OrderContent = Pick<Order, 'state' | 'poName' | 'note' | 'lines'> & {
@@ -18,11 +20,27 @@ function describeLineChanges(before: OrderLine | undefined, after: OrderLine): s
     (before?.backorderedQty ?? 0) !== backorderedQty &&
       `${partNo}: ${backorderedQty || 'no longer'} backordered`,
     (before?.shortNote ?? null) !== shortNote && describeShortMark(after),
+    before?.substitute && !after.substitute && `${partNo}: ${before.substitute.partNo} is no longer offered`,
+    before &&
+      before.warrantySerial !== after.warrantySerial &&
+      `${partNo}: warranty serial ${after.warrantySerial ?? 'removed'}`,
+    before && !isEqual(before.lookup, after.lookup) && `${partNo}: details of the old compressor changed`,
   ]);
 }
 
 export function describeShortMark({ partNo, shortNote }: Pick<OrderLine, 'partNo' | 'shortNote'>): string {
   return shortNote === null ? `${partNo} is no longer short` : `${partNo} is short: ${shortNote}`;
+}
+
+/** Returns such as "CON-130: 1 of 2 picked. The other is dented". */
+export function describePick(line: OrderLine): string {
+  return compact([`${line.partNo}: ${getPickedQty(line)} of ${line.qty} picked`, line.shortNote]).join('. ');
+}
+
+/** Returns such as "2 × MTR-141075, expected Jan 12, 2027". */
+export function describeMissingUnits(line: OrderLine): string {
+  const dateSuffix = line.expectedDate ? `, expected ${formatCalendarDate(line.expectedDate)}` : '';
+  return `${getMissingQty(line)} × ${line.partNo}${dateSuffix}`;
 }
 
 /** Returns one sentence for each difference between two versions of an order. */

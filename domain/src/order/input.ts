@@ -5,11 +5,13 @@ import {
   type Order,
   type OrderDetails,
   type OrderLine,
+  type OrderLineRequest,
+  type PricedItem,
   type ProductSummary,
   productSummarySchema,
 } from '../schemas';
 
-export interface RequestedLine {
+export interface RequestedLine extends Pick<OrderLineRequest, 'lookup' | 'warrantySerial'> {
   /** Its `priceCents` is the price that the customer saw when adding it. */
   product: ProductSummary;
   qty: number;
@@ -24,13 +26,24 @@ export interface OrderInput extends OrderDetails {
 
 type SavedInput = Pick<Order, 'storeId' | 'poName' | 'note' | 'lines'>;
 
-export function convertToRequestedLine(line: OrderLine): RequestedLine {
-  const { productId, qty, unitPriceCents, backorderedQty, shortNote, ...snapshot } = line;
-  return { product: { ...snapshot, id: productId, priceCents: unitPriceCents, discontinued: false }, qty };
+/** Returns only the product and quantity: ordering a part again repeats no lookup or warranty claim. */
+export function convertToRequestedLine(line: PricedItem): RequestedLine {
+  const { productId: id, partNo, description, brand, kind, category, compressorModel, qty } = line;
+  const product = { id, partNo, description, brand, kind, category, compressorModel, discontinued: false };
+  return { product: { ...product, priceCents: line.unitPriceCents }, qty };
+}
+
+function convertToEditableLine(line: OrderLine): RequestedLine {
+  const { lookup, warrantySerial } = line;
+  return {
+    ...convertToRequestedLine(line),
+    ...(lookup && { lookup }),
+    ...(warrantySerial && { warrantySerial }),
+  };
 }
 
 export function convertToOrderInput({ storeId, poName, note, lines }: SavedInput): OrderInput {
-  return { storeId, poName, note, lines: lines.map(convertToRequestedLine) };
+  return { storeId, poName, note, lines: lines.map(convertToEditableLine) };
 }
 
 export type OrderLimit = 'qty_limit' | 'line_limit';
@@ -41,11 +54,13 @@ export function mergeRequestedLines(
   newLines: readonly RequestedLine[],
 ): RequestedLine[] | OrderLimit {
   const linesByProductId = new Map<string, RequestedLine>();
-  for (const { product, qty } of [...lines, ...newLines]) {
-    const totalQty = (linesByProductId.get(product.id)?.qty ?? 0) + qty;
-    if (totalQty > MAX_LINE_QTY) return 'qty_limit';
+  for (const line of [...lines, ...newLines]) {
+    const earlierLine = linesByProductId.get(line.product.id);
+    const qty = (earlierLine?.qty ?? 0) + line.qty;
+    if (qty > MAX_LINE_QTY) return 'qty_limit';
     // Parsing drops what a wider product type carries, such as stock.
-    linesByProductId.set(product.id, { product: productSummarySchema.parse(product), qty: totalQty });
+    const product = productSummarySchema.parse(line.product);
+    linesByProductId.set(product.id, { ...earlierLine, ...line, product, qty });
   }
   return linesByProductId.size > MAX_ORDER_LINE_COUNT ? 'line_limit' : [...linesByProductId.values()];
 }

@@ -1,13 +1,29 @@
-import type { BackorderConsent, OrderLine, PriceChange, Shortage, StockLevel } from '../schemas';
+import type {
+  BackorderConsent,
+  OrderLine,
+  PriceChange,
+  ProductAvailability,
+  Shortage,
+  StockLevel,
+} from '../schemas';
 import { getAvailableCount } from '../store';
+import { getReservedQty } from './picking';
 
 /** Returns the count that a line can take. The reservation of its own `agreedLine` counts as available. */
 export function getLineAvailableCount(
   stock: StockLevel | undefined,
   agreedLine: Pick<OrderLine, 'qty' | 'backorderedQty'> | undefined,
 ): number {
-  const ownReservedQty = agreedLine ? agreedLine.qty - agreedLine.backorderedQty : 0;
+  const ownReservedQty = agreedLine ? getReservedQty(agreedLine) : 0;
   return getAvailableCount(stock && { ...stock, reserved: stock.reserved - ownReservedQty });
+}
+
+/** A discontinued or superseded product sells until its stock is gone; a backorder would never be filled. */
+export function canBackorder({
+  discontinued,
+  successor,
+}: Pick<ProductAvailability, 'discontinued' | 'successor'>): boolean {
+  return !discontinued && !successor;
 }
 
 export function calculateShortQty({ qty, availableCount }: Pick<Shortage, 'qty' | 'availableCount'>): number {

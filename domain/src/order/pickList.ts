@@ -11,14 +11,18 @@ function escapeCell(text: string): string {
     .replace(/^[=+\-@"]/, "'$&");
 }
 
+/** Formats a price for a spreadsheet or an ERP: "1234.80", or empty for "Price at counter". */
+export function formatDecimalPrice(priceCents: number | null): string {
+  return priceCents === null ? '' : (priceCents / 100).toFixed(2);
+}
+
 /** Returns one row per line, without a header: part number, quantity, unit price (may be empty), description. */
 export function formatLinesAsTsv(
   lines: readonly Pick<OrderLine, 'partNo' | 'qty' | 'unitPriceCents' | 'description'>[],
 ): string {
   return lines
-    .map(({ partNo, qty, unitPriceCents, description }) => {
-      const unitPrice = unitPriceCents === null ? '' : (unitPriceCents / 100).toFixed(2);
-      return [escapeCell(partNo), qty, unitPrice, escapeCell(description)].join('\t');
-    })
+    .map(({ partNo, qty, unitPriceCents, description }) =>
+      [escapeCell(partNo), qty, formatDecimalPrice(unitPriceCents), escapeCell(description)].join('\t'),
+    )
     .join('\n');
 }

@@ -1,10 +1,8 @@
-import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
-import { range, sortBy } from 'es-toolkit';
-import { convertFromWallClock, convertToWallClock } from '../time/wallClock';
-import type { OrderHeader, OrderQueue, OrderState, QueueOrder, Store } from '../schemas';
-import { parseMinuteOfDay } from '../store';
+import { sortBy } from 'es-toolkit';
+import type { OrderHeader, OrderQueue, OrderState, QueueOrder } from '../schemas';
+import { getBusinessDayCutoff, type StoreSchedule } from '../store';
 import { getArrivalStatus, getExpectedArrivalTime, type OrderArrival } from './arrival';
-import { isOrderOpen } from './states';
+import { isOrderOpen, isWaitingForStock } from './states';
 import { canTransitionOrder } from './transitions';
 
 const ARRIVAL_RANKS = { arrived: 0, on_the_way: 1, none: 2 };
@@ -54,26 +52,23 @@ export function hasUnreviewedEdit({ state, editedAt }: Pick<QueueOrder, 'state' 
   return editedAt !== null && canTransitionOrder(state, 'preparing', 'staff');
 }
 
-/**
- * Returns the start of the store's latest business day that has closed by `now`. An order submitted before it
- * has been open through its next business day. For a store without hours, every day is a business day.
- */
-export function getOverdueCutoff({ hours, timeZone }: Pick<Store, 'hours' | 'timeZone'>, now: Date): Date {
-  const wallClock = convertToWallClock(now, timeZone);
-  const timeOfDayMs = wallClock.getTime() % millisecondsInDay;
-  const closedDayOffset = range(8).find((dayOffset) => {
-    const closingTime = hours.find(({ day }) => (day + dayOffset) % 7 === wallClock.getUTCDay())?.close;
-    if (!closingTime) return false;
-    return dayOffset > 0 || parseMinuteOfDay(closingTime) * millisecondsInMinute <= timeOfDayMs;
-  });
-  const dayStartMs = wallClock.getTime() - timeOfDayMs - (closedDayOffset ?? 1) * millisecondsInDay;
-  return convertFromWallClock(new Date(dayStartMs), timeZone);
+/** An order that was submitted before the returned time has been open through its next business day. */
+export function getOverdueCutoff(store: StoreSchedule, now: Date): Date {
+  return getBusinessDayCutoff(store, now, 1);
+}
+
+export interface OrderAge extends Pick<OrderHeader, 'state' | 'submittedAt'> {
+  fulfillment?: OrderHeader['fulfillment'];
+  /** When the order's last backorder was filled. Its age counts from then. */
+  backorderFilledAt?: string | null;
 }
 
 /** `cutoff` comes from `getOverdueCutoff`. */
 export function isOrderOverdue(
-  { state, submittedAt }: Pick<OrderHeader, 'state' | 'submittedAt'>,
+  { state, submittedAt, fulfillment, backorderFilledAt }: OrderAge,
   cutoff: Date,
 ): boolean {
-  return isOrderOpen(state) && submittedAt !== null && Date.parse(submittedAt) < cutoff.getTime();
+  if (!isOrderOpen(state) || (fulfillment && isWaitingForStock({ state, fulfillment }))) return false;
+  const startedAt = backorderFilledAt ?? submittedAt;
+  return startedAt !== null && Date.parse(startedAt) < cutoff.getTime();
 }

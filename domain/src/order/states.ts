@@ -1,4 +1,4 @@
-import type { OrderGroup, OrderState } from '../schemas';
+import type { OrderGroup, OrderHeader, OrderState } from '../schemas';
 
 export const ORDER_STATE_LABELS: Record<OrderState, string> = {
   draft: 'Draft',
@@ -16,7 +16,7 @@ export function getOrderGroup(state: OrderState): OrderGroup {
   return state === 'picked_up' ? 'completed' : 'active';
 }
 
-/** An open order is in the store's queue, where staff can cancel it or mark a line short. */
+/** An open order is in the store's queue, where staff can pick its lines or cancel it. */
 export function isOrderOpen(state: OrderState): boolean {
   return getOrderGroup(state) === 'active';
 }
@@ -32,4 +32,18 @@ export function canEditOrder(state: OrderState): boolean {
 
 export function canChangeOrderStore(state: OrderState): boolean {
   return state === 'draft';
+}
+
+/** A ready order with something to hand over waits for its customer, whatever else is backordered. */
+export function isWaitingForStock({
+  state,
+  fulfillment,
+}: Pick<OrderHeader, 'state' | 'fulfillment'>): boolean {
+  const isCollectable = state === 'ready' && fulfillment.pickedQty > 0;
+  return isOrderOpen(state) && fulfillment.backorderedQty > 0 && !isCollectable;
+}
+
+/** A move cancels the order and places a new one, so it needs a state in which the customer may cancel. */
+export function canMoveOrder(order: Pick<OrderHeader, 'state' | 'fulfillment'>): boolean {
+  return order.state === 'submitted' && isWaitingForStock(order);
 }

@@ -17,6 +17,12 @@ const ORDER_EVENT_LABELS: Record<OrderEvent['type'], string> = {
   edited: 'Edited',
   line_short: 'Item short',
   line_short_cleared: 'Item found',
+  stock_expected: 'Expected date',
+  stock_arrived: 'Stock arrived',
+  substitute_proposed: 'Substitute offered',
+  substitute_withdrawn: 'Substitute withdrawn',
+  substitute_accepted: 'Substitute accepted',
+  substitute_declined: 'Substitute declined',
 };
 
 /** Returns the history followed by the states still ahead. A state that the order skipped is dropped. */

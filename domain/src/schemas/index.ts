@@ -8,6 +8,7 @@ export * from './kit';
 export * from './notification';
 export * from './order';
 export * from './orderConflict';
+export * from './orderLine';
 export * from './orderRequest';
 export * from './product';
 export * from './promotion';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { centsSchema, idSchema, timestampSchema } from './common';
-import { productSummarySchema } from './product';
+import { calendarDateSchema, idSchema, timestampSchema } from './common';
+import { orderLineSchema, shelfStockSchema } from './orderLine';
 import { storeSchema } from './store';
 
 /** In the sequence that the timeline shows. */
@@ -25,22 +25,7 @@ export type OrderActor = z.infer<typeof orderActorSchema>;
 export const arrivalStatusSchema = orderStateSchema.extract(['on_the_way', 'arrived']);
 export type ArrivalStatus = z.infer<typeof arrivalStatusSchema>;
 
-/** The product fields are a snapshot: a later catalog import does not change them. */
-const orderLineSchema = productSummarySchema
-  .pick({ partNo: true, description: true, brand: true, kind: true, category: true, compressorModel: true })
-  .extend({
-    productId: idSchema,
-    qty: z.int(),
-    /** Null means "Price at counter". */
-    unitPriceCents: centsSchema.nullable(),
-    /** The part of `qty` that reserves no stock. */
-    backorderedQty: z.int(),
-    /** Set when staff marked the line short. */
-    shortNote: z.string().nullable(),
-  })
-  .meta({ id: 'OrderLine' });
-export type OrderLine = z.infer<typeof orderLineSchema>;
-
+/** Covers `qty` until pickup, and the picked quantities after it. */
 const orderTotalsSchema = z.object({
   /** The sum of the lines' quantities. */
   itemCount: z.int(),
@@ -50,13 +35,38 @@ const orderTotalsSchema = z.object({
 });
 export type OrderTotals = z.infer<typeof orderTotalsSchema>;
 
+/** What a list needs to know of an order's lines. */
+const orderFulfillmentSchema = z.object({
+  orderedQty: z.int(),
+  /** The quantity that was handed over, or that would be now. */
+  pickedQty: z.int(),
+  backorderedQty: z.int(),
+  /** The latest date of the backordered lines; null unless each has one. */
+  expectedDate: calendarDateSchema.nullable(),
+  hasShortLine: z.boolean(),
+  hasPendingSubstitute: z.boolean(),
+  hasWarrantyLine: z.boolean(),
+});
+export type OrderFulfillment = z.infer<typeof orderFulfillmentSchema>;
+
 const orderEventSchema = z.object({
   /** `on_the_way` and `arrived` also record an arrival report that left the state unchanged. */
-  type: z.enum([...orderStateSchema.options, 'edited', 'line_short', 'line_short_cleared']),
-  actor: orderActorSchema,
+  type: z.enum([
+    ...orderStateSchema.options,
+    'edited',
+    'line_short',
+    'line_short_cleared',
+    'stock_expected',
+    'stock_arrived',
+    'substitute_proposed',
+    'substitute_withdrawn',
+    'substitute_accepted',
+    'substitute_declined',
+  ]),
+  actor: z.enum([...orderActorSchema.options, 'system']),
   /** Null when that user gave no name or was deleted. */
   actorName: z.string().nullable(),
-  /** Sentences for display: the changes of an edit, a short line's note or a cancellation's reason. */
+  /** Sentences for display, such as the changes of an edit or a cancellation's reason. */
   details: z.array(z.string()),
   createdAt: timestampSchema,
 });
@@ -64,14 +74,18 @@ export type OrderEvent = z.infer<typeof orderEventSchema>;
 
 export const orderHeaderSchema = z.object({
   id: idSchema,
-  /** The short number to say aloud. */
+  /** The short number to say aloud: 1042, or 1042-2 for the order that continues it. */
   number: z.string(),
   storeId: idSchema,
   state: orderStateSchema,
-  /** Increases with every change. */
+  /** Increases with every change, except an ERP number that the webhook returns. */
   version: z.int(),
   poName: z.string(),
   totals: orderTotalsSchema,
+  fulfillment: orderFulfillmentSchema,
+  erpNumber: z.string().nullable(),
+  /** The order that took over what was missing at pickup. */
+  remainderOrderId: idSchema.nullable(),
   /** Counted from `onTheWayAt`. */
   etaMinutes: z.int().nullable(),
   vehicle: z.string().nullable(),
@@ -93,7 +107,7 @@ export const orderSummarySchema = orderHeaderSchema
   .meta({ id: 'OrderSummary' });
 export type OrderSummary = z.infer<typeof orderSummarySchema>;
 
-const queueOrderSchema = orderHeaderSchema
+export const queueOrderSchema = orderHeaderSchema
   .extend({
     customerName: z.string().nullable(),
     customerPhone: z.string().nullable(),
@@ -102,8 +116,10 @@ const queueOrderSchema = orderHeaderSchema
     accountName: z.string(),
     /** The time of the last edit after submission. */
     editedAt: timestampSchema.nullable(),
-    /** Still open after the store's next business day. */
+    /** Still open after the store's next business day, and not waiting for stock. */
     overdue: z.boolean(),
+    /** The order is open, and its user may no longer use its account. */
+    accessRevoked: z.boolean(),
   })
   .meta({ id: 'QueueOrder' });
 export type QueueOrder = z.infer<typeof queueOrderSchema>;
@@ -125,6 +141,12 @@ export const orderSchema = queueOrderSchema
     cancelReason: z.string().nullable(),
     store: storeSchema,
     lines: z.array(orderLineSchema),
+    /** By product id, for the lines and proposed substitutes of an open order. */
+    shelfStock: z.record(z.string(), shelfStockSchema),
+    /** The order that this one continues, after a partial pickup or a move to another store. */
+    previousOrder: orderHeaderSchema.pick({ id: true, number: true }).nullable(),
+    /** The order that replaced this cancelled one at another store. */
+    movedToOrderId: idSchema.nullable(),
     /** Oldest first. */
     history: z.array(orderEventSchema),
   })

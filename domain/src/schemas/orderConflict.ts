@@ -23,10 +23,18 @@ export const orderConflictSchema = z.discriminatedUnion('code', [
   z.object({ code: z.literal('insufficient_stock'), lines: z.array(shortageSchema) }),
   z.object({ code: z.literal('product_discontinued'), lines: z.array(shortageSchema) }),
   z.object({ code: z.literal('price_changed'), lines: z.array(priceChangeSchema) }),
+  z.object({ code: z.literal('substitute_excluded'), reasons: z.array(z.string()) }),
   z.object({ code: z.literal('idempotency_conflict'), orderId: idSchema }),
   z.object({ code: z.enum(['curbside_unavailable', 'empty_order']) }),
   z.object({
-    code: z.enum(['version_conflict', 'illegal_transition', 'order_not_editable', 'store_locked']),
+    code: z.enum([
+      'version_conflict',
+      'illegal_transition',
+      'order_not_editable',
+      'store_locked',
+      'substitute_changed',
+      'access_revoked',
+    ]),
     order: orderSchema,
   }),
   z.object({

@@ -1,6 +1,15 @@
 import { z } from 'zod';
-import { centsSchema, createTextSchema, idSchema, pageQuerySchema } from './common';
+import {
+  calendarDateSchema,
+  centsSchema,
+  createTextSchema,
+  idSchema,
+  MAX_QUERY_LENGTH,
+  pageQuerySchema,
+} from './common';
+import { crossRefQuerySchema } from './crossref';
 import { arrivalStatusSchema, orderGroupSchema, orderStateSchema } from './order';
+import { serialSchema } from './warranty';
 
 export const MAX_ORDER_LINE_COUNT = 200;
 export const MAX_LINE_QTY = 999;
@@ -8,6 +17,7 @@ export const MAX_PO_NAME_LENGTH = 40;
 export const MAX_ORDER_NOTE_LENGTH = 500;
 export const MAX_VEHICLE_LENGTH = 80;
 export const MAX_STAFF_NOTE_LENGTH = 200;
+export const MAX_ERP_NUMBER_LENGTH = 40;
 const MAX_ETA_MINUTES = 480;
 
 const QTY_MESSAGE = `qty must be an integer from 1 to ${MAX_LINE_QTY}`;
@@ -17,6 +27,9 @@ const orderLineRequestSchema = z.object({
   qty: z.int(QTY_MESSAGE).min(1, QTY_MESSAGE).max(MAX_LINE_QTY, QTY_MESSAGE),
   /** The price that the user saw, null for "Price at counter". When absent, the price is not checked. */
   expectedUnitPriceCents: centsSchema.nullable().optional(),
+  /** In an edit of a submitted order, an absent `lookup` or `warrantySerial` keeps its value. */
+  lookup: crossRefQuerySchema.nullish(),
+  warrantySerial: serialSchema.nullish(),
 });
 export type OrderLineRequest = z.infer<typeof orderLineRequestSchema>;
 
@@ -78,6 +91,8 @@ export type ReportArrivalRequest = z.infer<typeof reportArrivalSchema>;
 export const transitionOrderSchema = arrivalDetailsSchema.extend({
   to: orderStateSchema,
   version: z.int().optional(),
+  /** Confirms `picked_up` for an order with `accessRevoked`. */
+  allowRevoked: z.boolean().optional(),
   ...backorderConsentSchema.shape,
 });
 export type TransitionOrderRequest = z.infer<typeof transitionOrderSchema>;
@@ -91,6 +106,52 @@ export const markLineShortSchema = z.object({
 });
 
 export const orderLineParamsSchema = z.object({ id: idSchema, productId: idSchema });
+export type OrderLineParams = z.infer<typeof orderLineParamsSchema>;
+
+export const pickLineSchema = z.object({
+  pickedQty: z.int().min(0).max(MAX_LINE_QTY),
+  /** Tells the customer about the missing units. Absent keeps the line's note; empty removes it. */
+  note: createTextSchema(MAX_STAFF_NOTE_LENGTH).optional(),
+  /** Confirms units that the count does not show for this order, such as those of a new delivery. */
+  allowUncounted: z.boolean().optional(),
+});
+export type PickLineRequest = z.infer<typeof pickLineSchema>;
+
+export const addLineSchema = orderLineRequestSchema.extend({
+  version: z.int(),
+  ...backorderConsentSchema.shape,
+});
+export type AddLineRequest = z.infer<typeof addLineSchema>;
+
+export const setExpectedDateSchema = z.object({ expectedDate: calendarDateSchema.nullable() });
+
+export const proposeSubstituteSchema = z.object({
+  productId: idSchema,
+  /** The number of the line's units to replace, one for one. The default is `getDefaultSubstituteQty`. */
+  qty: orderLineRequestSchema.shape.qty.optional(),
+  note: createTextSchema(MAX_STAFF_NOTE_LENGTH).optional(),
+});
+export type ProposeSubstituteRequest = z.infer<typeof proposeSubstituteSchema>;
+
+export const answerSubstituteSchema = z.object({
+  substituteId: z.uuid(),
+  decision: z.enum(['accept', 'decline']),
+});
+export type AnswerSubstituteRequest = z.infer<typeof answerSubstituteSchema>;
+
+export const moveOrderSchema = backorderConsentSchema.extend({ storeId: idSchema, version: z.int() });
+export type MoveOrderRequest = z.infer<typeof moveOrderSchema>;
+
+/** Null or empty removes the number. */
+export const setErpNumberSchema = z.object({ erpNumber: createTextSchema(MAX_ERP_NUMBER_LENGTH).nullable() });
+
+export const orderSearchQuerySchema = pageQuerySchema.extend({
+  /** Words of an order's number, ERP number, customer, company, account, phone, PO or parts. */
+  q: createTextSchema(MAX_QUERY_LENGTH).default(''),
+  /** Selects the open and picked-up orders without an ERP number. */
+  notInErp: z.stringbool().default(false),
+});
+export type OrderSearchQuery = z.infer<typeof orderSearchQuerySchema>;
 
 export const orderListQuerySchema = pageQuerySchema.extend({
   group: orderGroupSchema.optional(),

@@ -1,5 +1,5 @@
 import { convertToWallClock } from '../time/wallClock';
-import type { Store } from '../schemas';
+import type { Store, StoreHours } from '../schemas';
 
 export const WEEKDAY_NAMES = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'] as const;
 
@@ -7,6 +7,13 @@ export interface OpeningStatus {
   isOpen: boolean;
   /** Such as "Open until 6 PM" or "Opens Mon 7:30 AM". */
   label: string;
+}
+
+export type StoreSchedule = Pick<Store, 'hours' | 'timeZone'>;
+
+/** Returns the hours of `store` on `calendarDate` (`YYYY-MM-DD`), or undefined if it is closed all day. */
+export function findHoursOnDate(store: StoreSchedule, calendarDate: string): StoreHours | undefined {
+  return store.hours.find(({ day }) => day === new Date(calendarDate).getUTCDay());
 }
 
 export function parseMinuteOfDay(time: string): number {

@@ -1,3 +1,4 @@
+export * from './businessDays';
 export * from './distance';
 export * from './hours';
 export * from './mapExtent';

@@ -3,6 +3,7 @@ import { ApiError } from '../ApiError';
 import { ImportError } from '../importers/errors';
 import { addAccessCommands, addStaffCommands } from './accessCommands';
 import { assertOptionsNotTakenByNpm } from './arguments';
+import { addExportCommand } from './exportCommand';
 import { addImportCommands } from './importCommands';
 import { describeRefusal } from './importMessages';
 import { addMappingCommands } from './mappingCommands';
@@ -34,6 +35,7 @@ export async function runAdminCommand(args: string[]): Promise<number> {
   addMigrateCommand(program);
   addImportCommands(program);
   addMappingCommands(program);
+  addExportCommand(program);
   addStatusCommand(program);
   addStaffCommands(program);
   addAccessCommands(program);

@@ -31,6 +31,7 @@ import {
 } from '../models/accountRequests';
 import { lockUser, updateUser } from '../models/users';
 import { type NotificationMessage, notifyUsers } from './notifications';
+import { reportRevokedOrders } from './orders/reviews';
 import { createPage } from './pagination';
 import { loadViewer } from './sessions';
 import type { StaffViewer, Viewer } from './viewer';
@@ -151,11 +152,11 @@ export async function listAccountMembers(
   };
 }
 
-export function revokeAccountAccess(
+export async function revokeAccountAccess(
   context: ServerContext,
   { userId, accountNo }: RevokeAccessRequest,
 ): Promise<void> {
-  return context.database.transaction().execute(async (transaction) => {
+  await context.database.transaction().execute(async (transaction) => {
     const email = await findMemberEmail(transaction, userId, accountNo);
     if (!email) throw createNotFoundError(`Access to account ${accountNo} for user`, userId);
     await insertRevocation(transaction, email, accountNo);
@@ -165,4 +166,5 @@ export function revokeAccountAccess(
       target: { kind: 'account' },
     });
   });
+  await reportRevokedOrders(context);
 }

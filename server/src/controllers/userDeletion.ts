@@ -2,12 +2,14 @@ import { isOrderInFulfillment, isOrderOpen } from '@coilside/domain';
 import { groupBy, uniq } from 'es-toolkit';
 import type { ServerContext } from '../context';
 import { deleteAccountRequests } from '../models/accountRequests';
+import { insertPickupRecords } from '../models/erpOrders';
 import { deleteStaffOrderNotifications, lockRecipients } from '../models/notifications';
-import { lockUnfinishedOrders } from '../models/orders';
+import { lockUnfinishedOrders, updateOrder } from '../models/orders';
 import { deleteReservations } from '../models/reservations';
 import { deleteUser, lockUser, selectStaffUserIds } from '../models/users';
 import { notifyUsers, type NotificationMessage } from './notifications';
 import { createConflictError } from './orders/conflict';
+import { enqueueOrderWebhook } from './orders/webhook';
 import type { Viewer } from './viewer';
 
 /** Names no person and has no target, since the user and the orders no longer exist. */
@@ -19,7 +21,7 @@ function composeDeletionMessage(orderNumbers: string[]): NotificationMessage {
   };
 }
 
-/** Deletes the viewer with all orders. The reservations of picked-up orders stay until the next count. */
+/** Deletes the viewer with all orders. Each pickup leaves a record, and its reservation until the next count. */
 export function deleteOwnUser(context: ServerContext, { user }: Viewer): Promise<void> {
   return context.database.transaction().execute(async (transaction) => {
     await lockUser(transaction, user.id);
@@ -40,7 +42,12 @@ export function deleteOwnUser(context: ServerContext, { user }: Viewer): Promise
       notices.push({ message, recipientIds: staffIds.filter((staffId) => staffId !== user.id) });
     }
     const openOrderIds = openOrders.map((order) => order.id);
+    for (const orderId of openOrderIds) {
+      await updateOrder(transaction, orderId, { state: 'cancelled' }, context.clock.getTime());
+      await enqueueOrderWebhook(context, transaction, orderId, 'cancelled');
+    }
     await deleteReservations(transaction, openOrderIds);
+    await insertPickupRecords(transaction, user.id);
     // A decision locks its request before its recipient, so the requests go before the recipient locks.
     await deleteAccountRequests(transaction, user.id);
     // A transaction that notifies this user blocks the row's deletion, so the user's own lock joins the sorted set.

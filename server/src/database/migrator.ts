@@ -2,6 +2,7 @@ import { difference, pick } from 'es-toolkit';
 import { Logger, runMigrations } from 'graphile-worker';
 import { sql } from 'kysely';
 import type pg from 'pg';
+import { skipLostOrderNumbers } from '../models/orderNumbers';
 import { createDatabase, type Database } from './connection';
 import { dropRoutines, hasTable, listStaleObjects, rebuildStaleObjects } from './derivedObjects';
 import { IMPORT_LOCK_KEY_SQL } from './importLock';
@@ -52,6 +53,7 @@ export async function applyMigrations(pool: pg.Pool, schema = RELEASE_SCHEMA): P
   return database.transaction().execute(async (transaction) => {
     await sql`SELECT pg_advisory_xact_lock(${sql.raw(IMPORT_LOCK_KEY_SQL)})`.execute(transaction);
     const migrationNames = await runPendingMigrations(transaction, schema);
+    await skipLostOrderNumbers(transaction);
     return [...migrationNames, ...(await rebuildStaleObjects(transaction, schema))];
   });
 }

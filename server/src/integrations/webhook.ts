@@ -13,14 +13,15 @@ interface WebhookMessage {
 /**
  * Posts `payload` as JSON to the URL in the setting `settingName`, with a Standard Webhooks signature.
  * Does nothing when that setting is unset, and rejects unless a 2xx status arrives within `TIMEOUT_MS`.
+ * Resolves to the response's body.
  */
 export async function postWebhook(
   settings: ServerSettings,
   settingName: WebhookSettingName,
   { id, payload }: WebhookMessage,
-): Promise<void> {
+): Promise<string> {
   const { [settingName]: url, WEBHOOK_SECRET: secret } = settings;
-  if (!url || !secret) return;
+  if (!url || !secret) return '';
   const body = JSON.stringify(payload);
   const timestamp = String(getUnixTime(Date.now()));
   const signature = createHmac('sha256', secret).update(`${id}.${timestamp}.${body}`).digest('base64');
@@ -36,6 +37,7 @@ export async function postWebhook(
     redirect: 'error',
     signal: AbortSignal.timeout(TIMEOUT_MS),
   });
-  await response.body?.cancel();
+  const responseText = await response.text();
   if (!response.ok) throw new Error(`${settingName} returned status ${response.status}`);
+  return responseText;
 }

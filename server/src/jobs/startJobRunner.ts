@@ -1,14 +1,20 @@
 import { Logger, run, type Runner, type RunnerOptions, type TaskList } from 'graphile-worker';
 import type pg from 'pg';
 import type { ServerContext } from '../context';
+import { allocateStock } from '../controllers/orders/allocation';
+import { reportRevokedOrders, sendPickupReminders } from '../controllers/orders/reviews';
+import { postOrderWebhook } from '../controllers/orders/webhook';
 import { unlockStaleJobs } from '../models/jobs';
 import { deleteExpiredRows } from './deleteExpiredRows';
 import { emailNotification, postNotificationWebhook } from './notificationDelivery';
 import { pushPromotions } from './pushPromotions';
 
 const CRONTAB = `
+* * * * * allocate_stock ?max=1
 17 * * * * delete_expired_rows
 */15 * * * * push_promotions ?max=1
+* * * * * report_revoked_orders ?max=1
+7 * * * * send_pickup_reminders ?max=1
 * * * * * unlock_stale_jobs ?max=1
 `;
 
@@ -25,9 +31,13 @@ function createUrgentTasks(context: ServerContext): TaskList {
 
 function createBackgroundTasks(context: ServerContext): TaskList {
   return {
+    allocate_stock: () => allocateStock(context),
     delete_expired_rows: () => deleteExpiredRows(context),
+    post_order_webhook: (payload) => postOrderWebhook(context, payload),
     post_promotion_webhook: (_payload, { job }) => postNotificationWebhook(context, job),
     push_promotions: (_payload, { abortSignal }) => pushPromotions(context, abortSignal),
+    report_revoked_orders: () => reportRevokedOrders(context),
+    send_pickup_reminders: () => sendPickupReminders(context),
     unlock_stale_jobs: () => unlockStaleJobs(context.database, MAX_DELIVERY_LOCK_SECONDS),
   };
 }

@@ -9,6 +9,7 @@ import { routinesMigration } from './0008_routines';
 import { stockCountsMigration } from './0009_stock_counts';
 import { deliveryMigration } from './0010_delivery';
 import { aliasesMigration } from './0012_aliases';
+import { pickupsMigration } from './0013_pickups';
 
 /**
  * SQL by migration name, applied in name order. A released migration is never edited. Migrations run while the
@@ -26,4 +27,5 @@ export const MIGRATIONS: Record<string, string> = {
   '0009_stock_counts': stockCountsMigration,
   '0010_delivery': deliveryMigration,
   '0012_aliases': aliasesMigration,
+  '0013_pickups': pickupsMigration,
 };

@@ -1,26 +1,28 @@
 import { sql } from 'kysely';
 import type { Database } from '../database/connection';
 
-/** A lower number runs first, so a backlog for a slow webhook does not hold up email. */
-const PRIORITY_BY_JOB_NAME = {
-  email_notification: 0,
-  post_notification_webhook: 1,
-  post_promotion_webhook: 2,
+/**
+ * A lower `priority` runs first, so a backlog for a slow webhook does not hold up email. With the queue's
+ * exponential backoff, 10 attempts take about 3.5 hours, and 25 about 4 days, which outlasts a long weekend.
+ */
+const OPTIONS_BY_JOB_NAME = {
+  email_notification: { priority: 0, maxAttemptCount: 10 },
+  post_notification_webhook: { priority: 1, maxAttemptCount: 10 },
+  post_order_webhook: { priority: 1, maxAttemptCount: 25 },
+  post_promotion_webhook: { priority: 2, maxAttemptCount: 10 },
 };
 
-export type DeliveryJobName = keyof typeof PRIORITY_BY_JOB_NAME;
-
-/** With the queue's exponential backoff, the last attempt is about 3.5 hours after the first. */
-const MAX_ATTEMPT_COUNT = 10;
+export type DeliveryJobName = keyof typeof OPTIONS_BY_JOB_NAME;
 
 export async function enqueueJob(
   database: Database,
   jobName: DeliveryJobName,
-  payload: Record<string, string>,
+  payload: Record<string, unknown>,
 ): Promise<void> {
+  const { priority, maxAttemptCount } = OPTIONS_BY_JOB_NAME[jobName];
   await sql`
     SELECT graphile_worker.add_job(${jobName}, ${JSON.stringify(payload)}::json,
-      max_attempts => ${MAX_ATTEMPT_COUNT}, priority => ${PRIORITY_BY_JOB_NAME[jobName]})
+      max_attempts => ${maxAttemptCount}, priority => ${priority})
   `.execute(database);
 }
 
@@ -29,7 +31,7 @@ export async function unlockStaleJobs(database: Database, maxLockSeconds: number
   await sql`
     SELECT graphile_worker.force_unlock_workers(ARRAY(
       SELECT locked_by FROM graphile_worker.jobs
-      WHERE task_identifier = ANY (${Object.keys(PRIORITY_BY_JOB_NAME)})
+      WHERE task_identifier = ANY (${Object.keys(OPTIONS_BY_JOB_NAME)})
         AND locked_at < now() - make_interval(secs => ${maxLockSeconds})))
   `.execute(database);
 }

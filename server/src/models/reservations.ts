@@ -13,13 +13,23 @@ export async function lockStock(
   `.execute(transaction);
 }
 
-/** Reserves the quantities of the order's stored lines that are not backordered. Requires `lockStock`. */
+/**
+ * Reserves the stock of the order's stored lines and proposed substitutes, and records its backorders. Those of
+ * a picked-up order belong to its remainder. Reserving more than before requires `lockStock`.
+ */
 export async function insertReservations(transaction: DatabaseTransaction, orderId: string): Promise<void> {
   await sql`
-    INSERT INTO reservations (order_id, product_id, store_id, qty)
-    SELECT order_id, product_id, store_id, qty - backordered_qty
-    FROM order_lines JOIN orders ON orders.id = order_id
-    WHERE order_id = ${orderId} AND qty > backordered_qty
+    INSERT INTO reservations (order_id, product_id, store_id, qty, backordered_qty, ordered_at, picked_up_at)
+    SELECT orders.id, product_id, store_id, sum(qty),
+      CASE WHEN picked_up_at IS NULL THEN sum(backordered_qty) ELSE 0 END, min(ordered_at), picked_up_at
+    FROM orders, LATERAL (
+      SELECT product_id, qty - backordered_qty AS qty, backordered_qty, ordered_at
+      FROM order_lines WHERE order_id = orders.id
+      UNION ALL
+      SELECT (substitute->>'productId')::bigint, (substitute->>'qty')::integer, 0, NULL
+      FROM order_lines WHERE order_id = orders.id AND substitute IS NOT NULL
+    ) items
+    WHERE orders.id = ${orderId} GROUP BY orders.id, product_id HAVING picked_up_at IS NULL OR sum(qty) > 0
   `.execute(transaction);
 }
 
@@ -28,14 +38,6 @@ export async function deleteReservations(
   orderIds: string[],
 ): Promise<void> {
   await sql`DELETE FROM reservations WHERE order_id = ANY (${orderIds})`.execute(transaction);
-}
-
-export async function markReservationsPickedUp(
-  transaction: DatabaseTransaction,
-  orderId: string,
-  pickedUpAt: Date,
-): Promise<void> {
-  await transaction.updateTable('reservations').set({ pickedUpAt }).where('orderId', '=', orderId).execute();
 }
 
 /** Deletes the reservations that `list_stock_levels` no longer counts: those recounted after their pickup. */

@@ -10,6 +10,7 @@ import { notificationRoutes } from './notifications';
 import { orderRoutes } from './orders';
 import { profileRoutes } from './profile';
 import { promotionRoutes } from './promotions';
+import { staffOrderLineRoutes } from './staffOrderLines';
 import { staffOrderRoutes } from './staffOrders';
 import { storeRoutes } from './stores';
 import { warrantyRoutes } from './warranty';
@@ -27,6 +28,7 @@ export const ROUTES: readonly Route[] = [
   ...orderRoutes,
   ...profileRoutes,
   ...promotionRoutes,
+  ...staffOrderLineRoutes,
   ...staffOrderRoutes,
   ...storeRoutes,
   ...warrantyRoutes,

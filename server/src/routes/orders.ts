@@ -1,8 +1,11 @@
 import {
+  answerSubstituteSchema,
   createListSchema,
   createOrderHeadersSchema,
   createOrderSchema,
   idParamsSchema,
+  moveOrderSchema,
+  orderLineParamsSchema,
   orderListQuerySchema,
   orderSchema,
   orderSummarySchema,
@@ -13,6 +16,8 @@ import {
 import { createOrder } from '../controllers/orders/create';
 import { editOrder } from '../controllers/orders/edit';
 import { getOrder, listOwnOrders } from '../controllers/orders/read';
+import { moveOrder } from '../controllers/orders/remainder';
+import { answerSubstitute } from '../controllers/orders/substitutes';
 import { reportArrival, transitionOrder } from '../controllers/orders/transition';
 import { defineRoute } from './defineRoute';
 
@@ -77,5 +82,26 @@ export const orderRoutes = [
     body: reportArrivalSchema,
     response: orderSchema,
     handle: (context, { viewer, params, body }) => reportArrival(context, viewer, params.id, body),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/orders/:id/move',
+    summary: 'Cancel an order that waits for stock, and return its replacement at another store',
+    access: 'signed_in',
+    params: idParamsSchema,
+    body: moveOrderSchema,
+    response: orderSchema,
+    handle: (context, { viewer, params, body }) => moveOrder(context, viewer, params.id, body),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/orders/:id/lines/:productId/substitute/answer',
+    summary: 'Accept or decline the substitute that staff proposed for a line',
+    access: 'signed_in',
+    params: orderLineParamsSchema,
+    body: answerSubstituteSchema,
+    response: orderSchema,
+    handle: (context, { viewer, params, body }) =>
+      answerSubstitute(context, viewer, params, { ...body, actor: 'customer' }),
   }),
 ];

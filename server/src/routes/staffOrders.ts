@@ -1,14 +1,25 @@
 import {
+  createListSchema,
   idParamsSchema,
-  markLineShortSchema,
   orderLineParamsSchema,
   orderQueueSchema,
   orderSchema,
+  orderSearchQuerySchema,
+  queueOrderSchema,
+  setErpNumberSchema,
+  shelfShortageSchema,
   staffCancelSchema,
   storeQuerySchema,
 } from '@coilside/domain';
 import { getOrder } from '../controllers/orders/read';
-import { cancelOrderAsStaff, getOrderQueue, setLineShortNote } from '../controllers/orders/staff';
+import {
+  cancelOrderAsStaff,
+  clearShortage,
+  getOrderQueue,
+  listShortages,
+  searchOrders,
+  setErpNumber,
+} from '../controllers/orders/staff';
 import { defineRoute } from './defineRoute';
 
 export const staffOrderRoutes = [
@@ -20,6 +31,15 @@ export const staffOrderRoutes = [
     query: storeQuerySchema,
     response: orderQueueSchema,
     handle: (context, { viewer, query }) => getOrderQueue(context, viewer, query.storeId),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/staff/orders/search',
+    summary: "Search all orders of the staff member's store",
+    access: 'staff',
+    query: orderSearchQuerySchema,
+    response: createListSchema(queueOrderSchema),
+    handle: (context, { viewer, query }) => searchOrders(context, viewer, query),
   }),
   defineRoute({
     method: 'get',
@@ -43,21 +63,29 @@ export const staffOrderRoutes = [
   }),
   defineRoute({
     method: 'put',
-    path: '/staff/orders/:id/lines/:productId/short',
-    summary: 'Mark a line short, with a note that the customer receives',
+    path: '/staff/orders/:id/erp-number',
+    summary: "Set or remove an order's ERP number",
     access: 'staff',
-    params: orderLineParamsSchema,
-    body: markLineShortSchema,
+    params: idParamsSchema,
+    body: setErpNumberSchema,
     response: orderSchema,
-    handle: (context, { viewer, params, body }) => setLineShortNote(context, viewer, params, body.note),
+    handle: (context, { viewer, params, body }) =>
+      setErpNumber(context, viewer, params.id, body.erpNumber || null),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/staff/shortages',
+    summary: 'List the products whose count a short pick contradicts',
+    access: 'staff',
+    response: createListSchema(shelfShortageSchema),
+    handle: (context, { viewer }) => listShortages(context, viewer),
   }),
   defineRoute({
     method: 'delete',
-    path: '/staff/orders/:id/lines/:productId/short',
-    summary: "Remove a line's short mark",
+    path: '/staff/shortages/:productId',
+    summary: "Clear a shortage, so that the product's count is promised again",
     access: 'staff',
-    params: orderLineParamsSchema,
-    response: orderSchema,
-    handle: (context, { viewer, params }) => setLineShortNote(context, viewer, params, null),
+    params: orderLineParamsSchema.pick({ productId: true }),
+    handle: (context, { viewer, params }) => clearShortage(context, viewer, params.productId),
   }),
 ];

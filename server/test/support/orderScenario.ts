@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { orderConflictSchema, orderSchema } from '@coilside/domain';
 import { sql } from 'kysely';
+import { allocateStock } from '../../src/controllers/orders/allocation';
 import {
   createTestAccount,
   createTestProduct,
@@ -30,6 +31,10 @@ export async function expectConflict(request) {
   return orderConflictSchema.parse((await request.expect(409)).body);
 }
 
+export async function readNotifications(user) {
+  return (await user.client.get('/notifications').expect(200)).body.items;
+}
+
 /** Creates a store with one staff user, a customer, and a $10.00 product with `onHand` in stock. */
 export async function createOrderScenario(server, { onHand = 500 } = {}) {
   const store = await createTestStore(server);
@@ -56,6 +61,13 @@ export async function createOrderScenario(server, { onHand = 500 } = {}) {
     return order;
   }
 
+  const getLinePath = (order, { id } = product) => `/orders/${order.id}/lines/${id}`;
+
+  async function advanceOrder(order, ...states) {
+    for (const to of states) order = await expectOrder(postTransition(staff, order, to));
+    return order;
+  }
+
   return {
     store,
     account,
@@ -65,6 +77,16 @@ export async function createOrderScenario(server, { onHand = 500 } = {}) {
     buildLines,
     postOrder,
     createOrderInState,
+    getLinePath,
+    advanceOrder,
+    getOrder: (orderId) => expectOrder(staff.client.get(`/staff/orders/${orderId}`)),
+    putPick: (order, pickedQty, options = {}) =>
+      staff.client.put(`/staff${getLinePath(order)}/pick`).send({ pickedQty, ...options }),
+    /** Resolves once the waiting orders have received the stock. */
+    async countStock(count) {
+      await setTestStock(server, product, store, count);
+      await allocateStock(server.context);
+    },
     patchOrder: (order, body) =>
       customer.client.patch(`/orders/${order.id}`).send({ version: order.version, ...body }),
     postArrival: (order, status, details = {}) =>

@@ -1,15 +1,24 @@
-import type { Order, OrderEvent } from '@coilside/domain';
+import {
+  freezePickedQtys,
+  isOrderOpen,
+  type Order,
+  type OrderLine,
+  type OrderLineParams,
+} from '@coilside/domain';
+import { createNotFoundError } from '../../ApiError';
 import type { ServerContext } from '../../context';
-import type { DatabaseTransaction } from '../../database/connection';
-import { insertOrderEvent, lockOrder, updateOrder, type OrderUpdate } from '../../models/orders';
-import { deleteReservations, insertReservations, markReservationsPickedUp } from '../../models/reservations';
-import { selectStaffUserIds } from '../../models/users';
-import { notifyUsers } from '../notifications';
-import { loadVisibleOrder, type OrderLookup, type VisibleOrder } from './access';
+import { lockOrder, updateOrder, type OrderUpdate } from '../../models/orders';
+import { deleteReservations, insertReservations } from '../../models/reservations';
+import type { StaffViewer } from '../viewer';
+import { findOrder, loadVisibleOrder, type OrderLookup, type StoredOrder, type VisibleOrder } from './access';
 import { createConflictError } from './conflict';
-import { composeOrderMessage } from './messages';
-
-type NewOrderEvent = Pick<OrderEvent, 'type' | 'actor'> & { details?: string[] };
+import {
+  publishOrderEvent,
+  reloadOrder,
+  runOrderTransaction,
+  type NewOrderEvent,
+  type OrderTransaction,
+} from './events';
 
 export interface OrderChange {
   update: OrderUpdate;
@@ -17,10 +26,10 @@ export interface OrderChange {
   event?: NewOrderEvent;
 }
 
-export interface LockedOrder extends VisibleOrder {
-  transaction: DatabaseTransaction;
-  now: Date;
-}
+/** Null when nothing would change. */
+type PlannedChange = Promise<OrderChange | null> | OrderChange | null;
+
+export type LockedOrder = StoredOrder & OrderTransaction;
 
 export function assertOrderVersion(order: Order, version: number | undefined): void {
   if (version === undefined || version === order.version) return;
@@ -30,61 +39,92 @@ export function assertOrderVersion(order: Order, version: number | undefined): v
   );
 }
 
-/**
- * Appends `event` to the history, notifies the other party and returns the current order.
- * Call it last in `transaction`. A draft sends no notification, and the actor is never a recipient.
- */
-export async function publishOrderEvent(
-  context: ServerContext,
-  transaction: DatabaseTransaction,
-  lookup: OrderLookup,
-  { type, actor, details = [] }: NewOrderEvent,
-  now: Date,
-): Promise<Order> {
-  const actorUserId = lookup.viewer.user.id;
-  const event = { type, actor, details };
-  await insertOrderEvent(transaction, { ...event, orderId: lookup.orderId, actorUserId, createdAt: now });
-  const { order } = await loadVisibleOrder(transaction, lookup, now);
-  if (order.submittedAt === null) return order;
-  const userIds = actor === 'staff' ? [order.userId] : await selectStaffUserIds(transaction, order.storeId);
-  const recipientIds = userIds.filter((userId) => userId !== actorUserId);
-  await notifyUsers(context, transaction, recipientIds, composeOrderMessage(order, event));
-  return order;
+export function assertOrderOpen(order: Order): void {
+  if (isOrderOpen(order.state)) return;
+  throw createConflictError(
+    { code: 'order_not_editable', order },
+    `A line cannot change in state ${order.state}`,
+  );
 }
 
-async function updateReservations(
-  { transaction, order, now }: LockedOrder,
-  update: OrderUpdate,
-): Promise<void> {
+export function getOrderLine(order: Order, productId: string): OrderLine {
+  const orderLine = order.lines.find((line) => line.productId === productId);
+  if (!orderLine) throw createNotFoundError(`In order ${order.id}, a line for product`, productId);
+  return orderLine;
+}
+
+export function replaceOrderLine({ lines }: Order, newLine: OrderLine): OrderLine[] {
+  return lines.map((line) => (line.productId === newLine.productId ? newLine : line));
+}
+
+/** Returns the lines to write, if any. A ready order has explicit picks, and a cancelled one has no proposal. */
+function resolveLines(order: Order, { state, lines }: OrderUpdate): OrderLine[] | undefined {
+  if (state === 'cancelled') return order.lines.map((line) => ({ ...line, substitute: null }));
+  if (order.state === 'ready') return lines && freezePickedQtys(lines);
+  return state === 'ready' ? freezePickedQtys(order.lines) : lines;
+}
+
+/** Writes `change` with its reservations, history and notifications, and returns the changed order. */
+export async function applyOrderChange(lockedOrder: LockedOrder, change: OrderChange | null): Promise<Order> {
+  const { transaction, order, now } = lockedOrder;
+  if (!change) return order;
+  const { update, event } = change;
   const state = update.state ?? order.state;
-  if (state === 'picked_up') {
-    await markReservationsPickedUp(transaction, order.id, now);
-  } else if (state === 'cancelled') {
+  const lines = resolveLines(order, update);
+  await updateOrder(transaction, order.id, { ...update, lines }, now);
+  if (state === 'cancelled') {
     await deleteReservations(transaction, [order.id]);
-  } else if (state === 'submitted' && update.lines) {
+  } else if (lines && state !== 'draft') {
     await deleteReservations(transaction, [order.id]);
     await insertReservations(transaction, order.id);
   }
+  return event ? publishOrderEvent(lockedOrder, order.id, event) : reloadOrder(lockedOrder, order.id);
 }
 
-/**
- * Locks an order and applies the change that `planChange` returns, with its reservations, history and
- * notifications, in one transaction. `planChange` throws to refuse, and returns null when nothing would change.
- */
+/** Locks an order and applies the change that `planChange` returns, in one transaction. It throws to refuse. */
 export function changeOrder(
   context: ServerContext,
   lookup: OrderLookup,
-  planChange: (lockedOrder: LockedOrder) => Promise<OrderChange | null> | OrderChange | null,
+  planChange: (lockedOrder: LockedOrder & VisibleOrder) => PlannedChange,
 ): Promise<Order> {
-  return context.database.transaction().execute(async (transaction) => {
-    await lockOrder(transaction, lookup.orderId);
-    const now = context.clock.getTime();
-    const lockedOrder = { ...(await loadVisibleOrder(transaction, lookup, now)), transaction, now };
-    const change = await planChange(lockedOrder);
-    if (!change) return lockedOrder.order;
-    await updateOrder(transaction, lookup.orderId, { ...change.update, updatedAt: now });
-    await updateReservations(lockedOrder, change.update);
-    if (change.event) return publishOrderEvent(context, transaction, lookup, change.event, now);
-    return (await loadVisibleOrder(transaction, lookup, now)).order;
+  return runOrderTransaction(
+    context,
+    lookup.viewer.user.id,
+    (transaction) => lockOrder(transaction, lookup.orderId),
+    async (scope) => {
+      const lockedOrder = { ...scope, ...(await loadVisibleOrder(scope.transaction, lookup, scope.now)) };
+      return applyOrderChange(lockedOrder, await planChange(lockedOrder));
+    },
+  );
+}
+
+/** `changeOrder` for staff who work on one line of an open order. */
+export function changeOrderLine(
+  context: ServerContext,
+  viewer: StaffViewer,
+  { id: orderId, productId }: OrderLineParams,
+  planChange: (lockedOrder: LockedOrder, line: OrderLine) => PlannedChange,
+): Promise<Order> {
+  return changeOrder(context, { orderId, viewer, actors: ['staff'] }, (lockedOrder) => {
+    const line = getOrderLine(lockedOrder.order, productId);
+    assertOrderOpen(lockedOrder.order);
+    return planChange(lockedOrder, line);
   });
+}
+
+/** For jobs: locks an order and runs `task` on it in one transaction, unless the order is no longer open. */
+export function processOpenOrder(
+  context: ServerContext,
+  orderId: string,
+  task: (lockedOrder: LockedOrder) => Promise<unknown>,
+): Promise<void> {
+  return runOrderTransaction(
+    context,
+    null,
+    (transaction) => lockOrder(transaction, orderId),
+    async (scope) => {
+      const storedOrder = await findOrder(scope.transaction, orderId, scope.now);
+      if (storedOrder && isOrderOpen(storedOrder.order.state)) await task({ ...scope, ...storedOrder });
+    },
+  );
 }

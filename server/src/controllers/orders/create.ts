@@ -2,22 +2,25 @@ import { hash } from 'node:crypto';
 import type { CreateOrderRequest, Order } from '@coilside/domain';
 import { ApiError } from '../../ApiError';
 import type { ServerContext } from '../../context';
+import type { DatabaseTransaction } from '../../database/connection';
 import { findIdempotencyRecord, insertOrder } from '../../models/orders';
 import { insertReservations } from '../../models/reservations';
 import { lockUser } from '../../models/users';
 import type { CustomerViewer } from '../viewer';
 import { findVisibleOrder } from './access';
-import { publishOrderEvent } from './change';
 import { createConflictError } from './conflict';
+import { publishOrderEvent, runOrderTransaction } from './events';
 import { assertCurbsideEnabled, buildDraftLines, buildSubmittedLines, loadOrderStore } from './lines';
 
 /** Equal for bodies that differ only in key order or in spelling out a default. */
 function hashRequest(request: CreateOrderRequest): string {
   const { storeId, submit, poName = '', note = '', allowBackorder = false } = request;
-  const lines = request.lines.map(({ productId, qty, expectedUnitPriceCents }) => ({
+  const lines = request.lines.map(({ productId, qty, expectedUnitPriceCents, lookup, warrantySerial }) => ({
     productId,
     qty,
     expectedUnitPriceCents,
+    lookup: lookup ?? undefined,
+    warrantySerial: warrantySerial ?? undefined,
   }));
   const backorders = (request.acceptedBackorders ?? []).map(({ productId, qty }) => [productId, qty]);
   return hash(
@@ -37,17 +40,18 @@ export function createOrder(
   const { storeId, poName, note, submit } = request;
   const requestHash = hashRequest(request);
   const actors = ['customer'] as const;
-  return context.database.transaction().execute(async (transaction) => {
-    // Serializes concurrent requests with one key, and this request with the deletion of its user.
-    if (!(await lockUser(transaction, user.id))) {
-      throw new ApiError(401, 'unauthenticated', `User ${user.id} was deleted`);
-    }
-    const now = context.clock.getTime();
+  // Serializes concurrent requests with one key, and this request with the deletion of its user.
+  async function lockCustomer(transaction: DatabaseTransaction): Promise<void> {
+    if (await lockUser(transaction, user.id)) return;
+    throw new ApiError(401, 'unauthenticated', `User ${user.id} was deleted`);
+  }
+  return runOrderTransaction(context, user.id, lockCustomer, async (scope) => {
+    const { transaction, now } = scope;
     const record = idempotencyKey && (await findIdempotencyRecord(transaction, user.id, idempotencyKey));
     if (record) {
       const { orderId } = record;
-      const existing = await findVisibleOrder(transaction, { orderId, viewer, actors }, now);
-      if (existing && record.requestHash === requestHash) return existing.order;
+      const firstOrder = await findVisibleOrder(transaction, { orderId, viewer, actors }, now);
+      if (firstOrder && record.requestHash === requestHash) return firstOrder.order;
       throw createConflictError(
         { code: 'idempotency_conflict', orderId },
         `Idempotency-Key ${idempotencyKey} created order ${orderId} from another request`,
@@ -55,7 +59,7 @@ export function createOrder(
     }
     const store = await loadOrderStore(transaction, storeId);
     if (submit) assertCurbsideEnabled(store);
-    const buildLines = submit ? buildSubmittedLines : buildDraftLines;
+    const input = { ...request, accountId };
     const state = submit ? 'submitted' : 'draft';
     const orderId = await insertOrder(transaction, {
       userId: user.id,
@@ -64,7 +68,7 @@ export function createOrder(
       state,
       poName,
       note,
-      lines: await buildLines(transaction, { ...request, accountId }),
+      lines: await (submit ? buildSubmittedLines(scope, input) : buildDraftLines(transaction, input)),
       idempotencyKey,
       requestHash,
       submittedAt: submit ? now : null,
@@ -72,7 +76,6 @@ export function createOrder(
       updatedAt: now,
     });
     if (submit) await insertReservations(transaction, orderId);
-    const event = { type: state, actor: 'customer' } as const;
-    return publishOrderEvent(context, transaction, { orderId, viewer, actors }, event, now);
+    return publishOrderEvent(scope, orderId, { type: state, actor: 'customer' });
   });
 }

@@ -2,14 +2,24 @@ import {
   canChangeOrderStore,
   canEditOrder,
   describeOrderChanges,
+  type AddLineRequest,
+  type BackorderConsent,
   type Order,
+  type OrderLine,
+  type OrderLineRequest,
   type UpdateOrderRequest,
 } from '@coilside/domain';
 import type { ServerContext } from '../../context';
-import type { Viewer } from '../viewer';
-import { assertOrderVersion, changeOrder, type LockedOrder, type OrderChange } from './change';
+import type { StaffViewer, Viewer } from '../viewer';
+import {
+  assertOrderOpen,
+  assertOrderVersion,
+  changeOrder,
+  type LockedOrder,
+  type OrderChange,
+} from './change';
 import { createConflictError } from './conflict';
-import { buildDraftLines, buildSubmittedLines, loadOrderStore } from './lines';
+import { assertWithinOrderLimits, buildDraftLines, buildSubmittedLines, loadOrderStore } from './lines';
 
 /** New `lines` get the current prices of `accountId`; without them the saved prices stay for the submit check. */
 async function planDraftEdit(
@@ -23,26 +33,31 @@ async function planDraftEdit(
   return { update: { storeId, poName, note, accountId, lines } };
 }
 
-async function planSubmittedEdit(
-  { transaction, order, accountId, now }: LockedOrder,
-  {
-    poName = order.poName,
-    note = order.note,
-    lines: requestedLines,
+/** A product that staff have proposed as a substitute is added at the proposed price. */
+function buildEditedLines(
+  lockedOrder: LockedOrder,
+  lines: OrderLineRequest[],
+  { allowBackorder, acceptedBackorders }: BackorderConsent,
+): Promise<OrderLine[]> {
+  const { order, accountId } = lockedOrder;
+  return buildSubmittedLines(lockedOrder, {
+    accountId,
+    storeId: order.storeId,
+    lines,
+    agreedLines: order.lines,
+    pricedLines: order.lines.flatMap((line) => line.substitute ?? []),
     allowBackorder,
     acceptedBackorders,
-  }: UpdateOrderRequest,
+  });
+}
+
+async function planSubmittedEdit(
+  lockedOrder: LockedOrder,
+  { lines: requestedLines, ...request }: UpdateOrderRequest,
 ): Promise<OrderChange | null> {
-  const lines =
-    requestedLines &&
-    (await buildSubmittedLines(transaction, {
-      accountId,
-      storeId: order.storeId,
-      lines: requestedLines,
-      agreedLines: order.lines,
-      allowBackorder,
-      acceptedBackorders,
-    }));
+  const { order, now } = lockedOrder;
+  const { poName = order.poName, note = order.note } = request;
+  const lines = requestedLines && (await buildEditedLines(lockedOrder, requestedLines, request));
   const details = describeOrderChanges(order, { ...order, poName, note, lines: lines ?? order.lines });
   if (details.length === 0) return null;
   return {
@@ -75,5 +90,28 @@ export function editOrder(
     return order.state === 'draft'
       ? planDraftEdit(lockedOrder, request, viewer.accountId ?? lockedOrder.accountId)
       : planSubmittedEdit(lockedOrder, request);
+  });
+}
+
+/** Adds a part that the customer asks for by phone or at the curb, at the prices of the order's account. */
+export function addOrderLine(
+  context: ServerContext,
+  viewer: StaffViewer,
+  orderId: string,
+  request: AddLineRequest,
+): Promise<Order> {
+  return changeOrder(context, { orderId, viewer, actors: ['staff'] }, async (lockedOrder) => {
+    const { order } = lockedOrder;
+    assertOrderVersion(order, request.version);
+    assertOrderOpen(order);
+    const linesByProductId = new Map(order.lines.map((line) => [line.productId, line]));
+    const qty = (linesByProductId.get(request.productId)?.qty ?? 0) + request.qty;
+    for (const line of await buildEditedLines(lockedOrder, [{ ...request, qty }], request)) {
+      linesByProductId.set(line.productId, line);
+    }
+    const lines = [...linesByProductId.values()];
+    assertWithinOrderLimits(lines);
+    const details = describeOrderChanges(order, { ...order, lines });
+    return { update: { lines }, event: { type: 'edited', actor: 'staff', details } };
   });
 }

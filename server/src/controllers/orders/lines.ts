@@ -1,33 +1,48 @@
 import {
+  applyQtyEdit,
   type BackorderConsent,
   calculateShortQty,
+  canBackorder,
+  createOrderLine,
+  createPricedItem,
   findPriceChanges,
   findShortages,
   getLineAvailableCount,
   isShortageAccepted,
+  MAX_LINE_QTY,
+  MAX_ORDER_LINE_COUNT,
   type OrderLine,
   type OrderLineRequest,
+  type PricedItem,
   type Shortage,
   type StockedProduct,
   type Store,
 } from '@coilside/domain';
 import { keyBy } from 'es-toolkit';
 import { ApiError } from '../../ApiError';
-import type { DatabaseTransaction } from '../../database/connection';
+import type { Database, DatabaseTransaction } from '../../database/connection';
 import { selectStockedProducts, type CatalogViewer } from '../../models/productAvailability';
 import { lockStock } from '../../models/reservations';
 import { findStore } from '../../models/stores';
 import { createConflictError } from './conflict';
+import type { OrderTransaction } from './events';
 
 interface LineInput extends BackorderConsent {
   accountId: string;
   storeId: string;
   lines: OrderLineRequest[];
-  /** The lines of the submitted order that is being edited. */
+  /** The lines of the submitted order that is being edited. They keep their prices and reservations. */
   agreedLines?: OrderLine[];
+  /** Prices that were promised without a reservation of the line at `storeId`, and replace the current ones. */
+  pricedLines?: PricedItem[];
 }
 
-type QuotedLine = OrderLine & OrderLineRequest & { availableCount: number; discontinued: boolean };
+type QuotedLine = OrderLine &
+  Pick<OrderLineRequest, 'expectedUnitPriceCents'> & {
+    availableCount: number;
+    product: StockedProduct;
+    agreedLine?: OrderLine;
+  };
 
 export async function loadOrderStore(transaction: DatabaseTransaction, storeId: string): Promise<Store> {
   const store = await findStore(transaction, storeId);
@@ -40,37 +55,57 @@ export function assertCurbsideEnabled(store: Store): void {
   throw createConflictError({ code: 'curbside_unavailable' }, `Store ${store.id} offers no curbside pickup`);
 }
 
-/** An agreed line keeps its price. */
-function quoteLine(request: OrderLineRequest, product: StockedProduct, agreedLine?: OrderLine): QuotedLine {
-  const { id, priceCents = null, stock, ...snapshot } = product;
-  return {
-    ...snapshot,
-    unitPriceCents: priceCents,
-    backorderedQty: 0,
-    ...agreedLine,
-    ...request,
-    // Lowering the quantity is the customer's answer to a short mark.
-    shortNote: agreedLine && request.qty >= agreedLine.qty ? agreedLine.shortNote : null,
-    availableCount: getLineAvailableCount(stock, agreedLine),
+export function assertQtyWithinLine(field: string, qty: number, line: OrderLine): void {
+  if (qty <= line.qty) return;
+  throw new ApiError(422, 'qty_exceeds_line', `${field} must be at most ${line.qty}, received ${qty}`);
+}
+
+export function assertWithinOrderLimits(lines: readonly Pick<OrderLine, 'qty'>[]): void {
+  if (lines.length <= MAX_ORDER_LINE_COUNT && lines.every(({ qty }) => qty <= MAX_LINE_QTY)) return;
+  throw new ApiError(
+    422,
+    'order_limit',
+    `An order holds at most ${MAX_ORDER_LINE_COUNT} lines, each with a qty of at most ${MAX_LINE_QTY}`,
+  );
+}
+
+/** Resolves to a function that returns a product by its id, and throws for an id that is no product. */
+export async function loadOrderProducts(
+  database: Database,
+  { accountId, storeId }: Pick<LineInput, 'accountId' | 'storeId'>,
+  productIds: string[],
+): Promise<(productId: string) => StockedProduct> {
+  const accountViewer: CatalogViewer = { user: { accountStatus: 'approved', role: 'tech' }, accountId };
+  const products = keyBy(
+    await selectStockedProducts(database, accountViewer, productIds, storeId),
+    (product) => product.id,
+  );
+  return (productId) => {
+    const product = products[productId];
+    if (product) return product;
+    throw new ApiError(422, 'unknown_product', `productId ${productId} is not a product`, { productId });
   };
 }
 
 async function quoteLines(transaction: DatabaseTransaction, input: LineInput): Promise<QuotedLine[]> {
   const productIds = input.lines.map((line) => line.productId);
-  const accountViewer: CatalogViewer = {
-    user: { accountStatus: 'approved', role: 'tech' },
-    accountId: input.accountId,
-  };
-  const products = await selectStockedProducts(transaction, accountViewer, productIds, input.storeId);
-  const productsById = keyBy(products, (product) => product.id);
+  const getProduct = await loadOrderProducts(transaction, input, productIds);
   const agreedLines = keyBy(input.agreedLines ?? [], (line) => line.productId);
+  const pricedLines = keyBy(input.pricedLines ?? [], (line) => line.productId);
   return input.lines.map((request) => {
-    const { productId } = request;
-    const product = productsById[productId];
-    if (!product) {
-      throw new ApiError(422, 'unknown_product', `productId ${productId} is not a product`, { productId });
-    }
-    return quoteLine(request, product, agreedLines[productId]);
+    const product = getProduct(request.productId);
+    const agreedLine = agreedLines[product.id];
+    const line = agreedLine ?? createOrderLine(createPricedItem(product, request.qty));
+    const {
+      qty,
+      expectedUnitPriceCents,
+      lookup = line.lookup,
+      warrantySerial = line.warrantySerial,
+    } = request;
+    const { unitPriceCents } = agreedLine ?? pricedLines[product.id] ?? line;
+    const availableCount = getLineAvailableCount(product.stock, agreedLine);
+    const quote = { expectedUnitPriceCents, availableCount, product, agreedLine };
+    return { ...line, ...quote, qty, lookup, warrantySerial, unitPriceCents };
   });
 }
 
@@ -83,7 +118,10 @@ function assertExpectedPrices(quotedLines: QuotedLine[]): void {
   );
 }
 
-function assertNoShortages(code: 'insufficient_stock' | 'product_discontinued', lines: Shortage[]): void {
+export function assertNoShortages(
+  code: 'insufficient_stock' | 'product_discontinued',
+  lines: Shortage[],
+): void {
   if (lines.length === 0) return;
   throw createConflictError(
     { code, lines },
@@ -103,7 +141,7 @@ export async function buildDraftLines(
 
 /** Runs the stock and price checks, and holds the stock locks so that the returned lines can be reserved. */
 export async function buildSubmittedLines(
-  transaction: DatabaseTransaction,
+  { transaction, now }: OrderTransaction,
   input: LineInput,
 ): Promise<OrderLine[]> {
   const productIds = input.lines.map((line) => line.productId);
@@ -112,13 +150,21 @@ export async function buildSubmittedLines(
   }
   await lockStock(transaction, input.storeId, productIds);
   const lines = await quoteLines(transaction, input);
-  // A discontinued product sells until its stock is gone; a backorder of it would never be filled.
-  assertNoShortages('product_discontinued', findShortages(lines.filter((line) => line.discontinued)));
+  assertNoShortages(
+    'product_discontinued',
+    findShortages(lines.filter((line) => !canBackorder(line.product))),
+  );
   const shortages = findShortages(lines);
   // The refusal lists the accepted shortages too, since the next consent replaces this one.
   if (!shortages.every((shortage) => isShortageAccepted(shortage, input))) {
     assertNoShortages('insufficient_stock', shortages);
   }
   assertExpectedPrices(lines);
-  return lines.map((line) => ({ ...line, backorderedQty: calculateShortQty(line) }));
+  return lines.map((line) => {
+    const { agreedLine, qty, lookup, warrantySerial } = line;
+    const backorderedQty = calculateShortQty(line);
+    return agreedLine
+      ? applyQtyEdit({ ...agreedLine, lookup, warrantySerial }, { qty, backorderedQty })
+      : { ...line, backorderedQty, orderedAt: now.toISOString() };
+  });
 }

@@ -1,17 +1,24 @@
 import {
-  describeShortMark,
   getOverdueCutoff,
   isOrderOpen,
-  isOrderOverdue,
+  parseOrderSearchText,
   sortOrderQueue,
+  type List,
   type Order,
   type OrderQueue,
+  type OrderSearchQuery,
+  type QueueOrder,
+  type ShelfShortage,
 } from '@coilside/domain';
 import { partition } from 'es-toolkit';
-import { ApiError, createNotFoundError } from '../../ApiError';
+import { ApiError } from '../../ApiError';
 import type { ServerContext } from '../../context';
+import { selectMatchingOrders } from '../../models/orderSearch';
 import { getStoreSchedule, selectQueueOrders } from '../../models/orderViews';
+import { deleteShortage, selectShortages } from '../../models/shortages';
+import { createPage } from '../pagination';
 import type { StaffViewer } from '../viewer';
+import { addOverdueFlag } from './access';
 import { changeOrder } from './change';
 import { createConflictError } from './conflict';
 
@@ -30,9 +37,27 @@ export async function getOrderQueue(
     getStoreSchedule(database, storeId),
   ]);
   const cutoff = getOverdueCutoff(schedule, clock.getTime());
-  const orders = rows.map((row) => ({ ...row, overdue: isOrderOverdue(row, cutoff) }));
+  const orders = rows.map((row) => addOverdueFlag(row, cutoff));
   const [openOrders, finished] = partition(orders, (order) => isOrderOpen(order.state));
   return { items: sortOrderQueue(openOrders), finished };
+}
+
+export async function searchOrders(
+  { database, clock }: ServerContext,
+  { user }: StaffViewer,
+  { q, ...query }: OrderSearchQuery,
+): Promise<List<QueueOrder>> {
+  const searchText = parseOrderSearchText(q);
+  if (q && searchText.terms.length === 0) return { items: [] };
+  const [rows, schedule] = await Promise.all([
+    selectMatchingOrders(database, user.staffStoreId, { ...query, ...searchText }),
+    getStoreSchedule(database, user.staffStoreId),
+  ]);
+  const cutoff = getOverdueCutoff(schedule, clock.getTime());
+  return createPage(
+    rows.map((row) => addOverdueFlag(row, cutoff)),
+    query.limit,
+  );
 }
 
 export function cancelOrderAsStaff(
@@ -55,28 +80,29 @@ export function cancelOrderAsStaff(
   });
 }
 
-/** Marks a line short; a null `shortNote` removes the mark. The state and the reservation stay as they are. */
-export function setLineShortNote(
+export function setErpNumber(
   context: ServerContext,
   viewer: StaffViewer,
-  { id: orderId, productId }: { id: string; productId: string },
-  shortNote: string | null,
+  orderId: string,
+  erpNumber: string | null,
 ): Promise<Order> {
-  return changeOrder(context, { orderId, viewer, actors: ['staff'] }, ({ order }) => {
-    const currentLine = order.lines.find((line) => line.productId === productId);
-    if (!currentLine) throw createNotFoundError(`In order ${orderId}, a line for product`, productId);
-    if (!isOrderOpen(order.state)) {
-      throw createConflictError(
-        { code: 'order_not_editable', order },
-        `A line cannot be marked in state ${order.state}`,
-      );
-    }
-    if (currentLine.shortNote === shortNote) return null;
-    const markedLine = { ...currentLine, shortNote };
-    const type = shortNote === null ? 'line_short_cleared' : 'line_short';
-    return {
-      update: { lines: order.lines.map((line) => (line === currentLine ? markedLine : line)) },
-      event: { type, actor: 'staff', details: [describeShortMark(markedLine)] },
-    };
-  });
+  return changeOrder(context, { orderId, viewer, actors: ['staff'] }, ({ order }) =>
+    order.erpNumber === erpNumber ? null : { update: { erpNumber } },
+  );
+}
+
+export async function listShortages(
+  { database }: ServerContext,
+  { user }: StaffViewer,
+): Promise<List<ShelfShortage>> {
+  return { items: await selectShortages(database, user.staffStoreId) };
+}
+
+/** Trusts the product's count again, so its stock goes to the waiting orders and then to new ones. */
+export function clearShortage(
+  { database }: ServerContext,
+  { user }: StaffViewer,
+  productId: string,
+): Promise<void> {
+  return deleteShortage(database, user.staffStoreId, productId);
 }

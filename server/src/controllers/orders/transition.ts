@@ -13,13 +13,15 @@ import type { Viewer } from '../viewer';
 import { assertOrderVersion, changeOrder, type LockedOrder, type OrderChange } from './change';
 import { createConflictError } from './conflict';
 import { assertCurbsideEnabled, buildSubmittedLines } from './lines';
+import { planPickup } from './remainder';
 
 /** Moves the draft to the viewer's current account, whose prices must equal the saved ones. */
 async function planSubmission(
-  { transaction, order, now }: LockedOrder,
+  lockedOrder: LockedOrder,
   { accountId, user }: Viewer,
   consent: BackorderConsent,
 ): Promise<OrderChange> {
+  const { order, now } = lockedOrder;
   if (!accountId) {
     throw new ApiError(
       403,
@@ -28,14 +30,10 @@ async function planSubmission(
     );
   }
   assertCurbsideEnabled(order.store);
-  const lines = await buildSubmittedLines(transaction, {
+  const lines = await buildSubmittedLines(lockedOrder, {
     accountId,
     storeId: order.storeId,
-    lines: order.lines.map(({ productId, qty, unitPriceCents }) => ({
-      productId,
-      qty,
-      expectedUnitPriceCents: unitPriceCents,
-    })),
+    lines: order.lines.map((line) => ({ ...line, expectedUnitPriceCents: line.unitPriceCents })),
     ...consent,
   });
   return {
@@ -55,7 +53,14 @@ export function transitionOrder(
   context: ServerContext,
   viewer: Viewer,
   orderId: string,
-  { to, version, allowBackorder, acceptedBackorders, ...arrivalDetails }: TransitionOrderRequest,
+  {
+    to,
+    version,
+    allowBackorder,
+    acceptedBackorders,
+    allowRevoked,
+    ...arrivalDetails
+  }: TransitionOrderRequest,
 ): Promise<Order> {
   return changeOrder(context, { orderId, viewer, actors: ['customer', 'staff'] }, (lockedOrder) => {
     const { order, actors } = lockedOrder;
@@ -71,6 +76,7 @@ export function transitionOrder(
       return planSubmission(lockedOrder, viewer, { allowBackorder, acceptedBackorders });
     if (to === 'on_the_way' || to === 'arrived')
       return planArrival(lockedOrder, { ...arrivalDetails, status: to });
+    if (to === 'picked_up') return planPickup(lockedOrder, allowRevoked);
     return { update: { state: to }, event: { type: to, actor } };
   });
 }

@@ -1,3 +1,4 @@
+import { allocationTriggersSql } from './allocationTriggers';
 import { deleteStaffNotificationsSql } from './deleteStaffNotifications';
 import { findNearestStockSql } from './findNearestStock';
 import { findSuccessorIdSql } from './findSuccessorId';
@@ -16,6 +17,7 @@ export const ROUTINES_SQL = [
   findSuccessorIdSql,
   getPriceSql,
   listStockLevelsSql,
+  allocationTriggersSql,
   findNearestStockSql,
   productNumbersSql,
   deleteStaffNotificationsSql,

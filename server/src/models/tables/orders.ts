@@ -1,6 +1,6 @@
 import type {
-  OrderActor,
   OrderEvent,
+  OrderFulfillment,
   OrderGroup,
   OrderLine,
   OrderState,
@@ -18,6 +18,12 @@ export interface OrderTables {
     state: OrderState;
     stateGroup: OrderGroup;
     totals: JSONColumnType<OrderTotals>;
+    fulfillment: JSONColumnType<OrderFulfillment>;
+    continuedNumber: string | null;
+    previousOrderId: string | null;
+    nextOrderId: string | null;
+    erpNumber: string | null;
+    isRevocationReported: Generated<boolean>;
     version: Generated<number>;
     poName: Generated<string>;
     note: Generated<string>;
@@ -30,6 +36,10 @@ export interface OrderTables {
     editedAt: Timestamp | null;
     onTheWayAt: Timestamp | null;
     arrivedAt: Timestamp | null;
+    pickedUpAt: Timestamp | null;
+    stockHeldSince: Timestamp | null;
+    backorderFilledAt: Timestamp | null;
+    remindedAt: Timestamp | null;
     createdAt: Timestamp;
     updatedAt: Timestamp;
   };
@@ -38,8 +48,8 @@ export interface OrderTables {
     orderId: string;
     id: GeneratedAlways<string>;
     type: OrderEvent['type'];
-    actor: OrderActor;
-    actorUserId: string;
+    actor: OrderEvent['actor'];
+    actorUserId: string | null;
     details: Generated<string[]>;
     createdAt: Timestamp;
   };

@@ -1,0 +1,57 @@
+import { randomUUID } from 'node:crypto';
+import { setErpNumberSchema, type OrderEvent } from '@coilside/domain';
+import { attempt } from 'es-toolkit';
+import { z } from 'zod';
+import type { ServerContext } from '../../context';
+import type { DatabaseTransaction } from '../../database/connection';
+import { postWebhook } from '../../integrations/webhook';
+import { findErpOrder } from '../../models/erpOrders';
+import { enqueueJob } from '../../models/jobs';
+import { setMissingErpNumber } from '../../models/orders';
+
+/** These events change no part, quantity or price of an order, and do not start or end it. */
+const UNSENT_EVENT_TYPES: readonly OrderEvent['type'][] = [
+  'on_the_way',
+  'arrived',
+  'stock_expected',
+  'substitute_proposed',
+  'substitute_withdrawn',
+  'substitute_declined',
+];
+
+const payloadSchema = z.looseObject({ id: z.string(), order: z.looseObject({ id: z.string() }) });
+
+const responseSchema = z.object({
+  erpNumber: z.union([z.int().transform(String), setErpNumberSchema.shape.erpNumber]),
+});
+
+/** Queues the order as it is now, so that the event outlasts later changes and the deletion of the user. */
+export async function enqueueOrderWebhook(
+  { settings }: ServerContext,
+  transaction: DatabaseTransaction,
+  orderId: string,
+  type: OrderEvent['type'],
+): Promise<void> {
+  if (!settings.ORDER_WEBHOOK_URL || UNSENT_EVENT_TYPES.includes(type)) return;
+  const order = await findErpOrder(transaction, orderId);
+  await enqueueJob(transaction, 'post_order_webhook', {
+    id: `order_${randomUUID()}`,
+    type: `order.${type}`,
+    order,
+  });
+}
+
+/** Posts a queued event, and stores the ERP number if the response holds one. Any other 2xx body is ignored. */
+export async function postOrderWebhook(
+  { database, settings }: ServerContext,
+  payload: unknown,
+): Promise<void> {
+  const { id, order } = payloadSchema.parse(payload);
+  const responseText = await postWebhook(settings, 'ORDER_WEBHOOK_URL', { id, payload });
+  const [, response] = attempt(() => responseSchema.parse(JSON.parse(responseText)));
+  const erpNumber = response?.erpNumber;
+  if (!erpNumber) return;
+  await database
+    .transaction()
+    .execute((transaction) => setMissingErpNumber(transaction, order.id, erpNumber));
+}
