@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
+import { refreshSearchIndex } from '../src/search/refreshSearchIndex';
 import { createTestProduct } from './support/fixtures';
 import { setUpTestServer } from './support/testServer';
 
@@ -9,6 +10,11 @@ const { database } = server;
 async function listIds(q) {
   const { body } = await server.guest.get('/search').query({ q }).expect(200);
   return body.items.map(({ id }) => id);
+}
+
+async function selectIndexRows(query) {
+  await database.transaction().execute(refreshSearchIndex);
+  return (await query.execute(database)).rows;
 }
 
 function updateProduct(product, values) {
@@ -26,8 +32,7 @@ test('follows a changed number and description, and keeps a text that another pr
 });
 
 test('removes a word from the vocabulary with its last product', async () => {
-  const selectTerm = async () =>
-    (await sql`SELECT text_count FROM search_terms WHERE term = 'damper'`.execute(database)).rows;
+  const selectTerm = () => selectIndexRows(sql`SELECT text_count FROM search_terms WHERE term = 'damper'`);
   const product = await createTestProduct(server, { description: 'Damper' });
   expect(await selectTerm()).toEqual([{ textCount: 1 }]);
   await database.deleteFrom('products').where('id', '=', product.id).execute();
@@ -49,8 +54,8 @@ test("follows a compressor's model and ratings", async () => {
 test('rewrites no index row for a price change', async () => {
   const product = await createTestProduct(server);
   const selectVersion = async () =>
-    (await sql`SELECT xmin FROM search_text_products WHERE product_id = ${product.id}`.execute(database))
-      .rows[0].xmin;
+    (await selectIndexRows(sql`SELECT xmin FROM search_text_products WHERE product_id = ${product.id}`))[0]
+      .xmin;
   const expectedVersion = await selectVersion();
   await updateProduct(product, { listPriceCents: 1 });
   expect(await selectVersion()).toBe(expectedVersion);

@@ -1,11 +1,21 @@
-import type { DocumentQuery, ProductDocument } from '../schemas/document';
+import type { DocumentQuery, DocumentType, ProductDocument } from '../schemas/document';
 import { listModelKeyPrefixes } from './modelPrefix';
 import { normalizePartNumber } from './partNumber';
+import { splitTerms } from './terms/tokenize';
 
 export type DocumentFilter = Pick<DocumentQuery, 'type' | 'modelId' | 'q'>;
 
 export const BYTES_PER_KB = 1024;
 const KB_PER_MB = 1024;
+
+/** The words by which a document of each type is asked for, whatever its title says. */
+export const DOCUMENT_TYPE_WORDS: Record<DocumentType, string> = {
+  spec: 'spec specification data sheet datasheet submittal',
+  wiring: 'wiring diagram schematic',
+  install: 'install installation manual guide instructions IOM',
+  consumer: 'consumer owner homeowner user manual guide literature',
+  other: 'other',
+};
 
 /** Finds a model of `document` whose number holds `text`, or that `text` extends with a revision suffix. */
 function findModelNumber({ modelNos }: ProductDocument, text: string): string | undefined {
@@ -18,7 +28,7 @@ function findModelNumber({ modelNos }: ProductDocument, text: string): string | 
   });
 }
 
-/** Applies the filter of `GET /documents` to a document on the device. */
+/** Filters a document on the device like `GET /documents`, but without brands, typos and ignored words. */
 export function matchesDocumentFilter(
   document: ProductDocument,
   { type, modelId, q }: DocumentFilter,
@@ -26,10 +36,12 @@ export function matchesDocumentFilter(
   if (type && document.type !== type) return false;
   if (modelId && !document.modelIds.includes(modelId)) return false;
   if (!q || findModelNumber(document, q)) return true;
-  const searchableText = `${document.title} ${document.type}`.toLowerCase();
-  return q
-    .split(/\s+/)
-    .every((word) => searchableText.includes(word.toLowerCase()) || findModelNumber(document, word));
+  const documentTerms = splitTerms(`${document.title}, ${DOCUMENT_TYPE_WORDS[document.type]}`);
+  const words = q.split(/\s+/).filter((word) => !findModelNumber(document, word));
+  const terms = splitTerms(words.join(' '));
+  if (terms.length === 0)
+    return words.every((word) => document.title.toLowerCase().includes(word.toLowerCase()));
+  return terms.every((term) => documentTerms.some((documentTerm) => documentTerm.startsWith(term)));
 }
 
 /** Returns text such as `NAC14030A + 6 more`, led by the model that `filter` asks for. */

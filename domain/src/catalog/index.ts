@@ -2,6 +2,7 @@ export * from './access';
 export * from './components';
 export * from './compressorSpecs';
 export * from './documents';
+export * from './facets';
 export * from './gtin';
 export * from './lookalikes';
 export * from './modelPrefix';

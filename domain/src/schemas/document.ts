@@ -21,7 +21,7 @@ export type ProductDocument = z.infer<typeof documentSchema>;
 export const documentQuerySchema = pageQuerySchema.extend({
   type: documentTypeSchema.optional(),
   modelId: idSchema.optional(),
-  /** Part of a model number or title. */
+  /** Words of the title, type or brand, and a model number or a part of one. */
   q: createTextSchema(MAX_QUERY_LENGTH).optional(),
 });
 export type DocumentQuery = z.infer<typeof documentQuerySchema>;

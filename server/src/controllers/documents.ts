@@ -2,13 +2,16 @@ import type { DocumentQuery, List, ProductDocument } from '@coilside/domain';
 import { createNotFoundError } from '../ApiError';
 import type { ServerContext } from '../context';
 import { findDocument, selectDocumentPage } from '../models/documents';
+import { planDocumentSearch } from '../search/planDocumentSearch';
+import { getCurrentVocabulary } from '../search/vocabularyCache';
 import { createPage } from './pagination';
 
 export async function listDocuments(
   { database }: ServerContext,
   query: DocumentQuery,
 ): Promise<List<ProductDocument>> {
-  return createPage(await selectDocumentPage(database, query), query.limit);
+  const search = query.q ? planDocumentSearch(await getCurrentVocabulary(database), query.q) : null;
+  return createPage(await selectDocumentPage(database, query, search), query.limit);
 }
 
 export async function getDocument({ database }: ServerContext, documentId: string): Promise<ProductDocument> {

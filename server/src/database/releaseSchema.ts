@@ -1,8 +1,8 @@
 import { hash } from 'node:crypto';
-import { sql } from 'kysely';
 import packageJson from '../../package.json' with { type: 'json' };
 import { MIGRATIONS } from '../migrations';
 import { refreshCompressorIndex } from '../models/compressorIndex';
+import { rebuildSearchIndex } from '../search/refreshSearchIndex';
 import type { Database } from './connection';
 import { ROUTINES_SQL } from './routines';
 import { SEARCH_INDEXING_ROUTINES } from './routines/search';
@@ -21,7 +21,9 @@ export interface ReleaseSchema {
   indexes: DerivedIndex[];
 }
 
-/** Every release rebuilds the compressor index. Increase this after changing the decoder within a release. */
+// Every release rebuilds both indexes. Within a release, increase one of these after changing the tokenizer or
+// the rating readers (search), or the decoder (compressors).
+const SEARCH_INDEX_REVISION = 1;
 const COMPRESSOR_INDEX_REVISION = 1;
 
 export const RELEASE_SCHEMA: ReleaseSchema = {
@@ -30,12 +32,8 @@ export const RELEASE_SCHEMA: ReleaseSchema = {
   indexes: [
     {
       name: 'search_index',
-      version: hash('sha256', SEARCH_INDEXING_ROUTINES.join()),
-      rebuild: (database) =>
-        sql`
-          TRUNCATE search_keys, search_texts, search_text_products, search_terms;
-          SELECT refresh_search_index(ARRAY(SELECT id FROM products))
-        `.execute(database),
+      version: `${packageJson.version}+${SEARCH_INDEX_REVISION}+${hash('sha256', SEARCH_INDEXING_ROUTINES.join())}`,
+      rebuild: rebuildSearchIndex,
     },
     {
       name: 'compressor_index',

@@ -1,9 +1,11 @@
 import { formatCount } from '@coilside/domain';
 import type pg from 'pg';
+import { refreshSearchIndex } from '../search/refreshSearchIndex';
 import { ImportError, type ImportProblem, type ImportRefusal } from './errors';
 import { beginLockedTransaction, isLockTimeout } from './importLock';
 import { IMPORT_KINDS, IMPORTERS, type ImportKind, KIND_DETAILS, RESTRICTED_OPTIONS } from './kinds';
 import { MAX_REPORTED_COUNT } from './limits';
+import { createClientDatabase } from './staging/clientDatabase';
 import { resolveDuplicates } from './staging/duplicates';
 import { summarizeInvalidRows, writeInvalidRowReport } from './staging/invalidRows';
 import { resolveSkippedRows } from './staging/skippedRows';
@@ -104,7 +106,10 @@ export async function importFile({ pool, kind, ...options }: ImportRequest): Pro
     // The memory keeps the comparison of a million rows off the disk.
     await client.query("SET LOCAL work_mem = '128MB'");
     const summary = await importTable(client, importer, await openTable(importer, options), options);
-    if (!options.dryRun) await analyzeAfterLargeChange(client, importer, summary);
+    if (!options.dryRun) {
+      await analyzeAfterLargeChange(client, importer, summary);
+      await refreshSearchIndex(createClientDatabase(client));
+    }
     await client.query(options.dryRun ? 'ROLLBACK' : 'COMMIT');
     client.release();
     return summary;

@@ -1,15 +1,30 @@
-import {
-  type DocumentQuery,
-  listModelKeyPrefixes,
-  normalizePartNumber,
-  type ProductDocument,
-} from '@coilside/domain';
+import type { DocumentQuery, ProductDocument } from '@coilside/domain';
 import { type RawBuilder, sql } from 'kysely';
 import type { Database } from '../database/connection';
+import type { NumberLookup } from '../search/lookup';
 import { buildFileUrl } from './files';
 
-const MAX_QUERY_WORD_COUNT = 8;
-const MIN_INFIX_LENGTH = 3;
+/** One thing that a query asks of a document. A document meets it through any member that is present. */
+export interface DocumentCriterion {
+  /** A tsquery for its text. */
+  condition?: string;
+  /** Lookups for its products. */
+  lookups?: NumberLookup[];
+  /** An ILIKE pattern for its title. */
+  pattern?: string;
+  weight: number;
+}
+
+export interface DocumentSearch {
+  criteria: DocumentCriterion[];
+  /** The least total weight that a match has. */
+  minWeight: number;
+  /** The weight of a complete match, beyond which none is better. */
+  fullWeight: number;
+}
+
+/** The start of a number stands for at most this many products. */
+const MAX_MODEL_COUNT = 500;
 
 /** The columns of a `ProductDocument`, from the row `documents` of the enclosing query. */
 export const DOCUMENT_COLUMNS = sql`
@@ -23,42 +38,35 @@ function buildModelArray(element: RawBuilder<unknown>): RawBuilder<string[]> {
     WHERE document_id = documents.id ORDER BY model.part_key, model.id)`;
 }
 
-/** Selects the documents of the models whose number holds `text`, or that `text` extends with a revision suffix. */
-function buildModelMatchQuery(text: string): RawBuilder<unknown> {
-  const key = normalizePartNumber(text) || null;
-  const infixKey = key && key.length >= MIN_INFIX_LENGTH ? key : null;
-  const idQuery = sql`
-    SELECT product_id FROM search_keys
-    WHERE (key >= ${key} AND key < ${key} || '~') OR key = ANY (${listModelKeyPrefixes(key ?? '')})
-      OR (build_suffix_vector(folded_key) @@ (SELECT (fold_key(${infixKey}) || ':*')::tsquery) AND strpos(key, ${key}) > 0)`;
-  // A short prefix matches thousands of products, which a join handles faster than an index probe for each.
-  const idCondition = infixKey ? sql`= ANY (ARRAY(${idQuery}))` : sql`IN (${idQuery})`;
-  return sql`SELECT document_id FROM document_models WHERE model_id ${idCondition}`;
-}
-
-/** Selects the documents that match `text` as one model number, or each word by title, type or model number. */
-function buildTextMatchQuery(text: string): RawBuilder<unknown> {
-  const wordQueries = text.split(/\s+/, MAX_QUERY_WORD_COUNT).map((word) => {
-    const pattern = `%${word.replace(/[\\%_]/g, '\\$&')}%`;
-    return sql`(SELECT id FROM documents WHERE title || ' ' || type ILIKE ${pattern} UNION ALL ${buildModelMatchQuery(word)})`;
-  });
-  const allWordsQuery = sql.join(wordQueries, sql` INTERSECT `);
-  return wordQueries.length === 1
-    ? allWordsQuery
-    : sql`${allWordsQuery} UNION ALL ${buildModelMatchQuery(text)}`;
+/** Selects the documents that meet the most weight of the criteria. */
+function buildBestMatchQuery({ criteria, minWeight, fullWeight }: DocumentSearch): RawBuilder<unknown> {
+  return sql`
+    SELECT document_id
+    FROM json_to_recordset(${JSON.stringify(criteria)}) AS (condition tsquery, lookups json, pattern text, weight integer),
+      LATERAL (
+        SELECT document_id FROM search_documents WHERE lexemes @@ condition AND condition IS NOT NULL
+        UNION
+        SELECT document_id FROM document_models
+        WHERE model_id = ANY (ARRAY(SELECT product_id FROM run_search_lookups(lookups, ${sql.lit(MAX_MODEL_COUNT)})))
+        UNION
+        SELECT id FROM documents WHERE title || ' ' || type ILIKE pattern AND pattern IS NOT NULL
+      ) matched
+    GROUP BY document_id HAVING sum(weight) >= ${minWeight}
+    ORDER BY least(sum(weight), ${fullWeight}) DESC FETCH FIRST ROW WITH TIES`;
 }
 
 /** Returns up to `limit + 1` rows, by title. */
 export async function selectDocumentPage(
   database: Database,
-  { type, modelId, q, cursor, limit }: DocumentQuery,
+  { type, modelId, cursor, limit }: DocumentQuery,
+  search: DocumentSearch | null,
 ): Promise<ProductDocument[]> {
   const conditions = [
     sql`NOT withdrawn`,
     type && sql`type = ${type}`,
     modelId && sql`id IN (SELECT document_id FROM document_models WHERE model_id = ${modelId})`,
     // The planner cannot estimate the matches, and with IN it compares every document with each of them.
-    q && sql`id = ANY (ARRAY(${buildTextMatchQuery(q)}))`,
+    search && sql`id = ANY (ARRAY(${buildBestMatchQuery(search)}))`,
     cursor && sql`(title, id) > (SELECT title, id FROM documents WHERE id = ${cursor})`,
   ].filter(Boolean);
   const { rows } = await sql<ProductDocument>`

@@ -1,12 +1,13 @@
 import {
   listModelKeyPrefixes,
+  type MatchedNumber,
   normalizePartNumber,
-  type ProductSummary,
+  type StockedProduct,
   type WarrantyCatalogModel,
 } from '@coilside/domain';
 import { sql } from 'kysely';
 import type { Database } from '../database/connection';
-import { buildSummaryColumns, type CatalogViewer } from './productAvailability';
+import { buildStockedColumns, buildSummaryColumns, type CatalogViewer } from './productAvailability';
 
 /** Finds the model whose number is `modelNumber`, else the one whose number is its longest prefix. */
 export async function findCatalogModel(
@@ -31,24 +32,34 @@ export async function findCatalogModel(
 }
 
 /**
- * Finds the product with `gtin`, else the first that one of `partNumbers` identifies. Punctuation counts only
- * between products that differ in nothing else; a number that fits several of those identifies none.
+ * Finds the product with the barcode `gtin`, else the first that one of `numbers` identifies: as its part number,
+ * else as its alias. Punctuation counts only between part numbers that differ in nothing else. A number that fits
+ * several products identifies none.
  */
 export async function findProductByCode(
   database: Database,
   viewer: CatalogViewer,
   gtin: string | null,
-  partNumbers: readonly string[],
-): Promise<ProductSummary | undefined> {
-  const { rows } = await sql<ProductSummary>`
-    SELECT ${buildSummaryColumns(viewer)}
+  numbers: readonly string[],
+): Promise<(StockedProduct & { matchedNumber: MatchedNumber | null }) | undefined> {
+  const { rows } = await sql<StockedProduct & { matchedNumber: MatchedNumber | null }>`
+    WITH scanned AS (
+      SELECT text, normalize_key(text) AS key, priority
+      FROM unnest((SELECT ${numbers}::text[])) WITH ORDINALITY scanned (text, priority)
+    )
+    SELECT ${buildStockedColumns(viewer, null)}, matched_number
     FROM (
-      SELECT id, 0 AS priority FROM products WHERE upc IS NOT NULL AND lpad(upc, 14, '0') = ${gtin}
+      SELECT product_id AS id, 0 AS priority, NULL::json AS matched_number FROM product_barcodes WHERE gtin = ${gtin}
       UNION ALL
-      SELECT id, priority FROM unnest((SELECT ${partNumbers}::text[])) WITH ORDINALITY scanned (number, priority)
-      JOIN products ON part_key = normalize_key(number)
-      WHERE upper(part_no) = upper(number)
-        OR NOT EXISTS (SELECT FROM products other WHERE other.part_key = products.part_key AND other.id <> products.id)
+      SELECT id, priority, NULL FROM scanned JOIN products ON part_key = key
+      WHERE upper(part_no) = upper(text)
+        OR NOT EXISTS (SELECT FROM products other WHERE other.part_key = key AND other.id <> products.id)
+      UNION ALL
+      SELECT product_id, priority, matched_number FROM scanned, LATERAL (
+        SELECT min(product_id) AS product_id, json_build_object('number', min(number), 'type', min(type)) AS matched_number
+        FROM alias_numbers WHERE key = scanned.key HAVING min(product_id) = max(product_id)
+      ) sole_alias
+      WHERE NOT EXISTS (SELECT FROM products WHERE part_key = key)
     ) candidate
     JOIN products ON products.id = candidate.id
     ORDER BY priority, products.discontinued, products.superseded_by_id IS NOT NULL, products.id LIMIT 1

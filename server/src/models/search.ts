@@ -1,39 +1,78 @@
-import type { SearchResult, StockedProduct } from '@coilside/domain';
+import type { MatchedNumber, Product, StockedProduct } from '@coilside/domain';
 import { sql } from 'kysely';
 import type { Database } from '../database/connection';
+import type { Lookup } from '../search/lookup';
 import { buildStockedColumns, type CatalogViewer, omitNullStock } from './productAvailability';
+import { INDEX_VERSION } from './searchIndex';
 
-/**
- * Returns up to `limit` matches, best first. The best match and each exact match are followed by their successor,
- * so a product can occur twice. Other matches only name their successor.
- */
-export async function selectSearchRows(
+export interface LookupRow extends StockedProduct {
+  lookupIndex: number;
+  /** Null for a text lookup. */
+  matchedKey: string | null;
+  matchedNumber: MatchedNumber | null;
+  ratingTerm: string | null;
+  indexVersion: string | null;
+}
+
+export type DescribedProduct = Pick<Product, 'id' | 'description' | 'category' | 'specs'>;
+
+const GUEST_COLUMNS = buildStockedColumns(null, null);
+const MAX_CATEGORY_PRODUCT_COUNT = 2000;
+
+/** Returns up to `limit` products for each of `lookups`, in order, and the index's version at that moment. */
+export async function selectLookupRows(
   database: Database,
-  viewer: CatalogViewer,
-  query: string,
-  storeId: string | null,
+  lookups: readonly Lookup[],
   limit: number,
-): Promise<SearchResult[]> {
-  const { rows } = await sql<SearchResult>`
-    WITH hit AS MATERIALIZED (
-      SELECT *, (
-        SELECT find_successor_id(id, superseded_by_id) FROM products
-        WHERE id = product_id AND superseded_by_id IS NOT NULL
-      ) AS successor_id
-      FROM search_products(${query}, ${limit}) WITH ORDINALITY
-    )
-    SELECT ${buildStockedColumns(viewer, storeId)},
-      CASE listed.index WHEN 1 THEN hit.match ELSE 'successor' END AS match,
-      CASE WHEN hit.successor_id <> products.id THEN
-        (SELECT part_no FROM products WHERE id = hit.successor_id)
-      END AS "successorPartNo"
-    FROM hit,
-      unnest(ARRAY[hit.product_id, CASE WHEN hit.ordinality = 1 OR hit.match = 'exact' THEN hit.successor_id END])
-        WITH ORDINALITY listed (id, index)
-    JOIN products ON products.id = listed.id
-    ORDER BY hit.ordinality, listed.index
+): Promise<{ rows: LookupRow[]; indexVersion: string | null }> {
+  // The outer join returns the version also when nothing matches.
+  const { rows } = await sql<LookupRow>`
+    SELECT ${GUEST_COLUMNS}, lookup_index, key AS matched_key, index_version,
+      CASE WHEN number IS NOT NULL THEN json_build_object('number', number, 'type', type) END AS matched_number,
+      (SELECT rating_term FROM search_text_products WHERE product_id = products.id)
+    FROM (SELECT ${INDEX_VERSION} AS index_version) state
+    LEFT JOIN run_search_lookups(${JSON.stringify(lookups)}, ${limit}) WITH ORDINALITY hit ON true
+    LEFT JOIN products ON products.id = hit.product_id
+    ORDER BY hit.ordinality
   `.execute(database);
-  return rows.map(omitNullStock);
+  return { rows: rows.filter(({ id }) => id !== null), indexVersion: rows[0]?.indexVersion ?? null };
+}
+
+/** Returns the existing products of `productIds`, in that order. */
+export async function selectDescribedProducts(
+  database: Database,
+  productIds: readonly string[],
+): Promise<DescribedProduct[]> {
+  const { rows } = await sql<DescribedProduct>`
+    SELECT id, description, category, specs
+    FROM unnest((SELECT ${productIds}::bigint[])) WITH ORDINALITY requested (id, index) JOIN products USING (id)
+    ORDER BY index
+  `.execute(database);
+  return rows;
+}
+
+export async function selectCategorySpecs(database: Database, category: string): Promise<Product['specs'][]> {
+  const { rows } = await sql<Pick<Product, 'specs'>>`
+    SELECT DISTINCT specs FROM (
+      SELECT specs FROM products WHERE category = ${category} AND NOT discontinued
+      LIMIT ${sql.lit(MAX_CATEGORY_PRODUCT_COUNT)}
+    ) listed
+  `.execute(database);
+  return rows.map(({ specs }) => specs);
+}
+
+/** Returns those of `productIds` of which the store has unreserved stock. */
+export async function selectAvailableIds(
+  database: Database,
+  productIds: readonly string[],
+  storeId: string,
+): Promise<Set<string>> {
+  const { rows } = await sql<{ productId: string }>`
+    SELECT product_id FROM inventory
+    WHERE product_id = ANY (${productIds}) AND store_id = ${storeId} AND on_hand > 0 AND (
+      SELECT level.on_hand > reserved FROM list_stock_levels(product_id) level WHERE level.store_id = ${storeId})
+  `.execute(database);
+  return new Set(rows.map(({ productId }) => productId));
 }
 
 /** Returns up to `limit` components that every one of `modelIds` has. */

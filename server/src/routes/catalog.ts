@@ -9,7 +9,7 @@ import {
 } from '@coilside/domain';
 import { getProduct } from '../controllers/products';
 import { resolveScannedCode } from '../controllers/scan';
-import { searchProducts } from '../controllers/search';
+import { searchProducts } from '../controllers/search/products';
 import { defineRoute } from './defineRoute';
 
 export const catalogRoutes = [

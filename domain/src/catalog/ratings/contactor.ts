@@ -1,10 +1,10 @@
 import { compact } from 'es-toolkit';
+import { listTokenValues } from '../terms/measurements';
 import { checkRating, findFailedFit, isNoLower, type RatingFit } from './fit';
 import {
   findKeyword,
   findSpecValue,
   listBareValues,
-  listTokenValues,
   type RatedText,
   readValues,
   selectStated,

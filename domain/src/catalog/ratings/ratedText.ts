@@ -1,4 +1,4 @@
-import { listTermParts, type Unit } from '../terms/measurements';
+import { listTokenValues, type Unit } from '../terms/measurements';
 import { listFirstPhraseWords, tokenizeText } from '../terms/tokenize';
 
 /** A catalog product, or a query as `description`. */
@@ -44,10 +44,6 @@ export function namesPart({ tokens, categoryWords }: RatedText, nounPattern: Reg
 
 export function findSpecValue({ specs }: RatedText, labelPattern: RegExp): string | undefined {
   return specs.find(([label, value]) => value !== '' && labelPattern.test(label))?.[1];
-}
-
-export function listTokenValues(tokens: readonly string[]): number[] {
-  return tokens.flatMap(listTermParts).flatMap((part) => (/^\d+(\.\d+)?$/.test(part) ? Number(part) : []));
 }
 
 export function listUnitValues(tokens: readonly string[], unit: Unit): number[] {

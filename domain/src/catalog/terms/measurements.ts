@@ -120,3 +120,8 @@ export function getQuantityName(term: string): string | null {
 export function listTermParts(term: string): string[] {
   return term.split(/[+*#]/);
 }
+
+/** Returns the numbers in `tokens`: 45, 5 and 440 for `45+5#mfd` and `440#volt`. */
+export function listTokenValues(tokens: readonly string[]): number[] {
+  return tokens.flatMap(listTermParts).flatMap((part) => (/^\d+(\.\d+)?$/.test(part) ? Number(part) : []));
+}

@@ -3,114 +3,92 @@ import { TEXT_TIER_CONDITIONS } from '../../../migrations/0007_search/indexTable
 
 /** The number of matching texts that are scored. It bounds the time of a query that matches thousands. */
 const MAX_RANKED_TEXT_COUNT = 64;
-const MAX_TERM_COUNT = 16;
+/** The number of texts that one index scan tests against a filter. */
+const MAX_SCANNED_TEXT_COUNT = 2000;
 
 /**
- * GIN evaluates a whole tsquery for each candidate, but skips ahead between separate scan keys. So the conditions
- * of a query are distributed over this many keys.
+ * GIN evaluates a whole tsquery for each candidate, but skips ahead between separate scan keys. So up to this many
+ * conditions are passed to it separately.
  */
-const SCAN_KEY_COUNT = 4;
+export const SCAN_KEY_COUNT = 4;
 
-const scanCondition = range(SCAN_KEY_COUNT)
-  .map((index) => `lexemes @@ scan_keys[${index}]`)
-  .join(' AND ');
-const matchingTextsQuery = TEXT_TIER_CONDITIONS.map(
-  (tierCondition) => `SELECT * FROM search_texts WHERE ${scanCondition} AND ${tierCondition}`,
-).join(' UNION ALL ');
+/** Selects up to `limit` texts that match each of `scanKeys` and `filter`, from the best tier on. */
+function buildScanQuery(scanKeys: string[], limit: string): string {
+  const scanCondition = scanKeys.map((scanKey) => `lexemes @@ ${scanKey}`).join(' AND ');
+  const tierQueries = TEXT_TIER_CONDITIONS.map(
+    (tierCondition) => `SELECT * FROM search_texts WHERE ${scanCondition} AND ${tierCondition}`,
+  );
+  return `
+    SELECT * FROM (${tierQueries.join(' UNION ALL ')} LIMIT ${MAX_SCANNED_TEXT_COUNT}) scanned
+    WHERE (lexemes @@ lookup.filter) IS NOT FALSE LIMIT ${limit}`;
+}
+
+/** A lookup with fewer keys repeats its first, which is the rarest. */
+const SCAN_KEYS = range(1, SCAN_KEY_COUNT + 1).map(
+  (index) => `coalesce(lookup.scans[${index}], lookup.scans[1])`,
+);
 
 export const descriptionSearchSql = String.raw`
--- Returns the products whose text satisfies all conditions, best first.
-CREATE FUNCTION rank_texts(conditions text[], query term_query, product_limit integer) RETURNS bigint[]
+-- The members of a Lookup (search/lookup.ts) that the database needs.
+CREATE TYPE search_lookup AS (
+  key text, depth text, scans tsquery[], filter tsquery, head tsquery, alternatives tsquery, preferred tsquery,
+  phrase tsquery, hint tsquery, conditions tsquery[], weights real[]
+);
+
+-- Ranks the texts that match the lookup. named_count of them are what the query names, and those come first.
+CREATE FUNCTION rank_texts(lookup search_lookup, text_limit integer, OUT text_ids bigint[], OUT named_count integer)
 LANGUAGE plpgsql STABLE AS $$
 DECLARE
-  weights CONSTANT real[] := '{0.15, 0.35, 0.6, 1}';
-  any_alternative tsquery := replace(join_terms(query.conditions, '|'), '&', '|');
-  any_preferred_term tsquery := replace(join_terms(query.preferred_terms, '|'), '&', '|');
-  phrase tsquery := replace(join_terms(query.preferred_terms, '<->'), '&', '<->');
+  -- For a word in the specs or category, in the description, in its first phrase or the brand, and as its head word.
+  field_weights CONSTANT real[] := '{0.15, 0.35, 0.6, 1}';
   -- ts_rank averages over the operands of a query, and these factors turn that into a sum.
-  alternative_count integer := (numnode(any_alternative) + 1) / 2;
-  preferred_term_count integer := (numnode(any_preferred_term) + 1) / 2;
-  scan_keys tsquery[];
-  condition tsquery;
+  alternative_count integer := (numnode(lookup.alternatives) + 1) / 2;
+  preferred_count integer := (numnode(lookup.preferred) + 1) / 2;
 BEGIN
-  -- Conditions repeat until each key has one.
-  FOR index IN 0..greatest(cardinality(conditions), ${SCAN_KEY_COUNT}) - 1 LOOP
-    condition := conditions[index % cardinality(conditions) + 1];
-    scan_keys[index % ${SCAN_KEY_COUNT}] := coalesce(scan_keys[index % ${SCAN_KEY_COUNT}] && condition, condition);
-  END LOOP;
-  RETURN ARRAY(
-    SELECT product_id
-    FROM (
-      SELECT id FROM (${matchingTextsQuery} LIMIT ${MAX_RANKED_TEXT_COUNT}) matched
-      ORDER BY static_score * (
-        ts_rank(weights, lexemes, any_alternative) * alternative_count / 2
-        + ts_rank(weights, lexemes, any_preferred_term) * preferred_term_count
-        + CASE WHEN lexemes @@ phrase THEN 0.3::real ELSE 0 END) DESC, id
-      LIMIT product_limit
-    ) ranked, LATERAL (
-      SELECT product_id FROM search_text_products WHERE text_id = ranked.id ORDER BY product_id LIMIT product_limit
-    ) linked
-    LIMIT product_limit);
+  SELECT array_agg(id ORDER BY is_named DESC, score DESC, id), count(*) FILTER (WHERE is_named)
+  INTO text_ids, named_count
+  FROM (
+    SELECT id, lexemes @@ lookup.head AS is_named, static_score * (
+      ts_rank(field_weights, lexemes, lookup.preferred) * preferred_count * 1.5::real
+      + coalesce(ts_rank(field_weights, lexemes, lookup.alternatives) * alternative_count / 2, 0)
+      + CASE WHEN lexemes @@ lookup.phrase THEN 0.3::real ELSE 0 END
+      + CASE WHEN lexemes @@ lookup.hint THEN 0.3::real ELSE 0 END) AS score
+    FROM (${buildScanQuery(SCAN_KEYS, 'text_limit')}) matched
+  ) scored;
 END $$;
 
--- Returns the products that satisfy all conditions. Those that are what the query names come first.
-CREATE FUNCTION match_conditions(conditions text[], query term_query, product_limit integer) RETURNS bigint[]
+-- Returns the texts that match every condition of the lookup, best first.
+CREATE FUNCTION match_all_conditions(lookup search_lookup, product_limit integer) RETURNS bigint[]
 LANGUAGE plpgsql STABLE AS $$
 DECLARE
-  product_ids bigint[];
+  text_limit integer := greatest(product_limit, ${MAX_RANKED_TEXT_COUNT});
+  ranked record := rank_texts(lookup, text_limit);
 BEGIN
-  IF query.unknown_term_count IS DISTINCT FROM 0 THEN RETURN '{}'; END IF;
-  IF query.head_condition IS NULL THEN RETURN rank_texts(conditions, query, product_limit); END IF;
-  product_ids := rank_texts(conditions || query.head_condition, query, product_limit);
-  IF cardinality(product_ids) >= product_limit THEN RETURN product_ids; END IF;
-  RETURN product_ids
-    || rank_texts(conditions || ('!' || query.head_condition), query, product_limit - cardinality(product_ids));
+  -- Hundreds of "Thermostat guard" texts can fill the first scan, so a second one looks only for thermostats.
+  IF cardinality(ranked.text_ids) = text_limit AND ranked.named_count < product_limit AND lookup.head IS NOT NULL THEN
+    lookup.scans[1] := lookup.scans[1] && lookup.head;
+    RETURN (rank_texts(lookup, text_limit)).text_ids || ranked.text_ids[ranked.named_count + 1:];
+  END IF;
+  RETURN ranked.text_ids;
 END $$;
 
--- Returns products of the kind that the query names, ignoring its unknown terms and as few others as possible:
--- one, or in a long query two adjacent ones. A word goes before a number, and a later term before an earlier one.
-CREATE FUNCTION match_most_conditions(query term_query, product_limit integer) RETURNS bigint[]
-LANGUAGE plpgsql STABLE AS $$
-DECLARE
-  conditions text[] := query.conditions;
-  kept_conditions text[];
-  product_ids bigint[] := '{}';
+-- Returns the texts that match the most important of the conditions, whose weights add up to at most 1. Each of
+-- lookup.scans supplies candidates. A text counts when it is what the query names, or has nearly half of the weight.
+CREATE FUNCTION match_some_conditions(lookup search_lookup) RETURNS bigint[] LANGUAGE plpgsql STABLE AS $$
 BEGIN
-  FOR kept_conditions IN
-    SELECT conditions[:index - 1] || conditions[index + omitted_count:]
-    FROM generate_series(0, least(2, cardinality(conditions) / 2)) omitted_count,
-      generate_series(1, cardinality(conditions) - omitted_count + 1) index
-    WHERE omitted_count > 0 OR (index = 1 AND query.unknown_term_count > 0)
-    ORDER BY omitted_count, is_word(substr(conditions[index], 2, 1)) DESC, index DESC LIMIT 10
-  LOOP
-    product_ids := rank_texts(kept_conditions || query.head_condition, query, product_limit);
-    EXIT WHEN product_ids <> '{}';
-  END LOOP;
-  RETURN product_ids;
-END $$;
-
--- Returns null when the catalog cannot match input: when it lacks over half of the terms of several words, or
--- any term of a single word such as B10754-4.
-CREATE FUNCTION parse_term_query(input text) RETURNS term_query LANGUAGE plpgsql STABLE AS $$
-DECLARE
-  terms text[] := (split_phrase(input))[:${MAX_TERM_COUNT}];
-BEGIN
-  RETURN expand_terms(terms, CASE WHEN input LIKE '% %' THEN cardinality(terms) / 2 ELSE 0 END);
-END $$;
-
--- Keeps those of product_ids whose text has all of words.
-CREATE FUNCTION filter_by_words(product_ids bigint[], words text[]) RETURNS bigint[] LANGUAGE plpgsql STABLE AS $$
-DECLARE
-  query term_query;
-  condition tsquery;
-BEGIN
-  IF product_ids = '{}' THEN RETURN '{}'; END IF;
-  query := parse_term_query(array_to_string(words, ' '));
-  condition := CASE WHEN query.unknown_term_count = 0 THEN join_terms(query.conditions, '&') END;
   RETURN ARRAY(
-    SELECT candidate_id FROM unnest(product_ids) candidate_id
-    WHERE condition @@ (
-      SELECT lexemes FROM search_texts
-      WHERE id = (SELECT text_id FROM search_text_products WHERE product_id = candidate_id)));
+    WITH candidate AS (
+      SELECT DISTINCT ON (id) matched.*, coalesce(lexemes @@ lookup.head, false) AS is_named
+      FROM unnest(lookup.scans) scan, LATERAL (${buildScanQuery(['scan'], String(MAX_RANKED_TEXT_COUNT / 2))}) matched
+    ), scored AS (
+      SELECT id, static_score, (matched_weight + name_weight / 2) * CASE WHEN is_named THEN 1.3 ELSE 1 END AS score
+      FROM candidate, ts_filter(lexemes, '{a,b}') name_lexemes, LATERAL (
+        SELECT sum(weight) AS matched_weight, sum(weight * (name_lexemes @@ condition)::integer) AS name_weight
+        FROM unnest(lookup.conditions, lookup.weights) weighted (condition, weight) WHERE lexemes @@ condition
+      ) coverage
+      WHERE matched_weight >= CASE WHEN is_named THEN 0 ELSE 0.45 END
+    )
+    SELECT id FROM scored WHERE score >= (SELECT max(score) * 0.75 FROM scored)
+    ORDER BY score * sqrt(static_score) DESC, id);
 END $$;
 `;

@@ -6,64 +6,60 @@ const maskConditions = KEY_SEGMENT_INDEXES.map((index) => {
   return `mask_key(folded_key, length(folded_key), ${index}) = ANY (ARRAY[${queryMasks.join(', ')}])`;
 });
 
+const KEY_MATCH = '(product_id, key, number, type)::key_match';
+
 /**
- * Each `match_` function takes a key as `normalize_key` returns it, and returns product ids, best first. A prefix
- * is written as a range, because a generic plan cannot use an index for LIKE with a parameter.
+ * Each function takes a key as `normalize_key` returns it, and returns its matches, best first. A prefix is written
+ * as a range, because a generic plan cannot use an index for LIKE with a parameter.
  */
 export const numberSearchSql = String.raw`
--- Every text that results from swapping two adjacent characters. levenshtein counts such a typo as two.
-CREATE FUNCTION list_transpositions(input text) RETURNS text[] LANGUAGE plpgsql IMMUTABLE STRICT AS $$
-DECLARE
-  transpositions text[] := '{}';
-BEGIN
-  FOR start_index IN 1..length(input) - 1 LOOP
-    transpositions := transpositions || overlay(input PLACING reverse(substr(input, start_index, 2)) FROM start_index);
-  END LOOP;
-  RETURN transpositions;
-END $$;
+CREATE TYPE key_match AS (product_id bigint, key text COLLATE "C", number text, type text);
 
-CREATE FUNCTION match_key_prefix(query_key text, key_limit integer, OUT exact_ids bigint[], OUT prefix_ids bigint[])
+-- The products' own numbers that start with query_key. With is_whole, only those that equal it.
+CREATE FUNCTION match_key_prefix(query_key text, is_whole boolean, key_limit integer) RETURNS key_match[]
 LANGUAGE plpgsql STABLE AS $$
+DECLARE
+  last_key text := CASE WHEN is_whole THEN query_key ELSE query_key || '~' END;
 BEGIN
-  SELECT coalesce(array_agg(product_id) FILTER (WHERE key = query_key), '{}'), coalesce(array_agg(product_id), '{}')
-  INTO exact_ids, prefix_ids
-  FROM (
-    SELECT product_id, key FROM search_keys WHERE key >= query_key AND key < query_key || '~'
-    ORDER BY key, product_id LIMIT key_limit
-  ) matched;
+  RETURN ARRAY(
+    SELECT ${KEY_MATCH} FROM search_keys WHERE key BETWEEN query_key AND last_key AND type IS DISTINCT FROM 'description'
+    ORDER BY key, product_id LIMIT key_limit);
 END $$;
 
-CREATE FUNCTION match_folded_key_prefix(query_key text, key_limit integer) RETURNS bigint[]
+CREATE FUNCTION match_folded_key_prefix(query_key text, key_limit integer) RETURNS key_match[]
 LANGUAGE plpgsql STABLE AS $$
 BEGIN
   RETURN ARRAY(
-    SELECT product_id FROM search_keys
+    SELECT ${KEY_MATCH} FROM search_keys
     WHERE folded_key >= fold_key(query_key) AND folded_key < fold_key(query_key) || '~'
-      AND NOT starts_with(key, query_key)
+      AND (type = 'description' OR NOT starts_with(key, query_key))
     ORDER BY folded_key LIMIT key_limit);
 END $$;
 
-CREATE FUNCTION match_key_infix(query_key text, key_limit integer) RETURNS bigint[] LANGUAGE plpgsql STABLE AS $$
+CREATE FUNCTION match_key_infix(query_key text, key_limit integer) RETURNS key_match[] LANGUAGE plpgsql STABLE AS $$
 DECLARE
   suffix_query tsquery := fold_key(query_key) || ':*';
 BEGIN
   IF length(query_key) < 3 THEN RETURN '{}'; END IF;
   RETURN ARRAY(
-    SELECT product_id
-    FROM (SELECT product_id, key FROM search_keys WHERE build_suffix_vector(folded_key) @@ suffix_query LIMIT 200) matched
+    SELECT ${KEY_MATCH}
+    FROM (SELECT * FROM search_keys WHERE build_suffix_vector(folded_key) @@ suffix_query LIMIT 200) matched
     ORDER BY strpos(key, query_key) = 0, length(key), key LIMIT key_limit);
 END $$;
 
-CREATE FUNCTION match_key_typo(query_key text, key_limit integer) RETURNS bigint[] LANGUAGE plpgsql STABLE AS $$
+CREATE FUNCTION match_key_typo(query_key text, key_limit integer) RETURNS key_match[] LANGUAGE plpgsql STABLE AS $$
 DECLARE
   query_length integer := length(query_key);
   folded_query text := fold_key(query_key);
+  -- Each swap of two adjacent characters, which levenshtein counts as two typos.
   transpositions text[];
 BEGIN
   IF query_length NOT BETWEEN 4 AND 32 THEN RETURN '{}'; END IF;
-  transpositions := list_transpositions(folded_query);
+  FOR index IN 1..query_length - 1 LOOP
+    transpositions[index] := overlay(folded_query PLACING reverse(substr(folded_query, index, 2)) FROM index);
+  END LOOP;
   RETURN ARRAY(
-    SELECT product_id FROM search_keys
+    SELECT ${KEY_MATCH} FROM search_keys
     WHERE folded_key = ANY (transpositions)
       OR ((${maskConditions.join(' OR ')}) AND levenshtein_less_equal(folded_key, folded_query, 1) <= 1)
     -- A swapped or dropped character explains the query better than one particular wrong character does.
@@ -71,15 +67,54 @@ BEGIN
     LIMIT key_limit);
 END $$;
 
--- For a number whose revision or bill-of-material suffix the catalog lacks or spells differently.
-CREATE FUNCTION match_shortened_key(query_key text, key_limit integer) RETURNS bigint[] LANGUAGE plpgsql STABLE AS $$
+-- For a number with a prefix or suffix that the catalog lacks or spells differently: HONQ3400A1024, NAC14030A-01B.
+CREATE FUNCTION match_trimmed_key(query_key text, key_limit integer) RETURNS key_match[] LANGUAGE plpgsql STABLE AS $$
 DECLARE
-  product_ids bigint[] := '{}';
+  query_length integer := length(query_key);
+  min_length integer := greatest(6, query_length * 3 / 5);
+  matches key_match[];
 BEGIN
-  FOR prefix_length IN REVERSE least(length(query_key) - 1, 32)..greatest(6, length(query_key) * 3 / 5) LOOP
-    product_ids := (match_key_prefix(left(query_key, prefix_length), key_limit)).prefix_ids;
-    EXIT WHEN product_ids <> '{}';
+  IF query_length NOT BETWEEN 6 AND 32 THEN RETURN '{}'; END IF;
+  matches := ARRAY(
+    SELECT ${KEY_MATCH} FROM search_keys
+    WHERE key = ANY (ARRAY(
+      SELECT substr(query_key, start_index, kept_length)
+      FROM generate_series(min_length - 1, query_length - 1) kept_length,
+        generate_series(1, query_length - kept_length + 1) start_index))
+    ORDER BY length(key) DESC, key LIMIT key_limit);
+  FOR kept_length IN REVERSE query_length - 1..min_length LOOP
+    EXIT WHEN cardinality(matches) > 0;
+    matches := ARRAY(
+      SELECT ${KEY_MATCH} FROM search_keys
+      WHERE key >= left(query_key, kept_length) AND key < left(query_key, kept_length) || '~' ORDER BY key LIMIT key_limit);
   END LOOP;
-  RETURN product_ids;
+  RETURN matches;
+END $$;
+
+-- depth is 'whole', 'prefix' or 'fuzzy'. A fuzzy step runs only when those before it leave room for doubt.
+CREATE FUNCTION match_key(query_key text, depth text, key_limit integer) RETURNS key_match[]
+LANGUAGE plpgsql STABLE STRICT AS $$
+DECLARE
+  matches key_match[] := match_key_prefix(query_key, depth = 'whole', key_limit);
+  infix_matches key_match[];
+BEGIN
+  IF length(query_key) BETWEEN 8 AND 14 AND ltrim(query_key, '0123456789') = '' THEN
+    matches := ARRAY(
+      SELECT (product_id, query_key, number, 'barcode')::key_match FROM product_barcodes
+      WHERE gtin = lpad(query_key, 14, '0') COLLATE "default") || matches;
+  END IF;
+  IF matches[1].key = query_key OR cardinality(matches) >= key_limit THEN RETURN matches; END IF;
+  IF depth <> 'fuzzy' THEN
+    RETURN matches || ARRAY(SELECT ${KEY_MATCH} FROM search_keys WHERE key = query_key LIMIT key_limit);
+  END IF;
+
+  -- From 8 characters on, a number does not match by chance, so a match is not also read as a fragment or a typo.
+  matches := matches || match_folded_key_prefix(query_key, key_limit);
+  IF length(query_key) >= 8 AND cardinality(matches) > 0 THEN RETURN matches; END IF;
+  infix_matches := match_key_infix(query_key, key_limit);
+  IF length(query_key) >= 6 AND cardinality(infix_matches) > 0 THEN RETURN matches || infix_matches; END IF;
+  -- Five infixes go before the typos, so that the first ten rows hold some of each.
+  matches := matches || infix_matches[:5] || match_key_typo(query_key, key_limit) || infix_matches[6:];
+  RETURN CASE WHEN cardinality(matches) > 0 THEN matches ELSE match_trimmed_key(query_key, key_limit) END;
 END $$;
 `;

@@ -1,0 +1,17 @@
+import { buildFacets, type FacetQuery, type FacetResponse } from '@coilside/domain';
+import type { ServerContext } from '../../context';
+import { selectCategorySpecs, selectDescribedProducts } from '../../models/search';
+import { findMatches } from '../../search/findMatches';
+import { createSearchRequest, FILTERED_MATCH_COUNT } from '../../search/searchRequest';
+
+export async function listFacets({ database }: ServerContext, query: FacetQuery): Promise<FacetResponse> {
+  const matches = await findMatches(database, createSearchRequest({ q: query.q }, FILTERED_MATCH_COUNT));
+  const category = matches[0]?.category ?? null;
+  if (category === null) return { category, facets: [] };
+  const productIds = matches.filter((match) => match.category === category).map(({ id }) => id);
+  const matchedSpecs = (await selectDescribedProducts(database, productIds)).map(({ specs }) => specs);
+  return {
+    category,
+    facets: buildFacets(query, matchedSpecs, await selectCategorySpecs(database, category)),
+  };
+}

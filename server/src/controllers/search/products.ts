@@ -1,0 +1,78 @@
+import { hasSpecs, type SearchQuery, type SearchResponse, type SearchResult } from '@coilside/domain';
+import { keyBy, uniqBy } from 'es-toolkit';
+import type { ServerContext } from '../../context';
+import type { Database } from '../../database/connection';
+import { selectAvailableIds, selectDescribedProducts, selectSharedComponents } from '../../models/search';
+import { findMatches, type Match } from '../../search/findMatches';
+import { createSearchRequest, FILTERED_MATCH_COUNT, type SearchRequest } from '../../search/searchRequest';
+import type { Viewer } from '../viewer';
+import { completeResults, createListScope } from './results';
+
+const MAX_MODEL_PART_COUNT = 4;
+
+/** Returns the models that the query can mean: an exact match alone, and none when a part ranks first. */
+function listMatchedModelIds(rows: SearchResult[]): string[] {
+  const [firstRow] = rows;
+  if (firstRow?.kind !== 'model') return [];
+  if (firstRow.match === 'exact') return [firstRow.id];
+  return rows.filter(({ kind, match }) => kind === 'model' && match !== 'successor').map(({ id }) => id);
+}
+
+/** Lists the successor after the best match and after each exact one, unless it is listed as a substitute. */
+function insertSuccessors(matches: readonly Match[]): Match[] {
+  const substituteIds = matches.filter(({ match }) => match === 'substitute').map(({ id }) => id);
+  const rows = matches.flatMap((row, index): Match[] =>
+    row.successor && (index === 0 || row.match === 'exact') && !substituteIds.includes(row.successor.id)
+      ? [row, { ...row.successor, successor: null, match: 'successor', successorPartNo: null }]
+      : [row],
+  );
+  return uniqBy(rows, ({ id }) => id);
+}
+
+/** A substitute differs in a rating by definition, so it needs only the other specs. */
+async function filterBySpecs(database: Database, matches: Match[], request: SearchRequest): Promise<Match[]> {
+  const productsById = keyBy(
+    await selectDescribedProducts(
+      database,
+      matches.map(({ id }) => id),
+    ),
+    ({ id }) => id,
+  );
+  return matches.filter(({ id, match }) =>
+    hasSpecs(productsById[id]?.specs ?? {}, match === 'substitute' ? request.unratedSpecs : request.specs),
+  );
+}
+
+async function filterByStock(database: Database, matches: Match[], storeId: string): Promise<Match[]> {
+  const availableIds = await selectAvailableIds(
+    database,
+    matches.map(({ id }) => id),
+    storeId,
+  );
+  return matches.filter(({ id }) => availableIds.has(id));
+}
+
+export async function searchProducts(
+  { database }: ServerContext,
+  viewer: Viewer | null,
+  { limit, inStock, ...query }: SearchQuery,
+): Promise<SearchResponse> {
+  const scope = createListScope(database, viewer, query);
+  const stockStoreId = inStock ? scope.storeId : null;
+  const hasSpecFilter = Object.keys(query.specs ?? {}).length > 0;
+  const request = createSearchRequest(
+    query,
+    stockStoreId || hasSpecFilter ? FILTERED_MATCH_COUNT : limit + 1,
+  );
+  let matches = await findMatches(database, request);
+  if (hasSpecFilter) matches = await filterBySpecs(database, matches, request);
+  matches = insertSuccessors(matches);
+  if (stockStoreId) matches = await filterByStock(database, matches, stockStoreId);
+
+  const modelIds = listMatchedModelIds(matches.slice(0, limit + 1));
+  return {
+    items: await completeResults(scope, matches.slice(0, limit)),
+    hasMore: matches.length > limit,
+    modelParts: await selectSharedComponents(database, viewer, modelIds, scope.storeId, MAX_MODEL_PART_COUNT),
+  };
+}

@@ -1,0 +1,38 @@
+import type { FacetQuery } from '@coilside/domain';
+import { isMeasurement, type PartRatings, readRequiredRatings } from '@coilside/domain/search';
+import { isEqual, omit, pickBy } from 'es-toolkit';
+
+type Specs = Record<string, string>;
+
+export interface SearchRequest {
+  /** The query with single spaces, and without labels such as "P/N". */
+  text: string;
+  /** Whether the text is several words, one word, a size or a rating, as opposed to a code. */
+  isDescriptive: boolean;
+  /** The number of products that each lookup returns. */
+  limit: number;
+  /** The ratings that the text and `specs` ask for. */
+  ratings: PartRatings | null;
+  specs: Specs;
+  /** Those of `specs` that state no rating, such as the case. A substitute must have these too. */
+  unratedSpecs: Specs;
+}
+
+/** Filters and facets apply to this many of the best matches. */
+export const FILTERED_MATCH_COUNT = 1000;
+
+const DESCRIPTIVE_PATTERN = /[ /+"]|^([a-z-]{3,}|[\d.]{1,5}-?[a-z]+|\d+x[\dx]+)$/i;
+const NUMBER_LABEL_PATTERN = /(?<=^| )([pm]\/?n|sku|(part|model|item)( number| no\.?)?)[ :#]+(?=\S*\d)/gi;
+
+export function createSearchRequest({ q, specs = {} }: FacetQuery, limit: number): SearchRequest {
+  // A comma separates two numbers, unless it groups digits as in 36,000.
+  const text = q
+    .replace(/(\s|;|,(?!\d{3}(?![\d-])))+/g, ' ')
+    .replace(NUMBER_LABEL_PATTERN, '')
+    .trim();
+  const isDescriptive = DESCRIPTIVE_PATTERN.test(text) || isMeasurement(text);
+  const ratings = isDescriptive ? readRequiredRatings({ description: text, specs }) : null;
+  const isUnrated = (_value: string, label: string): boolean =>
+    isEqual(ratings, readRequiredRatings({ description: text, specs: omit(specs, [label]) }));
+  return { text, isDescriptive, limit, ratings, specs, unratedSpecs: pickBy(specs, isUnrated) as Specs };
+}

@@ -1,0 +1,120 @@
+import { getQuantityName, isWord, listTermParts } from '@coilside/domain/search';
+import { compact, difference, sortBy, sum, uniq } from 'es-toolkit';
+import { SCAN_KEY_COUNT } from '../database/routines/search/descriptionSearch';
+import { formatHeadLexeme, formatQuantityLexeme } from './lexemes';
+import { joinOperands, type TextLookup } from './lookup';
+import { formatCondition, isSatisfiable, type TermCondition } from './termConditions';
+import type { Vocabulary } from './Vocabulary';
+
+/** A partial match weighs only the rarest conditions, and scans the index a few times for each of the first. */
+const MAX_WEIGHED_CONDITION_COUNT = 8;
+const MAX_SCANNED_CONDITION_COUNT = 3;
+
+function buildHeadCondition(
+  vocabulary: Vocabulary,
+  conditions: readonly TermCondition[],
+): string | undefined {
+  const headLexemes = uniq(conditions.flatMap(({ headWords }) => headWords)).map(formatHeadLexeme);
+  return joinOperands(
+    headLexemes.filter((lexeme) => vocabulary.hasTerm(lexeme)),
+    '|',
+  );
+}
+
+/** Returns the lookup of the texts that satisfy every condition; none when that is impossible. */
+export function listFullLookups(
+  vocabulary: Vocabulary,
+  conditions: readonly TermCondition[],
+  fields: Pick<TextLookup, 'match' | 'substitution' | 'hint'>,
+): TextLookup[] {
+  if (conditions.length === 0 || !conditions.every(isSatisfiable)) return [];
+  const rarestFirst = sortBy([...conditions], ['textCount']).map(formatCondition);
+  const readingLists = conditions.map(({ readings, alternatives }) =>
+    readings.length > 0 ? readings : alternatives,
+  );
+  const preferredTerms = uniq(readingLists.flat(2));
+  const phraseOperands = readingLists.map(
+    (readings) => `(${readings.map((terms) => terms.join('<->')).join('|')})`,
+  );
+  const allTerms = uniq(conditions.flatMap(({ alternatives }) => alternatives.flat()));
+  return [
+    {
+      ...fields,
+      scans: rarestFirst.slice(0, SCAN_KEY_COUNT),
+      filter: joinOperands(rarestFirst.slice(SCAN_KEY_COUNT), '&'),
+      head: buildHeadCondition(vocabulary, conditions),
+      preferred: joinOperands(preferredTerms, '|'),
+      alternatives: joinOperands(difference(allTerms, preferredTerms), '|'),
+      phrase: joinOperands(phraseOperands, '<->'),
+    },
+  ];
+}
+
+/** Returns the filter that rejects a text which states another value of a typed quantity: 370 V for `440v`. */
+function buildRatingGuard(conditions: readonly TermCondition[]): string | undefined {
+  const guards = conditions.flatMap((condition) => {
+    const quantityName = getQuantityName(condition.term);
+    if (!quantityName) return [];
+    const isUnstated = `!${formatQuantityLexeme(quantityName)}`;
+    return isSatisfiable(condition) ? `(${formatCondition(condition)}|${isUnstated})` : isUnstated;
+  });
+  return joinOperands(guards, '&');
+}
+
+/** Like `listFullLookups`, but a number may lack its unit, and the last term may be the start of any term. */
+export function listLooseLookups(vocabulary: Vocabulary, conditions: readonly TermCondition[]): TextLookup[] {
+  const looseConditions = conditions.map((condition, index) => {
+    const [value = ''] = condition.term.split('#');
+    const isLast = index === conditions.length - 1;
+    if (!isLast && listTermParts(condition.term).length === 1) return condition;
+    const parts = listTermParts(value);
+    const alternative = isLast ? parts.map((part) => `${part}:*`) : parts;
+    // A prefix can match any number of texts, so it goes last among the scans.
+    const textCount = isLast ? Infinity : condition.textCount + vocabulary.getTextCount(parts[0] ?? '');
+    return { ...condition, alternatives: [...condition.alternatives, alternative], textCount };
+  });
+  const guard = buildRatingGuard(conditions);
+  return listFullLookups(vocabulary, looseConditions, { match: 'approximate' }).map((lookup) => {
+    const scans = lookup.scans.slice(0, Math.max(1, conditions.length - 1));
+    const filter = joinOperands(compact([lookup.filter, guard, ...difference(lookup.scans, scans)]), '&');
+    return { ...lookup, scans, filter };
+  });
+}
+
+/** Returns the lookup of the texts that satisfy the most telling conditions and contradict no typed quantity. */
+export function listPartialLookups(
+  vocabulary: Vocabulary,
+  conditions: readonly TermCondition[],
+): TextLookup[] {
+  const rarestFirst = sortBy(conditions.filter(isSatisfiable), ['textCount']).slice(
+    0,
+    MAX_WEIGHED_CONDITION_COUNT,
+  );
+  // Numbers and single letters alone say nothing about what the product is.
+  if (!rarestFirst.some(({ term }) => isWord(term) && term.length > 2)) return [];
+  const head = buildHeadCondition(vocabulary, conditions);
+  const operands = rarestFirst.map(formatCondition);
+  const scans = operands
+    .slice(0, MAX_SCANNED_CONDITION_COUNT)
+    .flatMap((operand) => [
+      operand,
+      head && `${operand}&${head}`,
+      joinOperands(difference(operands, [operand]), '&'),
+    ]);
+  // A rare term tells more than a common one, and one that the catalog lacks counts like a common one.
+  const calculateWeight = (textCount: number): number =>
+    Math.log(1 + (4 * vocabulary.maxTextCount) / textCount);
+  const weights = rarestFirst.map(({ textCount }) => calculateWeight(textCount));
+  const totalWeight =
+    sum(weights) + (conditions.length - weights.length) * calculateWeight(vocabulary.maxTextCount);
+  return [
+    {
+      match: 'approximate',
+      scans: uniq(compact([joinOperands(operands, '&'), head, ...scans])),
+      filter: buildRatingGuard(conditions),
+      head,
+      conditions: operands,
+      weights: weights.map((weight) => weight / totalWeight),
+    },
+  ];
+}
