@@ -4,6 +4,8 @@ import {
   productSchema,
   type StockLevel,
   stockLevelSchema,
+  type SubstitutesResponse,
+  substitutesResponseSchema,
 } from '@coilside/domain';
 import type { QueryClient, QueryState, UseQueryResult } from '@tanstack/react-query';
 import { maxBy } from 'es-toolkit';
@@ -45,5 +47,19 @@ export function useInventoryQuery(productId: string): UseQueryResult<StockLevel[
     schema: inventorySchema,
     select: selectItems,
     access: 'trade',
+  });
+}
+
+/** Lists the parts whose ratings do the job of a product. It stays idle while `productId` is null. */
+export function useSubstitutesQuery(
+  productId: string | null,
+  storeId?: string,
+): UseQueryResult<SubstitutesResponse> {
+  return useApiQuery({
+    queryKey: ['substitutes', productId, { storeId }],
+    path: encodePath`/products/${productId ?? ''}/substitutes`,
+    params: { storeId },
+    schema: substitutesResponseSchema,
+    enabled: productId !== null,
   });
 }

@@ -73,6 +73,8 @@ export * from './layout/Stack';
 export * from './layout/TabBar';
 export type { TabItem } from './layout/TabList';
 export * from './order/formatEventTime';
+export * from './order/FulfillmentBadges';
+export * from './order/fulfillmentText';
 export * from './order/OrderCard';
 export * from './order/OrderStateBadge';
 export * from './order/OrderSubtotal';

@@ -9,6 +9,7 @@ export * from './quote';
 export * from './searchText';
 export * from './states';
 export * from './substitutes';
+export * from './supersession';
 export * from './timeline';
 export * from './totals';
 export * from './transitions';

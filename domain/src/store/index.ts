@@ -2,4 +2,5 @@ export * from './businessDays';
 export * from './distance';
 export * from './hours';
 export * from './mapExtent';
+export * from './pickupStore';
 export * from './stock';

@@ -1,4 +1,5 @@
 import { compact, uniqBy } from 'es-toolkit';
+import type { Store } from '../schemas';
 import { formatDistance, type NearbyStore } from './distance';
 import { getOpeningStatus } from './hours';
 
@@ -9,6 +10,11 @@ export interface SkippedStore {
 }
 
 type StorePredicate = (store: NearbyStore) => boolean;
+
+/** A store without hours on file is neither open nor closed. */
+export function isStoreClosed(store: Store, now: Date): boolean {
+  return store.hours.length > 0 && !getOpeningStatus(store, now).isOpen;
+}
 
 function getSkipReason(store: NearbyStore, now: Date): SkippedStore['reason'] | undefined {
   if (!store.curbsideEnabled) return 'no_curbside';
@@ -61,6 +67,9 @@ export function describeStoreSupply({ name, distanceMiles }: NearbyStore, supply
 
 /** Returns such as "Closed now. Opens at 7 AM." */
 export function describeSkipReason({ store, reason }: SkippedStore, now: Date): string {
-  const cause = reason === 'closed' ? 'Closed now.' : 'No curbside pickup: buy at its counter.';
-  return `${cause} ${getOpeningStatus(store, now).label}.`;
+  return compact([
+    reason === 'no_curbside' && 'No curbside pickup: buy at its counter.',
+    isStoreClosed(store, now) && 'Closed now.',
+    `${getOpeningStatus(store, now).label}.`,
+  ]).join(' ');
 }

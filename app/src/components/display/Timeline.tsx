@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { RADIUS, SPACE } from '../../constants/theme';
 import { createStyleHook } from '../../context/ThemeContext';
+import { joinIdentifiers } from '../catalog/joinIdentifiers';
 import { Row } from '../layout/Row';
 import { Stack } from '../layout/Stack';
 import { AppText } from './AppText';
@@ -64,7 +65,7 @@ export function Timeline({ steps }: { steps: readonly TimelineStep[] }): ReactEl
                   </AppText>
                 )}
               </Row>
-              {!!description && <AppText variant="bodySmall">{description}</AppText>}
+              {!!description && <AppText variant="bodySmall">{joinIdentifiers(description)}</AppText>}
             </Stack>
           </Row>
         );

@@ -1,0 +1,50 @@
+import { compact } from 'es-toolkit';
+import type { ProductAvailability, StockedProduct } from '../schemas';
+import { findStockLevel, getAvailableCount } from '../store';
+import { canBackorder } from './lineChecks';
+
+/** What a customer must know, and can do, about a discontinued or superseded product. */
+export interface Supersession {
+  title: string;
+  message: string;
+  /** The part to order instead. Null for a compressor, because only the cross-reference checks its fit. */
+  successor: StockedProduct | null;
+  /** The model to cross-reference; null unless the product is a compressor. */
+  compressorModel: string | null;
+}
+
+/** Returns `product`, and its successor, with only their stock at `storeId`. */
+export function selectStoreStock(product: ProductAvailability, storeId: string | undefined): StockedProduct {
+  const { inventory, successor, ...summary } = product;
+  return {
+    ...summary,
+    stock: storeId ? findStockLevel(inventory, storeId) : undefined,
+    successor: successor && selectStoreStock(successor, storeId),
+  };
+}
+
+/** Returns null for a current product. `isShort` means that the store has fewer than the customer wants. */
+export function describeSupersession(
+  product: StockedProduct,
+  { isShort, storeName }: { isShort: boolean; storeName: string | undefined },
+): Supersession | null {
+  if (canBackorder(product)) return null;
+  const { kind, partNo, compressorModel, successor = null } = product;
+  const successorCount = getAvailableCount(successor?.stock);
+  return {
+    title: successor ? `Replaced by ${successor.partNo}` : 'Discontinued',
+    message: compact([
+      successor?.stock && storeName && `${storeName} has ${successorCount || 'none'} of the new part.`,
+      successor ? 'The old one' : 'It',
+      isShort ? "can't be backordered." : 'is sold while stock lasts.',
+    ]).join(' '),
+    successor: kind === 'compressor' ? null : successor,
+    compressorModel: kind === 'compressor' ? (compressorModel ?? partNo) : null,
+  };
+}
+
+/** Returns true if no store has `product` and none can order it, so that it must not enter a cart. */
+export function isSoldOut(product: StockedProduct): boolean {
+  const { stock } = product;
+  return !canBackorder(product) && !!stock && getAvailableCount(stock) === 0 && !stock.nearestAvailable;
+}
