@@ -1,19 +1,7 @@
-import {
-  type CrossRefMatch,
-  MATCH_BASIS_LABELS,
-  MATCH_GRADE_LABELS,
-  type MatchBasis,
-  type MatchGrade,
-} from '@coilside/domain';
+import { type CrossRefMatch, MATCH_BASIS_LABELS, type MatchBasis } from '@coilside/domain';
 import type { ReactElement } from 'react';
-import { AppText, Badge, Icon, type IconName, Row } from '../../components';
-import type { Tone } from '../../constants/theme';
-
-const GRADE_BADGES: Record<MatchGrade, { tone: Tone; icon: IconName }> = {
-  direct: { tone: 'success', icon: 'check-circle' },
-  with_changes: { tone: 'info', icon: 'build' },
-  unverified: { tone: 'warning', icon: 'warning' },
-};
+import { AppText, Icon, type IconName, Row } from '../../components';
+import { MatchGradeBadge } from './MatchGradeBadge';
 
 const BASIS_ICONS: Record<MatchBasis, IconName> = {
   same_model: 'done-all',
@@ -33,7 +21,7 @@ export function MatchGradeRow({
 }: MatchGradeRowProps): ReactElement {
   return (
     <Row wrap justify="space-between">
-      <Badge {...GRADE_BADGES[compatibility]} label={MATCH_GRADE_LABELS[compatibility]} />
+      <MatchGradeBadge grade={compatibility} />
       <Row gap="xs">
         <Icon name={BASIS_ICONS[matchBasis]} size={16} color="textSupporting" />
         <AppText variant="bodySmall" color="textSupporting">
