@@ -88,7 +88,7 @@ function describeCounts(kind: ImportKind, summary: ImportSummary): string {
 }
 
 export function printSummary(kind: ImportKind, summary: ImportSummary, isDryRun = false): void {
-  const { ignoredColumns, skippedCount, warningCount } = summary;
+  const { ignoredColumns, skippedCount, warningCount, warnings } = summary;
   const counts = describeCounts(kind, summary);
   printLine(
     isDryRun ? `Dry run of ${kind}: ${counts}. Nothing was written.` : `Imported ${kind}: ${counts}.`,
@@ -100,12 +100,12 @@ export function printSummary(kind: ImportKind, summary: ImportSummary, isDryRun 
       `Skipped ${formatCount(skippedCount - MAX_REPORTED_COUNT, 'more row')}; --skipped-file lists all.`,
     );
   }
-  for (const warning of summary.warnings) {
+  for (const warning of warnings) {
     // A warning with a code needs the operator, so it goes to standard error, which cron mails.
     const print = warning.code ? printError : printLine;
     print(`Warning: ${describeProblem(warning)}`);
   }
-  if (warningCount > MAX_REPORTED_COUNT) {
-    printLine(`${formatCount(warningCount - MAX_REPORTED_COUNT, 'more warning')} not shown.`);
+  if (warningCount > warnings.length) {
+    printLine(`${formatCount(warningCount - warnings.length, 'more warning')} not shown.`);
   }
 }

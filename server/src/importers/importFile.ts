@@ -44,7 +44,7 @@ async function importTable(
     options,
     columns: table.columns,
     addWarning(warning) {
-      if (++warningCount <= MAX_REPORTED_COUNT) warnings.push(warning);
+      if (++warningCount <= MAX_REPORTED_COUNT || !warning.line) warnings.push(warning);
     },
     addRefusal: (refusal) => refusals.push(refusal),
   };
@@ -103,7 +103,7 @@ export async function importFile({ pool, kind, ...options }: ImportRequest): Pro
   const client = await pool.connect();
   try {
     await beginLockedTransaction(client, () => options.onProgress?.({ stage: 'waiting', count: 0 }));
-    // The memory keeps the comparison of a million rows off the disk.
+    // With the default of 4 MB, PostgreSQL would join and sort a million rows on disk.
     await client.query("SET LOCAL work_mem = '128MB'");
     const summary = await importTable(client, importer, await openTable(importer, options), options);
     if (!options.dryRun) {

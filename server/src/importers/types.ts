@@ -143,7 +143,7 @@ export interface ImportSummary extends ChangeCounts {
   /** The problems of the first MAX_REPORTED_COUNT skipped rows. */
   problems: ImportProblem[];
   warningCount: number;
-  /** The first MAX_REPORTED_COUNT warnings. */
+  /** The first MAX_REPORTED_COUNT warnings, and all that concern the whole file. */
   warnings: ImportProblem[];
   ignoredColumns: string[];
   /** The parts of the file that were not imported, such as the stock of a store that looks truncated. */

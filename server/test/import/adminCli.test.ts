@@ -2,20 +2,15 @@ import { mkdir, readdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { execa } from 'execa';
-import { expect, it, vi } from 'vitest';
+import { expect, it } from 'vitest';
 import { useAdminCli } from '../support/adminCli';
 import { STORES_CSV, useImportFixture } from '../support/importFixture';
 import { createTestDatabase } from '../support/testDatabase';
 
 const fixture = useImportFixture();
-const { importContent, selectRows, writeInputFile } = fixture;
+const { importContent, selectRows, waitUntilBlocked, writeInputFile } = fixture;
 const runAdmin = useAdminCli(fixture);
 const CLI_PATH = fileURLToPath(new URL('../../src/cli.ts', import.meta.url));
-
-function waitUntilBlocked(lockType) {
-  const query = `SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event = '${lockType}'`;
-  return vi.waitUntil(async () => (await selectRows(query)).length > 0, { timeout: 40_000 });
-}
 
 it('refuses to work until the database is reachable and migrated', async () => {
   const database = await createTestDatabase('template0');

@@ -104,6 +104,9 @@ describe('products', () => {
       addedCount: 1,
       skippedCount: 3,
     });
+    await expect(importContent('products', content)).rejects.toThrow(
+      '"B": is the product on line 3, which is invalid',
+    );
   });
 });
 

@@ -2,7 +2,7 @@ import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import ExcelJS from 'exceljs';
-import { afterAll, beforeAll, beforeEach } from 'vitest';
+import { afterAll, beforeAll, beforeEach, vi } from 'vitest';
 import { describeError } from '../../src/cli/runAdminCommand';
 import { createPool } from '../../src/database/connection';
 import { importFile } from '../../src/importers/importFile';
@@ -46,6 +46,10 @@ export function useImportFixture() {
     /** Returns each result row as an array of values. */
     async selectRows(text) {
       return (await fixture.pool.query({ text, rowMode: 'array' })).rows;
+    },
+    waitUntilBlocked(lockType) {
+      const query = `SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event = '${lockType}'`;
+      return vi.waitUntil(async () => (await fixture.selectRows(query)).length > 0, { timeout: 40_000 });
     },
   };
   beforeAll(async () => {

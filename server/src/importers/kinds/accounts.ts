@@ -49,7 +49,7 @@ export const accountsImporter: Importer = {
       table: 'accounts',
       keyFields: ['account_no'],
       valueFields: ACCOUNT_FIELDS,
-      // No discount is 0, unless it may have been on a skipped row.
+      // Empty cells mean a discount of 0. An account with a skipped row, which may hold the discount, keeps its own.
       sourceSql: `
         SELECT line, account_no, staged.name, staged.closed::boolean, coalesce(
           round(staged.discount_percent, 3), CASE WHEN has_skipped_rows THEN accounts.discount_percent END, 0

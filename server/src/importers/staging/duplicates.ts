@@ -30,10 +30,10 @@ export async function resolveDuplicates(
 ): Promise<number> {
   const keySql = Object.values(key).join(', ');
   // Most files have no duplicate, which a count of distinct hashes shows in half the time of grouping.
-  const repeated = await client.query(
+  const duplicateCheck = await client.query(
     `SELECT FROM staged_rows HAVING count(*) > count(DISTINCT hash_record_extended(ROW(${keySql}), 0))`,
   );
-  if (!repeated.rowCount) return 0;
+  if (!duplicateCheck.rowCount) return 0;
   await client.query(`
     CREATE TEMP TABLE repeated_rows ON COMMIT DROP AS SELECT * FROM (
       SELECT *, min(line) OVER peers AS group_key, count(*) OVER peers AS group_size

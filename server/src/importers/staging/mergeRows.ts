@@ -12,7 +12,7 @@ export interface MergeTarget {
   /** Selects `line`, `keyFields` and `valueFields`. Defaults to the staged rows. */
   sourceSql?: string;
   values?: unknown[];
-  /** The rows are details of a staged row, so an insertion changes that row rather than adds one. */
+  /** The rows belong to a staged row, as the models of a document do, so inserting one counts that row as changed. */
   isDetail?: boolean;
   /** An SQL condition for the source rows whose null means "unknown", and so keeps the stored value. */
   isIncompleteSql?: string;
@@ -95,15 +95,15 @@ export async function countChanges(
   { client }: ImportRun,
   removedCount: number | null = 0,
 ): Promise<ChangeCounts> {
-  const { rows } = await client.query<{ added: number; written: number; total: number }>(`
-    SELECT count(DISTINCT line) FILTER (WHERE is_added)::integer AS added, count(DISTINCT line)::integer AS written,
-      (SELECT count(*) FROM staged_rows)::integer AS total
+  const { rows } = await client.query<{ addedCount: number; writtenCount: number; rowCount: number }>(`
+    SELECT count(DISTINCT line) FILTER (WHERE is_added)::integer AS "addedCount",
+      count(DISTINCT line)::integer AS "writtenCount", (SELECT count(*) FROM staged_rows)::integer AS "rowCount"
     FROM row_changes`);
-  const { added = 0, written = 0, total = 0 } = rows[0] ?? {};
+  const { addedCount = 0, writtenCount = 0, rowCount = 0 } = rows[0] ?? {};
   return {
-    addedCount: added,
-    changedCount: written - added,
-    unchangedCount: total - written,
+    addedCount,
+    changedCount: writtenCount - addedCount,
+    unchangedCount: rowCount - writtenCount,
     removedCount: removedCount ?? 0,
   };
 }

@@ -100,7 +100,7 @@ async function* readRows(
         if (rowIndex++ > headerIndex) rows.push({ line, cells });
         cells = [];
       } else if (name === 'f') {
-        // The saved result follows and replaces this, unless the formula was never calculated.
+        // A formula. The `v` element after it holds its result, unless the formula was never calculated.
         content = '#UNCALCULATED!';
       } else if (name === 'v') {
         if (element.text !== '' || element.parent?.attributes.t === 'str')

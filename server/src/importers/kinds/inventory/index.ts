@@ -18,7 +18,7 @@ const parseCount = createNumberParser({ min: -1e9, max: 1e9, integer: true, unit
 /** The rows of a snapshot get no time of their own: theirs is stored once for each store. */
 async function writeStockChanges({ client, options }: ImportRun, countTime: CountTime): Promise<void> {
   const values: unknown[] = options.partial ? [countTime.countedAt, countTime.marginMinutes] : [null, 0];
-  // Lookups keep the stock in memory, where probing the index for each change beats reading every row.
+  // API reads keep `inventory` cached, so an index lookup for each change is faster than the planner's full scan.
   await client.query('SET LOCAL random_page_cost = 1');
   await client.query(
     `UPDATE inventory SET (on_hand, bin, counted_at, margin_minutes, skipped) = (changes.on_hand, changes.bin, $1, $2, false)
