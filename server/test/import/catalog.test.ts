@@ -104,7 +104,7 @@ describe('products', () => {
       addedCount: 1,
       skippedCount: 3,
     });
-    await expect(importContent('products', content)).rejects.toThrow(
+    await expect(importContent('products', content.replace('B,part', 'B,tool'))).rejects.toThrow(
       '"B": is the product on line 3, which is invalid',
     );
   });
