@@ -1,13 +1,28 @@
-// `@coilside/domain/matching`: the cross-reference and kit rules that only the server runs. Metro bundles all
-// of an entry point, so exporting them from index.ts would add them to the app.
+// `@coilside/domain/matching`: the cross-reference and kit rules. Metro bundles all of an entry point, so exporting
+// them from index.ts would load them with the app's first screen.
 export * from './compressor/kit/planKit';
-export * from './compressor/matching/catalog/compressorCatalog';
-export * from './compressor/matching/crossReference';
-export * from './compressor/matching/lookUpReplacements';
-export * from './compressor/matching/importChecks';
-export * from './compressor/matching/source/identification';
-export * from './compressor/matching/source/nearMiss';
-export * from './compressor/matching/source/plainParts';
+export type { CapacityMap } from './compressor/matching/attributes/capacityMap';
 export { buildCompressorProfile } from './compressor/matching/attributes/profile';
-export { type CapacityBox, getLookalikeKey, listCapacityBoxes } from './compressor/matching/searchKeys';
-export { planSearch } from './compressor/matching/searchPlan';
+export type { CatalogRating } from './compressor/matching/attributes/ratings';
+export * from './compressor/matching/catalog/compressorCatalog';
+export * from './compressor/matching/catalog/memoryCatalog';
+export { type CapacityBox, getLookalikeKey, listEntryBoxes } from './compressor/matching/catalog/searchKeys';
+export {
+  type CatalogRecords,
+  COMPRESSOR_INDEX_VERSION,
+  type CompressorSnapshot,
+  compressorSnapshotSchema,
+  packSnapshot,
+} from './compressor/matching/catalog/snapshot';
+export type { CrossRefResult } from './compressor/matching/crossReference';
+export * from './compressor/matching/gradeReplacement';
+export * from './compressor/matching/importChecks';
+export * from './compressor/matching/lookUpReplacements';
+export * from './compressor/matching/paging';
+export { findSource } from './compressor/matching/source/findSource';
+export {
+  type IdentifiedSource,
+  identifySource,
+  readModelInput,
+} from './compressor/matching/source/identification';
+export * from './compressor/matching/source/plainParts';

@@ -1,12 +1,5 @@
 import { crossRefQuerySchema, normalizePartNumber } from '../src';
-import {
-  buildCompressorProfile,
-  identifySource,
-  planSearch,
-  readModelInput,
-  resolveCrossReference,
-  SPECS_IDENTIFICATION,
-} from '../src/matching';
+import * as matching from '../src/matching';
 
 let lastProductId = 0;
 
@@ -25,7 +18,7 @@ export function createEntry(
   model,
   { partNo = normalizePartNumber(model), isOffered = true, ...columns } = {},
 ) {
-  const profile = buildCompressorProfile({
+  const profile = matching.buildCompressorProfile({
     model,
     type: 'scroll',
     voltage: '208-230',
@@ -37,12 +30,43 @@ export function createEntry(
   return { productId: String(++lastProductId), partNo, isOffered, profile };
 }
 
-export function lookUpReplacements(parameters, entries, { listedPairs = [], equipment = null } = {}) {
-  const query = crossRefQuerySchema.parse(parameters);
-  const identification = query.model
-    ? identifySource(readModelInput(query.model), { entries, listedPairs })
-    : SPECS_IDENTIFICATION;
-  return resolveCrossReference(planSearch(identification, query, equipment), entries);
+export function createPair(kind, sourceModel, { productId }, matchNotes = '') {
+  return {
+    kind,
+    sourceModel,
+    sourceKey: normalizePartNumber(sourceModel),
+    replacementId: productId,
+    matchNotes,
+  };
+}
+
+export function createCatalog(entries, records = {}) {
+  return matching.createMemoryCompressorCatalog(
+    matching.packSnapshot({
+      entries,
+      unindexedEntries: [],
+      ratedModels: [],
+      numbers: [],
+      pairs: [],
+      ...records,
+    }),
+  );
+}
+
+export function lookUpReplacements(parameters, entries, { equipment = null, ...records } = {}) {
+  return matching.lookUpReplacements(
+    createCatalog(entries, records),
+    crossRefQuerySchema.parse(parameters),
+    equipment,
+  );
+}
+
+export function listModels({ matches }) {
+  return matches.map((match) => match.model);
+}
+
+export function listOptions({ questions }) {
+  return Object.fromEntries(questions.map(({ field, options }) => [field, options]));
 }
 
 export function createEquipment(specs, components = []) {

@@ -132,6 +132,7 @@ const CASES_BY_ROUTE = {
   'GET /products/:id': [defineCatalogCase(allowAnyone(), { params: model })],
   'GET /scan': [defineCase(allowAnyone(), ['accountPrice'], () => ({ query: { code: compressor.partNo } }))],
   'GET /crossref': [defineCatalogCase(allowAnyone(), { query: { model: compressor.partNo } })],
+  'GET /crossref/snapshot': [defineCase(allowAnyone())],
   'GET /crossref/kit': [defineCatalogCase(allowAnyone(), { query: { productId: compressor.id } })],
   'GET /availability': [defineCatalogCase(allowTrade(), { query: { productIds: compressor.id } })],
   'GET /inventory': [defineCase(allowTrade(), ['stock'], () => ({ query: { productId: compressor.id } }))],

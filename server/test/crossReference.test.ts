@@ -1,6 +1,7 @@
 import { crossRefResponseSchema, kitSchema, normalizePartNumber } from '@coilside/domain';
 import { describe, expect, it } from 'vitest';
-import { refreshCompressorIndex, selectFailingListedPairs } from '../src/models/compressorIndex';
+import { refreshCompressorIndex } from '../src/models/compressorIndex';
+import { selectFailingListedPairs } from '../src/models/crossReferences';
 import {
   createTestAccount,
   createTestProduct,
@@ -193,7 +194,7 @@ describe('GET /crossref', () => {
   it('applies the exclusions to listed pairs, whatever the suffix of their source', async () => {
     await createListedPair('ZP32K3E-PFV-930', lgScroll, 'Use the new plug.');
     await createListedPair('ZP32K3E-PFV-930', threePhase);
-    const { matches, excluded } = await lookUpReplacements({ model: 'ZP32K3E-PFV-130' });
+    const { matches, excluded } = await lookUpReplacements({ model: 'ZP32K3E-PFV-130', underWarranty: true });
     expect(matches[0]).toMatchObject({
       partNo: 'APG031KAA',
       matchBasis: 'listed',

@@ -9,6 +9,8 @@ export type CrossRefParams = {
   voltage?: string;
   phase?: string;
   application?: string;
+  heatPump?: string;
+  modulation?: string;
   capacityBtuh?: string;
   evaporatingTempF?: string;
   equipmentId?: string;

@@ -1,7 +1,5 @@
 import { z } from 'zod';
-import { parseVoltages } from '../compressor/matching/attributes/voltage';
-import { normalizeRefrigerantName } from '../refrigerant/refrigerantName';
-import { createTextSchema, idSchema, MAX_QUERY_LENGTH } from './common';
+import { idSchema } from './common';
 import {
   compressorApplicationSchema,
   compressorTypeSchema,
@@ -10,59 +8,64 @@ import {
 } from './compressor';
 import { productAvailabilitySchema } from './product';
 
-export const refrigerantAnswerSchema = createTextSchema(20)
-  .refine((text) => normalizeRefrigerantName(text) !== null, 'Use a refrigerant number, such as R-404A')
-  .overwrite((text) => normalizeRefrigerantName(text) ?? text);
-
-const voltageAnswerSchema = createTextSchema(20)
-  .refine((text) => parseVoltages(text).length > 0, 'Use volts as on the plate, such as 208-230')
-  .overwrite((text) => parseVoltages(text).join('/'));
-
-const CAPACITY_MESSAGE = 'Enter a capacity from 100 to 5,000,000 Btu/h';
-
-export const crossRefQuerySchema = z
-  .object({
-    /** The text of the plate. The answer to a `model` question replaces it. */
-    model: createTextSchema(MAX_QUERY_LENGTH).optional(),
-    refrigerant: refrigerantAnswerSchema.optional(),
-    voltage: voltageAnswerSchema.optional(),
-    phase: z.coerce.number().pipe(phaseSchema).optional(),
-    application: compressorApplicationSchema.optional(),
-    /** With `model`, used only when neither the catalog nor the model number gives a capacity. */
-    capacityBtuh: z.coerce
-      .number(CAPACITY_MESSAGE)
-      .min(100, CAPACITY_MESSAGE)
-      .max(5_000_000, CAPACITY_MESSAGE)
-      .optional(),
-    /** The condition of `capacityBtuh`; the default is the application's rating point. */
-    evaporatingTempF: z.coerce.number().min(-60).max(60).optional(),
-    /** An equipment model, whose specs answer what the plate and this query leave open. */
-    equipmentId: idSchema.optional(),
-  })
-  .refine((query) => Boolean(query.model) || query.capacityBtuh !== undefined, {
-    path: ['model'],
-    message: 'Enter a model number, or a capacity to search by specs',
-  });
-export type CrossRefQuery = z.infer<typeof crossRefQuerySchema>;
+const crossRefChoiceSchema = z.object({
+  value: z.string(),
+  label: z.string(),
+  detail: z.string().nullable(),
+  /** Further query parameters that this choice sets, such as `confirmedVoltage`. */
+  answers: z.record(z.string(), z.string()).optional(),
+});
+export type CrossRefChoice = z.infer<typeof crossRefChoiceSchema>;
 
 const crossRefQuestionSchema = z.object({
   /** The query parameter that takes the answer. */
-  field: z.enum(['model', 'refrigerant', 'voltage', 'phase', 'application']),
+  field: z.enum([
+    'model',
+    'refrigerant',
+    'voltage',
+    'phase',
+    'application',
+    'heatPump',
+    'modulation',
+    'capacityBtuh',
+    'evaporatingTempF',
+  ]),
+  /** `capacityBtuh` and `evaporatingTempF` take any number, and may list none. */
   options: z.array(z.string()),
   prompt: z.string(),
   hint: z.string(),
   /** `options` in the trade's words, in the same order. */
-  choices: z.array(
-    z.object({
-      value: z.string(),
-      label: z.string(),
-      detail: z.string().nullable(),
-      /** Further query parameters that this choice sets: the supply, when a model is picked by it. */
-      answers: z.record(z.string(), z.string()).optional(),
-    }),
-  ),
+  choices: z.array(crossRefChoiceSchema),
+  /** On a `model` question: "None of these: my plate reads as typed". */
+  asTypedChoice: crossRefChoiceSchema.optional(),
+  /** Says what disagrees, when that is the reason for the question. */
+  conflict: z.string().optional(),
 });
 export type CrossRefQuestion = z.infer<typeof crossRefQuestionSchema>;
+export type CrossRefField = CrossRefQuestion['field'];
+
+/** A value that decides the matches. `choices` are its alternatives, itself included. */
+const crossRefFactSchema = crossRefQuestionSchema
+  .pick({ field: true, prompt: true, hint: true, choices: true })
+  .extend({
+    /** Null for an optional fact that nothing states, such as `heatPump`. */
+    value: z.string().nullable(),
+    /** Such as "208-230 V". */
+    label: z.string(),
+    /** `text` is what was typed beside the model number. */
+    origin: z.enum(['answer', 'text', 'model', 'catalog', 'equipment', 'assumed', 'unknown']),
+    /** False when only another model number changes it. */
+    isChangeable: z.boolean(),
+  });
+export type CrossRefFact = z.infer<typeof crossRefFactSchema>;
+export type FactOrigin = CrossRefFact['origin'];
+
+export const cautionSchema = z.object({
+  kind: z.enum(['heat_pump', 'clearance', 'modulation']),
+  /** One short line, such as "No heat-pump rating on file". */
+  text: z.string(),
+});
+export type Caution = z.infer<typeof cautionSchema>;
 
 /** The old compressor and the duty that it was matched for. Null is unknown or not yet answered. */
 const sourceCompressorSchema = z.object({
@@ -75,6 +78,7 @@ const sourceCompressorSchema = z.object({
   modulation: modulationSchema.nullable(),
   refrigerant: z.string().nullable(),
   application: compressorApplicationSchema.nullable(),
+  isHeatPump: z.boolean().nullable(),
   voltage: z.string().nullable(),
   phase: phaseSchema.nullable(),
   frequencyHz: z.number().nullable(),
@@ -109,13 +113,20 @@ const crossRefMatchSchema = productAvailabilitySchema.pick({ priceCents: true, i
   refrigerant: z.string(),
   compatibility: z.enum(['direct', 'with_changes', 'unverified']),
   matchBasis: z.enum(['same_model', 'listed', 'computed']),
+  isSameFamily: z.boolean(),
+  /** True for the original model and listed replacements in a lookup with `underWarranty`. */
+  isWarrantyChoice: z.boolean(),
+  /** The zero-based index among the matches of all pages. */
+  rank: z.int(),
+  /** What the card itself must show. */
+  cautions: z.array(cautionSchema),
   /** The card's line: the changes, and what to check. */
   changeSummary: z.string(),
   /** `changeSummary` after the distributor's own note on a listed pair. */
   matchNotes: z.string(),
   /** Different rows first, then unknown, then same. */
   comparison: z.array(comparisonRowSchema),
-  /** Cautions that belong to no row of `comparison`. */
+  /** Notes that belong to no row of `comparison`. */
   installNotes: z.array(z.string()),
 });
 export type CrossRefMatch = z.infer<typeof crossRefMatchSchema>;
@@ -128,6 +139,9 @@ const excludedCompressorSchema = z.object({
   brand: z.string(),
   model: z.string(),
   reasons: z.array(z.string()),
+  /** The system's refrigerant if the compressor is rated on it, else its own. */
+  refrigerant: z.string().nullable(),
+  capacityBtuh: z.number().nullable(),
 });
 export type ExcludedCompressor = z.infer<typeof excludedCompressorSchema>;
 
@@ -135,10 +149,19 @@ export const crossRefResponseSchema = z
   .object({
     status: z.enum(['resolved', 'needs_input', 'not_found']),
     sourceCompressor: sourceCompressorSchema.optional(),
+    /** With `not_found`, the answers describe the unknown compressor and lead to matches too. */
     questions: z.array(crossRefQuestionSchema),
+    /** Every settled value that decides the matches. */
+    facts: z.array(crossRefFactSchema),
+    /** The model number of `equipmentId`. */
+    equipmentModelNo: z.string().nullable(),
     /** Best fit first. `inventory` omits the stores that have none. */
     matches: z.array(crossRefMatchSchema),
-    /** Lookalikes that are ruled out. */
+    /** The number of matches, and of direct ones, on all pages. */
+    matchCount: z.int(),
+    directCount: z.int(),
+    nextCursor: z.string().optional(),
+    /** Listed pairs and lookalikes that are ruled out; without a match, the nearest sizes too. */
     excluded: z.array(excludedCompressorSchema),
     /** Compressors that fit, except that the catalog does not list them for the refrigerant. */
     notRated: z.array(excludedCompressorSchema),
@@ -148,7 +171,7 @@ export const crossRefResponseSchema = z
     refrigerantOptions: z.array(z.string()),
     /** What was repaired, assumed or overruled on the way to this answer. */
     notices: z.array(z.string()),
-    /** Set when `matches` is empty and there is no question. */
+    /** Set when `matches` is empty, unless a missing answer is the only reason. */
     noMatchReason: z.string().nullable(),
   })
   .meta({ id: 'CrossRefResponse' });

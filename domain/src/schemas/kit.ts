@@ -1,7 +1,8 @@
 import { z } from 'zod';
-import { idSchema } from './common';
+import { createTextSchema, idSchema, MAX_QUERY_LENGTH } from './common';
 import { compressorApplicationSchema } from './compressor';
-import { refrigerantAnswerSchema } from './crossref';
+import { cautionSchema } from './crossref';
+import { booleanAnswerSchema, refrigerantAnswerSchema } from './crossrefQuery';
 import { productAvailabilitySchema } from './product';
 
 export const kitQuerySchema = z.object({
@@ -9,8 +10,10 @@ export const kitQuerySchema = z.object({
   productId: idSchema,
   refrigerant: refrigerantAnswerSchema.optional(),
   application: compressorApplicationSchema.optional(),
+  heatPump: booleanAnswerSchema.optional(),
   /** An equipment model, whose specs and components preselect the options. */
   equipmentId: idSchema.optional(),
+  originalModel: createTextSchema(MAX_QUERY_LENGTH).optional(),
   originalCapacitorMfd: z.coerce.number().positive().max(1000).optional(),
 });
 export type KitQuery = z.infer<typeof kitQuerySchema>;
@@ -41,11 +44,13 @@ export const kitSlotSchema = z.object({
     'contactor',
     'suction_line_drier',
     'acid_test',
+    'flush',
+    'refrigerant',
   ]),
   title: z.string(),
   advice: z.string(),
-  /** `required` starts checked and `optional` unchecked; `burnout` appears, checked, with that switch. */
-  inclusion: z.enum(['required', 'optional', 'burnout']),
+  /** `required` starts checked and `optional` unchecked; `burnout` and `burnout_optional` likewise, with that switch. */
+  inclusion: z.enum(['required', 'optional', 'burnout', 'burnout_optional']),
   /** The question that chooses among `options`; null when there is only one. */
   prompt: z.string().nullable(),
   options: z.array(kitOptionSchema),
@@ -55,5 +60,11 @@ export const kitSlotSchema = z.object({
 export type KitSlot = z.infer<typeof kitSlotSchema>;
 export type KitCategory = KitSlot['category'];
 
-export const kitSchema = z.object({ slots: z.array(kitSlotSchema) }).meta({ id: 'ChangeOutKit' });
+export const kitSchema = z
+  .object({
+    slots: z.array(kitSlotSchema),
+    refrigerant: z.string().nullable(),
+    cautions: z.array(cautionSchema),
+  })
+  .meta({ id: 'ChangeOutKit' });
 export type Kit = z.infer<typeof kitSchema>;

@@ -1,15 +1,23 @@
 import {
+  type CrossRefPageQuery,
   type CrossRefQuery,
   type CrossRefResponse,
   type EquipmentModel,
   hasTradeAccess,
 } from '@coilside/domain';
-import { lookUpReplacements } from '@coilside/domain/matching';
+import {
+  findSource,
+  gradeCatalogEntry,
+  lookUpReplacements,
+  type ReplacementGrade,
+  selectMatchPage,
+} from '@coilside/domain/matching';
 import { compact, keyBy } from 'es-toolkit';
 import { createNotFoundError } from '../ApiError';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/connection';
-import { createSqlCompressorCatalog, selectEquipmentModel } from '../models/crossReferences';
+import { createSqlCompressorCatalog, selectCompressorEntry } from '../models/compressorCatalog';
+import { selectEquipmentModel, selectFirstIdOfEachStore } from '../models/crossReferences';
 import { selectProductAvailability } from '../models/productAvailability';
 import type { Viewer } from './viewer';
 
@@ -25,25 +33,46 @@ export async function getEquipmentModel(
 
 export async function findReplacements(
   { database }: ServerContext,
-  { viewer, query }: { viewer: Viewer | null; query: CrossRefQuery },
+  { viewer, query }: { viewer: Viewer | null; query: CrossRefPageQuery },
 ): Promise<CrossRefResponse> {
   const equipment = await getEquipmentModel(database, query.equipmentId);
   const catalog = createSqlCompressorCatalog(database);
   const { originalPartId, ...result } = await lookUpReplacements(catalog, query, equipment);
-  const pricedIds = hasTradeAccess(viewer?.user ?? null)
-    ? result.matches.map((match) => match.productId)
-    : [];
-  const productIds = compact([originalPartId, ...pricedIds]);
+  const seesStock = hasTradeAccess(viewer?.user ?? null);
+  const isFirstOfSeveralPages = !query.cursor && result.matchCount > (query.limit ?? Infinity);
+  const confirmedIds = result.matches
+    .filter((match) => match.compatibility !== 'unverified')
+    .map((match) => match.productId);
+  const storeBestIds =
+    seesStock && isFirstOfSeveralPages ? await selectFirstIdOfEachStore(database, confirmedIds) : [];
+  const { matches, nextCursor } = selectMatchPage(result.matches, query, storeBestIds);
+
+  const productIds = compact([originalPartId, ...(seesStock ? matches : []).map((match) => match.productId)]);
   const products = keyBy(
     await selectProductAvailability(database, viewer, productIds, { omitEmptyStores: true }),
     (product) => product.id,
   );
   return {
     ...result,
-    matches: result.matches.map((match) => {
+    matches: matches.map((match) => {
       const { priceCents, inventory } = products[match.productId] ?? {};
       return Object.assign(match, { priceCents, inventory });
     }),
+    nextCursor,
     originalPart: (originalPartId && products[originalPartId]) || null,
   };
+}
+
+/** Grades the product `productId` as a replacement for the compressor of `query`, whose questions may be open. */
+export async function gradeReplacement(
+  database: Database,
+  query: CrossRefQuery,
+  productId: string,
+): Promise<ReplacementGrade> {
+  const replacement = await selectCompressorEntry(database, productId);
+  if (!replacement) throw createNotFoundError('Product', productId);
+  const { identification } = await findSource(createSqlCompressorCatalog(database), query);
+  // A stored lookup can outlive its equipment model.
+  const equipment = query.equipmentId ? await selectEquipmentModel(database, query.equipmentId) : null;
+  return gradeCatalogEntry(identification, query, equipment ?? null, replacement);
 }

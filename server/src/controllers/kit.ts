@@ -1,6 +1,7 @@
 import type { Kit, KitQuery } from '@coilside/domain';
 import {
   assembleKit,
+  createKitJob,
   limitKitParts,
   listPartIdsByOption,
   MAX_PARTS_PER_OPTION,
@@ -8,7 +9,7 @@ import {
 } from '@coilside/domain/matching';
 import { createNotFoundError } from '../ApiError';
 import type { ServerContext } from '../context';
-import { selectCompressorEntry } from '../models/crossReferences';
+import { selectCompressorEntry } from '../models/compressorCatalog';
 import { selectFirstInStockIds, selectKitParts } from '../models/kitParts';
 import { selectProductAvailability } from '../models/productAvailability';
 import { getEquipmentModel } from './crossReference';
@@ -24,11 +25,13 @@ export async function getChangeOutKit(
     selectKitParts(database),
   ]);
   if (!replacement) throw createNotFoundError('Product', query.productId);
-  const plan = planKit(replacement, query, equipment, parts);
+  const job = createKitJob(replacement, query, equipment, parts);
+  const plan = planKit(job);
   const inStockIds = await selectFirstInStockIds(database, listPartIdsByOption(plan), MAX_PARTS_PER_OPTION);
   const slots = limitKitParts(plan, inStockIds);
   const productIds = listPartIdsByOption(slots).flat();
   return assembleKit(
+    job,
     slots,
     await selectProductAvailability(database, viewer, productIds, { omitEmptyStores: true }),
   );

@@ -1,7 +1,8 @@
 import { hash } from 'node:crypto';
+import { COMPRESSOR_INDEX_VERSION } from '@coilside/domain/matching';
 import packageJson from '../../package.json' with { type: 'json' };
 import { MIGRATIONS } from '../migrations';
-import { refreshCompressorIndex } from '../models/compressorIndex';
+import { rebuildCompressorIndex } from '../models/compressorIndex';
 import { rebuildSearchIndex } from '../search/refreshSearchIndex';
 import type { Database } from './connection';
 import { ROUTINES_SQL } from './routines';
@@ -21,10 +22,9 @@ export interface ReleaseSchema {
   indexes: DerivedIndex[];
 }
 
-// Every release rebuilds both indexes. Within a release, increase one of these after changing the tokenizer or
-// the rating readers (search), or the decoder (compressors).
+// Every release rebuilds both indexes. Within a release, increase this after changing the tokenizer or the rating
+// readers, and COMPRESSOR_INDEX_VERSION after changing the decoder.
 const SEARCH_INDEX_REVISION = 1;
-const COMPRESSOR_INDEX_REVISION = 1;
 
 export const RELEASE_SCHEMA: ReleaseSchema = {
   migrations: MIGRATIONS,
@@ -37,8 +37,8 @@ export const RELEASE_SCHEMA: ReleaseSchema = {
     },
     {
       name: 'compressor_index',
-      version: `${packageJson.version}+${COMPRESSOR_INDEX_REVISION}`,
-      rebuild: refreshCompressorIndex,
+      version: `${packageJson.version}+${COMPRESSOR_INDEX_VERSION}`,
+      rebuild: rebuildCompressorIndex,
     },
   ],
 };

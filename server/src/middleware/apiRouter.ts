@@ -2,6 +2,7 @@ import { once } from 'es-toolkit';
 import { json, Router } from 'express';
 import { ipKeyGenerator, rateLimit } from 'express-rate-limit';
 import { ApiError, createNotFoundError } from '../ApiError';
+import { CompressedJson } from '../CompressedJson';
 import type { ServerContext } from '../context';
 import type { RequestKind } from '../database/connection';
 import { ROUTES } from '../routes';
@@ -9,6 +10,7 @@ import type { Route } from '../routes/defineRoute';
 import { buildOpenApiDocument } from '../routes/openApiDocument';
 import { authorizeRequest } from './authorizeRequest';
 import { parseInput } from './parseInput';
+import { sendCompressedJson } from './sendCompressedJson';
 
 const MAX_BODY_SIZE = '100kb';
 
@@ -51,7 +53,8 @@ export function createApiRouter(serverContext: ServerContext): Router {
           return ipKeyGenerator(request.ip ?? '');
         },
       });
-      if (route.response) response.status(route.status ?? 200).json(result);
+      if (result instanceof CompressedJson) await sendCompressedJson(request, response, result);
+      else if (route.response) response.status(route.status ?? 200).json(result);
       else response.status(204).end();
     });
   }

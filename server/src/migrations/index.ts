@@ -8,6 +8,7 @@ import { searchMigration } from './0007_search';
 import { routinesMigration } from './0008_routines';
 import { stockCountsMigration } from './0009_stock_counts';
 import { deliveryMigration } from './0010_delivery';
+import { ratingsMigration } from './0011_ratings';
 import { aliasesMigration } from './0012_aliases';
 import { pickupsMigration } from './0013_pickups';
 
@@ -26,6 +27,7 @@ export const MIGRATIONS: Record<string, string> = {
   '0008_routines': routinesMigration,
   '0009_stock_counts': stockCountsMigration,
   '0010_delivery': deliveryMigration,
+  '0011_ratings': ratingsMigration,
   '0012_aliases': aliasesMigration,
   '0013_pickups': pickupsMigration,
 };

@@ -1,4 +1,6 @@
-import { crossRefQuerySchema, crossRefResponseSchema, kitQuerySchema, kitSchema } from '@coilside/domain';
+import { crossRefPageQuerySchema, crossRefResponseSchema, kitQuerySchema, kitSchema } from '@coilside/domain';
+import { compressorSnapshotSchema } from '@coilside/domain/matching';
+import { getCompressorSnapshot } from '../controllers/compressorSnapshot';
 import { findReplacements } from '../controllers/crossReference';
 import { getChangeOutKit } from '../controllers/kit';
 import { defineRoute } from './defineRoute';
@@ -9,7 +11,7 @@ export const crossReferenceRoutes = [
     path: '/crossref',
     summary: 'Find the replacements for a compressor, by model number or by specs',
     access: 'public',
-    query: crossRefQuerySchema,
+    query: crossRefPageQuerySchema,
     response: crossRefResponseSchema,
     handle: findReplacements,
   }),
@@ -21,5 +23,14 @@ export const crossReferenceRoutes = [
     query: kitQuerySchema,
     response: kitSchema,
     handle: getChangeOutKit,
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/crossref/snapshot',
+    summary:
+      'Download the compressor catalog for offline lookups, without prices or stock. Honors If-None-Match',
+    access: 'public',
+    response: compressorSnapshotSchema,
+    handle: getCompressorSnapshot,
   }),
 ];

@@ -1,4 +1,5 @@
 import type { z } from 'zod';
+import type { CompressedJson } from '../CompressedJson';
 import type { ServerContext } from '../context';
 import type { CustomerViewer, StaffViewer, Viewer } from '../controllers/viewer';
 
@@ -48,7 +49,7 @@ export interface Route<
       /** The client's IPv4 address or IPv6 subnet. */
       address: string;
     },
-  ): Promise<NoInfer<Result>>;
+  ): Promise<NoInfer<Result> | CompressedJson>;
 }
 
 /** Infers the types of `route.handle` from the route's access level and schemas. */

@@ -1,56 +1,49 @@
-import { compact, sortBy, uniq } from 'es-toolkit';
-import { type ProductSpecs, readNumbers, readSpec } from '../matching/attributes/specs';
-import { createSlotPlan, type KitJob, listComponentSpecs, readParts, type SlotPlan } from './slotPlan';
+import { compact, maxBy, sortBy, uniq } from 'es-toolkit';
+import { getNominalCoilVolts, readPartRatings } from '../../catalog/ratings';
+import { readNumbers, readSpec } from '../matching/attributes/specs';
+import {
+  createPartChoice,
+  createPartReader,
+  createSlotPlan,
+  type KitJob,
+  type SlotPlan,
+  suitsRatings,
+} from './slotPlan';
 
 /** The same margin over rated load amps as the circuit's minimum ampacity. */
 const AMPACITY_FACTOR = 1.25;
-const COIL_CLASSES = [
-  { maxVolts: 30, label: '24 V coil' },
-  { maxVolts: 130, label: '120 V coil' },
-  { maxVolts: 250, label: '208-240 V coil' },
-];
+const COMMON_COIL_VOLTS = [24, 120, 240];
 
-function readCoilLabel(text: string): string | undefined {
-  const [volts] = readNumbers(text);
-  if (volts === undefined) return undefined;
-  const coilClass = volts >= 24 ? COIL_CLASSES.find(({ maxVolts }) => volts <= maxVolts) : undefined;
-  return coilClass?.label ?? `${volts} V coil`;
-}
+const listContactors = createPartReader('contactor', (part) => {
+  const ratings = readPartRatings(part);
+  return ratings?.family === 'contactor' ? ratings : null;
+});
 
-function readContactor(specs: ProductSpecs): {
-  poleCount: number;
-  amps: number;
-  coilLabel: string | undefined;
-} {
-  const [poles = 0] = readNumbers(readSpec(specs, 'Poles'));
-  const [amps = 0] = readNumbers(readSpec(specs, 'Amps', 'FLA', 'Full load amps'));
-  // A "1.5-pole" contactor switches one pole and shunts the other.
-  return {
-    poleCount: Math.floor(poles),
-    amps,
-    coilLabel: readCoilLabel(readSpec(specs, 'Coil voltage', 'Coil')),
-  };
+function formatCoil(coilVolts: number): string {
+  return `${coilVolts === 240 ? '208-240' : coilVolts} V coil`;
 }
 
 export function planContactor(job: KitJob): SlotPlan {
   const { rla, supplies, model } = job.compressor;
-  const [unitContactor] = sortBy(listComponentSpecs(job, 'contactor').map(readContactor), [
-    ({ amps }) => -amps,
-  ]);
+  const unitContactor = maxBy(listContactors(job.equipment?.components), ({ amps = 0 }) => amps);
   const minAmps = Math.max(Math.ceil((rla ?? 0) * AMPACITY_FACTOR), unitContactor?.amps ?? 0);
   const singlePhasePoleCounts = unitContactor?.poleCount ? [unitContactor.poleCount] : [2, 1];
   const poleCounts = supplies[0]?.phase === 3 ? [3] : singlePhasePoleCounts;
-  const contactors = sortBy(
-    readParts(job, 'contactor', readContactor).filter(
-      ({ poleCount, amps }) => poleCounts.includes(poleCount) && minAmps > 0 && amps >= minAmps,
+  const contactors = (minAmps > 0 ? poleCounts : []).flatMap((poleCount) =>
+    sortBy(
+      listContactors(job.parts).filter((part) =>
+        suitsRatings({ family: 'contactor', poleCount, amps: minAmps }, part),
+      ),
+      ['amps'],
     ),
-    [({ poleCount }) => poleCounts.indexOf(poleCount), 'amps'],
   );
-  const unitCoilLabel =
-    unitContactor?.coilLabel ?? readCoilLabel(readSpec(job.equipment?.specs ?? {}, 'Control voltage'));
-  const coilLabels = uniq([
-    ...(unitCoilLabel ? [unitCoilLabel] : COIL_CLASSES.map(({ label }) => label)),
-    ...compact(contactors.map((contactor) => contactor.coilLabel)),
+  const [controlVolts] = readNumbers(readSpec(job.equipment?.specs ?? {}, 'Control voltage')).map(
+    getNominalCoilVolts,
+  );
+  const unitCoilVolts = unitContactor?.coilVolts ?? controlVolts;
+  const coilVoltages = uniq([
+    ...(unitCoilVolts ? [unitCoilVolts] : COMMON_COIL_VOLTS),
+    ...compact(contactors.map((contactor) => contactor.coilVolts)),
   ]);
   const size =
     minAmps > 0 ? `${poleCounts[0]}-pole contactor, ${minAmps} A or more` : `contactor for ${model}`;
@@ -60,13 +53,16 @@ export function planContactor(job: KitJob): SlotPlan {
     advice: 'Add if the contacts are pitted',
     inclusion: 'optional',
     prompt: 'Which coil does the old contactor have?',
-    defaultOptionLabel: unitCoilLabel,
-    options: coilLabels.map((label) => ({
-      label,
-      request: `${size}, ${label}`,
-      parts: contactors
-        .filter((contactor) => contactor.coilLabel === label)
-        .map((part) => ({ id: part.id, detail: `${part.poleCount} pole · ${part.amps} A · ${label}` })),
-    })),
+    defaultOptionLabel: unitCoilVolts ? formatCoil(unitCoilVolts) : undefined,
+    options: coilVoltages.map((coilVolts) => {
+      const label = formatCoil(coilVolts);
+      return {
+        label,
+        request: `${size}, ${label}`,
+        parts: contactors
+          .filter((contactor) => contactor.coilVolts === coilVolts)
+          .map((part) => createPartChoice(part, `${part.poleCount} pole · ${part.amps} A · ${label}`)),
+      };
+    }),
   });
 }

@@ -1,4 +1,4 @@
-import { compact, groupBy, round, sortBy } from 'es-toolkit';
+import { compact, groupBy, mapValues, round, sortBy } from 'es-toolkit';
 import {
   convertToTons,
   formatTubeSize,
@@ -6,13 +6,14 @@ import {
   parseInches,
 } from '../matching/attributes/measurements';
 import { findMainRating } from '../matching/attributes/ratings';
-import { type ProductSpecs, readNumbers, readRefrigerants, readSpec } from '../matching/attributes/specs';
+import { readNumbers, readRefrigerants, readSpec } from '../matching/attributes/specs';
 import {
+  createPartChoice,
+  createPartReader,
   createSlotPlan,
   type KitJob,
-  listComponentSpecs,
+  type KitPart,
   type OptionPlan,
-  readParts,
   type SlotPlan,
 } from './slotPlan';
 
@@ -44,18 +45,23 @@ function formatFitting({ sizeIn, connection }: Fitting): string {
   return compact([sizeIn && formatTubeSize(sizeIn), connection]).join(' ');
 }
 
-function readDrier(
-  specs: ProductSpecs,
-): Fitting & { refrigerants: string[]; tons: number | null; isBiFlow: boolean } {
+function readDrier({
+  specs,
+}: KitPart): Fitting & { refrigerants: string[]; tons: number | null; isBiFlow: boolean; label: string } {
+  const fitting = readFitting(readSpec(specs, 'Connection', 'Connection size', 'Size'));
+  const isBiFlow = /^bi|revers/i.test(readSpec(specs, 'Flow'));
   const capacityText = readSpec(specs, 'Capacity', 'Tons');
   return {
-    ...readFitting(readSpec(specs, 'Connection', 'Connection size', 'Size')),
+    ...fitting,
     refrigerants: readRefrigerants(readSpec(specs, 'Refrigerants', 'Refrigerant')),
     // Desiccant volume, in cubic inches, is also called capacity.
     tons: /cu/i.test(capacityText) ? null : (readNumbers(capacityText).at(-1) ?? null),
-    isBiFlow: /^bi|revers/i.test(readSpec(specs, 'Flow')),
+    isBiFlow,
+    label: formatFitting(fitting) + (isBiFlow ? ', bi-flow' : ''),
   };
 }
+
+const PART_READERS = mapValues(DRIER_SLOTS, (_slot, category) => createPartReader(category, readDrier));
 
 /** A drier is sized by its flow, so an unrated refrigerant falls back on the compressor's largest rating. */
 function calculateSystemTons({ compressor, refrigerant, application }: KitJob): number {
@@ -91,7 +97,7 @@ function listOptions(job: KitJob, category: DrierCategory, unitFitting: Fitting)
       request: compact(request).join(' ') + (systemTons ? `, ${systemTons} ton` : ''),
     };
   };
-  const driers = readParts(job, category, readDrier)
+  const driers = PART_READERS[category](job.parts)
     .filter(({ sizeIn, refrigerants }) => sizeIn !== null && refrigerants.includes(job.refrigerant ?? ''))
     .filter(
       ({ tons, isBiFlow }) =>
@@ -99,13 +105,13 @@ function listOptions(job: KitJob, category: DrierCategory, unitFitting: Fitting)
     );
   const driersByLabel = groupBy(
     sortBy(driers, ['isBiFlow', ({ tons }) => tons ?? Infinity]),
-    (drier) => formatFitting(drier) + (drier.isBiFlow ? ', bi-flow' : ''),
+    (drier) => drier.label,
   );
   const options = Object.entries(driersByLabel).map(([label, parts]) =>
     createOption(
       readFitting(label),
       label,
-      parts.map(({ id }) => ({ id, detail: `${line} · ${label}` })),
+      parts.map((part) => createPartChoice(part, `${line} · ${label}`)),
     ),
   );
   const requiredFittings = unitFitting.sizeIn
@@ -126,9 +132,7 @@ function suitsFitting(offered: Fitting, required: Fitting): boolean {
 export function planDrier(job: KitJob, category: DrierCategory): SlotPlan {
   const { line, slot } = DRIER_SLOTS[category];
   const unitFitting =
-    listComponentSpecs(job, category)
-      .map(readDrier)
-      .find((drier) => drier.sizeIn !== null) ??
+    PART_READERS[category](job.equipment?.components).find((drier) => drier.sizeIn !== null) ??
     readFitting(readSpec(job.equipment?.specs ?? {}, line, `${line} size`));
   const options = listOptions(job, category, unitFitting);
   const mayNeedBiFlow =

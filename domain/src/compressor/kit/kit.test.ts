@@ -6,7 +6,7 @@ import {
   createNearbyStore,
   createRating,
 } from '../../../test/compressorFixtures';
-import { assembleKit, planKit } from './planKit';
+import { assembleKit, createKitJob, planKit } from './planKit';
 import { DEFAULT_KIT_SELECTION, evaluateKit } from './selection';
 
 const PARTS = [
@@ -41,6 +41,9 @@ const PARTS = [
   ['contactor3Pole', 'contactor', { Poles: '3', Amps: '40 A', 'Coil voltage': '24 V' }],
   ['startKit', 'start_kit', { Fits: 'CS10K6E-PFV, CS12' }],
   ['relay', 'start_relay', { Fits: 'CS14' }],
+  ['flush', 'flush', {}],
+  ['r410a', 'refrigerant', { Refrigerant: 'R410A' }],
+  ['r22', 'refrigerant', { Refrigerant: 'R-22' }],
 ].map(([id, category, specs]) => ({ id, category, specs, isInStock: true }));
 
 const SCROLL = createEntry('ZP31K5E-PFV-830', { rla: 16.7, runCapacitorMfd: 45, runCapacitorVolts: 440 });
@@ -48,6 +51,10 @@ const CONDENSER = createEquipment(
   { Application: 'Air conditioning', 'Liquid line': '3/8 in', 'Suction line': '3/4 in' },
   PARTS.filter(({ id }) => id === 'cap40/5' || id === 'contactor20'),
 );
+
+function planSlots(...jobInputs) {
+  return planKit(createKitJob(...jobInputs));
+}
 
 function listDefaultPartIds(slots) {
   return Object.fromEntries(
@@ -60,7 +67,7 @@ function listDefaultPartIds(slots) {
 
 describe('planKit', () => {
   it('lets the equipment model decide every pick', () => {
-    const slots = planKit(SCROLL, { originalCapacitorMfd: 40 }, CONDENSER, PARTS);
+    const slots = planSlots(SCROLL, { originalCapacitorMfd: 40 }, CONDENSER, PARTS);
     expect(listDefaultPartIds(slots)).toEqual({
       compressor: [SCROLL.productId],
       run_capacitor: ['cap45/5'],
@@ -68,12 +75,14 @@ describe('planKit', () => {
       contactor: ['contactor30'],
       suction_line_drier: ['suction'],
       acid_test: [],
+      flush: ['flush'],
+      refrigerant: ['r410a'],
     });
     expect(slots[1].advice).toBe('Required: replaces the 40 µF');
   });
 
   it('leaves the fan side and the line size to the user without an equipment model', () => {
-    const [, capacitor, drier] = planKit(SCROLL, {}, null, PARTS);
+    const [, capacitor, drier] = planSlots(SCROLL, {}, null, PARTS);
     expect([capacitor.defaultOptionLabel, drier.defaultOptionLabel]).toEqual([null, null]);
     expect(capacitor.options.slice(0, 3)).toMatchObject([
       { label: 'No fan side', parts: [{ id: 'cap45' }] },
@@ -84,14 +93,37 @@ describe('planKit', () => {
 
   it('gives a heat pump a bi-flow drier', () => {
     const heatPump = createEquipment({ Application: 'Heat pump', 'Liquid line': '3/8' });
-    expect(listDefaultPartIds(planKit(SCROLL, {}, heatPump, PARTS)).liquid_line_drier).toEqual([
+    expect(listDefaultPartIds(planSlots(SCROLL, {}, heatPump, PARTS)).liquid_line_drier).toEqual([
       'drierBiFlow',
+    ]);
+  });
+
+  it('takes a heat pump from the query, and cautions about another model without that rating', () => {
+    expect(
+      listDefaultPartIds(planSlots(SCROLL, { heatPump: true }, CONDENSER, PARTS)).liquid_line_drier,
+    ).toEqual(['drierBiFlow']);
+    const listCautions = (query) =>
+      assembleKit(createKitJob(createEntry('QX-31'), query, null, PARTS), [], []).cautions;
+    expect(listCautions({ heatPump: true })).toMatchObject([{ kind: 'heat_pump' }]);
+    expect(listCautions({ heatPump: false })).toEqual([]);
+    expect(listCautions({ heatPump: true, originalModel: 'qx31' })).toEqual([]);
+  });
+
+  it('offers no cylinder whose description only says that it replaces the refrigerant', () => {
+    const parts = ['R-410A, 25 lb cylinder', 'Frostex, R410A replacement'].map((description) => ({
+      id: description,
+      category: 'refrigerant',
+      description,
+      specs: {},
+    }));
+    expect(listDefaultPartIds(planSlots(SCROLL, {}, null, parts)).refrigerant).toEqual([
+      'R-410A, 25 lb cylinder',
     ]);
   });
 
   it('gives a three-phase compressor no capacitor and a 3-pole contactor', () => {
     const partIds = listDefaultPartIds(
-      planKit(createEntry('ZP31K5E-TF5', { phase: 3, rla: 10 }), {}, CONDENSER, PARTS),
+      planSlots(createEntry('ZP31K5E-TF5', { phase: 3, rla: 10 }), {}, CONDENSER, PARTS),
     );
     expect(partIds).not.toHaveProperty('run_capacitor');
     expect(partIds.contactor).toEqual(['contactor3Pole']);
@@ -106,7 +138,7 @@ describe('planKit', () => {
       type: 'reciprocating',
       ratings: [createRating('R-404A', 'medium', 10_000)],
     });
-    const motorSlots = planKit(entry, {}, null, PARTS).filter(({ category }) =>
+    const motorSlots = planSlots(entry, {}, null, PARTS).filter(({ category }) =>
       /^(run|start)_/.test(category),
     );
     expect(listDefaultPartIds(motorSlots)).toEqual(expected);
@@ -134,7 +166,11 @@ describe('evaluateKit', () => {
   ];
   const evaluateSelection = (selection, equipment = CONDENSER) =>
     evaluateKit(
-      assembleKit(planKit(SCROLL, {}, equipment, PARTS), products),
+      assembleKit(
+        createKitJob(SCROLL, {}, equipment, PARTS),
+        planSlots(SCROLL, {}, equipment, PARTS),
+        products,
+      ),
       { ...DEFAULT_KIT_SELECTION, ...selection },
       stores,
       new Date(0),
@@ -160,6 +196,17 @@ describe('evaluateKit', () => {
       pickup: { store: { id: 'far' }, missingTitles: ['Suction drier'] },
       note: 'Please add: acid test kit.',
     });
+  });
+
+  it('offers flush and refrigerant, unchecked, only for a burnout', () => {
+    const listIds = (selection) => evaluateSelection(selection).products.map(({ id }) => id);
+    const checked = { flush: true, refrigerant: true };
+    expect(listIds({ isBurnout: true, checked })).toEqual([
+      ...listIds({ isBurnout: true }),
+      'flush',
+      'r410a',
+    ]);
+    expect(listIds({ checked })).toEqual(listIds({}));
   });
 
   it('waits for the picks that the data cannot make', () => {

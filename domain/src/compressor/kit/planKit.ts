@@ -1,14 +1,16 @@
-import { compact, keyBy, sortBy, uniq } from 'es-toolkit';
+import { compact, keyBy, uniq } from 'es-toolkit';
 import { type Kit, type KitQuery, kitSlotSchema, type ProductAvailability } from '../../schemas';
 import { preferFrequency } from '../matching/attributes/duty';
 import { type EquipmentModel, readEquipmentFacts } from '../matching/source/equipment';
 import { getOnlyItem } from '../matching/getOnlyItem';
 import { formatVoltagePhase } from '../matching/labels';
-import type { CatalogEntry } from '../matching/attributes/profile';
+import { buildCompressorProfile, type CatalogEntry, isSameModel } from '../matching/attributes/profile';
+import { listHeatPumpCautions } from '../matching/fit/installNotes';
+import { planBurnoutSupplies } from './burnout';
 import { planContactor } from './contactor';
 import { planDrier } from './driers';
 import { planRunCapacitor } from './runCapacitor';
-import { createSlotPlan, type KitJob, type KitPart, listParts, type SlotPlan } from './slotPlan';
+import { createSlotPlan, type KitJob, type KitPart, type SlotPlan } from './slotPlan';
 import { planStartComponents } from './startComponents';
 
 /** The categories of the parts that `planKit` chooses from. */
@@ -16,7 +18,7 @@ export const KIT_PART_CATEGORIES = kitSlotSchema.shape.category.exclude(['compre
 
 export const MAX_PARTS_PER_OPTION = 3;
 
-function planCompressor({ productId, profile }: CatalogEntry, refrigerant: string | null): SlotPlan {
+function planCompressor({ productId, compressor: profile, refrigerant }: KitJob): SlotPlan {
   const name = compact([profile.brand, profile.model]).join(' ');
   return createSlotPlan({
     category: 'compressor',
@@ -27,27 +29,17 @@ function planCompressor({ productId, profile }: CatalogEntry, refrigerant: strin
   });
 }
 
-function planAcidTest(job: KitJob): SlotPlan {
-  const parts = listParts(job, 'acid_test').map(({ id }) => ({ id, detail: 'Oil test kit' }));
-  return createSlotPlan({
-    category: 'acid_test',
-    title: 'Acid test',
-    advice: 'Retest the oil before you remove the suction drier',
-    inclusion: 'burnout',
-    options: [{ label: 'Acid test', request: 'acid test kit', parts }],
-  });
-}
-
-/** Returns the slots of a change-out. Each option holds all of `parts` that suit it, the best fit first. */
-export function planKit(
+/** Completes `query` from the equipment model and the replacement's own ratings. */
+export function createKitJob(
   replacement: CatalogEntry,
   query: Omit<KitQuery, 'productId' | 'equipmentId'>,
   equipment: EquipmentModel | null,
   parts: readonly KitPart[],
-): SlotPlan[] {
+): KitJob {
   const { ratings } = replacement.profile;
   const facts = readEquipmentFacts(equipment);
-  const job: KitJob = {
+  return {
+    productId: replacement.productId,
     compressor: replacement.profile,
     refrigerant:
       query.refrigerant ??
@@ -57,19 +49,26 @@ export function planKit(
       query.application ??
       facts.application ??
       getOnlyItem(uniq(ratings.map((rating) => rating.application))),
-    isHeatPump: facts.isHeatPump,
+    isHeatPump: query.heatPump ?? facts.isHeatPump,
+    isOriginalModel:
+      query.originalModel !== undefined &&
+      isSameModel(buildCompressorProfile({ model: query.originalModel }), replacement.profile),
     originalCapacitorMfd: query.originalCapacitorMfd ?? null,
     equipment,
     parts,
   };
+}
+
+/** Returns the slots of a change-out. Each option holds all of `job.parts` that suit it, the best fit first. */
+export function planKit(job: KitJob): SlotPlan[] {
   return [
-    planCompressor(replacement, job.refrigerant),
+    planCompressor(job),
     ...planRunCapacitor(job),
     ...planStartComponents(job),
     planDrier(job, 'liquid_line_drier'),
     planContactor(job),
     planDrier(job, 'suction_line_drier'),
-    planAcidTest(job),
+    ...planBurnoutSupplies(job),
   ];
 }
 
@@ -77,21 +76,30 @@ export function listPartIdsByOption(slots: readonly SlotPlan[]): string[][] {
   return slots.flatMap((slot) => slot.options).map((option) => option.parts.map((part) => part.id));
 }
 
-/** Keeps the first `MAX_PARTS_PER_OPTION` parts of each option of `slots`, those of `inStockIds` first. */
+/** Keeps the first `MAX_PARTS_PER_OPTION` parts of each option of `slots`, those of `inStockIds` first and no other discontinued one. */
 export function limitKitParts(slots: readonly SlotPlan[], inStockIds: ReadonlySet<string>): SlotPlan[] {
   return slots.map((slot) => ({
     ...slot,
     options: slot.options.map((option) => ({
       ...option,
-      parts: sortBy(option.parts, [({ id }) => !inStockIds.has(id)]).slice(0, MAX_PARTS_PER_OPTION),
+      parts: [
+        ...option.parts.filter(({ id }) => inStockIds.has(id)),
+        ...option.parts.filter(({ id, isDiscontinued }) => !inStockIds.has(id) && !isDiscontinued),
+      ].slice(0, MAX_PARTS_PER_OPTION),
     })),
   }));
 }
 
 /** Replaces the part ids of `slots` with `products`, which carry price and stock. */
-export function assembleKit(slots: readonly SlotPlan[], products: readonly ProductAvailability[]): Kit {
+export function assembleKit(
+  job: KitJob,
+  slots: readonly SlotPlan[],
+  products: readonly ProductAvailability[],
+): Kit {
   const productsById = keyBy(products, (product) => product.id);
   return {
+    refrigerant: job.refrigerant,
+    cautions: job.isOriginalModel ? [] : listHeatPumpCautions(job.compressor, job),
     slots: slots.map((slot) => ({
       ...slot,
       options: slot.options.map(({ parts, ...option }) => ({

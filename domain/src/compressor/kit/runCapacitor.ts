@@ -1,33 +1,28 @@
 import { compact, sortBy, uniq } from 'es-toolkit';
-import { type ProductSpecs, readNumbers, readSpec } from '../matching/attributes/specs';
+import { type CapacitorRatings, DEFAULT_CAPACITOR_VOLTS, readPartRatings } from '../../catalog/ratings';
+import { readNumbers, readSpec } from '../matching/attributes/specs';
 import {
+  createPartChoice,
+  createPartReader,
   createSlotPlan,
   type KitJob,
-  listComponentSpecs,
   type OptionPlan,
-  readParts,
   type SlotPlan,
+  suitsRatings,
 } from './slotPlan';
 
 /** The fan side of a capacitor that has none. */
 const NO_FAN_MFD = 0;
 const COMMON_FAN_MFDS = [5, 7.5, 10];
-/** The higher of the two usual ratings, which is safe when the compressor's own is unknown. */
-const DEFAULT_CAPACITOR_VOLTS = 440;
 
-function readCapacitor(specs: ProductSpecs): { mfd: number | undefined; fanMfd: number; volts: number } {
-  const [mfd, fanMfd = NO_FAN_MFD] = readNumbers(readSpec(specs, 'Capacitance', 'MFD')).sort(
-    (left, right) => right - left,
-  );
-  return { mfd, fanMfd, volts: Math.max(0, ...readNumbers(readSpec(specs, 'Voltage', 'Volts'))) };
-}
+const listCapacitors = createPartReader('run_capacitor', (part) => {
+  const ratings = readPartRatings(part);
+  return ratings?.family === 'capacitor' ? { fanMfd: ratings.mfds[1] ?? NO_FAN_MFD, ...ratings } : null;
+});
 
 /** Returns the fan side of the unit's capacitor, or undefined when only the user can tell. */
 function findFanMfd(job: KitJob): number | undefined {
-  const componentFanMfds = listComponentSpecs(job, 'run_capacitor')
-    .map(readCapacitor)
-    .filter((capacitor) => capacitor.mfd !== undefined)
-    .map((capacitor) => capacitor.fanMfd);
+  const componentFanMfds = listCapacitors(job.equipment?.components).map((capacitor) => capacitor.fanMfd);
   if (componentFanMfds.length > 0) return Math.max(...componentFanMfds);
   const [specifiedMfd] = readNumbers(readSpec(job.equipment?.specs ?? {}, 'Fan capacitor'));
   // Only air conditioners share one can between the compressor and the fan.
@@ -40,8 +35,14 @@ function formatOptionLabel(fanMfd: number): string {
 
 function listOptions(job: KitJob, mfd: number, unitFanMfd: number | undefined): OptionPlan[] {
   const minVolts = job.compressor.runCapacitorVolts ?? DEFAULT_CAPACITOR_VOLTS;
-  const capacitors = readParts(job, 'run_capacitor', readCapacitor).filter(
-    (capacitor) => capacitor.mfd === mfd && capacitor.volts >= minVolts,
+  const getRequiredRatings = (fanMfd: number): CapacitorRatings => ({
+    family: 'capacitor',
+    kind: 'run',
+    mfds: compact([mfd, fanMfd]),
+    volts: minVolts,
+  });
+  const capacitors = listCapacitors(job.parts).filter(
+    (capacitor) => capacitor.mfds[0] === mfd && suitsRatings(getRequiredRatings(capacitor.fanMfd), capacitor),
   );
   const fanMfds = uniq([
     NO_FAN_MFD,
@@ -57,7 +58,7 @@ function listOptions(job: KitJob, mfd: number, unitFanMfd: number | undefined): 
     return {
       label: formatOptionLabel(fanMfd),
       request: `${size} ${minVolts} V run capacitor`,
-      parts: parts.map(({ id, volts }) => ({ id, detail: `${size} · ${volts} V` })),
+      parts: parts.map((part) => createPartChoice(part, `${size} · ${part.volts} V`)),
     };
   });
 }

@@ -68,6 +68,8 @@ export function buildKitQuery(source: SourceCompressor, productId: string, equip
     equipmentId,
     refrigerant: source.refrigerant ?? undefined,
     application: source.application ?? undefined,
+    heatPump: source.isHeatPump ?? undefined,
+    originalModel: source.model || undefined,
     originalCapacitorMfd: source.runCapacitorMfd ?? undefined,
   };
 }
@@ -86,11 +88,15 @@ export function evaluateKit(
   now: Date,
 ): KitSummary {
   const choices = kit.slots
-    .filter((slot) => slot.inclusion !== 'burnout' || selection.isBurnout)
+    .filter((slot) => !slot.inclusion.startsWith('burnout') || selection.isBurnout)
     .map((slot) => {
       const label = selection.optionLabels[slot.category] ?? slot.defaultOptionLabel;
       const option = slot.options.find((candidate) => candidate.label === label) ?? null;
-      return { slot, option, isChecked: selection.checked[slot.category] ?? slot.inclusion !== 'optional' };
+      return {
+        slot,
+        option,
+        isChecked: selection.checked[slot.category] ?? !slot.inclusion.endsWith('optional'),
+      };
     });
   const demands = choices.filter(({ isChecked, option }) => isChecked && option?.products.length);
   const stores = sortOpenStoresFirst(

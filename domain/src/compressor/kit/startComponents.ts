@@ -1,8 +1,15 @@
-import { compact } from 'es-toolkit';
-import { normalizePartNumber } from '../../catalog';
+import { compact, mapValues } from 'es-toolkit';
+import { normalizePartNumber } from '../../catalog/partNumber';
 import { needsStartComponents } from '../matching/attributes/profile';
-import { type ProductSpecs, readSpec } from '../matching/attributes/specs';
-import { createSlotPlan, type KitJob, readParts, type SlotPlan } from './slotPlan';
+import { readSpec } from '../matching/attributes/specs';
+import {
+  createPartChoice,
+  createPartReader,
+  createSlotPlan,
+  type KitJob,
+  type KitPart,
+  type SlotPlan,
+} from './slotPlan';
 
 const TITLES = {
   start_kit: 'Start components',
@@ -10,16 +17,18 @@ const TITLES = {
   start_capacitor: 'Start capacitor',
 };
 
-function readStartComponent(specs: ProductSpecs): { modelPrefixes: string[] } {
+function readStartComponent({ specs }: KitPart): { modelPrefixes: string[] } {
   return { modelPrefixes: compact(readSpec(specs, 'Fits').split(/[,;|]/).map(normalizePartNumber)) };
 }
+
+const PART_READERS = mapValues(TITLES, (_title, category) => createPartReader(category, readStartComponent));
 
 function planStartSlot(job: KitJob, category: keyof typeof TITLES): SlotPlan {
   const { model } = job.compressor;
   const modelKey = normalizePartNumber(model);
-  const parts = readParts(job, category, readStartComponent)
+  const parts = PART_READERS[category](job.parts)
     .filter(({ modelPrefixes }) => modelPrefixes.some((prefix) => modelKey.startsWith(prefix)))
-    .map(({ id }) => ({ id, detail: `For ${model}` }));
+    .map((part) => createPartChoice(part, `For ${model}`));
   const title = TITLES[category];
   return createSlotPlan({
     category,

@@ -45,8 +45,9 @@ function findPickup({ inventory }: CrossRefMatch, stores: readonly NearbyStore[]
 }
 
 /**
- * Gives each of `matches` (best fit first) the nearest of `stores` (nearest first) that has unreserved stock,
+ * Gives each of `matches` the nearest of `stores` (nearest first) that has unreserved stock,
  * preferring one that is open at `now`. `today` then moves confirmed fits at an open store to the front, by distance.
+ * Under warranty, the original part and listed replacements stay ahead of the others.
  */
 export function sortMatches(
   matches: readonly CrossRefMatch[],
@@ -55,9 +56,13 @@ export function sortMatches(
   now: Date,
 ): LocatedMatch[] {
   const sortedStores = sortOpenStoresFirst(stores, now);
-  const locatedMatches = matches.map((match) => ({ ...match, pickup: findPickup(match, sortedStores, now) }));
+  const locatedMatches = sortBy(matches, ['rank']).map((match) => ({
+    ...match,
+    pickup: findPickup(match, sortedStores, now),
+  }));
   if (order === 'best_fit') return locatedMatches;
   return sortBy(locatedMatches, [
+    ({ isWarrantyChoice }) => !isWarrantyChoice,
     ({ pickup }) => pickup === null,
     ({ compatibility, pickup }) => pickup !== null && compatibility === 'unverified',
     ({ pickup }) => !pickup?.opening.isOpen,

@@ -4,7 +4,10 @@ import {
   createEquipment,
   createInventory,
   createNearbyStore,
+  createPair,
   createRating,
+  listModels,
+  listOptions,
   lookUpReplacements,
 } from '../../../test/compressorFixtures';
 import { sortMatches } from './availability';
@@ -25,20 +28,12 @@ const INSTALLATION = {
 };
 const ORIGINAL = createEntry('ZP31K5E-PFV-830', INSTALLATION);
 
-function findMatch(model, columns = {}) {
-  const { matches } = lookUpReplacements({ model: 'ZP31K5E-PFV-830' }, [
+async function findMatch(model, columns = {}) {
+  const { matches } = await lookUpReplacements({ model: 'ZP31K5E-PFV-830' }, [
     ORIGINAL,
     createEntry(model, { ...INSTALLATION, ...columns }),
   ]);
   return matches.find((match) => match.model === model);
-}
-
-function listModels({ matches }) {
-  return matches.map((match) => match.model);
-}
-
-function listOptions({ questions }) {
-  return Object.fromEntries(questions.map(({ field, options }) => [field, options]));
 }
 
 describe('grades', () => {
@@ -59,16 +54,16 @@ describe('grades', () => {
       'unverified',
       'Capacity estimated between two ratings',
     ],
-  ])('grades %j as %s', (columns, compatibility, changeSummary) => {
-    expect(findMatch('ZP31K6E-PFV-830', columns)).toMatchObject({
+  ])('grades %j as %s', async (columns, compatibility, changeSummary) => {
+    expect(await findMatch('ZP31K6E-PFV-830', columns)).toMatchObject({
       compatibility,
       changeSummary,
       matchBasis: 'computed',
     });
   });
 
-  it('never counts two unknown values as equal', () => {
-    const { matches } = lookUpReplacements({ model: 'ZP31K5E-PFV' }, [
+  it('never counts two unknown values as equal', async () => {
+    const { matches } = await lookUpReplacements({ model: 'ZP31K5E-PFV' }, [
       createEntry('ZP31K5E-PFV'),
       createEntry('ZP31K6E-PFV'),
     ]);
@@ -78,17 +73,17 @@ describe('grades', () => {
     );
   });
 
-  it('says that another suffix of the same model can mean other connections', () => {
-    expect(findMatch('ZP31K5E-PFV-800', { connection: null })).toMatchObject({
+  it('says that another suffix of the same model can mean other connections', async () => {
+    expect(await findMatch('ZP31K5E-PFV-800', { connection: null })).toMatchObject({
       compatibility: 'direct',
       changeSummary: 'Same model; another suffix can mean other connections',
     });
-    expect(findMatch('ZP31K5E-PFV-961', { connection: 'rotalock' }).changeSummary).toBe(
+    expect((await findMatch('ZP31K5E-PFV-961', { connection: 'rotalock' })).changeSummary).toBe(
       'Same model; rotalock connections (was sweat)',
     );
   });
 
-  it('ranks by model, grade and capacity', () => {
+  it('ranks by model, grade and capacity', async () => {
     const entries = [
       createEntry('SEMI', { type: 'semi_hermetic' }),
       createEntry('LARGE', { ratings: [createRating('R-410A', 'ac', 33_500)] }),
@@ -97,15 +92,47 @@ describe('grades', () => {
       createEntry('ZP31K5E-PFV-800'),
       ORIGINAL,
     ];
-    expect(listModels(lookUpReplacements({ model: 'ZP31K5E-PFV-830' }, entries))).toEqual(
+    expect(listModels(await lookUpReplacements({ model: 'ZP31K5E-PFV-830' }, entries))).toEqual(
       entries.map((entry) => entry.profile.model).reverse(),
     );
   });
 
-  it('formats the comparison as text, differences first', () => {
+  it('ranks the same family, then the same type, and under warranty a listed replacement first', async () => {
+    const columns = { ratings: [createRating('R-22', 'ac', 32_000)] };
+    const entries = [
+      createEntry('AWG5532EXN', { ...columns, type: 'reciprocating', oil: 'mineral' }),
+      createEntry('HRM032U1LP6', columns),
+      createEntry('ZR34K5E-PFV-800', { ratings: [createRating('R-22', 'ac', 34_000)] }),
+    ];
+    const records = { pairs: [createPair('listed', 'ZR32K3-PFV', entries[0])] };
+    expect(listModels(await lookUpReplacements({ model: 'ZR32K3-PFV' }, entries, records))).toEqual([
+      'ZR34K5E-PFV-800',
+      'HRM032U1LP6',
+      'AWG5532EXN',
+    ]);
+    expect(
+      (await lookUpReplacements({ model: 'ZR32K3-PFV', underWarranty: 'true' }, entries, records)).matches,
+    ).toMatchObject([
+      { model: 'AWG5532EXN', isWarrantyChoice: true, isSameFamily: false },
+      { model: 'ZR34K5E-PFV-800', isWarrantyChoice: false, isSameFamily: true },
+      { model: 'HRM032U1LP6' },
+    ]);
+  });
+
+  it('cautions about a missing heat-pump rating unless the unit only cools', async () => {
+    const entries = [createEntry('QX-31')];
+    expect((await lookUpReplacements({ model: 'ZP31K5E-PFV' }, entries)).matches[0].cautions).toEqual([
+      { kind: 'heat_pump', text: 'No heat-pump rating on file' },
+    ]);
+    expect(
+      (await lookUpReplacements({ model: 'ZP31K5E-PFV', heatPump: 'false' }, entries)).matches[0].cautions,
+    ).toEqual([]);
+  });
+
+  it('formats the comparison as text, differences first', async () => {
     const text = formatComparisonText(
       ORIGINAL.profile,
-      findMatch('ZP31K6E-PFV', { runCapacitorMfd: 45, heightIn: null }),
+      await findMatch('ZP31K6E-PFV', { runCapacitorMfd: 45, heightIn: null }),
     );
     expect(text).toContain(
       'Original: Copeland ZP31K5E-PFV-830\nReplacement: Copeland ZP31K6E-PFV (part ZP31K6EPFV)',
@@ -113,6 +140,53 @@ describe('grades', () => {
     expect(text).toMatch(
       /Different\n- Run capacitor: 40 µF → 45 µF.*Unknown\n- Height: 15.9 in → Not on file.*Same\n.*- Suction: 3\/4 in sweat/s,
     );
+  });
+});
+
+describe('measurements', () => {
+  const measurements = {
+    suctionIn: 0.75,
+    dischargeIn: 0.5,
+    lra: 79,
+    capacitorMfd: 40,
+    mountIn: '7.5 x 7.5',
+    clearanceIn: 18,
+  };
+
+  it.each([
+    [{}, 'direct', 'No changes: same tubes, feet and capacitor'],
+    [{ mountIn: '7.4x7.6', lra: 88 }, 'direct', 'No changes: same tubes, feet and capacitor'],
+    [{ clearanceIn: undefined, lra: undefined }, 'with_changes', 'Check height and amps'],
+    [
+      { suctionIn: 0.875, lra: 72, mountIn: '8x4.8' },
+      'with_changes',
+      'Different tubes; different mounting; higher amps',
+    ],
+    [{ capacitorMfd: 45 }, 'with_changes', 'Needs a 40 µF run capacitor (was 45 µF)'],
+    [{ clearanceIn: 15 }, 'unverified', '0.9 in too tall'],
+    [{ model: 'ZP31K5E-PFV' }, 'direct', 'Same model'],
+    [{ model: 'ZP31K5E-PFV', suctionIn: 0.875 }, 'with_changes', 'Same model; different tubes'],
+    [{ model: 'ZP31K5E-PFV', clearanceIn: 15 }, 'unverified', 'Same model; 0.9 in too tall'],
+  ])(
+    'regrades a model without data on file, measured as %j, as %s',
+    async (overrides, compatibility, changeSummary) => {
+      expect(
+        await lookUpReplacements({ model: 'ZP31K3E-PFV', ...measurements, ...overrides }, [ORIGINAL]),
+      ).toMatchObject({
+        matches: [{ compatibility, changeSummary }],
+        directCount: Number(compatibility === 'direct'),
+      });
+    },
+  );
+
+  it('counts an oil change as a change although every measurement agrees', async () => {
+    const entry = createEntry('ZR32K5E-PFV-800', {
+      ...INSTALLATION,
+      ratings: [createRating('R-22', 'ac', 32_000)],
+    });
+    expect(
+      (await lookUpReplacements({ model: 'ZR32K3-PFV', ...measurements }, [entry])).matches,
+    ).toMatchObject([{ compatibility: 'with_changes', changeSummary: 'Different oil (POE)' }]);
   });
 });
 
@@ -136,58 +210,65 @@ describe('questions', () => {
     }),
   ];
 
-  it('asks for a missing voltage and phase together, and shows no match', () => {
-    const result = lookUpReplacements({ model: 'ZP31K5E' }, entries);
+  it('asks for a missing voltage and phase together, and shows no match', async () => {
+    const result = await lookUpReplacements({ model: 'ZP31K5E' }, entries);
     expect(result).toMatchObject({
       status: 'needs_input',
       matches: [],
       sourceCompressor: { model: 'ZP31K5E', voltage: null, refrigerant: 'R-410A' },
     });
     expect(Object.keys(listOptions(result))).toEqual(['voltage', 'phase']);
-    expect(lookUpReplacements({ model: 'ZP31K5E', voltage: '460' }, entries).matches).toMatchObject([
+    expect((await lookUpReplacements({ model: 'ZP31K5E', voltage: '460' }, entries)).matches).toMatchObject([
       { model: 'ZP31K5E-TFD-830', matchBasis: 'same_model' },
     ]);
   });
 
-  it('asks for the voltage of an Embraco model that the catalog has in only one, but not of its part number', () => {
-    expect(listOptions(lookUpReplacements({ model: 'NEK6213GK' }, entries))).toEqual({
+  it('asks for the voltage of an Embraco model that the catalog has in only one, but not of its part number', async () => {
+    expect(listOptions(await lookUpReplacements({ model: 'NEK6213GK' }, entries))).toEqual({
       voltage: ['115', '208-230', '265'],
     });
-    expect(lookUpReplacements({ model: 'NEK6213GK', voltage: '208-230' }, entries)).toMatchObject({
+    expect(await lookUpReplacements({ model: 'NEK6213GK', voltage: '208-230' }, entries)).toMatchObject({
       matches: [],
       originalPartId: null,
     });
-    expect(lookUpReplacements({ model: 'NEK6213GK1' }, entries).sourceCompressor.voltage).toBe('115');
-    expect(lookUpReplacements({ model: 'NEK6213GK2' }, entries)).toMatchObject({
+    expect((await lookUpReplacements({ model: 'NEK6213GK1' }, entries)).sourceCompressor.voltage).toBe('115');
+    expect(await lookUpReplacements({ model: 'NEK6213GK2' }, entries)).toMatchObject({
       matches: [],
       sourceCompressor: { voltage: '208-230' },
     });
   });
 
-  it('asks a dual-voltage model for the supply of the site', () => {
-    expect(listOptions(lookUpReplacements({ model: '4DA3F47KE-TSK' }, entries))).toEqual({
+  it('asks a dual-voltage model for the supply of the site', async () => {
+    expect(listOptions(await lookUpReplacements({ model: '4DA3F47KE-TSK' }, entries))).toEqual({
       voltage: ['208-230', '460'],
     });
   });
 
-  it('asks for refrigerant and application only when they change the matches', () => {
-    expect(Object.keys(listOptions(lookUpReplacements({ model: 'ZS21KAE-PFV' }, entries)))).toEqual([
+  it('always asks for an open refrigerant, and for the application when it changes the matches', async () => {
+    expect(Object.keys(listOptions(await lookUpReplacements({ model: 'ZS21KAE-PFV' }, entries)))).toEqual([
       'refrigerant',
       'application',
     ]);
-    expect(lookUpReplacements({ model: 'ZS21KAE-PFV' }, entries.slice(0, 3))).toMatchObject({
+    expect(
+      listOptions(await lookUpReplacements({ model: 'ZS21KAE-PFV' }, entries.slice(0, 3))),
+    ).toHaveProperty('refrigerant');
+    expect(
+      await lookUpReplacements({ model: 'ZS21KAE-PFV', refrigerant: 'R-404A' }, entries.slice(0, 3)),
+    ).toMatchObject({
       status: 'resolved',
-      notices: expect.arrayContaining([expect.stringContaining('Shown for R-404A')]),
+      notices: expect.arrayContaining([expect.stringContaining('Shown for coolers')]),
     });
   });
 
-  it('has the user confirm unconfirmed facts unless a catalog row backs them', () => {
-    expect(Object.keys(listOptions(lookUpReplacements({ model: 'APG031KAA' }, entries)))).toEqual([
+  it('has the user confirm unconfirmed facts unless a catalog row backs them', async () => {
+    expect(Object.keys(listOptions(await lookUpReplacements({ model: 'APG031KAA' }, entries)))).toEqual([
       'voltage',
       'phase',
       'refrigerant',
     ]);
-    expect(lookUpReplacements({ model: 'APG031KAB' }, [createEntry('APG031KAA')]).status).toBe('resolved');
+    expect((await lookUpReplacements({ model: 'APG031KAB' }, [createEntry('APG031KAA')])).status).toBe(
+      'resolved',
+    );
   });
 
   it.each([
@@ -198,48 +279,35 @@ describe('questions', () => {
     { model: 'ZR22' },
     { model: 'NT6222' },
     { capacityBtuh: 21_000 },
-  ])('resolves %j with every combination of the offered options', (query) => {
-    const { questions } = lookUpReplacements(query, entries);
-    expect(questions).not.toEqual([]);
-    const queries = questions.reduce(
-      (partials, { field, options }) =>
-        partials.flatMap((partial) => options.map((option) => ({ ...partial, [field]: option }))),
-      [query],
-    );
-    expect(queries.filter((answered) => lookUpReplacements(answered, entries).status !== 'resolved')).toEqual(
-      [],
-    );
-  });
-
-  it.each([{ voltage: '460' }, { phase: 3 }, { model: 'ZP31K5E-PFV 460V' }])(
-    'offers nothing when %j contradicts the plate',
-    (answer) => {
-      expect(lookUpReplacements({ model: 'ZP31K5E-PFV-830', ...answer }, entries)).toMatchObject({
-        matches: [],
-        questions: [],
-        noMatchReason: expect.stringContaining('is 208-230 V · 1 ph, but you gave'),
-      });
+  ])(
+    'resolves %j with every combination of the offered options, given a capacity and its application',
+    async (query) => {
+      const { questions } = await lookUpReplacements(query, entries);
+      expect(questions).not.toEqual([]);
+      const queries = questions
+        .filter(({ field }) => field !== 'capacityBtuh')
+        .reduce(
+          (partials, { field, options }) =>
+            partials.flatMap((partial) => options.map((option) => ({ ...partial, [field]: option }))),
+          [{ capacityBtuh: 21_000, application: 'medium', ...query }],
+        );
+      for (const answeredQuery of queries)
+        expect((await lookUpReplacements(answeredQuery, entries)).status, JSON.stringify(answeredQuery)).toBe(
+          'resolved',
+        );
     },
   );
 
-  it('takes answers from the equipment model', () => {
+  it('takes answers from the equipment model', async () => {
     const equipment = createEquipment({
       REFRIGERANT: 'r404a',
       Voltage: '208/230-1-60',
       Application: 'Walk-in cooler',
     });
-    expect(listModels(lookUpReplacements({ model: 'ZS21KAE' }, entries, { equipment }))).toEqual([
+    expect(listModels(await lookUpReplacements({ model: 'ZS21KAE' }, entries, { equipment }))).toEqual([
       'ZS21KAE-PFV-818',
       'CS20K6E-PFV-945',
     ]);
-  });
-
-  it('keeps the plate, and says so, when the equipment model disagrees', () => {
-    const result = lookUpReplacements({ model: 'ZP31K5E-PFV-830' }, entries, {
-      equipment: createEquipment({ Voltage: '460 V', Refrigerant: 'R-22' }),
-    });
-    expect(listModels(result)).toEqual(['ZP31K5E-PFV-830']);
-    expect(result.notices).toHaveLength(2);
   });
 
   it('reads nothing from an equipment spec that allows several values', () => {
@@ -262,8 +330,8 @@ describe('refrigerants', () => {
     createEntry('ZP34K5E-PFV-800', { ratings: [createRating('R-410A', 'ac', 34_000)] }),
   ];
 
-  it('keeps the same model, and sets apart a candidate that is not listed for the refrigerant', () => {
-    const result = lookUpReplacements({ model: 'ZR34K5E-PFV-800', refrigerant: 'R407C' }, entries);
+  it('keeps the same model, and sets apart a candidate that is not listed for the refrigerant', async () => {
+    const result = await lookUpReplacements({ model: 'ZR34K5E-PFV-800', refrigerant: 'R407C' }, entries);
     expect(result.matches).toMatchObject([
       { matchBasis: 'same_model' },
       { model: 'BOTH', compatibility: 'unverified', capacityBtuh: null },
@@ -276,22 +344,25 @@ describe('refrigerants', () => {
     ]);
   });
 
-  it('takes the only refrigerant that the catalog rates the model on, and says so', () => {
-    expect(lookUpReplacements({ model: 'ZR34K5E-PFV-800' }, entries)).toMatchObject({
+  it('takes the only refrigerant that the catalog rates the model on, and says so', async () => {
+    expect(await lookUpReplacements({ model: 'ZR34K5E-PFV-800' }, entries)).toMatchObject({
       status: 'resolved',
       notices: [expect.stringContaining('Shown for R-22')],
       refrigerantOptions: expect.arrayContaining(['R-407C']),
     });
   });
 
-  it('treats R-410A as no retrofit of R-22', () => {
+  it('treats R-410A as no retrofit of R-22', async () => {
     expect(
-      lookUpReplacements({ model: 'ZR34K5E-PFV-800', refrigerant: 'R-22' }, entries).refrigerantOptions,
+      (await lookUpReplacements({ model: 'ZR34K5E-PFV-800', refrigerant: 'R-22' }, entries))
+        .refrigerantOptions,
     ).not.toContain('R-410A');
-    expect(lookUpReplacements({ model: 'ZR34K5E-PFV-800', refrigerant: 'R-410A' }, entries)).toMatchObject({
+    expect(
+      await lookUpReplacements({ model: 'ZR34K5E-PFV-800', refrigerant: 'R-410A' }, entries),
+    ).toMatchObject({
       matches: [],
       notRated: [],
-      noMatchReason: expect.stringContaining('not R-410A'),
+      questions: [{ field: 'refrigerant', conflict: expect.stringContaining('but you gave R-410A') }],
     });
   });
 });
@@ -323,6 +394,17 @@ describe('sortMatches', () => {
     const sorted = sortMatches(matches, 'today', stores, now);
     expect(listModels({ matches: sorted })).toEqual(['near', 'far', 'closed', 'unverified', 'reserved']);
     expect(sorted[0].pickup).toMatchObject({ store: { id: 'near' }, availableCount: 2, isStale: true });
+  });
+
+  it('keeps a warranty choice ahead of nearer stock', () => {
+    const warrantyMatches = matches.map((match) => ({
+      ...match,
+      isWarrantyChoice: match.model === 'reserved',
+    }));
+    expect(listModels({ matches: sortMatches(warrantyMatches, 'today', stores, now) }).slice(0, 2)).toEqual([
+      'reserved',
+      'near',
+    ]);
   });
 
   it('ignores stock for best fit', () => {

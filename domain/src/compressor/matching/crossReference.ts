@@ -1,32 +1,29 @@
-import { compact, isEqual, partition, uniq, uniqBy } from 'es-toolkit';
+import { compact, memoize, partition, uniq } from 'es-toolkit';
 import type { CrossRefQuestion, CrossRefResponse } from '../../schemas';
+import type { Duty } from './attributes/duty';
+import type { CatalogEntry } from './attributes/profile';
+import { addRetrofitRefrigerants } from './attributes/refrigerantGroups';
+import { describeSource, explainNoMatch, listAssumptions } from './explanations';
 import { assessCandidates, isOfferable } from './fit/assessment';
-import { type Duty, preferFrequency } from './attributes/duty';
-import { describeSource, describeSupplyAnswer, explainNoMatch, listAssumptions } from './explanations';
-import { getOnlyItem } from './getOnlyItem';
 import { rankOffers } from './fit/grading';
-import type { Identification } from './source/identification';
-import { formatVoltagePhase } from './labels';
-import type { CatalogEntry, CompressorProfile } from './attributes/profile';
-import { createModelQuestion, listQuestions, listReplacementQuestions } from './questions';
-import { addRetrofitRefrigerants, COMPRESSOR_REFRIGERANTS } from './attributes/refrigerantGroups';
 import { listRuledOut } from './fit/ruledOut';
-import { createScenario, listApplications, listOpenApplications, type SearchPlan } from './searchPlan';
-import { buildOriginalProfile, createUndecodedSource, listOriginalEntries } from './source/source';
+import { getOnlyItem } from './getOnlyItem';
+import { listScenarioGroups, type Scenario } from './plan/scenario';
+import type { SearchPlan } from './plan/searchPlan';
+import { listFacts, listRefrigerantOptions } from './questions/facts';
+import { listQuestions } from './questions/questions';
+import { listOriginalEntries } from './source/source';
 
-/** A response without prices and stock. */
+/** A response without prices, stock and paging. */
 export type CrossRefResult = Omit<CrossRefResponse, 'originalPart'> & { originalPartId: string | null };
 
-export const SPECS_IDENTIFICATION: Identification = {
-  status: 'identified',
-  source: createUndecodedSource('specs', ''),
-  listedPairs: [],
-  notices: [],
-};
-
-const EMPTY_RESULT = {
+export const EMPTY_RESULT: Omit<CrossRefResult, 'status'> = {
   questions: [],
+  facts: [],
+  equipmentModelNo: null,
   matches: [],
+  matchCount: 0,
+  directCount: 0,
   excluded: [],
   notRated: [],
   originalPartId: null,
@@ -35,93 +32,96 @@ const EMPTY_RESULT = {
   noMatchReason: null,
 };
 
-export const NOT_FOUND_RESULT: CrossRefResult = {
-  ...EMPTY_RESULT,
-  status: 'not_found',
-  noMatchReason: "We don't recognize this model number. Check it against the plate, or search by specs.",
-};
-
-function createConflictResult(plan: SearchPlan): CrossRefResult {
-  const original = buildOriginalProfile(plan.source);
-  const supplies = preferFrequency(original.supplies);
-  return {
-    ...EMPTY_RESULT,
-    status: 'resolved',
-    sourceCompressor: describeSource(original, supplies[0] ?? {}),
-    notices: plan.notices,
-    noMatchReason: `${original.model} is ${formatVoltagePhase(supplies)}, but you gave ${describeSupplyAnswer(plan.answers)}. Check the model number and the unit's data plate.`,
-  };
-}
-
 /** The equipment's own compressor comes first: the maker's warranty names that part. */
 function findOriginalPartId({ source, equipment }: SearchPlan, duty: Duty): string | null {
   const ids = listOriginalEntries(source, duty).map((entry) => entry.productId);
-  return equipment?.components.find(({ id }) => ids.includes(id))?.id ?? ids[0] ?? null;
+  return equipment?.components?.find(({ id }) => ids.includes(id))?.id ?? ids[0] ?? null;
 }
 
-/** Answers `plan` from `candidates`, which must hold `plan.source.frameEntries` and the listed replacements. */
-export function resolveCrossReference(plan: SearchPlan, candidates: readonly CatalogEntry[]): CrossRefResult {
-  const { source, answers, ownRefrigerants } = plan;
-  const [option] = plan.supplyOptions;
-  if (!option) return createConflictResult(plan);
-
-  const isListedOnly = source.kind === 'listed';
-  const refrigerant = (isListedOnly ? answers.refrigerant : plan.refrigerants[0]) ?? null;
-  const application =
-    refrigerant && !isListedOnly ? listApplications(plan, option, refrigerant)[0] : answers.application;
-  const scenario = createScenario(plan, option, refrigerant, application ?? null);
-  const { original, duty } = scenario;
-  const [offers, rejected] = partition(assessCandidates(scenario, candidates, plan.listedPairs), isOfferable);
-  const questions = isListedOnly
-    ? listReplacementQuestions(
-        plan,
-        offers.map(({ entry }) => entry.profile),
-      )
-    : listQuestions(plan, candidates);
-  if (questions.length > 0) {
-    const openFacts = Object.fromEntries(questions.map(({ field }) => [field, null]));
-    const sourceCompressor = describeSource(original, {
-      ...duty,
-      application: getOnlyItem(listOpenApplications(plan)),
-      ...openFacts,
-    });
-    return { ...EMPTY_RESULT, status: 'needs_input', sourceCompressor, questions, notices: plan.notices };
-  }
-
-  const retrofits = addRetrofitRefrigerants(ownRefrigerants);
-  const isRetrofitPlausible = refrigerant !== null && retrofits.includes(refrigerant);
+/** Returns the duty that all of `scenarios` share, without the fields that are in conflict. */
+function getSettledDuty({ conflicts }: SearchPlan, scenarios: readonly Scenario[]): Duty {
+  const getValue = <Field extends keyof Duty>(field: Field): Duty[Field] | null =>
+    conflicts.some((conflict) => conflict.field === field)
+      ? null
+      : getOnlyItem(uniq(scenarios.map(({ duty }) => duty[field])));
   return {
-    status: 'resolved',
-    sourceCompressor: describeSource(original, duty),
-    questions,
-    matches: rankOffers(scenario, offers),
-    ...listRuledOut(scenario, rejected, isRetrofitPlausible),
-    originalPartId: findOriginalPartId(plan, duty),
-    refrigerantOptions: uniq(
-      compact([...retrofits, ...(plan.isRefrigerantConfirmed ? [] : COMPRESSOR_REFRIGERANTS), refrigerant]),
-    ),
-    notices: [...plan.notices, ...listAssumptions(plan, scenario, offers.length > 0)],
-    noMatchReason: offers.length > 0 ? null : explainNoMatch(plan, scenario, isRetrofitPlausible),
+    refrigerant: getValue('refrigerant'),
+    application: getValue('application'),
+    voltage: getValue('voltage'),
+    phase: getValue('phase'),
+    frequencyHz: getValue('frequencyHz'),
+    isHeatPump: getValue('isHeatPump'),
   };
 }
 
-/**
- * Asks which of `candidates` is meant. `followUps` holds each candidate's own questions; those whose answer suits
- * every candidate join the same screen.
- */
-export function createModelChoiceResult(
-  candidates: readonly CompressorProfile[],
-  followUps: readonly CrossRefQuestion[][],
-): CrossRefResult {
-  const isOneFrame = uniqBy(candidates, (profile) => profile.frameKey).length === 1;
-  const sharedQuestions = uniqBy(followUps.flat(), (question) => question.field).filter(
-    (question) =>
-      (isOneFrame && (question.field === 'refrigerant' || question.field === 'application')) ||
-      followUps.every((questions) => questions.some((other) => isEqual(other, question))),
-  );
+/** States what is settled in `scenario`, whose duty is null in each open field. */
+function describeKnownFacts(
+  plan: SearchPlan,
+  scenario: Scenario,
+  questions: CrossRefQuestion[],
+): Omit<CrossRefResult, 'status'> {
   return {
     ...EMPTY_RESULT,
-    status: 'needs_input',
-    questions: [createModelQuestion(candidates), ...sharedQuestions],
+    sourceCompressor: describeSource(scenario.original, scenario.duty),
+    questions,
+    facts: listFacts(plan, scenario).filter(
+      (fact) =>
+        fact.value !== null &&
+        fact.origin !== 'assumed' &&
+        !questions.some(({ field }) => field === fact.field),
+    ),
+    // The user typed the number of this part, and may need nothing else.
+    originalPartId: plan.source.kind === 'unknown' ? findOriginalPartId(plan, scenario.duty) : null,
+    notices: plan.notices,
+    noMatchReason: compact(questions.map((question) => question.conflict)).join(' ') || null,
+  };
+}
+
+/** Answers `plan` from `candidates`, which must hold `plan.source.frameEntries` and the listed replacements. */
+export function resolveCrossReference(
+  plan: SearchPlan,
+  candidates: readonly CatalogEntry[],
+  scenarioGroups: readonly Scenario[][] = listScenarioGroups(plan),
+): CrossRefResult {
+  const { source, listedPairs } = plan;
+  const scenarios = scenarioGroups.flat();
+  const [scenario] = scenarios;
+  if (!scenario) throw new Error(`The plan for model "${source.plate.model}" has no scenario`);
+  const settledScenario = { ...scenario, duty: getSettledDuty(plan, scenarios) };
+  // No answer leads to a match for an inverter model that the catalog lacks, so nothing is asked.
+  if (source.plate.modulation === 'inverter' && source.frameEntries.length + listedPairs.length === 0) {
+    return {
+      ...describeKnownFacts(plan, settledScenario, []),
+      status: 'resolved',
+      noMatchReason: explainNoMatch(plan, scenario),
+    };
+  }
+  const assessScenario = memoize((openScenario: Scenario) =>
+    assessCandidates(openScenario, candidates, listedPairs),
+  );
+  const questions = listQuestions(plan, scenarioGroups, (openScenario) =>
+    assessScenario(openScenario).filter(isOfferable),
+  );
+  if (questions.length > 0)
+    return { ...describeKnownFacts(plan, settledScenario, questions), status: 'needs_input' };
+
+  const { original, duty } = scenario;
+  const [offers, rejected] = partition(assessScenario(scenario), isOfferable);
+  const matches = rankOffers(scenario, offers, plan.answers.underWarranty);
+  const hasMatches = matches.length > 0;
+  const isRetrofitPlausible = addRetrofitRefrigerants(plan.ownRefrigerants).includes(duty.refrigerant ?? '');
+  return {
+    ...EMPTY_RESULT,
+    status: 'resolved',
+    sourceCompressor: describeSource(original, duty),
+    facts: listFacts(plan, scenario),
+    matches,
+    matchCount: matches.length,
+    directCount: matches.filter((match) => match.compatibility === 'direct').length,
+    ...listRuledOut(scenario, rejected, { isRetrofitPlausible, hasMatches }),
+    originalPartId: findOriginalPartId(plan, duty),
+    refrigerantOptions: listRefrigerantOptions(plan, duty),
+    notices: [...plan.notices, ...listAssumptions(plan, scenario, hasMatches)],
+    noMatchReason: hasMatches ? null : explainNoMatch(plan, scenario),
   };
 }

@@ -6,11 +6,12 @@ import { APPLICATION_LABELS, describeCompressor, joinWords, MODULATION_NAMES, PH
 import { formatEvaporatingTemp } from './attributes/measurements';
 import type { CompressorProfile } from './attributes/profile';
 import { findMainRating, hasComparableCapacity } from './attributes/ratings';
-import { listOpenApplications, type Scenario, type SearchPlan } from './searchPlan';
+import { listOpenApplications, type Scenario } from './plan/scenario';
+import type { SearchPlan } from './plan/searchPlan';
 
-export function describeSource(original: CompressorProfile, duty: Partial<Duty>): SourceCompressor {
+export function describeSource(original: CompressorProfile, duty: Duty): SourceCompressor {
   const { brand, model, type, modulation, oil, runCapacitorMfd } = original;
-  const { refrigerant = null, application = null, voltage = null, phase = null, frequencyHz = null } = duty;
+  const { refrigerant, application, isHeatPump, voltage, phase, frequencyHz } = duty;
   const rating = application ? findMainRating(original.ratings, refrigerant, application) : undefined;
   return {
     brand,
@@ -23,6 +24,7 @@ export function describeSource(original: CompressorProfile, duty: Partial<Duty>)
     modulation,
     refrigerant,
     application,
+    isHeatPump,
     voltage,
     phase,
     frequencyHz,
@@ -33,27 +35,17 @@ export function describeSource(original: CompressorProfile, duty: Partial<Duty>)
   };
 }
 
-export function describeSupplyAnswer({ voltage, phase }: Partial<Duty>): string {
+function describeSupplyAnswer({ voltage, phase }: Duty): string {
   return compact([voltage && `${voltage} V`, phase && PHASE_LABELS[phase].toLowerCase()]).join(' ');
 }
 
-export function explainNoMatch(
-  plan: SearchPlan,
-  { original, duty }: Scenario,
-  isRetrofitPlausible: boolean,
-): string {
-  const { model, modulation, ratings } = original;
+export function explainNoMatch(plan: SearchPlan, { original, duty }: Scenario): string {
+  const { model, modulation } = original;
   if (plan.source.kind === 'listed')
-    return `None of the listed replacements for ${model} is available for this system.`;
+    return `None of the listed replacements for ${model} is available for this system. Add its capacity to match by specs.`;
   if (modulation === 'inverter')
     return `An inverter drive needs the original model, and this catalog has no ${model} for it.`;
-  if (!isRetrofitPlausible && plan.source.plate.ratings.length > 0) {
-    return `${model} is built for ${joinWords(plan.ownRefrigerants)}, not ${duty.refrigerant}. Check what is in the system.`;
-  }
   const dutyName = duty.application && APPLICATION_LABELS[duty.application].duty;
-  if (!hasComparableCapacity(ratings, duty.application)) {
-    return `The capacity of ${model} for ${dutyName} is not on file. If you know it, search by specs.`;
-  }
   const kind =
     modulation && modulation !== 'single_stage' ? `${MODULATION_NAMES[modulation]} compressor` : 'compressor';
   return `This catalog has no ${describeSupplyAnswer(duty)} ${duty.refrigerant} ${kind} for ${dutyName} within ${CAPACITY_LIMIT_PERCENT}% of this size.`;
@@ -62,18 +54,17 @@ export function explainNoMatch(
 /** Says what the results take for granted, and why they may be few. */
 export function listAssumptions(
   plan: SearchPlan,
-  { original, duty }: Scenario,
+  { original, duty, enteredRating }: Scenario,
   hasMatches: boolean,
 ): string[] {
   const { refrigerant, application } = duty;
   if (plan.source.kind === 'listed' || !application) return [];
   const dutyName = APPLICATION_LABELS[application].duty;
-  const [firstRating] = original.ratings;
-  const assumedTempF =
-    plan.answers.capacityBtuh && firstRating?.origin === 'guessed' && firstRating.evaporatingTempF;
+  const assumedTempF = enteredRating?.origin === 'guessed' && enteredRating.evaporatingTempF;
   return compact([
-    plan.refrigerants.length > 1 &&
-      `Shown for ${refrigerant}. The results are the same on this model's other refrigerants.`,
+    plan.source.kind === 'specs' &&
+      !original.modulation &&
+      'Shown for a single-stage system. If yours is two-stage, digital or inverter-driven, change it.',
     !plan.answers.refrigerant &&
       plan.refrigerants.length < plan.ownRefrigerants.length &&
       `Shown for ${refrigerant}. If the system runs on another refrigerant, change it.`,
@@ -81,7 +72,7 @@ export function listAssumptions(
       `Shown for ${dutyName}. The results are the same for this model's other uses.`,
     assumedTempF && `Your capacity is taken at ${formatEvaporatingTemp(assumedTempF)} evaporating.`,
     hasMatches &&
-      !hasComparableCapacity(original.ratings, application) &&
+      !hasComparableCapacity(original.ratings, duty) &&
       `This model's rating for ${dutyName} is not on file, so other models can't be sized against it.`,
   ]);
 }

@@ -1,10 +1,9 @@
-import { minBy } from 'es-toolkit';
 import { decodeExactModel } from '../parser';
-import { checkCompatibility } from './fit/compatibility';
-import { agreesWithSupply, type Duty, preferFrequency } from './attributes/duty';
+import { agreesWithSupply, preferFrequency } from './attributes/duty';
 import { formatVoltages } from './labels';
-import type { CatalogCompressor, CompressorProfile } from './attributes/profile';
-import { buildOriginalProfile, type CrossRefSource } from './source/source';
+import type { CatalogCompressor } from './attributes/profile';
+import { calculateMapCapacity } from './attributes/capacityMap';
+import { type CatalogRating, completeRatings } from './attributes/ratings';
 import { parseVoltages } from './attributes/voltage';
 
 type ElectricalColumns = Partial<Pick<CatalogCompressor, 'voltage' | 'phase' | 'frequenciesHz'>>;
@@ -29,21 +28,24 @@ export function findModelContradiction(row: ElectricalColumns & { model: string 
     : `voltage ${row.voltage} contradicts model ${row.model}, whose code means ${formatVoltages(supplies)}`;
 }
 
-/** Returns why `replacement` fails in the duty of `source` that suits it best; empty when it passes in any. */
-export function findListedPairFailures(source: CrossRefSource, replacement: CompressorProfile): string[] {
-  const original = buildOriginalProfile(source);
-  const supplies = original.supplies.length > 0 ? preferFrequency(original.supplies) : [null];
-  const ratings = original.ratings.length > 0 ? original.ratings : [null];
-  const outcomes = supplies.flatMap((supply) =>
-    ratings.map((rating) => {
-      const duty: Duty = {
-        ...(supply ?? { voltage: null, phase: null, frequencyHz: null }),
-        refrigerant: rating?.refrigerant ?? null,
-        application: rating?.application ?? null,
-        isHeatPump: null,
-      };
-      return checkCompatibility(original, replacement, duty).exclusions;
-    }),
-  );
-  return (minBy(outcomes, (exclusions) => exclusions.length) ?? []).map((exclusion) => exclusion.reason);
+/** The minimum refuses a map in tons, kW or amps. */
+const MAP_CAPACITY_LIMITS_BTUH = { min: 100, max: 10_000_000 };
+
+/** Returns why the map of `row` cannot be a capacity in Btu/h, or null. */
+export function findMapProblem(row: Required<CatalogRating>): string | null {
+  const { map } = row;
+  if (map.minEvaporatingTempF >= map.maxEvaporatingTempF || map.minCondensingTempF >= map.maxCondensingTempF)
+    return 'starts a map with an empty range: each min column must be below its max column';
+  const condensingTempF = (map.minCondensingTempF + map.maxCondensingTempF) / 2;
+  const calculateCapacity = (evaporatingTempF: number): number =>
+    calculateMapCapacity(map, { evaporatingTempF, condensingTempF });
+  const { min, max } = MAP_CAPACITY_LIMITS_BTUH;
+  const isPlausible =
+    calculateCapacity(map.maxEvaporatingTempF) > calculateCapacity(map.minEvaporatingTempF) &&
+    completeRatings([row], null).every(
+      ({ capacityBtuh }) => capacityBtuh && capacityBtuh >= min && capacityBtuh <= max,
+    );
+  return isPlausible
+    ? null
+    : 'starts a map that gives no plausible capacity: c1 to c10 must be in AHRI 540 order, for Btu/h and °F';
 }

@@ -3,6 +3,7 @@ import type {
   ComparisonRow,
   CompressorApplication,
   CompressorType,
+  FactOrigin,
   MatchBasis,
   MatchGrade,
   Modulation,
@@ -23,6 +24,16 @@ export const MATCH_BASIS_LABELS: Record<MatchBasis, { short: string; long: strin
   same_model: { short: 'Same model', long: 'Same model' },
   listed: { short: 'Listed', long: 'Listed by the distributor' },
   computed: { short: 'Matched by specs', long: 'Matched by specs' },
+};
+
+export const FACT_ORIGIN_LABELS: Record<FactOrigin, string> = {
+  answer: 'Your answer',
+  text: 'From what you typed',
+  model: 'From the model number',
+  catalog: 'From the catalog',
+  equipment: "From the unit's specs",
+  assumed: 'Assumed',
+  unknown: 'Not given',
 };
 
 export const COMPARISON_STATUS_LABELS: Record<ComparisonRow['status'], string> = {

@@ -1,62 +1,79 @@
+import { uniqBy } from 'es-toolkit';
 import type { CrossRefQuery } from '../../schemas';
-import type { CompressorCatalog } from './catalog/compressorCatalog';
-import {
-  createModelChoiceResult,
-  type CrossRefResult,
-  NOT_FOUND_RESULT,
-  resolveCrossReference,
-  SPECS_IDENTIFICATION,
-} from './crossReference';
-import { getLookalikeKey } from './searchKeys';
-import { listSearchBoxes, planSearch } from './searchPlan';
-import type { EquipmentModel } from './source/equipment';
-import { type Identification, identifySource, readModelInput } from './source/identification';
-import { listNearMissKeys } from './source/nearMiss';
+import type { CompressorCatalog, ModelCandidate } from './catalog/compressorCatalog';
+import { type CrossRefResult, EMPTY_RESULT, resolveCrossReference } from './crossReference';
+import { listSizeFilters } from './fit/nearestSizes';
+import { buildCandidateFilter, listScenarioGroups } from './plan/scenario';
+import { planSearch } from './plan/searchPlan';
+import { createModelQuestion, listSharedQuestions } from './questions/modelQuestion';
+import { needsCandidates } from './questions/questions';
+import type { EquipmentSpecs } from './source/equipment';
+import { findSource } from './source/findSource';
+import type { IdentifiedSource } from './source/identification';
 
 /** With more candidate models than this, their own questions wait until one is chosen. */
 const MAX_FOLLOW_UP_COUNT = 4;
 
-async function identifyModel(catalog: CompressorCatalog, model: string): Promise<Identification> {
-  const input = readModelInput(model);
-  return identifySource(input, await catalog.findSourceRecords(input));
+const NOT_FOUND_REASON =
+  "We don't recognize this model number. Check it against the plate, or search by specs.";
+
+interface Lookup {
+  catalog: CompressorCatalog;
+  query: CrossRefQuery;
+  equipment: EquipmentSpecs | null;
 }
 
 async function matchSource(
-  catalog: CompressorCatalog,
-  identification: Identification,
-  query: CrossRefQuery,
-  equipment: EquipmentModel | null,
+  { catalog, query, equipment }: Lookup,
+  identification: IdentifiedSource,
 ): Promise<CrossRefResult> {
-  if (identification.status !== 'identified') return NOT_FOUND_RESULT;
   const plan = planSearch(identification, query, equipment);
-  const { plate, frameEntries } = plan.source;
-  const candidates = await catalog.findCandidates({
-    ...listSearchBoxes(plan),
-    listedIds: plan.listedPairs.map((pair) => pair.replacementId),
-    lookalikeKey: getLookalikeKey(plate),
-    knownIds: frameEntries.map((entry) => entry.productId),
+  const scenarioGroups = listScenarioGroups(plan);
+  const scenarios = scenarioGroups.flat();
+  const candidates = [
+    ...plan.source.frameEntries,
+    ...(needsCandidates(plan) ? await catalog.findCandidates(buildCandidateFilter(plan, scenarios)) : []),
+  ];
+  const result = resolveCrossReference(plan, candidates, scenarioGroups);
+  if (result.status !== 'resolved' || result.matchCount > 0 || scenarios.length > 1) return result;
+  const otherSizes = await catalog.findNearestSizes(scenarios.flatMap(listSizeFilters));
+  return resolveCrossReference(
+    plan,
+    uniqBy([...candidates, ...otherSizes], (entry) => entry.productId),
+    scenarioGroups,
+  );
+}
+
+async function askForModel(lookup: Lookup, candidates: readonly ModelCandidate[]): Promise<CrossRefResult> {
+  const followUps = (candidates.length > MAX_FOLLOW_UP_COUNT ? [] : candidates).map(async ({ profile }) => {
+    const { identification } = await findSource(lookup.catalog, { model: profile.model, asTyped: true });
+    return (await matchSource(lookup, identification)).questions;
   });
-  return resolveCrossReference(plan, [...frameEntries, ...candidates]);
+  const questions = [
+    createModelQuestion(lookup.query, candidates),
+    ...listSharedQuestions(candidates, await Promise.all(followUps)),
+  ];
+  return { ...EMPTY_RESULT, status: 'needs_input', questions };
+}
+
+async function findResult(lookup: Lookup): Promise<CrossRefResult> {
+  const { model = '', asTyped, capacityBtuh } = lookup.query;
+  const { identification, isRecognized, candidates } = await findSource(lookup.catalog, lookup.query);
+  if (candidates.length > 0) return askForModel(lookup, candidates);
+  if (isRecognized || asTyped || capacityBtuh) return matchSource(lookup, identification);
+  // Text without a digit is no model number, so there is no compressor to ask about.
+  const { questions, facts } = /\d/.test(model) ? await matchSource(lookup, identification) : EMPTY_RESULT;
+  return { ...EMPTY_RESULT, status: 'not_found', questions, facts, noMatchReason: NOT_FOUND_REASON };
 }
 
 /** Answers `query` from `catalog`. `equipment` is the equipment model of `query.equipmentId`. */
 export async function lookUpReplacements(
   catalog: CompressorCatalog,
   query: CrossRefQuery,
-  equipment: EquipmentModel | null,
+  equipment: EquipmentSpecs | null,
 ): Promise<CrossRefResult> {
-  const { model = '' } = query;
-  const identification = model ? await identifyModel(catalog, model) : SPECS_IDENTIFICATION;
-  if (identification.status === 'identified') return matchSource(catalog, identification, query, equipment);
-
-  const candidates =
-    identification.status === 'ambiguous'
-      ? identification.candidates
-      : await catalog.findNearMisses(listNearMissKeys(model));
-  if (candidates.length === 0) return NOT_FOUND_RESULT;
-  const followUps = (candidates.length > MAX_FOLLOW_UP_COUNT ? [] : candidates).map(
-    async (candidate) =>
-      (await matchSource(catalog, await identifyModel(catalog, candidate.model), query, equipment)).questions,
-  );
-  return createModelChoiceResult(candidates, await Promise.all(followUps));
+  return {
+    ...(await findResult({ catalog, query, equipment })),
+    equipmentModelNo: equipment?.partNo ?? null,
+  };
 }

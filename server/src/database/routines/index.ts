@@ -1,4 +1,5 @@
 import { allocationTriggersSql } from './allocationTriggers';
+import { catalogChangesSql } from './catalogChanges';
 import { deleteStaffNotificationsSql } from './deleteStaffNotifications';
 import { findNearestStockSql } from './findNearestStock';
 import { findSuccessorIdSql } from './findSuccessorId';
@@ -21,6 +22,7 @@ export const ROUTINES_SQL = [
   findNearestStockSql,
   productNumbersSql,
   deleteStaffNotificationsSql,
+  catalogChangesSql,
   ...SEARCH_INDEXING_ROUTINES,
   ...SEARCH_QUERY_ROUTINES,
 ].join('\n');

@@ -33,7 +33,7 @@ function createMeasurementColumn(min: number, max: number, unit: RegExp): Column
   return { type: 'double precision', parse: createNumberParser({ min, max, unit }) };
 }
 
-const TEMPERATURE_COLUMN = createMeasurementColumn(-150, 250, /(°|deg)? ?F?$/i);
+export const TEMPERATURE_COLUMN = createMeasurementColumn(-150, 250, /(°|deg)? ?F?$/i);
 const CURRENT_COLUMN = createMeasurementColumn(0.1, 5000, /a(mps?)?$/i);
 const TUBE_COLUMN: Column = { type: 'double precision', parse: createInchParser(12) };
 

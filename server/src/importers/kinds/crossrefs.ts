@@ -1,4 +1,4 @@
-import { selectFailingListedPairs } from '../../models/compressorIndex';
+import { selectFailingListedPairs } from '../../models/crossReferences';
 import { parseCode } from '../parsers/text';
 import { createClientDatabase } from '../staging/clientDatabase';
 import { writeLinkRows } from '../staging/linkRows';

@@ -7,6 +7,7 @@ import { inventoryImporter } from './inventory';
 import { pricesImporter } from './prices';
 import { productsImporter } from './products';
 import { promotionsImporter } from './promotions';
+import { ratingsImporter } from './ratings';
 import { staffImporter } from './staff';
 import { storesImporter } from './stores';
 
@@ -15,6 +16,7 @@ export const IMPORTERS = {
   stores: storesImporter,
   products: productsImporter,
   compressors: compressorsImporter,
+  ratings: ratingsImporter,
   components: componentsImporter,
   crossrefs: crossrefsImporter,
   inventory: inventoryImporter,
@@ -43,6 +45,7 @@ export const KIND_DETAILS: Record<ImportKind, KindDetails> = {
   stores: { table: 'stores', withdrawnField: 'withdrawn' },
   products: { table: 'products', withdrawnField: 'discontinued' },
   compressors: { table: 'compressors' },
+  ratings: { table: 'model_ratings', options: ['replace'] },
   components: { table: 'model_components', options: ['replace'] },
   crossrefs: { table: 'cross_references', options: ['replace'] },
   inventory: { table: 'inventory', options: ['partial', 'asOf'] },

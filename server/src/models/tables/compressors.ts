@@ -2,11 +2,13 @@ import type {
   CompressorApplication,
   CompressorProfile,
   CompressorType,
+  MatchDecision,
   Modulation,
   Phase,
 } from '@coilside/domain';
-import type { CapacityBox } from '@coilside/domain/matching';
+import type { CapacityBox, ProductNumber } from '@coilside/domain/matching';
 import type { Generated, GeneratedAlways, JSONColumnType } from 'kysely';
+import type { Timestamp } from './columnTypes';
 
 export interface CompressorTables {
   compressors: {
@@ -50,8 +52,20 @@ export interface CompressorTables {
     modelKey: string;
     frameKey: string;
     foldedKey: string;
-    lookAlikeKey: string;
+    lookalikeKey: string;
     profile: JSONColumnType<CompressorProfile>;
   };
+  matchDecisions: {
+    id: GeneratedAlways<string>;
+    sourceModel: string;
+    sourceKey: string;
+    replacementId: string;
+    decision: MatchDecision['decision'];
+    reason: string;
+    version: Generated<number>;
+    updatedAt: Timestamp;
+  };
+  ratedModelProfiles: { ratingId: string; profile: JSONColumnType<CompressorProfile> };
+  compressorNumbers: ProductNumber & { key: string };
   compressorCapacityBoxes: CapacityBox & { productId: string };
 }

@@ -10,6 +10,8 @@ export interface Duty {
   phase: Phase | null;
   frequencyHz: number | null;
   isHeatPump: boolean | null;
+  /** A class whose compressors are offered too, unverified, because the original's data does not tell the two apart. */
+  siblingApplication?: CompressorApplication;
 }
 
 export const MAINS_FREQUENCY_HZ = 60;

@@ -1,3 +1,5 @@
+import { compact } from 'es-toolkit';
+import type { Measurements } from '../../../schemas';
 import { BTUH_PER_TON } from '../../parser/formatModel';
 
 const INTEGER_FORMAT = new Intl.NumberFormat('en-US', { maximumFractionDigits: 0 });
@@ -15,6 +17,25 @@ export function formatTubeSize(inches: number): string {
   const denominator = [2, 4, 8, 16].find((candidate) => Number.isInteger(inches * candidate));
   if (!denominator || Number.isInteger(inches)) return `${inches} in`;
   return `${inches > 1 ? `${Math.floor(inches)}-` : ''}${(inches % 1) * denominator}/${denominator} in`;
+}
+
+/** Returns text such as "Suction 3/4 in · LRA 88 A"; empty when nothing was measured. */
+export function formatMeasurements({
+  suctionIn,
+  dischargeIn,
+  lra,
+  capacitorMfd,
+  mountIn,
+  clearanceIn,
+}: Measurements): string {
+  return compact([
+    suctionIn && `Suction ${formatTubeSize(suctionIn)}`,
+    dischargeIn && `Discharge ${formatTubeSize(dischargeIn)}`,
+    lra && `LRA ${lra} A`,
+    capacitorMfd && `Capacitor ${capacitorMfd} µF`,
+    mountIn && `Bolt spacing ${mountIn.replace(/ ?[x×] ?/i, ' × ')} in`,
+    clearanceIn && `Clearance ${clearanceIn} in`,
+  ]).join(' · ');
 }
 
 export function normalizeConnection(text: string): string | null {

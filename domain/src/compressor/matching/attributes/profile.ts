@@ -1,5 +1,5 @@
 import { maxBy } from 'es-toolkit';
-import { normalizePartNumber } from '../../../catalog';
+import { normalizePartNumber } from '../../../catalog/partNumber';
 import type { CompressorType, Modulation, Phase } from '../../../schemas';
 import type { DecodedModel } from '../../decodedModel';
 import { classifySemiHermeticModel, decodeExactModel } from '../../parser';
@@ -46,14 +46,20 @@ export interface CompressorProfile extends InstallationData {
   model: string;
   modelKey: string;
   frameKey: string;
+  familyKey: string | null;
+  /** Shared by semi-hermetics of one displacement. */
+  bodyKey: string | null;
   /** The bill of material. */
   suffix: string | null;
   /** False when `model` leaves the voltage open, as a truncated or an Embraco model does. */
   hasElectricalCode: boolean;
   hasCatalogRatings: boolean;
+  /** True for a plain part whose description alone says which compressor it is. */
+  isFromDescription: boolean;
   type: CompressorType | null;
+  isTandem: boolean;
   supplies: MotorSupply[];
-  /** Present when `supplies` is empty because the catalog gives only one of the two. */
+  /** Present when `supplies` is empty because the catalog or the model number gives only one of the two. */
   partialSupply?: Partial<Pick<CatalogCompressor, 'voltage' | 'phase'>>;
   isSupplyConfirmed: boolean;
   isRefrigerantConfirmed: boolean;
@@ -93,11 +99,12 @@ function resolveSupplies(
   decoded: DecodedModel | null,
 ): Pick<CompressorProfile, 'supplies' | 'partialSupply' | 'isSupplyConfirmed'> {
   const { supplies: decodedSupplies = [], unconfirmedFacts = [] } = decoded ?? {};
-  const { voltage, phase } = data;
+  const { voltage } = data;
+  const phase = data.phase ?? decoded?.phase;
   const mainSupply = maxBy(decodedSupplies, (supply) => supply.frequencyHz);
   const catalogSupplies = listCatalogSupplies({
     voltage,
-    phase: phase ?? mainSupply?.phase,
+    phase,
     frequenciesHz: data.frequenciesHz ?? (mainSupply && [mainSupply.frequencyHz]),
   });
   const supplies = catalogSupplies.length > 0 ? catalogSupplies : decodedSupplies;
@@ -150,9 +157,13 @@ export function buildCompressorProfile(
     // A semi-hermetic does not decode, but ends in a three-character electrical code: 2DF3F16KE-TFD.
     frameKey:
       decoded?.frameKey ?? normalizePartNumber(data.model.replace(/^(\w{6,})-[A-Z]{2}\w(-\d+)?$/i, '$1')),
+    familyKey: decoded?.familyKey ?? null,
+    bodyKey: decoded?.bodyKey ?? null,
     suffix: decoded?.suffix ?? null,
     hasElectricalCode: decoded ? decoded.modelKey !== decoded.frameKey : !/embraco|aspera/i.test(brand),
     hasCatalogRatings,
+    isFromDescription: false,
+    isTandem: decoded?.isTandem ?? false,
     type: data.type ?? family?.type ?? null,
     ...supplyFacts,
     isRefrigerantConfirmed: hasCatalogRatings || !decoded?.unconfirmedFacts.includes('refrigerant'),

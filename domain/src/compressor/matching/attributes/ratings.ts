@@ -1,5 +1,14 @@
+import { clamp } from 'es-toolkit';
 import type { CompressorApplication } from '../../../schemas';
 import type { DecodedModel } from '../../decodedModel';
+import {
+  calculateMapCapacity,
+  type CapacityMap,
+  type Condition,
+  getUsualCondensingTempF,
+  isInMapRange,
+} from './capacityMap';
+import { addRetrofitRefrigerants } from './refrigerantGroups';
 
 /** One row of the catalog's ratings. */
 export interface CatalogRating {
@@ -8,17 +17,21 @@ export interface CatalogRating {
   capacityBtuh: number | null;
   evaporatingTempF: number | null;
   condensingTempF: number | null;
+  /** Stands in for the three values above. A `Rating` holds them for the rating point of its class. */
+  map?: CapacityMap;
 }
 
 export interface Rating extends CatalogRating {
   application: CompressorApplication;
   /**
-   * `published`: the catalog states the condition. `rating_point`: the condition is the family's or the class's.
+   * `published`: the catalog or the user states the condition. `rating_point`: the condition is the family's or the class's.
    * `nominal`: the model number encodes the capacity. `guessed`: nothing states the condition.
    */
   origin: 'published' | 'rating_point' | 'nominal' | 'guessed';
   /** True when the catalog itself gives `condensingTempF`. */
   isCondensingStated?: true;
+  /** The refrigerant that the capacity was measured on, when it is carried over to a retrofit. */
+  earlierRefrigerant?: string;
 }
 
 export const COMPRESSOR_APPLICATIONS: readonly CompressorApplication[] = ['ac', 'high', 'medium', 'low'];
@@ -26,6 +39,26 @@ export const COMPRESSOR_APPLICATIONS: readonly CompressorApplication[] = ['ac', 
 /** Makers rate low-temperature models at either of these, so that class has no rating point. */
 export const FREEZER_RATING_TEMPS_F = [-10, -25] as const;
 const CLASS_RATING_TEMPS_F = { ac: 45, high: 45, medium: 20, low: null };
+
+/** The two classes that share the rating point 45/130 °F. */
+export const SIBLING_APPLICATIONS: Partial<Record<CompressorApplication, CompressorApplication>> = {
+  ac: 'high',
+  high: 'ac',
+};
+
+/** Returns the capacity by the map of `rating`, or null outside its range. An A/C or high map also holds at 45/130 °F. */
+export function evaluateMap(
+  { map, application }: Pick<Rating, 'map' | 'application'>,
+  condition: Condition,
+): number | null {
+  const isClassPoint =
+    application in SIBLING_APPLICATIONS &&
+    condition.evaporatingTempF === 45 &&
+    condition.condensingTempF === 130;
+  const capacityBtuh =
+    map && (isClassPoint || isInMapRange(map, condition)) ? calculateMapCapacity(map, condition) : 0;
+  return capacityBtuh > 0 ? capacityBtuh : null;
+}
 
 function listApplicationsRatedAt(evaporatingTempF: number): CompressorApplication[] {
   if (evaporatingTempF >= 32) return ['ac', 'high'];
@@ -41,8 +74,28 @@ function inferApplications(rating: CatalogRating, decoded: DecodedModel | null):
   return familyApplications.length > 0 ? familyApplications : applications;
 }
 
+/** Rates `map` at the point in its range that is nearest to the rating point of each class that it covers. */
+function completeMapRating(row: CatalogRating, map: CapacityMap): Rating[] {
+  return (row.application ? [row.application] : COMPRESSOR_APPLICATIONS).flatMap((application) => {
+    const classTempF = CLASS_RATING_TEMPS_F[application] ?? FREEZER_RATING_TEMPS_F[1];
+    const isStatedAt45 = row.application !== null && classTempF === 45;
+    const evaporatingTempF = isStatedAt45
+      ? classTempF
+      : clamp(classTempF, map.minEvaporatingTempF, map.maxEvaporatingTempF);
+    if (!row.application && !listApplicationsRatedAt(evaporatingTempF).includes(application)) return [];
+    const usualTempF = getUsualCondensingTempF(evaporatingTempF);
+    const condensingTempF =
+      evaporatingTempF === 45
+        ? usualTempF
+        : clamp(usualTempF, map.minCondensingTempF, map.maxCondensingTempF);
+    const capacityBtuh = evaluateMap({ map, application }, { evaporatingTempF, condensingTempF });
+    return { ...row, application, capacityBtuh, evaporatingTempF, condensingTempF, origin: 'rating_point' };
+  });
+}
+
 /** Fills a missing application, and a missing condition from the family's rating point, else the class's. */
 function completeRating(row: CatalogRating, decoded: DecodedModel | null): Rating[] {
+  if (row.map) return completeMapRating(row, row.map);
   const rating = row.condensingTempF === null ? row : { ...row, isCondensingStated: true as const };
   const applications = inferApplications(rating, decoded);
   const origin = applications.length > 0 ? 'rating_point' : 'guessed';
@@ -88,11 +141,12 @@ export function createEnteredRating(
   enteredTempF: number | undefined,
 ): Rating {
   const evaporatingTempF = enteredTempF ?? CLASS_RATING_TEMPS_F[entry.application];
+  const assumedOrigin = evaporatingTempF === null ? 'guessed' : 'rating_point';
   return {
     ...entry,
     evaporatingTempF: evaporatingTempF ?? FREEZER_RATING_TEMPS_F[0],
     condensingTempF: null,
-    origin: evaporatingTempF === null ? 'guessed' : 'rating_point',
+    origin: enteredTempF === undefined ? assumedOrigin : 'published',
   };
 }
 
@@ -106,14 +160,46 @@ export function measureConditionOffset({ application, evaporatingTempF, condensi
   );
 }
 
-/** True when `ratings` give a capacity at a known condition for `application`, on any refrigerant. */
+function isComparable(rating: Rating, application: CompressorApplication | null): boolean {
+  return (
+    rating.application === application && rating.capacityBtuh !== null && rating.evaporatingTempF !== null
+  );
+}
+
+/**
+ * A retrofit leaves the load as it was, so the replacement must deliver on `refrigerant` what the original did on
+ * the one before. Returns those of `ratings` under the name `refrigerant`; none if the original is rated on it.
+ */
+export function listRetrofitRatings(
+  ratings: readonly Rating[],
+  refrigerant: string,
+  application: CompressorApplication | null,
+): Rating[] {
+  const isRated = ratings.some(
+    (rating) =>
+      rating.refrigerant === refrigerant &&
+      rating.application === application &&
+      (rating.origin !== 'nominal' || rating.capacityBtuh !== null),
+  );
+  if (isRated) return [];
+  const earlierRefrigerant = ratings.find(
+    (rating) =>
+      isComparable(rating, application) &&
+      addRetrofitRefrigerants([rating.refrigerant]).includes(refrigerant),
+  )?.refrigerant;
+  return ratings
+    .filter((rating) => rating.refrigerant === earlierRefrigerant)
+    .map((rating) => ({ ...rating, refrigerant, earlierRefrigerant }));
+}
+
+/** True when `ratings` give a capacity at a known condition for this duty, or for it before a retrofit. */
 export function hasComparableCapacity(
   ratings: readonly Rating[],
-  application: CompressorApplication | null,
+  { refrigerant, application }: { refrigerant: string | null; application: CompressorApplication | null },
 ): boolean {
-  return ratings.some(
-    (rating) =>
-      rating.application === application && rating.capacityBtuh !== null && rating.evaporatingTempF !== null,
+  return (
+    ratings.some((rating) => rating.refrigerant === refrigerant && isComparable(rating, application)) ||
+    (refrigerant !== null && listRetrofitRatings(ratings, refrigerant, application).length > 0)
   );
 }
 

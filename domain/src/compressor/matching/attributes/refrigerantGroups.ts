@@ -11,10 +11,22 @@ const RETROFIT_GROUPS: readonly (readonly string[])[] = [
   ['R-134a', 'R-513A', 'R-450A', 'R-12'],
 ];
 
+/** The CFCs, each with the interim refrigerants that replaced it before those of its group did. */
+const INTERIM_REFRIGERANTS_BY_CFC: Readonly<Record<string, readonly string[]>> = {
+  'R-12': ['R-401A', 'R-409A'],
+  'R-502': ['R-22', 'R-402A', 'R-408A'],
+};
+
+/** Few systems still hold a CFC, so one on a plate does not say what is in the system now. */
+export function isCfc(refrigerant: string): boolean {
+  return refrigerant in INTERIM_REFRIGERANTS_BY_CFC;
+}
+
 /** Returns `refrigerants`, followed by their retrofits. R-410A and the flammable refrigerants have none. */
 export function addRetrofitRefrigerants(refrigerants: readonly string[]): string[] {
   const groups = RETROFIT_GROUPS.filter((group) => group.some((name) => refrigerants.includes(name)));
-  return uniq([...refrigerants, ...groups.flat()]);
+  const interimRefrigerants = refrigerants.flatMap((name) => INTERIM_REFRIGERANTS_BY_CFC[name] ?? []);
+  return uniq([...refrigerants, ...groups.flat(), ...interimRefrigerants]);
 }
 
 /** Puts `refrigerants` in the order of `COMPRESSOR_REFRIGERANTS`, the others last. */
@@ -22,6 +34,8 @@ export function sortRefrigerants(refrigerants: readonly string[]): string[] {
   return uniq([...COMPRESSOR_REFRIGERANTS.filter((name) => refrigerants.includes(name)), ...refrigerants]);
 }
 
-export function isFlammableRefrigerant(refrigerant: string): boolean {
-  return /^R-(32|290|600a?|1234\w+.*|452B|454[ABC]|455A)$/.test(refrigerant);
+/** Returns the ASHRAE 34 class of a flammable `refrigerant`, also of one that the calculator has no table for. */
+export function getFlammabilityClass(refrigerant: string | null): 'A2L' | 'A3' | null {
+  if (/^R-(290|600a?|1270)$/.test(refrigerant ?? '')) return 'A3';
+  return /^R-(32|1234.+|452B|454[ABC]|455A)$/.test(refrigerant ?? '') ? 'A2L' : null;
 }

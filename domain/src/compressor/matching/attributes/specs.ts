@@ -1,5 +1,5 @@
 import { memoize } from 'es-toolkit';
-import { normalizePartNumber } from '../../../catalog';
+import { normalizePartNumber } from '../../../catalog/partNumber';
 import { normalizeRefrigerantName } from '../../../refrigerant/refrigerantName';
 
 export type ProductSpecs = Readonly<Record<string, string>>;

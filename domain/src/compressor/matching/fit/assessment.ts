@@ -1,8 +1,14 @@
+import { partition } from 'es-toolkit';
 import type { MatchBasis } from '../../../schemas';
+import {
+  type CatalogEntry,
+  completesModel,
+  type CompressorProfile,
+  isSameModel,
+} from '../attributes/profile';
+import type { ListedPair } from '../catalog/compressorCatalog';
+import type { Scenario } from '../plan/scenario';
 import { checkCompatibility, type Compatibility } from './compatibility';
-import type { ListedPair } from '../source/identification';
-import { type CatalogEntry, completesModel, isSameModel } from '../attributes/profile';
-import type { Scenario } from '../searchPlan';
 
 export interface Assessment extends Compatibility {
   entry: CatalogEntry;
@@ -11,23 +17,43 @@ export interface Assessment extends Compatibility {
   listedPairs: ListedPair[];
 }
 
-export function assessCandidates(
+export type Offer = Assessment & { basis: MatchBasis };
+
+function isSizeComparable(
   { original, duty }: Scenario,
+  candidate: CompressorProfile,
+  { capacity }: Compatibility,
+): boolean {
+  if (!duty.voltage || !duty.phase) return false;
+  if (capacity) return candidate.hasCatalogRatings || completesModel(candidate, original);
+  // A retired semi-hermetic has no rating here, but its body is still built under another model number.
+  return !original.hasCatalogRatings && original.bodyKey !== null && original.bodyKey === candidate.bodyKey;
+}
+
+export function assessCandidates(
+  scenario: Scenario,
   candidates: readonly CatalogEntry[],
   sourcePairs: readonly ListedPair[],
 ): Assessment[] {
   return candidates.map((entry) => {
-    const { exclusions, capacity } = checkCompatibility(original, entry.profile, duty);
-    const listedPairs = sourcePairs.filter((pair) => pair.replacementId === entry.productId);
-    const hasUsableRatings = entry.profile.hasCatalogRatings || completesModel(entry.profile, original);
+    const compatibility = checkCompatibility(scenario.original, entry.profile, scenario.duty);
+    const [[block], listedPairs] = partition(
+      sourcePairs.filter((pair) => pair.replacementId === entry.productId),
+      (pair) => pair.kind === 'blocked',
+    );
+    if (block)
+      compatibility.exclusions.push({
+        rule: 'blocked',
+        reason: `Ruled out by the distributor: ${block.matchNotes}`,
+      });
     let basis: MatchBasis | null = null;
-    if (isSameModel(original, entry.profile)) basis = 'same_model';
+    if (isSameModel(scenario.original, entry.profile)) basis = 'same_model';
     else if (listedPairs.length > 0) basis = 'listed';
-    else if (capacity && hasUsableRatings && duty.voltage && duty.phase) basis = 'computed';
-    return { entry, exclusions, capacity, basis, listedPairs };
+    else if (isSizeComparable(scenario, entry.profile, compatibility)) basis = 'computed';
+    return { entry, basis, listedPairs, ...compatibility };
   });
 }
 
-export function isOfferable(assessment: Assessment): assessment is Assessment & { basis: MatchBasis } {
+export function isOfferable(assessment: Assessment): assessment is Offer {
   return assessment.basis !== null && assessment.exclusions.length === 0 && assessment.entry.isOffered;
 }

@@ -8,12 +8,11 @@ import {
   listCapacitySpans,
   type RatedPoint,
 } from './capacitySpans';
-import { measureConditionOffset, type Rating } from '../attributes/ratings';
+import { getUsualCondensingTempF } from '../attributes/capacityMap';
+import { evaluateMap, listRetrofitRatings, measureConditionOffset, type Rating } from '../attributes/ratings';
 
 export const CAPACITY_LIMIT_PERCENT = 10;
 export const CLOSE_CAPACITY_PERCENT = 5;
-/** A pair beyond the limit at the usual condition is still offered when it is this close at another. */
-const OTHER_CONDITION_LIMIT_PERCENT = 8;
 
 export interface CapacityComparison {
   /** The rating at whose refrigerant and condition both capacities hold. */
@@ -27,9 +26,9 @@ export interface CapacityComparison {
   worstDifferencePercent: number;
   method:
     | 'same_condition'
-    | 'other_condition'
     | 'interpolated'
     | 'other_refrigerant'
+    | 'retrofit'
     | 'unknown_condition'
     | 'nominal_replacement';
   isOriginalNominal: boolean;
@@ -62,6 +61,17 @@ function compareSpans(original: CapacitySpan, replacement: CapacitySpan): Capaci
   ];
 }
 
+/** Rates the map of `original` at the condition of the point `replacement`. */
+function compareWithMap({ low: original }: CapacitySpan, replacement: CapacitySpan): CapacityComparison[] {
+  const { evaporatingTempF, isCondensingStated } = replacement.low;
+  const condensingTempF =
+    (isCondensingStated && replacement.low.condensingTempF) || getUsualCondensingTempF(evaporatingTempF);
+  const capacityBtuh = evaluateMap(original, { evaporatingTempF, condensingTempF });
+  if (capacityBtuh === null) return [];
+  const point = { ...original, capacityBtuh, evaporatingTempF, condensingTempF };
+  return compareSpans({ low: point, high: point }, replacement);
+}
+
 function listDutySpans(
   ratings: readonly Rating[],
   refrigerant: string,
@@ -76,28 +86,36 @@ export function exceedsCapacityLimit({ worstDifferencePercent }: CapacityCompari
   return Math.abs(worstDifferencePercent) > CAPACITY_LIMIT_PERCENT;
 }
 
+/**
+ * Returns the comparison that decides: one beyond the limit at any shared point or nearest to the class's rating
+ * point, else the shared point nearest to it, else the nearest interpolation.
+ */
 function compareCurves(
   original: CapacitySpan[],
   replacement: CapacitySpan[],
 ): CapacityComparison | undefined {
   const comparisons = original
-    .flatMap((originalSpan) => replacement.flatMap((span) => compareSpans(originalSpan, span)))
+    .flatMap((originalSpan) =>
+      replacement.flatMap((span) =>
+        originalSpan.low.map && isPointSpan(span)
+          ? compareWithMap(originalSpan, span)
+          : compareSpans(originalSpan, span),
+      ),
+    )
     .sort((left, right) => left.conditionOffset - right.conditionOffset);
   const sharedPoints = uniqBy(
     comparisons.filter((comparison) => comparison.method !== 'interpolated'),
     (comparison) => comparison.condition.evaporatingTempF,
   );
-  const [mainPoint] = sharedPoints;
-  if (!mainPoint || !exceedsCapacityLimit(mainPoint)) return mainPoint ?? comparisons[0];
-  const closePoint = sharedPoints.find(
-    (point) => Math.abs(point.worstDifferencePercent) <= OTHER_CONDITION_LIMIT_PERCENT,
-  );
-  return closePoint ? { ...closePoint, method: 'other_condition' } : mainPoint;
+  const [nearest] = comparisons;
+  if (nearest && Math.abs(nearest.differencePercent) > CAPACITY_LIMIT_PERCENT) return nearest;
+  return sharedPoints.find(exceedsCapacityLimit) ?? sharedPoints[0] ?? nearest;
 }
 
 /**
  * Compares two compressors on the same refrigerant at the same condition, never extrapolating. When either has no
- * capacity for `refrigerant`, compares on another that both share. Returns null when nothing is comparable.
+ * capacity for `refrigerant`, compares on another that both share, else with the original before its retrofit.
+ * Returns null when nothing is comparable.
  */
 export function compareCapacity(
   original: readonly Rating[],
@@ -126,5 +144,8 @@ export function compareCapacity(
     ({ isOriginalNominal }) => !(isOriginalNominal && hasCatalogRating),
   );
   const substitute = minBy(usableSubstitutes, ({ method }) => Number(method !== 'same_condition'));
-  return substitute ? { ...substitute, method: 'other_refrigerant' } : null;
+  if (substitute) return { ...substitute, method: 'other_refrigerant' };
+  const retrofitRatings = listRetrofitRatings(original, refrigerant, application);
+  const retrofit = compareCurves(listDutySpans(retrofitRatings, refrigerant, application), replacementSpans);
+  return retrofit ? { ...retrofit, method: 'retrofit' } : null;
 }

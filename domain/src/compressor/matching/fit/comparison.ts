@@ -1,29 +1,31 @@
 import { compact, uniq } from 'es-toolkit';
-import { CAPACITY_LIMIT_PERCENT, type CapacityComparison, CLOSE_CAPACITY_PERCENT } from './capacity';
+import type { Scenario } from '../plan/scenario';
+import { type CapacityComparison, CLOSE_CAPACITY_PERCENT } from './capacity';
 import { type Duty, preferFrequency } from '../attributes/duty';
 import { compareInstallation, type Finding } from './installationComparison';
 import { formatVoltages } from '../labels';
 import { formatBtuh, formatCapacityDifference, formatEvaporatingTemp } from '../attributes/measurements';
 import type { CompressorProfile } from '../attributes/profile';
-import { findMainRating } from '../attributes/ratings';
+import { findMainRating, type Rating } from '../attributes/ratings';
 
-const CAPACITY_METHOD_NOTES: Record<CapacityComparison['method'], (refrigerant: string) => string | null> = {
+const CAPACITY_METHOD_NOTES: Record<CapacityComparison['method'], (condition: Rating) => string | null> = {
   same_condition: () => null,
-  other_condition: () => `capacity is over ${CAPACITY_LIMIT_PERCENT}% off at the usual rating point`,
   interpolated: () => 'capacity estimated between two ratings',
-  other_refrigerant: (refrigerant) => `capacity compared on ${refrigerant}`,
+  other_refrigerant: ({ refrigerant }) => `capacity compared on ${refrigerant}`,
+  retrofit: ({ earlierRefrigerant }) => `sized by the old one's capacity on ${earlierRefrigerant}`,
   unknown_condition: () => 'rating condition assumed',
   nominal_replacement: () => 'capacity read from its model number',
 };
 
 function describeCapacity(capacity: CapacityComparison): Finding {
   const { differencePercent, condition, method } = capacity;
-  const methodNote = CAPACITY_METHOD_NOTES[method](condition.refrigerant);
+  const methodNote = CAPACITY_METHOD_NOTES[method](condition);
   const isClose = Math.abs(differencePercent) <= CLOSE_CAPACITY_PERCENT;
   const sizeNote =
     !isClose && `${Math.round(Math.abs(differencePercent))}% ${differencePercent > 0 ? 'larger' : 'smaller'}`;
   const advice = [
     `Compared on ${condition.refrigerant} at ${formatEvaporatingTemp(condition.evaporatingTempF)} evaporating.`,
+    condition.earlierRefrigerant && `The original's is on ${condition.earlierRefrigerant}.`,
     capacity.isOriginalNominal && "The original's is nominal, from its model number.",
     methodNote && "Confirm it in the maker's data.",
     sizeNote && 'Check the metering device and the load.',
@@ -99,17 +101,16 @@ function describeSupply(candidate: CompressorProfile, duty: Duty): Finding[] {
   ]);
 }
 
-/** Compares a `candidate` that passed the hard exclusions with `original`. An unknown value is never the same. */
+/** Compares a `candidate` that passed the hard exclusions with the original. An unknown value is never the same. */
 export function compareCompressors(
-  original: CompressorProfile,
+  { original, duty, measurements }: Scenario,
   candidate: CompressorProfile,
-  duty: Duty,
   capacity: CapacityComparison | null,
 ): Finding[] {
   return [
     describeRequirement('Refrigerant', duty.refrigerant, describeRefrigerant(candidate, duty) || null),
     ...describeSupply(candidate, duty),
     capacity ? describeCapacity(capacity) : describeUncomparedCapacity(original, candidate, duty),
-    ...compareInstallation(original, candidate),
+    ...compareInstallation(original, candidate, measurements),
   ];
 }

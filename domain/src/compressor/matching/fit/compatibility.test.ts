@@ -1,10 +1,16 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { createEntry, createRating, lookUpReplacements } from '../../../../test/compressorFixtures';
+import {
+  createEntry,
+  createPair,
+  createRating,
+  listModels,
+  lookUpReplacements,
+} from '../../../../test/compressorFixtures';
 import { compareCapacity, exceedsCapacityLimit } from './capacity';
 import { checkCompatibility } from './compatibility';
 import { findModelContradiction } from '../importChecks';
-import { listCapacityBoxes, widenCapacityBoxes } from '../searchKeys';
+import { listCapacityBoxes, widenCapacityBoxes } from '../catalog/searchKeys';
 import { coversVoltage, parseVoltages } from '../attributes/voltage';
 
 const DUTY = {
@@ -82,16 +88,28 @@ describe('checkCompatibility', { timeout: 60_000 }, () => {
     expect(listBrokenRules({ modulation: 'inverter' }, { modulation: 'inverter' })).toEqual(['modulation']);
   });
 
-  it('excludes low starting torque for a high-torque original, but not the reverse', () => {
+  it('excludes low starting torque for a high-torque original, but not the reverse', async () => {
     const columns = { voltage: '115', ratings: [createRating('R-134a', 'high', 4000)] };
     const entries = [createEntry('AEA4440YXA', columns), createEntry('AEA3440YXA', columns)];
-    const listModels = (model) =>
-      lookUpReplacements({ model, refrigerant: 'R-134a' }, entries).matches.map((match) => match.model);
-    expect(listModels('AEA4440YXA')).toEqual(['AEA4440YXA']);
-    expect(listModels('AEA3440YXA')).toEqual(['AEA3440YXA', 'AEA4440YXA']);
+    const listMatches = async (model) =>
+      listModels(await lookUpReplacements({ model, refrigerant: 'R-134a' }, entries));
+    expect(await listMatches('AEA4440YXA')).toEqual(['AEA4440YXA']);
+    expect(await listMatches('AEA3440YXA')).toEqual(['AEA3440YXA', 'AEA4440YXA']);
   });
 
-  it('passes no generated pair with a different phase, voltage class or refrigerant', () => {
+  it.each([
+    ['ZPT364KCE-TWD', 'A single compressor; yours is a tandem pair'],
+    ['ZP385KCE-TED', 'A tandem pair; yours is a single compressor'],
+  ])('does not cross %s between tandem and single', async (model, reason) => {
+    const columns = { voltage: '460', phase: 3, ratings: [createRating('R-410A', 'ac', 370_000)] };
+    const entries = [createEntry('ZPT364KCE-TWD', columns), createEntry('ZP385KCE-TED', columns)];
+    expect(await lookUpReplacements({ model }, entries)).toMatchObject({
+      matches: [{ model }],
+      excluded: [{ reasons: [reason] }],
+    });
+  });
+
+  it('passes no generated pair with a different phase, voltage class or refrigerant', async () => {
     const voltageClasses = {
       115: 'A',
       200: 'B',
@@ -109,32 +127,26 @@ describe('checkCompatibility', { timeout: 60_000 }, () => {
       capacityBtuh: fc.integer({ min: 30_000, max: 34_000 }),
     });
     let passCount = 0;
-    const property = fc.property(
+    const property = fc.asyncProperty(
       compressorArbitrary,
       compressorArbitrary,
       fc.boolean(),
-      (original, candidate, isListed) => {
+      async (original, candidate, isListed) => {
         const entries = [original, candidate].map(({ refrigerant, capacityBtuh, ...columns }, index) =>
           createEntry(`UNIT${index}`, {
             ...columns,
             ratings: [createRating(refrigerant, 'ac', capacityBtuh)],
           }),
         );
-        const listedPairs = isListed
-          ? [{ sourceModel: 'UNIT0', replacementId: entries[1].productId, matchNotes: '' }]
-          : [];
-        if (
-          !lookUpReplacements({ model: 'UNIT0' }, entries, { listedPairs }).matches.some(
-            (match) => match.model === 'UNIT1',
-          )
-        )
+        const pairs = isListed ? [createPair('listed', 'UNIT0', entries[1])] : [];
+        if (!listModels(await lookUpReplacements({ model: 'UNIT0' }, entries, { pairs })).includes('UNIT1'))
           return;
         passCount += 1;
         expect(candidate).toMatchObject({ phase: original.phase, refrigerant: original.refrigerant });
         expect(voltageClasses[candidate.voltage]).toBe(voltageClasses[original.voltage]);
       },
     );
-    fc.assert(property, { seed: 3, numRuns: 3000 });
+    await fc.assert(property, { seed: 3, numRuns: 3000 });
     expect(passCount).toBeGreaterThan(50);
   });
 });
@@ -153,10 +165,22 @@ describe('compareCapacity', { timeout: 60_000 }, () => {
     });
   });
 
-  it('marks a pair that fits only away from the usual condition', () => {
-    const original = createCurve(10_000, 20_000);
-    expect(compareRatings(original, createCurve(10_700, 22_400)).method).toBe('other_condition');
-    expect(exceedsCapacityLimit(compareRatings(original, createCurve(10_900, 22_400)))).toBe(true);
+  it.each([
+    [10_700, 21_800, false],
+    [10_700, 22_400, true],
+    [11_200, 20_000, true],
+  ])('exceeds the limit when any shared point does: %i and %i Btu/h', (zeroBtuh, warmBtuh, expected) => {
+    expect(
+      exceedsCapacityLimit(compareRatings(createCurve(10_000, 20_000), createCurve(zeroBtuh, warmBtuh))),
+    ).toBe(expected);
+  });
+
+  it('exceeds the limit at the rating point although the only shared point fits', () => {
+    const original = [
+      createRating('R-404A', 'medium', 10_000, 0),
+      createRating('R-404A', 'medium', 15_000, 20),
+    ];
+    expect(compareRatings(original, createCurve(10_000, 20_000))).toMatchObject({ differencePercent: 20 });
   });
 
   it('never extrapolates', () => {

@@ -1,4 +1,5 @@
 import { capitalize, uniq } from 'es-toolkit';
+import type { CompressorApplication } from '../../../schemas';
 import { type CapacityComparison, compareCapacity, exceedsCapacityLimit } from './capacity';
 import { type Duty, MAINS_FREQUENCY_HZ, preferFrequency } from '../attributes/duty';
 import { APPLICATION_LABELS, formatVoltages, joinWords, MODULATION_NAMES, PHASE_LABELS } from '../labels';
@@ -7,11 +8,26 @@ import { type CompressorProfile, isSameModel } from '../attributes/profile';
 import type { Rating } from '../attributes/ratings';
 import { coversVoltage } from '../attributes/voltage';
 
-interface Exclusion {
+export interface Exclusion {
   rule:
-    'refrigerant' | 'voltage' | 'phase' | 'frequency' | 'application' | 'modulation' | 'torque' | 'capacity';
+    | 'refrigerant'
+    | 'voltage'
+    | 'phase'
+    | 'frequency'
+    | 'application'
+    | 'modulation'
+    | 'tandem'
+    | 'torque'
+    | 'capacity'
+    | 'blocked';
   /** In the technician's words. */
   reason: string;
+  /** The candidate's value is not on file, so it may yet suit. */
+  isUnknown?: true;
+}
+
+export function isSupplyExclusion({ rule }: Exclusion): boolean {
+  return rule === 'voltage' || rule === 'phase' || rule === 'frequency';
 }
 
 export interface Compatibility {
@@ -19,6 +35,8 @@ export interface Compatibility {
   exclusions: Exclusion[];
   /** Null when the two have no comparable rating. */
   capacity: CapacityComparison | null;
+  /** True when the candidate is rated only for `duty.siblingApplication`. */
+  isSiblingApplication: boolean;
 }
 
 function checkSupply(candidate: CompressorProfile, duty: Duty, isSame: boolean): Exclusion[] {
@@ -27,7 +45,7 @@ function checkSupply(candidate: CompressorProfile, duty: Duty, isSame: boolean):
   // The user has checked the model's own code against the plate, so the same model needs no confirmation.
   if (!supply || !(candidate.isSupplyConfirmed || isSame)) {
     return duty.voltage || duty.phase
-      ? [{ rule: 'voltage', reason: 'Its voltage or phase is not on file' }]
+      ? [{ rule: 'voltage', reason: 'Its voltage or phase is not on file', isUnknown: true }]
       : [];
   }
   const { voltage, phase, frequencyHz } = duty;
@@ -52,9 +70,9 @@ function checkSupply(candidate: CompressorProfile, duty: Duty, isSame: boolean):
 function checkRefrigerant(ratings: readonly Rating[], { refrigerant }: Duty): Exclusion[] {
   if (!refrigerant || ratings.some((rating) => rating.refrigerant === refrigerant)) return [];
   const names = uniq(ratings.map((rating) => rating.refrigerant));
-  const reason =
-    names.length > 0 ? `For ${joinWords(names)}, not ${refrigerant}` : 'Its refrigerant is not on file';
-  return [{ rule: 'refrigerant', reason }];
+  return names.length > 0
+    ? [{ rule: 'refrigerant', reason: `For ${joinWords(names)}, not ${refrigerant}` }]
+    : [{ rule: 'refrigerant', reason: 'Its refrigerant is not on file', isUnknown: true }];
 }
 
 function checkApplication(
@@ -79,10 +97,13 @@ function checkApplication(
     : [];
 }
 
+/** False for an original that only a list of replacements names. */
+function isKnown(original: CompressorProfile): boolean {
+  return original.ratings.length > 0 || original.modulation !== null;
+}
+
 function checkModulation(original: CompressorProfile, candidate: CompressorProfile): Exclusion[] {
-  // Nothing is known about an original that only a published list names.
-  if (original.ratings.length === 0 && original.modulation === null) return [];
-  if (original.modelKey === candidate.modelKey) return [];
+  if (original.modelKey === candidate.modelKey || !isKnown(original)) return [];
   const expected = original.modulation ?? 'single_stage';
   const actual = candidate.modulation ?? 'single_stage';
   if (expected === 'inverter') {
@@ -90,6 +111,14 @@ function checkModulation(original: CompressorProfile, candidate: CompressorProfi
   }
   const reason = `${capitalize(MODULATION_NAMES[actual])}; yours is ${MODULATION_NAMES[expected]}`;
   return expected === actual ? [] : [{ rule: 'modulation', reason }];
+}
+
+function checkTandem(original: CompressorProfile, candidate: CompressorProfile): Exclusion[] {
+  if (original.isTandem === candidate.isTandem || !isKnown(original)) return [];
+  const reason = candidate.isTandem
+    ? 'A tandem pair; yours is a single compressor'
+    : 'A single compressor; yours is a tandem pair';
+  return [{ rule: 'tandem', reason }];
 }
 
 function checkTorque(original: CompressorProfile, candidate: CompressorProfile): Exclusion[] {
@@ -106,12 +135,28 @@ function checkCapacity(capacity: CapacityComparison | null): Exclusion[] {
   return [{ rule: 'capacity', reason: `About ${size} at ${temperature} evaporating` }];
 }
 
-/** Applies the hard exclusions to `candidate` as a replacement for `original` in `duty`. */
+/** Returns `profile` with its ratings for `duty.siblingApplication` standing in for those that it lacks. */
+function applySiblingApplication(
+  profile: CompressorProfile,
+  { refrigerant, application, siblingApplication }: Duty,
+): CompressorProfile {
+  const isRatedFor = (name: CompressorApplication): boolean =>
+    profile.ratings.some((rating) => rating.refrigerant === refrigerant && rating.application === name);
+  if (!application || !siblingApplication || isRatedFor(application) || !isRatedFor(siblingApplication))
+    return profile;
+  const ratings = profile.ratings.map((rating) =>
+    rating.application === siblingApplication ? { ...rating, application } : rating,
+  );
+  return { ...profile, ratings };
+}
+
+/** Applies the hard exclusions to `replacement` in place of `original` in `duty`. */
 export function checkCompatibility(
   original: CompressorProfile,
-  candidate: CompressorProfile,
+  replacement: CompressorProfile,
   duty: Duty,
 ): Compatibility {
+  const candidate = applySiblingApplication(replacement, duty);
   const isSame = isSameModel(original, candidate);
   const capacity =
     duty.refrigerant && duty.application
@@ -123,6 +168,7 @@ export function checkCompatibility(
     : [
         ...checkRefrigerant(candidate.isRefrigerantConfirmed ? candidate.ratings : [], duty),
         ...checkApplication(original, candidate, duty),
+        ...checkTandem(original, candidate),
         ...checkTorque(original, candidate),
         ...checkCapacity(capacity),
       ];
@@ -133,5 +179,6 @@ export function checkCompatibility(
       ...ratingExclusions,
     ],
     capacity,
+    isSiblingApplication: candidate !== replacement,
   };
 }

@@ -1,11 +1,11 @@
 import { compact, sortBy, uniq, upperFirst } from 'es-toolkit';
-import type { CrossRefMatch, MatchBasis, MatchGrade } from '../../../schemas';
-import type { Assessment } from './assessment';
+import type { Caution, CrossRefMatch, MatchGrade } from '../../../schemas';
+import type { Offer } from './assessment';
 import { CLOSE_CAPACITY_PERCENT } from './capacity';
 import { compareCompressors, describeRefrigerant } from './comparison';
 import { preferFrequency } from '../attributes/duty';
 import type { Finding } from './installationComparison';
-import { isTandem, listInstallNotes } from './installNotes';
+import { listHeatPumpCautions, listInstallNotes } from './installNotes';
 import {
   APPLICATION_LABELS,
   describeCompressor,
@@ -15,9 +15,7 @@ import {
 } from '../labels';
 import { type CompressorProfile, isIdenticalModel } from '../attributes/profile';
 import { findMainRating } from '../attributes/ratings';
-import type { Scenario } from '../searchPlan';
-
-type Offer = Assessment & { basis: MatchBasis };
+import type { Scenario } from '../plan/scenario';
 
 interface Grading {
   grade: MatchGrade;
@@ -25,7 +23,7 @@ interface Grading {
   findings: Finding[];
 }
 
-const GRADE_ORDER: readonly MatchGrade[] = ['direct', 'with_changes', 'unverified'];
+export const GRADE_ORDER: readonly MatchGrade[] = ['direct', 'with_changes', 'unverified'];
 const STATUS_RANKS = { different: 0, unknown: 1, same: 2 };
 
 function listChanges(findings: readonly Finding[]): string[] {
@@ -56,9 +54,25 @@ function gradeSameModel(
     const summary = `Same model, but not rated for ${APPLICATION_LABELS[application].duty} in this catalog`;
     return { grade: 'unverified', summary, findings };
   }
+  if (candidate.isFromDescription) {
+    return {
+      grade: 'unverified',
+      summary: 'Only its description is on file: confirm it with the store',
+      findings,
+    };
+  }
   const changes = listChanges(findings.filter(({ row }) => row.label !== 'Capacity'));
-  const suffixNote = !isIdentical && changes.length === 0 && 'another suffix can mean other connections';
-  return { grade: 'direct', summary: compact(['Same model', suffixNote, ...changes]).join('; '), findings };
+  const suffixNote =
+    !isIdentical &&
+    changes.length === 0 &&
+    findings.some(({ check }) => check === 'tubes') &&
+    'another suffix can mean other connections';
+  const confirmedGrade = changes.length > 0 ? 'with_changes' : 'direct';
+  return {
+    grade: findings.some(({ caution }) => caution) ? 'unverified' : confirmedGrade,
+    summary: compact(['Same model', suffixNote, ...changes]).join('; '),
+    findings,
+  };
 }
 
 function crossesHermeticLine({ type: left }: CompressorProfile, { type: right }: CompressorProfile): boolean {
@@ -67,28 +81,31 @@ function crossesHermeticLine({ type: left }: CompressorProfile, { type: right }:
 
 function gradeOtherModel(
   { original, duty }: Scenario,
-  { entry, basis, capacity }: Offer,
+  { entry, basis, capacity, isSiblingApplication }: Offer,
   findings: Finding[],
 ): Grading {
   const candidate = entry.profile;
   const changes = listChanges(findings);
-  if (isTandem(original) !== isTandem(candidate)) {
-    changes.unshift(
-      isTandem(candidate) ? 'a tandem for a single compressor' : 'a single compressor for a tandem',
-    );
-  }
+  const ratedDuty =
+    isSiblingApplication && duty.siblingApplication && APPLICATION_LABELS[duty.siblingApplication].duty;
+  if (ratedDuty) changes.unshift(`rated for ${ratedDuty}, so confirm its operating range`);
+  if (!capacity && basis === 'computed') changes.unshift('same displacement, so confirm the motor size');
   const checks = listChecks(findings, changes);
   if (changes.length + checks.length === 0) {
     const summary = `No changes: same tubes${duty.phase === 3 ? ' and feet' : ', feet and capacitor'}`;
     return { grade: 'direct', summary, findings };
   }
-  if (original.ratings.length === 0) {
+  if (original.ratings.length === 0 && basis === 'listed') {
     const summary = 'No data on the old model: check refrigerant, voltage, phase and size against its plate';
     return { grade: 'unverified', summary, findings };
   }
   const isSizeEstablished = basis === 'listed' || capacity?.method === 'same_condition';
+  const isDoubtful =
+    isSiblingApplication ||
+    crossesHermeticLine(original, candidate) ||
+    findings.some(({ caution }) => caution);
   return {
-    grade: isSizeEstablished && !crossesHermeticLine(original, candidate) ? 'with_changes' : 'unverified',
+    grade: isSizeEstablished && !isDoubtful ? 'with_changes' : 'unverified',
     summary: upperFirst(compact([...changes, checks.length > 0 && `check ${joinWords(checks)}`]).join('; ')),
     findings,
   };
@@ -96,17 +113,33 @@ function gradeOtherModel(
 
 function gradeOffer(scenario: Scenario, offer: Offer): Grading {
   const candidate = offer.entry.profile;
-  const findings = compareCompressors(scenario.original, candidate, scenario.duty, offer.capacity);
+  const findings = compareCompressors(scenario, candidate, offer.capacity);
   return offer.basis === 'same_model'
     ? gradeSameModel(scenario, candidate, findings)
     : gradeOtherModel(scenario, offer, findings);
 }
 
-function createMatch(
+function listCautions(
   { original, duty }: Scenario,
+  { entry, basis }: Offer,
+  findings: readonly Finding[],
+): Caution[] {
+  return [
+    ...compact(findings.map((finding) => finding.caution)),
+    ...(basis === 'same_model' ? [] : listHeatPumpCautions(entry.profile, duty)),
+    ...(original.model || original.modulation
+      ? []
+      : [{ kind: 'modulation', text: 'For single-stage systems only' } as const]),
+  ];
+}
+
+function createMatch(
+  scenario: Scenario,
   offer: Offer,
   { grade, summary, findings }: Grading,
+  isUnderWarranty: boolean,
 ): CrossRefMatch {
+  const { original, duty } = scenario;
   const { entry, capacity } = offer;
   const candidate = entry.profile;
   const rows = findings.map((finding) => finding.row);
@@ -127,6 +160,12 @@ function createMatch(
     refrigerant: describeRefrigerant(candidate, duty) || NOT_ON_FILE_LABEL,
     compatibility: grade,
     matchBasis: offer.basis,
+    isSameFamily:
+      offer.basis === 'same_model' ||
+      (original.familyKey !== null && original.familyKey === candidate.familyKey),
+    isWarrantyChoice: isUnderWarranty && offer.basis !== 'computed',
+    rank: 0,
+    cautions: listCautions(scenario, offer, findings),
     changeSummary: summary,
     matchNotes: uniq(compact([...listedNotes, summary])).join('. '),
     comparison: rows.sort((left, right) => STATUS_RANKS[left.status] - STATUS_RANKS[right.status]),
@@ -135,17 +174,26 @@ function createMatch(
 }
 
 /** Grades `offers` and returns them as matches, the best fit first. */
-export function rankOffers(scenario: Scenario, offers: readonly Offer[]): CrossRefMatch[] {
+export function rankOffers(
+  scenario: Scenario,
+  offers: readonly Offer[],
+  isUnderWarranty = false,
+): CrossRefMatch[] {
+  const { original } = scenario;
   const gradedOffers = offers.map((offer) => {
     const grading = gradeOffer(scenario, offer);
+    const match = createMatch(scenario, offer, grading, isUnderWarranty);
     const capacityGapPercent = Math.abs(offer.capacity?.differencePercent ?? 0);
     return {
-      match: createMatch(scenario, offer, grading),
+      match,
+      isNoWarrantyChoice: !match.isWarrantyChoice,
       isUnverified: grading.grade === 'unverified',
-      isOtherSuffix: !isIdenticalModel(scenario.original, offer.entry.profile),
+      isOtherSuffix: !isIdenticalModel(original, offer.entry.profile),
       isOtherModel: offer.basis !== 'same_model',
-      isNoSuccessor: !offer.listedPairs.some((pair) => pair.isSuccessor),
+      isNoSuccessor: !offer.listedPairs.some((pair) => pair.kind === 'successor'),
       gradeIndex: GRADE_ORDER.indexOf(grading.grade),
+      isOtherFamily: !match.isSameFamily,
+      isOtherType: original.type === null || offer.entry.profile.type !== original.type,
       isUnlisted: offer.basis === 'computed',
       hasWideCapacityGap: capacityGapPercent > CLOSE_CAPACITY_PERCENT,
       changeCount: grading.findings.filter(({ change, check }) => change ?? check).length,
@@ -154,15 +202,18 @@ export function rankOffers(scenario: Scenario, offers: readonly Offer[]): CrossR
     };
   });
   return sortBy(gradedOffers, [
+    'isNoWarrantyChoice',
     'isUnverified',
     'isOtherSuffix',
     'isOtherModel',
     'isNoSuccessor',
     'gradeIndex',
+    'isOtherFamily',
+    'isOtherType',
     'isUnlisted',
     'hasWideCapacityGap',
     'changeCount',
     'capacityGapPercent',
     'partNo',
-  ]).map(({ match }) => match);
+  ]).map(({ match }, rank) => Object.assign(match, { rank }));
 }

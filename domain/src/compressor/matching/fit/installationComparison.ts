@@ -1,5 +1,5 @@
-import { capitalize, compact } from 'es-toolkit';
-import type { ComparisonRow } from '../../../schemas';
+import { capitalize, compact, round, zip } from 'es-toolkit';
+import type { Caution, ComparisonRow, Measurements } from '../../../schemas';
 import { TYPE_NAMES } from '../labels';
 import { formatTubeSize } from '../attributes/measurements';
 import type { CompressorProfile } from '../attributes/profile';
@@ -12,6 +12,8 @@ export interface Finding {
   change?: string;
   /** What the technician has to check because a value is unknown. */
   check?: string;
+  /** A reason to doubt that it fits at all. */
+  caution?: Caution;
 }
 
 interface AttributeRule {
@@ -77,16 +79,24 @@ const OIL_RULE: AttributeRule = {
   ],
 };
 
+/** Rubber grommets take up this much, and a tape reads no closer. */
+const MOUNTING_TOLERANCE_IN = 0.125;
+
+function readBoltSpacing({ mountIn }: CompressorProfile): number[] {
+  return readNumbers(mountIn ?? '').sort((left, right) => right - left);
+}
+
 const MOUNTING_RULE: AttributeRule = {
   label: 'Mounting',
-  format: ({ mountIn }) =>
-    mountIn &&
-    `${readNumbers(mountIn)
-      .sort((left, right) => right - left)
-      .join(' × ')} in`,
+  format: (profile) => profile.mountIn && `${readBoltSpacing(profile).join(' × ')} in`,
   check: 'mounting',
   checkAdvice: 'Measure the bolt spacing.',
-  describeChange: () => ['different mounting', 'Drill new holes or use an adapter plate.'],
+  describeChange: (original, candidate) =>
+    zip(readBoltSpacing(original), readBoltSpacing(candidate)).every(
+      ([left, right]) => Math.abs(left - right) <= MOUNTING_TOLERANCE_IN,
+    )
+      ? null
+      : ['different mounting', 'Drill new holes or use an adapter plate.'],
 };
 
 const HEIGHT_RULE: AttributeRule = {
@@ -100,12 +110,8 @@ const HEIGHT_RULE: AttributeRule = {
   },
 };
 
-const FIT_RULES = [
-  MOUNTING_RULE,
-  HEIGHT_RULE,
-  createCurrentRule('Rated load', 'rla'),
-  createCurrentRule('Locked rotor', 'lra'),
-];
+const RATED_LOAD_RULE = createCurrentRule('Rated load', 'rla');
+const LOCKED_ROTOR_RULE = createCurrentRule('Locked rotor', 'lra');
 
 /** Copies `values` by name: in V8, a spread that further members follow is many times slower. */
 function createRow(
@@ -150,6 +156,7 @@ function compareTubes(
   field: 'suctionIn' | 'dischargeIn',
   original: CompressorProfile,
   candidate: CompressorProfile,
+  measurements: Measurements,
 ): Finding {
   const formatTube = ({ [field]: size, connection }: CompressorProfile): string | null =>
     compact([size && formatTubeSize(size), connection]).join(' ') || null;
@@ -165,22 +172,51 @@ function compareTubes(
       change: 'different tubes',
     };
   }
-  return areSizesKnown && original.connection && candidate.connection
-    ? { row: createRow(values, 'same') }
-    : {
-        row: createRow(values, 'unknown', 'Measure it, and note sweat or rotalock.'),
-        check: 'tubes',
-      };
+  // A measured tube brazes into a stub of its size, whichever connection it had before.
+  const connection = original.connection ?? (measurements[field] && 'sweat');
+  if (areSizesKnown && connection && connection === candidate.connection)
+    return { row: createRow(values, 'same') };
+  const advice = measurements[field]
+    ? 'Compare it with the new one at the counter.'
+    : 'Measure it, and note sweat or rotalock.';
+  return { row: createRow(values, 'unknown', advice), check: 'tubes' };
+}
+
+function compareClearance(clearanceIn: number, candidate: CompressorProfile): Finding {
+  const values = {
+    label: 'Height',
+    original: `${clearanceIn} in of room`,
+    replacement: HEIGHT_RULE.format(candidate),
+  };
+  if (candidate.heightIn === null)
+    return { row: createRow(values, 'unknown', 'Measure the new one at the counter.'), check: 'height' };
+  const excessIn = round(candidate.heightIn - clearanceIn, 2);
+  if (excessIn <= 0) return { row: createRow(values, 'same') };
+  return {
+    row: createRow(values, 'different', 'It fits only if you can make room.'),
+    change: `${excessIn} in too tall`,
+    caution: { kind: 'clearance', text: 'Too tall for your clearance' },
+  };
 }
 
 /** Compares what decides the work of the change-out: type, capacitor, oil, tubes, mounting, height and amps. */
-export function compareInstallation(original: CompressorProfile, candidate: CompressorProfile): Finding[] {
+export function compareInstallation(
+  original: CompressorProfile,
+  candidate: CompressorProfile,
+  measurements: Measurements,
+): Finding[] {
+  const { clearanceIn, lra } = measurements;
+  const ratedLoad = applyRule(RATED_LOAD_RULE, original, candidate);
   return compact([
     applyRule(TYPE_RULE, original, candidate),
     compareRunCapacitors(original, candidate),
     applyRule(OIL_RULE, original, candidate),
-    compareTubes('Suction', 'suctionIn', original, candidate),
-    compareTubes('Discharge', 'dischargeIn', original, candidate),
-    ...FIT_RULES.map((rule) => applyRule(rule, original, candidate)),
+    compareTubes('Suction', 'suctionIn', original, candidate, measurements),
+    compareTubes('Discharge', 'dischargeIn', original, candidate, measurements),
+    applyRule(MOUNTING_RULE, original, candidate),
+    clearanceIn ? compareClearance(clearanceIn, candidate) : applyRule(HEIGHT_RULE, original, candidate),
+    // A compressor's plate prints its locked-rotor amps and no rated load, so that reading settles the amps.
+    lra ? { ...ratedLoad, check: undefined } : ratedLoad,
+    applyRule(LOCKED_ROTOR_RULE, original, candidate),
   ]);
 }

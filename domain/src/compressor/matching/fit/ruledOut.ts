@@ -1,18 +1,35 @@
-import { sortBy, uniqBy } from 'es-toolkit';
+import { sortBy, uniq, uniqBy } from 'es-toolkit';
 import type { ExcludedCompressor } from '../../../schemas';
-import type { Assessment } from './assessment';
-import { isTandem } from './installNotes';
 import type { CompressorProfile } from '../attributes/profile';
-import { getLookalikeKey } from '../searchKeys';
-import type { Scenario } from '../searchPlan';
+import { getLookalikeKey } from '../catalog/searchKeys';
+import type { Scenario } from '../plan/scenario';
+import type { Assessment } from './assessment';
+import { findShownRating, selectNearestSizes } from './nearestSizes';
 
 const MAX_LOOKALIKE_COUNT = 5;
 const MAX_LOOKALIKE_GAP_PERCENT = 60;
 const MAX_NOT_RATED_COUNT = 8;
 
-function createExcludedCompressor({ entry }: Assessment, reasons: string[]): ExcludedCompressor {
-  const { productId, partNo, profile } = entry;
-  return { productId, partNo, brand: profile.brand, model: profile.model, reasons };
+function createExcludedCompressor(
+  scenario: Scenario,
+  assessment: Assessment,
+  reasons: string[],
+): ExcludedCompressor {
+  const {
+    entry: { productId, partNo, profile },
+    capacity,
+  } = assessment;
+  const rating = findShownRating(scenario, assessment);
+  const isCompared = capacity && capacity.condition.refrigerant === rating?.refrigerant;
+  return {
+    productId,
+    partNo,
+    brand: profile.brand,
+    model: profile.model,
+    reasons,
+    refrigerant: rating?.refrigerant ?? null,
+    capacityBtuh: isCompared ? capacity.replacementBtuh : (rating?.capacityBtuh ?? null),
+  };
 }
 
 function lacksOnlyRefrigerant({ entry, basis, exclusions }: Assessment): boolean {
@@ -28,11 +45,11 @@ function isLookalike(
   if (entry.profile.frameKey === original.frameKey) return true;
   const rules = exclusions.map((exclusion) => exclusion.rule);
   if (rules.includes('voltage') || rules.includes('phase')) return false;
-  // The right size, refrigerant and supply, and wrong in a way that its box does not show.
-  if (basis === 'computed' && rules.length === 1 && (rules[0] === 'modulation' || rules[0] === 'torque'))
+  // The right size, refrigerant and supply, and wrong in a way that its carton does not show.
+  if (basis === 'computed' && ['modulation', 'tandem', 'torque', 'blocked'].includes(rules.join()))
     return true;
   return (
-    isTandem(entry.profile) === isTandem(original) &&
+    entry.profile.isTandem === original.isTandem &&
     Math.abs(capacity?.differencePercent ?? 0) <= MAX_LOOKALIKE_GAP_PERCENT &&
     getLookalikeKey(entry.profile) === getLookalikeKey(original)
   );
@@ -43,40 +60,45 @@ function isLookalike(
  * built for the original's refrigerants could be approved for the system's.
  */
 export function listRuledOut(
-  { original, duty }: Scenario,
+  scenario: Scenario,
   rejected: readonly Assessment[],
-  isRetrofitPlausible: boolean,
+  { isRetrofitPlausible, hasMatches }: { isRetrofitPlausible: boolean; hasMatches: boolean },
 ): { excluded: ExcludedCompressor[]; notRated: ExcludedCompressor[] } {
+  const { original, duty } = scenario;
   const sorted = sortBy(rejected, [
     ({ entry }) => entry.profile.frameKey !== original.frameKey,
     ({ exclusions }) => exclusions.length,
     ({ capacity }) => Math.abs(capacity?.differencePercent ?? 0),
     ({ entry }) => entry.partNo,
   ]);
-  const notRated = isRetrofitPlausible ? sorted.filter(lacksOnlyRefrigerant) : [];
+  const isNotRated = (assessment: Assessment): boolean =>
+    isRetrofitPlausible && lacksOnlyRefrigerant(assessment);
   const explained = sorted.filter(
     (assessment) =>
-      !notRated.includes(assessment) && (assessment.exclusions.length > 0 || assessment.basis !== null),
+      !isNotRated(assessment) && (assessment.exclusions.length > 0 || assessment.basis !== null),
   );
   const lookalikes = explained.filter(
     (assessment) => assessment.basis !== 'listed' && isLookalike(original, assessment),
   );
-  const excluded = [
+  const excluded = uniq([
+    ...(hasMatches ? [] : selectNearestSizes(scenario, explained)),
     ...explained.filter(({ basis }) => basis === 'listed'),
     ...uniqBy(lookalikes, ({ entry }) => entry.profile.modelKey).slice(0, MAX_LOOKALIKE_COUNT),
-  ];
+  ]);
   return {
     excluded: excluded.map((assessment) => {
       const reasons = assessment.exclusions.map((exclusion) => exclusion.reason);
       return createExcludedCompressor(
+        scenario,
         assessment,
         reasons.length > 0 ? reasons : ['Discontinued, and no store has one'],
       );
     }),
-    notRated: notRated
+    notRated: sorted
+      .filter(isNotRated)
       .slice(0, MAX_NOT_RATED_COUNT)
       .map((assessment) =>
-        createExcludedCompressor(assessment, [
+        createExcludedCompressor(scenario, assessment, [
           `Not rated for ${duty.refrigerant} in this catalog. Ask the store.`,
         ]),
       ),

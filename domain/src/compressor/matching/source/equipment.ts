@@ -7,17 +7,23 @@ import { parseVoltages } from '../attributes/voltage';
 export interface SpecifiedPart {
   id: string;
   category: string | null;
+  description?: string;
   specs: ProductSpecs;
 }
 
-export interface EquipmentModel {
+/** What a lookup reads of an equipment model. */
+export interface EquipmentSpecs {
   partNo: string;
   description: string;
   specs: ProductSpecs;
+  components?: { id: string }[];
+}
+
+export interface EquipmentModel extends EquipmentSpecs {
   components: SpecifiedPart[];
 }
 
-export type EquipmentFacts = Omit<Duty, 'frequencyHz'>;
+export type EquipmentFacts = Omit<Duty, 'frequencyHz' | 'siblingApplication'>;
 
 const HEAT_PUMP_PATTERN = /heat[\s_-]*pump/i;
 const APPLICATION_PATTERNS: [CompressorApplication, RegExp][] = [
@@ -34,7 +40,7 @@ function readPhase(phaseText: string, supplyText: string): Phase | null {
 }
 
 /** Reads the duty from an equipment model's specs. A spec that allows several values decides nothing. */
-export function readEquipmentFacts(equipment: EquipmentModel | null): EquipmentFacts {
+export function readEquipmentFacts(equipment: EquipmentSpecs | null): EquipmentFacts {
   const { specs = {}, description = '' } = equipment ?? {};
   const supplyText = readSpec(specs, 'Voltage', 'Volts', 'Power supply', 'Electrical');
   const applicationSpec = readSpec(specs, 'Application');

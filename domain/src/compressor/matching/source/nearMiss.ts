@@ -1,18 +1,21 @@
 import { uniq } from 'es-toolkit';
-import { normalizePartNumber } from '../../../catalog';
+import { foldLookalikes } from '../../../catalog/lookalikes';
+import { normalizePartNumber } from '../../../catalog/partNumber';
+import type { NearMissKeys } from '../catalog/compressorCatalog';
+import { listNonRatingWords } from './statedFacts';
 
-const CONFUSED_CHARACTERS: Record<string, string> = { O: '0', S: '5', G: '6', I: '1', B: '8' };
-const FOLDED_ALPHABET = [...'0123456789ACDEFHJKLMNPQRTUVWXYZ'];
+const FOLDED_ALPHABET = uniq([...foldLookalikes('0123456789ABCDEFGHIJKLMNOPQRSTUVWXYZ')]);
 const MIN_KEY_LENGTH = 6;
 const MAX_KEY_LENGTH = 20;
 const MAX_SUFFIX_LENGTH = 4;
-const MAX_STEM_COUNT = 3;
+const MAX_PREFIX_COUNT = 3;
 
-/** Maps the characters that are confused on a worn plate to one of them. */
-export function foldModelKey(key: string): string {
-  return key.replace(/[OSGIB]/g, (character) => CONFUSED_CHARACTERS[character] ?? character);
+/** True when `key` is long enough, and has the digit, to be a model or part number and not a word. */
+export function isNumberKey(key: string): boolean {
+  return key.length >= MIN_KEY_LENGTH && key.length <= MAX_KEY_LENGTH && /\d/.test(key);
 }
 
+/** Lists `key` with one character dropped, swapped, replaced or inserted, and without a short suffix. */
 function listSingleEdits(key: string): string[] {
   return [...key].flatMap((character, index) => {
     const head = key.slice(0, index);
@@ -26,14 +29,12 @@ function listSingleEdits(key: string): string[] {
   });
 }
 
-/**
- * Lists the folded keys of the catalog models that `text` may be a misspelling of: `keys` are one edit or a short
- * suffix away, and `prefixes` are their possible beginnings.
- */
-export function listNearMissKeys(text: string): { keys: string[]; prefixes: string[] } {
-  const prefixes = uniq([text, ...text.split(/\s+/)].map(normalizePartNumber))
-    .filter((key) => key.length >= MIN_KEY_LENGTH && key.length <= MAX_KEY_LENGTH && /\d/.test(key))
-    .slice(0, MAX_STEM_COUNT)
-    .map(foldModelKey);
+/** Lists the folded keys of the catalog numbers that `text` may be a misspelling or the beginning of. */
+export function listNearMissKeys(text: string): NearMissKeys {
+  const words = listNonRatingWords(text);
+  const prefixes = uniq([words.join(''), ...words].map(normalizePartNumber))
+    .filter(isNumberKey)
+    .slice(0, MAX_PREFIX_COUNT)
+    .map(foldLookalikes);
   return { keys: uniq(prefixes.flatMap(listSingleEdits)), prefixes };
 }

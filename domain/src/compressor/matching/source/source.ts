@@ -1,6 +1,7 @@
-import { uniqBy } from 'es-toolkit';
+import { uniq, uniqBy } from 'es-toolkit';
 import type { DecodedModel } from '../../decodedModel';
-import { agreesWithSupply, type Duty, preferFrequency } from '../attributes/duty';
+import { decodeExactModel } from '../../parser';
+import { agreesWithSupply, type Duty, MAINS_FREQUENCY_HZ, preferFrequency } from '../attributes/duty';
 import {
   buildCompressorProfile,
   type CatalogEntry,
@@ -10,48 +11,131 @@ import {
   isIdenticalModel,
   isSameModel,
 } from '../attributes/profile';
-import { listDecodedRatings, type Rating } from '../attributes/ratings';
+import { findMainRating, listDecodedRatings, type Rating } from '../attributes/ratings';
+import type { SourceRecords } from '../catalog/compressorCatalog';
 
 /** The old compressor, as far as the input identifies it. */
 export interface CrossRefSource {
-  /** `listed`: only a published list names it. `specs`: the user described it. */
-  kind: 'model' | 'listed' | 'specs';
+  /**
+   * `listed`: only a list of replacements names it. `unknown`: its number says nothing, so the user describes it.
+   * `specs`: the user gave no number.
+   */
+  kind: 'model' | 'listed' | 'unknown' | 'specs';
   /** What the input itself says: the decoded model, or the catalog row of a part number. */
   plate: CompressorProfile;
   decoded: DecodedModel | null;
   /** The catalog's products of the same frame, or that complete a truncated one; a typed part number first. */
   frameEntries: CatalogEntry[];
+  /** The models of the same frame that have ratings and no product. */
+  ratedModels: CompressorProfile[];
 }
 
 const SUFFIX_DEPENDENT_FIELDS = ['suctionIn', 'dischargeIn', 'connection'] as const;
 
-export function createDecodedSource(decoded: DecodedModel, entries: readonly CatalogEntry[]): CrossRefSource {
+function selectFrame(
+  frameKey: string,
+  { entries, ratedModels }: SourceRecords,
+): Pick<CrossRefSource, 'frameEntries' | 'ratedModels'> {
+  return {
+    frameEntries: entries.filter(({ profile }) => profile.frameKey === frameKey),
+    ratedModels: ratedModels.filter((profile) => profile.frameKey === frameKey),
+  };
+}
+
+export function createDecodedSource(decoded: DecodedModel, records: SourceRecords): CrossRefSource {
   const plate = buildCompressorProfile({ model: decoded.model }, decoded);
-  const exactEntries = entries.filter(({ profile }) => profile.frameKey === decoded.frameKey);
-  const frameEntries =
-    exactEntries.length > 0 ? exactEntries : entries.filter(({ profile }) => completesModel(profile, plate));
-  return { kind: 'model', plate, decoded, frameEntries };
+  const source: CrossRefSource = { kind: 'model', plate, decoded, ...selectFrame(decoded.frameKey, records) };
+  if (source.frameEntries.length + source.ratedModels.length > 0) return source;
+  return { ...source, frameEntries: records.entries.filter(({ profile }) => completesModel(profile, plate)) };
 }
 
-export function createUndecodedSource(kind: 'listed' | 'specs', model: string): CrossRefSource {
-  return { kind, plate: buildCompressorProfile({ model }, null), decoded: null, frameEntries: [] };
+/** Creates the source for a product or rated model, which the user typed as `key`. */
+export function createCatalogSource(
+  row: CatalogEntry | Pick<CatalogEntry, 'profile'>,
+  key: string,
+  records: SourceRecords,
+): CrossRefSource {
+  const { profile } = row;
+  // A model without an electrical code leaves the voltage open, even where the catalog stocks only one.
+  const isVoltageOpen = !profile.hasElectricalCode && key === profile.modelKey;
+  const decoded = decodeExactModel(profile.model);
+  const { frameEntries, ratedModels } = selectFrame(profile.frameKey, records);
+  const source: CrossRefSource = {
+    kind: profile.isFromDescription && !profile.familyKey ? 'unknown' : 'model',
+    plate: { ...profile, model: decoded?.model ?? profile.model },
+    decoded,
+    frameEntries: 'productId' in row ? uniq([row, ...frameEntries]) : frameEntries,
+    ratedModels,
+  };
+  return isVoltageOpen ? removeSupply(source) : source;
 }
 
-/** Returns the catalog's products of the source's own model on `supply`, the closest first. */
-export function listOriginalEntries(
-  { plate, frameEntries }: CrossRefSource,
-  supply: Partial<Duty> = {},
-): CatalogEntry[] {
+export function createUndecodedSource(
+  kind: Exclude<CrossRefSource['kind'], 'model'>,
+  model: string,
+): CrossRefSource {
+  return {
+    kind,
+    plate: buildCompressorProfile({ model }, null),
+    decoded: null,
+    frameEntries: [],
+    ratedModels: [],
+  };
+}
+
+/** Returns `source` as its frame alone, which equals each of its voltage variants. */
+export function removeSupply(source: CrossRefSource): CrossRefSource {
+  const { partialSupply, ...plate } = source.plate;
+  return { ...source, plate: { ...plate, modelKey: plate.frameKey, hasElectricalCode: false, supplies: [] } };
+}
+
+/** Returns `source` without its refrigerants and the capacities that hold only on those. */
+export function removeRatings(source: CrossRefSource): CrossRefSource {
+  const plate = { ...source.plate, ratings: [], hasCatalogRatings: false };
+  return { ...source, plate, decoded: null, frameEntries: [], ratedModels: [] };
+}
+
+/** Returns those of `rows` that are the model of `plate` on `supply`, the closest first. */
+function listOriginalRows<Row extends Pick<CatalogEntry, 'profile'>>(
+  plate: CompressorProfile,
+  rows: readonly Row[],
+  supply: Partial<Duty>,
+): Row[] {
   // A catalog row with the same electrical code outranks an unconfirmed reading of that code.
   const isPlateDecisive = plate.supplies.length > 0 && (plate.isSupplyConfirmed || !plate.hasElectricalCode);
   const supplies = isPlateDecisive && !supply.voltage ? preferFrequency(plate.supplies) : [supply];
   const runsOnSupply = ({ supplies: ownSupplies }: CompressorProfile): boolean =>
     ownSupplies.length === 0 ||
     preferFrequency(ownSupplies).some((own) => supplies.some((stated) => agreesWithSupply(own, stated)));
-  const rankEntry = ({ profile }: CatalogEntry): number => Number(!isIdenticalModel(plate, profile));
-  return frameEntries
+  const rankRow = ({ profile }: Row): number => Number(!isIdenticalModel(plate, profile));
+  return rows
     .filter(({ profile }) => isSameModel(plate, profile) && runsOnSupply(profile))
-    .sort((left, right) => rankEntry(left) - rankEntry(right));
+    .sort((left, right) => rankRow(left) - rankRow(right));
+}
+
+/** Returns the catalog's products of the source's own model on `supply`, the closest first. */
+export function listOriginalEntries(source: CrossRefSource, supply: Partial<Duty> = {}): CatalogEntry[] {
+  return listOriginalRows(source.plate, source.frameEntries, supply);
+}
+
+/**
+ * Returns the rated ones of `rows` that are the model of `plate` on `supply`, and those that size it: the same, else
+ * the other voltages at its frequency. A motor turns a sixth slower at 50 Hz than at 60 Hz.
+ */
+function selectRatedRows(
+  plate: CompressorProfile,
+  rows: readonly Pick<CatalogEntry, 'profile'>[],
+  supply: Partial<Duty>,
+): { ownRows: CompressorProfile[]; sizingRows: CompressorProfile[] } {
+  const ratedRows = rows.filter(({ profile }) => profile.hasCatalogRatings);
+  const ownRows = listOriginalRows(plate, ratedRows, supply).map((row) => row.profile);
+  const sharesFrequency = ({ supplies }: CompressorProfile): boolean =>
+    !supply.frequencyHz ||
+    (preferFrequency(supplies)[0]?.frequencyHz ?? MAINS_FREQUENCY_HZ) === supply.frequencyHz;
+  return {
+    ownRows,
+    sizingRows: ownRows.length > 0 ? ownRows : ratedRows.map((row) => row.profile).filter(sharesFrequency),
+  };
 }
 
 /** Keeps, for each refrigerant and application, the ratings of the first list that has any. */
@@ -65,9 +149,24 @@ function mergeRatings(ratingLists: readonly Rating[][]): Rating[] {
   }, []);
 }
 
+/** Adds the maps of `ratedModels` to the catalog's `ratings`, and their points for a duty that has no capacity there. */
+function addModelRatings(
+  ratings: Rating[],
+  ratedModels: readonly CompressorProfile[],
+  decoded: DecodedModel | null,
+): Rating[] {
+  // Makers file the ratings of an A/C compressor under high temperature.
+  const isAcOnly = decoded?.applications.includes('ac') && !decoded.applications.includes('high');
+  const modelRatings = mergeRatings(ratedModels.map((row) => row.ratings)).map((rating): Rating =>
+    isAcOnly && rating.application === 'high' ? { ...rating, application: 'ac' } : rating,
+  );
+  const isNeeded = ({ map, refrigerant, application }: Rating): boolean =>
+    Boolean(map) || !findMainRating(ratings, refrigerant, application);
+  return [...ratings, ...modelRatings.filter(isNeeded)];
+}
+
 /** Published ratings come first; the model number adds the refrigerants and applications that they omit. */
-function collectRatings({ plate, decoded }: CrossRefSource, rows: readonly CompressorProfile[]): Rating[] {
-  const published = mergeRatings(rows.map((row) => row.ratings));
+function addDecodedRatings({ plate, decoded }: CrossRefSource, published: Rating[]): Rating[] {
   if (published.length === 0) return plate.ratings;
   const nominal = decoded ? listDecodedRatings(decoded) : [];
   if (published.every((rating) => rating.capacityBtuh === null)) return mergeRatings([nominal, published]);
@@ -97,13 +196,17 @@ function clearUncertainConnections(
  * Combines the plate with the catalog rows of the same model on `supply`. Without such a row, the ratings come from
  * another voltage of the same frame, and last from the model number.
  */
-export function buildOriginalProfile(source: CrossRefSource, supply?: Partial<Duty>): CompressorProfile {
+export function buildOriginalProfile(source: CrossRefSource, supply: Partial<Duty> = {}): CompressorProfile {
   const { plate } = source;
-  const listRows = (entries: CatalogEntry[]): CompressorProfile[] =>
-    entries.map((entry) => entry.profile).filter((profile) => profile.hasCatalogRatings);
-  const rows = listRows(listOriginalEntries(source, supply));
+  const products = selectRatedRows(plate, source.frameEntries, supply);
+  const ratedModels = selectRatedRows(
+    plate,
+    source.ratedModels.map((profile) => ({ profile })),
+    supply,
+  );
+  const rows = products.ownRows.length > 0 ? products.ownRows : ratedModels.ownRows;
   const [closestRow] = rows;
-  const ratedRows = closestRow ? rows : listRows(source.frameEntries);
+  const productRatings = mergeRatings(products.sizingRows.map((row) => row.ratings));
   const hasRowSupply = plate.supplies.length > 0 || plate.hasElectricalCode;
   const supplyOwner = hasRowSupply && closestRow?.supplies.length ? closestRow : plate;
   return {
@@ -114,21 +217,26 @@ export function buildOriginalProfile(source: CrossRefSource, supply?: Partial<Du
     suffix: plate.suffix,
     hasElectricalCode: plate.hasElectricalCode,
     supplies: supplyOwner.supplies,
+    partialSupply: supplyOwner.partialSupply,
     isSupplyConfirmed: supplyOwner.isSupplyConfirmed,
     // The characters that a truncated model lacks may name another refrigerant than the catalog's.
     isRefrigerantConfirmed:
       (plate.isRefrigerantConfirmed && plate.ratings.length > 0) ||
-      ratedRows.some((row) => row.frameKey === plate.frameKey),
-    ratings: collectRatings(source, ratedRows),
+      products.sizingRows.some((row) => row.frameKey === plate.frameKey),
+    ratings: addDecodedRatings(
+      source,
+      addModelRatings(productRatings, ratedModels.sizingRows, source.decoded),
+    ),
   };
 }
 
 /** A model that is cut off before its refrigerant code is another compressor on each refrigerant. */
 export function restrictToRefrigerant(
-  { plate }: CrossRefSource,
+  { plate, frameEntries }: CrossRefSource,
   original: CompressorProfile,
   refrigerant: string | null,
 ): CompressorProfile {
-  if (plate.ratings.length > 0) return original;
+  const isTruncated = frameEntries.some(({ profile }) => profile.frameKey !== plate.frameKey);
+  if (plate.ratings.length > 0 || !isTruncated) return original;
   return { ...original, ratings: original.ratings.filter((rating) => rating.refrigerant === refrigerant) };
 }

@@ -1,34 +1,38 @@
 import { describe, expect, it } from 'vitest';
-import { createEntry, createRating, lookUpReplacements } from '../../../../test/compressorFixtures';
-import { readStatedFacts } from './statedFacts';
-
-const PLATE_SUPPLIES = [{ voltage: '460', phase: 3, frequencyHz: 60 }];
+import { listNonRatingWords, readStatedFacts } from './statedFacts';
 
 describe('readStatedFacts', () => {
   it.each([
-    ['ZR61KCE-TFD r407c', { refrigerant: 'R-407C' }],
-    ['ZR61KCE-TFD R22/R407C', {}],
+    ['ZR61KCE-TFD r407c', { refrigerants: ['R-407C'] }],
+    ['ZR34K3-PFV R 407C', { refrigerants: ['R-407C'] }],
+    ['ZR34K3-PFV R–407 C', { refrigerants: ['R-407C'] }],
+    ['GP12TB HFC-134a', { refrigerants: ['R-134a'] }],
+    ['ZR61KCE-TFD R22/R407C', { refrigerants: ['R-22', 'R-407C'] }],
     ['ZR61KCE-TFD R999', {}],
-    ['ZR61KCE-TFD 1PH', { phase: 1 }],
-    ['ZR61KCE-TFD single-phase', { phase: 1 }],
-    ['ZR61KCE-TFD 208/230-1-60', { voltage: '208-230', phase: 1 }],
-    ['ZR61KCE-TFD 460/3/60', {}],
-    ['ZR61KCE-TFD 380-420V 50HZ 460V 60HZ 3 PH', {}],
+    ['ZR 22 K3', {}],
+    ['ZR61KCE-TFD 1PH', { phases: [1] }],
+    ['ZR61KCE-TFD single-phase', { phases: [1] }],
+    ['ZR61KCE-TFD 208/230-1-60', { voltages: ['208-230'], phases: [1] }],
+    ['ZR61KCE-TFD 460/3/60', { voltages: ['460'], phases: [3] }],
+    ['ZR61KCE-TFD 460/60/3', { voltages: ['460'], phases: [3] }],
+    ['EGAS100HLR 1/3 115/60Hz', { voltages: ['115'] }],
+    ['ZR61KCE-TFD 380-420V 50HZ 460V 60HZ 3 PH', { voltages: ['380-420', '460'], phases: [3] }],
+    ['NEK6213GK 220-240V 50Hz', { voltages: ['220-240'], is50HzOnly: true }],
     ['COM-230-1-60/R22', {}],
-  ])('reads %s as %j', (model, expected) => {
-    expect(readStatedFacts({ model }, PLATE_SUPPLIES)).toEqual(expected);
+  ])('reads %s as %j', (text, expected) => {
+    expect(readStatedFacts(text)).toEqual({
+      voltages: [],
+      phases: [],
+      refrigerants: [],
+      is50HzOnly: false,
+      ...expected,
+    });
   });
+});
 
-  it('prefers an answer to the text', () => {
-    const query = { model: 'ZR61KCE-TFD R22', refrigerant: 'R-407C' };
-    expect(readStatedFacts(query, PLATE_SUPPLIES).refrigerant).toBe('R-407C');
-  });
-
-  it('keeps an R-22 compressor from a system that the text says runs on R-407C', () => {
-    const ratings = [createRating('R-22', 'ac', 32_000)];
-    const entries = ['ZR32K5E-PFV', 'H22J32BABCA'].map((model) => createEntry(model, { ratings }));
-    expect(lookUpReplacements({ model: 'ZR32K5E-PFV R407C' }, entries).matches).toMatchObject([
-      { model: 'ZR32K5E-PFV', refrigerant: 'R-407C' },
-    ]);
-  });
+it('lists the words that are no rating', () => {
+  expect(listNonRatingWords('Trane COM09376,R410A,208-230V, 36,000BTU 208/230-1-60')).toEqual([
+    'Trane',
+    'COM09376',
+  ]);
 });

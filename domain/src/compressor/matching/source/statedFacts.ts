@@ -1,58 +1,44 @@
 import { compact, uniq } from 'es-toolkit';
-import { normalizeRefrigerantName } from '../../../refrigerant/refrigerantName';
-import type { CrossRefQuery, Phase } from '../../../schemas';
-import { agreesWithSupply } from '../attributes/duty';
-import { getOnlyItem } from '../getOnlyItem';
-import type { MotorSupply } from '../attributes/profile';
-import { addRetrofitRefrigerants, COMPRESSOR_REFRIGERANTS } from '../attributes/refrigerantGroups';
+import { findRefrigerantName } from '../../../refrigerant/refrigerants';
+import type { Phase } from '../../../schemas';
 import { parseVoltages } from '../attributes/voltage';
 
-const KNOWN_REFRIGERANTS = addRetrofitRefrigerants(COMPRESSOR_REFRIGERANTS);
-/** `460V`, or the first part of `208/230-1-60`. */
-const VOLTAGE_PATTERN = /\b\d{3}([-/]\d{3})*(\s?V(AC|olts?)?\b|(?=[-/][13][-/][56]0\b))/gi;
-/** `3 PH`, `three-phase`, or the middle of `460/3/60`. */
-const PHASE_PATTERN = /\b([13]|single|three)(?=[- ]?(PH(ASE)?\b|Ø))|\b[13](?=[-/][56]0\b)/gi;
-const REFRIGERANT_WORD_PATTERN = /^R-?\d{2,3}[A-F]?$/i;
-
-function listTypedVoltages(text: string): string[] {
-  return (text.match(VOLTAGE_PATTERN) ?? []).flatMap(parseVoltages);
+/** What a text states beside a model number. */
+export interface StatedFacts {
+  voltages: string[];
+  phases: Phase[];
+  refrigerants: string[];
+  /** True when the text names 50 Hz and not 60 Hz. */
+  is50HzOnly: boolean;
 }
 
-function listTypedPhases(text: string): Phase[] {
-  return (text.match(PHASE_PATTERN) ?? []).map((word) => (/1|single/i.test(word) ? 1 : 3));
-}
+/** `460V`, or the first part of `208/230-1-60`, `230/60/1` or `115/60Hz`. */
+const VOLTAGE_PATTERN = /\b[1-6]\d\d([-/]\d{3})*(\s?V(AC|olts?)?\b|(?=([-/][13])?[-/][56]0(\s?HZ)?\b))/gi;
+/** `3 PH`, `three-phase`, the middle of `460/3/60`, or the end of `230/60/1`. */
+const PHASE_PATTERN =
+  /\b([13]|single|three)[- ]?(?:PH(?:ASE)?\b|Ø)|\b([13])[-/][56]0\b|\b[56]0(?:\s?HZ)?[-/]([13])\b/gi;
+/** `R410A`, `R-22`, `R 407C` or `HFC-134a`. */
+const REFRIGERANT_PATTERN = /\b(R|HC?FC|HFO)[-\s\u2010-\u2015]?(4\d\d ?[A-F]|\d{2,4}[A-Z]{0,2})\b/gi;
+/** A word that is a refrigerant or ends in a unit: `R-410A`, `208-230V`, `36,000BTU`, `208/230-1-60`. */
+const RATING_WORD_PATTERN =
+  /^R-?\d{2,3}[A-F]?$|^\d[\d.,/-]*(V|VAC|HZ|PH|HP|TONS?|BTUH?)\b|^\d{3}[\d/-]*[-/][56]0\b/i;
 
-function findTypedRefrigerant(text: string): string | undefined {
-  const words = text.split(/[^\w-]+/).filter((word) => REFRIGERANT_WORD_PATTERN.test(word));
-  const name = getOnlyItem(uniq(compact(words.map(normalizeRefrigerantName))));
-  return KNOWN_REFRIGERANTS.find((knownName) => knownName === name);
-}
-
-/**
- * Returns the user's answers, completed by what is typed beside the model: its only refrigerant, and a voltage or
- * phase that contradicts `plateSupplies`. A supply that the model lacks is always asked for, never read from the text.
- */
-export function readStatedFacts(
-  query: CrossRefQuery,
-  plateSupplies: readonly MotorSupply[],
-): Pick<CrossRefQuery, 'voltage' | 'phase' | 'refrigerant'> {
-  // A single word is a model or part number, whatever its pieces resemble.
-  const text = query.model && /[\s,]/.test(query.model) ? query.model : '';
-  const contradictsPlate = (typedSupplies: Partial<MotorSupply>[]): boolean =>
-    plateSupplies.length > 0 &&
-    !plateSupplies.some((supply) =>
-      typedSupplies.some((typedSupply) => agreesWithSupply(supply, typedSupply)),
-    );
-  const voltages = listTypedVoltages(text);
-  const phases = listTypedPhases(text);
-  const conflictingVoltage = contradictsPlate(voltages.map((voltage) => ({ voltage })))
-    ? voltages[0]
-    : undefined;
-  const conflictingPhase = contradictsPlate(phases.map((phase) => ({ phase }))) ? phases[0] : undefined;
+/** A single word is a model or part number, whatever its pieces resemble, so it states nothing. */
+export function readStatedFacts(typedText: string): StatedFacts {
+  const text = /[\s,]/.test(typedText) ? typedText : '';
   return {
-    // A dual voltage is no answer: the site has one of the two.
-    voltage: query.voltage && !query.voltage.includes('/') ? query.voltage : conflictingVoltage,
-    phase: query.phase ?? conflictingPhase,
-    refrigerant: query.refrigerant ?? findTypedRefrigerant(text),
+    voltages: uniq((text.match(VOLTAGE_PATTERN) ?? []).flatMap(parseVoltages)),
+    phases: uniq(
+      [...text.matchAll(PHASE_PATTERN)].map((match) => (/1|single/i.test(match.slice(1).join()) ? 1 : 3)),
+    ),
+    refrigerants: uniq(compact((text.match(REFRIGERANT_PATTERN) ?? []).map(findRefrigerantName))),
+    is50HzOnly: /\b50\s?HZ|[-/]50\b/i.test(text) && !/\b60(\s?HZ)?\b/i.test(text),
   };
+}
+
+/** Returns the words of `text` that are no rating: `Trane COM09376, R410A 230V` gives `Trane` and `COM09376`. */
+export function listNonRatingWords(text: string): string[] {
+  return text
+    .split(/[\s;()]+|,(?!\d{3}(?!\d|[-/]|V))/)
+    .filter((word) => word && !RATING_WORD_PATTERN.test(word));
 }

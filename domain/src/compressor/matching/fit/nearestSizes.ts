@@ -1,0 +1,81 @@
+import { sortBy, uniqBy } from 'es-toolkit';
+import { STANDARD_SUPPLIES } from '../attributes/duty';
+import { findMainRating, listRetrofitRatings, type Rating } from '../attributes/ratings';
+import { COMPRESSOR_REFRIGERANTS } from '../attributes/refrigerantGroups';
+import type { SizeFilter } from '../catalog/compressorCatalog';
+import { getDutyKey } from '../catalog/searchKeys';
+import type { Scenario } from '../plan/scenario';
+import type { Assessment } from './assessment';
+import { isSupplyExclusion } from './compatibility';
+
+const NEAREST_SIZE_COUNT = 4;
+/** How far to search, as a factor of the capacity, and for how many boxes on each side of it. */
+const OWN_DUTY_SEARCH = { factor: 4, limit: 8 };
+const OTHER_DUTY_SEARCH = { factor: 1.25, limit: 1 };
+
+function findRequiredRating({ original, duty: { refrigerant, application } }: Scenario): Rating | undefined {
+  if (!refrigerant) return undefined;
+  const ratings = [...original.ratings, ...listRetrofitRatings(original.ratings, refrigerant, application)];
+  return findMainRating(ratings, refrigerant, application);
+}
+
+/** Selects other sizes for the duty of `scenario`, and its own size on another refrigerant or supply. */
+export function listSizeFilters(scenario: Scenario): SizeFilter[] {
+  const { refrigerant, application, voltage, phase } = scenario.duty;
+  const { capacityBtuh, evaporatingTempF = null } = findRequiredRating(scenario) ?? {};
+  if (!refrigerant || !voltage || !phase || !capacityBtuh || evaporatingTempF === null) return [];
+  const createFilter = (dutyKey: string, { factor, limit } = OTHER_DUTY_SEARCH): SizeFilter => ({
+    dutyKey,
+    application,
+    minTempF: evaporatingTempF,
+    maxTempF: evaporatingTempF,
+    minBtuh: capacityBtuh / factor,
+    maxBtuh: capacityBtuh * factor,
+    targetBtuh: capacityBtuh,
+    limit,
+  });
+  const filters = [
+    createFilter(getDutyKey(refrigerant, { voltage, phase }), OWN_DUTY_SEARCH),
+    ...COMPRESSOR_REFRIGERANTS.map((name) => createFilter(getDutyKey(name, { voltage, phase }))),
+    ...STANDARD_SUPPLIES.map((supply) => createFilter(getDutyKey(refrigerant, supply))),
+  ];
+  return uniqBy(filters, (filter) => filter.dutyKey);
+}
+
+/** Returns the rating that stands for a ruled-out compressor: on the system's refrigerant, else on its own. */
+export function findShownRating({ duty }: Scenario, { entry }: Assessment): Rating | undefined {
+  const { ratings } = entry.profile;
+  const dutyRatings = ratings.filter((rating) => rating.application === duty.application);
+  const refrigerant = ratings.some((rating) => rating.refrigerant === duty.refrigerant)
+    ? duty.refrigerant
+    : ((dutyRatings[0] ?? ratings[0])?.refrigerant ?? null);
+  return (
+    findMainRating(ratings, refrigerant, duty.application) ??
+    ratings.find((rating) => rating.refrigerant === refrigerant)
+  );
+}
+
+/** Picks those of `rejected` that are nearest in size, the ones for the system's refrigerant and supply first. */
+export function selectNearestSizes(scenario: Scenario, rejected: readonly Assessment[]): Assessment[] {
+  const requiredBtuh = findRequiredRating(scenario)?.capacityBtuh;
+  if (!requiredBtuh) return [];
+  const sizes = rejected.flatMap((assessment) => {
+    const { entry, exclusions, capacity } = assessment;
+    const rating = findShownRating(scenario, assessment);
+    const ratio = capacity
+      ? capacity.replacementBtuh / capacity.originalBtuh
+      : rating?.application === scenario.duty.application && Number(rating.capacityBtuh) / requiredBtuh;
+    if (!ratio || !entry.isOffered || exclusions.length === 0) return [];
+    return {
+      assessment,
+      isOtherSupply: exclusions.some(isSupplyExclusion),
+      isOtherRefrigerant: exclusions.some(({ rule }) => rule === 'refrigerant'),
+      gap: Math.abs(ratio - 1),
+      partNo: entry.partNo,
+    };
+  });
+  const sorted = sortBy(sizes, ['isOtherSupply', 'isOtherRefrigerant', 'gap', 'partNo']).map(
+    (size) => size.assessment,
+  );
+  return uniqBy(sorted, ({ entry }) => entry.profile.frameKey).slice(0, NEAREST_SIZE_COUNT);
+}

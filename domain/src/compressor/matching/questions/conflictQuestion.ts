@@ -1,0 +1,43 @@
+import type { CrossRefChoice, CrossRefQuestion } from '../../../schemas';
+import { FACT_ORIGIN_LABELS } from '../labels';
+import type { SearchPlan } from '../plan/searchPlan';
+import type { Conflict, StatedField, Statement } from '../plan/statements';
+import { createPhaseChoice, createQuestion, createRefrigerantChoice, createVoltageChoice } from './choices';
+
+const FIELDS: Record<StatedField, { confirmation: string; createChoice(value: string): CrossRefChoice }> = {
+  voltage: { confirmation: 'confirmedVoltage', createChoice: createVoltageChoice },
+  phase: {
+    confirmation: 'confirmedPhase',
+    createChoice: (value) => createPhaseChoice(value === '1' ? 1 : 3),
+  },
+  refrigerant: { confirmation: 'confirmedRefrigerant', createChoice: createRefrigerantChoice },
+};
+
+/** Asks which side of `conflict` is right. Either pick is a confirmation, so the question does not return. */
+export function createConflictQuestion(
+  { source, equipment }: SearchPlan,
+  { field, statements }: Conflict,
+): CrossRefQuestion {
+  const { confirmation, createChoice } = FIELDS[field];
+  const subjects: Record<Statement['origin'], string> = {
+    model: `${source.plate.model} is${field === 'refrigerant' ? ' built for' : ''}`,
+    text: statements[0].origin === 'text' ? 'You typed' : 'you typed',
+    equipment: `unit ${equipment?.partNo} is on file as`,
+    answer: 'you gave',
+  };
+  const describeStatement = ({ origin, values }: Statement): string => {
+    const labels = values.map((value) => createChoice(value).label).join(' or ');
+    return `${subjects[origin]} ${field === 'phase' ? labels.toLowerCase() : labels}`;
+  };
+  const choices = statements.flatMap(({ origin, values }) =>
+    values.map((value) => ({
+      ...createChoice(value),
+      detail: FACT_ORIGIN_LABELS[origin],
+      answers: { [confirmation]: value },
+    })),
+  );
+  return {
+    ...createQuestion(field, choices),
+    conflict: `${statements.map(describeStatement).join(', but ')}.`,
+  };
+}

@@ -1,0 +1,180 @@
+import { describe, expect, it } from 'vitest';
+import {
+  createEntry,
+  createPair,
+  createRating,
+  listModels,
+  listOptions,
+  lookUpReplacements,
+} from '../../../test/compressorFixtures';
+import { calculateMapCapacity } from './attributes/capacityMap';
+import { buildCompressorProfile } from './attributes/profile';
+
+const SPECS = {
+  refrigerant: 'R-410A',
+  voltage: '208-230',
+  phase: 1,
+  application: 'ac',
+  modulation: 'single_stage',
+};
+
+/** 10,000 Btu/h at 20/120 °F, 200 more per degree evaporating and 100 less per degree condensing. */
+const MAP = {
+  coefficients: [18_000, 200, -100, 0, 0, 0, 0, 0, 0, 0],
+  minEvaporatingTempF: 0,
+  maxEvaporatingTempF: 40,
+  minCondensingTempF: 50,
+  maxCondensingTempF: 120,
+};
+
+function createRatedModel(refrigerant, application) {
+  const ratings = [{ ...createRating(refrigerant, application, null), map: MAP }];
+  return buildCompressorProfile({ model: 'OLD-1000', voltage: '208-230', phase: 1, ratings });
+}
+
+function createRatedEntry(model, ...rating) {
+  return createEntry(model, { ratings: [createRating(...rating)] });
+}
+
+describe('a capacity map', () => {
+  it('takes its coefficients in AHRI 540 order', () => {
+    const terms = MAP.coefficients.map((_value, index, all) =>
+      calculateMapCapacity(
+        { ...MAP, coefficients: all.map((_other, otherIndex) => Number(otherIndex === index)) },
+        { evaporatingTempF: 2, condensingTempF: 3 },
+      ),
+    );
+    expect(terms).toEqual([1, 2, 3, 4, 6, 9, 8, 12, 18, 27]);
+  });
+
+  it('is compared at each candidate’s own rating point, within its range', async () => {
+    const entries = [
+      createRatedEntry('AT-0', 'R-22', 'medium', 6000, 0),
+      createRatedEntry('AT-25-100', 'R-22', 'medium', 13_000, 25, 100),
+      createRatedEntry('LARGE-AT-0', 'R-22', 'medium', 10_000, 0),
+      createRatedEntry('BELOW-RANGE', 'R-22', 'medium', 5000, -5),
+      createRatedEntry('ABOVE-RANGE', 'R-22', 'medium', 9000, 20, 130),
+    ];
+    const { matches } = await lookUpReplacements({ model: 'old1000' }, entries, {
+      ratedModels: [createRatedModel('R-22', 'medium')],
+    });
+    expect(matches).toMatchObject(
+      ['AT-0', 'AT-25-100'].map((model) => ({
+        model,
+        capacityDifferencePercent: 0,
+        compatibility: 'with_changes',
+      })),
+    );
+  });
+
+  it('for high temperature holds at 45/130 °F, and finds an A/C model to check', async () => {
+    const entries = [
+      createRatedEntry('HIGH', 'R-22', 'high', 14_000, 45),
+      createRatedEntry('AC', 'R-22', 'ac', 14_000),
+    ];
+    const { matches } = await lookUpReplacements({ model: 'OLD-1000' }, entries, {
+      ratedModels: [createRatedModel('R-22', 'high')],
+    });
+    expect(matches).toMatchObject([
+      { model: 'HIGH', capacityDifferencePercent: 0, compatibility: 'with_changes' },
+      {
+        model: 'AC',
+        compatibility: 'unverified',
+        changeSummary: expect.stringContaining('Rated for air conditioning'),
+      },
+    ]);
+  });
+});
+
+describe('a CFC', () => {
+  it.each([
+    ['AEA4440AXA', 'R-12', 'R-134a'],
+    ['AJA2425JXA', 'R-502', 'R-404A'],
+    ['QX-77123 R12', 'R-12', 'R-134a'],
+  ])('on the plate %s asks what the system runs on now', async (model, ...expected) => {
+    expect(listOptions(await lookUpReplacements({ model }, [])).refrigerant.slice(0, 2)).toEqual(expected);
+  });
+
+  it('sizes the replacement on the new refrigerant by the old capacity, unverified', async () => {
+    const entries = [
+      createRatedEntry('FITS', 'R-134a', 'medium', 11_000, 25),
+      createRatedEntry('SMALL', 'R-134a', 'medium', 9000, 25),
+    ];
+    const { matches } = await lookUpReplacements({ model: 'OLD-1000', refrigerant: 'R-134a' }, entries, {
+      ratedModels: [createRatedModel('R-12', 'medium')],
+    });
+    expect(matches).toMatchObject([
+      {
+        model: 'FITS',
+        compatibility: 'unverified',
+        changeSummary: expect.stringContaining('capacity on R-12'),
+      },
+    ]);
+  });
+});
+
+describe('an unknown plate', () => {
+  const entries = [createEntry('ZP31K5E-PFV'), createRatedEntry('ZP42K5E-PFV', 'R-410A', 'ac', 42_000)];
+
+  it('continues into the questions that its text leaves open', async () => {
+    const model = 'NP-40311 R410A 230V 1PH';
+    const result = await lookUpReplacements({ model }, entries);
+    expect(result).toMatchObject({
+      status: 'not_found',
+      facts: [{ value: 'R-410A' }, { value: '230' }, { value: '1' }],
+    });
+    expect(Object.keys(listOptions(result))).toEqual(['application', 'modulation', 'capacityBtuh']);
+    expect(
+      await lookUpReplacements(
+        { model, application: 'ac', modulation: 'single_stage', capacityBtuh: 30_000 },
+        entries,
+      ),
+    ).toMatchObject({
+      status: 'resolved',
+      sourceCompressor: { model: 'NP-40311' },
+      matches: [{ model: 'ZP31K5E-PFV' }],
+    });
+  });
+
+  it('can be kept as typed in a model question', async () => {
+    const [question] = (await lookUpReplacements({ model: 'QX-300124' }, [createEntry('QX-300123')]))
+      .questions;
+    expect(question).toMatchObject({ field: 'model', options: ['QX-300123'] });
+    const { value, answers } = question.asTypedChoice;
+    const result = await lookUpReplacements({ model: value, ...answers }, [createEntry('QX-300123')]);
+    expect(result).toMatchObject({
+      status: 'needs_input',
+      sourceCompressor: { model: 'QX-300124', refrigerant: null },
+    });
+    expect(listOptions(result)).not.toHaveProperty('model');
+  });
+
+  it('that only a list names is matched by specs once it has a capacity', async () => {
+    const records = { pairs: [createPair('listed', 'OLD-4471', entries[1])] };
+    expect(
+      await lookUpReplacements({ model: 'OLD-4471', ...SPECS, capacityBtuh: 30_000 }, entries, records),
+    ).toMatchObject({
+      matches: [{ model: 'ZP31K5E-PFV' }],
+      excluded: [{ model: 'ZP42K5E-PFV' }],
+    });
+  });
+});
+
+it('lists the nearest sizes as ruled out when nothing matches', async () => {
+  const entries = [
+    createRatedEntry('HUGE', 'R-410A', 'ac', 180_000),
+    createRatedEntry('LARGE', 'R-410A', 'ac', 27_000),
+    createRatedEntry('OTHER-GAS', 'R-454B', 'ac', 18_200),
+    createRatedEntry('SMALL', 'R-410A', 'ac', 13_500),
+    createEntry('OTHER-VOLTS', { voltage: '265', ratings: [createRating('R-410A', 'ac', 18_000)] }),
+  ];
+  expect(await lookUpReplacements({ ...SPECS, capacityBtuh: 18_000 }, entries)).toMatchObject({
+    matches: [],
+    excluded: [
+      { model: 'SMALL', capacityBtuh: 13_500, reasons: [expect.stringContaining('25% too small')] },
+      { model: 'LARGE', reasons: [expect.stringContaining('50% too large')] },
+      { model: 'OTHER-GAS', refrigerant: 'R-454B', capacityBtuh: 18_200 },
+      { model: 'OTHER-VOLTS' },
+    ],
+  });
+});
