@@ -59,15 +59,25 @@ test('AB1234CD leads to an out-of-stock compressor with stocked replacements of 
   expect(excluded.map(({ partNo }) => partNo)).toContain('ZP31K5E-TF5-830');
 });
 
-test('Garland has every item of the kit for APG031KAA', async () => {
+test('Garland has every item of the kit for APG031KAA, refrigerant aside', async () => {
   const productId = await findProductId(database, 'APG031KAA');
   const equipmentId = await findProductId(database, 'NAC14030A');
   const { slots } = await api.get(`/crossref/kit?productId=${productId}&equipmentId=${equipmentId}`);
-  const stockedPartNos = slots.map(
-    ({ options, defaultOptionLabel }) =>
-      options.find(({ label }) => label === defaultOptionLabel)?.products.find(countAtGarland)?.partNo,
-  );
-  expect(stockedPartNos).toEqual(['APG031KAA', 'CAP-455R', 'DRI-083S', 'CON-130', 'SLD-166S', 'ACD-1']);
+  const stockedPartNos = slots
+    .filter(({ category }) => category !== 'refrigerant')
+    .map(
+      ({ options, defaultOptionLabel }) =>
+        options.find(({ label }) => label === defaultOptionLabel)?.products.find(countAtGarland)?.partNo,
+    );
+  expect(stockedPartNos).toEqual([
+    'APG031KAA',
+    'CAP-455R',
+    'DRI-083S',
+    'CON-130',
+    'SLD-166S',
+    'ACD-1',
+    'FSH-2',
+  ]);
 });
 
 test('the warranty stand-in answers every record, a missing serial and a failure', async () => {

@@ -10,6 +10,7 @@ export const SUPPLIES: SampleProduct[] = [
     ['SNS-DEF', 'Defrost coil sensor, 10 kΩ', 19.3],
     ['FLO-34', 'Condensate float switch, 3/4 in', 24.2],
   ]),
+  ...defineParts('Fieldline', 'flush', [['FSH-2', 'Line flush kit, 2 lb, with gun and hose', 96.5]]),
   ...defineParts('Fieldline', 'supplies', [
     ['BRZ-15', 'Brazing rods, 15% silver, 1 lb', 168],
     ['BRZ-5', 'Brazing rods, 5% silver, 1 lb', 79],

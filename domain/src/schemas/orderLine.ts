@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { calendarDateSchema, centsSchema, idSchema, timestampSchema } from './common';
-import { crossRefQuerySchema, crossRefResponseSchema } from './crossref';
+import { crossRefResponseSchema } from './crossref';
+import { crossRefQuerySchema } from './crossrefQuery';
 import { productSummarySchema } from './product';
 
 /** A quantity of a product at a price. The product fields are a copy that later catalog imports leave as is. */

@@ -7,7 +7,7 @@ import {
   MAX_QUERY_LENGTH,
   pageQuerySchema,
 } from './common';
-import { crossRefQuerySchema } from './crossref';
+import { crossRefQuerySchema } from './crossrefQuery';
 import { arrivalStatusSchema, orderGroupSchema, orderStateSchema } from './order';
 import { serialSchema } from './warranty';
 

@@ -2,7 +2,7 @@ import { compact } from 'es-toolkit';
 import type { SourceCompressor } from '../../schemas';
 import { CAPACITY_LIMIT_PERCENT } from './fit/capacity';
 import type { Duty } from './attributes/duty';
-import { APPLICATION_LABELS, describeCompressor, joinWords, MODULATION_NAMES, PHASE_LABELS } from './labels';
+import { APPLICATION_LABELS, describeCompressor, MODULATION_NAMES, PHASE_LABELS } from './labels';
 import { formatEvaporatingTemp } from './attributes/measurements';
 import type { CompressorProfile } from './attributes/profile';
 import { findMainRating, hasComparableCapacity } from './attributes/ratings';

@@ -3,7 +3,6 @@ import {
   createEntry,
   createPair,
   createRating,
-  listModels,
   listOptions,
   lookUpReplacements,
 } from '../../../test/compressorFixtures';
