@@ -1,6 +1,5 @@
-import { pipeline } from 'node:stream/promises';
 import { Argument, InvalidArgumentError, type Command } from 'commander';
-import { generateOrderCsv, type OrderExportFilter } from '../controllers/orders/export';
+import { exportOrders, type OrderExportFilter } from '../controllers/orders/export';
 import { parseTimestamp } from '../importers/parsers/dates';
 import { createAction } from './adminContext';
 
@@ -20,7 +19,7 @@ export function addExportCommand(program: Command): void {
     .addHelpText('after', '\nUse "npm run --silent admin", or npm prints its own lines above the CSV.')
     .action(
       createAction(({ database }, kind: OrderExportFilter['kind'], { since }: { since?: Date }) =>
-        pipeline(generateOrderCsv(database, { kind, since }), process.stdout, { end: false }),
+        exportOrders(database, { kind, since }, process.stdout),
       ),
     );
 }

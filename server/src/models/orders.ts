@@ -79,6 +79,7 @@ export async function updateOrder(
   await transaction
     .updateTable('orders')
     .set({
+      updatedAt: now,
       ...values,
       ...(lines && {
         ...summarizeLines(lines, values.state),
@@ -89,7 +90,6 @@ export async function updateOrder(
       }),
       stateGroup: values.state && getOrderGroup(values.state),
       version: sql`version + 1`,
-      updatedAt: now,
     })
     .where('id', '=', orderId)
     .execute();

@@ -2,11 +2,13 @@ import { getPickedQty, type OrderLine, type ShelfShortage } from '@coilside/doma
 import { sql } from 'kysely';
 import type { Database, DatabaseTransaction } from '../database/connection';
 
-/** Records that the product's current count is too high. A count of 0 needs no record. Requires `lockStock`. */
+/**
+ * Records that staff did not find `shortQty` reserved units, unless the count is too low to promise any of them
+ * again. Call it before those units are released. Requires `lockStock`.
+ */
 export async function upsertShortage(
   transaction: DatabaseTransaction,
-  storeId: string,
-  productId: string,
+  { storeId, productId, shortQty }: { storeId: string; productId: string; shortQty: number },
   now: Date,
 ): Promise<void> {
   await sql`
@@ -15,7 +17,7 @@ export async function upsertShortage(
       allocated - (SELECT coalesce(sum(qty), 0) FROM reservations
         WHERE product_id = ${productId} AND store_id = ${storeId} AND picked_up_at IS NULL),
       ${now}
-    FROM list_stock_levels(${productId}) WHERE store_id = ${storeId} AND on_hand > 0
+    FROM list_stock_levels(${productId}) WHERE store_id = ${storeId} AND on_hand > allocated - ${shortQty}
     ON CONFLICT (product_id, store_id) DO UPDATE
     SET counted_qty = excluded.counted_qty, picked_up_qty = excluded.picked_up_qty, reported_at = excluded.reported_at
   `.execute(transaction);
@@ -40,14 +42,35 @@ export async function deleteShortage(database: Database, storeId: string, produc
   );
 }
 
-/** Deletes the shortages whose count has changed, so that a later count of the old value does not revive them. */
-export async function deleteRecountedShortages(database: Database): Promise<void> {
+/** Deletes the shortage after staff found the units of `orderId`, unless another open order is still short. */
+export async function deleteResolvedShortage(
+  transaction: DatabaseTransaction,
+  { storeId, productId, orderId }: { storeId: string; productId: string; orderId: string },
+): Promise<void> {
   await sql`
-    DELETE FROM stock_shortages WHERE (product_id, store_id) IN (
-      SELECT product_id, store_id FROM stock_shortages shortages
-      WHERE NOT is_shortage_current(shortages,
-        (SELECT on_hand FROM inventory WHERE product_id = shortages.product_id AND store_id = shortages.store_id))
-      FOR UPDATE SKIP LOCKED)
+    DELETE FROM stock_shortages WHERE product_id = ${productId} AND store_id = ${storeId} AND NOT EXISTS (
+      SELECT FROM reservations JOIN order_lines USING (order_id, product_id)
+      WHERE product_id = ${productId} AND store_id = ${storeId} AND order_id <> ${orderId}
+        AND picked_up_at IS NULL AND short_qty > 0)
+  `.execute(transaction);
+}
+
+/**
+ * Deletes each shortage that a count has ended, so that a later count of the old value does not revive it. A
+ * count that only subtracts the pickups becomes `counted_qty`, so that a delivery of as many units is a change.
+ */
+export async function applyCountsToShortages(database: Database): Promise<void> {
+  await sql`
+    WITH recounts AS (
+      SELECT product_id, store_id, on_hand, is_shortage_current(shortages, on_hand) AS is_current
+      FROM stock_shortages shortages JOIN inventory USING (product_id, store_id) WHERE on_hand <> counted_qty
+      FOR UPDATE OF shortages SKIP LOCKED
+    ), deletion AS (
+      DELETE FROM stock_shortages
+      WHERE (product_id, store_id) IN (SELECT product_id, store_id FROM recounts WHERE NOT is_current)
+    )
+    UPDATE stock_shortages shortages SET counted_qty = on_hand, picked_up_qty = 0 FROM recounts
+    WHERE (shortages.product_id, shortages.store_id) = (recounts.product_id, recounts.store_id) AND is_current
   `.execute(database);
 }
 

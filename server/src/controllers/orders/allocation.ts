@@ -3,7 +3,7 @@ import { uniq } from 'es-toolkit';
 import type { ServerContext } from '../../context';
 import { selectStockClaims, type StockClaim } from '../../models/backorders';
 import { lockStock } from '../../models/reservations';
-import { deleteRecountedShortages } from '../../models/shortages';
+import { applyCountsToShortages } from '../../models/shortages';
 import { applyOrderChange, processOpenOrder, type LockedOrder, type OrderChange } from './change';
 
 /** Locks the stock of `productIds` at the order's store, and returns the order's claims on it. */
@@ -39,7 +39,7 @@ async function planAllocation(lockedOrder: LockedOrder): Promise<OrderChange | n
  * before this runs, because `list_stock_levels` already counts the claims as reserved.
  */
 export async function allocateStock(context: ServerContext): Promise<void> {
-  await deleteRecountedShortages(context.database);
+  await applyCountsToShortages(context.database);
   const claims = (await selectStockClaims(context.database)).filter((claim) => !claim.hasShortage);
   for (const orderId of uniq(claims.map((claim) => claim.orderId))) {
     await processOpenOrder(context, orderId, async (lockedOrder) =>

@@ -1,3 +1,5 @@
+import type { Writable } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
 import { formatDecimalPrice } from '@coilside/domain';
 import type { Database } from '../../database/connection';
 import { formatCsv } from '../../importers/tabular/formatCsv';
@@ -32,7 +34,7 @@ const COLUMNS: Record<string, (order: ErpOrder, line: ErpLine) => string | numbe
 };
 
 /** Yields a CSV file in pieces, with one row per line. `pickups` omits the lines that handed nothing over. */
-export async function* generateOrderCsv(
+async function* generateOrderCsv(
   database: Database,
   filter: OrderExportFilter,
 ): AsyncGenerator<string> {
@@ -49,4 +51,12 @@ export async function* generateOrderCsv(
     );
     afterId = orders[BATCH_SIZE - 1]?.id;
   }
+}
+
+/** Reads one snapshot, so that a pickup during the export cannot list units in both an order and its remainder. */
+export function exportOrders(database: Database, filter: OrderExportFilter, output: Writable): Promise<void> {
+  return database
+    .transaction()
+    .setIsolationLevel('repeatable read')
+    .execute((transaction) => pipeline(generateOrderCsv(transaction, filter), output, { end: false }));
 }

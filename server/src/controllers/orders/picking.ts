@@ -14,7 +14,7 @@ import {
 import { isEqual } from 'es-toolkit';
 import { ApiError } from '../../ApiError';
 import type { ServerContext } from '../../context';
-import { deleteShortage, upsertShortage } from '../../models/shortages';
+import { deleteResolvedShortage, upsertShortage } from '../../models/shortages';
 import type { StaffViewer } from '../viewer';
 import { lockStockClaims } from './allocation';
 import { changeOrderLine, replaceOrderLine, type LockedOrder } from './change';
@@ -33,13 +33,16 @@ async function reconcileStock(
   const reservedQty = getReservedQty(line);
   if (pickedQty === reservedQty) return;
   const [claim] = await lockStockClaims(lockedOrder, [productId]);
-  if (pickedQty < reservedQty) return upsertShortage(transaction, order.storeId, productId, now);
+  const stock = { storeId: order.storeId, productId };
+  if (pickedQty < reservedQty) {
+    return upsertShortage(transaction, { ...stock, shortQty: reservedQty - pickedQty }, now);
+  }
   const availableCount = reservedQty + (claim?.qty ?? 0);
   if (pickedQty > availableCount && !allowUncounted) {
     assertNoShortages('insufficient_stock', [{ productId, partNo, qty: pickedQty, availableCount }]);
   }
   const hasFoundMissingUnits = pickedQty >= reservedQty + (line.shortQty || line.backorderedQty);
-  if (hasFoundMissingUnits) await deleteShortage(transaction, order.storeId, productId);
+  if (hasFoundMissingUnits) await deleteResolvedShortage(transaction, { ...stock, orderId: order.id });
 }
 
 /** A check mark that confirms the expected quantity is no news to the customer, and has no event. */

@@ -80,6 +80,7 @@ export function cancelOrderAsStaff(
   });
 }
 
+/** Keeps `updatedAt`, which on a finished order is the time of its pickup or cancellation. */
 export function setErpNumber(
   context: ServerContext,
   viewer: StaffViewer,
@@ -87,7 +88,7 @@ export function setErpNumber(
   erpNumber: string | null,
 ): Promise<Order> {
   return changeOrder(context, { orderId, viewer, actors: ['staff'] }, ({ order }) =>
-    order.erpNumber === erpNumber ? null : { update: { erpNumber } },
+    order.erpNumber === erpNumber ? null : { update: { erpNumber, updatedAt: order.updatedAt } },
   );
 }
 

@@ -11,6 +11,9 @@ BEGIN
 END $$;
 CREATE TRIGGER queue_allocation_after_count AFTER INSERT OR UPDATE ON inventory
   FOR EACH STATEMENT EXECUTE FUNCTION queue_allocation_after_count();
+-- A snapshot that changes no row still releases the reservations of earlier pickups.
+CREATE TRIGGER queue_allocation_after_count AFTER INSERT OR UPDATE ON stock_snapshots
+  FOR EACH STATEMENT EXECUTE FUNCTION queue_allocation_after_count();
 
 CREATE FUNCTION queue_allocation_after_release() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN

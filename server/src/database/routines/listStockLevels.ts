@@ -8,7 +8,8 @@ export const listStockLevelsSql = String.raw`
 -- A shortage lasts until the count changes by anything but the units handed over since. With a count of 10 and
 -- 2 found and picked up, later counts of 10 and of 8 are as wrong as the first.
 CREATE FUNCTION is_shortage_current(shortage stock_shortages, on_hand integer) RETURNS boolean IMMUTABLE
-  RETURN on_hand IN (shortage.counted_qty, shortage.counted_qty - shortage.picked_up_qty) IS TRUE;
+  RETURN (shortage.picked_up_qty < shortage.counted_qty
+    AND on_hand IN (shortage.counted_qty, shortage.counted_qty - shortage.picked_up_qty)) IS TRUE;
 
 -- One row per store that is not withdrawn. on_hand already lacks what was picked up before pickup_cutoff_at,
 -- so only the other reservations count. allocated is their sum. reserved is all that a new order cannot take: it
