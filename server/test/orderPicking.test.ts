@@ -104,7 +104,8 @@ describe('a short pick', () => {
   });
 
   test('records no shortage when the count already agrees with it', async () => {
-    const { createOrderInState, buildLines, countStock, putPick, product } = await createOrderScenario(server);
+    const { createOrderInState, buildLines, countStock, putPick, product } =
+      await createOrderScenario(server);
     const order = await createOrderInState('preparing', { lines: buildLines(2) });
     await countStock(1);
     expect((await expectOrder(putPick(order, 1))).shelfStock[product.id].hasShortage).toBe(false);

@@ -34,10 +34,7 @@ const COLUMNS: Record<string, (order: ErpOrder, line: ErpLine) => string | numbe
 };
 
 /** Yields a CSV file in pieces, with one row per line. `pickups` omits the lines that handed nothing over. */
-async function* generateOrderCsv(
-  database: Database,
-  filter: OrderExportFilter,
-): AsyncGenerator<string> {
+async function* generateOrderCsv(database: Database, filter: OrderExportFilter): AsyncGenerator<string> {
   yield formatCsv([Object.keys(COLUMNS)]);
   let afterId: string | undefined = '0';
   while (afterId) {
