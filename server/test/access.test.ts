@@ -134,6 +134,7 @@ const CASES_BY_ROUTE = {
   'GET /crossref': [defineCatalogCase(allowAnyone(), { query: { model: compressor.partNo } })],
   'GET /crossref/snapshot': [defineCase(allowAnyone())],
   'GET /crossref/kit': [defineCatalogCase(allowAnyone(), { query: { productId: compressor.id } })],
+  'GET /crossref/availability': [defineCase(allowTrade(), ['price', 'accountPrice', 'stock'])],
   'GET /availability': [defineCatalogCase(allowTrade(), { query: { productIds: compressor.id } })],
   'GET /inventory': [defineCase(allowTrade(), ['stock'], () => ({ query: { productId: compressor.id } }))],
   'GET /warranty': [defineCase(allowTrade(), ['warranty', 'accountPrice'], () => ({ query: { serial } }))],

@@ -1,6 +1,7 @@
 export * from './account';
 export * from './common';
 export * from './compressor';
+export * from './compressorAvailability';
 export * from './crossref';
 export * from './crossrefQuery';
 export * from './document';

@@ -1,5 +1,6 @@
 import { accountRoutes } from './accounts';
 import { authRoutes } from './auth';
+import { compressorAvailabilityRoutes } from './compressorAvailability';
 import { crossReferenceRoutes } from './crossReference';
 import { catalogRoutes } from './catalog';
 import type { Route } from './defineRoute';
@@ -19,6 +20,7 @@ import { warrantyRoutes } from './warranty';
 export const ROUTES: readonly Route[] = [
   ...accountRoutes,
   ...authRoutes,
+  ...compressorAvailabilityRoutes,
   ...crossReferenceRoutes,
   ...catalogRoutes,
   ...documentRoutes,
