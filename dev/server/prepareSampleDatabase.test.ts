@@ -89,9 +89,15 @@ test('the warranty stand-in answers every record, a missing serial and a failure
 });
 
 test('a restart keeps the orders of every state and adds none', async () => {
-  const orders = await database.selectFrom('orders').select(['state', 'createdAt']).execute();
+  const orders = await database.selectFrom('orders').select(['state', 'createdAt', 'fulfillment']).execute();
   expect(new Set(orders.map(({ state }) => state))).toEqual(new Set(orderStateSchema.options));
   expect(orders.filter(({ createdAt }) => new Date(createdAt) > FIRST_START_TIME)).toEqual([]);
+  for (const field of ['expectedDate', 'hasShortLine', 'hasPendingSubstitute', 'hasWarrantyLine']) {
+    expect(
+      orders.filter(({ fulfillment }) => fulfillment[field]),
+      field,
+    ).not.toEqual([]);
+  }
 });
 
 test('a restart renews stock times and promotion dates', async () => {

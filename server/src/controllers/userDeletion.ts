@@ -48,9 +48,10 @@ export function deleteOwnUser(context: ServerContext, { user }: Viewer): Promise
     }
     await deleteReservations(transaction, openOrderIds);
     await insertPickupRecords(transaction, user.id);
-    // A decision locks its request before its recipient, so the requests go before the recipient locks.
+    // `decideAccountRequest` locks the request and then its recipient; the same sequence here avoids a deadlock.
     await deleteAccountRequests(transaction, user.id);
-    // A transaction that notifies this user blocks the row's deletion, so the user's own lock joins the sorted set.
+    // `deleteUser` waits for any transaction that notifies this user. Locking the user as a recipient now, in
+    // sorted order with the staff, keeps that wait from becoming a deadlock.
     await lockRecipients(transaction, uniq([user.id, ...notices.flatMap((notice) => notice.recipientIds)]));
     await deleteStaffOrderNotifications(transaction, user.id);
     await deleteUser(transaction, user.id);

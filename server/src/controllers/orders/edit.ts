@@ -21,7 +21,10 @@ import {
 import { createConflictError } from './conflict';
 import { assertWithinOrderLimits, buildDraftLines, buildSubmittedLines, loadOrderStore } from './lines';
 
-/** New `lines` get the current prices of `accountId`; without them the saved prices stay for the submit check. */
+/**
+ * A request with `lines` prices them for `accountId`. One without keeps the saved prices, so that the submit
+ * can still refuse a price that the customer has not seen.
+ */
 async function planDraftEdit(
   { transaction, order }: LockedOrder,
   { storeId = order.storeId, poName, note, lines: requestedLines }: UpdateOrderRequest,

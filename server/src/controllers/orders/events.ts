@@ -40,7 +40,10 @@ async function sendNotices({ context, transaction, actorUserId, notices }: Order
   for (const { userIds, message } of deliveries) await notifyUsers(context, transaction, userIds, message);
 }
 
-/** Runs `task` in a transaction, after `acquireLock`. `now` is read under that lock, so it never runs backward. */
+/**
+ * Runs `task` in a transaction, and then sends its notices. `now` is read after `acquireLock`, so that a change
+ * that waited for another also has the later time.
+ */
 export function runOrderTransaction<Result>(
   context: ServerContext,
   actorUserId: string | null,

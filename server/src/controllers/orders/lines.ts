@@ -33,7 +33,7 @@ interface LineInput extends BackorderConsent {
   lines: OrderLineRequest[];
   /** The lines of the submitted order that is being edited. They keep their prices and reservations. */
   agreedLines?: OrderLine[];
-  /** Prices that were promised without a reservation of the line at `storeId`, and replace the current ones. */
+  /** Items whose prices replace the current ones: the lines of a moved order, or proposed substitutes. */
   pricedLines?: PricedItem[];
 }
 
@@ -155,7 +155,7 @@ export async function buildSubmittedLines(
     findShortages(lines.filter((line) => !canBackorder(line.product))),
   );
   const shortages = findShortages(lines);
-  // The refusal lists the accepted shortages too, since the next consent replaces this one.
+  // The refusal lists the accepted shortages too: the next request's `acceptedBackorders` must repeat them.
   if (!shortages.every((shortage) => isShortageAccepted(shortage, input))) {
     assertNoShortages('insufficient_stock', shortages);
   }

@@ -1,7 +1,6 @@
 import type { OrderLine, ProductSummary, SubstituteQuote } from '@coilside/domain';
-import type { ServerContext } from '../../context';
 import type { Database } from '../../database/connection';
-import { findReplacements } from '../crossReference';
+import { gradeReplacement } from '../crossReference';
 
 type SubstituteFit = Pick<SubstituteQuote, 'fit' | 'exclusionReasons'>;
 
@@ -9,7 +8,7 @@ function createExclusion(...exclusionReasons: string[]): SubstituteFit {
   return { fit: null, exclusionReasons };
 }
 
-/** Grades a compressor against the old one that `line` was chosen for, or else against the line's own model. */
+/** Grades a compressor against the old one that `line` was chosen for, or else against the ordered one. */
 export async function checkSubstituteFit(
   database: Database,
   line: OrderLine,
@@ -22,12 +21,9 @@ export async function checkSubstituteFit(
       : { fit: null, exclusionReasons: [] };
   }
   if (product.kind !== 'compressor') return createExclusion('Only a compressor can replace a compressor');
-  const query = line.lookup ?? { model: line.compressorModel };
-  const result = await findReplacements({ database } as ServerContext, { viewer: null, query });
-  const match = result.matches.find(({ productId }) => productId === product.id);
-  if (!match) return createExclusion('The cross-reference does not list it as a replacement');
-  return {
-    fit: { compatibility: match.compatibility, changeSummary: match.changeSummary },
-    exclusionReasons: [],
-  };
+  const query = line.lookup ?? { model: line.partNo };
+  const { compatibility, changeSummary, exclusions } = await gradeReplacement(database, query, product.id);
+  return compatibility
+    ? { fit: { compatibility, changeSummary }, exclusionReasons: [] }
+    : createExclusion(...exclusions.map(({ reason }) => reason));
 }
