@@ -14,6 +14,15 @@ export interface ModelSegment {
   meaning: string;
 }
 
+/** A capacity that a model number encodes, and its condition. */
+export interface NominalRating {
+  capacityBtuh: number;
+  refrigerant: string;
+  application: CompressorApplication;
+  evaporatingTempF: number;
+  condensingTempF: number | null;
+}
+
 /** What a model number alone says about a compressor. Null or an empty array means that it does not say. */
 export interface DecodedModel {
   brand: string;
@@ -51,13 +60,12 @@ export interface DecodedModel {
   /** Also known for some models without `supplies`: `ZP31K5E-TF`, `TAJ4519Z`. */
   phase: Phase | null;
   /** The capacity that the number encodes, at the family's rating point. */
-  nominalRating: {
-    capacityBtuh: number;
-    refrigerant: string;
-    application: CompressorApplication;
-    evaporatingTempF: number;
-    condensingTempF: number | null;
-  } | null;
+  nominalRating: NominalRating | null;
+  /**
+   * What the number implies on another of `refrigerants`, or in an application that is not the family's usual one:
+   * RS40C1E on R-134a, or a ZF freezer scroll in a cooler.
+   */
+  alternateRatings: NominalRating[];
   /** The condition at which the family's catalog capacities are published. */
   ratingPoint: { evaporatingTempF: number; condensingTempF: number | null } | null;
   modulation: Modulation | null;

@@ -239,9 +239,8 @@ describe('questions', () => {
   });
 
   it('asks a dual-voltage model for the supply of the site', async () => {
-    expect(listOptions(await lookUpReplacements({ model: '4DA3F47KE-TSK' }, entries))).toEqual({
-      voltage: ['208-230', '460'],
-    });
+    const query = { model: '4DA3F47KE-TSK', refrigerant: 'R-404A', application: 'low' };
+    expect(listOptions(await lookUpReplacements(query, entries))).toEqual({ voltage: ['208-230', '460'] });
   });
 
   it('always asks for an open refrigerant, and for the application when it changes the matches', async () => {

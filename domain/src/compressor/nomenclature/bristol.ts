@@ -1,7 +1,6 @@
 import {
   AC_DUTY,
   CAPACITY,
-  DIGIT,
   ELECTRICAL,
   FAMILY,
   LOW_DUTY,
@@ -9,6 +8,7 @@ import {
   REFRIGERANT,
   SUFFIX,
   UNCONFIRMED_VOLTAGE,
+  UNLISTED_CODE,
   defineCapacityCode,
   defineCodeField,
   defineMotorField,
@@ -16,6 +16,7 @@ import {
   defineSeriesField,
   defineSuffixField,
   defineSupplyCode,
+  shareCode,
   splitCodes,
   type MotorRow,
 } from './fields';
@@ -67,7 +68,7 @@ const TYPE_FIELD = defineCodeField(
   { A: RECIPROCATING, B: RECIPROCATING, G: RECIPROCATING, J: RECIPROCATING, C: SCROLL, R: SCROLL },
 );
 
-const SINGLE_PHASE_VOLTAGES = { C: defineSupplyCode(1, ['208-230']) };
+const SINGLE_PHASE_VOLTAGES = { C: defineSupplyCode(1, ['208-230']), ...shareCode('H K Y', UNLISTED_CODE) };
 const THREE_PHASE_VOLTAGES = {
   D: defineSupplyCode(3, ['208-230']),
   L: defineSupplyCode(3, ['208-230']),
@@ -95,16 +96,17 @@ function defineApplicationFormat([
     fields: [
       defineCodeField(FAMILY, { [letter]: code }),
       defineCodeField(REFRIGERANT, refrigerants),
-      defineSeriesField(`${DIGIT}ABCDENR`),
+      defineSeriesField(/[\dA-ENR]/),
       TYPE_FIELD,
       // Two digits, then the count of zeros, or a letter for thousands: 423 and 42B are 42,000.
-      definePatternField(CAPACITY, [[DIGIT, DIGIT, number === 'capacity' ? '234ABCQU' : '23']], (text) => {
+      definePatternField(CAPACITY, number === 'capacity' ? /\d\d[2345ABCQU]/ : /\d\d[23]/, (text) => {
+        if (text.endsWith('5')) return UNLISTED_CODE;
         const value = Number(text.slice(0, 2)) * 10 ** (Number(text.charAt(2)) || 3);
         if (value < 4_000 || value > 320_000) return null;
         return number === 'capacity' ? defineCapacityCode(value) : { meaning: `Size ${text}` };
       }),
       { ...ELECTRICAL_FIELD, commonCodes: splitCodes(commonElectricalCodes) },
-      defineSuffixField([['ABCDEFHKP']]),
+      defineSuffixField(/[A-FHKP]/),
       defineCodeField(
         { ...SUFFIX, isAnnotation: true },
         { R: { meaning: 'Rotalock' }, S: { meaning: 'Sweat' } },

@@ -1,4 +1,9 @@
-import type { DecodedModel } from '../decodedModel';
+import type { DecodedModel, NominalRating } from '../decodedModel';
+
+/** A refrigerant and condition at which a family delivers `capacityFactor` times the capacity in its number. */
+export interface AlternateDuty extends Omit<NominalRating, 'capacityBtuh'> {
+  capacityFactor: number;
+}
 
 /** What a code states. A later field overrides an earlier one; `unconfirmedFacts` accumulate. */
 export interface ModelFacts extends Partial<
@@ -21,6 +26,8 @@ export interface ModelFacts extends Partial<
 > {
   /** Nominal capacity at `ratingPoint`, for the first entries of `refrigerants` and `applications`. */
   capacityBtuh?: number;
+  /** Only those on one of `refrigerants` apply. */
+  alternateDuties?: AlternateDuty[];
   /** The name that several families share in `familyKey`: `MT` for MT and MTZ. */
   familyGroup?: string;
 }
@@ -35,14 +42,18 @@ export interface FieldCode extends ModelFacts {
   keyText?: string;
   /** A shortened code that no other field may follow: the `22` of `ZR22`. */
   isTerminal?: boolean;
-  /** A plausible code that no source lists. It is read as typed, and no repair produces it. */
+  /** The code is accepted as typed, but a repair never guesses one of its characters. */
+  isRare?: boolean;
+  /** A plausible code whose meaning no source gives. */
   isUnlisted?: boolean;
+  /** The code is valid only when the rest of the input, without separators, matches. */
+  followedBy?: RegExp;
 }
 
 export interface FieldOptions {
   /** Tells the user what to type next. */
   label: string;
-  /** `frame` and `electrical` fields form the model key; `suffix` fields are always optional. */
+  /** `frame` and `electrical` fields form the model key; `suffix` fields do not. */
   role: 'frame' | 'electrical' | 'suffix';
   /** A `usual` field may be absent, but repairs and completions include it. */
   presence: 'required' | 'usual' | 'optional';
@@ -54,13 +65,15 @@ export interface FieldOptions {
   hyphenAfter?: RegExp;
   /** For a last frame field with one possible code: the keys have this text even when the input omits it. */
   impliedKeyText?: string;
+  /** What a complete frame states by omitting this field: a ZB without its oil letter is an R-22 model. */
+  omittedFacts?: ModelFacts;
   /** An addition by a distributor or an equipment maker, which the canonical spelling omits. */
   isAnnotation?: boolean;
 }
 
 export interface ModelField extends FieldOptions {
-  /** The accepted texts, each as a sequence of character sets. */
-  shapes: string[][];
+  /** Returns the accepted texts, each as a sequence of character sets. */
+  listShapes: () => string[][];
   /** Returns null when `text` has an accepted shape and is still invalid, such as a size out of range. */
   decodeText: (text: string) => FieldCode | null;
 }
@@ -73,6 +86,13 @@ export interface FormatDefinition {
   minimumFieldCount: number;
   /** How many leading fields form `bodyKey`. */
   bodyFieldCount?: number;
+  /**
+   * The fields accept so many texts that being one edit away from a model proves nothing. Such a model is repaired
+   * only for lookalikes, and an optional field is never taken from the next word.
+   */
+  isPermissive?: boolean;
+  /** Without the brand's name in the input, such a number is another maker's or no model at all. */
+  requiresBrandName?: boolean;
 }
 
 export interface ModelFormat extends FormatDefinition {
@@ -84,6 +104,8 @@ export interface BrandNomenclature {
   name: string;
   /** Other single words that name the maker on plates and in listings, in lower case. */
   aliases: string[];
+  /** The maker also builds units around other makers' compressors. */
+  isEquipmentMaker?: boolean;
   /** Called on the first decode, so that loading the app builds no table. */
   defineFormats: () => FormatDefinition[];
 }

@@ -1,25 +1,22 @@
 import type { CompressorType } from '../../schemas';
 import {
   AC_DUTY,
-  ALPHANUMERIC,
   APPLICATION,
   CAPACITY,
-  DIGIT,
   ELECTRICAL,
   FAMILY,
   HIGH_DUTY,
-  LETTER,
   LOW_DUTY,
   MEDIUM_DUTY,
   REFRIGERANT,
-  UNCONFIRMED_REFRIGERANT,
-  UNCONFIRMED_SUPPLY,
+  UNLISTED_CODE,
   defineCapacityCode,
   defineCodeField,
   definePatternField,
   defineSeriesField,
   defineSuffixField,
   defineSupplyCode,
+  shareCode,
   splitCodes,
 } from './fields';
 import type { BrandNomenclature, FieldCode, FormatDefinition } from './modelFormat';
@@ -38,6 +35,9 @@ const FAMILIES: FamilyRow[] = [
   ['AZ', 'reciprocating', 150, 4_000, 'XA XD'],
   ['TH', 'reciprocating', 150, 4_000, 'XA XD'],
   ['TP', 'reciprocating', 300, 5_000, 'XA XD'],
+  ['TY', 'reciprocating', 1_000, 17_000, 'XA XD'],
+  ['AL', 'reciprocating', 1_000, 17_000, 'DS NA'],
+  ['TC TS TW', 'reciprocating', 150, 4_000, 'DS XA'],
   ['AK', 'reciprocating', 1_000, 17_000, 'XA XD XV'],
   ['AJ CAJ', 'reciprocating', 1_000, 26_000, 'XA XD XV'],
   ['AH FH', 'reciprocating', 2_500, 55_000, 'XD XF XT XG'],
@@ -48,10 +48,11 @@ const FAMILIES: FamilyRow[] = [
   ['SA SF', 'reciprocating', 5_000, 170_000, 'XT XG XH'],
   ['TAJ', 'reciprocating', 1_000, 26_000, 'XT XG'],
   ['TFH TAG', 'reciprocating', 2_500, 85_000, 'XT XG'],
-  ['RG', 'rotary', 2_000, 14_000, 'XA XD XV'],
+  ['RG HG', 'rotary', 2_000, 14_000, 'XA XD XV'],
   ['RK', 'rotary', 5_000, 20_000, 'XA XD XV'],
   ['VS', 'scroll', 4_000, 90_000, 'NA XT TB XG'],
 ];
+const RARE_FAMILIES = splitCodes('TY AL TC TS TW HG');
 const TYPE_MEANINGS: Partial<Record<CompressorType, string>> = { rotary: 'Rotary', scroll: 'Scroll' };
 
 const AIR_CONDITIONING: FieldCode = {
@@ -72,6 +73,7 @@ const APPLICATION_FIELD = defineCodeField(APPLICATION, {
   9: { ...MEDIUM_DUTY, meaning: 'Medium temp', startingTorque: 'high' },
   0: { ...MEDIUM_DUTY, meaning: 'Medium temp', startingTorque: 'low' },
   A: { ...MEDIUM_DUTY, meaning: 'Medium, low', applications: ['medium', 'low'], startingTorque: 'low' },
+  X: UNLISTED_CODE,
 });
 const SCROLL_APPLICATION_FIELD = defineCodeField(APPLICATION, {
   2: { ...LOW_DUTY, meaning: 'Low temp' },
@@ -89,11 +91,12 @@ const REFRIGERANT_FIELD = defineCodeField(REFRIGERANT, {
   C: { meaning: 'R-407C', refrigerants: ['R-407C'] },
   W: { meaning: 'R-22, R-407C', refrigerants: ['R-22', 'R-407C'] },
   J: { meaning: 'R-502', refrigerants: ['R-502'] },
-  U: { meaning: 'R-290', refrigerants: ['R-290'], ...UNCONFIRMED_REFRIGERANT },
+  U: { meaning: 'R-290', refrigerants: ['R-290'] },
+  ...shareCode('F H N P T', UNLISTED_CODE),
 });
 
 const VOLTAGE_FIELD = defineCodeField(
-  { ...ELECTRICAL, label: 'Voltage', hyphenAfter: /^AE\d/ },
+  { ...ELECTRICAL, label: 'Voltage', hyphenAfter: /^A(E\d|L)/ },
   {
     XA: defineSupplyCode(1, ['115']),
     AA: defineSupplyCode(1, ['115']),
@@ -113,9 +116,20 @@ const VOLTAGE_FIELD = defineCodeField(
     TB: defineSupplyCode(3, ['200-230']),
     XG: defineSupplyCode(3, ['460']),
     XH: defineSupplyCode(3, ['575']),
-    FZ: defineSupplyCode(1, [], ['220-240'], UNCONFIRMED_SUPPLY),
+    FZ: defineSupplyCode(1, [], ['220-240']),
+    ...shareCode('ES GS KS CZ GZ HZ KZ TZ', UNLISTED_CODE),
   },
 );
+
+/** A European name has a letter before the family: C on a single-phase model (CAJ), T on a three-phase one (TAJ). */
+function defineFamilyCode(name: string, type: CompressorType): FieldCode {
+  return {
+    meaning: TYPE_MEANINGS[type] ?? 'Recip',
+    familyGroup: name.slice(-2),
+    isRare: RARE_FAMILIES.includes(name),
+    ...(/^T../.test(name) && { phase: 3 }),
+  };
+}
 
 function defineFamilyFormat([
   names,
@@ -124,16 +138,18 @@ function defineFamilyFormat([
   maximumBtuh,
   commonVoltageCodes,
 ]: FamilyRow): FormatDefinition {
-  const familyCode: FieldCode = { meaning: TYPE_MEANINGS[type] ?? 'Recip' };
   return {
     type,
     minimumFieldCount: 4,
     fields: [
-      defineCodeField(FAMILY, Object.fromEntries(splitCodes(names).map((name) => [name, familyCode]))),
-      defineSeriesField('ABCDEFGHJKMTZ', { presence: 'usual', commonCodes: splitCodes('A B C G') }),
+      defineCodeField(
+        FAMILY,
+        Object.fromEntries(splitCodes(names).map((name) => [name, defineFamilyCode(name, type)])),
+      ),
+      defineSeriesField(/[A-HJKMTZ]/, { presence: 'usual', commonCodes: splitCodes('A B C G') }),
       type === 'scroll' ? SCROLL_APPLICATION_FIELD : APPLICATION_FIELD,
       // The digit count of the capacity, then its two leading digits: 440 is 4,000 Btu/h.
-      definePatternField(CAPACITY, [['3456', '123456789', DIGIT]], (text) => {
+      definePatternField(CAPACITY, /[3-6][1-9]\d/, (text) => {
         const capacityBtuh = Number(text.slice(1)) * 10 ** (Number(text.charAt(0)) - 2);
         return capacityBtuh >= minimumBtuh && capacityBtuh <= maximumBtuh
           ? defineCapacityCode(capacityBtuh)
@@ -141,8 +157,8 @@ function defineFamilyFormat([
       }),
       REFRIGERANT_FIELD,
       { ...VOLTAGE_FIELD, commonCodes: splitCodes(commonVoltageCodes) },
-      defineSuffixField([[DIGIT, LETTER]]),
-      defineSuffixField([['ABCDEFGHJKLMNPRSTUVWXYZ', ALPHANUMERIC]], { isAnnotation: true }),
+      defineSuffixField(/\d[A-Z]|\d[A-Z]\d\d/),
+      defineSuffixField(/[A-HJ-NPR-Z]\w/, { isAnnotation: true }),
     ],
   };
 }

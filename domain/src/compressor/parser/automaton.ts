@@ -1,4 +1,4 @@
-import { once } from 'es-toolkit';
+import { once, partition } from 'es-toolkit';
 import { getModelFormats } from '../nomenclature';
 import type { ModelField, ModelFormat } from '../nomenclature/modelFormat';
 
@@ -19,12 +19,14 @@ export interface FieldPosition {
 /** A trie of the fields that may come next. Each edge accepts a set of characters. */
 export interface TrieNode {
   edges: { characters: string; target: TrieNode }[];
+  /** A cache for `listTargets`. */
+  targetsByCharacter: Record<string, TrieNode[]>;
   /** The fields whose text may end at this node. */
   endings: FieldPosition[];
 }
 
 function createNode(): TrieNode {
-  return { edges: [], endings: [] };
+  return { edges: [], targetsByCharacter: {}, endings: [] };
 }
 
 function addEdge(node: TrieNode, characters: string): TrieNode {
@@ -49,11 +51,26 @@ function addFields(root: TrieNode, format: ModelFormat, fieldIndex: number): Tri
     isComplete: requiredFields.length === 0,
     getNextNode: once(() => addFields(createNode(), format, fieldIndex + 1)),
   };
-  for (const shape of field.shapes) shape.reduce(addEdge, root).endings.push(position);
+  for (const shape of field.listShapes()) shape.reduce(addEdge, root).endings.push(position);
   return field.presence === 'required' ? root : addFields(root, format, fieldIndex + 1);
 }
 
-/** Returns the trie of every family name. The tries of later fields are built on first use. */
-export const getRootNode = once((): TrieNode =>
-  getModelFormats().reduce((root, format) => addFields(root, format, 0), createNode()),
-);
+/** Returns the nodes that `character` leads to from `node`. */
+export function listTargets(node: TrieNode, character: string): TrieNode[] {
+  return (node.targetsByCharacter[character] ??= node.edges
+    .filter(({ characters }) => character !== '' && characters.includes(character))
+    .map(({ target }) => target));
+}
+
+function buildFamilyTrie(formats: ModelFormat[]): TrieNode {
+  return formats.reduce((root, format) => addFields(root, format, 0), createNode());
+}
+
+/** Returns the tries of the family names. The tries of later fields are built on first use. */
+export const getRootNodes = once((): { strictRoot: TrieNode; permissiveRoot: TrieNode } => {
+  const [permissiveFormats, strictFormats] = partition(
+    getModelFormats(),
+    ({ isPermissive = false }) => isPermissive,
+  );
+  return { strictRoot: buildFamilyTrie(strictFormats), permissiveRoot: buildFamilyTrie(permissiveFormats) };
+});

@@ -9,7 +9,11 @@ export function findExactMatch(text: string): Match | undefined {
   if (text.length > MAX_MODEL_INPUT_LENGTH) return undefined;
   const key = normalizePartNumber(text);
   return searchMatches(key, 0, EXACT_LIMITS).find(
-    ({ endIndex, position }) => endIndex === key.length && position.hasFrame,
+    ({ endIndex, position }) =>
+      endIndex === key.length &&
+      position.hasFrame &&
+      position.isIdentified &&
+      !position.format.requiresBrandName,
   );
 }
 

@@ -30,6 +30,8 @@ describe('describePartialModel', () => {
     ['MTZ160HW4VE', 'Danfoss'],
     ['NEK6213GK', 'Embraco'],
     ['APG031KAA', 'LG'],
+    ['3DB3F33KE-TFC', 'Copeland'],
+    ['06DR3370DA3650', 'Carlyle'],
   ])('names the brand at every keystroke of %s', (model, brand) => {
     for (let length = 3; length <= model.length; length += 1) {
       expect(describePartialModel(model.slice(0, length))?.brand, model.slice(0, length)).toBe(brand);
@@ -41,13 +43,13 @@ describe('describePartialModel', () => {
     expect(describePartialModel('AEA444').expectedNext).toBe('Capacity');
   });
 
-  it('shows no voltage for a damaged electrical code', () => {
+  it('shows no voltage for a mistyped electrical code', () => {
     const { segments, expectedNext } = describePartialModel('ZP31K5E-TFS');
     expect(segments.map(({ text }) => text)).toEqual(['ZP', '31K', '5', 'E']);
     expect(expectedNext).toBe('Motor, voltage');
   });
 
-  it.each(['', 'Z', 'Copeland', '24ACC636', 'ZP3IK5E-PFV'])('returns null for "%s"', (input) => {
+  it.each(['', 'Z', 'Copeland', 'Dan', '24ACC636', 'ZP3IK5E-PFV'])('returns null for "%s"', (input) => {
     expect(describePartialModel(input)).toBeNull();
   });
 });

@@ -4,6 +4,7 @@ import { decodeMatch } from './buildModel';
 import { findSharedPhase, listCompletions } from './completions';
 import { formatModelHeadline, formatModelSummary, formatMotorSupplies } from './formatModel';
 import { parseCompressorModel } from './parseCompressorModel';
+import { applyNamedBrands, createReadContext, isBrandNamed, type ReadContext } from './readContext';
 import { EXACT_LIMITS, isFieldPrefix, listPath, searchMatches, type Match } from './search';
 import { splitPhrases } from './tokenize';
 
@@ -15,14 +16,30 @@ interface TypedPrefix {
 
 const MIN_PREFIX_LENGTH = 2;
 
+/** Prefers a named brand, and then the formats with closed tables: `SH1` begins a Danfoss more often than a Highly. */
+function filterLikelyMatches(matches: Match[], context: ReadContext): Match[] {
+  const namedMatches = matches.filter((match) => isBrandNamed(match, context));
+  if (namedMatches.length > 0) return namedMatches;
+  const strictMatches = matches.filter(({ position }) => !position.format.isPermissive);
+  return strictMatches.length > 0 ? strictMatches : matches;
+}
+
 /** Finds the beginning of a model at the end of `input`. */
 function findTypedPrefix(input: string): TypedPrefix | null {
   const phrase = splitPhrases(input).at(-1);
   if (!phrase) return null;
+  const context = createReadContext(input, {});
   for (const startIndex of phrase.boundaries.keys()) {
     if (phrase.text.length - startIndex < MIN_PREFIX_LENGTH) break;
-    const matches = searchMatches(phrase.text, startIndex, EXACT_LIMITS).filter((match) =>
-      isFieldPrefix(match, phrase.text.slice(match.endIndex)),
+    // Letters alone are often the beginning of a word: `Dan` is no LG rotary.
+    const hasDigit = /\d/.test(phrase.text.slice(startIndex));
+    const matches = filterLikelyMatches(
+      applyNamedBrands(searchMatches(phrase.text, startIndex, EXACT_LIMITS), context).filter(
+        (match) =>
+          isFieldPrefix(match, phrase.text.slice(match.endIndex)) &&
+          (hasDigit || !match.position.format.isPermissive),
+      ),
+      context,
     );
     // `AEA444` also reads as application A without a series; the reading with the usual field is more likely.
     const usualMatches = matches.filter((candidate) =>

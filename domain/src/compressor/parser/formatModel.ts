@@ -36,7 +36,7 @@ export function roundToHalfTons(capacityBtuh: number): number {
 
 /** Returns `Copeland scroll, about 2.5 ton`. The trade sizes only air conditioning in tons. */
 export function formatModelHeadline({ brand, type, nominalRating, applications }: DecodedModel): string {
-  const name = `${brand} ${type}`;
+  const name = `${brand} ${type.replace('_', '-')}`;
   const [application, ...otherApplications] = applications;
   if (!application || otherApplications.length > 0) return name;
   if (application !== 'ac') return `${name}, ${application} temp`;

@@ -1,5 +1,4 @@
 export { COMPRESSOR_BRAND_NAMES, COMPRESSOR_BRAND_WORDS, listNamedBrands } from '../nomenclature';
-export { classifySemiHermeticModel } from '../nomenclature/semiHermetic';
 export { listElectricalVariants } from './completions';
 export { decodeExactModel } from './decodeExactModel';
 export { describePartialModel } from './describePartialModel';

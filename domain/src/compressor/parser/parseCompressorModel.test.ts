@@ -35,6 +35,7 @@ describe('parseCompressorModel', () => {
     ['ZP31K5E 208/230 1ph', 'ZP31K5E'],
     ['ZP31K5E-PF', 'ZP31K5E'],
     ['ZP31K5E-XXX', 'ZP31K5E'],
+    ['ZR79KC-ER', 'ZR79KC'],
     ['ZR61KCETF522', 'ZR61KCE'],
     ['CS10K6E05945', 'CS10K6E'],
     ['ZR 28 is a scroll', 'ZR28'],
@@ -76,6 +77,8 @@ describe('parseCompressorModel', () => {
     ['capacity', 'H23A3B3ABCA', 'H23A383ABCA H23A33BABCA'],
     ['capacity', 'ZPS1K5E-PFV', 'ZP51K5E-PFV ZPS21K5E-PFV ZPS31K5E-PFV ZPS51K5E-PFV'],
     ['refrigerant', 'P31K5E-PFV', 'ZP31K5E-PFV YP31K5E-PFV'],
+    ['refrigerant', 'FR32K3-PFV', 'ZR32K3-PFV CR32K3-PFV'],
+    ['refrigerant', '3DB3F33KO-TFD', '3DB3F33K0-TFD'],
     ['refrigerant', 'NEK62136K', 'NEK6213GK'],
     ['model', 'ZP31K5E-PFV or ZP34KSE-PFV', 'ZP31K5E-PFV ZP34K5E-PFV'],
     ['model', 'ZP31/34K5E-PFV', 'ZP31K5E-PFV ZP34K5E-PFV'],
@@ -98,8 +101,9 @@ describe('parseCompressorModel', () => {
     'T6360A',
     'HC39GE237',
     'P291-4553RS',
-    'NRD1-032E-TFC',
-    '3DA3R10ME-TFD',
+    'SH356',
+    '4H252',
+    '5C156',
   ])('does not recognize "%s"', (input) => {
     expect(summarizeResult(input)).toBe('unrecognized');
   });

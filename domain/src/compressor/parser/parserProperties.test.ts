@@ -2,31 +2,35 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { decodeExactModel, describePartialModel, parseCompressorModel } from '.';
 import { getModelFormats } from '../nomenclature';
-import { ALPHANUMERIC } from '../nomenclature/fields';
+import { ALPHANUMERIC } from '../nomenclature/shapes';
 import { buildModel } from './buildModel';
 
 const PARAMETERS = { seed: 410, numRuns: 2_000 };
 const CONFUSIONS = { O: '0', 0: 'O', S: '5', 5: 'S', G: '6', 6: 'G', I: '1', 1: 'I', B: '8', 8: 'B' };
 
 function createValueArbitrary(field) {
-  const texts = field.shapes.map((shape) =>
-    fc
-      .tuple(...shape.map((characters) => fc.constantFrom(...characters)))
-      .map((characters) => characters.join('')),
-  );
+  const texts = field
+    .listShapes()
+    .map((shape) =>
+      fc
+        .tuple(...shape.map((characters) => fc.constantFrom(...characters)))
+        .map((characters) => characters.join('')),
+    );
   const value = fc
     .oneof(...texts)
     .map((text) => ({ field, text, code: field.decodeText(text) }))
-    .filter(({ code }) => code !== null && !code.isTerminal);
+    .filter(({ code }) => code !== null && !code.isTerminal && !code.followedBy);
   return field.presence === 'required' ? value : fc.option(value, { freq: 3 });
 }
 
 const modelArbitrary = fc.oneof(
-  ...getModelFormats().map((format) =>
-    fc
-      .tuple(...format.fields.filter((field) => !field.isAnnotation).map(createValueArbitrary))
-      .map((values) => buildModel(format, values.filter(Boolean))),
-  ),
+  ...getModelFormats()
+    .filter((format) => !format.requiresBrandName)
+    .map((format) =>
+      fc
+        .tuple(...format.fields.filter((field) => !field.isAnnotation).map(createValueArbitrary))
+        .map((values) => buildModel(format, values.filter(Boolean))),
+    ),
 );
 
 const corruptionArbitrary = fc.constantFrom(
@@ -64,6 +68,8 @@ describe('parser properties', { timeout: 60_000 }, () => {
   it('decodes every valid code to itself without a repair', () => {
     fc.assert(
       fc.property(modelArbitrary, fc.constantFrom('-', '', ' ', '\u2013'), (decoded, separator) => {
+        // The words `THE` and `4EA` (four each) are never read as codes, so the voltage is then asked for.
+        fc.pre(!/-(THE|\dEA)\b/.test(decoded.model));
         const input = decoded.model.replaceAll('-', separator).toLowerCase();
         expect(decodeExactModel(input)).toEqual(decoded);
         expect(parseCompressorModel(`model ${input} 60 Hz`)).toEqual({ status: 'decoded', decoded });

@@ -1,21 +1,12 @@
 import { maxBy } from 'es-toolkit';
-import { classifySemiHermeticModel } from '../nomenclature/semiHermetic';
 import { buildModel, decodeMatch } from './buildModel';
 import { findSharedPhase, listCompletions } from './completions';
 import { decodeAsTyped } from './decodeAsTyped';
 import type { ReadContext } from './readContext';
-import { rankRepairs } from './repairs';
+import { meetsMinimumEditLength, rankRepairs } from './repairs';
 import { resolveRepairs, type RecognizedResult } from './resolveRepairs';
-import {
-  EXACT_LIMITS,
-  LOOKALIKE_LIMITS,
-  REPAIR_LIMITS,
-  isFieldPrefix,
-  listPath,
-  searchMatches,
-  type Match,
-  type SearchLimits,
-} from './search';
+import { EXACT_LIMITS, LOOKALIKE_LIMITS, REPAIR_LIMITS, isFieldPrefix, listPath, type Match } from './search';
+import { searchModels } from './searchModels';
 import { findWordEnd, type Phrase } from './tokenize';
 
 /** A model found in a phrase, and the index after its last word. */
@@ -27,23 +18,6 @@ export interface Reading {
 const MAX_PREFIX_LENGTH = 8;
 const MAX_UNREADABLE_LENGTH = 6;
 const MIN_DISTINCTIVE_LENGTH = 7;
-
-/** Rejects a match that takes a field from unrelated words, such as the quantity in `NEK6213GK 2`. */
-function respectsWords(match: Match, phrase: Phrase): boolean {
-  const { previous, field, code, endIndex } = match;
-  if (!previous) return true;
-  const fieldStartIndex = Math.max(previous.endIndex, endIndex - match.text.length);
-  const isDetached = field.isAnnotation && phrase.boundaries.get(previous.endIndex) === 'space';
-  const isSplit =
-    (code.isTerminal || field.role === 'suffix') && findWordEnd(phrase, fieldStartIndex) < endIndex;
-  return !isDetached && !isSplit && respectsWords(previous, phrase);
-}
-
-function searchModels(phrase: Phrase, startIndex: number, limits: SearchLimits): Match[] {
-  return searchMatches(phrase.text, startIndex, limits).filter(
-    (match) => match.position.isIdentified && respectsWords(match, phrase),
-  );
-}
 
 function findLongestMatch(matches: Match[], phrase: Phrase): Match | undefined {
   return maxBy(
@@ -70,6 +44,16 @@ function precedesVoltageDigit({ field, text, endIndex }: Match, phrase: Phrase):
     phrase.boundaries.get(endIndex) === 'hyphen' &&
     field.decodeText(phrase.text.charAt(endIndex)) !== null
   );
+}
+
+/**
+ * Tells whether the exact `match` makes a search for repairs needless. One of a permissive format does not when its
+ * word goes on: `FR32K3-PFV` begins with Secop's FR3.2K.3, and is a mistyped ZR32K3-PFV.
+ */
+function isConclusive(match: Match, phrase: Phrase): boolean {
+  const { isComplete, format } = match.position;
+  if (format.isPermissive) return isComplete && phrase.boundaries.get(match.endIndex) !== 'hyphen';
+  return isComplete && !precedesVoltageDigit(match, phrase);
 }
 
 /** Reads a model with two electrical codes, as in `ZP31K5E-TF5/TFD`. Shorter codes are also words and suffixes. */
@@ -105,7 +89,7 @@ function readCompleteModel(
   const precedesWord =
     phrase.boundaries.get(exactMatch.endIndex) === 'space' &&
     !/\d/.test(getRestOfWord(phrase, exactMatch.endIndex));
-  const extensions = searchModels(phrase, startIndex, LOOKALIKE_LIMITS).filter(
+  const extensions = searchModels(phrase, startIndex, LOOKALIKE_LIMITS, context).filter(
     (match) =>
       !precedesWord &&
       match.endIndex > exactMatch.endIndex &&
@@ -125,8 +109,11 @@ function readCompleteModel(
 /** Reads a whole frame whose word continues with an unreadable electrical code, as in `CF04K6E05945`. */
 function readFrame(exactMatches: Match[], phrase: Phrase, startIndex: number): Reading | null {
   const frame = exactMatches.find(
-    ({ position, endIndex }) =>
+    ({ position, endIndex, text }) =>
+      // The E of `ZR79KC-ER` belongs to the unreadable word, and is no oil letter.
+      (phrase.boundaries.has(endIndex) || !phrase.boundaries.has(endIndex - text.length)) &&
       position.remainingFields[0]?.role === 'electrical' &&
+      !position.format.isPermissive &&
       endIndex - startIndex >= MIN_DISTINCTIVE_LENGTH &&
       getRestOfWord(phrase, endIndex).length <= MAX_UNREADABLE_LENGTH,
   );
@@ -134,12 +121,12 @@ function readFrame(exactMatches: Match[], phrase: Phrase, startIndex: number): R
 }
 
 /** Reads a complete model that is joined to a prefix, as in `COMZP31K5EPFV`. */
-function readPrefixedModel(phrase: Phrase, startIndex: number): Reading | null {
+function readPrefixedModel(phrase: Phrase, startIndex: number, context: ReadContext): Reading | null {
   const lastIndex = Math.min(startIndex + MAX_PREFIX_LENGTH, findWordEnd(phrase, startIndex) - 2);
   for (let index = startIndex + 1; index <= lastIndex; index += 1) {
-    const match = findLongestMatch(searchModels(phrase, index, EXACT_LIMITS), phrase);
-    if (match?.position.isComplete && match.endIndex - index > MIN_DISTINCTIVE_LENGTH)
-      return createReading('decoded', match);
+    const match = findLongestMatch(searchModels(phrase, index, EXACT_LIMITS, context), phrase);
+    if (!match?.position.isComplete || match.position.format.isPermissive) continue;
+    if (match.endIndex - index > MIN_DISTINCTIVE_LENGTH) return createReading('decoded', match);
   }
   return null;
 }
@@ -151,11 +138,11 @@ function readInvalidModel(
   validEndIndex: number,
   context: ReadContext,
 ): Reading | null {
-  if (classifySemiHermeticModel(phrase.text.slice(startIndex))) return null;
   // Any one-letter word is one edit from a code, so it is no evidence of a typing error.
-  const allowsEdit =
+  const hasUnreadText =
     getRestOfWord(phrase, validEndIndex).length > 1 || phrase.boundaries.get(validEndIndex) === 'hyphen';
-  const matches = searchModels(phrase, startIndex, allowsEdit ? REPAIR_LIMITS : LOOKALIKE_LIMITS);
+  const allowsEdit = hasUnreadText && meetsMinimumEditLength(phrase, startIndex);
+  const matches = searchModels(phrase, startIndex, allowsEdit ? REPAIR_LIMITS : LOOKALIKE_LIMITS, context);
   const repairs = rankRepairs(matches, phrase, startIndex, context);
   const [best] = repairs;
   if (!best || best.endIndex <= validEndIndex) return null;
@@ -184,9 +171,9 @@ function offersOtherFrame(repairedReading: Reading | null, unfinishedMatch: Matc
 
 /** Reads the model that starts with the word at `startIndex`. Returns null when there is none. */
 export function readModel(phrase: Phrase, startIndex: number, context: ReadContext): Reading | null {
-  const exactMatches = searchModels(phrase, startIndex, EXACT_LIMITS);
+  const exactMatches = searchModels(phrase, startIndex, EXACT_LIMITS, context);
   const exactMatch = findLongestMatch(exactMatches, phrase);
-  if (exactMatch?.position.isComplete && !precedesVoltageDigit(exactMatch, phrase))
+  if (exactMatch && isConclusive(exactMatch, phrase))
     return (
       readAlternativeCodes(exactMatch, phrase) ?? readCompleteModel(exactMatch, phrase, startIndex, context)
     );
@@ -207,7 +194,7 @@ export function readModel(phrase: Phrase, startIndex: number, context: ReadConte
   if (repairedReading) return repairedReading;
 
   const frameReading = readFrame(exactMatches, phrase, startIndex);
-  if (frameReading || !exactMatch) return frameReading ?? readPrefixedModel(phrase, startIndex);
+  if (frameReading || !exactMatch) return frameReading ?? readPrefixedModel(phrase, startIndex, context);
 
   // A few valid characters that continue with other digits, such as the coil `CR33-48C`, are some other number.
   const isOtherNumber =

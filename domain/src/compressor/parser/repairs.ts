@@ -28,11 +28,21 @@ const MAX_DISCARDED_LENGTH = 6;
 
 /** How many characters of a complete model must be right when the others are lookalikes. */
 const MIN_LITERAL_LENGTH = 3;
+/**
+ * In a permissive format, the right characters must outnumber the lookalikes by this many. Otherwise the part number
+ * `5C156` would be offered as Secop's SC15G.
+ */
+const MIN_PERMISSIVE_LITERAL_MARGIN = 5;
 
 /** How many characters must be right before an edit is tried. Fewer suffice when the input names the brand. */
 const MIN_INTACT_LENGTH = { withBrandName: 5, withoutBrandName: 6 };
 /** Each lookalike beside an edit needs this many more characters; with fewer, serial numbers start to match. */
 const LENGTH_PER_LOOKALIKE = 3;
+
+/** Tells whether `phrase` is long enough after `startIndex` for a repair with an edit to be accepted. */
+export function meetsMinimumEditLength(phrase: Phrase, startIndex: number): boolean {
+  return phrase.text.length - startIndex >= MIN_INTACT_LENGTH.withBrandName;
+}
 
 export function isCommonCode({ field, text }: Match): boolean {
   return field.commonCodes?.includes(text) ?? true;
@@ -75,6 +85,10 @@ function hasEnoughEvidence(
   hasBrandName: boolean,
 ): boolean {
   const { edit, lookalikeCount, position } = match;
+  if (position.format.isPermissive) {
+    const isDistinctive = position.isComplete && length - 2 * lookalikeCount >= MIN_PERMISSIVE_LITERAL_MARGIN;
+    if (discardedLength > 0 || !(hasBrandName || isDistinctive)) return false;
+  }
   if (edit === null && discardedLength === 0) {
     const minimumLength = position.isComplete || hasBrandName ? MIN_LITERAL_LENGTH : MIN_LITERAL_LENGTH + 1;
     return lookalikeCount > 0 && length - lookalikeCount >= minimumLength;
@@ -100,7 +114,7 @@ function countSuffixLookalikes({ field, previous, lookalikeCount }: Match): numb
   return field.role === 'suffix' && previous ? lookalikeCount - previous.lookalikeCount : 0;
 }
 
-function keepHighest(matches: Match[], getScore: (match: Match) => number): Match[] {
+function filterByMaxScore(matches: Match[], getScore: (match: Match) => number): Match[] {
   const highestScore = matches.reduce((score, match) => Math.max(score, getScore(match)), -Infinity);
   return matches.filter((match) => getScore(match) === highestScore);
 }
@@ -127,11 +141,11 @@ export function rankRepairs(
   // The complete model with the fewest operations decides `endIndex`. In `ZP31KSE-PFV 12` that is the end of PFV,
   // although one more edit would turn the next word into a suffix.
   const completeMatches = plausibleMatches.filter(({ position }) => position.isComplete);
-  const leastChangedMatches = keepHighest(
+  const leastChangedMatches = filterByMaxScore(
     completeMatches,
     (match) => countSuffixLookalikes(match) - countOperations(match),
   );
-  const longestMatches = keepHighest(
+  const longestMatches = filterByMaxScore(
     leastChangedMatches.length > 0 ? leastChangedMatches : plausibleMatches,
     getEndIndex,
   );
@@ -142,7 +156,7 @@ export function rankRepairs(
   const lookalikeMatches = spanMatches.filter((match) => countOperations(match) === match.lookalikeCount);
   return uniq(
     [spanMatches, lookalikeMatches].flatMap((group) =>
-      keepHighest(group, (match) => -countOperations(match)),
+      filterByMaxScore(group, (match) => -countOperations(match)),
     ),
   )
     .map((match) => createRepair(match, phrase, endIndex))

@@ -32,7 +32,7 @@ function decodeCandidate(repair: Repair): DecodedModel {
   );
 }
 
-/** Returns the intact frame when the only damage is a missing voltage character, as in `ZP235KCE-TE-951`. */
+/** Returns the intact frame when the only error is a missing voltage character, as in `ZP235KCE-TE-951`. */
 function findFrameWithoutVoltage(repairs: Repair[]): Match | null {
   if (
     !repairs.every(
@@ -45,20 +45,22 @@ function findFrameWithoutVoltage(repairs: Repair[]): Match | null {
   const completions = repairs
     .filter((repair) => repair.match.edit === 'insertion' && changesElectricalCode(repair))
     .flatMap(({ match }) => findElectricalValue(match) ?? []);
+  // Two completions with different voltage characters (TE5, TED) show that the voltage is what is missing.
   const [first, second] = uniqBy(completions, ({ text }) => text.slice(-1));
   return first && second ? first.previous : null;
 }
 
 /** Tells whether a less likely repair belongs among the answers to a question about `best`. */
-function isWorthOffering(repair: Repair, best: Repair): boolean {
+function isPlausibleAnswer(repair: Repair, best: Repair): boolean {
   if (changesElectricalCode(best) && changesElectricalCode(repair)) {
     const electricalValue = findElectricalValue(repair.match);
     return electricalValue !== undefined && isCommonCode(electricalValue);
   }
-  // A substitution would offer every other size or refrigerant.
+  // Substitutions are left out: for `ZP3IK5E` they would offer every size from ZP31K5E to ZP39K5E.
   return repair.match.edit !== 'substitution' && listPath(repair.match).every(isCommonCode);
 }
 
+/** Tells whether the model of `match` differs from `decoded`, the cheapest repair, enough that the user must choose. */
 function preventsSilentRepair({ match }: Repair, decoded: DecodedModel): boolean {
   const alternative = decodeMatch(match);
   return (
@@ -81,7 +83,7 @@ export function resolveRepairs(best: Repair, repairs: Repair[]): RecognizedResul
     changedFields.some((field) => field.isCritical),
   );
   const alternatives = repairs.filter((repair) =>
-    isCritical ? isWorthOffering(repair, best) : preventsSilentRepair(repair, decoded),
+    isCritical ? isPlausibleAnswer(repair, best) : preventsSilentRepair(repair, decoded),
   );
   const offeredRepairs = [...likelyRepairs, ...alternatives].sort(
     (first, second) => first.cost - second.cost || first.rank - second.rank,

@@ -1,6 +1,6 @@
 import { getLookalikes } from '../../catalog/lookalikes';
 import type { FieldCode, ModelField } from '../nomenclature/modelFormat';
-import { getRootNode, type FieldPosition, type TrieNode } from './automaton';
+import { getRootNodes, listTargets, type FieldPosition, type TrieNode } from './automaton';
 
 /** An operation that turns the typed text into a code, other than replacing a lookalike. */
 type Edit = 'insertion' | 'deletion' | 'substitution' | 'transposition';
@@ -36,11 +36,14 @@ export function isChanged({ previous, edit, lookalikeCount }: Match): boolean {
   return edit !== (previous?.edit ?? null) || lookalikeCount !== (previous?.lookalikeCount ?? 0);
 }
 
-/**
- * Returns every sequence of fields that `text` starts with at `startIndex`, within `limits`.
- * The search is depth-first; a path has at most one edit, and no path is longer than a model number.
- */
-export function searchMatches(text: string, startIndex: number, limits: SearchLimits): Match[] {
+/** Tells whether the last field of `match` has a character that was not typed. A deletion or transposition adds none. */
+function hasGuessedCharacter(match: Match): boolean {
+  const { edit, lookalikeCount } = match;
+  return isChanged(match) && (lookalikeCount > 0 || edit === 'insertion' || edit === 'substitution');
+}
+
+/** The search is depth-first; a path has at most one edit, and no path is longer than a model number. */
+function searchTrie(root: TrieNode, text: string, startIndex: number, limits: SearchLimits): Match[] {
   const matches: Match[] = [];
 
   function visitNode(
@@ -50,12 +53,12 @@ export function searchMatches(text: string, startIndex: number, limits: SearchLi
     previous: Match | null,
     lookalikeCount: number,
     edit: Edit | null,
-    swappedCharacter: string,
+    swappedCharacter = '',
   ): void {
     for (const position of node.endings) {
       const { field } = position;
       const code = field.decodeText(fieldText);
-      if (!code) continue;
+      if (!code || code.followedBy?.test(text.slice(index)) === false) continue;
       const match = {
         field,
         text: fieldText,
@@ -66,51 +69,67 @@ export function searchMatches(text: string, startIndex: number, limits: SearchLi
         lookalikeCount,
         edit,
       };
-      if (code.isUnlisted && isChanged(match)) continue;
+      if (code.isRare && hasGuessedCharacter(match)) continue;
       if (swappedCharacter === '') matches.push(match);
       if (!code.isTerminal)
-        visitNode(position.getNextNode(), index, '', match, lookalikeCount, edit, swappedCharacter);
+        visitEdges(position.getNextNode(), index, '', match, lookalikeCount, edit, swappedCharacter);
     }
-    if (node.edges.length === 0) return;
+    if (node.edges.length > 0)
+      visitEdges(node, index, fieldText, previous, lookalikeCount, edit, swappedCharacter);
+  }
 
+  function visitEdges(
+    node: TrieNode,
+    index: number,
+    fieldText: string,
+    previous: Match | null,
+    lookalikeCount: number,
+    edit: Edit | null,
+    swappedCharacter = '',
+  ): void {
     const typedCharacter = swappedCharacter || text.charAt(index);
-    const nextCharacter = text.charAt(index + 1);
+    const typedTargets = listTargets(node, typedCharacter);
+    for (const target of typedTargets) {
+      visitNode(target, index + 1, fieldText + typedCharacter, previous, lookalikeCount, edit);
+    }
+
     const lookalikes = lookalikeCount < limits.maxLookalikeCount ? getLookalikes(typedCharacter) : '';
-    const canEdit = limits.allowsEdit && edit === null;
-    for (const { characters, target } of node.edges) {
-      if (typedCharacter !== '' && characters.includes(typedCharacter)) {
-        visitNode(target, index + 1, fieldText + typedCharacter, previous, lookalikeCount, edit, '');
+    for (const character of lookalikes) {
+      for (const target of listTargets(node, character)) {
+        // On an edge that accepts both characters, as in a free-form suffix, trying both takes exponential time.
+        if (typedTargets.includes(target)) continue;
+        visitNode(target, index + 1, fieldText + character, previous, lookalikeCount + 1, edit);
       }
-      for (const character of canEdit ? characters : lookalikes) {
-        if (!characters.includes(character)) continue;
+    }
+
+    if (!limits.allowsEdit || edit !== null) return;
+    const nextCharacter = text.charAt(index + 1);
+    for (const { characters, target } of node.edges) {
+      for (const character of characters) {
         const nextText = fieldText + character;
-        if (lookalikes.includes(character)) {
-          visitNode(target, index + 1, nextText, previous, lookalikeCount + 1, edit, '');
-        } else if (typedCharacter !== '' && character !== typedCharacter) {
-          visitNode(target, index + 1, nextText, previous, lookalikeCount, 'substitution', '');
+        if (typedCharacter !== '' && character !== typedCharacter && !lookalikes.includes(character)) {
+          visitNode(target, index + 1, nextText, previous, lookalikeCount, 'substitution');
         }
-        if (!canEdit) continue;
-        visitNode(target, index, nextText, previous, lookalikeCount, 'insertion', '');
+        visitNode(target, index, nextText, previous, lookalikeCount, 'insertion');
         if (character === nextCharacter && character !== typedCharacter) {
           visitNode(target, index + 1, nextText, previous, lookalikeCount, 'transposition', typedCharacter);
         }
       }
     }
-    if (canEdit && nextCharacter !== '') {
-      visitNode(
-        { edges: node.edges, endings: [] },
-        index + 1,
-        fieldText,
-        previous,
-        lookalikeCount,
-        'deletion',
-        '',
-      );
-    }
+    if (nextCharacter !== '') visitEdges(node, index + 1, fieldText, previous, lookalikeCount, 'deletion');
   }
 
-  visitNode(getRootNode(), startIndex, '', null, 0, null, '');
+  visitEdges(root, startIndex, '', null, 0, null);
   return matches;
+}
+
+/** Returns every sequence of fields that `text` starts with at `startIndex`, within `limits`. */
+export function searchMatches(text: string, startIndex: number, limits: SearchLimits): Match[] {
+  const { strictRoot, permissiveRoot } = getRootNodes();
+  return [
+    ...searchTrie(strictRoot, text, startIndex, limits),
+    ...searchTrie(permissiveRoot, text, startIndex, { ...limits, allowsEdit: false }),
+  ];
 }
 
 /** Returns the fields of the path that ends with `match`, first field first. */
@@ -123,9 +142,7 @@ export function isFieldPrefix(match: Match, text: string): boolean {
   if (match.code.isTerminal) return text === '';
   let nodes = [match.position.getNextNode()];
   for (const character of text) {
-    nodes = nodes.flatMap(({ edges }) =>
-      edges.filter(({ characters }) => characters.includes(character)).map(({ target }) => target),
-    );
+    nodes = nodes.flatMap((node) => listTargets(node, character));
   }
   return nodes.length > 0;
 }

@@ -20,7 +20,8 @@ const NON_MODEL_PATTERN = new RegExp(
     `${VOLTS}(?:[-/]${VOLTS})+`,
     REFRIGERANT,
     '(?:\\d[- ])?[1357]/\\d{1,2}(?: ?(?:HP|TONS?))?',
-    '[12]?\\d(?:[.,]\\d+)?[- ]?(?:HP|TONS?|PH|PHASE|EA|PCS|UNITS?)',
+    // `4PCS-15.2` is a Bitzer model, not four pieces.
+    '[12]?\\d(?:[.,]\\d+)?[- ]?(?:HP|TONS?|PH|PHASE|EA|PCS(?![- ]?\\d)|UNITS?)',
     '[56]0 ?HZ',
     '\\d[\\d,]{0,6}K? ?BTUH?',
     'AND|THE|FOR|TWO|TO|OR|IN|ON|AT|OF|OEM|NEW|MODEL|SCROLL|COMPRESSOR|[AN]/[AC]|[MPS]/N',

@@ -2,7 +2,7 @@ import { maxBy } from 'es-toolkit';
 import { normalizePartNumber } from '../../../catalog/partNumber';
 import type { CompressorType, Modulation, Phase } from '../../../schemas';
 import type { DecodedModel } from '../../decodedModel';
-import { classifySemiHermeticModel, decodeExactModel } from '../../parser';
+import { decodeExactModel } from '../../parser';
 import { normalizeConnection } from './measurements';
 import { type CatalogRating, completeRatings, listDecodedRatings, type Rating } from './ratings';
 import { parseVoltages } from './voltage';
@@ -145,8 +145,7 @@ export function buildCompressorProfile(
   data: CompressorData,
   decoded: DecodedModel | null = decodeExactModel(data.model),
 ): CompressorProfile {
-  const family = decoded ?? classifySemiHermeticModel(data.model);
-  const brand = data.brand || family?.brand || '';
+  const brand = data.brand || decoded?.brand || '';
   const catalogRatings = completeRatings(data.ratings ?? [], decoded);
   const hasCatalogRatings = catalogRatings.length > 0;
   const supplyFacts = resolveSupplies(data, decoded);
@@ -154,7 +153,7 @@ export function buildCompressorProfile(
     brand,
     model: data.model,
     modelKey: decoded?.modelKey ?? normalizePartNumber(data.model),
-    // A semi-hermetic does not decode, but ends in a three-character electrical code: 2DF3F16KE-TFD.
+    // A model of an unknown family may still end in a three-character electrical code: CTH1027-CSV.
     frameKey:
       decoded?.frameKey ?? normalizePartNumber(data.model.replace(/^(\w{6,})-[A-Z]{2}\w(-\d+)?$/i, '$1')),
     familyKey: decoded?.familyKey ?? null,
@@ -164,11 +163,11 @@ export function buildCompressorProfile(
     hasCatalogRatings,
     isFromDescription: false,
     isTandem: decoded?.isTandem ?? false,
-    type: data.type ?? family?.type ?? null,
+    type: data.type ?? decoded?.type ?? null,
     ...supplyFacts,
     isRefrigerantConfirmed: hasCatalogRatings || !decoded?.unconfirmedFacts.includes('refrigerant'),
     ratings: hasCatalogRatings || !decoded ? catalogRatings : listDecodedRatings(decoded),
-    modulation: resolveModulation(data, family?.modulation ?? null),
+    modulation: resolveModulation(data, decoded?.modulation ?? null),
     startingTorque: decoded?.startingTorque ?? null,
     heatPumpRated: decoded?.heatPumpRated ?? null,
     usesRunCapacitor: supplyFacts.supplies[0]?.phase === 3 ? false : (decoded?.usesRunCapacitor ?? null),

@@ -1,0 +1,9 @@
+import type { BrandNomenclature } from '../modelFormat';
+import { defineReciprocatingFormats } from './reciprocating';
+import { defineScrollFormats } from './scroll';
+
+export const DANFOSS: BrandNomenclature = {
+  name: 'Danfoss',
+  aliases: ['maneurop'],
+  defineFormats: () => [...defineScrollFormats(), ...defineReciprocatingFormats()],
+};

@@ -1,0 +1,44 @@
+import { range } from 'es-toolkit';
+import { applyNamedBrands, isBrandNamed, type ReadContext } from './readContext';
+import { searchMatches, type Match, type SearchLimits } from './search';
+import { findWordEnd, type Phrase } from './tokenize';
+
+/** Tells whether the last field of `match` takes text from another word, such as the quantity in `NEK6213GK 2`. */
+function takesUnrelatedWord(match: Match, previous: Match, phrase: Phrase): boolean {
+  const { field, code, endIndex, position } = match;
+  const followsSpace = (index: number): boolean => phrase.boundaries.get(index) === 'space';
+  if (field.isAnnotation && followsSpace(previous.endIndex)) return true;
+  if (position.format.isPermissive) {
+    const mayFollowSpace = field.presence === 'required' || field.hyphenAfter !== undefined;
+    return range(previous.endIndex + Number(mayFollowSpace), endIndex).some(followsSpace);
+  }
+  const fieldStartIndex = Math.max(previous.endIndex, endIndex - match.text.length);
+  return (
+    (code.isTerminal === true || field.role === 'suffix') && findWordEnd(phrase, fieldStartIndex) < endIndex
+  );
+}
+
+function respectsWords(match: Match, phrase: Phrase): boolean {
+  const { previous } = match;
+  return !previous || (!takesUnrelatedWord(match, previous, phrase) && respectsWords(previous, phrase));
+}
+
+/** Beside its brand's name, the family and size of a permissive format are enough: `Highly SH356`. */
+function identifiesModel(match: Match, context: ReadContext): boolean {
+  const { position, previous, text } = match;
+  if (position.isIdentified || !position.format.isPermissive) return position.isIdentified;
+  return previous?.previous === null && /^\d+$/.test(text) && isBrandNamed(match, context);
+}
+
+/** Returns the matches at `startIndex` that have enough fields to name a model. */
+export function searchModels(
+  phrase: Phrase,
+  startIndex: number,
+  limits: SearchLimits,
+  context: ReadContext,
+): Match[] {
+  const matches = searchMatches(phrase.text, startIndex, limits).filter(
+    (match) => identifiesModel(match, context) && respectsWords(match, phrase),
+  );
+  return applyNamedBrands(matches, context);
+}
