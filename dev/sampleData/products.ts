@@ -8,6 +8,7 @@ import { buildUpc, type CsvRow, type SampleProduct } from './sampleProduct';
 function buildRows(kind: ProductKind, products: SampleProduct[]): CsvRow[] {
   return products.map((product) => ({
     part_no: product.partNo,
+    mfg_part_no: product.mfgPartNo,
     kind,
     brand: product.brand,
     description: product.description,

@@ -6,6 +6,7 @@ export type CsvRow = Record<string, string | number | undefined>;
 
 export interface SampleProduct {
   partNo: string;
+  mfgPartNo?: string;
   brand: string;
   description: string;
   category: string;

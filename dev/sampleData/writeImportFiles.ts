@@ -10,6 +10,7 @@ import { LISTED_PAIR_ROWS } from './compressors/listedPairs';
 import { writeDocuments } from './documents';
 import { COMPONENT_ROWS } from './equipment';
 import { buildInventoryRows } from './inventory';
+import { ALIAS_ROWS } from './parts/aliases';
 import { PRODUCT_ROWS } from './products';
 import { writePromotions } from './promotions';
 import type { CsvRow } from './sampleProduct';
@@ -49,6 +50,7 @@ export async function writeImportFiles(directory: string, now: Date): Promise<Im
     writeCsv('stores', STORE_ROWS),
     writeCsv('products', PRODUCT_ROWS),
     writeCsv('compressors', COMPRESSOR_ROWS),
+    writeCsv('aliases', ALIAS_ROWS),
     writeCsv('components', COMPONENT_ROWS),
     writeCsv('crossrefs', LISTED_PAIR_ROWS),
     writeCsv('inventory', stockRows, 'inventory', now),

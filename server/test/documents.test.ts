@@ -11,7 +11,7 @@ afterAll(() => rm(filesDirectory, { recursive: true }));
 const server = await setUpTestServer({ environment: { FILES_DIRECTORY: filesDirectory } });
 const { guest } = server;
 
-const condenser = await createTestProduct(server, { kind: 'model', partNo: 'NAC14030A' });
+const condenser = await createTestProduct(server, { kind: 'model', partNo: 'NAC14030A', brand: 'Northaire' });
 const furnace = await createTestProduct(server, { kind: 'model', partNo: 'GF-80-060' });
 const wiring = await createTestDocument(server, [condenser], {
   title: 'Single-phase diagram',
@@ -60,6 +60,14 @@ test.each([
   [{ q: 'NAC14030A1B' }, [guide, wiring]],
   [{ q: 'wiring nac14030a' }, [wiring]],
   [{ q: 'OWNER' }, [guide]],
+  [{ q: 'wiring diagrams' }, [wiring]],
+  [{ q: 'northaire wiring' }, [wiring]],
+  [{ q: "owner's manual" }, [guide]],
+  [{ q: 'wirng schematic' }, [wiring]],
+  [{ q: 'nac wiring' }, [wiring]],
+  [{ q: 'need the NAC14030A wiring diagram today' }, [wiring]],
+  [{ q: 'NACI4O3OA' }, [guide, wiring]],
+  [{ q: 'XYZ98765 wiring diagram' }, []],
   [{ q: '%' }, [ratings]],
   [{ q: '_\\' }, []],
 ])('filters by %j', async (query, expectedDocuments) => {

@@ -1,7 +1,6 @@
-import { searchResponseSchema } from '@coilside/domain';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { addTestComponents } from './support/catalogFixtures';
+import { addTestComponents, createTestCatalog, searchCatalog } from './support/catalogFixtures';
 import {
   createTestAccount,
   createTestProduct,
@@ -46,10 +45,7 @@ const CATALOG = [
 ];
 
 const server = await setUpTestServer();
-const products = {};
-for (const [partNo, description, overrides] of CATALOG) {
-  products[partNo] = await createTestProduct(server, { partNo, description, ...overrides });
-}
+const products = await createTestCatalog(server, CATALOG);
 const previousMotor = await createTestProduct(server, {
   partNo: 'HC39GE236',
   supersededById: products['MTR-14825'].id,
@@ -67,12 +63,8 @@ await server.database
 await addTestComponents(server, products.NAC14024A, { 1: products['CAP-405R'], 2: products['CON-230'] });
 await addTestComponents(server, products.NAC14030A, { 1: products['CON-230'] });
 
-async function search(q, { client = server.guest, ...query } = {}) {
-  const { body } = await client
-    .get('/search')
-    .query({ q, ...query })
-    .expect(200);
-  return searchResponseSchema.parse(body);
+function search(q, { client = server.guest, ...query } = {}) {
+  return searchCatalog(client, q, query);
 }
 
 async function listPartNumbers(q) {
@@ -222,6 +214,12 @@ test('says whether a larger limit returns more', async () => {
 
 test('adds only the parts that every matched model has', async () => {
   expect((await search('nac140')).modelParts).toMatchObject([{ partNo: 'CON-230' }]);
+});
+
+test("finds a model's component by the model number and what the part is", async () => {
+  expect((await search('capacitor for NAC14024A')).items).toMatchObject([
+    { partNo: 'CAP-405R', matchedNumber: { number: 'NAC14024A', type: 'equipment' } },
+  ]);
 });
 
 test('adds price and stock only with trade access', async () => {

@@ -1,5 +1,7 @@
+import { LOOKALIKE_FOLDING } from '@coilside/domain';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
+import { setWithdrawn } from '../src/controllers/admin/withdrawals';
 import { refreshSearchIndex } from '../src/search/refreshSearchIndex';
 import { createTestProduct } from './support/fixtures';
 import { setUpTestServer } from './support/testServer';
@@ -49,6 +51,19 @@ test("follows a compressor's model and ratings", async () => {
   expect(await listIds('407c')).toEqual([]);
   expect(await listIds('ZR32K5E')).toEqual([]);
   expect(await listIds('AWG5530E')).toEqual([productId]);
+});
+
+test('ranks a product lower once it is discontinued', async () => {
+  const first = await createTestProduct(server, { description: 'Sight glass' });
+  const second = await createTestProduct(server, { description: 'Sight glass' });
+  expect(await listIds('sight glass')).toEqual([first.id, second.id]);
+  await setWithdrawn(server.context, 'product', first.partNo, true);
+  expect(await listIds('sight glass')).toEqual([second.id, first.id]);
+});
+
+test("folds the same lookalikes as the domain's table", async () => {
+  const { rows } = await sql`SELECT fold_key(${LOOKALIKE_FOLDING.letters}) AS digits`.execute(database);
+  expect(rows).toEqual([{ digits: LOOKALIKE_FOLDING.digits }]);
 });
 
 test('rewrites no index row for a price change', async () => {

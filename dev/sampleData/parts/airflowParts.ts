@@ -3,6 +3,19 @@ import { defineParts, type PartRow, type SampleProduct } from '../sampleProduct'
 const BRAND = 'Torqon';
 const FILTER_SIZES = ['14×20', '14×25', '16×20', '16×25', '20×20', '20×25', '20×30'];
 
+const PSC_CAPACITOR_MFDS: Record<string, number> = { '1/3': 7.5, '1/2': 10, '3/4': 15 };
+
+function buildDriveSpecs(name: string, horsepower: string): Record<string, string> {
+  if (name.startsWith('Three-phase')) return { Phase: '3', Frame: '56' };
+  if (name.startsWith('ECM')) return { Type: 'ECM', Phase: '1', Frame: '48Y' };
+  return {
+    Type: 'PSC',
+    Phase: '1',
+    Frame: '48Y',
+    Capacitor: `${PSC_CAPACITOR_MFDS[horsepower] ?? 5} µF, 370 V`,
+  };
+}
+
 function buildMotors(
   prefix: string,
   name: string,
@@ -14,7 +27,14 @@ function buildMotors(
     `${prefix}-${horsepower.replace('/', '')}${rpm}`,
     `${name}, ${horsepower} hp, ${rpm} rpm`,
     price,
-    { Power: `${horsepower} hp`, Speed: `${rpm} rpm`, Voltage: `${voltage} V`, Shaft: '1/2 in' },
+    {
+      Power: `${horsepower} hp`,
+      Speed: `${rpm} rpm`,
+      Voltage: `${voltage} V`,
+      Shaft: '1/2 in',
+      Rotation: 'Reversible',
+      ...buildDriveSpecs(name, horsepower),
+    },
   ]);
 }
 
@@ -32,6 +52,7 @@ export const AIRFLOW_PARTS: SampleProduct[] = [
       '1/3': 199,
       '1/2': 238,
     }),
+    ...buildMotors('MTR', 'Condenser fan motor', 1100, '208-230', { '1/3': 207 }),
     ...buildMotors('MTH', '460 V condenser fan motor', 1075, '460', { '1/3': 254, '1/2': 289 }),
     ...buildMotors('BLM', 'PSC blower motor', 1075, '115', {
       '1/4': 142,

@@ -23,6 +23,19 @@ function buildRunCapacitor(mfd: number, fanMfd?: number, volts = 440): PartRow {
   ];
 }
 
+/** A second brand, sold under the distributor's own SKUs. */
+function buildDielexCapacitor(partNo: string, mfd: number, volts: number, shape: string): SampleProduct {
+  return {
+    partNo,
+    mfgPartNo: `DX${mfd}5${shape.charAt(0)}${volts}`,
+    brand: 'Dielex',
+    category: 'run_capacitor',
+    description: `Dual run capacitor, ${mfd}/5 µF, ${volts} V, ${shape.toLowerCase()}`,
+    listPrice: mfd * 0.24 + volts * 0.02 + (shape === 'Oval' ? 0.5 : 0),
+    specs: { Capacitance: `${mfd}/5 µF`, Voltage: `${volts} V`, Tolerance: '±6%', Case: shape },
+  };
+}
+
 function buildContactor(poles: number, amps: number, coilVolts: number): PartRow {
   return [
     getContactorPartNo(poles, amps, coilVolts),
@@ -41,6 +54,10 @@ export const ELECTRICAL_PARTS: SampleProduct[] = [
     ...part,
     supersededBy: getCapacitorPartNo(35, 5),
   })),
+  buildDielexCapacitor('610554', 55, 370, 'Round'),
+  buildDielexCapacitor('610555', 55, 370, 'Oval'),
+  buildDielexCapacitor('610457', 45, 440, 'Oval'),
+  buildDielexCapacitor('610557', 55, 440, 'Oval'),
   ...defineParts(
     BRAND,
     'contactor',

@@ -16,6 +16,7 @@ export const HEATING_PARTS: SampleProduct[] = [
     ['IGN-SN120', 'Hot surface igniter, silicon nitride', 39.5, { Voltage: '120 V' }],
     ['IGN-SC120', 'Hot surface igniter, silicon carbide', 27.8, { Voltage: '120 V' }],
     ['IGN-SPK', 'Spark electrode with lead', 34.1, { Gap: '1/8 in' }],
+    ['IGN-PB34', 'Pilot burner N3400A1024 with flame rod', 58.7],
     ['FLS-90', 'Flame sensor, 90° rod', 16.4],
   ]),
   ...defineParts(BRAND, 'valve', [

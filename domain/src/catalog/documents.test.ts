@@ -26,6 +26,7 @@ test.each<[DocumentFilter, boolean]>([
   [{ q: 'NAC14030A01' }, true],
   [{ q: 'NAC14036A' }, false],
   [{ q: 'Wiring nac14 single' }, true],
+  [{ q: 'wiring diagrams for the nac14030a' }, true],
   [{ q: 'wiring furnace' }, false],
   [{ q: '%' }, false],
 ])('matchesDocumentFilter(%j) is %s', (filter, expected) => {

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { centsSchema, idSchema } from './common';
+import { centsSchema, createTextSchema, idSchema } from './common';
 import { documentSchema } from './document';
 import { stockLevelSchema } from './inventory';
 
@@ -23,6 +23,14 @@ export type ProductSummary = z.infer<typeof productSummarySchema>;
 
 export const aliasTypeSchema = z.enum(['manufacturer', 'oem', 'competitor', 'barcode']);
 export type AliasType = z.infer<typeof aliasTypeSchema>;
+
+const MAX_ALIAS_LENGTH = 64;
+
+export const productAliasSchema = z.object({
+  alias: createTextSchema(MAX_ALIAS_LENGTH).regex(/[A-Za-z\d]/, 'Enter a number with a letter or a digit'),
+  type: aliasTypeSchema.nullable(),
+});
+export type ProductAlias = z.infer<typeof productAliasSchema>;
 
 const storeStockSchema = stockLevelSchema.extend({
   /** When the store has none to sell: the store closest to it that has some. Otherwise null. */
@@ -60,7 +68,7 @@ export const productSchema = productAvailabilitySchema
     upc: z.string().nullable(),
     mfgPartNo: z.string().nullish(),
     /** The product's other numbers, in order of type and number. */
-    aliases: z.array(z.object({ alias: z.string(), type: aliasTypeSchema.nullable() })).optional(),
+    aliases: z.array(productAliasSchema).optional(),
     /** Values by label. A compressor's catalog attributes come first. */
     specs: z.record(z.string(), z.string()),
     /** Empty unless `kind` is `model`. Compressors come first. */

@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { createTextSchema, MAX_QUERY_LENGTH } from './common';
+import { splitTerms } from '../catalog/terms/tokenize';
+import { createTextSchema, idSchema, MAX_QUERY_LENGTH } from './common';
 import { aliasTypeSchema, stockedProductSchema, storeQuerySchema } from './product';
 
 export const DEFAULT_SEARCH_LIMIT = 10;
@@ -45,8 +46,11 @@ export type Substitution = z.infer<typeof substitutionSchema>;
 
 export const matchedNumberSchema = z.object({
   number: z.string(),
-  /** `alias` is an alias without a type, and `description` a number inside the description. */
-  type: z.enum([...aliasTypeSchema.options, 'alias', 'model', 'description']),
+  /**
+   * `alias` is an alias without a type, `model` a compressor's model, `description` a number inside the description
+   * or specs, and `equipment` a model that has the product as a component.
+   */
+  type: z.enum([...aliasTypeSchema.options, 'alias', 'model', 'description', 'equipment']),
 });
 export type MatchedNumber = z.infer<typeof matchedNumberSchema>;
 
@@ -122,3 +126,34 @@ export const substitutesResponseSchema = z.object({
   capacitor: motorCapacitorSchema.optional(),
 });
 export type SubstitutesResponse = z.infer<typeof substitutesResponseSchema>;
+
+export const MAX_SYNONYM_TERM_COUNT = 3;
+const MAX_SYNONYM_LENGTH = 60;
+const MAX_SYNONYM_ALTERNATIVE_COUNT = 10;
+
+const synonymPhraseSchema = createTextSchema(MAX_SYNONYM_LENGTH)
+  .refine((phrase) => splitTerms(phrase).length > 0, 'Enter a word that search does not skip')
+  .refine(
+    (phrase) => splitTerms(phrase).length <= MAX_SYNONYM_TERM_COUNT,
+    `Use ${MAX_SYNONYM_TERM_COUNT} words or fewer`,
+  );
+
+/** A query for `phrase` also finds each of `alternatives`. With `isTwoWay`, all of them find each other. */
+export const synonymInputSchema = z.object({
+  phrase: synonymPhraseSchema,
+  alternatives: z
+    .array(synonymPhraseSchema)
+    .min(1, 'Enter what it should also find')
+    .max(MAX_SYNONYM_ALTERNATIVE_COUNT, `Enter ${MAX_SYNONYM_ALTERNATIVE_COUNT} or fewer`),
+  isTwoWay: z.boolean(),
+});
+export type SynonymInput = z.infer<typeof synonymInputSchema>;
+
+export const synonymSchema = z.object({
+  id: idSchema,
+  version: z.int(),
+  phrase: z.string(),
+  alternatives: z.array(z.string()),
+  isTwoWay: z.boolean(),
+});
+export type Synonym = z.infer<typeof synonymSchema>;

@@ -10,8 +10,8 @@ export async function listDocuments(
   { database }: ServerContext,
   query: DocumentQuery,
 ): Promise<List<ProductDocument>> {
-  const search = query.q ? planDocumentSearch(await getCurrentVocabulary(database), query.q) : null;
-  return createPage(await selectDocumentPage(database, query, search), query.limit);
+  const searches = query.q ? planDocumentSearch(await getCurrentVocabulary(database), query.q) : [];
+  return createPage(await selectDocumentPage(database, query, searches), query.limit);
 }
 
 export async function getDocument({ database }: ServerContext, documentId: string): Promise<ProductDocument> {

@@ -28,7 +28,7 @@ export async function resolveScannedCode(
   const compressorModel = decodedModel?.model ?? (await findListedCompressorModel(database, partNumbers));
   if (compressorModel) return { kind: 'compressor_model', model: compressorModel, serial: unitSerial };
   const scope = createListScope(database, viewer, {});
-  const suggestions = await completeResults(scope, matches.slice(0, MAX_SUGGESTION_COUNT));
+  const suggestions = await completeResults(scope, matches);
   if (serial) return { kind: 'serial', serial, model, suggestions };
   return { kind: 'unrecognized', searchText: partNumbers[0] ?? gtin ?? '', suggestions };
 }

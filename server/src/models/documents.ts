@@ -24,7 +24,7 @@ export interface DocumentSearch {
 }
 
 /** The start of a number stands for at most this many products. */
-const MAX_MODEL_COUNT = 500;
+const MAX_MODEL_COUNT = 300;
 
 /** The columns of a `ProductDocument`, from the row `documents` of the enclosing query. */
 export const DOCUMENT_COLUMNS = sql`
@@ -55,18 +55,19 @@ function buildBestMatchQuery({ criteria, minWeight, fullWeight }: DocumentSearch
     ORDER BY least(sum(weight), ${fullWeight}) DESC FETCH FIRST ROW WITH TIES`;
 }
 
-/** Returns up to `limit + 1` rows, by title. */
+/** Returns up to `limit + 1` rows, by title. Of `searches`, the first that matches any document applies. */
 export async function selectDocumentPage(
   database: Database,
   { type, modelId, cursor, limit }: DocumentQuery,
-  search: DocumentSearch | null,
+  searches: DocumentSearch[],
 ): Promise<ProductDocument[]> {
+  const idArrays = searches.map((search) => sql`nullif(ARRAY(${buildBestMatchQuery(search)}), '{}')`);
   const conditions = [
     sql`NOT withdrawn`,
     type && sql`type = ${type}`,
     modelId && sql`id IN (SELECT document_id FROM document_models WHERE model_id = ${modelId})`,
     // The planner cannot estimate the matches, and with IN it compares every document with each of them.
-    search && sql`id = ANY (ARRAY(${buildBestMatchQuery(search)}))`,
+    idArrays.length > 0 && sql`id = ANY (coalesce(${sql.join(idArrays)}))`,
     cursor && sql`(title, id) > (SELECT title, id FROM documents WHERE id = ${cursor})`,
   ].filter(Boolean);
   const { rows } = await sql<ProductDocument>`

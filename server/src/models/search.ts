@@ -5,12 +5,17 @@ import type { Lookup } from '../search/lookup';
 import { buildStockedColumns, type CatalogViewer, omitNullStock } from './productAvailability';
 import { INDEX_VERSION } from './searchIndex';
 
-export interface LookupRow extends StockedProduct {
+export interface LookupRow {
   lookupIndex: number;
+  product: StockedProduct;
   /** Null for a text lookup. */
   matchedKey: string | null;
   matchedNumber: MatchedNumber | null;
   ratingTerm: string | null;
+}
+
+interface LookupResult {
+  rows: LookupRow[];
   indexVersion: string | null;
 }
 
@@ -24,18 +29,17 @@ export async function selectLookupRows(
   database: Database,
   lookups: readonly Lookup[],
   limit: number,
-): Promise<{ rows: LookupRow[]; indexVersion: string | null }> {
-  // The outer join returns the version also when nothing matches.
-  const { rows } = await sql<LookupRow>`
-    SELECT ${GUEST_COLUMNS}, lookup_index, key AS matched_key, index_version,
-      CASE WHEN number IS NOT NULL THEN json_build_object('number', number, 'type', type) END AS matched_number,
-      (SELECT rating_term FROM search_text_products WHERE product_id = products.id)
-    FROM (SELECT ${INDEX_VERSION} AS index_version) state
-    LEFT JOIN run_search_lookups(${JSON.stringify(lookups)}, ${limit}) WITH ORDINALITY hit ON true
-    LEFT JOIN products ON products.id = hit.product_id
-    ORDER BY hit.ordinality
+): Promise<LookupResult> {
+  const { rows } = await sql<LookupResult>`
+    SELECT coalesce(json_agg(matched), '[]') AS rows, ${INDEX_VERSION} AS index_version FROM (
+      SELECT lookup_index AS "lookupIndex", key AS "matchedKey",
+        (SELECT to_json(product) FROM (SELECT ${GUEST_COLUMNS} FROM products WHERE id = hit.product_id) product) AS product,
+        CASE WHEN number IS NOT NULL THEN json_build_object('number', number, 'type', type) END AS "matchedNumber",
+        (SELECT rating_term FROM search_text_products WHERE product_id = hit.product_id) AS "ratingTerm"
+      FROM run_search_lookups(${JSON.stringify(lookups)}, ${limit}) hit
+    ) matched
   `.execute(database);
-  return { rows: rows.filter(({ id }) => id !== null), indexVersion: rows[0]?.indexVersion ?? null };
+  return rows[0] as LookupResult;
 }
 
 /** Returns the existing products of `productIds`, in that order. */

@@ -1,4 +1,4 @@
-import type { DocumentType, MatchedNumber } from '@coilside/domain';
+import type { DocumentType, MatchedNumber, SynonymInput } from '@coilside/domain';
 import type { PartRatings } from '@coilside/domain/search';
 import { compact, uniqBy } from 'es-toolkit';
 import { sql } from 'kysely';
@@ -42,7 +42,7 @@ export interface VocabularySource {
   terms: string[];
   textCounts: number[];
   ratingsByTerm: Record<string, PartRatings>;
-  synonyms: { phrase: string; alternatives: string[]; isTwoWay: boolean }[];
+  synonyms: SynonymInput[];
 }
 
 const LOCK_KEY = sql`hashtextextended('search_index', 0)`;
@@ -77,6 +77,14 @@ export async function queueEverything(transaction: Database): Promise<void> {
     TRUNCATE search_keys, search_texts, search_text_products, search_terms, search_ratings, search_documents;
     INSERT INTO search_queue VALUES (ARRAY(SELECT id FROM products), ARRAY(SELECT id FROM documents))
   `.execute(transaction);
+}
+
+/** Returns the products that changed and are not indexed yet. */
+export async function selectQueuedProductIds(database: Database): Promise<string[]> {
+  const { rows } = await sql<{
+    id: string;
+  }>`SELECT DISTINCT unnest(product_ids) AS id FROM search_queue`.execute(database);
+  return rows.map(({ id }) => id);
 }
 
 /** Empties the queue. A changed product also changes the text of its documents. */

@@ -1,75 +1,12 @@
-import { normalizePartNumber, type SearchResult } from '@coilside/domain';
-import { compareRatings, type PartRatings } from '@coilside/domain/search';
+import { normalizePartNumber } from '@coilside/domain';
+import type { PartRatings } from '@coilside/domain/search';
 import { sortBy, uniqBy } from 'es-toolkit';
 import type { Database } from '../database/connection';
-import { type LookupRow, selectLookupRows } from '../models/search';
-import type { Lookup } from './lookup';
-import { planSearch, type SearchPlan } from './planSearch';
+import { planCodeSearch } from './planCodeSearch';
+import { planPhraseSearch } from './planPhraseSearch';
 import { listRatedLookups } from './ratedLookups';
+import { type Match, runPlan } from './runPlan';
 import type { SearchRequest } from './searchRequest';
-import type { Vocabulary } from './Vocabulary';
-import { getCachedVocabulary, reloadVocabulary } from './vocabularyCache';
-
-/** A search result as a guest sees it, with the product's ratings. */
-export type Match = SearchResult & { ratings?: PartRatings };
-
-function classifyRow(lookup: Lookup, { matchedKey, matchedNumber }: LookupRow): SearchResult['match'] {
-  if ('match' in lookup) return lookup.match;
-  if (lookup.isApproximate || matchedKey === null) return 'approximate';
-  if (matchedKey === lookup.key) return matchedNumber?.type === 'description' ? 'description' : 'exact';
-  return matchedKey.includes(lookup.key) ? 'number' : 'approximate';
-}
-
-function createMatch(vocabulary: Vocabulary, lookup: Lookup, row: LookupRow): Match {
-  const { lookupIndex, matchedKey, matchedNumber, ratingTerm, indexVersion, ...product } = row;
-  return {
-    ...product,
-    match: classifyRow(lookup, row),
-    successorPartNo: product.successor?.partNo ?? null,
-    matchedNumber: matchedNumber ?? undefined,
-    substitution: 'match' in lookup ? lookup.substitution : undefined,
-    ratings: vocabulary.ratingsByTerm.get(ratingTerm ?? ''),
-  };
-}
-
-/** Runs a plan. Its first statement also tells whether the vocabulary was current; if not, the plan runs again. */
-async function runPlan(
-  database: Database,
-  { limit, ratings }: Pick<SearchRequest, 'limit' | 'ratings'>,
-  createPlan: (vocabulary: Vocabulary) => SearchPlan,
-  reloadedVocabulary?: Vocabulary,
-): Promise<Match[]> {
-  const vocabulary = reloadedVocabulary ?? (await getCachedVocabulary(database));
-  const plan = createPlan(vocabulary);
-  const matches: Match[] = [];
-  let isVerified = reloadedVocabulary !== undefined;
-  for (let stage = plan.next(); !stage.done;) {
-    const lookups = stage.value;
-    const { rows = [], indexVersion } =
-      lookups.length > 0 || !isVerified ? await selectLookupRows(database, lookups, limit) : {};
-    if (!isVerified && indexVersion !== vocabulary.version) {
-      return runPlan(database, { limit, ratings }, createPlan, await reloadVocabulary(database));
-    }
-    isVerified = true;
-    const stageMatches = rows.flatMap((row) => {
-      const lookup = lookups[row.lookupIndex] as Lookup;
-      const match = createMatch(vocabulary, lookup, row);
-      const isWholeNumber = 'key' in lookup && lookup.key === row.matchedKey;
-      return isWholeNumber || !violatesRatings(ratings, match) ? match : [];
-    });
-    matches.push(...stageMatches);
-    stage = plan.next(stageMatches.map(({ match }) => match));
-  }
-  return matches;
-}
-
-function violatesRatings(required: PartRatings | null, { ratings }: Match): boolean {
-  return (
-    ratings !== undefined &&
-    required?.family === ratings.family &&
-    compareRatings(required, ratings).fit === 'violation'
-  );
-}
 
 /** Orders by kind of match. Where two kinds compete, the first ten rows hold some of each. */
 function orderMatches(matches: Match[], { text, isDescriptive }: SearchRequest): Match[] {
@@ -90,26 +27,35 @@ function orderMatches(matches: Match[], { text, isDescriptive }: SearchRequest):
 
 /** Returns the products for `request`, best first. There are more than `request.limit` when several lookups match. */
 export async function findMatches(database: Database, request: SearchRequest): Promise<Match[]> {
+  if (request.key === '') return [];
+  const planSearch = request.isDescriptive ? planPhraseSearch : planCodeSearch;
   return orderMatches(
     await runPlan(database, request, (vocabulary) => planSearch(vocabulary, request)),
     request,
   );
 }
 
-/** Returns the parts that have the `required` ratings, then their substitutes. */
-export function findRatedMatches(database: Database, required: PartRatings, limit: number): Promise<Match[]> {
-  return runPlan(database, { limit, ratings: required }, function* planRatedSearch(vocabulary) {
+/** Returns the parts that have the `required` ratings or replace them, those on hand at `storeId` first. */
+export async function findRatedMatches(
+  database: Database,
+  required: PartRatings,
+  limit: number,
+  storeId: string | null,
+): Promise<Match[]> {
+  const matches = await runPlan(database, { limit, storeId }, function* planRatedSearch(vocabulary) {
     yield listRatedLookups(vocabulary, required, ['same', 'substitute']);
   });
+  return uniqBy(matches, ({ id }) => id);
 }
 
-/** Returns the products that have one of `numbers`, a part of it, or a similar number. */
-export function findNumberMatches(
+/** Returns up to `limit` products that have one of `numbers`, a part of it, or a similar number. */
+export async function findNumberMatches(
   database: Database,
   numbers: readonly string[],
   limit: number,
 ): Promise<Match[]> {
-  return runPlan(database, { limit, ratings: null }, function* planNumberSearch() {
+  const matches = await runPlan(database, { limit }, function* planNumberSearch() {
     yield numbers.map((number) => ({ key: normalizePartNumber(number), depth: 'fuzzy' }));
   });
+  return uniqBy(matches, ({ id }) => id).slice(0, limit);
 }

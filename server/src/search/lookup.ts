@@ -1,12 +1,15 @@
-import type { Substitution } from '@coilside/domain';
+import type { SearchResult, Substitution } from '@coilside/domain';
 
-// A lookup is one request to the index, as `run_search_lookups` takes it. Members other than `key` hold tsquery text.
+// A lookup is one request to the index, as `run_search_lookups` takes it. Its conditions are tsquery text.
 
 export interface NumberLookup {
   /** As `normalizePartNumber` returns it. */
   key: string;
-  /** `fuzzy` adds lookalikes, the middle of a number, one typo, and an unknown prefix or suffix. */
-  depth: 'whole' | 'prefix' | 'fuzzy';
+  /**
+   * `fuzzy` adds lookalikes, the middle of a number, one typo, and an unknown prefix or suffix.
+   * `components` returns the parts of the equipment model that has the whole key.
+   */
+  depth: 'whole' | 'prefix' | 'fuzzy' | 'components';
   /** What the product's text must match. */
   filter?: string;
   /** The rest of the query was ignored, so even a whole number is no exact match. */
@@ -20,6 +23,8 @@ export interface TextLookup {
   scans: string[];
   /** What a text must match besides. */
   filter?: string;
+  /** Keeps the texts of the products that this store has on hand. */
+  storeId?: string;
   /** Matches the products that are what the query names, such as `^pump` for "vacuum pump". */
   head?: string;
   /** These four only rank: the terms as typed, their other forms and synonyms, their order, and the stop words. */
@@ -33,6 +38,12 @@ export interface TextLookup {
 }
 
 export type Lookup = NumberLookup | TextLookup;
+
+/**
+ * Yields the lookups of one stage at a time, from the strictest to the most lenient, and receives the `match` of
+ * each product that the stage found. It ends when a further stage could add only worse products.
+ */
+export type SearchPlan = Generator<Lookup[], void, SearchResult['match'][]>;
 
 /** Returns tsquery text that combines `operands`, or undefined when there are none. */
 export function joinOperands(operands: readonly string[], operator: '&' | '|' | '<->'): string | undefined {

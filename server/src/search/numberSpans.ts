@@ -1,59 +1,60 @@
 import { normalizePartNumber } from '@coilside/domain';
-import { isMeasurement, isPartNumberShaped, splitTerms } from '@coilside/domain/search';
-import { range, uniqBy } from 'es-toolkit';
-import type { Vocabulary } from './Vocabulary';
+import { isMeasurement, isPartNumberShaped, isUnitWord } from '@coilside/domain/search';
+import { range } from 'es-toolkit';
 
 /** Adjacent words of a query that may be a part number. */
 export interface NumberSpan {
   key: string;
   /** Whether it names a part whatever the other words say. */
   isDistinctive: boolean;
-  /** Whether it is worth looking up as the start of a number, or with a typo. */
-  isLikely: boolean;
-  /** The terms of the other words, without those that are part numbers too. */
-  otherTerms: string[];
+  /** The other words, without those that are part numbers too. */
+  otherText: string;
 }
 
-const MAX_SPAN_WORD_COUNT = 4;
-const MAX_SPAN_COUNT = 12;
+const MAX_NUMERIC_SPAN_COUNT = 4;
+const MAX_SPAN_WORD_COUNT = 3;
+const MAX_SPANNED_WORD_COUNT = 6;
 
-/** Returns the spans of `words` other than all of them, the likely ones first and longer ones before shorter. */
-export function listNumberSpans(vocabulary: Vocabulary, words: readonly string[]): NumberSpan[] {
-  // In "440 volt", 440 is a measurement together with the next word.
+function createSpan(
+  words: readonly string[],
+  startIndex: number,
+  endIndex: number,
+  isNumeric: boolean,
+): NumberSpan {
+  const text = words.slice(startIndex, endIndex).join('-');
+  const isDistinctive = isNumeric && isPartNumberShaped(text);
+  const otherWords = [...words.slice(0, startIndex), ...words.slice(endIndex)];
+  const otherText = otherWords.filter((word) => !isDistinctive || !isPartNumberShaped(word)).join(' ');
+  return { key: normalizePartNumber(text), isDistinctive, otherText };
+}
+
+/** Returns each run of words that have a digit and are no measurement, and each distinctive word within a run. */
+export function listNumericSpans(words: readonly string[]): NumberSpan[] {
+  // In "440 volt", the next word makes 440 a measurement.
   const isNumeric = words.map(
     (word, index) =>
       /\d/.test(word) &&
       !isMeasurement(word) &&
-      !(/^[a-z]+$/i.test(words[index + 1] ?? '') && isMeasurement(word + words[index + 1])),
+      !(/^[\d./-]{1,5}$/.test(word) && isUnitWord(words[index + 1] ?? '')),
   );
-  const isAnchor = words.map(
-    (word, index) => isNumeric[index] || splitTerms(word).some((term) => !vocabulary.hasTerm(term)),
+  const spans = range(words.length).flatMap((startIndex) => {
+    if (!isNumeric[startIndex] || isNumeric[startIndex - 1]) return [];
+    const endIndex = [...isNumeric, false].indexOf(false, startIndex);
+    const wordSpans =
+      endIndex - startIndex > 1
+        ? range(startIndex, endIndex).map((index) => createSpan(words, index, index + 1, true))
+        : [];
+    return [createSpan(words, startIndex, endIndex, true), ...wordSpans.filter((span) => span.isDistinctive)];
+  });
+  return spans
+    .sort((left, right) => Number(right.isDistinctive) - Number(left.isDistinctive))
+    .slice(0, MAX_NUMERIC_SPAN_COUNT);
+}
+
+/** Returns every span of a short query, longest first, for numbers such as `zp31k5e pfv` that have a plain word. */
+export function listWordSpans(words: readonly string[]): NumberSpan[] {
+  if (words.length > MAX_SPANNED_WORD_COUNT) return [];
+  return range(Math.min(MAX_SPAN_WORD_COUNT, words.length - 1), 0, -1).flatMap((wordCount) =>
+    range(words.length - wordCount + 1).map((index) => createSpan(words, index, index + wordCount, false)),
   );
-  const spans = range(words.length).flatMap((startIndex) =>
-    range(startIndex + 1, Math.min(words.length, startIndex + MAX_SPAN_WORD_COUNT) + 1).flatMap(
-      (endIndex) => {
-        if (endIndex - startIndex === words.length || !isAnchor.slice(startIndex, endIndex).includes(true))
-          return [];
-        const text = words.slice(startIndex, endIndex).join('-');
-        const key = normalizePartNumber(text);
-        const hasOnlyNumbers = isNumeric.slice(startIndex, endIndex).every(Boolean);
-        const isDistinctive = hasOnlyNumbers && isPartNumberShaped(text);
-        const isWholeRun = hasOnlyNumbers && !isNumeric[startIndex - 1] && !isNumeric[endIndex];
-        const isLikely = (isWholeRun && key.length >= 3) || (isDistinctive && endIndex - startIndex === 1);
-        return key ? { startIndex, endIndex, key, isDistinctive, isLikely } : [];
-      },
-    ),
-  );
-  spans.sort(
-    (left, right) => Number(right.isLikely) - Number(left.isLikely) || right.key.length - left.key.length,
-  );
-  return uniqBy(spans, ({ key }) => key)
-    .slice(0, MAX_SPAN_COUNT)
-    .map(({ startIndex, endIndex, ...span }) => {
-      const otherWords = [...words.slice(0, startIndex), ...words.slice(endIndex)];
-      const keptWords = span.isDistinctive
-        ? otherWords.filter((word) => !isPartNumberShaped(word))
-        : otherWords;
-      return { ...span, otherTerms: splitTerms(keptWords.join(' ')) };
-    });
 }

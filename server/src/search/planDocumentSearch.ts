@@ -3,8 +3,8 @@ import { isMeasurement, isPartNumberShaped, splitTerms } from '@coilside/domain/
 import { partition, sumBy } from 'es-toolkit';
 import type { DocumentCriterion, DocumentSearch } from '../models/documents';
 import { buildContainsPattern } from '../models/likePattern';
-import { joinOperands } from './lookup';
-import { expandTerms, formatCondition, isSatisfiable } from './termConditions';
+import { joinOperands, type NumberLookup } from './lookup';
+import { expandTerms, formatCondition, isSatisfiable, type TermCondition } from './termConditions';
 import type { Vocabulary } from './Vocabulary';
 
 const MAX_WORD_COUNT = 8;
@@ -13,10 +13,14 @@ const MIN_KEY_LENGTH = 3;
 /** A model number outweighs all words together: another model's diagram is never the answer. */
 const NUMBER_WEIGHT = 100;
 
-function buildNumberCriterion(vocabulary: Vocabulary, word: string): DocumentCriterion {
+function buildNumberCriterion(
+  vocabulary: Vocabulary,
+  word: string,
+  depth: NumberLookup['depth'],
+): DocumentCriterion {
   const conditions = expandTerms(vocabulary, splitTerms(word));
   return {
-    lookups: [{ key: normalizePartNumber(word), depth: 'fuzzy' }],
+    lookups: [{ key: normalizePartNumber(word), depth }],
     condition: conditions.every(isSatisfiable)
       ? joinOperands(conditions.map(formatCondition), '&')
       : undefined,
@@ -24,42 +28,41 @@ function buildNumberCriterion(vocabulary: Vocabulary, word: string): DocumentCri
   };
 }
 
-function buildWordCriteria(vocabulary: Vocabulary, words: string[]): DocumentCriterion[] {
-  const termCriteria = expandTerms(vocabulary, splitTerms(words.join(' '))).map(
-    (condition): DocumentCriterion => ({
-      condition: isSatisfiable(condition) ? formatCondition(condition) : undefined,
-      // A series such as "nac" is the start of its model numbers.
-      lookups:
-        /^[a-z]{2,}$/.test(condition.term) && !vocabulary.hasTerm(condition.term)
-          ? [{ key: normalizePartNumber(condition.term), depth: 'prefix' }]
-          : undefined,
-      weight: 1,
-    }),
-  );
-  // The tokenizer skips symbols and other alphabets.
-  const skippedWords = words.filter((word) => normalizePartNumber(word) === '');
-  return [
-    ...termCriteria,
-    ...skippedWords.map((word) => ({ pattern: buildContainsPattern(word), weight: 1 })),
-  ];
+function buildTextCriterion(conditions: readonly TermCondition[]): DocumentCriterion {
+  return { condition: joinOperands(conditions.map(formatCondition), '&'), weight: conditions.length };
 }
 
-/** Reads `text` with the vocabulary and the number matching of the product search. */
-export function planDocumentSearch(vocabulary: Vocabulary, text: string): DocumentSearch {
+/** Returns a search for all words of `text`, then one for as many as possible, which costs more. */
+export function planDocumentSearch(vocabulary: Vocabulary, text: string): DocumentSearch[] {
   const words = text.split(/\s+/, MAX_WORD_COUNT);
   const [numberWords, otherWords] = partition(
     words,
     (word) => /\d/.test(word) && normalizePartNumber(word).length >= MIN_KEY_LENGTH && !isMeasurement(word),
   );
-  const criteria = [
-    ...numberWords.slice(0, MAX_NUMBER_COUNT).map((word) => buildNumberCriterion(vocabulary, word)),
-    ...buildWordCriteria(vocabulary, otherWords),
+  const conditions = expandTerms(vocabulary, splitTerms(otherWords.join(' ')).slice(0, MAX_WORD_COUNT));
+  // A word that the catalog lacks may be a series, such as "nac", with which model numbers start.
+  const series = conditions.find(({ term }) => /^[a-z]{2,5}$/.test(term) && !vocabulary.hasTerm(term));
+  const textConditions = conditions.filter((condition) => condition !== series && isSatisfiable(condition));
+  const criteria: DocumentCriterion[] = [
+    ...numberWords.slice(0, MAX_NUMBER_COUNT).map((word) => buildNumberCriterion(vocabulary, word, 'fuzzy')),
+    ...(series ? [buildNumberCriterion(vocabulary, series.term, 'prefix')] : []),
+    // The tokenizer skips symbols and other alphabets.
+    ...otherWords
+      .filter((word) => normalizePartNumber(word) === '')
+      .map((word) => ({ pattern: buildContainsPattern(word), weight: 1 })),
   ];
   const minWeight = criteria.some(({ weight }) => weight === NUMBER_WEIGHT) ? NUMBER_WEIGHT : 1;
-  const fullWeight = sumBy(criteria, ({ weight }) => weight);
+  const fullWeight = Math.max(1, sumBy(criteria, ({ weight }) => weight) + textConditions.length);
   if (/\d/.test(text) && text !== numberWords[0]) {
     // All of the text may be one number, as in "gf 80 060".
     criteria.push({ lookups: [{ key: normalizePartNumber(text), depth: 'prefix' }], weight: fullWeight });
   }
-  return { criteria, minWeight, fullWeight };
+  return [
+    { criteria: [...criteria, buildTextCriterion(textConditions)], minWeight: fullWeight, fullWeight },
+    {
+      criteria: [...criteria, ...textConditions.map((condition) => buildTextCriterion([condition]))],
+      minWeight,
+      fullWeight,
+    },
+  ];
 }

@@ -16,8 +16,8 @@ import { buildDocumentLexemes, buildProductEntry } from './indexEntries';
 const BATCH_SIZE = 2000;
 
 /**
- * Indexes the products and documents that changed. Call it last in a transaction that changes the catalog; what a
- * writer leaves unindexed delays the next search.
+ * Indexes the products and documents that changed. Call it last in a transaction that changes many of them:
+ * the next search indexes whatever is left, and waits for that.
  */
 export async function refreshSearchIndex(transaction: Database): Promise<void> {
   if (!(await hasQueuedChanges(transaction))) return;

@@ -1,3 +1,4 @@
+import { MAX_SYNONYM_TERM_COUNT } from '@coilside/domain';
 import { isWord, listTermParts } from '@coilside/domain/search';
 import { range, sumBy, uniqBy } from 'es-toolkit';
 import type { Vocabulary } from './Vocabulary';
@@ -22,7 +23,6 @@ export interface TermCondition {
 const MAX_TERM_COUNT = 16;
 const MAX_ALTERNATIVE_COUNT = 16;
 const MIN_ABBREVIATION_LENGTH = 3;
-export const MAX_SYNONYM_TERM_COUNT = 3;
 
 /** Returns the synonyms of each phrase of `terms` that includes the term at `index`. */
 function listPhraseSynonyms(vocabulary: Vocabulary, terms: readonly string[], index: number): Alternative[] {
@@ -72,9 +72,6 @@ function expandTerm(
   const isLast = nextTerms.length === 0;
   const hasSynonyms = listPhraseSynonyms(vocabulary, terms, index).length > 0;
   const readings = hasSynonyms ? [[term]] : listReadings(vocabulary, term, isLast);
-  const synonyms = readings.flatMap((reading) =>
-    listPhraseSynonyms(vocabulary, [...previousTerms, ...reading, ...nextTerms], index),
-  );
   // "multi meter" also finds "multimeter".
   const compounds = [
     ...previousTerms.slice(-1).map((previous) => previous + term),
@@ -82,6 +79,9 @@ function expandTerm(
   ];
   const wordForms = [term, ...compounds.filter((compound) => /^\d*[a-z]+\d*$/.test(compound))].flatMap(
     (word) => vocabulary.listWordForms(word),
+  );
+  const synonyms = [...readings, ...wrapTerms(wordForms)].flatMap((reading) =>
+    listPhraseSynonyms(vocabulary, [...previousTerms, ...reading, ...nextTerms], index),
   );
   const equivalents = [...readings, ...synonyms, ...wrapTerms(wordForms)];
   const otherTerms = [

@@ -9,8 +9,10 @@ import type { Vocabulary } from './Vocabulary';
 /** A partial match weighs only the rarest conditions, and scans the index a few times for each of the first. */
 const MAX_WEIGHED_CONDITION_COUNT = 8;
 const MAX_SCANNED_CONDITION_COUNT = 3;
+const MAX_LOOSE_CONDITION_COUNT = 6;
 
-function buildHeadCondition(
+/** Returns the tsquery of the products that are what `conditions` name. */
+export function buildHeadCondition(
   vocabulary: Vocabulary,
   conditions: readonly TermCondition[],
 ): string | undefined {
@@ -63,6 +65,7 @@ function buildRatingGuard(conditions: readonly TermCondition[]): string | undefi
 
 /** Like `listFullLookups`, but a number may lack its unit, and the last term may be the start of any term. */
 export function listLooseLookups(vocabulary: Vocabulary, conditions: readonly TermCondition[]): TextLookup[] {
+  if (conditions.length > MAX_LOOSE_CONDITION_COUNT) return [];
   const looseConditions = conditions.map((condition, index) => {
     const [value = ''] = condition.term.split('#');
     const isLast = index === conditions.length - 1;
@@ -85,6 +88,7 @@ export function listLooseLookups(vocabulary: Vocabulary, conditions: readonly Te
 export function listPartialLookups(
   vocabulary: Vocabulary,
   conditions: readonly TermCondition[],
+  isHeadRequired: boolean,
 ): TextLookup[] {
   const rarestFirst = sortBy(conditions.filter(isSatisfiable), ['textCount']).slice(
     0,
@@ -94,24 +98,29 @@ export function listPartialLookups(
   if (!rarestFirst.some(({ term }) => isWord(term) && term.length > 2)) return [];
   const head = buildHeadCondition(vocabulary, conditions);
   const operands = rarestFirst.map(formatCondition);
-  const scans = operands
-    .slice(0, MAX_SCANNED_CONDITION_COUNT)
-    .flatMap((operand) => [
-      operand,
-      head && `${operand}&${head}`,
-      joinOperands(difference(operands, [operand]), '&'),
-    ]);
+  const scanned = operands.slice(0, MAX_SCANNED_CONDITION_COUNT);
+  const scans = scanned.flatMap((operand) => [
+    operand,
+    head ? `${operand}&${head}` : joinOperands(difference(scanned, [operand]), '&'),
+  ]);
   // A rare term tells more than a common one, and one that the catalog lacks counts like a common one.
   const calculateWeight = (textCount: number): number =>
     Math.log(1 + (4 * vocabulary.maxTextCount) / textCount);
-  const weights = rarestFirst.map(({ textCount }) => calculateWeight(textCount));
+  // The last word usually says what is wanted, and a corrected word may be a real one that the catalog lacks.
+  const lastWord = conditions.findLast(({ term }) => isWord(term))?.term;
+  const weights = rarestFirst.map(
+    ({ term, readings, textCount }) =>
+      calculateWeight(textCount) *
+      (term === lastWord ? 1.5 : 1) *
+      (readings.length > 0 && !vocabulary.hasTerm(term) ? 0.4 : 1),
+  );
   const totalWeight =
     sum(weights) + (conditions.length - weights.length) * calculateWeight(vocabulary.maxTextCount);
   return [
     {
       match: 'approximate',
-      scans: uniq(compact([joinOperands(operands, '&'), head, ...scans])),
-      filter: buildRatingGuard(conditions),
+      scans: uniq(compact([joinOperands(scanned, '&'), head, ...scans])),
+      filter: joinOperands(compact([buildRatingGuard(conditions), isHeadRequired && head]), '&'),
       head,
       conditions: operands,
       weights: weights.map((weight) => weight / totalWeight),

@@ -1,4 +1,6 @@
 import { randomBytes } from 'node:crypto';
+import { searchResponseSchema } from '@coilside/domain';
+import { createTestProduct } from './fixtures';
 
 export async function addTestComponents({ database }, model, partByPosition) {
   const rows = Object.entries(partByPosition).map(([position, part]) => ({
@@ -32,4 +34,21 @@ export async function createTestDocument({ database }, models, overrides = {}) {
       .execute();
   }
   return document;
+}
+
+/** Creates a product for each `[partNo, description, overrides]`, and returns them by part number. */
+export async function createTestCatalog(server, rows) {
+  const products = {};
+  for (const [partNo, description, overrides] of rows) {
+    products[partNo] = await createTestProduct(server, { partNo, description, ...overrides });
+  }
+  return products;
+}
+
+export async function searchCatalog(client, q, { specs = undefined, ...query } = {}) {
+  const { body } = await client
+    .get('/search')
+    .query({ q, specs: JSON.stringify(specs), ...query })
+    .expect(200);
+  return searchResponseSchema.parse(body);
 }

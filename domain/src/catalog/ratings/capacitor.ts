@@ -15,7 +15,7 @@ export const CAPACITOR_NOUN_PATTERN = /^(cap|capac[a-z]*t[eo]r)$/;
 /** The higher of the two usual ratings, which is safe when a motor's own is unknown. */
 export const DEFAULT_CAPACITOR_VOLTS = 440;
 
-const STANDARD_VOLTS = [110, 125, 165, 220, 250, 330, 370, 440, 450, 480];
+const STANDARD_VOLTS = [110, 125, 165, 220, 250, 330, 370, 440, 450, 480, 600, 660];
 /** A start range spans about 20% (88-108 µF), while the sides of a dual are further apart (20/15 µF). */
 const MAX_START_RANGE_RATIO = 1.32;
 
@@ -45,12 +45,18 @@ export function readCapacitor(text: RatedText, isNamed: boolean): CapacitorRatin
   return { family: 'capacitor', kind: kind ?? inferKind(mfds), mfds, volts: volts && Math.max(...volts) };
 }
 
+/** A start capacitor of 88-108 µF also serves where 100 µF is asked for. */
+function hasCapacitance({ kind, mfds }: CapacitorRatings, requiredMfds: number[]): boolean {
+  if (kind !== 'start' || requiredMfds.length > 1) return isEqual(mfds, requiredMfds);
+  return requiredMfds.every((mfd) => mfd >= Math.min(...mfds) && mfd <= Math.max(...mfds));
+}
+
 /** The same kind and µF, and a voltage no lower. */
 export function compareCapacitors(required: CapacitorRatings, offered: CapacitorRatings): RatingFit {
   // A single value without the word "start" is a run capacitor, since start capacitors are sold by range.
   const failedFit = findFailedFit(
     checkRating(required.kind ?? 'run', offered.kind ?? 'run'),
-    checkRating(required.mfds, offered.mfds, isEqual),
+    hasCapacitance(offered, required.mfds),
     checkRating(required.volts, offered.volts, isNoLower),
   );
   if (failedFit) return failedFit;

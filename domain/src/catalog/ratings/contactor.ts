@@ -69,7 +69,9 @@ export function readContactor(text: RatedText, isNamed: boolean): ContactorRatin
   // A label also gives the resistive and the locked rotor amps, which are higher.
   const statedAmps = selectStated(
     readValues(text, 'amp', /^(amps?|amperage|fla|fullloadamps)$/),
-    listBareValues(text.tokens).filter((value) => isNamed && [20, 25, 30, 40].includes(value)),
+    listBareValues(text.tokens).filter(
+      (value) => isNamed && [20, 25, 30, 40, 50, 60, 75, 90].includes(value),
+    ),
   );
   const amps = statedAmps && Math.min(...statedAmps);
   const coilVolts = readCoilVolts(text);

@@ -12,15 +12,15 @@ export type PartRatings = CapacitorRatings | ContactorRatings | MotorRatings;
 const CAPACITOR_ONLY_PATTERN = /^(\d.*|,|dual|run|start|round|rnd|oval|ovl|hz)$/;
 
 const RATING_TERM_PATTERNS: Record<PartRatings['family'], RegExp[]> = {
-  capacitor: [CAPACITOR_NOUN_PATTERN, /#(mfd|volt)$/, /^(run|start|dual|motor|mfd|uf)$/],
+  capacitor: [CAPACITOR_NOUN_PATTERN, /^[\d.+]+(#mfd|#volt)?$/, /^(run|start|dual|motor|mfd|uf)$/],
   contactor: [
     CONTACTOR_NOUN_PATTERN,
-    /#(amp|pole|volt)$/,
+    /^[\d.]+(#amp|#pole|#volt)?$/,
     /^(coil|pole|single|double|one|two|three|definite|purpose)$/,
   ],
   motor: [
     MOTOR_NOUN_PATTERN,
-    /#(hp|phase|rpm|volt)$/,
+    /#(hp|phase|rpm|volt)$|^[\d.]{3,}$/,
     /^(psc|ecm|fan|cond|condenser|outdoor|blower|indoor|evap|evaporator|phase|single|three)$/,
   ],
 };
@@ -52,7 +52,7 @@ export function readRequiredRatings(query: DescribedPart): PartRatings | null {
 
 /** Tells whether `readRequiredRatings` accounts for a query's term, as it does for `370#volt` but not for `oval`. */
 export function isRatingTerm({ family }: PartRatings, term: string): boolean {
-  return /^[\d.+]+$/.test(term) || RATING_TERM_PATTERNS[family].some((pattern) => pattern.test(term));
+  return RATING_TERM_PATTERNS[family].some((pattern) => pattern.test(term));
 }
 
 export function compareRatings(required: PartRatings, offered: PartRatings): RatingFit {

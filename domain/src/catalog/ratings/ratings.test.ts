@@ -79,6 +79,7 @@ describe('compareRatings', () => {
     ['45 uf', 'Capacitor 45/5 MFD 440V', 'violation'],
     ['run cap 50uf 250v', 'Start capacitor 50 MFD 330V', 'violation'],
     ['start cap 88-108 250v', 'Start capacitor 88-108 MFD 330V', 'substitute'],
+    ['start cap 100 mfd', 'Start capacitor 88-108 MFD 330V', 'same'],
     ['2p30a 24v', 'Contactor 2P 40A 24V', 'substitute'],
     ['contactor 2p 30a 230v coil', 'Contactor 2P 30A 208-240V', 'same'],
     ['2p40a 24v', 'Contactor 2P 30A 24V', 'violation'],

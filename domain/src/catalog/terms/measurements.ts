@@ -89,8 +89,13 @@ export function markMeasurements(text: string): string {
   return REWRITES.reduce((line, { pattern, replacement }) => line.replace(pattern, replacement), ` ${text}`);
 }
 
+export function isUnitWord(word: string): boolean {
+  return UNIT_BY_SPELLING.has(word.toLowerCase());
+}
+
 /** Returns `3/8` as one decimal value, but `370/440` as two. */
 function listValues(piece: string): string[] {
+  if (!/[./]/.test(piece)) return [piece];
   const [, whole = 0, numerator = 0, denominator = 0] =
     /^(?:(\d)_)?(\d+)\/([1-9]\d*)$/.exec(piece)?.map((digits) => Number(digits ?? 0)) ?? [];
   const formatDecimal = (value: number): string[] => [String(Number(value.toFixed(3)))];
@@ -111,6 +116,7 @@ export function listNumberTerms(token: string): string[] {
 
 /** Returns what `term` measures: `volt` for `440#volt`, `inch` for a bare fraction, null for a word or a count. */
 export function getQuantityName(term: string): string | null {
+  if (!/\d/.test(term)) return null;
   if (term.includes('*')) return 'size';
   if (/^r\d{2,4}[a-z]{0,2}$/.test(term)) return 'refrigerant';
   return term.split('#')[1] ?? (/^\d\.(125|25|375|625|75|875)$|^0\.5$/.test(term) ? 'inch' : null);

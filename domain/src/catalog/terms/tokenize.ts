@@ -4,8 +4,9 @@ import { listNumberTerms, markMeasurements } from './measurements';
 /** The token for a comma, a semicolon, a parenthesis or a dash between words. */
 export const PHRASE_END = ',';
 
-const MAX_TOKEN_LENGTH = 60;
-const TOKEN_PATTERN = /(\d+(?:(?:[./_+*-]\d+)+|(?![a-z\d]))(?:#[a-z]+)?)|([a-z\d]+)|[,;(]| - /g;
+/** A marked number, a word or code, or the end of a phrase. */
+const TOKEN_PATTERN =
+  /\d{1,30}(?:(?:[./_+*-]\d{1,30}){1,8}|(?![a-z\d]))(?:#[a-z]+)?|[a-z\d]{1,60}|[,;(]| - /g;
 
 const SYMBOL_REPLACEMENTS: Record<string, string> = {
   µ: 'u', // The micro sign.
@@ -29,7 +30,7 @@ const SYMBOL_REPLACEMENTS: Record<string, string> = {
   '&quot;': '"',
   '&amp;': '&',
 };
-const SYMBOL_PATTERN = new RegExp(Object.keys(SYMBOL_REPLACEMENTS).join('|'), 'g');
+const SYMBOL_PATTERN = /[^ -~]|&quot;|&amp;/g;
 
 /** What follows these no longer names the product: "Sensor for leak detector" is no leak detector. */
 const NAME_ENDINGS = new Set([PHRASE_END, ...'for with without w less fits includes'.split(' ')]);
@@ -49,16 +50,18 @@ function convertToSingular(word: string): string {
  * Other than PHRASE_END, a token has only the characters a-z 0-9 . _ + * #, so a tsquery can hold it unquoted.
  */
 export function tokenizeText(text: string): string[] {
-  const line = deburr(
-    text.toLowerCase().replace(SYMBOL_PATTERN, (symbol) => SYMBOL_REPLACEMENTS[symbol] ?? ''),
-  )
+  const line = text
+    .toLowerCase()
+    .replace(SYMBOL_PATTERN, (symbol) => SYMBOL_REPLACEMENTS[symbol] ?? deburr(symbol))
     .replace(/[#_*]/g, ' ')
     .replace(/\ba\/c\b/g, 'ac')
     .replace(/([a-z])'s\b/g, '$1');
-  return [...markMeasurements(line).matchAll(TOKEN_PATTERN)].flatMap(([, number, word]) => {
-    if (number) return listNumberTerms(number).map((term) => term.slice(0, MAX_TOKEN_LENGTH));
-    return word ? convertToSingular(word.slice(0, MAX_TOKEN_LENGTH)) : PHRASE_END;
-  });
+  const tokens: string[] = [];
+  for (const token of markMeasurements(line).match(TOKEN_PATTERN) ?? []) {
+    if (/^\d*[a-z]/.test(token)) tokens.push(convertToSingular(token));
+    else tokens.push(...(/^\d/.test(token) ? listNumberTerms(token) : [PHRASE_END]));
+  }
+  return tokens;
 }
 
 /** A stop word can rank a match higher, but no match needs it. PHRASE_END counts as one. */

@@ -8,10 +8,12 @@ export async function listFacets({ database }: ServerContext, query: FacetQuery)
   const matches = await findMatches(database, createSearchRequest({ q: query.q }, FILTERED_MATCH_COUNT));
   const category = matches[0]?.category ?? null;
   if (category === null) return { category, facets: [] };
+  const categorySpecs = await selectCategorySpecs(database, category);
   const productIds = matches.filter((match) => match.category === category).map(({ id }) => id);
-  const matchedSpecs = (await selectDescribedProducts(database, productIds)).map(({ specs }) => specs);
-  return {
-    category,
-    facets: buildFacets(query, matchedSpecs, await selectCategorySpecs(database, category)),
-  };
+  // A query as broad as "capacitor" has more matches than were read, and stands for its whole category.
+  const matchedSpecs =
+    matches.length >= FILTERED_MATCH_COUNT
+      ? categorySpecs
+      : (await selectDescribedProducts(database, productIds)).map(({ specs }) => specs);
+  return { category, facets: buildFacets(query, matchedSpecs, categorySpecs) };
 }

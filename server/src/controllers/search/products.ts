@@ -3,7 +3,8 @@ import { keyBy, uniqBy } from 'es-toolkit';
 import type { ServerContext } from '../../context';
 import type { Database } from '../../database/connection';
 import { selectAvailableIds, selectDescribedProducts, selectSharedComponents } from '../../models/search';
-import { findMatches, type Match } from '../../search/findMatches';
+import { findMatches } from '../../search/findMatches';
+import type { Match } from '../../search/runPlan';
 import { createSearchRequest, FILTERED_MATCH_COUNT, type SearchRequest } from '../../search/searchRequest';
 import type { Viewer } from '../viewer';
 import { completeResults, createListScope } from './results';
@@ -63,6 +64,7 @@ export async function searchProducts(
   const request = createSearchRequest(
     query,
     stockStoreId || hasSpecFilter ? FILTERED_MATCH_COUNT : limit + 1,
+    stockStoreId,
   );
   let matches = await findMatches(database, request);
   if (hasSpecFilter) matches = await filterBySpecs(database, matches, request);

@@ -4,7 +4,8 @@ import { keyBy, memoize, sortBy } from 'es-toolkit';
 import type { Database } from '../../database/connection';
 import { selectStockedProducts } from '../../models/productAvailability';
 import { selectAvailableIds } from '../../models/search';
-import { findRatedMatches, type Match } from '../../search/findMatches';
+import { findRatedMatches } from '../../search/findMatches';
+import type { Match } from '../../search/runPlan';
 import type { Viewer } from '../viewer';
 import { resolveStoreId } from '../viewerStore';
 
@@ -16,8 +17,8 @@ export interface ListScope {
   storeId: string | null;
 }
 
-/** The number of fitting parts among which those in stock are looked for. */
-const RATED_CANDIDATE_COUNT = 100;
+/** Leaves room for parts that turn out to be reserved, discontinued or superseded. */
+const RATED_CANDIDATE_COUNT = 12;
 
 export function createListScope(database: Database, viewer: Viewer | null, query: StoreQuery): ListScope {
   return {
@@ -32,7 +33,7 @@ export async function listFittingParts(
   { database, storeId }: ListScope,
   required: PartRatings,
 ): Promise<Match[]> {
-  const matches = await findRatedMatches(database, required, RATED_CANDIDATE_COUNT);
+  const matches = await findRatedMatches(database, required, RATED_CANDIDATE_COUNT, storeId);
   const ids = matches.map(({ id }) => id);
   const availableIds = storeId ? await selectAvailableIds(database, ids, storeId) : new Set();
   return sortBy(
@@ -77,7 +78,7 @@ export async function completeResults(scope: ListScope, matches: readonly Match[
   const findCapacitor = createCapacitorFinder(scope);
   const results: SearchResult[] = [];
   for (const { ratings, ...match } of matches) {
-    results.push({ ...match, ...productsById[match.id], capacitor: await findCapacitor(ratings) });
+    results.push(Object.assign(match, productsById[match.id], { capacitor: await findCapacitor(ratings) }));
   }
   return results;
 }

@@ -1,4 +1,5 @@
 import { accountsImporter } from './accounts';
+import { aliasesImporter } from './aliases';
 import { componentsImporter } from './components';
 import { compressorsImporter } from './compressors';
 import { crossrefsImporter } from './crossrefs';
@@ -17,6 +18,7 @@ export const IMPORTERS = {
   products: productsImporter,
   compressors: compressorsImporter,
   ratings: ratingsImporter,
+  aliases: aliasesImporter,
   components: componentsImporter,
   crossrefs: crossrefsImporter,
   inventory: inventoryImporter,
@@ -46,6 +48,7 @@ export const KIND_DETAILS: Record<ImportKind, KindDetails> = {
   products: { table: 'products', withdrawnField: 'discontinued' },
   compressors: { table: 'compressors' },
   ratings: { table: 'model_ratings', options: ['replace'] },
+  aliases: { table: 'product_aliases', options: ['replace'] },
   components: { table: 'model_components', options: ['replace'] },
   crossrefs: { table: 'cross_references', options: ['replace'] },
   inventory: { table: 'inventory', options: ['partial', 'asOf'] },

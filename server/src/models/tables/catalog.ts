@@ -1,4 +1,4 @@
-import type { AliasType, ProductKind, StoreHours } from '@coilside/domain';
+import type { AliasType, ProductKind, StoreHours, SynonymInput } from '@coilside/domain';
 import type { Generated, GeneratedAlways, JSONColumnType } from 'kysely';
 
 export interface CatalogTables {
@@ -39,5 +39,6 @@ export interface CatalogTables {
     aliasKey: GeneratedAlways<string>;
     type: AliasType | null;
   };
+  synonyms: SynonymInput & { id: GeneratedAlways<string>; version: Generated<number> };
   modelComponents: { modelId: string; partId: string; position: Generated<string>; qtyPerUnit: number };
 }

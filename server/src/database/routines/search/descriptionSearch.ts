@@ -12,7 +12,7 @@ const MAX_SCANNED_TEXT_COUNT = 2000;
  */
 export const SCAN_KEY_COUNT = 4;
 
-/** Selects up to `limit` texts that match each of `scanKeys` and `filter`, from the best tier on. */
+/** Selects up to `limit` texts that match each of `scanKeys` and the lookup's filters, from the best tier on. */
 function buildScanQuery(scanKeys: string[], limit: string): string {
   const scanCondition = scanKeys.map((scanKey) => `lexemes @@ ${scanKey}`).join(' AND ');
   const tierQueries = TEXT_TIER_CONDITIONS.map(
@@ -20,7 +20,10 @@ function buildScanQuery(scanKeys: string[], limit: string): string {
   );
   return `
     SELECT * FROM (${tierQueries.join(' UNION ALL ')} LIMIT ${MAX_SCANNED_TEXT_COUNT}) scanned
-    WHERE (lexemes @@ lookup.filter) IS NOT FALSE LIMIT ${limit}`;
+    WHERE (lexemes @@ lookup.filter) IS NOT FALSE AND (lookup."storeId" IS NULL OR (
+      SELECT true FROM search_text_products JOIN inventory USING (product_id)
+      WHERE text_id = scanned.id AND store_id = lookup."storeId" AND on_hand > 0 LIMIT 1))
+    LIMIT ${limit}`;
 }
 
 /** A lookup with fewer keys repeats its first, which is the rarest. */
@@ -32,7 +35,7 @@ export const descriptionSearchSql = String.raw`
 -- The members of a Lookup (search/lookup.ts) that the database needs.
 CREATE TYPE search_lookup AS (
   key text, depth text, scans tsquery[], filter tsquery, head tsquery, alternatives tsquery, preferred tsquery,
-  phrase tsquery, hint tsquery, conditions tsquery[], weights real[]
+  phrase tsquery, hint tsquery, conditions tsquery[], weights real[], "storeId" bigint
 );
 
 -- Ranks the texts that match the lookup. named_count of them are what the query names, and those come first.
@@ -73,7 +76,7 @@ BEGIN
 END $$;
 
 -- Returns the texts that match the most important of the conditions, whose weights add up to at most 1. Each of
--- lookup.scans supplies candidates. A text counts when it is what the query names, or has nearly half of the weight.
+-- lookup.scans supplies candidates. A text counts when it is what the query names, or has a third of the weight.
 CREATE FUNCTION match_some_conditions(lookup search_lookup) RETURNS bigint[] LANGUAGE plpgsql STABLE AS $$
 BEGIN
   RETURN ARRAY(
@@ -86,9 +89,9 @@ BEGIN
         SELECT sum(weight) AS matched_weight, sum(weight * (name_lexemes @@ condition)::integer) AS name_weight
         FROM unnest(lookup.conditions, lookup.weights) weighted (condition, weight) WHERE lexemes @@ condition
       ) coverage
-      WHERE matched_weight >= CASE WHEN is_named THEN 0 ELSE 0.45 END
+      WHERE matched_weight >= CASE WHEN is_named THEN 0 ELSE 0.35 END
     )
-    SELECT id FROM scored WHERE score >= (SELECT max(score) * 0.75 FROM scored)
+    SELECT id FROM scored WHERE score >= (SELECT max(score) * 0.6 FROM scored)
     ORDER BY score * sqrt(static_score) DESC, id);
 END $$;
 `;

@@ -91,13 +91,19 @@ BEGIN
   RETURN matches;
 END $$;
 
--- depth is 'whole', 'prefix' or 'fuzzy'. A fuzzy step runs only when those before it leave room for doubt.
+-- depth is that of a NumberLookup. A fuzzy step runs only when those before it leave room for doubt.
 CREATE FUNCTION match_key(query_key text, depth text, key_limit integer) RETURNS key_match[]
 LANGUAGE plpgsql STABLE STRICT AS $$
 DECLARE
-  matches key_match[] := match_key_prefix(query_key, depth = 'whole', key_limit);
+  matches key_match[] := match_key_prefix(query_key, depth IN ('whole', 'components'), key_limit);
   infix_matches key_match[];
 BEGIN
+  IF depth = 'components' THEN
+    RETURN ARRAY(
+      SELECT (part_id, query_key, model.part_no, 'equipment')::key_match
+      FROM products model JOIN model_components ON model_id = model.id
+      WHERE model.id = matches[1].product_id ORDER BY part_id LIMIT key_limit);
+  END IF;
   IF length(query_key) BETWEEN 8 AND 14 AND ltrim(query_key, '0123456789') = '' THEN
     matches := ARRAY(
       SELECT (product_id, query_key, number, 'barcode')::key_match FROM product_barcodes
