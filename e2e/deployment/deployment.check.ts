@@ -37,7 +37,9 @@ async function runStockRefresh(env: Environment) {
     `${readFileSync(join(RELEASE_DIRECTORY!, 'docs/examples/inventory.csv'))}NEW-1,GAR,2\n`,
   );
   const command = /^\*\/15 .* && (.*)$/m.exec(DEPLOYMENT_DOC)![1]!.replace('/srv/erp/stock.csv', filePath);
-  return (await runInRelease('sh', ['-ec', command], { env, all: true })).all;
+  // Playwright sets FORCE_COLOR, of which Node.js warns when NO_COLOR is set too.
+  const options = { env: { ...env, FORCE_COLOR: undefined }, all: true };
+  return (await runInRelease('sh', ['-ec', command], options)).all;
 }
 
 /** Creates an empty database, and an owner with no other privilege. */
