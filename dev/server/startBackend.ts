@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { parseSettings, serverSettingsSchema } from '@coilside/server/src/config/settings';
-import type { Clock } from '@coilside/server/src/context';
+import type { Clock } from '@coilside/server/src/integrations/clock';
 import { createExternalServices } from '@coilside/server/src/integrations/externalServices';
 import { type RunningServer, startServer } from '@coilside/server/src/startServer';
 import { noop } from 'es-toolkit';

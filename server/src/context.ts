@@ -1,15 +1,12 @@
 import type { Logger } from 'pino';
 import type { ServerSettings } from './config/settings';
 import type { Database, RequestKind } from './database/connection';
+import type { Clock } from './integrations/clock';
 import type { Mailer } from './integrations/mailer';
 import type { NotificationListener } from './integrations/notificationListener';
 import type { PushChannel } from './integrations/pushChannel';
 import type { RequestLimiter } from './integrations/requestLimiter';
 import type { WarrantySource } from './integrations/warrantySource';
-
-export interface Clock {
-  getTime(): Date;
-}
 
 /** The services that an entry point hands in, and that a dev entry or a test may replace. */
 export interface ExternalServices {

@@ -1,11 +1,10 @@
 import { pino } from 'pino';
 import type { ServerSettings } from '../config/settings';
-import type { Clock, ExternalServices } from '../context';
+import type { ExternalServices } from '../context';
+import { SYSTEM_CLOCK } from './clock';
 import { createSmtpMailer } from './mailer';
 import { createDatabasePushChannel } from './pushChannel';
 import { createHttpWarrantySource } from './warrantySource';
-
-const SYSTEM_CLOCK: Clock = { getTime: () => new Date() };
 
 /** Creates the production implementation of each service. */
 export function createExternalServices(settings: ServerSettings, clock = SYSTEM_CLOCK): ExternalServices {

@@ -1,8 +1,8 @@
 import type { NotificationTarget } from '@coilside/domain';
-import type { Clock } from '../context';
 import type { DatabaseTransaction } from '../database/connection';
 import { enqueueJob } from '../models/jobs';
 import { insertNotification } from '../models/notifications';
+import type { Clock } from './clock';
 
 export interface PushOptions {
   /** The transaction of the change that is announced; the notification commits with it. */
