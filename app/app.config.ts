@@ -26,6 +26,8 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    // Optional. The Update button opens it.
+    appStoreUrl: process.env.IOS_APP_STORE_URL,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
   },

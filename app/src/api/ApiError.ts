@@ -4,10 +4,12 @@ import type { Problem } from '@coilside/domain';
  * - `offline`: the device has no link, so the request was not sent.
  * - `network`, `timeout`: no response arrived; the server may have processed the request.
  * - `server`: a 5xx status, or a body that is not the API's.
+ * - `outdated`: the request succeeded, but its response needs a newer version of the app.
  * - `problem`: the API refused the request with problem JSON; see `code`.
  * - `cancelled`: the request was aborted, or the viewer changed before its response arrived.
  */
-export type ApiErrorKind = 'offline' | 'network' | 'timeout' | 'server' | 'problem' | 'cancelled';
+export type ApiErrorKind =
+  'offline' | 'network' | 'timeout' | 'server' | 'outdated' | 'problem' | 'cancelled';
 
 /** The only error that the API client throws. */
 export class ApiError extends Error {
@@ -32,6 +34,10 @@ export class ApiError extends Error {
 
   /** True for every failure that the app presents as "You're offline". */
   get isUnreachable(): boolean {
-    return this.kind !== 'problem' && this.kind !== 'cancelled';
+    return ['offline', 'network', 'timeout', 'server'].includes(this.kind);
+  }
+
+  get needsUpdate(): boolean {
+    return this.kind === 'outdated' || this.code === 'update_required';
   }
 }

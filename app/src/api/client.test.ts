@@ -5,7 +5,7 @@ import { createApiClient } from './client';
 import { describeError } from './describeError';
 import { encodePath, resolveServerUrl } from './urls';
 
-const bodySchema = z.object({ value: z.number() });
+const bodySchema = z.object({ value: z.number(), state: z.enum(['ready']).optional() });
 
 function createClient(response, overrides = {}) {
   const api = new FakeApi();
@@ -98,3 +98,19 @@ it('encodes path values and resolves server paths', () => {
   expect(resolveServerUrl('http://127.0.0.1:81/api', '/api/files/x')).toBe('http://127.0.0.1:81/api/files/x');
   expect(resolveServerUrl('/api', '/api/files/x')).toBe('/api/files/x');
 });
+
+it.each([
+  ['problem', createProblem(426, 'update_required')],
+  ['outdated', { value: 1, state: 'on_hold' }],
+])(
+  'reports a failure of kind %s that needs an update, and not as offline',
+  async (expectedKind, response) => {
+    const onUpdateNeeded = jest.fn();
+    const error = await createClient(response, { onUpdateNeeded })
+      .getValue()
+      .catch((rejection) => rejection);
+    expect(error).toMatchObject({ kind: expectedKind, isUnreachable: false });
+    expect(describeError(error).title).toBe('Update the app');
+    expect(onUpdateNeeded).toHaveBeenCalled();
+  },
+);

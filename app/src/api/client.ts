@@ -1,7 +1,9 @@
-import { problemSchema } from '@coilside/domain';
+import { APP_VERSION_HEADER, problemSchema } from '@coilside/domain';
 import axios, { type AxiosRequestConfig, isAxiosError, isCancel } from 'axios';
+import Constants from 'expo-constants';
 import { z } from 'zod';
 import { ApiError } from './ApiError';
+import { parseResponse } from './parseResponse';
 
 const REQUEST_TIMEOUT_MS = 10_000;
 /** These 502 responses come from a working API whose upstream service is down. */
@@ -32,6 +34,8 @@ export interface ApiClientOptions {
   getViewerScope(): string;
   /** Called when the API refuses a request that carried the current token. */
   onProblem?(error: ApiError): void;
+  /** Called when the API refuses this version of the app, or sends something that it cannot show. */
+  onUpdateNeeded?(): void;
 }
 
 function convertToApiError(error: unknown, requestLine: string): ApiError {
@@ -52,6 +56,7 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
     baseURL: options.apiUrl,
     adapter: options.httpAdapter,
     allowAbsoluteUrls: false,
+    headers: { [APP_VERSION_HEADER]: Constants.expoConfig?.version },
     transitional: { clarifyTimeoutError: true },
   });
   httpClient.interceptors.request.use(
@@ -75,15 +80,17 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
         .catch((cause: unknown) => {
           const error = convertToApiError(cause, requestLine);
           if (error.problem && token && token === options.getToken()) options.onProblem?.(error);
+          if (error.needsUpdate) options.onUpdateNeeded?.();
           throw error;
         });
       if (viewerScope !== options.getViewerScope()) {
         throw new ApiError('cancelled', `${requestLine} was sent for a previous viewer`);
       }
-      const result = schema.safeParse(response.data);
-      if (result.success) return result.data;
+      const result = parseResponse(schema, response.data);
+      if (result.status === 'partial' || result.status === 'outdated') options.onUpdateNeeded?.();
+      if ('body' in result) return result.body;
       throw new ApiError(
-        'server',
+        result.status === 'outdated' ? 'outdated' : 'server',
         `${requestLine} returned an invalid body: ${z.prettifyError(result.error)}`,
       );
     };

@@ -38,6 +38,12 @@ function formatRetryDelay(retryAfterSeconds: unknown): string {
 /** Returns the text that users see for `error`. A screen handles its own problem codes first. */
 export function describeError(error: unknown): ErrorDescription {
   const apiError = error instanceof ApiError ? error : undefined;
+  if (apiError?.needsUpdate) {
+    return { title: 'Update the app', message: 'This needs a newer version of Coilside.' };
+  }
+  if (apiError?.kind === 'server') {
+    return { title: OFFLINE_TITLE, message: "The store's system isn't responding. Try again in a moment." };
+  }
   if (apiError?.isUnreachable) {
     return { title: OFFLINE_TITLE, message: "We can't reach the store. Check your signal and try again." };
   }

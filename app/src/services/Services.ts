@@ -35,6 +35,8 @@ export interface LocationProvider {
 export interface ExternalLinks {
   openDirections(address: string): Promise<void>;
   callPhone(phone: string): Promise<void>;
+  /** Opens the app's store page on a phone, and loads the newest release in a browser. */
+  openUpdate(): Promise<void>;
   /** Null in a browser, where a page cannot open the settings. */
   openSettings: (() => Promise<void>) | null;
 }

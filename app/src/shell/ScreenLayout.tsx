@@ -3,7 +3,9 @@ import { type PropsWithChildren, type ReactElement, useMemo } from 'react';
 import { ScreenContext, Stack, TabBar, useBreakpoint } from '../components';
 import type { TabName } from '../navigation/routes';
 import { openTab, useAppNavigation } from '../navigation/useAppNavigation';
+import { useAppUpdateStore } from '../state/appUpdate';
 import { ScreenErrorBoundary } from './ScreenErrorBoundary';
+import { UpdateBanner } from './UpdateBanner';
 import { useTabItems } from './useTabItems';
 
 function FooterTabBar({ activeTab }: { activeTab: TabName }): ReactElement {
@@ -28,12 +30,15 @@ export function ScreenLayout({
   const isFocused = useIsFocused();
   const { isDesktop } = useBreakpoint();
   const hasTabBar = !isDesktop && (isTab || footerTab !== undefined);
-  const screenState = useMemo(() => ({ isFocused, hasTabBar }), [isFocused, hasTabBar]);
+  const isUpdateNeeded = useAppUpdateStore((state) => state.isUpdateNeeded);
+  const hasBottomBar = hasTabBar || isUpdateNeeded;
+  const screenState = useMemo(() => ({ isFocused, hasTabBar: hasBottomBar }), [isFocused, hasBottomBar]);
   return (
     <Stack flex gap="none">
       <ScreenContext value={screenState}>
         <ScreenErrorBoundary>{children}</ScreenErrorBoundary>
       </ScreenContext>
+      {isUpdateNeeded && isFocused && <UpdateBanner hasTabBar={hasTabBar} />}
       {hasTabBar && footerTab && <FooterTabBar activeTab={footerTab} />}
     </Stack>
   );

@@ -6,7 +6,7 @@ import { FileStorageError } from '../../services/storage/FileStorageError';
 function describeSaveError(error: unknown, { sizeKb }: ProductDocument): string {
   switch (error instanceof FileStorageError ? error.kind : 'unavailable') {
     case 'download':
-      return "Not saved. The download didn't finish. Check your signal.";
+      return "Not saved. The download didn't finish.";
     case 'full':
       return `Not saved. This device is full. Free up ${formatFileSize(sizeKb)} and try again.`;
     case 'unavailable':

@@ -1,6 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
+import type { ApiError } from '../../api/ApiError';
 import { describeError, NOT_FOUND_DESCRIPTION } from '../../api/describeError';
 import { EmptyState, ErrorState, OfflineBanner, SkeletonList } from '../../components';
+import { useUpdateAction } from '../appUpdate/useUpdateAction';
 import { type QueryResult, useCacheNotice } from './useCacheNotice';
 
 export interface QueryStateOptions {
@@ -59,6 +61,11 @@ function QueryContent<Data>({
   );
 }
 
+function UpdateState({ error }: { error: ApiError }): ReactElement {
+  const action = { ...useUpdateAction(), label: 'Get the new version' };
+  return <EmptyState {...describeError(error)} icon="system-update" tone="info" action={action} />;
+}
+
 /** Renders the loading, not-found, error, offline, cached and empty states of `query`, or its content. */
 export function QueryState<Data>(props: QueryStateProps<Data>): ReactNode {
   const { query, skeleton = <SkeletonList />, notFound } = props;
@@ -70,6 +77,7 @@ export function QueryState<Data>(props: QueryStateProps<Data>): ReactNode {
   }
   if (data !== undefined) return <QueryContent {...props} data={data} />;
   if (!error) return skeleton;
+  if (error.needsUpdate) return <UpdateState error={error} />;
   return (
     <ErrorState
       {...describeError(error)}

@@ -24,7 +24,7 @@ export function CodeLookup(props: { code: string; onScanAgain: () => void }): Re
       <CodePanel
         {...props}
         {...describeError(error)}
-        {...(error.isUnreachable && { message: 'We kept this code. Retry when you have a signal.' })}
+        {...(error.isUnreachable && { message: `We kept this code. ${describeError(error).message}` })}
         icon={error.isUnreachable ? 'cloud-off' : 'error-outline'}
         action={{ label: 'Retry', icon: 'refresh', onPress: () => void refetch() }}
       />

@@ -1,3 +1,4 @@
+import Constants from 'expo-constants';
 import { Linking, Platform } from 'react-native';
 import { buildPhoneUrl } from './phoneUrl';
 import type { ExternalLinks } from '../Services';
@@ -13,5 +14,13 @@ export const links: ExternalLinks = {
     );
   },
   callPhone: (phone) => Linking.openURL(buildPhoneUrl(phone)),
+  openUpdate() {
+    const { android, ios } = Constants.expoConfig ?? {};
+    return Linking.openURL(
+      Platform.OS === 'ios'
+        ? (ios?.appStoreUrl ?? 'https://apps.apple.com')
+        : `https://play.google.com/store/apps/details?id=${android?.package}`,
+    );
+  },
   openSettings: () => Linking.openSettings(),
 };

@@ -8,5 +8,12 @@ export const links: ExternalLinks = {
       `https://www.google.com/maps/dir/?api=1&travelmode=driving&destination=${encodeURIComponent(address)}`,
     ),
   callPhone: (phone) => Linking.openURL(buildPhoneUrl(phone)),
+  async openUpdate() {
+    // Rejects without a connection, where a page with no service worker could not load again.
+    await fetch('/', { method: 'HEAD' });
+    // The service worker would serve this release again. The new release registers its own.
+    if ('serviceWorker' in navigator) await (await navigator.serviceWorker.getRegistration())?.unregister();
+    window.location.reload();
+  },
   openSettings: null,
 };

@@ -63,7 +63,7 @@ export function PdfFailureState({
       message={
         session?.isLocal
           ? 'Your copy is saved, but the viewer has to download once. Try again with a signal.'
-          : "This document didn't download. Check your signal and try again."
+          : `This document didn't download. ${isOnline ? 'Try again in a moment.' : 'Check your signal and try again.'}`
       }
       onRetry={retryLoad}
     />
