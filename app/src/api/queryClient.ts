@@ -2,6 +2,7 @@ import { QueryClient } from '@tanstack/react-query';
 import type { ApiError } from './ApiError';
 
 export const MAX_CACHE_AGE_MS = 7 * 24 * 60 * 60_000;
+export const DEFAULT_STALE_TIME_MS = 15_000;
 
 interface CacheMeta extends Record<string, unknown> {
   /** The result is the same for every viewer, so it survives sign-in and sign-out. Default: false. */
@@ -26,7 +27,7 @@ export function createQueryClient(): QueryClient {
         networkMode: 'always',
         retry: false,
         refetchOnReconnect: 'always',
-        staleTime: 15_000,
+        staleTime: DEFAULT_STALE_TIME_MS,
         gcTime: MAX_CACHE_AGE_MS,
       },
       mutations: { networkMode: 'always', retry: false },

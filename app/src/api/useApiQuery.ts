@@ -16,6 +16,7 @@ import { selectViewerScope, useSessionStore } from '../state/session';
 import type { ApiError } from './ApiError';
 import type { RequestOptions } from './client';
 import { validateRestoredResult } from './queryPersistence';
+import { useRefetchWhileShown } from './useRefetchWhileShown';
 
 interface EndpointOptions<Body> {
   /** Starts with the resource's name, and holds every value that `path` and `params` depend on. */
@@ -62,6 +63,7 @@ export function useApiQuery<Body, Data = Body>(options: ApiQueryOptions<Body, Da
   const { api, queryClient } = useRuntime();
   const { path, params, schema, access, keepsPreviousData, ...queryOptions } = options;
   validateRestoredResult(queryClient, options.queryKey, () => schema);
+  useRefetchWhileShown(options);
   return useQuery<Body, ApiError, Data>({
     ...queryOptions,
     ...useViewerOptions(options),
@@ -80,6 +82,7 @@ export function useApiPagesQuery<Page extends Pick<List<unknown>, 'nextCursor'>,
   validateRestoredResult(queryClient, options.queryKey, () =>
     z.object({ pages: z.array(schema), pageParams: z.array(z.string().nullable()) }),
   );
+  useRefetchWhileShown(options);
   return useInfiniteQuery<Page, ApiError, Data, QueryKey, string | null>({
     ...queryOptions,
     ...useViewerOptions(options),

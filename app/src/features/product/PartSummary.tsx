@@ -12,15 +12,14 @@ import {
   Stack,
   useBreakpoint,
 } from '../../components';
-import { useAuth } from '../../context/useAuth';
+import { usePriceLabel } from '../account/usePriceLabel';
 
 const TILE_SIZE = 112;
 
 export function PartSummary({ product, isCached }: { product: Product; isCached: boolean }): ReactElement {
-  const { canOrder } = useAuth();
+  const priceLabel = usePriceLabel(isCached);
   const { hasLargeText } = useBreakpoint();
   const { kind, brand, partNo, description, priceCents } = product;
-  const currentPriceLabel = canOrder ? 'Your price' : 'List price';
   return (
     <Row gap="lg">
       {!hasLargeText && <ProductTile product={product} size={TILE_SIZE} />}
@@ -34,9 +33,7 @@ export function PartSummary({ product, isCached }: { product: Product; isCached:
         </AppText>
         <Row wrap align="baseline">
           <PriceText variant="figure" priceCents={priceCents} />
-          {typeof priceCents === 'number' && (
-            <AppText variant="bodySmall">{isCached ? 'Last price' : currentPriceLabel}</AppText>
-          )}
+          {typeof priceCents === 'number' && <AppText variant="bodySmall">{priceLabel}</AppText>}
         </Row>
       </Stack>
     </Row>

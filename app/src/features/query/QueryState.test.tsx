@@ -6,12 +6,13 @@ import { z } from 'zod';
 import { createProblem } from '../../../test/FakeApi';
 import { createUser } from '../../../test/fixtures';
 import { renderWithProviders } from '../../../test/renderWithProviders';
+import { setUpSimulatedClock } from '../../../test/simulatedClock';
 import { createDeferred } from '../../../test/testDevice';
 import { useApiInfiniteQuery, useApiQuery } from '../../api/useApiQuery';
 import { Button } from '../../components';
 import { useRuntime } from '../../context/RuntimeContext';
-import { QueryState } from '../../screens/shared';
 import { QueryList } from './QueryList';
+import { QueryState } from './QueryState';
 
 const priceSchema = z.object({ label: z.string() });
 
@@ -45,6 +46,7 @@ it('shows a skeleton, then "You\'re offline" for a 5xx, then the result after Re
   expect(screen.getByRole('progressbar')).toBeOnTheScreen();
   response.resolve(createProblem(503, 'unavailable'));
   await screen.findByText("You're offline");
+  expect(screen.getByText("The store's system isn't responding. Try again in a moment.")).toBeOnTheScreen();
   api.setResponse('GET /price', { label: '$18.50' });
   pressButton('Retry');
   expect(await screen.findByText('$18.50')).toBeOnTheScreen();
@@ -116,4 +118,31 @@ it('loads the next page at the end of a QueryList', async () => {
 it('shows the empty state of a QueryList', async () => {
   await renderWithProviders(<OrderList />, { responses: { 'GET /orders': { items: [] } } });
   expect(await screen.findByText('No orders')).toBeOnTheScreen();
+});
+
+describe('an old result', () => {
+  const skipMinutes = setUpSimulatedClock();
+  const openTab = (name) => act(async () => fireEvent.press(screen.getByRole('tab', { name })));
+
+  it('is refetched when its tab is shown again, and each minute only while it is shown', async () => {
+    const { api } = await renderPrice({ label: '$18.50' });
+    await screen.findByText('$18.50');
+    await openTab('More');
+    api.setResponse('GET /price', { label: '$19.00' });
+    await skipMinutes(3);
+    expect(api.getRequests('GET /price')).toHaveLength(1);
+    await openTab('Home');
+    await screen.findByText('$19.00');
+    api.setResponse('GET /price', { label: '$20.00' });
+    await skipMinutes(1);
+    expect(await screen.findByText('$20.00')).toBeOnTheScreen();
+  });
+});
+
+it('offers the update in place of Retry when the server refuses this version', async () => {
+  const { services } = await renderPrice(createProblem(426, 'update_required'));
+  await screen.findByText('Update the app');
+  expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+  pressButton('Get the new version');
+  expect(services.links.openUpdate).toHaveBeenCalled();
 });

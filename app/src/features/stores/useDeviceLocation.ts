@@ -1,5 +1,7 @@
 import type { Coordinates } from '@coilside/domain';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useRefetchWhileShown } from '../../api/useRefetchWhileShown';
+import { useCurrentMinute } from '../../components';
 import { useServices } from '../../context/RuntimeContext';
 import { MAX_POSITION_AGE_MS } from '../../services/location/locationLimits';
 import type { LocationPermission } from '../../services/Services';
@@ -8,8 +10,11 @@ const PERMISSION_KEY = ['location', 'permission'];
 const POSITION_KEY = ['location', 'position'];
 // The position stays in memory: it is never sent or stored.
 const DEVICE_QUERY_META = { isShared: true, isPersisted: false };
+/** A query keeps its last result while new attempts fail. After this long, the van may be miles from there. */
+const POSITION_LIFETIME_MS = 10 * 60_000;
 
 export interface DeviceLocation {
+  /** Null without the permission or a recent position. */
   position: Coordinates | null;
   /** Undefined until the permission has been read. */
   locationPermission: LocationPermission | undefined;
@@ -38,6 +43,8 @@ export function useDeviceLocation(): DeviceLocation {
     staleTime: MAX_POSITION_AGE_MS,
     meta: DEVICE_QUERY_META,
   });
+  useRefetchWhileShown({ queryKey: POSITION_KEY, staleTime: MAX_POSITION_AGE_MS });
+  const isRecent = useCurrentMinute().getTime() - positionQuery.dataUpdatedAt < POSITION_LIFETIME_MS;
   const request = useMutation({
     async mutationFn() {
       if (locationPermission === 'blocked' && links.openSettings) return links.openSettings();
@@ -46,9 +53,9 @@ export function useDeviceLocation(): DeviceLocation {
     },
   });
   return {
-    position: isGranted ? (positionQuery.data ?? null) : null,
+    position: isGranted && isRecent ? (positionQuery.data ?? null) : null,
     locationPermission,
-    isLocating: request.isPending || positionQuery.isLoading,
+    isLocating: request.isPending || (!isRecent && positionQuery.isFetching),
     requestLocation: () => request.mutate(),
   };
 }

@@ -2,9 +2,10 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createProblem } from '../../../test/FakeApi';
 import { createUser, STORES } from '../../../test/fixtures';
 import { renderWithProviders } from '../../../test/renderWithProviders';
+import { setUpSimulatedClock } from '../../../test/simulatedClock';
 import { Button } from '../../components';
-import { useNearbyStores } from '../../screens/shared';
 import { updatePreferences } from '../../state/preferences';
+import { useNearbyStores } from './useNearbyStores';
 
 function StoreOrder() {
   const { stores, originLabel, requestLocation } = useNearbyStores();
@@ -15,6 +16,8 @@ function StoreOrder() {
     />
   );
 }
+
+const skipMinutes = setUpSimulatedClock();
 
 it('sorts by name, then from the default store, then from the device after a request', async () => {
   const { api, services } = await renderWithProviders(<StoreOrder />);
@@ -38,4 +41,16 @@ it('loads the stores as a guest when their request was the one that got the 401'
   });
   await screen.findByText('SignIn {}');
   expect(await screen.findByText(/Garland, Irving/, { includeHiddenElements: true })).toBeOnTheScreen();
+});
+
+it('measures from the default store once the last position is ten minutes old, until it gets a new one', async () => {
+  const { location } = (await renderWithProviders(<StoreOrder />, { user: createUser() })).services;
+  fireEvent.press(await screen.findByText(/Distance from Garland/));
+  await screen.findByText(/Distance from you/);
+  location.getPosition.mockRejectedValue(new Error('No position is available'));
+  await skipMinutes(12);
+  expect(screen.getByText('Distance from Garland: Garland, Irving, Arlington')).toBeOnTheScreen();
+  location.getPosition.mockResolvedValue(STORES.find(({ name }) => name === 'Arlington'));
+  await skipMinutes(1);
+  expect(await screen.findByText(/Distance from you: Arlington/)).toBeOnTheScreen();
 });

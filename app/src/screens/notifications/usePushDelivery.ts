@@ -12,7 +12,9 @@ import type { OpenHandler } from '../../services/push/PushChannel';
 import { useSessionStore } from '../../state/session';
 import { openNotificationTarget } from './openNotificationTarget';
 
-const AFFECTED_QUERY_KEYS = [ORDERS_KEY, NOTIFICATIONS_KEY, ACCOUNT_ACCESS_KEY, ['promotions']];
+const AFFECTED_QUERY_KEYS = [NOTIFICATIONS_KEY, ORDERS_KEY, ACCOUNT_ACCESS_KEY];
+/** Thousands of apps receive a promotion together, so it refetches only what it changes. */
+const PROMOTION_QUERY_KEYS = [NOTIFICATIONS_KEY, ['promotions']];
 
 function useIsNavigatorReady(): boolean {
   const container = use(NavigationContainerRefContext);
@@ -52,11 +54,12 @@ export function usePushDelivery(): void {
   useEffect(() => {
     if (!userId) return;
     return pushChannel.onReceive(({ id, title, target, hasSystemBanner }) => {
-      for (const queryKey of AFFECTED_QUERY_KEYS) {
+      const isPromotion = target?.kind === 'promotion';
+      for (const queryKey of isPromotion ? PROMOTION_QUERY_KEYS : AFFECTED_QUERY_KEYS) {
         // Invalidation alone would keep a query's first request, whose response can predate the message.
         void queryClient.cancelQueries({ queryKey }).then(() => queryClient.invalidateQueries({ queryKey }));
       }
-      profile.refreshUser().catch(noop);
+      if (!isPromotion) profile.refreshUser().catch(noop);
       if (hasSystemBanner) return;
       const action = { label: 'View', onPress: () => openNotification(target, id) };
       showToast({ tone: 'info', message: title, action });
