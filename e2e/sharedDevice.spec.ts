@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { addToCart, expect, submitSignIn, test } from './support';
+import { addToCart, captureScreens, expect, submitSignIn, test } from './support';
 import { emulateNetwork } from './support/device';
 
 const PRICE_PATTERN = /\$\d/;
@@ -33,7 +33,7 @@ test('a sign-out and a sign-in apply to every tab', async ({ technicianPage: pag
     await expect(getButton(tab, 'Sign in')).toBeVisible();
     await expect(tab.locator('body')).not.toContainText(/\$\d|AB1234CD/);
   }
-  await expect.poll(() => readStorage(page)).not.toMatch(/priceCents|AB1234CD|Oak Street/);
+  await expect.poll(() => readStorage(page)).not.toMatch(/priceCents|coverages|Oak Street/);
   expect(await readStorage(page)).not.toContain(technician.email);
 
   const nextUser = await backend.createTechnician();
@@ -87,4 +87,55 @@ test("an expired session's PO reaches neither a guest nor the next user", async 
   await submitSignIn(page, backend, (await backend.createTechnician()).email);
   await expect(page.getByRole('tab', { name: 'Home', selected: true })).toBeVisible();
   expect(await readStorage(page)).not.toContain('Oak Street');
+});
+
+test("a guest's reading and note survive a reload, and reach only the user who adopts them", async ({
+  page,
+  backend,
+  technician,
+}) => {
+  const readings = page.getByRole('group', { name: /reading$/ });
+  async function signInAs(email: string) {
+    await page.goto('/sign-in');
+    await submitSignIn(page, backend, email);
+  }
+  async function signOut() {
+    await page.goto('/settings');
+    await getButton(page, 'Sign out').click();
+    await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+    await expect(getButton(page, 'Sign in')).toBeVisible();
+  }
+
+  await page.goto('/calculator');
+  await page.getByRole('button', { name: /^Refrigerant:/ }).click();
+  await page.getByRole('radio', { name: /^R-407C/ }).click();
+  await page.getByRole('radio', { name: 'kPa, °C' }).click();
+  await page.getByRole('textbox', { name: 'Pressure' }).fill('500');
+  await getButton(page, 'Save reading').click();
+  await page.getByLabel('Job note').fill('418 Pecan St');
+  await page.reload();
+  await expect(getButton(page, 'Refrigerant: R-407C')).toBeVisible();
+
+  await signInAs((await backend.createTechnician()).email);
+  await getButton(page, 'Not mine').click();
+  await page.goto('/calculator/history');
+  await expect(page.getByText('No saved readings yet')).toBeVisible();
+  await signOut();
+
+  await page.goto('/settings');
+  await page.getByRole('radio', { name: 'kPa, °C' }).click();
+  await signInAs(technician.email);
+  await expect(page.getByText('1 reading')).toBeVisible();
+  await captureScreens(page, 'sign-in-guest-data');
+  await getButton(page, 'Add to my account').click();
+  await page.goto('/calculator/history');
+  await readings.getByRole('button', { name: 'Edit reading' }).click();
+  await page.getByLabel('Job note').fill('418 Pecan St, attic');
+  await page.reload();
+  await getButton(page, 'Save changes').click();
+  await expect(readings).toHaveText([/R-407C.*418 Pecan St, attic/]);
+  expect(await technician.api.get('/me')).toMatchObject({ units: 'imperial' });
+  await signOut();
+  await page.goto('/calculator/history');
+  await expect(page.getByText('No saved readings yet')).toBeVisible();
 });

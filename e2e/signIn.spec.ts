@@ -16,6 +16,12 @@ async function enterLatestCode(page: Page, backend: TestBackend, email: string) 
   await page.getByLabel('Sign-in code').fill(backend.readLatestCode(email));
 }
 
+async function fillAccountRequest(page: Page, accountNo: string) {
+  await page.getByLabel('Account number').fill(accountNo);
+  await page.getByLabel('Your name').fill('Tyler Brooks');
+  await page.getByLabel('Phone').fill('214-555-0199');
+}
+
 async function decideRequest(staff: TestUser, email: string, decision: 'approve' | 'decline') {
   const { items } = await staff.api.get<List<AccountRequest>>('/staff/account-requests');
   const { id } = items.find((request) => request.email === email)!;
@@ -56,7 +62,7 @@ test('an account request updates by itself when staff decline, then approve', as
   await page.goto('/sign-in');
   await requestCode(page, email);
   await enterLatestCode(page, backend, email);
-  await page.getByLabel('Account number').fill(technician.customerAccountNo!);
+  await fillAccountRequest(page, technician.customerAccountNo!);
   await getButton(page, /Choose your store/).click();
   await page.getByRole('radio', { name: /Garland/ }).click();
   await captureScreens(page, 'sign-in-account-number');
@@ -95,6 +101,34 @@ test('a contact of two accounts switches between them', async ({
   await getButton(page, 'Continue').click();
   await expect(page).toHaveURL('/more');
   await expect(page.getByRole('button', { name: account.name })).toBeVisible();
+});
+
+test('a request for a second account keeps the first one in use', async ({
+  technicianPage: page,
+  technician,
+  staff,
+  staffPage,
+}) => {
+  const accountRow = page.getByRole('button', { name: technician.accountName! });
+  await page.goto('/more');
+  await accountRow.click();
+  await page.getByRole('radio', { name: 'A different account' }).click();
+  await fillAccountRequest(page, '990011');
+  await getButton(page, 'Continue').click();
+  await expect(page.getByText(`Your prices and orders stay on ${technician.accountName}`)).toBeVisible();
+  await captureScreens(page, 'sign-in-second-account');
+  await getButton(page, 'Keep working').click();
+  await expect(accountRow).toContainText('Waiting for Garland to confirm 990011');
+  await captureScreens(page, 'more-second-account');
+
+  await staffPage.goto('/staff/accounts');
+  await expect(staffPage.getByRole('group', { name: 'Tyler Brooks' }).last()).toContainText('214-555-0199');
+  await captureScreens(staffPage, 'staff-account-request');
+  await accountRow.click();
+  await expect(page.getByText('yet to confirm account 990011')).toBeVisible();
+  await decideRequest(staff, technician.email, 'decline');
+  await expect(page.getByText('Request declined', { exact: true })).toBeVisible();
+  await expect(page.getByRole('radio', { name: technician.accountName! })).toBeChecked();
 });
 
 test('a revoked token opens Sign in and then returns to the same screen', async ({

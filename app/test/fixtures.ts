@@ -9,6 +9,7 @@ export function createUser(overrides: Partial<User> = {}): User {
     customerAccountNo: 'A-100',
     accountName: 'Reed Air',
     accountStatus: 'approved',
+    pendingAccountNo: null,
     role: 'tech',
     staffStoreId: null,
     defaultStoreId: '1',

@@ -27,6 +27,8 @@ test('exchanges an emailed code for a token once, ignoring the case of the email
   expect(body.user).toMatchObject({ email: 'ana@example.com', role: 'tech', accountStatus: 'none' });
   await server.createClient(body.token).get('/me').expect(200, body.user);
   await verifyCode('ana@example.com', code).expect(400);
+  const secondSignIn = await verifyCode('ana@example.com', await requestCode('ana@example.com'));
+  expect([body.isNewUser, secondSignIn.body.isNewUser]).toEqual([true, false]);
 });
 
 test.each([

@@ -19,7 +19,7 @@ import type { ApiError } from './ApiError';
 import { type ApiClient, noContentSchema } from './client';
 import { selectItems, useApiInfiniteQuery, useApiQuery } from './useApiQuery';
 
-/** The prefix of the request and member queries' keys. A notification invalidates it. */
+/** The prefix of the keys of the request, member and own-account queries. A notification invalidates it. */
 export const ACCOUNT_ACCESS_KEY = ['accountAccess'] as const;
 /** A colleague's decision on a request sends staff no notification. */
 const REQUEST_POLL_INTERVAL_MS = 30_000;

@@ -3,6 +3,7 @@ import {
   type CustomerAccount,
   customerAccountSchema,
   type RequestCodeRequest,
+  type SelectAccountRequest,
   sessionSchema,
   type UpdateUserRequest,
   type User,
@@ -10,6 +11,7 @@ import {
 } from '@coilside/domain';
 import { useMutation, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import { useApi, useRuntime } from '../context/RuntimeContext';
+import { ACCOUNT_ACCESS_KEY } from './accountAccess';
 import type { ApiError } from './ApiError';
 import { noContentSchema } from './client';
 import { selectItems, useApiQuery } from './useApiQuery';
@@ -25,9 +27,9 @@ export function useVerifyCodeMutation(): UseMutationResult<User, ApiError, Verif
   const { api, session } = useRuntime();
   return useMutation({
     async mutationFn(body) {
-      const { token, user } = await api.post('/auth/verify', sessionSchema, { body });
-      await session.signIn({ token, user });
-      return user;
+      const newSession = await api.post('/auth/verify', sessionSchema, { body });
+      await session.signIn(newSession);
+      return newSession.user;
     },
   });
 }
@@ -35,7 +37,7 @@ export function useVerifyCodeMutation(): UseMutationResult<User, ApiError, Verif
 /** Lists the accounts that the user may select without approval. */
 export function useOwnAccountsQuery(): UseQueryResult<CustomerAccount[]> {
   return useApiQuery({
-    queryKey: ['ownAccounts'],
+    queryKey: [...ACCOUNT_ACCESS_KEY, 'own'],
     path: '/me/accounts',
     schema: accountListSchema,
     select: selectItems,
@@ -45,10 +47,9 @@ export function useOwnAccountsQuery(): UseQueryResult<CustomerAccount[]> {
   });
 }
 
-/** The variable is the customer account number. */
-export function useSelectAccountMutation(): UseMutationResult<User, ApiError, string> {
+export function useSelectAccountMutation(): UseMutationResult<User, ApiError, SelectAccountRequest> {
   const { profile } = useRuntime();
-  return useMutation({ mutationFn: (customerAccountNo) => profile.selectAccount(customerAccountNo) });
+  return useMutation({ mutationFn: (request) => profile.selectAccount(request) });
 }
 
 /** Changes contact details, the promotion opt-in or the device token. Preferences use `updatePreferences`. */
@@ -57,7 +58,7 @@ export function useUpdateUserMutation(): UseMutationResult<User, ApiError, Updat
   return useMutation({ mutationFn: (changes) => profile.updateUser(changes) });
 }
 
-/** Deletes the user on the server and, only after that succeeds, all data on this device. */
+/** Deletes the user on the server and, only after that succeeds, their data on this device. */
 export function useDeleteUserMutation(): UseMutationResult<void, ApiError, void> {
   const { session } = useRuntime();
   return useMutation({ mutationFn: () => session.deleteUser() });

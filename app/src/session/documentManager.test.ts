@@ -70,6 +70,12 @@ test.each(['fail', 'complete'] as const)(
   },
 );
 
+test('reports a full device when the file fits but its record does not', async () => {
+  jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('SQLITE_FULL'));
+  await expect(manager.saveDocument(WIRING_DIAGRAM)).rejects.toMatchObject({ kind: 'full' });
+  await expectNothingSaved();
+});
+
 test('reports progress, ignores a second request, and cancels without an error', async () => {
   mockDownload(512, 'stall');
   const download = manager.saveDocument(WIRING_DIAGRAM);

@@ -48,7 +48,16 @@ export function createDocumentManager({
 
   async function replaceRecord(documentId: string, newRecords: SavedDocument[]): Promise<void> {
     const [oldRecords, otherRecords] = partition(getRecords(), (record) => record.documentId === documentId);
-    useSavedDocumentsStore.setState({ records: [...newRecords, ...otherRecords] });
+    const isStored = await useSavedDocumentsStore.saveState(() => ({
+      records: [...newRecords, ...otherRecords],
+    }));
+    // The next launch would delete a file whose record was not stored.
+    if (!isStored && newRecords.length > 0) {
+      await useSavedDocumentsStore.saveState(({ records }) => ({
+        records: [...oldRecords, ...difference(records, newRecords)],
+      }));
+      throw new FileStorageError('full', `The record of document ${documentId} could not be stored`);
+    }
     await deleteFiles(listPaths(oldRecords));
   }
 
@@ -89,11 +98,11 @@ export function createDocumentManager({
       if (Math.ceil(byteCount / BYTES_PER_KB) !== sizeKb) {
         throw new FileStorageError('download', `${url} must be ${sizeKb} KB, received ${byteCount} bytes`);
       }
-      isSaved = isRunning();
-      if (isSaved) {
+      if (isRunning()) {
         await replaceRecord(documentId, [
           { documentId, localPath, savedAt: new Date().toISOString(), document },
         ]);
+        isSaved = true;
       }
     } catch (error) {
       if (isRunning()) throw error;

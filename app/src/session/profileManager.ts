@@ -1,4 +1,4 @@
-import { type UpdateUserRequest, type User, userSchema } from '@coilside/domain';
+import { type SelectAccountRequest, type UpdateUserRequest, type User, userSchema } from '@coilside/domain';
 import { Mutex } from 'es-toolkit';
 import { ApiError } from '../api/ApiError';
 import type { ApiClient } from '../api/client';
@@ -19,7 +19,7 @@ export interface ProfileManager {
   /** Refreshes the user after a 403. If that fails, it removes the access from the cached user. */
   handleAccessLoss(code: keyof typeof USER_FIELDS_BY_PROBLEM_CODE): Promise<void>;
   updateUser(changes: UpdateUserRequest): Promise<User>;
-  selectAccount(customerAccountNo: string): Promise<User>;
+  selectAccount(request: SelectAccountRequest): Promise<User>;
 }
 
 export function createProfileManager(api: ApiClient, session: SessionManager): ProfileManager {
@@ -65,11 +65,11 @@ export function createProfileManager(api: ApiClient, session: SessionManager): P
       });
     },
     updateUser: (body) => runUserRequest(() => api.patch('/me', userSchema, { body })),
-    selectAccount: (customerAccountNo) =>
+    selectAccount: (body) =>
       runUserRequest(async () => {
         // The server routes an access request to the default store, so that preference goes first.
         if (usePreferencesStore.getState().unsyncedFields.length > 0) await syncUser();
-        return api.put('/me/account', userSchema, { body: { customerAccountNo } });
+        return api.put('/me/account', userSchema, { body });
       }),
   };
 }

@@ -6,6 +6,8 @@ import { type ApiClient, createApiClient } from '../api/client';
 import { createQueryClient } from '../api/queryClient';
 import { createQueryPersistence } from '../api/queryPersistence';
 import type { NetworkStatus, Services } from '../services/Services';
+import { useAppUpdateStore } from '../state/appUpdate';
+import { adoptDeviceData } from '../state/createPerUserStore';
 import { hydrateDeviceData } from '../state/deviceData';
 import '../state/persistedStores';
 import { selectUnsyncedPreferences, usePreferencesStore } from '../state/preferences';
@@ -33,6 +35,7 @@ export async function startRuntime(services: Services): Promise<Runtime> {
     httpAdapter: services.httpAdapter,
     isDisconnected: () => networkStatus === 'disconnected',
     getViewerScope,
+    onUpdateNeeded: () => useAppUpdateStore.setState({ isUpdateNeeded: true }),
   };
   const session = createSessionManager(services.tokenStorage, (token) =>
     createApiClient({ ...connection, getToken: () => token }),
@@ -64,6 +67,7 @@ export async function startRuntime(services: Services): Promise<Runtime> {
   documents.removeOrphans().catch(noop);
   const unsubscribeFromOtherTabs = session.subscribeToOtherTabs();
   await session.restore();
+  await adoptDeviceData();
   await persistence.start(getViewerScope());
 
   const unsubscribeFromSession = useSessionStore.subscribe((state, previousState) => {

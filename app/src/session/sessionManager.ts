@@ -3,9 +3,10 @@ import { noop, pick } from 'es-toolkit';
 import { ApiError } from '../api/ApiError';
 import { type ApiClient, noContentSchema } from '../api/client';
 import type { TokenStorage } from '../services/Services';
+import { deletePerUserData } from '../state/createPerUserStore';
 import { clearAccountData, clearDeviceData, clearUserData, reportWriteFailure } from '../state/deviceData';
 import { subscribeToExternalWrites } from '../state/externalWrites';
-import { applyServerPreferences } from '../state/preferences';
+import { applyServerPreferences, limitGuestPreferences } from '../state/preferences';
 import { getViewerScope, useSessionStore } from '../state/session';
 
 const SESSION_TOKEN_KEY = 'coilside.token';
@@ -27,7 +28,7 @@ export interface SessionManager {
   expireSession(): void;
   /** Ends the session and clears the user's device data. It does not wait for the server. */
   signOut(): Promise<void>;
-  /** Deletes the user on the server and, only once that is known to have succeeded, all device data. */
+  /** Deletes the user on the server and, only once that is known to have succeeded, their data on this device. */
   deleteUser(): Promise<void>;
   /** Revokes the token of a sign-out that has not reached the server yet. Never rejects. */
   retryRevocation(): Promise<void>;
@@ -76,10 +77,15 @@ export function createSessionManager(
     void revokeToken(signedOutToken);
   }
 
+  async function removeDeletedUser(): Promise<void> {
+    await Promise.all([deletePerUserData(), signOut()]);
+    await clearDeviceData({ keepsOtherUsersData: true });
+  }
+
   function expireSession(): void {
-    // The deletion's own response tells a deleted user from an expired session.
+    // During `DELETE /me`, a 401 can mean an expiry or the deletion itself. That request's response says which.
     if (isDeleting) return;
-    if (useSessionStore.getState().deletionSentAt !== null) return void signOut().then(clearDeviceData);
+    if (useSessionStore.getState().deletionSentAt !== null) return void removeDeletedUser();
     token = null;
     setUser(null);
     tokenStorage.deleteToken(SESSION_TOKEN_KEY).catch(noop);
@@ -94,7 +100,7 @@ export function createSessionManager(
       .delete('/me', noContentSchema)
       .catch((cause: ApiError) => cause);
     isDeleting = false;
-    if (!error || (error.status === 401 && previousSentAt !== null)) return signOut().then(clearDeviceData);
+    if (!error || (error.status === 401 && previousSentAt !== null)) return removeDeletedUser();
     if (error.kind === 'problem' || error.kind === 'offline')
       useSessionStore.setState({ deletionSentAt: previousSentAt });
     if (error.status === 401) expireSession();
@@ -126,6 +132,8 @@ export function createSessionManager(
         .setToken(SESSION_TOKEN_KEY, session.token)
         .catch(() => reportWriteFailure('your sign-in'));
       token = session.token;
+      // After an expiry, the unsynced changes are this user's own.
+      if (useSessionStore.getState().owner?.id !== session.user.id) limitGuestPreferences(session);
       applyUser(session.user);
     },
     expireSession,

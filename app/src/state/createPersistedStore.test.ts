@@ -32,7 +32,7 @@ beforeEach(async () => {
   await AsyncStorage.clear();
 });
 
-it('drops a damaged record or field and keeps the rest', async () => {
+it('drops an invalid record or field and keeps the rest', async () => {
   await storeState({ notes: [{ text: 'a' }, { text: 7 }, null, { text: 'b' }], title: false });
   const store = createNoteStore();
   await flushStorage();

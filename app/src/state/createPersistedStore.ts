@@ -8,7 +8,7 @@ import { subscribeToExternalWrites } from './externalWrites';
 
 type FieldSchemas<State> = { [Field in keyof State]: z.ZodType<State[Field]> };
 
-interface PersistedStoreOptions<State> {
+export interface PersistedStoreOptions<State> {
   /** The storage key is `coilside.<name>`. */
   name: string;
   /** Completes "Couldn't save …" in the message for a failed write. */
@@ -25,6 +25,8 @@ interface PersistedStoreOptions<State> {
   clearUserData?: (state: State) => Partial<State>;
   /** Returns the changes to apply when the user, role or approved account changes, or the session expires. */
   clearAccountData?: (state: State) => Partial<State>;
+  /** Exempts the store from the deletion of one user's account. `createPerUserStore` sets it. */
+  holdsOtherUsersData?: boolean;
 }
 
 interface ReadStatus {
@@ -32,8 +34,10 @@ interface ReadStatus {
   hasReadStorage(): boolean;
 }
 
-interface StorageAccess extends ReadStatus {
+interface StorageAccess<State> extends ReadStatus {
   storageKey: string;
+  /** `setState` for a caller that announces the result. Resolves to false if the device could not store it. */
+  saveState(update: (state: State) => Partial<State>): Promise<boolean>;
   /** Replaces the state with the stored one, or with the initial state if nothing is stored. */
   reloadState(): Promise<void>;
 }
@@ -48,7 +52,7 @@ export function createRecordListSchema<Item>(recordSchema: z.ZodType<Item>): z.Z
   );
 }
 
-function parseFields<State>(fieldSchemas: FieldSchemas<State>, storedState: unknown): Partial<State> {
+export function parseFields<State>(fieldSchemas: FieldSchemas<State>, storedState: unknown): Partial<State> {
   const fields: Partial<State> = {};
   if (!isPlainObject(storedState)) return fields;
   for (const field in fieldSchemas) {
@@ -76,8 +80,14 @@ function createGuardedStorage(label: string): PersistStorage<unknown> & ReadStat
     },
     async setItem(key, value) {
       if (readStatus === 'failed') reportWriteFailure(label);
-      if (readStatus !== 'succeeded') return;
-      await AsyncStorage.setItem(key, JSON.stringify(value)).catch(() => reportWriteFailure(label));
+      if (readStatus !== 'succeeded') return false;
+      try {
+        await AsyncStorage.setItem(key, JSON.stringify(value));
+        return true;
+      } catch {
+        reportWriteFailure(label);
+        return false;
+      }
     },
     removeItem: (key) => AsyncStorage.removeItem(key),
   };
@@ -86,7 +96,7 @@ function createGuardedStorage(label: string): PersistStorage<unknown> & ReadStat
 /** Creates a zustand store that survives a restart. `State` holds data only; actions are module functions. */
 export function createPersistedStore<State extends object>(
   options: PersistedStoreOptions<State>,
-): UseBoundStore<StoreApi<State>> & StorageAccess {
+): UseBoundStore<StoreApi<State>> & StorageAccess<State> {
   const { initialState, clearUserData, clearAccountData, syncsAcrossTabs = true } = options;
   const storageKey = `coilside.${options.name}`;
   const storage = createGuardedStorage(options.label);
@@ -105,6 +115,7 @@ export function createPersistedStore<State extends object>(
     }),
   );
   registerDeviceData(options.name, {
+    holdsOtherUsersData: options.holdsOtherUsersData,
     hydrate: () => store.persist.rehydrate(),
     clearUserData: clearUserData && (() => void store.setState(clearUserData)),
     clearAccountData: clearAccountData && (() => void store.setState(clearAccountData)),
@@ -120,6 +131,11 @@ export function createPersistedStore<State extends object>(
     isReloading = false;
   }
 
+  async function saveState(update: (state: State) => Partial<State>): Promise<boolean> {
+    // The persist middleware makes `setState` return the result of the storage's `setItem`.
+    return (await store.setState(update)) === true;
+  }
+
   if (syncsAcrossTabs) subscribeToExternalWrites([storageKey], () => void reloadState());
-  return Object.assign(store, { storageKey, reloadState, hasReadStorage: storage.hasReadStorage });
+  return Object.assign(store, { storageKey, saveState, reloadState, hasReadStorage: storage.hasReadStorage });
 }

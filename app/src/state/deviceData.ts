@@ -4,6 +4,7 @@ interface DeviceDataHandlers {
   clearAccountData?: () => void;
   clearUserData?: () => void;
   clearAllData: () => Promise<void> | void;
+  holdsOtherUsersData?: boolean;
 }
 
 const handlersByName = new Map<string, DeviceDataHandlers>();
@@ -33,8 +34,12 @@ export function clearUserData(): void {
 }
 
 /** Removes all registered data, for account deletion. One handler's failure does not stop the others. */
-export async function clearDeviceData(): Promise<void> {
-  await Promise.allSettled([...handlersByName.values()].map(async (handlers) => handlers.clearAllData()));
+export async function clearDeviceData({ keepsOtherUsersData = false } = {}): Promise<void> {
+  await Promise.allSettled(
+    [...handlersByName.values()]
+      .filter((handlers) => !(keepsOtherUsersData && handlers.holdsOtherUsersData))
+      .map(async (handlers) => handlers.clearAllData()),
+  );
 }
 
 export function reportWriteFailure(label: string): void {

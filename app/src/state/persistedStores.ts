@@ -1,5 +1,6 @@
 // A store registers itself when its module is evaluated. All load at launch, so that a sign-out also clears
 // the stores of screens that have not been loaded.
+import './calculator';
 import './cart';
 import './pendingPickups';
 import './preferences';

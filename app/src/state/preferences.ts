@@ -1,4 +1,4 @@
-import { idSchema, unitsSchema, type User } from '@coilside/domain';
+import { idSchema, type Session, unitsSchema, type User } from '@coilside/domain';
 import { difference, pick, union } from 'es-toolkit';
 import { z } from 'zod';
 import { createPersistedStore, createRecordListSchema } from './createPersistedStore';
@@ -57,6 +57,18 @@ export function selectUnsyncedPreferences(state: PreferencesState): Partial<Sync
 export function markPreferencesSynced(sentValues: Partial<SyncedPreferences>): void {
   usePreferencesStore.setState((state) => ({
     unsyncedFields: state.unsyncedFields.filter((field) => state[field] !== sentValues[field]),
+  }));
+}
+
+/**
+ * Call it when a guest signs in. A new user starts with the guest's choices. An existing profile keeps its
+ * values, and takes only the guest's store if it has none.
+ */
+export function limitGuestPreferences({ user, isNewUser }: Session): void {
+  if (isNewUser) return;
+  const hasStore = (user.defaultStoreId ?? user.staffStoreId) !== null;
+  usePreferencesStore.setState(({ unsyncedFields }) => ({
+    unsyncedFields: unsyncedFields.filter((field) => field === 'defaultStoreId' && !hasStore),
   }));
 }
 

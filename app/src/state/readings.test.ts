@@ -1,7 +1,8 @@
 import { MAX_JOB_NOTE_LENGTH } from '@coilside/domain';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { clearUserData, hydrateDeviceData } from './deviceData';
-import { createReading, updateReading, useReadingsStore } from './readings';
+import { adoptDeviceData } from './createPerUserStore';
+import { clearDeviceData, hydrateDeviceData } from './deviceData';
+import { buildReading, updateReading, useReadingsStore } from './readings';
 
 const VALUES = {
   refrigerant: 'R-22',
@@ -14,25 +15,19 @@ const VALUES = {
 
 beforeEach(async () => {
   await hydrateDeviceData();
-  useReadingsStore.setState({ readings: [] });
-});
-
-it('keeps readings at sign-out', () => {
-  const reading = createReading('a', VALUES);
-  clearUserData();
-  expect(useReadingsStore.getState().readings).toEqual([reading]);
+  await clearDeviceData();
 });
 
 it('keeps a reading whose note exceeded the limit across a restart', async () => {
-  updateReading(createReading('a', VALUES), { jobNote: 'x'.repeat(MAX_JOB_NOTE_LENGTH + 1) });
+  updateReading(buildReading('a', VALUES), { jobNote: 'x'.repeat(MAX_JOB_NOTE_LENGTH + 1) });
   await hydrateDeviceData();
   expect(useReadingsStore.getState().readings[0]?.jobNote).toHaveLength(MAX_JOB_NOTE_LENGTH);
 });
 
-it('drops only a damaged reading', async () => {
-  const reading = createReading('a', VALUES);
+it('drops only an invalid reading', async () => {
+  const reading = buildReading('a', VALUES);
   const readings = [{ ...reading, id: 'b', refrigerant: 'R-999' }, reading];
   await AsyncStorage.setItem('coilside.readings', JSON.stringify({ state: { readings }, version: 1 }));
-  await hydrateDeviceData();
+  await adoptDeviceData();
   expect(useReadingsStore.getState().readings).toEqual([reading]);
 });

@@ -2,7 +2,7 @@ import { addRecentLookup, MAX_LOOKUPS_PER_KIND, useRecentLookupsStore } from './
 
 const getQueries = () => useRecentLookupsStore.getState().lookups.map(({ query }) => query);
 
-beforeEach(() => void useRecentLookupsStore.setState({ lookups: [] }));
+beforeEach(() => void useRecentLookupsStore.saveState(() => ({ lookups: [] })));
 
 it('moves a repeated lookup to the front', () => {
   for (const query of ['zp31k5e', 'CR32K6', 'ZP31K5E']) addRecentLookup({ kind: 'crossref', query });

@@ -1,7 +1,9 @@
-import { hasTradeAccess, idSchema, timestampSchema } from '@coilside/domain';
+import { formatCount, hasTradeAccess, idSchema, timestampSchema } from '@coilside/domain';
+import { groupBy, omit, orderBy, uniqBy } from 'es-toolkit';
 import { z } from 'zod';
 import { useShallow } from 'zustand/react/shallow';
-import { createPersistedStore, createRecordListSchema } from './createPersistedStore';
+import { createRecordListSchema } from './createPersistedStore';
+import { createPerUserStore } from './createPerUserStore';
 import { useSessionStore } from './session';
 
 export const MAX_LOOKUPS_PER_KIND = 20;
@@ -22,31 +24,42 @@ const recentLookupSchema = z.object({
 export type RecentLookup = z.infer<typeof recentLookupSchema>;
 export type LookupKind = RecentLookup['kind'];
 
+/** Sorts `lookups` newest first, and drops earlier repeats and those past the limit of their kind. */
+function selectNewestLookups(lookups: RecentLookup[]): RecentLookup[] {
+  const uniqueLookups = uniqBy(orderBy(lookups, ['at'], ['desc']), ({ id }) => id);
+  const lookupsByKind = groupBy(uniqueLookups, ({ kind }) => kind);
+  return uniqueLookups.filter((lookup) => lookupsByKind[lookup.kind].indexOf(lookup) < MAX_LOOKUPS_PER_KIND);
+}
+
+/** Release 1.0.0 stored the unit that a cross-reference started from, which would decide a later job's result. */
+function removeUnitParams(lookup: RecentLookup): RecentLookup {
+  if (lookup.kind !== 'crossref' || !lookup.params) return lookup;
+  return { ...lookup, params: omit(lookup.params, ['equipmentId', 'serial', 'serialModel']) };
+}
+
 /** `lookups` are newest first. */
-export const useRecentLookupsStore = createPersistedStore<{ lookups: RecentLookup[] }>({
+export const useRecentLookupsStore = createPerUserStore<{ lookups: RecentLookup[] }>({
   name: 'recentLookups',
   label: 'your recent lookups',
-  version: 1,
   initialState: { lookups: [] },
   fieldSchemas: { lookups: createRecordListSchema(recentLookupSchema) },
-  clearUserData: ({ lookups }) => ({ lookups: lookups.filter(({ kind }) => kind !== 'serial') }),
+  mergeStates: (ownState, { lookups }) => ({
+    lookups: selectNewestLookups([...ownState.lookups, ...lookups]),
+  }),
+  describeState: ({ lookups }) => (lookups.length > 0 ? formatCount(lookups.length, 'recent lookup') : null),
+  migrateDeviceState: ({ lookups }) => ({ lookups: lookups.map(removeUnitParams) }),
 });
 
 /** Puts the lookup first, in place of an earlier one with the same `kind` and `query`. */
 export function addRecentLookup(lookup: Omit<RecentLookup, 'id' | 'at'>): void {
   const id = `${lookup.kind}:${lookup.query.trim().toUpperCase()}`;
-  useRecentLookupsStore.setState((state) => {
-    const lookups = [
-      { ...lookup, id, at: new Date().toISOString() },
-      ...state.lookups.filter((other) => other.id !== id),
-    ];
-    const evictedLookups = lookups.filter(({ kind }) => kind === lookup.kind).slice(MAX_LOOKUPS_PER_KIND);
-    return { lookups: lookups.filter((other) => !evictedLookups.includes(other)) };
-  });
+  void useRecentLookupsStore.saveState(({ lookups }) => ({
+    lookups: selectNewestLookups([{ ...lookup, id, at: new Date().toISOString() }, ...lookups]),
+  }));
 }
 
 export function removeRecentLookups(ids: readonly string[]): void {
-  useRecentLookupsStore.setState(({ lookups }) => ({
+  void useRecentLookupsStore.saveState(({ lookups }) => ({
     lookups: lookups.filter(({ id }) => !ids.includes(id)),
   }));
 }

@@ -40,3 +40,10 @@ export function getViewerScope(): string {
 export function selectIsSessionExpired({ user, owner }: SessionState): boolean {
   return user === null && owner !== null;
 }
+
+export const GUEST_KEY = 'guest';
+
+/** Names the owner of per-user data. The id alone is not enough: a restored database gives it to another person. */
+export function selectUserKey({ user }: SessionState): string {
+  return user ? `${user.id}-${Date.parse(user.createdAt)}` : GUEST_KEY;
+}

@@ -11,9 +11,6 @@ export const emailSchema = z
   .max(254, 'Use 254 characters or fewer')
   .regex(z.regexes.email, 'Enter an email like name@company.com');
 
-export const accountStatusSchema = z.enum(['none', 'pending', 'approved']);
-export const roleSchema = z.enum(['tech', 'staff']);
-
 export const userSchema = z
   .object({
     id: idSchema,
@@ -23,10 +20,10 @@ export const userSchema = z
     customerAccountNo: z.string().nullable(),
     /** Null until `accountStatus` is `approved`, so that a request does not reveal whether a number exists. */
     accountName: z.string().nullable(),
-    accountStatus: accountStatusSchema,
+    accountStatus: z.enum(['none', 'pending', 'approved']),
     /** A second account that waits for approval while an approved one is in use. Release 1.0.0 cached none. */
     pendingAccountNo: z.string().nullable().default(null),
-    role: roleSchema,
+    role: z.enum(['tech', 'staff']),
     staffStoreId: idSchema.nullable(),
     defaultStoreId: idSchema.nullable(),
     units: unitsSchema,
@@ -73,5 +70,10 @@ export const verifyCodeSchema = z.object({
 });
 export type VerifyCodeRequest = z.infer<typeof verifyCodeSchema>;
 
-export const sessionSchema = z.object({ token: z.string(), user: userSchema });
+export const sessionSchema = z.object({
+  token: z.string(),
+  user: userSchema,
+  /** True when this sign-in created the user. */
+  isNewUser: z.boolean().optional(),
+});
 export type Session = z.infer<typeof sessionSchema>;

@@ -103,5 +103,5 @@ export async function verifySignInCode(
     return createSession(transaction, email, now);
   });
   const { user } = await loadViewer(context, hashToken(token));
-  return { token, user };
+  return { token, user, isNewUser: user.createdAt === now.toISOString() };
 }

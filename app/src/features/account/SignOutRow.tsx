@@ -27,7 +27,7 @@ export function SignOutRow(): ReactElement {
       <ConfirmDialog
         visible={isConfirming}
         title="Sign out?"
-        message={`${hasCartLines ? 'Your cart will be emptied. ' : ''}Readings and saved documents stay on this device.`}
+        message={`${hasCartLines ? 'Your cart will be emptied. ' : ''}Your readings and lookups stay on this device, hidden until you sign in again.`}
         confirmLabel="Sign out"
         onConfirm={handleConfirm}
         onCancel={() => setIsConfirming(false)}

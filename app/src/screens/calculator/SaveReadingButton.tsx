@@ -4,7 +4,7 @@ import { memo, type ReactElement, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { Button, useStableCallback } from '../../components';
 import { useServices } from '../../context/RuntimeContext';
-import { createReading } from '../../state/readings';
+import { buildReading, saveReading } from '../../state/readings';
 import { SavedReadingSheet } from './SavedReadingSheet';
 
 const MemoizedButton = memo(Button);
@@ -12,12 +12,13 @@ const MemoizedButton = memo(Button);
 /** Saves on the first press, and then offers the job note. */
 export function SaveReadingButton({ calculation }: { calculation: Calculation }): ReactElement {
   const { generateId } = useServices();
-  const [savedReading, setSavedReading] = useState<Reading | null>(null);
+  const [saveResult, setSaveResult] = useState<{ reading: Reading; wasStored: boolean } | null>(null);
 
-  const saveReading = useStableCallback(() => {
-    if (calculation.status !== 'complete' || savedReading) return;
+  const saveCalculation = useStableCallback(() => {
+    if (calculation.status !== 'complete' || saveResult) return;
     Keyboard.dismiss();
-    setSavedReading(createReading(generateId(), buildReadingValues(calculation)));
+    const reading = buildReading(generateId(), buildReadingValues(calculation));
+    void saveReading(reading).then((wasStored) => setSaveResult({ reading, wasStored }));
   });
 
   return (
@@ -26,9 +27,9 @@ export function SaveReadingButton({ calculation }: { calculation: Calculation })
         label="Save reading"
         icon="bookmark-border"
         disabled={calculation.status !== 'complete'}
-        onPress={saveReading}
+        onPress={saveCalculation}
       />
-      {savedReading && <SavedReadingSheet reading={savedReading} onClose={() => setSavedReading(null)} />}
+      {saveResult && <SavedReadingSheet {...saveResult} onClose={() => setSaveResult(null)} />}
     </>
   );
 }

@@ -2,6 +2,7 @@ import type { CalculationKind, Reading, RefrigerantName } from '@coilside/domain
 import { type Calculation, evaluateCalculation } from '@coilside/domain/refrigerant';
 import { useState } from 'react';
 import { useDefaultRefrigerant } from '../../features/refrigerants/useDefaultRefrigerant';
+import { chooseRefrigerant, useCalculatorStore } from '../../state/calculator';
 import { usePreferencesStore } from '../../state/preferences';
 import { type Entries, getEntryValues } from './form/entries';
 
@@ -26,12 +27,7 @@ export function useCalculator(): Calculator {
   const [mode, setMode] = useState<CalculatorMode>('pt');
   const [direction, setDirection] = useState<LookupDirection>('pressureToTemperature');
   const [entriesByKind, setEntriesByKind] = useState<Partial<Record<CalculationKind, Entries>>>({});
-  const [refrigerant, setRefrigerant] = useState(defaultRefrigerant);
-  const [previousDefault, setPreviousDefault] = useState(defaultRefrigerant);
-  if (defaultRefrigerant !== previousDefault) {
-    setPreviousDefault(defaultRefrigerant);
-    setRefrigerant(defaultRefrigerant);
-  }
+  const refrigerant = useCalculatorStore(({ choice }) => choice?.refrigerant) ?? defaultRefrigerant;
 
   const kind = mode === 'pt' ? direction : mode;
   const entries = entriesByKind[kind] ?? {};
@@ -42,7 +38,7 @@ export function useCalculator(): Calculator {
     calculation: evaluateCalculation({ kind, refrigerant, units, ...getEntryValues(entries, units) }),
     setMode,
     setDirection,
-    setRefrigerant,
+    setRefrigerant: chooseRefrigerant,
     setEntries: (nextEntries) => setEntriesByKind((state) => ({ ...state, [kind]: nextEntries })),
   };
 }

@@ -10,7 +10,12 @@ export function CustomerAccountRow({ user }: { user: User }): ReactElement {
   const approval = usePendingApproval();
   const accountLabel = `Account ${user.customerAccountNo}`;
   const content = {
-    approved: { title: user.accountName, subtitle: accountLabel },
+    approved: {
+      title: user.accountName,
+      subtitle: user.pendingAccountNo
+        ? `${accountLabel}\n${approval.title} to confirm ${user.pendingAccountNo}`
+        : accountLabel,
+    },
     pending: {
       title: approval.title,
       subtitle: accountLabel,

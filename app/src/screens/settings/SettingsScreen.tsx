@@ -1,3 +1,4 @@
+import type { RefrigerantName } from '@coilside/domain';
 import type { ReactElement } from 'react';
 import { Card, type Option, Screen, Section, SegmentedControl } from '../../components';
 import { useAuth } from '../../context/useAuth';
@@ -8,6 +9,7 @@ import { RefrigerantSelect } from '../../features/refrigerants/RefrigerantSelect
 import { UnitsControl } from '../../features/refrigerants/UnitsControl';
 import { useDefaultRefrigerant } from '../../features/refrigerants/useDefaultRefrigerant';
 import { DefaultStoreRow } from '../../features/stores/DefaultStoreRow';
+import { chooseRefrigerant } from '../../state/calculator';
 import { type Preferences, updatePreferences, usePreferencesStore } from '../../state/preferences';
 import { ContactDetailsRow } from './ContactDetailsRow';
 import { DeleteAccountRow } from './DeleteAccountRow';
@@ -17,6 +19,11 @@ const THEME_OPTIONS: Option<Preferences['theme']>[] = [
   { value: 'light', label: 'Light', icon: 'light-mode' },
   { value: 'dark', label: 'Dark', icon: 'dark-mode' },
 ];
+
+function changeDefaultRefrigerant(defaultRefrigerant: RefrigerantName): void {
+  updatePreferences({ defaultRefrigerant });
+  chooseRefrigerant(null);
+}
 
 export function SettingsScreen(): ReactElement {
   const { user } = useAuth();
@@ -34,7 +41,7 @@ export function SettingsScreen(): ReactElement {
         <RefrigerantSelect
           label="Default refrigerant"
           value={defaultRefrigerant}
-          onChange={(name) => updatePreferences({ defaultRefrigerant: name })}
+          onChange={changeDefaultRefrigerant}
         />
       </Section>
       <Section title="Notifications">

@@ -1,4 +1,4 @@
-import { selectAccountSchema, type User } from '@coilside/domain';
+import { accountRequestFormSchema, type SelectAccountRequest, type User } from '@coilside/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -16,16 +16,17 @@ const OTHER_ACCOUNT = '';
 
 interface AccountFormProps {
   user: User;
-  declinedAccountNo: string | null;
+  /** The number of a request that staff approved or declined while this screen was open. */
+  decidedAccountNo: string | null;
   isSubmitting: boolean;
   error: ApiError | null;
-  onSubmit: (customerAccountNo: string) => void;
+  onSubmit: (request: SelectAccountRequest) => void;
   onBack: () => void;
 }
 
 export function AccountForm({
   user,
-  declinedAccountNo,
+  decidedAccountNo,
   isSubmitting,
   error,
   onSubmit,
@@ -36,14 +37,23 @@ export function AccountForm({
     user.accountStatus === 'approved' ? user.customerAccountNo : null,
   );
   const selectedAccountNo = pickedAccountNo ?? accountsQuery.data?.[0]?.accountNo ?? OTHER_ACCOUNT;
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(selectAccountSchema),
-    defaultValues: { customerAccountNo: declinedAccountNo ?? '' },
+  const isDeclined =
+    decidedAccountNo !== null &&
+    !accountsQuery.isFetching &&
+    accountsQuery.isSuccess &&
+    !accountsQuery.data.some(({ accountNo }) => accountNo === decidedAccountNo);
+  const { control, handleSubmit, setFocus } = useForm({
+    resolver: zodResolver(accountRequestFormSchema),
+    defaultValues: {
+      customerAccountNo: decidedAccountNo ?? '',
+      name: user.name ?? '',
+      phone: user.phone ?? '',
+    },
   });
 
   function submitAccount(): void {
-    if (selectedAccountNo !== OTHER_ACCOUNT) onSubmit(selectedAccountNo);
-    else void handleSubmit(({ customerAccountNo }) => onSubmit(customerAccountNo))();
+    if (selectedAccountNo !== OTHER_ACCOUNT) onSubmit({ customerAccountNo: selectedAccountNo });
+    else void handleSubmit((request) => onSubmit(request))();
   }
 
   return (
@@ -64,11 +74,18 @@ export function AccountForm({
       }
       onBack={onBack}
     >
-      {declinedAccountNo !== null && (
+      {user.pendingAccountNo !== null && (
+        <Banner
+          tone="warning"
+          icon="hourglass-top"
+          message={`The store has yet to confirm account ${user.pendingAccountNo}.`}
+        />
+      )}
+      {isDeclined && (
         <Banner
           tone="danger"
           title="Request declined"
-          message={`The store couldn't confirm you on account ${declinedAccountNo}. Check the number or call the store.`}
+          message={`The store couldn't confirm you on account ${decidedAccountNo}. Check the number or call the store.`}
         />
       )}
       <QueryState query={accountsQuery} skeleton={<SkeletonList count={1} />}>
@@ -90,17 +107,37 @@ export function AccountForm({
               />
             )}
             {selectedAccountNo === OTHER_ACCOUNT && (
-              <FormTextField
-                control={control}
-                name="customerAccountNo"
-                label="Account number"
-                hint="It's on every invoice. Your store confirms it."
-                autoCapitalize="characters"
-                autoComplete="off"
-                autoCorrect={false}
-                enterKeyHint="done"
-                onSubmitEditing={submitAccount}
-              />
+              <>
+                <FormTextField
+                  control={control}
+                  name="customerAccountNo"
+                  label="Account number"
+                  hint="It's on every invoice. Your store confirms it."
+                  autoCapitalize="characters"
+                  autoComplete="off"
+                  autoCorrect={false}
+                  enterKeyHint="next"
+                  onSubmitEditing={() => setFocus('name')}
+                />
+                <FormTextField
+                  control={control}
+                  name="name"
+                  label="Your name"
+                  autoComplete="name"
+                  autoCapitalize="words"
+                  enterKeyHint="next"
+                  onSubmitEditing={() => setFocus('phone')}
+                />
+                <FormTextField
+                  control={control}
+                  name="phone"
+                  label="Phone"
+                  inputMode="tel"
+                  autoComplete="tel"
+                  enterKeyHint="done"
+                  onSubmitEditing={submitAccount}
+                />
+              </>
             )}
           </>
         )}

@@ -1,4 +1,4 @@
-import type { User } from '@coilside/domain';
+import type { SelectAccountRequest, User } from '@coilside/domain';
 import { type ReactElement, useState } from 'react';
 import { useSelectAccountMutation } from '../../api/auth';
 import { AccountForm } from './AccountForm';
@@ -10,31 +10,42 @@ interface AccountStepProps {
   onClose: () => void;
 }
 
+function getPendingAccountNo(user: User): string | null {
+  return user.accountStatus === 'pending' ? user.customerAccountNo : user.pendingAccountNo;
+}
+
 export function AccountStep({ user, onApproved, onClose }: AccountStepProps): ReactElement {
   const selectAccount = useSelectAccountMutation();
-  const [isEditing, setIsEditing] = useState(false);
+  // A user with an approved account opens this step to switch accounts, also while a request waits.
+  const [isEditing, setIsEditing] = useState(user.accountStatus === 'approved');
   // The server does not return a declined request, so its number is kept here to explain the outcome.
   const [requestedAccountNo, setRequestedAccountNo] = useState<string | null>(null);
-  const isPending = user.accountStatus === 'pending';
-  if (isPending && requestedAccountNo !== user.customerAccountNo)
-    setRequestedAccountNo(user.customerAccountNo);
+  const pendingAccountNo = getPendingAccountNo(user);
+  if (pendingAccountNo && pendingAccountNo !== requestedAccountNo) setRequestedAccountNo(pendingAccountNo);
 
-  function finishAccountSelection({ accountStatus }: User): void {
-    setIsEditing(false);
-    if (accountStatus === 'approved') onApproved();
+  function finishAccountSelection(updatedUser: User, request: SelectAccountRequest): void {
+    if (getPendingAccountNo(updatedUser) === request.customerAccountNo) setIsEditing(false);
+    else onApproved();
   }
 
-  if (isPending && !isEditing) {
-    return <PendingApproval user={user} onChangeAccount={() => setIsEditing(true)} onClose={onClose} />;
+  if (pendingAccountNo && !isEditing) {
+    return (
+      <PendingApproval
+        user={user}
+        accountNo={pendingAccountNo}
+        onChangeAccount={() => setIsEditing(true)}
+        onClose={onClose}
+      />
+    );
   }
   return (
     <AccountForm
       user={user}
-      declinedAccountNo={user.accountStatus === 'none' ? requestedAccountNo : null}
+      decidedAccountNo={pendingAccountNo ? null : requestedAccountNo}
       isSubmitting={selectAccount.isPending}
       error={selectAccount.error}
-      onSubmit={(accountNo) => selectAccount.mutate(accountNo, { onSuccess: finishAccountSelection })}
-      onBack={isPending ? () => setIsEditing(false) : onClose}
+      onSubmit={(request) => selectAccount.mutate(request, { onSuccess: finishAccountSelection })}
+      onBack={user.accountStatus === 'pending' ? () => setIsEditing(false) : onClose}
     />
   );
 }

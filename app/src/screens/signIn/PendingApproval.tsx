@@ -7,11 +7,17 @@ import { SignInLayout } from './SignInLayout';
 
 interface PendingApprovalProps {
   user: User;
+  accountNo: string;
   onChangeAccount: () => void;
   onClose: () => void;
 }
 
-export function PendingApproval({ user, onChangeAccount, onClose }: PendingApprovalProps): ReactElement {
+export function PendingApproval({
+  user,
+  accountNo,
+  onChangeAccount,
+  onClose,
+}: PendingApprovalProps): ReactElement {
   const { title, callAction } = usePendingApproval();
   return (
     <SignInLayout
@@ -21,9 +27,9 @@ export function PendingApproval({ user, onChangeAccount, onClose }: PendingAppro
         <>
           The counter will confirm that you buy on account{' '}
           <AppText weight="bold" color="textHeading">
-            {user.customerAccountNo}
+            {accountNo}
           </AppText>
-          . This screen updates by itself. In a hurry?{' '}
+          . We&apos;ll tell you here and by email. In a hurry?{' '}
           {callAction ? 'Call the store.' : 'Choose your store, then call it.'}
         </>
       }
@@ -40,7 +46,11 @@ export function PendingApproval({ user, onChangeAccount, onClose }: PendingAppro
       </Card>
       <Banner
         title="While you wait"
-        message="Search, cross-reference, documents and the calculator all work. Prices, stock, warranty and orders open once you're confirmed."
+        message={
+          user.accountStatus === 'approved'
+            ? `Your prices and orders stay on ${user.accountName}.`
+            : "Search, cross-reference, documents and the calculator all work. Prices, stock, warranty and orders open once you're confirmed."
+        }
       />
       <Row>
         <Button variant="text" label="Use a different account" onPress={onChangeAccount} />

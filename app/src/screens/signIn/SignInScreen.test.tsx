@@ -8,6 +8,7 @@ import { renderRoute, renderWithProviders } from '../../../test/renderWithProvid
 import { useApiQuery } from '../../api/useApiQuery';
 import { TextField } from '../../components';
 import { AccessGate } from '../../features/account/AccessGate';
+import { addRecentLookup, useRecentLookupsStore } from '../../state/recentLookups';
 import { SignInScreen } from './SignInScreen';
 
 const screens = { SignIn: SignInScreen };
@@ -67,14 +68,35 @@ it('clears a wrong code, resends, and lets staff skip the account step', async (
 });
 
 it('offers Call store while an account request is pending', async () => {
-  const { services } = await renderSignIn(createUser(NO_ACCOUNT), { 'PUT /me/account': pendingUser });
+  const { api, services } = await renderSignIn(createUser(NO_ACCOUNT), { 'PUT /me/account': pendingUser });
   await requestCode();
   await enterText('Sign-in code', '482719');
   await enterText('Account number', 'b-200');
   await pressButton('Continue');
+  await screen.findByText('Enter a number that the store can call');
+  await enterText('Phone', '214-555-0199');
+  await pressButton('Continue');
   await screen.findByText('Waiting for Garland');
+  expect(api.getRequests('PUT /me/account')).toMatchObject([
+    { body: { customerAccountNo: 'B-200', name: 'Marcus Reed', phone: '214-555-0199' } },
+  ]);
   await pressButton('Call store');
   expect(services.links.callPhone).toHaveBeenCalledWith('(972) 555-0142');
+});
+
+it("offers a guest's lookups without an extra step", async () => {
+  await renderWithProviders(<AccessGate purpose="order" />, {
+    screens,
+    responses: createSignInResponses(createUser()),
+  });
+  addRecentLookup({ kind: 'crossref', query: 'ZP31K5E' });
+  await pressButton('Sign in');
+  await requestCode();
+  await enterText('Sign-in code', '482719');
+  await screen.findByText('Signed in to Reed Air');
+  expect(useRecentLookupsStore.getState().lookups).toEqual([]);
+  await pressButton('Keep lookups');
+  expect(useRecentLookupsStore.getState().lookups).toMatchObject([{ query: 'ZP31K5E' }]);
 });
 
 function SerialLookup() {

@@ -13,10 +13,9 @@ export function DeleteReadingDialog({
 }): ReactElement {
   const { showToast } = useToast();
 
-  function confirmDeletion(): void {
-    deleteReading(reading.id);
-    showToast({ tone: 'info', message: 'Reading deleted' });
+  async function confirmDeletion(): Promise<void> {
     onClose();
+    if (await deleteReading(reading.id)) showToast({ tone: 'info', message: 'Reading deleted' });
   }
 
   return (
@@ -27,7 +26,7 @@ export function DeleteReadingDialog({
       message={reading.jobNote}
       confirmLabel="Delete"
       cancelLabel="Keep it"
-      onConfirm={confirmDeletion}
+      onConfirm={() => void confirmDeletion()}
       onCancel={onClose}
     >
       <Card>

@@ -4,7 +4,7 @@ import { isEqual } from 'es-toolkit';
 import { type ReactElement, useState } from 'react';
 import { BottomSheet, Button, ConfirmDialog, useToast } from '../../../components';
 import { RefrigerantSelect } from '../../../features/refrigerants/RefrigerantSelect';
-import { updateReading } from '../../../state/readings';
+import { setNoteDraft, updateReading, useReadingsStore } from '../../../state/readings';
 import { createEntries, getEntryValues } from '../form/entries';
 import { JobNoteField } from '../form/JobNoteField';
 import { MeasurementFields } from '../form/MeasurementFields';
@@ -16,15 +16,17 @@ export function EditReadingSheet({ reading, onClose }: { reading: Reading; onClo
   const savedInput = restoreCalculationInput(reading);
   const [refrigerant, setRefrigerant] = useState(reading.refrigerant);
   const [entries, setEntries] = useState(() => createEntries(savedInput));
-  const [jobNote, setJobNote] = useState(reading.jobNote);
+  const { jobNote } = useReadingsStore(({ noteDraft }) =>
+    noteDraft?.readingId === reading.id ? noteDraft : reading,
+  );
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const input = { ...savedInput, refrigerant, ...getEntryValues(entries, reading.units) };
   const calculation = evaluateCalculation(input);
   const hasChanges = jobNote !== reading.jobNote || !isEqual(input, savedInput);
 
-  function saveChanges(): void {
+  async function saveChanges(): Promise<void> {
     if (calculation.status !== 'complete') return;
-    updateReading(reading, { ...buildReadingValues(calculation), jobNote });
+    if (!(await updateReading(reading, { ...buildReadingValues(calculation), jobNote }))) return;
     showToast({ message: 'Reading updated' });
     onClose();
   }
@@ -38,9 +40,16 @@ export function EditReadingSheet({ reading, onClose }: { reading: Reading; onClo
     >
       <RefrigerantSelect label="Refrigerant" value={refrigerant} onChange={setRefrigerant} />
       <MeasurementFields input={input} entries={entries} onChange={setEntries} />
-      <JobNoteField value={jobNote} onChangeText={setJobNote} />
+      <JobNoteField
+        value={jobNote}
+        onChangeText={(text) => setNoteDraft({ readingId: reading.id, jobNote: text })}
+      />
       {/* With the result pinned above, a pinned button would leave no room for a field over the keyboard. */}
-      <Button label="Save changes" disabled={calculation.status !== 'complete'} onPress={saveChanges} />
+      <Button
+        label="Save changes"
+        disabled={calculation.status !== 'complete'}
+        onPress={() => void saveChanges()}
+      />
       <ConfirmDialog
         destructive
         visible={isConfirmingDiscard}

@@ -10,7 +10,7 @@ import { SPACE } from '../../../constants/theme';
 import { ScreenHeader } from '../../../features/header/ScreenHeader';
 import type { RootScreenProps } from '../../../navigation/routes';
 import { openTab } from '../../../navigation/useAppNavigation';
-import { useReadingsStore } from '../../../state/readings';
+import { setNoteDraft, useReadingsStore } from '../../../state/readings';
 import { DeleteReadingDialog } from './DeleteReadingDialog';
 import { EditReadingSheet } from './EditReadingSheet';
 import { ReadingCard } from './ReadingCard';
@@ -33,7 +33,9 @@ export function ReadingHistoryScreen({ navigation }: RootScreenProps<'ReadingHis
   const now = useCurrentMinute();
   const readings = useReadingsStore((state) => state.readings);
   const [query, setQuery] = useState('');
-  const [readingToEdit, setReadingToEdit] = useState<Reading | null>(null);
+  const [readingToEdit, setReadingToEdit] = useState(
+    () => readings.find(({ id }) => id === useReadingsStore.getState().noteDraft?.readingId) ?? null,
+  );
   const [readingToDelete, setReadingToDelete] = useState<Reading | null>(null);
   const rows = readings
     .filter((reading) => matchesQuery(reading, query))
@@ -42,6 +44,11 @@ export function ReadingHistoryScreen({ navigation }: RootScreenProps<'ReadingHis
       const startsDay = !previous || !isSameDay(previous.createdAt, reading.createdAt);
       return { reading, dayTitle: startsDay ? formatDay(reading.createdAt, now) : null };
     });
+
+  function closeEditSheet(): void {
+    setReadingToEdit(null);
+    setNoteDraft(null);
+  }
 
   return (
     <Screen header={<ScreenHeader title="History" />} scroll={readings.length === 0} gap="sm">
@@ -81,7 +88,7 @@ export function ReadingHistoryScreen({ navigation }: RootScreenProps<'ReadingHis
           )}
         />
       )}
-      {readingToEdit && <EditReadingSheet reading={readingToEdit} onClose={() => setReadingToEdit(null)} />}
+      {readingToEdit && <EditReadingSheet reading={readingToEdit} onClose={closeEditSheet} />}
       {readingToDelete && (
         <DeleteReadingDialog reading={readingToDelete} onClose={() => setReadingToDelete(null)} />
       )}
