@@ -63,6 +63,15 @@ test.describe('after the response to a submit is lost', () => {
     await expect(getHeading(page, 'Sent to Garland')).toBeVisible();
   });
 
+  test('an offline Retry does not call the order unsent', async ({ page }) => {
+    await setOffline(page, true);
+    await clickButton(page, 'Retry');
+    await expect(page.getByText('Your earlier try may have gone through.')).toBeVisible();
+    await expect(page.getByText('Not sent')).toBeHidden();
+    await setOffline(page, false);
+    await expect(getHeading(page, 'Sent to Garland')).toBeVisible();
+  });
+
   test('a reload finds the one order and empties the cart', async ({ page }) => {
     await page.reload();
     await expect(getHeading(page, 'Sent to Garland')).toBeVisible();
@@ -74,6 +83,7 @@ test.describe('after the response to a submit is lost', () => {
     await clickButton(page, 'Add a part');
     await page.getByLabel('Part number or name').fill('CON-130');
     await page.getByText('CON-130', { exact: true }).first().click();
+    await clickButton(page, 'Done');
     await clickButton(page, 'Retry');
     await expect(getHeading(page, 'Sent to Garland')).toBeVisible();
     await expect(page.getByText('1 × CON-130')).toBeVisible();
@@ -126,27 +136,82 @@ test('a saved draft is submitted as the same order, at another store, even if th
 }) => {
   allowProblem(/ERR_CONNECTION_RESET/);
   await addToCart(page, backend, 'BRD-D30', 3);
+  await page.getByLabel('PO or job name').fill('Alvarez');
   await clickButton(page, 'Save draft');
   await expect(getHeading(page, 'Draft')).toBeVisible();
   const [draft] = await fetchOrders(technician);
   expect(draft).toMatchObject({ state: 'draft' });
 
   await addToCart(page, backend, 'CON-130');
+  await page.getByLabel('PO or job name').fill('Nguyen');
   await page.goto('/orders');
   await page.getByRole('radio', { name: 'Drafts' }).click();
   await page.getByRole('button', { name: `Order ${draft!.number}` }).click();
   await clickButton(page, 'Add here');
+  await clickButton(page, 'Remove CON-130');
+  await clickButton(page, 'Undo');
   await clickButton(page, 'Submit order');
   await clickButton(page, 'Switch to Irving');
   await dropNextResponse(page, `/orders/${draft!.id}/transition`);
   await clickButton(page, 'Submit order');
   await expect(getHeading(page, 'Sent to Irving')).toBeVisible();
   expect(await fetchOrders(technician)).toMatchObject([
-    { id: draft!.id, state: 'submitted', lines: [{ qty: 3, backorderedQty: 0 }, { partNo: 'CON-130' }] },
+    {
+      id: draft!.id,
+      state: 'submitted',
+      poName: 'Alvarez',
+      note: 'PO or job “Nguyen”: 1 × CON-130',
+      lines: [{ qty: 3, backorderedQty: 0 }, { partNo: 'CON-130' }],
+    },
   ]);
   await clickButton(page, 'Back');
   await expect(getHeading(page, 'No drafts')).toBeVisible();
   await expect(page.getByRole('button', { name: 'in your cart' })).toBeHidden();
+});
+
+test('the cart names the stores that it passes over, and why', async ({ page, backend }) => {
+  await signIn(page, await backend.createTechnician({ storeCode: 'DEN' }));
+  await backend.setStock('BRD-D30', 'DEN', 9);
+  await backend.setStock('BRD-D30', 'DAL', 9);
+  await backend.setStock('BRD-D30', 'IRV', 9);
+  await page.clock.setSystemTime(new Date('2026-01-07T17:30:00-06:00'));
+  await addToCart(page, backend, 'BRD-D30', 5);
+  await expect(
+    page.getByText('Denton has no curbside pickup. This is the nearest store that does.'),
+  ).toBeVisible();
+
+  await clickButton(page, 'Change store');
+  await page.getByRole('radio', { name: /Plano/ }).click();
+  const getNotice = (hasText: string) => page.getByRole('status').filter({ hasText });
+  await expect(getNotice('Plano is short')).toContainText('Dallas has everything');
+  await expect(getNotice('Irving has everything')).toContainText('Closed now. Opens tomorrow 7 AM.');
+  await expect(getNotice('Denton has everything')).toContainText('No curbside pickup');
+  await captureScreens(page, 'cart-skipped-stores');
+});
+
+test('a second compressor is a question, or a warning when it is added inside the cart', async ({
+  technicianPage: page,
+  backend,
+}) => {
+  await addToCart(page, backend, 'ZP31K6E-PFV-830');
+  await page.goto(`/parts/${await backend.getProductId('APG031KAA')}`);
+  await clickButton(page, 'Add to order');
+  await captureScreens(page, 'cart-second-compressor');
+  await clickButton(page, 'Replace ZP31K6E-PFV-830');
+  await clickButton(page, 'View cart');
+  await expect(getHeading(page, '1 item')).toBeVisible();
+
+  await clickButton(page, 'Add a part');
+  for (const partNo of ['CON-130', 'HRH032U1LP6']) {
+    await page.getByLabel('Part number or name').fill(partNo);
+    await page.getByRole('dialog').getByText(partNo, { exact: true }).first().click();
+  }
+  await expect(page.getByRole('dialog')).toContainText('2 compressors in this order');
+  await captureScreens(page, 'cart-add-part');
+  await clickButton(page, 'Done');
+  await expect(getHeading(page, '3 items')).toBeVisible();
+  await expect(page.getByLabel('PO or job name')).toBeInViewport();
+  await captureScreens(page, 'cart-two-compressors');
 });
 
 test('an offline submit is refused and is not sent after reconnecting', async ({

@@ -42,8 +42,8 @@ test('a technician goes from a serial number to a replacement compressor at the 
 
   await test.step('staff take the order to Picked up', async () => {
     await card.getByRole('button', { name: technician.name! }).click();
-    await expect(staffPage.getByRole('group', { name: 'APG031KAA' })).toContainText('1×');
-    await expect(staffPage.getByText(/AB1234CD/)).toBeVisible();
+    await expect(staffPage.getByRole('group', { name: 'APG031KAA' })).toContainText('1 × APG031KAA');
+    await expect(staffPage.getByText(/AB1234CD/).first()).toBeVisible();
     await clickButton(staffPage, 'Start preparing');
     await clickButton(staffPage, 'Mark ready');
     await clickButton(page, "I'm here");

@@ -13,6 +13,7 @@ test('edits a submitted order, then cancels it', async ({ technicianPage: page, 
   await clickButton(page, 'Add a part');
   await page.getByLabel('Part number or name').fill('CON-130');
   await page.getByText('CON-130', { exact: true }).first().click();
+  await clickButton(page, 'Done');
   await page.getByLabel('Note (optional)').fill('Side door');
   await clickButton(page, 'Back');
   await clickButton(page, 'Keep editing');
@@ -78,9 +79,14 @@ test('reports arrival while the store prepares, and remembers the vehicle', asyn
     { state: 'ready', etaMinutes: 20, vehicle: 'White Transit', arrivedAt: expect.any(String) },
   ]);
 
+  await page.clock.fastForward('05:00:00');
+  await expect(page.getByText('Garland is closed', { exact: true })).toBeVisible();
+  await expect(page.getByText("knows you're here")).toHaveCount(0);
+
   const nextOrder = await backend.createOrder(technician);
   await page.goto(`/orders/${nextOrder.id}`);
   await expect(page.getByLabel('Vehicle (optional)')).toHaveValue('White Transit');
+  await captureScreens(page, 'order-closed-store');
 });
 
 test("shows the store's cancel reason, and Order again keeps the cart's lines", async ({
@@ -99,4 +105,45 @@ test("shows the store's cancel reason, and Order again keeps the cart's lines", 
   await clickButton(page, 'Add to my cart');
   await expect(getQtyField(page, 'CON-130')).toHaveValue('1');
   await expect(getQtyField(page, 'CAP-455R')).toHaveValue('2');
+});
+
+test('Order again flags a discontinued part, and offers the successor of a superseded one', async ({
+  technicianPage: page,
+  technician,
+  backend,
+}) => {
+  const lines = { 'CAP-355R-370': 2, 'BRD-F100': 1 };
+  for (const [partNo, qty] of Object.entries(lines)) await backend.setStock(partNo, 'GAR', qty);
+  const order = await backend.createOrder(technician, { state: 'picked_up', lines });
+  await page.goto(`/orders/${order.id}`);
+  await clickButton(page, 'Order again');
+  await expect(page.getByText(/Replaced by CAP-355R\s+Garland has \d+ of the new part/)).toBeVisible();
+  await expect(page.getByText(/Discontinued\s+It can't be backordered/)).toBeVisible();
+  await captureScreens(page, 'cart-superseded');
+
+  await clickButton(page, 'Use the new part, CAP-355R');
+  await clickButton(page, 'Remove BRD-F100');
+  await clickButton(page, 'Submit order');
+  await expect(page.getByRole('heading', { name: 'Sent to Garland' })).toBeVisible();
+  expect((await fetchOrders(technician))[0]!.lines).toMatchObject([
+    { partNo: 'CAP-355R', qty: 2, backorderedQty: 0 },
+  ]);
+});
+
+test('Edit order shows a short pick, and a reduction that still exceeds it keeps it', async ({
+  technicianPage: page,
+  technician,
+  staff,
+  backend,
+}) => {
+  const order = await backend.createOrder(technician, { lines: { 'CAP-455R': 5 } });
+  await staff.api.put(`/staff/orders/${order.id}/lines/${order.lines[0]!.productId}/pick`, { pickedQty: 2 });
+  await page.goto(`/orders/${order.id}/edit`);
+  await expect(page.getByText('Short: 2 of 5 found')).toBeVisible();
+  await clickButton(page, 'Decrease quantity of CAP-455R');
+  await expect(page.getByText('2 backordered')).toBeVisible();
+  await expect(page.getByText('All in stock')).toBeHidden();
+  await captureScreens(page, 'edit-order-short');
+  await clickButton(page, 'Save changes');
+  await expect(page.getByRole('alert').filter({ hasText: 'came up short' })).toContainText('2 of 4 picked');
 });

@@ -1,6 +1,8 @@
 import {
+  type AnswerSubstituteRequest,
   createListSchema,
   type CreateOrderRequest,
+  type MoveOrderRequest,
   type Order,
   type OrderConflict,
   orderConflictSchema,
@@ -73,10 +75,12 @@ export function useOrdersQuery(
   });
 }
 
-export function useOrderQuery(orderId: string, { isPolling }: PollOptions): UseQueryResult<Order> {
+/** It stays idle while `orderId` is null. */
+export function useOrderQuery(orderId: string | null, { isPolling }: PollOptions): UseQueryResult<Order> {
   return useApiQuery({
     queryKey: [...ORDERS_KEY, 'detail', orderId],
-    path: encodePath`/orders/${orderId}`,
+    path: encodePath`/orders/${orderId ?? ''}`,
+    enabled: orderId !== null,
     schema: orderSchema,
     access: 'signed_in',
     staleTime: 0,
@@ -150,4 +154,17 @@ export function useReportArrivalMutation(
   orderId: string,
 ): UseMutationResult<Order, ApiError, ReportArrivalRequest> {
   return useOrderMutation((api, body) => api.post(`/orders/${orderId}/arrival`, orderSchema, { body }));
+}
+
+export function useAnswerSubstituteMutation(
+  orderId: string,
+  productId: string,
+): UseMutationResult<Order, ApiError, AnswerSubstituteRequest> {
+  const path = `/orders/${orderId}/lines/${productId}/substitute/answer`;
+  return useOrderMutation((api, body) => api.post(path, orderSchema, { body }));
+}
+
+/** Cancels the order, and resolves to the one that replaces it at another store. */
+export function useMoveOrderMutation(orderId: string): UseMutationResult<Order, ApiError, MoveOrderRequest> {
+  return useOrderMutation((api, body) => api.post(`/orders/${orderId}/move`, orderSchema, { body }));
 }

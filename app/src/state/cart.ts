@@ -1,9 +1,11 @@
 import {
+  crossRefQuerySchema,
   idempotencyKeySchema,
   idSchema,
   MAX_LINE_QTY,
   type OrderInput,
   productSummarySchema,
+  serialSchema,
 } from '@coilside/domain';
 import { omit, sumBy } from 'es-toolkit';
 import { z } from 'zod';
@@ -21,10 +23,15 @@ const cartLineSchema = z.object({
   /** A snapshot for display. Its `priceCents` is removed whenever the viewer changes. */
   product: productSummarySchema,
   qty: z.int().min(1).max(MAX_LINE_QTY),
+  // An unreadable detail must not cost the line itself.
+  lookup: crossRefQuerySchema.nullish().catch(undefined),
+  warrantySerial: serialSchema.nullish().catch(undefined),
 });
 
 export interface CartState extends OrderInput {
   kits: CartKit[];
+  /** Set by "Add here": the order that the lines were copied into, and how many of each it already has. */
+  transfer: { orderId: string; orderedLines: CartKit['lines'] } | null;
   /** Set before the first request, and kept until the order that it created is found. */
   idempotencyKey: string | null;
   /** The time of the last request whose outcome is unknown, in epoch milliseconds. */
@@ -40,6 +47,7 @@ export const EMPTY_CART: CartState = {
   poName: '',
   note: '',
   kits: [],
+  transfer: null,
   idempotencyKey: null,
   unconfirmedAt: null,
   unsentChanges: null,
@@ -56,6 +64,7 @@ export const useCartStore = createPersistedStore<CartState>({
     poName: z.string(),
     note: z.string(),
     kits: createRecordListSchema(cartKitSchema),
+    transfer: z.object({ orderId: idSchema, orderedLines: cartKitSchema.shape.lines }).nullable(),
     idempotencyKey: idempotencyKeySchema.nullable(),
     unconfirmedAt: z.number().nullable(),
     unsentChanges: z.object({ orderId: idSchema, descriptions: z.array(z.string()) }).nullable(),

@@ -12,11 +12,9 @@ import { compact, difference, intersectionBy, isEqual, partition, pick } from 'e
 import { z } from 'zod';
 import { listGeneratedLines, NOTE_PREFIXES } from './generatedNotes';
 
-export const productQtySchema = z.object({ productId: idSchema, qty: z.int() });
-
 export const cartKitSchema = z.object({
   compressor: z.object({ id: idSchema, partNo: z.string() }),
-  lines: z.array(productQtySchema),
+  lines: z.array(z.object({ productId: idSchema, qty: z.int() })),
   noteLines: z.array(z.string()),
 });
 /** The quantities and note lines that entered the cart for one compressor, and leave it together. */

@@ -10,6 +10,8 @@ const pendingPickupSchema = z.object({
   userId: z.string(),
   orderId: z.string(),
   orderNumber: z.string(),
+  /** Staff confirmed the hand-off to a customer whose access to the account is revoked. */
+  allowRevoked: z.boolean().optional(),
   /** The time of the next request, in epoch milliseconds. */
   sendAt: z.number(),
   isSending: z.boolean(),
@@ -20,7 +22,8 @@ const pendingPickupSchema = z.object({
 export type PendingPickup = z.infer<typeof pendingPickupSchema>;
 
 /**
- * It survives a sign-out: the goods have left the store, so the pickup is sent at that user's next sign-in.
+ * It survives a sign-out that could not send it: the goods have left the store, so the pickup is sent at that
+ * user's next sign-in.
  * @public deviceStorage.test.ts finds the stores by their exports.
  */
 export const usePickupStore = createPersistedStore<{ pickups: PendingPickup[] }>({
@@ -47,16 +50,21 @@ export function removePickup(orderId: string): void {
   }));
 }
 
+/** If the order has `accessRevoked`, staff must have confirmed the hand-off. */
 export function schedulePickup({
   id: orderId,
   number: orderNumber,
-}: Pick<QueueOrder, 'id' | 'number'>): void {
+  accessRevoked: allowRevoked,
+}: Pick<QueueOrder, 'id' | 'number' | 'accessRevoked'>): void {
   const userId = useSessionStore.getState().user?.id;
   if (!userId) return;
   const sendAt = Date.now() + UNDO_PERIOD_MS;
   removePickup(orderId);
   usePickupStore.setState(({ pickups }) => ({
-    pickups: [...pickups, { userId, orderId, orderNumber, sendAt, isSending: false, hasFailed: false }],
+    pickups: [
+      ...pickups,
+      { userId, orderId, orderNumber, allowRevoked, sendAt, isSending: false, hasFailed: false },
+    ],
   }));
 }
 

@@ -1,6 +1,13 @@
-import { keyBy } from 'es-toolkit';
-import type { OrderLine, OrderLineRequest, PriceChange, ProductAvailability } from '../schemas';
+import { compact, keyBy, pick } from 'es-toolkit';
+import type {
+  OrderLine,
+  OrderLineRequest,
+  PriceChange,
+  ProductAvailability,
+  StockedProduct,
+} from '../schemas';
 import {
+  describeStoreSupply,
   findStockLevel,
   findStoreWithStock,
   getAvailableCount,
@@ -8,14 +15,15 @@ import {
   type NearbyStore,
   type StockDemand,
 } from '../store';
-import { describeStoreSupply } from '../store/pickupStore';
 import type { RequestedLine } from './input';
 import { calculateShortQty, getLineAvailableCount } from './lineChecks';
-
-export * from '../store/pickupStore';
+import { getPickedQty } from './picking';
+import { selectStoreStock } from './supersession';
 
 /** A requested line with its current price, and its stock at the pickup store. */
 export interface LineQuote extends RequestedLine, StockDemand {
+  /** The product as the catalog has it now, with its stock and its successor's at the pickup store. */
+  currentProduct: StockedProduct;
   /** Undefined for a viewer who may not see prices. */
   unitPriceCents: number | null | undefined;
   /** `unitPriceCents` differs from the price that the customer saw, `product.priceCents`. */
@@ -26,6 +34,8 @@ export interface LineQuote extends RequestedLine, StockDemand {
   backorderedQty: number;
   /** The store lacks more than `backorderedQty`. */
   isShort: boolean;
+  /** What staff reported missing on the shelf, such as "Short: 1 is dented". Null without a report. */
+  shortageNote: string | null;
 }
 
 interface QuoteContext {
@@ -35,12 +45,23 @@ interface QuoteContext {
   agreedLines: readonly OrderLine[];
 }
 
+/** Returns such as "Short: 1 of 2 found. The other is dented", or null unless staff reported `line` short. */
+export function describeShortPick(line: OrderLine): string | null {
+  const details = compact([
+    line.shortQty > 0 && `${getPickedQty(line)} of ${line.qty} found`,
+    line.shortNote,
+  ]);
+  return details.length > 0 ? `Short: ${details.join('. ')}` : null;
+}
+
 export function quoteRequestedLines(lines: readonly RequestedLine[], context: QuoteContext): LineQuote[] {
   const products = keyBy(context.products, (product) => product.id);
   const agreedLines = keyBy(context.agreedLines, (line) => line.productId);
-  return lines.map(({ product, qty }) => {
+  return lines.map((line) => {
+    const { product, qty } = line;
     const agreedLine = agreedLines[product.id];
-    const { priceCents, inventory }: ProductAvailability = products[product.id] ?? product;
+    const availability: ProductAvailability = products[product.id] ?? product;
+    const { priceCents, inventory } = availability;
     const backorderedQty = agreedLine?.backorderedQty ?? 0;
     const availableCount =
       inventory && context.storeId
@@ -48,14 +69,15 @@ export function quoteRequestedLines(lines: readonly RequestedLine[], context: Qu
         : undefined;
     const arePricesKnown = priceCents !== undefined && product.priceCents !== undefined;
     return {
-      product,
-      qty,
+      ...line,
       inventory,
+      currentProduct: selectStoreStock(availability, context.storeId),
       unitPriceCents: agreedLine ? agreedLine.unitPriceCents : priceCents,
       hasPriceChanged: !agreedLine && arePricesKnown && priceCents !== product.priceCents,
       availableCount,
       backorderedQty,
       isShort: availableCount !== undefined && calculateShortQty({ qty, availableCount }) > backorderedQty,
+      shortageNote: agreedLine ? describeShortPick(agreedLine) : null,
     };
   });
 }
@@ -73,7 +95,11 @@ export function buildLineRequests(
   return lines.map((line) => {
     const productId = line.product.id;
     const { unitPriceCents } = acceptedPrices.find((price) => price.productId === productId) ?? line;
-    return { productId, qty: line.qty, expectedUnitPriceCents: unitPriceCents ?? null };
+    return {
+      ...pick(line, ['qty', 'lookup', 'warrantySerial']),
+      productId,
+      expectedUnitPriceCents: unitPriceCents ?? null,
+    };
   });
 }
 
@@ -84,16 +110,6 @@ export function hasStaleStock(demands: readonly StockDemand[], storeId: string, 
   });
 }
 
-/** Returns the first of `stores`, other than `storeId`, that offers curbside pickup and covers `demands`. */
-export function findAlternativeStore(
-  stores: readonly NearbyStore[],
-  storeId: string,
-  demands: readonly StockDemand[],
-): NearbyStore | undefined {
-  const candidates = stores.filter(({ id, curbsideEnabled }) => curbsideEnabled && id !== storeId);
-  return findStoreWithStock(candidates, demands);
-}
-
 /** Returns such as "Garland has only 1. Irving has 4, 6.2 mi away." Pass `stores` nearest first. */
 export function describeShortage(
   shortage: StockDemand & { availableCount?: number },
@@ -102,7 +118,8 @@ export function describeShortage(
 ): string {
   const { availableCount, inventory } = shortage;
   const summary = `${store.name} has ${availableCount ? `only ${availableCount}` : 'none left'}.`;
-  const alternative = findAlternativeStore(stores, store.id, [shortage]);
+  const otherStores = stores.filter(({ id, curbsideEnabled }) => curbsideEnabled && id !== store.id);
+  const alternative = findStoreWithStock(otherStores, [shortage]);
   if (!alternative) return summary;
   const alternativeCount = getAvailableCount(findStockLevel(inventory, alternative.id));
   return `${summary} ${describeStoreSupply(alternative, alternativeCount)}`;

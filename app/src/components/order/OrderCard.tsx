@@ -1,5 +1,6 @@
 import { formatItemCount, type OrderSummary } from '@coilside/domain';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { ProductTile } from '../catalog/ProductTile';
 import { AppText } from '../display/AppText';
 import { Icon } from '../display/Icon';
@@ -8,12 +9,14 @@ import { Card } from '../layout/Card';
 import { Row } from '../layout/Row';
 import { Stack } from '../layout/Stack';
 import { formatEventTime } from './formatEventTime';
+import { FulfillmentBadges } from './FulfillmentBadges';
+import { formatPickedCount } from './fulfillmentText';
 import { OrderStateBadge } from './OrderStateBadge';
-import { formatSubtotal } from './OrderSubtotal';
+import { SubtotalText } from './OrderSubtotal';
 
-function describeContents({ firstLine, totals }: OrderSummary): string {
+function describeContents({ firstLine, fulfillment }: OrderSummary): string {
   if (!firstLine) return 'No parts yet';
-  const otherItemCount = totals.itemCount - firstLine.qty;
+  const otherItemCount = fulfillment.orderedQty - firstLine.qty;
   return otherItemCount > 0 ? `${firstLine.description} and ${otherItemCount} more` : firstLine.description;
 }
 
@@ -23,7 +26,10 @@ export function OrderCard({ order, onPress }: { order: OrderSummary; onPress: ()
   return (
     <Card onPress={onPress}>
       <Row wrap justify="space-between">
-        <OrderStateBadge state={state} />
+        <Row wrap gap="xs" style={styles.badges}>
+          <OrderStateBadge state={state} />
+          <FulfillmentBadges order={order} />
+        </Row>
         <AppText variant="bodySmall">
           {poName !== '' && `Order ${number} · `}
           {formatEventTime(submittedAt ?? updatedAt, now)}
@@ -37,7 +43,15 @@ export function OrderCard({ order, onPress }: { order: OrderSummary; onPress: ()
             {describeContents(order)}
           </AppText>
           <AppText variant="bodySmall" weight="bold" color="textSupporting">
-            {storeName} · {formatItemCount(totals.itemCount)} · {formatSubtotal(totals)}
+            {storeName} ·{' '}
+            {state === 'picked_up' ? formatPickedCount(order.fulfillment) : formatItemCount(totals.itemCount)}
+            <SubtotalText
+              variant="bodySmall"
+              weight="bold"
+              color="textSupporting"
+              prefix=" · "
+              totals={totals}
+            />
           </AppText>
         </Stack>
         <Icon name="chevron-right" color="textSecondary" />
@@ -45,3 +59,5 @@ export function OrderCard({ order, onPress }: { order: OrderSummary; onPress: ()
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ badges: { flexShrink: 1 } });

@@ -1,43 +1,36 @@
-import { formatPrice, type OrderTotals } from '@coilside/domain';
+import type { OrderTotals } from '@coilside/domain';
 import type { ReactElement } from 'react';
 import { PriceText } from '../catalog/PriceText';
-import { AppText } from '../display/AppText';
-import { Row } from '../layout/Row';
-import { Stack } from '../layout/Stack';
+import { AppText, type AppTextProps } from '../display/AppText';
 
-function isEntirelyUnpriced({ subtotalCents, unpricedLineCount }: OrderTotals): boolean {
-  return unpricedLineCount > 0 && subtotalCents === 0;
-}
-
-/** Returns such as "$722.20", or "$722.20+" when some lines are priced at the counter. */
-export function formatSubtotal(totals: OrderTotals): string {
-  if (isEntirelyUnpriced(totals)) return formatPrice(null);
-  return `${formatPrice(totals.subtotalCents)}${totals.unpricedLineCount > 0 ? '+' : ''}`;
-}
-
-interface OrderSubtotalProps {
+interface SubtotalTextProps extends AppTextProps {
   totals: OrderTotals;
-  accountNo: string | null | undefined;
+  /** Shown before the amount, and only with it, such as a separator. */
+  prefix?: string;
 }
 
-export function OrderSubtotal({ totals, accountNo }: OrderSubtotalProps): ReactElement {
-  const hasAmount = !isEntirelyUnpriced(totals);
+/** Shows such as "$722.20", or "$722.20+" when some lines are priced at the counter. */
+export function SubtotalText({ totals, prefix = '', ...textProps }: SubtotalTextProps): ReactElement {
+  const hasUnpricedLine = totals.unpricedLineCount > 0;
+  const priceCents = hasUnpricedLine && totals.subtotalCents === 0 ? null : totals.subtotalCents;
+  const suffix = hasUnpricedLine && priceCents !== null ? '+' : '';
   return (
-    <Row wrap justify="space-between">
-      <Stack gap="none">
-        <AppText variant="bodyStrong">Subtotal before tax</AppText>
-        {!!accountNo && <AppText variant="bodySmall">Account {accountNo}</AppText>}
-      </Stack>
-      <Stack gap="none" align="flex-end">
-        <PriceText variant="title" priceCents={hasAmount ? totals.subtotalCents : null} />
-        {hasAmount && totals.unpricedLineCount > 0 && (
-          <AppText variant="bodySmall">+ {totals.unpricedLineCount} priced at counter</AppText>
-        )}
-      </Stack>
-    </Row>
+    <PriceText {...textProps} priceCents={priceCents} formatText={(price) => `${prefix}${price}${suffix}`} />
   );
 }
 
-export function PaymentNote(): ReactElement {
-  return <AppText variant="bodySmall">Tax and payment are handled at the counter.</AppText>;
+interface PaymentNoteProps {
+  accountNo: string | null | undefined;
+  /** Undefined for a viewer who may not see prices. */
+  totals: OrderTotals | undefined;
+}
+
+export function PaymentNote({ accountNo, totals }: PaymentNoteProps): ReactElement {
+  return (
+    <AppText variant="bodySmall">
+      {!!accountNo && `Account ${accountNo}. `}
+      {!!totals?.unpricedLineCount && `${totals.unpricedLineCount} priced at counter. `}
+      Tax and payment are handled at the counter.
+    </AppText>
+  );
 }

@@ -1,78 +1,95 @@
-import { DEFAULT_SEARCH_LIMIT, MAX_QUERY_LENGTH, type ProductSummary, type Store } from '@coilside/domain';
-import { type ReactElement, useState } from 'react';
-import { useSearchQuery } from '../../api/search';
-import { BottomSheet, Card, EmptyState, ProductRow, SearchField } from '../../components';
-import { QueryState } from '../query/QueryState';
-import { useSearchDraft } from '../query/useSearchText';
+import {
+  canBackorder,
+  isSoldOut,
+  type RequestedLine,
+  type StockedProduct,
+  type Store,
+} from '@coilside/domain';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Badge, Button, EmptyState, ProductRow, Row, Stack, Stepper } from '../../components';
+import { SPACE } from '../../constants/theme';
+import { ProductSearchSheet } from '../orders/ProductSearchSheet';
+import { SupersessionBanner } from '../orders/SupersessionBanner';
+import { CompressorCountBanner } from './QuoteNotices';
+import type { LineActions } from './useLineActions';
+
+interface ResultRowProps {
+  product: StockedProduct;
+  /** Undefined while the order does not have the product. */
+  qty: number | undefined;
+  actions: LineActions;
+  storeName: string | undefined;
+  query: string;
+  cached: boolean;
+}
+
+function ResultRow({ qty, actions, ...rowProps }: ResultRowProps): ReactElement {
+  const { product, storeName } = rowProps;
+  const canAdd = qty === undefined && !isSoldOut(product);
+  return (
+    <Stack gap="none">
+      <ProductRow {...rowProps} onPress={canAdd ? () => actions.addProduct(product) : undefined} />
+      {(qty !== undefined || !canBackorder(product)) && (
+        <Stack style={styles.controls}>
+          <SupersessionBanner product={product} storeName={storeName} />
+          {qty !== undefined && (
+            <Row wrap justify="space-between">
+              <Badge tone="success" icon="check" label="In your order" />
+              <Stepper
+                value={qty}
+                itemName={product.partNo}
+                onChange={(nextQty) => actions.changeQty(product.id, nextQty)}
+                onRemove={() => actions.removeLine(product.id)}
+              />
+            </Row>
+          )}
+        </Stack>
+      )}
+    </Stack>
+  );
+}
 
 interface AddPartSheetProps {
-  /** The store whose stock the results show. */
+  lines: readonly RequestedLine[];
   store: Store | undefined;
-  onSelect: (product: ProductSummary) => void;
-  /** Also called after `onSelect`. */
+  actions: LineActions;
   onClose: () => void;
 }
 
-export function AddPartSheet({ store, onSelect, onClose }: AddPartSheetProps): ReactElement {
-  const [committedText, setCommittedText] = useState('');
-  const { text, searchText, setText } = useSearchDraft(committedText, setCommittedText);
-  const query = useSearchQuery({ q: searchText, storeId: store?.id, limit: DEFAULT_SEARCH_LIMIT });
-
-  function selectProduct(product: ProductSummary): void {
-    onSelect(product);
-    onClose();
-  }
-
+/** Stays open, so that a restock is one search and one tap per part. */
+export function AddPartSheet({ lines, store, actions, onClose }: AddPartSheetProps): ReactElement {
   return (
-    <BottomSheet
+    <ProductSearchSheet
       visible
-      fullHeight
       title="Add a part"
+      storeId={store?.id}
       onClose={onClose}
-      header={
-        <SearchField
-          autoFocus
-          label="Part number or name"
-          maxLength={MAX_QUERY_LENGTH}
-          value={text}
-          onChangeText={setText}
+      renderProduct={(product, rowProps) => (
+        <ResultRow
+          key={product.id}
+          {...rowProps}
+          product={product}
+          qty={lines.find((line) => line.product.id === product.id)?.qty}
+          actions={actions}
+          storeName={store?.name}
         />
+      )}
+      footer={
+        <>
+          <CompressorCountBanner lines={lines} />
+          <Button label="Done" onPress={onClose} />
+        </>
       }
     >
-      {searchText === '' ? (
-        <EmptyState
-          icon="search"
-          tone="neutral"
-          title="What else do you need?"
-          message="Search, then tap a part to add it."
-        />
-      ) : (
-        <QueryState query={query}>
-          {({ items }, { isCached }) =>
-            items.length === 0 ? (
-              <EmptyState
-                icon="search-off"
-                tone="neutral"
-                title="No match"
-                message="Check the number, or try fewer words."
-              />
-            ) : (
-              <Card divided>
-                {items.map((product) => (
-                  <ProductRow
-                    key={product.id}
-                    product={product}
-                    query={searchText}
-                    storeName={store?.name}
-                    cached={isCached}
-                    onPress={() => selectProduct(product)}
-                  />
-                ))}
-              </Card>
-            )
-          }
-        </QueryState>
-      )}
-    </BottomSheet>
+      <EmptyState
+        icon="search"
+        tone="neutral"
+        title="What else do you need?"
+        message="Search, then tap a part to add it."
+      />
+    </ProductSearchSheet>
   );
 }
+
+const styles = StyleSheet.create({ controls: { paddingHorizontal: SPACE.md, paddingBottom: SPACE.md } });

@@ -7,7 +7,7 @@ import {
 import type { ReactElement } from 'react';
 import { Section, TextField, type TextFieldProps } from '../../components';
 
-interface CounterFieldsProps {
+interface CounterFieldProps {
   details: OrderDetails;
   onChange: (changes: Partial<OrderDetails>) => void;
 }
@@ -15,28 +15,37 @@ interface CounterFieldsProps {
 /** A field shows its length from this fraction of its limit. */
 const COUNTER_THRESHOLD = 0.75;
 
-export function CounterFields({ details, onChange }: CounterFieldsProps): ReactElement {
-  function getFieldProps(field: keyof OrderDetails, maxLength: number): Omit<TextFieldProps, 'label'> {
-    const value = details[field];
-    return {
-      value,
-      maxLength,
-      showCounter: value.length >= maxLength * COUNTER_THRESHOLD,
-      error: orderDetailsSchema.shape[field].safeParse(value).error?.issues[0]?.message,
-      onChangeText: (text) => onChange({ [field]: text }),
-    };
-  }
+function getFieldProps(
+  { details, onChange }: CounterFieldProps,
+  field: keyof OrderDetails,
+  maxLength: number,
+): Omit<TextFieldProps, 'label'> {
+  const value = details[field];
+  return {
+    value,
+    maxLength,
+    showCounter: value.length >= maxLength * COUNTER_THRESHOLD,
+    error: orderDetailsSchema.shape[field].safeParse(value).error?.issues[0]?.message,
+    onChangeText: (text) => onChange({ [field]: text }),
+  };
+}
 
+export function PoNameField(props: CounterFieldProps): ReactElement {
+  return (
+    <TextField
+      label="PO or job name"
+      autoCapitalize="words"
+      autoCorrect={false}
+      enterKeyHint="done"
+      {...getFieldProps(props, 'poName', MAX_PO_NAME_LENGTH)}
+    />
+  );
+}
+
+export function NoteField(props: CounterFieldProps): ReactElement {
   return (
     <Section title="For the counter">
-      <TextField
-        label="PO or job name"
-        autoCapitalize="words"
-        autoCorrect={false}
-        enterKeyHint="done"
-        {...getFieldProps('poName', MAX_PO_NAME_LENGTH)}
-      />
-      <TextField label="Note (optional)" multiline {...getFieldProps('note', MAX_ORDER_NOTE_LENGTH)} />
+      <TextField label="Note (optional)" multiline {...getFieldProps(props, 'note', MAX_ORDER_NOTE_LENGTH)} />
     </Section>
   );
 }

@@ -1,97 +1,104 @@
-import {
-  calculateShortQty,
-  describeShortage,
-  findStockLevel,
-  formatPrice,
-  type LineQuote,
-  type NearbyStore,
-} from '@coilside/domain';
+import { calculateShortQty, describeShortage, type LineQuote, type NearbyStore } from '@coilside/domain';
 import { isEqual } from 'es-toolkit';
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { AppText, PriceText, ProductTile, Row, Stack, Stepper, StockText } from '../../components';
+import {
+  AppText,
+  joinIdentifiers,
+  joinUnits,
+  PriceText,
+  ProductTile,
+  Row,
+  Stack,
+  Stepper,
+  StockText,
+} from '../../components';
 import { SPACE } from '../../constants/theme';
+import { LineLookup } from '../orders/LineLookup';
+import { SupersessionBanner } from '../orders/SupersessionBanner';
+import type { LineActions } from './useLineActions';
 
-interface LineProps {
+export interface LineRowProps {
   line: LineQuote;
   store: NearbyStore | undefined;
   stores: NearbyStore[];
   isCached: boolean;
+  disabled: boolean;
+  actions: LineActions;
 }
 
-function LineWarning({ children }: { children: string }): ReactElement {
-  return (
-    <AppText variant="bodySmall" weight="bold" color="warning">
-      {children}
-    </AppText>
-  );
-}
+const WARNING_TEXT = { variant: 'bodySmall', weight: 'bold', color: 'warning' } as const;
 
-function LineDetails({ line, store, stores, isCached }: LineProps): ReactNode {
-  const { product, qty, availableCount, inventory, isShort } = line;
+function LineDetails({ line, store, stores, isCached }: LineRowProps): ReactNode {
+  const { product, currentProduct, qty, availableCount, inventory, isShort, shortageNote } = line;
   const shortQty = calculateShortQty({ qty, availableCount: availableCount ?? qty });
   return (
     <>
       <AppText variant="bodySmall">
         <AppText tabular>{product.partNo}</AppText>
-        {store && inventory && shortQty === 0 && (
+        {store && inventory && shortQty === 0 && !shortageNote && (
           <>
             {' · '}
-            <StockText stock={findStockLevel(inventory, store.id)} storeName={store.name} cached={isCached} />
+            <StockText stock={currentProduct.stock} storeName={store.name} cached={isCached} />
           </>
         )}
       </AppText>
-      {store && isShort && <LineWarning>{describeShortage(line, store, stores)}</LineWarning>}
-      {!isShort && shortQty > 0 && <LineWarning>{`${shortQty} backordered`}</LineWarning>}
+      <LineLookup line={line} />
+      {!!shortageNote && (
+        <AppText {...WARNING_TEXT} color="danger">
+          {shortageNote}
+        </AppText>
+      )}
+      {store && isShort && <AppText {...WARNING_TEXT}>{describeShortage(line, store, stores)}</AppText>}
+      {!isShort && shortQty > 0 && <AppText {...WARNING_TEXT}>{shortQty} backordered</AppText>}
     </>
   );
 }
 
-interface LineRowProps extends LineProps {
-  disabled: boolean;
-  onChangeQty: (productId: string, qty: number) => void;
-  onRemove: (line: LineQuote) => void;
-}
-
-/** Compared by value, since each keystroke in the form quotes all lines again. */
-export const LineRow = memo(function LineRow({
-  line,
-  disabled,
-  onChangeQty,
-  onRemove,
-  ...detailProps
-}: LineRowProps): ReactElement {
+/** Compared by value, since a change of one line quotes all lines again. */
+export const LineRow = memo(function LineRow(props: LineRowProps): ReactElement {
+  const { line, store, disabled, actions } = props;
   const { product, qty, unitPriceCents, hasPriceChanged } = line;
   return (
-    <Row gap="md" align="flex-start" style={styles.row}>
-      <ProductTile product={product} size={56} />
-      <Stack flex gap="xs">
-        <Stack gap="none">
-          <AppText variant="bodyStrong">{product.description}</AppText>
-          <LineDetails {...detailProps} line={line} />
-        </Stack>
-        <Row wrap justify="space-between">
+    <Stack style={styles.row}>
+      <Row gap="md" align="flex-start">
+        <ProductTile product={product} size={56} />
+        <Stack flex gap="xs">
           <Stack gap="none">
-            <Row gap="xs" align="baseline">
-              <PriceText priceCents={unitPriceCents} />
-              {qty > 1 && unitPriceCents != null && <AppText variant="bodySmall">each</AppText>}
-            </Row>
-            {hasPriceChanged && (
-              <LineWarning>
-                {product.priceCents == null ? 'New price' : `Was ${formatPrice(product.priceCents)}`}
-              </LineWarning>
-            )}
+            <AppText variant="bodyStrong">{joinIdentifiers(joinUnits(product.description))}</AppText>
+            <LineDetails {...props} />
           </Stack>
-          <Stepper
-            value={qty}
-            itemName={product.partNo}
-            disabled={disabled}
-            onChange={(nextQty) => onChangeQty(product.id, nextQty)}
-            onRemove={() => onRemove(line)}
-          />
-        </Row>
-      </Stack>
-    </Row>
+          <Row wrap justify="space-between">
+            <Stack gap="none">
+              <PriceText
+                priceCents={unitPriceCents}
+                formatText={(price) => (qty > 1 && unitPriceCents !== null ? `${price} each` : price)}
+              />
+              {hasPriceChanged && (
+                <PriceText
+                  {...WARNING_TEXT}
+                  priceCents={product.priceCents}
+                  formatText={(price) => (product.priceCents === null ? 'New price' : `Was ${price}`)}
+                />
+              )}
+            </Stack>
+            <Stepper
+              value={qty}
+              itemName={product.partNo}
+              disabled={disabled}
+              onChange={(nextQty) => actions.changeQty(product.id, nextQty)}
+              onRemove={() => actions.removeLine(product.id)}
+            />
+          </Row>
+        </Stack>
+      </Row>
+      <SupersessionBanner
+        product={line.currentProduct}
+        storeName={store?.name}
+        isShort={line.isShort}
+        onUseSuccessor={disabled ? undefined : (successor) => actions.replaceProduct(product.id, successor)}
+      />
+    </Stack>
   );
 }, isEqual);
 

@@ -3,24 +3,36 @@ import {
   calculateOrderTotals,
   canEditOrder,
   type Order,
+  type OrderDetails,
   type OrderInput,
+  type OrderTotals,
   type Store,
 } from '@coilside/domain';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { parseOrderConflict } from '../../api/orders';
-import { ActionBar, OfflineBanner, OrderSubtotal, PaymentNote, Screen } from '../../components';
+import {
+  ActionBar,
+  AppText,
+  OfflineBanner,
+  PaymentNote,
+  Row,
+  Screen,
+  Stack,
+  SubtotalText,
+} from '../../components';
 import { useAuth } from '../../context/useAuth';
 import { selectIsSessionExpired, useSessionStore } from '../../state/session';
 import { ScreenHeader } from '../header/ScreenHeader';
 import { useIsOnline } from '../query/useIsOnline';
 import { usePullToRefresh } from '../query/usePullToRefresh';
 import { ContactFields, useContactForm } from './ContactFields';
-import { CounterFields } from './CounterFields';
+import { NoteField, PoNameField } from './CounterFields';
 import { LineList } from './LineList';
 import { PickupStoreCard, PickupStoreSheet } from './PickupStore';
 import { QuoteNotices } from './QuoteNotices';
 import { PriceChangeSheet, ShortageSheet } from './RefusalSheets';
 import { SendErrorBanner } from './SendErrorBanner';
+import { useLineActions } from './useLineActions';
 import { type OrderQuote, useOrderQuote } from './useOrderQuote';
 import { type OrderSender, type SendHandlers, useOrderSender } from './useOrderSender';
 
@@ -30,6 +42,8 @@ interface OrderFormProps extends SendHandlers {
   onChange: (update: (input: OrderInput) => Partial<OrderInput>) => void;
   /** The saved order that `input` edits; absent for the cart. */
   order?: Order;
+  /** An earlier request, such as one before a restart, may have reached the store. */
+  isUnconfirmed?: boolean;
   /** Shown above the store. */
   notice?: ReactNode;
   renderMainAction: (sender: OrderSender) => ReactNode;
@@ -37,17 +51,18 @@ interface OrderFormProps extends SendHandlers {
   children?: ReactNode;
 }
 
-function QuoteSubtotal({ quote, accountNo }: { quote: OrderQuote; accountNo?: string | null }): ReactNode {
-  const pricedLines = quote.lines.flatMap(({ qty, unitPriceCents }) =>
+/** Returns undefined while any price is unknown, as it is for a guest. */
+function calculateQuoteTotals({ lines }: OrderQuote): OrderTotals | undefined {
+  const pricedLines = lines.flatMap(({ qty, unitPriceCents }) =>
     unitPriceCents === undefined ? [] : [{ qty, unitPriceCents }],
   );
-  if (pricedLines.length < quote.lines.length) return null;
-  return <OrderSubtotal totals={calculateOrderTotals(pricedLines)} accountNo={accountNo} />;
+  return pricedLines.length < lines.length ? undefined : calculateOrderTotals(pricedLines);
 }
 
 /** The screen on which the cart, a draft or a submitted order is edited and sent. */
 export function OrderForm(props: OrderFormProps): ReactElement {
-  const { title, input, onChange, order, notice, renderMainAction, children, ...handlers } = props;
+  const { title, input, onChange, order, isUnconfirmed, notice, renderMainAction, children, ...handlers } =
+    props;
   const { user, canOrder } = useAuth();
   // The PO and note are kept for their author's return; the next person at the device must not read them.
   const isSessionExpired = useSessionStore(selectIsSessionExpired);
@@ -55,6 +70,11 @@ export function OrderForm(props: OrderFormProps): ReactElement {
   const [isPickerVisible, setIsPickerVisible] = useState(false);
   const openPicker = (): void => setIsPickerVisible(true);
   const quote = useOrderQuote(input, order);
+  const totals = calculateQuoteTotals(quote);
+  const lineActions = useLineActions(input.lines, (update) =>
+    onChange(({ lines }) => ({ lines: update(lines) })),
+  );
+  const changeDetails = (changes: Partial<OrderDetails>): void => onChange(() => changes);
   const isUnsubmitted = !order || order.state === 'draft';
   const firstOrderForm = useContactForm();
   const contactForm = isUnsubmitted ? firstOrderForm : null;
@@ -88,13 +108,21 @@ export function OrderForm(props: OrderFormProps): ReactElement {
         <ActionBar>
           <SendErrorBanner
             error={sender.error}
+            isUnconfirmed={isUnconfirmed || sender.hasLostResponse}
             getPartNo={(id) => input.lines.find(({ product }) => product.id === id)?.product.partNo}
             onRetry={() => sender.resendOrder()}
           />
-          <QuoteSubtotal
-            quote={quote}
-            accountNo={isUnsubmitted ? user?.customerAccountNo : order.accountNo}
-          />
+          <Row gap="md">
+            <Stack flex>
+              {!isSessionExpired && <PoNameField details={input} onChange={changeDetails} />}
+            </Stack>
+            {totals && (
+              <Stack gap="none" align="flex-end">
+                <SubtotalText variant="title" totals={totals} />
+                <AppText variant="bodySmall">Before tax</AppText>
+              </Stack>
+            )}
+          </Row>
           {renderMainAction(sender)}
         </ActionBar>
       }
@@ -111,12 +139,16 @@ export function OrderForm(props: OrderFormProps): ReactElement {
       <QuoteNotices quote={quote} onSelectStore={selectStore} />
       {contactForm && <ContactFields form={contactForm} />}
       <LineList
-        quote={quote}
+        lines={quote.lines}
+        store={quote.store}
+        stores={quote.nearby.stores}
+        isCached={quote.isCached}
+        isCheckingStock={quote.query.isFetching}
         disabled={isSending || (order !== undefined && !canEditOrder(order.state))}
-        onChange={(update) => onChange(({ lines }) => ({ lines: update(lines) }))}
+        actions={lineActions}
       />
-      {!isSessionExpired && <CounterFields details={input} onChange={(changes) => onChange(() => changes)} />}
-      <PaymentNote />
+      {!isSessionExpired && <NoteField details={input} onChange={changeDetails} />}
+      <PaymentNote accountNo={isUnsubmitted ? user?.customerAccountNo : order.accountNo} totals={totals} />
       {children}
       <PickupStoreSheet
         quote={quote}
@@ -130,6 +162,7 @@ export function OrderForm(props: OrderFormProps): ReactElement {
           shortages={conflict.lines}
           isDiscontinued={conflict.code === 'product_discontinued'}
           onSelectStore={selectStore}
+          onReplaceProduct={lineActions.replaceProduct}
           onAccept={() => sender.resendOrder(acceptShortages(conflict.lines))}
           onClose={sender.clearError}
         />

@@ -1,11 +1,12 @@
 import {
-  findStoreWithStock,
   formatCount,
-  getOpeningStatus,
   hasStaleStock,
+  hasStock,
+  isStoreClosed,
   type LineQuote,
   type Store,
 } from '@coilside/domain';
+import { compact } from 'es-toolkit';
 import type { ReactElement, ReactNode } from 'react';
 import {
   AppText,
@@ -21,26 +22,28 @@ import {
 import { ErrorBanner } from '../query/ErrorBanner';
 import type { OrderQuote } from './useOrderQuote';
 
-function describeStoreLimit(store: Store, now: Date): string | null {
+function describeStoreLimits(store: Store, replacedStore: Store | undefined, now: Date): string {
   if (!store.curbsideEnabled) return `${store.name} has no curbside pickup. Choose another store.`;
-  if (store.hours.length === 0 || getOpeningStatus(store, now).isOpen) return null;
-  return 'Closed right now. Order now, and the counter sees it when it opens.';
+  return compact([
+    replacedStore && `${replacedStore.name} has no curbside pickup. This is the nearest store that does.`,
+    isStoreClosed(store, now) && 'Closed right now. Order now, and the counter sees it when it opens.',
+  ]).join('\n');
 }
 
 export function PickupStoreCard({ quote, onChange }: { quote: OrderQuote; onChange: () => void }): ReactNode {
-  const { store, canChangeStore, nearby } = quote;
+  const { store, replacedStore, canChangeStore, nearby } = quote;
   const now = useCurrentMinute();
   if (store) {
-    const limit = describeStoreLimit(store, now);
+    const limits = describeStoreLimits(store, replacedStore, now);
     return (
       <StoreSummaryCard
         store={store}
         title={`Pick up at ${store.name}`}
         onChange={canChangeStore ? onChange : undefined}
       >
-        {canChangeStore && limit !== null && (
+        {canChangeStore && limits !== '' && (
           <AppText variant="bodySmall" color="warning">
-            {limit}
+            {limits}
           </AppText>
         )}
       </StoreSummaryCard>
@@ -64,7 +67,7 @@ export function PickupStoreCard({ quote, onChange }: { quote: OrderQuote; onChan
 function renderCoverage(store: Store, lines: readonly LineQuote[], now: Date): ReactNode {
   if (!store.curbsideEnabled) return <Badge label="No curbside" />;
   if (lines.length === 0 || lines.some((line) => !line.inventory)) return null;
-  const shortCount = lines.filter((line) => !findStoreWithStock([store], [line])).length;
+  const shortCount = lines.filter((line) => !hasStock(store, [line])).length;
   if (shortCount === 0) {
     return <Badge tone={hasStaleStock(lines, store.id, now) ? 'neutral' : 'success'} label="All in stock" />;
   }

@@ -1,7 +1,6 @@
 import {
   calculateShortQty,
   describeShortage,
-  formatPrice,
   type PriceChange,
   type Shortage,
   type Store,
@@ -15,10 +14,15 @@ import {
   Button,
   Card,
   formatStoreSummary,
+  joinIdentifiers,
   ListRow,
+  PriceText,
   ProductTile,
   useCurrentMinute,
 } from '../../components';
+import { SupersessionBanner } from '../orders/SupersessionBanner';
+import { SkippedStoreBanners } from '../stores/SkippedStoreBanners';
+import type { LineActions } from './useLineActions';
 import type { OrderQuote } from './useOrderQuote';
 
 interface RefusalSheetProps {
@@ -34,17 +38,19 @@ function findLine({ lines }: OrderQuote, productId: string): OrderQuote['lines']
 
 interface ShortageSheetProps extends RefusalSheetProps {
   shortages: readonly Shortage[];
-  /** A discontinued product cannot be backordered. */
+  /** The short products are discontinued or superseded, so they cannot be backordered. */
   isDiscontinued: boolean;
   onSelectStore: (store: Store) => void;
+  onReplaceProduct: LineActions['replaceProduct'];
 }
 
 export function ShortageSheet(props: ShortageSheetProps): ReactNode {
-  const { quote, shortages, isDiscontinued, onAccept, onSelectStore, onClose } = props;
-  const { store, alternativeStore, nearby } = quote;
+  const { quote, shortages, isDiscontinued, onAccept, onSelectStore, onReplaceProduct, onClose } = props;
+  const { store, alternativeStore, skippedStores, nearby } = quote;
   const now = useCurrentMinute();
   if (!store) return null;
   const missingCount = sumBy(shortages, calculateShortQty);
+  const shortLines = shortages.flatMap(({ productId }) => findLine(quote, productId) ?? []);
   return (
     <BottomSheet
       visible
@@ -82,6 +88,18 @@ export function ShortageSheet(props: ShortageSheetProps): ReactNode {
           );
         })}
       </Card>
+      {shortLines.map(({ currentProduct: product }) => (
+        <SupersessionBanner
+          key={product.id}
+          isShort
+          product={product}
+          storeName={store.name}
+          onUseSuccessor={(successor) => {
+            onReplaceProduct(product.id, successor);
+            onClose();
+          }}
+        />
+      ))}
       {alternativeStore && (
         <Banner
           tone="success"
@@ -90,9 +108,10 @@ export function ShortageSheet(props: ShortageSheetProps): ReactNode {
           message={formatStoreSummary(alternativeStore, now)}
         />
       )}
+      <SkippedStoreBanners stores={skippedStores} supply="everything" onSelect={onSelectStore} />
       <AppText color="textSupporting">
         {isDiscontinued
-          ? "Discontinued parts can't be backordered."
+          ? 'Nothing has gone to the store yet.'
           : `If you order anyway, ${store.name} holds what it has and backorders the missing ${missingCount}.`}
       </AppText>
     </BottomSheet>
@@ -121,14 +140,20 @@ export function PriceChangeSheet({
       <Card divided>
         {priceChanges.map(({ productId, partNo, expectedUnitPriceCents, unitPriceCents }) => {
           const line = findLine(quote, productId);
-          const previousPrice =
-            expectedUnitPriceCents === null ? '' : `${formatPrice(expectedUnitPriceCents)} → `;
           return (
             <ListRow
               key={productId}
               leading={line && <ProductTile product={line.product} />}
-              title={`${previousPrice}${formatPrice(unitPriceCents)}`}
-              subtitle={line ? `${partNo} · ${line.product.description}` : partNo}
+              title={
+                <>
+                  <PriceText
+                    priceCents={expectedUnitPriceCents ?? undefined}
+                    formatText={(price) => `${price} → `}
+                  />
+                  <PriceText priceCents={unitPriceCents} />
+                </>
+              }
+              subtitle={joinIdentifiers(line ? `${partNo} · ${line.product.description}` : partNo)}
             />
           );
         })}

@@ -13,23 +13,31 @@ const MESSAGES_BY_CODE: Record<string, string> = {
 
 interface SendErrorBannerProps {
   error: ApiError | CartWriteError | null;
+  /** An earlier request may have reached the store, so the order cannot be called "Not sent". */
+  isUnconfirmed: boolean;
   getPartNo: (productId: unknown) => string | undefined;
   onRetry: () => void;
 }
 
 /** Explains a failed send, except for the conflicts that have a sheet or notice of their own. */
-export function SendErrorBanner({ error, getPartNo, onRetry }: SendErrorBannerProps): ReactNode {
+export function SendErrorBanner({
+  error,
+  isUnconfirmed,
+  getPartNo,
+  onRetry,
+}: SendErrorBannerProps): ReactNode {
   const conflict = parseOrderConflict(error);
   if (!error || (conflict && ('lines' in conflict || 'order' in conflict))) return null;
+  const outcome = isUnconfirmed ? 'Your earlier try may have gone through' : 'Not sent';
   if (error instanceof CartWriteError) {
     return (
-      <Banner tone="danger" title="Not sent" message="Free up storage on this device, or call the store." />
+      <Banner tone="danger" title={outcome} message="Free up storage on this device, or call the store." />
     );
   }
   if (error.isUnreachable) {
     const message =
       error.kind === 'offline'
-        ? 'Not sent. Try again when you have signal.'
+        ? `${outcome}. Try again when you have signal${isUnconfirmed ? ': it never orders twice' : ''}.`
         : "The store didn't answer. Retry is safe: it never orders twice.";
     return <OfflineBanner message={message} onRetry={onRetry} />;
   }

@@ -1,15 +1,20 @@
 import {
   canChangeOrderStore,
-  findAlternativeStore,
+  findPickupStore,
+  hasStock,
   type LineQuote,
+  listSkippedStores,
   type NearbyStore,
   type Order,
   type OrderInput,
   type ProductAvailability,
   quoteRequestedLines,
+  type SkippedStore,
 } from '@coilside/domain';
 import type { UseQueryResult } from '@tanstack/react-query';
+import { useMemo } from 'react';
 import { useAvailabilityQuery } from '../../api/availability';
+import { useCurrentMinute } from '../../components';
 import { useCacheNotice } from '../query/useCacheNotice';
 import { type NearbyStores, useNearbyStores } from '../stores/useNearbyStores';
 
@@ -17,9 +22,13 @@ export interface OrderQuote {
   lines: LineQuote[];
   /** Undefined until there is a pickup store. */
   store: NearbyStore | undefined;
+  /** The default or nearest store, when `store` stands in for it because it has no curbside pickup. */
+  replacedStore: NearbyStore | undefined;
   canChangeStore: boolean;
-  /** The nearest other store that has every line, if the order can move there. */
+  /** For a short order that can change its store: another store that has every line. */
   alternativeStore: NearbyStore | undefined;
+  /** The stores that have every line too, but were passed over for `alternativeStore`. */
+  skippedStores: SkippedStore[];
   nearby: NearbyStores;
   query: UseQueryResult<ProductAvailability[]>;
   /** The stock could not be refreshed. */
@@ -27,32 +36,45 @@ export interface OrderQuote {
 }
 
 /** A cart without a chosen store goes to the default store, or else to the nearest one with curbside pickup. */
-function selectPickupStore(storeId: string | null, nearby: NearbyStores): NearbyStore | undefined {
-  const { stores, myStore, origin } = nearby;
-  if (storeId !== null) return stores.find(({ id }) => id === storeId);
-  if (myStore?.curbsideEnabled) return myStore;
+function selectPickupStore(
+  storeId: string | null,
+  { stores, myStore, origin }: NearbyStores,
+): Partial<Pick<OrderQuote, 'store' | 'replacedStore'>> {
+  if (storeId !== null) return { store: stores.find(({ id }) => id === storeId) };
+  const preferredStore = myStore ?? (origin === 'none' ? undefined : stores[0]);
+  if (preferredStore?.curbsideEnabled) return { store: preferredStore };
   const curbsideStores = stores.filter(({ curbsideEnabled }) => curbsideEnabled);
-  return origin === 'none' && curbsideStores.length > 1 ? undefined : curbsideStores[0];
+  if (!preferredStore && curbsideStores.length > 1) return {};
+  return { store: curbsideStores[0], replacedStore: preferredStore };
 }
 
 /** Resolves the store, prices and stock of `input`. `order` is the saved order that it edits, if any. */
 export function useOrderQuote(input: OrderInput, order: Order | undefined): OrderQuote {
   const nearby = useNearbyStores();
+  const now = useCurrentMinute();
   const query = useAvailabilityQuery(input.lines.map((line) => line.product.id));
   const lockedOrder = order && !canChangeOrderStore(order.state) ? order : undefined;
-  const listedStore = selectPickupStore(lockedOrder?.storeId ?? input.storeId, nearby);
+  const { store: listedStore, replacedStore } = selectPickupStore(
+    lockedOrder?.storeId ?? input.storeId,
+    nearby,
+  );
   const store = listedStore ?? (lockedOrder && { ...lockedOrder.store, distanceMiles: null });
-  const lines = quoteRequestedLines(input.lines, {
-    products: query.data ?? [],
-    storeId: store?.id,
-    agreedLines: lockedOrder?.lines ?? [],
-  });
+  const [products, storeId, agreedLines] = [query.data, store?.id, lockedOrder?.lines];
+  const lines = useMemo(
+    () =>
+      quoteRequestedLines(input.lines, { products: products ?? [], storeId, agreedLines: agreedLines ?? [] }),
+    [input.lines, products, storeId, agreedLines],
+  );
+  const candidateStores = lockedOrder || !lines.some((line) => line.isShort) ? [] : nearby.stores;
+  const hasEverything = (candidate: NearbyStore): boolean => hasStock(candidate, lines);
+  const alternativeStore = findPickupStore(candidateStores, hasEverything, now);
   return {
     lines,
     store,
+    replacedStore,
     canChangeStore: !lockedOrder,
-    alternativeStore:
-      store && !lockedOrder ? findAlternativeStore(nearby.stores, store.id, lines) : undefined,
+    alternativeStore,
+    skippedStores: listSkippedStores(candidateStores, alternativeStore, hasEverything, now),
     nearby,
     query,
     isCached: useCacheNotice(query) !== null,

@@ -9,8 +9,9 @@ import {
 } from '@coilside/domain';
 import { useMutation } from '@tanstack/react-query';
 import { noop } from 'es-toolkit';
+import { useState } from 'react';
 import { Keyboard } from 'react-native';
-import type { ApiError } from '../../api/ApiError';
+import { ApiError } from '../../api/ApiError';
 import { parseOrderConflict } from '../../api/orders';
 import { useToast } from '../../components';
 import { useRuntime } from '../../context/RuntimeContext';
@@ -53,6 +54,8 @@ export interface OrderSender {
   /** The options of the request in flight. */
   pendingOptions: SendOptions | undefined;
   error: ApiError | CartWriteError | null;
+  /** A request from this form got no answer, so the store may have it whatever a later request reports. */
+  hasLostResponse: boolean;
   clearError(): void;
 }
 
@@ -61,6 +64,7 @@ export function useOrderSender(senderOptions: SenderOptions): OrderSender {
   const { profile, queryClient, services } = useRuntime();
   const { showToast, hideToast } = useToast();
   const registerPush = usePushRegistration();
+  const [hasLostResponse, setHasLostResponse] = useState(false);
   const mutation = useMutation<Order, ApiError | CartWriteError, SendVariables>({
     mutationKey: SEND_ORDER_KEY,
     async mutationFn({ request, contact }) {
@@ -70,10 +74,13 @@ export function useOrderSender(senderOptions: SenderOptions): OrderSender {
     },
     onSuccess(order, { request }) {
       services.haptics.playFeedback('success');
+      setHasLostResponse(false);
       onSent(order, request);
     },
     onError(error) {
       services.haptics.playFeedback('error');
+      if (error instanceof ApiError && error.isUnreachable && error.kind !== 'offline')
+        setHasLostResponse(true);
       const conflict = parseOrderConflict(error);
       if (conflict?.code === 'curbside_unavailable') void quote.nearby.query.refetch();
       else if (conflict) void quote.query.refetch();
@@ -124,6 +131,7 @@ export function useOrderSender(senderOptions: SenderOptions): OrderSender {
     resendOrder,
     pendingOptions: mutation.isPending ? mutation.variables.options : undefined,
     error: mutation.error,
+    hasLostResponse,
     clearError: mutation.reset,
   };
 }

@@ -1,6 +1,16 @@
-import { getArrivalStatus, type OrderHeader, type OrderState } from '@coilside/domain';
+import { getArrivalStatus, isOrderOpen, type Order, type OrderHeader } from '@coilside/domain';
+import { formatPickedCount } from '../../components';
 
-export function formatOrderHeadline(state: OrderState, storeName: string): string {
+/** The order is open, and the store has none of it yet. */
+export function isFullyBackordered({ state, fulfillment }: OrderHeader): boolean {
+  return isOrderOpen(state) && fulfillment.backorderedQty === fulfillment.orderedQty;
+}
+
+export function formatOrderHeadline(order: Order): string {
+  const { name: storeName } = order.store;
+  if (order.remainderOrderId) return `${formatPickedCount(order.fulfillment)} picked up`;
+  if (order.movedToOrderId) return 'Moved to another store';
+  if (isFullyBackordered(order)) return 'Waiting for stock';
   return {
     draft: 'Not sent yet',
     submitted: `Sent to ${storeName}`,
@@ -10,11 +20,14 @@ export function formatOrderHeadline(state: OrderState, storeName: string): strin
     ready: `Ready at ${storeName}`,
     picked_up: `Picked up at ${storeName}`,
     cancelled: 'Order cancelled',
-  }[state];
+  }[order.state];
 }
 
 /** Returns the customer's next step on an open order. */
-export function describeNextStep(order: OrderHeader, storeName: string): string {
+export function describeNextStep(order: OrderHeader, storeName: string, isStoreClosed: boolean): string {
+  if (order.fulfillment.hasPendingSubstitute) return `${storeName} offers a substitute`;
+  if (isFullyBackordered(order)) return `Waiting for stock at ${storeName}`;
+  if (isStoreClosed) return `${storeName} is closed right now`;
   return {
     none: `Tell ${storeName} you're on your way`,
     on_the_way: `Tell ${storeName} when you get there`,

@@ -5,7 +5,7 @@ import {
   type SkippedStore,
 } from '@coilside/domain';
 import type { ReactNode } from 'react';
-import { Banner, useCurrentMinute } from '../../components';
+import { Banner, joinUnits, useCurrentMinute } from '../../components';
 
 interface SkippedStoreBannersProps {
   stores: readonly SkippedStore[];
@@ -22,7 +22,7 @@ export function SkippedStoreBanners({ stores, supply, onSelect }: SkippedStoreBa
     <Banner
       key={store.id}
       icon={reason === 'closed' ? 'schedule' : 'storefront'}
-      title={describeStoreSupply(store, supply)}
+      title={joinUnits(describeStoreSupply(store, supply))}
       message={describeSkipReason({ store, reason }, now)}
       action={
         onSelect && reason === 'closed' ? { label: 'Choose', onPress: () => onSelect(store) } : undefined

@@ -43,6 +43,7 @@ export function CartScreen({ navigation, route }: RootScreenProps<'Cart'>): Reac
     <OrderForm
       title="Curbside order"
       input={cart}
+      isUnconfirmed={cart.unconfirmedAt !== null}
       onChange={updateCart}
       sendRequest={(request) => sendCart(runtime, request)}
       onSent={openOrder}

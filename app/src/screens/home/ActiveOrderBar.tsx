@@ -1,16 +1,22 @@
-import { getArrivalStatus, ORDER_STATE_LABELS, type OrderSummary } from '@coilside/domain';
+import { getArrivalStatus, isStoreClosed, ORDER_STATE_LABELS, type OrderSummary } from '@coilside/domain';
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useOrdersQuery } from '../../api/orders';
-import { AppText, ContentColumn, Icon, Stack, Touchable } from '../../components';
+import { useStoresQuery } from '../../api/stores';
+import { AppText, ContentColumn, Icon, Stack, Touchable, useCurrentMinute } from '../../components';
 import { CONTROL_HEIGHT, RADIUS, SPACE } from '../../constants/theme';
 import { createStyleHook } from '../../context/ThemeContext';
 import { describeNextStep } from '../../features/orders/orderText';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 
-/** Prefers the order that the user is picking up, then a ready one, then the newest. */
+/** Prefers an order that needs an answer, then the one that the user is picking up, then a ready one, then the newest. */
 function selectFeaturedOrder(orders: readonly OrderSummary[]): OrderSummary | undefined {
-  return orders.find(getArrivalStatus) ?? orders.find(({ state }) => state === 'ready') ?? orders[0];
+  return (
+    orders.find(({ fulfillment }) => fulfillment.hasPendingSubstitute) ??
+    orders.find(getArrivalStatus) ??
+    orders.find(({ state }) => state === 'ready') ??
+    orders[0]
+  );
 }
 
 /** Leads to the user's open order. It renders nothing without one. */
@@ -19,6 +25,8 @@ export function ActiveOrderBar(): ReactNode {
   const navigation = useAppNavigation();
   const { data: orders = [] } = useOrdersQuery('active', { isPolling: useIsFocused() });
   const order = selectFeaturedOrder(orders);
+  const store = useStoresQuery().data?.find(({ id }) => id === order?.storeId);
+  const now = useCurrentMinute();
   if (!order) return null;
   return (
     <ContentColumn style={styles.column}>
@@ -29,7 +37,7 @@ export function ActiveOrderBar(): ReactNode {
             Order {order.number} · {ORDER_STATE_LABELS[order.state]}
           </AppText>
           <AppText variant="bodySmall" weight="bold" color="onAccent">
-            {describeNextStep(order, order.storeName)}
+            {describeNextStep(order, order.storeName, store !== undefined && isStoreClosed(store, now))}
           </AppText>
         </Stack>
         <Icon name="arrow-forward" color="onAccent" />

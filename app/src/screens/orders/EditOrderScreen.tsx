@@ -8,6 +8,7 @@ import { OrderForm } from '../../features/orderForm/OrderForm';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { dismissUnsentChanges } from '../../state/cartRequest';
+import { completeCartTransfer } from '../../state/cartTransfer';
 import { CartTransferBanner, useCartTransfer } from './edit/CartTransfer';
 import { DiscardGuard } from './edit/DiscardGuard';
 import { EditAction } from './edit/EditAction';
@@ -32,6 +33,8 @@ function OrderEditor({ orderId }: { orderId: string }): ReactElement {
 
   function recordSave(savedOrder: Order): void {
     dismissUnsentChanges(orderId);
+    // The screen may have been closed during the request.
+    completeCartTransfer(savedOrder);
     markSaved(savedOrder);
   }
 

@@ -4,6 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useOrderQuery } from '../../api/orders';
 import { ActionBar, Button, OrderTimeline, Screen } from '../../components';
+import { isFullyBackordered } from '../../features/orders/orderText';
 import { CacheBanner } from '../../features/query/QueryState';
 import { usePullToRefresh } from '../../features/query/usePullToRefresh';
 import type { RootScreenProps } from '../../navigation/routes';
@@ -11,47 +12,85 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { getLoadedOrder, OrderFallback } from './OrderFallback';
 import { ArrivalBar } from './status/ArrivalBar';
 import { ArrivalFields } from './status/ArrivalFields';
+import { MoveOrderRow } from './status/MoveOrderRow';
 import { OrderAgainBar } from './status/OrderAgainBar';
 import { OrderLines } from './status/OrderLines';
 import { OrderNotices } from './status/OrderNotices';
 import { OrderStatusHeader } from './status/OrderStatusHeader';
 import { PickupDetails } from './status/PickupDetails';
 import { type ArrivalReport, useArrivalReport } from './status/useArrivalReport';
+import { type MoveOffer, useMoveOffer } from './status/useMoveOffer';
 
 /** In a shorter window the timeline would push the estimate out of view, so it comes second. */
 const MIN_TALL_WINDOW_HEIGHT = 760;
 
-function StatusFooter({ order, report }: { order: Order; report: ArrivalReport }): ReactNode {
+interface StatusFooterProps {
+  order: Order;
+  report: ArrivalReport;
+  moveOffer: MoveOffer | undefined;
+}
+
+function StatusFooter({ order, report, moveOffer }: StatusFooterProps): ReactNode {
   const navigation = useAppNavigation();
-  if (isOrderOpen(order.state)) return <ArrivalBar order={order} report={report} />;
-  if (order.state !== 'draft') return order.lines.length > 0 && <OrderAgainBar order={order} />;
+  const { id, state, movedToOrderId } = order;
+  const moveRow = moveOffer && <MoveOrderRow offer={moveOffer} />;
+  if (isOrderOpen(state))
+    return (
+      <ArrivalBar order={order} report={report}>
+        {moveRow}
+      </ArrivalBar>
+    );
+  if (moveRow) return <ActionBar>{moveRow}</ActionBar>;
+  if (movedToOrderId) {
+    return (
+      <ActionBar>
+        <Button
+          label="Open the new order"
+          onPress={() => navigation.replace('OrderStatus', { id: movedToOrderId })}
+        />
+      </ActionBar>
+    );
+  }
+  if (state !== 'draft') return order.lines.length > 0 && <OrderAgainBar order={order} />;
   return (
     <ActionBar>
-      <Button label="Review and submit" onPress={() => navigation.navigate('EditOrder', { id: order.id })} />
+      <Button label="Review and submit" onPress={() => navigation.navigate('EditOrder', { id })} />
     </ActionBar>
   );
 }
 
 function OrderStatus({ orderId }: { orderId: string }): ReactElement {
-  const query = useOrderQuery(orderId, { isPolling: useIsFocused() });
+  const isPolling = useIsFocused();
+  const query = useOrderQuery(orderId, { isPolling });
   const order = getLoadedOrder(query);
+  const remainder = getLoadedOrder(useOrderQuery(order?.remainderOrderId ?? null, { isPolling }));
+  const moveOffer = useMoveOffer(remainder ?? order);
   const report = useArrivalReport(orderId, order);
   const refreshProps = usePullToRefresh(query.refetch);
   const isTallWindow = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
   if (!order) return <OrderFallback title="Order status" query={query} />;
+  // Without a trip ahead, the parts matter more than the progress, and moving them is the main action.
+  const hasTripAhead = isOrderOpen(order.state) && !isFullyBackordered(order);
+  const timeline = <OrderTimeline order={order} />;
   return (
     <Screen
       width="form"
       {...refreshProps}
       header={<OrderStatusHeader order={order} />}
-      footer={<StatusFooter order={order} report={report} />}
+      footer={<StatusFooter order={order} report={report} moveOffer={hasTripAhead ? undefined : moveOffer} />}
     >
       {!report.error && <CacheBanner query={query} message="The order may have moved on." />}
       <OrderNotices order={order} />
-      {isTallWindow && <OrderTimeline order={order} />}
-      {getNextArrivalStatus(order) && <ArrivalFields order={order} report={report} />}
-      {!isTallWindow && <OrderTimeline order={order} />}
-      <OrderLines order={order} />
+      {hasTripAhead && (
+        <>
+          {moveOffer && <MoveOrderRow offer={moveOffer} />}
+          {isTallWindow && timeline}
+          {getNextArrivalStatus(order) && <ArrivalFields order={order} report={report} />}
+          {!isTallWindow && timeline}
+        </>
+      )}
+      <OrderLines order={order} remainder={remainder} />
+      {!hasTripAhead && timeline}
       <PickupDetails order={order} />
     </Screen>
   );

@@ -1,93 +1,84 @@
+import { getOrderAlertKey, type OrderQueue, type QueueOrder } from '@coilside/domain';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useOrderQueueQuery } from '../../api/staffOrders';
-import { useStoresQuery } from '../../api/stores';
-import {
-  AppText,
-  Icon,
-  OfflineBanner,
-  PageHeading,
-  Row,
-  Screen,
-  SkeletonCards,
-  Stack,
-  useBreakpoint,
-} from '../../components';
-import { SPACE } from '../../constants/theme';
-import { useAuth } from '../../context/useAuth';
-import { QueryState } from '../../features/query/QueryState';
-import { FinishedOrdersSheet } from './queue/FinishedOrdersSheet';
-import { QueueBoard } from './queue/QueueBoard';
-import { QueueList } from './queue/QueueList';
-import { QueueShortcuts } from './queue/QueueShortcuts';
-import { useQueueView } from './queue/useQueueView';
-import { usePressSnapshot } from './usePressSnapshot';
+import { EmptyState, Row, Screen, Stack, useStableCallback } from '../../components';
+import { BORDER_WIDTH, SPACE } from '../../constants/theme';
+import { createStyleHook } from '../../context/ThemeContext';
+import type { TabScreenProps } from '../../navigation/routes';
+import { OrderView } from './order/OrderView';
+import { QueuePanel } from './queue/QueuePanel';
+import { markAlertSeen } from './seenAlerts';
+import { QUEUE_COLUMN_WIDTH, useCounterLayout } from './useCounterLayout';
 
-/** In a lower window, such as a phone in landscape, the arrived strip would leave the columns no room. */
-const MIN_BOARD_HEIGHT = 560;
+type ScreenProps = TabScreenProps<'Orders'>;
 
-function SyncStatus({ isStale }: { isStale: boolean }): ReactElement {
+function selectFirstOrderId({ items }: OrderQueue): string | undefined {
+  return items[0]?.id;
+}
+
+/** Returns the most urgent order at the time that the queue first has one. A later poll never changes it. */
+function useInitialOrderId(): string | undefined {
+  const firstOrderId = useOrderQueueQuery(selectFirstOrderId).data;
+  const [orderId, setOrderId] = useState(firstOrderId);
+  if (orderId === undefined && firstOrderId !== undefined) setOrderId(firstOrderId);
+  return orderId;
+}
+
+/** The Orders tab of a staff member. On a wide screen it also shows the selected order. */
+export function StaffQueueScreen(): ReactElement {
+  const styles = useStyles();
+  const navigation = useNavigation<ScreenProps['navigation']>();
+  const { params } = useRoute<ScreenProps['route']>();
+  const { top: topInset } = useSafeAreaInsets();
+  const { isSideBySide } = useCounterLayout();
+  const initialOrderId = useInitialOrderId();
+  const orderId = params?.orderId ?? initialOrderId;
+
+  const openOrder = useStableCallback((order: QueueOrder) => {
+    markAlertSeen(getOrderAlertKey(order));
+    if (isSideBySide) navigation.setParams({ orderId: order.id });
+    else navigation.navigate('StaffOrder', { id: order.id });
+  });
+
+  if (!isSideBySide) {
+    return (
+      <Screen scroll={false}>
+        <QueuePanel onOpenOrder={openOrder} />
+      </Screen>
+    );
+  }
   return (
-    <Row gap="xs">
-      <Icon name={isStale ? 'sync-disabled' : 'sync'} size={18} color={isStale ? 'danger' : 'success'} />
-      <AppText variant="bodySmall" color={isStale ? 'danger' : 'textSupporting'}>
-        {isStale ? 'Not updating' : 'Updated just now'}
-      </AppText>
+    <Row flex gap="none" align="stretch" style={styles.screen}>
+      <View role="region" aria-label="Queue" style={[styles.queue, { paddingTop: topInset + SPACE.lg }]}>
+        <QueuePanel selectedOrderId={orderId} onOpenOrder={openOrder} />
+      </View>
+      <Stack flex>
+        {orderId === undefined ? (
+          <Screen>
+            <EmptyState
+              icon="receipt-long"
+              tone="neutral"
+              title="No order selected"
+              message="Choose an order to see its pick list here."
+            />
+          </Screen>
+        ) : (
+          <OrderView key={orderId} orderId={orderId} placement="pane" />
+        )}
+      </Stack>
     </Row>
   );
 }
 
-/** The Orders tab of a staff member. */
-export function StaffQueueScreen(): ReactElement {
-  const { user } = useAuth();
-  const storeName = useStoresQuery().data?.find(({ id }) => id === user?.staffStoreId)?.name ?? 'Store';
-  const query = useOrderQueueQuery();
-  const [view, pressHandlers] = usePressSnapshot(useQueueView());
-  const [isFinishedVisible, setIsFinishedVisible] = useState(false);
-  const { height } = useWindowDimensions();
-  const hasBoard = useBreakpoint().hasColumns && height >= MIN_BOARD_HEIGHT;
-  const { orders, staleReason } = view;
-  const shortcuts = (
-    <QueueShortcuts
-      layout={hasBoard ? 'toolbar' : 'list'}
-      requestCount={view.requestCount}
-      onOpenFinished={() => setIsFinishedVisible(true)}
-    />
-  );
-  return (
-    <Screen scroll={false} width={hasBoard ? 'wide' : 'content'}>
-      <Stack flex gap="md" {...pressHandlers}>
-        <Row wrap justify="space-between" style={hasBoard && styles.boardHeader}>
-          <PageHeading overline={`${storeName} counter`} title="Staff queue" />
-          <Row gap="lg">
-            {orders && <SyncStatus isStale={staleReason !== null} />}
-            {hasBoard && shortcuts}
-          </Row>
-        </Row>
-        {staleReason !== null && (
-          <OfflineBanner
-            title={staleReason}
-            cachedAt={query.dataUpdatedAt}
-            message="New orders and arrivals may be missing."
-            retrying={query.isFetching}
-            onRetry={() => void query.refetch()}
-          />
-        )}
-        {!orders && (
-          <QueryState query={query} skeleton={<SkeletonCards />}>
-            {() => null}
-          </QueryState>
-        )}
-        {orders && hasBoard && <QueueBoard orders={orders} view={view} />}
-        {orders && !hasBoard && <QueueList orders={orders} view={view} footer={shortcuts} />}
-      </Stack>
-      <FinishedOrdersSheet
-        visible={isFinishedVisible}
-        orders={query.data?.finished ?? []}
-        onClose={() => setIsFinishedVisible(false)}
-      />
-    </Screen>
-  );
-}
-
-const styles = StyleSheet.create({ boardHeader: { paddingVertical: SPACE.sm } });
+const useStyles = createStyleHook(({ colors }) => ({
+  screen: { backgroundColor: colors.background },
+  queue: {
+    width: QUEUE_COLUMN_WIDTH,
+    paddingHorizontal: SPACE.lg,
+    borderRightWidth: BORDER_WIDTH.thin,
+    borderColor: colors.border,
+  },
+}));

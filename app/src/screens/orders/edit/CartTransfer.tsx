@@ -1,17 +1,9 @@
-import {
-  canEditOrder,
-  convertToOrderInput,
-  formatItemCount,
-  hasUnsavedInput,
-  mergeRequestedLines,
-  type Order,
-  type OrderInput,
-  subtractOrderedLines,
-} from '@coilside/domain';
-import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { canEditOrder, formatItemCount, type OrderInput } from '@coilside/domain';
+import { type ReactNode, useEffect, useState } from 'react';
 import { Banner, useToast } from '../../../components';
 import { ORDER_LIMIT_MESSAGES } from '../../../features/orders/useAddToCart';
-import { updateCart, useCartItemCount, useCartStore } from '../../../state/cart';
+import { useCartItemCount, useCartStore } from '../../../state/cart';
+import { completeCartTransfer, startCartTransfer } from '../../../state/cartTransfer';
 import type { OrderEdit } from './useOrderEdit';
 
 interface CartTransfer {
@@ -29,37 +21,29 @@ export function useCartTransfer(
   const cart = useCartStore();
   const cartItemCount = useCartItemCount();
   const [isStarted, setIsStarted] = useState(false);
-  const baseOrderRef = useRef<Order>(undefined);
-  const savedOrder = edit && !hasUnsavedInput(edit.input, edit.order) ? edit.order : undefined;
+  const order = edit?.order;
 
   useEffect(() => {
-    if (!savedOrder || !baseOrderRef.current) return;
-    const addedLines = subtractOrderedLines(
-      convertToOrderInput(savedOrder).lines,
-      baseOrderRef.current.lines,
-    ).map(({ product, qty }) => ({ productId: product.id, qty }));
-    updateCart((input) => {
-      const lines = subtractOrderedLines(input.lines, addedLines);
-      return lines.length > 0 ? { lines } : { lines, storeId: null, poName: '', note: '' };
-    });
-    baseOrderRef.current = undefined;
-  }, [savedOrder]);
+    if (order) completeCartTransfer(order);
+  }, [order]);
 
   // An unconfirmed cart may already be an order of its own.
-  const isOffered = edit && canEditOrder(edit.order.state) && !isStarted && cart.unconfirmedAt === null;
+  const isOffered = order && canEditOrder(order.state) && !isStarted && cart.unconfirmedAt === null;
   return {
     itemCount: isOffered ? cartItemCount : 0,
     startTransfer() {
-      const result = mergeRequestedLines(edit?.input.lines ?? [], cart.lines);
+      if (!edit) return;
+      const result = startCartTransfer(edit.order, edit.input);
       if (typeof result === 'string')
         return showToast({ tone: 'danger', message: ORDER_LIMIT_MESSAGES[result] });
-      updateInput(({ poName, note }) => ({
-        lines: result,
-        poName: poName || cart.poName,
-        note: note.includes(cart.note.trim()) ? note : `${note}\n${cart.note}`.trim(),
-      }));
+      updateInput(() => result);
       setIsStarted(true);
-      baseOrderRef.current = edit?.order;
+      if (!['', result.poName.trim()].includes(cart.poName.trim())) {
+        showToast({
+          tone: 'info',
+          message: `This order has its own PO, so “${cart.poName}” is in the note.`,
+        });
+      }
     },
   };
 }

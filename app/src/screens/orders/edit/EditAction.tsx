@@ -9,7 +9,7 @@ import truncate from 'es-toolkit/compat/truncate';
 import type { ReactElement } from 'react';
 import { Banner, Button, Row } from '../../../components';
 import type { OrderSender } from '../../../features/orderForm/useOrderSender';
-import { useExternalActions } from '../../../features/stores/useExternalActions';
+import { StoreContactButtons } from '../../../features/stores/StoreContactButtons';
 import { CancelOrderButton } from './CancelOrderButton';
 import type { OrderEdit } from './useOrderEdit';
 
@@ -29,7 +29,6 @@ function summarizeChanges(changes: readonly string[]): string {
 /** The editor's main button. Changes from elsewhere are listed beside it, where no scroll position hides them. */
 export function EditAction({ edit, sender }: { edit: OrderEdit; sender: OrderSender }): ReactElement {
   const { order, input, externalChanges } = edit;
-  const { callPhone } = useExternalActions();
   const submit = canTransitionOrder(order.state, 'submitted', 'customer');
   const hasEdits = hasUnsavedInput(input, order);
   if (!canEditOrder(order.state)) {
@@ -40,7 +39,7 @@ export function EditAction({ edit, sender }: { edit: OrderEdit; sender: OrderSen
           title="Too late to change it here"
           message={`Status is now ${ORDER_STATE_LABELS[order.state]}. Tell ${order.store.name} what you need.`}
         />
-        <Button icon="call" label="Call the store" onPress={() => callPhone(order.store.phone)} />
+        <StoreContactButtons store={order.store} callLabel="Call the store" showDirections={false} />
       </>
     );
   }

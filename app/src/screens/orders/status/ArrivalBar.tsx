@@ -1,7 +1,21 @@
-import { type ArrivalStatus, getNextArrivalStatus, type Order, ORDER_ACTION_LABELS } from '@coilside/domain';
-import type { ReactElement } from 'react';
-import { ActionBar, AppText, Banner, Button, ORDER_STATE_STYLES } from '../../../components';
-import { describeNextStep } from '../../../features/orders/orderText';
+import {
+  type ArrivalStatus,
+  getNextArrivalStatus,
+  getOpeningStatus,
+  isStoreClosed,
+  type Order,
+  ORDER_ACTION_LABELS,
+} from '@coilside/domain';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import {
+  ActionBar,
+  AppText,
+  Banner,
+  Button,
+  ORDER_STATE_STYLES,
+  useCurrentMinute,
+} from '../../../components';
+import { isFullyBackordered } from '../../../features/orders/orderText';
 import { ErrorBanner } from '../../../features/query/ErrorBanner';
 import type { ArrivalReport } from './useArrivalReport';
 
@@ -10,38 +24,53 @@ const HINTS: Record<ArrivalStatus, string> = {
   arrived: "Tap when you've parked, and the counter brings it out.",
 };
 
-/** The footer of an open order. */
-export function ArrivalBar({ order, report }: { order: Order; report: ArrivalReport }): ReactElement {
-  const status = getNextArrivalStatus(order);
-  if (!status) {
+function ArrivalNotice({ order }: { order: Order }): ReactNode {
+  const { store, vehicle } = order;
+  const now = useCurrentMinute();
+  const nextStatus = getNextArrivalStatus(order);
+  if (isStoreClosed(store, now)) {
+    const message = `${getOpeningStatus(store, now).label}. Nobody can bring your order out before then.`;
+    return <Banner tone="warning" icon="schedule" title={`${store.name} is closed`} message={message} />;
+  }
+  const emptyOrderText = isFullyBackordered(order) && `There's nothing to pick up at ${store.name} yet.`;
+  if (nextStatus) {
     return (
-      <ActionBar>
-        <Banner
-          tone="success"
-          title={describeNextStep(order, order.store.name)}
-          message={
-            order.vehicle ? `They're looking for: ${order.vehicle}` : "Stay put. They'll bring it out."
-          }
-        />
-      </ActionBar>
+      <AppText variant="bodySmall" color="textSupporting" align="center">
+        {emptyOrderText || HINTS[nextStatus]}
+      </AppText>
     );
   }
+  const message =
+    emptyOrderText || (vehicle ? `They're looking for: ${vehicle}` : "Stay put. They'll bring it out.");
+  return <Banner tone="success" title={`${store.name} knows you're here`} message={message} />;
+}
+
+/** The footer of an open order. Its button is the main one only if a trip would get the customer something. */
+export function ArrivalBar({
+  order,
+  report,
+  children,
+}: PropsWithChildren<{ order: Order; report: ArrivalReport }>): ReactElement {
+  const now = useCurrentMinute();
+  const status = getNextArrivalStatus(order);
+  const isMainAction = !isStoreClosed(order.store, now) && !isFullyBackordered(order);
   return (
     <ActionBar>
-      {report.error ? (
+      {children}
+      {status && report.error ? (
         <ErrorBanner error={report.error} onRetry={report.retry} />
       ) : (
-        <AppText variant="bodySmall" color="textSupporting" align="center">
-          {HINTS[status]}
-        </AppText>
+        <ArrivalNotice order={order} />
       )}
-      <Button
-        size="large"
-        icon={ORDER_STATE_STYLES[status].icon}
-        label={ORDER_ACTION_LABELS[status]}
-        loading={report.isSending}
-        onPress={() => report.send(status)}
-      />
+      {status && (
+        <Button
+          {...(isMainAction ? { size: 'large' } : { variant: 'text', color: 'textHeading' })}
+          icon={ORDER_STATE_STYLES[status].icon}
+          label={ORDER_ACTION_LABELS[status]}
+          loading={report.isSending}
+          onPress={() => report.send(status)}
+        />
+      )}
     </ActionBar>
   );
 }

@@ -1,31 +1,53 @@
-import { getOpeningStatus, isOrderOpen, type Order } from '@coilside/domain';
+import { describePick, isOrderOpen, type Order } from '@coilside/domain';
 import type { ReactElement } from 'react';
-import { Banner, useCurrentMinute } from '../../../components';
+import { Banner, joinIdentifiers } from '../../../components';
+import { isFullyBackordered } from '../../../features/orders/orderText';
 import { UnsentChangesBanner } from '../UnsentChangesBanner';
+import { SubstituteOffer } from './SubstituteOffer';
 
-function OpenOrderNotices({ order: { lines, store } }: { order: Order }): ReactElement {
-  const opening = getOpeningStatus(store, useCurrentMinute());
-  const shortLines = lines.filter((line) => line.shortNote !== null);
-  const backorderedLines = lines.filter((line) => line.backorderedQty > 0);
+function OpenOrderNotices({ order }: { order: Order }): ReactElement {
+  const { lines, store, state, history } = order;
+  const shortTexts = lines.flatMap((line) => {
+    if (line.shortQty > 0) return describePick(line);
+    return line.shortNote === null ? [] : `${line.partNo}: ${line.shortNote}`;
+  });
+  const backorderTexts = lines
+    .filter((line) => line.backorderedQty > 0)
+    .map((line) => `${line.backorderedQty} × ${line.partNo}`);
+  const hasStockArrived =
+    state === 'submitted' &&
+    history.some(({ type }) => type === 'stock_arrived') &&
+    !isFullyBackordered(order);
   return (
     <>
-      {shortLines.length > 0 && (
+      {lines.map(
+        (line) =>
+          line.substitute && (
+            <SubstituteOffer key={line.productId} order={order} line={line} substitute={line.substitute} />
+          ),
+      )}
+      {hasStockArrived && (
+        <Banner
+          tone="success"
+          icon="inventory"
+          title={`Stock arrived at ${store.name}`}
+          message="It's held for you. The counter tells you when it's ready."
+        />
+      )}
+      {shortTexts.length > 0 && (
         <Banner
           tone="danger"
           title={`${store.name} came up short`}
-          message={shortLines.map(({ partNo, shortNote }) => `${partNo}: ${shortNote}`).join('\n')}
+          message={joinIdentifiers(shortTexts.join('\n'))}
         />
       )}
-      {backorderedLines.length > 0 && (
+      {backorderTexts.length > 0 && !isFullyBackordered(order) && (
         <Banner
           tone="warning"
           icon="hourglass-top"
           title="Not everything is in stock"
-          message={`On backorder: ${backorderedLines.map((line) => `${line.backorderedQty} × ${line.partNo}`).join(', ')}`}
+          message={joinIdentifiers(`On backorder: ${backorderTexts.join(', ')}`)}
         />
-      )}
-      {!opening.isOpen && store.hours.length > 0 && (
-        <Banner icon="schedule" title={`${store.name} is closed`} message={opening.label} />
       )}
     </>
   );

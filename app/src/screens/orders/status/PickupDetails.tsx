@@ -7,11 +7,17 @@ import {
 } from '@coilside/domain';
 import type { ReactElement } from 'react';
 import { Card, ListRow, Section, useCurrentMinute } from '../../../components';
-import { useExternalActions } from '../../../features/stores/useExternalActions';
+import { StoreContactButtons } from '../../../features/stores/StoreContactButtons';
+import { useAppNavigation } from '../../../navigation/useAppNavigation';
 
-export function PickupDetails({ order: { store, state, note } }: { order: Order }): ReactElement {
-  const { callPhone } = useExternalActions();
+export function PickupDetails({
+  order: { store, state, note, previousOrder },
+}: {
+  order: Order;
+}): ReactElement {
+  const navigation = useAppNavigation();
   const now = useCurrentMinute();
+  const isLocked = isOrderOpen(state) && !canTransitionOrder(state, 'cancelled', 'customer');
   return (
     <Section title="Pickup">
       <Card divided>
@@ -21,15 +27,16 @@ export function PickupDetails({ order: { store, state, note } }: { order: Order 
           subtitle={formatStoreAddress(store)}
         />
         {note !== '' && <ListRow icon="notes" title="Your note" subtitle={note} />}
-        {isOrderOpen(state) && !canTransitionOrder(state, 'cancelled', 'customer') && (
+        {previousOrder && (
           <ListRow
-            icon="call"
-            title="Call the store"
-            subtitle={`Only ${store.name} can change this order now. ${store.phone}`}
-            onPress={() => callPhone(store.phone)}
+            icon="link"
+            title={`Continues order ${previousOrder.number}`}
+            onPress={() => navigation.push('OrderStatus', { id: previousOrder.id })}
           />
         )}
+        {isLocked && <ListRow icon="lock-outline" title={`Only ${store.name} can change this order now`} />}
       </Card>
+      {isLocked && <StoreContactButtons store={store} callLabel="Call the store" showDirections={false} />}
     </Section>
   );
 }

@@ -2,7 +2,7 @@ import { type Order, staffCancelSchema } from '@coilside/domain';
 import { type ReactElement, useState } from 'react';
 import { useStaffCancelMutation } from '../../../api/staffOrders';
 import { Button } from '../../../components';
-import { CustomerMessageSheet } from './CustomerMessageSheet';
+import { OrderTextSheet } from '../OrderTextSheet';
 
 const REASON_FIELD = {
   label: 'Reason',
@@ -16,7 +16,7 @@ export function CancelOrderButton({ order }: { order: Order }): ReactElement {
   return (
     <>
       <Button variant="text" color="danger" label="Cancel order" onPress={() => setIsSheetVisible(true)} />
-      <CustomerMessageSheet
+      <OrderTextSheet
         visible={isSheetVisible}
         orderNumber={order.number}
         title={`Cancel order ${order.number}?`}

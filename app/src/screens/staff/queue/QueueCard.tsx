@@ -1,95 +1,136 @@
-import { formatItemCount, getOrderAlertKey, hasUnreviewedEdit, type QueueOrder } from '@coilside/domain';
+import {
+  formatItemCount,
+  hasUnreviewedEdit,
+  isOrderOpen,
+  ORDER_STATE_LABELS,
+  type QueueOrder,
+} from '@coilside/domain';
 import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
-import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 import {
   AppText,
   Button,
   type ButtonProps,
   Card,
+  formatEventTime,
+  formatPickedCount,
   HeroCard,
+  joinIdentifiers,
   Row,
   Stack,
   Touchable,
 } from '../../../components';
 import { RADIUS, SPACE } from '../../../constants/theme';
 import { createStyleHook } from '../../../context/ThemeContext';
-import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { NextStepButton } from '../NextStepButton';
-import { OrderBadges } from '../OrderBadges';
-import { VehicleNote } from '../VehicleNote';
-import type { QueueView } from './useQueueView';
+import { isStateHiddenByArrival, OrderFlags, OrderProgressBadge } from '../OrderBadges';
+import { useHasPickDrafts } from '../pickDrafts';
+import { VehicleNote } from './VehicleNote';
 
 interface QueueCardProps {
   order: QueueOrder;
-  view: QueueView;
-  style?: StyleProp<ViewStyle>;
+  now: Date;
+  /** Only the first card may have the screen's orange button. */
+  isFirst: boolean;
+  isUnseen: boolean;
+  /** Undefined unless an order is shown beside the queue. That order's view then has the next step's button. */
+  isSelected: boolean | undefined;
+  onOpen: (order: QueueOrder) => void;
 }
 
-/** An open order with the button for its next state. An arrived customer's order is a hero card. */
-export function QueueCard({ order, view, style }: QueueCardProps): ReactElement {
+function describeOrder(order: QueueOrder, now: Date): string {
+  const { state, fulfillment, poName, erpNumber, updatedAt } = order;
+  return compact([
+    isStateHiddenByArrival(order) && ORDER_STATE_LABELS[state],
+    state === 'picked_up' || state === 'ready'
+      ? formatPickedCount(fulfillment)
+      : formatItemCount(fulfillment.orderedQty),
+    poName,
+    !isOrderOpen(state) && formatEventTime(updatedAt, now),
+    erpNumber && `ERP ${erpNumber}`,
+  ]).join(' · ');
+}
+
+function CardButton({
+  order,
+  onOpen,
+  ...buttonProps
+}: Pick<QueueCardProps, 'order' | 'onOpen'> & Pick<ButtonProps, 'variant' | 'size'>): ReactElement {
+  const hasPickDrafts = useHasPickDrafts(order.id);
+  const reviewLabel = hasUnreviewedEdit(order) ? 'Review edit' : hasPickDrafts && 'Finish picking';
+  if (reviewLabel) return <Button {...buttonProps} label={reviewLabel} onPress={() => onOpen(order)} />;
+  return <NextStepButton {...buttonProps} order={order} />;
+}
+
+/** An order in the queue or in search results. An arrived customer's order is a hero card. */
+export function QueueCard({
+  order,
+  now,
+  isFirst,
+  isUnseen,
+  isSelected,
+  onOpen,
+}: QueueCardProps): ReactElement {
   const styles = useStyles();
-  const navigation = useAppNavigation();
-  const { id, number, customerName, accountName, poName, vehicle } = order;
-  const isUnseen = view.unseenKeys.some((key) => key === getOrderAlertKey(order));
-  const summary = `Order ${number} · ${formatItemCount(order.totals.itemCount)}`;
-  const cardProps = { role: 'group', 'aria-label': `Order ${number}` } as const;
-  const badges = <OrderBadges order={order} now={view.now} />;
-  const unseenDot = isUnseen && <View accessible role="img" aria-label="Not opened yet" style={styles.dot} />;
-  const openOrder = (): void => navigation.navigate('StaffOrder', { id });
-
-  function renderButton(buttonProps: Pick<ButtonProps, 'variant' | 'size' | 'style'>): ReactElement {
-    if (hasUnreviewedEdit(order)) return <Button {...buttonProps} label="Review edit" onPress={openOrder} />;
-    return <NextStepButton {...buttonProps} order={order} />;
-  }
-
-  if (order.arrivedAt) {
-    return (
-      <HeroCard {...cardProps} style={[isUnseen && styles.unseen, style]}>
-        <Touchable onPress={openOrder} style={styles.heroSummary}>
-          {badges}
-          <Stack gap="none">
-            <Row gap="xs">
-              {unseenDot}
-              <AppText variant="heading">
-                {compact([customerName ?? accountName, poName]).join(' · ')}
-              </AppText>
-            </Row>
-            <AppText variant="bodySmall">
-              {summary} · {accountName}
-            </AppText>
-          </Stack>
-          {!!vehicle && <VehicleNote vehicle={vehicle} />}
-        </Touchable>
-        {renderButton({ variant: id === view.orders?.[0]?.id ? 'primary' : 'filled' })}
-      </HeroCard>
-    );
-  }
+  const { number, state, customerName, accountName, vehicle, arrivedAt } = order;
+  const hasArrived = isOrderOpen(state) && arrivedAt !== null;
+  const Container = hasArrived ? HeroCard : Card;
   return (
-    <Card {...cardProps} style={[styles.card, isUnseen && styles.unseen, style]}>
-      <Touchable onPress={openOrder} style={styles.summary}>
-        {badges}
-        <Stack gap="none">
-          <Row gap="xs">
-            {unseenDot}
-            <AppText variant="bodyStrong">{summary}</AppText>
+    <Container
+      role="group"
+      aria-label={`Order ${number}`}
+      padding="none"
+      gap="none"
+      style={[!hasArrived && styles.row, isUnseen && styles.unseen, isSelected && styles.selected]}
+    >
+      <Touchable
+        aria-current={isSelected}
+        onPress={() => onOpen(order)}
+        style={[styles.summary, !hasArrived && styles.rowSummary]}
+      >
+        <Row wrap gap="xs" justify="space-between">
+          <Row gap="xs" style={styles.name}>
+            {isUnseen && <View accessible role="img" aria-label="Not opened yet" style={styles.dot} />}
+            <AppText variant="heading">{customerName ?? accountName}</AppText>
           </Row>
-          <AppText variant="bodySmall" numberOfLines={1}>
-            {compact([customerName, accountName]).join(' · ')}
+          <OrderProgressBadge order={order} now={now} />
+        </Row>
+        <Stack gap="none">
+          <AppText variant="bodySmall" color="textSupporting">
+            <AppText weight="bold">{number}</AppText> · {accountName}
           </AppText>
+          <AppText variant="bodySmall">{joinIdentifiers(describeOrder(order, now))}</AppText>
         </Stack>
+        <Row wrap gap="xs">
+          <OrderFlags order={order} />
+        </Row>
+        {hasArrived && !!vehicle && <VehicleNote vehicle={vehicle} />}
       </Touchable>
-      {renderButton({ variant: 'outline', size: 'small', style: styles.button })}
-    </Card>
+      {isSelected === undefined && isOrderOpen(state) && (
+        <View style={hasArrived ? styles.heroButton : styles.rowButton}>
+          <CardButton
+            order={order}
+            onOpen={onOpen}
+            {...(hasArrived
+              ? { variant: isFirst ? 'primary' : 'filled' }
+              : { variant: 'outline', size: 'small' })}
+          />
+        </View>
+      )}
+    </Container>
   );
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
-  // In a narrow column the button wraps below the summary and fills the width.
-  card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
-  summary: { flexGrow: 1000, flexBasis: 150, gap: SPACE.xs },
-  button: { flexGrow: 1, minWidth: 132, paddingHorizontal: SPACE.sm },
-  heroSummary: { flexGrow: 1, gap: SPACE.sm },
+  summary: { gap: SPACE.xs, padding: SPACE.md, paddingBottom: 10 },
+  // With large text the button wraps below the summary and fills the width.
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  rowSummary: { flexGrow: 1000, flexBasis: 165 },
+  rowButton: { flexGrow: 1, minWidth: 156, padding: SPACE.sm },
+  heroButton: { padding: SPACE.md, paddingTop: 0 },
+  name: { maxWidth: '100%' },
   dot: { width: SPACE.sm, height: SPACE.sm, borderRadius: RADIUS.full, backgroundColor: colors.accent },
-  unseen: { borderColor: colors.accent, boxShadow: `inset 0 0 0 1px ${colors.accent}` },
+  unseen: { borderColor: colors.accent },
+  selected: { borderColor: colors.selected, boxShadow: `inset 0 0 0 1px ${colors.selected}` },
 }));

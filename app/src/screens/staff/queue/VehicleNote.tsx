@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { AppText, Icon, Row } from '../../components';
-import { RADIUS, SPACE } from '../../constants/theme';
-import { createStyleHook } from '../../context/ThemeContext';
+import { AppText, Icon, Row } from '../../../components';
+import { RADIUS, SPACE } from '../../../constants/theme';
+import { createStyleHook } from '../../../context/ThemeContext';
 
 export function VehicleNote({ vehicle }: { vehicle: string }): ReactElement {
   const styles = useStyles();

@@ -1,0 +1,56 @@
+import { summarizeFulfillment } from '@coilside/domain';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { createProblem } from '../../../test/FakeApi';
+import { createUser } from '../../../test/fixtures';
+import { createOrder } from '../../../test/orderFixtures';
+import { renderRoute } from '../../../test/renderWithProviders';
+import { usePickupStore } from '../../state/pendingPickups';
+import { StaffOrderScreen } from './StaffOrderScreen';
+
+const [LINE] = createOrder().lines;
+const BACKORDERED_LINES = [{ ...LINE, backorderedQty: 2 }];
+
+async function pressButton(name) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
+}
+
+function renderOrder({ lines = [LINE], ...fields }) {
+  const order = createOrder({ ...fields, lines, fulfillment: summarizeFulfillment(lines) });
+  return renderRoute('StaffOrder', {
+    params: { id: '7' },
+    user: createUser({ role: 'staff', staffStoreId: '1' }),
+    screens: { StaffOrder: StaffOrderScreen },
+    responses: { 'GET /staff/orders/7': order, 'POST /orders/7/transition': order },
+  });
+}
+
+it('asks before the hand-off to a revoked user', async () => {
+  await renderOrder({ state: 'ready', accessRevoked: true });
+  await pressButton('Picked up');
+  expect(usePickupStore.getState().pickups).toEqual([]);
+  await pressButton('Hand over anyway');
+  expect(usePickupStore.getState().pickups).toMatchObject([{ orderId: '7', allowRevoked: true }]);
+});
+
+it('asks before Mark ready when nothing is picked', async () => {
+  const { api } = await renderOrder({ state: 'preparing', lines: BACKORDERED_LINES });
+  await pressButton('Mark ready');
+  expect(api.getRequests('POST /orders/7/transition')).toEqual([]);
+  await pressButton('Mark ready anyway');
+  expect(api.getRequests('POST /orders/7/transition')).toMatchObject([{ body: { to: 'ready' } }]);
+});
+
+it('asks before it picks units that the count does not show', async () => {
+  const route = 'PUT /staff/orders/7/lines/10/pick';
+  const { api } = await renderOrder({ lines: BACKORDERED_LINES });
+  const refusal = createProblem(409, 'insufficient_stock', { lines: [{ ...LINE, availableCount: 0 }] });
+  api.setResponse(route, ({ body }) => (body.allowUncounted ? createOrder({ version: 2 }) : refusal));
+  for (const label of ['More for CAP-4505', 'I have the rest in hand', 'Confirm 2 of 2', 'Yes, pick them']) {
+    await pressButton(label);
+  }
+  expect(api.getRequests(route).map(({ body }) => body)).toEqual([
+    { pickedQty: 2 },
+    { pickedQty: 2, allowUncounted: true },
+  ]);
+});

@@ -1,0 +1,65 @@
+import { getOrderAlertKey, isOrderOpen } from '@coilside/domain';
+import { useIsFocused } from '@react-navigation/native';
+import { focusManager } from '@tanstack/react-query';
+import { type ReactElement, useEffect } from 'react';
+import { useStaffOrderQuery } from '../../../api/staffOrders';
+import { OrderTimeline, Screen, Section, SkeletonCards } from '../../../components';
+import { AccessGate } from '../../../features/account/AccessGate';
+import { ScreenHeader } from '../../../features/header/ScreenHeader';
+import { QueryState } from '../../../features/query/QueryState';
+import { PickList } from '../pickList/PickList';
+import { markAlertSeen } from '../seenAlerts';
+import { usePollTime } from '../usePollTime';
+import { CancelOrderButton } from './CancelOrderButton';
+import { OrderFacts } from './OrderFacts';
+import { OrderFooter } from './OrderFooter';
+import { OrderHeading } from './OrderHeading';
+import { OrderNotices } from './OrderNotices';
+
+interface OrderViewProps {
+  orderId: string;
+  /** `screen` has a header with Back; `pane` sits beside the queue. */
+  placement: 'screen' | 'pane';
+}
+
+/** An order as staff work on it. */
+export function OrderView({ orderId, placement }: OrderViewProps): ReactElement {
+  const isFocused = useIsFocused();
+  const query = useStaffOrderQuery(orderId, { isPolling: isFocused });
+  const now = usePollTime(query);
+  const { data, dataUpdatedAt } = query;
+  const isScreen = placement === 'screen';
+  // A pane stays open on an unattended counter, so there only a tap marks an arrival as seen.
+  const alertKey = isScreen && data ? getOrderAlertKey(data) : undefined;
+
+  // In a hidden browser tab the order stays unseen until the first poll after the tab is shown.
+  useEffect(() => {
+    if (isFocused && focusManager.isFocused()) markAlertSeen(alertKey);
+  }, [isFocused, alertKey, dataUpdatedAt]);
+
+  return (
+    <Screen
+      gap="md"
+      width={isScreen ? 'content' : 'wide'}
+      header={isScreen && <ScreenHeader title={data ? `Order ${data.number}` : 'Order'} />}
+      footer={data && data.state !== 'cancelled' && <OrderFooter order={data} />}
+    >
+      <AccessGate level="staff" purpose="open this order">
+        <QueryState query={query} skeleton={<SkeletonCards />} cacheMessage="The order may have changed.">
+          {(order) => (
+            <>
+              <OrderHeading order={order} now={now} hasTitle={!isScreen} />
+              <OrderNotices order={order} />
+              <OrderFacts order={order} now={now} />
+              <PickList order={order} />
+              <Section title="History">
+                <OrderTimeline historyOnly order={order} />
+              </Section>
+              {isOrderOpen(order.state) && <CancelOrderButton order={order} />}
+            </>
+          )}
+        </QueryState>
+      </AccessGate>
+    </Screen>
+  );
+}

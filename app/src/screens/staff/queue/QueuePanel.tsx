@@ -1,0 +1,201 @@
+import { formatCount, getOrderAlertKey, type QueueOrder } from '@coilside/domain';
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
+import { useOrderQueueQuery, useOrderSearchQuery } from '../../../api/staffOrders';
+import {
+  AppText,
+  Banner,
+  Chip,
+  EmptyState,
+  OfflineBanner,
+  Row,
+  SkeletonCards,
+  SkeletonList,
+  Stack,
+} from '../../../components';
+import { SPACE } from '../../../constants/theme';
+import { ErrorBanner } from '../../../features/query/ErrorBanner';
+import { QueryState } from '../../../features/query/QueryState';
+import { useSearchDraft } from '../../../features/query/useSearchText';
+import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { usePressSnapshot } from '../usePressSnapshot';
+import { QueueCard } from './QueueCard';
+import { QueueControls } from './QueueControls';
+import { QueueShortcuts } from './QueueShortcuts';
+import { ShortagesSheet } from './ShortagesSheet';
+import { type QueueFilter, useQueueView } from './useQueueView';
+
+/** In a lower window, divided by the font scale, the heading and filters scroll with the orders. */
+const MIN_PINNED_HEIGHT = 700;
+/** The list keeps this many viewport heights of cards mounted, however long the queue is. */
+const WINDOW_SIZE = 5;
+
+const EMPTY_TITLES: Record<QueueFilter, string> = {
+  all: 'No open orders',
+  new: 'No new orders',
+  preparing: 'Nothing being prepared',
+  ready: 'Nothing waiting for pickup',
+  finished: 'Nothing finished yet',
+  not_in_erp: 'Every order has its ERP number',
+};
+
+interface QueuePanelProps {
+  /** The order that is open beside the queue. Without one, each card has the button for its next step. */
+  selectedOrderId?: string;
+  onOpenOrder: (order: QueueOrder) => void;
+}
+
+/** The store's open orders, the most urgent first, or the results of a search over all of its orders. */
+export function QueuePanel({ selectedOrderId, onOpenOrder }: QueuePanelProps): ReactElement {
+  const navigation = useAppNavigation();
+  const { height, fontScale } = useWindowDimensions();
+  const listRef = useRef<FlatList>(null);
+  const [filter, setFilter] = useState<QueueFilter>('all');
+  const [committedText, setCommittedText] = useState('');
+  const [areShortagesVisible, setAreShortagesVisible] = useState(false);
+  const { text, searchText, setText } = useSearchDraft(committedText, setCommittedText);
+  const notInErp = filter === 'not_in_erp';
+  const isSearching = searchText !== '' || notInErp;
+  const queueQuery = useOrderQueueQuery();
+  const searchQuery = useOrderSearchQuery(
+    { q: searchText, notInErp },
+    { isEnabled: useIsFocused() && isSearching },
+  );
+  const [view, pressHandlers] = usePressSnapshot(
+    useQueueView(filter, isSearching ? { orders: searchQuery.data } : null),
+  );
+  const { orders, staleReason, requestCount, shortageCount } = view;
+  const isPinned = height / fontScale >= MIN_PINNED_HEIGHT;
+  const isFinishedList = filter === 'finished' && !isSearching;
+
+  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [filter, searchText]);
+
+  /** Only "Not in ERP" narrows a search; any other filter ends it. */
+  function selectFilter(nextFilter: QueueFilter): void {
+    setFilter(nextFilter);
+    setText('');
+  }
+
+  function loadNextPage(): void {
+    if (isSearching && searchQuery.hasNextPage && !searchQuery.isFetchingNextPage)
+      void searchQuery.fetchNextPage();
+  }
+
+  const controls = (
+    <QueueControls
+      view={view}
+      text={text}
+      filter={isSearching ? null : filter}
+      onChangeText={setText}
+      onChangeFilter={selectFilter}
+    />
+  );
+  const header = (
+    <Stack>
+      {!isPinned && controls}
+      <Row wrap>
+        <Chip
+          label="Not in ERP"
+          selected={notInErp}
+          onPress={() => setFilter(notInErp ? 'all' : 'not_in_erp')}
+        />
+        <Chip
+          label="Finished orders"
+          selected={isFinishedList}
+          onPress={() => selectFilter(isFinishedList ? 'all' : 'finished')}
+        />
+      </Row>
+      {staleReason !== null && (
+        <OfflineBanner
+          title={staleReason}
+          cachedAt={queueQuery.dataUpdatedAt}
+          message="New orders and arrivals may be missing."
+          retrying={queueQuery.isFetching}
+          onRetry={() => void queueQuery.refetch()}
+        />
+      )}
+      {requestCount > 0 && !isSearching && (
+        <Banner
+          tone="accent"
+          icon="person-add"
+          title={`${formatCount(requestCount, 'account request')} waiting`}
+          onPress={() => navigation.navigate('AccountRequests')}
+        />
+      )}
+      {shortageCount > 0 && !isSearching && (
+        <Banner
+          tone="warning"
+          icon="inventory"
+          title={`${formatCount(shortageCount, 'part')} short on the shelf`}
+          onPress={() => setAreShortagesVisible(true)}
+        />
+      )}
+    </Stack>
+  );
+  const emptyState = searchText ? (
+    <EmptyState
+      icon="search-off"
+      tone="neutral"
+      title="No order matches"
+      message="Try its number, or the name, company, phone, PO or a part."
+    />
+  ) : (
+    <EmptyState
+      icon="task-alt"
+      tone="success"
+      title={EMPTY_TITLES[filter]}
+      message="Curbside orders show up here by themselves."
+    />
+  );
+  const loadingState = (
+    <QueryState<unknown> query={isSearching ? searchQuery : queueQuery} skeleton={<SkeletonCards />}>
+      {() => null}
+    </QueryState>
+  );
+  const footer = (
+    <Stack>
+      {isSearching && searchQuery.isFetchingNextPage && <SkeletonList count={1} label="Loading more" />}
+      {isSearching && orders && (
+        <ErrorBanner error={searchQuery.error} onRetry={() => void searchQuery.refetch()} />
+      )}
+      {isFinishedList && (
+        <AppText variant="bodySmall">These are the latest. Search to find an older order.</AppText>
+      )}
+      {!isSearching && <QueueShortcuts requestCount={requestCount} />}
+    </Stack>
+  );
+  return (
+    <Stack flex>
+      {isPinned && controls}
+      {/* FlashList would reuse a card, with its pressed button or open question, for another order. */}
+      <FlatList
+        ref={listRef}
+        data={orders}
+        keyExtractor={(order) => order.id}
+        renderItem={({ item: order, index }) => (
+          <Stack {...pressHandlers}>
+            <QueueCard
+              order={order}
+              now={view.now}
+              isFirst={index === 0}
+              isUnseen={view.unseenKeys.some((key) => key === getOrderAlertKey(order))}
+              isSelected={selectedOrderId === undefined ? undefined : order.id === selectedOrderId}
+              onOpen={onOpenOrder}
+            />
+          </Stack>
+        )}
+        windowSize={WINDOW_SIZE}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+        onEndReached={loadNextPage}
+        ListHeaderComponent={header}
+        ListEmptyComponent={orders ? emptyState : loadingState}
+        ListFooterComponent={footer}
+      />
+      <ShortagesSheet visible={areShortagesVisible} onClose={() => setAreShortagesVisible(false)} />
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({ content: { gap: SPACE.sm, paddingBottom: SPACE.lg } });
