@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import type { QueueOrder } from '../schemas';
+import { summarizeFulfillment } from './picking';
 import { applyOrderToQueue, getOrderAlertKey } from './queue';
 
 const ARRIVAL_TIME = '2026-01-07T15:00:00.000Z';
@@ -30,4 +31,12 @@ test('getOrderAlertKey changes with an arrival, and not with the progress of sta
   expect(getOrderAlertKey(createOrder('1', { state: 'ready', arrivedAt: ARRIVAL_TIME }))).toBe(arrivalKey);
   expect(getOrderAlertKey(createOrder('1', { state: 'preparing' }))).toBeUndefined();
   expect(getOrderAlertKey(createOrder('1', { state: 'picked_up', arrivedAt: ARRIVAL_TIME }))).toBeUndefined();
+});
+
+test('getOrderAlertKey announces a remainder when its stock arrives, and not at the pickup', () => {
+  const getRemainderKey = (pickedQty: number) =>
+    getOrderAlertKey(
+      createOrder('2', { number: '1-2', fulfillment: { ...summarizeFulfillment([]), pickedQty } }),
+    );
+  expect([getRemainderKey(0), getRemainderKey(1)]).toEqual([undefined, '2']);
 });

@@ -36,15 +36,18 @@ export function applyOrderToQueue(queue: OrderQueue, order: QueueOrder): OrderQu
     : { items: otherOrders, finished: [order, ...queue.finished] };
 }
 
-/** Identifies the event that staff must notice: the customer's arrival, else the submission of a new order. */
-export function getOrderAlertKey({
-  id,
-  state,
-  arrivedAt,
-}: Pick<QueueOrder, 'id' | 'state' | 'arrivedAt'>): string | undefined {
+/**
+ * Identifies the event that staff must notice: the customer's arrival, else the submission of a new order.
+ * An order that continues another, such as 1042-2, is new only once there is stock to pick for it.
+ */
+export function getOrderAlertKey(
+  order: Pick<QueueOrder, 'id' | 'number' | 'state' | 'arrivedAt' | 'fulfillment'>,
+): string | undefined {
+  const { id, number, state, arrivedAt, fulfillment } = order;
   if (!isOrderOpen(state)) return undefined;
   if (arrivedAt) return `${id}:${arrivedAt}`;
-  return getQueueStage(state) === 'new' ? id : undefined;
+  const isWaitingRemainder = /-\d+$/.test(number) && fulfillment.pickedQty === 0;
+  return getQueueStage(state) === 'new' && !isWaitingRemainder ? id : undefined;
 }
 
 /** The customer edited the order, and staff have not started preparing it since. */
