@@ -18,6 +18,7 @@ const products = await createTestCatalog(server, [
   ['7010', 'Maid-O-Mist 6 radiator vent'],
   ['7011', 'Manifold, 2 valve'],
   ['7012', 'Digital clamp meter'],
+  ['MODEL 700', 'Humidifier'],
   ['7013', 'Adjustable wrench, 10 in'],
 ]);
 for (const [partNo, alias, type] of [
@@ -59,6 +60,7 @@ describe('search', () => {
     ['ICM282B,626620', ['7006', '7003']],
     ['maidomist no5', ['7009']],
     ['service gauge set', ['7011']],
+    ['model 700', ['MODEL 700']],
     ['amprobe', ['7012']],
     ['crescent wrench', ['7013']],
     ['whatever limit switch is cheapest today', ['7003']],

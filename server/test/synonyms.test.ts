@@ -1,8 +1,13 @@
+import { readFileSync } from 'node:fs';
 import { synonymInputSchema } from '@coilside/domain';
+import { noop } from 'es-toolkit';
 import { sql } from 'kysely';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { createSynonym, editSynonym, listSynonyms, removeSynonym } from '../src/controllers/admin/synonyms';
+import { createDatabase, createPool } from '../src/database/connection';
+import { applyMigrations } from '../src/database/migrator';
 import { createTestCatalog, searchCatalog } from './support/catalogFixtures';
+import { createTestDatabase } from './support/testDatabase';
 import { setUpTestServer } from './support/testServer';
 
 const server = await setUpTestServer();
@@ -49,5 +54,22 @@ test('the synonyms of a new database are rows that a manager can save', async ()
   expect(items.filter((synonym) => !synonymInputSchema.safeParse(synonym).success)).toEqual([]);
   expect(items).toContainEqual(
     expect.objectContaining({ phrase: 'single pole', alternatives: ['one pole', '1 pole'], isTwoWay: true }),
+  );
+});
+
+test('keeps a synonym that an operator added to a 1.0.0 database', async () => {
+  const database = await createTestDatabase('template0');
+  onTestFinished(database.drop);
+  const pool = createPool(database.url, noop);
+  onTestFinished(() => pool.end());
+  await pool.query(`${readFileSync(new URL('releases/1.0.0/database.sql', import.meta.url))}; RESET ALL`);
+  await pool.query("SELECT add_search_synonyms('the usual', '45/5 caps, 16x25x1 filter')");
+  await applyMigrations(pool);
+  expect((await listSynonyms({ ...context, database: createDatabase(pool) })).items).toContainEqual(
+    expect.objectContaining({
+      phrase: 'usual',
+      alternatives: ['16x25x1 filter', '45+5 mfd cap'],
+      isTwoWay: false,
+    }),
   );
 });

@@ -2,11 +2,20 @@ import { normalizePartNumber } from '@coilside/domain';
 import type { PartRatings } from '@coilside/domain/search';
 import { sortBy, uniqBy } from 'es-toolkit';
 import type { Database } from '../database/connection';
+import type { SearchPlan } from './lookup';
 import { planCodeSearch } from './planCodeSearch';
 import { planPhraseSearch } from './planPhraseSearch';
 import { listRatedLookups } from './ratedLookups';
 import { type Match, runPlan } from './runPlan';
 import type { SearchRequest } from './searchRequest';
+import type { Vocabulary } from './Vocabulary';
+
+function* planSearch(vocabulary: Vocabulary, request: SearchRequest): SearchPlan {
+  const { key, labeledKey, isDescriptive } = request;
+  const labeledMatches = labeledKey === key ? [] : yield [{ key: labeledKey, depth: 'whole' }];
+  if (labeledMatches.length === 0)
+    yield* (isDescriptive ? planPhraseSearch : planCodeSearch)(vocabulary, request);
+}
 
 /** Orders by kind of match. Where two kinds compete, the first ten rows hold some of each. */
 function orderMatches(matches: Match[], { text, isDescriptive }: SearchRequest): Match[] {
@@ -28,7 +37,6 @@ function orderMatches(matches: Match[], { text, isDescriptive }: SearchRequest):
 /** Returns the products for `request`, best first. There are more than `request.limit` when several lookups match. */
 export async function findMatches(database: Database, request: SearchRequest): Promise<Match[]> {
   if (request.key === '') return [];
-  const planSearch = request.isDescriptive ? planPhraseSearch : planCodeSearch;
   return orderMatches(
     await runPlan(database, request, (vocabulary) => planSearch(vocabulary, request)),
     request,

@@ -7,7 +7,8 @@ import { joinOperands, type NumberLookup } from './lookup';
 import { expandTerms, formatCondition, isSatisfiable, type TermCondition } from './termConditions';
 import type { Vocabulary } from './Vocabulary';
 
-const MAX_WORD_COUNT = 8;
+const MAX_WORD_COUNT = 16;
+const MAX_TERM_COUNT = 8;
 const MAX_NUMBER_COUNT = 2;
 const MIN_KEY_LENGTH = 3;
 /** A model number outweighs all words together: another model's diagram is never the answer. */
@@ -39,7 +40,7 @@ export function planDocumentSearch(vocabulary: Vocabulary, text: string): Docume
     words,
     (word) => /\d/.test(word) && normalizePartNumber(word).length >= MIN_KEY_LENGTH && !isMeasurement(word),
   );
-  const conditions = expandTerms(vocabulary, splitTerms(otherWords.join(' ')).slice(0, MAX_WORD_COUNT));
+  const conditions = expandTerms(vocabulary, splitTerms(otherWords.join(' ')).slice(0, MAX_TERM_COUNT));
   // A word that the catalog lacks may be a series, such as "nac", with which model numbers start.
   const series = conditions.find(({ term }) => /^[a-z]{2,5}$/.test(term) && !vocabulary.hasTerm(term));
   const textConditions = conditions.filter((condition) => condition !== series && isSatisfiable(condition));
@@ -49,6 +50,7 @@ export function planDocumentSearch(vocabulary: Vocabulary, text: string): Docume
     // The tokenizer skips symbols and other alphabets.
     ...otherWords
       .filter((word) => normalizePartNumber(word) === '')
+      .slice(0, MAX_TERM_COUNT)
       .map((word) => ({ pattern: buildContainsPattern(word), weight: 1 })),
   ];
   const minWeight = criteria.some(({ weight }) => weight === NUMBER_WEIGHT) ? NUMBER_WEIGHT : 1;

@@ -9,6 +9,8 @@ export interface SearchRequest {
   text: string;
   /** All of the text as one number. */
   key: string;
+  /** The same with its label, since a part number can be "MODEL 500". */
+  labeledKey: string;
   /** Whether the text is several words, one word, a size or a rating, as opposed to a code. */
   isDescriptive: boolean;
   /** The number of products that each lookup returns. */
@@ -45,6 +47,7 @@ export function createSearchRequest(
   return {
     text,
     key: normalizePartNumber(text),
+    labeledKey: normalizePartNumber(q),
     isDescriptive,
     limit,
     storeId,

@@ -21,27 +21,25 @@ const MAX_START_RANGE_RATIO = 1.32;
 
 function inferKind([first = 0, second]: number[]): CapacitorRatings['kind'] {
   if (second === undefined) return undefined;
-  return first / second <= MAX_START_RANGE_RATIO ? 'start' : 'run';
+  return first > second && first / second <= MAX_START_RANGE_RATIO ? 'start' : 'run';
 }
 
 /** With `isNamed`, the text says that it is a capacitor, so numbers without a unit count too: `cap 45 440`. */
 export function readCapacitor(text: RatedText, isNamed: boolean): CapacitorRatings | null {
-  const bareValues = listBareValues(text.tokens);
+  const bareValues = listBareValues(uniq(text.tokens));
   const bareMfds = isNamed ? bareValues.filter((value) => value >= 2 && value < 1000) : [];
   const volts = selectStated(
     readValues(text, 'volt', /^(volts?|voltage(rating)?|vac)$/),
     bareValues.filter((value) => STANDARD_VOLTS.includes(value)),
   );
-  const kind = findKeyword(text, { start: /\bstart\b/, run: /\b(run|dual)\b/ });
+  const kind = findKeyword(text, { start: /\bsta?rt\b/, run: /\b(run|dual)\b/ });
   // "Vent cap 4" is no capacitor, so a bare capacitance needs a voltage or a kind beside it.
   const statedMfds = selectStated(
     readValues(text, 'mfd', /^(capacitance|mfd|uf|microfarads?)$/),
     volts || kind ? bareMfds.filter((value) => !volts?.includes(value)) : [],
   );
   if (!statedMfds) return null;
-  const mfds = uniq(statedMfds)
-    .slice(0, 2)
-    .sort((left, right) => right - left);
+  const mfds = statedMfds.slice(0, 2).sort((left, right) => right - left);
   return { family: 'capacitor', kind: kind ?? inferKind(mfds), mfds, volts: volts && Math.max(...volts) };
 }
 

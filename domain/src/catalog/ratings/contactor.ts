@@ -19,7 +19,7 @@ export interface ContactorRatings {
   coilVolts?: number;
 }
 
-export const CONTACTOR_NOUN_PATTERN = /^(contact[eo]r|contctr|cntctr|cntr|cont)$/;
+export const CONTACTOR_NOUN_PATTERN = /^(contact[eo]r|contctr|cntctr|cntr)$/;
 
 const COIL_LABEL_PATTERN = /^coil(volts?|voltage)?$/;
 const COIL_CLASSES = [
@@ -43,10 +43,11 @@ export function getNominalCoilVolts(volts: number): number {
 function readCoilVolts(text: RatedText): number | undefined {
   if (findSpecValue(text, COIL_LABEL_PATTERN)) return readValues(text, 'volt', COIL_LABEL_PATTERN)[0];
   const line = text.tokens.join(' ');
-  const coilToken = /coil (?:voltage )?(\d+#volt)/.exec(line) ?? /(\d+#volt) (?:ac )?coil/.exec(line);
+  const coilTokens = /(?:(\d+#volt) (?:ac )?)?coil(?: (?:voltage )?(\d+#volt))?/.exec(line)?.slice(1) ?? [];
+  const isCoilVoltage = (value: number): boolean => value <= MAX_COIL_VOLTS;
   const volts = selectStated(
-    listTokenValues(coilToken?.slice(1) ?? []),
-    readValues(text, 'volt', /^(volts?|voltage)$/).filter((value) => value <= MAX_COIL_VOLTS),
+    listTokenValues(compact(coilTokens)).filter(isCoilVoltage),
+    readValues(text, 'volt', /^(volts?|voltage)$/).filter(isCoilVoltage),
     listBareValues(text.tokens).filter((value) => [24, 120, 208, 240].includes(value)),
   );
   return volts && Math.min(...volts);

@@ -1,4 +1,4 @@
-import { compact, intersection, isSubset, uniq } from 'es-toolkit';
+import { compact, uniq } from 'es-toolkit';
 import { tokenizeText } from '../terms/tokenize';
 import { type CapacitorRatings, DEFAULT_CAPACITOR_VOLTS } from './capacitor';
 import { checkRating, findFailedFit, type RatingFit } from './fit';
@@ -130,12 +130,12 @@ export function compareMotors(required: MotorRatings, offered: MotorRatings): Ra
   const failedFit = findFailedFit(
     checkRating(required.type, offered.type),
     checkRating(required.use, offered.use),
-    checkRating(required.volts, offered.volts, (left, right) => intersection(left, right).length > 0),
+    checkRating(required.volts, offered.volts, (left, right) => left.some((volts) => right.includes(volts))),
     checkRating(required.phase, offered.phase),
     checkRating(required.horsepower, offered.horsepower, coversHorsepower),
     checkRating(required.rpm, offered.rpm, (left, right) => countPoles(left) === countPoles(right)),
     // The old 115/230 V motor may be wired for the voltage that the offered one lacks.
-    isSubset(offered.volts ?? [], required.volts ?? []) || undefined,
+    (required.volts ?? []).every((volts) => offered.volts?.includes(volts)) || undefined,
   );
   if (failedFit) return failedFit;
   if (required.rpm === undefined || required.rpm === offered.rpm) return { fit: 'same' };

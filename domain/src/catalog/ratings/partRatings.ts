@@ -37,6 +37,8 @@ function readNamedPart(text: RatedText): PartRatings | null {
 /** Reads a product's specs and, for what they lack, its description. Returns null for any other kind of part. */
 export function readPartRatings(part: DescribedPart): PartRatings | null {
   const text = tokenizePart(part);
+  // CONT also abbreviates "control", so it names a contactor only beside poles and amps.
+  if (text.tokens[0] === 'cont') return readContactor(text, false);
   const hasNoNoun =
     text.categoryWords.length === 0 && text.tokens.every((token) => CAPACITOR_ONLY_PATTERN.test(token));
   return readNamedPart(text) ?? (hasNoNoun ? readCapacitor(text, false) : null);

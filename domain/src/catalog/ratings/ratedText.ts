@@ -1,3 +1,4 @@
+import { uniq } from 'es-toolkit';
 import { listTokenValues, type Unit } from '../terms/measurements';
 import { listFirstPhraseWords, tokenizeText } from '../terms/tokenize';
 
@@ -35,9 +36,9 @@ export function tokenizePart({ description = '', category, specs = {} }: Describ
 export function namesPart({ tokens, categoryWords }: RatedText, nounPattern: RegExp): boolean {
   const words = listFirstPhraseWords(tokens);
   const noun = words.find((word) => nounPattern.test(word));
-  // After a number the word is a rating: "24V coil contactor", "3 wire motor".
+  // In "24V coil contactor", "3 wire motor" and "Ball bearing motor", the word describes the part itself.
   const namesAccessory = (word = ''): boolean =>
-    ACCESSORY_PATTERN.test(word) && !/^\d|^(ball|sleeve)$/.test(tokens[tokens.indexOf(word) - 1] ?? '');
+    ACCESSORY_PATTERN.test(word) && !/^\d|^(ball|sleeve|unit)$/.test(tokens[tokens.indexOf(word) - 1] ?? '');
   if (!noun) return categoryWords.some((word) => nounPattern.test(word)) && !words.some(namesAccessory);
   return ![...words.slice(0, words.indexOf(noun)), tokens[tokens.indexOf(noun) + 1]].some(namesAccessory);
 }
@@ -47,7 +48,7 @@ export function findSpecValue({ specs }: RatedText, labelPattern: RegExp): strin
 }
 
 export function listUnitValues(tokens: readonly string[], unit: Unit): number[] {
-  return listTokenValues(tokens.filter((token) => token.endsWith(`#${unit}`)));
+  return listTokenValues(uniq(tokens).filter((token) => token.endsWith(`#${unit}`)));
 }
 
 /** Returns the numbers that have no unit, such as 440 in `45/5 440`. */

@@ -18,6 +18,10 @@ const EQUIVALENT_PHRASES = [
   'duct sealant, mastic',
   'sheave, pulley',
   'sheet metal screw, zip screw',
+  'striker, flint lighter, friction lighter',
+  'thermal camera, thermal imager, infrared camera',
+  'combustion analyzer, flue gas analyzer',
+  'fin comb, fin rake',
   'diagram, schematic',
   'manual, guide, instructions',
 ];
