@@ -30,21 +30,39 @@ export async function spaceClicks(context: BrowserContext) {
   );
 }
 
-/** Taps `locator`, and after `intervalMs` taps the same position again, whatever is there by then. */
-export async function doubleTap(locator: Locator, intervalMs = 200, tapCount = 2) {
+/** Until the returned controller aborts, the page sees clicks exactly `intervalMs` apart, however late they come. */
+function fixClickInterval(intervalMs: number) {
+  const controller = new AbortController();
+  const { signal } = controller;
+  let timeStamp: number | undefined;
+  window.addEventListener(
+    'click',
+    (event) => {
+      timeStamp = timeStamp === undefined ? event.timeStamp : timeStamp + intervalMs;
+      Object.defineProperty(event, 'timeStamp', { value: timeStamp });
+    },
+    { capture: true, signal },
+  );
+  document.documentElement.toggleAttribute('data-repeated-taps', true);
+  signal.addEventListener('abort', () => document.documentElement.removeAttribute('data-repeated-taps'));
+  return controller;
+}
+
+/**
+ * Taps `locator`, and after `intervalMs` taps the same position again, whatever is there by then. With `result`,
+ * the second tap also waits until that is visible, as it would be on a fast device.
+ */
+export async function doubleTap(locator: Locator, intervalMs = 200, result?: Locator) {
   const page = locator.page();
-  const allowRepeats = (isAllowed: boolean) =>
-    page.evaluate(
-      (force) => document.documentElement.toggleAttribute('data-repeated-taps', force),
-      isAllowed,
-    );
-  await allowRepeats(true);
   // A trial click waits for the control and leaves the pointer on it.
   await locator.click({ trial: true });
-  for (let index = 0; index < tapCount; index++) {
-    if (index > 0) await page.waitForTimeout(intervalMs);
-    // Both events are sent at once, so a busy page does not lengthen the tap.
-    await Promise.all([page.mouse.down(), page.mouse.up()]);
-  }
-  await allowRepeats(false);
+  const controller = await page.evaluateHandle(fixClickInterval, intervalMs);
+  // Both events are sent at once, so a busy page does not lengthen the tap.
+  const tapPointer = () => Promise.all([page.mouse.down(), page.mouse.up()]);
+  await tapPointer();
+  await Promise.all([page.waitForTimeout(intervalMs), result?.waitFor()]);
+  await tapPointer();
+  await controller.evaluate((pageController) => pageController.abort());
+  // The next tap is a deliberate one again.
+  await page.waitForTimeout(REPEATED_TAP_INTERVAL_MS + MARGIN_MS);
 }

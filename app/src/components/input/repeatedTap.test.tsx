@@ -8,6 +8,7 @@ let timeMs = 0;
 function tapControl(name, { delayMs = 10_000, x = 100, y = 700 } = {}) {
   timeMs += delayMs;
   fireEvent.press(screen.getByRole('button', { name }), {
+    currentTarget: name,
     nativeEvent: { pageX: x, pageY: y, timestamp: timeMs },
   });
 }
@@ -65,14 +66,14 @@ it('counts repeated taps on a stepper, and stops before the removal', () => {
   expect(onRemove).toHaveBeenCalledTimes(1);
 });
 
-it('leaves a stepper unchanged when it moves under a repeated tap', () => {
+it.each(['Remove drier', 'Increase quantity of drier'])('leaves a stepper unchanged when it moves under a repeat of %s', (firstLabel) => {
   render(
     <>
       <Line name="drier" initialValue={1} onRemove={jest.fn()} />
       <Line name="contactor" initialValue={5} />
     </>,
   );
-  tapControl('Remove drier');
+  tapControl(firstLabel);
   tapControl('Decrease quantity of contactor', { delayMs: 150 });
   tapControl('Decrease quantity of contactor', { delayMs: 150 });
   expect(screen.getByLabelText('Quantity of contactor')).toHaveDisplayValue('5');

@@ -8,6 +8,7 @@ interface Tap {
   x: number;
   y: number;
   timeMs: number;
+  control: unknown;
   hasChangedNumber: boolean;
 }
 
@@ -24,7 +25,8 @@ function isRepeatOf(tap: Tap, earlierTap: Tap | null): boolean {
 
 /**
  * Calls `onPress` unless `event` repeats the previous tap, in time and position. A repeat counts only if both taps
- * were on controls that change a number, so three taps on a stepper's minus at 3 stop at 1 and do not delete.
+ * were on one control that changes a number. So three taps on a stepper's minus at 3 stop at 1 and do not delete,
+ * and another line's stepper that has moved under the finger stays as it is.
  */
 export function dispatchTap(
   event: GestureResponderEvent | undefined,
@@ -35,8 +37,9 @@ export function dispatchTap(
   if (!event?.nativeEvent.pageX && !event?.nativeEvent.pageY) return onPress();
   // Phones give the time of the touch as `timestamp`, and browsers as `timeStamp`.
   const { pageX: x, pageY: y, timestamp: timeMs = event.timeStamp } = event.nativeEvent;
-  const tap = { x, y, timeMs, hasChangedNumber: false };
-  const isIgnored = isRepeatOf(tap, previousTap) && !(changesNumber && previousTap?.hasChangedNumber);
+  const tap = { x, y, timeMs, control: event.currentTarget, hasChangedNumber: false };
+  const continuesCount = changesNumber && previousTap?.hasChangedNumber && previousTap.control === tap.control;
+  const isIgnored = isRepeatOf(tap, previousTap) && !continuesCount;
   previousTap = tap;
   if (isIgnored) return;
 
