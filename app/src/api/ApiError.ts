@@ -37,6 +37,11 @@ export class ApiError extends Error {
     return ['offline', 'network', 'timeout', 'server'].includes(this.kind);
   }
 
+  /** True if the server may have processed the request, although the app has no result. */
+  get isOutcomeUnknown(): boolean {
+    return ['network', 'timeout', 'server', 'outdated'].includes(this.kind);
+  }
+
   get needsUpdate(): boolean {
     return this.kind === 'outdated' || this.code === 'update_required';
   }

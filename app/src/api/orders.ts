@@ -92,7 +92,7 @@ export function useOrderQuery(orderId: string | null, { isPolling }: PollOptions
 export function handleOrderError(queryClient: QueryClient, error: ApiError): void {
   const conflict = parseOrderConflict(error);
   if (conflict && 'order' in conflict) cacheOrder(queryClient, conflict.order);
-  else if (error.isUnreachable) void queryClient.invalidateQueries({ queryKey: ORDERS_KEY });
+  else if (error.isOutcomeUnknown) void queryClient.invalidateQueries({ queryKey: ORDERS_KEY });
 }
 
 function fetchOrder(api: ApiClient, orderId: string): Promise<Order> {

@@ -40,7 +40,6 @@ export interface CartState extends OrderInput {
   unsentChanges: { orderId: string; descriptions: string[] } | null;
 }
 
-export const CART_LABEL = 'your cart';
 export const EMPTY_CART: CartState = {
   lines: [],
   storeId: null,
@@ -55,7 +54,7 @@ export const EMPTY_CART: CartState = {
 
 export const useCartStore = createPersistedStore<CartState>({
   name: 'cart',
-  label: CART_LABEL,
+  label: 'your cart',
   version: 1,
   initialState: EMPTY_CART,
   fieldSchemas: {

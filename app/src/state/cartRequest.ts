@@ -1,6 +1,5 @@
 import { describeUnsavedInput, type Order, subtractOrderedLines } from '@coilside/domain';
-import { CART_LABEL, EMPTY_CART, useCartStore } from './cart';
-import { subscribeToWriteFailures } from './deviceData';
+import { EMPTY_CART, useCartStore } from './cart';
 
 /** The idempotency key is not in storage, so a restart could lead to a second order. */
 export class CartWriteError extends Error {
@@ -10,11 +9,7 @@ export class CartWriteError extends Error {
 /** Marks the cart as sent, and resolves to its idempotency key once that is in storage. */
 export async function beginCartRequest(generateKey: () => string): Promise<string> {
   const idempotencyKey = useCartStore.getState().idempotencyKey ?? generateKey();
-  const failedLabels: string[] = [];
-  const unsubscribe = subscribeToWriteFailures((label) => failedLabels.push(label));
-  await useCartStore.setState({ idempotencyKey, unconfirmedAt: Date.now() });
-  unsubscribe();
-  if (failedLabels.includes(CART_LABEL)) {
+  if (!(await useCartStore.saveState(() => ({ idempotencyKey, unconfirmedAt: Date.now() })))) {
     throw new CartWriteError(`idempotencyKey ${idempotencyKey} could not be written to storage`);
   }
   return idempotencyKey;

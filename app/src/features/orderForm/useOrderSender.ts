@@ -79,7 +79,7 @@ export function useOrderSender(senderOptions: SenderOptions): OrderSender {
     },
     onError(error) {
       services.haptics.playFeedback('error');
-      if (error instanceof ApiError && error.isUnreachable && error.kind !== 'offline')
+      if (error instanceof ApiError && error.isOutcomeUnknown)
         setHasLostResponse(true);
       const conflict = parseOrderConflict(error);
       if (conflict?.code === 'curbside_unavailable') void quote.nearby.query.refetch();
