@@ -65,6 +65,7 @@ export function createFakeServices(api: FakeApi) {
     crashReporter: { reportError: jest.fn() },
     clipboard: { copyText: jest.fn(async () => {}) },
     sharing: { shareText: jest.fn(async () => 'shared' as const) },
+    printer: { printHtml: jest.fn(async (_html: string) => {}) },
     haptics: { playFeedback: jest.fn() },
     generateId: () => `00000000-0000-4000-8000-${String((idCount += 1)).padStart(12, '0')}`,
   } satisfies Services;

@@ -40,12 +40,19 @@ function generateCount({ partNo, listPrice = 500, supersededBy }: SampleProduct,
   return Math.ceil(maxCount * (0.15 + 0.85 * getSeededFraction(`count ${partNo} ${storeCode}`)));
 }
 
+/** Each category has one of 8 aisles, each with 24 shelves: A-01 to H-24. */
+function generateBin({ partNo, category }: SampleProduct): string {
+  const aisle = 'ABCDEFGH'.charAt(8 * getSeededFraction(`aisle ${category}`));
+  return `${aisle}-${String(1 + Math.floor(24 * getSeededFraction(`shelf ${partNo}`))).padStart(2, '0')}`;
+}
+
 export function buildInventoryRows(): CsvRow[] {
   return [...PARTS, ...COMPRESSORS, ...EQUIPMENT_MODELS].flatMap((product) =>
     STORE_CODES.map((storeCode, index) => ({
       part_no: product.partNo,
       store_code: storeCode,
       on_hand: FIXED_COUNTS[product.partNo]?.[index] ?? generateCount(product, storeCode),
+      bin: generateBin(product),
     })),
   );
 }

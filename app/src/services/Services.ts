@@ -50,6 +50,11 @@ export interface Sharing {
   shareText(content: { title: string; text: string }): Promise<'shared' | 'copied' | 'dismissed'>;
 }
 
+export interface Printer {
+  /** Opens the system's print dialog. It also resolves when the user dismisses that dialog. */
+  printHtml(html: string): Promise<void>;
+}
+
 export interface Haptics {
   playFeedback(kind: 'selection' | 'success' | 'error'): void;
 }
@@ -106,6 +111,7 @@ export interface Services {
   links: ExternalLinks;
   clipboard: Clipboard;
   sharing: Sharing;
+  printer: Printer;
   fileStorage: FileStorage;
   snapshotStorage: SnapshotStorage;
   crashReporter: CrashReporter;

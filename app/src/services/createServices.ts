@@ -8,6 +8,7 @@ import { links } from './links/links';
 import { location } from './location/location';
 import { createNetworkMonitor } from './network/network';
 import { playAlert } from './playAlert';
+import { printer } from './printer';
 import { createPushChannel } from './push/createPushChannel';
 import type { Services } from './Services';
 import { sharing } from './sharing';
@@ -29,6 +30,7 @@ export function createServices({ apiUrl, sentryDsn }: { apiUrl: string; sentryDs
     links,
     clipboard,
     sharing,
+    printer,
     fileStorage,
     snapshotStorage,
     crashReporter: startCrashReporter(sentryDsn),

@@ -66,15 +66,18 @@ it('counts repeated taps on a stepper, and stops before the removal', () => {
   expect(onRemove).toHaveBeenCalledTimes(1);
 });
 
-it.each(['Remove drier', 'Increase quantity of drier'])('leaves a stepper unchanged when it moves under a repeat of %s', (firstLabel) => {
-  render(
-    <>
-      <Line name="drier" initialValue={1} onRemove={jest.fn()} />
-      <Line name="contactor" initialValue={5} />
-    </>,
-  );
-  tapControl(firstLabel);
-  tapControl('Decrease quantity of contactor', { delayMs: 150 });
-  tapControl('Decrease quantity of contactor', { delayMs: 150 });
-  expect(screen.getByLabelText('Quantity of contactor')).toHaveDisplayValue('5');
-});
+it.each(['Remove drier', 'Increase quantity of drier'])(
+  'leaves a stepper unchanged when it moves under a repeat of %s',
+  (firstLabel) => {
+    render(
+      <>
+        <Line name="drier" initialValue={1} onRemove={jest.fn()} />
+        <Line name="contactor" initialValue={5} />
+      </>,
+    );
+    tapControl(firstLabel);
+    tapControl('Decrease quantity of contactor', { delayMs: 150 });
+    tapControl('Decrease quantity of contactor', { delayMs: 150 });
+    expect(screen.getByLabelText('Quantity of contactor')).toHaveDisplayValue('5');
+  },
+);

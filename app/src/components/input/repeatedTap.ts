@@ -38,7 +38,8 @@ export function dispatchTap(
   // Phones give the time of the touch as `timestamp`, and browsers as `timeStamp`.
   const { pageX: x, pageY: y, timestamp: timeMs = event.timeStamp } = event.nativeEvent;
   const tap = { x, y, timeMs, control: event.currentTarget, hasChangedNumber: false };
-  const continuesCount = changesNumber && previousTap?.hasChangedNumber && previousTap.control === tap.control;
+  const continuesCount =
+    changesNumber && previousTap?.hasChangedNumber && previousTap.control === tap.control;
   const isIgnored = isRepeatOf(tap, previousTap) && !continuesCount;
   previousTap = tap;
   if (isIgnored) return;

@@ -9,7 +9,8 @@ import { SignOutRow } from './SignOutRow';
 
 const TRANSITION_ROUTE = 'POST /orders/7/transition';
 
-const pressLastButton = (name) => act(async () => fireEvent.press(screen.getAllByRole('button', { name }).at(-1)));
+const pressLastButton = (name) =>
+  act(async () => fireEvent.press(screen.getAllByRole('button', { name }).at(-1)));
 
 async function signOutDuringUndoPeriod(response) {
   const device = await renderWithProviders(<SignOutRow />, {

@@ -14,7 +14,10 @@ export function SignOutRow(): ReactElement {
   const pickups = usePendingPickups();
   const pickupFlush = usePickupFlush();
   const unsavedNumbers = pickupFlush.data?.join(', ');
-  const pickupAdvice = pickups.length > 0 ? 'If you sign out now, it waits for your next sign-in here.' : 'Check it in the queue.';
+  const pickupAdvice =
+    pickups.length > 0
+      ? 'If you sign out now, it waits for your next sign-in here.'
+      : 'Check it in the queue.';
 
   function closeDialog(): void {
     setIsConfirming(false);
@@ -29,7 +32,9 @@ export function SignOutRow(): ReactElement {
 
   function handleConfirm(): void {
     if (pickups.length === 0 || unsavedNumbers) return completeSignOut();
-    pickupFlush.mutate(pickups, { onSuccess: (orderNumbers) => orderNumbers.length === 0 && completeSignOut() });
+    pickupFlush.mutate(pickups, {
+      onSuccess: (orderNumbers) => orderNumbers.length === 0 && completeSignOut(),
+    });
   }
 
   return (
@@ -45,8 +50,8 @@ export function SignOutRow(): ReactElement {
         title="Sign out?"
         message={`${hasCartLines ? 'Your cart will be emptied. ' : ''}Your readings and lookups stay on this device, hidden until you sign in again.`}
         confirmLabel={unsavedNumbers ? 'Sign out anyway' : 'Sign out'}
- loading={pickupFlush.isPending}
- error={unsavedNumbers && `The pickup of order ${unsavedNumbers} isn't saved. ${pickupAdvice}`}
+        loading={pickupFlush.isPending}
+        error={unsavedNumbers && `The pickup of order ${unsavedNumbers} isn't saved. ${pickupAdvice}`}
         onConfirm={handleConfirm}
         onCancel={closeDialog}
       />

@@ -79,8 +79,7 @@ export function useOrderSender(senderOptions: SenderOptions): OrderSender {
     },
     onError(error) {
       services.haptics.playFeedback('error');
-      if (error instanceof ApiError && error.isOutcomeUnknown)
-        setHasLostResponse(true);
+      if (error instanceof ApiError && error.isOutcomeUnknown) setHasLostResponse(true);
       const conflict = parseOrderConflict(error);
       if (conflict?.code === 'curbside_unavailable') void quote.nearby.query.refetch();
       else if (conflict) void quote.query.refetch();

@@ -9,7 +9,9 @@ export function usePickupFlush(): UseMutationResult<string[], never, PendingPick
   return useMutation({
     async mutationFn(pickups) {
       const outcomes = await Promise.all(pickups.map((pickup) => sendPickup(runtime, pickup)));
-      return pickups.filter((_pickup, index) => outcomes[index]?.status !== 'saved').map((pickup) => pickup.orderNumber);
+      return pickups
+        .filter((_pickup, index) => outcomes[index]?.status !== 'saved')
+        .map((pickup) => pickup.orderNumber);
     },
   });
 }

@@ -1,5 +1,6 @@
 import { summarizeFulfillment } from '@coilside/domain';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { mapValues } from 'es-toolkit';
 import { createProblem } from '../../../test/FakeApi';
 import { createUser } from '../../../test/fixtures';
 import { createOrder } from '../../../test/orderFixtures';
@@ -53,4 +54,17 @@ it('asks before it picks units that the count does not show', async () => {
     { pickedQty: 2 },
     { pickedQty: 2, allowUncounted: true },
   ]);
+});
+
+it("prints the lines by bin, with the customer's text escaped", async () => {
+  const bins = { 11: null, 12: 'A-10', 13: 'A-2' };
+  const { services } = await renderOrder({
+    note: '<img src=x>',
+    lines: Object.keys(bins).map((productId) => ({ ...LINE, productId, partNo: `P${productId}` })),
+    shelfStock: mapValues(bins, (bin) => ({ bin, onHand: 5, hasShortage: false })),
+  });
+  await pressButton('Print ticket');
+  const [html] = services.printer.printHtml.mock.lastCall;
+  expect(html.match(/P1\d/g)).toEqual(['P13', 'P12', 'P11']);
+  expect(html).toContain('Note: &lt;img src=x&gt;');
 });

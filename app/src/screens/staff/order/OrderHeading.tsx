@@ -1,10 +1,12 @@
 import type { Order } from '@coilside/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { AppText, Button, OrderStateBadge, Row, Stack } from '../../../components';
+import { AppText, Button, OrderStateBadge, Row, Stack, useToast } from '../../../components';
 import { SPACE } from '../../../constants/theme';
+import { useServices } from '../../../context/RuntimeContext';
 import { useExternalActions } from '../../../features/stores/useExternalActions';
 import { isStateHiddenByArrival, OrderProgressBadge } from '../OrderBadges';
+import { formatTicketHtml } from './ticket';
 
 interface OrderHeadingProps {
   order: Order;
@@ -16,6 +18,15 @@ interface OrderHeadingProps {
 export function OrderHeading({ order, now, hasTitle }: OrderHeadingProps): ReactElement {
   const { number, state, customerName, customerPhone, accountName, accountNo } = order;
   const { callPhone } = useExternalActions();
+  const { printer } = useServices();
+  const { showToast } = useToast();
+
+  function printTicket(): void {
+    printer
+      .printHtml(formatTicketHtml(order))
+      .catch(() => showToast({ tone: 'danger', message: "Couldn't print. Try again." }));
+  }
+
   return (
     <Row wrap style={hasTitle && styles.titled}>
       <Stack gap="xs" style={styles.summary}>
@@ -46,6 +57,14 @@ export function OrderHeading({ order, now, hasTitle }: OrderHeadingProps): React
             onPress={() => callPhone(customerPhone)}
           />
         )}
+        <Button
+          variant="filled"
+          size="small"
+          icon="print"
+          label="Print ticket"
+          style={styles.grow}
+          onPress={printTicket}
+        />
       </Row>
     </Row>
   );
