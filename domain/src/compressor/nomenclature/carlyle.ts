@@ -29,8 +29,13 @@ const DUTY_FIELD = defineCodeField(
   },
 );
 
-/** A motor size digit, then the displacement in cubic feet per minute. */
-const SIZE_FIELD = definePatternField(SIZE, /\d{3}/, (text) => ({ meaning: `${Number(text.slice(1))} cfm` }));
+const DISPLACEMENTS_CFM = [8, 9, 13, 16, 17, 18, 19, 20, 24, 25, 28, 37, 41, 50, 65, 66, 75, 99];
+
+/** A motor size digit, then the displacement. Spare parts have other digits there: `06EA660137`. */
+const SIZE_FIELD = definePatternField(SIZE, /\d{3}/, (text) => {
+  const displacementCfm = Number(text.slice(1));
+  return DISPLACEMENTS_CFM.includes(displacementCfm) ? { meaning: `${displacementCfm} cfm` } : null;
+});
 
 const VOLTS_230 = defineSupplyCode(3, ['208-230']);
 const VOLTS_460 = defineSupplyCode(3, ['460']);

@@ -62,7 +62,7 @@ describe('model families', () => {
     ['C-SBR180H16A', 'Panasonic', 'scroll', ''],
     ['SVB140FNUM1T', 'Mitsubishi', 'rotary', 'R-32'],
   ])('reads %s as typed', (model, brand, type, summary) => {
-    const decoded = decodeWithoutRepair(`${model} is dead`);
+    const decoded = decodeWithoutRepair(`${model} dead`);
     expect(decoded).toMatchObject({ model, brand, type });
     expect(formatModelSummary(decoded)).toBe(summary);
   });

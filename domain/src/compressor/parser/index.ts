@@ -1,4 +1,4 @@
-export { COMPRESSOR_BRAND_NAMES, COMPRESSOR_BRAND_WORDS, listNamedBrands } from '../nomenclature';
+export { COMPRESSOR_BRAND_NAMES, COMPRESSOR_BRAND_WORDS } from '../nomenclature';
 export { listElectricalVariants } from './completions';
 export { decodeExactModel } from './decodeExactModel';
 export { describePartialModel } from './describePartialModel';

@@ -82,6 +82,7 @@ describe('parseCompressorModel', () => {
     ['refrigerant', 'NEK62136K', 'NEK6213GK'],
     ['model', 'ZP31K5E-PFV or ZP34KSE-PFV', 'ZP31K5E-PFV ZP34K5E-PFV'],
     ['model', 'ZP31/34K5E-PFV', 'ZP31K5E-PFV ZP34K5E-PFV'],
+    ['model', '3DB3F33KE-TFC/TFD', '3DB3F33KE-TFC 3DB3F33KE-TFD'],
     ['model', 'ZP31K5E-TF5/TFD', 'ZP31K5E-TF5 ZP31K5E-TFD'],
   ])('asks for the %s of %s', (_fact, input, expected) => {
     expect(summarizeResult(input)).toBe(`ambiguous ${expected}`);
@@ -102,6 +103,7 @@ describe('parseCompressorModel', () => {
     'HC39GE237',
     'P291-4553RS',
     'SH356',
+    '06EA660137',
     '4H252',
     '5C156',
   ])('does not recognize "%s"', (input) => {

@@ -56,13 +56,14 @@ function isConclusive(match: Match, phrase: Phrase): boolean {
   return isComplete && !precedesVoltageDigit(match, phrase);
 }
 
-/** Reads a model with two electrical codes, as in `ZP31K5E-TF5/TFD`. Shorter codes are also words and suffixes. */
+/** Reads a model with two electrical codes, as in `ZP31K5E-TF5/TFD`. Shorter or free-form codes may be words. */
 function readAlternativeCodes(exactMatch: Match, phrase: Phrase): Reading | null {
   const { field, previous, position } = exactMatch;
   const text = getRestOfWord(phrase, exactMatch.endIndex);
   if (
     !previous ||
     field.role !== 'electrical' ||
+    !field.commonCodes ||
     text.length < 3 ||
     text === exactMatch.text ||
     !isFieldPrefix(previous, text)
@@ -173,10 +174,10 @@ function offersOtherFrame(repairedReading: Reading | null, unfinishedMatch: Matc
 export function readModel(phrase: Phrase, startIndex: number, context: ReadContext): Reading | null {
   const exactMatches = searchModels(phrase, startIndex, EXACT_LIMITS, context);
   const exactMatch = findLongestMatch(exactMatches, phrase);
+  const alternativesReading = exactMatch && readAlternativeCodes(exactMatch, phrase);
+  if (alternativesReading) return alternativesReading;
   if (exactMatch && isConclusive(exactMatch, phrase))
-    return (
-      readAlternativeCodes(exactMatch, phrase) ?? readCompleteModel(exactMatch, phrase, startIndex, context)
-    );
+    return readCompleteModel(exactMatch, phrase, startIndex, context);
   if (exactMatch?.endIndex === phrase.text.length) return createReading('decoded', exactMatch);
 
   const unfinishedMatch = maxBy(
