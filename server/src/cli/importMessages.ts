@@ -41,7 +41,7 @@ const PROGRESS_LABELS: Record<Exclude<ImportProgress['stage'], 'waiting'>, [verb
   copying_files: ['Copied', 'file'],
 };
 
-export function describeProblem(problem: ImportProblem): string {
+function describeProblem(problem: ImportProblem): string {
   const remedy = problem.code && PROBLEM_REMEDIES[problem.code];
   const text = formatProblem(problem);
   return remedy ? text.replace(/\.?$/, `; ${remedy}$&`) : text;
