@@ -1,7 +1,8 @@
 import { once } from 'es-toolkit';
-import { json, Router } from 'express';
+import { json, Router, type Response } from 'express';
 import { ipKeyGenerator, rateLimit } from 'express-rate-limit';
 import { ApiError, createNotFoundError } from '../ApiError';
+import { BinaryContent } from '../BinaryContent';
 import { CompressedJson } from '../CompressedJson';
 import type { ServerContext } from '../context';
 import type { RequestKind } from '../database/connection';
@@ -10,9 +11,11 @@ import type { Route } from '../routes/defineRoute';
 import { buildOpenApiDocument } from '../routes/openApiDocument';
 import { authorizeRequest } from './authorizeRequest';
 import { parseInput } from './parseInput';
+import { readBinaryBody } from './readBinaryBody';
 import { sendCompressedJson } from './sendCompressedJson';
 
 const MAX_BODY_SIZE = '100kb';
+const NO_BYTES = Buffer.alloc(0);
 
 const getOpenApiDocument = once(() => buildOpenApiDocument(ROUTES));
 
@@ -20,6 +23,11 @@ const getOpenApiDocument = once(() => buildOpenApiDocument(ROUTES));
 function classifyRoute({ method, path, access }: Route): RequestKind {
   if (method !== 'get' || access === 'staff' || path === '/health') return 'write';
   return access === 'public' ? 'publicRead' : 'signedInRead';
+}
+
+function sendBinaryContent(response: Response, { contentType, bytes, fileName }: BinaryContent): void {
+  if (fileName !== undefined) response.attachment(fileName);
+  response.type(contentType).send(bytes);
 }
 
 export function createApiRouter(serverContext: ServerContext): Router {
@@ -32,13 +40,13 @@ export function createApiRouter(serverContext: ServerContext): Router {
       handler: (_request, _response, next) =>
         next(new ApiError(429, 'rate_limited', `The limit is ${requestLimit} requests per minute`)),
     }),
-    json({ limit: MAX_BODY_SIZE }),
   );
   router.get('/openapi.json', (_request, response) => void response.json(getOpenApiDocument()));
 
   for (const route of ROUTES) {
     const context = { ...serverContext, database: serverContext.databases[classifyRoute(route)] };
-    router[route.method](route.path, async (request, response) => {
+    const bodyParsers = route.binaryBody ? [] : [json({ limit: MAX_BODY_SIZE })];
+    router[route.method](route.path, ...bodyParsers, async (request, response) => {
       response.setHeader('Cache-Control', 'no-store');
       const viewer = await authorizeRequest(context, route.access, request.headers.authorization);
       const params = route.params?.safeParse(request.params);
@@ -49,11 +57,13 @@ export function createApiRouter(serverContext: ServerContext): Router {
         query: route.query && parseInput(route.query, request.query, 'query'),
         headers: route.headers && parseInput(route.headers, request.headers, 'headers'),
         body: route.body && parseInput(route.body, request.body, 'body'),
+        bytes: route.binaryBody ? await readBinaryBody(request, response, route.binaryBody.maxByteCount) : NO_BYTES,
         get address() {
           return ipKeyGenerator(request.ip ?? '');
         },
       });
       if (result instanceof CompressedJson) await sendCompressedJson(request, response, result);
+      else if (result instanceof BinaryContent) sendBinaryContent(response, result);
       else if (route.response) response.status(route.status ?? 200).json(result);
       else response.status(204).end();
     });

@@ -1,4 +1,5 @@
 import type { z } from 'zod';
+import type { BinaryContent } from '../BinaryContent';
 import type { CompressedJson } from '../CompressedJson';
 import type { ServerContext } from '../context';
 import type { CustomerViewer, StaffViewer, Viewer } from '../controllers/viewer';
@@ -34,8 +35,12 @@ export interface Route<
   /** Keys are lower-case header names. */
   headers?: z.ZodType<Headers>;
   body?: z.ZodType<Body>;
-  /** A route without a response schema answers 204. */
+  /** In place of `body`: a file, which `handle` receives as `bytes` and must validate. `contentTypes` only documents it. */
+  binaryBody?: { contentTypes: readonly string[]; maxByteCount: number };
+  /** A route with neither `response` nor `binaryResponse` answers 204. */
   response?: z.ZodType<Result>;
+  /** In place of `response`: `handle` returns a BinaryContent of one of these types. */
+  binaryResponse?: { contentTypes: readonly string[] };
   /** The success status of a route with a response schema; the default is 200. */
   status?: number;
   handle(
@@ -46,10 +51,12 @@ export interface Route<
       query: Query;
       headers: Headers;
       body: Body;
+      /** Empty unless the route declares `binaryBody`. */
+      bytes: Buffer;
       /** The client's IPv4 address or IPv6 subnet. */
       address: string;
     },
-  ): Promise<NoInfer<Result> | CompressedJson>;
+  ): Promise<NoInfer<Result> | CompressedJson | BinaryContent>;
 }
 
 /** Infers the types of `route.handle` from the route's access level and schemas. */

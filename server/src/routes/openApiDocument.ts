@@ -1,6 +1,6 @@
 import { problemSchema } from '@coilside/domain';
 import { camelCase, groupBy, isUndefined, mapValues, omitBy } from 'es-toolkit';
-import { createDocument, type ZodOpenApiOperationObject, type ZodOpenApiParameters } from 'zod-openapi';
+import { createDocument, type ZodOpenApiContentObject, type ZodOpenApiOperationObject, type ZodOpenApiParameters } from 'zod-openapi';
 import packageJson from '../../package.json' with { type: 'json' };
 import type { AccessLevel, Route } from './defineRoute';
 
@@ -12,14 +12,20 @@ const ACCESS_DESCRIPTIONS: Record<AccessLevel, string> = {
   staff: 'Requires the staff role.',
 };
 
+function describeContent(
+  schema: Route['body'],
+  binary: Route['binaryResponse'],
+): ZodOpenApiContentObject | undefined {
+  if (schema) return { 'application/json': { schema } };
+  // OpenAPI 3.1 describes raw bytes by a media type without a schema.
+  return binary && Object.fromEntries(binary.contentTypes.map((contentType) => [contentType, {}]));
+}
+
 function buildOperation(route: Route): ZodOpenApiOperationObject {
-  const successResponses = route.response
-    ? {
-        [route.status ?? 200]: {
-          description: 'Success',
-          content: { 'application/json': { schema: route.response } },
-        },
-      }
+  const requestContent = describeContent(route.body, route.binaryBody);
+  const responseContent = describeContent(route.response, route.binaryResponse);
+  const successResponses = responseContent
+    ? { [route.status ?? 200]: { description: 'Success', content: responseContent } }
     : { 204: { description: 'Success' } };
   return {
     operationId: camelCase(`${route.method} ${route.path}`),
@@ -30,7 +36,11 @@ function buildOperation(route: Route): ZodOpenApiOperationObject {
       { path: route.params, query: route.query, header: route.headers },
       isUndefined,
     ) as ZodOpenApiParameters,
-    requestBody: route.body && { required: true, content: { 'application/json': { schema: route.body } } },
+    requestBody: requestContent && {
+      required: true,
+      description: route.binaryBody && `At most ${route.binaryBody.maxByteCount} bytes`,
+      content: requestContent,
+    },
     responses: {
       ...successResponses,
       default: {

@@ -1,0 +1,8 @@
+/** A response body that is not JSON. With `fileName`, a browser downloads it instead of showing it. */
+export class BinaryContent {
+  constructor(
+    readonly contentType: string,
+    readonly bytes: Buffer,
+    readonly fileName?: string,
+  ) {}
+}
