@@ -57,7 +57,9 @@ export function createApiRouter(serverContext: ServerContext): Router {
         query: route.query && parseInput(route.query, request.query, 'query'),
         headers: route.headers && parseInput(route.headers, request.headers, 'headers'),
         body: route.body && parseInput(route.body, request.body, 'body'),
-        bytes: route.binaryBody ? await readBinaryBody(request, response, route.binaryBody.maxByteCount) : NO_BYTES,
+        bytes: route.binaryBody
+          ? await readBinaryBody(request, response, route.binaryBody.maxByteCount)
+          : NO_BYTES,
         get address() {
           return ipKeyGenerator(request.ip ?? '');
         },

@@ -1,6 +1,11 @@
 import { problemSchema } from '@coilside/domain';
 import { camelCase, groupBy, isUndefined, mapValues, omitBy } from 'es-toolkit';
-import { createDocument, type ZodOpenApiContentObject, type ZodOpenApiOperationObject, type ZodOpenApiParameters } from 'zod-openapi';
+import {
+  createDocument,
+  type ZodOpenApiContentObject,
+  type ZodOpenApiOperationObject,
+  type ZodOpenApiParameters,
+} from 'zod-openapi';
 import packageJson from '../../package.json' with { type: 'json' };
 import type { AccessLevel, Route } from './defineRoute';
 
