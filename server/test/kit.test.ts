@@ -27,3 +27,17 @@ it('offers the three cheapest parts of a kit option, those in stock first', asyn
   await stockParts(4);
   expect(await listOfferedPartNos()).toEqual(['AT-300', 'AT-400', 'AT-500']);
 });
+
+it('offers a discontinued part only while a store has it, and a new part at once', async () => {
+  const compressor = await createTestProduct(server, { kind: 'compressor' });
+  const listFlushPartNos = async () => {
+    const { body } = await server.guest.get('/crossref/kit').query({ productId: compressor.id }).expect(200);
+    return body.slots.find(({ category }) => category === 'flush').options[0].products.map((product) => product.partNo);
+  };
+  const oldPart = await createTestProduct(server, { category: 'flush', partNo: 'OLD', discontinued: true });
+  expect(await listFlushPartNos()).toEqual([]);
+  await setTestStock(server, oldPart, await createTestStore(server), 1);
+  expect(await listFlushPartNos()).toEqual(['OLD']);
+  await createTestProduct(server, { category: 'flush', partNo: 'NEW' });
+  expect(await listFlushPartNos()).toEqual(['OLD', 'NEW']);
+});
