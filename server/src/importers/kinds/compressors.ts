@@ -19,6 +19,8 @@ const COMPRESSOR_FIELDS = difference(
   Object.entries(COMPRESSOR_COLUMNS).map(([name, column]) => column.field ?? name),
   ['part_no', 'brand', ...RATING_KEY_FIELDS, ...RATING_VALUE_FIELDS],
 );
+/** A smaller file is faster with index lookups than with a scan of the catalog. */
+const MIN_HASH_JOIN_ROW_COUNT = 1000;
 const PARTS_SQL = buildParentRowsSql('part_no', ['brand', ...COMPRESSOR_FIELDS]);
 
 /** Describes the row of `products`: "Scroll compressor ZP31K5E-PFV, R-410A, 208-230 V, 1-phase". */
@@ -66,6 +68,8 @@ export const compressorsImporter: Importer = {
     await rejectParentConflicts(run, 'part_no', ['brand', ...COMPRESSOR_FIELDS]);
   },
   async writeRows(run) {
+    // The statements below join rows that have no statistics yet, for which the planner picks quadratic nested loops.
+    await run.client.query(`SELECT set_config('enable_nestloop', (count(*) < $1)::text, true) FROM staged_rows`, [MIN_HASH_JOIN_ROW_COUNT]);
     await writeProducts(run);
     // A generated description follows the data; one from a products file is never replaced.
     await run.client.query(`
@@ -87,6 +91,7 @@ export const compressorsImporter: Importer = {
       `SELECT DISTINCT id FROM staged_rows JOIN products USING (part_no)
       ${removedCount ? '' : 'WHERE line IN (SELECT line FROM row_changes)'}`,
     );
+    await run.client.query('SET LOCAL enable_nestloop TO DEFAULT');
     await refreshCompressorIndex(
       createClientDatabase(run.client),
       rows.map((row) => row.id),
