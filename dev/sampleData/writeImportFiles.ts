@@ -7,6 +7,7 @@ import { partition, uniq } from 'es-toolkit';
 import { ACCOUNT_ROWS, PRICE_ROWS, STAFF_ROWS } from './accounts';
 import { COMPRESSOR_ROWS } from './compressors';
 import { LISTED_PAIR_ROWS } from './compressors/listedPairs';
+import { RETIRED_MODEL_ROWS } from './compressors/retiredModels';
 import { writeDocuments } from './documents';
 import { COMPONENT_ROWS } from './equipment';
 import { buildInventoryRows } from './inventory';
@@ -51,6 +52,7 @@ export async function writeImportFiles(directory: string, now: Date): Promise<Im
     writeCsv('products', PRODUCT_ROWS),
     writeCsv('compressors', COMPRESSOR_ROWS),
     writeCsv('aliases', ALIAS_ROWS),
+    writeCsv('ratings', RETIRED_MODEL_ROWS),
     writeCsv('components', COMPONENT_ROWS),
     writeCsv('crossrefs', LISTED_PAIR_ROWS),
     writeCsv('inventory', stockRows, 'inventory', now),

@@ -19,7 +19,7 @@ export interface CompressorRatings {
 }
 
 /** `frameFactor` converts a capacity at this rating point to that of an A/C compressor with the same motor. */
-const RATING_POINTS = {
+export const RATING_POINTS = {
   ac: { evaporatingTempF: 45, condensingTempF: 130, frameFactor: 1 },
   high: { evaporatingTempF: 45, condensingTempF: 130, frameFactor: 1.5 },
   medium: { evaporatingTempF: 20, condensingTempF: 120, frameFactor: 1.9 },
@@ -45,6 +45,7 @@ const FRAMES = [
   [47, 55, '7/8', '1/2', 16.6, '7.5x7.5'],
   [60, 70, '7/8', '1/2', 17.1, '7.5x7.5'],
   [90, 80, '1-1/8', '3/4', 17.9, '7.5x7.5'],
+  [120, 80, '1-3/8', '7/8', 18.6, '7.5x7.5'],
 ] as const;
 
 /** Computes self-consistent, illustrative values from the capacity. None comes from a maker's data sheet. */
@@ -53,7 +54,7 @@ export function estimateRatings(
   supply: Supply,
   capacityBtuh: number,
 ): CompressorRatings {
-  const { frameFactor, ...ratingPoint } = RATING_POINTS[series.application];
+  const { frameFactor, ...ratingPoint } = series.ratingPoint ?? RATING_POINTS[series.application];
   const frameSize = (capacityBtuh / 1000) * frameFactor;
   const [, runCapacitorMfd, suctionIn, dischargeIn, heightIn, mountIn] = findStep(FRAMES, frameSize);
   const isSinglePhase = supply.endsWith('/1');

@@ -100,7 +100,7 @@ export const COMPRESSOR_ROWS = COMPRESSORS.flatMap(({ partNo, model, series, vol
     run_capacitor_volts: ratings.runCapacitorMfd && (voltage === '265' ? 440 : 370),
     suction_in: ratings.suctionIn,
     discharge_in: ratings.dischargeIn,
-    connection: series.application === 'low' ? 'rotalock' : 'sweat',
+    connection: series.type === 'semi_hermetic' || model.startsWith('ZF') ? 'rotalock' : 'sweat',
     height_in: ratings.heightIn,
     mount_in: ratings.mountIn,
     stages: series.stages ?? 1,

@@ -9,6 +9,8 @@ export interface CompressorSeries {
   refrigerants: string[];
   oil: string;
   stages?: 2;
+  /** Replaces the application's usual rating point. */
+  ratingPoint?: { evaporatingTempF: number; condensingTempF: number; frameFactor: number };
   priceFactor: number;
   /** Each size replaces the `#` of the pattern, and is the capacity in kBtu/h unless `capacityBySize` has it. */
   models: [pattern: string, supply: Supply, sizes: number[], partNoPattern?: string][];
@@ -17,6 +19,8 @@ export interface CompressorSeries {
 
 const AC_SCROLL = { type: 'scroll', application: 'ac', oil: 'POE' } as const;
 const RECIPROCATING = { type: 'reciprocating', oil: 'POE' } as const;
+const DISCUS = { brand: 'Copeland', type: 'semi_hermetic', oil: 'POE' } as const;
+const SMALL_FREEZER = { ...RECIPROCATING, application: 'low', ratingPoint: { evaporatingTempF: -10, condensingTempF: 120, frameFactor: 2.8 } } as const;
 
 /** The model numbers follow each maker's nomenclature. Every rating derived from them is illustrative. */
 // prettier-ignore
@@ -82,7 +86,29 @@ export const COMPRESSOR_SERIES: CompressorSeries[] = [
   { ...RECIPROCATING, brand: 'Embraco', application: 'medium', refrigerants: ['R-404A'], priceFactor: 0.54,
     capacityBySize: { 10: 2900, 13: 3800 },
     models: [['NEK62#GK', '115/1', [10, 13], 'NEK62#GK1'], ['NEK62#GK', '208-230/1', [10, 13], 'NEK62#GK2']] },
-  { brand: 'Copeland', type: 'semi_hermetic', application: 'low', refrigerants: ['R-404A'], oil: 'POE', priceFactor: 3.1, models: [
-    ['2DF3F#KE-TFC-200', '208-230/3', [16]],
+  { ...SMALL_FREEZER, brand: 'Copeland', refrigerants: ['R-404A'], priceFactor: 1.1, models: [
+    ['CF0#K6E-PFV-945', '208-230/1', [4, 6]],
+    ['CF#K6E-PFV-945', '208-230/1', [12]],
   ] },
+  { ...SMALL_FREEZER, brand: 'Tecumseh', refrigerants: ['R-404A'], priceFactor: 0.82,
+    capacityBySize: { 25: 2500, 40: 4000, 60: 6000 },
+    models: [['AJA24#ZXA', '115/1', [25]], ['AWA24#ZXD', '208-230/1', [40, 60]]] },
+  { ...SMALL_FREEZER, brand: 'Embraco', refrigerants: ['R-404A'], priceFactor: 0.6,
+    capacityBySize: { 50: 2400 },
+    models: [['NEK21#GK', '115/1', [50], 'NEK21#GK1']] },
+  { ...SMALL_FREEZER, brand: 'Embraco', refrigerants: ['R-290'], priceFactor: 0.58,
+    capacityBySize: { 50: 2300 },
+    models: [['NEK21#U', '115/1', [50], 'NEK21#U1']] },
+  { ...RECIPROCATING, brand: 'Danfoss', application: 'medium', refrigerants: ['R-404A', 'R-407C'], priceFactor: 1.2,
+    capacityBySize: { 36: 20_000 },
+    models: [['MTZ#JG3VE', '200-230/3', [36]]] },
+  { ...DISCUS, application: 'low', refrigerants: ['R-404A', 'R-448A'], priceFactor: 3.1, models: [
+    ['2DF3F#KE-TFC-200', '208-230/3', [16]],
+    ['3DA3F#KE-TFC-200', '208-230/3', [28]],
+    ['3DB3F#KE-TFC-200', '208-230/3', [33]],
+    ['3DB3F#KE-TFD-200', '460/3', [33]],
+  ] },
+  { ...DISCUS, application: 'medium', refrigerants: ['R-404A', 'R-448A', 'R-22'], priceFactor: 2.6,
+    capacityBySize: { 53: 35_000, 63: 42_000 },
+    models: [['2DC3R#KE-TFC-200', '208-230/3', [53]], ['2DD3R#KE-TFC-200', '208-230/3', [63]]] },
 ];
