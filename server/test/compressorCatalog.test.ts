@@ -1,8 +1,16 @@
 import { crossRefQuerySchema, crossRefResponseSchema, matchDecisionRequestSchema } from '@coilside/domain';
-import { compressorSnapshotSchema, createMemoryCompressorCatalog, lookUpReplacements } from '@coilside/domain/matching';
+import {
+  compressorSnapshotSchema,
+  createMemoryCompressorCatalog,
+  lookUpReplacements,
+} from '@coilside/domain/matching';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { gradeReplacement } from '../src/controllers/crossReference';
-import { listMatchDecisions, removeMatchDecision, saveMatchDecision } from '../src/controllers/matchDecisions';
+import {
+  listMatchDecisions,
+  removeMatchDecision,
+  saveMatchDecision,
+} from '../src/controllers/matchDecisions';
 import { rebuildCompressorIndex } from '../src/models/compressorIndex';
 import { createTestAccount, createTestStore, createTestUser, setTestStock } from './support/fixtures';
 import { useImportFixture } from './support/importFixture';
@@ -42,9 +50,15 @@ beforeEach(async () => {
 
 /** Returns the server's response, after checking that the snapshot gives the same. */
 async function lookUp(query) {
-  const { originalPart, ...response } = crossRefResponseSchema.parse((await server.guest.get('/crossref').query(query).expect(200)).body);
+  const { originalPart, ...response } = crossRefResponseSchema.parse(
+    (await server.guest.get('/crossref').query(query).expect(200)).body,
+  );
   const snapshot = compressorSnapshotSchema.parse((await server.guest.get('/crossref/snapshot')).body);
-  const deviceResult = await lookUpReplacements(createMemoryCompressorCatalog(snapshot), crossRefQuerySchema.parse(query), null);
+  const deviceResult = await lookUpReplacements(
+    createMemoryCompressorCatalog(snapshot),
+    crossRefQuerySchema.parse(query),
+    null,
+  );
   expect(deviceResult).toEqual({ ...response, originalPartId: originalPart?.id ?? null });
   return { ...response, originalPart };
 }
@@ -54,17 +68,36 @@ async function listMatches(model) {
 }
 
 function findProduct(partNo) {
-  return server.database.selectFrom('products').select('id').where('partNo', '=', partNo).executeTakeFirstOrThrow();
+  return server.database
+    .selectFrom('products')
+    .select('id')
+    .where('partNo', '=', partNo)
+    .executeTakeFirstOrThrow();
 }
 
 describe('GET /crossref/snapshot', () => {
   it('answers each kind of lookup as the server does', async () => {
-    await importContent('crossrefs', 'source_model,part_no,match_notes\nZP31K3E-PFV,Q-30,New plug\nZP31K3E-PFV,BLK-31,\nAB-123456,C-32,');
+    await importContent(
+      'crossrefs',
+      'source_model,part_no,match_notes\nZP31K3E-PFV,Q-30,New plug\nZP31K3E-PFV,BLK-31,\nAB-123456,C-32,',
+    );
     const specs = { refrigerant: 'R-410A', voltage: '208-230', phase: 1, application: 'ac' };
-    const models = ['ZP31K5E-PFV', 'zp31k3e pfv 130', 'OLD-310', 'AB123456', 'ZP31', 'QX-300112', 'ZP31K5E-TFS', 'XX-9'];
+    const models = [
+      'ZP31K5E-PFV',
+      'zp31k3e pfv 130',
+      'OLD-310',
+      'AB123456',
+      'ZP31',
+      'QX-300112',
+      'ZP31K5E-TFS',
+      'XX-9',
+    ];
     const statuses = [];
-    for (const query of [...models.map((model) => ({ model })), { ...specs, capacityBtuh: 18_000 }]) statuses.push((await lookUp(query)).status);
-    expect(statuses.join(' ')).toBe('resolved resolved resolved resolved needs_input needs_input needs_input not_found resolved');
+    for (const query of [...models.map((model) => ({ model })), { ...specs, capacityBtuh: 18_000 }])
+      statuses.push((await lookUp(query)).status);
+    expect(statuses.join(' ')).toBe(
+      'resolved resolved resolved resolved needs_input needs_input needs_input not_found resolved',
+    );
   });
 
   it('holds no price, and keeps its ETag until a compressor changes', async () => {
@@ -72,7 +105,10 @@ describe('GET /crossref/snapshot', () => {
     expect(text).not.toMatch(/price|123456|inventory|onHand/i);
     await server.guest.get('/crossref/snapshot').set('Accept-Encoding', 'identity').expect(200, text);
 
-    const revalidate = () => server.guest.get('/crossref/snapshot').set({ 'If-None-Match': headers.etag, 'Cache-Control': 'no-cache' });
+    const revalidate = () =>
+      server.guest
+        .get('/crossref/snapshot')
+        .set({ 'If-None-Match': headers.etag, 'Cache-Control': 'no-cache' });
     await importContent('products', PRODUCTS_CSV.replace('1234.56', '999'));
     await revalidate().expect(304);
     await importContent('compressors', COMPRESSORS_CSV.replace('33500', '36000'));
@@ -84,7 +120,10 @@ describe('GET /crossref/snapshot', () => {
 describe('another number of a compressor', () => {
   it('resolves only as an exact alias; a near miss or a number in the description is a question', async () => {
     expect((await lookUp({ model: 'Carrier p032 3122' })).sourceCompressor.model).toBe('ZP31K5E-PFV-830');
-    for (const [model, number] of [['P032-3123', 'P032-3122'], ['85W7654', '85W7654']]) {
+    for (const [model, number] of [
+      ['P032-3123', 'P032-3122'],
+      ['85W7654', '85W7654'],
+    ]) {
       expect(await lookUp({ model })).toMatchObject({
         matches: [],
         questions: [{ choices: [{ value: 'ZP31K5E-PFV-830', detail: expect.stringContaining(number) }] }],
@@ -95,8 +134,30 @@ describe('another number of a compressor', () => {
   it('leads to the model that a plain part describes, and never takes an accessory for it', async () => {
     const { sourceCompressor, matches } = await lookUp({ model: 'COM11111' });
     expect(sourceCompressor.model).toBe('ZP32K3E-PFV-130');
-    expect([matches[0], matches.at(-1)]).toMatchObject([{ partNo: 'C-32' }, { partNo: 'COM11111', compatibility: 'unverified' }]);
+    expect(matches.slice(0, 2)).toMatchObject([
+      { partNo: 'COM11111', compatibility: 'direct' },
+      { partNo: 'C-32' },
+    ]);
+    expect((await lookUp({ model: 'ZP32K3E-PFV' })).matches.at(-1)).toMatchObject({
+      partNo: 'COM11111',
+      compatibility: 'unverified',
+    });
     expect(await listMatches('ZP31K5E-PFV')).not.toContain('BLK-31');
+  });
+
+  it('that is listed with one model leads to that one’s replacements too, all unverified', async () => {
+    await importContent('crossrefs', 'source_model,part_no,match_notes\nNP-40311,C-31,Factory number');
+    const { sourceCompressor, matches } = await lookUp({ model: 'np40311' });
+    expect(sourceCompressor.model).toBe('ZP31K5E-PFV-830');
+    expect(matches[0].matchNotes).toBe('Factory number. Listed for NP-40311: check it against the old plate');
+    expect(
+      matches.map(({ partNo, matchBasis, compatibility }) => `${partNo} ${matchBasis} ${compatibility}`),
+    ).toEqual([
+      'C-31 listed unverified',
+      'C-32 computed unverified',
+      'Q-30 computed unverified',
+      'Q-33 computed unverified',
+    ]);
   });
 
   it('leads into the questions that its description leaves open', async () => {
@@ -106,8 +167,13 @@ describe('another number of a compressor', () => {
       questions: [{ field: 'application' }, { field: 'modulation' }, { field: 'capacityBtuh' }],
       originalPart: { partNo: 'COM09376' },
     });
-    const { matches } = await lookUp({ model: 'COM09376', application: 'ac', modulation: 'single_stage', capacityBtuh: 42_000 });
-    expect(matches).toMatchObject([{ partNo: 'C-42' }, { partNo: 'COM09376' }]);
+    const { matches } = await lookUp({
+      model: 'COM09376',
+      application: 'ac',
+      modulation: 'single_stage',
+      capacityBtuh: 42_000,
+    });
+    expect(matches).toMatchObject([{ partNo: 'COM09376' }, { partNo: 'C-42' }]);
   });
 });
 
@@ -116,12 +182,20 @@ describe('import ratings', () => {
     const productCount = await selectRows('SELECT count(*) FROM products');
     expect(await importContent('ratings', `${MAP_HEADER}\n${MAP_ROW}`)).toMatchObject({ addedCount: 1 });
     expect(await importContent('ratings', `${MAP_HEADER}\n${MAP_ROW}`)).toMatchObject({ unchangedCount: 1 });
-    await importContent('ratings', 'brand,model,refrigerant,capacity_btuh,evaporating_temp_f\nCopeland,ZP36K3E-PFV,R410A,39000,45');
+    await importContent(
+      'ratings',
+      'brand,model,refrigerant,capacity_btuh,evaporating_temp_f\nCopeland,ZP36K3E-PFV,R410A,39000,45',
+    );
     expect(await selectRows('SELECT count(*) FROM products')).toEqual(productCount);
-    expect(await lookUp({ model: 'retired 100' })).toMatchObject({ matches: [{ partNo: 'Q-COOLER', capacityDifferencePercent: 0 }], originalPart: null });
+    expect(await lookUp({ model: 'retired 100' })).toMatchObject({
+      matches: [{ partNo: 'Q-COOLER', capacityDifferencePercent: 0 }],
+      originalPart: null,
+    });
     expect(await listMatches('ZP36K3E-PFV-930')).toEqual(['C-42']);
 
-    expect(await importContent('ratings', `${MAP_HEADER},remove\n${MAP_ROW},yes`)).toMatchObject({ removedCount: 1 });
+    expect(await importContent('ratings', `${MAP_HEADER},remove\n${MAP_ROW},yes`)).toMatchObject({
+      removedCount: 1,
+    });
     expect((await lookUp({ model: 'RETIRED-100' })).status).toBe('not_found');
   });
 
@@ -141,29 +215,53 @@ describe('import ratings', () => {
 
 describe('a match decision', () => {
   const saveDecision = (body) => saveMatchDecision(server, { body: matchDecisionRequestSchema.parse(body) });
-  const block = { sourceModel: 'copeland zp31k5e-pfv-130', partNo: 'q30', decision: 'blocked', reason: 'Feet crack' };
+  const block = {
+    sourceModel: 'copeland zp31k5e-pfv-130',
+    partNo: 'q30',
+    decision: 'blocked',
+    reason: 'Feet crack',
+  };
 
   it('blocks a match for every spelling of the model, through imports and an index rebuild, until it is removed', async () => {
     const { id } = await saveDecision(block);
     await importContent('crossrefs', 'source_model,part_no\nZP31K5E-PFV,Q-30', { replace: true });
     await rebuildCompressorIndex(server.database);
-    for (const model of ['ZP31K5E-PFV', 'ZP31K5EPFV830', 'C-31', 'P032-3122', 'OLD-310', 'ZP31K5E 230V 1PH', 'ZP31 230V 1PH']) {
+    for (const model of [
+      'ZP31K5E-PFV',
+      'ZP31K5EPFV830',
+      'C-31',
+      'P032-3122',
+      'OLD-310',
+      'ZP31K5E 230V 1PH',
+      'ZP31 230V 1PH',
+    ]) {
       const { matches, excluded } = await lookUp({ model });
-      expect(matches.map((match) => match.partNo), model).toEqual(['C-31', 'C-32', 'Q-33']);
-      expect(excluded.find(({ partNo }) => partNo === 'Q-30').reasons).toEqual(['Ruled out by the distributor: Feet crack']);
+      expect(
+        matches.map((match) => match.partNo),
+        model,
+      ).toEqual(['C-31', 'C-32', 'Q-33']);
+      expect(excluded.find(({ partNo }) => partNo === 'Q-30').reasons).toEqual([
+        'Ruled out by the distributor: Feet crack',
+      ]);
     }
     expect(await listMatches('ZP32K6E-PFV')).toContain('Q-30');
-    expect(await listMatchDecisions(server, { query: { sourceModel: 'C-31', limit: 5 } })).toMatchObject({ items: [{ id, partNo: 'Q-30' }] });
+    expect(await listMatchDecisions(server, { query: { sourceModel: 'C-31', limit: 5 } })).toMatchObject({
+      items: [{ id, partNo: 'Q-30' }],
+    });
     await removeMatchDecision(server, { params: { id } });
     expect(await listMatches('ZP31K5E-PFV')).toContain('Q-30');
   });
 
   it('adds an approved pair, but never against a hard exclusion', async () => {
     await saveDecision({ sourceModel: 'XY-778899', partNo: 'C-42', decision: 'approved', reason: 'Repipe' });
-    expect((await lookUp({ model: 'xy778899' })).matches).toMatchObject([{ partNo: 'C-42', matchNotes: expect.stringMatching(/^Repipe/) }]);
+    expect((await lookUp({ model: 'xy778899' })).matches).toMatchObject([
+      { partNo: 'C-42', matchNotes: expect.stringMatching(/^Repipe/) },
+    ]);
 
     const approval = { sourceModel: 'ZP31K5E-PFV', decision: 'approved' };
-    await expect(saveDecision({ ...approval, partNo: 'C-31-460' })).rejects.toMatchObject({ code: 'match_excluded' });
+    await expect(saveDecision({ ...approval, partNo: 'C-31-460' })).rejects.toMatchObject({
+      code: 'match_excluded',
+    });
     await saveDecision({ ...approval, partNo: 'Q-33' });
     await importContent('compressors', COMPRESSORS_CSV.replace('33500', '36000'));
     expect(await listMatches('ZP31K5E-PFV')).not.toContain('Q-33');
@@ -171,7 +269,9 @@ describe('a match decision', () => {
 
   it('refuses a stale version, and keeps the stored decision', async () => {
     await saveDecision({ ...block, version: 0 });
-    await expect(saveDecision({ ...block, decision: 'approved', version: 0 })).rejects.toMatchObject({ code: 'version_conflict' });
+    await expect(saveDecision({ ...block, decision: 'approved', version: 0 })).rejects.toMatchObject({
+      code: 'version_conflict',
+    });
     expect(await listMatches('ZP31K5E-PFV')).not.toContain('Q-30');
     expect(await saveDecision({ ...block, decision: 'approved', version: 1 })).toMatchObject({ version: 2 });
   });
@@ -194,12 +294,33 @@ it('grades one product against a lookup, whose questions may be open', async () 
   }
 });
 
+it('finds a kit’s capacitor by its description when the catalog has no categories', async () => {
+  await importContent(
+    'compressors',
+    'part_no,brand,model,refrigerant,run_capacitor_mfd\nC-31,Copeland,ZP31K5E-PFV-830,R-410A,45',
+  );
+  await importContent(
+    'products',
+    'part_no,kind,description\nK-1,part,45/5 MFD 440V DUAL RND\nK-2,part,45/5 MFD 370V DUAL RND',
+  );
+  const { body } = await server.guest
+    .get('/crossref/kit')
+    .query({ productId: (await findProduct('C-31')).id });
+  expect(body.slots[1].options.find(({ label }) => label === '5 µF fan').products).toMatchObject([
+    { partNo: 'K-1' },
+  ]);
+});
+
 it('puts each store’s best confirmed fit in stock on the first page', async () => {
   const { client } = await createTestUser(server, { account: await createTestAccount(server) });
   await setTestStock(server, await findProduct('Q-33'), await createTestStore(server), 1);
-  const getPage = async (cursor) => (await client.get('/crossref').query({ model: 'C-31', limit: 2, cursor }).expect(200)).body;
+  const getPage = async (cursor) =>
+    (await client.get('/crossref').query({ model: 'C-31', limit: 2, cursor }).expect(200)).body;
   const firstPage = await getPage();
-  expect(firstPage).toMatchObject({ matchCount: 4, matches: [{ partNo: 'C-31' }, { partNo: 'Q-33', rank: 3, inventory: [{ onHand: 1 }] }] });
+  expect(firstPage).toMatchObject({
+    matchCount: 4,
+    matches: [{ partNo: 'C-31' }, { partNo: 'Q-33', rank: 3, inventory: [{ onHand: 1 }] }],
+  });
   const lastPage = await getPage(firstPage.nextCursor);
   expect(lastPage).toMatchObject({ matches: [{ partNo: 'C-32' }, { partNo: 'Q-30' }] });
   expect(lastPage).not.toHaveProperty('nextCursor');

@@ -212,6 +212,7 @@ describe('GET /crossref', () => {
     await createListedPair('OLD-4471', lgScroll);
     expect((await lookUpReplacements({ model: 'old4471' })).matches).toMatchObject([
       { matchBasis: 'listed', compatibility: 'unverified' },
+      { matchBasis: 'computed', compatibility: 'unverified' },
     ]);
     await createListedPair('OLD-4471', threePhase);
     expect((await lookUpReplacements({ model: 'OLD-4471' })).questions).toMatchObject([

@@ -32,7 +32,9 @@ it('offers a discontinued part only while a store has it, and a new part at once
   const compressor = await createTestProduct(server, { kind: 'compressor' });
   const listFlushPartNos = async () => {
     const { body } = await server.guest.get('/crossref/kit').query({ productId: compressor.id }).expect(200);
-    return body.slots.find(({ category }) => category === 'flush').options[0].products.map((product) => product.partNo);
+    return body.slots
+      .find(({ category }) => category === 'flush')
+      .options[0].products.map((product) => product.partNo);
   };
   const oldPart = await createTestProduct(server, { category: 'flush', partNo: 'OLD', discontinued: true });
   expect(await listFlushPartNos()).toEqual([]);

@@ -20,7 +20,11 @@ export interface CompressorSeries {
 const AC_SCROLL = { type: 'scroll', application: 'ac', oil: 'POE' } as const;
 const RECIPROCATING = { type: 'reciprocating', oil: 'POE' } as const;
 const DISCUS = { brand: 'Copeland', type: 'semi_hermetic', oil: 'POE' } as const;
-const SMALL_FREEZER = { ...RECIPROCATING, application: 'low', ratingPoint: { evaporatingTempF: -10, condensingTempF: 120, frameFactor: 2.8 } } as const;
+const SMALL_FREEZER = {
+  ...RECIPROCATING,
+  application: 'low',
+  ratingPoint: { evaporatingTempF: -10, condensingTempF: 120, frameFactor: 2.8 },
+} as const;
 
 /** The model numbers follow each maker's nomenclature. Every rating derived from them is illustrative. */
 // prettier-ignore

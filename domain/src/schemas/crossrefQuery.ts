@@ -65,7 +65,7 @@ export const crossRefQuerySchema = z
       'Enter a capacity from 100 to 5,000,000 Btu/h',
     ).optional(),
     /** The condition of `capacityBtuh`; the default is the application's rating point. */
-    evaporatingTempF: z.coerce.number().min(-60).max(60).optional(),
+    evaporatingTempF: createRangeSchema(-60, 60, 'Enter a temperature from −60 to 60 °F').optional(),
     /** An equipment model, whose specs answer what the plate and this query leave open. */
     equipmentId: idSchema.optional(),
     /** Ranks the original part and listed replacements first. */

@@ -10,10 +10,19 @@ import { createPage } from './pagination';
 type DecisionContext = Pick<ServerContext, 'database' | 'clock'>;
 
 /** Reads `model` as a lookup does. A spelling that a lookup would ask about is taken as typed. */
-async function identifyModel(database: Database, model: string): Promise<IdentifiedSource> {
+async function identifyModel(
+  database: Database,
+  model: string,
+): Promise<{ identification: IdentifiedSource; sourceModel: string }> {
   const catalog = createSqlCompressorCatalog(database);
-  const source = await findSource(catalog, { model });
-  return (source.isRecognized ? source : await findSource(catalog, { model, asTyped: true })).identification;
+  const foundSource = await findSource(catalog, { model });
+  const { identification } = foundSource.isRecognized
+    ? foundSource
+    : await findSource(catalog, { model, asTyped: true });
+  return {
+    identification,
+    sourceModel: identification.source.listedNumber ?? identification.source.plate.model,
+  };
 }
 
 /** Approves, adds or blocks a pair. A pair that breaks a hard exclusion cannot be approved. */
@@ -23,8 +32,7 @@ export async function saveMatchDecision(
 ): Promise<MatchDecision> {
   const replacement = await selectEntryByPartNo(database, partNo);
   if (!replacement) throw createNotFoundError('Product', partNo);
-  const identification = await identifyModel(database, body.sourceModel);
-  const sourceModel = identification.source.plate.model;
+  const { identification, sourceModel } = await identifyModel(database, body.sourceModel);
   const { exclusions, changeSummary } = gradeCatalogEntry(
     { ...identification, listedPairs: [] },
     { model: sourceModel },
@@ -75,7 +83,6 @@ export async function listMatchDecisions(
   { database }: DecisionContext,
   { query }: { query: MatchDecisionQuery },
 ): Promise<List<MatchDecision>> {
-  const sourceModel =
-    query.sourceModel && (await identifyModel(database, query.sourceModel)).source.plate.model;
+  const sourceModel = query.sourceModel && (await identifyModel(database, query.sourceModel)).sourceModel;
   return createPage(await selectMatchDecisions(database, query, sourceModel), query.limit);
 }

@@ -227,6 +227,8 @@ async function selectNearMisses(
 export function createSqlCompressorCatalog(database: Database): CompressorCatalog {
   return {
     findSourceRecords: (sourceKeys) => selectSourceRecords(database, [sourceKeys]),
+    findEntries: (productIds) =>
+      selectEntries(database, sql`SELECT DISTINCT unnest(${productIds}::bigint[])`),
     findCandidates: (filter) => selectCandidates(database, filter),
     findNearestSizes: (filters) => selectNearestSizes(database, filters),
     findNearMisses: (nearMissKeys) => selectNearMisses(database, nearMissKeys),

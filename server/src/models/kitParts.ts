@@ -5,11 +5,28 @@ import type { Database } from '../database/connection';
 import { cacheByCatalogVersion } from './catalogCache';
 import { IS_OFFERED } from './compressorCatalog';
 
-/** Returns the products of the kit's categories, the cheapest first. */
+/** A kit shows three parts per option, so it considers only this many of those with equal ratings. */
+const MAX_EQUIVALENT_PART_COUNT = 25;
+
+/**
+ * Returns the products of the kit's categories, the cheapest first. A run capacitor or contactor that the search
+ * index recognizes by its description needs no category.
+ */
 export const selectKitParts = cacheByCatalogVersion(async (database): Promise<readonly KitPart[]> => {
   const { rows } = await sql<KitPart>`
-    SELECT id, category, description, specs, discontinued AS is_discontinued
-    FROM products WHERE category = ANY(${KIT_PART_CATEGORIES}) ORDER BY list_price_cents, id
+    SELECT id, kit_category AS category, description, specs, discontinued AS is_discontinued FROM (
+      SELECT products.*, kit_category, row_number() OVER (
+        PARTITION BY kit_category, discontinued, coalesce(rating_term, nullif(specs::text, '{}'), description)
+        ORDER BY list_price_cents, id) AS price_rank
+      FROM products
+      LEFT JOIN (
+        SELECT product_id, rating_term, replace(ratings->>'family', 'capacitor', 'run_capacitor') AS rated_category
+        FROM search_text_products JOIN search_ratings ON term = rating_term
+        WHERE ratings->>'family' IN ('capacitor', 'contactor') AND ratings->>'kind' IS DISTINCT FROM 'start'
+      ) rated_parts ON product_id = id,
+      coalesce(CASE WHEN category = ANY(${KIT_PART_CATEGORIES}) THEN category END, rated_category) AS kit_category
+      WHERE kit_category IS NOT NULL
+    ) parts WHERE price_rank <= ${MAX_EQUIVALENT_PART_COUNT} ORDER BY list_price_cents, id
   `.execute(database);
   return rows;
 });

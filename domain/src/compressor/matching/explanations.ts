@@ -44,7 +44,7 @@ export function explainNoMatch(plan: SearchPlan, { original, duty }: Scenario): 
   if (plan.source.kind === 'listed')
     return `None of the listed replacements for ${model} is available for this system. Add its capacity to match by specs.`;
   if (modulation === 'inverter')
-    return `An inverter drive needs the original model, and this catalog has no ${model} for it.`;
+    return `An inverter drive needs the original model${model ? `, and this catalog has no ${model} for it` : ''}.`;
   const dutyName = duty.application && APPLICATION_LABELS[duty.application].duty;
   const kind =
     modulation && modulation !== 'single_stage' ? `${MODULATION_NAMES[modulation]} compressor` : 'compressor';

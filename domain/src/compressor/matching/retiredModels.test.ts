@@ -112,6 +112,58 @@ describe('a CFC', () => {
   });
 });
 
+describe('a model without a rating on file', () => {
+  it('finds the semi-hermetics of its body, unverified', async () => {
+    const columns = {
+      type: 'semi_hermetic',
+      phase: 3,
+      ratings: [createRating('R-404A', 'low', 33_000, -25)],
+    };
+    const entries = [createEntry('3DB3F33KE-TFC', columns), createEntry('3DA3F28KE-TFC', columns)];
+    const { matches } = await lookUpReplacements(
+      { model: '3DB3-0750-TFC', refrigerant: 'R-404A', application: 'low' },
+      entries,
+    );
+    expect(matches).toMatchObject([
+      {
+        model: '3DB3F33KE-TFC',
+        compatibility: 'unverified',
+        changeSummary: expect.stringContaining('motor size'),
+      },
+    ]);
+  });
+
+  it('is sized for an unusual application by what its number implies there', async () => {
+    const entries = [
+      createRatedEntry('COOLER-30', 'R-404A', 'medium', 30_000),
+      createRatedEntry('COOLER-13', 'R-404A', 'medium', 13_000),
+    ];
+    const { matches } = await lookUpReplacements(
+      { model: 'ZF13K4E-PFV', refrigerant: 'R-404A', application: 'medium' },
+      entries,
+    );
+    expect(matches).toMatchObject([{ model: 'COOLER-30' }]);
+  });
+
+  it('of the piston type finds a high-temperature model to check, but not for a heat pump', async () => {
+    const entries = [
+      createRatedEntry('AC-30', 'R-22', 'ac', 30_000),
+      createRatedEntry('HIGH-30', 'R-22', 'high', 30_000),
+    ];
+    const listGrades = async (query) =>
+      (await lookUpReplacements(query, entries)).matches.map((match) => match.compatibility);
+    expect(await listGrades({ model: 'CRG3-0250-PFV' })).toEqual(['with_changes', 'unverified']);
+    expect(await listGrades({ model: 'CRG3-0250-PFV', heatPump: true })).toEqual(['with_changes']);
+    expect(await listGrades({ model: 'ZR30K3-PFV' })).toEqual(['with_changes']);
+  });
+
+  it('is not asked for a phase that its code confirms', async () => {
+    expect(Object.keys(listOptions(await lookUpReplacements({ model: 'ZP49K5E-TFM' }, [])))).toEqual([
+      'voltage',
+    ]);
+  });
+});
+
 describe('an unknown plate', () => {
   const entries = [createEntry('ZP31K5E-PFV'), createRatedEntry('ZP42K5E-PFV', 'R-410A', 'ac', 42_000)];
 

@@ -69,7 +69,10 @@ export const compressorsImporter: Importer = {
   },
   async writeRows(run) {
     // The statements below join rows that have no statistics yet, for which the planner picks quadratic nested loops.
-    await run.client.query(`SELECT set_config('enable_nestloop', (count(*) < $1)::text, true) FROM staged_rows`, [MIN_HASH_JOIN_ROW_COUNT]);
+    await run.client.query(
+      `SELECT set_config('enable_nestloop', (count(*) < $1)::text, true) FROM staged_rows`,
+      [MIN_HASH_JOIN_ROW_COUNT],
+    );
     await writeProducts(run);
     // A generated description follows the data; one from a products file is never replaced.
     await run.client.query(`

@@ -59,7 +59,7 @@ export interface CompressorProfile extends InstallationData {
   type: CompressorType | null;
   isTandem: boolean;
   supplies: MotorSupply[];
-  /** Present when `supplies` is empty because the catalog or the model number gives only one of the two. */
+  /** The one of the two that is confirmed, when `supplies` is empty or unconfirmed. */
   partialSupply?: Partial<Pick<CatalogCompressor, 'voltage' | 'phase'>>;
   isSupplyConfirmed: boolean;
   isRefrigerantConfirmed: boolean;
@@ -108,10 +108,13 @@ function resolveSupplies(
     frequenciesHz: data.frequenciesHz ?? (mainSupply && [mainSupply.frequencyHz]),
   });
   const supplies = catalogSupplies.length > 0 ? catalogSupplies : decodedSupplies;
+  const isSupplyConfirmed = unconfirmedFacts.every((fact) => fact === 'refrigerant' || Boolean(data[fact]));
+  const confirmedPhase = unconfirmedFacts.includes('phase') ? data.phase : phase;
+  const isPartial = (supplies.length === 0 || !isSupplyConfirmed) && (voltage || confirmedPhase);
   return {
     supplies,
-    partialSupply: supplies.length === 0 && (voltage || phase) ? { voltage, phase } : undefined,
-    isSupplyConfirmed: unconfirmedFacts.every((fact) => fact === 'refrigerant' || Boolean(data[fact])),
+    partialSupply: isPartial ? { voltage, phase: confirmedPhase } : undefined,
+    isSupplyConfirmed,
   };
 }
 

@@ -74,6 +74,7 @@ export const MAX_NEAR_MISS_COUNT = 6;
 /** The reads that a lookup needs. The server answers them with SQL, and the device from a snapshot. */
 export interface CompressorCatalog {
   findSourceRecords(sourceKeys: SourceKeys): Promise<SourceRecords>;
+  findEntries(productIds: string[]): Promise<CatalogEntry[]>;
   /** Returns the products that overlap one of `filter.boxes`, are listed, or look like the source. */
   findCandidates(filter: CandidateFilter): Promise<CatalogEntry[]>;
   findNearestSizes(filters: SizeFilter[]): Promise<CatalogEntry[]>;

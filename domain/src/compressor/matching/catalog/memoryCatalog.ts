@@ -117,8 +117,14 @@ class MemoryCompressorCatalog implements CompressorCatalog {
     };
   }
 
-  async findCandidates(filter: CandidateFilter): Promise<CatalogEntry[]> {
+  async findEntries(productIds: string[]): Promise<CatalogEntry[]> {
     const { entries, unindexedEntries } = this.records;
+    return [entries, unindexedEntries].flatMap((list) =>
+      list.filter(({ productId }) => productIds.includes(productId)),
+    );
+  }
+
+  async findCandidates(filter: CandidateFilter): Promise<CatalogEntry[]> {
     const overlappingEntries = filter.boxes.flatMap((searchBox) =>
       this.listOverlappingBoxes(searchBox)
         .filter(({ box }) =>
@@ -131,9 +137,7 @@ class MemoryCompressorCatalog implements CompressorCatalog {
     ]);
     return uniq([
       ...overlappingEntries,
-      ...[entries, unindexedEntries].flatMap((list) =>
-        list.filter(({ productId }) => filter.listedIds.includes(productId)),
-      ),
+      ...(await this.findEntries(filter.listedIds)),
       ...lookalikes.slice(0, filter.maxLookalikeCount),
     ]).filter(({ productId }) => !filter.knownIds.includes(productId));
   }

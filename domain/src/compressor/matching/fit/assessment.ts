@@ -27,7 +27,12 @@ function isSizeComparable(
   if (!duty.voltage || !duty.phase) return false;
   if (capacity) return candidate.hasCatalogRatings || completesModel(candidate, original);
   // A retired semi-hermetic has no rating here, but its body is still built under another model number.
-  return !original.hasCatalogRatings && original.bodyKey !== null && original.bodyKey === candidate.bodyKey;
+  return (
+    candidate.hasCatalogRatings &&
+    !original.hasCatalogRatings &&
+    original.bodyKey !== null &&
+    original.bodyKey === candidate.bodyKey
+  );
 }
 
 export function assessCandidates(

@@ -1,6 +1,11 @@
 import { capitalize, uniq } from 'es-toolkit';
 import type { CompressorApplication } from '../../../schemas';
-import { type CapacityComparison, compareCapacity, exceedsCapacityLimit } from './capacity';
+import {
+  CAPACITY_LIMIT_PERCENT,
+  type CapacityComparison,
+  compareCapacity,
+  exceedsCapacityLimit,
+} from './capacity';
 import { type Duty, MAINS_FREQUENCY_HZ, preferFrequency } from '../attributes/duty';
 import { APPLICATION_LABELS, formatVoltages, joinWords, MODULATION_NAMES, PHASE_LABELS } from '../labels';
 import { formatEvaporatingTemp } from '../attributes/measurements';
@@ -130,9 +135,10 @@ function checkTorque(original: CompressorProfile, candidate: CompressorProfile):
 function checkCapacity(capacity: CapacityComparison | null): Exclusion[] {
   if (!capacity || !exceedsCapacityLimit(capacity)) return [];
   const percent = capacity.worstDifferencePercent;
-  const size = `${Math.ceil(Math.abs(percent))}% too ${percent > 0 ? 'large' : 'small'}`;
+  // 10.2% must not read as the 10% that is allowed.
+  const size = `${Math.max(Math.round(Math.abs(percent)), CAPACITY_LIMIT_PERCENT + 1)}% too ${percent > 0 ? 'large' : 'small'}`;
   const temperature = formatEvaporatingTemp(capacity.condition.evaporatingTempF);
-  return [{ rule: 'capacity', reason: `About ${size} at ${temperature} evaporating` }];
+  return [{ rule: 'capacity', reason: `${size} at ${temperature} evaporating` }];
 }
 
 /** Returns `profile` with its ratings for `duty.siblingApplication` standing in for those that it lacks. */

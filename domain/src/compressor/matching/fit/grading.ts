@@ -54,10 +54,10 @@ function gradeSameModel(
     const summary = `Same model, but not rated for ${APPLICATION_LABELS[application].duty} in this catalog`;
     return { grade: 'unverified', summary, findings };
   }
-  if (candidate.isFromDescription) {
+  if (candidate.isFromDescription && !original.isFromDescription) {
     return {
       grade: 'unverified',
-      summary: 'Only its description is on file: confirm it with the store',
+      summary: 'Only its description names this model: confirm it with the store',
       findings,
     };
   }
@@ -173,13 +173,27 @@ function createMatch(
   };
 }
 
+/** Downgrades a match for the compressor that is listed for `listedNumber`, since nothing is known about the old one. */
+function markIndirectMatch(match: CrossRefMatch, listedNumber: string, listedModel: string): CrossRefMatch {
+  const isListed = match.matchBasis === 'same_model';
+  const note = `${isListed ? `Listed for ${listedNumber}` : `Matched to ${listedModel}`}: check it against the old plate`;
+  const changeSummary = isListed ? note : `${note}. ${match.changeSummary}`;
+  return {
+    ...match,
+    compatibility: 'unverified',
+    matchBasis: isListed ? 'listed' : 'computed',
+    changeSummary,
+    matchNotes: match.matchNotes.slice(0, -match.changeSummary.length) + changeSummary,
+  };
+}
+
 /** Grades `offers` and returns them as matches, the best fit first. */
 export function rankOffers(
   scenario: Scenario,
   offers: readonly Offer[],
   isUnderWarranty = false,
 ): CrossRefMatch[] {
-  const { original } = scenario;
+  const { original, listedNumber } = scenario;
   const gradedOffers = offers.map((offer) => {
     const grading = gradeOffer(scenario, offer);
     const match = createMatch(scenario, offer, grading, isUnderWarranty);
@@ -215,5 +229,7 @@ export function rankOffers(
     'changeCount',
     'capacityGapPercent',
     'partNo',
-  ]).map(({ match }, rank) => Object.assign(match, { rank }));
+  ]).map(({ match }, rank) =>
+    Object.assign(listedNumber ? markIndirectMatch(match, listedNumber, original.model) : match, { rank }),
+  );
 }

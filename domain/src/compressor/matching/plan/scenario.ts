@@ -12,7 +12,7 @@ import {
 } from '../attributes/ratings';
 import type { CandidateFilter } from '../catalog/compressorCatalog';
 import { getLookalikeKey, listCapacityBoxes, widenCapacityBoxes } from '../catalog/searchKeys';
-import { restrictToRefrigerant } from '../source/source';
+import { type CrossRefSource, restrictToRefrigerant } from '../source/source';
 import type { SearchPlan } from './searchPlan';
 import type { SupplyOption } from './supplyOptions';
 
@@ -24,6 +24,7 @@ export interface Scenario {
   measurements: Measurements;
   /** The rating for the capacity that the user entered, when the matches rest on it. */
   enteredRating: Rating | null;
+  listedNumber: CrossRefSource['listedNumber'];
 }
 
 const MAX_LOOKALIKE_ROWS = 12;
@@ -39,9 +40,9 @@ function listApplications(
   if (plan.answers.application) return [plan.answers.application];
   const ownRatings = original.ratings.filter((rating) => rating.refrigerant === refrigerant);
   const ratings = ownRatings.length > 0 ? ownRatings : original.ratings;
-  return ratings.length > 0
-    ? uniq(ratings.map((rating) => rating.application))
-    : [...COMPRESSOR_APPLICATIONS];
+  if (ratings.length > 0) return uniq(ratings.map((rating) => rating.application));
+  const { applications = [] } = plan.source.decoded ?? {};
+  return applications.length > 0 ? applications : [...COMPRESSOR_APPLICATIONS];
 }
 
 /** Returns the applications of all the scenarios of `plan`. */
@@ -53,23 +54,42 @@ export function listOpenApplications(plan: SearchPlan): CompressorApplication[] 
   );
 }
 
+/** Returns what the model number implies for the duties that `ratings` leave open, on a refrigerant that they allow. */
+function listAlternateRatings({ decoded }: CrossRefSource, ratings: readonly Rating[]): Rating[] {
+  const published = ratings.filter((rating) => rating.origin !== 'nominal');
+  return (decoded?.alternateRatings ?? []).flatMap((alternate) => {
+    const ownRatings = published.filter((rating) => rating.refrigerant === alternate.refrigerant);
+    const isApplicable =
+      (published.length === 0 || ownRatings.length > 0) &&
+      !ownRatings.some((rating) => rating.application === alternate.application);
+    return isApplicable ? { ...alternate, origin: 'nominal' } : [];
+  });
+}
+
 /**
- * A/C and high temperature count as one class for an original that works in one and is rated only for the other, or
- * that has a map, since makers publish one map for both.
+ * Returns the ratings that size `original` for `application`. A/C and high temperature count as one class where the
+ * original's own data does not tell them apart: it is not built for the one that it serves, it is a piston compressor
+ * that is no longer sold, or it has a map. Makers publish one rating for both.
  */
-function mergeSiblingApplication(
-  ratings: Rating[],
+function collectDutyRatings(
+  { source, answers }: SearchPlan,
+  original: CompressorProfile,
   application: CompressorApplication | null,
 ): { ratings: Rating[]; siblingApplication?: CompressorApplication } {
+  const ratings = [...original.ratings, ...listAlternateRatings(source, original.ratings)];
   const siblingApplication = application && SIBLING_APPLICATIONS[application];
   if (!siblingApplication) return { ratings };
-  const ownRatings = ratings.filter((rating) => rating.application === application);
-  const borrowedRatings = ratings
-    .filter((rating) => rating.application === siblingApplication && (rating.map || ownRatings.length === 0))
+  const isClassKnown =
+    original.ratings.some((rating) => rating.application === application) &&
+    (original.type !== 'reciprocating' || source.frameEntries.length > 0);
+  const sharedRatings = ratings
+    .filter((rating) => rating.application in SIBLING_APPLICATIONS && (rating.map || !isClassKnown))
     .map((rating) => ({ ...rating, application }));
-  return borrowedRatings.length > 0 || ownRatings.some((rating) => rating.map)
-    ? { ratings: [...ratings, ...borrowedRatings], siblingApplication }
-    : { ratings };
+  return {
+    ratings: [...ratings, ...sharedRatings],
+    // A heat pump evaporates far below the range of a high-temperature compressor.
+    siblingApplication: sharedRatings.length > 0 && !answers.heatPump ? siblingApplication : undefined,
+  };
 }
 
 function applyAnswers(
@@ -91,13 +111,14 @@ function applyAnswers(
 }
 
 function createScenario(
-  { source, answers }: SearchPlan,
+  plan: SearchPlan,
   option: SupplyOption,
   refrigerant: string | null,
   application: CompressorApplication | null,
 ): Scenario {
+  const { source, answers } = plan;
   const original = restrictToRefrigerant(source, option.original, refrigerant);
-  const { ratings, siblingApplication } = mergeSiblingApplication(original.ratings, application);
+  const { ratings, siblingApplication } = collectDutyRatings(plan, original, application);
   const duty = {
     ...option.supply,
     refrigerant,
@@ -115,6 +136,7 @@ function createScenario(
     duty,
     measurements: answers,
     enteredRating,
+    listedNumber: source.listedNumber,
   };
 }
 

@@ -90,9 +90,10 @@ export function resolveStatements(
   original: CompressorProfile,
   equipment: EquipmentFacts,
 ): Record<StatedField, Resolution> {
-  const supplies = original.isSupplyConfirmed
-    ? compact([...preferFrequency(original.supplies), original.partialSupply])
-    : [];
+  const supplies = compact([
+    ...(original.isSupplyConfirmed ? preferFrequency(original.supplies) : []),
+    original.partialSupply,
+  ]);
   // The 50 Hz voltage that a plate prints beside the 60 Hz one contradicts nothing.
   const isTextVoltageOfModel = text.voltages.some((voltage) =>
     original.supplies.some((supply) => supply.frequencyHz === 50 && supply.voltage === voltage),

@@ -19,9 +19,8 @@ export interface SupplyOption {
   original: CompressorProfile;
 }
 
-/** Returns the supplies that agree with a catalog row or model number that gives only its voltage or only its phase. */
-function completeSupply({ voltage, phase }: NonNullable<CompressorProfile['partialSupply']>): MotorSupply[] {
-  if (!voltage) return STANDARD_SUPPLIES.filter((supply) => supply.phase === phase);
+/** Returns the supplies that agree with a catalog row that gives `voltage` and no phase. */
+function completeSupply(voltage: string): MotorSupply[] {
   return parseVoltages(voltage).flatMap((ownVoltage) =>
     STANDARD_SUPPLIES.filter((supply) => agreesWithSupply(supply, { voltage: ownVoltage })).map((supply) => ({
       ...supply,
@@ -32,15 +31,16 @@ function completeSupply({ voltage, phase }: NonNullable<CompressorProfile['parti
 
 /** Returns the supplies to choose from when the plate gives none that is confirmed. */
 function listPossibleSupplies(source: CrossRefSource, plateSupplies: MotorSupply[]): MotorSupply[] {
-  const { partialSupply, isSupplyConfirmed } = source.plate;
-  const completedSupplies = isSupplyConfirmed && partialSupply ? completeSupply(partialSupply) : [];
+  const { partialSupply } = source.plate;
+  const completedSupplies = partialSupply?.voltage ? completeSupply(partialSupply.voltage) : [];
   if (completedSupplies.length > 0) return completedSupplies;
   // Catalog rows of a complete model that carries no voltage do settle its phase.
   const catalogSupplies = listOriginalEntries(source).flatMap(({ profile }) =>
     profile.hasElectricalCode ? [] : preferFrequency(profile.supplies),
   );
+  const phases = partialSupply?.phase ? [partialSupply.phase] : catalogSupplies.map((supply) => supply.phase);
   const standardSupplies = STANDARD_SUPPLIES.filter(
-    ({ phase }) => catalogSupplies.length === 0 || catalogSupplies.some((supply) => supply.phase === phase),
+    ({ phase }) => phases.length === 0 || phases.includes(phase),
   );
   const unusualSupplies = [...plateSupplies, ...catalogSupplies].filter(
     (supply) =>

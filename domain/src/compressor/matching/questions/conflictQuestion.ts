@@ -19,8 +19,12 @@ export function createConflictQuestion(
   { field, statements }: Conflict,
 ): CrossRefQuestion {
   const { confirmation, createChoice } = FIELDS[field];
+  const { model, hasElectricalCode } = source.plate;
   const subjects: Record<Statement['origin'], string> = {
-    model: `${source.plate.model} is${field === 'refrigerant' ? ' built for' : ''}`,
+    model:
+      field === 'refrigerant'
+        ? `${model} is built for`
+        : `${hasElectricalCode ? model : 'The model you typed'} is`,
     text: statements[0].origin === 'text' ? 'You typed' : 'you typed',
     equipment: `unit ${equipment?.partNo} is on file as`,
     answer: 'you gave',

@@ -1,5 +1,5 @@
-import { compact, uniq } from 'es-toolkit';
-import type { CompressorApplication, CrossRefQuestion } from '../../../schemas';
+import { compact, intersection, union, uniq } from 'es-toolkit';
+import type { CrossRefQuestion } from '../../../schemas';
 import { preferFrequency } from '../attributes/duty';
 import type { CompressorProfile } from '../attributes/profile';
 import { COMPRESSOR_APPLICATIONS, hasComparableCapacity } from '../attributes/ratings';
@@ -31,11 +31,6 @@ function listSupplyQuestions(supplies: readonly SupplyOption['supply'][]): Cross
 
 function createRefrigerantQuestion(refrigerants: readonly string[]): CrossRefQuestion {
   return createQuestion('refrigerant', refrigerants.map(createRefrigerantChoice));
-}
-
-function createApplicationQuestion(applications: readonly CompressorApplication[]): CrossRefQuestion {
-  const values = COMPRESSOR_APPLICATIONS.filter((application) => applications.includes(application));
-  return createQuestion('application', values.map(createApplicationChoice));
 }
 
 /** Nothing is known about a source that only a list names, so only what tells its `replacements` apart is asked. */
@@ -73,15 +68,18 @@ function isModulationOpen({ source, answers, supplyOptions }: SearchPlan): boole
   );
 }
 
-/** True when the source has no product of its own and no listed replacement, so that only its size can find one. */
-function isUnlisted({ source, listedPairs }: SearchPlan): boolean {
-  return source.kind === 'unknown' || source.frameEntries.length + listedPairs.length === 0;
+/** True when only its size can find a replacement: the source has no product, listed replacement or shared body. */
+function isMatchedBySizeOnly({ source, listedPairs }: SearchPlan): boolean {
+  return (
+    source.kind === 'unknown' ||
+    (source.frameEntries.length + listedPairs.length === 0 && !source.plate.bodyKey)
+  );
 }
 
 /** False when `listQuestions` asks whatever the catalog holds, so that no candidates need to be read. */
 export function needsCandidates(plan: SearchPlan): boolean {
   if (plan.conflicts.length > 0) return false;
-  if (plan.source.kind === 'listed') return true;
+  if (plan.listedPairs.length > 0 && plan.source.frameEntries.length === 0) return true;
   return (
     plan.refrigerants.length === 1 &&
     (plan.supplyOptions.length === 1 || listOpenApplications(plan).length > 1)
@@ -119,14 +117,24 @@ export function listQuestions(
       scenarios.flatMap(listOffers).map(({ entry }) => entry.profile),
     );
 
-  const applications = listOpenApplications(plan);
+  const applications = intersection(COMPRESSOR_APPLICATIONS, listOpenApplications(plan));
   const asksApplication =
     applications.length > 1 &&
     (source.kind !== 'model' || refrigerants.length > 1 || isApplicationDecisive(scenarioGroups, listOffers));
+  // For a model that is not for sale, the answers for which there is a rating or a listed replacement come first.
+  const knownDuties = scenarios
+    .filter(
+      (scenario) =>
+        source.frameEntries.length === 0 &&
+        (hasComparableCapacity(scenario.original.ratings, scenario.duty) || listOffers(scenario).length > 0),
+    )
+    .map(({ duty }) => duty);
+  const sortedRefrigerants = union(compact(knownDuties.map((duty) => duty.refrigerant)), refrigerants);
+  const sortedApplications = union(compact(knownDuties.map((duty) => duty.application)), applications);
   const questions = compact([
     ...listSupplyQuestions(plan.supplyOptions.map((option) => option.supply)),
-    refrigerants.length > 1 && createRefrigerantQuestion(refrigerants),
-    asksApplication && createApplicationQuestion(applications),
+    refrigerants.length > 1 && createRefrigerantQuestion(sortedRefrigerants),
+    asksApplication && createQuestion('application', sortedApplications.map(createApplicationChoice)),
     isModulationOpen(plan) && createQuestion('modulation', MODULATION_CHOICES),
   ]);
   const asksCapacity =
@@ -134,7 +142,7 @@ export function listQuestions(
       ({ original, duty }) =>
         original.modulation !== 'inverter' && !hasComparableCapacity(original.ratings, duty),
     ) &&
-    (isUnlisted(plan) || (questions.length === 0 && scenarios.flatMap(listOffers).length === 0));
+    (isMatchedBySizeOnly(plan) || (questions.length === 0 && scenarios.flatMap(listOffers).length === 0));
   return asksCapacity
     ? [...questions, createQuestion('capacityBtuh', listCapacityChoices(getOnlyItem(applications)))]
     : questions;

@@ -1,5 +1,7 @@
+import { sortBy, uniqBy } from 'es-toolkit';
 import type { CrossRefQuery } from '../../../schemas';
 import type { CompressorCatalog, ModelCandidate } from '../catalog/compressorCatalog';
+import { getOnlyItem } from '../getOnlyItem';
 import {
   createIdentification,
   type IdentifiedSource,
@@ -18,23 +20,56 @@ interface FoundSource {
   candidates: ModelCandidate[];
 }
 
-export const SPECS_IDENTIFICATION: IdentifiedSource = {
+const SPECS_IDENTIFICATION: IdentifiedSource = {
   status: 'identified',
   source: createUndecodedSource('specs', ''),
   listedPairs: [],
   notices: [],
 };
 
+/** Where the list names one model for an otherwise unknown number, that model stands in for the old compressor. */
+async function followListedPairs(
+  catalog: CompressorCatalog,
+  identification: IdentifiedSource,
+): Promise<IdentifiedSource> {
+  const { source, listedPairs } = identification;
+  const listedIds = listedPairs.filter(({ kind }) => kind !== 'blocked').map((pair) => pair.replacementId);
+  const entries = sortBy(await catalog.findEntries(listedIds), ['partNo']);
+  const entry = getOnlyItem(
+    uniqBy(entries, ({ profile }) => JSON.stringify([profile.modelKey, profile.supplies])),
+  );
+  if (!entry?.profile.ratings.length) return identification;
+  const input = readModelInput(entry.partNo);
+  const replacement = identifySource(input, await catalog.findSourceRecords(input));
+  if (replacement.status !== 'identified' || replacement.source.kind !== 'model') return identification;
+  const listedNumber = source.plate.model;
+  return {
+    status: 'identified',
+    source: { ...replacement.source, listedNumber },
+    listedPairs: [...listedPairs, ...replacement.listedPairs],
+    notices: [
+      `${listedNumber} has no data on file. These results are for its listed replacement, ${entry.profile.model}.`,
+    ],
+  };
+}
+
 /** Finds the compressor that `model` names in `catalog`. */
 export async function findSource(
   catalog: CompressorCatalog,
-  { model, asTyped, refrigerant }: Pick<CrossRefQuery, 'model' | 'asTyped' | 'refrigerant'>,
+  { model, asTyped, refrigerant, capacityBtuh }: CrossRefQuery,
 ): Promise<FoundSource> {
   if (!model) return { identification: SPECS_IDENTIFICATION, isRecognized: true, candidates: [] };
   const input = readModelInput(model, { isAsTyped: asTyped, refrigerant });
   const records = await catalog.findSourceRecords(input);
   const result = identifySource(input, records);
-  if (result.status === 'identified') return { identification: result, isRecognized: true, candidates: [] };
+  if (result.status === 'identified') {
+    const isListedOnly = result.source.kind === 'listed' && !capacityBtuh;
+    return {
+      identification: isListedOnly ? await followListedPairs(catalog, result) : result,
+      isRecognized: true,
+      candidates: [],
+    };
+  }
 
   const source = createUndecodedSource(
     'unknown',

@@ -26,14 +26,14 @@ const ACCESSORY_PATTERN = new RegExp(
     'for|fits|kit|unit|air|tool|tester|analyzer|saver|start|starter|control|board|drive|module|sensor|switch|timer',
     'capacitor|contactor|relay|overload|protector|thermostat|plug|harness|cable|cord|wire|lead|terminal|solenoid|coil',
     'heater|blanket|cover|jacket|mount|mounting|grommet|bracket|base|pad|plate|valve|gasket|seal|adapter|fitting',
-    'lubricant|gal|gallon|qt|quart|filter|drier|fan|unloader|muffler|tote|carrier handle',
+    'compressor oil|oil,? compressor|lubricant|gal|gallon|qt|quart|filter|drier|fan|unloader|muffler|tote|handle',
   ].join('|')})s?\\b`,
   'i',
 );
 
 function decodeText(text: string): DecodedModel | null {
   const parsed = parseCompressorModel(text);
-  return parsed.status === 'decoded' ? parsed.decoded : null;
+  return parsed.status === 'decoded' && !parsed.decoded.isPartial ? parsed.decoded : null;
 }
 
 function buildDescribedProfile({ partNo, brand, description }: PlainPart): CompressorProfile {
@@ -69,14 +69,9 @@ export function buildPlainPartProfile(part: PlainPart): CompressorProfile | null
   if (decodedNumber) return buildCompressorProfile({ model: decodedNumber.model, brand }, decodedNumber);
   if (!isDeclared && !isDescribed) return null;
 
-  const decoded = decodeText(readSpec(part.specs, 'Compressor model', 'Model') || description);
-  if (!decoded) {
-    const profile = buildDescribedProfile(part);
-    // `Compressor oil` names no accessory of the pattern, and no supply either.
-    return isDeclared || profile.supplies.length > 0 || profile.partialSupply || !/\boil\b/i.test(description)
-      ? profile
-      : null;
-  }
+  const decoded =
+    decodeText(readSpec(part.specs, 'Compressor model', 'Model') || description) ?? decodeText(part.partNo);
+  if (!decoded) return buildDescribedProfile(part);
   return {
     ...buildCompressorProfile({ model: decoded.model, brand }, decoded),
     isFromDescription: !isDeclared,

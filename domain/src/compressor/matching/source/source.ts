@@ -28,6 +28,8 @@ export interface CrossRefSource {
   frameEntries: CatalogEntry[];
   /** The models of the same frame that have ratings and no product. */
   ratedModels: CompressorProfile[];
+  /** The typed number, when the rest describes the only replacement that is listed for it. */
+  listedNumber?: string;
 }
 
 const SUFFIX_DEPENDENT_FIELDS = ['suctionIn', 'dischargeIn', 'connection'] as const;

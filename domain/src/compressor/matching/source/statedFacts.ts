@@ -19,9 +19,9 @@ const PHASE_PATTERN =
   /\b([13]|single|three)[- ]?(?:PH(?:ASE)?\b|Ø)|\b([13])[-/][56]0\b|\b[56]0(?:\s?HZ)?[-/]([13])\b/gi;
 /** `R410A`, `R-22`, `R 407C` or `HFC-134a`. */
 const REFRIGERANT_PATTERN = /\b(R|HC?FC|HFO)[-\s\u2010-\u2015]?(4\d\d ?[A-F]|\d{2,4}[A-Z]{0,2})\b/gi;
-/** A word that is a refrigerant or ends in a unit: `R-410A`, `208-230V`, `36,000BTU`, `208/230-1-60`. */
+/** A word that is a refrigerant, a supply or a value with its unit: `R-410A`, `208-230`, `460/3/60`, `36,000BTU`. */
 const RATING_WORD_PATTERN =
-  /^R-?\d{2,3}[A-F]?$|^\d[\d.,/-]*(V|VAC|HZ|PH|HP|TONS?|BTUH?)\b|^\d{3}[\d/-]*[-/][56]0\b/i;
+  /^R-?\d{2,3}[A-F]?$|^\d{3}([-/](\d{3}|[13]|[56]0))+$|^\d[\d.,/-]*(V|VAC|VOLTS?|HZ|PH|PHASE|STAGE|HP|TONS?|BTUH?|IN)\b/i;
 
 /** A single word is a model or part number, whatever its pieces resemble, so it states nothing. */
 export function readStatedFacts(typedText: string): StatedFacts {
