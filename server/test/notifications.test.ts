@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { notifyUsers } from '../src/controllers/notifications';
 import { createTestUser } from './support/fixtures';
-import { setUpTestServer, startScopedServer } from './support/testServer';
+import { setUpTestServer, startScopedServer, startTestServer } from './support/testServer';
 
 const server = await setUpTestServer();
 
@@ -71,4 +71,17 @@ test('counts at most 100 unread notifications', async () => {
   const rows = Array.from({ length: 101 }, () => ({ userId: user.id, title: 'New order', body: '' }));
   await server.database.insertInto('notifications').values(rows).execute();
   expect((await user.client.get('/notifications?limit=1')).body.unreadCount).toBe(100);
+});
+
+test('ends open polls at shutdown, with delays that spread their reconnects', async () => {
+  const stoppingServer = await startTestServer(server.databaseUrl);
+  const { client } = await createTestUser(stoppingServer);
+  const polls = Promise.all(Array.from({ length: 5 }, () => client.get('/notifications/poll?after=7')));
+  await expect
+    .poll(stoppingServer.context.notificationListener.getSubscriberCount, { timeout: 20_000 })
+    .toBe(5);
+  await stoppingServer.stop();
+  const bodies = (await polls).map(({ body }) => body);
+  expect(bodies).toMatchObject(bodies.map(() => ({ items: [], cursor: '7' })));
+  expect(new Set(bodies.map(({ delaySeconds }) => delaySeconds)).size).toBe(5);
 });

@@ -44,7 +44,14 @@ export const notificationPollQuerySchema = z.object({
 export type NotificationPollQuery = z.infer<typeof notificationPollQuerySchema>;
 
 /** `items` are oldest first. */
-export const notificationPollSchema = z.object({ items: z.array(notificationSchema), cursor: z.string() });
+export const notificationPollSchema = z.object({
+  items: z.array(notificationSchema),
+  cursor: z.string(),
+  delaySeconds: z
+    .number()
+    .optional()
+    .describe('Sent by a server that is stopping: wait this long before the next poll'),
+});
 export type NotificationPoll = z.infer<typeof notificationPollSchema>;
 
 export const markNotificationsReadSchema = z.object({ fromId: idSchema.optional(), throughId: idSchema });

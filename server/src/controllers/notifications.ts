@@ -20,11 +20,14 @@ import {
 import { createPage } from './pagination';
 import type { Viewer } from './viewer';
 
+/** After a restart, 5,000 open apps reconnect over 20 s. All at once, they would queue ahead of an order's request. */
+const RECONNECTS_PER_SECOND = 250;
+
 export type NotificationMessage = { title: string; body: string } & Omit<PushOptions, 'transaction'>;
 
 /**
  * Sends `message` inside `transaction`. A failing channel is logged and leaves the transaction usable.
- * Call it last: it locks each recipient until commit, in sorted order so that it cannot deadlock with itself.
+ * Call it last: it locks each recipient until commit, in id order so that two calls cannot deadlock.
  */
 export async function notifyUsers(
   { pushChannel, logger }: ServerContext,
@@ -63,16 +66,21 @@ export async function pollNotifications(
     const [newest] = await selectNotificationPage(database, user.id, { limit: 0 });
     return { items: [], cursor: newest?.id ?? '0' };
   }
+  const openPollCount = notificationListener.getSubscriberCount();
   const waitController = new AbortController();
   const unsubscribe = notificationListener.subscribe(user.id, (reason) => waitController.abort(reason));
   try {
     let items = await selectNotificationsAfter(database, user.id, after);
     if (items.length === 0) {
       await setTimeout(waitSeconds * 1000, undefined, { signal: waitController.signal }).catch(noop);
-      // After a timeout or at shutdown there is nothing to read, and every open app would query at once.
-      if (waitController.signal.reason === 'notification') {
-        items = await selectNotificationsAfter(database, user.id, after);
+      if (waitController.signal.reason === 'close') {
+        return {
+          items,
+          cursor: after,
+          delaySeconds: (Math.random() * openPollCount) / RECONNECTS_PER_SECOND,
+        };
       }
+      if (waitController.signal.aborted) items = await selectNotificationsAfter(database, user.id, after);
     }
     return { items, cursor: items.at(-1)?.id ?? after };
   } finally {

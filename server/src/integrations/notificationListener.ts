@@ -10,6 +10,7 @@ export interface NotificationListener {
    * since one may have been missed. Calls it with `close` at shutdown. Returns the function that unsubscribes.
    */
   subscribe(userId: string, handler: (reason: 'notification' | 'close') => void): () => void;
+  getSubscriberCount(): number;
   close(): Promise<void>;
 }
 
@@ -51,6 +52,7 @@ export function createNotificationListener(databaseUrl: string, logger: Logger):
       if (isClosed) handler('close');
       return () => emitter.off(userId, handler).off(ALL_USERS_EVENT, handler);
     },
+    getSubscriberCount: () => emitter.listenerCount(ALL_USERS_EVENT),
     async close() {
       isClosed = true;
       clearTimeout(reconnectTimer);

@@ -11,7 +11,7 @@ import { joinLeaderElection } from './leaderElection';
 import type { PushSession } from './PushChannel';
 
 const POLL_TIMEOUT_MS = (MAX_NOTIFICATION_WAIT_SECONDS + 10) * 1000;
-/** Covers a leader that ended without resigning. */
+/** A tab without the long poll still checks this often, in case the tab that held it crashed. */
 const FOLLOWER_POLL_INTERVAL_MS = 15_000;
 const MIN_RETRY_DELAY_MS = 1_000;
 const MAX_RETRY_DELAY_MS = 30_000;
@@ -42,6 +42,7 @@ export function startNotificationPoller(
     });
     if (signal.aborted) return 0;
     cursor = response.cursor;
+    if (response.delaySeconds) return response.delaySeconds * 1000;
     if (response.items.length === 0) return isLeader ? 0 : FOLLOWER_POLL_INTERVAL_MS;
     if (isLeader) election.notifyFollowers();
     onBatch(response.items);

@@ -91,6 +91,15 @@ describe('polling', () => {
     ]);
   });
 
+  it('waits as long as a stopping server asks', async () => {
+    const { requests } = await connectChannel();
+    requests.at(-1)!.resolve({ items: [], cursor: '10', delaySeconds: 12 });
+    await jest.advanceTimersByTimeAsync(11_999);
+    expect(requests).toHaveLength(2);
+    await jest.advanceTimersByTimeAsync(1);
+    expect(requests).toHaveLength(3);
+  });
+
   it('repeats a poll whose response was discarded by an account change', async () => {
     const { requests, rejectPoll } = await connectChannel();
     await rejectPoll('cancelled');

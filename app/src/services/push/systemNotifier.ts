@@ -26,7 +26,7 @@ function dismissNotifications(): void {
 }
 
 export function createSystemNotifier(): SystemNotifier {
-  // Delivered notifications name the user's orders.
+  // The notification center would show the next user messages such as "Order 1042 is ready".
   registerDeviceData('notifications', {
     clearUserData: dismissNotifications,
     clearAllData: dismissNotifications,
