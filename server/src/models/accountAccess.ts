@@ -38,16 +38,16 @@ export async function selectAccountMembers(
   { q, cursor, limit }: AccountMemberQuery,
 ): Promise<AccountMember[]> {
   const pattern = buildContainsPattern(q);
-  // `account_access` is computed for one user at a time, so the indexes first narrow the users down.
-  const isCandidate = sql`id = ANY (ARRAY(
-    WITH matching_accounts AS (SELECT id, account_no FROM accounts WHERE ${ACCOUNT_TEXT} ILIKE ${pattern})
-    SELECT id FROM users WHERE ${USER_TEXT} ILIKE ${pattern}
-    UNION ALL SELECT users.id FROM account_contacts JOIN users USING (email)
-    WHERE account_id IN (SELECT id FROM matching_accounts)
-    UNION ALL SELECT user_id FROM account_requests JOIN matching_accounts USING (account_no)))`;
+  const isUserMatch = sql`${USER_TEXT} ILIKE ${pattern}`;
+  const isAccountMatch = sql`${ACCOUNT_TEXT} ILIKE ${pattern}`;
+  // The view `account_access` is computed for one user at a time, so this cheaper test skips most users first.
+  const isCandidate = sql`(
+    id IN (SELECT id FROM users WHERE ${isUserMatch})
+    OR email IN (SELECT email FROM account_contacts JOIN accounts ON accounts.id = account_id WHERE ${isAccountMatch})
+    OR id IN (SELECT user_id FROM account_requests JOIN accounts USING (account_no) WHERE ${isAccountMatch}))`;
   const matchingMemberships = sql`
     SELECT account_no, accounts.name AS account_name FROM account_access JOIN accounts ON accounts.id = account_id
-    WHERE user_id = users.id AND (${USER_TEXT} ILIKE ${pattern} OR ${ACCOUNT_TEXT} ILIKE ${pattern})
+    WHERE user_id = users.id AND (${isUserMatch} OR ${isAccountMatch})
     ORDER BY account_no`;
   const { rows } = await sql<AccountMember>`
     SELECT id AS user_id, email, name, phone, account_no, account_name
