@@ -127,7 +127,7 @@ test("a guest's reading and note survive a reload, and reach only the user who a
   await signInAs(technician.email);
   await expect(page.getByText('1 reading')).toBeVisible();
   await captureScreens(page, 'sign-in-guest-data');
-  await getButton(page, 'Add to my account').click();
+  await getButton(page, 'Keep as mine').click();
   await page.goto('/calculator/history');
   await readings.getByRole('button', { name: 'Edit reading' }).click();
   await page.getByLabel('Job note').fill('418 Pecan St, attic');

@@ -41,7 +41,7 @@ export async function prepareSampleDatabase(
     // In sequence: drawing the files blocks the event loop, which can time out a connection attempt.
     const imports = await writeImportFiles(join(dataDirectory, 'imports'), now);
     await applyMigrations(pool);
-    // The importer refuses the backdated count of the stale store once a newer one has been imported by hand.
+    // One sample store has an old count on purpose. The importer refuses it once a developer has imported a newer one.
     await pool.query('DELETE FROM stock_snapshots');
     for (const options of imports) {
       await importFile({ pool, filesDirectory, ...describeLocalFile(options.filePath), ...options });

@@ -16,7 +16,7 @@ try {
   const hasWebApp = existsSync(join(WEB_BUILD_DIRECTORY, 'index.html'));
   const webApp = hasWebApp ? createWebApp(WEB_BUILD_DIRECTORY) : undefined;
   const server = await startServer(settings, services, webApp);
-  // graphile-worker does not await the query that records a job's result, so a lost database rejects it unhandled.
+  // graphile-worker does not await the query that records a job's result. If it fails, Node would end the process.
   process.on('unhandledRejection', (error) => services.logger.error({ err: error }, 'Unhandled rejection'));
   // The handlers stay installed: npm forwards a signal that this process may also have received directly.
   const stopSignal = new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));

@@ -74,7 +74,7 @@ it('keeps the newest results that fit the size limit', () => {
   expect(JSON.parse(json).clientState.queries.map(({ queryKey }) => queryKey)).toEqual([[2], [1]]);
 });
 
-it('works with a damaged cache and a full disk', async () => {
+it('works with a corrupt cache and a full disk', async () => {
   await AsyncStorage.setItem(QUERY_CACHE_KEY, '{"timestamp');
   // The library logs the discarded cache in development builds.
   const consoleSpies = [jest.spyOn(console, 'error'), jest.spyOn(console, 'warn')];

@@ -98,7 +98,7 @@ export function createQueryPersistence(queryClient: QueryClient): QueryPersisten
       unsubscribe = persistQueryClientSubscribe(options);
     },
     changeViewer(viewerScope) {
-      // Each removal triggers a save, which would store the results that are not removed yet.
+      // While subscribed, removing the first query would save the cache with the previous viewer's other queries.
       unsubscribe();
       queryClient.removeQueries({ predicate: ({ meta }) => !meta?.isShared });
       queryClient.getMutationCache().clear();

@@ -124,10 +124,10 @@ test('keeps the old copy until an update is complete', async () => {
 test('removeOrphans keeps only the valid records that have a file, and their files', async () => {
   await storeDocumentRecords([
     { ...SAVED_WIRING_DIAGRAM, documentId: '8', localPath: 'missing.pdf' },
-    { documentId: '9', localPath: 'damaged.pdf' },
+    { documentId: '9', localPath: 'invalid.pdf' },
     SAVED_WIRING_DIAGRAM,
   ]);
-  ['saved.pdf', 'damaged.pdf', 'partial.pdf'].forEach(createStoredFile);
+  ['saved.pdf', 'invalid.pdf', 'partial.pdf'].forEach(createStoredFile);
   await hydrateDeviceData();
   await manager.removeOrphans();
   expect(getRecords()).toEqual([SAVED_WIRING_DIAGRAM]);

@@ -46,7 +46,7 @@ export function createProfileManager(api: ApiClient, session: SessionManager): P
     const changes = selectUnsyncedPreferences(usePreferencesStore.getState());
     if (Object.keys(changes).length === 0) return api.get('/me', userSchema);
     const user = await api.patch('/me', userSchema, { body: changes }).catch((error: ApiError) => {
-      // The server will never accept these values (a store was closed, for example), so its own apply.
+      // A retry would be refused too, such as for a withdrawn store, so the profile's values replace `changes`.
       if (error.status === 400 || error.status === 422) return api.get('/me', userSchema);
       throw error;
     });

@@ -78,6 +78,7 @@ export function createSessionManager(
   }
 
   async function removeDeletedUser(): Promise<void> {
+    // `deletePerUserData` reads the signed-in user, so it starts first.
     await Promise.all([deletePerUserData(), signOut()]);
     await clearDeviceData({ keepsOtherUsersData: true });
   }
@@ -120,7 +121,7 @@ export function createSessionManager(
     async restore() {
       token = await tokenStorage.getToken(SESSION_TOKEN_KEY).catch(() => null);
       const { user, owner } = useSessionStore.getState();
-      // The stored user can fail its schema after an update, which leaves that account's prices to a guest.
+      // `user` is null if its stored shape failed the schema. The cart still has that account's prices, so they go.
       if (owner && !user) clearAccountData();
       if (!token) setUser(null);
       else if (!user) await createClientForToken(token).get('/me', userSchema).then(applyUser, noop);

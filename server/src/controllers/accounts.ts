@@ -55,7 +55,7 @@ export async function chooseAccount(
   const { user } = viewer;
   const accounts = await selectAccessibleAccounts(context.database, user.id);
   const hasAccess = accounts.some((account) => account.accountNo === accountNo);
-  // Outside the transaction, since the limiter takes a connection of its own.
+  // The limiter takes its own connection. Inside the transaction, concurrent requests could exhaust the pool.
   if (!hasAccess && accountNo !== (user.pendingAccountNo ?? user.customerAccountNo)) {
     await context.requestLimiter.countRequest({ account_requests_per_email: user.email });
   }

@@ -18,7 +18,7 @@ const CRONTAB = `
 * * * * * unlock_stale_jobs ?max=1
 `;
 
-/** Well above the timeouts of one delivery, so only a killed process or a lost database reaches it. */
+/** A delivery times out after 8 s, so a job that is locked this long belongs to a killed or disconnected process. */
 const MAX_DELIVERY_LOCK_SECONDS = 60;
 
 /** The deliveries that a user is waiting for. They have workers of their own, which no other task can occupy. */

@@ -44,7 +44,7 @@ export async function insertNotification(
     createdAt,
   }: { userId: string; title: string; body: string; target?: NotificationTarget; createdAt: string },
 ): Promise<string> {
-  // The lock lasts until commit, so one user's ids become visible in order and a poll cursor skips none.
+  // Without this lock, id 12 could commit before id 11, and a poll whose cursor moved to 12 would never return 11.
   const lockQuery = sql`SELECT ${buildRecipientLock(userId)}, pg_notify(${NOTIFICATION_CHANNEL}, ${userId})`;
   const orderId = target?.kind === 'order' || target?.kind === 'staff_order' ? target.id : null;
   const orderState = sql`(SELECT state FROM orders WHERE id = ${orderId})`;

@@ -19,7 +19,7 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 const CONFIRMATION_TEXT = {
   title: 'Delete your account?',
   message:
-    "This removes your sign-in and all your orders, and clears the readings and saved documents on this device. Open orders are cancelled. Your company's account with the store stays open. You can't undo this.",
+    "This removes your sign-in and all your orders, and clears your readings, lookups and saved documents on this device. Open orders are cancelled. The store keeps your company's account and its record of what was picked up, without your name. You can't undo this.",
 };
 
 const BLOCKED_TEXT = {

@@ -16,7 +16,7 @@ export function GuestDataStep({ onDone }: { onDone: () => void }): ReactElement 
       description="They were saved on this device while nobody was signed in. If you leave them, they show only when you're signed out."
       actions={
         <>
-          <Button label="Add to my account" onPress={acceptOffer} />
+          <Button label="Keep as mine" onPress={acceptOffer} />
           <Button variant="outline" label="Not mine" onPress={onDone} />
         </>
       }

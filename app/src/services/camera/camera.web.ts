@@ -34,7 +34,7 @@ export const camera: CameraProvider = {
       (await openCameraTrack()).stop();
       lastRequestStatus = 'granted';
     } catch (error) {
-      // Any other error, such as a busy camera, follows a grant; `Preview` reports it.
+      // Any other error, such as a busy camera, means that the permission was granted. `Preview` reports that error.
       lastRequestStatus = STATUS_BY_ERROR_NAME[(error as Error).name] ?? 'granted';
     }
     return getStatus();

@@ -12,7 +12,7 @@ const REPLACEMENTS: [pattern: RegExp, replacement: string][] = [
   // A session token has 43 characters; push tokens are longer.
   [/[\w-]{43,}/g, '[token]'],
   [/(serial"?\s*[:=]\s*"?)\w+/gi, '$1[serial]'],
-  // 6 to 20 letters and digits, with a digit or all in capitals. This also removes most model numbers.
+  // A serial such as AB1234CD: 6 to 20 characters, with a digit or all in capitals. Most model numbers match too.
   [/\b((?=[A-Za-z]*\d)[A-Za-z\d]{6,20}|[A-Z]{6,20})\b/g, '[serial]'],
 ];
 
@@ -45,7 +45,7 @@ export function redactEvent({ user, ...event }: ErrorEvent): ErrorEvent {
     breadcrumbs: event.breadcrumbs?.flatMap((breadcrumb) => redactBreadcrumb(breadcrumb) ?? []),
     exception: cloneDeepWith(event.exception, (member, key) => {
       if (typeof member !== 'string') return undefined;
-      // A frame can name the page's URL. The rest of a file name is needed for source maps.
+      // A stack frame's file name can be the page's URL, such as /warranty?serial=AB1234CD. Source maps need its path.
       return key === 'value' ? redactText(member) : member.replace(QUERY_STRING_PATTERN, '');
     }),
   };

@@ -9,7 +9,7 @@ export const links: ExternalLinks = {
     ),
   callPhone: (phone) => Linking.openURL(buildPhoneUrl(phone)),
   async openUpdate() {
-    // Rejects without a connection, where a page with no service worker could not load again.
+    // Stops here when offline: without its service worker, the page could not reload.
     await fetch('/', { method: 'HEAD' });
     // The service worker would serve this release again. The new release registers its own.
     if ('serviceWorker' in navigator) await (await navigator.serviceWorker.getRegistration())?.unregister();

@@ -33,9 +33,8 @@ export function ReadingHistoryScreen({ navigation }: RootScreenProps<'ReadingHis
   const now = useCurrentMinute();
   const readings = useReadingsStore((state) => state.readings);
   const [query, setQuery] = useState('');
-  const [readingToEdit, setReadingToEdit] = useState(
-    () => readings.find(({ id }) => id === useReadingsStore.getState().noteDraft?.readingId) ?? null,
-  );
+  const [editedId, setEditedId] = useState(useReadingsStore.getState().noteDraft?.readingId);
+  const readingToEdit = readings.find(({ id }) => id === editedId);
   const [readingToDelete, setReadingToDelete] = useState<Reading | null>(null);
   const rows = readings
     .filter((reading) => matchesQuery(reading, query))
@@ -46,7 +45,7 @@ export function ReadingHistoryScreen({ navigation }: RootScreenProps<'ReadingHis
     });
 
   function closeEditSheet(): void {
-    setReadingToEdit(null);
+    setEditedId(undefined);
     setNoteDraft(null);
   }
 
@@ -81,7 +80,7 @@ export function ReadingHistoryScreen({ navigation }: RootScreenProps<'ReadingHis
               {dayTitle !== null && <SectionHeader title={dayTitle} />}
               <ReadingCard
                 reading={reading}
-                onEdit={() => setReadingToEdit(reading)}
+                onEdit={() => setEditedId(reading.id)}
                 onDelete={() => setReadingToDelete(reading)}
               />
             </Stack>

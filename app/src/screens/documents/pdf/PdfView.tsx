@@ -13,7 +13,7 @@ const SCALE_EPSILON = 0.001;
 function classifyError({ message }: Error, uri: string): PdfFailure {
   if (/password/i.test(message)) return 'password';
   const isParseError = /load pdf failed|cannot create document|PDF format|corrupt/i.test(message);
-  return isParseError || uri.startsWith('file:') ? 'damaged' : 'download';
+  return isParseError || uri.startsWith('file:') ? 'corrupt' : 'download';
 }
 
 export function PdfView({ uri, listeners }: PdfViewProps): ReactElement {

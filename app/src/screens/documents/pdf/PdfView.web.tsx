@@ -5,7 +5,7 @@ import type { PdfFailure, PdfViewProps } from './pdfViewProps';
 
 /** By the name of pdf.js's exception. Any other error comes from loading the file or pdf.js itself. */
 const FAILURES_BY_ERROR_NAME: Partial<Record<string, PdfFailure>> = {
-  InvalidPDFException: 'damaged',
+  InvalidPDFException: 'corrupt',
   PasswordException: 'password',
 };
 

@@ -1,4 +1,4 @@
-export type PdfFailure = 'download' | 'damaged' | 'password';
+export type PdfFailure = 'download' | 'corrupt' | 'password';
 
 /** Controls a loaded PDF. A zoom of 1 fits the page to the view's width; page numbers start at 1. */
 export interface PdfController {

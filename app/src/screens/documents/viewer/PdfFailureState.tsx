@@ -32,7 +32,7 @@ export function PdfFailureState({
       />
     );
   }
-  if (session?.failure === 'damaged' && session.isLocal) {
+  if (session?.failure === 'corrupt' && session.isLocal) {
     return (
       <EmptyState
         icon="broken-image"
@@ -48,7 +48,7 @@ export function PdfFailureState({
       />
     );
   }
-  if (session?.failure === 'damaged') {
+  if (session?.failure === 'corrupt') {
     return (
       <ErrorState
         title="This document is damaged"
