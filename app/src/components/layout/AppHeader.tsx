@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CONTROL_HEIGHT, SPACE } from '../../constants/theme';
 import { AppText } from '../display/AppText';
@@ -35,6 +35,9 @@ export interface AppHeaderProps {
   children?: ReactNode;
 }
 
+/** In a narrower window, such as a phone's browser at 200%, the buttons would make the title break mid-word. */
+const MIN_SINGLE_ROW_WIDTH = 290;
+
 export function AppHeader({
   variant = 'standard',
   title = variant === 'brand' ? 'Coilside' : undefined,
@@ -44,11 +47,10 @@ export function AppHeader({
 }: AppHeaderProps): ReactElement {
   const { top: topInset } = useSafeAreaInsets();
   const isSearch = variant === 'search';
-  return (
-    <ContentColumn style={{ paddingTop: Math.max(topInset, SPACE.sm) }}>
-      <Row gap="none" style={[styles.bar, isSearch && styles.searchBar]}>
-        {onBack && <IconButton icon="arrow-back" label="Back" onPress={onBack} style={styles.back} />}
-        <Row flex>
+  const { width } = useWindowDimensions();
+  const isStacked = width < MIN_SINGLE_ROW_WIDTH && actions.length > 0 && !isSearch;
+  const titleRow = (
+        <Row>
           {variant === 'brand' && <Logo size={34} />}
           {!!title && (
             <AppText
@@ -65,6 +67,12 @@ export function AppHeader({
             </Stack>
           )}
         </Row>
+);
+  return (
+    <ContentColumn style={{ paddingTop: Math.max(topInset, SPACE.sm) }}>
+      <Row gap="none" style={[styles.bar, isSearch && styles.searchBar]}>
+        {onBack && <IconButton icon="arrow-back" label="Back" onPress={onBack} style={styles.back} />}
+        <Stack flex>{!isStacked && titleRow}</Stack>
         {actions.length > 0 && (
           <Row gap="none" style={styles.actions}>
             {actions.map(({ icon, showLabel, badge, ...action }, index) =>
@@ -84,6 +92,7 @@ export function AppHeader({
           </Row>
         )}
       </Row>
+      {isStacked && titleRow}
     </ContentColumn>
   );
 }

@@ -4,6 +4,7 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { RADIUS, SPACE } from '../../constants/theme';
 import { createStyleHook, ThemeScope } from '../../context/ThemeContext';
 import { AppText } from '../display/AppText';
+import { useBreakpoint } from '../hooks/useBreakpoint';
 import { AppHeader, type AppHeaderProps } from './AppHeader';
 import { ContentColumn } from './ContentColumn';
 import { Row } from './Row';
@@ -32,6 +33,7 @@ export function HeroHeader({
 }: HeroHeaderProps): ReactElement {
   const styles = useStyles();
   const { height: windowHeight } = useWindowDimensions();
+  const { hasLargeText } = useBreakpoint();
   const { isFocused } = useContext(ScreenContext);
   return (
     <View style={styles.header}>
@@ -51,7 +53,7 @@ export function HeroHeader({
                 </AppText>
                 {!!subtitle && <AppText variant="bodySmall">{subtitle}</AppText>}
               </Stack>
-              {!!illustration && <View style={styles.illustration}>{illustration}</View>}
+              {!!illustration && !hasLargeText && <View style={styles.illustration}>{illustration}</View>}
             </Row>
             {children}
           </ContentColumn>
