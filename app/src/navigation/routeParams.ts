@@ -1,19 +1,13 @@
+import type { CrossRefQuery } from '@coilside/domain';
+
 // Params are strings because they are part of the URL. A link can hold any text: validate before use.
 
-/** Identifies the compressor to replace, and the unit that it is in. */
-export type CrossRefParams = {
-  model?: string;
+/** Identifies the compressor to replace, and the unit that it is in. Warranty coverage follows from `serial`. */
+export type CrossRefParams = { [Name in Exclude<keyof CrossRefQuery, 'underWarranty'>]?: string } & {
   /** The text that the answer to a `model` question replaced. */
   typedModel?: string;
-  refrigerant?: string;
-  voltage?: string;
-  phase?: string;
-  application?: string;
-  heatPump?: string;
-  modulation?: string;
-  capacityBtuh?: string;
-  evaporatingTempF?: string;
-  equipmentId?: string;
+  /** Answers that are picked but not submitted, as a query string: `voltage=460&phase=3`. */
+  draftAnswers?: string;
   serial?: string;
   /** The model number that was entered with `serial` in the warranty lookup. */
   serialModel?: string;
@@ -33,9 +27,11 @@ export type StackParamList = {
   Warranty: { serial?: string; model?: string } | undefined;
   ModelDetail: { id: string } & Pick<CrossRefParams, 'serial' | 'serialModel'>;
   PartDetail: { id: string } & CrossRefParams;
-  CrossRef: CrossRefParams | undefined;
+  /** The unit applies only while the entered text equals `unitPlate`, so another plate starts without it. */
+  CrossRef: (CrossRefParams & { unitPlate?: string }) | undefined;
   CrossRefSpecs: CrossRefParams | undefined;
   CrossRefResults: CrossRefParams | undefined;
+  CheckFit: CrossRefParams | undefined;
   ChangeOutKit: { id: string } & CrossRefParams;
   Cart: undefined;
   /** For staff, whose Orders tab is the queue. */

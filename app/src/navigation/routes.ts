@@ -55,6 +55,7 @@ export const STACK_ROUTES: Record<StackRouteName, StackRouteDefinition> = {
   CrossRef: { path: 'cross-ref', title: 'Compressor Cross-Ref' },
   CrossRefSpecs: { path: 'cross-ref/specs', title: 'Search by specs' },
   CrossRefResults: { path: 'cross-ref/results', title: 'Replacements' },
+  CheckFit: { path: 'cross-ref/fit', title: 'Check the fit' },
   ChangeOutKit: { path: 'cross-ref/kit/:id', title: 'Change-out kit' },
   Cart: { path: 'cart', title: 'Curbside order' },
   MyOrders: { path: 'my-orders', title: 'My Orders' },

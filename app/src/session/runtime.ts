@@ -13,6 +13,7 @@ import '../state/persistedStores';
 import { selectUnsyncedPreferences, usePreferencesStore } from '../state/preferences';
 import { getViewerScope, selectViewerScope, useSessionStore } from '../state/session';
 import { createDocumentManager, type DocumentManager } from './documentManager';
+import { createOfflineCatalogManager, type OfflineCatalogManager } from './offlineCatalogManager';
 import { createProfileManager, type ProfileManager } from './profileManager';
 import { createSessionManager, type SessionManager } from './sessionManager';
 
@@ -24,6 +25,7 @@ export interface Runtime {
   session: SessionManager;
   profile: ProfileManager;
   documents: DocumentManager;
+  offlineCatalog: OfflineCatalogManager;
   stop(): void;
 }
 
@@ -43,6 +45,7 @@ export async function startRuntime(services: Services): Promise<Runtime> {
   const api = createApiClient({ ...connection, getToken: session.getToken, onProblem: handleProblem });
   const profile = createProfileManager(api, session);
   const documents = createDocumentManager(services);
+  const offlineCatalog = createOfflineCatalogManager(services, api);
   const queryClient = createQueryClient();
   const persistence = createQueryPersistence(queryClient);
 
@@ -88,5 +91,5 @@ export async function startRuntime(services: Services): Promise<Runtime> {
     queryClient.clear();
   }
 
-  return { services, api, queryClient, session, profile, documents, stop };
+  return { services, api, queryClient, session, profile, documents, offlineCatalog, stop };
 }

@@ -8,6 +8,7 @@ import { openTab, useAppNavigation } from '../navigation/useAppNavigation';
 import { useOrderRecovery } from '../screens/cart/useOrderRecovery';
 import { usePushDelivery } from '../screens/notifications/usePushDelivery';
 import { StaffMonitor } from '../screens/staff/StaffMonitor';
+import { useOfflineCatalogRefresh } from './useOfflineCatalogRefresh';
 import { useSessionRefresh } from './useSessionRefresh';
 import { useTabItems } from './useTabItems';
 
@@ -30,6 +31,7 @@ export function RootLayout({ state, children }: PropsWithChildren<RootLayoutProp
   useSessionRefresh();
   useOrderRecovery();
   usePushDelivery();
+  useOfflineCatalogRefresh();
 
   const navigation = useAppNavigation();
   const tabItems = useTabItems();

@@ -4,6 +4,7 @@ export { CalculatorScreen as Calculator } from '../screens/calculator/Calculator
 export { ReadingHistoryScreen as ReadingHistory } from '../screens/calculator/history/ReadingHistoryScreen';
 export { CartScreen as Cart } from '../screens/cart/CartScreen';
 export { CrossRefScreen as CrossRef } from '../screens/crossref/entry/CrossRefScreen';
+export { CheckFitScreen as CheckFit } from '../screens/crossref/fit/CheckFitScreen';
 export { ChangeOutKitScreen as ChangeOutKit } from '../screens/crossref/kit/ChangeOutKitScreen';
 export { CrossRefResultsScreen as CrossRefResults } from '../screens/crossref/results/CrossRefResultsScreen';
 export { CrossRefSpecsScreen as CrossRefSpecs } from '../screens/crossref/specs/CrossRefSpecsScreen';

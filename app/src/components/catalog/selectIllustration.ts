@@ -23,7 +23,7 @@ const PART_RULES: readonly KeywordRule[] = [
   [/relay|switch|sequencer|timer/i, 'relay'],
   [/blade|propeller|wheel/i, 'fanBlade'],
   [/motor|inducer|blower/i, 'motor'],
-  [/\btest|\boil\b|cleaner|sealant|\bdye\b/i, 'bottle'],
+  [/\btest|\boil\b|cleaner|flush|sealant|\bdye\b/i, 'bottle'],
   [/filter/i, 'airFilter'],
   [/\bcoil|heat exchanger/i, 'coil'],
   [/refrigerants?$|cylinder|nitrogen/i, 'cylinder'],

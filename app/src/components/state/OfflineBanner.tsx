@@ -15,7 +15,8 @@ interface OfflineBannerProps {
   retrying?: boolean;
 }
 
-function formatAge(timestamp: number, now: Date): string {
+/** Returns text such as "2 hours ago". */
+export function formatAge(timestamp: number, now: Date): string {
   return differenceInMinutes(now, timestamp) < 1
     ? 'a moment ago'
     : `${formatDistanceStrict(timestamp, now)} ago`;

@@ -1,13 +1,31 @@
-import { type CrossRefQuery, crossRefQuerySchema } from '@coilside/domain';
-import { pick } from 'es-toolkit';
+import { type CrossRefQuery, crossRefQuerySchema, normalizePartNumber } from '@coilside/domain';
+import { omit, pick } from 'es-toolkit';
 import type { CrossRefParams } from '../../navigation/routes';
 
+const UNIT_PARAM_NAMES = ['equipmentId', 'serial', 'serialModel'] as const;
+
 /** Returns null when `params` identify no compressor or hold an invalid value. */
-export function parseCrossRefQuery(params: CrossRefParams): CrossRefQuery | null {
-  return crossRefQuerySchema.safeParse(params).data ?? null;
+export function parseCrossRefQuery(params: CrossRefParams, isUnderWarranty = false): CrossRefQuery | null {
+  return (
+    crossRefQuerySchema.safeParse({ ...params, underWarranty: isUnderWarranty || undefined }).data ?? null
+  );
 }
 
-/** Keeps the params that identify the unit, which still apply when the compressor is entered again. */
+/** Keeps the params that identify the unit that the compressor is in. */
 export function pickUnitParams(params: CrossRefParams = {}): CrossRefParams {
-  return pick(params, ['equipmentId', 'serial', 'serialModel']);
+  return pick(params, UNIT_PARAM_NAMES);
+}
+
+export function omitUnitParams(params: CrossRefParams): CrossRefParams {
+  return omit(params, UNIT_PARAM_NAMES);
+}
+
+/** Returns the model number as it was entered, before any answer replaced it. It is empty in a search by specs. */
+export function getPlateText({ model = '', typedModel = model }: CrossRefParams): string {
+  return typedModel;
+}
+
+/** Identifies one plate in one unit. Answers and measurements do not change it. */
+export function getLookupKey(params: CrossRefParams): string {
+  return [normalizePartNumber(getPlateText(params)), params.equipmentId, params.serial].join('|');
 }

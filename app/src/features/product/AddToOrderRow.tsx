@@ -1,15 +1,16 @@
 import type { ProductSummary } from '@coilside/domain';
 import { type ReactElement, useState } from 'react';
-import { Button, type ButtonProps, Row, Stepper } from '../../components';
+import { Button, Row, Stepper } from '../../components';
+import type { WarrantyClaim } from '../crossref/useWarrantyClaims';
 import { useAddToCart } from '../orders/useAddToCart';
 
-interface AddToOrderRowProps extends Pick<ButtonProps, 'variant'> {
+interface AddToOrderRowProps {
   /** Undefined while the product reloads; the quantity is kept meanwhile. */
   product: ProductSummary | undefined;
-  orderNote?: string;
+  claim?: WarrantyClaim | null;
 }
 
-export function AddToOrderRow({ product, orderNote, variant }: AddToOrderRowProps): ReactElement {
+export function AddToOrderRow({ product, claim }: AddToOrderRowProps): ReactElement {
   const addToCart = useAddToCart();
   const [qty, setQty] = useState(1);
   return (
@@ -17,11 +18,15 @@ export function AddToOrderRow({ product, orderNote, variant }: AddToOrderRowProp
       <Stepper size="medium" value={qty} onChange={setQty} />
       <Button
         flex
-        variant={variant}
         icon="add-shopping-cart"
         label="Add to order"
         disabled={!product}
-        onPress={() => product && addToCart([{ product, qty }], { noteLines: [orderNote] })}
+        onPress={() =>
+          product &&
+          addToCart([{ product, qty, ...(claim && { warrantySerial: claim.serial }) }], {
+            noteLines: [claim?.note],
+          })
+        }
       />
     </Row>
   );

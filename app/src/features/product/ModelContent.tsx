@@ -15,7 +15,7 @@ import { useAuth } from '../../context/useAuth';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useCartStore } from '../../state/cart';
 import { AccessGate } from '../account/AccessGate';
-import { useWarrantyClaim } from '../crossref/useWarrantyClaim';
+import { useWarrantyClaims } from '../crossref/useWarrantyClaims';
 import { useAddToCart } from '../orders/useAddToCart';
 import { QueryState } from '../query/QueryState';
 import { ComponentCard } from './ComponentCard';
@@ -32,7 +32,7 @@ export function ModelContent({ detail, unit }: { detail: ModelDetail; unit: Unit
   const isFocused = useIsFocused();
   const { hasTradeAccess } = useAuth();
   const addToCart = useAddToCart();
-  const warrantyClaim = useWarrantyClaim(unit);
+  const findClaim = useWarrantyClaims(unit);
   // Outside `QueryState`, so that the sheet reopens after a sign-in has reloaded the model.
   const [sheetProduct, setSheetProduct] = useState<ProductSummary | null>(null);
   const visibleComponents = useProgressiveList(query.data?.components ?? []);
@@ -48,8 +48,9 @@ export function ModelContent({ detail, unit }: { detail: ModelDetail; unit: Unit
 
   function addProduct(product: ProductSummary): void {
     const isFirstLine = useCartStore.getState().lines.length === 0;
-    addToCart([{ product, qty: 1 }], {
-      noteLines: product.kind === 'compressor' ? [warrantyClaim?.note] : [],
+    const claim = findClaim(product.partNo);
+    addToCart([{ product, qty: 1, ...(claim && { warrantySerial: claim.serial }) }], {
+      noteLines: [claim?.note],
       // A new order starts at the store whose stock the user chose to see.
       storeId: isFirstLine && selectedStoreId ? store?.id : undefined,
     });

@@ -1,5 +1,5 @@
 import { type Product, selectKeySpecs } from '@coilside/domain';
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Card, IconTile, ListRow, SpecSummary } from '../../components';
 import { AccessGate } from '../account/AccessGate';
 import { ProductDocuments } from '../documents/ProductDocuments';
@@ -13,11 +13,8 @@ import { useProductNavigation } from './useProductNavigation';
 
 const COLLAPSED_STORE_COUNT = 8;
 
-/** The sections of a part in every state of `query`. `children` follow the stock table. */
-export function PartContent({
-  query,
-  children,
-}: PropsWithChildren<{ query: QueryResult<Product> }>): ReactElement {
+/** The sections of a part in every state of `query`. */
+export function PartContent({ query }: { query: QueryResult<Product> }): ReactElement {
   const { openReplacements } = useProductNavigation();
   return (
     <QueryState query={query} skeleton={<PartSkeleton />} cacheMessage="Stock and prices may have changed.">
@@ -45,7 +42,6 @@ export function PartContent({
                 limit={COLLAPSED_STORE_COUNT}
               />
             </AccessGate>
-            {children}
             <ProductDocuments documents={product.documents} />
             <ProductSpecs product={product} />
           </>

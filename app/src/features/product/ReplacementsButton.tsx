@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useCrossRefQuery } from '../../api/crossref';
 import { Button } from '../../components';
 import { parseCrossRefQuery } from '../crossref/crossRefParams';
+import { useWarrantyClaims } from '../crossref/useWarrantyClaims';
 import { type UnitParams, useProductNavigation } from './useProductNavigation';
 
 interface ReplacementsButtonProps {
@@ -19,10 +20,12 @@ export function ReplacementsButton({
   isMainAction,
 }: ReplacementsButtonProps): ReactElement {
   const { openReplacements } = useProductNavigation();
-  const { data } = useCrossRefQuery(
-    isMainAction ? parseCrossRefQuery({ ...unit, model: compressor.partNo }) : null,
+  const isUnderWarranty = useWarrantyClaims(unit)(compressor.partNo) !== null;
+  const { data: response } = useCrossRefQuery(
+    isMainAction ? parseCrossRefQuery({ ...unit, model: compressor.partNo }, isUnderWarranty) : null,
   );
-  const replacementCount = data?.matches.filter(({ productId }) => productId !== compressor.id).length ?? 0;
+  const isOwnMatch = response?.matches.some(({ productId }) => productId === compressor.id);
+  const replacementCount = (response?.matchCount ?? 0) - (isOwnMatch ? 1 : 0);
   return (
     <Button
       size="small"

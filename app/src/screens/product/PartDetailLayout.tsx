@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ActionBar, type AppHeaderProps, Screen } from '../../components';
+import type { WarrantyClaim } from '../../features/crossref/useWarrantyClaims';
 import { ScreenHeader } from '../../features/header/ScreenHeader';
 import { AddToOrderRow } from '../../features/product/AddToOrderRow';
 import { PartContent } from '../../features/product/PartContent';
@@ -10,10 +11,10 @@ interface PartDetailLayoutProps extends Pick<AppHeaderProps, 'title' | 'actions'
   productId: string;
   /** Precedes the part's own sections. */
   leading?: ReactNode;
-  /** An `ActionBar` with another main action. "Add to order" then follows the stock table. */
+  /** An `ActionBar` in place of the one with "Add to order". */
   footer?: ReactNode;
-  /** "Add to order" appends it to the order's note. */
-  orderNote?: string;
+  /** Returns the warranty claim that "Add to order" attaches to the part. */
+  findClaim: (partNo: string) => WarrantyClaim | null;
 }
 
 export function PartDetailLayout({
@@ -22,11 +23,11 @@ export function PartDetailLayout({
   actions,
   leading,
   footer,
-  orderNote,
+  findClaim,
 }: PartDetailLayoutProps): ReactElement {
   const { query, hasOrderControls } = usePartDetail(productId);
   const orderControls = hasOrderControls && (
-    <AddToOrderRow product={query.data} orderNote={orderNote} variant={footer ? 'outline' : 'primary'} />
+    <AddToOrderRow product={query.data} claim={query.data && findClaim(query.data.partNo)} />
   );
   return (
     <Screen
@@ -35,7 +36,7 @@ export function PartDetailLayout({
       footer={footer || (orderControls && <ActionBar>{orderControls}</ActionBar>)}
     >
       {leading}
-      <PartContent query={query}>{!!footer && orderControls}</PartContent>
+      <PartContent query={query} />
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import type { WarrantyCatalogModel, WarrantyLookup } from '@coilside/domain';
 import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { type Action, ActionBar, Button, Row } from '../../components';
 import { type UnitParams, useProductNavigation } from '../../features/product/useProductNavigation';
 import { openTab, useAppNavigation } from '../../navigation/useAppNavigation';
@@ -14,9 +15,9 @@ interface WarrantyActionsProps {
 function ActionButtons({ main, others }: { main: Action; others: Action[] }): ReactElement {
   return (
     <ActionBar>
-      <Row align="stretch">
+      <Row wrap align="stretch">
         {others.map((action) => (
-          <Button key={action.label} flex size="small" variant="outline" {...action} />
+          <Button key={action.label} size="small" variant="outline" {...action} style={styles.otherButton} />
         ))}
       </Row>
       <Button {...main} />
@@ -118,3 +119,5 @@ export function WarrantyActions(props: WarrantyActionsProps): ReactElement {
   if (!catalogModel) return <UnlistedModelActions {...props} />;
   return <CatalogModelActions {...props} catalogModel={catalogModel} />;
 }
+
+const styles = StyleSheet.create({ otherButton: { flexGrow: 1, flexBasis: 140 } });

@@ -72,7 +72,7 @@ export function WarrantyResult({
         <Banner
           tone="warning"
           title={`This serial is on record for ${record.model}, not ${model}`}
-          message={`The coverage below is for ${record.model}. Check both numbers on the data plate before you quote the job.`}
+          message="Check both numbers before you rely on this coverage."
           action={{ label: 'Edit', onPress: onEditLookup }}
         />
       )}

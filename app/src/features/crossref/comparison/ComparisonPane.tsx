@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, Row, ScrollArea, Stack } from '../../../components';
 import { SPACE } from '../../../constants/theme';
-import { BuildKitRow } from './BuildKitRow';
+import { ReplacementActions } from './ReplacementActions';
 import { ComparisonPanel } from './ComparisonPanel';
 import type { Replacement } from './useReplacement';
 import { useShareActions } from './useShareActions';
@@ -36,7 +36,7 @@ export function ComparisonPane({ replacement, onOpenPart }: ComparisonPaneProps)
           </Row>
         </Stack>
       </ScrollArea>
-      <BuildKitRow replacement={replacement} />
+      <ReplacementActions replacement={replacement} />
     </Stack>
   );
 }

@@ -1,21 +1,70 @@
+import { MATCH_BASIS_LABELS, type MatchBasis } from '@coilside/domain';
 import type { ReactElement } from 'react';
-import { AppText, Card, Icon, Row, Section, Stack } from '../../../components';
-import { MatchGradeRow } from '../MatchGradeRow';
+import { StyleSheet } from 'react-native';
+import {
+  AppText,
+  Banner,
+  Button,
+  Card,
+  Icon,
+  type IconName,
+  Row,
+  Section,
+  Stack,
+  useCurrentMinute,
+} from '../../../components';
+import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { CautionPanel } from '../CautionList';
+import { describeSavedStatus } from '../lookup/describeSavedStatus';
+import { MatchGradeBadge } from '../MatchGradeBadge';
 import { ComparisonTable } from './ComparisonTable';
 import type { Replacement } from './useReplacement';
 
-/** The grade, the side-by-side table and the installation notes of a replacement. */
+const BASIS_ICONS: Record<MatchBasis, IconName> = {
+  same_model: 'done-all',
+  listed: 'verified',
+  computed: 'rule',
+};
+
+/** The grade, the cautions, the side-by-side table and the installation notes of a replacement. */
 export function ComparisonPanel({
-  replacement: { source, match },
+  replacement: { params, lookup, source, match },
 }: {
   replacement: Replacement;
 }): ReactElement {
+  const navigation = useAppNavigation();
+  const now = useCurrentMinute();
+  const { savedStatus, claim } = lookup;
+  const isOriginal = claim?.originalPart ? claim.originalPart.id === match.productId : match.matchBasis === 'same_model';
+
   return (
     <Stack gap="lg">
       <Stack>
-        <MatchGradeRow match={match} labelLength="long" />
+        {!!savedStatus?.notice && (
+          <Banner tone="warning" icon="cloud-off" {...describeSavedStatus(savedStatus, now)} />
+        )}
+        <Row wrap justify="space-between">
+          <MatchGradeBadge grade={match.compatibility} />
+          <Row gap="xs" style={styles.basis}>
+            <Icon name={BASIS_ICONS[match.matchBasis]} size={16} color="textSupporting" />
+            <AppText variant="bodySmall" color="textSupporting">
+              {MATCH_BASIS_LABELS[match.matchBasis].long}
+            </AppText>
+          </Row>
+        </Row>
+        <CautionPanel cautions={match.cautions} refrigerant={match.refrigerant} />
         <AppText>{match.matchNotes}</AppText>
+        {claim && !isOriginal && <Banner icon="verified-user" message="The old one is under warranty. Ask the store before you substitute." />}
         <ComparisonTable source={source} match={match} />
+        {match.comparison.some(({ original }) => original === null) && (
+          <Button
+            variant="outline"
+            size="small"
+            icon="straighten"
+            label="Measure the old one"
+            onPress={() => navigation.navigate('CheckFit', params)}
+          />
+        )}
       </Stack>
       {match.installNotes.length > 0 && (
         <Section title="Before you install">
@@ -32,3 +81,5 @@ export function ComparisonPanel({
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({ basis: { maxWidth: '100%' } });

@@ -29,11 +29,6 @@ const STATUS_STYLES: Record<ComparisonRow['status'], { tone: Tone; icon: IconNam
   same: { tone: 'success', icon: 'check' },
 };
 
-/** At the body size, a phone would break this many characters without a hyphen in the middle of a code. */
-const LONG_RUN_PATTERN = /[^-]{10}/;
-/** Above this scale, a model number does not fit half of a phone's width. */
-const MAX_HEADER_FONT_SCALE = 1.5;
-
 interface ColumnHeaderProps {
   title: string;
   titleColor?: ColorName;
@@ -43,21 +38,13 @@ interface ColumnHeaderProps {
 
 function ColumnHeader({ title, titleColor, model, description }: ColumnHeaderProps): ReactElement {
   const { isTablet } = useBreakpoint();
-  const hasLongRun = LONG_RUN_PATTERN.test(model);
 
   return (
-    <Stack role="columnheader" flex gap="xxs">
-      <AppText variant="overline" color={titleColor} maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+    <Stack role="columnheader" flex={isTablet} gap="xxs" style={styles.columnHeader}>
+      <AppText variant="overline" color={titleColor}>
         {title}
       </AppText>
-      <AppText
-        variant={hasLongRun && !isTablet ? 'bodySmall' : 'body'}
-        weight="bold"
-        color="textHeading"
-        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
-      >
-        {model}
-      </AppText>
+      <AppText variant="bodyStrong">{model}</AppText>
       {!!description && <AppText variant="bodySmall">{description}</AppText>}
     </Stack>
   );
@@ -125,16 +112,19 @@ function RowGroup({ group: { status, heading, rows } }: { group: ComparisonGroup
 
 /** The original beside the replacement: differences first, then unknown values, then equal ones. */
 export function ComparisonTable({ source, match }: Pick<Replacement, 'source' | 'match'>): ReactElement {
-  const { hasLargeText } = useBreakpoint();
+  const { isTablet } = useBreakpoint();
 
   return (
     <Card role="table" aria-label="Original and replacement" padding="none" gap="none">
       <HeroCard role="row" style={styles.header}>
-        {!hasLargeText && (
-          <View role="columnheader" aria-label="Specification" style={styles.labelCell}>
-            <ProductIllustration name="compressor" size={58} />
-          </View>
-        )}
+        {/* On a phone this column gives way to long model numbers, so that they never break. */}
+        <View
+          role="columnheader"
+          aria-label="Specification"
+          style={isTablet ? styles.labelCell : styles.headerSpacer}
+        >
+          {isTablet && <ProductIllustration name="compressor" size={58} />}
+        </View>
         <ColumnHeader
           title="Original"
           model={source.model || 'Your specs'}
@@ -155,7 +145,14 @@ export function ComparisonTable({ source, match }: Pick<Replacement, 'source' | 
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', borderRadius: 0, borderWidth: 0 },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderRadius: 0,
+    borderWidth: 0,
+  },
+  columnHeader: { minWidth: '33%', maxWidth: '100%' },
+  headerSpacer: { flexGrow: 1, maxWidth: '29.5%', marginRight: -SPACE.sm },
   groupHeading: { paddingVertical: SPACE.sm, paddingHorizontal: SPACE.md },
   row: { paddingVertical: SPACE.sm, paddingHorizontal: SPACE.md },
   labelCell: { width: '27%', flexShrink: 0 },

@@ -1,32 +1,52 @@
+import { formatSourceName } from '@coilside/domain';
 import type { ReactElement } from 'react';
-import { type Action, ActionBar } from '../../../components';
+import { type Action, ActionBar, Banner } from '../../../components';
 import type { CrossRefParams } from '../../../navigation/routes';
-import { BuildKitRow } from './BuildKitRow';
+import { useLookupParams } from '../lookup/useLookupParams';
 import { ComparisonPanel } from './ComparisonPanel';
+import { ReplacementActions } from './ReplacementActions';
 import { useReplacement } from './useReplacement';
 import { useShareActions } from './useShareActions';
 
 interface ComparisonLayout {
-  title: string;
-  actions: Action[];
+  title?: string;
+  actions?: Action[];
   leading: ReactElement;
-  footer: ReactElement;
+  footer?: ReactElement;
 }
 
-/** Returns what Part Detail adds for a part that is a match for `params`; null for any other part. */
-export function useComparisonLayout(params: { id: string } & CrossRefParams): ComparisonLayout | null {
-  const replacement = useReplacement(params);
+/** Returns what Part Detail adds for a part that was opened from a cross-reference; null for any other part. */
+export function useComparisonLayout(routeParams: { id: string } & CrossRefParams): ComparisonLayout | null {
+  const { id } = routeParams;
+  const { params } = useLookupParams(routeParams);
+  const { lookup, replacement, isLoading } = useReplacement(id, params);
   const actions = useShareActions(replacement);
-  if (!replacement) return null;
+  if (replacement) {
+    return {
+      title: 'Compare',
+      actions,
+      leading: <ComparisonPanel replacement={replacement} />,
+      footer: (
+        <ActionBar>
+          <ReplacementActions replacement={replacement} />
+        </ActionBar>
+      ),
+    };
+  }
 
+  // The server, or a new measurement, can rule out a match while its comparison is open.
+  const { response, claim } = lookup;
+  const isOriginal = [response?.originalPart?.id, claim?.originalPart?.id].includes(id);
+  if (isLoading || isOriginal || response?.status !== 'resolved' || !response.sourceCompressor) return null;
+  const exclusion = [...response.excluded, ...response.notRated].find(({ productId }) => productId === id);
   return {
-    title: 'Compare',
-    actions,
-    leading: <ComparisonPanel replacement={replacement} />,
-    footer: (
-      <ActionBar>
-        <BuildKitRow replacement={replacement} />
-      </ActionBar>
+    leading: (
+      <Banner
+        tone="danger"
+        icon="block"
+        title={`Not a replacement for ${formatSourceName(response.sourceCompressor)}`}
+        message={exclusion?.reasons.join('\n') ?? 'Go back and pick another one, or ask the store.'}
+      />
     ),
   };
 }

@@ -1,34 +1,48 @@
 import { buildKitQuery, type LocatedMatch, sortMatches, type SourceCompressor } from '@coilside/domain';
-import { useCrossRefQuery, useKitQuery } from '../../../api/crossref';
+import { useEffect } from 'react';
+import { useKitQuery } from '../../../api/crossref';
 import { useCurrentMinute } from '../../../components';
 import type { CrossRefParams } from '../../../navigation/routes';
-import { useCacheNotice } from '../../query/useCacheNotice';
 import { useNearbyStores } from '../../stores/useNearbyStores';
-import { parseCrossRefQuery } from '../crossRefParams';
+import { type Lookup, useLookup } from '../lookup/useLookup';
 
 /** One match of a cross-reference, with the compressor that it replaces. */
 export interface Replacement {
   params: CrossRefParams;
+  lookup: Lookup;
   source: SourceCompressor;
   match: LocatedMatch;
-  isCached: boolean;
 }
 
-/** Finds product `id` among the matches for `params`. Returns null without such params or such a match. */
-export function useReplacement({ id, ...params }: { id: string } & CrossRefParams): Replacement | null {
-  const query = useCrossRefQuery(parseCrossRefQuery(params));
-  const isCached = useCacheNotice(query) !== null;
+interface ReplacementState {
+  lookup: Lookup;
+  /** Null if `params` hold no lookup, or the product is not among its matches. */
+  replacement: Replacement | null;
+  /** True while the product may still turn out to be a match. */
+  isLoading: boolean;
+}
+
+/** Finds the product `productId` among the matches for `params`, on any page. */
+export function useReplacement(productId: string, params: CrossRefParams): ReplacementState {
+  const lookup = useLookup(params);
   const { stores } = useNearbyStores();
-  const { sourceCompressor: source, matches = [] } = query.data ?? {};
+  const { sourceCompressor: source, matches = [] } = lookup.response ?? {};
   const [match] = sortMatches(
-    matches.filter(({ productId }) => productId === id),
+    matches.filter((candidate) => candidate.productId === productId),
     'best_fit',
     stores,
     useCurrentMinute(),
   );
 
-  // The kit is the next step: on a weak signal it loads while the comparison is being read.
-  useKitQuery(source && match ? buildKitQuery(source, id, params.equipmentId) : null);
+  const { data: loadedPages, hasNextPage, isFetching, fetchNextPage } = lookup.query;
+  const needsNextPage = !match && hasNextPage && !lookup.savedStatus;
+  useEffect(() => {
+    if (needsNextPage && !isFetching) void fetchNextPage();
+  }, [needsNextPage, isFetching, fetchNextPage, loadedPages]);
 
-  return source && match ? { params, source, match, isCached } : null;
+  // The kit is the next step: on a weak signal it loads while the comparison is being read.
+  useKitQuery(source && match ? buildKitQuery(source, productId, params.equipmentId) : null);
+
+  const replacement = source && match ? { params, lookup, source, match } : null;
+  return { lookup, replacement, isLoading: lookup.isLoading || needsNextPage };
 }

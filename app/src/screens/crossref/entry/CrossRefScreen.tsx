@@ -1,5 +1,10 @@
-import { describePartialModel, MAX_QUERY_LENGTH } from '@coilside/domain';
-import { memo, type ReactElement, useMemo, useState } from 'react';
+import {
+  COMPRESSOR_BRAND_NAMES,
+  describePartialModel,
+  MAX_QUERY_LENGTH,
+  normalizePartNumber,
+} from '@coilside/domain';
+import { memo, type ReactElement, useEffect, useMemo, useState } from 'react';
 import { Keyboard } from 'react-native';
 import {
   ActionBar,
@@ -12,20 +17,27 @@ import {
   SearchField,
   Stack,
   useIsKeyboardVisible,
+  useStableCallback,
 } from '../../../components';
+import { useRuntime } from '../../../context/RuntimeContext';
 import { pickUnitParams } from '../../../features/crossref/crossRefParams';
 import { ScreenHeader } from '../../../features/header/ScreenHeader';
 import { RecentLookups } from '../../../features/recentLookups/RecentLookups';
 import type { CrossRefParams, RootScreenProps } from '../../../navigation/routes';
+import { UnitChip } from '../facts/UnitChip';
 import { useCrossRefActions } from '../useCrossRefActions';
 import { CompletionList } from './CompletionList';
 import { ModelDecoder } from './ModelDecoder';
 
-// A keystroke renders none of these three again.
+const BRAND_HINT = `${COMPRESSOR_BRAND_NAMES.slice(0, 5).join(', ')} and more, or the unit maker's part number.`;
+
+// A keystroke renders none of these again.
 const HEADER = <ScreenHeader title="Compressor Cross-Ref" />;
 const RECENT_LOOKUPS = <RecentLookups kinds={['crossref']} />;
-const SpecsBar = memo(function SpecsBar({ params }: { params: CrossRefParams | undefined }): ReactElement {
-  const { searchBySpecs } = useCrossRefActions(params ?? {});
+const MemoizedButton = memo(Button);
+const COMPRESSOR_TILE = <ProductTile name="compressor" size={56} />;
+const SpecsBar = memo(function SpecsBar(unitParams: CrossRefParams): ReactElement {
+  const { searchBySpecs } = useCrossRefActions(unitParams);
   return (
     <ActionBar>
       <Button variant="outline" prefix="Can't read it?" {...searchBySpecs} />
@@ -41,6 +53,12 @@ export function CrossRefScreen({ navigation, route: { params } }: RootScreenProp
   const isKeyboardVisible = useIsKeyboardVisible();
   const typedModel = text.trim().toUpperCase().slice(0, MAX_QUERY_LENGTH);
   const completions = description?.completions ?? [];
+  const { offlineCatalog } = useRuntime();
+  const isUnitPlate = normalizePartNumber(params?.unitPlate ?? text) === normalizePartNumber(text);
+  const unitParams = isUnitPlate ? pickUnitParams(params) : {};
+
+  // The device's catalog is then ready by the time that the model has been typed.
+  useEffect(() => void offlineCatalog.loadFiles(), [offlineCatalog]);
 
   // A scan, and Edit on the results, return here with new params.
   if (params !== appliedParams) {
@@ -51,17 +69,15 @@ export function CrossRefScreen({ navigation, route: { params } }: RootScreenProp
   function openResults(model: string): void {
     if (model === '') return;
     Keyboard.dismiss();
-    navigation.navigate('CrossRefResults', { ...pickUnitParams(params), model });
+    if (unitParams.equipmentId || unitParams.serial) navigation.setParams({ model: text, unitPlate: text });
+    navigation.navigate('CrossRefResults', { ...unitParams, model });
   }
 
+  const submitText = useStableCallback(() => openResults(typedModel));
+
   return (
-    <Screen width="form" header={HEADER} footer={!isKeyboardVisible && <SpecsBar params={params} />}>
-      {!isKeyboardVisible && (
-        <PageHeading
-          overline={params?.serial ? `Old compressor in ${params.serial}` : 'Old compressor'}
-          title="What's on the plate?"
-        />
-      )}
+    <Screen width="form" header={HEADER} footer={!isKeyboardVisible && <SpecsBar {...unitParams} />}>
+      {!isKeyboardVisible && <PageHeading overline="Old compressor" title="What's on the plate?" />}
       <SearchField
         size="large"
         label="Compressor model"
@@ -70,9 +86,12 @@ export function CrossRefScreen({ navigation, route: { params } }: RootScreenProp
         maxLength={MAX_QUERY_LENGTH}
         value={text}
         onChangeText={setText}
-        onSubmitEditing={() => openResults(typedModel)}
+        onSubmitEditing={submitText}
         onScan={() => navigation.navigate('Scan', { returnTo: 'compressor' })}
       />
+      {!!(unitParams.equipmentId ?? unitParams.serial) && (
+        <UnitChip params={unitParams} onRemove={() => navigation.replaceParams({ model: text })} />
+      )}
       {description && (
         <Stack gap="none">
           <ModelDecoder description={description} />
@@ -84,17 +103,17 @@ export function CrossRefScreen({ navigation, route: { params } }: RootScreenProp
       {!description && (
         <Card divided>
           <ListRow
-            leading={<ProductTile name="compressor" size={56} />}
+            leading={COMPRESSOR_TILE}
             title={typedModel ? 'Keep typing, or look it up as is' : 'Type it as you see it'}
-            subtitle="Copeland, Tecumseh, Bristol, Danfoss, Embraco, LG, or the unit maker's part number."
+            subtitle={BRAND_HINT}
           />
         </Card>
       )}
       {typedModel !== '' && (
-        <Button
+        <MemoizedButton
           variant={completions.length > 0 ? 'text' : 'primary'}
           label={completions.length > 0 ? 'Look it up as typed' : 'Find replacements'}
-          onPress={() => openResults(typedModel)}
+          onPress={submitText}
         />
       )}
       {RECENT_LOOKUPS}

@@ -1,5 +1,5 @@
 import type { ModelSegment, PartialModelDescription } from '@coilside/domain';
-import { type ReactElement, useRef } from 'react';
+import { memo, type ReactElement, useRef } from 'react';
 import { type ScrollView, View } from 'react-native';
 import { AppText, HeroCard, Icon, Row, ScrollArea, Stack } from '../../../components';
 import { BORDER_WIDTH, RADIUS, SPACE } from '../../../constants/theme';
@@ -19,7 +19,12 @@ function splitIntoTwoLines(meaning: string): string {
     : `${meaning.slice(0, breakIndex)}\n${meaning.slice(breakIndex + 1)}`;
 }
 
-function Segment({ text, meaning, isPending }: ModelSegment & { isPending?: boolean }): ReactElement {
+// A keystroke changes only the last segment or two.
+const Segment = memo(function Segment({
+  text,
+  meaning,
+  isPending,
+}: ModelSegment & { isPending?: boolean }): ReactElement {
   const styles = useStyles();
 
   return (
@@ -34,7 +39,7 @@ function Segment({ text, meaning, isPending }: ModelSegment & { isPending?: bool
       </AppText>
     </Stack>
   );
-}
+});
 
 /** Shows what each typed segment of a model number means, and which one comes next. */
 export function ModelDecoder({ description }: { description: PartialModelDescription }): ReactElement {

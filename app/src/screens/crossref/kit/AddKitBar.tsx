@@ -1,21 +1,32 @@
-import { formatItemCount, type KitSummary } from '@coilside/domain';
+import { formatItemCount, type KitCategory, type KitSummary } from '@coilside/domain';
 import type { ReactElement } from 'react';
 import { ActionBar, AppText, Button, PriceText, Row, Stack } from '../../../components';
 import { useAuth } from '../../../context/useAuth';
+import { usePriceLabel } from '../../../features/account/usePriceLabel';
+import { getLineDetails } from '../../../features/crossref/lookup/getLineDetails';
+import type { Lookup } from '../../../features/crossref/lookup/useLookup';
 import { useAddToCart } from '../../../features/orders/useAddToCart';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 
-function formatButtonLabel({ pendingSlots: [slot, ...otherSlots] }: KitSummary): string {
-  if (!slot) return 'Add kit to order';
+interface AddKitBarProps {
+  summary: KitSummary;
+  lookup: Lookup;
+  /** Called, in place of adding the kit, with the first slot that still needs a pick. */
+  onBlocked: (category: KitCategory) => void;
+}
+
+function formatButtonLabel({ products, pendingSlots: [slot, ...otherSlots] }: KitSummary): string {
+  if (!slot) return products.length > 0 ? 'Add kit to order' : 'Check a part first';
   return otherSlots.length > 0
     ? `Pick ${otherSlots.length + 1} sizes first`
     : `Pick the ${slot.title.toLowerCase()} first`;
 }
 
 /** The kit's total and its button. */
-export function AddKitBar({ summary, claimNote }: { summary: KitSummary; claimNote?: string }): ReactElement {
+export function AddKitBar({ summary, lookup, onBlocked }: AddKitBarProps): ReactElement {
   const navigation = useAppNavigation();
   const { hasTradeAccess } = useAuth();
+  const priceLabel = usePriceLabel(lookup.savedStatus !== null);
   const addToCart = useAddToCart();
 
   const { products, pendingSlots, totalCents, note: requestNote } = summary;
@@ -26,12 +37,16 @@ export function AddKitBar({ summary, claimNote }: { summary: KitSummary; claimNo
     ({ isChecked, option, product }) => isChecked && option && product?.priceCents == null,
   ).length;
 
+  const compressor = summary.lines.find(({ slot }) => slot.category === 'compressor')?.product ?? undefined;
+  const blockingCategory = pendingSlots[0]?.category ?? (products.length === 0 ? 'compressor' : undefined);
+
   function addKit(): void {
+    if (blockingCategory) return onBlocked(blockingCategory);
     addToCart(
-      products.map((product) => ({ product, qty: 1 })),
+      products.map((product) => ({ product, qty: 1, ...(product === compressor && getLineDetails(lookup)) })),
       {
-        kitCompressor: summary.lines.find(({ slot }) => slot.category === 'compressor')?.product ?? undefined,
-        noteLines: [claimNote, requestNote],
+        kitCompressor: compressor,
+        noteLines: [lookup.claim?.note, requestNote],
         storeId: store?.id,
         onAdded: () => navigation.navigate('Cart', undefined, { pop: true }),
       },
@@ -44,7 +59,7 @@ export function AddKitBar({ summary, claimNote }: { summary: KitSummary; claimNo
         <Row>
           <Stack flex gap="none">
             <AppText color="textSupporting">
-              {formatItemCount(products.length)}, your price before tax
+              {formatItemCount(products.length)}, {priceLabel.toLowerCase()} before tax
             </AppText>
             {store && (
               <AppText variant="bodySmall" color={shortCount > 0 ? 'danger' : undefined}>
@@ -59,9 +74,9 @@ export function AddKitBar({ summary, claimNote }: { summary: KitSummary; claimNo
         </Row>
       )}
       <Button
-        icon={pendingSlots.length > 0 ? undefined : 'add-shopping-cart'}
+        variant={blockingCategory ? 'tonal' : 'primary'}
+        icon={blockingCategory ? undefined : 'add-shopping-cart'}
         label={formatButtonLabel(summary)}
-        disabled={pendingSlots.length > 0 || products.length === 0}
         onPress={addKit}
       />
     </ActionBar>

@@ -2,13 +2,15 @@ import {
   buildKitQuery,
   DEFAULT_KIT_SELECTION,
   evaluateKit,
+  formatMeasurements,
   formatSourceName,
+  type KitCategory,
   type KitSelection,
   MATCH_GRADE_LABELS,
 } from '@coilside/domain';
 import { compact } from 'es-toolkit';
 import { type ReactElement, useState } from 'react';
-import { useCrossRefQuery, useKitQuery } from '../../../api/crossref';
+import { useKitQuery } from '../../../api/crossref';
 import {
   AppText,
   Banner,
@@ -17,49 +19,79 @@ import {
   PageHeading,
   Screen,
   Section,
+  SkeletonList,
   useCurrentMinute,
+  useScrollTargets,
 } from '../../../components';
 import { AccessGate } from '../../../features/account/AccessGate';
+import { CautionPanel } from '../../../features/crossref/CautionList';
 import { type Replacement, useReplacement } from '../../../features/crossref/comparison/useReplacement';
-import { parseCrossRefQuery } from '../../../features/crossref/crossRefParams';
-import { useWarrantyClaim } from '../../../features/crossref/useWarrantyClaim';
+import { getLookupKey, omitUnitParams } from '../../../features/crossref/crossRefParams';
+import { useLookupParams } from '../../../features/crossref/lookup/useLookupParams';
 import { ScreenHeader } from '../../../features/header/ScreenHeader';
 import { QueryState } from '../../../features/query/QueryState';
 import { useNearbyStores } from '../../../features/stores/useNearbyStores';
 import type { RootScreenProps } from '../../../navigation/routes';
+import { saveDraft, useDraft } from '../../../state/lookupDrafts';
+import { UnitChip } from '../facts/UnitChip';
 import { AddKitBar } from './AddKitBar';
 import { KitItems } from './KitItems';
 import { KitStoreSection } from './KitStoreSection';
 
 const HEADER = <ScreenHeader title="Change-out kit" showCart />;
 
-function KitView({ replacement: { params, source, match } }: { replacement: Replacement }): ReactElement {
+interface KitViewProps {
+  replacement: Replacement;
+  onRemoveUnit: () => void;
+}
+
+function KitView({
+  replacement: { params, lookup, source, match },
+  onRemoveUnit,
+}: KitViewProps): ReactElement {
   const query = useKitQuery(buildKitQuery(source, match.productId, params.equipmentId));
-  const claim = useWarrantyClaim(params);
   const { stores } = useNearbyStores();
   const now = useCurrentMinute();
-  const [selection, setSelection] = useState(DEFAULT_KIT_SELECTION);
+  const { screenProps, registerTarget, scrollToTarget } = useScrollTargets();
+  const [showsErrors, setShowsErrors] = useState(false);
+  const draftKey = `${getLookupKey(params)}|${match.productId}`;
+  const selection = useDraft('kitSelections', draftKey)?.value ?? DEFAULT_KIT_SELECTION;
 
   const summary = query.data && evaluateKit(query.data, selection, stores, now);
-  const noteLines = compact([claim?.note, summary?.note]);
+  const noteLines = compact([lookup.claim?.note, summary?.note]);
+  const measurements = lookup.request && formatMeasurements(lookup.request);
   const updateSelection = (changes: Partial<KitSelection>): void =>
-    setSelection({ ...selection, ...changes });
+    saveDraft('kitSelections', draftKey, { ...selection, ...changes });
+
+  function revealSlot(category: KitCategory): void {
+    setShowsErrors(true);
+    scrollToTarget(category);
+  }
 
   return (
     <Screen
+      {...screenProps}
       width="form"
       header={HEADER}
-      footer={summary && <AddKitBar summary={summary} claimNote={claim?.note} />}
+      footer={summary && <AddKitBar summary={summary} lookup={lookup} onBlocked={revealSlot} />}
     >
       <PageHeading overline={`Replacing ${formatSourceName(source)}`} title="Get it all in one trip" />
+      <UnitChip params={params} modelNo={lookup.response?.equipmentModelNo} onRemove={onRemoveUnit} />
       {match.compatibility === 'unverified' && (
         <Banner tone="warning" title={MATCH_GRADE_LABELS.unverified} message={match.changeSummary} />
       )}
+      <CautionPanel cautions={match.cautions} refrigerant={match.refrigerant} />
       <QueryState query={query} cacheMessage="Stock and prices may have changed.">
         {(_kit, { isCached }) =>
           summary && (
             <>
-              <KitItems summary={summary} selection={selection} onChange={updateSelection} />
+              <KitItems
+                summary={summary}
+                selection={selection}
+                showsErrors={showsErrors}
+                registerRow={registerTarget}
+                onChange={updateSelection}
+              />
               <AccessGate inline purpose="see which store has it all">
                 <KitStoreSection
                   summary={summary}
@@ -68,6 +100,13 @@ function KitView({ replacement: { params, source, match } }: { replacement: Repl
                   onStoreChange={(storeId) => updateSelection({ storeId })}
                 />
               </AccessGate>
+              {!!measurements && (
+                <Section title="Measurements for the counter">
+                  <Card>
+                    <AppText>{measurements}</AppText>
+                  </Card>
+                </Section>
+              )}
               {noteLines.length > 0 && (
                 <Section title="Goes in the order's note">
                   <Card>
@@ -87,11 +126,15 @@ function KitView({ replacement: { params, source, match } }: { replacement: Repl
 
 /** A kit is built only for a current match, so an old or edited link cannot order a compressor that does not fit. */
 export function ChangeOutKitScreen({ navigation, route }: RootScreenProps<'ChangeOutKit'>): ReactElement {
-  const { id, ...params } = route.params;
-  const request = parseCrossRefQuery(params);
-  const query = useCrossRefQuery(request);
-  const replacement = useReplacement(route.params);
-  if (replacement) return <KitView key={id} replacement={replacement} />;
+  const { id } = route.params;
+  const { params, setParams } = useLookupParams(route.params);
+  const { lookup, replacement, isLoading } = useReplacement(id, params);
+  const { request, query, response } = lookup;
+  if (replacement) {
+    return (
+      <KitView key={id} replacement={replacement} onRemoveUnit={() => setParams(omitUnitParams(params))} />
+    );
+  }
 
   const noMatch = (
     <EmptyState
@@ -106,7 +149,9 @@ export function ChangeOutKitScreen({ navigation, route }: RootScreenProps<'Chang
   );
   return (
     <Screen width="form" header={HEADER}>
-      {request ? <QueryState query={query}>{() => noMatch}</QueryState> : noMatch}
+      {isLoading && <SkeletonList />}
+      {!isLoading &&
+        (request && !response ? <QueryState query={query}>{() => noMatch}</QueryState> : noMatch)}
     </Screen>
   );
 }

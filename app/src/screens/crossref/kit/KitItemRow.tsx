@@ -1,10 +1,12 @@
 import type { KitLine } from '@coilside/domain';
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   AppText,
   ChipGroup,
+  FieldMessage,
   Icon,
+  joinIdentifiers,
   PriceText,
   ProductTile,
   Row,
@@ -15,7 +17,9 @@ import {
 import { SPACE } from '../../../constants/theme';
 
 interface KitItemRowProps {
+  ref: Ref<View>;
   line: KitLine;
+  showsError: boolean;
   /** The pickup store; undefined for a viewer who may not see stock. */
   storeName: string | undefined;
   /** Also shows the options of a slot that the unit's data has decided. */
@@ -26,7 +30,12 @@ interface KitItemRowProps {
 
 const MAX_CHIP_COUNT = 4;
 
-function OptionPicker({ line: { slot, option }, onOptionChange }: KitItemRowProps): ReactElement {
+function OptionPicker({
+  line: { slot, option },
+  showsError,
+  onOptionChange,
+}: Omit<KitItemRowProps, 'ref'>): ReactElement {
+  const error = showsError && !option ? 'Pick one, or uncheck this part' : undefined;
   const choiceProps = {
     label: slot.prompt ?? slot.title,
     options: slot.options.map(({ label, products }) => ({
@@ -37,7 +46,8 @@ function OptionPicker({ line: { slot, option }, onOptionChange }: KitItemRowProp
     value: option?.label,
     onChange: onOptionChange,
   };
-  if (slot.options.length > MAX_CHIP_COUNT) return <Select {...choiceProps} style={styles.picker} />;
+  if (slot.options.length > MAX_CHIP_COUNT)
+    return <Select {...choiceProps} error={error} style={styles.picker} />;
 
   return (
     <Stack style={styles.picker}>
@@ -45,18 +55,19 @@ function OptionPicker({ line: { slot, option }, onOptionChange }: KitItemRowProp
         {choiceProps.label}
       </AppText>
       <ChipGroup {...choiceProps} />
+      <FieldMessage error={error} />
     </Stack>
   );
 }
 
-export function KitItemRow(props: KitItemRowProps): ReactElement {
+export function KitItemRow({ ref, ...props }: KitItemRowProps): ReactElement {
   const { line, storeName, showsAllOptions, onCheckedChange } = props;
   const { slot, option, product, isChecked, isInStock } = line;
   const hasPicker =
     isChecked && slot.options.length > 1 && (showsAllOptions || slot.defaultOptionLabel === null);
 
   return (
-    <View>
+    <View ref={ref}>
       <Touchable
         role="checkbox"
         aria-checked={isChecked}
@@ -75,7 +86,7 @@ export function KitItemRow(props: KitItemRowProps): ReactElement {
               <AppText variant="bodyStrong">{slot.title}</AppText>
               <PriceText priceCents={product?.priceCents} />
             </Row>
-            {product && <AppText variant="bodySmall">{product.detail}</AppText>}
+            {product && <AppText variant="bodySmall">{joinIdentifiers(product.detail)}</AppText>}
             <AppText variant="bodySmall" color="textSupporting">
               {slot.advice}
             </AppText>

@@ -1,16 +1,25 @@
 import type { KitSelection, KitSlot, KitSummary } from '@coilside/domain';
 import { type ReactElement, useState } from 'react';
-import { Card, Icon, IconTile, ListRow, Section, Switch } from '../../../components';
+import { Card, Icon, IconTile, ListRow, type ScrollTargets, Section, Switch } from '../../../components';
 import { useAuth } from '../../../context/useAuth';
 import { KitItemRow } from './KitItemRow';
 
 interface KitItemsProps {
   summary: KitSummary;
   selection: KitSelection;
+  /** Marks the slots that still need a pick. */
+  showsErrors: boolean;
+  registerRow: ScrollTargets['registerTarget'];
   onChange: (changes: Partial<KitSelection>) => void;
 }
 
-export function KitItems({ summary: { lines, pickup }, selection, onChange }: KitItemsProps): ReactElement {
+export function KitItems({
+  summary: { lines, pickup },
+  selection,
+  showsErrors,
+  registerRow,
+  onChange,
+}: KitItemsProps): ReactElement {
   const { hasTradeAccess } = useAuth();
   const [showsAllOptions, setShowsAllOptions] = useState(false);
   const hasDecidedOptions = lines.some(
@@ -25,7 +34,9 @@ export function KitItems({ summary: { lines, pickup }, selection, onChange }: Ki
         return (
           <KitItemRow
             key={category}
+            ref={registerRow(category)}
             line={line}
+            showsError={showsErrors}
             storeName={hasTradeAccess ? pickup?.store.name : undefined}
             showsAllOptions={showsAllOptions}
             onCheckedChange={(isChecked) =>
@@ -59,11 +70,12 @@ export function KitItems({ summary: { lines, pickup }, selection, onChange }: Ki
           <Switch
             leading={<IconTile icon="local-fire-department" tone="accent" />}
             label="It was a burnout"
-            description="Adds suction drier, acid test"
+            description="Adds the cleanup parts"
             value={selection.isBurnout}
             onChange={(isBurnout) => onChange({ isBurnout })}
           />
           {renderRows('burnout')}
+          {renderRows('burnout_optional')}
         </Card>
       </Section>
     </>

@@ -1,4 +1,12 @@
-import { findStockLevel, type KitStore, type KitSummary } from '@coilside/domain';
+import {
+  findStockLevel,
+  formatNearestStoreTitle,
+  hasStock,
+  listSkippedStores,
+  type NearbyStore,
+  type KitStore,
+  type KitSummary,
+} from '@coilside/domain';
 import { type ReactElement, useState } from 'react';
 import {
   AppText,
@@ -13,6 +21,7 @@ import {
 } from '../../../components';
 import { TONES } from '../../../constants/theme';
 import { ErrorBanner } from '../../../features/query/ErrorBanner';
+import { SkippedStoreBanners } from '../../../features/stores/SkippedStoreBanners';
 import { useNearbyStores } from '../../../features/stores/useNearbyStores';
 
 interface KitStoreSectionProps {
@@ -27,6 +36,16 @@ function formatShortage({ missingTitles: [title, ...otherTitles] }: KitStore): s
   return otherTitles.length > 0 ? `${otherTitles.length + 1} items short` : `No ${title.toLowerCase()}`;
 }
 
+/** Any product of a slot's option does the job, and an option without products goes into the order's note. */
+function hasWholeKit(store: NearbyStore, { lines }: KitSummary): boolean {
+  return lines.every(
+    ({ isChecked, option }) =>
+      !isChecked ||
+      !option?.products.length ||
+      option.products.some(({ inventory }) => hasStock(store, [{ qty: 1, inventory }])),
+  );
+}
+
 export function KitStoreSection({
   summary,
   isChosenByUser,
@@ -34,14 +53,16 @@ export function KitStoreSection({
   onStoreChange,
 }: KitStoreSectionProps): ReactElement {
   const { pickup, products, stores } = summary;
-  const { origin, originLabel, query } = useNearbyStores();
+  const { stores: nearbyStores, origin, originLabel, query } = useNearbyStores();
   const now = useCurrentMinute();
   const [isPickerVisible, setIsPickerVisible] = useState(false);
   if (!pickup) return <ErrorBanner error={query.error} onRetry={() => void query.refetch()} />;
 
   const { store, missingTitles } = pickup;
+  const skippedStores = listSkippedStores(nearbyStores, store, (other) => hasWholeKit(other, summary), now);
   const isComplete = missingTitles.length === 0;
-  const hasEverything = isComplete && summary.note === '' && summary.pendingSlots.length === 0;
+  const hasAllPicks = summary.note === '' && summary.pendingSlots.length === 0;
+  const hasEverything = isComplete && hasAllPicks;
   const staleNote = products
     .map(
       ({ inventory }) =>
@@ -57,7 +78,9 @@ export function KitStoreSection({
   return (
     <Section
       title={
-        hasEverything && !isChosenByUser && origin !== 'none' ? 'Nearest store with everything' : 'Pick up at'
+        hasEverything && !isChosenByUser && origin !== 'none'
+          ? formatNearestStoreTitle(skippedStores)
+          : 'Pick up at'
       }
       trailing={!!store.distanceMiles && originLabel}
     >
@@ -78,6 +101,13 @@ export function KitStoreSection({
           </Row>
         )}
       </StoreSummaryCard>
+      {!isChosenByUser && !isCached && (
+        <SkippedStoreBanners
+          stores={skippedStores}
+          supply={hasAllPicks ? 'everything' : 'these parts'}
+          onSelect={({ id }) => onStoreChange(id)}
+        />
+      )}
       <StorePickerSheet
         visible={isPickerVisible}
         hint={originLabel}

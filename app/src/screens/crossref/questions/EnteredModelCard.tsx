@@ -1,36 +1,45 @@
-import {
-  findModelDifference,
-  formatSourceDuty,
-  formatSourceName,
-  type SourceCompressor,
-} from '@coilside/domain';
-import { compact, uniq } from 'es-toolkit';
+import { type CrossRefResponse, findModelDifference, formatSourceName } from '@coilside/domain';
+import { differenceBy, uniq } from 'es-toolkit';
 import type { ReactElement } from 'react';
-import { type Action, AppText, HeroCard, IconButton, Row, Stack } from '../../../components';
+import { AppText, HeroCard, IconButton, Row, Stack } from '../../../components';
+import type { LookupParams } from '../../../features/crossref/lookup/useLookupParams';
+import { describeSource } from '../facts/describeSource';
+import { FactChips, HeroChip } from '../facts/FactChips';
 import { MarkedText } from '../MarkedText';
+import { useCrossRefActions } from '../useCrossRefActions';
+import { type Question, reopenAnswers } from './answers';
 
-interface EnteredModelCardProps {
-  typedText: string;
-  /** The models that `typedText` may mean; empty once it is identified. */
-  candidates: readonly string[];
-  source: SourceCompressor | undefined;
-  editAction: Action;
+interface EnteredModelCardProps extends Pick<LookupParams, 'params' | 'setParams'> {
+  response: CrossRefResponse;
+  questions: readonly Question[];
 }
 
-function explainDoubt(doubtfulCharacterCount: number): string {
-  if (doubtfulCharacterCount === 0) return "This isn't exactly one model. A character may be missing.";
-  return `We can't find this number. Look again at the marked ${doubtfulCharacterCount > 1 ? 'characters' : 'character'}.`;
+function explainModelQuestion(markedCharacterCount: number): string {
+  if (markedCharacterCount === 0) return "This isn't exactly one model. A character may be missing.";
+  return `We can't find this number. Look again at the marked ${markedCharacterCount > 1 ? 'characters' : 'character'}.`;
 }
 
+/** The model number as it was entered, and the facts that need no question. */
 export function EnteredModelCard({
-  typedText,
-  candidates,
-  source,
-  editAction,
+  params,
+  setParams,
+  response,
+  questions,
 }: EnteredModelCardProps): ReactElement {
-  const doubtfulIndexes = uniq(
-    candidates.flatMap((model) => findModelDifference(typedText, model).typedIndexes),
+  const { editSearch } = useCrossRefActions(params);
+  const { model = '', typedModel, equipmentId, serial } = params;
+  const { sourceCompressor: source, equipmentModelNo } = response;
+  const candidates = questions.find(({ field }) => field === 'model')?.choices ?? [];
+  const markedIndexes = uniq(
+    candidates.flatMap(({ value }) => findModelDifference(model, value).typedIndexes),
   );
+  const knownFacts = differenceBy(response.facts, questions, ({ field }) => field).filter(
+    ({ value, isChangeable }) => value !== null && isChangeable,
+  );
+  const description =
+    candidates.length > 0
+      ? explainModelQuestion(markedIndexes.length)
+      : (response.status === 'not_found' && response.noMatchReason) || describeSource(response);
 
   return (
     <HeroCard padding="lg">
@@ -40,17 +49,25 @@ export function EnteredModelCard({
           <MarkedText
             variant="title"
             tone="highlight"
-            text={typedText || (source ? formatSourceName(source) : '')}
-            markedIndexes={doubtfulIndexes}
+            text={model || (source ? formatSourceName(source) : '')}
+            markedIndexes={markedIndexes}
           />
-          <AppText variant="bodySmall">
-            {source && candidates.length === 0
-              ? compact([source.brand && source.description, formatSourceDuty(source)]).join(' · ')
-              : explainDoubt(doubtfulIndexes.length)}
-          </AppText>
         </Stack>
-        <IconButton {...editAction} icon="edit" variant="tonal" />
+        <IconButton {...editSearch} icon="edit" variant="tonal" />
       </Row>
+      {!!description && <AppText variant="bodySmall">{description}</AppText>}
+      {(knownFacts.length > 0 || !!(typedModel ?? equipmentId ?? serial)) && (
+        <FactChips
+          params={params}
+          setParams={setParams}
+          facts={knownFacts}
+          equipmentModelNo={equipmentModelNo}
+        >
+          {!!typedModel && (
+            <HeroChip label="Change answers" icon="undo" onPress={() => setParams(reopenAnswers(params))} />
+          )}
+        </FactChips>
+      )}
     </HeroCard>
   );
 }

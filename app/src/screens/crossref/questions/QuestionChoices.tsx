@@ -1,22 +1,29 @@
-import { addRetrofitRefrigerants, type CrossRefQuestion, findModelDifference } from '@coilside/domain';
-import { difference } from 'es-toolkit';
+import { findModelDifference } from '@coilside/domain';
 import { type ReactElement, useState } from 'react';
-import { Button, ChipGroup, OptionButton, RadioGroup, Stack } from '../../../components';
+import { Badge, Button, ChipGroup, FieldMessage, OptionButton, RadioGroup, Stack } from '../../../components';
 import { MarkedText } from '../MarkedText';
+import { isNumberField, listRetrofitChoices, type Question } from './answers';
+import { NumberAnswerField } from './NumberAnswerField';
 
 interface QuestionChoicesProps {
-  question: CrossRefQuestion;
-  typedText: string;
+  question: Question;
+  plateText: string;
   /** The question is the only one, so a press answers it at once. */
   isImmediate: boolean;
   value: string | undefined;
+  error: string | undefined;
   onChange: (value: string) => void;
 }
 
 const MAX_LARGE_BUTTON_COUNT = 3;
 const MAX_LARGE_LABEL_LENGTH = 16;
 
-function ChoiceButtons({ question, typedText, onChange }: QuestionChoicesProps): ReactElement[] {
+function ChoiceButtons({
+  question,
+  plateText,
+  value: previousValue,
+  onChange,
+}: QuestionChoicesProps): ReactElement[] {
   const { field, choices } = question;
   const isLarge =
     choices.length <= MAX_LARGE_BUTTON_COUNT &&
@@ -29,7 +36,7 @@ function ChoiceButtons({ question, typedText, onChange }: QuestionChoicesProps):
         variant="heading"
         tone="accent"
         text={value}
-        markedIndexes={findModelDifference(typedText, value).modelIndexes}
+        markedIndexes={findModelDifference(plateText, value).modelIndexes}
       />
     );
     const isLabeledByModel = field === 'model' && label === value;
@@ -44,6 +51,7 @@ function ChoiceButtons({ question, typedText, onChange }: QuestionChoicesProps):
         onPress={() => onChange(value)}
       >
         {!isLabeledByModel && markedModel}
+        {value === previousValue && <Badge tone="info" icon="check" label="Your last answer" />}
       </OptionButton>
     );
   });
@@ -58,27 +66,30 @@ function ChoiceGroup({ question, value, onChange }: QuestionChoicesProps): React
         ? choice.value
         : (choice.detail ?? undefined),
   }));
-  const Group = options.some(({ description }) => description) ? RadioGroup : ChipGroup;
+  const hasDescriptions = !isNumberField(question.field) && options.some(({ description }) => description);
+  const Group = hasDescriptions ? RadioGroup : ChipGroup;
   return <Group label={question.prompt} options={options} value={value} onChange={onChange} />;
 }
 
-/** The answers to one question. A refrigerant question can reveal the retrofits of its options. */
+/** The answers to one question. A refrigerant question can reveal the retrofits of its choices. */
 export function QuestionChoices(props: QuestionChoicesProps): ReactElement {
-  const { question, isImmediate } = props;
-  const [showsRetrofits, setShowsRetrofits] = useState(false);
-  const retrofits =
-    question.field === 'refrigerant'
-      ? difference(addRetrofitRefrigerants(question.options), question.options)
-      : [];
-  const retrofitChoices = showsRetrofits
-    ? retrofits.map((value) => ({ value, label: value, detail: null }))
-    : [];
+  const { question, isImmediate, value, error, onChange } = props;
+  const retrofitChoices = listRetrofitChoices(question);
+  const [showsRetrofits, setShowsRetrofits] = useState(
+    retrofitChoices.some((choice) => choice.value === value),
+  );
+  const choices = showsRetrofits ? [...question.choices, ...retrofitChoices] : question.choices;
   const Choices = isImmediate ? ChoiceButtons : ChoiceGroup;
 
   return (
     <Stack>
-      <Choices {...props} question={{ ...question, choices: [...question.choices, ...retrofitChoices] }} />
-      {retrofits.length > 0 && !showsRetrofits && (
+      {choices.length > 0 && <Choices {...props} question={{ ...question, choices }} />}
+      {isNumberField(question.field) ? (
+        <NumberAnswerField field={question.field} value={value ?? ''} error={error} onChangeText={onChange} />
+      ) : (
+        <FieldMessage error={error} />
+      )}
+      {retrofitChoices.length > 0 && !showsRetrofits && (
         <Button
           variant="text"
           label="Retrofitted to another refrigerant"

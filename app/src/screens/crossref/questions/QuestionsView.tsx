@@ -1,145 +1,168 @@
-import type { CrossRefQuestion, CrossRefResponse } from '@coilside/domain';
+import type { CrossRefResponse } from '@coilside/domain';
 import { type ReactElement, useState } from 'react';
+import { Keyboard, View } from 'react-native';
 import {
   ActionBar,
   AppText,
   Banner,
-  BottomSheet,
   Button,
+  Card,
+  joinIdentifiers,
+  joinUnits,
   PageHeading,
-  Row,
+  ProductRow,
   Screen,
+  Section,
   SectionHeader,
   Stack,
+  useScrollTargets,
 } from '../../../components';
+import type { LookupParams } from '../../../features/crossref/lookup/useLookupParams';
 import { ScreenHeader } from '../../../features/header/ScreenHeader';
-import type { CrossRefParams } from '../../../navigation/routes';
-import { useCrossRefActions } from '../useCrossRefActions';
+import { useProductNavigation } from '../../../features/product/useProductNavigation';
+import { FIELD_NAMES } from '../facts/fieldNames';
+import { RestoredAnswersBanner } from '../facts/RestoredAnswersBanner';
+import {
+  confirmTypedModel,
+  findAnswerError,
+  isNumberField,
+  pickAnswer,
+  type Question,
+  readDraftAnswers,
+  submitDraftAnswers,
+} from './answers';
 import { EnteredModelCard } from './EnteredModelCard';
+import { NoneOfTheseButton } from './NoneOfTheseButton';
 import { QuestionChoices } from './QuestionChoices';
 
-export type Answers = Pick<CrossRefParams, CrossRefQuestion['field']>;
-
 interface QuestionsViewProps {
-  params: CrossRefParams;
+  lookupParams: LookupParams;
   response: CrossRefResponse;
-  onAnswer: (answers: Answers) => void;
+  questions: readonly Question[];
 }
 
 /** Names the last open question, which can be scrolled out of view. */
-function formatSubmitLabel([question, ...otherQuestions]: readonly CrossRefQuestion[]): string {
+function formatSubmitLabel([question, ...otherQuestions]: readonly Question[]): string {
   if (!question) return 'Show replacements';
   if (otherQuestions.length > 0) return `${otherQuestions.length + 1} left to answer`;
-  return `1 left to answer: ${question.field === 'application' ? 'what it cools' : question.field}`;
+  return `1 left to answer: ${FIELD_NAMES[question.field].toLowerCase()}`;
 }
 
-/** Shows the first sentence of a longer `hint` as the title. */
-function HintBanner({ hint }: { hint: string }): ReactElement {
-  const [, title, message = hint] = /^(.+?\.) (.+)$/.exec(hint) ?? [];
-  return <Banner tone="warning" title={title} message={message} />;
+function SoleQuestionHint({ question: { field, hint, conflict } }: { question: Question }): ReactElement {
+  // Without a conflict, the first sentence of a longer hint is the title.
+  const [, firstSentence, otherSentences = hint] = /^(.+?\.) (.+)$/.exec(hint) ?? [];
+  return (
+    <Stack gap="lg">
+      <Banner tone="warning" title={conflict ? joinUnits(conflict) : firstSentence} message={conflict ? hint : otherSentences} />
+      <SectionHeader title={field === 'model' ? 'Pick the one on the plate' : 'Your answer'} />
+    </Stack>
+  );
 }
 
-/** Asks every open question on one screen, with nothing preselected. */
-export function QuestionsView({ params, response, onAnswer }: QuestionsViewProps): ReactElement {
-  const { questions, sourceCompressor, notices } = response;
-  const { editSearch, searchBySpecs, callStore } = useCrossRefActions(params);
-  const [answers, setAnswers] = useState<Answers>({});
-  const [isFallbackVisible, setIsFallbackVisible] = useState(false);
-  const typedText = params.model ?? '';
+function QuestionHeading({ question: { prompt, hint, conflict } }: { question: Question }): ReactElement {
+  return (
+    <Stack gap="xs">
+      <AppText headingLevel={2} variant="heading">
+        {prompt}
+      </AppText>
+      {conflict ? (
+        <Banner tone="warning" title={joinUnits(conflict)} message={hint} />
+      ) : (
+        <AppText variant="bodySmall">{hint}</AppText>
+      )}
+    </Stack>
+  );
+}
+
+/** Asks every open question on one screen. Only the user's own earlier picks are preselected. */
+export function QuestionsView({ lookupParams, response, questions }: QuestionsViewProps): ReactElement {
+  const { params, setParams, isRestored, clearAnswers } = lookupParams;
+  const { notices, originalPart } = response;
+  const { openProduct } = useProductNavigation();
+  const { screenProps, registerTarget, scrollToTarget } = useScrollTargets();
+  const [showsErrors, setShowsErrors] = useState(false);
+  const answers = readDraftAnswers(params);
   const soleQuestion = questions.length === 1 ? questions[0] : undefined;
-  const openQuestions = questions.filter(({ field }) => answers[field] === undefined);
+  const isImmediate = soleQuestion !== undefined && !isNumberField(soleQuestion.field);
+  const openQuestions = questions.filter((question) => findAnswerError(question, answers[question.field]));
+  const asTypedChoice = questions.find(({ field }) => field === 'model')?.asTypedChoice;
 
-  function submitAnswers(pickedAnswers: Answers): void {
-    const impliedAnswers = questions.map(
-      ({ field, choices }) => choices.find(({ value }) => value === pickedAnswers[field])?.answers,
-    );
-    onAnswer(Object.assign({}, ...impliedAnswers, pickedAnswers));
+  function changeAnswer({ field }: Question, value: string): void {
+    const newParams = pickAnswer(params, questions, field, value);
+    setParams(isImmediate ? submitDraftAnswers(newParams, questions) : newParams);
   }
 
-  const fallbackAction = { label: 'None of these', onPress: () => setIsFallbackVisible(true) };
-  const footer = (
-    <ActionBar>
-      {soleQuestion ? (
-        <Row>
-          <Button flex variant="outline" size="small" {...fallbackAction} />
-          <Button
-            flex
-            variant="outline"
-            size="small"
-            label={searchBySpecs.label}
-            onPress={searchBySpecs.onPress}
-          />
-        </Row>
-      ) : (
-        <Button
-          label={formatSubmitLabel(openQuestions)}
-          disabled={openQuestions.length > 0}
-          onPress={() => submitAnswers(answers)}
-        />
-      )}
-    </ActionBar>
+  function submitAnswers(): void {
+    Keyboard.dismiss();
+    setShowsErrors(true);
+    if (openQuestions[0]) scrollToTarget(openQuestions[0].field);
+    else setParams(submitDraftAnswers(params, questions));
+  }
+
+  const asTypedButton = asTypedChoice && (
+    <Button
+      variant="outline"
+      size="small"
+      label={asTypedChoice.label}
+      onPress={() => setParams(confirmTypedModel(params, questions, asTypedChoice))}
+    />
   );
+  const fallbackButton = (
+    <NoneOfTheseButton params={params} label={asTypedChoice ? "I can't tell" : 'None of these'} />
+  );
+  const submitButton = (
+    <Button
+      variant={openQuestions.length > 0 ? 'tonal' : 'primary'}
+      label={formatSubmitLabel(openQuestions)}
+      onPress={submitAnswers}
+    />
+  );
+  const footerButton = isImmediate ? (asTypedButton ?? fallbackButton) : submitButton;
 
   return (
-    <Screen width="form" header={<ScreenHeader title="Compressor Cross-Ref" />} footer={footer}>
+    <Screen
+      {...screenProps}
+      width="form"
+      header={<ScreenHeader title="Compressor Cross-Ref" />}
+      footer={<ActionBar>{footerButton}</ActionBar>}
+    >
       <PageHeading
         overline={soleQuestion ? 'One thing to check' : `${questions.length} things to check`}
         title={soleQuestion?.prompt ?? 'What does the unit say?'}
       />
-      <EnteredModelCard
-        typedText={typedText}
-        candidates={questions.find(({ field }) => field === 'model')?.options ?? []}
-        source={sourceCompressor}
-        editAction={editSearch}
-      />
+      <EnteredModelCard params={params} setParams={setParams} response={response} questions={questions} />
+      {isRestored && <RestoredAnswersBanner onClear={clearAnswers} />}
       {notices.map((notice) => (
-        <Banner key={notice} message={notice} />
+        <Banner key={notice} message={joinIdentifiers(notice)} />
       ))}
-      {soleQuestion && <HintBanner hint={soleQuestion.hint} />}
+      {originalPart && !response.sourceCompressor?.brand && (
+        <Section title="This number in the catalog">
+          <Card divided>
+            <ProductRow product={originalPart} onPress={() => openProduct(originalPart)} />
+          </Card>
+        </Section>
+      )}
       {questions.map((question) => (
-        <Stack key={question.field}>
-          {soleQuestion ? (
-            <SectionHeader title={question.field === 'model' ? 'Pick the one on the plate' : 'Pick one'} />
-          ) : (
-            <Stack gap="xxs">
-              <AppText headingLevel={2} variant="heading">
-                {question.prompt}
-              </AppText>
-              <AppText variant="bodySmall">{question.hint}</AppText>
-            </Stack>
-          )}
-          <QuestionChoices
-            question={question}
-            typedText={typedText}
-            isImmediate={!!soleQuestion}
-            value={answers[question.field]}
-            onChange={(value) =>
-              (soleQuestion ? submitAnswers : setAnswers)({ ...answers, [question.field]: value })
-            }
-          />
-        </Stack>
+        <View key={question.field} ref={registerTarget(question.field)}>
+          <Stack>
+            {soleQuestion ? (
+              <SoleQuestionHint question={question} />
+            ) : (
+              <QuestionHeading question={question} />
+            )}
+            <QuestionChoices
+              question={question}
+              plateText={params.model ?? ''}
+              isImmediate={isImmediate}
+              value={answers[question.field]}
+              error={showsErrors ? findAnswerError(question, answers[question.field]) : undefined}
+              onChange={(value) => changeAnswer(question, value)}
+            />
+            {!isImmediate && question.field === 'model' && asTypedButton}
+          </Stack>
+        </View>
       ))}
-      {!soleQuestion && <Button variant="outline" size="small" {...fallbackAction} />}
-      <BottomSheet
-        visible={isFallbackVisible}
-        title="None of these?"
-        onClose={() => setIsFallbackVisible(false)}
-      >
-        <AppText color="textSupporting">
-          Don&apos;t guess. Check the number again, go by the unit&apos;s data plate, or ask the counter.
-        </AppText>
-        {[editSearch, searchBySpecs, callStore].map((action) => (
-          <Button
-            key={action.label}
-            {...action}
-            variant="outline"
-            onPress={() => {
-              setIsFallbackVisible(false);
-              action.onPress();
-            }}
-          />
-        ))}
-      </BottomSheet>
+      {footerButton !== fallbackButton && fallbackButton}
     </Screen>
   );
 }

@@ -1,104 +1,57 @@
-import { formatSourceDuty, formatSourceName } from '@coilside/domain';
-import { omit } from 'es-toolkit';
+import { formatSourceDuty, formatSourceName, type SourceCompressor } from '@coilside/domain';
 import { type ReactElement, useEffect } from 'react';
-import { useCrossRefQuery } from '../../../api/crossref';
-import { ActionBar, Button, EmptyState, Screen, SkeletonCards } from '../../../components';
-import { parseCrossRefQuery } from '../../../features/crossref/crossRefParams';
-import { QueryState } from '../../../features/query/QueryState';
+import { omitUnitParams } from '../../../features/crossref/crossRefParams';
+import { useLookup } from '../../../features/crossref/lookup/useLookup';
+import { useLookupParams } from '../../../features/crossref/lookup/useLookupParams';
 import type { CrossRefParams, RootScreenProps } from '../../../navigation/routes';
 import { addRecentLookup } from '../../../state/recentLookups';
-import { type Answers, QuestionsView } from '../questions/QuestionsView';
-import { useCrossRefActions } from '../useCrossRefActions';
+import { listQuestions, submitDraftAnswers } from '../questions/answers';
+import { QuestionsView } from '../questions/QuestionsView';
+import { NoMatchView } from './NoMatchView';
+import { NoResponseView } from './NoResponseView';
 import { ResultsView } from './ResultsView';
-import { SourceHeader } from './SourceHeader';
+import { useMatchRows } from './useMatchRows';
 
-const EMPTY_PARAMS: CrossRefParams = {};
-
-/** Shows the questions until all are answered, then the replacements. The answers are route params. */
-export function CrossRefResultsScreen({
-  navigation,
-  route,
-}: RootScreenProps<'CrossRefResults'>): ReactElement {
-  const params = route.params ?? EMPTY_PARAMS;
-  const request = parseCrossRefQuery(params);
-  const query = useCrossRefQuery(request);
-  const { editSearch, searchBySpecs, callStore } = useCrossRefActions(params);
-  const response = query.data;
-  const source = response?.status === 'resolved' ? response.sourceCompressor : undefined;
-
+function useRecordLookup(params: CrossRefParams, source: SourceCompressor | undefined): void {
+  const query = source && formatSourceName(source);
+  const subtitle = source && formatSourceDuty(source);
   useEffect(() => {
-    if (!source) return;
-    addRecentLookup({
-      kind: 'crossref',
-      query: formatSourceName(source),
-      subtitle: formatSourceDuty(source),
-      // The same compressor model may next be looked up for another unit, with another warranty.
-      params: omit(params, ['serial', 'serialModel']),
-    });
-  }, [source, params]);
+    // The same model may next be looked up for another unit, with other specs and another warranty.
+    if (query) addRecentLookup({ kind: 'crossref', query, subtitle, params: omitUnitParams(params) });
+  }, [query, subtitle, params]);
+}
 
-  function applyAnswers(answers: Answers): void {
-    navigation.setParams(
-      answers.model ? { ...answers, typedModel: params.typedModel ?? params.model } : answers,
-    );
-  }
+/** Shows the questions until all are answered, then the replacements. */
+export function CrossRefResultsScreen({ route }: RootScreenProps<'CrossRefResults'>): ReactElement {
+  const lookupParams = useLookupParams(route.params, { restoresAnswers: true });
+  const { params, setParams } = lookupParams;
+  const lookup = useLookup(params);
+  const matchRows = useMatchRows(lookup);
+  const { request, response } = lookup;
+  const questions = response ? listQuestions(response, params) : [];
+  const hasUnaskedDrafts = !!response && !!params.draftAnswers && questions.length === 0;
+  const source =
+    response?.status === 'resolved' && !params.draftAnswers ? response.sourceCompressor : undefined;
+  const requestKey = JSON.stringify(request);
 
-  if (response?.status === 'needs_input') {
+  useRecordLookup(params, source);
+  // A changed fact can settle the last open question. The picks made so far then count as they are.
+  useEffect(() => {
+    if (hasUnaskedDrafts) setParams(submitDraftAnswers(params, []));
+  });
+
+  if (response && questions.length > 0) {
     return (
-      <QuestionsView
-        key={JSON.stringify(request)}
-        params={params}
-        response={response}
-        onAnswer={applyAnswers}
-      />
+      <QuestionsView key={requestKey} lookupParams={lookupParams} response={response} questions={questions} />
     );
   }
-  if (response && source) {
-    return (
-      <ResultsView
-        key={JSON.stringify(request)}
-        params={params}
-        query={query}
-        response={response}
-        source={source}
-        onParamsChange={(changes) => navigation.setParams(changes)}
-      />
-    );
-  }
+  if (!response || !source) return <NoResponseView lookupParams={lookupParams} lookup={lookup} />;
 
-  const notFound = (
-    <EmptyState
-      icon="search-off"
-      title="Compressor not found"
-      message={response?.noMatchReason ?? 'Enter the model number again, or search by specs.'}
-      action={searchBySpecs}
-    >
-      <Button variant="text" {...editSearch} />
-    </EmptyState>
-  );
-
+  const resolvedLookup = { ...lookup, response, source };
+  // Rows that the device showed stay, disabled, when the server rules out all of them.
+  if (response.matchCount === 0 && matchRows.rows.length === 0)
+    return <NoMatchView lookupParams={lookupParams} lookup={resolvedLookup} />;
   return (
-    <Screen
-      header={<SourceHeader params={params} />}
-      footer={
-        !query.isLoading && (
-          <ActionBar>
-            <Button variant="outline" {...callStore} />
-          </ActionBar>
-        )
-      }
-    >
-      {request ? (
-        <QueryState
-          query={query}
-          skeleton={<SkeletonCards label="Finding replacements" />}
-          notFound={notFound}
-        >
-          {() => notFound}
-        </QueryState>
-      ) : (
-        notFound
-      )}
-    </Screen>
+    <ResultsView key={requestKey} matchRows={matchRows} lookupParams={lookupParams} lookup={resolvedLookup} />
   );
 }

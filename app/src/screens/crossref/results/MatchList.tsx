@@ -1,102 +1,118 @@
-import { formatCount, type LocatedMatch, MATCH_ORDER_LABELS, type MatchOrder } from '@coilside/domain';
-import { type ReactElement, useState } from 'react';
-import {
-  type Action,
-  Button,
-  Card,
-  type Option,
-  SectionHeader,
-  SegmentedControl,
-  Stack,
-} from '../../../components';
-import { useAuth } from '../../../context/useAuth';
+import { hasStock, listSkippedStores } from '@coilside/domain';
+import { type ReactElement, type Ref, useDeferredValue } from 'react';
+import { View } from 'react-native';
+import { Button, Card, Stack, useCurrentMinute } from '../../../components';
 import { DefaultStoreRow } from '../../../features/stores/DefaultStoreRow';
-import { useNearbyStores } from '../../../features/stores/useNearbyStores';
-import { ReplacementCard } from './ReplacementCard';
+import { SkippedStoreBanners } from '../../../features/stores/SkippedStoreBanners';
+import { useContactStore } from '../useCrossRefActions';
+import { BestMatchCard } from './BestMatchCard';
+import { CompactMatchRow } from './CompactMatchRow';
+import type { MatchItemProps } from './MatchDetails';
+import type { MatchRow } from './mergeRows';
+import type { ResolvedLookup } from './resultsViewProps';
+import { type MatchRows, ROWS_PER_PAGE } from './useMatchRows';
+
+/** The number of rows that a phone shows without scrolling. */
+export const FIRST_ROW_COUNT = 3;
 
 interface MatchListProps {
-  /** Sorted by `order`. */
-  matches: readonly LocatedMatch[];
-  order: MatchOrder;
-  isCached: boolean;
+  lookup: ResolvedLookup;
+  matchRows: MatchRows;
   selectedProductId: string | undefined;
-  callAction: Action;
-  onOrderChange: (order: MatchOrder) => void;
+  /** Receives the last of the first `FIRST_ROW_COUNT` rows. */
+  foldRef: Ref<View>;
   onSelect: (productId: string) => void;
 }
 
-const ORDER_OPTIONS: Option<MatchOrder>[] = [
-  { value: 'today', label: MATCH_ORDER_LABELS.today, icon: 'schedule' },
-  { value: 'best_fit', label: MATCH_ORDER_LABELS.best_fit, icon: 'task-alt' },
-];
-
-/** Keeps the ruled-out look-alikes under a long list within reach. */
-const PAGE_SIZE = 8;
+function NoStockButton(): ReactElement {
+  return <Button variant="outline" size="small" prefix="None in stock." {...useContactStore().callStore} />;
+}
 
 export function MatchList({
-  matches,
-  order,
-  isCached,
+  lookup,
+  matchRows,
   selectedProductId,
-  callAction,
-  onOrderChange,
+  foldRef,
   onSelect,
-}: MatchListProps): ReactElement {
-  const { hasTradeAccess } = useAuth();
-  const { origin, originLabel, locationPermission, isLocating, requestLocation } = useNearbyStores();
-  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
-  const hasStock = matches.some(({ pickup }) => pickup !== null);
-  const hiddenCount = matches.length - visibleCount;
+}: MatchListProps): ReactElement | null {
+  const { rows, hiddenCount, bestProductId, nearbyStores, showMoreRows } = matchRows;
+  const { stores, origin, locationPermission, isLocating, requestLocation } = nearbyStores;
+  const now = useCurrentMinute();
+  // What is below the fold follows in a second render, so that the first rows appear sooner.
+  const showsAll = useDeferredValue(true, false);
+  const [firstRow, ...otherRows] = showsAll ? rows : rows.slice(0, FIRST_ROW_COUNT);
+  if (!firstRow) return null;
 
+  function getItemProps(row: MatchRow): MatchItemProps {
+    const { productId, inventory } = row.match;
+    return {
+      row,
+      isSaved: lookup.savedStatus !== null || row.status !== 'current',
+      showsStock: inventory !== undefined && stores.length > 0,
+      isSelected: productId === selectedProductId,
+      onPress: () => onSelect(productId),
+    };
+  }
+
+  const { model, inventory, pickup, productId } = firstRow.match;
+  const firstItemProps = getItemProps(firstRow);
+  const hasCurrentStock = firstItemProps.showsStock && !firstItemProps.isSaved;
   return (
     <>
-      {hasStock && matches.length > 1 && (
-        <SegmentedControl
-          label="Sort replacements"
-          options={ORDER_OPTIONS}
-          value={order}
-          onChange={onOrderChange}
-        />
-      )}
-      {hasStock && origin === 'none' && (
-        <Card divided>
-          <DefaultStoreRow />
-        </Card>
-      )}
-      <SectionHeader
-        title={formatCount(matches.length, 'replacement')}
-        trailing={hasStock && origin !== 'none' && originLabel}
-      />
       <Stack role="list" aria-label="Replacements">
-        {matches.slice(0, visibleCount).map((match) => (
-          <ReplacementCard
-            key={match.productId}
-            match={match}
-            isCached={isCached}
-            isSelected={match.productId === selectedProductId}
-            onPress={() => onSelect(match.productId)}
-          />
-        ))}
+        <BestMatchCard {...firstItemProps} isBest={productId === bestProductId} />
+        {otherRows.length > 0 && (
+          <Card divided>
+            {otherRows.map((row) => (
+              <View
+                key={row.match.productId}
+                ref={row === rows[FIRST_ROW_COUNT - 1] ? foldRef : null}
+                role="listitem"
+              >
+                <CompactMatchRow {...getItemProps(row)} />
+              </View>
+            ))}
+          </Card>
+        )}
       </Stack>
-      {hiddenCount > 0 && (
-        <Button
-          variant="outline"
-          size="small"
-          label={`Show ${Math.min(hiddenCount, PAGE_SIZE)} more`}
-          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
-        />
-      )}
-      {hasTradeAccess && !hasStock && (
-        <Button variant="outline" size="small" prefix="None in stock." {...callAction} />
-      )}
-      {hasStock && origin !== 'device' && locationPermission !== 'blocked' && (
-        <Button
-          variant="text"
-          icon="my-location"
-          label="Measure from my location"
-          loading={isLocating}
-          onPress={requestLocation}
-        />
+      {showsAll && (
+        <>
+          {hiddenCount > 0 && (
+            <Button
+              variant="outline"
+              size="small"
+              label={`Show ${Math.min(hiddenCount, ROWS_PER_PAGE)} more`}
+              loading={lookup.query.isFetchingNextPage}
+              onPress={showMoreRows}
+            />
+          )}
+          {hasCurrentStock && (
+            <SkippedStoreBanners
+              stores={listSkippedStores(
+                stores,
+                pickup?.store,
+                (store) => hasStock(store, [{ qty: 1, inventory }]),
+                now,
+              )}
+              supply={model}
+            />
+          )}
+          {hasCurrentStock && !matchRows.hasStock && hiddenCount === 0 && <NoStockButton />}
+          {matchRows.hasStock && origin === 'none' && (
+            <Card divided>
+              <DefaultStoreRow />
+            </Card>
+          )}
+          {matchRows.hasStock && origin !== 'device' && locationPermission !== 'blocked' && (
+            <Button
+              variant="text"
+              icon="my-location"
+              label="Measure from my location"
+              loading={isLocating}
+              onPress={requestLocation}
+            />
+          )}
+        </>
       )}
     </>
   );

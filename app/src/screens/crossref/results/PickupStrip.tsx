@@ -1,47 +1,64 @@
 import { formatDistance, type Pickup } from '@coilside/domain';
 import type { ReactElement } from 'react';
-import { AppText, describeStock, Icon, Row, Touchable, useCurrentMinute } from '../../../components';
-import { CONTROL_HEIGHT, SPACE, TONES } from '../../../constants/theme';
+import { AppText, Icon, Row, Touchable, useCurrentMinute } from '../../../components';
+import { CONTROL_HEIGHT, SPACE } from '../../../constants/theme';
 import { createStyleHook } from '../../../context/ThemeContext';
 import { useAuth } from '../../../context/useAuth';
+import { describePickup } from '../../../features/crossref/describePickup';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 
-/** The last line of a `ReplacementCard`: the nearest store with unreserved stock. */
-export function PickupStrip({
-  pickup,
-  isCached,
-}: {
-  pickup: Pickup | null;
-  isCached: boolean;
-}): ReactElement {
-  const styles = useStyles();
-  const { label, tone, reservedNote, staleNote } = describeStock(
-    { stock: pickup?.stock, storeName: pickup?.store.name ?? 'every store', cached: isCached },
+interface PickupStripProps {
+  /** Null when no store has the match; undefined when its stock is not known. */
+  pickup: Pickup | null | undefined;
+  isSaved: boolean;
+}
+
+function PickupDetails({ pickup, isSaved }: PickupStripProps): ReactElement {
+  const { label, color, reservedNote, staleNote } = describePickup(
+    pickup ?? null,
+    isSaved,
     useCurrentMinute(),
   );
-  const color = TONES[tone].foreground;
+  if (pickup === undefined) {
+    return (
+      <AppText variant="bodySmall" color="textSupporting">
+        Stock needs a connection
+      </AppText>
+    );
+  }
 
   return (
-    <Row style={styles.strip}>
-      <Icon name={tone === 'neutral' ? 'history' : 'storefront'} size={20} color={color} />
-      <Row flex wrap gap="none" justify="space-between" style={styles.details}>
-        <AppText variant="bodySmall" color="textSupporting">
-          <AppText weight="bold" color={color}>
-            {label}
-          </AppText>
-          {!!reservedNote && ` · ${reservedNote}`}
-          {!!pickup?.store.distanceMiles && ` · ${formatDistance(pickup.store.distanceMiles)}`}
+    <>
+      <AppText variant="bodySmall" color="textSupporting">
+        <AppText weight="bold" color={color}>
+          {pickup ? label : `${label} at every store`}
         </AppText>
-        {pickup && (!isCached || !pickup.opening.isOpen) && (
-          <AppText variant="bodySmall" color={pickup.opening.isOpen ? 'textSupporting' : 'warning'}>
-            {pickup.opening.label}
-          </AppText>
-        )}
-        {!!staleNote && (
-          <AppText variant="bodySmall" weight="bold" color="warning">
-            {staleNote}
-          </AppText>
-        )}
+        {!!reservedNote && ` · ${reservedNote}`}
+        {!!pickup?.store.distanceMiles && ` · ${formatDistance(pickup.store.distanceMiles)}`}
+        {pickup?.store.curbsideEnabled === false && ' · No curbside'}
+      </AppText>
+      {pickup && (
+        <AppText variant="bodySmall" color={pickup.opening.isOpen ? 'textSupporting' : 'warning'}>
+          {pickup.opening.label}
+        </AppText>
+      )}
+      {!!staleNote && (
+        <AppText variant="bodySmall" weight="bold" color="warning">
+          {staleNote}
+        </AppText>
+      )}
+    </>
+  );
+}
+
+/** The last line of `BestMatchCard`: the nearest store with unreserved stock. */
+export function PickupStrip(props: PickupStripProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Row style={styles.strip}>
+      <Icon name="storefront" size={20} color="textSupporting" />
+      <Row flex wrap gap="none" justify="space-between" style={styles.details}>
+        <PickupDetails {...props} />
       </Row>
       <Icon name="chevron-right" size={20} color="textSupporting" />
     </Row>

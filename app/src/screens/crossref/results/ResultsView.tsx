@@ -1,12 +1,9 @@
-import { type CrossRefResponse, type MatchOrder, sortMatches, type SourceCompressor } from '@coilside/domain';
+import { formatSourceName } from '@coilside/domain';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import {
   ActionBar,
-  Banner,
   Button,
-  EmptyState,
-  OfflineBanner,
   Row,
   Screen,
   ScrollArea,
@@ -14,147 +11,125 @@ import {
   SplitView,
   Stack,
   useBreakpoint,
-  useCurrentMinute,
+  useScrollTargets,
 } from '../../../components';
 import { SPACE } from '../../../constants/theme';
 import { ComparisonPane } from '../../../features/crossref/comparison/ComparisonPane';
-import { QueryState } from '../../../features/query/QueryState';
-import { type QueryResult, useCacheNotice } from '../../../features/query/useCacheNotice';
 import { usePullToRefresh } from '../../../features/query/usePullToRefresh';
-import { useNearbyStores } from '../../../features/stores/useNearbyStores';
-import type { CrossRefParams } from '../../../navigation/routes';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
-import { useCrossRefActions } from '../useCrossRefActions';
-import { AnswerChips } from './AnswerChips';
-import { MatchList } from './MatchList';
-import { RuledOutLists } from './RuledOutLists';
-import { SourceHeader } from './SourceHeader';
-import { WarrantyClaimBanner } from './WarrantyClaimBanner';
+import { LookupNotices } from './LookupNotices';
+import { FIRST_ROW_COUNT, MatchList } from './MatchList';
+import { ResultsHeader } from './ResultsHeader';
+import type { ResultsViewProps } from './resultsViewProps';
+import { LookalikeList, NotRatedList } from './RuledOutLists';
+import { SortStrip } from './SortStrip';
+import { SourceFacts } from './SourceFacts';
+import { SavedStatusStrip } from './StatusStrip';
+import type { MatchRows } from './useMatchRows';
 
-interface ResultsViewProps {
-  params: CrossRefParams;
-  query: QueryResult<CrossRefResponse>;
-  response: CrossRefResponse;
-  source: SourceCompressor;
-  onParamsChange: (changes: CrossRefParams) => void;
-}
+const FOLD_TARGET = 'fold';
 
 export function ResultsView({
-  params,
-  query,
-  response,
-  source,
-  onParamsChange,
-}: ResultsViewProps): ReactElement {
+  matchRows,
+  ...viewProps
+}: ResultsViewProps & { matchRows: MatchRows }): ReactElement {
+  const { lookup } = viewProps;
+  const { params } = viewProps.lookupParams;
+  const { response, source } = lookup;
+  const { rows, hiddenCount } = matchRows;
   const navigation = useAppNavigation();
-  const { isSplit } = useBreakpoint();
-  const { stores, query: storesQuery } = useNearbyStores();
-  const { editSearch, searchBySpecs, callStore } = useCrossRefActions(params);
-  const cacheNotice = useCacheNotice(query);
-  const refreshProps = usePullToRefresh(query.refetch);
-  const [order, setOrder] = useState<MatchOrder>('today');
+  const { isSplit, isTablet, hasLargeText } = useBreakpoint();
+  const refreshProps = usePullToRefresh(lookup.query.refetch);
+  const { screenProps, registerTarget, scrollToTarget } = useScrollTargets();
+  const [hasScrolled, setHasScrolled] = useState(false);
   const [selectedProductId, setSelectedProductId] = useState<string>();
 
-  const isCached = cacheNotice !== null;
-  const matches = sortMatches(response.matches, order, stores, useCurrentMinute());
+  const currentMatches = rows.filter(({ status }) => status === 'current').map(({ match }) => match);
   const comparedMatch = isSplit
-    ? (matches.find(({ productId }) => productId === selectedProductId) ?? matches[0])
+    ? (currentMatches.find(({ productId }) => productId === selectedProductId) ?? currentMatches[0])
     : undefined;
-  const lacksCapacity =
-    source.capacityBtuh === null &&
-    matches.length > 0 &&
-    matches.every(({ matchBasis }) => matchBasis !== 'computed');
+  const moreCount = rows.length + hiddenCount - FIRST_ROW_COUNT;
   const openPart = (id: string): void => navigation.navigate('PartDetail', { ...params, id });
+  const checkFitAction = {
+    label: 'Check the fit',
+    icon: 'straighten',
+    onPress: () => navigation.navigate('CheckFit', params),
+  } as const;
 
-  // Without the store list, every match would read as out of stock.
-  const matchList = storesQuery.data ? (
-    <MatchList
-      matches={matches}
-      order={order}
-      isCached={isCached}
-      selectedProductId={comparedMatch?.productId}
-      callAction={callStore}
-      onOrderChange={setOrder}
-      onSelect={isSplit ? setSelectedProductId : openPart}
-    />
-  ) : (
-    <QueryState query={storesQuery} skeleton={<SkeletonCards />}>
-      {() => null}
-    </QueryState>
+  function scrollPastFirstRows(): void {
+    setHasScrolled(true);
+    scrollToTarget(FOLD_TARGET);
+  }
+
+  const header = (
+    <ResultsHeader
+      params={params}
+      title={formatSourceName(source)}
+      strip={lookup.savedStatus ? <SavedStatusStrip lookup={lookup} /> : <SortStrip matchRows={matchRows} />}
+    >
+      <SourceFacts {...viewProps} placement="header" />
+    </ResultsHeader>
   );
-
   const list = (
     <Stack>
-      {isCached && (
-        <OfflineBanner
-          title={cacheNotice}
-          cachedAt={query.dataUpdatedAt}
-          message="Stock and prices may have changed. Ordering needs a connection."
+      <LookupNotices {...viewProps} />
+      {comparedMatch && <Button variant="outline" size="small" {...checkFitAction} />}
+      {rows.length > 0 ? (
+        <MatchList
+          lookup={lookup}
+          matchRows={matchRows}
+          selectedProductId={comparedMatch?.productId}
+          foldRef={registerTarget(FOLD_TARGET)}
+          onSelect={isSplit ? setSelectedProductId : openPart}
         />
-      )}
-      <WarrantyClaimBanner params={params} sourcePart={response.originalPart} onOpenPart={openPart} />
-      {response.notices.map((notice) => (
-        <Banner key={notice} message={notice} />
-      ))}
-      <AnswerChips params={params} response={response} onChange={onParamsChange} />
-      {matches.length > 0 ? (
-        matchList
       ) : (
-        <EmptyState
-          icon="search-off"
-          title="No safe replacement found"
-          message={response.noMatchReason ?? undefined}
-          action={callStore}
-        >
-          <Button variant="text" {...(params.model ? searchBySpecs : editSearch)} />
-        </EmptyState>
+        <SkeletonCards label="Finding replacements" />
       )}
-      {lacksCapacity && (
-        <Banner
-          title="Other brands may fit too"
-          message="This model's capacity isn't on file. If you know it, search by specs."
-          onPress={searchBySpecs.onPress}
-        />
-      )}
-      <RuledOutLists response={response} callAction={callStore} />
+      <NotRatedList response={response} />
+      <LookalikeList excluded={response.excluded} />
     </Stack>
   );
 
-  const retryBar = (
+  if (comparedMatch) {
+    return (
+      <Screen header={header} scroll={false} width="wide">
+        <SplitView
+          list={<ScrollArea contentContainerStyle={styles.list}>{list}</ScrollArea>}
+          detail={
+            <ComparisonPane
+              key={comparedMatch.productId}
+              replacement={{ params, lookup, source, match: comparedMatch }}
+              onOpenPart={openPart}
+            />
+          }
+        />
+      </Screen>
+    );
+  }
+
+  const footer = (
     <ActionBar>
       <Row>
-        <Button flex variant="outline" {...callStore} />
-        <Button
-          flex
-          variant={comparedMatch ? 'filled' : 'primary'}
-          icon="refresh"
-          label="Retry"
-          loading={query.isFetching}
-          onPress={() => void query.refetch()}
-        />
+        {moreCount > 0 && !hasScrolled && !isTablet && !hasLargeText && (
+          <Button
+            variant="outline"
+            icon="expand-more"
+            label={`${moreCount} more`}
+            onPress={scrollPastFirstRows}
+          />
+        )}
+        <Button flex {...checkFitAction} />
       </Row>
     </ActionBar>
   );
-  const screenProps = {
-    header: <SourceHeader params={params} source={source} />,
-    footer: isCached && retryBar,
-  };
-
-  return comparedMatch ? (
-    <Screen {...screenProps} scroll={false} width="wide">
-      <SplitView
-        list={<ScrollArea contentContainerStyle={styles.list}>{list}</ScrollArea>}
-        detail={
-          <ComparisonPane
-            key={comparedMatch.productId}
-            replacement={{ params, source, match: comparedMatch, isCached }}
-            onOpenPart={openPart}
-          />
-        }
-      />
-    </Screen>
-  ) : (
-    <Screen {...screenProps} {...refreshProps}>
+  return (
+    <Screen
+      {...screenProps}
+      {...refreshProps}
+      header={header}
+      footer={footer}
+      onScroll={() => setHasScrolled(true)}
+    >
       {list}
     </Screen>
   );

@@ -1,65 +1,90 @@
 import {
   type CrossRefResponse,
   type ExcludedCompressor,
+  formatBtuh,
   formatCount,
   formatPartLabel,
 } from '@coilside/domain';
+import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
-import { Accordion, type Action, AppText, ListRow } from '../../../components';
-import type { ColorName } from '../../../constants/theme';
+import { Accordion, AppText, Icon, ListRow, Row, useBreakpoint } from '../../../components';
+import { FlammabilityMark } from '../../../features/crossref/FlammabilityMark';
+import { useContactStore } from '../useCrossRefActions';
 
-function renderRows(compressors: readonly ExcludedCompressor[], reasonColor: ColorName): ReactElement[] {
-  return compressors.map(({ productId, brand, model, partNo, reasons }) => (
-    <ListRow key={productId} title={`${brand} ${model}`.trim()} subtitle={formatPartLabel({ model, partNo })}>
+interface RuledOutRowProps {
+  compressor: ExcludedCompressor;
+  color: 'danger' | 'warning';
+}
+
+function RuledOutRow({ compressor, color }: RuledOutRowProps): ReactElement {
+  const { brand, model, capacityBtuh, refrigerant, reasons } = compressor;
+  const { hasLargeText } = useBreakpoint();
+  return (
+    <ListRow
+      leading={!hasLargeText && <Icon name={color === 'danger' ? 'block' : 'help'} color={color} />}
+      title={model}
+      subtitle={compact([brand, capacityBtuh && formatBtuh(capacityBtuh), formatPartLabel(compressor)]).join(
+        ' · ',
+      )}
+    >
       {reasons.map((reason) => (
-        <AppText key={reason} variant="bodySmall" color={reasonColor}>
-          {reason}
-        </AppText>
+        <Row key={reason} wrap gap="xs">
+          <AppText variant="bodySmall" weight="bold" color={color}>
+            {reason}
+          </AppText>
+          {!!refrigerant && reason.includes(refrigerant) && <FlammabilityMark refrigerant={refrigerant} />}
+        </Row>
       ))}
     </ListRow>
+  );
+}
+
+/** Returns the rows of a divided `Card`. None of them leads to an order. */
+export function renderRuledOutRows(
+  compressors: readonly ExcludedCompressor[],
+  color: RuledOutRowProps['color'] = 'danger',
+): ReactElement[] {
+  return compressors.map((compressor) => (
+    <RuledOutRow key={compressor.productId} compressor={compressor} color={color} />
   ));
 }
 
-interface RuledOutListsProps {
-  response: CrossRefResponse;
-  callAction: Action;
+function CallStoreRow(): ReactElement {
+  const { icon, label, onPress } = useContactStore().callStore;
+  return <ListRow icon={icon} title={label} titleColor="accentText" onPress={onPress} />;
 }
 
-/** The compressors that are not offered, each with its reasons. No row leads to an order. */
-export function RuledOutLists({ response, callAction }: RuledOutListsProps): ReactElement {
-  const { matches, notRated, excluded, sourceCompressor } = response;
+/** The compressors that fit in every way except that the catalog does not rate them for the refrigerant. */
+export function NotRatedList({ response }: { response: CrossRefResponse }): ReactElement | null {
+  const { matchCount, notRated, sourceCompressor } = response;
+  if (notRated.length === 0) return null;
 
   return (
-    <>
-      {notRated.length > 0 && (
-        <Accordion
-          divided
-          icon="help"
-          iconColor="warning"
-          title={`${notRated.length} not rated for ${sourceCompressor?.refrigerant ?? 'this refrigerant'}`}
-          hint="See which"
-          defaultExpanded={matches.length === 0}
-        >
-          {renderRows(notRated, 'warning')}
-          <ListRow
-            icon={callAction.icon}
-            title={callAction.label}
-            titleColor="accentText"
-            onPress={callAction.onPress}
-          />
-        </Accordion>
-      )}
-      {excluded.length > 0 && (
-        <Accordion
-          divided
-          icon="block"
-          iconColor="danger"
-          title={`${formatCount(excluded.length, 'look-alike')} ruled out`}
-          hint="See why"
-        >
-          {renderRows(excluded, 'danger')}
-        </Accordion>
-      )}
-    </>
+    <Accordion
+      divided
+      icon="help"
+      iconColor="warning"
+      title={`${notRated.length} not rated for ${sourceCompressor?.refrigerant ?? 'this refrigerant'}`}
+      hint="See which"
+      defaultExpanded={matchCount === 0}
+    >
+      {renderRuledOutRows(notRated, 'warning')}
+      <CallStoreRow />
+    </Accordion>
+  );
+}
+
+export function LookalikeList({ excluded }: Pick<CrossRefResponse, 'excluded'>): ReactElement | null {
+  if (excluded.length === 0) return null;
+  return (
+    <Accordion
+      divided
+      icon="block"
+      iconColor="danger"
+      title={`${formatCount(excluded.length, 'look-alike')} ruled out`}
+      hint="See why"
+    >
+      {renderRuledOutRows(excluded)}
+    </Accordion>
   );
 }

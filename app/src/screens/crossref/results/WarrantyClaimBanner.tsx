@@ -1,41 +1,35 @@
-import { formatCalendarDate, type ProductSummary } from '@coilside/domain';
+import { formatCalendarDate, isLifetimeCoverage } from '@coilside/domain';
 import type { ReactElement } from 'react';
-import { Banner } from '../../../components';
-import { useWarrantyClaim } from '../../../features/crossref/useWarrantyClaim';
-import type { CrossRefParams } from '../../../navigation/routes';
+import { Banner, joinIdentifiers } from '../../../components';
+import type { WarrantyClaim } from '../../../features/crossref/useWarrantyClaims';
 
 interface WarrantyClaimBannerProps {
-  params: CrossRefParams;
-  /** The product of the looked-up model, used when the catalog has no parts list for the unit. */
-  sourcePart: ProductSummary | null;
+  claim: WarrantyClaim;
   onOpenPart: (productId: string) => void;
 }
 
 export function WarrantyClaimBanner({
-  params,
-  sourcePart,
+  claim: { coverage, originalPart },
   onOpenPart,
-}: WarrantyClaimBannerProps): ReactElement | null {
-  const claim = useWarrantyClaim(params);
-  if (!claim) return null;
-
-  const part = claim.originalPart ?? sourcePart;
+}: WarrantyClaimBannerProps): ReactElement {
   const bannerProps = {
     tone: 'success',
     icon: 'verified-user',
-    title: `Under warranty until ${formatCalendarDate(claim.coverage.endDate)}`,
+    title: isLifetimeCoverage(coverage)
+      ? 'Under lifetime warranty'
+      : `Under warranty until ${formatCalendarDate(coverage.endDate)}`,
   } as const;
 
-  return part ? (
+  return originalPart ? (
     <Banner
       {...bannerProps}
-      message={`${part.partNo} is the original part to claim. Ask the store before you substitute.`}
-      onPress={() => onOpenPart(part.id)}
+      message={joinIdentifiers(`Part to claim: ${originalPart.partNo}`)}
+      onPress={() => onOpenPart(originalPart.id)}
     />
   ) : (
     <Banner
       {...bannerProps}
-      message="A claim needs the original part. Ask the store before you substitute."
+      message="A claim needs the original part."
     />
   );
 }

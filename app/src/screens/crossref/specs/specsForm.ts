@@ -8,6 +8,7 @@ export const specsFormSchema = z
     refrigerant: z.string().min(1, 'Pick the refrigerant'),
     /** A `formatSupplyKey` value. */
     supply: z.string().min(1, 'Pick the voltage and phase'),
+    modulation: z.string().min(1, 'Pick the stages'),
     capacityBtuh: z
       .string()
       .transform((text): unknown => text)
@@ -27,19 +28,26 @@ export function formatSupplyKey({ voltage, phase }: { voltage?: string; phase?: 
 }
 
 export function convertToFormValues(params: CrossRefParams = {}): SpecsFormValues {
-  const { application = '', refrigerant = '', capacityBtuh = '', evaporatingTempF = '' } = params;
+  const {
+    application = '',
+    refrigerant = '',
+    modulation = '',
+    capacityBtuh = '',
+    evaporatingTempF = '',
+  } = params;
   const supply = STANDARD_SUPPLIES.map(formatSupplyKey).find((key) => key === formatSupplyKey(params)) ?? '';
-  return { application, refrigerant, supply, capacityBtuh, evaporatingTempF };
+  return { application, refrigerant, supply, modulation, capacityBtuh, evaporatingTempF };
 }
 
 export function convertToParams({
   application,
   refrigerant,
   supply,
+  modulation,
   capacityBtuh,
   evaporatingTempF,
 }: Specs): CrossRefParams {
   const [voltage, phase] = supply.split('/');
-  const params = { application, refrigerant, voltage, phase, capacityBtuh: String(capacityBtuh) };
+  const params = { application, refrigerant, voltage, phase, modulation, capacityBtuh: String(capacityBtuh) };
   return application === 'low' ? { ...params, evaporatingTempF } : params;
 }

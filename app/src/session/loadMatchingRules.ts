@@ -1,0 +1,5 @@
+import * as matchingRules from '@coilside/domain/matching';
+
+export async function loadMatchingRules(): Promise<typeof matchingRules> {
+  return matchingRules;
+}

@@ -1,0 +1,121 @@
+import { compressorAvailabilitySchema, hasTradeAccess } from '@coilside/domain';
+import { noop, once } from 'es-toolkit';
+import { z } from 'zod';
+import type { ApiClient } from '../api/client';
+import { downloadCompressorSnapshot, SNAPSHOT_TIMEOUT_MS } from '../api/compressorSnapshot';
+import type { Services } from '../services/Services';
+import { registerDeviceData } from '../state/deviceData';
+import { type OfflineCatalog, useOfflineCatalogStore } from '../state/offlineCatalog';
+import { getViewerScope, useSessionStore } from '../state/session';
+import { loadMatchingRules } from './loadMatchingRules';
+
+const CATALOG_FILE = 'compressorCatalog';
+/** Separate from the catalog, so that a 304 response does not rewrite megabytes. */
+const CHECK_TIME_FILE = 'compressorCatalogCheckedAt';
+const AVAILABILITY_FILE = 'compressorAvailability';
+const REFRESH_INTERVAL_MS = 60 * 60_000;
+
+const savedAvailabilitySchema = compressorAvailabilitySchema.extend({ viewerScope: z.string() });
+
+/** Keeps the compressor catalog, and the viewer's compressor prices and stock, on the device. */
+export interface OfflineCatalogManager {
+  /** Reads the stored files into `useOfflineCatalogStore`, once. Never rejects. */
+  loadFiles(): Promise<void>;
+  /** Downloads each file that is missing or over an hour old. After a failure the old one stays. Never rejects. */
+  refreshFiles(): Promise<void>;
+}
+
+/** Rejects if `json` is truncated or has another release's format. */
+async function openCatalog(json: string, checkedAt: number): Promise<OfflineCatalog> {
+  const matching = await loadMatchingRules();
+  const snapshot = matching.compressorSnapshotSchema.parse(JSON.parse(json));
+  const catalog = matching.createMemoryCompressorCatalog(snapshot);
+  return {
+    version: snapshot.version,
+    checkedAt,
+    lookUpReplacements: (query, equipment) => matching.lookUpReplacements(catalog, query, equipment),
+  };
+}
+
+/** A time in the future, after the device's clock was set back, is not recent either. */
+function isRecent(timeMs: number): boolean {
+  return Math.abs(Date.now() - timeMs) < REFRESH_INTERVAL_MS;
+}
+
+export function createOfflineCatalogManager(services: Services, api: ApiClient): OfflineCatalogManager {
+  const { snapshotStorage: storage } = services;
+  const store = useOfflineCatalogStore;
+  let pendingRefresh: Promise<void> | null = null;
+
+  async function loadCatalog(): Promise<void> {
+    const [json, checkedAt] = await Promise.all([
+      storage.readText(CATALOG_FILE),
+      storage.readText(CHECK_TIME_FILE),
+    ]);
+    if (json && checkedAt) store.setState({ catalog: await openCatalog(json, Number(checkedAt)) });
+  }
+
+  async function loadAvailability(): Promise<void> {
+    const json = await storage.readText(AVAILABILITY_FILE);
+    if (!json) return;
+    const availability = savedAvailabilitySchema.parse(JSON.parse(json));
+    if (availability.viewerScope === getViewerScope()) store.setState({ availability });
+    else deleteAvailability();
+  }
+
+  function deleteAvailability(): void {
+    store.setState({ availability: null });
+    storage.deleteText(AVAILABILITY_FILE).catch(noop);
+  }
+
+  async function refreshCatalog(): Promise<void> {
+    const { catalog } = store.getState();
+    if (catalog && isRecent(catalog.checkedAt)) return;
+    const json = await downloadCompressorSnapshot(services, catalog?.version);
+    const checkedAt = Date.now();
+    if (json === null) {
+      store.setState({ catalog: catalog && { ...catalog, checkedAt } });
+    } else {
+      const newCatalog = await openCatalog(json, checkedAt);
+      await storage.replaceText(CATALOG_FILE, json);
+      store.setState({ catalog: newCatalog });
+    }
+    await storage.replaceText(CHECK_TIME_FILE, String(checkedAt));
+  }
+
+  async function refreshAvailability(): Promise<void> {
+    const viewerScope = getViewerScope();
+    const { availability: saved } = store.getState();
+    if (!hasTradeAccess(useSessionStore.getState().user)) return;
+    if (saved?.viewerScope === viewerScope && isRecent(Date.parse(saved.readAt))) return;
+    // The client rejects a response that arrives after the viewer has changed.
+    const response = await api.get('/crossref/availability', compressorAvailabilitySchema, {
+      timeoutMs: SNAPSHOT_TIMEOUT_MS,
+    });
+    const availability = { ...response, viewerScope };
+    store.setState({ availability });
+    await storage.replaceText(AVAILABILITY_FILE, JSON.stringify(availability));
+  }
+
+  const loadFiles = once(async () => {
+    await Promise.allSettled([loadCatalog(), loadAvailability()]);
+    store.setState({ isLoaded: true });
+  });
+
+  async function refreshFiles(): Promise<void> {
+    await loadFiles();
+    const viewerScope = getViewerScope();
+    await Promise.allSettled([refreshCatalog(), refreshAvailability()]);
+    if (viewerScope !== getViewerScope()) await refreshFiles();
+  }
+
+  store.setState(store.getInitialState());
+  registerDeviceData(AVAILABILITY_FILE, {
+    clearAccountData: deleteAvailability,
+    clearAllData: deleteAvailability,
+  });
+  return {
+    loadFiles,
+    refreshFiles: () => (pendingRefresh ??= refreshFiles().finally(() => (pendingRefresh = null))),
+  };
+}
