@@ -50,24 +50,24 @@ export function AppHeader({
   const { width } = useWindowDimensions();
   const isStacked = width < MIN_SINGLE_ROW_WIDTH && actions.length > 0 && !isSearch;
   const titleRow = (
-        <Row>
-          {variant === 'brand' && <Logo size={34} />}
-          {!!title && (
-            <AppText
-              headingLevel={1}
-              variant={variant === 'standard' ? 'heading' : 'title'}
-              style={isSearch && styles.hiddenTitle}
-            >
-              {title}
-            </AppText>
-          )}
-          {!!children && (
-            <Stack flex align={title && !isSearch ? 'flex-end' : 'stretch'}>
-              {children}
-            </Stack>
-          )}
-        </Row>
-);
+    <Row>
+      {variant === 'brand' && <Logo size={34} />}
+      {!!title && (
+        <AppText
+          headingLevel={1}
+          variant={variant === 'standard' ? 'heading' : 'title'}
+          style={isSearch && styles.hiddenTitle}
+        >
+          {title}
+        </AppText>
+      )}
+      {!!children && (
+        <Stack flex align={title && !isSearch ? 'flex-end' : 'stretch'}>
+          {children}
+        </Stack>
+      )}
+    </Row>
+  );
   return (
     <ContentColumn style={{ paddingTop: Math.max(topInset, SPACE.sm) }}>
       <Row gap="none" style={[styles.bar, isSearch && styles.searchBar]}>

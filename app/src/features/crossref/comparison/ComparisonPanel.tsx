@@ -35,7 +35,9 @@ export function ComparisonPanel({
   const navigation = useAppNavigation();
   const now = useCurrentMinute();
   const { savedStatus, claim } = lookup;
-  const isOriginal = claim?.originalPart ? claim.originalPart.id === match.productId : match.matchBasis === 'same_model';
+  const isOriginal = claim?.originalPart
+    ? claim.originalPart.id === match.productId
+    : match.matchBasis === 'same_model';
 
   return (
     <Stack gap="lg">
@@ -54,7 +56,12 @@ export function ComparisonPanel({
         </Row>
         <CautionPanel cautions={match.cautions} refrigerant={match.refrigerant} />
         <AppText>{match.matchNotes}</AppText>
-        {claim && !isOriginal && <Banner icon="verified-user" message="The old one is under warranty. Ask the store before you substitute." />}
+        {claim && !isOriginal && (
+          <Banner
+            icon="verified-user"
+            message="The old one is under warranty. Ask the store before you substitute."
+          />
+        )}
         <ComparisonTable source={source} match={match} />
         {match.comparison.some(({ original }) => original === null) && (
           <Button

@@ -21,21 +21,29 @@ export function HeroChip({
   const styles = useStyles();
   return (
     <Touchable {...touchableProps} style={styles.chip}>
-      <AppText variant="bodySmall" weight="bold" color="textHeading">{label}</AppText>
+      <AppText variant="bodySmall" weight="bold" color="textHeading">
+        {label}
+      </AppText>
       {children}
       <Icon name={icon} size={18} />
     </Touchable>
   );
 }
 
-const HEAT_PUMP_LABELS: Record<string, string> = { true: 'Heat pump', false: 'A/C only', null: 'A/C or heat pump?' };
+const HEAT_PUMP_LABELS: Record<string, string> = {
+  true: 'Heat pump',
+  false: 'A/C only',
+  null: 'A/C or heat pump?',
+};
 
 /** Only air conditioning has the fact `heatPump`, so its chip also stands for the fact `application`. */
 function listChipFacts(facts: readonly CrossRefFact[]): CrossRefFact[] {
   const hasHeatPumpFact = facts.some(({ field }) => field === 'heatPump');
   return facts
     .filter(({ field, isChangeable }) => isChangeable && !(hasHeatPumpFact && field === 'application'))
-    .map((fact) => (fact.field === 'heatPump' ? { ...fact, label: HEAT_PUMP_LABELS[`${fact.value}`] ?? fact.label } : fact));
+    .map((fact) =>
+      fact.field === 'heatPump' ? { ...fact, label: HEAT_PUMP_LABELS[`${fact.value}`] ?? fact.label } : fact,
+    );
 }
 
 interface FactChipsProps extends Pick<LookupParams, 'params' | 'setParams'> {
@@ -65,22 +73,26 @@ export function FactChips({
         onRemove={() => setParams(omitUnitParams(params))}
       />
       {listChipFacts(facts).map(({ field, label, value }) => (
-          <HeroChip
-            key={field}
-            label={label}
-            icon="expand-more"
-            aria-label={`${FIELD_NAMES[field]}: ${label}`}
-            aria-haspopup="dialog"
-            onPress={() => setOpenField(field)}
-          >
-            {field === 'refrigerant' && <FlammabilityMark refrigerant={value} />}
-          </HeroChip>
-        ))}
+        <HeroChip
+          key={field}
+          label={label}
+          icon="expand-more"
+          aria-label={`${FIELD_NAMES[field]}: ${label}`}
+          aria-haspopup="dialog"
+          onPress={() => setOpenField(field)}
+        >
+          {field === 'refrigerant' && <FlammabilityMark refrigerant={value} />}
+        </HeroChip>
+      ))}
       {children}
       {openFact && (
         <ThemeScope surface="page">
           <FactSheet
- otherAction={openField === 'heatPump' ? { label: "It's not air conditioning", onPress: () => setOpenField('application') } : undefined}
+            otherAction={
+              openField === 'heatPump'
+                ? { label: "It's not air conditioning", onPress: () => setOpenField('application') }
+                : undefined
+            }
             fact={openFact}
             onChange={(value) => setParams(applyAnswers(params, [openFact], { [openFact.field]: value }))}
             onClose={() => setOpenField(undefined)}

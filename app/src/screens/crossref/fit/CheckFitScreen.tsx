@@ -135,5 +135,10 @@ export function CheckFitScreen({ navigation, route }: RootScreenProps<'CheckFit'
 
 const useStyles = createStyleHook(({ colors }) => ({
   presets: { gap: SPACE.sm, paddingTop: SPACE.xs },
-  chip: { flexGrow: 1, minHeight: CONTROL_HEIGHT.medium, paddingHorizontal: SPACE.sm, borderColor: colors.controlBorder },
+  chip: {
+    flexGrow: 1,
+    minHeight: CONTROL_HEIGHT.medium,
+    paddingHorizontal: SPACE.sm,
+    borderColor: colors.controlBorder,
+  },
 }));

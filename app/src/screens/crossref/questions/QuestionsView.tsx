@@ -53,7 +53,11 @@ function SoleQuestionHint({ question: { field, hint, conflict } }: { question: Q
   const [, firstSentence, otherSentences = hint] = /^(.+?\.) (.+)$/.exec(hint) ?? [];
   return (
     <Stack gap="lg">
-      <Banner tone="warning" title={conflict ? joinUnits(conflict) : firstSentence} message={conflict ? hint : otherSentences} />
+      <Banner
+        tone="warning"
+        title={conflict ? joinUnits(conflict) : firstSentence}
+        message={conflict ? hint : otherSentences}
+      />
       <SectionHeader title={field === 'model' ? 'Pick the one on the plate' : 'Your answer'} />
     </Stack>
   );

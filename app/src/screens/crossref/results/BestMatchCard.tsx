@@ -65,7 +65,11 @@ export function BestMatchCard({
           <Row gap="md">
             {!hasLargeText && <ProductTile name="compressor" size={44} />}
             <View style={styles.name}>
-              <AppText variant="heading" tabular style={[!hasLargeText && styles.model, isRuledOut && styles.ruledOut]}>
+              <AppText
+                variant="heading"
+                tabular
+                style={[!hasLargeText && styles.model, isRuledOut && styles.ruledOut]}
+              >
                 {match.model}
               </AppText>
               <AppText variant="bodySmall">{formatSubtitle(match)}</AppText>

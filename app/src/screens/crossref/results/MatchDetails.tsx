@@ -27,7 +27,12 @@ export function MatchBadge({ row: { match, status } }: { row: MatchRow }): React
 /** The lines under a match's grade: its changes, cautions and ratings. */
 export function MatchDetails({ row: { match, reason } }: { row: MatchRow }): ReactElement {
   const { changeSummary, cautions, capacityBtuh, voltagePhase, refrigerant } = match;
-  const ratings = [formatPartLabel(match), capacityBtuh && formatBtuh(capacityBtuh), voltagePhase, refrigerant];
+  const ratings = [
+    formatPartLabel(match),
+    capacityBtuh && formatBtuh(capacityBtuh),
+    voltagePhase,
+    refrigerant,
+  ];
   return (
     <>
       {reason === undefined ? (

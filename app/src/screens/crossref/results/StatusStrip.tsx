@@ -34,7 +34,13 @@ export function StatusStrip({ title, message, isWarning, action }: StatusStripPr
       <ContentColumn>
         <Row wrap={hasLargeText} style={styles.content}>
           {isWarning && !hasLargeText && <Icon name="cloud-off" size={18} color="warning" />}
-          <Stack flex={!hasLargeText} role="status" aria-live="polite" gap="none" style={hasLargeText && styles.fullLine}>
+          <Stack
+            flex={!hasLargeText}
+            role="status"
+            aria-live="polite"
+            gap="none"
+            style={hasLargeText && styles.fullLine}
+          >
             <AppText
               variant="bodySmall"
               weight="bold"

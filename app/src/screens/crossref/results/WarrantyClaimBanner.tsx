@@ -27,9 +27,6 @@ export function WarrantyClaimBanner({
       onPress={() => onOpenPart(originalPart.id)}
     />
   ) : (
-    <Banner
-      {...bannerProps}
-      message="A claim needs the original part."
-    />
+    <Banner {...bannerProps} message="A claim needs the original part." />
   );
 }
