@@ -23,6 +23,8 @@ const products = await createTestCatalog(server, [
   ['M825', 'MTR COND 1/4HP 208-230V 825RPM'],
   ['MBLW', 'BLOWER MOTOR 1/4HP 115V 1075RPM'],
   ['T40', 'Transformer 40VA 120V'],
+  ['F8', 'Pleated filter 16x25x1 MERV 8'],
+  ['H10', 'Heat kit 10kW'],
   ['D12', 'Filter drier 1/2 ODF'],
 ]);
 const store = await createTestStore(server);
@@ -59,7 +61,9 @@ test.each([
   'condenser motor 1/3 hp 1075 rpm',
   'blower motor 1/4 hp 460v',
   'transformer 75va',
-  '3/8 filter drier',
+  '3/8 drier',
+  'pleated 16x25x1 merv 13',
+  'heat kit 15 kw',
 ])('lists no part that violates a rating of %j', async (q) => {
   expect((await searchCatalog(server.guest, q)).items).toEqual([]);
 });

@@ -24,6 +24,7 @@ export async function resolveScannedCode(
     const { matchedNumber, ...product } = row;
     return { kind: 'product', product, matchedNumber: matchedNumber ?? undefined, serial: unitSerial };
   }
+  // This also brings the index up to date for findListedCompressorModel.
   const matches = decodedModel ? [] : await findNumberMatches(database, partNumbers, MAX_SUGGESTION_COUNT);
   const compressorModel = decodedModel?.model ?? (await findListedCompressorModel(database, partNumbers));
   if (compressorModel) return { kind: 'compressor_model', model: compressorModel, serial: unitSerial };

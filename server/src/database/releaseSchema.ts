@@ -24,7 +24,7 @@ export interface ReleaseSchema {
 
 // Every release rebuilds both indexes. Within a release, increase this after changing the tokenizer or the rating
 // readers, and COMPRESSOR_INDEX_VERSION after changing the decoder.
-const SEARCH_INDEX_REVISION = 1;
+const SEARCH_INDEX_REVISION = 2;
 
 export const RELEASE_SCHEMA: ReleaseSchema = {
   migrations: MIGRATIONS,

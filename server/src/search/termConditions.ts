@@ -4,7 +4,7 @@ import { range, sumBy, uniqBy } from 'es-toolkit';
 import type { Vocabulary } from './Vocabulary';
 
 /** Terms that a text must have together, such as `heat` and `pump`. */
-export type Alternative = string[];
+type Alternative = string[];
 
 /** What satisfies one term of a query. */
 export interface TermCondition {

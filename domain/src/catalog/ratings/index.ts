@@ -1,4 +1,4 @@
 export { type CapacitorRatings, DEFAULT_CAPACITOR_VOLTS } from './capacitor';
-export { type ContactorRatings, getNominalCoilVolts } from './contactor';
+export { getNominalCoilVolts } from './contactor';
 export type { RatingFit } from './fit';
 export * from './partRatings';

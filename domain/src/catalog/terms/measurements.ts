@@ -3,6 +3,7 @@ const { raw } = String;
 /** Spellings by canonical unit name. */
 const UNIT_SPELLINGS = {
   amp: 'a amp amps ampere amperes amperage fla',
+  awg: 'awg',
   blade: 'blade blades',
   btu: 'btu btus btuh',
   cfm: 'cfm',
@@ -12,6 +13,9 @@ const UNIT_SPELLINGS = {
   gallon: 'gal gallon gallons',
   hp: 'hp horsepower horse',
   inch: 'in inch inches',
+  kw: 'kw kilowatt kilowatts',
+  // MERV precedes its number, so only a rewrite below produces this spelling: "16x25x1 MERV 8" is not "1 MERV".
+  merv: 'mervrating',
   mfd: 'uf mf mfd microfarad microfarads',
   mm: 'mm',
   ounce: 'oz ounce ounces',
@@ -60,7 +64,8 @@ const REWRITES = (
     [raw`(\d{3})/(?=\d ?sp)`, '$1rpm '],
     [raw`\b(\d{1,4}(?:${JOINED_UNIT}))(?=[\d./]+(?:${JOINED_UNIT})(?:\b|\d))`, '$1 '],
     [raw`\b(\d{1,4}(?:${JOINED_UNIT}))(?=[\d./]+(?:${JOINED_UNIT})\b)`, '$1 '],
-    // R-410A; 410a
+    // MERV 8; R-410A; 410a
+    [raw`\bmerv[ -]([4-9]|1[0-6])\b(?![./])`, '$1#mervrating'],
     [raw`\br(?:-?(\d+)| (\d{2,4}))(?:-([a-d])\b)?`, 'r$1$2$3'],
     [raw`\b(?:${REFRIGERANT_NUMBER})\b`, 'r$&'],
     // 208-230/1/60; 460/60/3

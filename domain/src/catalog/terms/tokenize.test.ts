@@ -14,7 +14,7 @@ test.each([
   ['2P30A24V', '2#pole 30#amp 24#volt'],
   ['2P/30A/24V', '2#pole 30#amp 24#volt'],
   ['1-3/8" x 1/2&quot; ODF', '1.375#inch 0.5#inch odf'],
-  ['16 x 25 x 1 merv8', '16*25*1 merv 8'],
+  ['16 x 25 x 1 merv8', '16*25*1 8#merv'],
   ['R-410A or 454b', 'r410a r454b'],
   ['Vent-Rite no. 1', 'vent rite 1'],
   ['Owner’s guide for the a/c', 'owner guide ac'],

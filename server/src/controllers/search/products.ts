@@ -1,4 +1,5 @@
 import { hasSpecs, type SearchQuery, type SearchResponse, type SearchResult } from '@coilside/domain';
+import { compareRatings } from '@coilside/domain/search';
 import { keyBy, uniqBy } from 'es-toolkit';
 import type { ServerContext } from '../../context';
 import type { Database } from '../../database/connection';
@@ -30,7 +31,7 @@ function insertSuccessors(matches: readonly Match[]): Match[] {
   return uniqBy(rows, ({ id }) => id);
 }
 
-/** A substitute differs in a rating by definition, so it needs only the other specs. */
+/** A part that meets the picked ratings, as 370/440 V and 440 V meet 370 V, needs only the other specs. */
 async function filterBySpecs(database: Database, matches: Match[], request: SearchRequest): Promise<Match[]> {
   const productsById = keyBy(
     await selectDescribedProducts(
@@ -39,9 +40,11 @@ async function filterBySpecs(database: Database, matches: Match[], request: Sear
     ),
     ({ id }) => id,
   );
-  return matches.filter(({ id, match }) =>
-    hasSpecs(productsById[id]?.specs ?? {}, match === 'substitute' ? request.unratedSpecs : request.specs),
-  );
+  return matches.filter(({ id, ratings }) => {
+    const fit = request.ratings && ratings && compareRatings(request.ratings, ratings).fit;
+    const requiredSpecs = fit === 'same' || fit === 'substitute' ? request.unratedSpecs : request.specs;
+    return hasSpecs(productsById[id]?.specs ?? {}, requiredSpecs);
+  });
 }
 
 async function filterByStock(database: Database, matches: Match[], storeId: string): Promise<Match[]> {

@@ -31,7 +31,7 @@ const IMPLIED_PHRASES = [
   'amprobe, clamp meter',
   'ammeter, clamp meter',
   'amp meter, clamp meter',
-  'crescent, adjustable',
+  'crescent wrench, adjustable',
   'dikes, diagonal cutter, side cutter',
   'wire cutter, diagonal cutter, side cutter',
   'set, kit, outfit',
