@@ -1,5 +1,5 @@
 import { createRequire } from 'node:module';
-import type { BrowserContext, Locator } from '@playwright/test';
+import { type BrowserContext, expect, type Locator } from '@playwright/test';
 
 const { REPEATED_TAP_INTERVAL_MS, REPEATED_TAP_RADIUS } = createRequire(import.meta.url)(
   '../../app/src/components/input/repeatedTap.ts',
@@ -54,8 +54,8 @@ function fixClickInterval(intervalMs: number) {
  */
 export async function doubleTap(locator: Locator, intervalMs = 200, result?: Locator) {
   const page = locator.page();
-  // A trial click waits for the control and leaves the pointer on it.
-  await locator.click({ trial: true });
+  await expect(locator).toBeEnabled();
+  await locator.hover();
   const controller = await page.evaluateHandle(fixClickInterval, intervalMs);
   // Both events are sent at once, so a busy page does not lengthen the tap.
   const tapPointer = () => Promise.all([page.mouse.down(), page.mouse.up()]);

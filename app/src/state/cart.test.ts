@@ -119,6 +119,13 @@ describe('kits', () => {
     expect(getNoteLines()).toEqual(['Gate code 12']);
   });
 
+  it("does not pass a removed compressor's claim to the next one", () => {
+    addLines(createLines('ZP31'), { noteLines: [CLAIM] });
+    useCartStore.setState(({ lines }) => ({ lines: lines.slice(0, 1) }));
+    addLines(createLines('ZP42'));
+    expect(getNoteLines()).toEqual(['Gate code 12']);
+  });
+
   it('forgets a kit and its note lines once all of its parts were removed', () => {
     applyAddition(KIT);
     useCartStore.setState(({ lines }) => ({ lines: lines.slice(0, 1) }));

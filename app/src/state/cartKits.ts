@@ -65,15 +65,20 @@ function removeNoteLines(note: string, removedLines: string[], remainingKits: re
 }
 
 /**
- * Forgets each kit whose parts were all removed, with its note lines. This waits for the next addition,
- * because Undo can bring a removed part back.
+ * Forgets each kit whose parts were all removed, with its note lines, and the warranty note of a removed
+ * compressor. This waits for the next addition, because Undo can bring a removed part back.
  */
 function dropEmptyKits({ lines, note, kits: allKits }: CartContent): CartContent {
   const productIds = new Set(lines.map((line) => line.product.id));
   const [kits, emptyKits] = partition(allKits, (kit) =>
     kit.lines.some((line) => productIds.has(line.productId)),
   );
-  const obsoleteLines = lines.length === 0 ? listGeneratedLines(note) : listNoteLines(emptyKits);
+  const generatedLines = listGeneratedLines(note);
+  const obsoleteClaims = lines.some(isCompressorLine)
+    ? []
+    : generatedLines.filter((line) => line.startsWith(NOTE_PREFIXES.warrantyClaim));
+  const obsoleteLines =
+    lines.length === 0 ? generatedLines : [...listNoteLines(emptyKits), ...obsoleteClaims];
   return { lines, kits, note: removeNoteLines(note, obsoleteLines, kits) };
 }
 

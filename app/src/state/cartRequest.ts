@@ -15,7 +15,7 @@ export async function beginCartRequest(generateKey: () => string): Promise<strin
   return idempotencyKey;
 }
 
-/** The key stays, since a delayed request can still reach the server. */
+/** `idempotencyKey` stays even for null, so that a delayed request and the next Submit make one order. */
 export function setUnconfirmedAt(unconfirmedAt: number | null): void {
   useCartStore.setState({ unconfirmedAt });
 }

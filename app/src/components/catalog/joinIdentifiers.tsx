@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { Platform, Text, type TextStyle } from 'react-native';
 
-/** A hyphenated part, order or phone number: "CAP-455R", "1042-2" or "(972) 555-0142". */
-const IDENTIFIER_PATTERN = /((?:\(\d{3}\) ?)?\b[A-Z\d]+(?:[-/][A-Z\d]+)+\b[.,:]?)/;
+/** Such as "CAP-455R", "1042-2" or "(972) 555-0142", with any unit that `joinUnits` attached. */
+const IDENTIFIER_PATTERN = /((?:\(\d{3}\) ?)?\b[A-Z\d]+(?:[-/][A-Z\d]+)+\b(?:\u00A0[A-Za-zµ°]+)?[.,:]?)/;
 const WORD_JOINER = '\u2060';
 // An inline block moves to the next line as a whole, and wraps inside only if it is wider than a line.
 const WEB_STYLE = { display: 'inline-block', maxWidth: '100%' } as unknown as TextStyle;

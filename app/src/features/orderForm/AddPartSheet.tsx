@@ -9,19 +9,17 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Badge, Button, EmptyState, ProductRow, Row, Stack, Stepper } from '../../components';
 import { SPACE } from '../../constants/theme';
-import { ProductSearchSheet } from '../orders/ProductSearchSheet';
+import { ProductSearchSheet, type SearchRowProps } from '../orders/ProductSearchSheet';
 import { SupersessionBanner } from '../orders/SupersessionBanner';
 import { CompressorCountBanner } from './QuoteNotices';
 import type { LineActions } from './useLineActions';
 
-interface ResultRowProps {
+interface ResultRowProps extends SearchRowProps {
   product: StockedProduct;
   /** Undefined while the order does not have the product. */
   qty: number | undefined;
   actions: LineActions;
   storeName: string | undefined;
-  query: string;
-  cached: boolean;
 }
 
 function ResultRow({ qty, actions, ...rowProps }: ResultRowProps): ReactElement {

@@ -1,7 +1,7 @@
 import { calculateShortQty, describeShortage, type LineQuote, type NearbyStore } from '@coilside/domain';
 import { isEqual } from 'es-toolkit';
 import { memo, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import {
   AppText,
   joinIdentifiers,
@@ -102,4 +102,10 @@ export const LineRow = memo(function LineRow(props: LineRowProps): ReactElement 
   );
 }, isEqual);
 
-const styles = StyleSheet.create({ row: { padding: SPACE.md } });
+const styles = StyleSheet.create({
+  row: {
+    padding: SPACE.md,
+    // A browser then skips the rows out of view in each frame, such as the one after a key in the PO field.
+    ...Platform.select({ web: { contentVisibility: 'auto', containIntrinsicHeight: 'auto 92px' } }),
+  },
+});

@@ -150,12 +150,9 @@ export function OrderForm(props: OrderFormProps): ReactElement {
       {!isSessionExpired && <NoteField details={input} onChange={changeDetails} />}
       <PaymentNote accountNo={isUnsubmitted ? user?.customerAccountNo : order.accountNo} totals={totals} />
       {children}
-      <PickupStoreSheet
-        quote={quote}
-        visible={isPickerVisible}
-        onSelect={selectStore}
-        onClose={() => setIsPickerVisible(false)}
-      />
+      {isPickerVisible && (
+        <PickupStoreSheet quote={quote} onSelect={selectStore} onClose={() => setIsPickerVisible(false)} />
+      )}
       {(conflict?.code === 'insufficient_stock' || conflict?.code === 'product_discontinued') && (
         <ShortageSheet
           quote={quote}

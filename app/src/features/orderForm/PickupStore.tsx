@@ -76,7 +76,6 @@ function renderCoverage(store: Store, lines: readonly LineQuote[], now: Date): R
 
 interface PickupStoreSheetProps {
   quote: OrderQuote;
-  visible: boolean;
   onSelect: (store: Store) => void;
   onClose: () => void;
 }
@@ -86,6 +85,7 @@ export function PickupStoreSheet({ quote, ...sheetProps }: PickupStoreSheetProps
   return (
     <StorePickerSheet
       {...sheetProps}
+      visible
       title="Pickup store"
       hint={quote.nearby.originLabel}
       stores={quote.nearby.stores}

@@ -117,7 +117,8 @@ export function useOrderSender(senderOptions: SenderOptions): OrderSender {
   function resendOrder({ acceptedPrices = [], ...flags }: Partial<SendOptions> = {}): void {
     if (!mutation.variables) return;
     const { options, request } = mutation.variables;
-    // A refetch can change a quoted price behind a sheet, where the user does not see it.
+    // The prices of the first try are sent again. If one rose from $14.80 to $16 while "Order anyway" covered
+    // the form, the server then refuses, and the user sees the new price.
     const sentPrices = request.lines.map(({ productId, expectedUnitPriceCents }) => ({
       productId,
       unitPriceCents: expectedUnitPriceCents,

@@ -1,9 +1,17 @@
 import { DEFAULT_SEARCH_LIMIT, MAX_QUERY_LENGTH, type SearchResult } from '@coilside/domain';
+import { compact } from 'es-toolkit';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useSearchQuery } from '../../api/search';
-import { BottomSheet, Card, EmptyState, SearchField } from '../../components';
+import { AppText, BottomSheet, Card, EmptyState, joinIdentifiers, SearchField } from '../../components';
 import { QueryState } from '../query/QueryState';
 import { useSearchDraft } from '../query/useSearchText';
+
+/** The props that a search gives to the `ProductRow` of a result. */
+export interface SearchRowProps {
+  query: string;
+  cached: boolean;
+  children: ReactNode;
+}
 
 interface ProductSearchSheetProps {
   /** While it is false, the search text is kept. */
@@ -11,12 +19,31 @@ interface ProductSearchSheetProps {
   title: string;
   /** The store whose stock the results carry. */
   storeId: string | undefined;
-  /** Returns a keyed row. `rowProps` fit a `ProductRow`. */
-  renderProduct: (product: SearchResult, rowProps: { query: string; cached: boolean }) => ReactElement;
+  /** Returns a keyed row. */
+  renderProduct: (product: SearchResult, rowProps: SearchRowProps) => ReactElement;
   footer?: ReactNode;
   onClose: () => void;
   /** Shown while the search field is empty. */
   children: ReactNode;
+}
+
+/** Explains a result that has neither the typed number as its own nor the typed ratings. */
+export function MatchReason({
+  result: { substitution, matchedNumber },
+}: {
+  result: SearchResult;
+}): ReactNode {
+  const sentences = compact([
+    substitution?.reason,
+    substitution?.checks.length && `Check ${substitution.checks.join(', ')}`,
+    matchedNumber && `Matches ${matchedNumber.number}`,
+  ]);
+  if (sentences.length === 0) return null;
+  return (
+    <AppText variant="bodySmall" weight="bold" color="info">
+      {joinIdentifiers(sentences.join('. '))}
+    </AppText>
+  );
 }
 
 /** Searches the catalog without leaving an order. */
@@ -58,7 +85,13 @@ export function ProductSearchSheet({
               />
             ) : (
               <Card divided>
-                {items.map((product) => renderProduct(product, { query: searchText, cached: isCached }))}
+                {items.map((product) =>
+                  renderProduct(product, {
+                    query: searchText,
+                    cached: isCached,
+                    children: <MatchReason result={product} />,
+                  }),
+                )}
               </Card>
             )
           }

@@ -23,7 +23,7 @@ export function CartScreen({ navigation, route }: RootScreenProps<'Cart'>): Reac
     const state = navigation.getState();
     const isCartOpen = state.routes.some(({ key }) => key === route.key);
     if (isCartOpen) {
-      // Back then leads to the tabs, not to the screens that would add the same parts again.
+      // Only the tabs stay beneath the order, so that Back cannot reach a kit or part and add it again.
       const orderRoute = { name: getOrderRouteName(order), params: { id: order.id } };
       navigation.dispatch(
         CommonActions.reset({ ...state, index: 1, routes: [...state.routes.slice(0, 1), orderRoute] }),

@@ -22,7 +22,8 @@ export async function sendCart(
     return order;
   } catch (error) {
     const wasSent = error instanceof ApiError && error.kind !== 'offline';
-    // The server checks the key before it answers 409 or 422; other refusals say nothing of earlier requests.
+    // The server answers 409 or 422 only after it has found no order for the key, so no earlier request got
+    // through. After another refusal, such as 401 or 429, an earlier request stays as uncertain as it was.
     if (wasSent && (error.status === 409 || error.status === 422)) setUnconfirmedAt(null);
     else if (!wasSent || error.kind === 'problem') setUnconfirmedAt(unconfirmedAt);
     throw error;

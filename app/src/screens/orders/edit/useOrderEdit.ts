@@ -12,7 +12,7 @@ export interface OrderEdit {
   /** The version that `input` is based on. */
   order: Order;
   input: OrderInput;
-  /** The store has the input, or the order is cancelled. It follows from `order`, not from a response. */
+  /** `order` is submitted with all of `input`, or cancelled. A refetch after a lost response also sets it. */
   isComplete: boolean;
   /** What was changed elsewhere during this edit. */
   externalChanges: string[];

@@ -29,7 +29,7 @@ function ArrivalNotice({ order }: { order: Order }): ReactNode {
   const now = useCurrentMinute();
   const nextStatus = getNextArrivalStatus(order);
   if (isStoreClosed(store, now)) {
-    const message = `${getOpeningStatus(store, now).label}. Nobody can bring your order out before then.`;
+    const message = `${getOpeningStatus(store, now).label}. Curbside pickup starts then.`;
     return <Banner tone="warning" icon="schedule" title={`${store.name} is closed`} message={message} />;
   }
   const emptyOrderText = isFullyBackordered(order) && `There's nothing to pick up at ${store.name} yet.`;

@@ -14,6 +14,7 @@ import {
   useCurrentMinute,
   useToast,
 } from '../../../components';
+import { CONTROL_HEIGHT } from '../../../constants/theme';
 import { ErrorBanner } from '../../../features/query/ErrorBanner';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import type { MoveOffer } from './useMoveOffer';
@@ -78,8 +79,8 @@ export function MoveOrderRow({ offer }: { offer: MoveOffer }): ReactElement {
   const opening = getOpeningStatus(store, useCurrentMinute());
   const [isDialogVisible, setIsDialogVisible] = useState(false);
   return (
-    <Row wrap gap="md">
-      <Stack gap="none" style={styles.summary}>
+    <Row gap="md">
+      <Stack flex gap="none">
         <AppText variant="bodyStrong" color={isStockStale ? 'textSupporting' : 'success'}>
           {availableCount} at {store.name}
           {isStockStale ? ' when last counted' : opening.isOpen && ' today'}
@@ -92,6 +93,7 @@ export function MoveOrderRow({ offer }: { offer: MoveOffer }): ReactElement {
       </Stack>
       <Button
         variant="outline"
+        size="small"
         icon="storefront"
         label={`Move to ${store.name}`}
         style={styles.button}
@@ -102,4 +104,4 @@ export function MoveOrderRow({ offer }: { offer: MoveOffer }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ summary: { maxWidth: '100%' }, button: { flexGrow: 1 } });
+const styles = StyleSheet.create({ button: { maxWidth: '60%', minHeight: CONTROL_HEIGHT.medium } });

@@ -7,7 +7,7 @@ import {
   type Order,
 } from '@coilside/domain';
 import { compact } from 'es-toolkit';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText, formatPickedCount, HeroHeader, OrderStateBadge, SubtotalText } from '../../../components';
 import { SPACE } from '../../../constants/theme';
@@ -15,28 +15,41 @@ import { formatOrderHeadline } from '../../../features/orders/orderText';
 import { StoreContactButtons } from '../../../features/stores/StoreContactButtons';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 
+/** The PO, with the count and total of what the next pickup hands over, or else of the whole order. */
+function OrderSummary({ order }: { order: Order }): ReactNode {
+  const { state, accountName, poName, fulfillment, lines } = order;
+  if (state === 'picked_up') return compact([accountName, poName]).join(' · ');
+  const hasPickup = isOrderOpen(state) && fulfillment.pickedQty > 0;
+  const totals = hasPickup ? calculateOrderTotals(listPickedLines(lines)) : order.totals;
+  return (
+    <>
+      {compact([poName, hasPickup ? formatPickedCount(fulfillment) : formatItemCount(totals.itemCount)]).join(
+        ' · ',
+      )}
+      <SubtotalText variant="bodySmall" prefix=" · " totals={totals} />
+    </>
+  );
+}
+
 export function OrderStatusHeader({ order }: { order: Order }): ReactElement {
-  const { id, number, state, store, poName, fulfillment } = order;
-  const hasPickup = state === 'picked_up' || (isOrderOpen(state) && fulfillment.pickedQty > 0);
-  const totals = hasPickup ? calculateOrderTotals(listPickedLines(order.lines)) : order.totals;
+  const { id, number, state, store } = order;
   const navigation = useAppNavigation();
   const editAction = { label: 'Edit or cancel', onPress: () => navigation.navigate('EditOrder', { id }) };
+  const isPickedUp = state === 'picked_up';
   return (
     <HeroHeader
       title={`Order ${number}`}
       onBack={() => navigation.goBack()}
       actions={canEditOrder(state) ? [editAction] : []}
       headline={formatOrderHeadline(order)}
-      illustration={state !== 'picked_up' && <OrderStateBadge state={state} />}
+      illustration={!isPickedUp && <OrderStateBadge state={state} />}
     >
       <AppText variant="bodySmall" style={styles.summary}>
-        {compact([
-          poName,
-          hasPickup ? formatPickedCount(fulfillment) : formatItemCount(totals.itemCount),
-        ]).join(' · ')}
-        <SubtotalText variant="bodySmall" prefix=" · " totals={totals} />
+        <OrderSummary order={order} />
       </AppText>
-      <StoreContactButtons store={store} callLabel="Call store" showDirections={isOrderOpen(state)} />
+      {!isPickedUp && (
+        <StoreContactButtons store={store} callLabel="Call store" showDirections={isOrderOpen(state)} />
+      )}
     </HeroHeader>
   );
 }

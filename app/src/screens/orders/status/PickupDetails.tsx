@@ -36,7 +36,9 @@ export function PickupDetails({
         )}
         {isLocked && <ListRow icon="lock-outline" title={`Only ${store.name} can change this order now`} />}
       </Card>
-      {isLocked && <StoreContactButtons store={store} callLabel="Call the store" showDirections={false} />}
+      {(isLocked || state === 'picked_up') && (
+        <StoreContactButtons store={store} callLabel="Call the store" showDirections={false} />
+      )}
     </Section>
   );
 }

@@ -5,7 +5,7 @@ import {
   type Order,
   setErpNumberSchema,
 } from '@coilside/domain';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type PropsWithChildren, type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useErpNumberMutation } from '../../../api/staffOrders';
 import { AppText, Card, formatEventTime, Icon, joinIdentifiers, Row, Stack } from '../../../components';
@@ -30,7 +30,7 @@ function Fact({ label, value }: { label: string; value: string | null | undefine
   );
 }
 
-function ErpNumberCard({ order }: { order: Order }): ReactElement {
+export function ErpNumberCard({ order }: { order: Order }): ReactElement {
   const mutation = useErpNumberMutation(order.id);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   return (
@@ -53,31 +53,32 @@ function ErpNumberCard({ order }: { order: Order }): ReactElement {
   );
 }
 
-export function OrderFacts({ order, now }: { order: Order; now: Date }): ReactElement {
+/** `children` sit beside the facts. */
+export function OrderFacts({
+  order,
+  now,
+  children,
+}: PropsWithChildren<{ order: Order; now: Date }>): ReactElement {
   const { poName, vehicle, customerPhone, customerEmail, note } = order;
   const expectedTime = getArrivalStatus(order) === 'on_the_way' ? getExpectedArrivalTime(order) : undefined;
   return (
-    <>
-      <Row wrap gap="md" align="stretch">
-        <Card gap="md" style={styles.factsCard}>
+    <Row gap="md" align="stretch">
+      <Card gap="md" style={styles.factsCard}>
+        <Row wrap gap="md">
           <Fact label="Arrives" value={expectedTime && formatEventTime(expectedTime, now)} />
           <Fact label="PO or job" value={poName} />
           <Fact label="Vehicle" value={vehicle} />
           <Fact label={customerPhone ? 'Phone' : 'Email'} value={customerPhone || customerEmail} />
-        </Card>
-        <ErpNumberCard order={order} />
-      </Row>
-      {note !== '' && (
-        <Card>
-          <Fact label="Note" value={note} />
-        </Card>
-      )}
-    </>
+        </Row>
+        <Fact label="Note" value={note} />
+      </Card>
+      {children}
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
   fact: { flexGrow: 1, flexShrink: 1 },
-  factsCard: { flexDirection: 'row', flexWrap: 'wrap', flexGrow: 1000, flexShrink: 1, flexBasis: 360 },
-  erpCard: { flexDirection: 'row', alignItems: 'center', flexGrow: 1, flexBasis: 180 },
+  factsCard: { flex: 1 },
+  erpCard: { flexDirection: 'row', alignItems: 'center', minWidth: 180 },
 });

@@ -83,7 +83,7 @@ export function OrderFooter({ order }: { order: Order }): ReactElement {
         <Stack gap="none" align="flex-end" style={styles.total}>
           <SubtotalText variant="title" totals={calculateOrderTotals(listPickedLines(order.lines))} />
           <AppText variant="bodySmall" align="right">
-            {totalLabel}, {hasTable ? `at ${order.accountName}'s prices` : 'before tax'}
+            {totalLabel}, {hasTable ? "at the account's prices" : 'before tax'}
           </AppText>
         </Stack>
         {hasTable && button}

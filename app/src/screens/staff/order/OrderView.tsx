@@ -9,9 +9,10 @@ import { ScreenHeader } from '../../../features/header/ScreenHeader';
 import { QueryState } from '../../../features/query/QueryState';
 import { PickList } from '../pickList/PickList';
 import { markAlertSeen } from '../seenAlerts';
+import { useCounterLayout } from '../useCounterLayout';
 import { usePollTime } from '../usePollTime';
 import { CancelOrderButton } from './CancelOrderButton';
-import { OrderFacts } from './OrderFacts';
+import { ErpNumberCard, OrderFacts } from './OrderFacts';
 import { OrderFooter } from './OrderFooter';
 import { OrderHeading } from './OrderHeading';
 import { OrderNotices } from './OrderNotices';
@@ -28,6 +29,7 @@ export function OrderView({ orderId, placement }: OrderViewProps): ReactElement 
   const query = useStaffOrderQuery(orderId, { isPolling: isFocused });
   const now = usePollTime(query);
   const { data, dataUpdatedAt } = query;
+  const { hasTable } = useCounterLayout();
   const isScreen = placement === 'screen';
   // A pane stays open on an unattended counter, so there only a tap marks an arrival as seen.
   const alertKey = isScreen && data ? getOrderAlertKey(data) : undefined;
@@ -50,8 +52,11 @@ export function OrderView({ orderId, placement }: OrderViewProps): ReactElement 
             <>
               <OrderHeading order={order} now={now} hasTitle={!isScreen} />
               <OrderNotices order={order} />
-              <OrderFacts order={order} now={now} />
+              <OrderFacts order={order} now={now}>
+                {hasTable && <ErpNumberCard order={order} />}
+              </OrderFacts>
               <PickList order={order} />
+              {!hasTable && <ErpNumberCard order={order} />}
               <Section title="History">
                 <OrderTimeline historyOnly order={order} />
               </Section>

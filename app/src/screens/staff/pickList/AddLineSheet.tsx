@@ -58,7 +58,7 @@ function QuantitySheet({ order, product, onChangeProduct, onAdded }: QuantityShe
       <SupersessionBanner product={product} storeName={order.store.name} onUseSuccessor={onChangeProduct} />
       <AppText color="textSupporting">
         {orderedQty !== undefined && `The order already has ${orderedQty}. `}
-        {`It's added at ${order.accountName}'s price, and ${order.customerName ?? 'the customer'} is told.`}
+        {`It's added at the account's price, and ${order.customerName ?? 'the customer'} is told.`}
       </AppText>
     </BottomSheet>
   );

@@ -76,7 +76,7 @@ export const PickList = memo(function PickList({ order }: { order: Order }): Rea
             draftQty={drafts.get(line.productId)}
             isEditable={isEditable}
             hasBinColumn={hasBins}
-            onOpenSheet={(name) => setSheet({ productId: line.productId, name })}
+            onOpenSheet={setSheet}
           />
         ))}
       </Card>

@@ -1,5 +1,5 @@
 import { getPickedQty, getReservedQty } from '@coilside/domain';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import {
   AppText,
@@ -29,7 +29,7 @@ interface PickRowProps extends LineProps {
   draftQty: number | undefined;
   isEditable: boolean;
   hasBinColumn: boolean;
-  onOpenSheet: (name: LineSheetName) => void;
+  onOpenSheet: (sheet: { productId: string; name: LineSheetName }) => void;
 }
 
 function PickCheckbox({ order, line, draftQty, isEditable }: PickRowProps): ReactElement {
@@ -95,7 +95,7 @@ function PickedQty({ order, line, draftQty, isEditable }: PickRowProps): ReactNo
 }
 
 /** One line of the pick list: a table row in a wide view, and two rows in a narrow one. */
-export function PickRow(props: PickRowProps): ReactElement {
+export const PickRow = memo(function PickRow(props: PickRowProps): ReactElement {
   const { order, line, draftQty, isEditable, hasBinColumn, onOpenSheet } = props;
   const styles = useStyles();
   const { hasTable } = useCounterLayout();
@@ -133,7 +133,7 @@ export function PickRow(props: PickRowProps): ReactElement {
               icon="more-vert"
               color="textSecondary"
               label={`More for ${line.partNo}`}
-              onPress={() => onOpenSheet('menu')}
+              onPress={() => onOpenSheet({ productId: line.productId, name: 'menu' })}
             />
           )}
         </View>
@@ -152,7 +152,7 @@ export function PickRow(props: PickRowProps): ReactElement {
               order={order}
               line={line}
               pickedQty={draftQty}
-              onAddNote={() => onOpenSheet('note')}
+              onAddNote={() => onOpenSheet({ productId: line.productId, name: 'note' })}
             />
           )}
           {line.substitute && <SubstitutePanel order={order} line={line} substitute={line.substitute} />}
@@ -160,7 +160,7 @@ export function PickRow(props: PickRowProps): ReactElement {
       )}
     </Stack>
   );
-}
+});
 
 const useStyles = createStyleHook(({ colors }) => ({
   row: { paddingVertical: 10, paddingHorizontal: SPACE.xs },

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useCrossRefQuery } from '../../../api/crossref';
 import { useSubstitutesQuery } from '../../../api/products';
 import {
-  AppText,
   Card,
   EmptyState,
   ListRow,
@@ -13,6 +12,7 @@ import {
   StockText,
 } from '../../../components';
 import { MatchGradeBadge } from '../../../features/crossref/MatchGradeBadge';
+import { MatchReason } from '../../../features/orders/ProductSearchSheet';
 import { CounterProductRow } from './CounterProductRow';
 import type { LineProps } from './usePickLine';
 
@@ -51,9 +51,7 @@ export function SubstituteSuggestions({
     .filter(({ stock }) => getAvailableCount(stock) > 0)
     .map((product) => (
       <CounterProductRow key={product.id} product={product} onSelect={({ id }) => onSelect(id)}>
-        <AppText variant="bodySmall" color="info">
-          {product.substitution?.reason}
-        </AppText>
+        <MatchReason result={product} />
       </CounterProductRow>
     ));
   const rows = [...matchRows, ...partRows].slice(0, MAX_SUGGESTION_COUNT);

@@ -6,7 +6,7 @@ import {
   type QueueOrder,
 } from '@coilside/domain';
 import { compact } from 'es-toolkit';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import {
   AppText,
@@ -20,6 +20,7 @@ import {
   Row,
   Stack,
   Touchable,
+  useCurrentMinute,
 } from '../../../components';
 import { RADIUS, SPACE } from '../../../constants/theme';
 import { createStyleHook } from '../../../context/ThemeContext';
@@ -30,7 +31,8 @@ import { VehicleNote } from './VehicleNote';
 
 interface QueueCardProps {
   order: QueueOrder;
-  now: Date;
+  /** The time of the last poll. Only a card with an estimate or waiting time needs it. */
+  pollTime: Date | undefined;
   /** Only the first card may have the screen's orange button. */
   isFirst: boolean;
   isUnseen: boolean;
@@ -64,18 +66,18 @@ function CardButton({
 }
 
 /** An order in the queue or in search results. An arrived customer's order is a hero card. */
-export function QueueCard({
-  order,
-  now,
-  isFirst,
-  isUnseen,
-  isSelected,
-  onOpen,
-}: QueueCardProps): ReactElement {
+export const QueueCard = memo(function QueueCard(props: QueueCardProps): ReactElement {
+  const { order, pollTime, isFirst, isUnseen, isSelected, onOpen } = props;
+  const now = useCurrentMinute();
   const styles = useStyles();
   const { number, state, customerName, accountName, vehicle, arrivedAt } = order;
   const hasArrived = isOrderOpen(state) && arrivedAt !== null;
   const Container = hasArrived ? HeroCard : Card;
+  const flags = (
+    <Row wrap gap="xs" style={styles.flags}>
+      <OrderFlags order={order} />
+    </Row>
+  );
   return (
     <Container
       role="group"
@@ -94,7 +96,7 @@ export function QueueCard({
             {isUnseen && <View accessible role="img" aria-label="Not opened yet" style={styles.dot} />}
             <AppText variant="heading">{customerName ?? accountName}</AppText>
           </Row>
-          <OrderProgressBadge order={order} now={now} />
+          <OrderProgressBadge order={order} now={pollTime ?? now} />
         </Row>
         <Stack gap="none">
           <AppText variant="bodySmall" color="textSupporting">
@@ -102,11 +104,9 @@ export function QueueCard({
           </AppText>
           <AppText variant="bodySmall">{joinIdentifiers(describeOrder(order, now))}</AppText>
         </Stack>
-        <Row wrap gap="xs">
-          <OrderFlags order={order} />
-        </Row>
         {hasArrived && !!vehicle && <VehicleNote vehicle={vehicle} />}
       </Touchable>
+      {hasArrived && flags}
       {isSelected === undefined && isOrderOpen(state) && (
         <View style={hasArrived ? styles.heroButton : styles.rowButton}>
           <CardButton
@@ -118,12 +118,14 @@ export function QueueCard({
           />
         </View>
       )}
+      {!hasArrived && flags}
     </Container>
   );
-}
+});
 
 const useStyles = createStyleHook(({ colors }) => ({
-  summary: { gap: SPACE.xs, padding: SPACE.md, paddingBottom: 10 },
+  summary: { gap: SPACE.xs, padding: SPACE.md, paddingBottom: SPACE.xs },
+  flags: { width: '100%', paddingHorizontal: SPACE.md, paddingBottom: SPACE.sm },
   // With large text the button wraps below the summary and fills the width.
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   rowSummary: { flexGrow: 1000, flexBasis: 165 },

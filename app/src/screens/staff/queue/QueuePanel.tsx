@@ -1,11 +1,11 @@
-import { formatCount, getOrderAlertKey, type QueueOrder } from '@coilside/domain';
+import { getArrivalStatus, getOrderAlertKey, type QueueOrder } from '@coilside/domain';
 import { useIsFocused } from '@react-navigation/native';
+import { takeWhile } from 'es-toolkit';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
 import { useOrderQueueQuery, useOrderSearchQuery } from '../../../api/staffOrders';
 import {
   AppText,
-  Banner,
   Chip,
   EmptyState,
   OfflineBanner,
@@ -18,10 +18,10 @@ import { SPACE } from '../../../constants/theme';
 import { ErrorBanner } from '../../../features/query/ErrorBanner';
 import { QueryState } from '../../../features/query/QueryState';
 import { useSearchDraft } from '../../../features/query/useSearchText';
-import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { usePressSnapshot } from '../usePressSnapshot';
 import { QueueCard } from './QueueCard';
 import { QueueControls } from './QueueControls';
+import { QueueNotices } from './QueueNotices';
 import { QueueShortcuts } from './QueueShortcuts';
 import { ShortagesSheet } from './ShortagesSheet';
 import { type QueueFilter, useQueueView } from './useQueueView';
@@ -48,7 +48,6 @@ interface QueuePanelProps {
 
 /** The store's open orders, the most urgent first, or the results of a search over all of its orders. */
 export function QueuePanel({ selectedOrderId, onOpenOrder }: QueuePanelProps): ReactElement {
-  const navigation = useAppNavigation();
   const { height, fontScale } = useWindowDimensions();
   const listRef = useRef<FlatList>(null);
   const [filter, setFilter] = useState<QueueFilter>('all');
@@ -65,7 +64,7 @@ export function QueuePanel({ selectedOrderId, onOpenOrder }: QueuePanelProps): R
   const [view, pressHandlers] = usePressSnapshot(
     useQueueView(filter, isSearching ? { orders: searchQuery.data } : null),
   );
-  const { orders, staleReason, requestCount, shortageCount } = view;
+  const { orders, staleReason, requestCount } = view;
   const isPinned = height / fontScale >= MIN_PINNED_HEIGHT;
   const isFinishedList = filter === 'finished' && !isSearching;
 
@@ -91,6 +90,11 @@ export function QueuePanel({ selectedOrderId, onOpenOrder }: QueuePanelProps): R
       onChangeFilter={selectFilter}
     />
   );
+  // Customers at the curb come before everything else.
+  const arrivedCount = takeWhile(orders ?? [], (order) => getArrivalStatus(order) === 'arrived').length;
+  const notices = !isSearching && (
+    <QueueNotices view={view} onOpenShortages={() => setAreShortagesVisible(true)} />
+  );
   const header = (
     <Stack>
       {!isPinned && controls}
@@ -115,22 +119,7 @@ export function QueuePanel({ selectedOrderId, onOpenOrder }: QueuePanelProps): R
           onRetry={() => void queueQuery.refetch()}
         />
       )}
-      {requestCount > 0 && !isSearching && (
-        <Banner
-          tone="accent"
-          icon="person-add"
-          title={`${formatCount(requestCount, 'account request')} waiting`}
-          onPress={() => navigation.navigate('AccountRequests')}
-        />
-      )}
-      {shortageCount > 0 && !isSearching && (
-        <Banner
-          tone="warning"
-          icon="inventory"
-          title={`${formatCount(shortageCount, 'part')} short on the shelf`}
-          onPress={() => setAreShortagesVisible(true)}
-        />
-      )}
+      {arrivedCount === 0 && notices}
     </Stack>
   );
   const emptyState = searchText ? (
@@ -177,12 +166,13 @@ export function QueuePanel({ selectedOrderId, onOpenOrder }: QueuePanelProps): R
           <Stack {...pressHandlers}>
             <QueueCard
               order={order}
-              now={view.now}
+              pollTime={getArrivalStatus(order) && view.now}
               isFirst={index === 0}
               isUnseen={view.unseenKeys.some((key) => key === getOrderAlertKey(order))}
               isSelected={selectedOrderId === undefined ? undefined : order.id === selectedOrderId}
               onOpen={onOpenOrder}
             />
+            {index === arrivedCount - 1 && notices}
           </Stack>
         )}
         windowSize={WINDOW_SIZE}
