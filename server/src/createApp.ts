@@ -2,6 +2,7 @@ import compression from 'compression';
 import express, { type Express, type RequestHandler } from 'express';
 import { createNotFoundError } from './ApiError';
 import type { ServerContext } from './context';
+import { waitForSpareCapacity } from './integrations/waitForSpareCapacity';
 import { createApiRouter } from './middleware/apiRouter';
 import { createAppVersionCheck } from './middleware/appVersion';
 import { createErrorHandler } from './middleware/errorHandler';
@@ -24,6 +25,7 @@ export function createApp(context: ServerContext, webApp?: RequestHandler): Expr
     createSecurityHeaders(context.settings.EXPO_PUBLIC_SENTRY_DSN),
   );
   app.use(FILES_PATH, createFileRouter(context.settings.FILES_DIRECTORY));
+  app.use('/api/notifications/poll', (_request, _response, next) => waitForSpareCapacity().then(next));
   app.use(
     '/api',
     compression({ threshold: '4kb' }),

@@ -7,6 +7,7 @@ import {
 import { delay } from 'es-toolkit';
 import type { ServerContext } from '../context';
 import { notifyUsers } from '../controllers/notifications';
+import { waitForSpareCapacity } from '../integrations/waitForSpareCapacity';
 import { claimPromotionRecipients, selectCurrentPromotions } from '../models/promotions';
 import { selectStores } from '../models/stores';
 
@@ -45,6 +46,7 @@ export async function pushPromotions(context: ServerContext, signal?: AbortSigna
         const recipientCount = await pushBatch(context, promotion, storeId);
         if (recipientCount === 0) break;
         await delay(recipientCount * DELAY_PER_RECIPIENT_MS);
+        await waitForSpareCapacity();
       }
     }
   }
