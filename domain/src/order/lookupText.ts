@@ -1,5 +1,6 @@
 import { compact } from 'es-toolkit';
-import { formatBtuh, formatMeasurements } from '../compressor';
+import { formatBtuh, formatEvaporatingTemp, formatMeasurements } from '../compressor';
+import { APPLICATION_LABELS, MODULATION_NAMES } from '../compressor/matching/labels';
 import type { CrossRefQuery } from '../schemas';
 import type { RequestedLine } from './input';
 
@@ -32,4 +33,37 @@ export function describeLookup({
     measurements && `Measured: ${measurements}`,
     warrantySerial && `Warranty serial ${warrantySerial}`,
   ]);
+}
+
+/** Names the compressor of a question to the counter, which may consist of a photo alone. */
+export function formatQuestionSubject({ model, capacityBtuh }: CrossRefQuery): string {
+  if (model) return model.toUpperCase();
+  return capacityBtuh ? `${formatBtuh(capacityBtuh)} compressor` : 'Nameplate photo';
+}
+
+/** Lists all that a question states about its compressor, other than the model. */
+export function listQuestionFacts(
+  lookup: CrossRefQuery,
+  warrantySerial: string | null,
+): { label: string; value: string }[] {
+  const { refrigerant, voltage, phase, application, heatPump, modulation, capacityBtuh, evaporatingTempF } =
+    lookup;
+  const partsByLabel = {
+    Refrigerant: [refrigerant],
+    Supply: [voltage && `${voltage} V`, phase && `${phase}-phase`],
+    Use: [
+      application && APPLICATION_LABELS[application].label,
+      heatPump !== undefined && (heatPump ? 'Heat pump' : 'Cooling only'),
+      modulation && MODULATION_NAMES[modulation],
+    ],
+    Capacity: [
+      capacityBtuh && formatBtuh(capacityBtuh),
+      evaporatingTempF !== undefined && `${formatEvaporatingTemp(evaporatingTempF)} evaporating`,
+    ],
+    Measured: [formatMeasurements(lookup)],
+    'Unit serial': [warrantySerial, lookup.underWarranty && 'Under warranty'],
+  };
+  return Object.entries(partsByLabel)
+    .map(([label, parts]) => ({ label, value: parts.filter(Boolean).join(' · ') }))
+    .filter(({ value }) => value !== '');
 }

@@ -1,0 +1,68 @@
+import { uniq } from 'es-toolkit';
+import { formatMotorSupplies } from '../compressor/parser/formatModel';
+import { decodeExactModel } from '../compressor/parser';
+import type { UncertainCharacter } from '../schemas/nameplate';
+import { getSpanCorners } from './layout';
+import { agreesWithSupply, type ModelCandidate, replaceCharacter } from './modelCandidates';
+import type { PrintedRatings } from './ratings';
+
+const MIN_CERTAIN_PROBABILITY = 0.9;
+const MIN_OPTION_PROBABILITY = 0.02;
+const MAX_OPTION_COUNT = 3;
+/** Another candidate whose score is within this distance of the best one is a real possibility. */
+const RIVAL_SCORE_DISTANCE = 2.5;
+
+function isSupplyConfirmed({ decoded }: ModelCandidate, ratings: PrintedRatings): boolean {
+  return Boolean(ratings.voltage && ratings.phase && agreesWithSupply(decoded, ratings));
+}
+
+function listRivals(best: ModelCandidate, candidates: readonly ModelCandidate[]): ModelCandidate[] {
+  return candidates.filter(
+    ({ key, score }) => !best.key.startsWith(key) && best.score - score < RIVAL_SCORE_DISTANCE,
+  );
+}
+
+function listUncertainCharacters(
+  best: ModelCandidate,
+  rivals: readonly ModelCandidate[],
+  ratings: PrintedRatings,
+): UncertainCharacter[] {
+  return [...best.model.matchAll(/[A-Z\d]/g)].flatMap(({ 0: text, index }, keyIndex) => {
+    const source = best.alignment.sources[keyIndex];
+    const rivalTexts = rivals
+      .filter(({ key }) => replaceCharacter(key, keyIndex, text) === best.key)
+      .map(({ key }) => key.charAt(keyIndex));
+    if (source?.text === text && source.probability >= MIN_CERTAIN_PROBABILITY && rivalTexts.length === 0)
+      return [];
+
+    const readings = source
+      ? [source, ...source.alternatives.filter(({ probability }) => probability >= MIN_OPTION_PROBABILITY)]
+      : [];
+    const options = uniq([text, ...rivalTexts, ...readings.map((reading) => reading.text)]).slice(
+      0,
+      MAX_OPTION_COUNT,
+    );
+    const supplies = options.flatMap((option) => {
+      const decoded = decodeExactModel(replaceCharacter(best.model, index, option));
+      return formatMotorSupplies(decoded?.supplies ?? []) || [];
+    });
+    const decidesSupply = uniq(supplies).length > 1 && !isSupplyConfirmed(best, ratings);
+    return [{ index, options, decidesSupply, corners: source?.span ? getSpanCorners(source.span) : null }];
+  });
+}
+
+/** Judges the first of `candidates`. `isScanned` means that a barcode holds the same characters. */
+export function assessCertainty(
+  best: ModelCandidate,
+  candidates: readonly ModelCandidate[],
+  { ratings, isScanned }: { ratings: PrintedRatings; isScanned: boolean },
+): { isConfident: boolean; uncertainCharacters: UncertainCharacter[] } {
+  const rivals = isScanned ? [] : listRivals(best, candidates);
+  const uncertainCharacters = isScanned ? [] : listUncertainCharacters(best, rivals, ratings);
+  const isCertain =
+    isScanned || (best.alignment.cost === 0 && uncertainCharacters.length + rivals.length === 0);
+  return {
+    isConfident: isCertain && !best.decoded?.isPartial && isSupplyConfirmed(best, ratings),
+    uncertainCharacters,
+  };
+}
