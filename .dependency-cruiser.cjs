@@ -6,10 +6,9 @@ function forbidImport(name, fromPath, toPath) {
 
 module.exports = {
   forbidden: [
-    forbidImport('domain-imports-no-workspace', '^domain/', '^(app|server|dev)/'),
-    forbidImport('app-does-not-import-server', '^app/', '^server/'),
-    forbidImport('server-does-not-import-app', '^server/', '^app/'),
-    forbidImport('production-does-not-import-dev', '^(app|server|domain)/', '^(dev|e2e|bench)/'),
+    forbidImport('domain-imports-no-workspace', '^domain/', '^(app|admin|server|dev)/'),
+    forbidImport('workspaces-share-only-domain', '^(app|admin|server)/', '^(?!$1/)(app|admin|server)/'),
+    forbidImport('production-does-not-import-dev', '^(app|admin|server|domain)/', '^(dev|e2e|bench)/'),
     forbidImport('routes-call-controllers', '^server/src/routes/', '^server/src/models/'),
     forbidImport(
       'controllers-know-no-http',
@@ -39,6 +38,16 @@ module.exports = {
       '^app/src/features/',
     ),
     forbidImport('contexts-import-no-component', '^app/src/context/', '^app/src/components/'),
+    forbidImport(
+      'admin-pages-are-independent',
+      '^admin/src/pages/([^/]+)/',
+      '^admin/src/(shell/|pages/(?!$1/))',
+    ),
+    forbidImport(
+      'admin-shared-code-imports-no-page',
+      '^admin/src/(components|lib)/',
+      '^admin/src/(pages|shell)/',
+    ),
     {
       name: 'domain-has-no-io',
       severity: 'error',
@@ -49,7 +58,7 @@ module.exports = {
   ],
   options: {
     doNotFollow: { path: 'node_modules' },
-    exclude: { path: '^(app|server|dev)/(dist|public|\\.expo|\\.data)/' },
+    exclude: { path: '^(app|admin|server|dev)/(dist|public|\\.expo|\\.data)/' },
     tsPreCompilationDeps: true,
     enhancedResolveOptions: { exportsFields: ['exports'], conditionNames: ['import', 'require', 'default'] },
   },

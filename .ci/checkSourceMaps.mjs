@@ -3,7 +3,7 @@
 // so that missing or empty maps cannot pass.
 import assert from 'node:assert/strict';
 import { readdirSync, readFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { dirname, join, resolve } from 'node:path';
 
 const [directory, expectedSource] = process.argv.slice(2);
 const repositoryRoot = join(import.meta.dirname, '..');
@@ -11,8 +11,13 @@ const DEV_SOURCE_PATTERN = /^[./]*(dev|e2e|bench)\/|@coilside\/dev\//;
 
 const sources = readdirSync(directory, { recursive: true })
   .filter((fileName) => fileName.endsWith('.map'))
-  .flatMap((fileName) => JSON.parse(readFileSync(join(directory, fileName), 'utf8')).sources)
-  .map((source) => (source.startsWith(`${repositoryRoot}/`) ? source.slice(repositoryRoot.length) : source));
+  .map((fileName) => join(directory, fileName))
+  .flatMap((mapPath) =>
+    JSON.parse(readFileSync(mapPath, 'utf8')).sources.map((source) => {
+      const sourcePath = resolve(dirname(mapPath), source);
+      return sourcePath.startsWith(`${repositoryRoot}/`) ? sourcePath.slice(repositoryRoot.length) : source;
+    }),
+  );
 
 assert.ok(
   sources.some((source) => source.endsWith(expectedSource)),

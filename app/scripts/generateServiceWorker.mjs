@@ -22,7 +22,7 @@ const { count, size, warnings } = await generateSW({
   // A file with a content hash in its name can come from the HTTP cache.
   dontCacheBustURLsMatching: /[.-][0-9a-f]{32}[.@]/,
   navigateFallback: '/index.html',
-  navigateFallbackDenylist: [/^\/(api|_expo|assets|vendor)([/?]|$)/],
+  navigateFallbackDenylist: [/^\/(admin|api|_expo|assets|vendor)([/?]|$)/],
   runtimeCaching: [
     // installRelease.js fills this cache for tabs that still run an earlier release.
     { urlPattern: /\/_expo\/static\/[\w./-]+$/, handler: 'CacheFirst', options: { cacheName: 'chunks' } },

@@ -11,6 +11,7 @@ export function createUser(overrides: Partial<User> = {}): User {
     accountStatus: 'approved',
     pendingAccountNo: null,
     role: 'tech',
+    isManager: false,
     staffStoreId: null,
     defaultStoreId: '1',
     units: 'imperial',

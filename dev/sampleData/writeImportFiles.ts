@@ -16,6 +16,7 @@ import { PRODUCT_ROWS } from './products';
 import { writePromotions } from './promotions';
 import type { CsvRow } from './sampleProduct';
 import { STALE_STOCK_STORE_CODE, STORE_ROWS } from './stores';
+import { TEST_LOGINS } from './testLogins';
 
 const STALE_STOCK_AGE_HOURS = 30;
 
@@ -60,6 +61,7 @@ export async function writeImportFiles(directory: string, now: Date): Promise<Im
     writeCsv('accounts', ACCOUNT_ROWS),
     writeCsv('prices', PRICE_ROWS),
     writeCsv('staff', STAFF_ROWS),
+    writeCsv('managers', [{ email: TEST_LOGINS.manager.email }]),
     writeCsv('documents', documentRows),
     writeCsv('promotions', promotionRows),
   ]);

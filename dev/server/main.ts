@@ -4,6 +4,7 @@ import type { ServerContext } from '@coilside/server/src/context';
 import { Router } from 'express';
 import getPort, { portNumbers } from 'get-port';
 import { SIGN_IN_CODE_PATH, type SignInCode } from '../signInCode';
+import { startAdminServer } from './adminServer';
 import { createExpoProxy, runExpoServer } from './expoServer';
 import { isLocalRequest } from './isLocalRequest';
 import { dropDatabase } from './postgres';
@@ -50,6 +51,8 @@ async function runDevServer(): Promise<void> {
       isLocalRequest(request) && latestCode && (await hasValidCode(backend.context, latestCode.email));
     response.set('Cache-Control', 'no-store').json(isShown ? latestCode : null);
   });
+  const adminServer = await startAdminServer();
+  devRouter.use('/admin', adminServer.handleRequest);
   devRouter.use(createExpoProxy(expoPort));
 
   const shutdown = new AbortController();
@@ -61,7 +64,7 @@ async function runDevServer(): Promise<void> {
     signal: shutdown.signal,
     onReady: () => printInstructions(port),
   });
-  await backend.stop();
+  await Promise.all([adminServer.stop(), backend.stop()]);
 }
 
 try {

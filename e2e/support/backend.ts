@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import { join } from 'node:path';
 import { MAIN_ACCOUNT_NO } from '@coilside/dev/sampleData/accounts';
 import { buildDatabaseUrl, createDatabaseIfMissing, dropDatabase } from '@coilside/dev/server/postgres';
 import type { ReceivedMail } from '@coilside/dev/server/smtpServer';
@@ -9,10 +10,17 @@ import { findProductId, findStoreId } from '@coilside/dev/sampleData/findIds';
 import { type OrderScenario, runOrderScenario } from '@coilside/dev/sampleData/orderScenario';
 import { setTestStock } from '@coilside/server/test/support/fixtures';
 import type { Session, User } from '@coilside/domain';
+import { Router } from 'express';
 import { START_TIME } from './startTime';
 
 export type TestBackend = Awaited<ReturnType<typeof startTestBackend>>;
 export type TestUser = Awaited<ReturnType<TestBackend['createUser']>>;
+
+/** Each worker has its own build of the web admin, which the fixtures in `admin/` make on demand. */
+export function getAdminDirectory() {
+  const { webDirectory } = JSON.parse(process.env.COILSIDE_E2E_RUN!);
+  return join(webDirectory, `../admin-${process.env.TEST_PARALLEL_INDEX}`);
+}
 
 /** Starts the real server and the stand-ins on a private copy of the sample database. */
 export async function startTestBackend() {
@@ -32,7 +40,7 @@ export async function startTestBackend() {
       LOG_LEVEL: process.env.LOG_LEVEL ?? 'silent',
     },
     clock,
-    webApp: createWebApp(webDirectory),
+    webApp: Router().use('/admin', createWebApp(getAdminDirectory())).use(createWebApp(webDirectory)),
     onMail: (mail) => sentMail.push(mail),
   });
   const { database } = server.context;

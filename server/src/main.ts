@@ -1,12 +1,14 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { withTimeout } from 'es-toolkit';
+import { Router } from 'express';
 import { parseSettings, serverSettingsSchema } from './config/settings';
 import { createExternalServices } from './integrations/externalServices';
 import { createWebApp } from './middleware/webApp';
 import { startServer } from './startServer';
 
 const WEB_BUILD_DIRECTORY = join(import.meta.dirname, '../../app/dist');
+const ADMIN_BUILD_DIRECTORY = join(import.meta.dirname, '../../admin/dist');
 /** Shorter than the 30 s after which process managers commonly send SIGKILL. */
 const STOP_TIMEOUT_MS = 25_000;
 
@@ -14,7 +16,8 @@ try {
   const settings = parseSettings(serverSettingsSchema, process.env);
   const services = createExternalServices(settings);
   const hasWebApp = existsSync(join(WEB_BUILD_DIRECTORY, 'index.html'));
-  const webApp = hasWebApp ? createWebApp(WEB_BUILD_DIRECTORY) : undefined;
+  const webApp = Router().use('/admin', createWebApp(ADMIN_BUILD_DIRECTORY));
+  if (hasWebApp) webApp.use(createWebApp(WEB_BUILD_DIRECTORY));
   const server = await startServer(settings, services, webApp);
   // graphile-worker does not await the query that records a job's result. If it fails, Node would end the process.
   process.on('unhandledRejection', (error) => services.logger.error({ err: error }, 'Unhandled rejection'));

@@ -259,13 +259,15 @@ const CASES_BY_ROUTE = {
   ],
 };
 
+/** admin/access.test.ts covers the others. */
+const APP_ROUTES = ROUTES.filter(({ access }) => access !== 'manager');
 const readOnlyScenario = await createScenario();
 
 test('has cases for exactly the routes of the route table', () => {
-  expect(Object.keys(CASES_BY_ROUTE).sort()).toEqual(ROUTES.map(formatRouteName).sort());
+  expect(Object.keys(CASES_BY_ROUTE).sort()).toEqual(APP_ROUTES.map(formatRouteName).sort());
 });
 
-describe.each(ROUTES.map((route) => [formatRouteName(route), route]))('%s', (routeName, route) => {
+describe.each(APP_ROUTES.map((route) => [formatRouteName(route), route]))('%s', (routeName, route) => {
   test.each(CASES_BY_ROUTE[routeName] ?? [])(
     'returns $statuses and no restricted data to the wrong user',
     async ({ statuses, expectedData, buildRequest }) => {

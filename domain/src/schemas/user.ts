@@ -24,6 +24,8 @@ export const userSchema = z
     /** A second account that waits for approval while an approved one is in use. Release 1.0.0 cached none. */
     pendingAccountNo: z.string().nullable().default(null),
     role: z.enum(['tech', 'staff']),
+    /** May use the web admin. Release 1.0.0 cached none. */
+    isManager: z.boolean().default(false),
     staffStoreId: idSchema.nullable(),
     defaultStoreId: idSchema.nullable(),
     units: unitsSchema,

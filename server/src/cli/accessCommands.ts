@@ -1,6 +1,7 @@
 import { accountNoSchema, emailSchema } from '@coilside/domain';
 import { Argument, type Command } from 'commander';
 import { listAccess, restoreAccess, revokeAccess } from '../controllers/admin/access';
+import { listManagers, removeManager } from '../controllers/admin/managers';
 import { listStaff, restoreStaff, revokeStaff } from '../controllers/admin/staff';
 import { createAction } from './adminContext';
 import { createArgumentParser } from './arguments';
@@ -45,6 +46,32 @@ export function addStaffCommands(program: Command): void {
       createAction(async (context, email: string) => {
         await restoreStaff(context, email);
         printLine(`${email} is staff again.`);
+      }),
+    );
+}
+
+export function addManagerCommands(program: Command): void {
+  const managers = program.command('managers').description('list or remove the users of the web admin');
+  managers
+    .command('list')
+    .description('list the managers')
+    .action(
+      createAction(async (context) => {
+        const { items } = await listManagers(context);
+        printTable(
+          ['Email', 'Name'],
+          items.map(({ email, name }) => [email, name ?? '']),
+        );
+      }),
+    );
+  managers
+    .command('remove')
+    .description('remove a manager other than the last')
+    .addArgument(EMAIL_ARGUMENT)
+    .action(
+      createAction(async (context, email: string) => {
+        await removeManager(context, email);
+        printLine(`${email} is no longer a manager. An import that lists the email adds it again.`);
       }),
     );
 }

@@ -16,7 +16,7 @@ export async function runWithDatabase(task: (context: CommandContext) => Promise
   const pool = createPool(settings.DATABASE_URL, noop);
   try {
     await assertReachable(pool);
-    await task({ pool, database: createDatabase(pool), settings });
+    await task({ pool, database: createDatabase(pool), settings, actor: null });
   } finally {
     await pool.end();
   }

@@ -1,7 +1,7 @@
 import { Command } from 'commander';
 import { ApiError } from '../ApiError';
 import { ImportError } from '../importers/errors';
-import { addAccessCommands, addStaffCommands } from './accessCommands';
+import { addAccessCommands, addManagerCommands, addStaffCommands } from './accessCommands';
 import { assertOptionsNotTakenByNpm } from './arguments';
 import { addExportCommand } from './exportCommand';
 import { addImportCommands } from './importCommands';
@@ -38,6 +38,7 @@ export async function runAdminCommand(args: string[]): Promise<number> {
   addExportCommand(program);
   addStatusCommand(program);
   addStaffCommands(program);
+  addManagerCommands(program);
   addAccessCommands(program);
   addWithdrawalCommands(program);
 

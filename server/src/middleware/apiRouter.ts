@@ -1,3 +1,4 @@
+import { promisify } from 'node:util';
 import { once } from 'es-toolkit';
 import { json, Router, type Response } from 'express';
 import { ipKeyGenerator, rateLimit } from 'express-rate-limit';
@@ -17,6 +18,7 @@ import { sendCompressedJson } from './sendCompressedJson';
 const MAX_BODY_SIZE = '100kb';
 const NO_BYTES = Buffer.alloc(0);
 
+const readJsonBody = promisify(json({ limit: MAX_BODY_SIZE }));
 const getOpenApiDocument = once(() => buildOpenApiDocument(ROUTES));
 
 /** The counter must see its orders, and a load balancer must not drop a server that can still take them. */
@@ -45,10 +47,12 @@ export function createApiRouter(serverContext: ServerContext): Router {
 
   for (const route of ROUTES) {
     const context = { ...serverContext, database: serverContext.databases[classifyRoute(route)] };
-    const bodyParsers = route.binaryBody ? [] : [json({ limit: MAX_BODY_SIZE })];
-    router[route.method](route.path, ...bodyParsers, async (request, response) => {
+    router[route.method](route.path, async (request, response) => {
       response.setHeader('Cache-Control', 'no-store');
+      // An admin route tells others nothing but that it is not theirs, whatever they send.
+      if (route.body && route.access !== 'manager') await readJsonBody(request, response);
       const viewer = await authorizeRequest(context, route.access, request.headers.authorization);
+      if (route.body && route.access === 'manager') await readJsonBody(request, response);
       const params = route.params?.safeParse(request.params);
       if (params?.error) throw createNotFoundError('Resource', request.path);
       const result = await route.handle(context, {

@@ -16,6 +16,9 @@ export async function authorizeRequest(
     throw new ApiError(401, 'unauthenticated', 'An Authorization header with a bearer token is required');
   }
   const viewer = await loadViewer(context, hashToken(authorization.replace(/^Bearer /i, '')));
+  if (access === 'manager' && !viewer.user.isManager) {
+    throw new ApiError(403, 'manager_required', 'isManager must be true');
+  }
   if (access === 'staff' && viewer.user.role !== 'staff') {
     throw new ApiError(403, 'staff_required', 'The staff role is required');
   }

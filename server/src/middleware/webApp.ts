@@ -1,8 +1,8 @@
 import { type RequestHandler, Router } from 'express';
 import expressStaticGzip from 'express-static-gzip';
 
-/** Expo puts an MD5 of the content in the name of each bundle and asset. */
-const HASHED_FILE_PATTERN = /[.-][0-9a-f]{32}[.@][^/]+$/;
+/** Expo and Vite put a hash of the content in the name of each bundle and asset. */
+const HASHED_FILE_PATTERN = /[.-][0-9a-f]{16,32}[.@][^/]+$/;
 const FILE_URL_PATTERN = /^\/(_expo|assets|vendor)(\/|$)|\.[a-z][a-z0-9]*$/;
 
 const rewritePageUrl: RequestHandler = (request, _response, next) => {

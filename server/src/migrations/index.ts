@@ -11,6 +11,7 @@ import { deliveryMigration } from './0010_delivery';
 import { ratingsMigration } from './0011_ratings';
 import { aliasesMigration } from './0012_aliases';
 import { pickupsMigration } from './0013_pickups';
+import { adminMigration } from './0016_admin';
 
 /**
  * SQL by migration name, applied in name order. A released migration is never edited. Migrations run while the
@@ -30,4 +31,5 @@ export const MIGRATIONS: Record<string, string> = {
   '0011_ratings': ratingsMigration,
   '0012_aliases': aliasesMigration,
   '0013_pickups': pickupsMigration,
+  '0016_admin': adminMigration,
 };

@@ -18,6 +18,7 @@ export async function findSessionUser(
       users.default_refrigerant, users.notify_promos, users.created_at, sessions.push_token, sessions.last_used_at,
       staff_members.store_id AS staff_store_id,
       CASE WHEN staff_members.store_id IS NULL THEN 'tech' ELSE 'staff' END AS role,
+      (SELECT true FROM managers WHERE email = users.email) IS NOT NULL AS is_manager,
       accounts.id AS account_id, accounts.name AS account_name,
       coalesce(accounts.account_no, pending.account_no) AS customer_account_no,
       CASE WHEN accounts.id IS NOT NULL THEN pending.account_no END AS pending_account_no,

@@ -14,6 +14,7 @@ interface ViewerByAccess {
   /** An approved customer account. */
   customer: CustomerViewer;
   staff: StaffViewer;
+  manager: Viewer;
 }
 export type AccessLevel = keyof ViewerByAccess;
 

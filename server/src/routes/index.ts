@@ -1,4 +1,5 @@
 import { accountRoutes } from './accounts';
+import { adminRoutes } from './admin';
 import { authRoutes } from './auth';
 import { compressorAvailabilityRoutes } from './compressorAvailability';
 import { crossReferenceRoutes } from './crossReference';
@@ -19,6 +20,7 @@ import { warrantyRoutes } from './warranty';
 /** Every JSON endpoint. The router, the OpenAPI document and the access test all read this table. */
 export const ROUTES: readonly Route[] = [
   ...accountRoutes,
+  ...adminRoutes,
   ...authRoutes,
   ...compressorAvailabilityRoutes,
   ...crossReferenceRoutes,

@@ -15,6 +15,7 @@ const ACCESS_DESCRIPTIONS: Record<AccessLevel, string> = {
   trade: 'Requires an approved customer account, or the staff role.',
   customer: 'Requires an approved customer account.',
   staff: 'Requires the staff role.',
+  manager: 'Requires a manager.',
 };
 
 function describeContent(

@@ -1,6 +1,7 @@
 import { ApiError } from '../../ApiError';
 import { quoteValue } from '../../importers/errors';
 import { updateWithdrawn, type WithdrawableType } from '../../models/withdrawals';
+import { runAuditedChange } from './audit';
 import type { AdminContext } from './context';
 
 export type { WithdrawableType };
@@ -14,14 +15,24 @@ export const KEY_COLUMNS: Record<WithdrawableType, string> = {
   promotion: 'promotion_code',
 };
 
+const WITHDRAWAL_VERBS: Partial<Record<WithdrawableType, string>> = {
+  product: 'Discontinued',
+  account: 'Closed',
+};
+
 /** Withdraws or restores one record, and returns its key as it is stored. */
 export async function setWithdrawn(
-  { database }: AdminContext,
+  context: AdminContext,
   type: WithdrawableType,
   key: string,
   isWithdrawn: boolean,
 ): Promise<string> {
-  const storedKey = await updateWithdrawn(database, type, key.trim(), isWithdrawn);
+  const verb = isWithdrawn ? (WITHDRAWAL_VERBS[type] ?? 'Withdrew') : 'Restored';
+  const storedKey = await runAuditedChange(
+    context,
+    (transaction) => updateWithdrawn(transaction, type, key.trim(), isWithdrawn),
+    (changedKey) => (changedKey === undefined ? null : `${verb} ${type} ${changedKey}`),
+  );
   if (storedKey !== undefined) return storedKey;
   throw new ApiError(404, 'not_found', `No ${type} has the ${KEY_COLUMNS[type]} ${quoteValue(key)}.`);
 }

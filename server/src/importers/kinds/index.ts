@@ -5,6 +5,7 @@ import { compressorsImporter } from './compressors';
 import { crossrefsImporter } from './crossrefs';
 import { documentsImporter } from './documents';
 import { inventoryImporter } from './inventory';
+import { managersImporter } from './managers';
 import { pricesImporter } from './prices';
 import { productsImporter } from './products';
 import { promotionsImporter } from './promotions';
@@ -25,6 +26,7 @@ export const IMPORTERS = {
   accounts: accountsImporter,
   prices: pricesImporter,
   staff: staffImporter,
+  managers: managersImporter,
   documents: documentsImporter,
   promotions: promotionsImporter,
 };
@@ -55,6 +57,7 @@ export const KIND_DETAILS: Record<ImportKind, KindDetails> = {
   accounts: { table: 'accounts', withdrawnField: 'closed' },
   prices: { table: 'account_prices', options: ['replace', 'partial'] },
   staff: { table: 'staff_members' },
+  managers: { table: 'managers' },
   documents: { table: 'documents', withdrawnField: 'withdrawn' },
   promotions: { table: 'promotions', withdrawnField: 'withdrawn' },
 };

@@ -1,0 +1,3 @@
+import { peopleRoutes } from './people';
+
+export const adminRoutes = [...peopleRoutes];
