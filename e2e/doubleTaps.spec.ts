@@ -4,9 +4,11 @@ import { clickButton, doubleTap, expect, fetchOrders, test } from './support';
 
 const UNDO_PERIOD_MS = 5_000;
 
-const getButton = (scope: Page | Locator, name: string | RegExp) => scope.getByRole('button', { name, exact: true });
+const getButton = (scope: Page | Locator, name: string | RegExp) =>
+  scope.getByRole('button', { name, exact: true });
 const getHeading = (page: Page, name: string) => page.getByRole('heading', { name });
-const getOrderCard = (page: Page, { number }: Order) => page.getByRole('group', { name: `Order ${number}`, exact: true });
+const getOrderCard = (page: Page, { number }: Order) =>
+  page.getByRole('group', { name: `Order ${number}`, exact: true });
 const listLines = ({ lines }: Order) => lines.map(({ qty, partNo }) => `${qty} ${partNo}`);
 
 test.slow();
@@ -45,7 +47,9 @@ test('the second tap of a double tap does nothing in any main flow', async ({
   });
 
   await test.step('a kit reaches the cart once, where a stepper counts both taps and a removal one', async () => {
-    const [compressorId, equipmentId] = await Promise.all(['APG031KAA', 'NAC14030A'].map(backend.getProductId));
+    const [compressorId, equipmentId] = await Promise.all(
+      ['APG031KAA', 'NAC14030A'].map(backend.getProductId),
+    );
     await page.goto(`/cross-ref/kit/${compressorId}?model=ZP31K5E-PFV-830&equipmentId=${equipmentId}`);
     await doubleTap(getButton(page, 'Add kit to order'), 400, submitButton);
     await expectPointerOnSubmit();
@@ -86,7 +90,12 @@ test('the second tap of a double tap does nothing in any main flow', async ({
   await test.step('each step at the counter advances one order by one state', async () => {
     const [order] = await fetchOrders(technician);
     const listOtherOrders = () =>
-      backend.database.selectFrom('orders').select(['id', 'state']).where('id', '!=', order!.id).orderBy('id').execute();
+      backend.database
+        .selectFrom('orders')
+        .select(['id', 'state'])
+        .where('id', '!=', order!.id)
+        .orderBy('id')
+        .execute();
     const expectedOrders = await listOtherOrders();
     const card = getOrderCard(staffPage, order!);
     await staffPage.goto('/orders');
@@ -130,7 +139,9 @@ test('serial, replacement, kit, order and pickup survive double taps, reloads an
   }
 
   await test.step('from the serial to the kit', async () => {
-    const replacement = page.getByRole('list', { name: 'Replacements' }).getByRole('button', { name: /APG031KAA/ });
+    const replacement = page
+      .getByRole('list', { name: 'Replacements' })
+      .getByRole('button', { name: /APG031KAA/ });
     await page.goto('/warranty');
     await page.getByRole('textbox', { name: /^Serial/ }).fill('AB1234CD');
     await takeStep(getButton(page, 'Check warranty'), getButton(page, 'Find replacement compressor'));
@@ -158,10 +169,17 @@ test('serial, replacement, kit, order and pickup survive double taps, reloads an
     await expect(page.getByText('All in stock at Garland')).toBeVisible();
     await takeStep(getButton(page, 'Submit order'), getButton(page, "I'm on my way"));
     await takeStep(getButton(page, "I'm on my way"), getButton(page, "I'm here"));
-    await takeStep(getButton(page, "I'm here"), page.getByRole('status').filter({ hasText: "knows you're here" }));
+    await takeStep(
+      getButton(page, "I'm here"),
+      page.getByRole('status').filter({ hasText: "knows you're here" }),
+    );
   });
 
-  const orderIds = await backend.database.selectFrom('orders').select('id').where('userId', '=', technician.id).execute();
+  const orderIds = await backend.database
+    .selectFrom('orders')
+    .select('id')
+    .where('userId', '=', technician.id)
+    .execute();
   expect(orderIds).toHaveLength(1);
   const orderPath = `/staff/orders/${orderIds[0]!.id}`;
 
@@ -180,5 +198,12 @@ test('serial, replacement, kit, order and pickup survive double taps, reloads an
     note: 'Compressor under warranty: serial AB1234CD, model NAC14030A.',
     lines: [{ warrantySerial: 'AB1234CD', lookup: { model: 'ZP31K5E-PFV-830' } }, { lookup: null }],
   });
-  expect(order.history.map(({ type }) => type)).toEqual(['submitted', 'on_the_way', 'arrived', 'preparing', 'ready', 'picked_up']);
+  expect(order.history.map(({ type }) => type)).toEqual([
+    'submitted',
+    'on_the_way',
+    'arrived',
+    'preparing',
+    'ready',
+    'picked_up',
+  ]);
 });
