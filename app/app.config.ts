@@ -51,9 +51,19 @@ const config: ExpoConfig = {
     [
       'expo-camera',
       {
-        cameraPermission: 'Coilside uses the camera to scan barcodes and to turn on the flashlight.',
+        cameraPermission:
+          'Coilside uses the camera to scan barcodes, to photograph nameplates and to turn on the flashlight.',
         microphonePermission: false,
         recordAudioAndroid: false,
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        // The system's picker shows no prompt, but Apple requires the text of any app that links PhotoKit.
+        photosPermission:
+          'Coilside reads the model and serial number from the nameplate photo that you choose.',
+        microphonePermission: false,
       },
     ],
     [

@@ -42,6 +42,7 @@ export function createFakeServices(api: FakeApi) {
       getStatus: async () => 'missing',
       requestPermission: async () => 'missing',
       hasTorch: async () => false,
+      pickPhoto: async () => null,
       Preview: () => null,
     } as Services['camera'],
     links: {

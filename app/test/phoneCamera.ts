@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { Camera, CameraView } from 'expo-camera';
 import * as Device from 'expo-device';
 import { AppState, type AppStateStatus } from 'react-native';
@@ -6,7 +6,15 @@ import { camera } from '../src/services/camera/camera';
 import { createTestDevice, type TestDeviceOptions } from './testDevice';
 
 jest.mock('expo-camera', () => ({
-  CameraView: () => null,
+  // As in the library, it is a class whose instance takes the pictures.
+  CameraView: class extends jest.requireActual('react').Component {
+    async takePictureAsync() {
+      return { uri: 'file:///cache/Camera/1.jpg' };
+    }
+    render() {
+      return null;
+    }
+  },
   Camera: { getCameraPermissionsAsync: jest.fn(), requestCameraPermissionsAsync: jest.fn() },
 }));
 jest.mock('expo-device', () => ({ __esModule: true, DeviceType: { PHONE: 1, TABLET: 2 } }));
@@ -14,6 +22,7 @@ jest.mock('expo-device', () => ({ __esModule: true, DeviceType: { PHONE: 1, TABL
 const PERMISSIONS = {
   undetermined: { status: 'undetermined', canAskAgain: true },
   granted: { status: 'granted', canAskAgain: true },
+  denied: { status: 'denied', canAskAgain: true },
   blocked: { status: 'denied', canAskAgain: false },
 };
 
@@ -50,6 +59,12 @@ export function createCameraDevice(options: PhoneOptions = {}) {
 /** Returns the props of each mounted `CameraView`. */
 export function listCameraViews() {
   return screen.UNSAFE_queryAllByType(CameraView).map(({ props }) => props);
+}
+
+/** Waits for the camera to mount, and then reports that its session runs. */
+export async function emitCameraReady() {
+  await waitFor(() => expect(listCameraViews()).toHaveLength(1));
+  await act(async () => listCameraViews()[0].onCameraReady());
 }
 
 export function emitAppState(state: AppStateStatus) {

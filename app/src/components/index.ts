@@ -28,6 +28,7 @@ export * from './hooks/useBreakpoint';
 export * from './hooks/useCurrentMinute';
 export * from './hooks/useInputFocus';
 export * from './hooks/useIsKeyboardVisible';
+export * from './hooks/usePanZoomGesture';
 export * from './hooks/useProgressiveList';
 export * from './hooks/useScrollTargets';
 export * from './hooks/useStableCallback';

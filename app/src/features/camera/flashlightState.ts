@@ -1,7 +1,14 @@
 import { create } from 'zustand';
 
-export const useIsFlashlightOn = create<boolean>(() => false);
+export type FlashlightStatus = 'off' | 'starting' | 'on' | 'failed';
 
-export function setFlashlightOn(isOn: boolean): void {
-  useIsFlashlightOn.setState(isOn);
+export const useFlashlightStatus = create<FlashlightStatus>(() => 'off');
+
+/** True from the tap on, while the flashlight holds the camera. */
+export function useIsFlashlightOn(): boolean {
+  return useFlashlightStatus((status) => status === 'starting' || status === 'on');
+}
+
+export function setFlashlightStatus(status: FlashlightStatus): void {
+  useFlashlightStatus.setState(status);
 }

@@ -1,26 +1,33 @@
 import { useServices } from '../../context/RuntimeContext';
-import { setFlashlightOn, useIsFlashlightOn } from './flashlightState';
+import type { CameraStatus } from '../../services/camera/CameraProvider';
+import {
+  type FlashlightStatus,
+  setFlashlightStatus,
+  useFlashlightStatus,
+  useIsFlashlightOn,
+} from './flashlightState';
 import { useCameraAccess } from './useCameraAccess';
 
 interface Flashlight {
   hasTorch: boolean;
-  isOn: boolean;
-  isDenied: boolean;
-  /** Prompts for the camera permission at the first use. */
+  status: FlashlightStatus;
+  cameraStatus: CameraStatus | undefined;
+  /** Prompts for the camera permission unless it is granted. */
   toggleFlashlight(): Promise<void>;
 }
 
 export function useFlashlight(): Flashlight {
   const { haptics } = useServices();
-  const { status, hasTorch, requestPermission } = useCameraAccess();
+  const { status: cameraStatus, hasTorch, requestPermission } = useCameraAccess();
   const isOn = useIsFlashlightOn();
   return {
     hasTorch,
-    isOn,
-    isDenied: status === 'denied' || status === 'blocked',
+    status: useFlashlightStatus(),
+    cameraStatus,
     async toggleFlashlight() {
       haptics.playFeedback('selection');
-      setFlashlightOn(!isOn && (status === 'granted' || (await requestPermission()) === 'granted'));
+      const turnsOn = !isOn && (cameraStatus === 'granted' || (await requestPermission()) === 'granted');
+      setFlashlightStatus(turnsOn ? 'starting' : 'off');
     },
   };
 }

@@ -1,7 +1,12 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { FakeResponse } from '../../../test/FakeApi';
 import { createProductSummary } from '../../../test/fixtures';
-import { createCameraDevice, emitAppState, listCameraViews } from '../../../test/phoneCamera';
+import {
+  createCameraDevice,
+  emitAppState,
+  emitCameraReady,
+  listCameraViews,
+} from '../../../test/phoneCamera';
 import { renderRoute } from '../../../test/renderWithProviders';
 import { ScanScreen } from './ScanScreen';
 
@@ -44,6 +49,7 @@ test('opens the system settings when blocked, and starts the camera after a gran
 
 test('stops the camera in the background, and restarts it with the torch off', async () => {
   await renderScan({});
+  await emitCameraReady();
   fireEvent.press(await screen.findByText('Turn torch on'));
   expect(listCameraViews()).toMatchObject([{ enableTorch: true, facing: 'back' }]);
   await emitAppState('background');

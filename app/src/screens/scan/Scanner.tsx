@@ -6,7 +6,7 @@ import { ScrollView, useWindowDimensions } from 'react-native';
 import { type Action, ActionBar, AppText, Button, Screen, Stack } from '../../components';
 import { useServices } from '../../context/RuntimeContext';
 import { ThemeScope } from '../../context/ThemeContext';
-import { useIsFlashlightOn } from '../../features/camera/flashlightState';
+import { useCanRunCamera } from '../../features/camera/useCanRunCamera';
 import { ScreenHeader } from '../../features/header/ScreenHeader';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import type { CameraFailure } from '../../services/camera/CameraProvider';
@@ -16,7 +16,6 @@ import { isAmbiguousSerial, returnToField, type ScanField } from './scanNavigati
 import { getScanText } from './scanText';
 import { SerialCheck } from './SerialCheck';
 import { useCodeCapture } from './useCodeCapture';
-import { useIsInBackground } from './useIsInBackground';
 import { Viewfinder } from './Viewfinder';
 
 /** With large text or a short window, the panel scrolls beyond this fraction of the window height. */
@@ -35,9 +34,7 @@ export function Scanner({ field, manualAction, onFailure }: ScannerProps): React
   const { haptics } = useServices();
   const { height: windowHeight } = useWindowDimensions();
   const isFocused = useIsFocused();
-  const isInBackground = useIsInBackground();
-  // The flashlight's camera must be unmounted before this one is mounted.
-  const isCameraBusy = useIsFlashlightOn();
+  const canRunCamera = useCanRunCamera();
   const { code, captureCode, resumeCapture } = useCodeCapture();
   const [hasReturned, setHasReturned] = useState(false);
   const { title, hint } = getScanText(field);
@@ -80,9 +77,7 @@ export function Scanner({ field, manualAction, onFailure }: ScannerProps): React
         }
       >
         {isFocused && <StatusBar style="light" />}
-        {isFocused && !isInBackground && !isCameraBusy && (
-          <Viewfinder isScanning={code === null} onCode={handleCode} onFailure={onFailure} />
-        )}
+        {canRunCamera && <Viewfinder isScanning={code === null} onCode={handleCode} onFailure={onFailure} />}
       </Screen>
     </ThemeScope>
   );

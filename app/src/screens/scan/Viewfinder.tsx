@@ -4,9 +4,10 @@ import { Button } from '../../components';
 import { RADIUS, SPACE } from '../../constants/theme';
 import { useServices } from '../../context/RuntimeContext';
 import { createStyleHook } from '../../context/ThemeContext';
+import { AimingFrame } from '../../features/camera/AimingFrame';
 import { useCameraAccess } from '../../features/camera/useCameraAccess';
 import type { CameraPreviewProps } from '../../services/camera/CameraProvider';
-import { ScanFrame } from './ScanFrame';
+import { getScanFrameSize } from '../../services/camera/frames';
 
 interface ViewfinderProps extends Pick<CameraPreviewProps, 'onCode' | 'onFailure'> {
   /** False while a captured code is shown. */
@@ -18,6 +19,7 @@ export function Viewfinder({ isScanning, onCode, onFailure }: ViewfinderProps): 
   const styles = useStyles();
   const { camera, haptics } = useServices();
   const { hasTorch, refreshAccess } = useCameraAccess();
+  const [viewSize, setViewSize] = useState({ width: 0, height: 0 });
   const [isTorchOn, setIsTorchOn] = useState(false);
 
   function toggleTorch(): void {
@@ -26,9 +28,9 @@ export function Viewfinder({ isScanning, onCode, onFailure }: ViewfinderProps): 
   }
 
   return (
-    <View style={styles.viewfinder}>
+    <View style={styles.viewfinder} onLayout={({ nativeEvent }) => setViewSize(nativeEvent.layout)}>
       <camera.Preview isTorchOn={isTorchOn} onCode={onCode} onReady={refreshAccess} onFailure={onFailure} />
-      <ScanFrame isActive={isScanning} />
+      <AimingFrame framing={{ viewSize, frameSize: getScanFrameSize(viewSize) }} isActive={isScanning} />
       {hasTorch && (
         <Button
           variant={isTorchOn ? 'filled' : 'outline'}

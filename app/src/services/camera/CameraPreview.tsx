@@ -1,7 +1,8 @@
 import { type BarcodeSettings, CameraView } from 'expo-camera';
-import type { ReactElement } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import type { CameraPreviewProps } from './CameraProvider';
+import { takePhoto } from './phonePhotos';
 import { useCenteredBarcodes } from './useCenteredBarcodes';
 
 const SCANNER_SETTINGS: BarcodeSettings = {
@@ -9,15 +10,27 @@ const SCANNER_SETTINGS: BarcodeSettings = {
 };
 
 export function CameraPreview({ isTorchOn, onCode, onReady, onFailure }: CameraPreviewProps): ReactElement {
+  const cameraRef = useRef<CameraView>(null);
+  const [isRunning, setIsRunning] = useState(false);
   const scannerProps = useCenteredBarcodes(onCode);
+
+  function handleReady(): void {
+    const cameraView = cameraRef.current;
+    if (!cameraView) return;
+    setIsRunning(true);
+    onReady({ takePhoto: (framing) => takePhoto(cameraView, framing) });
+  }
+
   return (
     <CameraView
+      ref={cameraRef}
       style={StyleSheet.absoluteFill}
       facing="back"
-      enableTorch={isTorchOn}
+      // iOS sets the torch only before its session runs, which has no effect, and when this prop changes.
+      enableTorch={isTorchOn && isRunning}
       barcodeScannerSettings={SCANNER_SETTINGS}
       {...scannerProps}
-      onCameraReady={onReady}
+      onCameraReady={handleReady}
       onMountError={() => onFailure('camera')}
     />
   );

@@ -1,5 +1,6 @@
 import { delay } from 'es-toolkit';
 import { type CSSProperties, type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { takePhoto } from './browserPhotos';
 import { openCameraTrack, recordTorchCapability } from './browserStream';
 import type { CameraPreviewProps } from './CameraProvider';
 
@@ -28,14 +29,15 @@ export function CameraPreview({ isTorchOn, onCode, onReady, onFailure }: CameraP
     let track: MediaStreamTrack | undefined;
     async function startCamera(): Promise<void> {
       track = await openCameraTrack();
-      if (!isActive || !videoRef.current) return track.stop();
+      const video = videoRef.current;
+      if (!isActive || !video) return track.stop();
       track.onended = () => emitFailure('camera');
-      videoRef.current.srcObject = new MediaStream([track]);
-      await videoRef.current.play();
+      video.srcObject = new MediaStream([track]);
+      await video.play();
       if (!isActive) return;
       recordTorchCapability(track);
       setPlayingTrack(track);
-      emitReady();
+      emitReady({ takePhoto: (framing) => takePhoto(video, framing) });
     }
     startCamera().catch(() => isActive && emitFailure('camera'));
     return () => {

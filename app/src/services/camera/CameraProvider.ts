@@ -1,4 +1,6 @@
 import type { ComponentType } from 'react';
+import type { Framing } from './frames';
+import type { Photo } from './photo';
 
 /**
  * `denied` can be requested again; `blocked` changes only in the system's or browser's settings.
@@ -9,12 +11,16 @@ export type CameraStatus = 'undetermined' | 'granted' | 'denied' | 'blocked' | '
 /** `decoder`: a browser could not download the barcode decoder. */
 export type CameraFailure = 'camera' | 'decoder';
 
+export interface RunningCamera {
+  takePhoto(framing: Framing): Promise<Photo>;
+}
+
 export interface CameraPreviewProps {
   isTorchOn: boolean;
-  /** Called repeatedly while a barcode is in view. Adding or removing it restarts the camera on Android. */
+  /** Called repeatedly while a barcode is in the scan frame. Adding or removing it restarts the camera on Android. */
   onCode?: (code: string) => void;
   /** Called when the camera has started. `CameraProvider.hasTorch` can change at this point. */
-  onReady: () => void;
+  onReady: (camera: RunningCamera) => void;
   onFailure: (failure: CameraFailure) => void;
 }
 
@@ -24,6 +30,8 @@ export interface CameraProvider {
   requestPermission(): Promise<CameraStatus>;
   /** Never prompts. */
   hasTorch(): Promise<boolean>;
+  /** Opens the photo library. Resolves to null if the user cancels, and can reject with PhotoRefusalError. */
+  pickPhoto(): Promise<Photo | null>;
   /** Fills its parent, and runs the rear camera while it is mounted. Mount at most one at a time. */
   Preview: ComponentType<CameraPreviewProps>;
 }

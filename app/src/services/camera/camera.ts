@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import { convertPermission } from '../convertPermission';
 import { CameraPreview } from './CameraPreview';
 import type { CameraProvider, CameraStatus } from './CameraProvider';
+import { pickPhoto } from './phonePhotos';
 
 // Expo does not expose AVCaptureDevice.hasTorch. Every iPhone has a torch; of the iPads, only these do.
 const IPAD_WITH_TORCH_PATTERN = /^iPad (Pro|mini \((6th|7th|A\d))/i;
@@ -26,5 +27,6 @@ export const camera: CameraProvider = {
     const isPhone = Device.deviceType === Device.DeviceType.PHONE;
     return Device.isDevice && (isPhone || IPAD_WITH_TORCH_PATTERN.test(Device.modelName ?? ''));
   },
+  pickPhoto,
   Preview: CameraPreview,
 };

@@ -1,3 +1,4 @@
+import { pickPhoto } from './browserPhotos';
 import { openCameraTrack, readTorchCapability } from './browserStream';
 import { CameraPreview } from './CameraPreview';
 import type { CameraProvider, CameraStatus } from './CameraProvider';
@@ -40,5 +41,6 @@ export const camera: CameraProvider = {
     return getStatus();
   },
   hasTorch: async () => isSecureContext && readTorchCapability() && hasCamera(),
+  pickPhoto,
   Preview: CameraPreview,
 };

@@ -1,11 +1,12 @@
 import type { BarcodeScanningResult, CameraViewProps } from 'expo-camera';
 import { sortBy } from 'es-toolkit';
 import { useEffect, useRef } from 'react';
+import { getScanFrameSize } from './frames';
 
-/** The camera reports each barcode of a frame as its own event. Events within this time are compared. */
+/** iOS reports each barcode of an image as its own event. Events within this time are compared. */
 const BATCH_DURATION_MS = 150;
 
-/** Returns `CameraView` props that report the barcodes in view to `onCode`, nearest to the center first. */
+/** Returns `CameraView` props that report the barcodes in the scan frame to `onCode`, nearest to the center first. */
 export function useCenteredBarcodes(
   onCode: ((code: string) => void) | undefined,
 ): Pick<CameraViewProps, 'onLayout' | 'onBarcodeScanned'> {
@@ -14,12 +15,23 @@ export function useCenteredBarcodes(
   const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
   useEffect(() => () => clearTimeout(timer.current), []);
 
-  function calculateCenterDistance({ bounds }: Partial<BarcodeScanningResult>): number {
-    // Some barcode types have no bounds, or an empty rectangle.
-    if (!bounds?.size.width) return Number.MAX_VALUE;
+  /** Returns null for a barcode without a position: Code 39 has no bounds on iOS, and others can have empty ones. */
+  function getCenterOffset({ bounds }: Partial<BarcodeScanningResult>): { x: number; y: number } | null {
+    if (!bounds?.size.width) return null;
     const { origin, size } = bounds;
     const { width, height } = viewSize.current;
-    return Math.hypot(origin.x + (size.width - width) / 2, origin.y + (size.height - height) / 2);
+    return { x: origin.x + (size.width - width) / 2, y: origin.y + (size.height - height) / 2 };
+  }
+
+  function calculateCenterDistance(barcode: BarcodeScanningResult): number {
+    const offset = getCenterOffset(barcode);
+    return offset ? Math.hypot(offset.x, offset.y) : Number.MAX_VALUE;
+  }
+
+  function isOutsideFrame(barcode: BarcodeScanningResult): boolean {
+    const offset = getCenterOffset(barcode);
+    const { width, height } = getScanFrameSize(viewSize.current);
+    return offset !== null && (Math.abs(offset.x) > width / 2 || Math.abs(offset.y) > height / 2);
   }
 
   function flushBatch(): void {
@@ -29,6 +41,8 @@ export function useCenteredBarcodes(
   }
 
   function addToBatch(barcode: BarcodeScanningResult): void {
+    // Android reports only the first barcode of an image, so a neighboring one would have no rival in its batch.
+    if (isOutsideFrame(barcode)) return;
     if (batch.current.length === 0) timer.current = setTimeout(flushBatch, BATCH_DURATION_MS);
     batch.current.push(barcode);
   }

@@ -1,20 +1,17 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { RADIUS } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
+import type { Framing } from '../../services/camera/frames';
 
-const MAX_FRAME_WIDTH = 420;
-const FRAME_ASPECT_RATIO = 4 / 3;
 const CORNER_RADIUS = RADIUS.sheet;
 const CORNER_ARM_LENGTH = 20;
 const CORNER_ARC = `a${CORNER_RADIUS} ${CORNER_RADIUS} 0 0 1`;
 
 /** Returns the path of each corner of a centered frame, clockwise and without the leading command letter. */
-function buildCornerPaths(width: number, height: number): string[] {
-  const frameWidth = Math.min(width * 0.8, MAX_FRAME_WIDTH);
-  const frameHeight = Math.min(frameWidth / FRAME_ASPECT_RATIO, height * 0.55);
-  const [left, top] = [(width - frameWidth) / 2, (height - frameHeight) / 2];
+function buildCornerPaths({ viewSize: { width, height }, frameSize }: Framing): string[] {
+  const [left, top] = [(width - frameSize.width) / 2, (height - frameSize.height) / 2];
   const [right, bottom] = [width - left, height - top];
   const [radius, arm, inset] = [CORNER_RADIUS, CORNER_ARM_LENGTH, CORNER_RADIUS + CORNER_ARM_LENGTH];
   return [
@@ -26,12 +23,12 @@ function buildCornerPaths(width: number, height: number): string[] {
 }
 
 /** Dims the camera image around the aiming frame. */
-export function ScanFrame({ isActive }: { isActive: boolean }): ReactElement {
+export function AimingFrame({ framing, isActive }: { framing: Framing; isActive: boolean }): ReactElement {
   const { colors } = useTheme();
-  const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
-  const corners = buildCornerPaths(width, height);
+  const { width, height } = framing.viewSize;
+  const corners = buildCornerPaths(framing);
   return (
-    <View aria-hidden style={StyleSheet.absoluteFill} onLayout={(event) => setSize(event.nativeEvent.layout)}>
+    <View aria-hidden style={StyleSheet.absoluteFill}>
       <Svg width={width} height={height}>
         <Path
           d={`M0 0 H${width} V${height} H0 Z M${corners.join(' L')} Z`}
