@@ -1,3 +1,5 @@
+import { getCalendarDate } from '@coilside/domain';
+import { addDays, nextThursday, nextWednesday } from 'date-fns';
 import type { CsvRow } from './sampleProduct';
 
 export const STALE_STOCK_STORE_CODE = 'FTW';
@@ -17,6 +19,21 @@ const STORES = [
   ['DEN', 'Denton', '2260 Windmill Spur', '76207', 33.2178, -97.1682, '940-555-0187', '07:30-17:00', '', ''],
 ] as const;
 
+const STORE_DETAILS: Record<string, CsvRow> = {
+  GAR: {
+    elevation_ft: 550,
+    after_hours_phone: '972-555-0199',
+    pickup_note: 'Pull into bay 1 or 2 on the east side, by the orange door.',
+  },
+  PLA: { elevation_ft: 675, pickup_note: 'Curbside spaces are behind the building, left of the dock.' },
+  IRV: { elevation_ft: 480, pickup_note: 'Use the gate on Millwright Dr and park under the awning.' },
+  ARL: { elevation_ft: 605 },
+  FTW: { elevation_ft: 650, after_hours_phone: '817-555-0198' },
+  DAL: { elevation_ft: 430, after_hours_phone: '214-555-0197', pickup_note: 'Back up to dock 3.' },
+  MES: { elevation_ft: 495 },
+  DEN: { elevation_ft: 640 },
+};
+
 export const STORE_CODES = STORES.map(([code]) => code);
 
 export const STORE_ROWS = STORES.map(
@@ -35,5 +52,21 @@ export const STORE_ROWS = STORES.map(
     ...Object.fromEntries(['mon', 'tue', 'wed', 'thu', 'fri'].map((day) => [`hours_${day}`, weekday])),
     hours_sat: saturday,
     hours_sun: sunday,
+    ...STORE_DETAILS[code],
   }),
 );
+
+/** Returns the holidays of the next year, and one store's own closure. None falls in the coming week. */
+export function buildClosureRows(now: Date): CsvRow[] {
+  const holidays = [now.getFullYear(), now.getFullYear() + 1].flatMap((year) => [
+    { date: new Date(year, 0, 1), name: "New Year's Day" },
+    { date: new Date(year, 6, 4), name: 'Independence Day' },
+    { date: nextThursday(new Date(year, 10, 21)), name: 'Thanksgiving' },
+    { date: new Date(year, 11, 24), name: 'Christmas Eve', hours: '06:00-12:00' },
+    { date: new Date(year, 11, 25), name: 'Christmas' },
+  ]);
+  const stockCount = { date: nextWednesday(addDays(now, 10)), name: 'Inventory Day', store_code: 'PLA' };
+  return [...holidays, stockCount]
+    .filter(({ date }) => date > addDays(now, 7) && date < addDays(now, 365))
+    .map((row) => ({ ...row, date: getCalendarDate(row.date) }));
+}

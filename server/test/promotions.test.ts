@@ -82,6 +82,8 @@ test('returns a promotion until it expires', async () => {
     storeIds: [plano.id],
     validFrom: '2030-06-10',
     validTo: '2030-06-12',
+    discountPercent: null,
+    productCount: 0,
   });
   now = new Date('2030-06-13T12:00:00Z');
   await server.guest.get(`/promotions/${id}?storeId=${plano.id}`).expect(404);

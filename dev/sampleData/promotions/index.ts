@@ -2,6 +2,7 @@ import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { getCalendarDate } from '@coilside/domain';
 import { addDays } from 'date-fns';
+import { PRODUCT_ROWS } from '../products';
 import type { CsvRow } from '../sampleProduct';
 import { type PromotionArtwork, renderPromotionImage } from './renderPromotionImage';
 
@@ -12,13 +13,18 @@ interface SamplePromotion extends PromotionArtwork {
   /** The first and last valid day, in days from today. */
   validDays: [number, number];
   storeCode?: string;
+  /** Selects the listed products by part number. */
+  partNoPattern?: RegExp;
+  discountPercent?: number;
 }
 
 const PROMOTIONS: SamplePromotion[] = [
   {
     code: 'FAN-MOTORS',
     title: '15% off condenser fan motors',
-    body: 'Restock the truck. Every Torqon condenser fan motor from 1/8 to 1/2 hp is 15% off your account price, and the matching run capacitor is free. The discount is applied at the counter.',
+    body: 'Restock the truck with 1075 rpm motors. No code needed.',
+    partNoPattern: /^MTR-\d+1075$/,
+    discountPercent: 15,
     validDays: [-2, 24],
     palette: 'orange',
     illustrations: ['capacitor', 'motor', 'condenser'],
@@ -42,8 +48,10 @@ const PROMOTIONS: SamplePromotion[] = [
   },
   {
     code: 'CONTACTORS',
-    title: 'Fort Worth: buy 10 contactors, get 2 free',
-    body: 'Mix and match any Voltara one-pole and two-pole contactors. Limit 4 free per account, at the Fort Worth store only.',
+    title: 'Fort Worth: 20% off contactors',
+    body: 'Mix and match any Voltara contactors. The discount applies when you pick up at Fort Worth.',
+    partNoPattern: /^CON-/,
+    discountPercent: 20,
     validDays: [-5, 16],
     storeCode: 'FTW',
     palette: 'navy',
@@ -62,15 +70,20 @@ const PROMOTIONS: SamplePromotion[] = [
 /** Writes each promotion's image to `directory`, and returns the import rows. */
 export function writePromotions(directory: string, now: Date): Promise<CsvRow[]> {
   return Promise.all(
-    PROMOTIONS.map(async ({ code, title, body, validDays, storeCode, ...artwork }) => {
+    PROMOTIONS.map(async (promotion) => {
+      const { code, title, body, validDays, storeCode, partNoPattern, discountPercent } = promotion;
       const imagePath = `${code.toLowerCase()}.png`;
-      await writeFile(join(directory, imagePath), await renderPromotionImage(artwork));
+      await writeFile(join(directory, imagePath), await renderPromotionImage(promotion));
       return {
         promotion_code: code,
         title,
         body,
         image_path: imagePath,
         store_codes: storeCode,
+        part_nos: PRODUCT_ROWS.map((row) => String(row.part_no))
+          .filter((partNo) => partNoPattern?.test(partNo))
+          .join(';'),
+        discount_percent: discountPercent,
         valid_from: getCalendarDate(addDays(now, validDays[0])),
         valid_to: getCalendarDate(addDays(now, validDays[1])),
       };

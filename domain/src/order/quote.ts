@@ -1,5 +1,6 @@
 import { compact, keyBy, pick } from 'es-toolkit';
 import type {
+  Offer,
   OrderLine,
   OrderLineRequest,
   PriceChange,
@@ -26,6 +27,8 @@ export interface LineQuote extends RequestedLine, StockDemand {
   currentProduct: StockedProduct;
   /** Undefined for a viewer who may not see prices. */
   unitPriceCents: number | null | undefined;
+  /** The offer that `unitPriceCents` includes. */
+  offer: Offer | null;
   /** `unitPriceCents` differs from the price that the customer saw, `product.priceCents`. */
   hasPriceChanged: boolean;
   /** Undefined without a store or stock data. */
@@ -61,7 +64,9 @@ export function quoteRequestedLines(lines: readonly RequestedLine[], context: Qu
     const { product, qty } = line;
     const agreedLine = agreedLines[product.id];
     const availability: ProductAvailability = products[product.id] ?? product;
-    const { priceCents, inventory } = availability;
+    const { inventory } = availability;
+    const currentProduct = selectStoreStock(availability, context.storeId);
+    const { priceCents } = currentProduct;
     const backorderedQty = agreedLine?.backorderedQty ?? 0;
     const availableCount =
       inventory && context.storeId
@@ -71,7 +76,8 @@ export function quoteRequestedLines(lines: readonly RequestedLine[], context: Qu
     return {
       ...line,
       inventory,
-      currentProduct: selectStoreStock(availability, context.storeId),
+      currentProduct,
+      offer: agreedLine ? null : (currentProduct.offer ?? null),
       unitPriceCents: agreedLine ? agreedLine.unitPriceCents : priceCents,
       hasPriceChanged: !agreedLine && arePricesKnown && priceCents !== product.priceCents,
       availableCount,

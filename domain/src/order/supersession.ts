@@ -1,4 +1,5 @@
 import { compact } from 'es-toolkit';
+import { selectStorePrice } from '../promotion';
 import type { ProductAvailability, StockedProduct } from '../schemas';
 import { findStockLevel, getAvailableCount } from '../store';
 import { canBackorder } from './lineChecks';
@@ -13,9 +14,9 @@ export interface Supersession {
   compressorModel: string | null;
 }
 
-/** Returns `product`, and its successor, with only their stock at `storeId`. */
+/** Returns `product`, and its successor, with their price and only their stock at `storeId`. */
 export function selectStoreStock(product: ProductAvailability, storeId: string | undefined): StockedProduct {
-  const { inventory, successor, ...summary } = product;
+  const { inventory, successor, ...summary } = selectStorePrice(product, storeId);
   return {
     ...summary,
     stock: storeId ? findStockLevel(inventory, storeId) : undefined,

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { centsSchema, idSchema, timestampSchema } from './common';
+import { productAvailabilitySchema } from './product';
 
 /** The price and stock of every compressor, in a form that is small enough to keep on a phone. */
 export const compressorAvailabilitySchema = z
@@ -8,6 +9,8 @@ export const compressorAvailabilitySchema = z
     readAt: timestampSchema,
     /** The viewer's price by product id; null means "Price at counter". */
     priceCents: z.record(z.string(), centsSchema.nullable()),
+    /** By product id, for the products that are on offer at some store. */
+    offers: z.record(z.string(), productAvailabilitySchema.pick({ offer: true, offers: true })).optional(),
     /** One entry for each store and count time. It omits the products that the store does not have. */
     stock: z.array(
       z.object({

@@ -99,36 +99,38 @@ export const comparisonRowSchema = z.object({
 });
 export type ComparisonRow = z.infer<typeof comparisonRowSchema>;
 
-const crossRefMatchSchema = productAvailabilitySchema.pick({ priceCents: true, inventory: true }).extend({
-  productId: idSchema,
-  partNo: z.string(),
-  brand: z.string(),
-  model: z.string(),
-  /** Such as "LG scroll". */
-  description: z.string(),
-  /** On `refrigerant`, at the compared condition. */
-  capacityBtuh: z.number().nullable(),
-  capacityDifferencePercent: z.number().nullable(),
-  voltagePhase: z.string(),
-  refrigerant: z.string(),
-  compatibility: z.enum(['direct', 'with_changes', 'unverified']),
-  matchBasis: z.enum(['same_model', 'listed', 'computed']),
-  isSameFamily: z.boolean(),
-  /** True for the original model and listed replacements in a lookup with `underWarranty`. */
-  isWarrantyChoice: z.boolean(),
-  /** The zero-based index among the matches of all pages. */
-  rank: z.int(),
-  /** What the card itself must show. */
-  cautions: z.array(cautionSchema),
-  /** The card's line: the changes, and what to check. */
-  changeSummary: z.string(),
-  /** `changeSummary` after the distributor's own note on a listed pair. */
-  matchNotes: z.string(),
-  /** Different rows first, then unknown, then same. */
-  comparison: z.array(comparisonRowSchema),
-  /** Notes that belong to no row of `comparison`. */
-  installNotes: z.array(z.string()),
-});
+const crossRefMatchSchema = productAvailabilitySchema
+  .pick({ priceCents: true, offer: true, offers: true, inventory: true })
+  .extend({
+    productId: idSchema,
+    partNo: z.string(),
+    brand: z.string(),
+    model: z.string(),
+    /** Such as "LG scroll". */
+    description: z.string(),
+    /** On `refrigerant`, at the compared condition. */
+    capacityBtuh: z.number().nullable(),
+    capacityDifferencePercent: z.number().nullable(),
+    voltagePhase: z.string(),
+    refrigerant: z.string(),
+    compatibility: z.enum(['direct', 'with_changes', 'unverified']),
+    matchBasis: z.enum(['same_model', 'listed', 'computed']),
+    isSameFamily: z.boolean(),
+    /** True for the original model and listed replacements in a lookup with `underWarranty`. */
+    isWarrantyChoice: z.boolean(),
+    /** The zero-based index among the matches of all pages. */
+    rank: z.int(),
+    /** What the card itself must show. */
+    cautions: z.array(cautionSchema),
+    /** The card's line: the changes, and what to check. */
+    changeSummary: z.string(),
+    /** `changeSummary` after the distributor's own note on a listed pair. */
+    matchNotes: z.string(),
+    /** Different rows first, then unknown, then same. */
+    comparison: z.array(comparisonRowSchema),
+    /** Notes that belong to no row of `comparison`. */
+    installNotes: z.array(z.string()),
+  });
 export type CrossRefMatch = z.infer<typeof crossRefMatchSchema>;
 export type MatchGrade = CrossRefMatch['compatibility'];
 export type MatchBasis = CrossRefMatch['matchBasis'];

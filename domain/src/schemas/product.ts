@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { centsSchema, createTextSchema, idSchema } from './common';
 import { documentSchema } from './document';
 import { stockLevelSchema } from './inventory';
+import { offerSchema } from './promotion';
 
 export const productKindSchema = z.enum(['part', 'model', 'compressor']);
 export type ProductKind = z.infer<typeof productKindSchema>;
@@ -18,6 +19,8 @@ export const productSummarySchema = z.object({
   compressorModel: z.string().nullable(),
   /** Absent for a viewer who may not see prices; null means "Price at counter". */
   priceCents: centsSchema.nullable().optional(),
+  /** The offer that `priceCents` includes, at the request's `storeId` or else the user's default store. */
+  offer: offerSchema.nullish(),
 });
 export type ProductSummary = z.infer<typeof productSummarySchema>;
 
@@ -48,6 +51,8 @@ export type StockedProduct = z.infer<typeof stockedProductSchema>;
 
 const inventorySummarySchema = productSummarySchema.extend({
   inventory: z.array(stockLevelSchema).optional(),
+  /** Every current offer, best first, with the stores that give it. `selectStorePrice` reads it. */
+  offers: z.array(offerSchema.extend({ storeIds: z.array(idSchema) })).nullish(),
 });
 
 /** A product with its stock at every store. `inventory` is absent without the right to see stock. */
@@ -78,16 +83,17 @@ export const productSchema = productAvailabilitySchema
   .meta({ id: 'Product' });
 export type Product = z.infer<typeof productSchema>;
 
-/** `storeId` selects the store of `stock`; it defaults to the user's default store. */
+/** `storeId` selects the store of `stock` and `priceCents`; it defaults to the user's default store. */
 export const storeQuerySchema = z.object({ storeId: idSchema.optional() });
 export type StoreQuery = z.infer<typeof storeQuerySchema>;
 
 const MAX_AVAILABILITY_PRODUCT_COUNT = 200;
 
-export const availabilityQuerySchema = z.object({
+export const availabilityQuerySchema = storeQuerySchema.extend({
   /** Comma-separated ids. The response leaves out those that do not exist. */
   productIds: z
     .string()
     .transform((text) => text.split(','))
     .pipe(z.array(idSchema).max(MAX_AVAILABILITY_PRODUCT_COUNT)),
 });
+export type AvailabilityQuery = z.infer<typeof availabilityQuerySchema>;

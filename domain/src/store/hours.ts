@@ -1,19 +1,41 @@
-import { convertToWallClock } from '../time/wallClock';
-import type { Store, StoreHours } from '../schemas';
+import { millisecondsInDay } from 'date-fns/constants';
+import type { Store, StoreClosure, StoreHours } from '../schemas';
+import { convertToWallClock, formatMonthAndDay, getCalendarDate } from '../time';
 
 export const WEEKDAY_NAMES = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'] as const;
 
+const DAY_START = '00:00';
+const DAY_END = '24:00';
+const ALL_DAY_LABEL = 'Open 24 hours';
+
 export interface OpeningStatus {
   isOpen: boolean;
-  /** Such as "Open until 6 PM" or "Opens Mon 7:30 AM". */
+  /** Such as "Open until 6 PM", "Open 24 hours" or "Opens Mon 7:30 AM". */
   label: string;
 }
 
-export type StoreSchedule = Pick<Store, 'hours' | 'timeZone'>;
+export type StoreSchedule = Pick<Store, 'hours' | 'timeZone' | 'closures'>;
+type TimeRange = Omit<StoreHours, 'day'>;
+
+export function findClosure(store: StoreSchedule, calendarDate: string): StoreClosure | undefined {
+  return store.closures?.find(({ date }) => date === calendarDate);
+}
+
+/** Returns the closures from today on, in the store's time zone. */
+export function listUpcomingClosures(store: StoreSchedule, now: Date): StoreClosure[] {
+  const today = getCalendarDate(now, store.timeZone);
+  return store.closures?.filter(({ date }) => date >= today) ?? [];
+}
 
 /** Returns the hours of `store` on `calendarDate` (`YYYY-MM-DD`), or undefined if it is closed all day. */
-export function findHoursOnDate(store: StoreSchedule, calendarDate: string): StoreHours | undefined {
-  return store.hours.find(({ day }) => day === new Date(calendarDate).getUTCDay());
+export function findHoursOnDate(store: StoreSchedule, calendarDate: string): TimeRange | undefined {
+  const usualHours = store.hours.find(({ day }) => day === new Date(calendarDate).getUTCDay());
+  const closure = findClosure(store, calendarDate);
+  if (!closure) return usualHours;
+  if (!closure.hours || !usualHours) return undefined;
+  const open = usualHours.open > closure.hours.open ? usualHours.open : closure.hours.open;
+  const close = usualHours.close < closure.hours.close ? usualHours.close : closure.hours.close;
+  return open < close ? { open, close } : undefined;
 }
 
 export function parseMinuteOfDay(time: string): number {
@@ -27,38 +49,80 @@ function formatStoreTime(time: string): string {
   return `${hour % 12 || 12}${minuteSuffix} ${hour < 12 ? 'AM' : 'PM'}`;
 }
 
-/** Evaluates `store.hours` at `now` in the store's own time zone. */
-export function getOpeningStatus(store: Pick<Store, 'hours' | 'timeZone'>, now: Date): OpeningStatus {
-  const localTime = convertToWallClock(now, store.timeZone);
-  const minuteOfDay = localTime.getUTCHours() * 60 + localTime.getUTCMinutes();
-  for (let dayOffset = 0; dayOffset <= 7; dayOffset += 1) {
-    const day = (localTime.getUTCDay() + dayOffset) % 7;
-    const hours = store.hours.find((entry) => entry.day === day);
+/** Returns the calendar date `dayCount` days after `wallClock`. */
+function getDateAfter(wallClock: Date, dayCount: number): string {
+  return new Date(wallClock.getTime() + dayCount * millisecondsInDay).toISOString().slice(0, 10);
+}
+
+function formatOpenLabel({ close }: TimeRange, nextDayHours: TimeRange | undefined): string {
+  if (close !== DAY_END || nextDayHours?.open !== DAY_START) return `Open until ${formatStoreTime(close)}`;
+  if (nextDayHours.close === DAY_END) return ALL_DAY_LABEL;
+  return `Open until tomorrow ${formatStoreTime(nextDayHours.close)}`;
+}
+
+function formatOpeningDay(calendarDate: string, dayOffset: number): string | undefined {
+  if (dayOffset >= 7) return `${formatMonthAndDay(calendarDate)},`;
+  return ['at', 'tomorrow'][dayOffset] ?? WEEKDAY_NAMES[new Date(calendarDate).getUTCDay()];
+}
+
+/** Evaluates the hours and closures of `store` at `now` in the store's own time zone. */
+export function getOpeningStatus(store: StoreSchedule, now: Date): OpeningStatus {
+  const wallClock = convertToWallClock(now, store.timeZone);
+  const minuteOfDay = wallClock.getUTCHours() * 60 + wallClock.getUTCMinutes();
+  // Each closure delays the next opening by a week at most.
+  const maxDayOffset = 7 * (1 + (store.closures?.length ?? 0));
+  for (let dayOffset = 0; store.hours.length > 0 && dayOffset <= maxDayOffset; dayOffset += 1) {
+    const calendarDate = getDateAfter(wallClock, dayOffset);
+    const hours = findHoursOnDate(store, calendarDate);
     if (!hours || (dayOffset === 0 && minuteOfDay >= parseMinuteOfDay(hours.close))) continue;
     if (dayOffset === 0 && minuteOfDay >= parseMinuteOfDay(hours.open)) {
-      return { isOpen: true, label: `Open until ${formatStoreTime(hours.close)}` };
+      const nextDayHours = findHoursOnDate(store, getDateAfter(wallClock, 1));
+      return { isOpen: true, label: formatOpenLabel(hours, nextDayHours) };
     }
-    const dayLabel = ['at', 'tomorrow'][dayOffset] ?? WEEKDAY_NAMES[day];
-    return { isOpen: false, label: `Opens ${dayLabel} ${formatStoreTime(hours.open)}` };
+    const label = `Opens ${formatOpeningDay(calendarDate, dayOffset)} ${formatStoreTime(hours.open)}`;
+    return { isOpen: false, label };
   }
   return { isOpen: false, label: 'Call for hours' };
 }
 
-export interface DailyHours {
-  dayName: string;
-  /** Such as "7 AM – 5:30 PM" or "Closed". */
-  label: string;
-  isToday: boolean;
+/** A store without hours on file is neither open nor closed, except during an all-day closure. */
+export function isStoreClosed(store: StoreSchedule, now: Date): boolean {
+  if (store.hours.length > 0) return !getOpeningStatus(store, now).isOpen;
+  return findClosure(store, getCalendarDate(now, store.timeZone))?.hours === null;
 }
 
-/** Lists `store.hours` from Monday to Sunday. `isToday` uses the store's own time zone. */
-export function listWeeklyHours(store: Pick<Store, 'hours' | 'timeZone'>, now: Date): DailyHours[] {
-  const today = convertToWallClock(now, store.timeZone).getUTCDay();
+/** Returns the name of the closure that `store` is closed for at `now`, such as "Thanksgiving". */
+export function findClosureName(store: StoreSchedule, now: Date): string | undefined {
+  const closure = findClosure(store, getCalendarDate(now, store.timeZone));
+  if (!closure?.name || !isStoreClosed(store, now)) return undefined;
+  // On a short day, the closure is the cause only during the usual hours.
+  return closure.hours && isStoreClosed({ ...store, closures: [] }, now) ? undefined : closure.name;
+}
+
+/** Returns such as "7 AM – 5:30 PM", "Open 24 hours" or "Closed". */
+export function formatHoursOnDate(store: StoreSchedule, calendarDate: string): string {
+  const hours = findHoursOnDate(store, calendarDate);
+  if (!hours) return 'Closed';
+  if (hours.open === DAY_START && hours.close === DAY_END) return ALL_DAY_LABEL;
+  return `${formatStoreTime(hours.open)} – ${formatStoreTime(hours.close)}`;
+}
+
+export interface DailyHours {
+  dayName: string;
+  label: string;
+  isToday: boolean;
+  /** The closure that `label` reflects. */
+  closure?: StoreClosure;
+}
+
+/** Lists the hours of today and the next six days, from Monday to Sunday, in the store's own time zone. */
+export function listWeeklyHours(store: StoreSchedule, now: Date): DailyHours[] {
+  const wallClock = convertToWallClock(now, store.timeZone);
   const dayNames = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'];
   return dayNames.map((dayName, index) => {
-    const day = (index + 1) % 7;
-    const hours = store.hours.find((entry) => entry.day === day);
-    const label = hours ? `${formatStoreTime(hours.open)} – ${formatStoreTime(hours.close)}` : 'Closed';
-    return { dayName, label, isToday: day === today };
+    const dayOffset = (index + 8 - wallClock.getUTCDay()) % 7;
+    const calendarDate = getDateAfter(wallClock, dayOffset);
+    const label = formatHoursOnDate(store, calendarDate);
+    return { dayName, label, isToday: dayOffset === 0, closure: findClosure(store, calendarDate) };
   });
 }

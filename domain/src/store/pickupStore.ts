@@ -1,7 +1,6 @@
 import { compact, uniqBy } from 'es-toolkit';
-import type { Store } from '../schemas';
 import { formatDistance, type NearbyStore } from './distance';
-import { getOpeningStatus } from './hours';
+import { findClosureName, getOpeningStatus, isStoreClosed } from './hours';
 
 /** A store that has the goods, but is not the one suggested for pickup. */
 export interface SkippedStore {
@@ -10,11 +9,6 @@ export interface SkippedStore {
 }
 
 type StorePredicate = (store: NearbyStore) => boolean;
-
-/** A store without hours on file is neither open nor closed. */
-export function isStoreClosed(store: Store, now: Date): boolean {
-  return store.hours.length > 0 && !getOpeningStatus(store, now).isOpen;
-}
 
 function getSkipReason(store: NearbyStore, now: Date): SkippedStore['reason'] | undefined {
   if (!store.curbsideEnabled) return 'no_curbside';
@@ -67,9 +61,10 @@ export function describeStoreSupply({ name, distanceMiles }: NearbyStore, supply
 
 /** Returns such as "Closed now. Opens at 7 AM." */
 export function describeSkipReason({ store, reason }: SkippedStore, now: Date): string {
+  const closureName = findClosureName(store, now);
   return compact([
     reason === 'no_curbside' && 'No curbside pickup: buy at its counter.',
-    isStoreClosed(store, now) && 'Closed now.',
+    isStoreClosed(store, now) && (closureName ? `Closed for ${closureName}.` : 'Closed now.'),
     `${getOpeningStatus(store, now).label}.`,
   ]).join(' ');
 }

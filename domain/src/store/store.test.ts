@@ -1,10 +1,14 @@
 import { expect, test } from 'vitest';
 import {
   calculateDistanceMiles,
+  findClosureName,
   findStoreWithStock,
   getAvailableCount,
+  getBusinessDayCutoff,
   getOpeningStatus,
+  getStorePhone,
   isStockStale,
+  isStoreClosed,
   listWeeklyHours,
   sortStoresByDistance,
 } from '.';
@@ -60,4 +64,58 @@ test("listWeeklyHours starts on Monday and marks today in the store's time zone"
     { dayName: 'Friday', label: '7:30 AM – 6 PM', isToday: true },
   ]);
   expect(days.at(-1)).toEqual({ dayName: 'Sunday', label: 'Closed', isToday: false });
+});
+
+const holidayStore = {
+  ...weekdayStore,
+  phone: '555-0110',
+  afterHoursPhone: '555-0199',
+  closures: [
+    { date: '2027-11-24', name: 'Thanksgiving Eve', hours: { open: '06:00', close: '12:00' } },
+    { date: '2027-11-25', name: 'Thanksgiving', hours: null },
+    { date: '2027-11-27', name: null, hours: { open: '08:00', close: '12:00' } },
+  ],
+};
+
+test.each([
+  ['2027-11-24T13:00:00Z', 'Opens at 7:30 AM', undefined, '555-0199'],
+  ['2027-11-24T17:59:00Z', 'Open until 12 PM', undefined, '555-0110'],
+  ['2027-11-24T18:00:00Z', 'Opens Fri 7:30 AM', 'Thanksgiving Eve', '555-0199'],
+  ['2027-11-25T16:00:00Z', 'Opens tomorrow 7:30 AM', 'Thanksgiving', '555-0199'],
+  ['2027-11-27T16:00:00Z', 'Opens Mon 7:30 AM', undefined, '555-0199'],
+])('closures only shorten the hours: at %s the store is "%s"', (timestamp, label, closureName, phone) => {
+  const now = new Date(timestamp);
+  expect(getOpeningStatus(holidayStore, now).label).toBe(label);
+  expect(findClosureName(holidayStore, now)).toBe(closureName);
+  expect(getStorePhone(holidayStore, now).number).toBe(phone);
+});
+
+test('a closure is no business day, and shows in the hours of its week', () => {
+  const cutoff = getBusinessDayCutoff(holidayStore, new Date('2027-11-26T16:00:00Z'), 1);
+  expect(cutoff).toEqual(new Date('2027-11-24T06:00:00Z'));
+  const getThursday = (timestamp) => listWeeklyHours(holidayStore, new Date(timestamp))[3].label;
+  expect(getThursday('2027-11-19T16:00:00Z')).toBe('Closed');
+  expect(getThursday('2027-11-26T16:00:00Z')).toBe('7:30 AM – 6 PM');
+});
+
+test('an opening that is a week or more away has a date', () => {
+  const store = { ...holidayStore, hours: [{ day: 4, open: '07:00', close: '17:00' }] };
+  expect(getOpeningStatus(store, new Date('2027-11-22T16:00:00Z')).label).toBe('Opens Dec 2, 7 AM');
+});
+
+test('a store without hours is closed only during a closure', () => {
+  const store = { ...holidayStore, hours: [] };
+  expect(isStoreClosed(store, new Date('2027-11-25T16:00:00Z'))).toBe(true);
+  expect(isStoreClosed(store, new Date('2027-11-26T16:00:00Z'))).toBe(false);
+});
+
+test.each([
+  ['2027-11-22T16:00:00Z', 'Open 24 hours'],
+  ['2027-11-23T16:00:00Z', 'Open until 12 AM'],
+  ['2027-12-03T16:00:00Z', 'Open until tomorrow 2 PM'],
+])('a store that does not close at midnight is, at %s, "%s"', (timestamp, label) => {
+  const hours = [1, 2, 3, 4, 5, 6].map((day) => ({ day, open: '00:00', close: day < 6 ? '24:00' : '14:00' }));
+  const now = new Date(timestamp);
+  expect(getOpeningStatus({ ...holidayStore, hours }, now)).toEqual({ isOpen: true, label });
+  expect(listWeeklyHours({ ...holidayStore, hours }, now)[0].label).toBe('Open 24 hours');
 });

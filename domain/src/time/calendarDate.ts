@@ -13,3 +13,8 @@ export function getCalendarDate(now: Date, timeZone?: string): string {
 export function formatCalendarDate(calendarDate: string): string {
   return format(parseISO(calendarDate), 'MMM d, yyyy');
 }
+
+/** Formats `YYYY-MM-DD` as "May 1". */
+export function formatMonthAndDay(calendarDate: string): string {
+  return format(parseISO(calendarDate), 'MMM d');
+}

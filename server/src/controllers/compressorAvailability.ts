@@ -33,6 +33,6 @@ export async function getCompressorAvailability(
   return {
     readAt: readAt.toISOString(),
     stock: await stock,
-    priceCents: await selectCompressorPrices(context.database, viewer.accountId),
+    ...(await selectCompressorPrices(context.database, viewer)),
   };
 }

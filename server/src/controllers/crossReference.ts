@@ -55,8 +55,8 @@ export async function findReplacements(
   return {
     ...result,
     matches: matches.map((match) => {
-      const { priceCents, inventory } = products[match.productId] ?? {};
-      return Object.assign(match, { priceCents, inventory });
+      const { priceCents, offer, offers, inventory } = products[match.productId] ?? {};
+      return Object.assign(match, { priceCents, offer, offers, inventory });
     }),
     nextCursor,
     originalPart: (originalPartId && products[originalPartId]) || null,

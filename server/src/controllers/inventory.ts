@@ -1,4 +1,4 @@
-import type { List, ProductAvailability, StockLevel } from '@coilside/domain';
+import type { AvailabilityQuery, List, ProductAvailability, StockLevel } from '@coilside/domain';
 import { createNotFoundError } from '../ApiError';
 import type { ServerContext } from '../context';
 import { selectProductAvailability } from '../models/productAvailability';
@@ -17,7 +17,7 @@ export async function listInventory(
 export async function listAvailability(
   { database }: ServerContext,
   viewer: Viewer,
-  productIds: readonly string[],
+  { productIds, storeId }: AvailabilityQuery,
 ): Promise<List<ProductAvailability>> {
-  return { items: await selectProductAvailability(database, viewer, productIds) };
+  return { items: await selectProductAvailability(database, viewer, productIds, { storeId }) };
 }

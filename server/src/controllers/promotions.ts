@@ -3,12 +3,16 @@ import {
   isPromotionVisible,
   type List,
   type Promotion,
+  type PromotionProductsQuery,
+  type StockedProduct,
   type StoreQuery,
 } from '@coilside/domain';
 import { createNotFoundError } from '../ApiError';
 import type { ServerContext } from '../context';
-import { selectCurrentPromotions } from '../models/promotions';
+import { selectStockedProducts } from '../models/productAvailability';
+import { selectCurrentPromotions, selectPromotionProductIds } from '../models/promotions';
 import { selectStores } from '../models/stores';
+import { createPage } from './pagination';
 import type { Viewer } from './viewer';
 import { resolveStoreId } from './viewerStore';
 
@@ -37,4 +41,17 @@ export async function getPromotion(
   const promotion = items.find(({ id }) => id === promotionId);
   if (!promotion) throw createNotFoundError('Promotion', promotionId);
   return promotion;
+}
+
+export async function listPromotionProducts(
+  context: ServerContext,
+  viewer: Viewer | null,
+  promotionId: string,
+  query: PromotionProductsQuery,
+): Promise<List<StockedProduct>> {
+  const { database } = context;
+  await getPromotion(context, viewer, promotionId, query);
+  const productIds = await selectPromotionProductIds(database, promotionId, query);
+  const products = await selectStockedProducts(database, viewer, productIds, resolveStoreId(viewer, query));
+  return createPage(products, query.limit);
 }

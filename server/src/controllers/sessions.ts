@@ -28,7 +28,7 @@ export async function loadViewer({ database, clock }: ServerContext, tokenHash: 
   }
   const { accountId, lastUsedAt, ...user } = sessionUser;
   if (differenceInHours(now, lastUsedAt) >= 1) await updateSessionLastUsed(database, tokenHash, now);
-  return { user, accountId, tokenHash };
+  return { user, accountId, tokenHash, requestedAt: now };
 }
 
 export function revokeSession({ database }: ServerContext, viewer: Viewer): Promise<void> {

@@ -1,7 +1,9 @@
-import type { List, Store } from '@coilside/domain';
+import { type List, listUpcomingClosures, type Store } from '@coilside/domain';
 import type { ServerContext } from '../context';
 import { selectStores } from '../models/stores';
 
-export async function listStores({ database }: ServerContext): Promise<List<Store>> {
-  return { items: await selectStores(database) };
+export async function listStores({ database, clock }: ServerContext): Promise<List<Store>> {
+  const stores = await selectStores(database);
+  const now = clock.getTime();
+  return { items: stores.map((store) => ({ ...store, closures: listUpcomingClosures(store, now) })) };
 }

@@ -6,6 +6,8 @@ export interface Viewer {
   /** The approved customer account, which decides prices. */
   accountId: string | null;
   tokenHash: Buffer;
+  /** Decides which offers the request's prices include. */
+  requestedAt: Date;
 }
 
 export type CustomerViewer = Viewer & { accountId: string };

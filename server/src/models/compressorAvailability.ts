@@ -1,6 +1,9 @@
 import type { CompressorAvailability } from '@coilside/domain';
 import { sql } from 'kysely';
 import type { Database } from '../database/connection';
+import { buildOffersColumn, buildPriceColumns, type CatalogViewer } from './productAvailability';
+
+type CompressorPrices = Pick<CompressorAvailability, 'priceCents' | 'offers'>;
 
 export async function selectCompressorStock(database: Database): Promise<CompressorAvailability['stock']> {
   const { rows } = await sql<CompressorAvailability['stock'][number]>`
@@ -14,15 +17,17 @@ export async function selectCompressorStock(database: Database): Promise<Compres
   return rows;
 }
 
-/** Returns the prices by product id. A null `accountId` gets the list prices. */
 export async function selectCompressorPrices(
   database: Database,
-  accountId: string | null,
-): Promise<CompressorAvailability['priceCents']> {
-  const { rows } = await sql<{ prices: CompressorAvailability['priceCents'] | null }>`
-    SELECT json_object_agg(products.id, price.price_cents) AS prices
-    FROM products, get_price(products.id, products.list_price_cents, ${accountId}) price
-    WHERE products.kind = 'compressor'
+  viewer: NonNullable<CatalogViewer>,
+): Promise<CompressorPrices> {
+  const { rows } = await sql<CompressorPrices>`
+    SELECT coalesce(json_object_agg(id, "priceCents"), '{}') AS price_cents,
+      coalesce(json_object_agg(id, json_build_object('offer', offer, 'offers', offers))
+        FILTER (WHERE offers IS NOT NULL), '{}') AS offers
+    FROM (
+      SELECT id, ${buildPriceColumns(viewer)}, ${buildOffersColumn(viewer)} FROM products WHERE kind = 'compressor'
+    ) priced
   `.execute(database);
-  return rows[0]?.prices ?? {};
+  return rows[0] as CompressorPrices;
 }

@@ -1,6 +1,7 @@
 import type { Order, OrderListQuery, OrderSummary, QueueOrder, StoreSchedule } from '@coilside/domain';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../database/connection';
+import { STORE_CLOSURES } from './stores';
 
 export const ORDER_NUMBER = sql<string>`coalesce(orders.continued_number, orders.id::text)`;
 
@@ -69,7 +70,8 @@ export async function findOrderRecord(database: Database, orderId: string): Prom
       CASE WHEN orders.state = 'cancelled' THEN orders.next_order_id END AS moved_to_order_id,
       (SELECT json_build_object('id', id::text, 'code', code, 'name', name, 'street', street, 'city', city,
           'state', state, 'zip', zip, 'lat', lat, 'lng', lng, 'phone', phone, 'timeZone', time_zone, 'hours', hours,
-          'curbsideEnabled', curbside_enabled AND NOT withdrawn)
+          'curbsideEnabled', curbside_enabled AND NOT withdrawn, 'closures', ${STORE_CLOSURES},
+          'afterHoursPhone', after_hours_phone, 'pickupNote', pickup_note, 'elevationFt', elevation_ft)
         FROM stores WHERE id = orders.store_id) AS store,
       (SELECT coalesce(json_agg(json_build_object('type', type, 'actor', actor, 'details', details,
           'actorName', (SELECT name FROM users WHERE id = actor_user_id),
@@ -126,7 +128,7 @@ export async function selectQueueOrders(
 export function getStoreSchedule(database: Database, storeId: string): Promise<StoreSchedule> {
   return database
     .selectFrom('stores')
-    .select(['hours', 'timeZone'])
+    .select(['hours', 'timeZone', STORE_CLOSURES.as('closures')])
     .where('id', '=', storeId)
     .executeTakeFirstOrThrow();
 }

@@ -3,11 +3,17 @@ import { type RawBuilder, sql } from 'kysely';
 import type { Database } from '../database/connection';
 
 /** The part of a request's viewer that decides price and stock; null is a guest. */
-export type CatalogViewer = { user: Pick<User, 'accountStatus' | 'role'>; accountId: string | null } | null;
+export type CatalogViewer = {
+  user: Pick<User, 'accountStatus' | 'role' | 'defaultStoreId'>;
+  accountId: string | null;
+  requestedAt: Date;
+} | null;
 
 export interface InventoryOptions {
   /** Leaves out the stores whose `onHand` is 0. */
   omitEmptyStores?: boolean;
+  /** The store of `priceCents`. It defaults to the user's default store. */
+  storeId?: string | null;
 }
 
 // The column lists below read the row `products` of the enclosing query. Their aliases and types are those of
@@ -28,12 +34,30 @@ function isTradeViewer(viewer: CatalogViewer): viewer is NonNullable<CatalogView
   return hasTradeAccess(viewer?.user ?? null);
 }
 
+function buildPriceArguments({ accountId, requestedAt }: NonNullable<CatalogViewer>): RawBuilder<unknown> {
+  return sql`products.id, products.list_price_cents, ${accountId}, ${requestedAt}`;
+}
+
+/** The columns `priceCents` and `offer` at `storeId`, or else at the user's default store. */
+export function buildPriceColumns(
+  viewer: NonNullable<CatalogViewer>,
+  storeId?: string | null,
+): RawBuilder<unknown> {
+  const storeArguments = sql`${buildPriceArguments(viewer)}, ${storeId ?? viewer.user.defaultStoreId}`;
+  return sql`(SELECT price_cents FROM get_price(${storeArguments})) AS "priceCents",
+    (SELECT offer FROM find_offer(${storeArguments})) AS offer`;
+}
+
+export function buildOffersColumn(viewer: NonNullable<CatalogViewer>): RawBuilder<unknown> {
+  return sql`(
+    SELECT jsonb_agg(offer || jsonb_build_object('storeIds', store_ids::text[]) ORDER BY rank)
+    FROM list_offers(${buildPriceArguments(viewer)})) AS offers`;
+}
+
 /** The columns of a `ProductSummary`. */
-export function buildSummaryColumns(viewer: CatalogViewer): RawBuilder<unknown> {
+export function buildSummaryColumns(viewer: CatalogViewer, storeId?: string | null): RawBuilder<unknown> {
   if (!isTradeViewer(viewer)) return SUMMARY_COLUMNS;
-  return sql`${SUMMARY_COLUMNS},
-    (SELECT price_cents FROM get_price(products.id, products.list_price_cents, ${viewer.accountId}))
-      AS "priceCents"`;
+  return sql`${SUMMARY_COLUMNS}, ${buildPriceColumns(viewer, storeId)}`;
 }
 
 /** Appends the column `successor`, which holds `columns` for the end of the product's supersession chain. */
@@ -50,7 +74,7 @@ function addSuccessorColumn(columns: RawBuilder<unknown>): RawBuilder<unknown> {
 /** The columns of a `StockedProduct`. Pass each row through `omitNullStock`. */
 export function buildStockedColumns(viewer: CatalogViewer, storeId: string | null): RawBuilder<unknown> {
   if (!isTradeViewer(viewer) || storeId === null) return addSuccessorColumn(buildSummaryColumns(viewer));
-  return addSuccessorColumn(sql`${buildSummaryColumns(viewer)}, (
+  return addSuccessorColumn(sql`${buildSummaryColumns(viewer, storeId)}, (
     SELECT to_json(store_stock) FROM (
       SELECT level.*,
         CASE WHEN "onHand" <= reserved THEN find_nearest_stock(products.id, ${storeId}) END AS "nearestAvailable"
@@ -61,11 +85,11 @@ export function buildStockedColumns(viewer: CatalogViewer, storeId: string | nul
 /** The columns of a `ProductAvailability`. */
 export function buildAvailabilityColumns(
   viewer: CatalogViewer,
-  { omitEmptyStores }: InventoryOptions = {},
+  { omitEmptyStores, storeId }: InventoryOptions = {},
 ): RawBuilder<unknown> {
   if (!isTradeViewer(viewer)) return addSuccessorColumn(SUMMARY_COLUMNS);
   const levels = omitEmptyStores ? sql`${STOCK_LEVEL_QUERY} WHERE is_stocked` : STOCK_LEVEL_QUERY;
-  return addSuccessorColumn(sql`${buildSummaryColumns(viewer)},
+  return addSuccessorColumn(sql`${buildSummaryColumns(viewer, storeId)}, ${buildOffersColumn(viewer)},
     (SELECT coalesce(json_agg(level), '[]') FROM (${levels} ORDER BY store_id) level) AS inventory`);
 }
 

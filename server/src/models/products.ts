@@ -46,7 +46,7 @@ function buildComponentsColumn(columns: RawBuilder<unknown>): RawBuilder<unknown
     ) component) AS components`;
 }
 
-/** Reads everything that a detail screen shows in one statement. `storeId` selects the components' stock. */
+/** Reads everything that a detail screen shows in one statement. `storeId` selects the prices and the components' stock. */
 export async function findProduct(
   database: Database,
   viewer: CatalogViewer,
@@ -54,8 +54,8 @@ export async function findProduct(
   storeId: string | null,
 ): Promise<ProductRow | undefined> {
   const { rows } = await sql<ProductRow>`
-    SELECT ${buildAvailabilityColumns(viewer)}, products.upc, products.mfg_part_no, products.specs, ${ALIASES_COLUMN},
-      ${COMPRESSOR_COLUMN}, ${DOCUMENTS_COLUMN}, ${buildComponentsColumn(buildStockedColumns(viewer, storeId))}
+    SELECT ${buildAvailabilityColumns(viewer, { storeId })}, products.upc, products.mfg_part_no, products.specs,
+      ${ALIASES_COLUMN}, ${COMPRESSOR_COLUMN}, ${DOCUMENTS_COLUMN}, ${buildComponentsColumn(buildStockedColumns(viewer, storeId))}
     FROM products WHERE id = ${productId}
   `.execute(database);
   const [product] = rows;

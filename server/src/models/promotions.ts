@@ -1,7 +1,9 @@
-import type { Promotion } from '@coilside/domain';
+import type { PageQuery, Promotion } from '@coilside/domain';
 import { sql } from 'kysely';
 import type { Database, DatabaseTransaction } from '../database/connection';
 import { buildFileUrl } from './files';
+
+const PRODUCT_COUNT = sql<number>`(SELECT count(*)::integer FROM promotion_products WHERE promotion_id = promotions.id)`;
 
 /** Returns the promotions that can be valid at `now` in some time zone, newest first. */
 export function selectCurrentPromotions(database: Database, now: Date): Promise<Promotion[]> {
@@ -9,11 +11,30 @@ export function selectCurrentPromotions(database: Database, now: Date): Promise<
     .selectFrom('promotions')
     .select(['id', 'title', 'body', 'storeIds', 'validFrom', 'validTo'])
     .select(buildFileUrl('imageFileName').as('imageUrl'))
+    .select(sql<number | null>`discount_percent::float`.as('discountPercent'))
+    .select(PRODUCT_COUNT.as('productCount'))
     .where('withdrawn', '=', false)
     .where(sql<boolean>`${now}::timestamptz::date BETWEEN valid_from - 1 AND valid_to + 1`)
     .orderBy('validFrom', 'desc')
     .orderBy('id', 'desc')
     .execute();
+}
+
+/** Returns up to `limit + 1` ids of the promotion's products that follow `cursor`, in ascending order. */
+export async function selectPromotionProductIds(
+  database: Database,
+  promotionId: string,
+  { cursor = '0', limit }: PageQuery,
+): Promise<string[]> {
+  const rows = await database
+    .selectFrom('promotionProducts')
+    .select('productId')
+    .where('promotionId', '=', promotionId)
+    .where('productId', '>', cursor)
+    .orderBy('productId')
+    .limit(limit + 1)
+    .execute();
+  return rows.map((row) => row.productId);
 }
 
 /**

@@ -1,13 +1,21 @@
-import type { Store } from '@coilside/domain';
-import type { SelectQueryBuilder } from 'kysely';
+import type { Store, StoreClosure } from '@coilside/domain';
+import { type SelectQueryBuilder, sql } from 'kysely';
 import type { Database } from '../database/connection';
 import type { Tables } from './tables';
+
+/** The closures of the enclosing query's `stores` row. Its own row for a date overrides the row for all stores. */
+export const STORE_CLOSURES = sql<StoreClosure[]>`(
+  SELECT coalesce(json_agg(closure), '[]') FROM (
+    SELECT DISTINCT ON (date) date, name, hours FROM store_closures
+    WHERE store_id = stores.id OR store_id IS NULL ORDER BY date, store_id NULLS LAST
+  ) closure)`;
 
 function buildStoreQuery(database: Database): SelectQueryBuilder<Tables, 'stores', Store> {
   return database
     .selectFrom('stores')
     .select(['id', 'code', 'name', 'street', 'city', 'state', 'zip', 'lat', 'lng'])
-    .select(['phone', 'timeZone', 'hours', 'curbsideEnabled'])
+    .select(['phone', 'timeZone', 'hours', 'curbsideEnabled', 'afterHoursPhone', 'pickupNote', 'elevationFt'])
+    .select(STORE_CLOSURES.as('closures'))
     .where('withdrawn', '=', false);
 }
 

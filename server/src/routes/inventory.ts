@@ -25,6 +25,6 @@ export const inventoryRoutes = [
     access: 'trade',
     query: availabilityQuerySchema,
     response: createListSchema(productAvailabilitySchema),
-    handle: (context, { viewer, query }) => listAvailability(context, viewer, query.productIds),
+    handle: (context, { viewer, query }) => listAvailability(context, viewer, query),
   }),
 ];

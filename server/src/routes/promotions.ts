@@ -1,5 +1,12 @@
-import { createListSchema, idParamsSchema, promotionSchema, storeQuerySchema } from '@coilside/domain';
-import { getPromotion, listPromotions } from '../controllers/promotions';
+import {
+  createListSchema,
+  idParamsSchema,
+  promotionProductsQuerySchema,
+  promotionSchema,
+  stockedProductSchema,
+  storeQuerySchema,
+} from '@coilside/domain';
+import { getPromotion, listPromotionProducts, listPromotions } from '../controllers/promotions';
 import { defineRoute } from './defineRoute';
 
 export const promotionRoutes = [
@@ -21,5 +28,15 @@ export const promotionRoutes = [
     query: storeQuerySchema,
     response: promotionSchema,
     handle: (context, { viewer, params, query }) => getPromotion(context, viewer, params.id, query),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/promotions/:id/products',
+    summary: "List a promotion's products with their price and stock at a store",
+    access: 'public',
+    params: idParamsSchema,
+    query: promotionProductsQuerySchema,
+    response: createListSchema(stockedProductSchema),
+    handle: (context, { viewer, params, query }) => listPromotionProducts(context, viewer, params.id, query),
   }),
 ];

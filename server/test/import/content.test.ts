@@ -105,6 +105,26 @@ describe('promotions', () => {
     ).toEqual([['Line 1\nLine 2', `${hash('sha256', PNG_CONTENT)}.png`, 2, '2027-03-01', '2027-03-31']]);
   });
 
+  it('replaces the parts and the discount, and keeps them when their columns are absent', async () => {
+    await importContent('products', 'part_no,description\nMTR-1,Motor\nMTR-2,Motor\nMTR-3,Motor');
+    const row = 'SALE,Sale,x,2027-03-01,2027-03-15';
+    const importOffer = (cells) =>
+      importContent('promotions', `${header},part_nos,discount_percent\n${row},${cells}`);
+    await importOffer('MTR-1; MTR-2,15%');
+    expect(await importOffer('"mtr2, MTR-3",15')).toMatchObject({ changedCount: 1 });
+    await importContent('promotions', `${header}\n${row}`);
+    expect(
+      await selectRows(`SELECT part_no, discount_percent::float FROM promotions, promotion_products
+        JOIN products ON products.id = product_id ORDER BY part_no`),
+    ).toEqual([
+      ['MTR-2', 15],
+      ['MTR-3', 15],
+    ]);
+    await expect(importOffer('MTR-1;MTR-9,15')).rejects.toThrow('"MTR-9" is not a known product');
+    await expect(importOffer('MTR-1,0.15')).rejects.toThrow('write 15 for 15% off');
+    expect((await importOffer(',15')).warnings[0].message).toContain('changes no price');
+  });
+
   it('refuses a file with a day-first date, even with skipInvalid', async () => {
     const content = `${header}\nA,Sale,x,01/02/2027,01/03/2027\nB,Sale,x,01/03/2027,31/03/2027`;
     await expect(importContent('promotions', content, { skipInvalid: true })).rejects.toThrow(

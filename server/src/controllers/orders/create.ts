@@ -68,7 +68,7 @@ export function createOrder(
       state,
       poName,
       note,
-      lines: await (submit ? buildSubmittedLines(scope, input) : buildDraftLines(transaction, input)),
+      lines: await (submit ? buildSubmittedLines(scope, input) : buildDraftLines(scope, input)),
       idempotencyKey,
       requestHash,
       submittedAt: submit ? now : null,

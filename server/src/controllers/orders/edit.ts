@@ -26,13 +26,14 @@ import { assertWithinOrderLimits, buildDraftLines, buildSubmittedLines, loadOrde
  * can still refuse a price that the customer has not seen.
  */
 async function planDraftEdit(
-  { transaction, order }: LockedOrder,
-  { storeId = order.storeId, poName, note, lines: requestedLines }: UpdateOrderRequest,
+  lockedOrder: LockedOrder,
+  { storeId = lockedOrder.order.storeId, poName, note, lines: requestedLines }: UpdateOrderRequest,
   accountId: string,
 ): Promise<OrderChange> {
+  const { transaction, order } = lockedOrder;
   if (storeId !== order.storeId) await loadOrderStore(transaction, storeId);
   if (!requestedLines) return { update: { storeId, poName, note } };
-  const lines = await buildDraftLines(transaction, { accountId, storeId, lines: requestedLines });
+  const lines = await buildDraftLines(lockedOrder, { accountId, storeId, lines: requestedLines });
   return { update: { storeId, poName, note, accountId, lines } };
 }
 

@@ -74,8 +74,13 @@ export async function loadOrderProducts(
   database: Database,
   { accountId, storeId }: Pick<LineInput, 'accountId' | 'storeId'>,
   productIds: string[],
+  now: Date,
 ): Promise<(productId: string) => StockedProduct> {
-  const accountViewer: CatalogViewer = { user: { accountStatus: 'approved', role: 'tech' }, accountId };
+  const accountViewer: CatalogViewer = {
+    user: { accountStatus: 'approved', role: 'tech', defaultStoreId: null },
+    accountId,
+    requestedAt: now,
+  };
   const products = keyBy(
     await selectStockedProducts(database, accountViewer, productIds, storeId),
     (product) => product.id,
@@ -87,9 +92,9 @@ export async function loadOrderProducts(
   };
 }
 
-async function quoteLines(transaction: DatabaseTransaction, input: LineInput): Promise<QuotedLine[]> {
+async function quoteLines({ transaction, now }: OrderTransaction, input: LineInput): Promise<QuotedLine[]> {
   const productIds = input.lines.map((line) => line.productId);
-  const getProduct = await loadOrderProducts(transaction, input, productIds);
+  const getProduct = await loadOrderProducts(transaction, input, productIds, now);
   const agreedLines = keyBy(input.agreedLines ?? [], (line) => line.productId);
   const pricedLines = keyBy(input.pricedLines ?? [], (line) => line.productId);
   return input.lines.map((request) => {
@@ -130,26 +135,21 @@ export function assertNoShortages(
 }
 
 /** Prices the lines of a draft, which needs no stock. */
-export async function buildDraftLines(
-  transaction: DatabaseTransaction,
-  input: LineInput,
-): Promise<OrderLine[]> {
-  const lines = await quoteLines(transaction, input);
+export async function buildDraftLines(scope: OrderTransaction, input: LineInput): Promise<OrderLine[]> {
+  const lines = await quoteLines(scope, input);
   assertExpectedPrices(lines);
   return lines;
 }
 
 /** Runs the stock and price checks, and holds the stock locks so that the returned lines can be reserved. */
-export async function buildSubmittedLines(
-  { transaction, now }: OrderTransaction,
-  input: LineInput,
-): Promise<OrderLine[]> {
+export async function buildSubmittedLines(scope: OrderTransaction, input: LineInput): Promise<OrderLine[]> {
+  const { transaction, now } = scope;
   const productIds = input.lines.map((line) => line.productId);
   if (productIds.length === 0) {
     throw createConflictError({ code: 'empty_order' }, 'A submitted order needs at least 1 line, received 0');
   }
   await lockStock(transaction, input.storeId, productIds);
-  const lines = await quoteLines(transaction, input);
+  const lines = await quoteLines(scope, input);
   assertNoShortages(
     'product_discontinued',
     findShortages(lines.filter((line) => !canBackorder(line.product))),

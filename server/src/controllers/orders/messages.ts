@@ -2,6 +2,7 @@ import {
   describeMissingUnits,
   formatCalendarDate,
   formatItemCount,
+  formatStorePhones,
   getCalendarDate,
   getMissingQty,
   getNextOrderNumber,
@@ -118,7 +119,7 @@ function composeContent(order: Order, { type, actor, details }: AnnouncedEvent):
         ? { title: `${subject} was cancelled`, body: body || `${customer} cancelled the order.` }
         : {
             title: `${subject} was cancelled by ${store.name}`,
-            body: `${body}\nQuestions? Call ${store.phone}.`,
+            body: `${body}\nQuestions? Call ${formatStorePhones(store)}.`,
             emailCopy: true,
           };
   }
@@ -144,7 +145,7 @@ export function composeReminderNotices(order: Order, stockHeldSince: string): Or
       order,
       audience: 'customer',
       title,
-      body: `${store.name} has held parts for you since ${date}. If you no longer need them, call ${store.phone}.`,
+      body: `${store.name} has held parts for you since ${date}. If you no longer need them, call ${formatStorePhones(store)}.`,
       emailCopy: true,
     },
     {

@@ -28,12 +28,17 @@ import { checkSubstituteFit } from './substituteFit';
 /** A product that the order already has keeps its agreed price, since the units would join that line. */
 async function buildSubstituteQuote(
   database: Database,
-  { order, accountId }: StoredOrder,
+  { order, accountId, now }: StoredOrder & { now: Date },
   line: OrderLine,
   { productId, qty = getDefaultSubstituteQty(line) }: ProposeSubstituteRequest,
 ): Promise<SubstituteQuote> {
   assertQtyWithinLine('qty', qty, line);
-  const getProduct = await loadOrderProducts(database, { accountId, storeId: order.storeId }, [productId]);
+  const getProduct = await loadOrderProducts(
+    database,
+    { accountId, storeId: order.storeId },
+    [productId],
+    now,
+  );
   const product = getProduct(productId);
   const item = createPricedItem(product, qty);
   const { unitPriceCents } = order.lines.find((orderLine) => orderLine.productId === productId) ?? item;
@@ -52,12 +57,10 @@ export async function quoteSubstitute(
   { id: orderId, productId }: OrderLineParams,
   request: ProposeSubstituteRequest,
 ): Promise<SubstituteQuote> {
-  const storedOrder = await loadVisibleOrder(
-    database,
-    { orderId, viewer, actors: ['staff'] },
-    clock.getTime(),
-  );
-  return buildSubstituteQuote(database, storedOrder, getOrderLine(storedOrder.order, productId), request);
+  const now = clock.getTime();
+  const storedOrder = await loadVisibleOrder(database, { orderId, viewer, actors: ['staff'] }, now);
+  const line = getOrderLine(storedOrder.order, productId);
+  return buildSubstituteQuote(database, { ...storedOrder, now }, line, request);
 }
 
 /** Replaces any earlier proposal for the line. */

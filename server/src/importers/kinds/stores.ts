@@ -1,4 +1,4 @@
-import { WEEKDAY_NAMES } from '@coilside/domain';
+import { MAX_ELEVATION_FT, MAX_PICKUP_NOTE_LENGTH, MIN_ELEVATION_FT, WEEKDAY_NAMES } from '@coilside/domain';
 import { parsePhone, parseTimeZone, parseZip } from '../parsers/codes';
 import { parseHours } from '../parsers/hours';
 import { parseBoolean } from '../parsers/keywords';
@@ -16,6 +16,12 @@ const HOURS_COLUMN: Column = { type: 'text', parse: parseHours, optional: true }
 const parseState: CellParser<string> = (...cell) =>
   parseCode(...cell).replace(/^([a-z]{2})\.?$/i, (_, abbreviation: string) => abbreviation.toUpperCase());
 
+const parseFeet = createNumberParser({
+  min: MIN_ELEVATION_FT,
+  max: MAX_ELEVATION_FT,
+  unit: /(ft\.?|feet|')$/i,
+});
+
 const DETAIL_COLUMNS: Record<string, Column> = {
   name: createTextColumn(100),
   street: createTextColumn(200),
@@ -27,6 +33,9 @@ const DETAIL_COLUMNS: Record<string, Column> = {
   phone: { type: 'text', parse: parsePhone },
   time_zone: { type: 'text', parse: parseTimeZone },
   curbside_enabled: { type: 'boolean', parse: parseBoolean },
+  after_hours_phone: { type: 'text', parse: parsePhone, optional: true },
+  pickup_note: { ...createTextColumn(MAX_PICKUP_NOTE_LENGTH), optional: true },
+  elevation_ft: { type: 'integer', parse: (...cell) => Math.round(parseFeet(...cell)), optional: true },
 };
 
 /** `$1` lists the days whose column is absent; they keep their stored hours. */

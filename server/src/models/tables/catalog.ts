@@ -1,4 +1,4 @@
-import type { AliasType, ProductKind, StoreHours, SynonymInput } from '@coilside/domain';
+import type { AliasType, ProductKind, StoreClosure, StoreHours, SynonymInput } from '@coilside/domain';
 import type { Generated, GeneratedAlways, JSONColumnType } from 'kysely';
 
 export interface CatalogTables {
@@ -16,7 +16,17 @@ export interface CatalogTables {
     timeZone: string;
     hours: JSONColumnType<StoreHours[], string | undefined>;
     curbsideEnabled: boolean;
+    afterHoursPhone: string | null;
+    pickupNote: string | null;
+    elevationFt: number | null;
     withdrawn: Generated<boolean>;
+  };
+  storeClosures: {
+    id: GeneratedAlways<string>;
+    date: string;
+    storeId: string | null;
+    name: string | null;
+    hours: JSONColumnType<StoreClosure['hours'], string | null | undefined, string | null>;
   };
   products: {
     id: GeneratedAlways<string>;

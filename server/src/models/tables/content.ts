@@ -21,7 +21,10 @@ export interface ContentTables {
     storeIds: Generated<string[]>;
     validFrom: string;
     validTo: string;
+    /** An SQL numeric, which pg reads as text. */
+    discountPercent: string | number | null;
     withdrawn: Generated<boolean>;
   };
+  promotionProducts: { promotionId: string; productId: string };
   promotionDeliveries: { promotionId: string; userId: string };
 }

@@ -1,0 +1,42 @@
+import { MAX_CLOSURE_NAME_LENGTH } from '@coilside/domain';
+import { parseCalendarDate } from '../parsers/dates';
+import { parseHours } from '../parsers/hours';
+import { buildKeyCondition, countChanges, mergeRows } from '../staging/mergeRows';
+import type { Importer } from '../types';
+import { createTextColumn, FLAG_COLUMN, STORE_COLUMN } from './sharedColumns';
+
+const CLOSURE_KEY = { keyFields: ['date'], nullableKeyFields: ['store_id'] };
+
+export const closuresImporter: Importer = {
+  columns: {
+    date: { type: 'date', parse: parseCalendarDate },
+    store_code: { ...STORE_COLUMN, optional: true },
+    name: { ...createTextColumn(MAX_CLOSURE_NAME_LENGTH), optional: true },
+    hours: { type: 'text', parse: parseHours, optional: true },
+    remove: FLAG_COLUMN,
+  },
+  key: { date: 'date', store_code: 'store_id' },
+  references: ['stores'],
+  tables: ['store_closures'],
+  async writeRows(run) {
+    const keyCondition = buildKeyCondition(CLOSURE_KEY);
+    const { rows: removals } = await run.client.query<{ line: number; isStored: boolean }>(`
+      WITH source AS (DELETE FROM staged_rows WHERE remove RETURNING *),
+        deleted AS (DELETE FROM store_closures stored USING source WHERE ${keyCondition} RETURNING line)
+      SELECT line, line IN (TABLE deleted) AS "isStored" FROM source ORDER BY line`);
+    for (const { line, isStored } of removals) {
+      if (!isStored) run.addWarning({ line, message: 'has no stored row to remove' });
+    }
+    await mergeRows(run, {
+      ...CLOSURE_KEY,
+      table: 'store_closures',
+      valueFields: ['name', 'hours'],
+      sourceSql: `
+        SELECT line, date, store_id, name,
+          CASE WHEN hours IS NOT NULL THEN jsonb_build_object('open', left(hours, 5), 'close', right(hours, 5)) END
+            AS hours
+        FROM staged_rows`,
+    });
+    return countChanges(run, removals.filter(({ isStored }) => isStored).length);
+  },
+};
