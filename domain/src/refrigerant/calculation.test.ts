@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { type CalculationInput, evaluateCalculation } from './calculation';
-import { buildReadingValues, restoreCalculationInput } from './reading';
+import { buildReadingValues, filterReadings, restoreCalculationInput } from './reading';
 import { REFRIGERANT_NAMES } from './refrigerants';
 import { buildSaturationPlot } from './saturationPlot';
 import { calculateVacuumInHg, convertQuantity, formatTenths } from './units';
@@ -23,6 +23,7 @@ const inputArbitrary = fc
     units: fc.constantFrom('imperial', 'metric'),
     pressure: fc.integer({ min: -110, max: 1200 }),
     temperature: fc.integer({ min: -50, max: 160 }),
+    elevationFt: fc.constantFrom(undefined, -200, 5280, 15_000),
   })
   .map((input) => ({
     ...input,
@@ -124,4 +125,19 @@ it('plots complete curves, with every marker between the outer ticks', () => {
     }),
     { seed: 1, numRuns: 1000 },
   );
+});
+
+it.each([
+  ['maple alvarez', 1],
+  ['r410a ALVAREZ,', 1],
+  ["superheat o'neil 22", 1],
+  ['attic', 2],
+  ['alvarez r-22', 0],
+  [' ', 2],
+])('the history search for "%s" finds %d', (query, expectedCount) => {
+  const readings = [
+    { jobNote: 'Álvarez, Maple Ridge attic', refrigerant: 'R-410A', mode: 'pt' },
+    { jobNote: 'O’Neil attic', refrigerant: 'R-22', mode: 'superheat' },
+  ];
+  expect(filterReadings(readings, query)).toHaveLength(expectedCount);
 });

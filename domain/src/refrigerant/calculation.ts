@@ -1,6 +1,7 @@
 import { round } from 'es-toolkit';
 import type { Units } from '../schemas';
-import { type CalculationKind, isLineCalculation } from './calculationKind';
+import { type CalculationKind, isLineCalculation, type TargetField } from './calculationKind';
+import type { ElevationOptions } from './elevation';
 import type { RefrigerantName } from './refrigerants';
 import {
   calculateSaturationPressure,
@@ -12,12 +13,13 @@ import {
   type SaturationCurve,
 } from './saturation';
 import { MAX_TABLE_TEMP_F, MIN_TABLE_TEMP_F } from './saturationTable';
-import { convertQuantity } from './units';
+import { convertInputRange, convertQuantity } from './units';
 
 export type MeasuredQuantity = 'pressure' | 'temperature';
 
-/** `pressure` and `temperature` are in `units`, and null until entered. */
-export interface CalculationInput extends Record<MeasuredQuantity, number | null> {
+/** Every number except `elevationFt` is in `units`. `pressure` and `temperature` are null until entered. */
+export interface CalculationInput
+  extends Record<MeasuredQuantity, number | null>, Partial<Record<TargetField, number>>, ElevationOptions {
   kind: CalculationKind;
   refrigerant: RefrigerantName;
   units: Units;
@@ -44,34 +46,30 @@ export function listApplicableCurves({ kind, refrigerant }: CalculationInput): S
 
 /** Returns the point of `curve` at which `quantity` equals `value`, or null outside the curve. */
 export function findSaturationPoint(
-  { refrigerant, units }: CalculationInput,
+  { refrigerant, units, elevationFt }: CalculationInput,
   curve: SaturationCurve,
   quantity: MeasuredQuantity,
   value: number,
 ): SaturationPoint | null {
   const imperialValue = convertQuantity(quantity, value, units, 'imperial');
   if (quantity === 'pressure') {
-    const tempF = calculateSaturationTemperature(refrigerant, imperialValue)[`${curve}TempF`];
+    const tempF = calculateSaturationTemperature(refrigerant, imperialValue, { elevationFt })[
+      `${curve}TempF`
+    ];
     if (tempF === null) return null;
     return { curve, pressure: value, temperature: convertQuantity('temperature', tempF, 'imperial', units) };
   }
-  const psig = calculateSaturationPressure(refrigerant, imperialValue)[`${curve}Psig`];
+  const psig = calculateSaturationPressure(refrigerant, imperialValue, { elevationFt })[`${curve}Psig`];
   if (psig === null) return null;
   return { curve, pressure: convertQuantity('pressure', psig, 'imperial', units), temperature: value };
 }
 
-/** The limits are rounded inward to one decimal, so that each is a valid input as displayed. */
 function buildRangeOutcome(input: CalculationInput, quantity: MeasuredQuantity): Outcome {
-  const range = getTableRange(input.refrigerant, listApplicableCurves(input));
+  const range = getTableRange(input.refrigerant, listApplicableCurves(input), input);
   // A line can be warmer than the critical point at which a table ends.
   const maxTempF = input.kind === 'temperatureToPressure' ? range.maxTempF : MAX_TABLE_TEMP_F;
   const [min, max] = quantity === 'pressure' ? [range.minPsig, range.maxPsig] : [range.minTempF, maxTempF];
-  return {
-    status: 'out_of_range',
-    quantity,
-    min: Math.ceil(convertQuantity(quantity, min, 'imperial', input.units) * 10) / 10,
-    max: Math.floor(convertQuantity(quantity, max, 'imperial', input.units) * 10) / 10,
-  };
+  return { status: 'out_of_range', quantity, ...convertInputRange(quantity, { min, max }, input.units) };
 }
 
 function evaluateLineTemperature(input: CalculationInput, point: SaturationPoint): Outcome {
@@ -82,7 +80,7 @@ function evaluateLineTemperature(input: CalculationInput, point: SaturationPoint
     return buildRangeOutcome(input, 'temperature');
   const pressurePsig = convertQuantity('pressure', point.pressure, units, 'imperial');
   const calculateDifference = kind === 'superheat' ? calculateSuperheat : calculateSubcooling;
-  const differenceF = calculateDifference(refrigerant, pressurePsig, lineTempF);
+  const differenceF = calculateDifference(refrigerant, pressurePsig, lineTempF, input);
   if (differenceF === null) return buildRangeOutcome(input, 'pressure');
   const result = convertQuantity('temperatureDifference', differenceF, 'imperial', units);
   return { status: 'complete', point, result, isNegative: round(result, 1) < 0 };

@@ -1,10 +1,13 @@
+import { deburr, pick } from 'es-toolkit';
 import { z } from 'zod';
 import { timestampSchema, unitsSchema } from '../schemas';
 import type { CalculationInput, CompleteCalculation } from './calculation';
-import { isLineCalculation } from './calculationKind';
-import { REFRIGERANT_NAMES } from './refrigerants';
+import { isLineCalculation, TARGET_FIELDS } from './calculationKind';
+import { elevationSchema } from './elevation';
+import { REFRIGERANT_NAMES, REFRIGERANTS } from './refrigerants';
 
 export const MAX_JOB_NOTE_LENGTH = 200;
+const OPTIONAL_FIELDS = [...TARGET_FIELDS, 'elevationFt'] as const;
 
 /** Every number is in `units`. In mode `pt`, a blend's values are those of its dew curve, if in range. */
 export const readingSchema = z.object({
@@ -17,6 +20,11 @@ export const readingSchema = z.object({
   satTemp: z.number(),
   result: z.number(),
   units: unitsSchema,
+  wetBulbTemp: z.number().optional(),
+  outdoorTemp: z.number().optional(),
+  targetSubcooling: z.number().optional(),
+  /** In feet for either `units`. A reading of release 1.0.0 has none, and is at sea level. */
+  elevationFt: elevationSchema.optional(),
   jobNote: z.string().max(MAX_JOB_NOTE_LENGTH),
   createdAt: timestampSchema,
   updatedAt: timestampSchema,
@@ -26,6 +34,7 @@ export type ReadingValues = Omit<Reading, 'id' | 'jobNote' | 'createdAt' | 'upda
 
 export function buildReadingValues({ input, point, result }: CompleteCalculation): ReadingValues {
   return {
+    ...pick(input, OPTIONAL_FIELDS),
     refrigerant: input.refrigerant,
     mode: isLineCalculation(input.kind) ? input.kind : 'pt',
     pressure: point.pressure,
@@ -37,15 +46,29 @@ export function buildReadingValues({ input, point, result }: CompleteCalculation
 }
 
 /** Returns the input from which `buildReadingValues` made the reading. */
-export function restoreCalculationInput({
-  mode,
-  refrigerant,
-  units,
-  pressure,
-  measuredTemp,
-}: ReadingValues): CalculationInput {
-  const input = { refrigerant, units, pressure, temperature: measuredTemp ?? null };
+export function restoreCalculationInput(reading: ReadingValues): CalculationInput {
+  const { mode, refrigerant, units, pressure, measuredTemp } = reading;
+  const input = {
+    ...pick(reading, OPTIONAL_FIELDS),
+    refrigerant,
+    units,
+    pressure,
+    temperature: measuredTemp ?? null,
+  };
   if (mode !== 'pt') return { ...input, kind: mode };
   if (measuredTemp === undefined) return { ...input, kind: 'pressureToTemperature' };
   return { ...input, kind: 'temperatureToPressure', pressure: null };
+}
+
+function normalizeSearchText(text: string): string {
+  return deburr(text).toLowerCase().replace(/\p{P}/gu, '');
+}
+
+/** Keeps the readings whose note, refrigerant or mode has every word of `query`, ignoring case, accents and punctuation. */
+export function filterReadings(readings: readonly Reading[], query: string): Reading[] {
+  const words = normalizeSearchText(query).split(/\s+/);
+  return readings.filter(({ jobNote, refrigerant, mode }) => {
+    const text = normalizeSearchText([jobNote, refrigerant, REFRIGERANTS[refrigerant].alias, mode].join(' '));
+    return words.every((word) => text.includes(word));
+  });
 }

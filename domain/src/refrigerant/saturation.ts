@@ -1,3 +1,4 @@
+import { calculateGaugeOffsetPsi, type ElevationOptions } from './elevation';
 import { findRefrigerantName } from './refrigerants';
 import { MIN_TABLE_TEMP_F, SATURATION_TABLE } from './saturationTable';
 
@@ -19,23 +20,29 @@ function interpolateTemperature(pressuresPsig: readonly number[], pressurePsig: 
   return MIN_TABLE_TEMP_F + upperIndex - (upperPsig - pressurePsig) / (upperPsig - lowerPsig);
 }
 
-function interpolatePressure(pressuresPsig: readonly number[], tempF: number): number | null {
+function interpolatePressure(
+  pressuresPsig: readonly number[],
+  tempF: number,
+  offsetPsi: number,
+): number | null {
   const fractionalIndex = tempF - MIN_TABLE_TEMP_F;
   const lowerPsig = pressuresPsig[Math.floor(fractionalIndex)];
   const upperPsig = pressuresPsig[Math.ceil(fractionalIndex)];
   if (lowerPsig === undefined || upperPsig === undefined) return null;
-  return lowerPsig + (upperPsig - lowerPsig) * (fractionalIndex % 1);
+  return lowerPsig + (upperPsig - lowerPsig) * (fractionalIndex % 1) + offsetPsi;
 }
 
 /** Each temperature is null when `pressurePsig` is outside its curve. Throws for an unknown `refrigerant`. */
 export function calculateSaturationTemperature(
   refrigerant: string,
   pressurePsig: number,
+  options?: ElevationOptions,
 ): { bubbleTempF: number | null; dewTempF: number | null } {
   const { bubble, dew } = getCurves(refrigerant);
+  const seaLevelPsig = pressurePsig - calculateGaugeOffsetPsi(options);
   return {
-    bubbleTempF: interpolateTemperature(bubble, pressurePsig),
-    dewTempF: interpolateTemperature(dew, pressurePsig),
+    bubbleTempF: interpolateTemperature(bubble, seaLevelPsig),
+    dewTempF: interpolateTemperature(dew, seaLevelPsig),
   };
 }
 
@@ -43,9 +50,14 @@ export function calculateSaturationTemperature(
 export function calculateSaturationPressure(
   refrigerant: string,
   tempF: number,
+  options?: ElevationOptions,
 ): { bubblePsig: number | null; dewPsig: number | null } {
   const { bubble, dew } = getCurves(refrigerant);
-  return { bubblePsig: interpolatePressure(bubble, tempF), dewPsig: interpolatePressure(dew, tempF) };
+  const offsetPsi = calculateGaugeOffsetPsi(options);
+  return {
+    bubblePsig: interpolatePressure(bubble, tempF, offsetPsi),
+    dewPsig: interpolatePressure(dew, tempF, offsetPsi),
+  };
 }
 
 /** Returns the line temperature minus the dew temperature in °F, or null outside the dew curve. */
@@ -53,8 +65,9 @@ export function calculateSuperheat(
   refrigerant: string,
   suctionPsig: number,
   lineTempF: number,
+  options?: ElevationOptions,
 ): number | null {
-  const { dewTempF } = calculateSaturationTemperature(refrigerant, suctionPsig);
+  const { dewTempF } = calculateSaturationTemperature(refrigerant, suctionPsig, options);
   return dewTempF === null ? null : lineTempF - dewTempF;
 }
 
@@ -63,8 +76,9 @@ export function calculateSubcooling(
   refrigerant: string,
   liquidPsig: number,
   lineTempF: number,
+  options?: ElevationOptions,
 ): number | null {
-  const { bubbleTempF } = calculateSaturationTemperature(refrigerant, liquidPsig);
+  const { bubbleTempF } = calculateSaturationTemperature(refrigerant, liquidPsig, options);
   return bubbleTempF === null ? null : bubbleTempF - lineTempF;
 }
 
@@ -77,13 +91,15 @@ export function isBlend(refrigerant: string): boolean {
 export function getTableRange(
   refrigerant: string,
   curves: readonly SaturationCurve[],
+  options?: ElevationOptions,
 ): { minTempF: number; maxTempF: number; minPsig: number; maxPsig: number } {
   const table = getCurves(refrigerant);
   const pressuresPsig = curves.flatMap((curve) => table[curve]);
+  const offsetPsi = calculateGaugeOffsetPsi(options);
   return {
     minTempF: MIN_TABLE_TEMP_F,
     maxTempF: MIN_TABLE_TEMP_F + table.bubble.length - 1,
-    minPsig: Math.min(...pressuresPsig),
-    maxPsig: Math.max(...pressuresPsig),
+    minPsig: Math.min(...pressuresPsig) + offsetPsi,
+    maxPsig: Math.max(...pressuresPsig) + offsetPsi,
   };
 }

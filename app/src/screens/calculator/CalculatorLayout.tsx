@@ -1,25 +1,26 @@
-import type { Calculation } from '@coilside/domain/refrigerant';
-import { memo, type ReactElement, type ReactNode, useRef } from 'react';
+import { memo, type PropsWithChildren, type ReactElement, type ReactNode, useRef } from 'react';
 import { type LayoutChangeEvent, type ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Row, Screen, Stack, useBreakpoint, useIsKeyboardVisible } from '../../components';
 import { ScreenHeader } from '../../features/header/ScreenHeader';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { CompactResultCard, ResultCard } from './result/ResultCard';
+import { CompactResultCard, ResultCard, type ResultCardProps } from './result/ResultCard';
 
 /** A browser reports its keyboard only as a smaller window height. */
 const MIN_FULL_LAYOUT_HEIGHT = 600;
-const MIN_WIDE_GAP_HEIGHT = 800;
+const MIN_WIDE_GAP_HEIGHT = 880;
 
-interface CalculatorLayoutProps {
-  calculation: Calculation;
+interface CalculatorLayoutProps extends ResultCardProps {
+  /** Pass a memoized element, so that a keystroke does not render the header. */
+  elevationControl: ReactNode;
   modeControl: ReactNode;
   optionControls: ReactNode;
   /** The fields and the save button. They stay mounted when the keyboard opens. */
   children: ReactNode;
 }
 
-const CalculatorHeader = memo(function CalculatorHeader(): ReactElement {
+const CalculatorHeader = memo(function CalculatorHeader({ children }: PropsWithChildren): ReactElement {
   const navigation = useAppNavigation();
+  const { isTablet } = useBreakpoint();
   return (
     <ScreenHeader
       variant="large"
@@ -28,22 +29,26 @@ const CalculatorHeader = memo(function CalculatorHeader(): ReactElement {
         {
           label: 'History',
           icon: 'history',
-          showLabel: true,
+          showLabel: isTablet,
           onPress: () => navigation.navigate('ReadingHistory'),
         },
       ]}
-    />
+    >
+      {children}
+    </ScreenHeader>
   );
 });
 
 /** While the keyboard is open, the result drops its plot, moves next to the fields and scrolls to the top. */
 export function CalculatorLayout({
   calculation,
+  hasTarget,
+  elevationControl,
   modeControl,
   optionControls,
   children,
 }: CalculatorLayoutProps): ReactElement {
-  const { isSplit } = useBreakpoint();
+  const { isSplit, hasLargeText } = useBreakpoint();
   const { height } = useWindowDimensions();
   const isCompact = useIsKeyboardVisible() || height < MIN_FULL_LAYOUT_HEIGHT;
   const scrollRef = useRef<ScrollView>(null);
@@ -54,7 +59,7 @@ export function CalculatorLayout({
 
   if (isSplit) {
     return (
-      <Screen header={<CalculatorHeader />} width="wide">
+      <Screen header={<CalculatorHeader>{elevationControl}</CalculatorHeader>} width="wide">
         <Row gap="xl" align="flex-start">
           <Stack gap="md" style={styles.inputColumn}>
             {modeControl}
@@ -62,7 +67,7 @@ export function CalculatorLayout({
             {children}
           </Stack>
           <Stack flex style={styles.resultColumn}>
-            <ResultCard calculation={calculation} />
+            <ResultCard calculation={calculation} hasTarget={hasTarget} />
           </Stack>
         </Row>
       </Screen>
@@ -70,14 +75,15 @@ export function CalculatorLayout({
   }
   return (
     <Screen
-      header={<CalculatorHeader />}
+      header={<CalculatorHeader>{!hasLargeText && elevationControl}</CalculatorHeader>}
       width="form"
       gap={height < MIN_WIDE_GAP_HEIGHT ? 'sm' : 'md'}
       scrollRef={scrollRef}
     >
       {modeControl}
-      {!isCompact && <ResultCard calculation={calculation} />}
+      {!isCompact && <ResultCard calculation={calculation} hasTarget={hasTarget} />}
       {optionControls}
+      {hasLargeText && elevationControl}
       {/* A browser does not resize the page for its keyboard: the card grows, so that the fields do not move. */}
       {isCompact && (
         <CompactResultCard calculation={calculation} onLayout={scrollToResult} style={styles.compactResult} />

@@ -1,12 +1,21 @@
-import { memo, type ReactElement } from 'react';
+import { formatElevation } from '@coilside/domain';
+import { memo, type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { type Option, Row, SegmentedControl, Stack } from '../../components';
+import { Banner, Chip, type Option, Row, SegmentedControl, Stack } from '../../components';
+import { SPACE } from '../../constants/theme';
 import { RefrigerantSelect } from '../../features/refrigerants/RefrigerantSelect';
 import { UnitsControl } from '../../features/refrigerants/UnitsControl';
 import { CalculatorLayout } from './CalculatorLayout';
+import { ElevationSheet } from './elevation/ElevationSheet';
+import { useElevation } from './elevation/useElevation';
 import { MeasurementFields } from './form/MeasurementFields';
 import { SaveReadingButton } from './SaveReadingButton';
-import { type CalculatorMode, type LookupDirection, useCalculator } from './useCalculator';
+import {
+  type CalculatorMode,
+  type LookupDirection,
+  type MeteringDevice,
+  useCalculator,
+} from './useCalculator';
 
 const MODE_OPTIONS: Option<CalculatorMode>[] = [
   { value: 'pt', label: 'P/T' },
@@ -19,15 +28,40 @@ const DIRECTION_OPTIONS: Option<LookupDirection>[] = [
   { value: 'temperatureToPressure', label: 'T→P' },
 ];
 
+const METERING_OPTIONS: Option<MeteringDevice>[] = [
+  { value: 'unspecified', label: 'No target' },
+  { value: 'fixedOrifice', label: 'Fixed orifice' },
+  { value: 'txv', label: 'TXV' },
+];
+
 /** The screen renders on every keystroke. The assertion restores the type parameter that `memo` drops. */
 const MemoizedSegmentedControl = memo(SegmentedControl) as typeof SegmentedControl;
 
 export function CalculatorScreen(): ReactElement {
-  const { mode, direction, entries, calculation, setMode, setDirection, setRefrigerant, setEntries } =
-    useCalculator();
+  const elevation = useElevation();
+  const [isEditingElevation, setIsEditingElevation] = useState(false);
+  const calculator = useCalculator(elevation.elevationFt);
+  const { mode, direction, meteringDevice, fields, entries, calculation } = calculator;
+  const { setMode, setDirection, setMeteringDevice, setRefrigerant, setEntries } = calculator;
+  const { input } = calculation;
+  const elevationText = formatElevation(elevation.elevationFt, input.units);
+  const elevationControl = useMemo(
+    () => (
+      <Chip
+        icon="landscape"
+        label={elevationText}
+        aria-label={`Elevation: ${elevationText}`}
+        onPress={() => setIsEditingElevation(true)}
+        style={styles.elevation}
+      />
+    ),
+    [elevationText],
+  );
   return (
     <CalculatorLayout
       calculation={calculation}
+      hasTarget={fields.includes('wetBulbTemp') || input.targetSubcooling !== undefined}
+      elevationControl={elevationControl}
       modeControl={
         <MemoizedSegmentedControl
           label="Calculation"
@@ -41,7 +75,7 @@ export function CalculatorScreen(): ReactElement {
           <RefrigerantSelect
             label="Refrigerant"
             size="small"
-            value={calculation.input.refrigerant}
+            value={input.refrigerant}
             onChange={setRefrigerant}
             style={styles.refrigerant}
           />
@@ -59,13 +93,37 @@ export function CalculatorScreen(): ReactElement {
           onChange={setDirection}
         />
       )}
-      <MeasurementFields input={calculation.input} entries={entries} onChange={setEntries} />
+      {mode === 'superheat' && (
+        <MemoizedSegmentedControl
+          label="Metering device"
+          options={METERING_OPTIONS}
+          value={meteringDevice}
+          onChange={setMeteringDevice}
+        />
+      )}
+      {mode === 'superheat' && meteringDevice === 'txv' && (
+        <Banner
+          title="Charge by subcooling"
+          message="Use the target on the unit's plate."
+          onPress={() => setMode('subcooling')}
+        />
+      )}
+      <MeasurementFields input={input} fields={fields} entries={entries} onChange={setEntries} />
       <SaveReadingButton calculation={calculation} />
+      {(isEditingElevation || elevation.needsConfirmation) && (
+        <ElevationSheet
+          key={elevation.store?.id}
+          elevation={elevation}
+          units={input.units}
+          onClose={() => setIsEditingElevation(false)}
+        />
+      )}
     </CalculatorLayout>
   );
 }
 
 const styles = StyleSheet.create({
+  elevation: { paddingHorizontal: SPACE.md },
   refrigerant: { flexGrow: 1, minWidth: 120 },
   units: { flexGrow: 2, flexBasis: 156 },
 });

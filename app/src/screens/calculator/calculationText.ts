@@ -1,8 +1,10 @@
 import {
   calculateVacuumInHg,
   type CalculationKind,
+  formatElevation,
   formatQuantity,
   formatTenths,
+  type InputField,
   isLineCalculation,
   UNIT_SYMBOLS,
   type Units,
@@ -11,12 +13,12 @@ import {
   type Calculation,
   type CalculationInput,
   listApplicableCurves,
-  type MeasuredQuantity,
   type SaturationCurve,
 } from '@coilside/domain/refrigerant';
 import { compact } from 'es-toolkit';
 
 export const OUT_OF_RANGE_MESSAGE = 'Outside table range';
+export const NEGATIVE_RESULT_MESSAGE = 'Check readings: negative value';
 
 export const RESULT_TITLES: Record<CalculationKind, string> = {
   pressureToTemperature: 'Saturation temp',
@@ -25,12 +27,20 @@ export const RESULT_TITLES: Record<CalculationKind, string> = {
   subcooling: 'Subcooling',
 };
 
-/** A kind has a field for each quantity that has a label. */
-export const FIELD_LABELS: Record<CalculationKind, Partial<Record<MeasuredQuantity, string>>> = {
+export const FIELD_LABELS: Record<CalculationKind, Partial<Record<InputField, string>>> = {
   pressureToTemperature: { pressure: 'Pressure' },
   temperatureToPressure: { temperature: 'Temperature' },
-  superheat: { pressure: 'Suction pressure', temperature: 'Suction line temp' },
-  subcooling: { pressure: 'Liquid pressure', temperature: 'Liquid line temp' },
+  superheat: {
+    pressure: 'Suction pressure',
+    temperature: 'Suction line temp',
+    wetBulbTemp: 'Indoor wet bulb',
+    outdoorTemp: 'Outdoor temp',
+  },
+  subcooling: {
+    pressure: 'Liquid pressure',
+    temperature: 'Liquid line temp',
+    targetSubcooling: 'TXV target on the plate',
+  },
 };
 
 const CURVE_LABELS: Record<SaturationCurve, string> = { dew: 'Dew (vapor)', bubble: 'Bubble (liquid)' };
@@ -73,13 +83,13 @@ export function listResultFigures(calculation: Calculation): ResultFigure[] {
   });
 }
 
-/** Returns "At 118.0 psig" or "At 68.5 psig and 52.0 °F". */
-export function describeInput({ pressure, temperature, units }: CalculationInput): string {
+/** Returns "At 118.0 psig" or "At 68.5 psig and 52.0 °F · 5,280 ft". */
+export function describeInput({ pressure, temperature, units, elevationFt }: CalculationInput): string {
   const measurements = compact([
     pressure !== null && formatQuantity('pressure', pressure, units),
     temperature !== null && formatQuantity('temperature', temperature, units),
   ]);
-  return `At ${measurements.join(' and ')}`;
+  return `At ${measurements.join(' and ')}${elevationFt ? ` · ${formatElevation(elevationFt, units)}` : ''}`;
 }
 
 /** Returns the line under the result: its derivation, the valid range, or the next input to enter. */

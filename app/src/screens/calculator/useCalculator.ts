@@ -1,43 +1,55 @@
-import type { CalculationKind, Reading, RefrigerantName } from '@coilside/domain';
+import type { CalculationKind, InputField, Reading, RefrigerantName } from '@coilside/domain';
 import { type Calculation, evaluateCalculation } from '@coilside/domain/refrigerant';
+import { pick } from 'es-toolkit';
 import { useState } from 'react';
 import { useDefaultRefrigerant } from '../../features/refrigerants/useDefaultRefrigerant';
 import { chooseRefrigerant, useCalculatorStore } from '../../state/calculator';
 import { usePreferencesStore } from '../../state/preferences';
 import { type Entries, getEntryValues } from './form/entries';
+import { listInputFields } from './form/listInputFields';
 
 export type CalculatorMode = Reading['mode'];
 export type LookupDirection = Exclude<CalculationKind, CalculatorMode>;
+export type MeteringDevice = 'unspecified' | 'fixedOrifice' | 'txv';
 
 interface Calculator {
   mode: CalculatorMode;
   direction: LookupDirection;
+  meteringDevice: MeteringDevice;
+  fields: InputField[];
   entries: Entries;
   calculation: Calculation;
   setMode(mode: CalculatorMode): void;
   setDirection(direction: LookupDirection): void;
+  setMeteringDevice(device: MeteringDevice): void;
   setRefrigerant(name: RefrigerantName): void;
   setEntries(entries: Entries): void;
 }
 
 /** Each kind keeps its own entries, since suction and liquid readings come from different gauges. */
-export function useCalculator(): Calculator {
+export function useCalculator(elevationFt: number): Calculator {
   const units = usePreferencesStore((state) => state.units);
   const defaultRefrigerant = useDefaultRefrigerant();
   const [mode, setMode] = useState<CalculatorMode>('pt');
   const [direction, setDirection] = useState<LookupDirection>('pressureToTemperature');
+  const [meteringDevice, setMeteringDevice] = useState<MeteringDevice>('unspecified');
   const [entriesByKind, setEntriesByKind] = useState<Partial<Record<CalculationKind, Entries>>>({});
   const refrigerant = useCalculatorStore(({ choice }) => choice?.refrigerant) ?? defaultRefrigerant;
 
   const kind = mode === 'pt' ? direction : mode;
   const entries = entriesByKind[kind] ?? {};
+  const fields = listInputFields(kind, meteringDevice === 'fixedOrifice');
+  const values = getEntryValues(pick(entries, fields), units);
   return {
     mode,
     direction,
+    meteringDevice,
+    fields,
     entries,
-    calculation: evaluateCalculation({ kind, refrigerant, units, ...getEntryValues(entries, units) }),
+    calculation: evaluateCalculation({ kind, refrigerant, units, elevationFt, ...values }),
     setMode,
     setDirection,
+    setMeteringDevice,
     setRefrigerant: chooseRefrigerant,
     setEntries: (nextEntries) => setEntriesByKind((state) => ({ ...state, [kind]: nextEntries })),
   };

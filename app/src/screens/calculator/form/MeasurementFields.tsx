@@ -1,71 +1,85 @@
-import { UNIT_SYMBOLS, type Units } from '@coilside/domain';
-import type { CalculationInput, MeasuredQuantity } from '@coilside/domain/refrigerant';
-import { type ComponentProps, memo, type ReactElement, useRef } from 'react';
-import { Platform, type TextInput } from 'react-native';
-import { NumberField, parseNumberText, useStableCallback } from '../../../components';
+import { INPUT_QUANTITIES, type InputField, UNIT_SYMBOLS, type Units } from '@coilside/domain';
+import type { CalculationInput } from '@coilside/domain/refrigerant';
+import { mapValues } from 'es-toolkit';
+import { type ComponentProps, createRef, memo, type ReactElement, useState } from 'react';
+import { Platform, StyleSheet, type TextInput } from 'react-native';
+import { NumberField, parseNumberText, Row, useBreakpoint, useStableCallback } from '../../../components';
 import { FIELD_LABELS, formatVacuum } from '../calculationText';
 import { type Entries, getEntryText } from './entries';
 
-const STEPS: Record<Units, Record<MeasuredQuantity, number>> = {
+const STEPS: Record<Units, Partial<Record<InputField, number>>> = {
   imperial: { pressure: 1, temperature: 1 },
   metric: { pressure: 10, temperature: 0.5 },
 };
 
 const MemoizedNumberField = memo(NumberField);
 
+/** Makes its handlers stable, so that a keystroke renders only the field that it changes. */
+function MeasurementField({
+  onChangeText,
+  onNext,
+  ...fieldProps
+}: ComponentProps<typeof NumberField> & { onNext(): void }): ReactElement {
+  return (
+    <MemoizedNumberField
+      {...fieldProps}
+      onChangeText={useStableCallback(onChangeText)}
+      onSubmitEditing={useStableCallback(onNext)}
+    />
+  );
+}
+
 interface MeasurementFieldsProps {
   input: CalculationInput;
+  fields: readonly InputField[];
   entries: Entries;
   onChange(entries: Entries): void;
 }
 
-export function MeasurementFields({ input, entries, onChange }: MeasurementFieldsProps): ReactElement {
+/** The four fields of a target superheat form a grid, which has room for only the line temperature's ± key. */
+export function MeasurementFields({
+  input,
+  fields,
+  entries,
+  onChange,
+}: MeasurementFieldsProps): ReactElement {
   const { kind, units, pressure } = input;
-  const labels = FIELD_LABELS[kind];
-  const temperatureRef = useRef<TextInput>(null);
-  const focusTemperature = useStableCallback(() => temperatureRef.current?.focus());
-
-  function setText(quantity: MeasuredQuantity, text: string): void {
-    onChange({ ...entries, [quantity]: { text, value: parseNumberText(text), units } });
-  }
-
-  const changeHandlers = {
-    pressure: useStableCallback((text: string) => setText('pressure', text)),
-    temperature: useStableCallback((text: string) => setText('temperature', text)),
-  };
-
-  function getFieldProps(quantity: MeasuredQuantity): Omit<ComponentProps<typeof NumberField>, 'label'> {
-    return {
-      signed: true,
-      // A lone minus sign from the ± key must not be selected, or the first digit would replace it.
-      // Android also selects at the first layout after the focus, which can be in the middle of typing.
-      selectTextOnFocus: Platform.OS !== 'android' && input[quantity] !== null,
-      step: STEPS[units][quantity],
-      unit: UNIT_SYMBOLS[units][quantity],
-      value: getEntryText(entries, quantity, units),
-      onChangeText: changeHandlers[quantity],
-    };
-  }
-
+  const [inputRefs] = useState(() => mapValues(INPUT_QUANTITIES, () => createRef<TextInput>()));
+  const isGrid = !useBreakpoint().hasLargeText && fields.includes('wetBulbTemp');
   return (
-    <>
-      {!!labels.pressure && (
-        <MemoizedNumberField
-          {...getFieldProps('pressure')}
-          label={labels.pressure}
-          hint={formatVacuum(pressure, units)}
-          enterKeyHint={labels.temperature ? 'next' : 'done'}
-          onSubmitEditing={focusTemperature}
-        />
-      )}
-      {!!labels.temperature && (
-        <MemoizedNumberField
-          {...getFieldProps('temperature')}
-          ref={temperatureRef}
-          label={labels.temperature}
-          enterKeyHint="done"
-        />
-      )}
-    </>
+    <Row wrap align="flex-start">
+      {fields.map((field, index) => {
+        const label = FIELD_LABELS[kind][field] ?? '';
+        const unit = UNIT_SYMBOLS[units][INPUT_QUANTITIES[field]];
+        const nextField = fields[index + 1];
+        return (
+          <MeasurementField
+            key={field}
+            ref={inputRefs[field]}
+            label={isGrid && field === 'temperature' ? 'Suction line' : label}
+            aria-label={`${label}, ${unit}`}
+            unit={unit}
+            signed={field === 'temperature' || (field === 'pressure' && !isGrid)}
+            step={isGrid ? undefined : STEPS[units][field]}
+            hint={field === 'pressure' ? formatVacuum(pressure, units) : undefined}
+            // A lone minus sign from the ± key must not be selected, or the first digit would replace it.
+            // Android also selects at the first layout after the focus, which can be in the middle of typing.
+            selectTextOnFocus={Platform.OS !== 'android' && input[field] != null}
+            enterKeyHint={nextField ? 'next' : 'done'}
+            value={getEntryText(entries, field, units)}
+            onChangeText={(text) =>
+              onChange({ ...entries, [field]: { text, value: parseNumberText(text), units } })
+            }
+            onNext={() => nextField && inputRefs[nextField].current?.focus()}
+            style={isGrid ? styles.halfWidth : styles.fullWidth}
+          />
+        );
+      })}
+    </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  halfWidth: { flexGrow: 1, flexBasis: '40%' },
+  fullWidth: { width: '100%' },
+});

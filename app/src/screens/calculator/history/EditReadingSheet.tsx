@@ -5,8 +5,10 @@ import { type ReactElement, useState } from 'react';
 import { BottomSheet, Button, ConfirmDialog, useToast } from '../../../components';
 import { RefrigerantSelect } from '../../../features/refrigerants/RefrigerantSelect';
 import { setNoteDraft, updateReading, useReadingsStore } from '../../../state/readings';
+import { ElevationField } from '../elevation/ElevationField';
 import { createEntries, getEntryValues } from '../form/entries';
 import { JobNoteField } from '../form/JobNoteField';
+import { listInputFields } from '../form/listInputFields';
 import { MeasurementFields } from '../form/MeasurementFields';
 import { CompactResultCard } from '../result/ResultCard';
 
@@ -14,15 +16,23 @@ import { CompactResultCard } from '../result/ResultCard';
 export function EditReadingSheet({ reading, onClose }: { reading: Reading; onClose(): void }): ReactElement {
   const { showToast } = useToast();
   const savedInput = restoreCalculationInput(reading);
+  const savedEntries = createEntries(savedInput);
+  const { units, elevationFt: savedElevationFt = 0 } = reading;
+  const [elevationFt, setElevationFt] = useState<number | null>(savedElevationFt);
   const [refrigerant, setRefrigerant] = useState(reading.refrigerant);
-  const [entries, setEntries] = useState(() => createEntries(savedInput));
+  const [entries, setEntries] = useState(savedEntries);
   const { jobNote } = useReadingsStore(({ noteDraft }) =>
     noteDraft?.readingId === reading.id ? noteDraft : reading,
   );
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
-  const input = { ...savedInput, refrigerant, ...getEntryValues(entries, reading.units) };
+  const values = getEntryValues(entries, units);
+  const input = { ...savedInput, ...values, refrigerant, elevationFt: elevationFt ?? savedElevationFt };
+  const fields = listInputFields(input.kind, (reading.wetBulbTemp ?? reading.outdoorTemp) !== undefined);
   const calculation = evaluateCalculation(input);
-  const hasChanges = jobNote !== reading.jobNote || !isEqual(input, savedInput);
+  const hasChanges = !isEqual(
+    [jobNote, refrigerant, elevationFt, values],
+    [reading.jobNote, reading.refrigerant, savedElevationFt, getEntryValues(savedEntries, units)],
+  );
 
   async function saveChanges(): Promise<void> {
     if (calculation.status !== 'complete') return;
@@ -39,7 +49,8 @@ export function EditReadingSheet({ reading, onClose }: { reading: Reading; onClo
       header={<CompactResultCard calculation={calculation} />}
     >
       <RefrigerantSelect label="Refrigerant" value={refrigerant} onChange={setRefrigerant} />
-      <MeasurementFields input={input} entries={entries} onChange={setEntries} />
+      <MeasurementFields input={input} fields={fields} entries={entries} onChange={setEntries} />
+      <ElevationField initialElevationFt={savedElevationFt} units={units} onChange={setElevationFt} />
       <JobNoteField
         value={jobNote}
         onChangeText={(text) => setNoteDraft({ readingId: reading.id, jobNote: text })}
@@ -47,7 +58,7 @@ export function EditReadingSheet({ reading, onClose }: { reading: Reading; onClo
       {/* With the result pinned above, a pinned button would leave no room for a field over the keyboard. */}
       <Button
         label="Save changes"
-        disabled={calculation.status !== 'complete'}
+        disabled={calculation.status !== 'complete' || elevationFt === null}
         onPress={() => void saveChanges()}
       />
       <ConfirmDialog

@@ -1,4 +1,4 @@
-import { normalizePartNumber, type Reading } from '@coilside/domain';
+import { filterReadings, type Reading } from '@coilside/domain';
 import { FlashList } from '@shopify/flash-list';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
@@ -21,14 +21,6 @@ function formatDay(timestamp: string, now: Date): string {
   return ['Today', 'Yesterday'][differenceInCalendarDays(now, timestamp)] ?? format(timestamp, 'MMM d, yyyy');
 }
 
-function matchesQuery({ jobNote, refrigerant }: Reading, query: string): boolean {
-  const queryKey = normalizePartNumber(query);
-  return (
-    jobNote.toLowerCase().includes(query.trim().toLowerCase()) ||
-    (queryKey !== '' && normalizePartNumber(refrigerant).includes(queryKey))
-  );
-}
-
 export function ReadingHistoryScreen({ navigation }: RootScreenProps<'ReadingHistory'>): ReactElement {
   const now = useCurrentMinute();
   const readings = useReadingsStore((state) => state.readings);
@@ -36,13 +28,11 @@ export function ReadingHistoryScreen({ navigation }: RootScreenProps<'ReadingHis
   const [editedId, setEditedId] = useState(useReadingsStore.getState().noteDraft?.readingId);
   const readingToEdit = readings.find(({ id }) => id === editedId);
   const [readingToDelete, setReadingToDelete] = useState<Reading | null>(null);
-  const rows = readings
-    .filter((reading) => matchesQuery(reading, query))
-    .map((reading, index, matches) => {
-      const previous = matches[index - 1];
-      const startsDay = !previous || !isSameDay(previous.createdAt, reading.createdAt);
-      return { reading, dayTitle: startsDay ? formatDay(reading.createdAt, now) : null };
-    });
+  const rows = filterReadings(readings, query).map((reading, index, matches) => {
+    const previous = matches[index - 1];
+    const startsDay = !previous || !isSameDay(previous.createdAt, reading.createdAt);
+    return { reading, dayTitle: startsDay ? formatDay(reading.createdAt, now) : null };
+  });
 
   function closeEditSheet(): void {
     setEditedId(undefined);

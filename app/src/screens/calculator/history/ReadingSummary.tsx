@@ -6,6 +6,7 @@ import { AppText, Row, Stack } from '../../../components';
 import { describeInput, RESULT_TITLES } from '../calculationText';
 import { NegativeResultBadge } from '../result/NegativeResultBadge';
 import { ResultFigures } from '../result/ResultFigures';
+import { TargetSummary } from '../target/TargetSummary';
 
 export function ReadingSummary({
   reading,
@@ -18,19 +19,18 @@ export function ReadingSummary({
   const calculation = evaluateCalculation(input);
   return (
     <Stack gap="xs">
-      <Row justify="space-between">
+      <Row wrap justify="space-between">
         <AppText variant="bodyStrong" color="accentText">
           {RESULT_TITLES[input.kind]} <AppText color="textHeading">· {reading.refrigerant}</AppText>
         </AppText>
         <AppText variant="bodySmall">{format(reading.createdAt, 'h:mm a')}</AppText>
       </Row>
-      <Row gap="xs">
-        <Stack flex gap="none">
-          <ResultFigures calculation={calculation} size="small" />
-          <AppText variant="bodySmall">{describeInput(input)}</AppText>
-        </Stack>
-        {actions}
+      <Row wrap gap="xs" justify="space-between">
+        <ResultFigures calculation={calculation} size="small" />
+        <Row gap="xs">{actions}</Row>
       </Row>
+      <AppText variant="bodySmall">{describeInput(input)}</AppText>
+      <TargetSummary calculation={calculation} />
       <NegativeResultBadge calculation={calculation} />
     </Stack>
   );

@@ -4,6 +4,8 @@ import { StyleSheet } from 'react-native';
 import { AppText, type CardProps, HeroCard, Row, Stack } from '../../../components';
 import { HazardBadge } from '../../../features/refrigerants/SafetyBadge';
 import { explainResult, RESULT_TITLES } from '../calculationText';
+import { TargetResult } from '../target/TargetResult';
+import { TargetSummary } from '../target/TargetSummary';
 import { NegativeResultBadge } from './NegativeResultBadge';
 import { ResultFigures, type ResultFiguresProps } from './ResultFigures';
 import { SaturationPlot } from './SaturationPlot';
@@ -13,26 +15,41 @@ function ResultStatus({ calculation, size }: ResultFiguresProps): ReactElement {
     <Stack role="status" aria-label="Result" aria-live="polite" gap="xxs">
       <ResultFigures calculation={calculation} size={size} />
       <AppText variant="bodySmall">{explainResult(calculation)}</AppText>
+      <TargetSummary calculation={calculation} />
       <NegativeResultBadge calculation={calculation} />
     </Stack>
   );
 }
 
-/** The result above its plot. It grows into the free height of its parent. */
-export function ResultCard({ calculation }: { calculation: Calculation }): ReactElement {
-  const { kind, refrigerant } = calculation.input;
+function PlottedResult({ calculation }: { calculation: Calculation }): ReactElement {
   // The figures answer a keystroke first; the plot follows in an interruptible render.
   const plottedCalculation = useDeferredValue(calculation);
   return (
-    <HeroCard padding="lg" gap="xs" style={styles.card}>
+    <>
+      <ResultStatus calculation={calculation} size="large" />
+      <SaturationPlot calculation={plottedCalculation} />
+    </>
+  );
+}
+
+export interface ResultCardProps {
+  calculation: Calculation;
+  /** Shows the gauge in place of the saturation plot. */
+  hasTarget: boolean;
+}
+
+/** The card grows into the free height of its parent. */
+export function ResultCard({ calculation, hasTarget }: ResultCardProps): ReactElement {
+  const { kind, refrigerant } = calculation.input;
+  return (
+    <HeroCard padding={hasTarget ? 'md' : 'lg'} gap={hasTarget ? 'none' : 'xs'} style={styles.card}>
       <Row wrap justify="space-between">
         <AppText headingLevel={2} variant="overline" color="accentText">
           {RESULT_TITLES[kind]}
         </AppText>
         <HazardBadge refrigerant={refrigerant} />
       </Row>
-      <ResultStatus calculation={calculation} size="large" />
-      <SaturationPlot calculation={plottedCalculation} />
+      {hasTarget ? <TargetResult calculation={calculation} /> : <PlottedResult calculation={calculation} />}
     </HeroCard>
   );
 }
@@ -45,9 +62,12 @@ export function CompactResultCard({
   const { kind, refrigerant } = calculation.input;
   return (
     <HeroCard {...cardProps} gap="none">
-      <AppText variant="bodySmall" weight="bold" color="accentText">
-        {RESULT_TITLES[kind]} · {refrigerant}
-      </AppText>
+      <Row wrap gap="xs" justify="space-between">
+        <AppText variant="bodySmall" weight="bold" color="accentText">
+          {RESULT_TITLES[kind]} · {refrigerant}
+        </AppText>
+        <HazardBadge refrigerant={refrigerant} />
+      </Row>
       <ResultStatus calculation={calculation} size="medium" />
     </HeroCard>
   );

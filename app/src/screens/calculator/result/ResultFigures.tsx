@@ -13,6 +13,25 @@ const TEXT_VARIANTS = {
   small: { single: 'title', paired: 'title', message: 'heading' },
 } satisfies Record<string, Record<string, TextVariant>>;
 
+interface FigureProps {
+  variant: TextVariant;
+  /** Null shows a placeholder. */
+  value: number | null;
+  unit: string;
+}
+
+export function Figure({ variant, value, unit }: FigureProps): ReactElement {
+  const color = value === null ? 'textSecondary' : undefined;
+  return (
+    <Row gap="none" align="baseline">
+      <AppText variant={variant} color={color} tabular={value !== null}>
+        {value === null ? '––' : formatTenths(value)}
+      </AppText>
+      <AppText variant={variant === 'display' ? 'title' : 'bodyStrong'} color={color}>{` ${unit}`}</AppText>
+    </Row>
+  );
+}
+
 export interface ResultFiguresProps {
   calculation: Calculation;
   size: keyof typeof TEXT_VARIANTS;
@@ -42,19 +61,7 @@ export function ResultFigures({ calculation, size }: ResultFiguresProps): ReactE
               {OUT_OF_RANGE_MESSAGE}
             </AppText>
           ) : (
-            <Row gap="none" align="baseline">
-              <AppText
-                variant={variant}
-                color={value === null ? 'textSecondary' : undefined}
-                tabular={value !== null}
-              >
-                {value === null ? '––' : formatTenths(value)}
-              </AppText>
-              <AppText
-                variant={variant === 'display' ? 'title' : 'bodyStrong'}
-                color={value === null ? 'textSecondary' : undefined}
-              >{` ${unit}`}</AppText>
-            </Row>
+            <Figure variant={variant} value={value} unit={unit} />
           )}
           {!!vacuumText && (
             <AppText variant="bodySmall" weight="bold" color="info">
