@@ -3,6 +3,8 @@ import type { ApiError } from './ApiError';
 
 export const MAX_CACHE_AGE_MS = 7 * 24 * 60 * 60_000;
 export const DEFAULT_STALE_TIME_MS = 15_000;
+/** The first key segments of the results that stay available offline at any age. */
+export const PERMANENT_RESOURCES: readonly unknown[] = ['stores', 'promotions'];
 
 interface CacheMeta extends Record<string, unknown> {
   /** The result is the same for every viewer, so it survives sign-in and sign-out. Default: false. */
@@ -20,7 +22,7 @@ declare module '@tanstack/react-query' {
 }
 
 export function createQueryClient(): QueryClient {
-  return new QueryClient({
+  const queryClient = new QueryClient({
     defaultOptions: {
       // With `networkMode: 'always'` an offline request fails at once; the default pauses and resends it.
       queries: {
@@ -33,4 +35,6 @@ export function createQueryClient(): QueryClient {
       mutations: { networkMode: 'always', retry: false },
     },
   });
+  for (const resource of PERMANENT_RESOURCES) queryClient.setQueryDefaults([resource], { gcTime: Infinity });
+  return queryClient;
 }

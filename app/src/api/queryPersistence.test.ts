@@ -59,19 +59,42 @@ it('keeps only shared results, in memory and in storage, when the viewer changes
   expect(json).not.toContain('private');
 });
 
+it('keeps stores and promotions for a year of restarts, and other results for a week', async () => {
+  const { fetchValue } = await startCache('first');
+  for (const key of ['stores', 'promotions', 'price']) await fetchValue(key, () => key);
+  await flushWrites();
+  for (const dayCount of [8, 365]) {
+    jest.setSystemTime(Date.now() + dayCount * 24 * 60 * 60_000);
+    const restarted = await startCache('first');
+    expect(
+      restarted.queryClient
+        .getQueriesData({})
+        .map(([, data]) => data)
+        .sort(),
+    ).toEqual(['promotions', 'stores']);
+    await restarted.fetchValue('stores', () => Promise.reject(new Error('offline')));
+    await flushWrites();
+  }
+});
+
 it('does not store a query with isPersisted: false', async () => {
   await (await startCache('first')).fetchValue('position', () => 'latitude', { isPersisted: false });
   await flushWrites();
   expect(await AsyncStorage.getItem(QUERY_CACHE_KEY)).not.toContain('latitude');
 });
 
-it('keeps the newest results that fit the size limit', () => {
+it('keeps the stores and the newest other results that fit the size limit', () => {
   const queryClient = createQueryClient();
+  queryClient.setQueryData(['stores'], 'Garland', { updatedAt: 0 });
   for (const [index, lengthRatio] of [0.4, 0.4, 0.4, 1.5].entries()) {
     queryClient.setQueryData([index], 'x'.repeat(MAX_CACHE_LENGTH * lengthRatio), { updatedAt: 1 + index });
   }
   const json = serializeCache({ buster: '', timestamp: 10, clientState: dehydrate(queryClient) });
-  expect(JSON.parse(json).clientState.queries.map(({ queryKey }) => queryKey)).toEqual([[2], [1]]);
+  expect(JSON.parse(json).clientState.queries.map(({ queryKey }) => queryKey)).toEqual([
+    ['stores'],
+    [2],
+    [1],
+  ]);
 });
 
 it('works with a corrupt cache and a full disk', async () => {

@@ -16,7 +16,7 @@ import {
 } from '@tanstack/react-query-persist-client';
 import { noop, orderBy } from 'es-toolkit';
 import type { z } from 'zod';
-import { MAX_CACHE_AGE_MS } from './queryClient';
+import { MAX_CACHE_AGE_MS, PERMANENT_RESOURCES } from './queryClient';
 
 export const QUERY_CACHE_KEY = 'coilside.queryCache';
 /** In characters of mostly ASCII JSON. Android reads rows of at most 2 MB; `localStorage` holds 5 MB in all. */
@@ -42,11 +42,31 @@ export function validateRestoredResult(
   else cache.remove(query);
 }
 
-/** Keeps the newest results that fit in `MAX_CACHE_LENGTH`. */
+type StoredQuery = PersistedClient['clientState']['queries'][number];
+
+function isPermanent({ queryKey }: StoredQuery): boolean {
+  return PERMANENT_RESOURCES.includes(queryKey[0]);
+}
+
+function listUnexpiredQueries({ clientState }: PersistedClient, nowMs: number): StoredQuery[] {
+  return clientState.queries.filter(
+    (query) => isPermanent(query) || nowMs - query.state.dataUpdatedAt < MAX_CACHE_AGE_MS,
+  );
+}
+
+function deserializeCache(json: string): PersistedClient {
+  const client: PersistedClient = JSON.parse(json);
+  return { ...client, clientState: { queries: listUnexpiredQueries(client, Date.now()), mutations: [] } };
+}
+
+/** Keeps the permanent results, and then the newest others that fit in `MAX_CACHE_LENGTH`. */
 export function serializeCache(client: PersistedClient): string {
   let remainingLength = MAX_CACHE_LENGTH;
-  const queries = orderBy(client.clientState.queries, [(query) => query.state.dataUpdatedAt], ['desc'])
-    .filter((query) => client.timestamp - query.state.dataUpdatedAt < MAX_CACHE_AGE_MS)
+  const queries = orderBy(
+    listUnexpiredQueries(client, client.timestamp),
+    [isPermanent, (query) => query.state.dataUpdatedAt],
+    ['desc'],
+  )
     // An `ApiError` does not survive JSON, so a failed refetch is stored as its last result.
     .map((query) => ({
       ...query,
@@ -75,6 +95,7 @@ export function createQueryPersistence(queryClient: QueryClient): QueryPersisten
     storage: AsyncStorage,
     key: QUERY_CACHE_KEY,
     serialize: serializeCache,
+    deserialize: deserializeCache,
   });
   let unsubscribe: () => void = noop;
 
@@ -93,7 +114,7 @@ export function createQueryPersistence(queryClient: QueryClient): QueryPersisten
     async start(viewerScope) {
       const options = createOptions(viewerScope);
       // The library deletes an unreadable cache before it rejects.
-      await persistQueryClientRestore({ ...options, maxAge: MAX_CACHE_AGE_MS }).catch(noop);
+      await persistQueryClientRestore({ ...options, maxAge: Infinity }).catch(noop);
       for (const query of queryClient.getQueryCache().getAll()) unvalidatedQueries.add(query);
       unsubscribe = persistQueryClientSubscribe(options);
     },

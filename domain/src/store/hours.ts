@@ -101,7 +101,8 @@ export function findClosureName(store: StoreSchedule, now: Date): string | undef
 
 /** Returns such as "7 AM – 5:30 PM", "Open 24 hours" or "Closed". */
 export function formatHoursOnDate(store: StoreSchedule, calendarDate: string): string {
-  const hours = findHoursOnDate(store, calendarDate);
+  const hours =
+    store.hours.length > 0 ? findHoursOnDate(store, calendarDate) : findClosure(store, calendarDate)?.hours;
   if (!hours) return 'Closed';
   if (hours.open === DAY_START && hours.close === DAY_END) return ALL_DAY_LABEL;
   return `${formatStoreTime(hours.open)} – ${formatStoreTime(hours.close)}`;

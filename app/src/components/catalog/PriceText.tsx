@@ -1,34 +1,68 @@
-import { formatPrice } from '@coilside/domain';
+import { formatDiscount, formatPrice, type Offer } from '@coilside/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { SPACE } from '../../constants/theme';
 import { AppText, type AppTextProps } from '../display/AppText';
+import { Row } from '../layout/Row';
 
 interface PriceTextProps extends Omit<AppTextProps, 'children'> {
   /** null shows "Price at counter". undefined, a price that the viewer may not see, renders nothing. */
   priceCents: number | null | undefined;
   /** Puts words around the price, such as "Was $12.90". They are shown only when the price is. */
   formatText?: (price: string) => string;
+  /** The offer that the price includes. It adds the regular price, struck through. */
+  offer?: Offer | null;
+  /** Also shows the discount of `offer`, such as "15% off". */
+  showDiscount?: boolean;
 }
 
 export function PriceText({
   priceCents,
   formatText = (price) => price,
+  offer,
+  showDiscount,
   variant = 'bodyStrong',
   style,
   ...textProps
 }: PriceTextProps): ReactElement | null {
   if (priceCents === undefined) return null;
   const hasPrice = priceCents !== null;
-  return (
+  const price = (
     <AppText
       tabular
       variant={hasPrice ? variant : 'bodySmall'}
+      color={offer ? 'accentText' : undefined}
       {...textProps}
       style={[hasPrice && styles.price, style]}
     >
       {formatText(formatPrice(priceCents))}
     </AppText>
   );
+  if (!offer) return price;
+  const regularPrice = formatPrice(offer.regularPriceCents);
+  return (
+    <Row wrap gap="none" align="baseline" style={styles.offer}>
+      {price}
+      <AppText
+        tabular
+        variant="bodySmall"
+        color="textSupporting"
+        aria-label={`Regularly ${regularPrice}`}
+        style={styles.regularPrice}
+      >
+        {regularPrice}
+      </AppText>
+      {showDiscount && (
+        <AppText variant="bodySmall" weight="bold" color="accentText">
+          {formatDiscount(offer)}
+        </AppText>
+      )}
+    </Row>
+  );
 }
 
-const styles = StyleSheet.create({ price: { flexShrink: 0 } });
+const styles = StyleSheet.create({
+  price: { flexShrink: 0 },
+  offer: { flexShrink: 1, columnGap: SPACE.sm },
+  regularPrice: { textDecorationLine: 'line-through' },
+});

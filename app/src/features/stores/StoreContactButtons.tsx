@@ -1,10 +1,12 @@
 import type { Store } from '@coilside/domain';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button, Row } from '../../components';
+import { useCallAction } from './useCallAction';
 import { useExternalActions } from './useExternalActions';
 
 interface StoreContactButtonsProps {
-  store: Pick<Store, 'phone' | 'street' | 'city' | 'state' | 'zip'>;
+  store: Store;
   callLabel: string;
   /** Defaults to true. */
   showDirections?: boolean;
@@ -15,12 +17,13 @@ export function StoreContactButtons({
   callLabel,
   showDirections = true,
 }: StoreContactButtonsProps): ReactElement {
-  const { callPhone, openDirections } = useExternalActions();
+  const { openDirections } = useExternalActions();
+  const createCallAction = useCallAction();
   return (
-    <Row>
+    <Row wrap>
       {showDirections && (
         <Button
-          flex
+          style={styles.button}
           size="small"
           variant="tonal"
           icon="directions"
@@ -28,14 +31,9 @@ export function StoreContactButtons({
           onPress={() => openDirections(store)}
         />
       )}
-      <Button
-        flex
-        size="small"
-        variant="tonal"
-        icon="call"
-        label={callLabel}
-        onPress={() => callPhone(store.phone)}
-      />
+      <Button style={styles.button} size="small" variant="tonal" {...createCallAction(store, callLabel)} />
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ button: { flexGrow: 1 } });

@@ -3,11 +3,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, Card, IconButton, Row } from '../../components';
 import { SPACE } from '../../constants/theme';
+import { useCallAction } from '../../features/stores/useCallAction';
 import { useExternalActions } from '../../features/stores/useExternalActions';
 import { StoreRow } from './StoreRow';
 import { useStoreActions } from './useStoreActions';
 
-/** The nearest store, or the one whose pin was pressed. */
+/** The nearest open store, or the one whose pin was pressed. */
 export function FeaturedStoreCard({
   store,
   isMyStore,
@@ -15,7 +16,8 @@ export function FeaturedStoreCard({
   store: NearbyStore;
   isMyStore: boolean;
 }): ReactElement {
-  const { openDirections, callPhone } = useExternalActions();
+  const { openDirections } = useExternalActions();
+  const createCallAction = useCallAction();
   const { startOrder } = useStoreActions();
   return (
     <Card selected padding="none" gap="none">
@@ -36,12 +38,7 @@ export function FeaturedStoreCard({
           onPress={() => startOrder(store)}
           style={styles.button}
         />
-        <IconButton
-          variant="outline"
-          icon="call"
-          label={`Call ${store.name}`}
-          onPress={() => callPhone(store.phone)}
-        />
+        <IconButton variant="outline" {...createCallAction(store, `Call ${store.name}`)} />
       </Row>
     </Card>
   );

@@ -1,21 +1,24 @@
-import { getOpeningStatus, type Store } from '@coilside/domain';
+import { findClosureName, getOpeningStatus, isStoreClosed, type Store } from '@coilside/domain';
 import type { ReactElement } from 'react';
-import { AppText, useCurrentMinute } from '../../components';
+import { AppText, joinIdentifiers, useCurrentMinute } from '../../components';
 
-/** Such as "Open until 6 PM" or "Closed · Opens Mon 7 AM", with the first word emphasized. */
+/** Such as "Open until 6 PM" or "Closed for Thanksgiving · Opens Mon 7 AM", with the state emphasized. */
 export function OpeningText({ store, suffix }: { store: Store; suffix?: string }): ReactElement {
-  const { isOpen, label } = getOpeningStatus(store, useCurrentMinute());
-  const hasHours = store.hours.length > 0;
+  const now = useCurrentMinute();
+  const { isOpen, label } = getOpeningStatus(store, now);
+  const isClosed = isStoreClosed(store, now);
+  const closureName = findClosureName(store, now);
   return (
     <AppText variant="bodySmall">
-      {hasHours && (
+      {(isOpen || isClosed) && (
         <AppText variant="bodySmall" weight="bold" color={isOpen ? 'success' : 'danger'}>
           {isOpen ? 'Open' : 'Closed'}
+          {!!closureName && ` for ${closureName}`}
         </AppText>
       )}
-      {hasHours && !isOpen && ' · '}
+      {isClosed && ' · '}
       {label.replace(/^Open\b/, '')}
-      {!!suffix && ` · ${suffix}`}
+      {!!suffix && joinIdentifiers(` · ${suffix}`)}
     </AppText>
   );
 }

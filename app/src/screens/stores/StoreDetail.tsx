@@ -1,15 +1,26 @@
-import { formatDistance, formatStoreAddress, type NearbyStore, selectFramedPoints } from '@coilside/domain';
-import { type ReactElement, useMemo } from 'react';
+import { formatDistance, formatStoreAddress, getStorePhone, type NearbyStore } from '@coilside/domain';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { ActionBar, Banner, Button, Card, HeroHeader, Row, Screen } from '../../components';
+import {
+  ActionBar,
+  Banner,
+  Button,
+  Card,
+  HeroHeader,
+  IconButton,
+  joinIdentifiers,
+  ListRow,
+  Row,
+  Screen,
+  useCurrentMinute,
+} from '../../components';
 import { CacheBanner } from '../../features/query/QueryState';
 import { useExternalActions } from '../../features/stores/useExternalActions';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { StoreMap } from './map/StoreMap';
 import { OpeningText } from './OpeningText';
+import { StoreHours } from './StoreHours';
 import { useStoreActions } from './useStoreActions';
 import type { StoreDirectory } from './useStoreDirectory';
-import { WeeklyHours } from './WeeklyHours';
 
 export function StoreDetail({
   store,
@@ -19,21 +30,19 @@ export function StoreDetail({
   directory: StoreDirectory;
 }): ReactElement {
   const navigation = useAppNavigation();
-  const { openDirections, callPhone } = useExternalActions();
+  const { openDirections, callPhone, copyText } = useExternalActions();
   const { startOrder, setMyStore } = useStoreActions();
   const { query, position, myStore } = directory;
-  const framedPoints = useMemo(() => selectFramedPoints([store], position), [store, position]);
+  const { afterHoursPhone } = store;
+  const { number, isAfterHours } = getStorePhone(store, useCurrentMinute());
   const distanceText =
-    store.distanceMiles === null ? undefined : `${formatDistance(store.distanceMiles)} from you`;
+    store.distanceMiles === null
+      ? undefined
+      : `${formatDistance(store.distanceMiles)} from ${position ? 'you' : myStore?.name}`;
   return (
     <Screen
       header={
-        <HeroHeader
-          title="Store"
-          headline={store.name}
-          subtitle={formatStoreAddress(store)}
-          onBack={() => navigation.goBack()}
-        >
+        <HeroHeader title="Store" headline={store.name} onBack={() => navigation.goBack()}>
           <OpeningText store={store} suffix={distanceText} />
           <Row wrap>
             <Button
@@ -48,9 +57,9 @@ export function StoreDetail({
               size="small"
               variant="tonal"
               icon="call"
-              label={store.phone}
-              aria-label={`Call ${store.phone}`}
-              onPress={() => callPhone(store.phone)}
+              label={isAfterHours ? 'Call after hours' : number}
+              aria-label={`Call ${isAfterHours ? 'after hours, ' : ''}${number}`}
+              onPress={() => callPhone(number)}
               style={styles.heroButton}
             />
           </Row>
@@ -71,13 +80,42 @@ export function StoreDetail({
       {!store.curbsideEnabled && (
         <Banner title="No curbside pickup here" message="Buy at the counter, or order from another store." />
       )}
-      <Card padding="none" style={styles.map}>
-        <StoreMap
-          stores={[store]}
-          highlightedStoreId={store.id}
-          position={position}
-          framedPoints={framedPoints}
+      <Card divided>
+        <ListRow
+          icon="place"
+          title={store.street}
+          subtitle={`${store.city}, ${store.state} ${store.zip}`}
+          accessory={
+            <IconButton
+              icon="content-copy"
+              label="Copy address"
+              onPress={() => copyText(formatStoreAddress(store))}
+            />
+          }
         />
+        {!!store.pickupNote && (
+          <ListRow
+            icon="local-parking"
+            title="Where to pick up"
+            subtitle={joinIdentifiers(store.pickupNote)}
+          />
+        )}
+        {isAfterHours && (
+          <ListRow
+            icon="call"
+            title="Counter"
+            subtitle={joinIdentifiers(store.phone)}
+            onPress={() => callPhone(store.phone)}
+          />
+        )}
+        {!!afterHoursPhone && (
+          <ListRow
+            icon="nights-stay"
+            title="After hours"
+            subtitle={joinIdentifiers(afterHoursPhone)}
+            onPress={() => callPhone(afterHoursPhone)}
+          />
+        )}
       </Card>
       {store.id === myStore?.id ? (
         <Banner tone="success" title="This is your store" message="Stock and pickup start here." />
@@ -89,9 +127,9 @@ export function StoreDetail({
           onPress={() => setMyStore(store)}
         />
       )}
-      {store.hours.length > 0 && <WeeklyHours store={store} />}
+      <StoreHours store={store} />
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ heroButton: { flexGrow: 1 }, map: { height: 190 } });
+const styles = StyleSheet.create({ heroButton: { flexGrow: 1 } });

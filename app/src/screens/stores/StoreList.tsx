@@ -1,23 +1,37 @@
 import type { NearbyStore } from '@coilside/domain';
 import type { ReactElement } from 'react';
-import { Card, Section, Stack, useProgressiveList } from '../../components';
+import { Card, type Option, Section, SegmentedControl, Stack, useProgressiveList } from '../../components';
 import { CacheBanner } from '../../features/query/QueryState';
 import { FeaturedStoreCard } from './FeaturedStoreCard';
 import { LocationPrompt } from './LocationPrompt';
 import { StoreRow } from './StoreRow';
-import type { StoreDirectory } from './useStoreDirectory';
+import type { StoreDirectory, StoreOrder } from './useStoreDirectory';
+
+const ORDER_OPTIONS: Option<StoreOrder>[] = [
+  { value: 'name', label: 'A–Z' },
+  { value: 'distance', label: 'Nearest' },
+];
 
 interface StoreListProps {
   directory: StoreDirectory;
   featuredStore: NearbyStore | undefined;
+  onChangeOrder(order: StoreOrder): void;
 }
 
-export function StoreList({ directory, featuredStore }: StoreListProps): ReactElement {
-  const { query, stores, myStore, position, locationPermission, originLabel } = directory;
+export function StoreList({ directory, featuredStore, onChangeOrder }: StoreListProps): ReactElement {
+  const { query, stores, myStore, position, locationPermission, order, origin, originLabel } = directory;
   const otherStores = useProgressiveList(stores.filter((store) => store !== featuredStore));
   return (
     <Stack gap="md">
       <CacheBanner query={query} message="Hours may have changed." />
+      {origin === 'default_store' && (
+        <SegmentedControl
+          label="Sort stores"
+          options={ORDER_OPTIONS}
+          value={order}
+          onChange={onChangeOrder}
+        />
+      )}
       {featuredStore && (
         <FeaturedStoreCard store={featuredStore} isMyStore={featuredStore.id === myStore?.id} />
       )}

@@ -1,6 +1,6 @@
-import { formatDistance, type NearbyStore } from '@coilside/domain';
+import { formatDistance, getStorePhone, type NearbyStore } from '@coilside/domain';
 import type { ReactElement } from 'react';
-import { AppText, Badge, ListRow, Stack } from '../../components';
+import { AppText, Badge, ListRow, Stack, useCurrentMinute } from '../../components';
 import { OpeningText } from './OpeningText';
 import { useStoreActions } from './useStoreActions';
 
@@ -13,6 +13,8 @@ interface StoreRowProps {
 
 export function StoreRow({ store, isMyStore, isExpanded = false }: StoreRowProps): ReactElement {
   const { openDetail } = useStoreActions();
+  const { number, isAfterHours } = getStorePhone(store, useCurrentMinute());
+  const phoneText = isAfterHours ? `After hours ${number}` : number;
   const curbsideNote = store.curbsideEnabled ? undefined : 'No curbside';
   return (
     <ListRow
@@ -29,7 +31,7 @@ export function StoreRow({ store, isMyStore, isExpanded = false }: StoreRowProps
         </Stack>
       }
     >
-      <OpeningText store={store} suffix={isExpanded ? store.phone : curbsideNote} />
+      <OpeningText store={store} suffix={isExpanded ? phoneText : curbsideNote} />
       {isExpanded && <AppText variant="bodySmall">{`${store.street}, ${store.city}`}</AppText>}
     </ListRow>
   );

@@ -1,20 +1,22 @@
-import { selectFramedPoints } from '@coilside/domain';
+import { getOpeningStatus, selectFramedPoints } from '@coilside/domain';
 import { type ReactElement, useMemo, useRef, useState } from 'react';
 import type { ScrollView } from 'react-native';
-import { EmptyState, Screen, useToast } from '../../components';
+import { EmptyState, Screen, useCurrentMinute, useToast } from '../../components';
 import { useServices } from '../../context/RuntimeContext';
 import { ScreenHeader } from '../../features/header/ScreenHeader';
 import { QueryState } from '../../features/query/QueryState';
 import { StoreMap } from './map/StoreMap';
 import { StoreList } from './StoreList';
 import { StoresLayout } from './StoresLayout';
-import { useStoreDirectory } from './useStoreDirectory';
+import { type StoreOrder, useStoreDirectory } from './useStoreDirectory';
 
 export function StoresScreen(): ReactElement {
   const { links } = useServices();
   const { showToast } = useToast();
-  const directory = useStoreDirectory();
-  const { query, stores, position, myStore, locationPermission, requestLocation } = directory;
+  const now = useCurrentMinute();
+  const [preferredOrder, setPreferredOrder] = useState<StoreOrder>('name');
+  const directory = useStoreDirectory(preferredOrder);
+  const { query, stores, order, position, myStore, locationPermission, requestLocation } = directory;
   const scrollRef = useRef<ScrollView>(null);
   const [selectedStoreId, setSelectedStoreId] = useState<string | null>(null);
   const [mapResetCount, setMapResetCount] = useState(0);
@@ -22,7 +24,9 @@ export function StoresScreen(): ReactElement {
     () => selectFramedPoints(stores, position ?? myStore),
     [stores, position, myStore],
   );
-  const featuredStore = stores.find(({ id }) => id === selectedStoreId) ?? (position ? stores[0] : undefined);
+  const nearestOpenStore = stores.find((store) => getOpeningStatus(store, now).isOpen) ?? stores[0];
+  const featuredStore =
+    stores.find(({ id }) => id === selectedStoreId) ?? (order === 'distance' ? nearestOpenStore : undefined);
 
   function selectStore(storeId: string | null): void {
     setSelectedStoreId(storeId);
@@ -74,7 +78,14 @@ export function StoresScreen(): ReactElement {
         />
       )}
     >
-      <StoreList directory={directory} featuredStore={featuredStore} />
+      <StoreList
+        directory={directory}
+        featuredStore={featuredStore}
+        onChangeOrder={(nextOrder) => {
+          setPreferredOrder(nextOrder);
+          selectStore(null);
+        }}
+      />
     </StoresLayout>
   );
 }

@@ -1,13 +1,22 @@
-import { sortStoresByDistance } from '@coilside/domain';
 import { useMemo } from 'react';
 import { type NearbyStores, useNearbyStores } from '../../features/stores/useNearbyStores';
 
-export type StoreDirectory = Omit<NearbyStores, 'origin'>;
+export type StoreOrder = 'name' | 'distance';
 
-/** Sorts the stores from the device's position, else by name: never from the default store. */
-export function useStoreDirectory(): StoreDirectory {
+export interface StoreDirectory extends NearbyStores {
+  order: StoreOrder;
+}
+
+/** Sorts the stores from the device's position. Without one, `preferredOrder` applies, from the default store. */
+export function useStoreDirectory(preferredOrder: StoreOrder = 'name'): StoreDirectory {
   const nearbyStores = useNearbyStores();
-  const { query, position, originLabel } = nearbyStores;
-  const stores = useMemo(() => sortStoresByDistance(query.data ?? [], position), [query.data, position]);
-  return { ...nearbyStores, stores, originLabel: position ? originLabel : 'Sorted by name' };
+  const { origin, myStore } = nearbyStores;
+  const order = ({ device: 'distance', default_store: preferredOrder, none: 'name' } as const)[origin];
+  const stores = useMemo(() => {
+    const listedStores = nearbyStores.stores.map((store) =>
+      origin === 'default_store' && store === myStore ? { ...store, distanceMiles: null } : store,
+    );
+    return order === 'name' ? listedStores.sort((a, b) => a.name.localeCompare(b.name)) : listedStores;
+  }, [nearbyStores.stores, origin, myStore, order]);
+  return { ...nearbyStores, stores, order };
 }

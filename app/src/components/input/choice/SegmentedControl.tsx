@@ -1,15 +1,16 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { BORDER_WIDTH, CONTROL_HEIGHT, RADIUS, SPACE } from '../../../constants/theme';
 import { createStyleHook } from '../../../context/ThemeContext';
 import { AppText } from '../../display/AppText';
 import { Icon } from '../../display/Icon';
+import { useBreakpoint } from '../../hooks/useBreakpoint';
 import { Row } from '../../layout/Row';
 import { Touchable } from '../Touchable';
 import { getArrowKeyProps } from './getArrowKeyProps';
 import type { ChoiceProps, OptionValue } from './options';
 
-/** Segments have equal widths, unless an option has a `count`: they then take their content widths. */
+/** Segments have equal widths. With a `count` or enlarged text they take their content widths, and may wrap. */
 export function SegmentedControl<Value extends OptionValue>({
   label,
   options,
@@ -17,14 +18,16 @@ export function SegmentedControl<Value extends OptionValue>({
   onChange,
 }: ChoiceProps<Value>): ReactElement {
   const styles = useStyles();
-  const hasCounts = options.some((option) => option.count !== undefined);
+  const { hasLargeText } = useBreakpoint();
+  const { fontScale } = useWindowDimensions();
+  const fitsContent = hasLargeText || fontScale > 1 || options.some((option) => option.count !== undefined);
   return (
     <Row
       role="radiogroup"
       aria-label={label}
       gap="none"
       align="stretch"
-      wrap={hasCounts}
+      wrap={fitsContent}
       {...getArrowKeyProps('select')}
       style={styles.control}
     >
@@ -38,7 +41,7 @@ export function SegmentedControl<Value extends OptionValue>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, hasCounts ? styles.contentWidth : styles.equalWidth]}
+            style={[styles.segment, fitsContent ? styles.contentWidth : styles.equalWidth]}
           >
             <Row
               collapsable={false}

@@ -24,6 +24,21 @@ describe('NumberField', () => {
     expect(input).toHaveDisplayValue('52.5');
   });
 
+  it.each([
+    ['1,000', '1000'],
+    ['2,413.5', '2413.5'],
+    ['1.000', '1.000'],
+    ['118,25', '118.25'],
+    ['0,875', '0.875'],
+  ])('reads "%s" as %s, typed or pasted', (text, expected) => {
+    const input = renderField();
+    for (const key of text) fireEvent.changeText(input, input.props.value + key);
+    expect(input).toHaveDisplayValue(expected);
+    fireEvent.changeText(input, '');
+    fireEvent.changeText(input, text);
+    expect(input).toHaveDisplayValue(expected);
+  });
+
   it('reads a comma as a thousands separator in an integer field', () => {
     const input = renderField({ integer: true });
     fireEvent.changeText(input, '31,000');

@@ -1,5 +1,5 @@
 import { round } from 'es-toolkit';
-import { useId, type ReactElement } from 'react';
+import { useId, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BORDER_WIDTH, CONTROL_HEIGHT, SPACE, TABULAR_TEXT, TYPOGRAPHY } from '../../../constants/theme';
 import { AppText } from '../../display/AppText';
@@ -11,7 +11,7 @@ import { FieldMessage } from '../FieldMessage';
 import type { TextFieldProps } from '../TextField';
 import { useFieldStyle } from '../useFieldStyle';
 import { NumberFieldKeys } from './NumberFieldKeys';
-import { isInvalidNumberText, parseNumberText } from './numberText';
+import { isInvalidNumberText, parseNumberText, replaceCommas } from './numberText';
 
 interface NumberFieldProps extends Omit<TextFieldProps, 'showCounter' | 'trailing' | 'multiline'> {
   /** The typed text. Convert it with `parseNumberText`. */
@@ -47,6 +47,16 @@ export function NumberField({
   const { isFocused, focusHandlers } = useInputFocus(inputProps);
   const errorMessage = error ?? (isInvalidNumberText(value) ? 'Enter a number' : undefined);
   const fieldStyle = useFieldStyle({ isFocused, error: errorMessage });
+
+  // A comma is shown as a point at once, but only the third digit after it shows that it groups thousands.
+  const isPointTypedAsComma = useRef(false);
+
+  function changeText(text: string): void {
+    const keepsPoint = value.includes('.') && text.startsWith(value.slice(0, value.indexOf('.') + 1));
+    const typedText = isPointTypedAsComma.current && keepsPoint ? text.replace('.', ',') : text;
+    isPointTypedAsComma.current = typedText.includes(',') && !typedText.includes('.');
+    onChangeText(integer ? text.replaceAll(',', '') : replaceCommas(typedText));
+  }
 
   function addToValue(increment: number): void {
     const sum = round((parseNumberText(value) ?? 0) + increment, STEP_PRECISION);
@@ -95,7 +105,7 @@ export function NumberField({
             {...inputProps}
             {...focusHandlers}
             value={value}
-            onChangeText={(text) => onChangeText(text.trim().replaceAll(',', integer ? '' : '.'))}
+            onChangeText={(text) => changeText(text.trim())}
             style={styles.input}
           />
         </Stack>
