@@ -4,13 +4,17 @@ import {
   isPromotionVisible,
   type Promotion,
   promotionSchema,
+  type StockedProduct,
+  stockedProductSchema,
 } from '@coilside/domain';
-import type { UseQueryResult } from '@tanstack/react-query';
+import type { UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query';
 import { usePreferencesStore } from '../state/preferences';
 import { useStoresQuery } from './stores';
-import { useApiQuery } from './useApiQuery';
+import { encodePath } from './urls';
+import { useApiInfiniteQuery, useApiQuery } from './useApiQuery';
 
 const promotionListSchema = createListSchema(promotionSchema);
+const productListSchema = createListSchema(stockedProductSchema);
 
 /** Lists the default store's promotions, newest first. A cached one that has expired at `now` is omitted. */
 export function usePromotionsQuery(now: Date): UseQueryResult<Promotion[]> {
@@ -26,5 +30,16 @@ export function usePromotionsQuery(now: Date): UseQueryResult<Promotion[]> {
     schema: promotionListSchema,
     select: ({ items }) => items.filter((promotion) => isPromotionVisible(promotion, audience, now)),
     meta: { isShared: true },
+  });
+}
+
+/** Lists a promotion's products with their price and stock at the default store. */
+export function usePromotionProductsQuery(promotionId: string): UseInfiniteQueryResult<StockedProduct[]> {
+  const storeId = usePreferencesStore((state) => state.defaultStoreId);
+  return useApiInfiniteQuery({
+    queryKey: ['promotionProducts', promotionId, storeId],
+    path: encodePath`/promotions/${promotionId}/products`,
+    params: { storeId },
+    schema: productListSchema,
   });
 }

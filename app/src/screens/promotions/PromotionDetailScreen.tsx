@@ -1,77 +1,54 @@
 import type { Promotion } from '@coilside/domain';
-import { type ReactElement, useEffect } from 'react';
-import {
-  ActionBar,
-  AppText,
-  Button,
-  Card,
-  EmptyState,
-  IconTile,
-  ListRow,
-  Row,
-  Screen,
-  Stack,
-} from '../../components';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { ActionBar, AppText, Badge, Button, Card, EmptyState, Row, Screen, Stack } from '../../components';
 import { ScreenHeader } from '../../features/header/ScreenHeader';
 import { usePromotions } from '../../features/promotions/usePromotions';
 import { usePromotionTerms } from '../../features/promotions/usePromotionTerms';
-import { QueryState } from '../../features/query/QueryState';
-import { useExternalActions } from '../../features/stores/useExternalActions';
+import { CacheBanner, QueryState } from '../../features/query/QueryState';
+import { useCallAction } from '../../features/stores/useCallAction';
 import { useNearbyStores } from '../../features/stores/useNearbyStores';
 import type { RootScreenProps } from '../../navigation/routes';
-import { openTab, useAppNavigation } from '../../navigation/useAppNavigation';
 import { markPromotionsRead } from '../../state/readPromotions';
 import { PromotionImage } from './PromotionImage';
+import { PromotionProducts } from './PromotionProducts';
 import { PromotionSkeleton } from './PromotionSkeleton';
 
 function PromotionContent({ promotion }: { promotion: Promotion }): ReactElement {
-  const { scope, validity } = usePromotionTerms(promotion);
+  const { scope, shortScope, endText } = usePromotionTerms(promotion);
   useEffect(() => markPromotionsRead([promotion.id]), [promotion.id]);
   return (
     <>
       <Card padding="none">
         <PromotionImage imageUrl={promotion.imageUrl} />
       </Card>
-      <Stack>
+      <Stack gap="xs">
         <AppText headingLevel={2} variant="title">
           {promotion.title}
         </AppText>
         <AppText selectable color="textSupporting">
           {promotion.body}
         </AppText>
+        <Row wrap>
+          <Badge tone="accent" icon="event" label={`Ends ${endText}`} />
+          <Badge icon="storefront" label={shortScope} />
+        </Row>
+        {scope !== shortScope && <AppText variant="bodySmall">At {scope}</AppText>}
       </Stack>
-      <Card divided>
-        <ListRow leading={<IconTile icon="event" />} title={validity} subtitle="When it runs" />
-        <ListRow leading={<IconTile icon="storefront" />} title={scope} subtitle="Where it applies" />
-      </Card>
+      {!!promotion.productCount && <PromotionProducts promotion={promotion} />}
     </>
   );
 }
 
-function PromotionActions(): ReactElement {
-  const navigation = useAppNavigation();
+/** The footer of a promotion that lists no parts, such as a class or a deal at the counter. */
+function CallStoreBar(): ReactNode {
   const { myStore } = useNearbyStores();
-  const { callPhone } = useExternalActions();
+  const createCallAction = useCallAction();
   return (
-    <ActionBar>
-      <Row align="stretch">
-        {myStore && (
-          <Button
-            flex
-            variant="outline"
-            icon="call"
-            label="Call store"
-            onPress={() => callPhone(myStore.phone)}
-          />
-        )}
-        <Button
-          flex
-          icon="search"
-          label="Find parts"
-          onPress={() => openTab(navigation, 'Parts', { focus: 'search' })}
-        />
-      </Row>
-    </ActionBar>
+    myStore && (
+      <ActionBar>
+        <Button {...createCallAction(myStore, 'Call store')} />
+      </ActionBar>
+    )
   );
 }
 
@@ -98,12 +75,18 @@ export function PromotionDetailScreen({
   return (
     <Screen
       header={<ScreenHeader title="Promotion" />}
-      footer={promotion && <PromotionActions />}
+      footer={promotion && !promotion.productCount && <CallStoreBar />}
       width="form"
     >
-      <QueryState query={query} skeleton={skeleton}>
-        {() => (promotion ? <PromotionContent promotion={promotion} /> : fallback)}
-      </QueryState>
+      {/* The list of parts has an offline banner of its own. */}
+      {promotion && !promotion.productCount && <CacheBanner query={query} />}
+      {promotion ? (
+        <PromotionContent promotion={promotion} />
+      ) : (
+        <QueryState query={query} skeleton={skeleton}>
+          {() => fallback}
+        </QueryState>
+      )}
     </Screen>
   );
 }
