@@ -135,3 +135,48 @@ test('edits and deletes readings, and keeps both changes across a reload', async
   await page.reload();
   await expect(readings).toHaveText([/Attic unit, after charge/]);
 });
+
+test('asks once for the elevation at a high store, and saves it with a reading and its target', async ({
+  technicianPage: page,
+  backend,
+}) => {
+  await backend.database.updateTable('stores').set({ elevationFt: 5280 }).execute();
+  await page.clock.fastForward('15:00');
+  await page.goto('/calculator');
+  await expect(getField(page, 'Job site elevation, ft')).toHaveValue('5280');
+  await captureScreens(page, 'calculator-elevation');
+  await getButton(page, 'Use this elevation').click();
+  await page.reload();
+  await selectRefrigerant(page, 'R-404A');
+  await getField(page, 'Pressure').fill('16');
+  await expect(getResult(page)).toContainText('Dew (vapor)-23.9 °F');
+
+  await selectRefrigerant(page, 'R-410A');
+  await enterSuperheat(page, '118', '60');
+  await selectOption(page, 'Fixed orifice');
+  await getField(page, 'Indoor wet bulb').fill('63');
+  await getField(page, 'Outdoor temp').fill('104');
+  await expect(getResult(page)).toContainText('No target in these conditions');
+  await getField(page, 'Indoor wet bulb').fill('66');
+  await getField(page, 'Outdoor temp').fill('95');
+  await expect(getResult(page)).toContainText(/21\.3 °F.*Target 10 ± 5 °F.*Above target/);
+  await captureScreens(page, 'calculator-target');
+  await getButton(page, 'Save reading').click();
+  await getButton(page, 'Done').click();
+
+  await getButton(page, 'Elevation: 5,280 ft').click();
+  await getButton(page, 'Use sea level').click();
+  await expect(getResult(page)).toContainText('20.2 °F');
+  await selectOption(page, 'TXV');
+  await getButton(page, /^Charge by subcooling/).click();
+  await getField(page, 'Liquid pressure').fill('318.5');
+  await getField(page, 'Liquid line temp').fill('91');
+  await getField(page, 'TXV target').fill('10');
+  await expect(getResult(page)).toContainText(/Target 10 ± 3 °F.*On target/);
+  await captureScreens(page, 'calculator-subcooling-target');
+  await getButton(page, 'History').click();
+  await expect(page.getByRole('group', { name: 'R-410A reading' })).toContainText(
+    /21\.3 °F.*5,280 ft.*Above target/,
+  );
+  await captureScreens(page, 'history');
+});

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { captureScreens, expect, setOffline, test } from './support';
+import { addToCart, captureScreens, expect, fetchOrders, setOffline, test } from './support';
 
 const MOTOR_TITLE = '15% off condenser fan motors';
 const DRIER_TITLE = 'Free filter drier with any compressor';
@@ -62,4 +62,43 @@ test('hides a cached promotion that expires while offline', async ({ page, backe
   await page.clock.fastForward('10:00:00');
   await expect(getButton(page, MOTOR_TITLE)).toBeHidden();
   await expect(getButton(page, DRIER_TITLE)).toBeVisible();
+});
+
+test("orders at the pickup store's offer prices, and asks once whether to send offers", async ({
+  technicianPage: page,
+  technician,
+  backend,
+}) => {
+  await page.goto('/promotions');
+  await getButton(page, MOTOR_TITLE).click();
+  await expect(page.getByRole('heading', { name: '4 parts' })).toBeVisible();
+  await expect(getButton(page, /1\/4.hp/).first()).toBeVisible();
+  await captureScreens(page, 'promotion-parts');
+  await getButton(page, /1\/4.hp/)
+    .first()
+    .click();
+  await expect(page.getByText('Included in the price through Jan 31')).toBeVisible();
+  await captureScreens(page, 'part-offer');
+  await getButton(page, 'Add to order').click();
+
+  await backend.setStock('MTR-141075', 'FTW', 5);
+  await backend.setStock('CON-130', 'FTW', 5);
+  await addToCart(page, backend, 'CON-130', 2);
+  await expect(page.getByText('15% off', { exact: true })).toBeVisible();
+  await expect(page.getByText('20% off', { exact: true })).toBeHidden();
+  await getButton(page, /Change/).click();
+  await page.getByRole('radio', { name: /Fort Worth/ }).click();
+  await expect(page.getByText('20% off', { exact: true })).toBeVisible();
+  await captureScreens(page, 'cart-offer');
+  await getButton(page, /^Submit order/).click();
+
+  await expect(page.getByText('Want to hear about offers?')).toBeInViewport();
+  await captureScreens(page, 'offer-question');
+  await getButton(page, 'Send offers').click();
+  await expect.poll(() => technician.api.get('/me')).toMatchObject({ notifyPromos: true, promosAsked: true });
+  const [order] = await fetchOrders(technician);
+  expect(order?.lines.map((line) => line.unitPriceCents)).toEqual([12_376, 1300]);
+  await page.reload();
+  await expect(getButton(page, "I'm on my way")).toBeVisible();
+  await expect(page.getByText('Want to hear about offers?')).toBeHidden();
 });

@@ -84,3 +84,28 @@ test.describe('with location granted', () => {
     await expect(page.getByText(/Arlington brings them out/)).toBeVisible();
   });
 });
+
+test('on a holiday, offers the nearest open store and the after-hours phone', async ({
+  technicianPage: page,
+  context,
+  backend,
+}) => {
+  const storeId = await backend.getStoreId('GAR');
+  const closure = { storeId, date: '2026-01-07', name: 'Inventory Day' };
+  await backend.database.insertInto('storeClosures').values(closure).execute();
+  await context.grantPermissions(['notifications']);
+  await page.goto('/stores');
+  await expect(getStoreRows(page).first()).toHaveText(/Arlington.*25\.0 mi/);
+  await captureScreens(page, 'stores-by-name');
+  await page.getByRole('radio', { name: 'Nearest' }).click();
+  await expect(getStoreRows(page)).toContainText([
+    /Mesquite.*Open until 4:30 PM/,
+    /Garland.*Closed for Inventory Day · Opens tomorrow 6:30 AM/,
+  ]);
+  await captureScreens(page, 'stores-nearest');
+  await getStoreRows(page).filter({ hasText: 'My store' }).click();
+  await expect(page.getByRole('button', { name: 'Call after hours, 972-555-0199' })).toBeVisible();
+  await expect(page.getByRole('listitem').filter({ hasText: 'Today' })).toHaveText(/Inventory Day.*Closed/);
+  await expect(page.getByText('Pull into bay 1 or 2')).toBeVisible();
+  await captureScreens(page, 'store-detail-closed');
+});

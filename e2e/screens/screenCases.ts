@@ -100,7 +100,7 @@ export const SCREEN_CASES: Record<keyof (TabParamList & StackParamList), [Screen
     },
   ],
   Stores: [{ path: '/stores', readyText: COUNTY_LABEL_PATTERN }],
-  StoreDetail: [{ viewer: 'guest', path: (ids) => `/stores/${ids.store}`, readyText: COUNTY_LABEL_PATTERN }],
+  StoreDetail: [{ viewer: 'guest', path: (ids) => `/stores/${ids.store}`, readyText: 'Where to pick up' }],
   Promotions: [{ viewer: 'guest', path: '/promotions', readyText: 'Free filter drier' }],
   PromotionDetail: [{ viewer: 'guest', path: (ids) => `/promotions/${ids.promotion}`, readyText: '15% off' }],
   ReadingHistory: [{ viewer: 'guest', path: '/calculator', interact: saveReading, readyText: '12.2 °F' }],

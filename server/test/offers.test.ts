@@ -144,3 +144,24 @@ test("lists a promotion's products in pages, until it expires", async () => {
   now = AFTER_OFFER;
   await getPage().expect(404);
 });
+
+test("the device's compressor prices carry the offers that depend on the store", async () => {
+  const { store, customer } = await createOrderScenario(server);
+  await createTestStore(server);
+  const general = await createTestProduct(server, { kind: 'compressor' });
+  const local = await createTestProduct(server, { kind: 'compressor' });
+  await createOffer([general]);
+  await createOffer([local], { storeIds: [store.id] });
+  const { body } = await customer.client.get('/crossref/availability').expect(200);
+  expect(body.priceCents).toEqual({ [general.id]: 850, [local.id]: 1000 });
+  expect(body.offers).toEqual({
+    [local.id]: [expect.objectContaining({ priceCents: 850, storeIds: [store.id] })],
+  });
+});
+
+test('a user who has set notifyPromos counts as asked', async () => {
+  const { customer } = await createOrderScenario(server);
+  expect(customer.promosAsked).toBe(false);
+  const { body } = await customer.client.patch('/me').send({ notifyPromos: false }).expect(200);
+  expect(body).toMatchObject({ notifyPromos: false, promosAsked: true });
+});

@@ -20,7 +20,7 @@ import {
 import { createPersistedStore, createRecordListSchema } from './createPersistedStore';
 
 const cartLineSchema = z.object({
-  /** A snapshot for display. Its `priceCents` is removed whenever the viewer changes. */
+  /** A snapshot for display. Its prices are removed whenever the viewer changes. */
   product: productSummarySchema,
   qty: z.int().min(1).max(MAX_LINE_QTY),
   // An unreadable detail must not cost the line itself.
@@ -70,7 +70,7 @@ export const useCartStore = createPersistedStore<CartState>({
   },
   clearUserData: () => EMPTY_CART,
   clearAccountData: ({ lines }) => ({
-    lines: lines.map((line) => ({ ...line, product: omit(line.product, ['priceCents']) })),
+    lines: lines.map((line) => ({ ...line, product: omit(line.product, ['priceCents', 'offer']) })),
   }),
 });
 

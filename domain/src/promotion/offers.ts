@@ -9,7 +9,8 @@ export function selectStorePrice<Product extends StorePrices>(
 ): Product {
   const regularPriceCents = product.offers?.[0]?.regularPriceCents;
   if (regularPriceCents === undefined || storeId === undefined) return product;
-  const offer = product.offers?.find(({ storeIds }) => storeIds.includes(storeId)) ?? null;
+  const offer =
+    product.offers?.find(({ storeIds }) => storeIds.length === 0 || storeIds.includes(storeId)) ?? null;
   return { ...product, offer, priceCents: offer?.priceCents ?? regularPriceCents };
 }
 

@@ -7,7 +7,6 @@ import { TARGET_SUPERHEAT_TABLE } from './targetSuperheatTable';
 const BASE_INPUT = { kind: 'superheat', refrigerant: 'R-22', units: 'imperial', pressure: 68.56 };
 const evaluateTarget = (changes) => evaluateChargeTarget(evaluateCalculation({ ...BASE_INPUT, ...changes }));
 
-// Points of the manufacturers' charts that docs/calculator.md names.
 it.each([
   [55, 50, 9],
   [55, 76, 45],

@@ -9,8 +9,8 @@ export const compressorAvailabilitySchema = z
     readAt: timestampSchema,
     /** The viewer's price by product id; null means "Price at counter". */
     priceCents: z.record(z.string(), centsSchema.nullable()),
-    /** By product id, for the products that are on offer at some store. */
-    offers: z.record(z.string(), productAvailabilitySchema.pick({ offer: true, offers: true })).optional(),
+    /** By product id, for the products whose price depends on the store. */
+    offers: z.record(z.string(), productAvailabilitySchema.shape.offers).optional(),
     /** One entry for each store and count time. It omits the products that the store does not have. */
     stock: z.array(
       z.object({

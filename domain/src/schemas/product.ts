@@ -51,7 +51,7 @@ export type StockedProduct = z.infer<typeof stockedProductSchema>;
 
 const inventorySummarySchema = productSummarySchema.extend({
   inventory: z.array(stockLevelSchema).optional(),
-  /** Every current offer, best first, with the stores that give it. `selectStorePrice` reads it. */
+  /** Every current offer, best first, with the stores that give it. Empty `storeIds` means all stores. */
   offers: z.array(offerSchema.extend({ storeIds: z.array(idSchema) })).nullish(),
 });
 

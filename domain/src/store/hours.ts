@@ -99,6 +99,12 @@ export function findClosureName(store: StoreSchedule, now: Date): string | undef
   return closure.hours && isStoreClosed({ ...store, closures: [] }, now) ? undefined : closure.name;
 }
 
+/** Returns such as "Garland is closed" or "Garland is closed for Thanksgiving". */
+export function formatClosedTitle(store: StoreSchedule & Pick<Store, 'name'>, now: Date): string {
+  const closureName = findClosureName(store, now);
+  return `${store.name} is closed${closureName ? ` for ${closureName}` : ''}`;
+}
+
 /** Returns such as "7 AM – 5:30 PM", "Open 24 hours" or "Closed". */
 export function formatHoursOnDate(store: StoreSchedule, calendarDate: string): string {
   const hours =

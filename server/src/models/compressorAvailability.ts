@@ -23,10 +23,10 @@ export async function selectCompressorPrices(
 ): Promise<CompressorPrices> {
   const { rows } = await sql<CompressorPrices>`
     SELECT coalesce(json_object_agg(id, "priceCents"), '{}') AS price_cents,
-      coalesce(json_object_agg(id, json_build_object('offer', offer, 'offers', offers))
-        FILTER (WHERE offers IS NOT NULL), '{}') AS offers
+      coalesce(json_object_agg(id, offers) FILTER (WHERE offers -> 0 -> 'storeIds' <> '[]'), '{}') AS offers
     FROM (
       SELECT id, ${buildPriceColumns(viewer)}, ${buildOffersColumn(viewer)} FROM products WHERE kind = 'compressor'
+      OFFSET 0 -- Keeps the planner from evaluating offers once for each use.
     ) priced
   `.execute(database);
   return rows[0] as CompressorPrices;

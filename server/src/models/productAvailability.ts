@@ -50,7 +50,7 @@ export function buildPriceColumns(
 
 export function buildOffersColumn(viewer: NonNullable<CatalogViewer>): RawBuilder<unknown> {
   return sql`(
-    SELECT jsonb_agg(offer || jsonb_build_object('storeIds', store_ids::text[]) ORDER BY rank)
+    SELECT jsonb_agg(offer ORDER BY price_cents, promotion_id)
     FROM list_offers(${buildPriceArguments(viewer)})) AS offers`;
 }
 

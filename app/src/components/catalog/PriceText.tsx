@@ -21,6 +21,7 @@ export function PriceText({
   formatText = (price) => price,
   offer,
   showDiscount,
+  color = offer ? 'accentText' : undefined,
   variant = 'bodyStrong',
   style,
   ...textProps
@@ -31,7 +32,7 @@ export function PriceText({
     <AppText
       tabular
       variant={hasPrice ? variant : 'bodySmall'}
-      color={offer ? 'accentText' : undefined}
+      color={color}
       {...textProps}
       style={[hasPrice && styles.price, style]}
     >

@@ -39,7 +39,7 @@ export function ProductRow({
     <ListRow
       leading={<ProductTile product={product} />}
       title={<HighlightedText text={isPart ? description : partNo} tabular={!isPart} query={query} />}
-      trailing={hasPrice && <PriceText priceCents={priceCents} />}
+      trailing={hasPrice && <PriceText priceCents={priceCents} offer={product.offer} />}
       chevron={!hasPrice && !!rowProps.onPress}
       {...rowProps}
     >

@@ -1,15 +1,15 @@
 import { useStoresQuery } from '../../api/stores';
 import type { Action } from '../../components';
 import { useAuth } from '../../context/useAuth';
-import { useExternalActions } from '../stores/useExternalActions';
+import { useCallAction } from '../stores/useCallAction';
 
 /** Describes who decides a pending account request: the default store, or any store if there is none. */
 export function usePendingApproval(): { title: string; callAction: Action | undefined } {
   const { user } = useAuth();
-  const { callPhone } = useExternalActions();
+  const createCallAction = useCallAction();
   const store = useStoresQuery().data?.find(({ id }) => id === user?.defaultStoreId);
   return {
     title: `Waiting for ${store?.name ?? 'the store'}`,
-    callAction: store && { label: 'Call store', icon: 'call', onPress: () => callPhone(store.phone) },
+    callAction: store && createCallAction(store, 'Call store'),
   };
 }

@@ -12,6 +12,7 @@ import {
   Stack,
   Stepper,
   StockText,
+  useBreakpoint,
 } from '../../components';
 import { SPACE } from '../../constants/theme';
 import { LineLookup } from '../orders/LineLookup';
@@ -59,6 +60,7 @@ function LineDetails({ line, store, stores, isCached }: LineRowProps): ReactNode
 export const LineRow = memo(function LineRow(props: LineRowProps): ReactElement {
   const { line, store, disabled, actions } = props;
   const { product, qty, unitPriceCents, hasPriceChanged } = line;
+  const { hasLargeText } = useBreakpoint();
   return (
     <Stack style={styles.row}>
       <Row gap="md" align="flex-start">
@@ -69,12 +71,14 @@ export const LineRow = memo(function LineRow(props: LineRowProps): ReactElement 
             <LineDetails {...props} />
           </Stack>
           <Row wrap justify="space-between">
-            <Stack gap="none">
+            <Stack gap="none" style={[styles.price, line.offer && !hasLargeText && styles.offerPrice]}>
               <PriceText
+                showDiscount
                 priceCents={unitPriceCents}
+                offer={line.offer}
                 formatText={(price) => (qty > 1 && unitPriceCents !== null ? `${price} each` : price)}
               />
-              {hasPriceChanged && (
+              {hasPriceChanged && product.priceCents !== line.offer?.regularPriceCents && (
                 <PriceText
                   {...WARNING_TEXT}
                   priceCents={product.priceCents}
@@ -108,4 +112,7 @@ const styles = StyleSheet.create({
     // A browser then skips the rows out of view in each frame, such as the one after a key in the PO field.
     ...Platform.select({ web: { contentVisibility: 'auto', containIntrinsicHeight: 'auto 92px' } }),
   },
+  price: { flexShrink: 1 },
+  // An offer wraps beside the stepper, not above it.
+  offerPrice: { flexGrow: 1, flexBasis: 80 },
 });

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Card, IconTile, ListRow, SpecSummary } from '../../components';
 import { AccessGate } from '../account/AccessGate';
 import { ProductDocuments } from '../documents/ProductDocuments';
+import { OfferNotice } from '../promotions/OfferNotice';
 import { QueryState } from '../query/QueryState';
 import type { QueryResult } from '../query/useCacheNotice';
 import { StoreStock } from '../stores/StoreStock';
@@ -23,6 +24,7 @@ export function PartContent({ query }: { query: QueryResult<Product> }): ReactEl
         return (
           <>
             <PartSummary product={product} isCached={isCached} />
+            <OfferNotice product={product} />
             <SupersessionNotice product={product} isCached={isCached} />
             {keySpecs.length > 1 && <SpecSummary align="center" items={keySpecs} />}
             {product.kind === 'compressor' && (

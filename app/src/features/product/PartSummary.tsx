@@ -32,7 +32,7 @@ export function PartSummary({ product, isCached }: { product: Product; isCached:
           {joinUnits(description)}
         </AppText>
         <Row wrap align="baseline">
-          <PriceText variant="figure" priceCents={priceCents} />
+          <PriceText variant="figure" priceCents={priceCents} offer={product.offer} />
           {typeof priceCents === 'number' && <AppText variant="bodySmall">{priceLabel}</AppText>}
         </Row>
       </Stack>

@@ -1,6 +1,6 @@
-import { formatDiscount, type ProductAvailability } from '@coilside/domain';
+import { formatDiscount, getCalendarDate, type ProductAvailability } from '@coilside/domain';
 import type { ReactElement, ReactNode } from 'react';
-import { Banner } from '../../components';
+import { Banner, useCurrentMinute } from '../../components';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { usePromotionTerms } from './usePromotionTerms';
 
@@ -28,7 +28,10 @@ function OfferBanner({ offer, isApplied }: { offer: StoreOffer; isApplied: boole
 
 /** Shows the offer that the price of `product` includes, or else the best one that another store gives. */
 export function OfferNotice({ product }: { product: ProductAvailability }): ReactNode {
-  const appliedOffer = product.offers?.find(({ promotionId }) => promotionId === product.offer?.promotionId);
-  const offer = appliedOffer ?? product.offers?.[0];
+  const today = getCalendarDate(useCurrentMinute());
+  // A cached product can outlast its offers.
+  const offers = product.offers?.filter(({ validTo }) => validTo >= today) ?? [];
+  const appliedOffer = offers.find(({ promotionId }) => promotionId === product.offer?.promotionId);
+  const offer = appliedOffer ?? offers[0];
   return offer && <OfferBanner offer={offer} isApplied={offer === appliedOffer} />;
 }

@@ -1,7 +1,7 @@
 import type { NearbyStore } from '@coilside/domain';
 import type { Action } from '../../components';
 import { getPlateText, pickUnitParams } from '../../features/crossref/crossRefParams';
-import { useExternalActions } from '../../features/stores/useExternalActions';
+import { useCallAction } from '../../features/stores/useCallAction';
 import { useNearbyStores } from '../../features/stores/useNearbyStores';
 import type { CrossRefParams } from '../../navigation/routes';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
@@ -31,16 +31,14 @@ export function useCrossRefActions(params: CrossRefParams): Record<'editSearch' 
 /** Returns the store to ask, which is the default store or else the nearest, and the action that calls it. */
 export function useContactStore(): { store: NearbyStore | undefined; callStore: Action } {
   const navigation = useAppNavigation();
-  const { callPhone } = useExternalActions();
+  const createCallAction = useCallAction();
   const { myStore, stores, origin } = useNearbyStores();
   const store = myStore ?? (origin === 'device' ? stores[0] : undefined);
 
   return {
     store,
-    callStore: {
-      label: `Call ${store?.name ?? 'a store'}`,
-      icon: 'call',
-      onPress: () => (store ? callPhone(store.phone) : navigation.navigate('Stores')),
-    },
+    callStore: store
+      ? createCallAction(store, `Call ${store.name}`)
+      : { label: 'Call a store', icon: 'call', onPress: () => navigation.navigate('Stores') },
   };
 }

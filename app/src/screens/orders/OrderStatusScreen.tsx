@@ -5,6 +5,7 @@ import { useWindowDimensions } from 'react-native';
 import { useOrderQuery } from '../../api/orders';
 import { ActionBar, Button, OrderTimeline, Screen } from '../../components';
 import { isFullyBackordered } from '../../features/orders/orderText';
+import { OfferQuestion } from '../../features/promotions/OfferQuestion';
 import { CacheBanner } from '../../features/query/QueryState';
 import { usePullToRefresh } from '../../features/query/usePullToRefresh';
 import type { RootScreenProps } from '../../navigation/routes';
@@ -89,6 +90,7 @@ function OrderStatus({ orderId }: { orderId: string }): ReactElement {
           {!isTallWindow && timeline}
         </>
       )}
+      {isOrderOpen(order.state) && <OfferQuestion />}
       <OrderLines order={order} remainder={remainder} />
       {!hasTripAhead && timeline}
       <PickupDetails order={order} />

@@ -5,7 +5,7 @@ import { AppText, Button, Card, EmptyState, SkeletonList } from '../../component
 import { AccessGate } from '../../features/account/AccessGate';
 import { QueryState } from '../../features/query/QueryState';
 import { DefaultStoreRow } from '../../features/stores/DefaultStoreRow';
-import { useExternalActions } from '../../features/stores/useExternalActions';
+import { useCallAction } from '../../features/stores/useCallAction';
 import { useNearbyStores } from '../../features/stores/useNearbyStores';
 import { ResultSections } from './ResultSections';
 import { ShortcutCard } from './ShortcutCard';
@@ -21,7 +21,7 @@ interface SearchResultsProps {
 
 function NoResults({ text, hasShortcuts }: { text: string; hasShortcuts: boolean }): ReactElement {
   const { myStore } = useNearbyStores();
-  const { callPhone } = useExternalActions();
+  const createCallAction = useCallAction();
   if (hasShortcuts) {
     return (
       <AppText variant="bodySmall" align="center">
@@ -36,14 +36,7 @@ function NoResults({ text, hasShortcuts }: { text: string; hasShortcuts: boolean
       title={`Nothing matches “${text.trim()}”`}
       message="Try the first few characters of the number, or what the part is, like “45/5 capacitor”."
     >
-      {myStore && (
-        <Button
-          variant="outline"
-          icon="call"
-          label={`Call ${myStore.name}`}
-          onPress={() => callPhone(myStore.phone)}
-        />
-      )}
+      {myStore && <Button variant="outline" {...createCallAction(myStore, `Call ${myStore.name}`)} />}
     </EmptyState>
   );
 }

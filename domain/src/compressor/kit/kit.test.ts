@@ -164,12 +164,12 @@ describe('evaluateKit', () => {
     createNearbyStore('near', 3),
     createNearbyStore('far', 9),
   ];
-  const evaluateSelection = (selection, equipment = CONDENSER) =>
+  const evaluateSelection = (selection, equipment = CONDENSER, offers = undefined) =>
     evaluateKit(
       assembleKit(
         createKitJob(SCROLL, {}, equipment, PARTS),
         planSlots(SCROLL, {}, equipment, PARTS),
-        products,
+        products.map((product) => ({ ...product, offers })),
       ),
       { ...DEFAULT_KIT_SELECTION, ...selection },
       stores,
@@ -184,6 +184,12 @@ describe('evaluateKit', () => {
       totalCents: 3000,
       note: '',
     });
+  });
+
+  it('totals the kit with the offers of its pickup store', () => {
+    const offers = [{ storeIds: ['far'], priceCents: 800, regularPriceCents: 1000 }];
+    const getTotal = (storeId) => evaluateSelection({ storeId }, CONDENSER, offers).totalCents;
+    expect(['far', 'near'].map(getTotal)).toEqual([2400, 3000]);
   });
 
   it('ignores an unchecked part, and names what a chosen store lacks', () => {

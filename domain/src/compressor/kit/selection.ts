@@ -1,4 +1,5 @@
 import { compact, maxBy, sumBy } from 'es-toolkit';
+import { selectStorePrice } from '../../promotion';
 import type {
   Kit,
   KitCategory,
@@ -117,9 +118,10 @@ export function evaluateKit(
 
   const lines = choices.map((choice): KitLine => {
     const stockedProduct = findStockedProduct(choice.option, pickup?.store.id);
+    const product = stockedProduct ?? choice.option?.products[0] ?? null;
     return {
       ...choice,
-      product: stockedProduct ?? choice.option?.products[0] ?? null,
+      product: product && selectStorePrice(product, pickup?.store.id),
       isInStock: Boolean(stockedProduct),
     };
   });

@@ -1,4 +1,5 @@
 import { partition, sortBy } from 'es-toolkit';
+import { selectStorePrice } from '../../promotion';
 import type { CrossRefMatch, StockLevel } from '../../schemas';
 import {
   findStockLevel,
@@ -23,6 +24,7 @@ export interface Pickup {
   isStale: boolean;
 }
 
+/** A match with the price at its pickup store. */
 export type LocatedMatch = CrossRefMatch & { pickup: Pickup | null };
 
 /** Moves the stores that are closed at `now` to the end, and otherwise keeps the order. */
@@ -56,10 +58,10 @@ export function sortMatches(
   now: Date,
 ): LocatedMatch[] {
   const sortedStores = sortOpenStoresFirst(stores, now);
-  const locatedMatches = sortBy(matches, ['rank']).map((match) => ({
-    ...match,
-    pickup: findPickup(match, sortedStores, now),
-  }));
+  const locatedMatches = sortBy(matches, ['rank']).map((match) => {
+    const pickup = findPickup(match, sortedStores, now);
+    return { ...selectStorePrice(match, pickup?.store.id), pickup };
+  });
   if (order === 'best_fit') return locatedMatches;
   return sortBy(locatedMatches, [
     ({ isWarrantyChoice }) => !isWarrantyChoice,

@@ -395,6 +395,15 @@ describe('sortMatches', () => {
     expect(sorted[0].pickup).toMatchObject({ store: { id: 'near' }, availableCount: 2, isStale: true });
   });
 
+  it('prices a match with the offer of its pickup store', () => {
+    const offers = [{ storeIds: ['far'], priceCents: 800, regularPriceCents: 1000 }];
+    const offeredMatches = matches.map((match) => ({ ...match, priceCents: 800, offers }));
+    expect(sortMatches(offeredMatches, 'today', stores, now).slice(0, 2)).toMatchObject([
+      { model: 'near', priceCents: 1000, offer: null },
+      { model: 'far', priceCents: 800, offer: offers[0] },
+    ]);
+  });
+
   it('keeps a warranty choice ahead of nearer stock', () => {
     const warrantyMatches = matches.map((match) => ({
       ...match,

@@ -56,6 +56,7 @@ function NearbyStockButton({ replacement: { match, lookup } }: { replacement: Re
             variant="heading"
             color={isSaved ? 'textSecondary' : undefined}
             priceCents={priceCents}
+            offer={isSaved ? null : match.offer}
           />
           <AppText variant="bodySmall">
             <AppText weight="bold" color={color}>

@@ -24,7 +24,10 @@ interface DeviceLookup {
   isLoading: boolean;
 }
 
-function addAvailability(match: CrossRefMatch, { priceCents, stock }: CompressorAvailability): CrossRefMatch {
+function addAvailability(
+  match: CrossRefMatch,
+  { priceCents, offers, stock }: CompressorAvailability,
+): CrossRefMatch {
   const { productId } = match;
   // The product was added to the catalog after the stock was saved, so its stock is unknown, not 0.
   if (!(productId in priceCents)) return match;
@@ -32,7 +35,7 @@ function addAvailability(match: CrossRefMatch, { priceCents, stock }: Compressor
     const count = counts[productId];
     return count ? { storeId, onHand: count[0], reserved: count[1], updatedAt } : [];
   });
-  return { ...match, priceCents: priceCents[productId], inventory };
+  return { ...match, offers: offers?.[productId], priceCents: priceCents[productId], inventory };
 }
 
 /** Answers `request` from the catalog on the device, with the same rules as the server. */

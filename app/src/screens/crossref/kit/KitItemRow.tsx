@@ -84,7 +84,7 @@ export function KitItemRow({ ref, ...props }: KitItemRowProps): ReactElement {
           <Stack flex gap="none">
             <Row wrap gap="none" justify="space-between">
               <AppText variant="bodyStrong">{slot.title}</AppText>
-              <PriceText priceCents={product?.priceCents} />
+              <PriceText priceCents={product?.priceCents} offer={product?.offer} />
             </Row>
             {product && <AppText variant="bodySmall">{joinIdentifiers(product.detail)}</AppText>}
             <AppText variant="bodySmall" color="textSupporting">

@@ -81,6 +81,7 @@ export function BestMatchCard({
               variant="title"
               color={isSaved ? 'textSecondary' : undefined}
               priceCents={match.priceCents}
+              offer={isSaved ? null : match.offer}
             />
           </Row>
           <MatchDetails row={row} />

@@ -36,8 +36,9 @@ export function CompactMatchRow({
         <PriceText
           variant="heading"
           align="right"
-          color={isSaved ? 'textSupporting' : 'textHeading'}
+          color={isSaved ? 'textSupporting' : undefined}
           priceCents={priceCents}
+          offer={isSaved ? null : row.match.offer}
         />
       </Row>
       <Row wrap gap="xs" justify="space-between">

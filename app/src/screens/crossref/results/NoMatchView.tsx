@@ -1,4 +1,11 @@
-import { CAPACITY_LIMIT_PERCENT, formatSourceName, getOpeningStatus } from '@coilside/domain';
+import {
+  CAPACITY_LIMIT_PERCENT,
+  formatClosedTitle,
+  formatSourceName,
+  getOpeningStatus,
+  getStorePhone,
+  isStoreClosed,
+} from '@coilside/domain';
 import type { ReactElement } from 'react';
 import {
   ActionBar,
@@ -11,6 +18,7 @@ import {
   Screen,
   Section,
   Stack,
+  useBreakpoint,
   useCurrentMinute,
 } from '../../../components';
 import { useContactStore, useCrossRefActions } from '../useCrossRefActions';
@@ -24,25 +32,27 @@ import { SavedStatusStrip } from './StatusStrip';
 function ContactStoreSection(): ReactElement {
   const { store, callStore } = useContactStore();
   const now = useCurrentMinute();
-  const callButton = <Button variant="outline" size="small" {...callStore} />;
-  if (!store) return callButton;
+  const { hasLargeText } = useBreakpoint();
+  if (!store) return <Button variant="outline" size="small" {...callStore} />;
 
-  const { isOpen, label } = getOpeningStatus(store, now);
+  const isClosed = isStoreClosed(store, now);
+  const { number, isAfterHours } = getStorePhone(store, now);
+  const callLabel = isAfterHours && !hasLargeText ? `After hours ${number}` : callStore.label;
   return (
     <Section title="Your store">
       <Card>
         <Row gap="md">
           <IconTile
-            icon={isOpen ? 'storefront' : 'bedtime'}
-            tone={isOpen ? 'success' : 'warning'}
+            icon={isClosed ? 'bedtime' : 'storefront'}
+            tone={isClosed ? 'warning' : 'success'}
             size={48}
           />
           <Stack flex gap="none">
-            <AppText variant="bodyStrong">{isOpen ? store.name : `${store.name} is closed`}</AppText>
-            <AppText variant="bodySmall">{label}</AppText>
+            <AppText variant="bodyStrong">{isClosed ? formatClosedTitle(store, now) : store.name}</AppText>
+            <AppText variant="bodySmall">{getOpeningStatus(store, now).label}</AppText>
           </Stack>
         </Row>
-        {callButton}
+        <Button variant="outline" size="small" {...callStore} label={callLabel} />
       </Card>
     </Section>
   );

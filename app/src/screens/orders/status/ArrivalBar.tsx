@@ -1,5 +1,6 @@
 import {
   type ArrivalStatus,
+  formatClosedTitle,
   getNextArrivalStatus,
   getOpeningStatus,
   isStoreClosed,
@@ -30,7 +31,7 @@ function ArrivalNotice({ order }: { order: Order }): ReactNode {
   const nextStatus = getNextArrivalStatus(order);
   if (isStoreClosed(store, now)) {
     const message = `${getOpeningStatus(store, now).label}. Curbside pickup starts then.`;
-    return <Banner tone="warning" icon="schedule" title={`${store.name} is closed`} message={message} />;
+    return <Banner tone="warning" icon="schedule" title={formatClosedTitle(store, now)} message={message} />;
   }
   const emptyOrderText = isFullyBackordered(order) && `There's nothing to pick up at ${store.name} yet.`;
   if (nextStatus) {
