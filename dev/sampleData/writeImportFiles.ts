@@ -15,7 +15,7 @@ import { ALIAS_ROWS } from './parts/aliases';
 import { PRODUCT_ROWS } from './products';
 import { writePromotions } from './promotions';
 import type { CsvRow } from './sampleProduct';
-import { STALE_STOCK_STORE_CODE, STORE_ROWS } from './stores';
+import { buildClosureRows, STALE_STOCK_STORE_CODE, STORE_ROWS } from './stores';
 import { TEST_LOGINS } from './testLogins';
 
 const STALE_STOCK_AGE_HOURS = 30;
@@ -50,6 +50,7 @@ export async function writeImportFiles(directory: string, now: Date): Promise<Im
   );
   return Promise.all([
     writeCsv('stores', STORE_ROWS),
+    writeCsv('closures', buildClosureRows(now)),
     writeCsv('products', PRODUCT_ROWS),
     writeCsv('compressors', COMPRESSOR_ROWS),
     writeCsv('aliases', ALIAS_ROWS),

@@ -4,6 +4,7 @@ export * from './formatCount';
 export * from './order';
 export * from './promotion';
 export * from './refrigerant/calculationKind';
+export * from './refrigerant/elevation';
 export * from './refrigerant/reading';
 export * from './refrigerant/refrigerantName';
 export * from './refrigerant/refrigerants';

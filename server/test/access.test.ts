@@ -128,6 +128,7 @@ const CASES_BY_ROUTE = {
   'GET /documents/:id': [defineCase(allowAnyone(), [], () => ({ params: document }))],
   'GET /promotions': [defineCase(allowAnyone())],
   'GET /promotions/:id': [defineCase(allowAnyone(), [], () => ({ params: promotion }))],
+  'GET /promotions/:id/products': [defineCase(allowAnyone(), [], () => ({ params: promotion }))],
   'GET /search': [defineCatalogCase(allowAnyone(), { query: { q: model.partNo } })],
   'GET /search/facets': [defineCase(allowAnyone(), [], () => ({ query: { q: model.partNo } }))],
   'GET /products/:id': [defineCatalogCase(allowAnyone(), { params: model })],

@@ -33,6 +33,7 @@ test("lists the compressors' stock, and each account's own prices", async () => 
   expect(await fetchAvailability(10)).toEqual({
     readAt: expect.any(String),
     priceCents: { [compressor.id]: 72_000, [unpricedCompressor.id]: null },
+    offers: {},
     stock: [{ storeId: garland.id, updatedAt: COUNTED_AT, counts: { [compressor.id]: [3, 1] } }],
   });
   expect((await fetchAvailability(25)).priceCents[compressor.id]).toBe(60_000);

@@ -1,6 +1,7 @@
 /** In an order that suits an empty database: a kind refers only to kinds before it. */
 export const IMPORT_KIND_LABELS = {
   stores: 'Stores',
+  closures: 'Store closures',
   products: 'Products',
   compressors: 'Compressors',
   ratings: 'Compressor ratings',

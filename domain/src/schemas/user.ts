@@ -33,6 +33,8 @@ export const userSchema = z
     /** The device token of the session that made the request. */
     pushToken: z.string().nullable(),
     notifyPromos: z.boolean(),
+    /** The app has asked whether to send offers, or the user has set `notifyPromos`. */
+    promosAsked: z.boolean().optional(),
     createdAt: timestampSchema,
   })
   .meta({ id: 'User' });
@@ -59,6 +61,7 @@ export const updateUserSchema = z
       .regex(/^[!-~]+$/)
       .nullable(),
     notifyPromos: z.boolean(),
+    promosAsked: z.boolean(),
   })
   .partial();
 export type UpdateUserRequest = z.infer<typeof updateUserSchema>;

@@ -17,6 +17,7 @@ export async function updateProfile(
       throw new ApiError(422, 'unknown_store', `defaultStoreId ${changes.defaultStoreId} is not a store`);
     }
     if (changes.phone === '') changes.phone = null;
+    if (changes.notifyPromos !== undefined) changes.promosAsked = true;
     await updateUser(transaction, viewer.user.id, changes);
     if (pushToken !== undefined) await assignPushToken(transaction, viewer.tokenHash, pushToken);
   });

@@ -24,4 +24,7 @@ CREATE TABLE promotion_products (
   PRIMARY KEY (product_id, promotion_id)
 );
 CREATE INDEX ON promotion_products (promotion_id, product_id);
+
+ALTER TABLE users ADD promos_asked boolean NOT NULL DEFAULT false;
+UPDATE users SET promos_asked = true WHERE notify_promos;
 `;

@@ -15,7 +15,8 @@ export async function findSessionUser(
 ): Promise<SessionUser | undefined> {
   const { rows } = await sql<SessionUser>`
     SELECT users.id, users.email, users.name, users.phone, users.default_store_id, users.units,
-      users.default_refrigerant, users.notify_promos, users.created_at, sessions.push_token, sessions.last_used_at,
+      users.default_refrigerant, users.notify_promos, users.promos_asked,
+      users.created_at, sessions.push_token, sessions.last_used_at,
       staff_members.store_id AS staff_store_id,
       CASE WHEN staff_members.store_id IS NULL THEN 'tech' ELSE 'staff' END AS role,
       (SELECT true FROM managers WHERE email = users.email) IS NOT NULL AS is_manager,

@@ -1,5 +1,6 @@
 import { accountsImporter } from './accounts';
 import { aliasesImporter } from './aliases';
+import { closuresImporter } from './closures';
 import { componentsImporter } from './components';
 import { compressorsImporter } from './compressors';
 import { crossrefsImporter } from './crossrefs';
@@ -16,6 +17,7 @@ import { storesImporter } from './stores';
 /** In an order that suits an empty database: a kind refers only to kinds before it. */
 export const IMPORTERS = {
   stores: storesImporter,
+  closures: closuresImporter,
   products: productsImporter,
   compressors: compressorsImporter,
   ratings: ratingsImporter,
@@ -47,6 +49,7 @@ interface KindDetails {
 
 export const KIND_DETAILS: Record<ImportKind, KindDetails> = {
   stores: { table: 'stores', withdrawnField: 'withdrawn' },
+  closures: { table: 'store_closures' },
   products: { table: 'products', withdrawnField: 'discontinued' },
   compressors: { table: 'compressors' },
   ratings: { table: 'model_ratings', options: ['replace'] },

@@ -32,6 +32,7 @@ export interface AccountTables {
     units: Generated<Units>;
     defaultRefrigerant: Generated<string>;
     notifyPromos: Generated<boolean>;
+    promosAsked: Generated<boolean>;
     createdAt: Timestamp;
   };
   sessions: { tokenHash: Buffer; userId: string; pushToken: string | null; lastUsedAt: Timestamp };
