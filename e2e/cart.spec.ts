@@ -189,15 +189,25 @@ test('the cart names the stores that it passes over, and why', async ({ page, ba
   await captureScreens(page, 'cart-skipped-stores');
 });
 
-test('a second compressor is a question, or a warning when it is added inside the cart', async ({
+test('a corrected kit or a second compressor is a question, or a warning inside the cart', async ({
   technicianPage: page,
   backend,
 }) => {
-  await addToCart(page, backend, 'ZP31K6E-PFV-830');
+  const [compressorId, equipmentId] = await Promise.all(['ZP31K6E-PFV-830', 'NAC14030A'].map(backend.getProductId));
+  await page.goto(`/cross-ref/kit/${compressorId}?model=ZP31K5E-PFV-830&equipmentId=${equipmentId}`);
+  await clickButton(page, 'Add kit to order');
+  await expect(getHeading(page, '3 items')).toBeVisible();
+  await clickButton(page, 'Back');
+  await page.getByRole('checkbox', { name: /capacitor/i, checked: true }).click();
+  await clickButton(page, 'Add kit to order');
+  await captureScreens(page, 'cart-corrected-kit');
+  await clickButton(page, 'Replace the ZP31K6E-PFV-830 kit');
+  await expect(getHeading(page, '2 items')).toBeVisible();
+
   await page.goto(`/parts/${await backend.getProductId('APG031KAA')}`);
   await clickButton(page, 'Add to order');
   await captureScreens(page, 'cart-second-compressor');
-  await clickButton(page, 'Replace ZP31K6E-PFV-830');
+  await clickButton(page, 'Replace ZP31K6E-PFV-830 and its kit');
   await clickButton(page, 'View cart');
   await expect(getHeading(page, '1 item')).toBeVisible();
 

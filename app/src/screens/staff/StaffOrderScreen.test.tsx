@@ -10,6 +10,7 @@ import { StaffOrderScreen } from './StaffOrderScreen';
 
 const [LINE] = createOrder().lines;
 const BACKORDERED_LINES = [{ ...LINE, backorderedQty: 2 }];
+const SUBSTITUTE = { ...LINE, id: '00000000-0000-4000-8000-000000000001', productId: '11', note: null, fit: null, proposedAt: '2026-01-07T20:39:00.000Z' };
 
 async function pressButton(name) {
   const button = await screen.findByRole('button', { name });
@@ -54,6 +55,16 @@ it('asks before it picks units that the count does not show', async () => {
     { pickedQty: 2 },
     { pickedQty: 2, allowUncounted: true },
   ]);
+});
+
+it.each([
+  ['Accepted by phone', 'POST /staff/orders/7/lines/10/substitute/answer', { substituteId: SUBSTITUTE.id, decision: 'accept' }],
+  ['Withdraw', 'DELETE /staff/orders/7/lines/10/substitute', {}],
+])('ends a proposal with %s', async (label, route, body) => {
+  const { api } = await renderOrder({ lines: [{ ...LINE, substitute: SUBSTITUTE }] });
+  api.setResponse(route, createOrder({ version: 2 }));
+  await pressButton(label);
+  expect(api.getRequests(route)).toMatchObject([{ body }]);
 });
 
 it("prints the lines by bin, with the customer's text escaped", async () => {

@@ -129,7 +129,7 @@ const useStyles = createStyleHook(({ colors }) => ({
   // With large text the button wraps below the summary and fills the width.
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   rowSummary: { flexGrow: 1000, flexBasis: 165 },
-  rowButton: { flexGrow: 1, minWidth: 156, padding: SPACE.sm },
+  rowButton: { flexGrow: 1, minWidth: 164, padding: SPACE.md, paddingBottom: SPACE.xs },
   heroButton: { padding: SPACE.md, paddingTop: 0 },
   name: { maxWidth: '100%' },
   dot: { width: SPACE.sm, height: SPACE.sm, borderRadius: RADIUS.full, backgroundColor: colors.accent },
