@@ -193,7 +193,9 @@ test('a corrected kit or a second compressor is a question, or a warning inside 
   technicianPage: page,
   backend,
 }) => {
-  const [compressorId, equipmentId] = await Promise.all(['ZP31K6E-PFV-830', 'NAC14030A'].map(backend.getProductId));
+  const [compressorId, equipmentId] = await Promise.all(
+    ['ZP31K6E-PFV-830', 'NAC14030A'].map(backend.getProductId),
+  );
   await page.goto(`/cross-ref/kit/${compressorId}?model=ZP31K5E-PFV-830&equipmentId=${equipmentId}`);
   await clickButton(page, 'Add kit to order');
   await expect(getHeading(page, '3 items')).toBeVisible();

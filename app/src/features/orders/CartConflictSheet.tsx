@@ -11,6 +11,9 @@ import {
 } from '../../state/cartKits';
 import { type AddToCartRequest, useCompleteAddition, usePendingAdditionStore } from './useAddToCart';
 
+/** More buttons, one per compressor in the cart, scroll with the list. */
+const MAX_PINNED_BUTTON_COUNT = 3;
+
 interface Choice extends ConflictResolution {
   label: string;
 }
@@ -65,8 +68,17 @@ function ConflictQuestion({ request }: { request: AddToCartRequest }): ReactElem
     completeAddition(request, resolution);
   }
 
+  const buttons = uniqWith(choices, isEqual).map(({ label, ...resolution }, index) => (
+    <Button
+      key={index}
+      variant={index === 0 ? 'filled' : 'outline'}
+      label={label}
+      onPress={() => selectChoice(resolution)}
+    />
+  ));
+  const arePinned = buttons.length <= MAX_PINNED_BUTTON_COUNT;
   return (
-    <BottomSheet visible title="Already in your order" onClose={closeSheet}>
+    <BottomSheet visible title="Already in your order" footer={arePinned && buttons} onClose={closeSheet}>
       {conflict.kits.length > 0 && (
         <AppText color="textSupporting">
           Your cart already has a compressor or its kit. Is this one for the same unit, or for another?
@@ -79,14 +91,7 @@ function ConflictQuestion({ request }: { request: AddToCartRequest }): ReactElem
             <ProductRow key={product.id} product={product} />
           ))}
       </Card>
-      {uniqWith(choices, isEqual).map(({ label, ...resolution }, index) => (
-        <Button
-          key={index}
-          variant={index === 0 ? 'filled' : 'outline'}
-          label={label}
-          onPress={() => selectChoice(resolution)}
-        />
-      ))}
+      {!arePinned && buttons}
     </BottomSheet>
   );
 }

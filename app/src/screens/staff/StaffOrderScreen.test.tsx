@@ -10,7 +10,14 @@ import { StaffOrderScreen } from './StaffOrderScreen';
 
 const [LINE] = createOrder().lines;
 const BACKORDERED_LINES = [{ ...LINE, backorderedQty: 2 }];
-const SUBSTITUTE = { ...LINE, id: '00000000-0000-4000-8000-000000000001', productId: '11', note: null, fit: null, proposedAt: '2026-01-07T20:39:00.000Z' };
+const SUBSTITUTE = {
+  ...LINE,
+  id: '00000000-0000-4000-8000-000000000001',
+  productId: '11',
+  note: null,
+  fit: null,
+  proposedAt: '2026-01-07T20:39:00.000Z',
+};
 
 async function pressButton(name) {
   const button = await screen.findByRole('button', { name });
@@ -58,7 +65,11 @@ it('asks before it picks units that the count does not show', async () => {
 });
 
 it.each([
-  ['Accepted by phone', 'POST /staff/orders/7/lines/10/substitute/answer', { substituteId: SUBSTITUTE.id, decision: 'accept' }],
+  [
+    'Accepted by phone',
+    'POST /staff/orders/7/lines/10/substitute/answer',
+    { substituteId: SUBSTITUTE.id, decision: 'accept' },
+  ],
   ['Withdraw', 'DELETE /staff/orders/7/lines/10/substitute', {}],
 ])('ends a proposal with %s', async (label, route, body) => {
   const { api } = await renderOrder({ lines: [{ ...LINE, substitute: SUBSTITUTE }] });
