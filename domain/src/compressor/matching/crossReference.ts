@@ -5,7 +5,7 @@ import type { CatalogEntry } from './attributes/profile';
 import { addRetrofitRefrigerants } from './attributes/refrigerantGroups';
 import { describeSource, explainNoMatch, listAssumptions } from './explanations';
 import { assessCandidates, isOfferable } from './fit/assessment';
-import { rankOffers } from './fit/grading';
+import { rankOffers } from './fit/ranking';
 import { listRuledOut } from './fit/ruledOut';
 import { getOnlyItem } from './getOnlyItem';
 import { listScenarioGroups, type Scenario } from './plan/scenario';

@@ -3,7 +3,7 @@ import { type CrossRefQuery, crossRefQuerySchema, type MatchGrade } from '../../
 import type { CatalogEntry } from './attributes/profile';
 import { assessCandidates } from './fit/assessment';
 import { type Exclusion, isSupplyExclusion } from './fit/compatibility';
-import { GRADE_ORDER, rankOffers } from './fit/grading';
+import { GRADE_ORDER, rankOffers } from './fit/ranking';
 import { listScenarioGroups, type Scenario } from './plan/scenario';
 import { planSearch } from './plan/searchPlan';
 import { createConflictQuestion } from './questions/conflictQuestion';

@@ -30,6 +30,8 @@ export interface Rating extends CatalogRating {
   origin: 'published' | 'rating_point' | 'nominal' | 'guessed';
   /** True when the catalog itself gives `condensingTempF`. */
   isCondensingStated?: true;
+  /** The user's answers describe the system, and say nothing about what the model is built for. */
+  isEntered?: true;
   /** The refrigerant that the capacity was measured on, when it is carried over to a retrofit. */
   earlierRefrigerant?: string;
 }
@@ -146,6 +148,7 @@ export function createEnteredRating(
     ...entry,
     evaporatingTempF: evaporatingTempF ?? FREEZER_RATING_TEMPS_F[0],
     condensingTempF: null,
+    isEntered: true,
     origin: enteredTempF === undefined ? assumedOrigin : 'published',
   };
 }

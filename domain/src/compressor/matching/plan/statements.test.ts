@@ -86,9 +86,9 @@ describe('a conflict', () => {
     expect(listOptions(await lookUpReplacements(query, ENTRIES))).toEqual({ voltage: ['208-230', '575'] });
   });
 
-  it('about the refrigerant, once confirmed, drops the capacity of the model number', async () => {
+  it('about the refrigerant, once confirmed, drops the model’s capacity and the model itself', async () => {
     const query = {
-      model: 'ZR34K3-PFV',
+      model: 'ZR34K5E-PFV',
       refrigerant: 'R-410A',
       confirmedRefrigerant: 'R-410A',
       application: 'ac',
