@@ -40,7 +40,7 @@ export function createPair(kind, sourceModel, { productId }, matchNotes = '') {
   };
 }
 
-export function createCatalog(entries, records = {}) {
+function createCatalog(entries, records = {}) {
   return matching.createMemoryCompressorCatalog(
     matching.packSnapshot({
       entries,

@@ -26,5 +26,5 @@ export { parseVoltages } from './attributes/voltage';
 export * from './availability';
 export { CAPACITY_LIMIT_PERCENT } from './fit/capacity';
 export { MODULATION_CHOICES } from './questions/choices';
-export type { EquipmentModel, EquipmentSpecs } from './source/equipment';
+export type { EquipmentModel } from './source/equipment';
 export * from './shareText';

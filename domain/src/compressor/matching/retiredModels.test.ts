@@ -229,3 +229,10 @@ it('lists the nearest sizes as ruled out when nothing matches', async () => {
     ],
   });
 });
+
+it('lists a freezer model at another rating point as ruled out when nothing matches', async () => {
+  const entries = [createRatedEntry('AT-25-BELOW', 'R-404A', 'low', 6000, -25)];
+  expect((await lookUpReplacements({ model: 'CF09K6E-PFV' }, entries)).excluded).toMatchObject([
+    { reasons: ["Rated at −25 °F evaporating, so its size can't be compared with yours"] },
+  ]);
+});

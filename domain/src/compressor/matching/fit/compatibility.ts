@@ -170,7 +170,10 @@ export function checkCompatibility(
       : null;
   // The same model runs wherever the original does, whichever ratings its own catalog row lacks.
   const ratingExclusions = isSame
-    ? checkRefrigerant([...candidate.ratings, ...original.ratings.filter((rating) => !rating.isEntered)], duty).filter(({ isUnknown }) => !isUnknown)
+    ? checkRefrigerant(
+        [...candidate.ratings, ...original.ratings.filter((rating) => !rating.isEntered)],
+        duty,
+      ).filter(({ isUnknown }) => !isUnknown)
     : [
         ...checkRefrigerant(candidate.isRefrigerantConfirmed ? candidate.ratings : [], duty),
         ...checkApplication(original, candidate, duty),

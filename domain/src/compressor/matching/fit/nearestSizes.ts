@@ -12,6 +12,8 @@ const NEAREST_SIZE_COUNT = 4;
 /** How far to search, as a factor of the capacity, and for how many boxes on each side of it. */
 const OWN_DUTY_SEARCH = { factor: 4, limit: 8 };
 const OTHER_DUTY_SEARCH = { factor: 1.25, limit: 1 };
+/** Reaches from one freezer rating point to the other. */
+const OTHER_CONDITION_RANGE_F = 15;
 
 function findRequiredRating({ original, duty: { refrigerant, application } }: Scenario): Rating | undefined {
   if (!refrigerant) return undefined;
@@ -34,12 +36,20 @@ export function listSizeFilters(scenario: Scenario): SizeFilter[] {
     targetBtuh: capacityBtuh,
     limit,
   });
+  const ownFilter = createFilter(getDutyKey(refrigerant, { voltage, phase }), OWN_DUTY_SEARCH);
   const filters = [
-    createFilter(getDutyKey(refrigerant, { voltage, phase }), OWN_DUTY_SEARCH),
+    ownFilter,
     ...COMPRESSOR_REFRIGERANTS.map((name) => createFilter(getDutyKey(name, { voltage, phase }))),
     ...STANDARD_SUPPLIES.map((supply) => createFilter(getDutyKey(refrigerant, supply))),
   ];
-  return uniqBy(filters, (filter) => filter.dutyKey);
+  return [
+    ...uniqBy(filters, (filter) => filter.dutyKey),
+    {
+      ...ownFilter,
+      minTempF: evaporatingTempF - OTHER_CONDITION_RANGE_F,
+      maxTempF: evaporatingTempF + OTHER_CONDITION_RANGE_F,
+    },
+  ];
 }
 
 /** Returns the rating that stands for a ruled-out compressor: on the system's refrigerant, else on its own. */
@@ -65,17 +75,22 @@ export function selectNearestSizes(scenario: Scenario, rejected: readonly Assess
     const ratio = capacity
       ? capacity.replacementBtuh / capacity.originalBtuh
       : rating?.application === scenario.duty.application && Number(rating.capacityBtuh) / requiredBtuh;
-    if (!ratio || !entry.isOffered || exclusions.length === 0) return [];
+    if (!ratio || !entry.isOffered) return [];
     return {
       assessment,
       isOtherSupply: exclusions.some(isSupplyExclusion),
       isOtherRefrigerant: exclusions.some(({ rule }) => rule === 'refrigerant'),
+      isIncomparable: !capacity,
       gap: Math.abs(ratio - 1),
       partNo: entry.partNo,
     };
   });
-  const sorted = sortBy(sizes, ['isOtherSupply', 'isOtherRefrigerant', 'gap', 'partNo']).map(
-    (size) => size.assessment,
-  );
+  const sorted = sortBy(sizes, [
+    'isOtherSupply',
+    'isOtherRefrigerant',
+    'isIncomparable',
+    'gap',
+    'partNo',
+  ]).map((size) => size.assessment);
   return uniqBy(sorted, ({ entry }) => entry.profile.frameKey).slice(0, NEAREST_SIZE_COUNT);
 }

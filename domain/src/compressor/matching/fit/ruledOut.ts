@@ -1,5 +1,6 @@
-import { sortBy, uniq, uniqBy } from 'es-toolkit';
+import { negate, sortBy, uniq, uniqBy } from 'es-toolkit';
 import type { ExcludedCompressor } from '../../../schemas';
+import { formatEvaporatingTemp } from '../attributes/measurements';
 import type { CompressorProfile } from '../attributes/profile';
 import { getLookalikeKey } from '../catalog/searchKeys';
 import type { Scenario } from '../plan/scenario';
@@ -30,6 +31,17 @@ function createExcludedCompressor(
     refrigerant: rating?.refrigerant ?? null,
     capacityBtuh: isCompared ? capacity.replacementBtuh : (rating?.capacityBtuh ?? null),
   };
+}
+
+function listReasons(scenario: Scenario, assessment: Assessment): string[] {
+  if (assessment.exclusions.length > 0) return assessment.exclusions.map((exclusion) => exclusion.reason);
+  if (!assessment.entry.isOffered) return ['Discontinued, and no store has one'];
+  const tempF = findShownRating(scenario, assessment)?.evaporatingTempF ?? null;
+  const cause =
+    tempF === null
+      ? 'Its rating condition is not on file'
+      : `Rated at ${formatEvaporatingTemp(tempF)} evaporating`;
+  return [`${cause}, so its size can't be compared with yours`];
 }
 
 function lacksOnlyRefrigerant({ entry, basis, exclusions }: Assessment): boolean {
@@ -81,19 +93,14 @@ export function listRuledOut(
     (assessment) => assessment.basis !== 'listed' && isLookalike(original, assessment),
   );
   const excluded = uniq([
-    ...(hasMatches ? [] : selectNearestSizes(scenario, explained)),
+    ...(hasMatches ? [] : selectNearestSizes(scenario, sorted.filter(negate(isNotRated)))),
     ...explained.filter(({ basis }) => basis === 'listed'),
     ...uniqBy(lookalikes, ({ entry }) => entry.profile.modelKey).slice(0, MAX_LOOKALIKE_COUNT),
   ]);
   return {
-    excluded: excluded.map((assessment) => {
-      const reasons = assessment.exclusions.map((exclusion) => exclusion.reason);
-      return createExcludedCompressor(
-        scenario,
-        assessment,
-        reasons.length > 0 ? reasons : ['Discontinued, and no store has one'],
-      );
-    }),
+    excluded: excluded.map((assessment) =>
+      createExcludedCompressor(scenario, assessment, listReasons(scenario, assessment)),
+    ),
     notRated: sorted
       .filter(isNotRated)
       .slice(0, MAX_NOT_RATED_COUNT)
