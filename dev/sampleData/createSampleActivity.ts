@@ -6,10 +6,14 @@ import { getStaffEmail, MAIN_ACCOUNT_NO } from './accounts';
 import { findStoreId } from './findIds';
 import { SAMPLE_ORDERS } from './orders';
 import { runOrderScenario } from './orderScenario';
+import { describeCompressorPlate, renderNameplate } from './renderNameplate';
 import { TEST_LOGINS } from './testLogins';
 
 const MINUTES_PER_STEP = 8;
 const MAX_UNREAD_AGE_MINUTES = 45;
+
+const QUESTION_AGE_MINUTES = 12;
+const QUESTION_LOOKUP = { model: 'CF09K6E-PFV', refrigerant: 'R-404A', lra: '82', suctionIn: '0.875' };
 
 const USERS: [email: string, name: string, phone: string, accountNo?: string][] = [
   [TEST_LOGINS.staff.email, 'Dana Brooks', '972-555-0111'],
@@ -28,7 +32,7 @@ interface ActivityContext {
   setTime(time: Date): void;
 }
 
-/** Creates the sample users and their orders, dated back from `now`. */
+/** Creates the sample users with their orders and a question to the counter, dated back from `now`. */
 export async function createSampleActivity(
   { apiUrl, database, setTime }: ActivityContext,
   now: Date,
@@ -56,6 +60,12 @@ export async function createSampleActivity(
       scenario,
     );
   }
+
+  setTime(subMinutes(now, QUESTION_AGE_MINUTES));
+  const { model, refrigerant, lra } = QUESTION_LOOKUP;
+  const photo = await renderNameplate(describeCompressorPlate(model, refrigerant, lra));
+  const questionQuery = new URLSearchParams({ ...QUESTION_LOOKUP, storeId: defaultStoreId });
+  await (await createUserApi('luis@example.com')).post(`/questions?${questionQuery}`, photo);
 
   await database
     .updateTable('notifications')

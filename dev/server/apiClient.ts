@@ -14,11 +14,11 @@ export function createApiClient(apiUrl: string, token?: string): ApiClient {
       const response = await fetch(`${apiUrl}${path}`, {
         method,
         headers: {
-          'Content-Type': 'application/json',
+          'Content-Type': Buffer.isBuffer(body) ? 'application/octet-stream' : 'application/json',
           ...(token && { Authorization: `Bearer ${token}` }),
           ...headers,
         },
-        body: JSON.stringify(body),
+        body: Buffer.isBuffer(body) ? new Uint8Array(body) : JSON.stringify(body),
       });
       const text = await response.text();
       if (!response.ok) throw new Error(`${method} ${path} returned ${response.status}: ${text}`);

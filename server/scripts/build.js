@@ -15,7 +15,8 @@ const BUNDLED_PACKAGES = [
 const { dependencies } = JSON.parse(await readFile('package.json', 'utf8'));
 
 await build({
-  entryPoints: ['src/main.ts', 'src/cli.ts'],
+  entryPoints: ['src/main.ts', 'src/cli.ts', 'src/integrations/ocr/ocrWorker.ts'],
+  entryNames: '[name]',
   outdir: 'dist',
   bundle: true,
   splitting: true,

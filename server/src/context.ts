@@ -4,6 +4,7 @@ import type { Database, RequestKind } from './database/connection';
 import type { Clock } from './integrations/clock';
 import type { Mailer } from './integrations/mailer';
 import type { NotificationListener } from './integrations/notificationListener';
+import type { TextRecognizer } from './integrations/ocr/textRecognizer';
 import type { PushChannel } from './integrations/pushChannel';
 import type { RequestLimiter } from './integrations/requestLimiter';
 import type { WarrantySource } from './integrations/warrantySource';
@@ -13,6 +14,7 @@ export interface ExternalServices {
   mailer: Mailer;
   warrantySource: WarrantySource;
   pushChannel: PushChannel;
+  textRecognizer: TextRecognizer;
   clock: Clock;
   logger: Logger;
 }

@@ -81,6 +81,7 @@ export async function startServer(
     async stop() {
       // Closing the listener ends the long polls, which would otherwise hold the drain open.
       await Promise.all([terminator.terminate(), context.notificationListener.close(), jobRunner.stop()]);
+      context.textRecognizer.close();
       // The results of the last jobs may still wait for a connection, and pool.end() drops its queue.
       await jobQueuePool.query('SELECT').catch(logPoolError);
       await Promise.all([...Object.values(pools), jobQueuePool].map((openPool) => openPool.end()));

@@ -3,9 +3,10 @@ import { ROUTES } from '../src/routes';
 import { createApiCatalog, formatRouteName, sendRouteRequest } from './support/apiScenario';
 import { createTestAccount, createTestStore, createTestUser, setTestStock } from './support/fixtures';
 import { createOrderScenario, readNotifications } from './support/orderScenario';
+import { BLANK_PHOTO, FAKE_TEXT_RECOGNIZER } from './support/photoFixtures';
 import { setUpTestServer } from './support/testServer';
 
-const server = await setUpTestServer();
+const server = await setUpTestServer({ services: { textRecognizer: FAKE_TEXT_RECOGNIZER } });
 const { model, compressor, document, promotion, serial } = await createApiCatalog(server);
 
 /** The columns of each `statuses` below. */
@@ -16,6 +17,7 @@ const allowAnyone = (status = 200) => USER_KINDS.map(() => status);
 const allowSignedIn = (status = 200) => allowAnyone(status).with(0, 401);
 const allowTrade = () => [401, 403, 403, 200, 200, 200, 200];
 const allowOwner = (status = 200) => [401, 404, 404, status, 404, 404, 404];
+const allowParties = () => allowOwner().with(5, 200);
 const allowStaff = (status = 200, otherStoreStatus = status) => [
   401,
   403,
@@ -33,6 +35,7 @@ const RESTRICTED_DATA = {
   warranty: { pattern: /"coverages"/, allowedKinds: TRADE_KINDS },
   order: { pattern: /OWNER-ORDER/, allowedKinds: ['technician', 'staff'] },
   revokedOrder: { pattern: /REVOKED-ORDER/, allowedKinds: ['staff'] },
+  question: { pattern: /OWNER-QUESTION/, allowedKinds: ['technician', 'staff'] },
   draft: { pattern: /OWNER-DRAFT/, allowedKinds: ['technician'] },
 };
 
@@ -77,6 +80,10 @@ async function createScenario() {
   await staff.client.post('/staff/account-revocations').send({ userId: revoked.id, accountNo }).expect(204);
   await pending.client.put('/me/account').send({ customerAccountNo: accountNo }).expect(200);
   const { body: requests } = await staff.client.get('/staff/account-requests');
+  const questionRequest = customer.client
+    .post('/questions')
+    .query({ storeId: store.id, model: 'OWNER-QUESTION' });
+  const { body: question } = await questionRequest.type('jpeg').send(BLANK_PHOTO).expect(201);
   const guest = { client: server.guest };
   return {
     users: { guest, pending, revoked, technician: customer, otherTechnician, staff, otherStaff },
@@ -88,7 +95,7 @@ async function createScenario() {
       submit: true,
       lines: buildLines(...lineArguments),
     }),
-    ...{ accountNo, order, revokedOrder, draft, waitingLine, revokedLine },
+    ...{ accountNo, order, revokedOrder, draft, waitingLine, revokedLine, question },
   };
 }
 
@@ -120,6 +127,9 @@ const defineCustomerCases = (bodyName) => [
     body: revokedLine[bodyName],
   })),
 ];
+
+const defineQuestionCase = (statuses, expectedData = [], request = {}) =>
+  defineCase(statuses, expectedData, ({ question }) => ({ params: question, ...request }));
 
 const CASES_BY_ROUTE = {
   'GET /health': [defineCase(allowAnyone())],
@@ -202,6 +212,28 @@ const CASES_BY_ROUTE = {
   ],
   'POST /orders/:id/move': defineCustomerCases('move'),
   'POST /orders/:id/lines/:productId/substitute/answer': defineCustomerCases('answer'),
+
+  'POST /nameplates/read': [defineCase(allowSignedIn(), [], () => ({ body: BLANK_PHOTO }))],
+  'POST /questions': [
+    defineCase([401, 403, 403, 201, 201, 403, 403], [], ({ storeId }) => ({
+      query: { storeId, model: 'ZP31' },
+    })),
+  ],
+  'GET /questions': [defineCase(allowSignedIn(), ['question'])],
+  'GET /questions/:id': [defineQuestionCase(allowParties(), ['question'])],
+  'GET /questions/:id/photo': [defineQuestionCase(allowParties())],
+  'DELETE /questions/:id': [defineQuestionCase(allowOwner(204))],
+  'GET /staff/questions': [defineCase(allowStaff(), ['question'])],
+  'GET /staff/questions/:id/grade': [
+    defineQuestionCase(allowStaff(200, 404), ['accountPrice', 'stock'], {
+      query: { productId: compressor.id },
+    }),
+  ],
+  'PUT /staff/questions/:id/reply': [
+    defineQuestionCase(allowStaff(200, 404), ['question', 'accountPrice'], {
+      body: { productId: compressor.id, version: 1 },
+    }),
+  ],
 
   'GET /staff/orders/search': [defineCase(allowStaff(), ['order', 'revokedOrder'])],
   'GET /staff/orders': [
@@ -303,7 +335,7 @@ test.each(['revoked', 'moved'])('takes orders and their notifications from %s st
     change === 'revoked'
       ? database.deleteFrom('staffMembers')
       : database.updateTable('staffMembers').set({ storeId: users.otherStaff.staffStoreId });
-  expect(await readNotifications(users.staff)).toHaveLength(7);
+  expect(await readNotifications(users.staff)).toHaveLength(8);
   await query.where('email', '=', users.staff.email).execute();
   await users.staff.client.get(`/staff/orders/${order.id}`).expect(change === 'revoked' ? 403 : 404);
   expect(await readNotifications(users.staff)).toEqual([]);

@@ -8,6 +8,7 @@ import { createTestManager } from './support/adminFixtures';
 import { createApiCatalog, formatRouteName, sendRouteRequest } from './support/apiScenario';
 import { createTestProduct, createTestStore, createTestUser, setTestStock } from './support/fixtures';
 import { createOrderScenario } from './support/orderScenario';
+import { BLANK_PHOTO, FAKE_TEXT_RECOGNIZER } from './support/photoFixtures';
 import { buildBrokenArbitrary, buildSchemaArbitrary } from './support/schemaArbitrary';
 import { setUpTestServer } from './support/testServer';
 
@@ -16,7 +17,7 @@ const RUN_OPTIONS = {
   numRuns: Number(process.env.FUZZ_RUN_COUNT ?? 60),
 };
 
-const server = await setUpTestServer();
+const server = await setUpTestServer({ services: { textRecognizer: FAKE_TEXT_RECOGNIZER } });
 const catalog = await createApiCatalog(server);
 
 /** Returns the values for the routes that need a backordered line with a proposed substitute. */
@@ -58,6 +59,9 @@ async function createScenario({ path }) {
     documents: [catalog.document],
     promotions: [catalog.promotion],
     orders,
+    questions: [
+      (await user.client.post(`/questions?storeId=${store.id}`).type('jpeg').send(BLANK_PHOTO)).body,
+    ],
     'account-requests': (await user.client.get('/staff/account-requests')).body.items,
   };
   const knownValues = {
@@ -102,7 +106,7 @@ function encodeRequest({ params = {}, query = {}, headers = {}, body = undefined
     params: mapValues(params, (value) => encodeText(value).replace(/^\.*$/, '-')),
     query: searchParams.toString(),
     headers: mapValues(headers, (value) => encodeText(value).replace(/[^ -~\u00a0-\u00ff]/g, '')),
-    body: JSON.stringify(body),
+    body: Buffer.isBuffer(body) ? body : JSON.stringify(body),
   };
 }
 
@@ -120,11 +124,16 @@ test.each(ROUTES.map((route) => [formatRouteName(route), route]))(
         );
       },
     );
+    if (route.binaryBody?.contentTypes.includes('image/jpeg')) {
+      const truncatedPhoto = fc.nat(BLANK_PHOTO.length).map((length) => BLANK_PHOTO.subarray(0, length));
+      arbitraries.body = fc.oneof(fc.constant(BLANK_PHOTO), truncatedPhoto);
+    }
     let successCount = 0;
     const property = fc.asyncProperty(fc.record(arbitraries), async (request) => {
       const { ok, status, body } = await sendRouteRequest(client, route, encodeRequest(request));
       expect(status).toBeLessThan(500);
       if (ok) successCount += 1;
+      if (ok && route.binaryResponse) return;
       // Parsing drops undeclared members, so equality also rules those out.
       expect(body).toEqual((ok ? route.response : problemSchema)?.parse(body) ?? {});
     });

@@ -1,9 +1,15 @@
 import { uniq } from 'es-toolkit';
+import { normalizePartNumber } from '../catalog/partNumber';
 import { formatMotorSupplies } from '../compressor/parser/formatModel';
 import { decodeExactModel } from '../compressor/parser';
 import type { UncertainCharacter } from '../schemas/nameplate';
 import { getSpanCorners } from './layout';
-import { agreesWithSupply, type ModelCandidate, replaceCharacter } from './modelCandidates';
+import {
+  agreesWithSupply,
+  type ModelCandidate,
+  type PlateContext,
+  replaceCharacter,
+} from './modelCandidates';
 import type { PrintedRatings } from './ratings';
 
 const MIN_CERTAIN_PROBABILITY = 0.9;
@@ -51,16 +57,26 @@ function listUncertainCharacters(
   });
 }
 
-/** Judges the first of `candidates`. `isScanned` means that a barcode holds the same characters. */
+/** Glare can hide the end of a model and leave a valid one. */
+function mayBeTruncated({ key, catalogModel }: ModelCandidate, { catalogModels }: PlateContext): boolean {
+  return !catalogModel && catalogModels.some(({ model }) => normalizePartNumber(model).startsWith(key));
+}
+
+/** Judges `best`, the first of `candidates`. A barcode with the same characters makes them certain. */
 export function assessCertainty(
   best: ModelCandidate,
   candidates: readonly ModelCandidate[],
-  { ratings, isScanned }: { ratings: PrintedRatings; isScanned: boolean },
+  context: PlateContext,
 ): { isConfident: boolean; uncertainCharacters: UncertainCharacter[] } {
+  const { ratings, barcodeKeys } = context;
+  const isScanned = barcodeKeys.includes(best.key);
   const rivals = isScanned ? [] : listRivals(best, candidates);
   const uncertainCharacters = isScanned ? [] : listUncertainCharacters(best, rivals, ratings);
   const isCertain =
-    isScanned || (best.alignment.cost === 0 && uncertainCharacters.length + rivals.length === 0);
+    isScanned ||
+    (best.alignment.cost === 0 &&
+      uncertainCharacters.length + rivals.length === 0 &&
+      !mayBeTruncated(best, context));
   return {
     isConfident: isCertain && !best.decoded?.isPartial && isSupplyConfirmed(best, ratings),
     uncertainCharacters,

@@ -124,6 +124,11 @@ describe('confidence', () => {
     expect([model.candidates[0], model.isConfident]).toEqual(['ZP31K5E-PFV-830', false]);
   });
 
+  test('is withheld when the catalog knows the model only with more characters', async () => {
+    const { model } = await readPlate(['ZP31K5E-PFV', '208-230-1-60'], { catalog: ['ZP31K5E-PFV-830'] });
+    expect([model.candidates[0], model.isConfident]).toEqual(['ZP31K5E-PFV', false]);
+  });
+
   test('offers both readings of an uncertain character', async () => {
     const { model } = await readPlate(['MODEL | ZR32K[35]-PFV', '208-230-1-60']);
     expect(model.candidates).toEqual(['ZR32K3-PFV', 'ZR32K5-PFV']);

@@ -55,19 +55,17 @@ async function listCandidates(
   texts: readonly ModelText[],
   plate: Omit<PlateContext, 'catalogModels'>,
   findCatalogModels: FindCatalogModels,
-): Promise<ModelCandidate[]> {
+): Promise<{ candidates: ModelCandidate[]; context: PlateContext }> {
   const rankAsRead = (context: PlateContext): ModelCandidate[] =>
     rankCandidates(texts.map((source) => createCandidate(source, source.text, context)));
   const likeliest = rankAsRead({ ...plate, catalogModels: [] }).slice(0, MAX_REPAIRED_TEXT_COUNT);
-  if (likeliest.length === 0) return [];
   const context = {
     ...plate,
     catalogModels: await findCatalogModels(likeliest.map(({ key }) => foldLookalikes(key))),
   };
   const repairs = likeliest.flatMap(({ source }) => listRepairs(source, context));
-  return rankCandidates([...rankAsRead(context), ...repairs]).filter(
-    ({ score }) => score >= MIN_CANDIDATE_SCORE,
-  );
+  const candidates = rankCandidates([...rankAsRead(context), ...repairs]);
+  return { context, candidates: candidates.filter(({ score }) => score >= MIN_CANDIDATE_SCORE) };
 }
 
 /** Always includes the text as it was read, since the plate may carry a model that no table knows. */
@@ -106,10 +104,9 @@ export async function extractNameplate(
     brands: listNamedBrands(plateText),
     isUnitPlate: UNIT_WORD_PATTERN.test(plateText),
   };
-  const candidates = await listCandidates(modelTexts, plate, findCatalogModels);
+  const { candidates, context } = await listCandidates(modelTexts, plate, findCatalogModels);
   const [best] = candidates;
-  const isScanned = barcodeKeys.includes(best?.key ?? '');
-  const certainty = best && assessCertainty(best, candidates, { ratings, isScanned });
+  const certainty = best && assessCertainty(best, candidates, context);
 
   const scaleQuad = (quad: Quad): Quad =>
     mapQuad(quad, ({ x, y }) => ({ x: round(x / text.width, 4), y: round(y / text.height, 4) }));

@@ -3,7 +3,10 @@ import { createListSchema, idSchema, timestampSchema } from './common';
 
 /** What a tap on the notification opens. */
 export const notificationTargetSchema = z.discriminatedUnion('kind', [
-  z.object({ kind: z.enum(['order', 'staff_order', 'promotion']), id: idSchema }),
+  z.object({
+    kind: z.enum(['order', 'staff_order', 'promotion', 'question', 'staff_question']),
+    id: idSchema,
+  }),
   z.object({ kind: z.enum(['account', 'account_requests']) }),
 ]);
 export type NotificationTarget = z.infer<typeof notificationTargetSchema>;

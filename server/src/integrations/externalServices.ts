@@ -3,6 +3,7 @@ import type { ServerSettings } from '../config/settings';
 import type { ExternalServices } from '../context';
 import { SYSTEM_CLOCK } from './clock';
 import { createSmtpMailer } from './mailer';
+import { createTextRecognizer } from './ocr/textRecognizer';
 import { createDatabasePushChannel } from './pushChannel';
 import { createHttpWarrantySource } from './warrantySource';
 
@@ -12,6 +13,7 @@ export function createExternalServices(settings: ServerSettings, clock = SYSTEM_
     mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
     warrantySource: createHttpWarrantySource(settings.WARRANTY_API_URL, settings.WARRANTY_API_KEY),
     pushChannel: createDatabasePushChannel({ hasWebhook: settings.PUSH_WEBHOOK_URL !== undefined, clock }),
+    textRecognizer: createTextRecognizer(),
     clock,
     // pg attaches the whole client, connection parameters included, to an idle connection's error.
     logger: pino({ level: settings.LOG_LEVEL, redact: { paths: ['err.client'], remove: true } }),

@@ -23,6 +23,8 @@ const WINDOWS_BY_LIMIT = {
     { points: 5, duration: HOUR_SECONDS },
     { points: 10, duration: DAY_SECONDS },
   ],
+  nameplate_reads_per_user: [{ points: 120, duration: HOUR_SECONDS }],
+  counter_questions_per_user: [{ points: 30, duration: HOUR_SECONDS }],
 };
 
 type LimitName = keyof typeof WINDOWS_BY_LIMIT;
@@ -32,7 +34,7 @@ export interface CountedRequest {
   refund(): Promise<void>;
 }
 
-/** Limits the requests that send an email, notify staff or guess a sign-in code. */
+/** Limits the requests that send an email, notify staff, read a photo or guess a sign-in code. */
 export interface RequestLimiter {
   /** Counts one request in each given limit, under that limit's key. Past any of them, it counts none and rejects with 429. */
   countRequest(keysByLimit: Partial<Record<LimitName, string>>): Promise<CountedRequest>;

@@ -1,6 +1,7 @@
 import { subDays } from 'date-fns';
 import type { ServerContext } from '../context';
 import { SESSION_IDLE_DAYS } from '../controllers/sessions';
+import { deleteExpiredPhotos } from '../models/counterQuestions';
 import { deleteNotificationsBefore } from '../models/notifications';
 import { deleteRecountedReservations } from '../models/reservations';
 import { deleteSessionsIdleSince } from '../models/sessions';
@@ -13,5 +14,6 @@ export async function deleteExpiredRows({ database, clock }: ServerContext): Pro
   await deleteExpiredSignInCodes(database, now);
   await deleteSessionsIdleSince(database, subDays(now, SESSION_IDLE_DAYS));
   await deleteNotificationsBefore(database, subDays(now, NOTIFICATION_RETENTION_DAYS));
+  await deleteExpiredPhotos(database, now);
   await deleteRecountedReservations(database);
 }

@@ -11,6 +11,7 @@ import { deliveryMigration } from './0010_delivery';
 import { ratingsMigration } from './0011_ratings';
 import { aliasesMigration } from './0012_aliases';
 import { pickupsMigration } from './0013_pickups';
+import { counterQuestionsMigration } from './0014_counter_questions';
 import { storesAndOffersMigration } from './0015_stores_and_offers';
 import { adminMigration } from './0016_admin';
 
@@ -32,6 +33,7 @@ export const MIGRATIONS: Record<string, string> = {
   '0011_ratings': ratingsMigration,
   '0012_aliases': aliasesMigration,
   '0013_pickups': pickupsMigration,
+  '0014_counter_questions': counterQuestionsMigration,
   '0015_stores_and_offers': storesAndOffersMigration,
   '0016_admin': adminMigration,
 };

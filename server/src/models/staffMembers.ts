@@ -17,6 +17,11 @@ export function selectStaffMembers(database: Database): Promise<StaffMember[]> {
     .execute();
 }
 
+export async function hasStaffMember(database: Database, storeId: string): Promise<boolean> {
+  const query = database.selectFrom('staffMembers').select('email').where('storeId', '=', storeId).limit(1);
+  return (await query.executeTakeFirst()) !== undefined;
+}
+
 async function moveStaffRow(
   database: Database,
   email: string,

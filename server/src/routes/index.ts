@@ -2,12 +2,14 @@ import { accountRoutes } from './accounts';
 import { adminRoutes } from './admin';
 import { authRoutes } from './auth';
 import { compressorAvailabilityRoutes } from './compressorAvailability';
+import { counterQuestionRoutes } from './counterQuestions';
 import { crossReferenceRoutes } from './crossReference';
 import { catalogRoutes } from './catalog';
 import type { Route } from './defineRoute';
 import { documentRoutes } from './documents';
 import { healthRoutes } from './health';
 import { inventoryRoutes } from './inventory';
+import { nameplateRoutes } from './nameplates';
 import { notificationRoutes } from './notifications';
 import { orderRoutes } from './orders';
 import { profileRoutes } from './profile';
@@ -17,17 +19,19 @@ import { staffOrderRoutes } from './staffOrders';
 import { storeRoutes } from './stores';
 import { warrantyRoutes } from './warranty';
 
-/** Every JSON endpoint. The router, the OpenAPI document and the access test all read this table. */
+/** Every endpoint. The router, the OpenAPI document and the access test all read this table. */
 export const ROUTES: readonly Route[] = [
   ...accountRoutes,
   ...adminRoutes,
   ...authRoutes,
   ...compressorAvailabilityRoutes,
+  ...counterQuestionRoutes,
   ...crossReferenceRoutes,
   ...catalogRoutes,
   ...documentRoutes,
   ...healthRoutes,
   ...inventoryRoutes,
+  ...nameplateRoutes,
   ...notificationRoutes,
   ...orderRoutes,
   ...profileRoutes,

@@ -7,7 +7,11 @@ export const formatRouteName = ({ method, path }) => `${method.toUpperCase()} ${
 
 export function sendRouteRequest(client, route, { params = {}, query = {}, headers = {}, body = undefined }) {
   const path = route.path.replace(/:(\w+)/g, (_match, name) => encodeURIComponent(params[name]));
-  return client[route.method](path).query(query).set(headers).type('json').send(body);
+  return client[route.method](path)
+    .query(query)
+    .set(headers)
+    .type(Buffer.isBuffer(body) ? 'jpeg' : 'json')
+    .send(body);
 }
 
 /** Creates one of everything that the catalog, content and warranty routes return. */

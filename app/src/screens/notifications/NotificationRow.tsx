@@ -17,6 +17,8 @@ const TARGET_ICONS: Record<NotificationTarget['kind'], IconName> = {
   order: 'receipt-long',
   staff_order: 'storefront',
   promotion: 'local-offer',
+  question: 'chat',
+  staff_question: 'help',
   account: 'business',
   account_requests: 'person-add',
 };

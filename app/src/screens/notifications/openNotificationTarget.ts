@@ -13,6 +13,8 @@ export function openNotificationTarget(navigation: AppNavigation, target: Notifi
       return navigation.navigate('AccountRequests');
     case 'account':
       return openTab(navigation, 'More');
+    case 'question':
+    case 'staff_question':
     case undefined:
       return navigation.navigate('Notifications');
   }

@@ -4,7 +4,8 @@ CREATE FUNCTION delete_staff_notifications() RETURNS trigger LANGUAGE plpgsql AS
 BEGIN
   IF NEW.store_id IS DISTINCT FROM OLD.store_id THEN
     DELETE FROM notifications USING users
-    WHERE users.id = user_id AND users.email = OLD.email AND target->>'kind' IN ('staff_order', 'account_requests');
+    WHERE users.id = user_id AND users.email = OLD.email
+      AND target->>'kind' IN ('staff_order', 'staff_question', 'account_requests');
   END IF;
   RETURN NULL;
 END $$;

@@ -3,6 +3,7 @@ import type { AdminTables } from './admin';
 import type { CatalogTables } from './catalog';
 import type { CompressorTables } from './compressors';
 import type { ContentTables } from './content';
+import type { CounterQuestionTables } from './counterQuestions';
 import type { InventoryTables } from './inventory';
 import type { OrderTables } from './orders';
 
@@ -11,5 +12,6 @@ export type Tables = AccountTables &
   CatalogTables &
   CompressorTables &
   ContentTables &
+  CounterQuestionTables &
   InventoryTables &
   OrderTables;
