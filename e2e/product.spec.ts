@@ -84,3 +84,17 @@ test('goes from a serial through an out-of-stock compressor to a replacement in 
   await expect(page.getByRole('main')).toContainText(/APG031KAA.*\$689\.00/);
   await expect(page.getByRole('textbox', { name: /^Note/ })).toHaveValue(/serial AB1234CD, model NAC14030A/);
 });
+
+test('Part Detail adds the successor of a part that is gone, and nothing for one without', async ({
+  technicianPage: page,
+  backend,
+}) => {
+  await page.goto(`/parts/${await backend.getProductId('CAP-355R-370')}`);
+  await expect(page.getByText(/Garland has \d+ of the new part/)).toBeVisible();
+  await page.getByRole('button', { name: 'Add new part' }).click();
+  await expect(page.getByText('Added CAP-355R', { exact: true })).toBeVisible();
+
+  await page.goto(`/parts/${await backend.getProductId('BRD-F100')}`);
+  await expect(page.getByText(/It can't be backordered/)).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Add/ })).toBeHidden();
+});

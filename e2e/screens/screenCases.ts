@@ -45,6 +45,7 @@ export const SCREEN_CASES: Record<keyof (TabParamList & StackParamList), [Screen
   ],
   Parts: [
     { path: '/parts?q=NAC140', readyText: 'NAC14030A' },
+    { variant: 'substitutes', path: '/parts?q=55/5 370v', readyText: 'Replaces 370 V' },
     { variant: 'empty', viewer: 'guest', path: '/parts', readyText: 'Capacitor' },
   ],
   Calculator: [{ viewer: 'guest', path: '/calculator', interact: enterSuperheat, readyText: '12.2 °F' }],

@@ -63,6 +63,7 @@ test.each([
   [{ q: 'wiring diagrams' }, [wiring]],
   [{ q: 'northaire wiring' }, [wiring]],
   [{ q: "owner's manual" }, [guide]],
+  [{ q: "owner's guide" }, [guide]],
   [{ q: 'wirng schematic' }, [wiring]],
   [{ q: 'nac wiring' }, [wiring]],
   [{ q: 'need the NAC14030A wiring diagram today' }, [wiring]],
@@ -73,6 +74,15 @@ test.each([
 ])('filters by %j', async (query, expectedDocuments) => {
   const { body } = await guest.get('/documents').query(query).expect(200);
   expect(body.items.map(({ id }) => id)).toEqual(expectedDocuments.map(({ id }) => id));
+});
+
+test('finds installation instructions as "install manual"', async () => {
+  const { id } = await createTestDocument(server, [furnace], {
+    title: 'Installation instructions',
+    type: 'install',
+  });
+  const { body } = await guest.get('/documents').query({ q: 'install manual' }).expect(200);
+  expect(body.items).toMatchObject([{ id }]);
 });
 
 test('serves a file as immutable and sandboxed, and in ranges', async () => {

@@ -10,13 +10,17 @@ import { useApiInfiniteQuery, useApiQuery } from './useApiQuery';
 
 const documentListSchema = createListSchema(documentSchema);
 
-/** Lists the documents that match `filter`, by title. */
-export function useDocumentsQuery(filter: DocumentFilter): UseInfiniteQueryResult<ProductDocument[]> {
+/** Lists the documents that match `filter`, best first. */
+export function useDocumentsQuery(
+  filter: DocumentFilter,
+  enabled = true,
+): UseInfiniteQueryResult<ProductDocument[]> {
   return useApiInfiniteQuery({
     queryKey: ['documents', 'list', filter],
     path: '/documents',
     params: filter,
     schema: documentListSchema,
+    enabled,
     keepsPreviousData: true,
     meta: { isShared: true, isPersisted: !filter.q },
   });

@@ -24,9 +24,11 @@ export type TabParamList = {
 };
 
 export type StackParamList = {
-  Warranty: { serial?: string; model?: string } | undefined;
+  /** `alternateSerial` is another reading of the same text, which is tried when `serial` has no record. */
+  Warranty: { serial?: string; alternateSerial?: string; model?: string } | undefined;
   ModelDetail: { id: string } & Pick<CrossRefParams, 'serial' | 'serialModel'>;
-  PartDetail: { id: string } & CrossRefParams;
+  /** `ownSerial` was on the part's own label; `serial` is that of the unit that the part goes in. */
+  PartDetail: { id: string; ownSerial?: string } & CrossRefParams;
   /** The unit applies only while the entered text equals `unitPlate`, so another plate starts without it. */
   CrossRef: (CrossRefParams & { unitPlate?: string }) | undefined;
   CrossRefSpecs: CrossRefParams | undefined;

@@ -2,8 +2,10 @@ import { type PropsWithChildren, type ReactElement, useEffect } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ToastProvider, useToast } from '../components';
+import { PricesHiddenContext } from '../context/PricesHiddenContext';
 import type { Services } from '../services/Services';
 import { subscribeToWriteFailures } from '../state/deviceData';
+import { usePreferencesStore } from '../state/preferences';
 import { AppErrorFallback } from './AppErrorFallback';
 import { RuntimeProvider } from './RuntimeProvider';
 import { ThemeProvider } from './ThemeProvider';
@@ -27,15 +29,18 @@ export function AppProviders({
   services,
   children,
 }: PropsWithChildren<{ services: Services }>): ReactElement {
+  const arePricesHidden = usePreferencesStore((state) => state.arePricesHidden);
   return (
     <SafeAreaProvider>
       <ThemeProvider>
-        <ToastProvider>
-          <WriteFailureReporter />
-          <ErrorBoundary FallbackComponent={AppErrorFallback} onError={services.crashReporter.reportError}>
-            <RuntimeProvider services={services}>{children}</RuntimeProvider>
-          </ErrorBoundary>
-        </ToastProvider>
+        <PricesHiddenContext value={arePricesHidden}>
+          <ToastProvider>
+            <WriteFailureReporter />
+            <ErrorBoundary FallbackComponent={AppErrorFallback} onError={services.crashReporter.reportError}>
+              <RuntimeProvider services={services}>{children}</RuntimeProvider>
+            </ErrorBoundary>
+          </ToastProvider>
+        </PricesHiddenContext>
       </ThemeProvider>
     </SafeAreaProvider>
   );

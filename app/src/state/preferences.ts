@@ -11,6 +11,7 @@ type SyncedPreferences = Pick<User, SyncedField>;
 
 export interface Preferences extends SyncedPreferences {
   theme: z.infer<typeof themeSchema>;
+  arePricesHidden: boolean;
 }
 
 interface PreferencesState extends Preferences {
@@ -25,6 +26,7 @@ export const usePreferencesStore = createPersistedStore<PreferencesState>({
   version: 1,
   initialState: {
     theme: 'system',
+    arePricesHidden: false,
     defaultStoreId: null,
     units: 'imperial',
     defaultRefrigerant: 'R-410A',
@@ -32,12 +34,13 @@ export const usePreferencesStore = createPersistedStore<PreferencesState>({
   },
   fieldSchemas: {
     theme: themeSchema,
+    arePricesHidden: z.boolean(),
     defaultStoreId: idSchema.nullable(),
     units: unitsSchema,
     defaultRefrigerant: z.string().min(1),
     unsyncedFields: createRecordListSchema(z.enum(SYNCED_FIELDS)),
   },
-  clearUserData: () => ({ unsyncedFields: [] }),
+  clearUserData: () => ({ unsyncedFields: [], arePricesHidden: false }),
 });
 
 /** Applies `changes` at once. The session sends them to the server when it has a user and a connection. */

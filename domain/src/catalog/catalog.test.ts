@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { formatPrice, hasTradeAccess, normalizeGtin, normalizePartNumber } from '.';
+import { formatPrice, hasTradeAccess, maskPrices, normalizeGtin, normalizePartNumber } from '.';
 
 test('normalizePartNumber ignores case and punctuation', () => {
   expect(normalizePartNumber(' zp31k5e-pfv 830')).toBe('ZP31K5EPFV830');
@@ -23,4 +23,10 @@ test('hasTradeAccess admits approved accounts and staff only', () => {
   expect(hasTradeAccess({ accountStatus: 'none', role: 'staff' })).toBe(true);
   expect(hasTradeAccess({ accountStatus: 'pending', role: 'tech' })).toBe(false);
   expect(hasTradeAccess(null)).toBe(false);
+});
+
+test('maskPrices hides each amount, and keeps other numbers', () => {
+  expect(maskPrices('2 × CAP-405R: $1,214.48 (+$1.58), was $5.')).toBe(
+    '2 × CAP-405R: $••• (+$•••), was $•••.',
+  );
 });

@@ -39,21 +39,12 @@ export function compareComponents(first: ModelComponent, second: ModelComponent)
   );
 }
 
-/** False when `stock` is absent, as it is for a guest. */
-function isUnavailable({ stock }: StockedProduct): boolean {
+/** Returns true if the store has no unreserved unit. False when `stock` is absent, as it is for a guest. */
+export function isOutOfStock({ stock }: StockedProduct): boolean {
   return stock !== undefined && getAvailableCount(stock) === 0;
 }
 
 /** Returns the first compressor that the store cannot supply. */
 export function findUnavailableCompressor(components: readonly ModelComponent[]): ModelComponent | undefined {
-  return components.find((component) => component.kind === 'compressor' && isUnavailable(component));
-}
-
-/**
- * Returns the successor when the store cannot supply `component`, else `component`. A compressor is never
- * substituted here, because only the cross-reference checks its fit.
- */
-export function selectPartToOrder(component: ModelComponent): StockedProduct {
-  const { kind, successor } = component;
-  return successor && kind !== 'compressor' && isUnavailable(component) ? successor : component;
+  return components.find((component) => component.kind === 'compressor' && isOutOfStock(component));
 }

@@ -17,7 +17,7 @@ export function hasSpecs(specs: Specs, requiredSpecs: Specs): boolean {
 }
 
 /** Returns a spec as it is typed in a query: a bare number needs its label, as in "2 Poles". */
-function formatSpecText(label: string, value: string): string {
+export function formatSpecText(label: string, value: string): string {
   return /^[\d ./-]+$/.test(value) ? `${value} ${label}` : value;
 }
 

@@ -1,4 +1,5 @@
 export * from './access';
+export * from './classifyText';
 export * from './components';
 export * from './compressorSpecs';
 export * from './documents';

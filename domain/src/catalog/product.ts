@@ -1,6 +1,5 @@
 import { compact, sortBy } from 'es-toolkit';
-import type { Product, ProductAvailability, ProductSummary } from '../schemas/product';
-import { getAvailableCount } from '../store/stock';
+import type { Product, ProductSummary } from '../schemas/product';
 
 export interface ProductSpec {
   label: string;
@@ -23,14 +22,6 @@ const LEADING_SPEC_LABELS = [
 const MAX_KEY_SPEC_COUNT = 4;
 /** The character count that fits side by side on a phone. */
 const MAX_KEY_SPECS_LENGTH = 38;
-
-/** A discontinued product sells until its stock is gone. Without `inventory`, the order's submit decides. */
-export function isOrderable({
-  discontinued,
-  inventory,
-}: Pick<ProductAvailability, 'discontinued' | 'inventory'>): boolean {
-  return !discontinued || !inventory || inventory.some((stock) => getAvailableCount(stock) > 0);
-}
 
 /** Returns `description` with `brand` before it once: "Northaire 2.5 ton air conditioner". */
 export function formatProductName({

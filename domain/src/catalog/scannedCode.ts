@@ -10,7 +10,7 @@ import {
   type ScannedFields,
 } from './scannedFields';
 
-/** Every reading of a scanned code. The catalog decides among them. */
+/** The values in the text of a code. `classifyText` says what they can be. */
 export interface ScannedCode {
   /** A GTIN-14. */
   gtin: string | null;
@@ -23,6 +23,8 @@ export interface ScannedCode {
 
 /** An AIM symbology identifier such as `]C1`, and control characters such as a leading FNC1. */
 const SCANNER_PREFIX_PATTERN = /^(\][A-Za-z]\d)?[^!-~]*/;
+/** The AIM identifiers of GS1-128, GS1 DataBar, GS1 DataMatrix and GS1 QR Code, and a leading FNC1. */
+const GS1_PREFIXES = [']C1', ']e0', ']d2', ']Q3', '\u001d'];
 
 function isPartNumberLike(text: string): boolean {
   return (
@@ -50,11 +52,26 @@ function interpretFields({ gtin = '', partNo, model, serial }: ScannedFields): S
   };
 }
 
+function removeScannerPrefix(code: string): string {
+  return code.replace(SCANNER_PREFIX_PATTERN, '').trim();
+}
+
+/** Returns the values that `code` labels in any of the known formats, or null for a bare text. */
+export function readCodeFields(code: string): ScannedFields | null {
+  const text = removeScannerPrefix(code);
+  const isMarkedGs1 = GS1_PREFIXES.some((prefix) => code.startsWith(prefix));
+  return (
+    readUrlFields(text) ??
+    readGs1Fields(text, isMarkedGs1) ??
+    readDataIdentifierFields(text) ??
+    readLabelledFields(text)
+  );
+}
+
 /** Reads a GTIN, part number, model or serial out of the text of a barcode. */
 export function parseScannedCode(code: string): ScannedCode {
-  const text = code.replace(SCANNER_PREFIX_PATTERN, '').trim();
-  const fields =
-    readUrlFields(text) ?? readGs1Fields(text) ?? readDataIdentifierFields(text) ?? readLabelledFields(text);
+  const text = removeScannerPrefix(code);
+  const fields = readCodeFields(code);
   if (fields) return interpretFields(fields);
   const gtin = normalizeGtin(text);
   return {

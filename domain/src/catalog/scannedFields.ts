@@ -10,13 +10,14 @@ const RECORD_SEPARATOR = '\u001e';
 
 const GS1_FIELD_NAMES = new Map<string, ScannedFieldName>([
   ['01', 'gtin'],
+  ['02', 'gtin'],
   ['21', 'serial'],
   ['240', 'partNo'],
   ['241', 'partNo'],
 ]);
 /** An application identifier and its value: of fixed length, or up to the next group separator. */
 const GS1_ELEMENT_PATTERN =
-  /^(?:(0[12])(\d{14})|(1[1-7]|3[1-6]\d\d)(\d{6})|(20)(\d\d)|(2[345]\d|\d\d)([ -~]+))/;
+  /^(?:(00)(\d{18})|(0[12])(\d{14})|(41\d)(\d{13})|(1[1-7]|3[1-6]\d\d)(\d{6})|(20)(\d\d)|(2[345]\d|\d\d)([ -~]+))/;
 
 const DATA_IDENTIFIER_FIELD_NAMES = new Map<string, ScannedFieldName>([
   ['P', 'partNo'],
@@ -50,11 +51,16 @@ function collectFields(entries: [ScannedFieldName | undefined, string | undefine
   return fields;
 }
 
-/** Reads a GS1 element string: `(01)00036000291452(21)AB1234CD`, or the same without parentheses. */
-export function readGs1Fields(text: string): ScannedFields | null {
+/**
+ * Reads a GS1 element string: `(01)00036000291452(21)AB1234CD`, or the same without parentheses. `21AB1234CD` alone
+ * could be any number, so it counts only with `isMarkedGs1`, which says that the scanner reported a GS1 symbol.
+ */
+export function readGs1Fields(text: string, isMarkedGs1: boolean): ScannedFields | null {
   const elements = [...text.matchAll(/\((\d{2,4})\)([^(]*)/g)].map((match) => match.slice(1));
   if (!/^\(\d{2,4}\)/.test(text)) {
-    if (!/^01\d{14}/.test(text) || !normalizeGtin(text.slice(2, 16))) return null;
+    const startsWithGtin = /^0[12]\d{14}/.test(text) && normalizeGtin(text.slice(2, 16)) !== null;
+    const isGs1 = isMarkedGs1 || startsWithGtin || text.includes(GROUP_SEPARATOR);
+    if (!isGs1 || !GS1_ELEMENT_PATTERN.test(text)) return null;
     for (let remainder of text.split(GROUP_SEPARATOR)) {
       for (
         let match;
@@ -68,10 +74,25 @@ export function readGs1Fields(text: string): ScannedFields | null {
   return collectFields(elements.map(([identifier = '', value]) => [GS1_FIELD_NAMES.get(identifier), value]));
 }
 
-/** Reads an ISO/IEC 15434 envelope with ANSI MH10 data identifiers, as Data Matrix nameplates carry it. */
+/** Returns the elements of `text` that each start with a data identifier, or none when `text` has another format. */
+function splitDataElements(text: string): string[] {
+  if (text.startsWith('[)>'))
+    return text.split(RECORD_SEPARATOR).flatMap((record) => record.split(GROUP_SEPARATOR));
+  if (/^\((1?P|S)\)/.test(text)) return text.split('(').map((element) => element.replace(')', ''));
+  const elements = text.split(/[^\w./-]+/);
+  const hasBoth = [/^1P\S{4}/, /^S(?=.*\d)\S{6}/].every((pattern) =>
+    elements.some((element) => pattern.test(element)),
+  );
+  return hasBoth ? elements : [];
+}
+
+/**
+ * Reads ANSI MH10 data identifiers: in the ISO/IEC 15434 envelope of a Data Matrix nameplate, as printed under a
+ * barcode (`(S) AB1234CD`), or as a model with its serial (`1PNAC14030A SAB1234CD`).
+ */
 export function readDataIdentifierFields(text: string): ScannedFields | null {
-  if (!text.startsWith('[)>')) return null;
-  const elements = text.split(RECORD_SEPARATOR).flatMap((record) => record.split(GROUP_SEPARATOR));
+  const elements = splitDataElements(text);
+  if (elements.length === 0) return null;
   return collectFields(
     elements.map((element) => {
       const [, identifier = '', value] = /^(\d*[A-Z])(.*)/.exec(element) ?? [];

@@ -1,37 +1,67 @@
-import { formatModelHeadline } from '../compressor/parser/formatModel';
-import { parseCompressorModel } from '../compressor/parser/parseCompressorModel';
+import { compact } from 'es-toolkit';
 import type { SearchResult } from '../schemas/search';
-import { detectSerial } from '../warranty/serial';
+import type { SerialReading, TextClassification } from './classifyText';
+import { normalizePartNumber } from './partNumber';
 
 /** A lookup outside the catalog that the search text can be the input of. */
 export type SearchShortcut =
-  | { kind: 'warranty'; serial: string }
+  | ({ kind: 'warranty' } & SerialReading)
   /** `summary` is null when the model has several readings. */
   | { kind: 'crossref'; model: string; summary: string | null };
 
 export type SearchTarget = SearchShortcut | { kind: 'product'; product: SearchResult };
 
-/** Needs no catalog. A valid compressor model is not offered as a serial; one that needs a repair can be both. */
-export function listSearchShortcuts(text: string): SearchShortcut[] {
-  const result = parseCompressorModel(text);
-  const serial = result.status === 'decoded' ? null : detectSerial(text);
-  const shortcuts: SearchShortcut[] = serial ? [{ kind: 'warranty', serial }] : [];
-  if (result.status === 'unrecognized') return shortcuts;
-  const summary = result.status === 'ambiguous' ? null : formatModelHeadline(result.decoded);
-  // The text as typed keeps what the canonical model omits, such as a distributor's voltage digit.
-  return [...shortcuts, { kind: 'crossref', model: text.trim().toUpperCase(), summary }];
+const DOCUMENT_WORD_PATTERN =
+  /\b(wiring|diagrams?|schematics?|manuals?|guides?|install(ation)?|instructions?|iom|specs?|specifications?|data ?sheets?|submittals?|literature|brochures?|owner['’]?s?|documents?|docs?|pdfs?)\b/i;
+
+/** Returns true if `text` has a word by which documents are asked for, such as "wiring" or "manual". */
+export function hasDocumentWord(text: string): boolean {
+  return DOCUMENT_WORD_PATTERN.test(text);
 }
 
-/** Returns what Enter opens: the only exact match, else the only match, else the only shortcut. */
-export function selectSearchTarget(
+function hasNumber({ partNo, matchedNumber }: SearchResult, numbers: readonly string[]): boolean {
+  const isOwnNumber = matchedNumber?.type !== 'equipment' && matchedNumber?.type !== 'description';
+  const keys = compact([partNo, isOwnNumber && matchedNumber?.number]).map(normalizePartNumber);
+  return numbers.some((number) => keys.includes(normalizePartNumber(number)));
+}
+
+/** Most part numbers are valid serials too, so a guessed serial is dropped once `results` show it to be a product's number. */
+export function listSearchShortcuts(
+  { compressor, serial }: TextClassification,
   results: readonly SearchResult[],
-  shortcuts: readonly SearchShortcut[],
+): SearchShortcut[] {
+  const isProductNumber =
+    serial?.isLabelled === false &&
+    results.some(
+      (result) => hasNumber(result, [serial.serial]) || (result.match === 'exact' && !serial.model),
+    );
+  return compact<SearchShortcut | false | null>([
+    compressor && { kind: 'crossref', model: compressor.text.toUpperCase(), summary: compressor.summary },
+    serial && !isProductNumber && { kind: 'warranty', ...serial },
+  ]);
+}
+
+/**
+ * Returns what Enter opens: the only product with the number, else a labelled serial, else the only match, else a
+ * compressor model. A guessed serial opens only when the list is empty, since a close match is more likely.
+ */
+export function selectSearchTarget(
+  classification: TextClassification,
+  results: readonly SearchResult[],
 ): SearchTarget | null {
-  const listProducts = (...matches: SearchResult['match'][]): SearchTarget[] =>
-    results.filter(({ match }) => matches.includes(match)).map((product) => ({ kind: 'product', product }));
+  // "NAC14030A wiring diagram" asks for a document of the model, not for the model.
+  if (hasDocumentWord(classification.searchText)) return null;
+  const shortcuts = listSearchShortcuts(classification, results);
+  const listProducts = (isTarget: (result: SearchResult) => boolean): SearchTarget[] =>
+    results.filter(isTarget).map((product) => ({ kind: 'product', product }));
   const [target = null, ...otherTargets] =
-    [listProducts('exact'), listProducts('number', 'description'), shortcuts].find(
-      (targets) => targets.length > 0,
-    ) ?? [];
+    [
+      listProducts((result) => result.match === 'exact' || hasNumber(result, classification.partNumbers)),
+      shortcuts.filter(
+        (shortcut) => shortcut.kind === 'warranty' && shortcut.isLabelled && shortcuts.length === 1,
+      ),
+      listProducts(({ match }) => match === 'number' || match === 'description'),
+      shortcuts.filter(({ kind }) => kind === 'crossref' || results.length === 0),
+    ].find((targets) => targets.length > 0) ?? [];
   return otherTargets.length === 0 ? target : null;
 }

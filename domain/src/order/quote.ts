@@ -3,6 +3,7 @@ import type {
   Offer,
   OrderLine,
   OrderLineRequest,
+  OrderTotals,
   PriceChange,
   ProductAvailability,
   StockedProduct,
@@ -20,6 +21,7 @@ import type { RequestedLine } from './input';
 import { calculateShortQty, getLineAvailableCount } from './lineChecks';
 import { getPickedQty } from './picking';
 import { selectStoreStock } from './supersession';
+import { calculateOrderTotals } from './totals';
 
 /** A requested line with its current price, and its stock at the pickup store. */
 export interface LineQuote extends RequestedLine, StockDemand {
@@ -86,6 +88,14 @@ export function quoteRequestedLines(lines: readonly RequestedLine[], context: Qu
       shortageNote: agreedLine ? describeShortPick(agreedLine) : null,
     };
   });
+}
+
+/** Returns undefined while any price is unknown, as it is for a guest. */
+export function calculateQuoteTotals(lines: readonly LineQuote[]): OrderTotals | undefined {
+  const pricedLines = lines.flatMap(({ qty, unitPriceCents }) =>
+    unitPriceCents === undefined ? [] : [{ qty, unitPriceCents }],
+  );
+  return pricedLines.length < lines.length ? undefined : calculateOrderTotals(pricedLines);
 }
 
 export type AcceptedPrice = Pick<PriceChange, 'productId'> & Pick<LineQuote, 'unitPriceCents'>;

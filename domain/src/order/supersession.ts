@@ -1,7 +1,8 @@
 import { compact } from 'es-toolkit';
+import { isOutOfStock } from '../catalog';
 import { selectStorePrice } from '../promotion';
 import type { ProductAvailability, StockedProduct } from '../schemas';
-import { findStockLevel, getAvailableCount } from '../store';
+import { findStockLevel, findStoreWithStock, getAvailableCount } from '../store';
 import { canBackorder } from './lineChecks';
 
 /** What a customer must know, and can do, about a discontinued or superseded product. */
@@ -21,6 +22,26 @@ export function selectStoreStock(product: ProductAvailability, storeId: string |
     ...summary,
     stock: storeId ? findStockLevel(inventory, storeId) : undefined,
     successor: successor && selectStoreStock(successor, storeId),
+  };
+}
+
+/** Like `selectStoreStock`, with the first of `stores` that has some as `nearestAvailable`, as a search result has it. */
+export function locateProductStock(
+  product: ProductAvailability,
+  storeId: string | undefined,
+  stores: readonly { id: string }[],
+): StockedProduct {
+  const { inventory, successor } = product;
+  const storeProduct = selectStoreStock(product, storeId);
+  const otherStore = isOutOfStock(storeProduct) ? findStoreWithStock(stores, [{ qty: 1, inventory }]) : null;
+  const nearestAvailable = otherStore && {
+    storeId: otherStore.id,
+    availableCount: getAvailableCount(findStockLevel(inventory, otherStore.id)),
+  };
+  return {
+    ...storeProduct,
+    stock: storeProduct.stock && { ...storeProduct.stock, nearestAvailable },
+    successor: successor && locateProductStock(successor, storeId, stores),
   };
 }
 
@@ -48,4 +69,14 @@ export function describeSupersession(
 export function isSoldOut(product: StockedProduct): boolean {
   const { stock } = product;
   return !canBackorder(product) && !!stock && getAvailableCount(stock) === 0 && !stock.nearestAvailable;
+}
+
+/**
+ * Returns what "Add to order" adds for `product`, or null when nothing can be had. The successor takes over when
+ * the store has only that, or when no store has `product`. A compressor's does not: the cross-reference checks its fit.
+ */
+export function selectPartToOrder(product: StockedProduct): StockedProduct | null {
+  const successor = product.kind === 'compressor' ? null : product.successor;
+  if (isSoldOut(product)) return successor && !isSoldOut(successor) ? successor : null;
+  return successor && isOutOfStock(product) && !isOutOfStock(successor) ? successor : product;
 }

@@ -23,6 +23,8 @@ export const scanResultSchema = z.discriminatedUnion('kind', [
   z.object({
     kind: z.literal('serial'),
     serial: z.string(),
+    /** The code with its leading S, which `serial` takes for a label's prefix. Try it when `serial` has no record. */
+    alternateSerial: z.string().optional(),
     model: z.string().nullable(),
     suggestions: suggestionsSchema,
   }),

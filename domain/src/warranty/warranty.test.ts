@@ -71,7 +71,7 @@ test('detectSerial accepts a serial in any case', () => {
   expect(detectSerial(' ab1234cd ')).toBe('AB1234CD');
 });
 
-test.each(['capacitor', '1075rpm', '16x25x1', '036000291452', 'CAP-4550R'])(
+test.each(['capacitor', '1075rpm', '16x25x1', '036000291452', '208-230v'])(
   'detectSerial rejects %j',
   (query) => {
     expect(detectSerial(query)).toBeNull();

@@ -1,4 +1,4 @@
-import { decodeExactModel, normalizePartNumber, parseScannedCode, type ScanResult } from '@coilside/domain';
+import { classifyText, findSerialBeside, type ScanResult } from '@coilside/domain';
 import type { ServerContext } from '../context';
 import { findListedCompressorModel, findProductByCode } from '../models/productLookup';
 import { findNumberMatches } from '../search/findMatches';
@@ -13,23 +13,34 @@ export async function resolveScannedCode(
   viewer: Viewer | null,
   code: string,
 ): Promise<ScanResult> {
-  const { gtin, partNumbers, model, serial } = parseScannedCode(code);
-  // An unlabelled code is read both ways; once it is known as a number, it is no serial.
-  const unitSerial = partNumbers.map(normalizePartNumber).some((key) => key === serial) ? null : serial;
-  // A scanner makes no typos, so a number that decodes only after a repair is not a compressor model.
-  const decodedModel = partNumbers.map(decodeExactModel).find(Boolean);
-  const row = await findProductByCode(database, viewer, gtin, partNumbers);
+  const classification = classifyText(code, 'scanned');
+  const { gtins, partNumbers, compressor, serial, searchText } = classification;
+  const row = await findProductByCode(database, viewer, gtins, partNumbers);
   // Another compressor's model that is listed as an alias must pass the cross-reference's checks.
-  if (row && !(decodedModel && row.matchedNumber && row.matchedNumber.type !== 'manufacturer')) {
+  if (row && !(compressor && row.matchedNumber && row.matchedNumber.type !== 'manufacturer')) {
     const { matchedNumber, ...product } = row;
-    return { kind: 'product', product, matchedNumber: matchedNumber ?? undefined, serial: unitSerial };
+    return {
+      kind: 'product',
+      product,
+      matchedNumber: matchedNumber ?? undefined,
+      serial: findSerialBeside(classification, matchedNumber?.number ?? product.partNo),
+    };
   }
   // This also brings the index up to date for findListedCompressorModel.
-  const matches = decodedModel ? [] : await findNumberMatches(database, partNumbers, MAX_SUGGESTION_COUNT);
-  const compressorModel = decodedModel?.model ?? (await findListedCompressorModel(database, partNumbers));
-  if (compressorModel) return { kind: 'compressor_model', model: compressorModel, serial: unitSerial };
-  const scope = createListScope(database, viewer, {});
-  const suggestions = await completeResults(scope, matches);
-  if (serial) return { kind: 'serial', serial, model, suggestions };
-  return { kind: 'unrecognized', searchText: partNumbers[0] ?? gtin ?? '', suggestions };
+  const matches = compressor ? [] : await findNumberMatches(database, partNumbers, MAX_SUGGESTION_COUNT);
+  const model = compressor?.model ?? (await findListedCompressorModel(database, partNumbers));
+  if (model)
+    return {
+      kind: 'compressor_model',
+      model,
+      serial: findSerialBeside(classification, compressor?.text ?? model),
+    };
+  const suggestions = await completeResults(createListScope(database, viewer, {}), matches);
+  // Without a label, a barcode number or a number close to a product's is more likely a product than a serial.
+  const isLikelyProduct = gtins.length > 0 || suggestions.length > 0;
+  if (serial && (serial.isLabelled || serial.model || !isLikelyProduct)) {
+    const { isLabelled, model: unitModel = null, ...serials } = serial;
+    return { kind: 'serial', ...serials, model: unitModel, suggestions };
+  }
+  return { kind: 'unrecognized', searchText, suggestions };
 }

@@ -32,14 +32,14 @@ export async function findCatalogModel(
 }
 
 /**
- * Finds the product with the barcode `gtin`, else the first that one of `numbers` identifies: as its part number,
+ * Finds the product with the first of the barcodes `gtins`, else the first that one of `numbers` identifies: as its part number,
  * else as its alias. Punctuation counts only between part numbers that differ in nothing else. A number that fits
  * several products identifies none.
  */
 export async function findProductByCode(
   database: Database,
   viewer: CatalogViewer,
-  gtin: string | null,
+  gtins: readonly string[],
   numbers: readonly string[],
 ): Promise<(StockedProduct & { matchedNumber: MatchedNumber | null }) | undefined> {
   const { rows } = await sql<StockedProduct & { matchedNumber: MatchedNumber | null }>`
@@ -49,7 +49,8 @@ export async function findProductByCode(
     )
     SELECT ${buildStockedColumns(viewer, null)}, matched_number
     FROM (
-      SELECT product_id AS id, 0 AS priority, NULL::json AS matched_number FROM product_barcodes WHERE gtin = ${gtin}
+      SELECT product_id AS id, priority - ${gtins.length} AS priority, NULL::json AS matched_number
+      FROM unnest((SELECT ${gtins}::text[])) WITH ORDINALITY barcode (gtin, priority) JOIN product_barcodes USING (gtin)
       UNION ALL
       SELECT id, priority, NULL FROM scanned JOIN products ON part_key = key
       WHERE upper(part_no) = upper(text)

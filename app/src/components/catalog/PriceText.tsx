@@ -2,6 +2,7 @@ import { formatDiscount, formatPrice, type Offer } from '@coilside/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPACE } from '../../constants/theme';
+import { useArePricesHidden } from '../../context/PricesHiddenContext';
 import { AppText, type AppTextProps } from '../display/AppText';
 import { Row } from '../layout/Row';
 
@@ -16,6 +17,7 @@ interface PriceTextProps extends Omit<AppTextProps, 'children'> {
   showDiscount?: boolean;
 }
 
+/** Renders nothing while the user hides prices. */
 export function PriceText({
   priceCents,
   formatText = (price) => price,
@@ -26,7 +28,7 @@ export function PriceText({
   style,
   ...textProps
 }: PriceTextProps): ReactElement | null {
-  if (priceCents === undefined) return null;
+  if (useArePricesHidden() || priceCents === undefined) return null;
   const hasPrice = priceCents !== null;
   const price = (
     <AppText

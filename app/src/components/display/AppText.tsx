@@ -1,3 +1,4 @@
+import { maskPrices } from '@coilside/domain';
 import { Children, createContext, useContext, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import {
@@ -7,6 +8,7 @@ import {
   type ColorName,
   type TextVariant,
 } from '../../constants/theme';
+import { useArePricesHidden } from '../../context/PricesHiddenContext';
 import { useTheme } from '../../context/ThemeContext';
 
 export interface AppTextProps extends TextProps {
@@ -55,6 +57,11 @@ function renderProportionalHyphens(child: ReactNode): ReactNode {
   );
 }
 
+/** Covers the prices inside sentences, such as an order's history or a notification. `PriceText` omits the others. */
+function maskTextPrices(child: ReactNode): ReactNode {
+  return typeof child === 'string' ? maskPrices(child) : child;
+}
+
 /** Themed text. Inside another `AppText` it inherits every property that it does not set. */
 export function AppText({
   variant,
@@ -72,6 +79,7 @@ export function AppText({
   const maxFontScale = useContext(MaxFontScaleContext);
   const textVariant = variant ?? (isNested ? undefined : 'body');
   const colorName = color ?? (textVariant && DEFAULT_COLORS[textVariant]);
+  const content = useArePricesHidden() ? Children.map(children, maskTextPrices) : children;
   return (
     <NestedTextContext value>
       <Text
@@ -89,7 +97,7 @@ export function AppText({
           style,
         ]}
       >
-        {tabular ? Children.map(children, renderProportionalHyphens) : children}
+        {tabular ? Children.map(content, renderProportionalHyphens) : content}
       </Text>
     </NestedTextContext>
   );

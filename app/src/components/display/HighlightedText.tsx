@@ -1,6 +1,8 @@
 import { normalizePartNumber } from '@coilside/domain';
+import { identity } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTheme } from '../../context/ThemeContext';
+import { joinIdentifiers } from '../catalog/joinIdentifiers';
 import { AppText, type AppTextProps } from './AppText';
 
 interface HighlightedTextProps extends Omit<AppTextProps, 'children'> {
@@ -22,11 +24,13 @@ function splitByMatches(text: string, query: string): string[] {
 /** Marks the occurrences of `query` in `text`, ignoring case and punctuation. */
 export function HighlightedText({ text, query = '', ...textProps }: HighlightedTextProps): ReactElement {
   const { colors } = useTheme();
+  // Tabular text is one number, which has the whole line to itself.
+  const renderPlainText = textProps.tabular ? identity : joinIdentifiers;
   return (
     <AppText {...textProps}>
       {splitByMatches(text, query).map((segment, index) =>
         index % 2 === 0 ? (
-          segment
+          renderPlainText(segment)
         ) : (
           <AppText
             key={index}

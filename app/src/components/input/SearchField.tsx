@@ -51,7 +51,7 @@ export function SearchField({
   return (
     <Row gap="none" style={[fieldStyle, styles.field, isLarge && styles.largeField]}>
       <Row flex>
-        {!isLarge && <Icon name="search" color="textSecondary" />}
+        {!isLarge && !hasText && !hasLargeText && <Icon name="search" color="textSecondary" />}
         <BaseInput
           ref={inputRef}
           aria-label={label}

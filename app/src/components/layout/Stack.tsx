@@ -12,10 +12,12 @@ export interface StackProps extends ViewProps {
 
 /** A column with a gap of 8 by default. */
 export function Stack({ gap = 'sm', align, justify, flex, style, ...viewProps }: StackProps): ReactElement {
+  // In a browser, an inline gap of 0 would override the `columnGap` of a style sheet.
+  const gapSize = SPACE[gap] || undefined;
   return (
     <View
       {...viewProps}
-      style={[{ gap: SPACE[gap], alignItems: align, justifyContent: justify }, flex && { flex: 1 }, style]}
+      style={[{ gap: gapSize, alignItems: align, justifyContent: justify }, flex && { flex: 1 }, style]}
     />
   );
 }

@@ -1,7 +1,9 @@
+import { maskPrices } from '@coilside/domain';
 import {
   createContext,
   useContext,
   useEffect,
+  useEffectEvent,
   useMemo,
   useRef,
   useState,
@@ -9,6 +11,7 @@ import {
   type ReactElement,
 } from 'react';
 import { AccessibilityInfo } from 'react-native';
+import { useArePricesHidden } from '../../context/PricesHiddenContext';
 import type { Action } from '../input/Button';
 
 export interface ToastOptions {
@@ -59,9 +62,14 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
     [],
   );
 
+  const arePricesHidden = useArePricesHidden();
+  const announceMessage = useEffectEvent((message: string) =>
+    AccessibilityInfo.announceForAccessibility(arePricesHidden ? maskPrices(message) : message),
+  );
+
   useEffect(() => {
     if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(toast.message);
+    announceMessage(toast.message);
     const timeoutMs = toast.action || toast.tone === 'danger' ? LONG_TIMEOUT_MS : SHORT_TIMEOUT_MS;
     const timeoutId = setTimeout(controls.hideToast, timeoutMs);
     return () => clearTimeout(timeoutId);

@@ -1,52 +1,11 @@
-import {
-  canBackorder,
-  isSoldOut,
-  type RequestedLine,
-  type StockedProduct,
-  type Store,
-} from '@coilside/domain';
+import { type ProductSummary, type RequestedLine, selectPartToOrder, type Store } from '@coilside/domain';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { Badge, Button, EmptyState, ProductRow, Row, Stack, Stepper } from '../../components';
-import { SPACE } from '../../constants/theme';
-import { ProductSearchSheet, type SearchRowProps } from '../orders/ProductSearchSheet';
-import { SupersessionBanner } from '../orders/SupersessionBanner';
+import { useStoresQuery } from '../../api/stores';
+import { Button, EmptyState } from '../../components';
+import { ProductSearchSheet } from '../orders/ProductSearchSheet';
+import { ProductListRow } from '../product/list/ProductListRow';
 import { CompressorCountBanner } from './QuoteNotices';
 import type { LineActions } from './useLineActions';
-
-interface ResultRowProps extends SearchRowProps {
-  product: StockedProduct;
-  /** Undefined while the order does not have the product. */
-  qty: number | undefined;
-  actions: LineActions;
-  storeName: string | undefined;
-}
-
-function ResultRow({ qty, actions, ...rowProps }: ResultRowProps): ReactElement {
-  const { product, storeName } = rowProps;
-  const canAdd = qty === undefined && !isSoldOut(product);
-  return (
-    <Stack gap="none">
-      <ProductRow {...rowProps} onPress={canAdd ? () => actions.addProduct(product) : undefined} />
-      {(qty !== undefined || !canBackorder(product)) && (
-        <Stack style={styles.controls}>
-          <SupersessionBanner product={product} storeName={storeName} />
-          {qty !== undefined && (
-            <Row wrap justify="space-between">
-              <Badge tone="success" icon="check" label="In your order" />
-              <Stepper
-                value={qty}
-                itemName={product.partNo}
-                onChange={(nextQty) => actions.changeQty(product.id, nextQty)}
-                onRemove={() => actions.removeLine(product.id)}
-              />
-            </Row>
-          )}
-        </Stack>
-      )}
-    </Stack>
-  );
-}
 
 interface AddPartSheetProps {
   lines: readonly RequestedLine[];
@@ -57,22 +16,33 @@ interface AddPartSheetProps {
 
 /** Stays open, so that a restock is one search and one tap per part. */
 export function AddPartSheet({ lines, store, actions, onClose }: AddPartSheetProps): ReactElement {
+  const { data: stores } = useStoresQuery();
   return (
     <ProductSearchSheet
       visible
       title="Add a part"
       storeId={store?.id}
       onClose={onClose}
-      renderProduct={(product, rowProps) => (
-        <ResultRow
-          key={product.id}
-          {...rowProps}
-          product={product}
-          qty={lines.find((line) => line.product.id === product.id)?.qty}
-          actions={actions}
-          storeName={store?.name}
-        />
-      )}
+      renderProduct={(product, { query, cached }, selectText) => {
+        const qty = lines.find((line) => line.product.id === product.id)?.qty ?? 0;
+        function addProduct(addedProduct: ProductSummary): void {
+          actions.addProduct(addedProduct);
+          selectText();
+        }
+        return (
+          <ProductListRow
+            key={product.id}
+            product={product}
+            query={query}
+            stores={stores}
+            isCached={cached}
+            qty={qty}
+            isEquipmentOrderable
+            actions={{ ...actions, addProduct }}
+            onPress={qty === 0 && selectPartToOrder(product) === product ? addProduct : undefined}
+          />
+        );
+      }}
       footer={
         <>
           <CompressorCountBanner lines={lines} />
@@ -89,5 +59,3 @@ export function AddPartSheet({ lines, store, actions, onClose }: AddPartSheetPro
     </ProductSearchSheet>
   );
 }
-
-const styles = StyleSheet.create({ controls: { paddingHorizontal: SPACE.md, paddingBottom: SPACE.md } });

@@ -1,11 +1,10 @@
 import {
   acceptShortages,
-  calculateOrderTotals,
+  calculateQuoteTotals,
   canEditOrder,
   type Order,
   type OrderDetails,
   type OrderInput,
-  type OrderTotals,
   type Store,
 } from '@coilside/domain';
 import { type ReactElement, type ReactNode, useState } from 'react';
@@ -20,6 +19,7 @@ import {
   Stack,
   SubtotalText,
 } from '../../components';
+import { useArePricesHidden } from '../../context/PricesHiddenContext';
 import { useAuth } from '../../context/useAuth';
 import { selectIsSessionExpired, useSessionStore } from '../../state/session';
 import { ScreenHeader } from '../header/ScreenHeader';
@@ -33,7 +33,7 @@ import { QuoteNotices } from './QuoteNotices';
 import { PriceChangeSheet, ShortageSheet } from './RefusalSheets';
 import { SendErrorBanner } from './SendErrorBanner';
 import { useLineActions } from './useLineActions';
-import { type OrderQuote, useOrderQuote } from './useOrderQuote';
+import { useOrderQuote } from './useOrderQuote';
 import { type OrderSender, type SendHandlers, useOrderSender } from './useOrderSender';
 
 interface OrderFormProps extends SendHandlers {
@@ -51,14 +51,6 @@ interface OrderFormProps extends SendHandlers {
   children?: ReactNode;
 }
 
-/** Returns undefined while any price is unknown, as it is for a guest. */
-function calculateQuoteTotals({ lines }: OrderQuote): OrderTotals | undefined {
-  const pricedLines = lines.flatMap(({ qty, unitPriceCents }) =>
-    unitPriceCents === undefined ? [] : [{ qty, unitPriceCents }],
-  );
-  return pricedLines.length < lines.length ? undefined : calculateOrderTotals(pricedLines);
-}
-
 /** The screen on which the cart, a draft or a submitted order is edited and sent. */
 export function OrderForm(props: OrderFormProps): ReactElement {
   const { title, input, onChange, order, isUnconfirmed, notice, renderMainAction, children, ...handlers } =
@@ -70,7 +62,7 @@ export function OrderForm(props: OrderFormProps): ReactElement {
   const [isPickerVisible, setIsPickerVisible] = useState(false);
   const openPicker = (): void => setIsPickerVisible(true);
   const quote = useOrderQuote(input, order);
-  const totals = calculateQuoteTotals(quote);
+  const totals = useArePricesHidden() ? undefined : calculateQuoteTotals(quote.lines);
   const lineActions = useLineActions(input.lines, (update) =>
     onChange(({ lines }) => ({ lines: update(lines) })),
   );
@@ -103,7 +95,13 @@ export function OrderForm(props: OrderFormProps): ReactElement {
     <Screen
       width="form"
       {...usePullToRefresh(quote.query.refetch)}
-      header={<ScreenHeader title={title} actions={canOrder && isUnsubmitted ? [saveDraftAction] : []} />}
+      header={
+        <ScreenHeader
+          showPriceToggle
+          title={title}
+          actions={canOrder && isUnsubmitted ? [saveDraftAction] : []}
+        />
+      }
       footer={
         <ActionBar>
           <SendErrorBanner

@@ -20,7 +20,9 @@ import {
   ProductTile,
   useCurrentMinute,
 } from '../../components';
+import { PricesHiddenContext } from '../../context/PricesHiddenContext';
 import { SupersessionBanner } from '../orders/SupersessionBanner';
+import { usePriceReveal } from '../prices/usePriceReveal';
 import { SkippedStoreBanners } from '../stores/SkippedStoreBanners';
 import type { LineActions } from './useLineActions';
 import type { OrderQuote } from './useOrderQuote';
@@ -124,15 +126,20 @@ export function PriceChangeSheet({
   onAccept,
   onClose,
 }: RefusalSheetProps & { priceChanges: readonly PriceChange[] }): ReactElement {
-  const isSingle = priceChanges.length === 1;
+  const { isHidden, revealPrice } = usePriceReveal();
+  const subject = priceChanges.length === 1 ? 'new price' : 'new prices';
   return (
     <BottomSheet
       visible
-      title={isSingle ? 'Check the new price' : 'Check the new prices'}
+      title={`Check the ${subject}`}
       onClose={onClose}
       footer={
         <>
-          <Button label={isSingle ? 'Accept new price' : 'Accept new prices'} onPress={onAccept} />
+          {isHidden ? (
+            <Button icon="visibility" label={`Show ${subject}`} onPress={revealPrice} />
+          ) : (
+            <Button label={`Accept ${subject}`} onPress={onAccept} />
+          )}
           <Button variant="text" color="textHeading" label="Change my order" onPress={onClose} />
         </>
       }
@@ -145,13 +152,14 @@ export function PriceChangeSheet({
               key={productId}
               leading={line && <ProductTile product={line.product} />}
               title={
-                <>
+                <PricesHiddenContext value={isHidden}>
+                  {isHidden && 'Price hidden'}
                   <PriceText
                     priceCents={expectedUnitPriceCents ?? undefined}
                     formatText={(price) => `${price} → `}
                   />
                   <PriceText priceCents={unitPriceCents} />
-                </>
+                </PricesHiddenContext>
               }
               subtitle={joinIdentifiers(line ? `${partNo} · ${line.product.description}` : partNo)}
             />

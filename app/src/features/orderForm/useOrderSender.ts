@@ -14,6 +14,7 @@ import { Keyboard } from 'react-native';
 import { ApiError } from '../../api/ApiError';
 import { parseOrderConflict } from '../../api/orders';
 import { useToast } from '../../components';
+import { useArePricesHidden } from '../../context/PricesHiddenContext';
 import { useRuntime } from '../../context/RuntimeContext';
 import type { CartWriteError } from '../../state/cartRequest';
 import { usePushRegistration } from '../notifications/usePushRegistration';
@@ -63,6 +64,7 @@ export function useOrderSender(senderOptions: SenderOptions): OrderSender {
   const { details, quote, contactForm, sendRequest, onSent, onStoreMissing } = senderOptions;
   const { profile, queryClient, services } = useRuntime();
   const { showToast, hideToast } = useToast();
+  const arePricesHidden = useArePricesHidden();
   const registerPush = usePushRegistration();
   const [hasLostResponse, setHasLostResponse] = useState(false);
   const mutation = useMutation<Order, ApiError | CartWriteError, SendVariables>({
@@ -96,7 +98,11 @@ export function useOrderSender(senderOptions: SenderOptions): OrderSender {
     if (!store || (canChangeStore && !store.curbsideEnabled)) return onStoreMissing();
     const { data: validDetails } = orderDetailsSchema.safeParse(details);
     if (!validDetails) return showToast({ tone: 'danger', message: 'Check the PO and the note.' });
-    const lineRequests = buildLineRequests(lines, acceptedPrices);
+    // While prices are hidden, a changed one is unseen. Expecting the old one makes the server ask for consent.
+    const lastSeenPrices = lines
+      .filter((line) => arePricesHidden && line.hasPriceChanged)
+      .map(({ product }) => ({ productId: product.id, unitPriceCents: product.priceCents }));
+    const lineRequests = buildLineRequests(lines, [...acceptedPrices, ...lastSeenPrices]);
     const request = { ...validDetails, ...flags, storeId: store.id, lines: lineRequests };
 
     function startRequest(contact?: ContactDetails): void {

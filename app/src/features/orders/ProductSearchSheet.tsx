@@ -1,10 +1,11 @@
 import { DEFAULT_SEARCH_LIMIT, MAX_QUERY_LENGTH, type SearchResult } from '@coilside/domain';
-import { compact } from 'es-toolkit';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useSearchQuery } from '../../api/search';
-import { AppText, BottomSheet, Card, EmptyState, joinIdentifiers, SearchField } from '../../components';
+import { BottomSheet, Card, EmptyState, SearchField } from '../../components';
+import { MatchReason } from '../product/list/MatchReason';
 import { QueryState } from '../query/QueryState';
 import { useSearchDraft } from '../query/useSearchText';
+import { useTextReplacement } from '../query/useTextReplacement';
 
 /** The props that a search gives to the `ProductRow` of a result. */
 export interface SearchRowProps {
@@ -19,31 +20,12 @@ interface ProductSearchSheetProps {
   title: string;
   /** The store whose stock the results carry. */
   storeId: string | undefined;
-  /** Returns a keyed row. */
-  renderProduct: (product: SearchResult, rowProps: SearchRowProps) => ReactElement;
+  /** Returns a keyed row. `selectText` readies the field for the next search. */
+  renderProduct: (product: SearchResult, rowProps: SearchRowProps, selectText: () => void) => ReactElement;
   footer?: ReactNode;
   onClose: () => void;
   /** Shown while the search field is empty. */
   children: ReactNode;
-}
-
-/** Explains a result that has neither the typed number as its own nor the typed ratings. */
-export function MatchReason({
-  result: { substitution, matchedNumber },
-}: {
-  result: SearchResult;
-}): ReactNode {
-  const sentences = compact([
-    substitution?.reason,
-    substitution?.checks.length && `Check ${substitution.checks.join(', ')}`,
-    matchedNumber && `Matches ${matchedNumber.number}`,
-  ]);
-  if (sentences.length === 0) return null;
-  return (
-    <AppText variant="bodySmall" weight="bold" color="info">
-      {joinIdentifiers(sentences.join('. '))}
-    </AppText>
-  );
 }
 
 /** Searches the catalog without leaving an order. */
@@ -56,12 +38,14 @@ export function ProductSearchSheet({
   const [committedText, setCommittedText] = useState('');
   const { text, searchText, setText } = useSearchDraft(committedText, setCommittedText);
   const query = useSearchQuery({ q: searchText, storeId, limit: DEFAULT_SEARCH_LIMIT });
+  const { inputProps, selectText } = useTextReplacement(text);
   return (
     <BottomSheet
       {...sheetProps}
       fullHeight
       header={
         <SearchField
+          {...inputProps}
           autoFocus
           selectTextOnFocus
           label="Part number or name"
@@ -86,11 +70,15 @@ export function ProductSearchSheet({
             ) : (
               <Card divided>
                 {items.map((product) =>
-                  renderProduct(product, {
-                    query: searchText,
-                    cached: isCached,
-                    children: <MatchReason result={product} />,
-                  }),
+                  renderProduct(
+                    product,
+                    {
+                      query: searchText,
+                      cached: isCached,
+                      children: <MatchReason result={product} />,
+                    },
+                    selectText,
+                  ),
                 )}
               </Card>
             )

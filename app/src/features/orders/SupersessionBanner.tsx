@@ -1,4 +1,4 @@
-import { describeSupersession, getAvailableCount, type StockedProduct } from '@coilside/domain';
+import { describeSupersession, isOutOfStock, type StockedProduct } from '@coilside/domain';
 import type { ReactNode } from 'react';
 import { AppText, Banner, Button, joinIdentifiers, Stack } from '../../components';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
@@ -13,29 +13,47 @@ interface SupersessionBannerProps {
   onUseSuccessor?: (successor: StockedProduct) => void;
 }
 
-/** Says that `product` is discontinued or superseded, and offers what replaces it. Nothing for a current product. */
+/** Says that `product` is discontinued or superseded. It renders nothing for a current product. */
+export function SupersessionNotice({
+  product,
+  storeName,
+  isShort = isOutOfStock(product),
+  onOpenSuccessor,
+}: Omit<SupersessionBannerProps, 'onUseSuccessor'> & {
+  onOpenSuccessor?: (successor: StockedProduct) => void;
+}): ReactNode {
+  const supersession = describeSupersession(product, { isShort, storeName });
+  if (!supersession) return null;
+  const { title, message, successor } = supersession;
+  return (
+    <Banner
+      tone={isShort ? 'warning' : 'info'}
+      message={
+        <>
+          <AppText weight="bold">{joinIdentifiers(title)}</AppText>
+          {`\n${message}`}
+        </>
+      }
+      {...(successor && onOpenSuccessor ? { onPress: () => onOpenSuccessor(successor) } : {})}
+    />
+  );
+}
+
+/** A `SupersessionNotice` with the button that replaces `product` in an order. */
 export function SupersessionBanner({
   product,
   storeName,
-  isShort = product.stock !== undefined && getAvailableCount(product.stock) === 0,
+  isShort = isOutOfStock(product),
   onUseSuccessor,
 }: SupersessionBannerProps): ReactNode {
   const navigation = useAppNavigation();
   const supersession = describeSupersession(product, { isShort, storeName });
   if (!supersession) return null;
-  const { title, message, successor, compressorModel: model } = supersession;
+  const { successor, compressorModel: model } = supersession;
   const buttonProps = { size: 'small', icon: 'swap-horiz', variant: isShort ? 'filled' : 'outline' } as const;
   return (
     <Stack>
-      <Banner
-        tone={isShort ? 'warning' : 'info'}
-        message={
-          <>
-            <AppText weight="bold">{joinIdentifiers(title)}</AppText>
-            {`\n${message}`}
-          </>
-        }
-      />
+      <SupersessionNotice product={product} storeName={storeName} isShort={isShort} />
       {successor && onUseSuccessor && (
         <Button
           {...buttonProps}

@@ -1,16 +1,20 @@
-import type { ProductSummary } from '@coilside/domain';
+import { type ProductAvailability, selectPartToOrder } from '@coilside/domain';
 import { type ReactElement, useState } from 'react';
 import { Button, Row, Stepper } from '../../components';
 import type { WarrantyClaim } from '../crossref/useWarrantyClaims';
 import { useAddToCart } from '../orders/useAddToCart';
+import { useStoreProduct } from './useStoreProduct';
 
 interface AddToOrderRowProps {
   /** Undefined while the product reloads; the quantity is kept meanwhile. */
-  product: ProductSummary | undefined;
+  product: ProductAvailability | undefined;
   claim?: WarrantyClaim | null;
 }
 
-export function AddToOrderRow({ product, claim }: AddToOrderRowProps): ReactElement {
+/** Adds the part, or its successor when the store is out of it. */
+export function AddToOrderRow({ claim, ...props }: AddToOrderRowProps): ReactElement {
+  const { product: shownProduct } = useStoreProduct(props.product);
+  const product = shownProduct && selectPartToOrder(shownProduct);
   const addToCart = useAddToCart();
   const [qty, setQty] = useState(1);
   return (
@@ -19,7 +23,7 @@ export function AddToOrderRow({ product, claim }: AddToOrderRowProps): ReactElem
       <Button
         flex
         icon="add-shopping-cart"
-        label="Add to order"
+        label={product === shownProduct ? 'Add to order' : 'Add new part'}
         disabled={!product}
         onPress={() =>
           product &&

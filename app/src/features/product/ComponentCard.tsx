@@ -1,8 +1,10 @@
 import { type ModelComponent, type ProductSummary, selectPartToOrder } from '@coilside/domain';
-import type { ReactElement } from 'react';
+import { isEqual } from 'es-toolkit';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Banner, Button, Card, Row, Skeleton, StockBadge, StockText } from '../../components';
+import { Button, Card, Row, Skeleton, StockBadge } from '../../components';
 import { SPACE } from '../../constants/theme';
+import { SupersessionNotice } from '../orders/SupersessionBanner';
 import { ComponentSummary } from './ComponentSummary';
 import { ReplacementsButton } from './ReplacementsButton';
 import { useCanAddToOrder } from './useCanAddToOrder';
@@ -11,6 +13,7 @@ import { type UnitParams, useProductNavigation } from './useProductNavigation';
 interface ComponentCardProps {
   component: ModelComponent;
   unit: UnitParams;
+  storeName: string | undefined;
   /** `loading`: the stock in `component` is still that of the previous store. */
   stockStatus: 'current' | 'cached' | 'loading';
   /** Makes "See replacements" the screen's main button. */
@@ -19,9 +22,11 @@ interface ComponentCardProps {
   onAdd: (product: ProductSummary) => void;
 }
 
-export function ComponentCard({
+/** Compared by value, so that a card is rendered once while the rest of a long list is added. */
+export const ComponentCard = memo(function ComponentCard({
   component,
   unit,
+  storeName,
   stockStatus,
   needsReplacement,
   onShowOtherStores,
@@ -29,7 +34,7 @@ export function ComponentCard({
 }: ComponentCardProps): ReactElement {
   const { openProduct } = useProductNavigation();
   const canAddToOrder = useCanAddToOrder();
-  const { kind, partNo, stock, successor } = component;
+  const { kind, partNo, stock } = component;
   const isLoading = stockStatus === 'loading';
   const isCached = stockStatus === 'cached';
   const partToOrder = selectPartToOrder(component);
@@ -45,13 +50,8 @@ export function ComponentCard({
         stockBadge={stockBadge}
         onPress={() => openProduct(component, kind === 'compressor' ? unit : undefined)}
       />
-      {successor && (
-        <Banner
-          icon="sync-alt"
-          title={`Replaced by ${successor.partNo}`}
-          message={!isLoading && successor.stock && <StockText stock={successor.stock} cached={isCached} />}
-          onPress={() => openProduct(successor)}
-        />
+      {!isLoading && (
+        <SupersessionNotice product={component} storeName={storeName} onOpenSuccessor={openProduct} />
       )}
       <Row wrap align="stretch">
         <Button
@@ -61,7 +61,7 @@ export function ComponentCard({
           onPress={() => onShowOtherStores(component)}
           style={styles.action}
         />
-        {canAddToOrder && (
+        {canAddToOrder && partToOrder && (
           <Button
             size="small"
             variant="outline"
@@ -77,6 +77,6 @@ export function ComponentCard({
       </Row>
     </Card>
   );
-}
+}, isEqual);
 
 const styles = StyleSheet.create({ action: { flexGrow: 1, flexBasis: 140, paddingHorizontal: SPACE.xs } });

@@ -2,7 +2,17 @@ import { hasNamedPosition, type ModelComponent } from '@coilside/domain';
 import { compact, upperFirst } from 'es-toolkit';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { AppText, joinUnits, ProductTile, Row, Stack, Touchable, useBreakpoint } from '../../components';
+import {
+  AppText,
+  joinIdentifiers,
+  joinUnits,
+  PriceText,
+  ProductTile,
+  Row,
+  Stack,
+  Touchable,
+  useBreakpoint,
+} from '../../components';
 import { CONTROL_HEIGHT, RADIUS, SPACE } from '../../constants/theme';
 
 interface ComponentSummaryProps {
@@ -41,19 +51,22 @@ export function ComponentSummary({ component, stockBadge, onPress }: ComponentSu
           <AppText variant="bodyStrong">{title}</AppText>
           {stockBadge}
         </Row>
-        <AppText variant="bodySmall">
-          <AppText weight="bold" color="textSupporting" tabular>
+        <Row wrap gap="none" align="baseline" style={styles.priceLine}>
+          <PriceText priceCents={component.priceCents} offer={component.offer} />
+          <AppText variant="bodySmall" weight="bold" color="textSupporting" tabular>
             {component.partNo}
           </AppText>
-          {details.map((detail) => ` · ${joinUnits(detail)}`)}
-          {component.discontinued && <AppText color="warning"> · Discontinued</AppText>}
-        </AppText>
+        </Row>
+        {details.length > 0 && (
+          <AppText variant="bodySmall">{joinIdentifiers(joinUnits(details.join(' · ')))}</AppText>
+        )}
       </Stack>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
+  priceLine: { columnGap: SPACE.sm },
   summary: {
     flexDirection: 'row',
     alignItems: 'center',

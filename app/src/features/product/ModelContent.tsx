@@ -10,6 +10,7 @@ import {
   Section,
   SkeletonCards,
   useProgressiveList,
+  useStableCallback,
 } from '../../components';
 import { useAuth } from '../../context/useAuth';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
@@ -25,6 +26,9 @@ import { StockStoreButton } from './StockStoreButton';
 import type { ModelDetail } from './useModelDetail';
 import type { UnitParams } from './useProductNavigation';
 
+/** As many cards as a phone shows at once. */
+const FIRST_CARD_COUNT = 4;
+
 /** The components and specifications of a model, in every state of its query. */
 export function ModelContent({ detail, unit }: { detail: ModelDetail; unit: UnitParams }): ReactElement {
   const { query, store, selectedStoreId, selectStore } = detail;
@@ -35,18 +39,18 @@ export function ModelContent({ detail, unit }: { detail: ModelDetail; unit: Unit
   const findClaim = useWarrantyClaims(unit);
   // Outside `QueryState`, so that the sheet reopens after a sign-in has reloaded the model.
   const [sheetProduct, setSheetProduct] = useState<ProductSummary | null>(null);
-  const visibleComponents = useProgressiveList(query.data?.components ?? []);
+  const visibleComponents = useProgressiveList(query.data?.components ?? [], FIRST_CARD_COUNT);
   const storeButton = hasTradeAccess && store && <StockStoreButton store={store} onSelect={selectStore} />;
   const hasStock = query.data?.components.some(({ stock }) => stock);
   const cacheMessage =
     storeButton && !hasStock ? `Stock at ${store.name} needs a connection.` : 'Stock may have changed.';
 
-  function showOtherStores(product: ProductSummary): void {
+  const showOtherStores = useStableCallback((product: ProductSummary) => {
     setSheetProduct(product);
     if (!hasTradeAccess) navigation.navigate('SignIn');
-  }
+  });
 
-  function addProduct(product: ProductSummary): void {
+  const addProduct = useStableCallback((product: ProductSummary) => {
     const isFirstLine = useCartStore.getState().lines.length === 0;
     const claim = findClaim(product.partNo);
     addToCart([{ product, qty: 1, ...(claim && { warrantySerial: claim.serial }) }], {
@@ -54,7 +58,7 @@ export function ModelContent({ detail, unit }: { detail: ModelDetail; unit: Unit
       // A new order starts at the store whose stock the user chose to see.
       storeId: isFirstLine && selectedStoreId ? store?.id : undefined,
     });
-  }
+  });
 
   return (
     <>
@@ -80,6 +84,7 @@ export function ModelContent({ detail, unit }: { detail: ModelDetail; unit: Unit
                       key={`${component.id}:${component.position}`}
                       component={component}
                       unit={unit}
+                      storeName={store?.name}
                       stockStatus={query.isPlaceholderData && hasTradeAccess ? 'loading' : loadedStatus}
                       needsReplacement={component === unavailableCompressor}
                       onShowOtherStores={showOtherStores}
@@ -93,7 +98,7 @@ export function ModelContent({ detail, unit }: { detail: ModelDetail; unit: Unit
                   leading={<ProductTile product={model} />}
                   title="The whole unit"
                   subtitle="Price and stock"
-                  trailing={<PriceText priceCents={model.priceCents} />}
+                  trailing={<PriceText priceCents={model.priceCents} offer={model.offer} />}
                   onPress={() => navigation.push('PartDetail', { id: model.id })}
                 />
               </Card>

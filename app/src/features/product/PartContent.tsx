@@ -7,9 +7,10 @@ import { OfferNotice } from '../promotions/OfferNotice';
 import { QueryState } from '../query/QueryState';
 import type { QueryResult } from '../query/useCacheNotice';
 import { StoreStock } from '../stores/StoreStock';
+import { PartAlternatives } from './PartAlternatives';
 import { PartSkeleton, PartSummary } from './PartSummary';
+import { PartSupersession } from './PartSupersession';
 import { ProductSpecs } from './ProductSpecs';
-import { SupersessionNotice } from './SupersessionNotice';
 import { useProductNavigation } from './useProductNavigation';
 
 const COLLAPSED_STORE_COUNT = 8;
@@ -25,7 +26,7 @@ export function PartContent({ query }: { query: QueryResult<Product> }): ReactEl
           <>
             <PartSummary product={product} isCached={isCached} />
             <OfferNotice product={product} />
-            <SupersessionNotice product={product} isCached={isCached} />
+            <PartSupersession product={product} isCached={isCached} />
             {keySpecs.length > 1 && <SpecSummary align="center" items={keySpecs} />}
             {product.kind === 'compressor' && (
               <Card divided>
@@ -44,6 +45,7 @@ export function PartContent({ query }: { query: QueryResult<Product> }): ReactEl
                 limit={COLLAPSED_STORE_COUNT}
               />
             </AccessGate>
+            <PartAlternatives product={product} />
             <ProductDocuments documents={product.documents} />
             <ProductSpecs product={product} />
           </>

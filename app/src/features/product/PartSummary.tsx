@@ -2,6 +2,7 @@ import type { Product } from '@coilside/domain';
 import type { ReactElement } from 'react';
 import {
   AppText,
+  joinIdentifiers,
   joinUnits,
   PriceText,
   ProductTile,
@@ -12,12 +13,14 @@ import {
   Stack,
   useBreakpoint,
 } from '../../components';
+import { useArePricesHidden } from '../../context/PricesHiddenContext';
 import { usePriceLabel } from '../account/usePriceLabel';
 
 const TILE_SIZE = 112;
 
 export function PartSummary({ product, isCached }: { product: Product; isCached: boolean }): ReactElement {
   const priceLabel = usePriceLabel(isCached);
+  const arePricesHidden = useArePricesHidden();
   const { hasLargeText } = useBreakpoint();
   const { kind, brand, partNo, description, priceCents } = product;
   return (
@@ -26,14 +29,16 @@ export function PartSummary({ product, isCached }: { product: Product; isCached:
       <Stack flex gap="xxs">
         <AppText variant="overline" color="accentText" selectable>
           {kind === 'compressor' && brand !== '' && `${brand} `}
-          <AppText>{partNo}</AppText>
+          <AppText>{joinIdentifiers(partNo)}</AppText>
         </AppText>
         <AppText headingLevel={2} variant="heading">
-          {joinUnits(description)}
+          {joinIdentifiers(joinUnits(description))}
         </AppText>
         <Row wrap align="baseline">
           <PriceText variant="figure" priceCents={priceCents} offer={product.offer} />
-          {typeof priceCents === 'number' && <AppText variant="bodySmall">{priceLabel}</AppText>}
+          {typeof priceCents === 'number' && !arePricesHidden && (
+            <AppText variant="bodySmall">{priceLabel}</AppText>
+          )}
         </Row>
       </Stack>
     </Row>

@@ -1,12 +1,18 @@
 import { listSpecs, type Product } from '@coilside/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { AppText, Card, Row, Section } from '../../components';
+import { AppText, Card, joinIdentifiers, Row, Section } from '../../components';
 import { SPACE } from '../../constants/theme';
 
 /** A section with every specification on file. It renders nothing when there is none. */
 export function ProductSpecs({ product }: { product: Product }): ReactElement | null {
-  const specs = listSpecs({ Brand: product.brand, ...product.specs }).filter(({ value }) => value);
+  const otherNumbers = product.aliases?.filter(({ type }) => type !== 'barcode').map(({ alias }) => alias);
+  const specs = listSpecs({
+    Brand: product.brand,
+    ...product.specs,
+    "Maker's number": product.mfgPartNo ?? '',
+    'Other numbers': otherNumbers?.join(', ') ?? '',
+  }).filter(({ value }) => value);
   if (specs.length === 0) return null;
   return (
     <Section title="Specifications">
@@ -15,7 +21,7 @@ export function ProductSpecs({ product }: { product: Product }): ReactElement | 
           <Row key={label} accessible gap="lg" justify="space-between" style={styles.row}>
             <AppText variant="bodySmall">{label}</AppText>
             <AppText variant="bodyStrong" align="right" selectable>
-              {value}
+              {joinIdentifiers(value)}
             </AppText>
           </Row>
         ))}

@@ -1,8 +1,9 @@
-import { isOrderable, type Product } from '@coilside/domain';
+import { type Product, selectPartToOrder } from '@coilside/domain';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useProductQuery } from '../../api/products';
 import { useCanAddToOrder } from './useCanAddToOrder';
 import { useRecordProductLookup } from './useRecordProductLookup';
+import { useStoreProduct } from './useStoreProduct';
 
 /** Loads a part and records the lookup. */
 export function usePartDetail(productId: string): {
@@ -11,6 +12,10 @@ export function usePartDetail(productId: string): {
 } {
   const query = useProductQuery(productId);
   const canAddToOrder = useCanAddToOrder();
+  const { product } = useStoreProduct(query.data);
   useRecordProductLookup(query.data);
-  return { query, hasOrderControls: canAddToOrder && (query.data ? isOrderable(query.data) : !query.error) };
+  return {
+    query,
+    hasOrderControls: canAddToOrder && (product ? selectPartToOrder(product) !== null : !query.error),
+  };
 }

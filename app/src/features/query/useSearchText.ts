@@ -8,7 +8,7 @@ interface SearchScreenProps {
   route: { params?: { q?: string } };
 }
 
-interface SearchText {
+export interface SearchText {
   /** The content of the field. */
   text: string;
   /** The trimmed text to search for. It follows `text` after a pause in typing. */

@@ -81,7 +81,11 @@ export function MyOrdersScreen(): ReactElement {
   const [group, setGroup] = useState<OrderGroup>('active');
   const variant = useRoute().name === 'MyOrders' ? 'standard' : 'large';
   return (
-    <Screen scroll={false} gap="md" header={<ScreenHeader variant={variant} title="My Orders" />}>
+    <Screen
+      scroll={false}
+      gap="md"
+      header={<ScreenHeader variant={variant} title="My Orders" showPriceToggle />}
+    >
       <CartBanner />
       <AccessGate level="signed_in" purpose="see your orders">
         <ChipGroup

@@ -1,10 +1,13 @@
 import { formatEquipmentSummary } from '@coilside/domain';
+import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { HeroHeader, ProductIllustration, Screen } from '../../components';
 import { ScreenHeader, useCartAction } from '../../features/header/ScreenHeader';
+import { usePriceToggle } from '../../features/prices/usePriceToggle';
 import { ModelContent } from '../../features/product/ModelContent';
 import { ModelDocumentsLink } from '../../features/product/ModelDocumentsLink';
 import { useModelDetail } from '../../features/product/useModelDetail';
+import { WarrantyLink } from '../../features/product/WarrantyLink';
 import { usePullToRefresh } from '../../features/query/usePullToRefresh';
 import type { RootScreenProps } from '../../navigation/routes';
 
@@ -14,12 +17,13 @@ function ModelDetailLayout({ navigation, route }: RootScreenProps<'ModelDetail'>
   const { id, ...serialParams } = route.params;
   const detail = useModelDetail(id);
   const cartAction = useCartAction();
+  const priceToggle = usePriceToggle();
   const model = detail.query.data;
   const header = model ? (
     <HeroHeader
       title={TITLE}
       onBack={() => navigation.goBack()}
-      actions={[cartAction]}
+      actions={compact([priceToggle, cartAction])}
       headline={model.partNo}
       subtitle={formatEquipmentSummary(model)}
       illustration={<ProductIllustration product={model} />}
@@ -31,6 +35,7 @@ function ModelDetailLayout({ navigation, route }: RootScreenProps<'ModelDetail'>
   );
   return (
     <Screen {...usePullToRefresh(detail.query.refetch)} header={header}>
+      {model && <WarrantyLink serial={serialParams.serial} model={model.partNo} />}
       <ModelContent detail={detail} unit={{ ...serialParams, equipmentId: id }} />
     </Screen>
   );

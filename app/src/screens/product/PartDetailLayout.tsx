@@ -32,7 +32,7 @@ export function PartDetailLayout({
   return (
     <Screen
       {...usePullToRefresh(query.refetch)}
-      header={<ScreenHeader title={title} actions={actions} showCart />}
+      header={<ScreenHeader title={title} actions={actions} showCart showPriceToggle />}
       footer={footer || (orderControls && <ActionBar>{orderControls}</ActionBar>)}
     >
       {leading}

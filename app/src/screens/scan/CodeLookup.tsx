@@ -1,10 +1,12 @@
+import { classifyText } from '@coilside/domain';
 import { useFocusEffect } from '@react-navigation/native';
 import { type ReactElement, useCallback } from 'react';
 import { describeError } from '../../api/describeError';
 import { useScanQuery } from '../../api/scan';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { CodePanel, LOOKUP_STATUS, UnrecognizedCode } from './CodePanel';
-import { createSearchAction, openScanResult } from './scanNavigation';
+import { CodePanel, LOOKUP_STATUS } from './CodePanel';
+import { openScanResult } from './scanNavigation';
+import { UnresolvedCode } from './UnresolvedCode';
 
 /** Looks `code` up and opens its screen. After a failure it keeps `code`, and retries on reconnect. */
 export function CodeLookup(props: { code: string; onScanAgain: () => void }): ReactElement {
@@ -20,6 +22,8 @@ export function CodeLookup(props: { code: string; onScanAgain: () => void }): Re
   );
 
   if (error && !isFetching) {
+    // The cross-reference also works from the catalog on the device.
+    const model = classifyText(props.code, 'scanned').compressor?.model;
     return (
       <CodePanel
         {...props}
@@ -27,11 +31,18 @@ export function CodeLookup(props: { code: string; onScanAgain: () => void }): Re
         {...(error.isUnreachable && { message: `We kept this code. ${describeError(error).message}` })}
         icon={error.isUnreachable ? 'cloud-off' : 'error-outline'}
         action={{ label: 'Retry', icon: 'refresh', onPress: () => void refetch() }}
+        secondaryAction={
+          model
+            ? {
+                label: 'Find replacements',
+                icon: 'swap-horiz',
+                onPress: () => navigation.replace('CrossRefResults', { model }),
+              }
+            : null
+        }
       />
     );
   }
-  if (result?.kind === 'unrecognized') {
-    return <UnrecognizedCode {...props} action={createSearchAction(navigation, result.searchText)} />;
-  }
+  if (result?.kind === 'unrecognized') return <UnresolvedCode {...props} result={result} />;
   return <CodePanel {...props} {...LOOKUP_STATUS} />;
 }

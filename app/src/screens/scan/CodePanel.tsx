@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { type Action, AppText, Button, Icon, type IconName, Row, Stack } from '../../components';
 import { useServices } from '../../context/RuntimeContext';
@@ -8,6 +8,8 @@ import { getScanText } from './scanText';
 interface CodeActions {
   code: string;
   action?: Action;
+  /** Another reading of `code`, offered after `action`. */
+  secondaryAction?: Action | null;
   onScanAgain: () => void;
 }
 
@@ -15,12 +17,23 @@ interface CodePanelProps extends CodeActions {
   icon: IconName;
   title: string;
   message?: string;
+  /** The answers to `title`. With them, `action` is not the main button. */
+  children?: ReactNode;
 }
 
 export const LOOKUP_STATUS = { icon: 'check-circle', title: 'Got it. Looking it up…' } as const;
 
 /** Shows a captured code and its status under the viewfinder. */
-export function CodePanel({ code, icon, title, message, action, onScanAgain }: CodePanelProps): ReactElement {
+export function CodePanel({
+  code,
+  icon,
+  title,
+  message,
+  action,
+  secondaryAction,
+  onScanAgain,
+  children,
+}: CodePanelProps): ReactElement {
   useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
   return (
     <Stack gap="md">
@@ -36,8 +49,10 @@ export function CodePanel({ code, icon, title, message, action, onScanAgain }: C
         </AppText>
         {!!message && <AppText variant="bodySmall">{message}</AppText>}
       </Stack>
+      {children}
       <Stack>
-        {action && <Button {...action} />}
+        {action && <Button variant={children ? 'outline' : 'primary'} {...action} />}
+        {secondaryAction && <Button variant="outline" {...secondaryAction} />}
         <Button variant="outline" icon="qr-code-scanner" label="Scan again" onPress={onScanAgain} />
       </Stack>
     </Stack>

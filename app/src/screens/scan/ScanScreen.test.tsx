@@ -19,7 +19,7 @@ async function renderScan(options: Parameters<typeof createCameraDevice>[0], par
   return device;
 }
 
-async function emitBarcodes(...events: { data: string; raw?: string; bounds?: object }[]) {
+async function emitBarcodes(...events: object[]) {
   await waitFor(() => expect(listCameraViews()).toHaveLength(1));
   await act(async () => events.forEach(listCameraViews()[0].onBarcodeScanned));
 }
@@ -58,18 +58,20 @@ test('stops the camera in the background, and restarts it with the torch off', a
   expect(listCameraViews()).toMatchObject([{ enableTorch: false }]);
 });
 
-test('rejects a UPC for the serial field, then returns the serial in the raw value', async () => {
-  const { api } = await renderScan({}, { returnTo: 'serial' });
+test('rejects a product UPC for the serial field, then returns the serial in the raw value', async () => {
+  const { api } = await renderScan({ responses: { 'GET /scan': PRODUCT_RESULT } }, { returnTo: 'serial' });
   await emitBarcodes({ data: UPC });
+  await screen.findByText("That's a part number");
   fireEvent.press(await screen.findByText('Scan again'));
   await emitBarcodes({ data: UPC }, { data: 'Nameplate', raw: 'MODEL NAC14030A S/N AB1234CD' });
 
   await screen.findByText('Warranty {"serial":"AB1234CD","model":"NAC14030A"}');
-  expect(api.getRequests('GET /scan')).toEqual([]);
+  expect(api.getRequests('GET /scan')).toHaveLength(1);
 });
 
 test('rejects an unlabelled model for the serial field, then takes the barcode nearest to the center', async () => {
-  const { api } = await renderScan({ responses: { 'GET /scan': PRODUCT_RESULT } }, { returnTo: 'serial' });
+  const modelResult = { ...PRODUCT_RESULT, product: createProductSummary({ kind: 'model' }) };
+  const { api } = await renderScan({ responses: { 'GET /scan': modelResult } }, { returnTo: 'serial' });
   await emitBarcodes({ data: 'NAC14030A' });
   await screen.findByText("That's a model number");
   fireEvent.press(screen.getByText('Scan again'));
@@ -82,6 +84,26 @@ test('rejects an unlabelled model for the serial field, then takes the barcode n
     { data: 'AB1234CD', bounds: buildBounds(270) },
   );
   await screen.findByText('Warranty {"serial":"AB1234CD"}');
+});
+
+test('ignores events without data and a partial ITF read', async () => {
+  const { api } = await renderScan({ responses: { 'GET /scan': PRODUCT_RESULT } });
+  await emitBarcodes({ data: null }, {}, { data: ' ' }, { type: 'itf14', data: '003600' }, { data: UPC });
+  await screen.findByText('PartDetail {"id":"10"}');
+  expect(api.getRequests('GET /scan').map(({ params }) => params)).toEqual([{ code: UPC }]);
+});
+
+test('returns a serial with a valid barcode check digit to Warranty', async () => {
+  const responses = { 'GET /scan': { kind: 'unrecognized', searchText: '230112345670' } };
+  await renderScan({ responses }, { returnTo: 'serial' });
+  await emitBarcodes({ data: '230112345670' });
+  expect(await screen.findByText('Warranty {"serial":"230112345670"}')).toBeTruthy();
+});
+
+test('returns a model with its serial to the search field', async () => {
+  await renderScan({}, { returnTo: 'search' });
+  await emitBarcodes({ data: '1PNAC14030A SAB1234CD' });
+  expect(await screen.findByText('Parts {"q":"M/N NAC14030A S/N AB1234CD"}')).toBeTruthy();
 });
 
 test('retries the captured code after a failed lookup', async () => {

@@ -19,7 +19,7 @@ import { useCodeCapture } from './useCodeCapture';
 import { Viewfinder } from './Viewfinder';
 
 /** With large text or a short window, the panel scrolls beyond this fraction of the window height. */
-const MAX_PANEL_HEIGHT_RATIO = 0.5;
+const MAX_PANEL_HEIGHT_RATIO = 0.7;
 
 interface ScannerProps {
   /** The field that started the scan. Without one, the catalog decides which screen opens. */

@@ -10,8 +10,13 @@ export function SerialCheck(props: { code: string; onScanAgain: () => void }): R
   const { code } = props;
   const navigation = useAppNavigation();
   const { data, isPending } = useScanQuery(code);
-  const isCatalogNumber = data?.kind === 'product' || data?.kind === 'compressor_model';
-  const returnSerial = useCallback(() => void returnToField(navigation, 'serial', code), [navigation, code]);
+  const isCatalogNumber = (data?.kind === 'product' || data?.kind === 'compressor_model') && !data.serial;
+  const returnSerial = useCallback(() => {
+    // Of a model and a serial without labels, the catalog knows which is which.
+    if (data?.kind === 'product' && data.serial)
+      navigation.popTo('Warranty', { serial: data.serial, model: data.product.partNo });
+    else returnToField(navigation, 'serial', code);
+  }, [navigation, code, data]);
 
   useFocusEffect(
     useCallback(() => {
@@ -24,7 +29,7 @@ export function SerialCheck(props: { code: string; onScanAgain: () => void }): R
     <CodePanel
       {...props}
       icon="help-outline"
-      title="That's a model number"
+      title={`That's a ${data.kind === 'product' && data.product.kind === 'part' ? 'part' : 'model'} number`}
       message="Scan the code next to “Serial” or “S/N”."
       action={{
         label: 'Type the serial',

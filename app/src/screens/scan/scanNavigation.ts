@@ -1,11 +1,6 @@
-import {
-  decodeExactModel,
-  normalizeGtin,
-  normalizePartNumber,
-  parseScannedCode,
-  type ScanResult,
-} from '@coilside/domain';
+import { classifyText, type ProductSummary, type ScanResult } from '@coilside/domain';
 import type { Action } from '../../components';
+import { buildSerialParams, buildWarrantyParams } from '../../features/product/serialParams';
 import type { RootScreenProps, RootStackParamList } from '../../navigation/routes';
 import { openTab } from '../../navigation/useAppNavigation';
 
@@ -13,49 +8,50 @@ export type ScanField = NonNullable<NonNullable<RootStackParamList['Scan']>['ret
 type ScanNavigation = Pick<RootScreenProps<'Scan'>['navigation'], 'navigate' | 'popTo' | 'replace'>;
 
 /** Replaces Scan, so that Back does not read the same code again. */
+export function openScannedProduct(
+  navigation: ScanNavigation,
+  { id, kind }: ProductSummary,
+  serial: string | null,
+): void {
+  navigation.replace(kind === 'model' ? 'ModelDetail' : 'PartDetail', {
+    id,
+    ...buildSerialParams(kind, serial),
+  });
+}
+
 export function openScanResult(
   navigation: ScanNavigation,
   result: Exclude<ScanResult, { kind: 'unrecognized' }>,
 ): void {
-  if (result.kind === 'serial') {
-    navigation.replace('Warranty', { serial: result.serial, ...(result.model && { model: result.model }) });
-  } else if (result.kind === 'compressor_model') {
-    // `result.serial` is the compressor's own, and the warranty is filed under the unit's.
-    navigation.replace('CrossRefResults', { model: result.model });
-  } else if (result.product.kind === 'model') {
-    navigation.replace('ModelDetail', {
-      id: result.product.id,
-      ...(result.serial && { serial: result.serial }),
-    });
-  } else {
-    navigation.replace('PartDetail', { id: result.product.id });
-  }
+  if (result.kind === 'serial') navigation.replace('Warranty', buildWarrantyParams(result));
+  else if (result.kind === 'product') openScannedProduct(navigation, result.product, result.serial);
+  else navigation.replace('CrossRefResults', { model: result.model });
 }
 
-/** Returns true if `code` has no label, and so reads both as a serial and as a model number. */
+/** Returns true if `code` has no label, so that it could be a product's number as well as a serial. */
 export function isAmbiguousSerial(code: string): boolean {
-  const { partNumbers, serial } = parseScannedCode(code);
-  return partNumbers.some((text) => normalizePartNumber(text) === serial);
+  return classifyText(code, 'scanned').serial?.isLabelled === false;
 }
 
 /** Fills `field` from `code` without a request. Returns false, and stays, if `code` has no value for it. */
 export function returnToField(navigation: ScanNavigation, field: ScanField, code: string): boolean {
-  const { gtin, partNumbers, model, serial } = parseScannedCode(code);
+  const { gtins, partNumbers, compressor, serial, searchText } = classifyText(code, 'scanned');
   if (field === 'serial') {
-    if (serial) navigation.popTo('Warranty', { serial, ...(model && { model }) });
+    if (serial) navigation.popTo('Warranty', buildWarrantyParams(serial));
     return Boolean(serial);
   }
   if (field === 'compressor') {
-    const compressorModel =
-      partNumbers.find((text) => decodeExactModel(text)) ??
-      model ??
-      partNumbers.find((text) => !normalizeGtin(text));
+    const isBarcodeNumber = gtins.length > 0 && /^\d+$/.test(searchText);
+    const model =
+      compressor?.text ?? serial?.model ?? (partNumbers.length > 0 && !isBarcodeNumber && searchText);
     // Merging keeps the params that identify the unit.
-    if (compressorModel) navigation.popTo('CrossRef', { model: compressorModel }, { merge: true });
-    return Boolean(compressorModel);
+    if (model) navigation.popTo('CrossRef', { model }, { merge: true });
+    return Boolean(model);
   }
-  const searchText = partNumbers[0] ?? gtin ?? serial;
-  if (searchText) openTab(navigation, 'Parts', { q: searchText });
+  // The search field is classified again, so a serial goes there with its label.
+  const serialText = serial && (serial.isLabelled || serial.model) && `S/N ${serial.serial}`;
+  const modelPrefix = searchText === serial?.serial ? '' : `M/N ${searchText} `;
+  if (searchText) openTab(navigation, 'Parts', { q: serialText ? modelPrefix + serialText : searchText });
   return Boolean(searchText);
 }
 

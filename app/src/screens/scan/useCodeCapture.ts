@@ -6,7 +6,7 @@ const REPEAT_DELAY_MS = 3000;
 interface CodeCapture {
   /** Null while scanning. */
   code: string | null;
-  /** Returns false for a repeated event, which the caller must ignore. */
+  /** Returns false for a repeated or blank event, which the caller must ignore. */
   captureCode(code: string): boolean;
   resumeCapture(): void;
 }
@@ -21,7 +21,7 @@ export function useCodeCapture(): CodeCapture {
     code,
     captureCode(newCode) {
       const isRepeat = newCode === suppression.current.code && Date.now() < suppression.current.expiresAt;
-      if (isPaused.current || isRepeat) return false;
+      if (isPaused.current || isRepeat || newCode.trim() === '') return false;
       isPaused.current = true;
       setCode(newCode);
       return true;

@@ -28,7 +28,7 @@ export function CommonParts({ onSelect }: { onSelect: (searchText: string) => vo
         {COMMON_PARTS.map(({ label, searchText, illustration }) => (
           <Card
             key={label}
-            padding="sm"
+            padding="none"
             gap="xs"
             onPress={() => onSelect(`${searchText} `)}
             style={[styles.tile, hasLargeText && styles.wideTile]}
@@ -45,6 +45,6 @@ export function CommonParts({ onSelect }: { onSelect: (searchText: string) => vo
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, flexBasis: '28%', alignItems: 'center' },
+  tile: { flexGrow: 1, flexBasis: '28%', alignItems: 'center', justifyContent: 'center', minHeight: 104 },
   wideTile: { flexBasis: 'auto', minWidth: '40%' },
 });

@@ -1,12 +1,20 @@
-import { normalizePartNumber, type ProductSummary, type SearchShortcut } from '@coilside/domain';
+import {
+  hasDocumentWord,
+  listSearchShortcuts,
+  type ProductSummary,
+  type SearchShortcut,
+} from '@coilside/domain';
 import { partition } from 'es-toolkit';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { useDocumentsQuery } from '../../api/documents';
 import { AppText, Button, Card, EmptyState, SkeletonList } from '../../components';
 import { AccessGate } from '../../features/account/AccessGate';
 import { QueryState } from '../../features/query/QueryState';
 import { DefaultStoreRow } from '../../features/stores/DefaultStoreRow';
 import { useCallAction } from '../../features/stores/useCallAction';
 import { useNearbyStores } from '../../features/stores/useNearbyStores';
+import { DocumentResults } from './DocumentResults';
+import { FilterChips } from './FilterChips';
 import { ResultSections } from './ResultSections';
 import { ShortcutCard } from './ShortcutCard';
 import type { ProductSearch } from './useProductSearch';
@@ -17,6 +25,7 @@ interface SearchResultsProps {
   selectedProductId: string | undefined;
   onOpenProduct: (product: ProductSummary) => void;
   onOpenShortcut: (shortcut: SearchShortcut) => void;
+  onAdded: () => void;
 }
 
 function NoResults({ text, hasShortcuts }: { text: string; hasShortcuts: boolean }): ReactElement {
@@ -43,38 +52,64 @@ function NoResults({ text, hasShortcuts }: { text: string; hasShortcuts: boolean
 
 export function SearchResults({
   text,
-  search: { query, isCurrent, shortcuts, showMore },
+  search: { query, isCurrent, classification, filters, showMore },
   selectedProductId,
   onOpenProduct,
   onOpenShortcut,
+  onAdded,
 }: SearchResultsProps): ReactElement {
   const { myStore, stores } = useNearbyStores();
-  const partKeys = query.data?.items.map(({ partNo }) => normalizePartNumber(partNo)) ?? [];
-  // Most part numbers are also valid serials. A whole one gets no warranty offer; a fragment gets it last.
+  const { searchText: q } = classification;
+  const items = query.data?.items ?? [];
+  const shortcuts = listSearchShortcuts(classification, items);
   const [trailingShortcuts, leadingShortcuts] = partition(
-    shortcuts.filter((shortcut) => shortcut.kind !== 'warranty' || !partKeys.includes(shortcut.serial)),
-    (shortcut) => shortcut.kind === 'warranty' && partKeys.some((key) => key.includes(shortcut.serial)),
+    shortcuts,
+    (shortcut) => shortcut.kind === 'warranty' && !shortcut.isLabelled && !shortcut.model && items.length > 0,
   );
+
+  const asksForDocuments = hasDocumentWord(q);
+  const hasNoProducts = isCurrent && query.data?.items.length === 0 && !filters.isFiltered;
+  const offersDocuments = q !== '' && (asksForDocuments || hasNoProducts || items[0]?.kind === 'model');
+  const documentsQuery = useDocumentsQuery({ q }, offersDocuments);
+  const documents = (offersDocuments && documentsQuery.data) || [];
+  // "Manual reset limit switch" has a document's word, but a part has all of its words.
+  const areDocumentsFirst =
+    asksForDocuments && !items.some(({ kind, match }) => kind === 'part' && match === 'description');
+
+  function renderEmptyList(): ReactNode {
+    if (!isCurrent) return <SkeletonList />;
+    if (documents.length > 0) return null;
+    if (!filters.isFiltered) return <NoResults text={text} hasShortcuts={shortcuts.length > 0} />;
+    return (
+      <EmptyState
+        icon="filter-alt-off"
+        tone="neutral"
+        title={filters.inStock ? `No match in stock at ${myStore?.name}` : 'Nothing matches these filters'}
+      >
+        <Button variant="outline" label="Clear filters" onPress={filters.clearFilters} />
+      </EmptyState>
+    );
+  }
+
   return (
     <>
+      {(filters.isFiltered || items.some(({ kind }) => kind !== 'model') || items.length > 1) && (
+        <FilterChips filters={filters} />
+      )}
       <ShortcutCard shortcuts={leadingShortcuts} onOpen={onOpenShortcut} />
+      {areDocumentsFirst && <DocumentResults q={q} documents={documents} />}
       <QueryState query={query} cacheMessage="Stock and prices may have changed.">
         {(response, { isCached }) => {
-          if (response.items.length === 0) {
-            return isCurrent ? (
-              <NoResults text={text} hasShortcuts={shortcuts.length > 0} />
-            ) : (
-              <SkeletonList />
-            );
-          }
+          if (response.items.length === 0) return renderEmptyList();
           return (
             <>
               <ResultSections
                 response={response}
-                text={text}
+                query={q}
                 isCached={isCached}
                 selectedProductId={selectedProductId}
                 onOpen={onOpenProduct}
+                onAdded={onAdded}
               />
               {response.hasMore && (showMore || query.isPlaceholderData) && (
                 <Button
@@ -101,6 +136,7 @@ export function SearchResults({
           );
         }}
       </QueryState>
+      {!areDocumentsFirst && <DocumentResults q={q} documents={documents} />}
       <ShortcutCard shortcuts={trailingShortcuts} onOpen={onOpenShortcut} />
     </>
   );

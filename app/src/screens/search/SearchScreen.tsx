@@ -1,4 +1,4 @@
-import type { ProductSummary, SearchTarget } from '@coilside/domain';
+import { findSerialBeside, type ProductSummary, type SearchTarget } from '@coilside/domain';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { Keyboard, type ScrollView, StyleSheet } from 'react-native';
 import {
@@ -8,15 +8,20 @@ import {
   ScrollArea,
   SplitView,
   useBreakpoint,
+  useIsKeyboardVisible,
+  useStableCallback,
 } from '../../components';
 import { SPACE } from '../../constants/theme';
+import { ViewOrderBar } from '../../features/product/list/ViewOrderBar';
 import { ProductPane } from '../../features/product/ProductPane';
+import { buildWarrantyParams } from '../../features/product/serialParams';
 import { useProductNavigation } from '../../features/product/useProductNavigation';
 import { useSearchText } from '../../features/query/useSearchText';
+import { useTextReplacement } from '../../features/query/useTextReplacement';
 import { RecentLookups } from '../../features/recentLookups/RecentLookups';
 import type { TabScreenProps } from '../../navigation/routes';
 import { CommonParts } from './CommonParts';
-import { SearchHeader } from './SearchHeader';
+import { PricesButton, SearchHeader } from './SearchHeader';
 import { SearchResults } from './SearchResults';
 import { useProductSearch } from './useProductSearch';
 import { useSearchSubmit } from './useSearchSubmit';
@@ -34,10 +39,14 @@ function NoSelection(): ReactElement {
 
 export function SearchScreen(screenProps: TabScreenProps<'Parts'>): ReactElement {
   const { navigation } = screenProps;
-  const { isSplit } = useBreakpoint();
-  const { openProduct } = useProductNavigation();
-  const { text, searchText, setText } = useSearchText(screenProps);
-  const search = useProductSearch(text, searchText);
+  const { isSplit, hasLargeText } = useBreakpoint();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const { openProductWithSerial } = useProductNavigation();
+  const searchInput = useSearchText(screenProps);
+  const { text, searchText, setText } = searchInput;
+  const search = useProductSearch(searchInput, (q) => navigation.setParams({ q }));
+  const { inputProps, selectText } = useTextReplacement(text);
+  const handleAdded = useStableCallback(selectText);
   const [selectedProduct, setSelectedProduct] = useState<ProductSummary | null>(null);
   const listRef = useRef<ScrollView>(null);
 
@@ -45,15 +54,15 @@ export function SearchScreen(screenProps: TabScreenProps<'Parts'>): ReactElement
     listRef.current?.scrollTo({ y: 0, animated: false });
   }, [searchText]);
 
-  function showProduct(product: ProductSummary): void {
+  const showProduct = useStableCallback((product: ProductSummary) => {
     Keyboard.dismiss();
     if (isSplit) setSelectedProduct(product);
-    else openProduct(product);
-  }
+    else openProductWithSerial(product, findSerialBeside(search.classification, product.partNo));
+  });
 
   function openTarget(target: SearchTarget): void {
     if (target.kind === 'product') showProduct(target.product);
-    else if (target.kind === 'warranty') navigation.navigate('Warranty', { serial: target.serial });
+    else if (target.kind === 'warranty') navigation.navigate('Warranty', buildWarrantyParams(target));
     else navigation.navigate('CrossRefResults', { model: target.model });
   }
 
@@ -62,11 +71,22 @@ export function SearchScreen(screenProps: TabScreenProps<'Parts'>): ReactElement
     <Screen
       scroll={false}
       width={isSplit ? 'wide' : 'content'}
-      header={<SearchHeader {...screenProps} text={text} onChangeText={setText} onSubmit={submitSearch} />}
+      header={
+        <SearchHeader
+          {...screenProps}
+          text={text}
+          inputProps={inputProps}
+          onChangeText={setText}
+          onSubmit={submitSearch}
+        />
+      }
+      // Beside a detail pane, the header has the cart, and the pane has the main button.
+      footer={!isSplit && !isKeyboardVisible && <ViewOrderBar />}
     >
       <SplitView
         list={
           <ScrollArea ref={listRef} contentContainerStyle={styles.list}>
+            {hasLargeText && <PricesButton />}
             {text.trim() === '' ? (
               <>
                 <RecentLookups />
@@ -79,6 +99,7 @@ export function SearchScreen(screenProps: TabScreenProps<'Parts'>): ReactElement
                 selectedProductId={isSplit ? selectedProduct?.id : undefined}
                 onOpenProduct={showProduct}
                 onOpenShortcut={openTarget}
+                onAdded={handleAdded}
               />
             )}
           </ScrollArea>

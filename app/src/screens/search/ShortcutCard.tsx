@@ -1,6 +1,6 @@
 import type { SearchShortcut } from '@coilside/domain';
 import type { ReactElement } from 'react';
-import { HeroCard, IconTile, ListRow, type ListRowProps } from '../../components';
+import { HeroCard, IconTile, joinIdentifiers, ListRow, type ListRowProps } from '../../components';
 
 interface ShortcutCardProps {
   shortcuts: readonly SearchShortcut[];
@@ -12,12 +12,12 @@ function describeShortcut(shortcut: SearchShortcut): Pick<ListRowProps, 'leading
     return {
       leading: <IconTile icon="verified-user" tone="highlight" size={44} />,
       title: `Check warranty for ${shortcut.serial}`,
-      subtitle: 'If this is a serial number',
+      subtitle: shortcut.isLabelled ? shortcut.model : 'If this is a serial number',
     };
   }
   return {
     leading: <IconTile icon="swap-horiz" tone="highlight" size={44} />,
-    title: `Cross-reference ${shortcut.model}`,
+    title: joinIdentifiers(`Cross-reference ${shortcut.model}`),
     subtitle: shortcut.summary ?? 'If this is a compressor model',
   };
 }

@@ -4,12 +4,12 @@ import { useEffect, useRef } from 'react';
 import type { ProductSearch } from './useProductSearch';
 
 /**
- * Returns the handler for Enter, which opens the obvious result of `text`. Enter can precede the response, as
- * it does with a keyboard-wedge scanner; it then waits, unless the text changes or the user leaves.
+ * Returns the handler for Enter, which opens the obvious result of `text`. A USB scanner types a code and presses
+ * Enter before the response arrives; the handler then waits for it, unless the text changes or the user leaves.
  */
 export function useSearchSubmit(
   text: string,
-  { query, isCurrent, shortcuts }: ProductSearch,
+  { query, isCurrent, classification, filters }: ProductSearch,
   openTarget: (target: SearchTarget) => void,
 ): () => void {
   const isFocused = useIsFocused();
@@ -19,8 +19,9 @@ export function useSearchSubmit(
     if (submittedTextRef.current !== text || !isFocused) submittedTextRef.current = null;
     if (submittedTextRef.current === null || !isCurrent || query.isPending) return;
     submittedTextRef.current = null;
-    const target = query.data && selectSearchTarget(query.data.items, shortcuts);
-    if (target) openTarget(target);
+    const target = query.data && selectSearchTarget(classification, query.data.items);
+    // A filter can hide the product that the text names, which would leave the serial as the only guess.
+    if (target && (target.kind === 'product' || !filters.isFiltered)) openTarget(target);
   }
 
   useEffect(resolveSubmission);

@@ -1,6 +1,7 @@
 import type { RefrigerantName } from '@coilside/domain';
 import type { ReactElement } from 'react';
-import { Card, type Option, Screen, Section, SegmentedControl } from '../../components';
+import { Card, type Option, Screen, Section, SegmentedControl, Switch } from '../../components';
+import { useArePricesHidden } from '../../context/PricesHiddenContext';
 import { useAuth } from '../../context/useAuth';
 import { SignOutRow } from '../../features/account/SignOutRow';
 import { ScreenHeader } from '../../features/header/ScreenHeader';
@@ -26,7 +27,8 @@ function changeDefaultRefrigerant(defaultRefrigerant: RefrigerantName): void {
 }
 
 export function SettingsScreen(): ReactElement {
-  const { user } = useAuth();
+  const { user, hasTradeAccess } = useAuth();
+  const arePricesHidden = useArePricesHidden();
   const theme = usePreferencesStore((state) => state.theme);
   const defaultRefrigerant = useDefaultRefrigerant();
   return (
@@ -44,6 +46,19 @@ export function SettingsScreen(): ReactElement {
           onChange={changeDefaultRefrigerant}
         />
       </Section>
+      {hasTradeAccess && (
+        <Section title="Prices">
+          <Card divided>
+            <Switch
+              icon="visibility-off"
+              label="Hide prices"
+              description="For when your customer can see the screen"
+              value={arePricesHidden}
+              onChange={(value) => updatePreferences({ arePricesHidden: value })}
+            />
+          </Card>
+        </Section>
+      )}
       <Section title="Notifications">
         <PromotionOptIn />
       </Section>

@@ -1,4 +1,4 @@
-import { suggestSerial, type WarrantyQuery } from '@coilside/domain';
+import { classifyText, suggestSerial, type WarrantyQuery } from '@coilside/domain';
 import { type ReactElement, useId } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { View } from 'react-native';
@@ -21,7 +21,10 @@ export function SerialField({ control, autoFocus, onSubmit }: SerialFieldProps):
   } = useController({ control, name: 'serial' });
   // Every serial is too short while it is being typed.
   const errorMessage = error?.type === 'too_small' && !isSubmitted ? undefined : error?.message;
-  const suggestedSerial = suggestSerial(value);
+  // The label of "S/N AB1234CD" is no part of the serial.
+  const { serial: reading } = classifyText(value, 'typed');
+  const suggestedSerial =
+    reading?.isLabelled && reading.serial !== value ? reading.serial : suggestSerial(value);
 
   function submitSuggestion(): void {
     onChange(suggestedSerial);

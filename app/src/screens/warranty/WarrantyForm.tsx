@@ -1,4 +1,4 @@
-import { type WarrantyLookup, type WarrantyQuery, warrantyQuerySchema } from '@coilside/domain';
+import { classifyText, type WarrantyLookup, type WarrantyQuery, warrantyQuerySchema } from '@coilside/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement, useEffect } from 'react';
 import { useForm } from 'react-hook-form';
@@ -11,7 +11,7 @@ import { ScreenHeader } from '../../features/header/ScreenHeader';
 import { ErrorBanner } from '../../features/query/ErrorBanner';
 import type { QueryResult } from '../../features/query/useCacheNotice';
 import { RecentLookups } from '../../features/recentLookups/RecentLookups';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { openTab, useAppNavigation } from '../../navigation/useAppNavigation';
 import { SerialField } from './SerialField';
 
 interface WarrantyFormProps {
@@ -19,20 +19,37 @@ interface WarrantyFormProps {
   lookup: Partial<WarrantyQuery>;
   initialValues: Partial<WarrantyQuery>;
   query: QueryResult<WarrantyLookup>;
-  onChangeLookup: (lookup: WarrantyQuery) => void;
+  isChecking: boolean;
+  onChangeLookup: (lookup: WarrantyQuery & { alternateSerial?: string }) => void;
 }
 
 const NOT_FOUND_MESSAGE = 'No record for this serial. Check the characters or add the model number.';
 
-function LookupFailure({ query: { error, refetch } }: Pick<WarrantyFormProps, 'query'>): ReactElement {
-  if (error?.status === 404) return <Banner tone="warning" icon="search-off" title={NOT_FOUND_MESSAGE} />;
-  return <ErrorBanner error={error} onRetry={() => void refetch()} />;
+function LookupFailure({
+  lookup,
+  query: { error, refetch },
+}: Pick<WarrantyFormProps, 'lookup' | 'query'>): ReactElement {
+  const navigation = useAppNavigation();
+  if (error?.status !== 404) return <ErrorBanner error={error} onRetry={() => void refetch()} />;
+  return (
+    <>
+      <Banner tone="warning" icon="search-off" title={NOT_FOUND_MESSAGE} />
+      <Button
+        variant="outline"
+        size="small"
+        icon="search"
+        label="Search for it as a part or model"
+        onPress={() => openTab(navigation, 'Parts', { q: lookup.serial })}
+      />
+    </>
+  );
 }
 
 export function WarrantyForm({
   lookup,
   initialValues,
   query,
+  isChecking,
   onChangeLookup,
 }: WarrantyFormProps): ReactElement {
   const navigation = useAppNavigation();
@@ -53,7 +70,9 @@ export function WarrantyForm({
     const model = typedModel.toUpperCase() || undefined;
     Keyboard.dismiss();
     reset({ serial, model: model ?? '' });
-    if (serial !== lookup.serial || model !== lookup.model) onChangeLookup({ serial, model });
+    const alternateSerial = classifyText(serial, 'typed').serial?.alternateSerial;
+    if (serial !== lookup.serial || model !== lookup.model)
+      onChangeLookup({ serial, alternateSerial, model });
     else if (hasTradeAccess) void query.refetch();
     if (!hasTradeAccess) navigation.navigate('SignIn');
   });
@@ -65,19 +84,14 @@ export function WarrantyForm({
       header={<ScreenHeader title="Warranty" />}
       footer={
         <ActionBar>
-          <Button
-            label="Check warranty"
-            icon="verified-user"
-            loading={query.isFetching}
-            onPress={handlePress}
-          />
+          <Button label="Check warranty" icon="verified-user" loading={isChecking} onPress={handlePress} />
         </ActionBar>
       }
     >
       <PageHeading overline="Is it covered?" title="What's the unit's serial?" />
       <Stack gap="md">
         <SerialField control={control} autoFocus={!lookup.serial} onSubmit={handlePress} />
-        {!query.isFetching && !isSerialEdited && <LookupFailure query={query} />}
+        {!isChecking && !isSerialEdited && <LookupFailure lookup={lookup} query={query} />}
         <FormTextField
           control={control}
           name="model"

@@ -6,7 +6,7 @@ import { takePhoto } from './phonePhotos';
 import { useCenteredBarcodes } from './useCenteredBarcodes';
 
 const SCANNER_SETTINGS: BarcodeSettings = {
-  barcodeTypes: ['qr', 'upc_a', 'ean13', 'code128', 'code39', 'datamatrix'],
+  barcodeTypes: ['qr', 'upc_a', 'upc_e', 'ean13', 'ean8', 'itf14', 'code128', 'code39', 'datamatrix'],
 };
 
 export function CameraPreview({ isTorchOn, onCode, onReady, onFailure }: CameraPreviewProps): ReactElement {

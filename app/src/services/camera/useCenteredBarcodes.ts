@@ -1,3 +1,4 @@
+import { isCaseCode } from '@coilside/domain';
 import type { BarcodeScanningResult, CameraViewProps } from 'expo-camera';
 import { sortBy } from 'es-toolkit';
 import { useEffect, useRef } from 'react';
@@ -5,6 +6,13 @@ import { getScanFrameSize } from './frames';
 
 /** iOS reports each barcode of an image as its own event. Events within this time are compared. */
 const BATCH_DURATION_MS = 150;
+
+/** Returns an empty string for an event without data, and for a part of an ITF barcode, which decodes as a shorter number. */
+function getCode({ type, raw, data }: Partial<BarcodeScanningResult>): string {
+  // On Android `data` is ML Kit's display value, which can omit part of the encoded text.
+  const code = raw || data || '';
+  return type === 'itf14' && !isCaseCode(code) ? '' : code;
+}
 
 /** Returns `CameraView` props that report the barcodes in the scan frame to `onCode`, nearest to the center first. */
 export function useCenteredBarcodes(
@@ -35,12 +43,12 @@ export function useCenteredBarcodes(
   }
 
   function flushBatch(): void {
-    // On Android `data` is ML Kit's display value, which can omit part of the encoded text.
-    for (const { raw, data } of sortBy(batch.current.splice(0), [calculateCenterDistance]))
-      onCode?.(raw ?? data);
+    for (const barcode of sortBy(batch.current.splice(0), [calculateCenterDistance]))
+      onCode?.(getCode(barcode));
   }
 
   function addToBatch(barcode: BarcodeScanningResult): void {
+    if (getCode(barcode) === '') return;
     // Android reports only the first barcode of an image, so a neighboring one would have no rival in its batch.
     if (isOutsideFrame(barcode)) return;
     if (batch.current.length === 0) timer.current = setTimeout(flushBatch, BATCH_DURATION_MS);

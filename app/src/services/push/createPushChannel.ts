@@ -1,4 +1,5 @@
-import type { UserNotification } from '@coilside/domain';
+import { maskPrices, type UserNotification } from '@coilside/domain';
+import { usePreferencesStore } from '../../state/preferences';
 import type { NetworkMonitor } from '../Services';
 import { startNotificationPoller } from './notificationPoller';
 import type { PushChannel, PushMessage } from './PushChannel';
@@ -6,6 +7,11 @@ import { createSystemNotifier } from './systemNotifier';
 
 /** Of a backlog only the newest messages are delivered; the notification list has the others. */
 const MAX_BATCH_SIZE = 3;
+
+function applyPriceVisibility(notification: UserNotification): UserNotification {
+  if (!usePreferencesStore.getState().arePricesHidden) return notification;
+  return { ...notification, title: maskPrices(notification.title), body: maskPrices(notification.body) };
+}
 
 /** Creates the channel that receives notifications from the app's own API. */
 export function createPushChannel(network: NetworkMonitor): PushChannel {
@@ -15,7 +21,9 @@ export function createPushChannel(network: NetworkMonitor): PushChannel {
   async function deliverNotification(notification: UserNotification): Promise<void> {
     const hasSystemBanner = await notifier
       .getPermission()
-      .then((permission) => permission === 'granted' && presentNotification(notification))
+      .then(
+        (permission) => permission === 'granted' && presentNotification(applyPriceVisibility(notification)),
+      )
       .catch(() => false);
     handlers.forEach((handler) => handler({ ...notification, hasSystemBanner }));
   }

@@ -10,22 +10,26 @@ interface ChipProps extends Omit<TouchableProps, 'children'> {
   icon?: IconName;
   /** When set, the chip is a checkbox; otherwise it is a button. */
   selected?: boolean;
+  /** The chip opens a list of choices. It is then a button, and `selected` only fills it. */
+  hasMenu?: boolean;
 }
 
-export function Chip({ label, icon, selected, style, ...touchableProps }: ChipProps): ReactElement {
+export function Chip({ label, icon, selected, hasMenu, style, ...touchableProps }: ChipProps): ReactElement {
   const styles = useStyles();
   const color = selected ? 'onSelected' : 'textSupporting';
+  const isCheckbox = selected !== undefined && !hasMenu;
   return (
     <Touchable
-      role={selected === undefined ? 'button' : 'checkbox'}
-      aria-checked={selected}
+      role={isCheckbox ? 'checkbox' : 'button'}
+      aria-checked={isCheckbox ? selected : undefined}
       {...touchableProps}
-      style={[styles.chip, selected && styles.selected, style]}
+      style={[styles.chip, hasMenu && styles.withMenu, selected && styles.selected, style]}
     >
       {icon && <Icon name={icon} size={18} color={color} />}
       <AppText variant="bodyStrong" color={color}>
         {label}
       </AppText>
+      {hasMenu && <Icon name="expand-more" size={18} color={color} />}
     </Touchable>
   );
 }
@@ -44,5 +48,6 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  withMenu: { gap: SPACE.none, paddingLeft: SPACE.md, paddingRight: 6 },
   selected: { borderColor: colors.selected, backgroundColor: colors.selected },
 }));

@@ -1,6 +1,7 @@
 import { formatItemCount, type KitCategory, type KitSummary } from '@coilside/domain';
 import type { ReactElement } from 'react';
 import { ActionBar, AppText, Button, PriceText, Row, Stack } from '../../../components';
+import { useArePricesHidden } from '../../../context/PricesHiddenContext';
 import { useAuth } from '../../../context/useAuth';
 import { usePriceLabel } from '../../../features/account/usePriceLabel';
 import { getLineDetails } from '../../../features/crossref/lookup/getLineDetails';
@@ -27,6 +28,7 @@ export function AddKitBar({ summary, lookup, onBlocked }: AddKitBarProps): React
   const navigation = useAppNavigation();
   const { hasTradeAccess } = useAuth();
   const priceLabel = usePriceLabel(lookup.savedStatus !== null);
+  const arePricesHidden = useArePricesHidden();
   const addToCart = useAddToCart();
 
   const { products, pendingSlots, totalCents, note: requestNote } = summary;
@@ -59,7 +61,8 @@ export function AddKitBar({ summary, lookup, onBlocked }: AddKitBarProps): React
         <Row>
           <Stack flex gap="none">
             <AppText color="textSupporting">
-              {formatItemCount(products.length)}, {priceLabel.toLowerCase()} before tax
+              {formatItemCount(products.length)}
+              {!arePricesHidden && `, ${priceLabel.toLowerCase()} before tax`}
             </AppText>
             {store && (
               <AppText variant="bodySmall" color={shortCount > 0 ? 'danger' : undefined}>

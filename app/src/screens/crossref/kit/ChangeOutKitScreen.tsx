@@ -38,7 +38,7 @@ import { AddKitBar } from './AddKitBar';
 import { KitItems } from './KitItems';
 import { KitStoreSection } from './KitStoreSection';
 
-const HEADER = <ScreenHeader title="Change-out kit" showCart />;
+const HEADER = <ScreenHeader title="Change-out kit" showCart showPriceToggle />;
 
 interface KitViewProps {
   replacement: Replacement;

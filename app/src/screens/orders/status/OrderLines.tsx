@@ -6,6 +6,7 @@ import {
   listPickedLines,
   type Order,
   type OrderLine,
+  type OrderTotals,
 } from '@coilside/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -24,10 +25,23 @@ import {
   useCurrentMinute,
 } from '../../../components';
 import { CONTROL_HEIGHT, SPACE } from '../../../constants/theme';
+import { useArePricesHidden } from '../../../context/PricesHiddenContext';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { OrderLineRow } from './OrderLineRow';
 import { RemainderCard } from './RemainderCard';
 import { type CardStatus, StatusCard } from './StatusCard';
+
+function SubtotalRow({ totals }: { totals: OrderTotals }): ReactElement {
+  const arePricesHidden = useArePricesHidden();
+  return (
+    <Row wrap justify="space-between">
+      <AppText color="textSupporting">
+        {arePricesHidden ? 'Prices are hidden' : 'Subtotal before tax'}
+      </AppText>
+      <SubtotalText variant="heading" totals={totals} />
+    </Row>
+  );
+}
 
 /** Returns an array, so that a divided card draws a divider between the rows. */
 function renderPricedRows(order: Order, lines: readonly OrderLine[]): ReactElement[] {
@@ -35,10 +49,7 @@ function renderPricedRows(order: Order, lines: readonly OrderLine[]): ReactEleme
   return [
     ...lines.map((line) => <OrderLineRow key={line.productId} line={line} />),
     <Stack key="subtotal" gap="xs" style={styles.subtotal}>
-      <Row wrap justify="space-between">
-        <AppText color="textSupporting">Subtotal before tax</AppText>
-        <SubtotalText variant="heading" totals={totals} />
-      </Row>
+      <SubtotalRow totals={totals} />
       {isOrderOpen(order.state) && <PaymentNote accountNo={order.accountNo} totals={totals} />}
     </Stack>,
   ];

@@ -12,6 +12,7 @@ import { StyleSheet } from 'react-native';
 import { AppText, formatPickedCount, HeroHeader, OrderStateBadge, SubtotalText } from '../../../components';
 import { SPACE } from '../../../constants/theme';
 import { formatOrderHeadline } from '../../../features/orders/orderText';
+import { usePriceToggle } from '../../../features/prices/usePriceToggle';
 import { StoreContactButtons } from '../../../features/stores/StoreContactButtons';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 
@@ -34,13 +35,14 @@ function OrderSummary({ order }: { order: Order }): ReactNode {
 export function OrderStatusHeader({ order }: { order: Order }): ReactElement {
   const { id, number, state, store } = order;
   const navigation = useAppNavigation();
+  const priceToggle = usePriceToggle();
   const editAction = { label: 'Edit or cancel', onPress: () => navigation.navigate('EditOrder', { id }) };
   const isPickedUp = state === 'picked_up';
   return (
     <HeroHeader
       title={`Order ${number}`}
       onBack={() => navigation.goBack()}
-      actions={canEditOrder(state) ? [editAction] : []}
+      actions={compact([canEditOrder(state) && editAction, priceToggle])}
       headline={formatOrderHeadline(order)}
       illustration={!isPickedUp && <OrderStateBadge state={state} />}
     >

@@ -6,7 +6,9 @@ import { describeError } from '../../../api/describeError';
 import { useAnswerSubstituteMutation } from '../../../api/orders';
 import { AppText, Button, joinIdentifiers, ProductTile, Row, Stack, useToast } from '../../../components';
 import { SPACE } from '../../../constants/theme';
+import { PricesHiddenContext } from '../../../context/PricesHiddenContext';
 import { SubstituteSummary } from '../../../features/orders/SubstituteSummary';
+import { usePriceReveal } from '../../../features/prices/usePriceReveal';
 import { StatusCard } from './StatusCard';
 
 interface SubstituteOfferProps {
@@ -19,6 +21,8 @@ interface SubstituteOfferProps {
 export function SubstituteOffer({ order, line, substitute }: SubstituteOfferProps): ReactElement {
   const mutation = useAnswerSubstituteMutation(order.id, line.productId);
   const { showToast } = useToast();
+  const { isHidden, revealPrice } = usePriceReveal();
+  const hasUnseenPrice = isHidden && substitute.unitPriceCents !== line.unitPriceCents;
   const pendingDecision = mutation.isPending ? mutation.variables.decision : undefined;
 
   function showFailure(error: ApiError): void {
@@ -44,7 +48,10 @@ export function SubstituteOffer({ order, line, substitute }: SubstituteOfferProp
         <Row gap="md" align="flex-start">
           <ProductTile product={substitute} size={56} />
           <Stack flex>
-            <SubstituteSummary line={line} substitute={substitute} />
+            <PricesHiddenContext value={isHidden}>
+              <SubstituteSummary line={line} substitute={substitute} />
+            </PricesHiddenContext>
+            {hasUnseenPrice && <AppText variant="bodyStrong">Its price is different</AppText>}
           </Stack>
         </Row>
         <AppText variant="bodySmall" color="textSupporting">
@@ -63,10 +70,10 @@ export function SubstituteOffer({ order, line, substitute }: SubstituteOfferProp
           <Button
             flex
             variant="filled"
-            label="Accept"
+            label={hasUnseenPrice ? 'Show price' : 'Accept'}
             loading={pendingDecision === 'accept'}
             disabled={pendingDecision === 'decline'}
-            onPress={() => sendAnswer('accept')}
+            onPress={hasUnseenPrice ? revealPrice : () => sendAnswer('accept')}
           />
         </Row>
       </Stack>

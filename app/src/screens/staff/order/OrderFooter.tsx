@@ -17,6 +17,7 @@ import {
   Stack,
   SubtotalText,
 } from '../../../components';
+import { useArePricesHidden } from '../../../context/PricesHiddenContext';
 import { SPACE } from '../../../constants/theme';
 import { NextStepButton } from '../NextStepButton';
 import { usePickDrafts } from '../pickDrafts';
@@ -73,7 +74,8 @@ export function OrderFooter({ order }: { order: Order }): ReactElement {
   const { hasTable } = useCounterLayout();
   const isOpen = isOrderOpen(order.state);
   const button = isOpen && <MainButton order={order} />;
-  const totalLabel = isOpen ? 'Today' : 'Total';
+  const arePricesHidden = useArePricesHidden();
+  const totalLabel = `${isOpen ? 'Today' : 'Total'}, ${hasTable ? "at the account's prices" : 'before tax'}`;
   return (
     <ActionBar>
       <Row gap={hasTable ? 'xl' : 'md'}>
@@ -83,7 +85,7 @@ export function OrderFooter({ order }: { order: Order }): ReactElement {
         <Stack gap="none" align="flex-end" style={styles.total}>
           <SubtotalText variant="title" totals={calculateOrderTotals(listPickedLines(order.lines))} />
           <AppText variant="bodySmall" align="right">
-            {totalLabel}, {hasTable ? "at the account's prices" : 'before tax'}
+            {arePricesHidden ? 'Prices are hidden' : totalLabel}
           </AppText>
         </Stack>
         {hasTable && button}

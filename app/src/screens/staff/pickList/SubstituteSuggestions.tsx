@@ -12,7 +12,7 @@ import {
   StockText,
 } from '../../../components';
 import { MatchGradeBadge } from '../../../features/crossref/MatchGradeBadge';
-import { MatchReason } from '../../../features/orders/ProductSearchSheet';
+import { MatchReason } from '../../../features/product/list/MatchReason';
 import { CounterProductRow } from './CounterProductRow';
 import type { LineProps } from './usePickLine';
 
