@@ -40,7 +40,7 @@ export function createPair(kind, sourceModel, { productId }, matchNotes = '') {
   };
 }
 
-function createCatalog(entries, records = {}) {
+function createCatalog(entries, { hasStock = undefined, ...records } = {}) {
   return matching.createMemoryCompressorCatalog(
     matching.packSnapshot({
       entries,
@@ -50,6 +50,7 @@ function createCatalog(entries, records = {}) {
       pairs: [],
       ...records,
     }),
+    hasStock,
   );
 }
 

@@ -1,5 +1,5 @@
-import { compressorAvailabilitySchema, hasTradeAccess } from '@coilside/domain';
-import { noop, once } from 'es-toolkit';
+import { type CompressorAvailability, compressorAvailabilitySchema, hasTradeAccess } from '@coilside/domain';
+import { isPlainObject, noop, once } from 'es-toolkit';
 import { z } from 'zod';
 import type { ApiClient } from '../api/client';
 import { downloadCompressorSnapshot, SNAPSHOT_TIMEOUT_MS } from '../api/compressorSnapshot';
@@ -15,7 +15,15 @@ const CHECK_TIME_FILE = 'compressorCatalogCheckedAt';
 const AVAILABILITY_FILE = 'compressorAvailability';
 const REFRESH_INTERVAL_MS = 60 * 60_000;
 
-const savedAvailabilitySchema = compressorAvailabilitySchema.extend({ viewerScope: z.string() });
+// `counts` can hold 60,000 entries. Validating each of them would block a phone's screen.
+const availabilitySchema = compressorAvailabilitySchema.extend({
+  stock: z.array(
+    compressorAvailabilitySchema.shape.stock.element.extend({
+      counts: z.custom<CompressorAvailability['stock'][number]['counts']>(isPlainObject),
+    }),
+  ),
+});
+const savedAvailabilitySchema = availabilitySchema.extend({ viewerScope: z.string() });
 
 /** Keeps the compressor catalog, and the viewer's compressor prices and stock, on the device. */
 export interface OfflineCatalogManager {
@@ -25,11 +33,20 @@ export interface OfflineCatalogManager {
   refreshFiles(): Promise<void>;
 }
 
+function hasSavedStock(productId: string): boolean {
+  const { availability } = useOfflineCatalogStore.getState();
+  if (availability?.viewerScope !== getViewerScope()) return false;
+  return availability.stock.some(({ counts }) => {
+    const [onHand, reserved] = counts[productId] ?? [0, 0];
+    return onHand > reserved;
+  });
+}
+
 /** Rejects if `json` is truncated or has another release's format. */
 async function openCatalog(json: string, checkedAt: number): Promise<OfflineCatalog> {
   const matching = await loadMatchingRules();
   const snapshot = matching.compressorSnapshotSchema.parse(JSON.parse(json));
-  const catalog = matching.createMemoryCompressorCatalog(snapshot);
+  const catalog = matching.createMemoryCompressorCatalog(snapshot, hasSavedStock);
   return {
     version: snapshot.version,
     checkedAt,
@@ -89,7 +106,7 @@ export function createOfflineCatalogManager(services: Services, api: ApiClient):
     if (!hasTradeAccess(useSessionStore.getState().user)) return;
     if (saved?.viewerScope === viewerScope && isRecent(Date.parse(saved.readAt))) return;
     // The client rejects a response that arrives after the viewer has changed.
-    const response = await api.get('/crossref/availability', compressorAvailabilitySchema, {
+    const response = await api.get('/crossref/availability', availabilitySchema, {
       timeoutMs: SNAPSHOT_TIMEOUT_MS,
     });
     const availability = { ...response, viewerScope };

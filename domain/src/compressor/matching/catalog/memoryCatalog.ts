@@ -182,8 +182,23 @@ class MemoryCompressorCatalog implements CompressorCatalog {
   }
 }
 
+/** A discontinued product is offered only while `hasStock` is true for it. A snapshot holds no stock itself. */
 export function createMemoryCompressorCatalog(
   snapshot: Omit<CompressorSnapshot, 'version'>,
+  hasStock: (productId: string) => boolean = () => false,
 ): CompressorCatalog {
-  return new MemoryCompressorCatalog(unpackSnapshot(snapshot));
+  const records = unpackSnapshot(snapshot);
+  const entries = records.entries.map((entry) =>
+    entry.isOffered
+      ? entry
+      : {
+          productId: entry.productId,
+          partNo: entry.partNo,
+          profile: entry.profile,
+          get isOffered() {
+            return hasStock(entry.productId);
+          },
+        },
+  );
+  return new MemoryCompressorCatalog({ ...records, entries });
 }
