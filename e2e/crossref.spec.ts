@@ -1,7 +1,7 @@
 import { TEST_LOGINS } from '@coilside/dev/sampleData/testLogins';
 import AxeBuilder from '@axe-core/playwright';
 import type { Locator, Page, Route } from '@playwright/test';
-import { expect, fetchOrders, setOffline, signIn, submitSignIn, test } from './support';
+import { doubleTap, expect, fetchOrders, setOffline, signIn, submitSignIn, test } from './support';
 
 const MAX_TAP_COUNT = 8;
 
@@ -59,7 +59,43 @@ test('submits a first kit order from Home through a serial in at most 8 taps', a
   });
 });
 
-test('asks for the voltage of a damaged code, and reopens the question', async ({ technicianPage: page }) => {
+test('gives exactly the intended order with double taps, a reload at every step and a corrected kit', async ({
+  page,
+  technician,
+  backend,
+}) => {
+  async function tapAndReload(control: Locator, nextControl: Locator) {
+    await doubleTap(control, 300, nextControl);
+    await page.reload();
+    await expect(nextControl).toBeVisible();
+  }
+  const findButton = getButton(page, 'Find replacement compressor');
+  const buildButton = getButton(page, 'Build change-out kit');
+  const addButton = getButton(page, 'Add kit to order');
+  const submitButton = getButton(page, 'Submit order');
+
+  await page.goto('/warranty?serial=AB1234CD');
+  await getButton(page, 'Check warranty').click();
+  await submitSignIn(page, backend, technician.email);
+  await tapAndReload(findButton, getCards(page).first());
+  await tapAndReload(getButton(page, 'ZP31K6E-PFV-830'), buildButton);
+  await tapAndReload(buildButton, addButton);
+  await tapAndReload(addButton, submitButton);
+
+  await page.goto('/warranty?serial=AB1234CD');
+  for (const control of [findButton, getButton(page, 'APG031KAA'), buildButton, addButton])
+    await control.click();
+  await tapAndReload(page.getByRole('dialog').getByRole('button', { name: /^Replace/ }), submitButton);
+  await doubleTap(submitButton, 300, getButton(page, "I'm on my way"));
+
+  await expect(getHeading(page, 'Sent to Garland')).toBeVisible();
+  const lines = ['APG031KAA', 'CAP-455R', 'DRI-083S'].map((partNo) => ({ partNo, qty: 1 }));
+  expect(await fetchOrders(technician)).toMatchObject([
+    { state: 'submitted', note: 'Compressor under warranty: serial AB1234CD, model NAC14030A.', lines },
+  ]);
+});
+
+test('asks for the voltage of a misread code, and reopens the question', async ({ technicianPage: page }) => {
   await page.goto('/cross-ref');
   await getModelField(page).fill('zp31k5e-tfs');
   await getModelField(page).press('Enter');
@@ -250,7 +286,7 @@ test("answers a first-time lookup from the device, then applies the server's ans
   await setOffline(page, false);
   await getModelField(page).fill('ZP31K5E-PFV');
   await getModelField(page).press('Enter');
-  await expect(getCards(page).first()).toContainText(/Best match.*APG031KAA/);
+  await expect(getCards(page).first()).toContainText(/Best nearby.*APG031KAA/);
   await expect(getButton(page, 'look-alikes ruled out')).toBeVisible();
   const measureRowTops = () =>
     getCards(page).evaluateAll((rows) => rows.map((row) => row.getBoundingClientRect().top));

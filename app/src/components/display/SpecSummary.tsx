@@ -18,7 +18,7 @@ export function SpecSummary({ items, align = 'left' }: SpecSummaryProps): ReactE
     <Card padding="none">
       <View style={[styles.strip, styles[align]]}>
         {items.map(({ value, label }, index) => (
-          <View key={index} accessible style={styles.item}>
+          <View key={index} accessible style={[styles.item, align === 'center' && styles.centeredItem]}>
             <AppText variant="bodyStrong" align={align}>
               {value}
             </AppText>
@@ -37,6 +37,7 @@ const useStyles = createStyleHook(({ colors }) => ({
   strip: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACE.sm, marginLeft: -BORDER_WIDTH.focused },
   left: { paddingVertical: 6.5 },
   center: { paddingVertical: 10 },
+  centeredItem: { paddingHorizontal: SPACE.xs },
   item: {
     flexGrow: 1,
     maxWidth: '100%',

@@ -48,7 +48,7 @@ export function HeroHeader({
           <ContentColumn style={styles.summary}>
             <Row>
               <Stack flex gap="none">
-                <AppText headingLevel={2} variant="title" tabular selectable>
+                <AppText headingLevel={2} variant={hasLargeText ? 'heading' : 'title'} tabular selectable>
                   {headline}
                 </AppText>
                 {!!subtitle && <AppText variant="bodySmall">{subtitle}</AppText>}

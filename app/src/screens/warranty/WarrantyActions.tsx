@@ -1,6 +1,7 @@
 import type { WarrantyCatalogModel, WarrantyLookup } from '@coilside/domain';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { useEquipment } from '../../api/crossref';
 import { type Action, ActionBar, Button, Row } from '../../components';
 import { type UnitParams, useProductNavigation } from '../../features/product/useProductNavigation';
 import { openTab, useAppNavigation } from '../../navigation/useAppNavigation';
@@ -60,6 +61,8 @@ function CatalogModelActions({
   const { id, partNo, compressor, match } = catalogModel;
   const [acceptedModelId, setAcceptedModelId] = useState<string | null>(null);
   const [pendingAction, setPendingAction] = useState<Action | null>(null);
+  // The device needs the unit's specs to find its compressor's replacements, so they load ahead of the tap.
+  useEquipment(compressor ? id : undefined);
 
   function requireModel(action: Action): Action {
     if (match === 'exact' || acceptedModelId === id) return action;

@@ -30,7 +30,7 @@ export function formatModelSummary({
   return [refrigerantText, formatMotorSupplies(supplies)].filter(Boolean).join(' · ');
 }
 
-export function roundToHalfTons(capacityBtuh: number): number {
+function roundToHalfTons(capacityBtuh: number): number {
   return Math.round((2 * capacityBtuh) / BTUH_PER_TON) / 2;
 }
 

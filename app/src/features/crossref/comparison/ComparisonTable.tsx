@@ -14,7 +14,6 @@ import {
   HeroCard,
   Icon,
   type IconName,
-  ProductIllustration,
   Row,
   Stack,
   useBreakpoint,
@@ -29,24 +28,50 @@ const STATUS_STYLES: Record<ComparisonRow['status'], { tone: Tone; icon: IconNam
   same: { tone: 'success', icon: 'check' },
 };
 
-interface ColumnHeaderProps {
-  title: string;
-  titleColor?: ColorName;
+function CompressorName({
+  model,
+  description,
+  color,
+}: {
   model: string;
-  description?: string;
-}
-
-function ColumnHeader({ title, titleColor, model, description }: ColumnHeaderProps): ReactElement {
-  const { isTablet } = useBreakpoint();
-
+  description: string;
+  color?: ColorName;
+}): ReactElement {
+  const { hasLargeText } = useBreakpoint();
   return (
-    <Stack role="columnheader" flex={isTablet} gap="xxs" style={styles.columnHeader}>
-      <AppText variant="overline" color={titleColor}>
-        {title}
+    <Stack gap="none" style={styles.name}>
+      <AppText variant={hasLargeText ? 'bodySmall' : 'body'} weight="bold" color={color ?? 'textHeading'}>
+        {model}
       </AppText>
-      <AppText variant="bodyStrong">{model}</AppText>
       {!!description && <AppText variant="bodySmall">{description}</AppText>}
     </Stack>
+  );
+}
+
+function ColumnHeaders(): ReactElement {
+  const { hasLargeText } = useBreakpoint();
+  return (
+    <HeroCard role="row" style={[styles.header, styles.columnHeaders]}>
+      {!hasLargeText && <View role="columnheader" aria-label="Specification" style={styles.labelCell} />}
+      <AppText
+        role="columnheader"
+        variant="bodySmall"
+        weight="extraBold"
+        color="textHeading"
+        style={styles.valueCell}
+      >
+        {hasLargeText ? 'Old' : 'Original'}
+      </AppText>
+      <AppText
+        role="columnheader"
+        variant="bodySmall"
+        weight="extraBold"
+        color="accentText"
+        style={styles.valueCell}
+      >
+        {hasLargeText ? 'New' : 'Replacement'}
+      </AppText>
+    </HeroCard>
   );
 }
 
@@ -112,31 +137,19 @@ function RowGroup({ group: { status, heading, rows } }: { group: ComparisonGroup
 
 /** The original beside the replacement: differences first, then unknown values, then equal ones. */
 export function ComparisonTable({ source, match }: Pick<Replacement, 'source' | 'match'>): ReactElement {
-  const { isTablet } = useBreakpoint();
-
   return (
     <Card role="table" aria-label="Original and replacement" padding="none" gap="none">
       <HeroCard role="row" style={styles.header}>
-        {/* On a phone this column gives way to long model numbers, so that they never break. */}
-        <View
-          role="columnheader"
-          aria-label="Specification"
-          style={isTablet ? styles.labelCell : styles.headerSpacer}
-        >
-          {isTablet && <ProductIllustration name="compressor" size={58} />}
-        </View>
-        <ColumnHeader
-          title="Original"
-          model={source.model || 'Your specs'}
-          description={source.brand && describeCompressor(source)}
-        />
-        <ColumnHeader
-          title="Replacement"
-          titleColor="accentText"
-          model={match.model}
-          description={match.description}
-        />
+        <Row role="cell" wrap gap="xs" justify="space-between" style={styles.names}>
+          <CompressorName
+            model={source.model || 'Your specs'}
+            description={source.brand && describeCompressor(source)}
+          />
+          <Icon name="arrow-forward" size={18} color="textSecondary" />
+          <CompressorName model={match.model} description={match.description} color="accentText" />
+        </Row>
       </HeroCard>
+      <ColumnHeaders />
       {groupComparisonRows(match.comparison).map((group) => (
         <RowGroup key={group.status} group={group} />
       ))}
@@ -145,14 +158,10 @@ export function ComparisonTable({ source, match }: Pick<Replacement, 'source' | 
 }
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    borderRadius: 0,
-    borderWidth: 0,
-  },
-  columnHeader: { minWidth: '33%', maxWidth: '100%' },
-  headerSpacer: { flexGrow: 1, maxWidth: '29.5%', marginRight: -SPACE.sm },
+  header: { borderRadius: 0, borderWidth: 0 },
+  names: { maxWidth: 360 },
+  name: { maxWidth: '100%' },
+  columnHeaders: { flexDirection: 'row', paddingTop: 0, paddingBottom: SPACE.sm },
   groupHeading: { paddingVertical: SPACE.sm, paddingHorizontal: SPACE.md },
   row: { paddingVertical: SPACE.sm, paddingHorizontal: SPACE.md },
   labelCell: { width: '27%', flexShrink: 0 },

@@ -1,5 +1,6 @@
 import type { CrossRefQuery, CrossRefResponse } from '@coilside/domain';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import { useState } from 'react';
 import { useCrossRefQuery } from '../../../api/crossref';
 import { describeError, OFFLINE_TITLE } from '../../../api/describeError';
 import { useAuth } from '../../../context/useAuth';
@@ -29,6 +30,9 @@ export interface Lookup {
   claim: WarrantyClaim | null;
 }
 
+/** A cached answer that is older than this when a screen opens is shown as saved until the server confirms it. */
+const MAX_CURRENT_AGE_MS = 5 * 60_000;
+
 /** Runs a cross-reference on the device and on the server at the same time. */
 export function useLookup(params: CrossRefParams): Lookup {
   const { hasTradeAccess } = useAuth();
@@ -38,17 +42,22 @@ export function useLookup(params: CrossRefParams): Lookup {
   const query = useCrossRefQuery(request);
   const { data, dataUpdatedAt, error } = query;
   const offlineNotice = isOnline ? null : OFFLINE_TITLE;
-  const notice =
-    useCacheNotice(query) ??
-    (error && error.kind !== 'cancelled' ? describeError(error).title : offlineNotice);
-  const isCurrent = data !== undefined && notice === null;
+  const notice = error && error.kind !== 'cancelled' ? describeError(error).title : offlineNotice;
+  const [mountedAt] = useState(Date.now);
+  const isFromEarlierVisit = mountedAt - dataUpdatedAt > MAX_CURRENT_AGE_MS;
+  const isCurrent = useCacheNotice(query) === null && data !== undefined && !isFromEarlierVisit;
   const { result: deviceResult, isLoading: isDeviceLoading } = useDeviceLookup(isCurrent ? null : request);
   const lookup = { request, query, claim, response: data, savedStatus: null, isLoading: false };
   if (isCurrent || !request) return lookup;
 
   // Rows keep their order once they are shown, and that order depends on stock. So a viewer whose stock is not
   // saved yet, as right after a sign-in, waits for the server unless it is known to be unreachable.
-  const isAwaitingStock = hasTradeAccess && deviceResult?.stockSavedAt === null && notice === null;
+  const isAwaitingStock =
+    hasTradeAccess &&
+    deviceResult?.stockSavedAt === null &&
+    deviceResult.response.matchCount > 1 &&
+    isOnline &&
+    query.errorUpdateCount === 0;
   if (deviceResult && !isAwaitingStock) {
     const { response, ...savedTimes } = deviceResult;
     const deviceSavedAt = hasTradeAccess ? (savedTimes.stockSavedAt ?? 0) : savedTimes.matchesSavedAt;
@@ -56,7 +65,9 @@ export function useLookup(params: CrossRefParams): Lookup {
       return { ...lookup, response, savedStatus: { ...savedTimes, notice } };
     }
   }
-  if (!data) return { ...lookup, isLoading: isDeviceLoading || !error };
+  if (!data || (isFromEarlierVisit && isDeviceLoading)) {
+    return { ...lookup, response: undefined, isLoading: isDeviceLoading || !error };
+  }
   const stockSavedAt = hasTradeAccess ? dataUpdatedAt : null;
   return { ...lookup, savedStatus: { notice, matchesSavedAt: dataUpdatedAt, stockSavedAt } };
 }

@@ -4,7 +4,7 @@ import {
   MAX_QUERY_LENGTH,
   normalizePartNumber,
 } from '@coilside/domain';
-import { memo, type ReactElement, useEffect, useMemo, useState } from 'react';
+import { memo, type ReactElement, useMemo, useState } from 'react';
 import { Keyboard } from 'react-native';
 import {
   ActionBar,
@@ -19,7 +19,6 @@ import {
   useIsKeyboardVisible,
   useStableCallback,
 } from '../../../components';
-import { useRuntime } from '../../../context/RuntimeContext';
 import { pickUnitParams } from '../../../features/crossref/crossRefParams';
 import { ScreenHeader } from '../../../features/header/ScreenHeader';
 import { RecentLookups } from '../../../features/recentLookups/RecentLookups';
@@ -27,6 +26,7 @@ import type { CrossRefParams, RootScreenProps } from '../../../navigation/routes
 import { UnitChip } from '../facts/UnitChip';
 import { useCrossRefActions } from '../useCrossRefActions';
 import { CompletionList } from './CompletionList';
+import { LookupPreloader } from './LookupPreloader';
 import { ModelDecoder } from './ModelDecoder';
 
 const BRAND_HINT = `${COMPRESSOR_BRAND_NAMES.slice(0, 5).join(', ')} and more, or the unit maker's part number.`;
@@ -53,12 +53,8 @@ export function CrossRefScreen({ navigation, route: { params } }: RootScreenProp
   const isKeyboardVisible = useIsKeyboardVisible();
   const typedModel = text.trim().toUpperCase().slice(0, MAX_QUERY_LENGTH);
   const completions = description?.completions ?? [];
-  const { offlineCatalog } = useRuntime();
   const isUnitPlate = normalizePartNumber(params?.unitPlate ?? text) === normalizePartNumber(text);
   const unitParams = isUnitPlate ? pickUnitParams(params) : {};
-
-  // The device's catalog is then ready by the time that the model has been typed.
-  useEffect(() => void offlineCatalog.loadFiles(), [offlineCatalog]);
 
   // A scan, and Edit on the results, return here with new params.
   if (params !== appliedParams) {
@@ -117,6 +113,7 @@ export function CrossRefScreen({ navigation, route: { params } }: RootScreenProp
         />
       )}
       {RECENT_LOOKUPS}
+      <LookupPreloader model={description?.expectedNext === null ? typedModel : ''} />
     </Screen>
   );
 }

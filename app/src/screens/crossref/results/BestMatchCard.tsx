@@ -19,8 +19,8 @@ import { MatchBadge, MatchDetails, type MatchItemProps } from './MatchDetails';
 import { PickupStrip, SignInStrip } from './PickupStrip';
 
 interface BestMatchCardProps extends MatchItemProps {
-  /** False once a newer answer would put another match first. */
-  isBest: boolean;
+  /** Null once a newer answer would put another match first. */
+  title: string | null;
 }
 
 function formatEvidence({ matchBasis, isSameFamily, isWarrantyChoice }: LocatedMatch): string {
@@ -37,7 +37,7 @@ function formatSubtitle({ description, capacityDifferencePercent: percent }: Loc
 /** The first row of the list. */
 export function BestMatchCard({
   row,
-  isBest,
+  title,
   isSaved,
   showsStock,
   onPress,
@@ -47,15 +47,14 @@ export function BestMatchCard({
   const { hasLargeText } = useBreakpoint();
   const { match } = row;
   const isRuledOut = row.status === 'ruled_out';
-  const title = match.compatibility === 'unverified' ? 'Closest match' : 'Best match';
 
   return (
     <Card role="listitem" padding="none" gap="none" style={styles.card}>
       <Touchable disabled={isRuledOut} onPress={onPress} style={styles.target}>
         <Row wrap gap="xs" style={styles.band}>
-          <Icon name={isBest ? 'star' : 'update'} size={18} color="heroAccent" />
+          <Icon name={title ? 'star' : 'update'} size={18} color="heroAccent" />
           <AppText variant="bodyStrong" color="onHero" style={styles.title}>
-            {isBest ? title : 'No longer first'}
+            {title ?? 'No longer first'}
           </AppText>
           <AppText variant="bodySmall" color="heroSecondary">
             {formatEvidence(match)}

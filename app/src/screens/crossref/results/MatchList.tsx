@@ -35,7 +35,7 @@ export function MatchList({
   foldRef,
   onSelect,
 }: MatchListProps): ReactElement | null {
-  const { rows, hiddenCount, bestProductId, nearbyStores, showMoreRows } = matchRows;
+  const { rows, hiddenCount, firstRowTitle, nearbyStores, showMoreRows } = matchRows;
   const { stores, origin, locationPermission, isLocating, requestLocation } = nearbyStores;
   const now = useCurrentMinute();
   // What is below the fold follows in a second render, so that the first rows appear sooner.
@@ -54,13 +54,13 @@ export function MatchList({
     };
   }
 
-  const { model, inventory, pickup, productId } = firstRow.match;
+  const { model, inventory, pickup } = firstRow.match;
   const firstItemProps = getItemProps(firstRow);
   const hasCurrentStock = firstItemProps.showsStock && !firstItemProps.isSaved;
   return (
     <>
       <Stack role="list" aria-label="Replacements">
-        <BestMatchCard {...firstItemProps} isBest={productId === bestProductId} />
+        <BestMatchCard {...firstItemProps} title={firstRowTitle} />
         {otherRows.length > 0 && (
           <Card divided>
             {otherRows.map((row) => (

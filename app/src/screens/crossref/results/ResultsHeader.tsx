@@ -58,7 +58,8 @@ const useStyles = createStyleHook(({ colors }) => ({
   header: {
     zIndex: 1,
     gap: SPACE.xxs,
-    paddingBottom: SPACE.md,
+    paddingTop: 6,
+    paddingBottom: 10,
     borderBottomLeftRadius: RADIUS.sheet,
     borderBottomRightRadius: RADIUS.sheet,
     backgroundColor: colors.hero,

@@ -23,7 +23,7 @@ import { ResultsHeader } from './ResultsHeader';
 import type { ResultsViewProps } from './resultsViewProps';
 import { LookalikeList, NotRatedList } from './RuledOutLists';
 import { SortStrip } from './SortStrip';
-import { SourceFacts } from './SourceFacts';
+import { SourceFacts, useIsTallWindow } from './SourceFacts';
 import { SavedStatusStrip } from './StatusStrip';
 import type { MatchRows } from './useMatchRows';
 
@@ -38,7 +38,8 @@ export function ResultsView({
   const { response, source } = lookup;
   const { rows, hiddenCount } = matchRows;
   const navigation = useAppNavigation();
-  const { isSplit, isTablet, hasLargeText } = useBreakpoint();
+  const { isSplit, isTablet } = useBreakpoint();
+  const isTallWindow = useIsTallWindow();
   const refreshProps = usePullToRefresh(lookup.query.refetch);
   const { screenProps, registerTarget, scrollToTarget } = useScrollTargets();
   const [hasScrolled, setHasScrolled] = useState(false);
@@ -110,7 +111,7 @@ export function ResultsView({
   const footer = (
     <ActionBar>
       <Row>
-        {moreCount > 0 && !hasScrolled && !isTablet && !hasLargeText && (
+        {moreCount > 0 && !hasScrolled && !isTablet && isTallWindow && (
           <Button
             variant="outline"
             icon="expand-more"

@@ -9,8 +9,13 @@ import { countMeasurements } from '../fit/measurements';
 import { canReopenAnswers, reopenAnswers } from '../questions/answers';
 import type { ResultsViewProps } from './resultsViewProps';
 
-/** In a shorter window, pinned facts would leave too little height for the list. */
-const MIN_PINNED_WINDOW_HEIGHT = 760;
+const MIN_TALL_WINDOW_HEIGHT = 760;
+
+/** Returns true if the window has room for the facts and the first three matches together. */
+export function useIsTallWindow(): boolean {
+  const { hasLargeText } = useBreakpoint();
+  return useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT && !hasLargeText;
+}
 
 /**
  * Everything that decides the matches. Render it in both places: it appears in the `header` of a tall window, and
@@ -22,8 +27,7 @@ export function SourceFacts({
   placement,
 }: ResultsViewProps & { placement: 'header' | 'body' }): ReactElement | null {
   const navigation = useAppNavigation();
-  const { hasLargeText } = useBreakpoint();
-  const isPinned = useWindowDimensions().height >= MIN_PINNED_WINDOW_HEIGHT && !hasLargeText;
+  const isPinned = useIsTallWindow();
   if (isPinned !== (placement === 'header')) return null;
 
   const description = describeSource(response);

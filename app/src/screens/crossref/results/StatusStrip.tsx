@@ -11,7 +11,7 @@ import {
   useBreakpoint,
   useCurrentMinute,
 } from '../../../components';
-import { CONTROL_HEIGHT, RADIUS } from '../../../constants/theme';
+import { CONTROL_HEIGHT, RADIUS, SPACE } from '../../../constants/theme';
 import { createStyleHook } from '../../../context/ThemeContext';
 import { describeSavedStatus } from '../../../features/crossref/lookup/describeSavedStatus';
 import type { Lookup } from '../../../features/crossref/lookup/useLookup';
@@ -90,5 +90,5 @@ const useStyles = createStyleHook(({ colors }) => ({
   strip: { marginTop: -RADIUS.sheet, paddingTop: RADIUS.sheet, backgroundColor: colors.surfaceInset },
   warning: { backgroundColor: colors.warningTint },
   content: { minHeight: CONTROL_HEIGHT.small, rowGap: 0 },
-  fullLine: { width: '100%' },
+  fullLine: { width: '100%', paddingVertical: SPACE.xs },
 }));

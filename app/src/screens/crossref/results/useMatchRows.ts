@@ -4,6 +4,7 @@ import { useCurrentMinute } from '../../../components';
 import type { Lookup } from '../../../features/crossref/lookup/useLookup';
 import { type NearbyStores, useNearbyStores } from '../../../features/stores/useNearbyStores';
 import { selectViewerScope, useSessionStore } from '../../../state/session';
+import { formatFirstRowTitle } from './formatFirstRowTitle';
 import { type MatchRow, mergeRows } from './mergeRows';
 
 /** Keeps the ruled-out lookalikes under a long list within reach. */
@@ -17,8 +18,8 @@ export interface MatchRows {
   hiddenCount: number;
   order: MatchOrder;
   hasStock: boolean;
-  /** The match that `order` puts first. */
-  bestProductId: string | undefined;
+  /** Such as "Best match". Null once a newer answer would put another match first. */
+  firstRowTitle: string | null;
   /** True if a newer answer would order the rows differently. They move only on `sortRows`. */
   isOutOfOrder: boolean;
   nearbyStores: NearbyStores;
@@ -81,7 +82,7 @@ export function useMatchRows({ request, query, response, savedStatus }: Lookup):
     hiddenCount: Math.max(0, matchCount - rows.filter(({ status }) => status !== 'ruled_out').length),
     order,
     hasStock: sortedMatches.some(({ pickup }) => pickup !== null),
-    bestProductId: sortedMatches[0]?.productId,
+    firstRowTitle: rows[0]?.match === sortedMatches[0] ? formatFirstRowTitle(sortedMatches) : null,
     isOutOfOrder:
       !hasUnconfirmedRow &&
       rows

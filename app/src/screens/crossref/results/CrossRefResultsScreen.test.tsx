@@ -1,0 +1,53 @@
+import { selectMatchPage } from '@coilside/domain/matching';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { range } from 'es-toolkit';
+import { createEntry, lookUpReplacements } from '../../../../../domain/test/compressorFixtures';
+import { createUser } from '../../../../test/fixtures';
+import { renderRoute } from '../../../../test/renderWithProviders';
+import { CrossRefResultsScreen } from './CrossRefResultsScreen';
+
+const MODEL = 'ZP31K5E-PFV';
+const entries = range(10, 35).map((number) => createEntry(MODEL, { partNo: `P${number}` }));
+const stockedId = entries.at(-1)!.productId;
+
+/** Answers as the server does: 25 equal matches in pages, with the only stocked one on the first. */
+async function findReplacements({ params }) {
+  const result = await lookUpReplacements(params, entries);
+  const stock = { storeId: '1', onHand: 2, reserved: 0, updatedAt: null };
+  const matches = result.matches.map((match) => ({
+    ...match,
+    inventory: match.productId === stockedId ? [stock] : [],
+  }));
+  return {
+    ...result,
+    ...selectMatchPage(
+      matches,
+      { limit: params.limit, cursor: params.cursor ?? undefined },
+      params.cursor ? [] : [stockedId],
+    ),
+    originalPart: null,
+  };
+}
+
+function listPartNumbers() {
+  return screen
+    .getAllByText(/^Part P\d+/)
+    .map(({ props }) => Number(/P(\d+)/.exec(String(props.children))![1]));
+}
+
+it('starts with the stocked match, and loads the next page only when rows need it', async () => {
+  const { api } = await renderRoute('CrossRefResults', {
+    screens: { CrossRefResults: CrossRefResultsScreen },
+    params: { model: MODEL },
+    user: createUser(),
+    responses: { 'GET /crossref': findReplacements },
+  });
+  fireEvent.press(await screen.findByText('Show 8 more'));
+  expect(listPartNumbers()).toEqual([34, ...range(10, 25)]);
+  expect(api.getRequests('GET /crossref')).toHaveLength(1);
+
+  fireEvent.press(screen.getByText('Show 8 more'));
+  fireEvent.press(await screen.findByText('Show 1 more'));
+  await waitFor(() => expect(listPartNumbers()).toEqual([34, ...range(10, 34)]));
+  expect(screen.queryByText(/^Show \d+ more/)).toBeNull();
+});

@@ -1,0 +1,13 @@
+import type { MatchGrade, Pickup } from '@coilside/domain';
+import { formatFirstRowTitle } from './formatFirstRowTitle';
+
+it.each<[MatchGrade[], string]>([
+  [['with_changes', 'with_changes', 'unverified'], 'Best match'],
+  [['with_changes', 'direct'], 'Best nearby'],
+  [['unverified', 'with_changes'], 'Best nearby'],
+  [['unverified'], 'Closest match'],
+])('names the first of the stocked grades %j "%s"', (grades, expectedTitle) => {
+  expect(formatFirstRowTitle(grades.map((compatibility) => ({ compatibility, pickup: {} as Pickup })))).toBe(
+    expectedTitle,
+  );
+});

@@ -1,0 +1,15 @@
+import type { LocatedMatch, MatchGrade } from '@coilside/domain';
+
+const GRADES_BEST_FIRST: MatchGrade[] = ['direct', 'with_changes', 'unverified'];
+
+/** Names the first of `matches`. Stock or a warranty can put it ahead of a better fit, and then it is not the best match. */
+export function formatFirstRowTitle(
+  matches: readonly Pick<LocatedMatch, 'compatibility' | 'pickup'>[],
+): string {
+  const [firstGrade = 0, ...otherGrades] = matches.map(({ compatibility }) =>
+    GRADES_BEST_FIRST.indexOf(compatibility),
+  );
+  if (otherGrades.some((grade) => grade < firstGrade))
+    return matches[0]?.pickup ? 'Best nearby' : 'First choice';
+  return matches[0]?.compatibility === 'unverified' ? 'Closest match' : 'Best match';
+}
