@@ -78,7 +78,7 @@ export const LineRow = memo(function LineRow(props: LineRowProps): ReactElement 
                 offer={line.offer}
                 formatText={(price) => (qty > 1 && unitPriceCents !== null ? `${price} each` : price)}
               />
-              {hasPriceChanged && product.priceCents !== line.offer?.regularPriceCents && (
+              {hasPriceChanged && (
                 <PriceText
                   {...WARNING_TEXT}
                   priceCents={product.priceCents}

@@ -33,7 +33,7 @@ export function OfferQuestion(): ReactNode {
         <IconTile icon="local-offer" tone="accent" />
         <Stack flex gap="none">
           <AppText variant="bodyStrong">Want to hear about offers?</AppText>
-          <AppText variant="bodySmall">One notification per offer. Change it in Settings.</AppText>
+          <AppText variant="bodySmall">You can change this in Settings.</AppText>
         </Stack>
       </Row>
       <ErrorBanner error={mutation.error} />

@@ -10,7 +10,7 @@ const MIN_FULL_LAYOUT_HEIGHT = 600;
 const MIN_WIDE_GAP_HEIGHT = 880;
 
 interface CalculatorLayoutProps extends ResultCardProps {
-  /** Pass a memoized element, so that a keystroke does not render the header. */
+  /** Pass a stable element, so that a keystroke does not render the header. */
   elevationControl: ReactNode;
   modeControl: ReactNode;
   optionControls: ReactNode;
@@ -82,8 +82,8 @@ export function CalculatorLayout({
     >
       {modeControl}
       {!isCompact && <ResultCard calculation={calculation} hasTarget={hasTarget} />}
-      {optionControls}
       {hasLargeText && elevationControl}
+      {optionControls}
       {/* A browser does not resize the page for its keyboard: the card grows, so that the fields do not move. */}
       {isCompact && (
         <CompactResultCard calculation={calculation} onLayout={scrollToResult} style={styles.compactResult} />

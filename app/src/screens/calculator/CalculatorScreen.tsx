@@ -1,10 +1,11 @@
 import { formatElevation } from '@coilside/domain';
-import { memo, type ReactElement, useMemo, useState } from 'react';
+import { memo, type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Banner, Chip, type Option, Row, SegmentedControl, Stack } from '../../components';
 import { SPACE } from '../../constants/theme';
 import { RefrigerantSelect } from '../../features/refrigerants/RefrigerantSelect';
 import { UnitsControl } from '../../features/refrigerants/UnitsControl';
+import { usePreferencesStore } from '../../state/preferences';
 import { CalculatorLayout } from './CalculatorLayout';
 import { ElevationSheet } from './elevation/ElevationSheet';
 import { useElevation } from './elevation/useElevation';
@@ -37,26 +38,17 @@ const METERING_OPTIONS: Option<MeteringDevice>[] = [
 /** The screen renders on every keystroke. The assertion restores the type parameter that `memo` drops. */
 const MemoizedSegmentedControl = memo(SegmentedControl) as typeof SegmentedControl;
 
-export function CalculatorScreen(): ReactElement {
-  const elevation = useElevation();
-  const [isEditingElevation, setIsEditingElevation] = useState(false);
-  const calculator = useCalculator(elevation.elevationFt);
+interface CalculatorProps {
+  elevationFt: number;
+  elevationControl: ReactNode;
+  elevationSheet: ReactNode;
+}
+
+function Calculator({ elevationFt, elevationControl, elevationSheet }: CalculatorProps): ReactElement {
+  const calculator = useCalculator(elevationFt);
   const { mode, direction, meteringDevice, fields, entries, calculation } = calculator;
   const { setMode, setDirection, setMeteringDevice, setRefrigerant, setEntries } = calculator;
   const { input } = calculation;
-  const elevationText = formatElevation(elevation.elevationFt, input.units);
-  const elevationControl = useMemo(
-    () => (
-      <Chip
-        icon="landscape"
-        label={elevationText}
-        aria-label={`Elevation: ${elevationText}`}
-        onPress={() => setIsEditingElevation(true)}
-        style={styles.elevation}
-      />
-    ),
-    [elevationText],
-  );
   return (
     <CalculatorLayout
       calculation={calculation}
@@ -71,18 +63,35 @@ export function CalculatorScreen(): ReactElement {
         />
       }
       optionControls={
-        <Row wrap>
-          <RefrigerantSelect
-            label="Refrigerant"
-            size="small"
-            value={input.refrigerant}
-            onChange={setRefrigerant}
-            style={styles.refrigerant}
-          />
-          <Stack style={styles.units}>
-            <UnitsControl />
-          </Stack>
-        </Row>
+        <>
+          <Row wrap>
+            <RefrigerantSelect
+              label="Refrigerant"
+              size="small"
+              value={input.refrigerant}
+              onChange={setRefrigerant}
+              style={styles.refrigerant}
+            />
+            <Stack style={styles.units}>
+              <UnitsControl />
+            </Stack>
+          </Row>
+          {mode === 'superheat' && (
+            <MemoizedSegmentedControl
+              label="Metering device"
+              options={METERING_OPTIONS}
+              value={meteringDevice}
+              onChange={setMeteringDevice}
+            />
+          )}
+          {mode === 'superheat' && meteringDevice === 'txv' && (
+            <Banner
+              title="Charge by subcooling"
+              message="Use the target on the unit's plate."
+              onPress={() => setMode('subcooling')}
+            />
+          )}
+        </>
       }
     >
       {mode === 'pt' && (
@@ -93,32 +102,42 @@ export function CalculatorScreen(): ReactElement {
           onChange={setDirection}
         />
       )}
-      {mode === 'superheat' && (
-        <MemoizedSegmentedControl
-          label="Metering device"
-          options={METERING_OPTIONS}
-          value={meteringDevice}
-          onChange={setMeteringDevice}
-        />
-      )}
-      {mode === 'superheat' && meteringDevice === 'txv' && (
-        <Banner
-          title="Charge by subcooling"
-          message="Use the target on the unit's plate."
-          onPress={() => setMode('subcooling')}
-        />
-      )}
       <MeasurementFields input={input} fields={fields} entries={entries} onChange={setEntries} />
       <SaveReadingButton calculation={calculation} />
-      {(isEditingElevation || elevation.needsConfirmation) && (
-        <ElevationSheet
-          key={elevation.store?.id}
-          elevation={elevation}
-          units={input.units}
-          onClose={() => setIsEditingElevation(false)}
-        />
-      )}
+      {elevationSheet}
     </CalculatorLayout>
+  );
+}
+
+/** Holds the elevation above `Calculator`, so that a keystroke does not run the store queries' hooks. */
+export function CalculatorScreen(): ReactElement {
+  const units = usePreferencesStore((state) => state.units);
+  const elevation = useElevation();
+  const [isEditing, setIsEditing] = useState(false);
+  const elevationText = formatElevation(elevation.elevationFt, units);
+  return (
+    <Calculator
+      elevationFt={elevation.elevationFt}
+      elevationControl={
+        <Chip
+          icon="landscape"
+          label={elevationText}
+          aria-label={`Elevation: ${elevationText}`}
+          onPress={() => setIsEditing(true)}
+          style={styles.elevation}
+        />
+      }
+      elevationSheet={
+        (isEditing || elevation.needsConfirmation) && (
+          <ElevationSheet
+            key={elevation.store?.id}
+            elevation={elevation}
+            units={units}
+            onClose={() => setIsEditing(false)}
+          />
+        )
+      }
+    />
   );
 }
 

@@ -1,9 +1,10 @@
 import { getNextArrivalStatus, isOrderOpen, type Order } from '@coilside/domain';
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useOrderQuery } from '../../api/orders';
 import { ActionBar, Button, OrderTimeline, Screen } from '../../components';
+import { useAuth } from '../../context/useAuth';
 import { isFullyBackordered } from '../../features/orders/orderText';
 import { OfferQuestion } from '../../features/promotions/OfferQuestion';
 import { CacheBanner } from '../../features/query/QueryState';
@@ -68,7 +69,8 @@ function OrderStatus({ orderId }: { orderId: string }): ReactElement {
   const moveOffer = useMoveOffer(remainder ?? order);
   const report = useArrivalReport(orderId, order);
   const refreshProps = usePullToRefresh(query.refetch);
-  const isTallWindow = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
+  const [asksAboutOffers] = useState(useAuth().user?.promosAsked === false);
+  const isTimelineFirst = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT && !asksAboutOffers;
   if (!order) return <OrderFallback title="Order status" query={query} />;
   // Without a trip ahead, the parts matter more than the progress, and moving them is the main action.
   const hasTripAhead = isOrderOpen(order.state) && !isFullyBackordered(order);
@@ -85,12 +87,12 @@ function OrderStatus({ orderId }: { orderId: string }): ReactElement {
       {hasTripAhead && (
         <>
           {moveOffer && <MoveOrderRow offer={moveOffer} />}
-          {isTallWindow && timeline}
+          {isTimelineFirst && timeline}
           {getNextArrivalStatus(order) && <ArrivalFields order={order} report={report} />}
-          {!isTallWindow && timeline}
+          {asksAboutOffers && <OfferQuestion />}
+          {!isTimelineFirst && timeline}
         </>
       )}
-      {isOrderOpen(order.state) && <OfferQuestion />}
       <OrderLines order={order} remainder={remainder} />
       {!hasTripAhead && timeline}
       <PickupDetails order={order} />

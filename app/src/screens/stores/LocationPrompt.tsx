@@ -21,7 +21,7 @@ export function LocationPrompt({ directory }: { directory: StoreDirectory }): Re
         <Banner
           icon={icon}
           title={title}
-          message={`Distances are from ${myStore.name}.`}
+          message={`Stock is sorted from ${myStore.name}.`}
           action={isDenied ? { label: 'Change', onPress: openPicker } : { label: 'Locate', ...locateAction }}
         />
       ) : (

@@ -1,23 +1,12 @@
-import { formatDistance, formatStoreAddress, getStorePhone, type NearbyStore } from '@coilside/domain';
+import { formatDistance, getStorePhone, type NearbyStore } from '@coilside/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import {
-  ActionBar,
-  Banner,
-  Button,
-  Card,
-  HeroHeader,
-  IconButton,
-  joinIdentifiers,
-  ListRow,
-  Row,
-  Screen,
-  useCurrentMinute,
-} from '../../components';
+import { ActionBar, Banner, Button, HeroHeader, Row, Screen, useCurrentMinute } from '../../components';
 import { CacheBanner } from '../../features/query/QueryState';
 import { useExternalActions } from '../../features/stores/useExternalActions';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { OpeningText } from './OpeningText';
+import { StoreFacts } from './StoreFacts';
 import { StoreHours } from './StoreHours';
 import { useStoreActions } from './useStoreActions';
 import type { StoreDirectory } from './useStoreDirectory';
@@ -30,10 +19,9 @@ export function StoreDetail({
   directory: StoreDirectory;
 }): ReactElement {
   const navigation = useAppNavigation();
-  const { openDirections, callPhone, copyText } = useExternalActions();
+  const { openDirections, callPhone } = useExternalActions();
   const { startOrder, setMyStore } = useStoreActions();
   const { query, position, myStore } = directory;
-  const { afterHoursPhone } = store;
   const { number, isAfterHours } = getStorePhone(store, useCurrentMinute());
   const distanceText =
     store.distanceMiles === null
@@ -80,43 +68,7 @@ export function StoreDetail({
       {!store.curbsideEnabled && (
         <Banner title="No curbside pickup here" message="Buy at the counter, or order from another store." />
       )}
-      <Card divided>
-        <ListRow
-          icon="place"
-          title={store.street}
-          subtitle={`${store.city}, ${store.state} ${store.zip}`}
-          accessory={
-            <IconButton
-              icon="content-copy"
-              label="Copy address"
-              onPress={() => copyText(formatStoreAddress(store))}
-            />
-          }
-        />
-        {!!store.pickupNote && (
-          <ListRow
-            icon="local-parking"
-            title="Where to pick up"
-            subtitle={joinIdentifiers(store.pickupNote)}
-          />
-        )}
-        {isAfterHours && (
-          <ListRow
-            icon="call"
-            title="Counter"
-            subtitle={joinIdentifiers(store.phone)}
-            onPress={() => callPhone(store.phone)}
-          />
-        )}
-        {!!afterHoursPhone && (
-          <ListRow
-            icon="nights-stay"
-            title="After hours"
-            subtitle={joinIdentifiers(afterHoursPhone)}
-            onPress={() => callPhone(afterHoursPhone)}
-          />
-        )}
-      </Card>
+      <StoreFacts store={store} />
       {store.id === myStore?.id ? (
         <Banner tone="success" title="This is your store" message="Stock and pickup start here." />
       ) : (

@@ -4,12 +4,11 @@ import {
   listUpcomingClosures,
   listWeeklyHours,
   type Store,
-  type StoreClosure,
 } from '@coilside/domain';
 import { compact, difference } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { AppText, Badge, Card, Row, Section, useCurrentMinute } from '../../components';
+import { AppText, Badge, Card, Row, Section, Stack, useCurrentMinute } from '../../components';
 
 const MAX_LATER_CLOSURE_COUNT = 3;
 
@@ -17,27 +16,29 @@ interface HoursRowProps {
   title: string;
   hoursText: string;
   isToday?: boolean;
-  note?: string;
+  note?: string | null;
 }
 
 function HoursRow({ title, hoursText, isToday, note }: HoursRowProps): ReactElement {
   const variant = isToday ? 'bodyStrong' : 'body';
   return (
-    <Row accessible role="listitem" wrap justify="space-between">
-      <Row wrap style={styles.day}>
-        <AppText variant={variant}>{title}</AppText>
-        {isToday && <Badge label="Today" />}
-        {!!note && <Badge tone="warning" label={note} />}
+    <Stack accessible role="listitem" gap="none">
+      <Row wrap gap="none" justify="space-between">
+        <Row wrap style={styles.day}>
+          <AppText variant={variant}>{title}</AppText>
+          {isToday && <Badge label="Today" />}
+        </Row>
+        <AppText variant={variant} tabular>
+          {hoursText}
+        </AppText>
       </Row>
-      <AppText variant={variant} tabular>
-        {hoursText}
-      </AppText>
-    </Row>
+      {!!note && (
+        <AppText variant="bodySmall" weight="bold" color="warning">
+          {note}
+        </AppText>
+      )}
+    </Stack>
   );
-}
-
-function formatClosure({ date, name }: StoreClosure): string {
-  return compact([formatMonthAndDay(date), name]).join(' · ');
 }
 
 /** The hours of the next seven days, and the closures after them. */
@@ -69,7 +70,8 @@ export function StoreHours({ store }: { store: Store }): ReactElement {
             {laterClosures.slice(0, MAX_LATER_CLOSURE_COUNT).map((closure) => (
               <HoursRow
                 key={closure.date}
-                title={formatClosure(closure)}
+                title={formatMonthAndDay(closure.date)}
+                note={closure.name}
                 hoursText={formatHoursOnDate(store, closure.date)}
               />
             ))}

@@ -1,4 +1,4 @@
-import { formatDistance, type LocatedMatch, type ProductSummary } from '@coilside/domain';
+import { formatDistance, type LocatedMatch, type ProductSummary, selectStorePrice } from '@coilside/domain';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useProductQuery } from '../../../api/products';
@@ -96,7 +96,9 @@ export function ReplacementActions({ replacement }: { replacement: Replacement }
   const addToCart = useAddToCart();
   const canAddToOrder = useCanAddToOrder();
   const { hasLargeText } = useBreakpoint();
-  const { data: product = convertToProduct(match) } = useProductQuery(match.productId);
+  const { data: catalogProduct = convertToProduct(match) } = useProductQuery(match.productId);
+  // The cart reports a change if its store lacks the offer whose price is shown here.
+  const product = selectStorePrice(catalogProduct, match.pickup?.store.id);
   const [qty, setQty] = useState(1);
 
   return (

@@ -50,7 +50,7 @@ export function ElevationField({
       unit={UNIT_SYMBOLS[units].elevation}
       placeholder="0"
       value={text}
-      error={parseElevationFt(text, units) === null ? `Enter ${rangeText}` : undefined}
+      error={text !== '-' && parseElevationFt(text, units) === null ? `Enter ${rangeText}` : undefined}
       onChangeText={changeText}
       onSubmitEditing={onSubmit}
     />

@@ -1,5 +1,4 @@
 import { resolveElevation, type Store } from '@coilside/domain';
-import { useMemo } from 'react';
 import { useNearbyStores } from '../../../features/stores/useNearbyStores';
 import { useElevationStore } from '../../../state/elevation';
 
@@ -11,13 +10,10 @@ export interface Elevation extends ReturnType<typeof resolveElevation> {
 export function useElevation(): Elevation {
   const { myStore } = useNearbyStores();
   const choice = useElevationStore((state) => state.choice);
-  return useMemo(() => {
-    const storeElevationFt = myStore?.elevationFt ?? null;
-    return {
-      ...resolveElevation(choice, storeElevationFt),
-      store: myStore,
-      setElevation: (elevationFt) =>
-        useElevationStore.setState({ choice: { elevationFt, storeElevationFt } }),
-    };
-  }, [choice, myStore]);
+  const storeElevationFt = myStore?.elevationFt ?? null;
+  return {
+    ...resolveElevation(choice, storeElevationFt),
+    store: myStore,
+    setElevation: (elevationFt) => useElevationStore.setState({ choice: { elevationFt, storeElevationFt } }),
+  };
 }

@@ -45,7 +45,12 @@ export function MeasurementFields({
 }: MeasurementFieldsProps): ReactElement {
   const { kind, units, pressure } = input;
   const [inputRefs] = useState(() => mapValues(INPUT_QUANTITIES, () => createRef<TextInput>()));
-  const isGrid = !useBreakpoint().hasLargeText && fields.includes('wetBulbTemp');
+  const { hasLargeText } = useBreakpoint();
+  const isGrid = !hasLargeText && fields.includes('wetBulbTemp');
+  const visibleLabels: Partial<Record<InputField, string>> = {
+    temperature: isGrid ? 'Suction line' : undefined,
+    targetSubcooling: 'TXV target on the plate (optional)',
+  };
   return (
     <Row wrap align="flex-start">
       {fields.map((field, index) => {
@@ -56,11 +61,11 @@ export function MeasurementFields({
           <MeasurementField
             key={field}
             ref={inputRefs[field]}
-            label={isGrid && field === 'temperature' ? 'Suction line' : label}
+            label={visibleLabels[field] ?? label}
             aria-label={`${label}, ${unit}`}
             unit={unit}
             signed={field === 'temperature' || (field === 'pressure' && !isGrid)}
-            step={isGrid ? undefined : STEPS[units][field]}
+            step={isGrid || hasLargeText ? undefined : STEPS[units][field]}
             hint={field === 'pressure' ? formatVacuum(pressure, units) : undefined}
             // A lone minus sign from the ± key must not be selected, or the first digit would replace it.
             // Android also selects at the first layout after the focus, which can be in the middle of typing.

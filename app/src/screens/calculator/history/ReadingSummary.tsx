@@ -2,7 +2,8 @@ import { type Reading, restoreCalculationInput } from '@coilside/domain';
 import { evaluateCalculation } from '@coilside/domain/refrigerant';
 import { format } from 'date-fns/format';
 import type { ReactElement, ReactNode } from 'react';
-import { AppText, Row, Stack } from '../../../components';
+import { StyleSheet } from 'react-native';
+import { AppText, joinIdentifiers, Row, Stack } from '../../../components';
 import { describeInput, RESULT_TITLES } from '../calculationText';
 import { NegativeResultBadge } from '../result/NegativeResultBadge';
 import { ResultFigures } from '../result/ResultFigures';
@@ -21,13 +22,16 @@ export function ReadingSummary({
     <Stack gap="xs">
       <Row wrap justify="space-between">
         <AppText variant="bodyStrong" color="accentText">
-          {RESULT_TITLES[input.kind]} <AppText color="textHeading">· {reading.refrigerant}</AppText>
+          {RESULT_TITLES[input.kind]}{' '}
+          <AppText color="textHeading">· {joinIdentifiers(reading.refrigerant)}</AppText>
         </AppText>
         <AppText variant="bodySmall">{format(reading.createdAt, 'h:mm a')}</AppText>
       </Row>
       <Row wrap gap="xs" justify="space-between">
         <ResultFigures calculation={calculation} size="small" />
-        <Row gap="xs">{actions}</Row>
+        <Row wrap gap="xs" style={styles.actions}>
+          {actions}
+        </Row>
       </Row>
       <AppText variant="bodySmall">{describeInput(input)}</AppText>
       <TargetSummary calculation={calculation} />
@@ -35,3 +39,5 @@ export function ReadingSummary({
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({ actions: { maxWidth: '100%' } });

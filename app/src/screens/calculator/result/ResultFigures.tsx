@@ -2,7 +2,7 @@ import { formatTenths } from '@coilside/domain';
 import type { Calculation } from '@coilside/domain/refrigerant';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { AppText, Icon, Row, Stack } from '../../../components';
+import { AppText, type AppTextProps, Icon, Row, Stack } from '../../../components';
 import { SPACE, type TextVariant, TYPOGRAPHY } from '../../../constants/theme';
 import { listResultFigures, OUT_OF_RANGE_MESSAGE } from '../calculationText';
 
@@ -13,18 +13,18 @@ const TEXT_VARIANTS = {
   small: { single: 'title', paired: 'title', message: 'heading' },
 } satisfies Record<string, Record<string, TextVariant>>;
 
-interface FigureProps {
+interface FigureProps extends Pick<AppTextProps, 'style' | 'maxFontSizeMultiplier'> {
   variant: TextVariant;
   /** Null shows a placeholder. */
   value: number | null;
   unit: string;
 }
 
-export function Figure({ variant, value, unit }: FigureProps): ReactElement {
+export function Figure({ variant, value, unit, ...valueProps }: FigureProps): ReactElement {
   const color = value === null ? 'textSecondary' : undefined;
   return (
     <Row gap="none" align="baseline">
-      <AppText variant={variant} color={color} tabular={value !== null}>
+      <AppText {...valueProps} variant={variant} color={color} tabular={value !== null}>
         {value === null ? '––' : formatTenths(value)}
       </AppText>
       <AppText variant={variant === 'display' ? 'title' : 'bodyStrong'} color={color}>{` ${unit}`}</AppText>

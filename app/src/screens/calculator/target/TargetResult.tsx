@@ -49,7 +49,13 @@ export function TargetResult({ calculation }: { calculation: Calculation }): Rea
       )}
       <Stack role="status" aria-label="Result" aria-live="polite">
         <Stack gap="none" align="center" style={!hasLargeText && styles.readout}>
-          <Figure variant="display" value={result} unit={UNIT_SYMBOLS[units].temperatureDifference} />
+          <Figure
+            variant="display"
+            maxFontSizeMultiplier={1}
+            style={styles.figure}
+            value={result}
+            unit={UNIT_SYMBOLS[units].temperatureDifference}
+          />
           {band && (
             <AppText variant="bodySmall" weight="bold" color="success">
               {formatTarget(band, units)}
@@ -80,6 +86,8 @@ export function TargetResult({ calculation }: { calculation: Calculation }): Rea
 
 const useStyles = createStyleHook(({ colors }) => ({
   container: { marginVertical: 'auto' },
-  readout: { minHeight: DIAL_SIZE.height + SPACE.sm, paddingTop: 70 },
+  readout: { minHeight: DIAL_SIZE.height + SPACE.sm, paddingTop: 78 },
+  // Small enough for five characters inside the dial.
+  figure: { fontSize: 46, lineHeight: 52 },
   notice: { minHeight: 76, padding: 10, borderRadius: RADIUS.inner, backgroundColor: colors.heroInset },
 }));

@@ -32,7 +32,7 @@ const VERDICT_TITLES: Record<TargetVerdict, string> = {
 function explainVerdict(verdict: TargetVerdict, isSuperheat: boolean): string {
   switch (verdict) {
     case 'within':
-      return "If the unit's own chart differs, go by that.";
+      return 'If the unit has its own charging chart, go by that one.';
     case 'near_saturation':
       return 'With this little superheat, liquid can reach the compressor.';
     case 'above':
