@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, useContext } from 'react';
-import { KeyboardAvoidingView, Modal, Platform, Pressable, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACE } from '../../constants/theme';
 import { createStyleHook } from '../../context/ThemeContext';
@@ -10,6 +10,7 @@ import { Row } from '../layout/Row';
 import { ScreenContext } from '../layout/ScreenContext';
 import { ScrollArea } from '../layout/ScrollArea';
 import { Stack } from '../layout/Stack';
+import { ModalLayer } from './ModalLayer';
 import { SlideIn } from './SlideIn';
 import { ModalToastOutlet } from './ToastOutlet';
 
@@ -43,16 +44,10 @@ export function ModalPanel({
   const { isFocused } = useContext(ScreenContext);
   const isSheet = placement === 'bottom';
   return (
-    <Modal
-      aria-label={title}
+    <ModalLayer
+      label={title}
       // A modal is drawn above the navigator, so it would also cover a screen that opens over its own.
       visible={visible && isFocused}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      // iOS refuses to present a modal while another one fades out, and React Native does not retry.
-      animationType={Platform.OS === 'ios' ? 'none' : 'fade'}
-      supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView
@@ -89,7 +84,7 @@ export function ModalPanel({
         />
       </KeyboardAvoidingView>
       {visible && isFocused && <ModalToastOutlet />}
-    </Modal>
+    </ModalLayer>
   );
 }
 

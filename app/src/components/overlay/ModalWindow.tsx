@@ -1,0 +1,27 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Modal, Platform } from 'react-native';
+
+export interface ModalWindowProps {
+  visible: boolean;
+  /** The accessible name. */
+  label: string;
+  /** Called for Escape and Android back. */
+  onRequestClose: () => void;
+  children: ReactNode;
+}
+
+/** React Native's `Modal`, transparent and as large as the window. */
+export function ModalWindow({ label, ...modalProps }: ModalWindowProps): ReactElement {
+  return (
+    <Modal
+      {...modalProps}
+      aria-label={label}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      // iOS refuses to present a modal while another one fades out, and React Native does not retry.
+      animationType={Platform.OS === 'ios' ? 'none' : 'fade'}
+      supportedOrientations={['portrait', 'landscape']}
+    />
+  );
+}
