@@ -1,4 +1,5 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { CodeInput } from './CodeInput';
 
 function changeCode(value, text) {
@@ -17,6 +18,15 @@ describe('CodeInput', () => {
 
   it('removes the separators of a pasted code', () => {
     expect(changeCode('', ' 482-719\n').onComplete).toHaveBeenCalledWith('482719');
+  });
+
+  // `caretHidden` sets `isCursorVisible`, without which Android's Editor disables its insertion menu.
+  it('keeps the Paste menu on Android, with a transparent caret', () => {
+    changeCode('', '');
+    expect(screen.getByLabelText('Code').props).toMatchObject({
+      caretHidden: Platform.OS !== 'android',
+      cursorColor: 'transparent',
+    });
   });
 
   it('replaces the typed digits with a whole pasted code', () => {

@@ -1,6 +1,6 @@
 import { range } from 'es-toolkit';
 import { useId, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useInputFocus } from '../../hooks/useInputFocus';
 import { Row } from '../../layout/Row';
 import { BaseInput, type BaseInputProps } from '../BaseInput';
@@ -61,7 +61,9 @@ export function CodeInput({
           aria-describedby={error ? messageId : undefined}
           inputMode="numeric"
           autoComplete="one-time-code"
-          caretHidden
+          // Android shows no Paste menu for an input whose caret is hidden.
+          caretHidden={Platform.OS !== 'android'}
+          cursorColor="transparent"
           selectionColor="transparent"
           {...inputProps}
           {...focusHandlers}
