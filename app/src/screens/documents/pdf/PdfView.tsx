@@ -1,5 +1,5 @@
 import { type ReactElement, useRef, useState } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import Pdf, { type PdfRef } from 'react-native-pdf';
 import { SPACE } from '../../../constants/theme';
 import { createStyleHook } from '../../../context/ThemeContext';
@@ -19,15 +19,25 @@ function classifyError({ message }: Error, uri: string): PdfFailure {
 export function PdfView({ uri, listeners }: PdfViewProps): ReactElement {
   const styles = useStyles();
   const pdfRef = useRef<PdfRef>(null);
-  // Does not follow a pinch, because Android loads the file again whenever a prop changes.
-  const [scale, setScale] = useState(1);
+  const pageNumberRef = useRef(1);
+  // Any prop change loads the file again, on iOS at the `page` prop. So these follow neither a pinch nor a scroll,
+  // and change together.
+  const [{ scale, page }, setViewport] = useState({ scale: 1, page: 1 });
+
+  function handlePageChange(pageNumber: number): void {
+    pageNumberRef.current = pageNumber;
+    listeners.onPageChange(pageNumber);
+  }
 
   function handleLoad(pageCount: number): void {
     listeners.onLoad({
       pageCount,
       setZoom(zoom) {
-        // After a pinch, the prop must change even to return to its previous value.
-        setScale((previousScale) => (zoom === previousScale ? zoom + SCALE_EPSILON : zoom));
+        setViewport((previous) => ({
+          // After a pinch, the prop must change even to return to its previous value.
+          scale: zoom === previous.scale ? zoom + SCALE_EPSILON : zoom,
+          page: pageNumberRef.current,
+        }));
         // iOS sends no event for a scale that comes from the prop.
         listeners.onZoomChange(zoom);
       },
@@ -42,13 +52,14 @@ export function PdfView({ uri, listeners }: PdfViewProps): ReactElement {
       trustAllCerts={false}
       fitPolicy={FIT_WIDTH_POLICY}
       scale={scale}
+      page={page}
       minScale={MIN_ZOOM}
       maxScale={MAX_ZOOM}
       spacing={SPACE.sm}
       renderActivityIndicator={() => <View />}
       onLoadProgress={listeners.onProgress}
       onLoadComplete={handleLoad}
-      onPageChanged={listeners.onPageChange}
+      onPageChanged={handlePageChange}
       onScaleChanged={listeners.onZoomChange}
       onError={(error) => listeners.onError(classifyError(error, uri))}
       style={styles.pdf}
@@ -56,4 +67,7 @@ export function PdfView({ uri, listeners }: PdfViewProps): ReactElement {
   );
 }
 
-const useStyles = createStyleHook(({ colors }) => ({ pdf: { flex: 1, backgroundColor: colors.border } }));
+const useStyles = createStyleHook(({ colors }) => ({
+  // On iOS a color that followed the theme would load the file again and lose the page.
+  pdf: { flex: 1, backgroundColor: Platform.OS === 'ios' ? 'transparent' : colors.border },
+}));

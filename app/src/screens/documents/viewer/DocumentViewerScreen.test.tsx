@@ -53,6 +53,16 @@ test('zoom buttons continue from a pinch, which leaves the scale prop unchanged'
   expect(pdf.props.scale).toBe(2);
 });
 
+// RNPDFPdfView.mm compares `path` by pointer, so each prop change reloads the file at the `page` prop.
+test('a zoom passes the current page, and a scroll changes no prop', async () => {
+  const pdf = await renderPdf();
+  fireEvent(pdf, 'loadComplete', 12);
+  fireEvent(pdf, 'pageChanged', 7, 12);
+  expect(pdf.props).toMatchObject({ scale: 1, page: 1 });
+  pressButton('Zoom in');
+  expect(pdf.props).toMatchObject({ scale: 1.5, page: 7 });
+});
+
 test.each([
   ['Load pdf failed. path=/cache/a.pdf', 'This document is damaged'],
   ['File not in PDF format or corrupted', 'This document is damaged'],
