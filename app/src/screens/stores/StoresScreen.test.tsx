@@ -1,9 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import Constants from 'expo-constants';
-import { Platform } from 'react-native';
+import { Platform, View } from 'react-native';
 import MapView, { Marker } from 'react-native-maps';
 import { STORES } from '../../../test/fixtures';
 import { renderRoute } from '../../../test/renderWithProviders';
+import { StoreMap } from './map/StoreMap';
 import { StoresScreen } from './StoresScreen';
 
 jest.mock('expo-constants', () => ({ expoConfig: { extra: {} } }));
@@ -14,6 +15,7 @@ jest.mock('react-native-maps', () => {
     }
   }
   MockMapView.prototype.animateToRegion = jest.fn();
+  MockMapView.prototype.animateCamera = jest.fn();
   return { __esModule: true, default: MockMapView, Marker: () => null };
 });
 // Jest does not run `import()` without experimental VM modules.
@@ -22,18 +24,35 @@ jest.mock('../../features/query/useLazyModule', () => ({
     name === 'OutlineMap' ? { data: jest.requireActual('./map/outline/OutlineMap') } : {},
 }));
 
+const MAP_LAYOUT = { width: 390, height: 330 };
+
+/** Returns the region that Google Maps shows for `camera`. */
+function calculateVisibleRegion({ center, zoom }) {
+  const degreesPerPoint = 360 / 256 / 2 ** zoom;
+  const latitudeDelta = MAP_LAYOUT.height * degreesPerPoint * Math.cos((center.latitude * Math.PI) / 180);
+  return { ...center, latitudeDelta, longitudeDelta: MAP_LAYOUT.width * degreesPerPoint };
+}
+
 async function renderStores(hasGoogleMapsKey: boolean) {
   Constants.expoConfig!.extra = { hasGoogleMapsKey };
   const device = await renderRoute('Stores', { screens: { Stores: StoresScreen } });
   await screen.findByText('Use my location');
+  if (Platform.OS === 'android' && hasGoogleMapsKey) {
+    const container = screen.UNSAFE_getByType(StoreMap).findByType(View);
+    fireEvent(container, 'layout', { nativeEvent: { layout: MAP_LAYOUT } });
+  }
   return device;
 }
 
 test('frames a marker for every store, and offers directions to the pressed one', async () => {
   const { services } = await renderStores(true);
   const markers = screen.UNSAFE_getAllByType(Marker);
+  const { initialRegion, initialCamera } = screen.UNSAFE_getByType(MapView).props;
+  // MapView.java passes a region to `newLatLngBounds`, which throws before Google Maps has a size.
+  expect(initialRegion === undefined).toBe(Platform.OS === 'android');
   const { latitude, latitudeDelta, longitude, longitudeDelta } =
-    screen.UNSAFE_getByType(MapView).props.initialRegion;
+    initialRegion ?? calculateVisibleRegion(initialCamera);
+  expect(longitudeDelta).toBeLessThan(1);
   expect(markers.map(({ props }) => props.title)).toEqual(['Arlington', 'Garland', 'Irving']);
   for (const { lat, lng } of STORES) {
     expect(Math.abs(lat - latitude)).toBeLessThan(latitudeDelta / 2);
@@ -52,9 +71,10 @@ test('shows the user location only after the permission is granted', async () =>
   await screen.findByLabelText('Call Irving');
   expect(screen.UNSAFE_getByType(MapView).props.showsUserLocation).toBe(true);
 
-  expect(MapView.prototype.animateToRegion).not.toHaveBeenCalled();
+  const moveMap = MapView.prototype[Platform.OS === 'android' ? 'animateCamera' : 'animateToRegion'];
+  expect(moveMap).not.toHaveBeenCalled();
   fireEvent(screen.UNSAFE_getByType(MapView), 'mapReady');
-  expect(MapView.prototype.animateToRegion).toHaveBeenCalledTimes(1);
+  expect(moveMap).toHaveBeenCalledTimes(1);
 });
 
 test('without a Google Maps key, uses Apple Maps on iOS and the outline map on Android', async () => {
@@ -62,9 +82,7 @@ test('without a Google Maps key, uses Apple Maps on iOS and the outline map on A
   expect(screen.UNSAFE_queryAllByType(MapView)).toHaveLength(Platform.OS === 'ios' ? 1 : 0);
   if (Platform.OS === 'ios') return;
 
-  fireEvent(screen.getByLabelText('Store map'), 'layout', {
-    nativeEvent: { layout: { width: 390, height: 330 } },
-  });
+  fireEvent(screen.getByLabelText('Store map'), 'layout', { nativeEvent: { layout: MAP_LAYOUT } });
   fireEvent.press(screen.getByLabelText('Map pin: Irving'));
   expect(screen.getByLabelText('Call Irving')).toBeTruthy();
 });
