@@ -1,4 +1,6 @@
 import { findFocusedRoute, getPathFromState } from '@react-navigation/native';
+import { delay } from 'es-toolkit';
+import { Linking } from 'react-native';
 import { linking } from './linking';
 import { STACK_ROUTES, TAB_ROUTES } from './routes';
 
@@ -26,4 +28,10 @@ it('gives each query parameter one string value', () => {
 
 it('opens NotFound for an unknown path', () => {
   expect(findFocusedRoute(parsePath('/no/such/page')).name).toBe('NotFound');
+});
+
+it("waits for the launch URL beyond React Navigation's 150 ms", async () => {
+  const url = 'coilside://parts?q=capacitor';
+  jest.spyOn(Linking, 'getInitialURL').mockImplementationOnce(() => delay(200).then(() => url));
+  expect(await linking.getInitialURL()).toBe(url);
 });
