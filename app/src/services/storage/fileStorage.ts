@@ -19,16 +19,27 @@ export const fileStorage: FileStorage = {
     assertFreeSpace();
     const directory = getDirectory();
     directory.create({ idempotent: true });
+    // On Android, `File.downloadFileAsync` fails after 10 seconds without data. A task waits for 60.
+    const file = new File(directory, localPath);
+    const task = File.createDownloadTask(url, file, {
+      // Without a connection, the default background session of iOS waits instead of failing.
+      sessionType: 'foreground',
+      signal,
+      onProgress: ({ bytesWritten }) => onProgress(bytesWritten),
+    });
     try {
-      const file = await File.downloadFileAsync(url, new File(directory, localPath), {
-        signal,
-        onProgress: ({ bytesWritten }) => onProgress(bytesWritten),
+      await new Promise((resolve, reject) => {
+        task.downloadAsync().then(resolve, reject);
+        // On Android, a task that is cancelled between two reads never settles.
+        signal.addEventListener('abort', () => reject(new Error('The download was aborted')));
       });
       return file.size;
     } catch (error) {
       // The native error has no code that tells a full disk from a lost connection.
       assertFreeSpace();
       throw new FileStorageError('download', `GET ${url} failed`, error);
+    } finally {
+      task.release();
     }
   },
 

@@ -19,7 +19,15 @@ export const snapshotStorage: SnapshotStorage = {
   async replaceText(name, text) {
     const [file, temporaryFile] = getFiles(name);
     getDirectory().create({ idempotent: true });
-    temporaryFile.write(text);
+    // After such a crash, the temporary file holds the previous text.
+    if (!file.exists && temporaryFile.exists) new File(temporaryFile.uri).moveSync(file);
+    try {
+      temporaryFile.write(text);
+    } catch (error) {
+      // `write` is not atomic: on a full disk it leaves a truncated file.
+      if (temporaryFile.exists) temporaryFile.delete();
+      throw error;
+    }
     temporaryFile.moveSync(file, { overwrite: true });
   },
 
