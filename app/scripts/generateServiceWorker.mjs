@@ -2,6 +2,7 @@
 import { join } from 'node:path';
 import { generateSW } from 'workbox-build';
 
+const IMPORTED_SCRIPTS = ['installRelease.js', 'openNotification.js'];
 const buildDirectory = process.env.WEB_BUILD_DIRECTORY || 'dist';
 
 const { count, size, warnings } = await generateSW({
@@ -13,7 +14,7 @@ const { count, size, warnings } = await generateSW({
     '**/*.{map,br,gz}',
     '**/LICENSE*',
     '_expo/static/js/web/sentry-*',
-    'installRelease.js',
+    ...IMPORTED_SCRIPTS,
     'vendor/pdfjs/cmaps/*',
     'vendor/pdfjs/images/*.svg',
     'vendor/pdfjs/wasm/*.js',
@@ -35,7 +36,7 @@ const { count, size, warnings } = await generateSW({
   ],
   // The tab that installs the first release can load its chunks offline too.
   clientsClaim: true,
-  importScripts: ['installRelease.js'],
+  importScripts: IMPORTED_SCRIPTS,
   cleanupOutdatedCaches: true,
   inlineWorkboxRuntime: true,
   mode: 'production',

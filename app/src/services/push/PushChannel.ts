@@ -9,7 +9,7 @@ export interface PushMessage extends UserNotification {
   hasSystemBanner: boolean;
 }
 
-/** `notificationId` is absent for a remote push, whose identifier is the push service's. */
+/** `notificationId` is absent for a remote push whose relay left it out. */
 export type OpenHandler = (target: NotificationTarget | null, notificationId?: string) => void;
 
 export interface PushSession {

@@ -15,6 +15,7 @@ jest.mock('expo-notifications', () => ({
   getDevicePushTokenAsync: jest.fn(async () => ({ data: 'device-token' })),
   getLastNotificationResponse: jest.fn(() => null),
   getPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  getPresentedNotificationsAsync: jest.fn(async () => []),
   requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
   scheduleNotificationAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
@@ -31,7 +32,7 @@ function createNotification(id: string): UserNotification {
 }
 
 function createResponse(data: unknown) {
-  return { notification: { request: { content: { data } } } };
+  return { notification: { request: { identifier: '0:1767818460%8a1f', content: { data } } } };
 }
 
 /** Connects a channel to an API whose requests stay pending until the test settles them. */
@@ -56,7 +57,7 @@ async function connectChannel() {
     await jest.advanceTimersByTimeAsync(0);
   }
   await resolvePoll([]);
-  return { requests, network, handler, disconnect, resolvePoll, rejectPoll };
+  return { channel, requests, network, handler, disconnect, resolvePoll, rejectPoll };
 }
 
 beforeEach(() => void jest.useFakeTimers().clearAllMocks());
@@ -157,6 +158,31 @@ describe('presentation', () => {
     expect(await handleNotification({ request: { trigger: { type: 'push' } } })).toMatchObject({
       shouldShowBanner: false,
     });
+  });
+
+  // iOS lists a push under its collapse id; ExpoPresentationDelegate.kt puts Firebase's tag into a URL.
+  it('does not repeat a remote push that is in the notification center', async () => {
+    const { handler, resolvePoll } = await connectChannel();
+    const identifier =
+      Platform.OS === 'ios' ? '11' : 'expo-notifications://foreign_notifications?tag=11&id=0';
+    const presented = [{ request: { identifier, content: {} } }];
+    expoNotifications.getPresentedNotificationsAsync
+      .mockResolvedValueOnce(presented)
+      .mockResolvedValueOnce(presented);
+    await resolvePoll(['11', '12']);
+    expect(expoNotifications.scheduleNotificationAsync.mock.calls).toMatchObject([[{ identifier: '12' }]]);
+    expect(handler.mock.calls.map(([message]) => message.hasSystemBanner)).toEqual([true, true]);
+  });
+
+  it('does not repeat a remote push whose tap resumed the app', async () => {
+    const { channel, resolvePoll } = await connectChannel();
+    const openHandler = jest.fn();
+    channel.onOpen(openHandler);
+    const [listener] = expoNotifications.addNotificationResponseReceivedListener.mock.lastCall;
+    listener(createResponse({ id: '11', target: TARGET }));
+    await resolvePoll(['11']);
+    expect(openHandler).toHaveBeenCalledWith(TARGET, '11');
+    expect(expoNotifications.scheduleNotificationAsync).not.toHaveBeenCalled();
   });
 
   it('reports the tap that launched the app, and later taps', () => {

@@ -21,14 +21,14 @@ it("opens the order when a tap on the server's signed Ready push launches the ap
   const { payload, user, order } = JSON.parse(
     execFileSync('node', ['--import', 'tsx', RECORDER_PATH], { timeout: 50_000 }),
   );
-  const { title, body, target, pushTokens } = payload;
+  const { id, title, body, target, pushTokens } = payload;
   expect(pushTokens).toEqual([user.pushToken]);
 
-  // The relay sends `{ target }` under the key `body`, which expo-notifications exposes as `content.data`.
+  // The relay sends `{ id, target }` under the key `body`, which expo-notifications exposes as `content.data`.
   const request = {
     identifier: 'push-service-id',
     trigger: { type: 'push' },
-    content: { title, body, data: { target } },
+    content: { title, body, data: { id, target } },
   };
   jest.mocked(Notifications.getLastNotificationResponse).mockReturnValueOnce({ notification: { request } });
   const device = createTestDevice({ user, responses: { [`GET /orders/${order.id}`]: order } });

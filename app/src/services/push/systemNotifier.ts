@@ -25,7 +25,24 @@ function dismissNotifications(): void {
   Notifications.dismissAllNotificationsAsync().catch(noop);
 }
 
+/** Returns the server's id of a notification, which a relay sends as the tag or collapse id, and in the data. */
+function readNotificationId({
+  request: { identifier, content },
+}: Notifications.Notification): string | undefined {
+  // A notification that Firebase displayed is listed as `expo-notifications://foreign_notifications?tag=17&id=0`.
+  const tag = /[?&]tag=(\d+)/.exec(identifier)?.[1];
+  return idSchema.safeParse(content.data?.id ?? tag ?? identifier).data;
+}
+
 export function createSystemNotifier(): SystemNotifier {
+  const openedIds = new Set<string | undefined>();
+
+  /** The poll also returns a message whose remote push the system showed while the app was in the background. */
+  async function hasBeenShown(id: string): Promise<boolean> {
+    const presentedIds = (await Notifications.getPresentedNotificationsAsync()).map(readNotificationId);
+    return presentedIds.includes(id) || openedIds.has(id);
+  }
+
   // The notification center would show the next user messages such as "Order 1042 is ready".
   registerDeviceData('notifications', {
     clearUserData: dismissNotifications,
@@ -56,8 +73,10 @@ export function createSystemNotifier(): SystemNotifier {
       return deviceToken && String(deviceToken.data);
     },
     async presentNotification({ id, title, body, target }) {
+      if (await hasBeenShown(id)) return true;
       await createAndroidChannel();
       await Notifications.scheduleNotificationAsync({
+        // A remote push that arrives later with this tag or collapse id replaces it.
         identifier: id,
         content: { title, body, data: { target }, sound: true },
         trigger: Platform.OS === 'android' ? { channelId: ANDROID_CHANNEL_ID } : null,
@@ -67,9 +86,12 @@ export function createSystemNotifier(): SystemNotifier {
     onOpen(handler) {
       function handleResponse({ notification }: Notifications.NotificationResponse): void {
         Notifications.clearLastNotificationResponse();
-        const { content, identifier } = notification.request;
-        const target = notificationTargetSchema.safeParse(content.data?.target).data ?? null;
-        handler(target, idSchema.safeParse(identifier).data);
+        const id = readNotificationId(notification);
+        openedIds.add(id);
+        handler(
+          notificationTargetSchema.safeParse(notification.request.content.data?.target).data ?? null,
+          id,
+        );
       }
       const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
       const launchResponse = Notifications.getLastNotificationResponse();
