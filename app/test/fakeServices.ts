@@ -32,6 +32,7 @@ export function createFakeServices(api: FakeApi) {
     },
     network: new FakeNetwork(),
     pushChannel: new FakePushChannel(),
+    prepareAlerts: jest.fn(),
     playAlert: jest.fn(),
     location: {
       getPermission: jest.fn(async (): Promise<LocationPermission> => 'undetermined'),

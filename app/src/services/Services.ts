@@ -104,6 +104,8 @@ export interface Services {
   tokenStorage: TokenStorage;
   network: NetworkMonitor;
   pushChannel: PushChannel;
+  /** Uses each tap to allow the sound of `playAlert`, until the returned function is called. */
+  prepareAlerts(): () => void;
   /** Draws attention to an event that the user did not cause: a vibration on a phone, a sound in a browser. */
   playAlert(): void;
   location: LocationProvider;

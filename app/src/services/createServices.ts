@@ -1,3 +1,4 @@
+import { playAlert, prepareAlerts } from './alerts';
 import { camera } from './camera/camera';
 import { clipboard } from './clipboard';
 import { startCrashReporter } from './crashReporting/crashReporter';
@@ -7,7 +8,6 @@ import { haptics } from './haptics';
 import { links } from './links/links';
 import { location } from './location/location';
 import { createNetworkMonitor } from './network/network';
-import { playAlert } from './playAlert';
 import { printer } from './printer';
 import { createPushChannel } from './push/createPushChannel';
 import type { Services } from './Services';
@@ -24,6 +24,7 @@ export function createServices({ apiUrl, sentryDsn }: { apiUrl: string; sentryDs
     tokenStorage,
     network,
     pushChannel: createPushChannel(network),
+    prepareAlerts,
     playAlert,
     location,
     camera,

@@ -7,9 +7,12 @@ import { useUnseenAlertKeys } from './seenAlerts';
 
 /** On any screen, signals each new order or arrival and sends pending pickups. Mount it once. */
 export function StaffMonitor(): ReactNode {
-  const { playAlert } = useServices();
+  const { prepareAlerts, playAlert } = useServices();
   const unseenKeys = useUnseenAlertKeys();
   const previousKeysRef = useRef(unseenKeys);
+  const hasQueue = Boolean(unseenKeys);
+
+  useEffect(() => (hasQueue ? prepareAlerts() : undefined), [hasQueue, prepareAlerts]);
 
   useEffect(() => {
     const previousKeys = previousKeysRef.current;

@@ -1,6 +1,0 @@
-import { haptics } from './haptics';
-
-/** The event's system notification adds the sound, subject to the ringer switch. */
-export function playAlert(): void {
-  haptics.playFeedback('success');
-}
