@@ -85,3 +85,31 @@ test('a hidden tab signals a new order with a system notification, a sound and i
   await recorder.evaluate(({ notifications }) => notifications[0]!.onclick!());
   await expect(page).toHaveURL(`/staff/orders/${order.id}`);
 });
+
+test.describe('with a service worker', () => {
+  test.use({ serviceWorkers: 'allow' });
+
+  test('the worker shows a notification, and its click opens the order', async ({
+    staffPage: page,
+    technician,
+    backend,
+  }) => {
+    await page.context().grantPermissions(['notifications']);
+    await page.goto('/more');
+    await expect(page).toHaveTitle('(3) More · Coilside');
+    await page.clock.fastForward(5_000);
+    const registration = await page.evaluateHandle(() => navigator.serviceWorker.ready);
+    await page.evaluate(() => void Object.defineProperty(document, 'hidden', { value: true }));
+
+    const order = await backend.createOrder(technician);
+    await expect
+      .poll(() => registration.evaluate(async (handle) => (await handle.getNotifications())[0]?.title))
+      .toBe(`New order ${order.number}`);
+    const [worker] = page.context().serviceWorkers();
+    await worker.evaluate(async () => {
+      const [notification] = await self.registration.getNotifications();
+      self.dispatchEvent(new NotificationEvent('notificationclick', { notification }));
+    });
+    await expect(page).toHaveURL(`/staff/orders/${order.id}`);
+  });
+});

@@ -21,7 +21,10 @@ async function emitNativeState(state) {
 
 beforeEach(() => {
   jest.useFakeTimers();
-  NativeModules.RNCNetInfo.getCurrentState.mockResolvedValue({ isConnected: true, isInternetReachable: true });
+  NativeModules.RNCNetInfo.getCurrentState.mockResolvedValue({
+    isConnected: true,
+    isInternetReachable: true,
+  });
   global.fetch = jest.fn();
   axios.defaults.adapter = adapter.mockReset().mockResolvedValue({ status: 200 });
 });
