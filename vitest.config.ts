@@ -7,6 +7,7 @@ export default defineConfig({
     maxWorkers: Math.min(availableParallelism(), 3),
     projects: [
       { test: { name: 'domain', include: ['domain/src/**/*.test.ts'], isolate: false } },
+      { test: { name: 'admin', include: ['admin/src/**/*.test.ts'], isolate: false } },
       {
         test: {
           name: 'server',

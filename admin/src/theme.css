@@ -48,6 +48,16 @@
   --color-danger-tint: light-dark(#fee2e2, #4c1d24);
   --color-progress: light-dark(#059669, #34d399);
   --color-scrim: light-dark(#0b1e3f99, #020617b8);
+
+  --animate-slide: slide 1.4s ease-in-out infinite;
+  @keyframes slide {
+    from {
+      translate: -100%;
+    }
+    to {
+      translate: 300%;
+    }
+  }
 }
 
 @utility text-overline {

@@ -2,8 +2,8 @@ import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import type { Page } from '@playwright/test';
 import { execa } from 'execa';
-import { test as appTest } from '../support';
-import { getAdminDirectory, type TestUser } from '../support/backend';
+import { clickButton, test as appTest } from '../support';
+import { getAdminDirectory, type TestBackend, type TestUser } from '../support/backend';
 
 interface Fixtures {
   /** A new manager named Erin Walsh, who is neither staff nor a customer. */
@@ -39,3 +39,12 @@ export const test = appTest.extend<Fixtures, { adminBuild: undefined }>({
     await use(page);
   },
 });
+
+/** Completes the sign-in form that is open. */
+export async function signInToAdmin(page: Page, backend: TestBackend, email: string) {
+  await page.getByLabel('Email').fill(email);
+  await clickButton(page, 'Send code');
+  await page.getByLabel('Code').waitFor();
+  await page.getByLabel('Code').fill(backend.readLatestCode(email));
+  await clickButton(page, 'Sign in');
+}

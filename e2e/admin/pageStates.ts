@@ -92,8 +92,9 @@ export async function checkPageStates(
   await expectAccessible(page, `${name}-error`);
 
   await page.unrouteAll({ behavior: 'ignoreErrors' });
+  // A page that polls may have recovered by itself.
   await main
     .getByRole('button', { name: 'Try again' })
-    .evaluateAll((buttons: HTMLElement[]) => buttons.forEach((button) => button.click()));
+    .evaluateAll(([button]: HTMLElement[]) => button?.click());
   await expectText(contentText);
 }

@@ -4,6 +4,8 @@ import { MAIN_ACCOUNT_NO } from '@coilside/dev/sampleData/accounts';
 import { buildDatabaseUrl, createDatabaseIfMissing, dropDatabase } from '@coilside/dev/server/postgres';
 import type { ReceivedMail } from '@coilside/dev/server/smtpServer';
 import { startBackend } from '@coilside/dev/server/startBackend';
+import { createPool } from '@coilside/server/src/database/connection';
+import { applyMigrations } from '@coilside/server/src/database/migrator';
 import { createWebApp } from '@coilside/server/src/middleware/webApp';
 import { createApiClient } from '@coilside/dev/server/apiClient';
 import { findProductId, findStoreId } from '@coilside/dev/sampleData/findIds';
@@ -22,11 +24,15 @@ export function getAdminDirectory() {
   return join(webDirectory, `../admin-${process.env.TEST_PARALLEL_INDEX}`);
 }
 
-/** Starts the real server and the stand-ins on a private copy of the sample database. */
-export async function startTestBackend() {
+/** Starts the real server and the stand-ins on a private copy of the sample database, or on an empty one. */
+export async function startTestBackend({ hasSampleData = true } = {}) {
   const { templateName, filesDirectory, webDirectory } = JSON.parse(process.env.COILSIDE_E2E_RUN!);
   const databaseName = `${templateName}_${randomBytes(4).toString('hex')}`;
-  await createDatabaseIfMissing(databaseName, templateName);
+  await createDatabaseIfMissing(databaseName, hasSampleData ? templateName : undefined);
+  if (!hasSampleData) {
+    const pool = createPool(buildDatabaseUrl(databaseName), console.error);
+    await applyMigrations(pool).finally(() => pool.end());
+  }
 
   const sentMail: ReceivedMail[] = [];
   const clock = {

@@ -7,6 +7,8 @@ import { startTcpProxy, type TcpProxy } from './tcpProxy';
 interface Fixtures {
   /** This test's own server and database. */
   backend: TestBackend;
+  /** An option for `test.use`. False gives `backend` an empty database. */
+  hasSampleData: boolean;
   /** A new approved technician whose store is Garland. */
   technician: TestUser;
   /** `page`, signed in as `technician`. */
@@ -25,8 +27,9 @@ interface Fixtures {
 
 /* eslint-disable no-empty-pattern -- Playwright reads a fixture's dependencies from its destructuring pattern. */
 export const test = baseTest.extend<Fixtures>({
-  async backend({}, use) {
-    const backend = await startTestBackend();
+  hasSampleData: [true, { option: true }],
+  async backend({ hasSampleData }, use) {
+    const backend = await startTestBackend({ hasSampleData });
     await use(backend);
     await backend.stop();
   },

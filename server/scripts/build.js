@@ -15,7 +15,7 @@ const BUNDLED_PACKAGES = [
 const { dependencies } = JSON.parse(await readFile('package.json', 'utf8'));
 
 await build({
-  entryPoints: ['src/main.ts', 'src/cli.ts', 'src/integrations/ocr/ocrWorker.ts'],
+  entryPoints: ['src/main.ts', 'src/cli.ts', 'src/integrations/ocr/ocrWorker.ts', 'src/jobs/importWorker.ts'],
   entryNames: '[name]',
   outdir: 'dist',
   bundle: true,

@@ -134,6 +134,7 @@ const defineQuestionCase = (statuses, expectedData = [], request = {}) =>
 const CASES_BY_ROUTE = {
   'GET /health': [defineCase(allowAnyone())],
   'GET /stores': [defineCase(allowAnyone())],
+  'GET /distributor': [defineCase(allowAnyone())],
   'GET /documents': [defineCase(allowAnyone())],
   'GET /documents/:id': [defineCase(allowAnyone(), [], () => ({ params: document }))],
   'GET /promotions': [defineCase(allowAnyone())],

@@ -5,10 +5,18 @@ import { Button, type ButtonProps } from './Button';
 interface FileButtonProps extends Omit<ButtonProps, 'onSelect' | 'onClick'> {
   accept: string;
   multiple?: boolean;
+  /** Asks for a folder, and selects every file below it. */
+  isDirectory?: boolean;
   onSelect(...files: [File, ...File[]]): void;
 }
 
-export function FileButton({ accept, multiple, onSelect, ...props }: FileButtonProps): ReactElement {
+export function FileButton({
+  accept,
+  multiple,
+  isDirectory,
+  onSelect,
+  ...props
+}: FileButtonProps): ReactElement {
   const inputRef = useRef<HTMLInputElement>(null);
   return (
     <>
@@ -19,6 +27,7 @@ export function FileButton({ accept, multiple, onSelect, ...props }: FileButtonP
         type="file"
         accept={accept}
         multiple={multiple}
+        {...(isDirectory && { webkitdirectory: '' })}
         onChange={({ target }) => {
           const [file, ...otherFiles] = Array.from(target.files ?? []);
           if (file) onSelect(file, ...otherFiles);

@@ -3,6 +3,7 @@ import { range } from 'es-toolkit';
 import { CloudAlert } from 'lucide-react';
 import type { ReactElement, ReactNode } from 'react';
 import { describeError } from '../lib/describeError';
+import { retryFailedQueries } from '../lib/queries';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 import { Notice } from './Notice';
@@ -28,7 +29,7 @@ interface QueryStateProps<Data> {
 export function QueryState<Data>({ query, empty, children }: QueryStateProps<Data>): ReactNode {
   const { data, error } = query;
   const retryButton = (
-    <Button isPending={query.isFetching} onClick={() => void query.refetch()}>
+    <Button isPending={query.isFetching} onClick={retryFailedQueries}>
       Try again
     </Button>
   );

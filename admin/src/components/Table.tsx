@@ -79,3 +79,11 @@ export function Table<Row>({ label, columns, rows, getRowKey, renderDetail }: Ta
 export function CellNote({ children }: { children: ReactNode }): ReactElement {
   return <p className="text-sm font-medium text-secondary">{children}</p>;
 }
+
+export function createActionColumn<Row>(renderActions: (row: Row) => ReactNode): TableColumn<Row> {
+  return {
+    header: 'Actions',
+    isHeaderHidden: true,
+    renderCell: (row) => <div className="flex items-center justify-end gap-3">{renderActions(row)}</div>,
+  };
+}

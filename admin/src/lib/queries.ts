@@ -21,8 +21,16 @@ export const queryClient = new QueryClient({
   },
 });
 
+/** Several queries of a page usually fail together, so one retry covers them all. */
+export function retryFailedQueries(): void {
+  void queryClient.refetchQueries({ type: 'active', predicate: ({ state }) => state.status === 'error' });
+}
+
 type QueryParams = Record<string, string | number | boolean | undefined>;
-type QueryOptions<Result> = Pick<UseQueryOptions<Result>, 'enabled' | 'refetchInterval' | 'staleTime'>;
+type QueryOptions<Result> = Pick<
+  UseQueryOptions<Result>,
+  'enabled' | 'refetchInterval' | 'staleTime' | 'gcTime'
+>;
 
 /** When only `params` change, the previous result stays on screen until the next one arrives. */
 export function useApiQuery<Result>(

@@ -1,10 +1,14 @@
-import { type LucideIcon, Users } from 'lucide-react';
+import { FileUp, type LucideIcon, Settings, Users } from 'lucide-react';
 import { replace, type RouteObject } from 'react-router';
+import { importRoutes } from '../pages/imports/routes';
 import { peopleRoutes } from '../pages/people/routes';
+import { settingsRoutes } from '../pages/settings/routes';
 
 export const PAGE_ROUTES: RouteObject[] = [
-  { index: true, loader: () => replace('/people') },
+  { index: true, loader: () => replace('/imports') },
+  ...importRoutes,
   ...peopleRoutes,
+  ...settingsRoutes,
 ];
 
 export interface NavigationItem {
@@ -17,5 +21,13 @@ export interface NavigationItem {
 }
 
 export const NAVIGATION_ITEMS: NavigationItem[] = [
-  { group: 'Company', label: 'People', path: '/people', icon: Users },
+  { group: 'Daily', label: 'Imports', path: '/imports', icon: FileUp },
+  {
+    group: 'Company',
+    label: 'People',
+    path: '/people',
+    icon: Users,
+    countPath: '/admin/account-requests/count',
+  },
+  { group: 'Company', label: 'Settings', path: '/settings', icon: Settings },
 ];

@@ -5,6 +5,7 @@ export * from './compressorAvailability';
 export * from './counterQuestion';
 export * from './crossref';
 export * from './crossrefQuery';
+export * from './distributor';
 export * from './document';
 export * from './inventory';
 export * from './kit';

@@ -21,7 +21,7 @@ export function addStaffCommands(program: Command): void {
     .description('list the staff of every store')
     .action(
       createAction(async (context) => {
-        const members = await listStaff(context);
+        const members = (await listStaff(context)).filter((member) => !member.isRevoked);
         printTable(
           ['Store', 'Name', 'Email'],
           members.map(({ storeCode, storeName, email }) => [storeCode, storeName, email]),

@@ -1,13 +1,8 @@
 import { noop } from 'es-toolkit';
-import type pg from 'pg';
 import { adminSettingsSchema, parseSettings } from '../config/settings';
-import type { AdminContext } from '../controllers/admin/context';
+import type { CommandContext } from '../controllers/admin/context';
 import { assertReachable, createDatabase, createPool } from '../database/connection';
 import { assertMigrated } from '../database/migrator';
-
-export interface CommandContext extends AdminContext {
-  pool: pg.Pool;
-}
 
 /** Runs `task` on the database that DATABASE_URL names, whatever its migration state. */
 export async function runWithDatabase(task: (context: CommandContext) => Promise<void>): Promise<void> {

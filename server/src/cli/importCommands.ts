@@ -1,17 +1,18 @@
+import { describeImportProgress } from '@coilside/domain/admin';
 import { Argument, type Command, InvalidArgumentError, Option } from 'commander';
 import { pick } from 'es-toolkit';
-import { saveMapping } from '../controllers/admin/mappings';
+import type { CommandContext } from '../controllers/admin/context';
+import { importLocalFile } from '../controllers/admin/imports/run';
 import { quoteValue } from '../importers/errors';
-import { importFile } from '../importers/importFile';
 import { IMPORTERS, type ImportKind } from '../importers/kinds';
 import { describeLocalFile } from '../importers/localFile';
 import { parseTimestamp } from '../importers/parsers/dates';
 import { previewFile } from '../importers/previewFile';
 import { formatCsv } from '../importers/tabular/formatCsv';
 import type { ImportOptions } from '../importers/types';
-import { type CommandContext, createAction } from './adminContext';
+import { createAction } from './adminContext';
 import { KIND_ARGUMENT, resolveUserPath } from './arguments';
-import { describeProgress, describeRefusal, printSummary } from './importMessages';
+import { describeRefusal, printSummary } from './importMessages';
 import { addMappingOptions, type MappingFlags, parseMappingName, resolveMapping } from './mappingCommands';
 import { printLine, printTable, runWithProgress } from './terminal';
 
@@ -42,23 +43,20 @@ async function runImport(
   const mapping = await resolveMapping(context, kind, flags);
   const localFile = describeLocalFile(filePath);
   const summary = await runWithProgress((showProgress) =>
-    importFile({
+    importLocalFile(context, {
       ...localFile,
       ...mapping,
       ...pick(flags, OPTION_FLAGS),
-      pool: context.pool,
       kind,
+      mappingName: flags.saveMapping,
       filesDirectory: context.settings.FILES_DIRECTORY,
       attachmentDirectory: flags.attachments ?? localFile.attachmentDirectory,
       skippedFilePath: flags.skippedFile,
-      onProgress: (progress) => showProgress(describeProgress(progress)),
+      onProgress: (progress) => showProgress(describeImportProgress(progress)),
     }),
   );
   printSummary(kind, summary, flags.dryRun);
-  if (flags.saveMapping && !flags.dryRun) {
-    await saveMapping(context, kind, flags.saveMapping, mapping);
-    printLine(`Saved the mapping ${flags.saveMapping}.`);
-  }
+  if (flags.saveMapping && !flags.dryRun) printLine(`Saved the mapping ${flags.saveMapping}.`);
   if (summary.refusals.length > 0) {
     throw new Error(`A part of the file was refused. ${summary.refusals.map(describeRefusal).join('\n')}`);
   }

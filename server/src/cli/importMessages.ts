@@ -1,4 +1,5 @@
 import { formatCount } from '@coilside/domain';
+import { describeImportCounts } from '@coilside/domain/admin';
 import { kebabCase } from 'es-toolkit';
 import {
   formatProblem,
@@ -10,7 +11,7 @@ import {
 } from '../importers/errors';
 import type { ImportKind } from '../importers/kinds';
 import { MAX_REPORTED_COUNT } from '../importers/limits';
-import type { ImportProgress, ImportSummary } from '../importers/types';
+import type { ImportSummary } from '../importers/types';
 import { printError, printLine } from './terminal';
 
 const REFUSAL_REMEDIES: Partial<Record<ImportErrorCode, string>> = {
@@ -31,14 +32,6 @@ const PROBLEM_REMEDIES: Partial<Record<ProblemCode, string>> = {
   file_time_in_future: "correct the exporting computer's clock, or pass the export's time as --as-of",
   staff_revoked: '"staff restore" lifts the revocation',
   unlisted_accounts_kept: 'pass --force to remove them, or --partial to keep them without this warning',
-};
-
-const PROGRESS_LABELS: Record<Exclude<ImportProgress['stage'], 'waiting'>, [verb: string, noun: string]> = {
-  reading: ['Read', 'row'],
-  checking: ['Checking', 'row'],
-  checking_files: ['Checked', 'file'],
-  writing: ['Comparing and writing', 'row'],
-  copying_files: ['Copied', 'file'],
 };
 
 function describeProblem(problem: ImportProblem): string {
@@ -62,34 +55,9 @@ export function describeRefusal(refusal: ImportRefusal): string {
   return [describeReason(refusal) + listNote, ...problemLines].join('\n');
 }
 
-export function describeProgress({ stage, count }: ImportProgress): string {
-  if (stage === 'waiting') return 'Waiting for another import to finish';
-  const [verb, noun] = PROGRESS_LABELS[stage];
-  return `${verb} ${formatCount(count, noun)}`;
-}
-
-function describeCounts(kind: ImportKind, summary: ImportSummary): string {
-  const requiredCounts = {
-    added: summary.addedCount,
-    changed: summary.changedCount,
-    unchanged: summary.unchangedCount,
-  };
-  const optionalCounts = {
-    [kind === 'inventory' ? 'missing and set to 0' : 'removed']: summary.removedCount,
-    repeated: summary.duplicateCount,
-    skipped: summary.skippedCount,
-  };
-  return [
-    ...Object.entries(requiredCounts),
-    ...Object.entries(optionalCounts).filter(([, count]) => count > 0),
-  ]
-    .map(([label, count]) => `${count.toLocaleString('en-US')} ${label}`)
-    .join(', ');
-}
-
 export function printSummary(kind: ImportKind, summary: ImportSummary, isDryRun = false): void {
   const { ignoredColumns, skippedCount, warningCount, warnings } = summary;
-  const counts = describeCounts(kind, summary);
+  const counts = describeImportCounts(kind, summary);
   printLine(
     isDryRun ? `Dry run of ${kind}: ${counts}. Nothing was written.` : `Imported ${kind}: ${counts}.`,
   );

@@ -1,9 +1,8 @@
+import { type ImportMapping, mappingNameSchema } from '@coilside/domain/admin';
 import { type Command, InvalidArgumentError, Option } from 'commander';
-import { z } from 'zod';
 import type { AdminContext } from '../controllers/admin/context';
 import { listMappings, loadMapping, removeMapping } from '../controllers/admin/mappings';
 import type { ImportKind } from '../importers/kinds';
-import type { ImportMapping } from '../importers/types';
 import { createAction } from './adminContext';
 import { createArgumentParser, KIND_ARGUMENT } from './arguments';
 import { printLine, printTable } from './terminal';
@@ -15,7 +14,7 @@ export interface MappingFlags extends Pick<ImportMapping, 'encoding' | 'decimalM
   mapping?: string;
 }
 
-export const parseMappingName = createArgumentParser(z.string().trim().toLowerCase().min(1).max(100));
+export const parseMappingName = createArgumentParser(mappingNameSchema);
 
 function parseMapOption(text: string, columnMap: MappingFlags['map'] = {}): MappingFlags['map'] {
   const [, header, column = ''] = /^(.+)=([^=]*)$/s.exec(text)?.map((part) => part.trim()) ?? [];

@@ -1,6 +1,6 @@
 import { homedir } from 'node:os';
 import { resolve } from 'node:path';
-import { APP_VERSION_PATTERN } from '@coilside/domain';
+import { APP_VERSION_PATTERN, DEFAULT_DISTRIBUTOR_NAME } from '@coilside/domain';
 import { pickBy } from 'es-toolkit';
 import { z } from 'zod';
 
@@ -52,7 +52,7 @@ const serverFieldsSchema = adminSettingsSchema.extend({
   WARRANTY_API_KEY: z.string().optional(),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
-  DISTRIBUTOR_NAME: z.string().default('Coilside'),
+  DISTRIBUTOR_NAME: z.string().default(DEFAULT_DISTRIBUTOR_NAME),
   PUSH_WEBHOOK_URL: endpointUrlSchema.optional(),
   ORDER_WEBHOOK_URL: endpointUrlSchema.optional(),
   WEBHOOK_SECRET: z.string().min(16, 'must have 16 characters or more').optional(),

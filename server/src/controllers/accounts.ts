@@ -23,6 +23,7 @@ import {
 } from '../models/accountAccess';
 import {
   approvePendingRequest,
+  type Approver,
   deleteOtherPendingRequests,
   deletePendingRequest,
   insertAccountRequest,
@@ -117,25 +118,37 @@ const APPLY_BY_DECISION: Record<AccountDecision, ApplyDecision> = {
   },
 };
 
-export function decideAccountRequest(
+/** Decides a request, tells its user, and returns it. */
+export async function applyAccountDecision(
+  context: ServerContext,
+  transaction: DatabaseTransaction,
+  approver: Approver,
+  requestId: string,
+  decision: AccountDecision,
+): Promise<AccountRequest> {
+  const requests = await selectPendingRequests(transaction, approver);
+  const request = requests.find(({ id }) => id === requestId);
+  // The user's row is locked before the request's, as in `chooseAccount`, so the two cannot deadlock.
+  if (request) await lockUser(transaction, request.userId);
+  const message = request && (await APPLY_BY_DECISION[decision](transaction, request));
+  if (!request || !message) throw createNotFoundError('Pending account request', requestId);
+  await notifyUsers(context, transaction, [request.userId], {
+    ...message,
+    target: { kind: 'account' },
+    emailCopy: true,
+  });
+  return request;
+}
+
+export async function decideAccountRequest(
   context: ServerContext,
   viewer: StaffViewer,
   requestId: string,
   decision: AccountDecision,
 ): Promise<void> {
-  return context.database.transaction().execute(async (transaction) => {
-    const requests = await selectPendingRequests(transaction, viewer.user);
-    const request = requests.find(({ id }) => id === requestId);
-    // The user's row is locked before the request's, as in `chooseAccount`, so the two cannot deadlock.
-    if (request) await lockUser(transaction, request.userId);
-    const message = request && (await APPLY_BY_DECISION[decision](transaction, request));
-    if (!request || !message) throw createNotFoundError('Pending account request', requestId);
-    await notifyUsers(context, transaction, [request.userId], {
-      ...message,
-      target: { kind: 'account' },
-      emailCopy: true,
-    });
-  });
+  await context.database
+    .transaction()
+    .execute((transaction) => applyAccountDecision(context, transaction, viewer.user, requestId, decision));
 }
 
 /** Pages by user, so that all of one user's accounts are on the same page. */

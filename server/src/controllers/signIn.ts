@@ -10,6 +10,8 @@ import {
   type SignInClient,
   upsertSignInCode,
 } from '../models/signInCodes';
+import { getDistributor } from './distributor';
+import { sendEmail } from './email';
 import { createSession, hashToken, loadViewer } from './sessions';
 
 const CODE_LIFETIME_MINUTES = 10;
@@ -40,8 +42,9 @@ function buildClientKey({ email, address }: SignInClient): string {
  * It reads no user row, so the response cannot reveal who has an account.
  */
 export async function sendSignInCode(context: ServerContext, client: SignInClient): Promise<void> {
-  const { database, settings, clock, mailer, logger } = context;
+  const { database, settings, clock, logger } = context;
   const { email, address } = client;
+  const distributor = await getDistributor(context);
   const countedRequest = await context.requestLimiter.countRequest({
     code_requests_per_client: buildClientKey(client),
     code_requests_per_address: address,
@@ -50,9 +53,9 @@ export async function sendSignInCode(context: ServerContext, client: SignInClien
 
   const code = String(randomInt(1_000_000)).padStart(6, '0');
   try {
-    await mailer.send({
+    await sendEmail(context, {
       to: email,
-      subject: `Your ${settings.DISTRIBUTOR_NAME} sign-in code`,
+      subject: `Your ${distributor.name} sign-in code`,
       text: `Your sign-in code is ${code}\n\nIt works once, for ${CODE_LIFETIME_MINUTES} minutes.\nIf you did not ask for it, ignore this email.\n`,
     });
   } catch (error) {

@@ -1,4 +1,4 @@
-import { BYTES_PER_MB } from './limits';
+import { BYTES_PER_MB } from '@coilside/domain/admin';
 
 /**
  * Why a file, or a part of it, is refused. A message states the cause and what to change in the file. Where an

@@ -1,5 +1,6 @@
 import { formatCount } from '@coilside/domain';
 import type pg from 'pg';
+import type { Database } from '../database/connection';
 import { refreshSearchIndex } from '../search/refreshSearchIndex';
 import { ImportError, type ImportProblem, type ImportRefusal } from './errors';
 import { beginLockedTransaction, isLockTimeout } from './importLock';
@@ -8,6 +9,7 @@ import { MAX_REPORTED_COUNT } from './limits';
 import { createClientDatabase } from './staging/clientDatabase';
 import { resolveDuplicates } from './staging/duplicates';
 import { summarizeInvalidRows, writeInvalidRowReport } from './staging/invalidRows';
+import { readSampleRows } from './staging/sampleRows';
 import { resolveSkippedRows } from './staging/skippedRows';
 import { stageRows } from './staging/stageRows';
 import { openTable, type Table } from './tabular/openTable';
@@ -16,6 +18,8 @@ import type { Importer, ImportOptions, ImportRun, ImportSummary } from './types'
 interface ImportRequest extends ImportOptions {
   pool: pg.Pool;
   kind: ImportKind;
+  /** Runs last in the transaction, unless it is a dry run. A rejection rolls the import back. */
+  beforeCommit?: (transaction: Database, summary: ImportSummary) => Promise<void>;
 }
 
 /** The share of a file's rows whose change makes the planner's statistics out of date. */
@@ -61,7 +65,8 @@ async function importTable(
     const reason = `The file has ${isComplete ? '' : 'at least '}${formatCount(invalidCount, 'invalid row')}.`;
     throw new ImportError('rows_invalid', reason, problems);
   }
-  if (options.skippedFilePath) await writeInvalidRowReport(client, options.skippedFilePath);
+  if (options.skippedFilePath)
+    await writeInvalidRowReport(client, options.skippedFilePath, options.reportsCells ? table : undefined);
   const validCount = rowCount - invalidCount - duplicateCount;
   const skipsOnlyNewCodes = (await resolveSkippedRows(run)) === 0;
   // A file of stock changes may list nothing but a part that is not in the catalog yet.
@@ -73,6 +78,7 @@ async function importTable(
   const changes = await importer.writeRows(run);
   return {
     ...changes,
+    rowCount,
     duplicateCount,
     skippedCount: invalidCount,
     problems,
@@ -80,6 +86,7 @@ async function importTable(
     warnings,
     ignoredColumns: table.ignoredColumns,
     refusals,
+    ...(options.dryRun && options.reportsCells && { sampleRows: await readSampleRows(run, importer, table) }),
   };
 }
 
@@ -97,7 +104,12 @@ async function analyzeAfterLargeChange(
  * Imports a CSV, TSV or xlsx file in one transaction. Throws an ImportError when the file is refused. It can take
  * minutes and keeps the event loop busy, so `pool` must have no statement timeout, and the thread no requests.
  */
-export async function importFile({ pool, kind, ...options }: ImportRequest): Promise<ImportSummary> {
+export async function importFile({
+  pool,
+  kind,
+  beforeCommit,
+  ...options
+}: ImportRequest): Promise<ImportSummary> {
   const importer: Importer = IMPORTERS[kind];
   assertOptionsSupported(kind, options);
   const client = await pool.connect();
@@ -108,7 +120,9 @@ export async function importFile({ pool, kind, ...options }: ImportRequest): Pro
     const summary = await importTable(client, importer, await openTable(importer, options), options);
     if (!options.dryRun) {
       await analyzeAfterLargeChange(client, importer, summary);
-      await refreshSearchIndex(createClientDatabase(client));
+      const transaction = createClientDatabase(client);
+      await refreshSearchIndex(transaction);
+      await beforeCommit?.(transaction, summary);
     }
     await client.query(options.dryRun ? 'ROLLBACK' : 'COMMIT');
     client.release();

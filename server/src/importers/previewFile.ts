@@ -1,14 +1,9 @@
+import type { FilePreview, ImportMapping } from '@coilside/domain/admin';
 import { IMPORTERS, type ImportKind } from './kinds';
+import { MAX_COLUMN_COUNT } from './limits';
 import { createHeaderMatcher } from './tabular/header';
 import { locateTable } from './tabular/openTable';
 import { getCellText, hasText } from './tabular/types';
-import type { ImportMapping } from './types';
-
-export interface FilePreview {
-  /** Each header of the file, with the columns that it fills and its values in the first rows. */
-  headers: { header: string; columnNames: string[]; sampleValues: string[] }[];
-  missingColumnNames: string[];
-}
 
 const PREVIEW_ROW_COUNT = 3;
 
@@ -19,6 +14,7 @@ export async function previewFile(
   mapping: ImportMapping,
 ): Promise<FilePreview> {
   const matcher = createHeaderMatcher(IMPORTERS[kind], mapping);
+  const defaultMatcher = createHeaderMatcher(IMPORTERS[kind], {});
   const { source, headerIndex, headers } = await locateTable(filePath, mapping, matcher);
   const rows = source.sampleRows
     .slice(headerIndex + 1)
@@ -26,12 +22,16 @@ export async function previewFile(
     .slice(0, PREVIEW_ROW_COUNT);
   return {
     headers: headers
+      .slice(0, MAX_COLUMN_COUNT)
       .map((header, cellIndex) => ({
         header,
         columnNames: matcher.listColumnNames(header),
+        defaultColumnNames: defaultMatcher.listColumnNames(header),
         sampleValues: rows.map((cells) => getCellText(cells[cellIndex] ?? '')),
       }))
       .filter(({ header }) => header !== ''),
     missingColumnNames: matcher.listMissingColumns(headers),
+    sheetName: source.sheetName,
+    sheetNames: source.sheetNames,
   };
 }

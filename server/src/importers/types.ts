@@ -1,35 +1,25 @@
+import type { ImportMapping, ImportProgress, SampleRow } from '@coilside/domain/admin';
 import type pg from 'pg';
 import type { ImportProblem, ImportRefusal } from './errors';
-import type { NumericCell, ReadOptions } from './tabular/types';
+import type { NumericCell } from './tabular/types';
 
 export type DecimalMark = 'point' | 'comma';
 
-/** How to read the files of one export. It can be saved under a name. */
-export interface ImportMapping extends ReadOptions {
-  /** The column or columns that each of the file's own headers fills. An empty name ignores the header. */
-  columnMap?: Record<string, string | string[]>;
-  /** The text of a column in every row, by column name. It replaces the file's own column. */
-  constants?: Record<string, string>;
-  decimalMark?: DecimalMark;
-}
-
-export interface ImportProgress {
-  stage: 'waiting' | 'reading' | 'checking' | 'checking_files' | 'writing' | 'copying_files';
-  /** The rows or files so far; all rows for `checking` and `writing`. */
-  count: number;
-}
-
-/** Apart from `onProgress`, these are plain data, which a front end can send to another thread or process. */
 export interface ImportOptions extends ImportMapping {
   filePath: string;
   /** Documents and promotions: the directory that their paths are relative to, and must stay inside. */
   attachmentDirectory?: string;
+  /** Returns the name under which `attachmentDirectory` holds the file for a row's path. Defaults to that path. */
+  getAttachmentName?: (path: string) => string;
+  onMissingAttachment?: (path: string) => void;
   /** Receives the files of documents and promotions. */
   filesDirectory: string;
   dryRun?: boolean;
   skipInvalid?: boolean;
   /** A CSV file that receives the problems of every skipped row. */
   skippedFilePath?: string;
+  /** Reads the file again, to add each row's cells to `skippedFilePath`, and `sampleRows` to a dry run's summary. */
+  reportsCells?: boolean;
   /** Inventory and prices: accepts a file that looks truncated. */
   force?: boolean;
   /** Inventory: a missing row keeps its count. Prices: `replace` leaves a missing account alone. */
@@ -134,9 +124,12 @@ export interface Importer {
   /** Rejects the staged rows that break a rule that spans several cells or rows. */
   validateRows?(run: ImportRun): Promise<void>;
   writeRows(run: ImportRun): Promise<ChangeCounts>;
+  /** Replaces `row_changes`. It selects each written row's line, whether it is new, and its stored values as JSON. */
+  changesSql?: string;
 }
 
 export interface ImportSummary extends ChangeCounts {
+  rowCount: number;
   /** Rows that repeat an earlier row exactly. */
   duplicateCount: number;
   skippedCount: number;
@@ -148,4 +141,5 @@ export interface ImportSummary extends ChangeCounts {
   ignoredColumns: string[];
   /** The parts of the file that were not imported, such as the stock of a store that looks truncated. */
   refusals: ImportRefusal[];
+  sampleRows?: SampleRow[];
 }

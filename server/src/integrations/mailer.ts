@@ -2,10 +2,13 @@ import { withTimeout } from 'es-toolkit';
 import { createTransport } from 'nodemailer';
 import { isLoopbackHost } from './isLoopbackHost';
 
-interface MailMessage {
+export interface MailMessage {
   to: string;
   subject: string;
   text: string;
+  html?: string;
+  /** Images that `html` refers to as `cid:` URLs. */
+  attachments?: { cid: string; filename: string; content: Buffer }[];
 }
 
 export interface Mailer {

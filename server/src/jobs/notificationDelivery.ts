@@ -2,6 +2,8 @@ import { idSchema } from '@coilside/domain';
 import type { Job } from 'graphile-worker';
 import { z } from 'zod';
 import type { ServerContext } from '../context';
+import { sendEmail } from '../controllers/email';
+import { trackServiceCall } from '../controllers/serviceCalls';
 import type { Database } from '../database/connection';
 import { postWebhook } from '../integrations/webhook';
 import { findNotificationDelivery, type NotificationDelivery } from '../models/notifications';
@@ -17,18 +19,16 @@ async function findDueDelivery(database: Database, job: Job): Promise<Notificati
   return delivery?.isOutdated && job.attempts > 1 ? undefined : delivery;
 }
 
-export async function emailNotification({ database, mailer }: ServerContext, job: Job): Promise<void> {
-  const delivery = await findDueDelivery(database, job);
+export async function emailNotification(context: ServerContext, job: Job): Promise<void> {
+  const delivery = await findDueDelivery(context.database, job);
   if (!delivery) return;
-  await mailer.send({ to: delivery.email, subject: delivery.title, text: `${delivery.body}\n` });
+  await sendEmail(context, { to: delivery.email, subject: delivery.title, text: `${delivery.body}\n` });
 }
 
-export async function postNotificationWebhook(
-  { database, settings }: ServerContext,
-  job: Job,
-): Promise<void> {
-  const delivery = await findDueDelivery(database, job);
+export async function postNotificationWebhook(context: ServerContext, job: Job): Promise<void> {
+  const delivery = await findDueDelivery(context.database, job);
   if (!delivery) return;
   const { email, isOutdated, ...payload } = delivery;
-  await postWebhook(settings, 'PUSH_WEBHOOK_URL', { id: `notification_${payload.id}`, payload });
+  const message = { id: `notification_${payload.id}`, payload };
+  await trackServiceCall(context, 'push_webhook', postWebhook(context.settings, 'PUSH_WEBHOOK_URL', message));
 }

@@ -5,15 +5,19 @@ import { allocateStock } from '../controllers/orders/allocation';
 import { reportRevokedOrders, sendPickupReminders } from '../controllers/orders/reviews';
 import { postOrderWebhook } from '../controllers/orders/webhook';
 import { unlockStaleJobs } from '../models/jobs';
+import { deleteExpiredImports } from './deleteExpiredImports';
 import { deleteExpiredRows } from './deleteExpiredRows';
 import { emailNotification, postNotificationWebhook } from './notificationDelivery';
 import { pushPromotions } from './pushPromotions';
+import { createImportTask } from './runImports';
 
 const CRONTAB = `
 * * * * * allocate_stock ?max=1
+47 * * * * delete_expired_imports ?max=1
 17 * * * * delete_expired_rows
 */15 * * * * push_promotions ?max=1
 * * * * * report_revoked_orders ?max=1
+* * * * * run_imports ?max=1
 7 * * * * send_pickup_reminders ?max=1
 * * * * * unlock_stale_jobs ?max=1
 `;
@@ -30,13 +34,16 @@ function createUrgentTasks(context: ServerContext): TaskList {
 }
 
 function createBackgroundTasks(context: ServerContext): TaskList {
+  const runImports = createImportTask(context);
   return {
     allocate_stock: () => allocateStock(context),
+    delete_expired_imports: () => deleteExpiredImports(context),
     delete_expired_rows: () => deleteExpiredRows(context),
     post_order_webhook: (payload) => postOrderWebhook(context, payload),
     post_promotion_webhook: (_payload, { job }) => postNotificationWebhook(context, job),
     push_promotions: (_payload, { abortSignal }) => pushPromotions(context, abortSignal),
     report_revoked_orders: () => reportRevokedOrders(context),
+    run_imports: (_payload, { abortSignal }) => runImports(abortSignal),
     send_pickup_reminders: () => sendPickupReminders(context),
     unlock_stale_jobs: () => unlockStaleJobs(context.database, MAX_DELIVERY_LOCK_SECONDS),
   };

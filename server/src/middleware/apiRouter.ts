@@ -1,5 +1,6 @@
+import { pipeline } from 'node:stream';
 import { promisify } from 'node:util';
-import { once } from 'es-toolkit';
+import { noop, once } from 'es-toolkit';
 import { json, Router, type Response } from 'express';
 import { ipKeyGenerator, rateLimit } from 'express-rate-limit';
 import { ApiError, createNotFoundError } from '../ApiError';
@@ -13,6 +14,7 @@ import { buildOpenApiDocument } from '../routes/openApiDocument';
 import { authorizeRequest } from './authorizeRequest';
 import { parseInput } from './parseInput';
 import { readBinaryBody } from './readBinaryBody';
+import { saveFileBody } from './saveFileBody';
 import { sendCompressedJson } from './sendCompressedJson';
 
 const MAX_BODY_SIZE = '100kb';
@@ -29,7 +31,10 @@ function classifyRoute({ method, path, access }: Route): RequestKind {
 
 function sendBinaryContent(response: Response, { contentType, bytes, fileName }: BinaryContent): void {
   if (fileName !== undefined) response.attachment(fileName);
-  response.type(contentType).send(bytes);
+  response.type(contentType);
+  if (Buffer.isBuffer(bytes)) response.send(bytes);
+  // A failure closes both streams, which is all that can be done once the headers are sent.
+  else pipeline(bytes, response, noop);
 }
 
 export function createApiRouter(serverContext: ServerContext): Router {
@@ -64,6 +69,7 @@ export function createApiRouter(serverContext: ServerContext): Router {
         bytes: route.binaryBody
           ? await readBinaryBody(request, response, route.binaryBody.maxByteCount)
           : NO_BYTES,
+        saveBody: (filePath, maxBytes) => saveFileBody(request, filePath, maxBytes),
         get address() {
           return ipKeyGenerator(request.ip ?? '');
         },

@@ -29,8 +29,8 @@ export async function setAccountUnlessApproved(
 }
 
 /** The expressions of the trigram indexes `users_text` and `accounts_text`. */
-const USER_TEXT = sql`(users.email || ' ' || coalesce(users.name, ''))`;
-const ACCOUNT_TEXT = sql`(accounts.account_no || ' ' || accounts.name)`;
+export const USER_TEXT = sql`(users.email || ' ' || coalesce(users.name, ''))`;
+export const ACCOUNT_TEXT = sql`(accounts.account_no || ' ' || accounts.name)`;
 
 /** Returns every membership of up to `limit + 1` users that match `q`, newest user first. */
 export async function selectAccountMembers(

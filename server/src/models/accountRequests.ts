@@ -52,11 +52,21 @@ export async function selectApproverIds(
   return rows.map((row) => row.id);
 }
 
+export interface Approver {
+  id: string;
+  /** Null for a manager, who decides the requests of every store. */
+  staffStoreId: string | null;
+}
+
 /** Returns the requests that `approver` may decide, oldest first. Nobody decides their own. */
 export async function selectPendingRequests(
   database: Database,
-  approver: { id: string; staffStoreId: string },
+  approver: Approver,
 ): Promise<AccountRequest[]> {
+  const storeCondition =
+    approver.staffStoreId === null
+      ? sql`true`
+      : buildApproverCondition(sql`${approver.staffStoreId}`, sql`users.default_store_id`);
   const { rows } = await sql<AccountRequest>`
     SELECT requests.id, requests.user_id, users.email, users.name, users.phone, account_no,
       accounts.name AS account_name, requests.created_at,
@@ -65,7 +75,7 @@ export async function selectPendingRequests(
     JOIN users ON users.id = requests.user_id
     LEFT JOIN (SELECT * FROM accounts WHERE NOT closed) accounts USING (account_no)
     WHERE status = 'pending' AND requests.user_id <> ${approver.id}
-      AND ${buildApproverCondition(sql`${approver.staffStoreId}`, sql`users.default_store_id`)}
+      AND ${storeCondition}
       AND NOT EXISTS (SELECT FROM account_access WHERE user_id = users.id AND account_id = accounts.id)
     ORDER BY requests.id
   `.execute(database);

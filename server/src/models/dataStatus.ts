@@ -64,10 +64,11 @@ export async function selectIncompleteCompressors(database: Database): Promise<I
   return rows;
 }
 
-/** Returns the name of each file in FILES_DIRECTORY that a document or a promotion refers to. */
+/** Returns the name of each file in FILES_DIRECTORY that a document, a promotion or the logo refers to. */
 export async function selectStoredFileNames(database: Database): Promise<string[]> {
   const { rows } = await sql<{ fileName: string }>`
     SELECT file_name FROM documents UNION SELECT image_file_name FROM promotions WHERE image_file_name IS NOT NULL
+    UNION SELECT logo_file_name FROM distributor WHERE logo_file_name IS NOT NULL
   `.execute(database);
   return rows.map((row) => row.fileName);
 }

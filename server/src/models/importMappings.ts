@@ -1,11 +1,5 @@
+import type { ImportKind, ImportMapping, SavedMapping } from '@coilside/domain/admin';
 import type { Database } from '../database/connection';
-import type { ImportMapping } from '../importers/types';
-
-export interface SavedMapping {
-  kind: string;
-  name: string;
-  mapping: ImportMapping;
-}
 
 export function selectMappings(database: Database): Promise<SavedMapping[]> {
   return database.selectFrom('importMappings').selectAll().orderBy('kind').orderBy('name').execute();
@@ -13,7 +7,7 @@ export function selectMappings(database: Database): Promise<SavedMapping[]> {
 
 export async function findMapping(
   database: Database,
-  kind: string,
+  kind: ImportKind,
   name: string,
 ): Promise<ImportMapping | undefined> {
   const row = await database
@@ -35,7 +29,7 @@ export async function upsertMapping(database: Database, savedMapping: SavedMappi
 }
 
 /** Resolves to false when no such mapping is stored. */
-export async function deleteMapping(database: Database, kind: string, name: string): Promise<boolean> {
+export async function deleteMapping(database: Database, kind: ImportKind, name: string): Promise<boolean> {
   const { numDeletedRows } = await database
     .deleteFrom('importMappings')
     .where('kind', '=', kind)

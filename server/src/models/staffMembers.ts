@@ -1,19 +1,38 @@
+import type { StaffMember } from '@coilside/domain/admin';
 import { sql } from 'kysely';
-import type { Database } from '../database/connection';
+import type { Database, DatabaseTransaction } from '../database/connection';
 
-export interface StaffMember {
-  email: string;
-  storeCode: string;
-  storeName: string;
+export async function selectStaffMembers(database: Database): Promise<Omit<StaffMember, 'version'>[]> {
+  const { rows } = await sql<Omit<StaffMember, 'version'>>`
+    SELECT email, users.name, store_id, code AS store_code, stores.name AS store_name, is_revoked
+    FROM (
+      SELECT email, store_id, false AS is_revoked FROM staff_members
+      UNION ALL SELECT email, store_id, true FROM staff_revocations
+    ) members JOIN stores ON stores.id = store_id LEFT JOIN users USING (email)
+    ORDER BY is_revoked, code, email
+  `.execute(database);
+  return rows;
 }
 
-export function selectStaffMembers(database: Database): Promise<StaffMember[]> {
-  return database
+/** Resolves to undefined when `email` is not staff. */
+export async function lockStaffStoreId(
+  transaction: DatabaseTransaction,
+  email: string,
+): Promise<string | undefined> {
+  const member = await transaction
     .selectFrom('staffMembers')
-    .innerJoin('stores', 'stores.id', 'staffMembers.storeId')
-    .select(['email', 'code as storeCode', 'name as storeName'])
-    .orderBy('code')
-    .orderBy('email')
+    .select('storeId')
+    .where('email', '=', email)
+    .forUpdate()
+    .executeTakeFirst();
+  return member?.storeId;
+}
+
+export async function upsertStaffMember(database: Database, email: string, storeId: string): Promise<void> {
+  await database
+    .insertInto('staffMembers')
+    .values({ email, storeId })
+    .onConflict((conflict) => conflict.column('email').doUpdateSet({ storeId }))
     .execute();
 }
 

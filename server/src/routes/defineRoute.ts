@@ -2,6 +2,7 @@ import type { z } from 'zod';
 import type { BinaryContent } from '../BinaryContent';
 import type { CompressedJson } from '../CompressedJson';
 import type { ServerContext } from '../context';
+import type { SaveBody } from '../controllers/admin/uploads';
 import type { CustomerViewer, StaffViewer, Viewer } from '../controllers/viewer';
 
 /** Each access level, with the viewer that its handlers receive. */
@@ -38,6 +39,8 @@ export interface Route<
   body?: z.ZodType<Body>;
   /** In place of `body`: a file, which `handle` receives as `bytes` and must validate. `contentTypes` only documents it. */
   binaryBody?: { contentTypes: readonly string[]; maxByteCount: number };
+  /** In place of `body`: a file that may be too large for memory, which `handle` writes to disk with `saveBody`. */
+  hasStreamedBody?: boolean;
   /** A route with neither `response` nor `binaryResponse` answers 204. */
   response?: z.ZodType<Result>;
   /** In place of `response`: `handle` returns a BinaryContent of one of these types. */
@@ -54,6 +57,7 @@ export interface Route<
       body: Body;
       /** Empty unless the route declares `binaryBody`. */
       bytes: Buffer;
+      saveBody: SaveBody;
       /** The client's IPv4 address or IPv6 subnet. */
       address: string;
     },

@@ -6,6 +6,7 @@ import { counterQuestionRoutes } from './counterQuestions';
 import { crossReferenceRoutes } from './crossReference';
 import { catalogRoutes } from './catalog';
 import type { Route } from './defineRoute';
+import { distributorRoutes } from './distributor';
 import { documentRoutes } from './documents';
 import { healthRoutes } from './health';
 import { inventoryRoutes } from './inventory';
@@ -28,6 +29,7 @@ export const ROUTES: readonly Route[] = [
   ...counterQuestionRoutes,
   ...crossReferenceRoutes,
   ...catalogRoutes,
+  ...distributorRoutes,
   ...documentRoutes,
   ...healthRoutes,
   ...inventoryRoutes,

@@ -18,6 +18,8 @@ const ACCESS_DESCRIPTIONS: Record<AccessLevel, string> = {
   manager: 'Requires a manager.',
 };
 
+const STREAMED_BODY = { contentTypes: ['application/octet-stream'] };
+
 function describeContent(
   schema: Route['body'],
   binary: Route['binaryResponse'],
@@ -28,7 +30,10 @@ function describeContent(
 }
 
 function buildOperation(route: Route): ZodOpenApiOperationObject {
-  const requestContent = describeContent(route.body, route.binaryBody);
+  const requestContent = describeContent(
+    route.body,
+    route.hasStreamedBody ? STREAMED_BODY : route.binaryBody,
+  );
   const responseContent = describeContent(route.response, route.binaryResponse);
   const successResponses = responseContent
     ? { [route.status ?? 200]: { description: 'Success', content: responseContent } }

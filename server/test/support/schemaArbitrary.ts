@@ -69,6 +69,12 @@ function buildTypeArbitrary(schema, knownValues) {
     case 'array':
       return fc.array(buildSchemaArbitrary(schema.items, knownValues), { maxLength: 2 });
     case 'object': {
+      if (schema.propertyNames) {
+        const [keys, values] = [schema.propertyNames, schema.additionalProperties].map((part) =>
+          buildSchemaArbitrary(part, knownValues),
+        );
+        return fc.dictionary(keys, values, { maxKeys: 3 });
+      }
       const entries = Object.entries(schema.properties).map(([name, property]) => [
         name,
         buildSchemaArbitrary(property, knownValues, name),

@@ -1,3 +1,7 @@
+import { randomUUID } from 'node:crypto';
+import { rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import supertest from 'supertest';
 import { afterAll, onTestFinished } from 'vitest';
 import { parseSettings, serverSettingsSchema } from '../../src/config/settings';
@@ -13,8 +17,10 @@ export async function startTestServer(
   databaseUrl,
   { environment = {}, services = {}, webApp = undefined } = {},
 ) {
+  const filesDirectory = join(tmpdir(), `coilside-files-${randomUUID()}`);
   const settings = parseSettings(serverSettingsSchema, {
     DATABASE_URL: databaseUrl,
+    FILES_DIRECTORY: filesDirectory,
     SMTP_URL: 'smtp://unused.invalid',
     MAIL_FROM: 'counter@example.com',
     AUTH_SECRET: 'test-secret-test-secret-test-secret',
@@ -48,6 +54,7 @@ export async function startTestServer(
   const { database } = server.context;
   return {
     ...server,
+    stop: () => server.stop().finally(() => rm(filesDirectory, { recursive: true, force: true })),
     origin,
     database,
     databaseUrl,

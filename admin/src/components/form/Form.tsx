@@ -5,13 +5,19 @@ import { describeError } from '../../lib/describeError';
 import type { EditForm } from '../../lib/useEditForm';
 import { Notice } from '../Notice';
 
+/** The values of such fields mean nothing to a manager. */
+const INTERNAL_FIELD_PATTERN = /(Id|FileName)$/;
+
 function ConflictNotice({ values }: { values: FieldValues }): ReactElement {
   return (
     <Notice tone="danger">
       <p className="font-bold">Not saved: someone else, or an import, changed this while you were editing.</p>
       <p>Your edits are kept, and the other fields now show the latest values. Save again to apply yours.</p>
       {Object.entries(values)
-        .filter(([, value]) => ['string', 'number'].includes(typeof value))
+        .filter(
+          ([name, value]) =>
+            ['string', 'number'].includes(typeof value) && !INTERNAL_FIELD_PATTERN.test(name),
+        )
         .map(([name, value]) => (
           <p key={name}>
             Their {lowerCase(name)}: “{value}”

@@ -9,11 +9,12 @@ import { TextField } from '../../components/form/fields';
 import { FormDialog } from '../../components/form/FormDialog';
 import { ImportNotice } from '../../components/ImportNotice';
 import { QueryState } from '../../components/QueryState';
-import { CellNote, Table } from '../../components/Table';
+import { CellNote, createActionColumn, Table } from '../../components/Table';
 import { api } from '../../lib/api';
 import { useApiList } from '../../lib/queries';
 import { useSession } from '../../lib/session';
 import { useEditForm } from '../../lib/useEditForm';
+import { PERSON_COLUMN } from './personColumn';
 
 function buildManagerPath(email: string): string {
   return `/admin/managers/${encodeURIComponent(email)}`;
@@ -64,27 +65,16 @@ export function ManagersSection(): ReactElement {
     >
       <QueryState query={managers}>
         {(rows) => (
-          <Table
+          <Table<Manager>
             label="Managers"
             rows={rows}
             getRowKey={({ email }) => email}
             columns={[
-              {
-                header: 'Email',
-                className: 'wrap-anywhere',
-                renderCell: ({ email }) => (
-                  <>
-                    {email} {email === ownEmail && <Badge>You</Badge>}
-                  </>
-                ),
-              },
-              { header: 'Name', renderCell: ({ name }) => name },
-              {
-                header: 'Actions',
-                isHeaderHidden: true,
-                align: 'right',
-                renderCell: (manager) =>
-                  rows.length === 1 ? (
+              PERSON_COLUMN,
+              createActionColumn((manager) => (
+                <>
+                  {manager.email === ownEmail && <Badge>You</Badge>}
+                  {rows.length === 1 ? (
                     <CellNote>The last manager cannot be removed</CellNote>
                   ) : (
                     <Button
@@ -94,8 +84,9 @@ export function ManagersSection(): ReactElement {
                     >
                       Remove
                     </Button>
-                  ),
-              },
+                  )}
+                </>
+              )),
             ]}
           />
         )}

@@ -1,6 +1,7 @@
 import { ApiError } from '../../ApiError';
 import { type AccessEntry, selectAccessEntries } from '../../models/accessEntries';
 import { deleteRevocation, insertRevocation } from '../../models/accountAccess';
+import { runAuditedChange } from './audit';
 import type { AdminContext } from './context';
 
 type AccessStatus = AccessEntry['status'] | undefined;
@@ -22,7 +23,11 @@ export async function revokeAccess(context: AdminContext, email: string, account
   if (!(await findAccessStatus(context, email, accountNo))) {
     throw new ApiError(404, 'access_not_found', `${email} has no access to account ${accountNo}.`);
   }
-  await insertRevocation(context.database, email, accountNo);
+  await runAuditedChange(
+    context,
+    (transaction) => insertRevocation(transaction, email, accountNo),
+    () => `Removed ${email} from account ${accountNo}`,
+  );
 }
 
 /** Lifts a revocation, and returns the resulting status: none when the person must request access again. */
@@ -38,6 +43,10 @@ export async function restoreAccess(
       `The access of ${email} to account ${accountNo} is not revoked.`,
     );
   }
-  await deleteRevocation(context.database, email, accountNo);
+  await runAuditedChange(
+    context,
+    (transaction) => deleteRevocation(transaction, email, accountNo),
+    () => `Lifted the removal of ${email} from account ${accountNo}`,
+  );
   return findAccessStatus(context, email, accountNo);
 }

@@ -1,5 +1,8 @@
+import type { List } from '@coilside/domain';
+import type { AuditEntry, AuditQuery } from '@coilside/domain/admin';
 import type { DatabaseTransaction } from '../../database/connection';
-import { insertAuditEntry } from '../../models/auditEntries';
+import { insertAuditEntry, selectAuditEntries } from '../../models/auditEntries';
+import { createPage } from '../pagination';
 import type { AdminContext } from './context';
 
 /**
@@ -20,4 +23,28 @@ export function runAuditedChange<Result>(
   return database.isTransaction
     ? applyChange(database as DatabaseTransaction)
     : database.transaction().execute(applyChange);
+}
+
+function formatValue(value: unknown): string {
+  if (typeof value === 'boolean') return value ? 'yes' : 'no';
+  return value === null ? 'none' : JSON.stringify(value);
+}
+
+/** Describes each field of `labels` whose value differs, such as `discount percent from 5 to 10`. */
+export function describeChangedFields<Name extends string>(
+  stored: Record<NoInfer<Name>, unknown>,
+  edited: Record<NoInfer<Name>, unknown>,
+  labels: Record<Name, string>,
+): string[] {
+  return (Object.keys(labels) as Name[]).flatMap((name) => {
+    const [storedText, editedText] = [stored[name], edited[name]].map(formatValue);
+    return storedText === editedText ? [] : `${labels[name]} from ${storedText} to ${editedText}`;
+  });
+}
+
+export async function listAuditEntries(
+  { database }: AdminContext,
+  query: AuditQuery,
+): Promise<List<AuditEntry>> {
+  return createPage(await selectAuditEntries(database, query), query.limit);
 }

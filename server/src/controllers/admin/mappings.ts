@@ -1,15 +1,10 @@
+import { IMPORT_KIND_LABELS, type ImportMapping, type SavedMapping } from '@coilside/domain/admin';
 import { isUndefined, omitBy } from 'es-toolkit';
 import { ApiError } from '../../ApiError';
 import { quoteValue } from '../../importers/errors';
 import type { ImportKind } from '../../importers/kinds';
-import type { ImportMapping } from '../../importers/types';
-import {
-  deleteMapping,
-  findMapping,
-  type SavedMapping,
-  selectMappings,
-  upsertMapping,
-} from '../../models/importMappings';
+import { deleteMapping, findMapping, selectMappings } from '../../models/importMappings';
+import { runAuditedChange } from './audit';
 import type { AdminContext } from './context';
 
 function createMappingNotFoundError(kind: ImportKind, name: string): ApiError {
@@ -37,20 +32,16 @@ export async function loadMapping(
   };
 }
 
-/** Replaces any mapping of `kind` that has the same `name`. */
-export function saveMapping(
-  { database }: AdminContext,
-  kind: ImportKind,
-  name: string,
-  mapping: ImportMapping,
-): Promise<void> {
-  return upsertMapping(database, { kind, name, mapping });
+export function describeSavedMapping(kind: ImportKind, name: string): string {
+  return `the mapping ${quoteValue(name)} for ${IMPORT_KIND_LABELS[kind].toLowerCase()}`;
 }
 
-export async function removeMapping(
-  { database }: AdminContext,
-  kind: ImportKind,
-  name: string,
-): Promise<void> {
-  if (!(await deleteMapping(database, kind, name))) throw createMappingNotFoundError(kind, name);
+export function removeMapping(context: AdminContext, kind: ImportKind, name: string): Promise<void> {
+  return runAuditedChange(
+    context,
+    async (transaction) => {
+      if (!(await deleteMapping(transaction, kind, name))) throw createMappingNotFoundError(kind, name);
+    },
+    () => `Deleted ${describeSavedMapping(kind, name)}`,
+  );
 }

@@ -8,6 +8,7 @@ import { postWebhook } from '../../integrations/webhook';
 import { findErpOrder } from '../../models/erpOrders';
 import { enqueueJob } from '../../models/jobs';
 import { setMissingErpNumber } from '../../models/orders';
+import { trackServiceCall } from '../serviceCalls';
 
 /** These events change no part, quantity or price of an order, and do not start or end it. */
 const UNSENT_EVENT_TYPES: readonly OrderEvent['type'][] = [
@@ -42,12 +43,11 @@ export async function enqueueOrderWebhook(
 }
 
 /** Posts a queued event, and stores the ERP number if the response holds one. Any other 2xx body is ignored. */
-export async function postOrderWebhook(
-  { database, settings }: ServerContext,
-  payload: unknown,
-): Promise<void> {
+export async function postOrderWebhook(context: ServerContext, payload: unknown): Promise<void> {
+  const { database, settings } = context;
   const { id, order } = payloadSchema.parse(payload);
-  const responseText = await postWebhook(settings, 'ORDER_WEBHOOK_URL', { id, payload });
+  const webhookCall = postWebhook(settings, 'ORDER_WEBHOOK_URL', { id, payload });
+  const responseText = await trackServiceCall(context, 'order_webhook', webhookCall);
   const [, response] = attempt(() => responseSchema.parse(JSON.parse(responseText)));
   const erpNumber = response?.erpNumber;
   if (!erpNumber) return;

@@ -3,10 +3,11 @@ import { createReadStream, createWriteStream, existsSync } from 'node:fs';
 import { mkdir, realpath, rename, rm, stat } from 'node:fs/promises';
 import { basename, isAbsolute, join, posix, relative, resolve, sep, win32 } from 'node:path';
 import { pipeline } from 'node:stream/promises';
+import type { ImportProgress } from '@coilside/domain/admin';
 import { chunk } from 'es-toolkit';
 import { fileTypeFromFile } from 'file-type';
 import { CellError, formatMegabytes, ImportError, type ImportProblem } from '../errors';
-import type { ImportProgress, ImportRun } from '../types';
+import type { ImportRun } from '../types';
 import { rejectLines } from './invalidRows';
 
 /** The files that the paths in one column may name. */
@@ -39,7 +40,7 @@ export function parseRelativePath(text: string): string {
   return path;
 }
 
-async function hashFile(filePath: string): Promise<string> {
+export async function hashFile(filePath: string): Promise<string> {
   const hash = createHash('sha256');
   await pipeline(createReadStream(filePath), hash);
   return hash.digest('hex');
@@ -95,10 +96,12 @@ export async function inspectAttachments(run: ImportRun, rule: AttachmentRule): 
   const attachments: (Attachment & { line: number })[] = [];
   const problems: ImportProblem[] = [];
   async function inspectRow({ line, path }: (typeof rows)[number]): Promise<void> {
+    const storedPath = options.getAttachmentName?.(path) ?? path;
     try {
-      attachments.push({ line, ...(await inspectFile(options.attachmentDirectory, path, rule)) });
+      attachments.push({ line, ...(await inspectFile(options.attachmentDirectory, storedPath, rule)) });
     } catch (error) {
       const code = error instanceof CellError ? error.code : undefined;
+      if (code === 'attachment_not_found') options.onMissingAttachment?.(path);
       problems.push({ line, column: rule.column, value: path, message: (error as Error).message, code });
     }
   }

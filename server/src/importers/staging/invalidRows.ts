@@ -3,7 +3,9 @@ import { pipeline } from 'node:stream/promises';
 import type pg from 'pg';
 import type { ImportProblem } from '../errors';
 import { MAX_REPORTED_COUNT } from '../limits';
+import { createCellReader } from '../tabular/cellReader';
 import { formatCsv } from '../tabular/formatCsv';
+import type { Table } from '../tabular/openTable';
 
 interface InvalidRow {
   line: number;
@@ -61,20 +63,40 @@ export async function summarizeInvalidRows(
   return { invalidCount: rows[0]?.total ?? 0, problems: rows.flatMap(listProblems) };
 }
 
-export async function writeInvalidRowReport(client: pg.PoolClient, filePath: string): Promise<void> {
+/** Writes one line for each problem. With `table`, the row's own cells follow, and the file is meant for a spreadsheet. */
+export async function writeInvalidRowReport(
+  client: pg.PoolClient,
+  filePath: string,
+  table?: Table,
+): Promise<void> {
   await client.query(
     'DECLARE invalid_row_cursor CURSOR FOR SELECT line, problems FROM invalid_rows ORDER BY line',
   );
+  const reader = table && createCellReader(table);
   async function* generateCsv(): AsyncGenerator<string> {
-    yield formatCsv([['line', 'column', 'value', 'problem']]);
+    // Excel reads a file as UTF-8 only when it starts with a byte order mark.
+    if (table) yield '\uFEFF';
+    yield formatCsv([['line', 'column', 'value', 'problem', ...(table?.headers ?? [])]]);
     for (;;) {
       const { rows } = await client.query<InvalidRow>('FETCH 1000 FROM invalid_row_cursor');
       if (rows.length === 0) return;
-      yield formatCsv(
-        rows.flatMap(listProblems).map(({ line, column, value, message }) => [line, column, value, message]),
-      );
+      const records = [];
+      for (const row of rows) {
+        const cells = (await reader?.readCells(row.line)) ?? [];
+        records.push(
+          ...listProblems(row).map(({ line, column, value, message }) => [
+            line,
+            column,
+            value,
+            message,
+            ...cells,
+          ]),
+        );
+      }
+      yield formatCsv(records);
     }
   }
   await pipeline(generateCsv, createWriteStream(filePath));
+  await reader?.close();
   await client.query('CLOSE invalid_row_cursor');
 }

@@ -1,8 +1,9 @@
+import type { ImportMapping } from '@coilside/domain/admin';
 import { uniq } from 'es-toolkit';
 import { ImportError, quoteValue } from '../errors';
 import { MAX_CELL_LENGTH, MAX_COLUMN_COUNT } from '../limits';
 import { normalizeKeyword } from '../parsers/keywords';
-import type { BoundColumn, Importer, ImportMapping, NamedColumn } from '../types';
+import type { BoundColumn, Importer, NamedColumn } from '../types';
 
 export interface HeaderMatcher {
   /** Returns the columns that the cells below `header` fill. */

@@ -30,6 +30,34 @@ interface HeaderLocation {
 
 const MAX_TITLE_ROW_COUNT = 50;
 const NUMBER_TYPES = ['integer', 'numeric', 'double precision'];
+/** Other types that file-type reports may be text: it takes any file that starts with "BM" for a bitmap. */
+const UNSUPPORTED_TYPES = [
+  '7z',
+  'cfb',
+  'docx',
+  'gz',
+  'heic',
+  'jpg',
+  'ods',
+  'pdf',
+  'png',
+  'pptx',
+  'webp',
+  'xml',
+];
+
+/** Tells from the first bytes how to read a file. Throws when it is of a type that holds no table. */
+export async function detectTableFormat(filePath: string): Promise<'text' | 'workbook'> {
+  const { ext: fileType = '' } = (await fileTypeFromFile(filePath)) ?? {};
+  if (UNSUPPORTED_TYPES.includes(fileType)) {
+    const typeName = fileType === 'cfb' ? 'xls, or a workbook with a password' : fileType;
+    throw new ImportError(
+      'file_type_unsupported',
+      `The file type is ${typeName}. Save it as CSV, TSV or unprotected xlsx.`,
+    );
+  }
+  return ['xlsx', 'xlsm', 'zip'].includes(fileType) ? 'workbook' : 'text';
+}
 
 async function openSources(filePath: string, options: ReadOptions): Promise<TableSource[]> {
   const file = await stat(filePath).catch(() => undefined);
@@ -40,19 +68,9 @@ async function openSources(filePath: string, options: ReadOptions): Promise<Tabl
       `The file has ${formatMegabytes(file.size)}, and the limit is ${formatMegabytes(MAX_FILE_BYTES)}. Split it.`,
     );
   }
-  const { ext: fileType = '' } = (await fileTypeFromFile(filePath)) ?? {};
-  if (['xlsx', 'xlsm', 'zip'].includes(fileType)) {
-    const { openWorkbook } = await import('./workbook');
-    return openWorkbook(filePath, options);
-  }
-  if (['cfb', 'ods', 'pdf', 'gz'].includes(fileType)) {
-    const typeName = fileType === 'cfb' ? 'xls, or a workbook with a password' : fileType;
-    throw new ImportError(
-      'file_type_unsupported',
-      `The file type is ${typeName}. Save it as CSV, TSV or unprotected xlsx.`,
-    );
-  }
-  return openDelimitedText(filePath, options);
+  if ((await detectTableFormat(filePath)) === 'text') return openDelimitedText(filePath, options);
+  const { openWorkbook } = await import('./workbook');
+  return openWorkbook(filePath, options);
 }
 
 /** The header is the first row that names the most columns, or else the first widest. Any row above it is a title. */

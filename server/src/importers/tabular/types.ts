@@ -1,3 +1,5 @@
+import type { ImportMapping } from '@coilside/domain/admin';
+
 /** A cell that a workbook stores as a number. */
 export interface NumericCell {
   type: 'number' | 'percent' | 'date';
@@ -14,16 +16,14 @@ export interface Row {
   cells: Cell[];
 }
 
-export interface ReadOptions {
-  /** A WHATWG label for text without a byte order mark. Defaults to UTF-8. */
-  encoding?: string;
-  sheetName?: string;
-}
+export type ReadOptions = Pick<ImportMapping, 'encoding' | 'sheetName'>;
 
 /** One way to read a file as a table: a delimiter of a text file, or a worksheet of a workbook. */
 export interface TableSource {
   delimiter?: string;
   sheetName?: string;
+  /** The visible worksheets of the same workbook. */
+  sheetNames?: string[];
   /** The first rows, up to SAMPLE_ROW_COUNT. */
   sampleRows: Cell[][];
   /** Streams, in batches, the rows that follow the one at `headerIndex` of `sampleRows`. */

@@ -119,6 +119,7 @@ async function* readRows(
 export async function openWorkbook(filePath: string, { sheetName }: ReadOptions): Promise<TableSource[]> {
   const workbook = await readWorkbookMetadata(filePath);
   const sources: TableSource[] = [];
+  const visibleNames = workbook.sheets.filter((sheet) => sheet.isVisible).map((sheet) => sheet.name);
   for (const { name, partName, isVisible } of workbook.sheets) {
     if (sheetName === undefined ? !isVisible : name.toLowerCase() !== sheetName.toLowerCase()) continue;
     const readSheetRows: TableSource['readRows'] = (headerIndex) =>
@@ -128,7 +129,7 @@ export async function openWorkbook(filePath: string, { sheetName }: ReadOptions)
       sampleRows.push(...rows.slice(0, SAMPLE_ROW_COUNT - sampleRows.length).map((row) => row.cells));
       if (sampleRows.length === SAMPLE_ROW_COUNT) break;
     }
-    sources.push({ sheetName: name, sampleRows, readRows: readSheetRows });
+    sources.push({ sheetName: name, sheetNames: visibleNames, sampleRows, readRows: readSheetRows });
   }
   if (sources.length > 0) return sources;
   const sheetNames = workbook.sheets.map((sheet) => sheet.name);

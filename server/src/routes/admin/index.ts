@@ -1,3 +1,6 @@
+import { accountRoutes } from './accounts';
+import { importRoutes } from './imports';
 import { peopleRoutes } from './people';
+import { settingsRoutes } from './settings';
 
-export const adminRoutes = [...peopleRoutes];
+export const adminRoutes = [...accountRoutes, ...importRoutes, ...peopleRoutes, ...settingsRoutes];

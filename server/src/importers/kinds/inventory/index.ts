@@ -89,6 +89,10 @@ export const inventoryImporter: Importer = {
   key: { part_no: 'product_id', store_code: 'store_id' },
   references: ['products', 'stores'],
   tables: ['inventory'],
+  changesSql: `
+    SELECT line, stored_on_hand IS NULL, json_strip_nulls(json_build_object(
+      'on_hand', nullif(stored_on_hand, on_hand)::text, 'bin', nullif(stored_bin, bin)))
+    FROM stock_changes WHERE (stored_on_hand, stored_bin) IS DISTINCT FROM (on_hand, bin)`,
   async writeRows(run) {
     const { partial, force, dryRun } = run.options;
     const countTime = await resolveCountTime(run);

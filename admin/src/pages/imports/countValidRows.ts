@@ -1,0 +1,5 @@
+import type { ImportCounts } from '@coilside/domain/admin';
+
+export function countValidRows({ addedCount, changedCount, unchangedCount }: ImportCounts): number {
+  return addedCount + changedCount + unchangedCount;
+}

@@ -1,0 +1,22 @@
+// The entry point of the child process that runs one uploaded import. It reports its progress as messages.
+import { once } from 'node:events';
+import { noop, throttle } from 'es-toolkit';
+import { processUpload } from '../controllers/admin/imports/run';
+import { createDatabase, createPool } from '../database/connection';
+import type { WorkerRequest } from './runImports';
+
+const PROGRESS_INTERVAL_MS = 200;
+
+// The server has ended. Exiting rolls the import back, and the next server starts it again.
+process.on('disconnect', () => process.exit(1));
+
+const [{ settings, job }] = (await once(process, 'message')) as [WorkerRequest];
+// A lost connection also rejects the query that uses it, which ends the process.
+const pool = createPool(settings.DATABASE_URL, noop, { max: 1 });
+await processUpload(
+  { pool, database: createDatabase(pool), settings, actor: job.actor },
+  job,
+  throttle((progress) => process.send?.(progress), PROGRESS_INTERVAL_MS),
+);
+await pool.end();
+process.exit(0);
