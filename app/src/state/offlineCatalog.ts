@@ -12,7 +12,7 @@ export interface OfflineCatalog {
   ): Promise<Omit<CrossRefResponse, 'originalPart'>>;
 }
 
-export interface SavedAvailability extends CompressorAvailability {
+interface SavedAvailability extends CompressorAvailability {
   /** The only viewer who may see it. */
   viewerScope: string;
 }
