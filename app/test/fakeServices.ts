@@ -49,6 +49,7 @@ export function createFakeServices(api: FakeApi) {
     links: {
       openDirections: jest.fn(async () => {}),
       callPhone: jest.fn(async () => {}),
+      openUrl: jest.fn(async () => {}),
       openUpdate: jest.fn(async () => {}),
       openSettings: jest.fn(async () => {}),
     },

@@ -7,3 +7,7 @@ export function encodePath(segments: TemplateStringsArray, ...values: string[]):
 export function resolveServerUrl(apiUrl: string, url: string): string {
   return url.replace(/^\/api(?=\/)/, () => apiUrl);
 }
+
+export function buildAdminUrl(apiUrl: string): string {
+  return apiUrl.replace(/\/api$/, '/admin');
+}

@@ -35,6 +35,7 @@ export interface LocationProvider {
 export interface ExternalLinks {
   openDirections(address: string): Promise<void>;
   callPhone(phone: string): Promise<void>;
+  openUrl(url: string): Promise<void>;
   /** Opens the app's store page on a phone, and loads the newest release in a browser. */
   openUpdate(): Promise<void>;
   /** Null in a browser, where a page cannot open the settings. */

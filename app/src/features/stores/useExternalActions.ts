@@ -5,6 +5,7 @@ import { useServices } from '../../context/RuntimeContext';
 interface ExternalActions {
   callPhone(phone: string): void;
   openDirections(store: Pick<Store, 'street' | 'city' | 'state' | 'zip'>): void;
+  openUrl(url: string): void;
   copyText(text: string): void;
   shareText(content: { title: string; text: string }): void;
 }
@@ -24,6 +25,9 @@ export function useExternalActions(): ExternalActions {
       links
         .openDirections(address)
         .catch(() => showFailure(`No maps app opened. The address is ${address}.`));
+    },
+    openUrl(url) {
+      links.openUrl(url).catch(() => showFailure(`This device can't open ${url}`));
     },
     copyText(text) {
       clipboard.copyText(text).then(showCopied, () => showFailure("Couldn't copy. Try again."));

@@ -9,7 +9,9 @@ import { ScreenHeader } from '../../features/header/ScreenHeader';
 import { usePromotions } from '../../features/promotions/usePromotions';
 import { DefaultStoreRow } from '../../features/stores/DefaultStoreRow';
 import { AccountCard } from './AccountCard';
+import { AdminRow } from './AdminRow';
 import { CustomerAccountRow } from './CustomerAccountRow';
+import { DistributorCard } from './DistributorCard';
 import { LinkRow } from './LinkRow';
 
 export function MoreScreen(): ReactElement {
@@ -43,6 +45,7 @@ export function MoreScreen(): ReactElement {
           />
         )}
         <LinkRow routeName="Settings" icon="settings" subtitle="Units, refrigerant, alerts and theme" />
+        {user?.isManager && <AdminRow />}
       </Card>
       <Section title="Tools">
         <Card divided>
@@ -64,6 +67,7 @@ export function MoreScreen(): ReactElement {
           <LinkRow routeName="Stores" icon="map" subtitle="Map, hours and directions" />
         </Card>
       </Section>
+      <DistributorCard />
       {user && (
         <Card divided>
           <SignOutRow />

@@ -5,6 +5,7 @@ import { useForm } from 'react-hook-form';
 import { useRequestCodeMutation } from '../../api/auth';
 import { Button, Row } from '../../components';
 import { FormTextField } from '../../components/input/FormTextField';
+import { useDistributorLinks } from '../../features/distributor/useDistributorLinks';
 import { ErrorBanner } from '../../features/query/ErrorBanner';
 import { selectIsSessionExpired, useSessionStore } from '../../state/session';
 import { SignInLayout } from './SignInLayout';
@@ -18,6 +19,7 @@ interface EmailStepProps {
 export function EmailStep({ initialEmail, onContinue, onBack }: EmailStepProps): ReactElement {
   const isSessionExpired = useSessionStore(selectIsSessionExpired);
   const requestCode = useRequestCodeMutation();
+  const links = useDistributorLinks();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(requestCodeSchema),
     defaultValues: { email: initialEmail },
@@ -54,6 +56,9 @@ export function EmailStep({ initialEmail, onContinue, onBack }: EmailStepProps):
       <ErrorBanner error={requestCode.error} />
       <Row>
         <Button variant="text" label="I already have a code" onPress={() => void skipSending()} />
+      </Row>
+      <Row wrap>
+        {links.map(({ label, onPress }) => <Button key={label} variant="text" color="textSupporting" label={label} onPress={onPress} />)}
       </Row>
     </SignInLayout>
   );

@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { ActionBar, AppHeader, Logo, PageHeading, Screen } from '../../components';
+import { ActionBar, AppHeader, PageHeading, Screen } from '../../components';
+import { DistributorBrand } from '../../features/distributor/DistributorBrand';
 
 /** In a shorter window the logo would push the field under the keyboard. */
 const MIN_LOGO_WINDOW_HEIGHT = 740;
@@ -25,7 +26,7 @@ export function SignInLayout({
   const { height } = useWindowDimensions();
   return (
     <Screen width="form" header={<AppHeader onBack={onBack} />} footer={<ActionBar>{actions}</ActionBar>}>
-      {height >= MIN_LOGO_WINDOW_HEIGHT && <Logo size={56} />}
+      {height >= MIN_LOGO_WINDOW_HEIGHT && <DistributorBrand />}
       <PageHeading overline={overline} title={title} description={description} />
       {children}
     </Screen>

@@ -13,6 +13,7 @@ export const links: ExternalLinks = {
       Linking.openURL(`geo:0,0?q=${destination}`),
     );
   },
+  openUrl: (url) => Linking.openURL(url),
   callPhone: (phone) => Linking.openURL(buildPhoneUrl(phone)),
   openUpdate() {
     const { android, ios } = Constants.expoConfig ?? {};

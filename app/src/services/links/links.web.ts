@@ -7,6 +7,7 @@ export const links: ExternalLinks = {
     Linking.openURL(
       `https://www.google.com/maps/dir/?api=1&travelmode=driving&destination=${encodeURIComponent(address)}`,
     ),
+  openUrl: (url) => Linking.openURL(url),
   callPhone: (phone) => Linking.openURL(buildPhoneUrl(phone)),
   async openUpdate() {
     // Stops here when offline: without its service worker, the page could not reload.
