@@ -138,6 +138,24 @@ test('goes from an empty database to a first order, and serves it from a restore
   const paths = ['/orders', '/orders/1001', '/search?q=capacitor', '/inventory?productId=1'];
   const expectedBodies = await Promise.all(paths.map((path) => api.get(path)));
   expect(expectedBodies[1]).toMatchObject({ state: 'submitted', totals: { subtotalCents: 1480 } });
+
+  await test.step('the release serves the web admin, and checks an upload', async () => {
+    await runDocSection('Web admin', { DATABASE_URL });
+    expect(await (await fetch(`${server.origin}/admin/imports`)).text()).toContain('Coilside admin');
+    const email = 'manager@example.com';
+    await api.post('/auth/request-code', { email });
+    const { code } = receivedMail.find(({ to }) => to === email)!;
+    const session = await api.post<{ token: string }>('/auth/verify', { email, code });
+    const response = await fetch(`${server.origin}/api/admin/imports?kind=managers&fileName=managers.csv`, {
+      method: 'POST',
+      headers: { Authorization: `Bearer ${session.token}` },
+      body: 'email\npat@example.com\n',
+    });
+    const { id } = await response.json();
+    await expect
+      .poll(() => createApiClient(`${server.origin}/api`, session.token).get(`/admin/imports/${id}`))
+      .toMatchObject({ state: 'checked', summary: { addedCount: 1 } });
+  });
   await runDocSection('Back up', { ...settings, DATABASE_URL });
 
   await test.step('SIGTERM to npm drains an open request, also when it is repeated', async () => {

@@ -22,7 +22,12 @@ export function DistributorBrand(): ReactElement {
     <Row gap="md">
       {logoUrl && logoUrl !== failedUrl ? (
         <View aria-hidden style={styles.frame}>
-          <Image source={{ uri: resolveServerUrl(apiUrl, logoUrl) }} resizeMode="contain" onError={handleError} style={styles.image} />
+          <Image
+            source={{ uri: resolveServerUrl(apiUrl, logoUrl) }}
+            resizeMode="contain"
+            onError={handleError}
+            style={styles.image}
+          />
         </View>
       ) : (
         <Logo size={LOGO_HEIGHT} />

@@ -8,6 +8,11 @@ export function AdminRow(): ReactElement {
   const { apiUrl } = useServices();
   const { openUrl } = useExternalActions();
   return (
-    <ListRow leading={<IconTile icon="dashboard" />} title="Admin" subtitle="Opens in your browser" onPress={() => openUrl(buildAdminUrl(apiUrl))} />
+    <ListRow
+      leading={<IconTile icon="dashboard" />}
+      title="Admin"
+      subtitle="Opens in your browser"
+      onPress={() => openUrl(buildAdminUrl(apiUrl))}
+    />
   );
 }

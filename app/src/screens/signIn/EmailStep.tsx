@@ -58,7 +58,9 @@ export function EmailStep({ initialEmail, onContinue, onBack }: EmailStepProps):
         <Button variant="text" label="I already have a code" onPress={() => void skipSending()} />
       </Row>
       <Row wrap>
-        {links.map(({ label, onPress }) => <Button key={label} variant="text" color="textSupporting" label={label} onPress={onPress} />)}
+        {links.map(({ label, onPress }) => (
+          <Button key={label} variant="text" color="textSupporting" label={label} onPress={onPress} />
+        ))}
       </Row>
     </SignInLayout>
   );
