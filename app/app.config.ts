@@ -48,6 +48,8 @@ const config: ExpoConfig = {
   web: { output: 'single', favicon: './assets/favicon.png' },
   extra: { hasGoogleMapsKey: Boolean(GOOGLE_MAPS_API_KEY) },
   plugins: [
+    // A build with the iOS 27 SDK does not launch without the scene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [
       'expo-camera',
       {
@@ -73,7 +75,9 @@ const config: ExpoConfig = {
           'Coilside sorts stores and stock by distance. Your location stays on this device.',
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // Never shown, but Apple rejects an upload without it, because expo-location links Core Motion.
+        motionUsagePermission:
+          'Coilside uses location services only to sort stores by distance. It does not read your motion activity.',
       },
     ],
     ['expo-secure-store', { faceIDPermission: false }],
