@@ -69,10 +69,13 @@ test.describe('with the camera allowed', () => {
 
   test('routes each symbology to the screen for its content', async ({ page, backend, showBarcode }) => {
     const modelId = await backend.getProductId('NAC14030A');
+    const capacitorId = await backend.getProductId('CAP-455R');
     await page.goto('/');
     for (const [symbology, text, expectedUrl] of [
       ['ean13', '0459783483904', `/models/${modelId}`],
       ['code128', 'AB1234CD', '/warranty?serial=AB1234CD'],
+      ['gs1-128', '(21)AB1234CD', '/warranty?serial=AB1234CD'],
+      ['itf14', `10${CAPACITOR_UPC.slice(0, -1)}`, `/parts/${capacitorId}`],
       ['code39', 'ZP137KCE-TFD', '/cross-ref/results?model=ZP137KCE-TFD'],
       ['datamatrix', 'MODEL NAC14030A S/N AB1234CD', `/models/${modelId}?serial=AB1234CD`],
       ['qrcode', 'http://127.0.0.1/unit?serial=NA44-19083T', '/warranty?serial=NA4419083T'],
@@ -82,6 +85,28 @@ test.describe('with the camera allowed', () => {
       await expect(page).toHaveURL(expectedUrl);
       await getButton(page, 'Back').click();
       await expect(page).toHaveURL('/');
+    }
+  });
+
+  test('asks about a close number, and offers an unknown barcode as a serial', async ({
+    page,
+    showBarcode,
+  }) => {
+    await showBarcode('code128', 'NAC14036A01');
+    await page.goto('/scan');
+    await expect(page.getByRole('heading', { name: /^Is it/ })).toBeVisible();
+    await captureScreens(page, 'scan-question');
+    await page.getByRole('button', { name: /^NAC14036A / }).click();
+    await expect(page.getByRole('heading', { name: 'NAC14036A' })).toBeVisible();
+
+    for (const [symbology, text, expectedSerial] of [
+      ['upce', '04252614', '042100005264'],
+      ['ean8', '96385074', '96385074'],
+    ] as const) {
+      await showBarcode(symbology, text);
+      await page.goto('/scan');
+      await getButton(page, 'Check it as a serial').click();
+      await expect(page).toHaveURL(`/warranty?serial=${expectedSerial}`);
     }
   });
 

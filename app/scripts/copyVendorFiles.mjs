@@ -2,7 +2,7 @@
 import { cp, rm, writeFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { basename, dirname, join } from 'node:path';
-import { ZXING_WASM_VERSION } from 'barcode-detector/ponyfill';
+import { ZXING_WASM_VERSION } from 'zxing-wasm/reader';
 
 const PDFJS_PATHS = [
   'legacy/build/pdf.min.mjs',
@@ -20,10 +20,7 @@ const PDFJS_PATHS = [
 const require = createRequire(import.meta.url);
 const vendorDirectory = join(import.meta.dirname, '../public/vendor');
 const pdfjsDirectory = dirname(require.resolve('pdfjs-dist/package.json'));
-// The WASM file must be the one of the zxing-wasm version that barcode-detector pins.
-const zxingPath = createRequire(require.resolve('barcode-detector')).resolve(
-  'zxing-wasm/reader/zxing_reader.wasm',
-);
+const zxingPath = require.resolve('zxing-wasm/reader/zxing_reader.wasm');
 
 await rm(vendorDirectory, { recursive: true, force: true });
 await cp(zxingPath, join(vendorDirectory, basename(zxingPath)));

@@ -53,6 +53,16 @@ test.each([
   expect(body).toMatchObject(expectedResult);
 });
 
+test.each([
+  ['10036000291459', 'CAP-455R'],
+  ['04252614', 'TAPE-2'],
+  ['1PCAP-455R', 'CAP-455R'],
+  ['1PCON-230', '1PCON-230'],
+])('the search field reads %s as exactly %s', async (q, partNo) => {
+  const { body } = await server.guest.get('/search').query({ q }).expect(200);
+  expect(body.items[0]).toMatchObject({ partNo, match: 'exact' });
+});
+
 test('refuses a code of more than 1,000 characters', async () => {
   await server.guest
     .get('/scan')

@@ -1,10 +1,10 @@
-import { compact, uniq } from 'es-toolkit';
+import { compact, uniq, without } from 'es-toolkit';
 import { decodeExactModel } from '../compressor/parser/decodeExactModel';
 import { formatModelHeadline } from '../compressor/parser/formatModel';
 import { parseCompressorModel } from '../compressor/parser/parseCompressorModel';
 import { MAX_MODEL_NUMBER_LENGTH } from '../schemas';
 import { detectSerial, normalizeSerial } from '../warranty/serial';
-import { listGtinReadings } from './gtin';
+import { listGtinReadings, normalizeGtin } from './gtin';
 import { normalizePartNumber } from './partNumber';
 import { parseScannedCode, readCodeFields, type ScannedCode } from './scannedCode';
 
@@ -61,6 +61,14 @@ function readCompressor(texts: readonly string[], source: TextSource): Compresso
     summary: decoded && formatModelHeadline(decoded),
     isExact: result.status === 'decoded',
   };
+}
+
+/** Returns the numbers that the bare code `text` can stand for besides itself: a case's item, or what follows `1P`. */
+export function listImpliedNumbers(text: string): string[] {
+  return compact([
+    ...without(listGtinReadings(text), normalizeGtin(text)),
+    PART_PREFIX_PATTERN.exec(text)?.[1],
+  ]);
 }
 
 /** Splits a model and a serial that have no labels, such as `NAC14030A,AB1234CD`. */

@@ -32,9 +32,9 @@ export async function findCatalogModel(
 }
 
 /**
- * Finds the product with the first of the barcodes `gtins`, else the first that one of `numbers` identifies: as its part number,
- * else as its alias. Punctuation counts only between part numbers that differ in nothing else. A number that fits
- * several products identifies none.
+ * Finds the product with the first of the barcodes `gtins`, else the first that one of `numbers` identifies: as its
+ * part number, else as its alias. Punctuation counts only between part numbers that differ in nothing else, such as
+ * 1-12 and 11-2. A number that fits several products identifies none.
  */
 export async function findProductByCode(
   database: Database,

@@ -1,4 +1,4 @@
-import { normalizePartNumber } from '@coilside/domain';
+import { listImpliedNumbers, normalizePartNumber } from '@coilside/domain';
 import type { PartRatings } from '@coilside/domain/search';
 import { sortBy, uniqBy } from 'es-toolkit';
 import type { Database } from '../database/connection';
@@ -11,9 +11,14 @@ import type { SearchRequest } from './searchRequest';
 import type { Vocabulary } from './Vocabulary';
 
 function* planSearch(vocabulary: Vocabulary, request: SearchRequest): SearchPlan {
-  const { key, labeledKey, isDescriptive } = request;
-  const labeledMatches = labeledKey === key ? [] : yield [{ key: labeledKey, depth: 'whole' }];
-  if (labeledMatches.length === 0)
+  const { text, key, labeledKey, isDescriptive } = request;
+  // A scanner in the search field types "1PCAP-455R" or a case code; a person types "P/N CAP-455R".
+  const impliedKeys = listImpliedNumbers(text).map(normalizePartNumber);
+  const labeledKeys = labeledKey === key ? [] : [labeledKey];
+  const wholeKeys = impliedKeys.length > 0 ? [key, ...impliedKeys] : labeledKeys;
+  const wholeMatches =
+    wholeKeys.length === 0 ? [] : yield wholeKeys.map((wholeKey) => ({ key: wholeKey, depth: 'whole' }));
+  if (wholeMatches.length === 0)
     yield* (isDescriptive ? planPhraseSearch : planCodeSearch)(vocabulary, request);
 }
 

@@ -10,7 +10,7 @@ interface ScanText {
 const GENERAL_TEXT: ScanText = {
   title: 'Scan',
   hint: 'Point at a code on a box or nameplate.',
-  unrecognizedMessage: "It isn't a part, model or serial that we know. Try another code on the label.",
+  unrecognizedMessage: "It isn't a part or model that we know. Try another code on the label.",
 };
 
 const TEXT_BY_FIELD: Record<ScanField, ScanText> = {

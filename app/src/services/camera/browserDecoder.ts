@@ -1,10 +1,23 @@
-import { BarcodeDetector, prepareZXingModule } from 'barcode-detector/ponyfill';
+import { isCaseCode } from '@coilside/domain';
 import { minBy } from 'es-toolkit';
+import { prepareZXingModule, readBarcodes, type ReaderOptions, type ReadResult } from 'zxing-wasm/reader';
+
+const READER_OPTIONS: ReaderOptions = {
+  formats: ['QRCode', 'DataMatrix', 'Code128', 'Code39', 'UPCA', 'UPCE', 'EAN13', 'EAN8', 'ITF'],
+  textMode: 'Plain',
+};
 
 let isModuleLoaded = false;
 
 /** Returns the barcode nearest to the center of the current frame, since a nameplate has several. */
 type FrameDecoder = (video: HTMLVideoElement) => Promise<string | undefined>;
+
+function formatCode({ text, contentType, symbology, symbologyIdentifier }: ReadResult): string {
+  // Only the identifier, such as `]C1`, says that `21AB1234CD` is the serial AB1234CD.
+  if (contentType === 'GS1') return symbologyIdentifier + text;
+  // A UPC is reported with the leading zero of its EAN-13 form, which the label does not print.
+  return symbology === 'EANUPC' ? text.replace(/^0(?=\d{12}$)/, '') : text;
+}
 
 export async function createFrameDecoder(): Promise<FrameDecoder> {
   if (!isModuleLoaded) {
@@ -13,15 +26,20 @@ export async function createFrameDecoder(): Promise<FrameDecoder> {
     await prepareZXingModule({ overrides: { locateFile }, fireImmediately: true });
     isModuleLoaded = true;
   }
-  const detector = new BarcodeDetector({
-    formats: ['qr_code', 'upc_a', 'ean_13', 'code_128', 'code_39', 'data_matrix'],
-  });
+  const canvas = document.createElement('canvas');
+  const context = canvas.getContext('2d', { willReadFrequently: true });
   return async (video) => {
-    const barcode = minBy(await detector.detect(video), ({ boundingBox: { x, y, width, height } }) =>
-      Math.hypot(x + (width - video.videoWidth) / 2, y + (height - video.videoHeight) / 2),
+    const { videoWidth: width, videoHeight: height } = video;
+    if (!context || width === 0) return undefined;
+    Object.assign(canvas, { width, height });
+    context.drawImage(video, 0, 0);
+    const barcodes = await readBarcodes(context.getImageData(0, 0, width, height), READER_OPTIONS);
+    const barcode = minBy(
+      // A part of an ITF barcode decodes as a shorter number.
+      barcodes.filter(({ format, text }) => format !== 'ITF' || isCaseCode(text)),
+      ({ position: { topLeft, bottomRight } }) =>
+        Math.hypot(topLeft.x + bottomRight.x - width, topLeft.y + bottomRight.y - height),
     );
-    // A UPC-A is reported with the leading zero of its EAN-13 form, which the label does not print.
-    const isRetailCode = barcode?.format === 'ean_13' || barcode?.format === 'upc_a';
-    return isRetailCode ? barcode.rawValue.replace(/^0(?=\d{12}$)/, '') : barcode?.rawValue;
+    return barcode && formatCode(barcode);
   };
 }

@@ -1,4 +1,4 @@
-import { normalizeGtin } from '@coilside/domain';
+import { expandUpcE, normalizeGtin } from '@coilside/domain';
 import { attempt } from 'es-toolkit';
 import { CellError } from '../errors';
 import type { CellParser } from '../types';
@@ -10,6 +10,9 @@ const ZERO_FRACTION = /\.0{1,2}$/;
 export const parseUpc: CellParser<string | null> = (text, context, numericCell) => {
   const digits = parseCode(text, context, numericCell).replace(ZERO_FRACTION, '').replace(/[ -]/g, '');
   if (/^0+$/.test(digits)) return null;
+  // Eight digits that start with 0 are a UPC-E, which a scanner can report in its 12-digit form.
+  const expandedUpc = digits.startsWith('0') && expandUpcE(digits);
+  if (expandedUpc) return expandedUpc;
   if (normalizeGtin(digits)) return digits;
   if (/^(\d{8}|\d{12,14})$/.test(digits)) {
     context.addWarning('has a wrong check digit, so a scan will not find it; it was stored as given');

@@ -57,6 +57,7 @@ describe('cell parsers', () => {
     ['parseInches', '1⅛″', 1.125],
     ['parseMountSpacing', '7-1/2" X 7.50"', '7.5x7.5'],
     ['parseTimeZone', 'america/new york', 'America/New_York'],
+    ['parseUpc', '04252614', '042100005264'],
     ['parseUpc', '0 36000 29145 2', '036000291452'],
     ['parseVoltage', '208/230V', '208-230'],
     ['parseVoltage', '208/230/460', '208-230/460'],
