@@ -103,3 +103,15 @@ test("pushes an order's notification while the relay has answered no push of a p
   await expect.poll(() => listPushTitles(user), WAIT_OPTIONS).toEqual(['Ready']);
   expect(waitingIds).toHaveLength(4);
 });
+
+test("keeps an order's prices out of a push", async () => {
+  const user = await createTestUser(server);
+  await sendNotification(user, {
+    title: 'Substitute',
+    body: 'CAP-405R: $14.48',
+    target: { kind: 'order', id: '1' },
+  });
+  await expect
+    .poll(() => relay.payloads.find(({ userId }) => userId === user.id)?.body, WAIT_OPTIONS)
+    .toBe('Open the order for the details.');
+});

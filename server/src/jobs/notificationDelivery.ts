@@ -1,3 +1,4 @@
+import { maskPrices } from '@coilside/domain';
 import { idSchema } from '@coilside/domain';
 import type { Job } from 'graphile-worker';
 import { z } from 'zod';
@@ -28,7 +29,12 @@ export async function emailNotification(context: ServerContext, job: Job): Promi
 export async function postNotificationWebhook(context: ServerContext, job: Job): Promise<void> {
   const delivery = await findDueDelivery(context.database, job);
   if (!delivery) return;
-  const { email, isOutdated, ...payload } = delivery;
+  const { email, isOutdated, ...notification } = delivery;
+  // The phone shows a push without the app, so the "Hide prices" switch cannot reach an account's price in it.
+  const hasAccountPrice = delivery.target?.kind === 'order' && maskPrices(delivery.body) !== delivery.body;
+  const payload = hasAccountPrice
+    ? { ...notification, body: 'Open the order for the details.' }
+    : notification;
   const message = { id: `notification_${payload.id}`, payload };
   await trackServiceCall(context, 'push_webhook', postWebhook(context.settings, 'PUSH_WEBHOOK_URL', message));
 }

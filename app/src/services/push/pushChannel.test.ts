@@ -5,6 +5,7 @@ import { FakeNetwork } from '../../../test/fakeServices';
 import { ApiError } from '../../api/ApiError';
 import type { ApiClient, RequestOptions } from '../../api/client';
 import { clearUserData } from '../../state/deviceData';
+import { updatePreferences } from '../../state/preferences';
 import { createPushChannel } from './createPushChannel';
 
 jest.mock('expo-notifications', () => ({
@@ -137,6 +138,16 @@ describe('presentation', () => {
     expect(expoNotifications.setNotificationChannelAsync.mock.calls).toEqual(
       Platform.OS === 'android' ? [['default', { name: 'Orders and offers', importance: 6 }]] : [],
     );
+  });
+
+  it('leaves the amounts out of a system notification while prices are hidden', async () => {
+    const { requests } = await connectChannel();
+    updatePreferences({ arePricesHidden: true });
+    const items = [{ ...createNotification('11'), body: 'CAP-405R: $14.48' }];
+    requests.at(-1)!.resolve({ items, cursor: '11' });
+    await jest.advanceTimersByTimeAsync(0);
+    updatePreferences({ arePricesHidden: false });
+    expect(expoNotifications.scheduleNotificationAsync.mock.lastCall[0].content.body).toBe('CAP-405R: $•••');
   });
 
   it('still delivers a message when the permission is denied or the system fails', async () => {
