@@ -50,7 +50,7 @@ export function selectSearchTarget(
   results: readonly SearchResult[],
 ): SearchTarget | null {
   // "NAC14030A wiring diagram" asks for a document of the model, not for the model.
-  if (hasDocumentWord(classification.searchText)) return null;
+  if (hasDocumentWord(classification.searchText) && results[0]?.match !== 'exact') return null;
   const shortcuts = listSearchShortcuts(classification, results);
   const listProducts = (isTarget: (result: SearchResult) => boolean): SearchTarget[] =>
     results.filter(isTarget).map((product) => ({ kind: 'product', product }));

@@ -24,15 +24,17 @@ export function StockStoreButton({ store, onSelect }: StockStoreButtonProps): Re
         <AppText variant="bodyStrong">Stock at {store.name}</AppText>
         <Icon name="expand-more" size={20} />
       </Touchable>
-      <StorePickerSheet
-        visible={isPickerVisible}
-        title="Show stock at"
-        hint={originLabel}
-        stores={stores}
-        selectedStoreId={store.id}
-        onSelect={({ id }) => onSelect(id)}
-        onClose={() => setIsPickerVisible(false)}
-      />
+      {isPickerVisible && (
+        <StorePickerSheet
+          visible
+          title="Show stock at"
+          hint={originLabel}
+          stores={stores}
+          selectedStoreId={store.id}
+          onSelect={({ id }) => onSelect(id)}
+          onClose={() => setIsPickerVisible(false)}
+        />
+      )}
     </>
   );
 }

@@ -9,6 +9,7 @@ import {
   type IconName,
   ListRow,
   Section,
+  useBreakpoint,
   useCurrentMinute,
 } from '../../components';
 import { SPACE } from '../../constants/theme';
@@ -54,6 +55,7 @@ function openLookup(navigation: AppNavigation, { kind, query, productId, params 
 export function RecentLookups({ kinds = ALL_KINDS, limit = 5, empty = null }: RecentLookupsProps): ReactNode {
   const navigation = useAppNavigation();
   const now = useCurrentMinute();
+  const { hasLargeText } = useBreakpoint();
   const lookups = useRecentLookups(kinds);
   const [isExpanded, setIsExpanded] = useState(false);
   const [isConfirmingClear, setIsConfirmingClear] = useState(false);
@@ -82,7 +84,10 @@ export function RecentLookups({ kinds = ALL_KINDS, limit = 5, empty = null }: Re
         {visibleLookups.map((lookup) => (
           <ListRow
             key={lookup.id}
-            icon={kinds.length === 1 ? 'history' : KIND_ICONS[lookup.kind]}
+            // With large text, a part number needs the row's full width.
+            {...(hasLargeText
+              ? { chevron: false }
+              : { icon: kinds.length === 1 ? 'history' : KIND_ICONS[lookup.kind] })}
             title={lookup.query}
             subtitle={lookup.subtitle}
             value={formatLookupDay(lookup.at, now)}

@@ -1,14 +1,9 @@
-import {
-  hasDocumentWord,
-  listSearchShortcuts,
-  type ProductSummary,
-  type SearchShortcut,
-} from '@coilside/domain';
+import { listSearchShortcuts, type ProductSummary, type SearchShortcut } from '@coilside/domain';
 import { partition } from 'es-toolkit';
 import type { ReactElement, ReactNode } from 'react';
-import { useDocumentsQuery } from '../../api/documents';
 import { AppText, Button, Card, EmptyState, SkeletonList } from '../../components';
 import { AccessGate } from '../../features/account/AccessGate';
+import { ModelPreload } from '../../features/product/ModelPreload';
 import { QueryState } from '../../features/query/QueryState';
 import { DefaultStoreRow } from '../../features/stores/DefaultStoreRow';
 import { useCallAction } from '../../features/stores/useCallAction';
@@ -17,6 +12,7 @@ import { DocumentResults } from './DocumentResults';
 import { FilterChips } from './FilterChips';
 import { ResultSections } from './ResultSections';
 import { ShortcutCard } from './ShortcutCard';
+import { useDocumentSearch } from './useDocumentSearch';
 import type { ProductSearch } from './useProductSearch';
 
 interface SearchResultsProps {
@@ -52,29 +48,24 @@ function NoResults({ text, hasShortcuts }: { text: string; hasShortcuts: boolean
 
 export function SearchResults({
   text,
-  search: { query, isCurrent, classification, filters, showMore },
+  search,
   selectedProductId,
   onOpenProduct,
   onOpenShortcut,
   onAdded,
 }: SearchResultsProps): ReactElement {
+  const { query, isCurrent, classification, filters, showMore } = search;
   const { myStore, stores } = useNearbyStores();
   const { searchText: q } = classification;
   const items = query.data?.items ?? [];
   const shortcuts = listSearchShortcuts(classification, items);
+  // A serial without a label or a model is the last guess, so it follows the results.
   const [trailingShortcuts, leadingShortcuts] = partition(
     shortcuts,
     (shortcut) => shortcut.kind === 'warranty' && !shortcut.isLabelled && !shortcut.model && items.length > 0,
   );
-
-  const asksForDocuments = hasDocumentWord(q);
-  const hasNoProducts = isCurrent && query.data?.items.length === 0 && !filters.isFiltered;
-  const offersDocuments = q !== '' && (asksForDocuments || hasNoProducts || items[0]?.kind === 'model');
-  const documentsQuery = useDocumentsQuery({ q }, offersDocuments);
-  const documents = (offersDocuments && documentsQuery.data) || [];
-  // "Manual reset limit switch" has a document's word, but a part has all of its words.
-  const areDocumentsFirst =
-    asksForDocuments && !items.some(({ kind, match }) => kind === 'part' && match === 'description');
+  const { documents, areDocumentsFirst } = useDocumentSearch(search);
+  const soleModel = items.length === 1 && items[0]?.kind === 'model' ? items[0] : undefined;
 
   function renderEmptyList(): ReactNode {
     if (!isCurrent) return <SkeletonList />;
@@ -93,9 +84,8 @@ export function SearchResults({
 
   return (
     <>
-      {(filters.isFiltered || items.some(({ kind }) => kind !== 'model') || items.length > 1) && (
-        <FilterChips filters={filters} />
-      )}
+      {(filters.isFiltered || (items.length > 0 && !soleModel)) && <FilterChips filters={filters} />}
+      {soleModel && <ModelPreload modelId={soleModel.id} />}
       <ShortcutCard shortcuts={leadingShortcuts} onOpen={onOpenShortcut} />
       {areDocumentsFirst && <DocumentResults q={q} documents={documents} />}
       <QueryState query={query} cacheMessage="Stock and prices may have changed.">

@@ -21,7 +21,7 @@ export function useSearchSubmit(
     submittedTextRef.current = null;
     const target = query.data && selectSearchTarget(classification, query.data.items);
     // A filter can hide the product that the text names, which would leave the serial as the only guess.
-    if (target && (target.kind === 'product' || !filters.isFiltered)) openTarget(target);
+    if (target && (target.kind !== 'warranty' || !filters.isFiltered)) openTarget(target);
   }
 
   useEffect(resolveSubmission);

@@ -1,7 +1,7 @@
 import { calculateQuoteTotals, formatItemCount } from '@coilside/domain';
 import { useIsFocused } from '@react-navigation/native';
 import { sumBy } from 'es-toolkit';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import {
   ActionBar,
   AppText,
@@ -24,10 +24,11 @@ import { useOrderQuote } from '../../orderForm/useOrderQuote';
 
 const LABEL = 'View order';
 
-function CartTotal(): ReactNode {
+/** Memoized, so that a keystroke in the search field does not add up the cart. */
+const CartTotal = memo(function CartTotal(): ReactNode {
   const totals = calculateQuoteTotals(useOrderQuote(useCartStore(), undefined).lines);
   return totals && <SubtotalText color="onAccent" prefix=" · " totals={totals} />;
-}
+});
 
 function CartSavings(): ReactElement {
   const { lines } = useOrderQuote(useCartStore(), undefined);
