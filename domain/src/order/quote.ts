@@ -31,7 +31,7 @@ export interface LineQuote extends RequestedLine, StockDemand {
   unitPriceCents: number | null | undefined;
   /** The offer that `unitPriceCents` includes. */
   offer: Offer | null;
-  /** `unitPriceCents` differs from the price that the customer saw, `product.priceCents`. */
+  /** `unitPriceCents` differs from the price that the customer saw, `product.priceCents`, other than by a better offer. */
   hasPriceChanged: boolean;
   /** Undefined without a store or stock data. */
   availableCount: number | undefined;
@@ -68,7 +68,8 @@ export function quoteRequestedLines(lines: readonly RequestedLine[], context: Qu
     const availability: ProductAvailability = products[product.id] ?? product;
     const { inventory } = availability;
     const currentProduct = selectStoreStock(availability, context.storeId);
-    const { priceCents } = currentProduct;
+    const { priceCents, offer = null } = currentProduct;
+    const isLoweredByOffer = offer !== null && offer.priceCents < (product.priceCents ?? 0);
     const backorderedQty = agreedLine?.backorderedQty ?? 0;
     const availableCount =
       inventory && context.storeId
@@ -79,9 +80,10 @@ export function quoteRequestedLines(lines: readonly RequestedLine[], context: Qu
       ...line,
       inventory,
       currentProduct,
-      offer: agreedLine ? null : (currentProduct.offer ?? null),
+      offer: agreedLine ? null : offer,
       unitPriceCents: agreedLine ? agreedLine.unitPriceCents : priceCents,
-      hasPriceChanged: !agreedLine && arePricesKnown && priceCents !== product.priceCents,
+      hasPriceChanged:
+        !agreedLine && arePricesKnown && priceCents !== product.priceCents && !isLoweredByOffer,
       availableCount,
       backorderedQty,
       isShort: availableCount !== undefined && calculateShortQty({ qty, availableCount }) > backorderedQty,

@@ -44,7 +44,7 @@ export function PriceText({
   if (!offer) return price;
   const regularPrice = formatPrice(offer.regularPriceCents);
   return (
-    <Row wrap gap="none" align="baseline" style={styles.offer}>
+    <Row wrap gap="none" align="baseline" style={{ flexShrink: 1, columnGap: SPACE.sm }}>
       {price}
       <AppText
         tabular
@@ -66,6 +66,5 @@ export function PriceText({
 
 const styles = StyleSheet.create({
   price: { flexShrink: 0 },
-  offer: { flexShrink: 1, columnGap: SPACE.sm },
   regularPrice: { textDecorationLine: 'line-through' },
 });

@@ -58,7 +58,7 @@ it('shares a reading with its note, target and inputs', async () => {
   fireEvent.changeText(screen.getByLabelText('Outdoor temp, °F'), '95');
   fireEvent.press(screen.getByRole('button', { name: 'Save reading' }));
   fireEvent.changeText(await screen.findByLabelText('Job note (optional)'), 'Attic unit');
-  fireEvent.press(screen.getByRole('button', { name: 'Share reading' }));
+  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Share reading' })));
   expect(services.sharing.shareText.mock.lastCall[0].text.split('\n')).toEqual([
     expect.stringMatching(/^R-410A, /),
     'Attic unit',

@@ -2,6 +2,7 @@ import type { Promotion } from '@coilside/domain';
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { ActionBar, AppText, Badge, Button, Card, EmptyState, Row, Screen, Stack } from '../../components';
 import { ScreenHeader } from '../../features/header/ScreenHeader';
+import { ViewOrderBar } from '../../features/product/list/ViewOrderBar';
 import { usePromotions } from '../../features/promotions/usePromotions';
 import { usePromotionTerms } from '../../features/promotions/usePromotionTerms';
 import { CacheBanner, QueryState } from '../../features/query/QueryState';
@@ -21,7 +22,7 @@ function PromotionContent({ promotion }: { promotion: Promotion }): ReactElement
       <Card padding="none">
         <PromotionImage imageUrl={promotion.imageUrl} />
       </Card>
-      <Stack gap="xs">
+      <Stack>
         <AppText headingLevel={2} variant="title">
           {promotion.title}
         </AppText>
@@ -59,6 +60,7 @@ export function PromotionDetailScreen({
 }: RootScreenProps<'PromotionDetail'>): ReactElement {
   const { query } = usePromotions();
   const promotion = query.data?.find(({ id }) => id === route.params.id);
+  const hasProducts = !!promotion?.productCount;
   const skeleton = <PromotionSkeleton count={1} />;
   // A cached list can predate the promotion that a notification opened.
   const fallback = query.isFetching ? (
@@ -74,12 +76,12 @@ export function PromotionDetailScreen({
   );
   return (
     <Screen
-      header={<ScreenHeader title="Promotion" />}
-      footer={promotion && !promotion.productCount && <CallStoreBar />}
+      header={<ScreenHeader title="Promotion" showPriceToggle={hasProducts} />}
+      footer={hasProducts ? <ViewOrderBar showSavings /> : promotion && <CallStoreBar />}
       width="form"
     >
       {/* The list of parts has an offline banner of its own. */}
-      {promotion && !promotion.productCount && <CacheBanner query={query} />}
+      {promotion && !hasProducts && <CacheBanner query={query} />}
       {promotion ? (
         <PromotionContent promotion={promotion} />
       ) : (

@@ -1,33 +1,31 @@
 import { formatCount, type Promotion } from '@coilside/domain';
+import { upperFirst } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { usePromotionProductsQuery } from '../../api/promotions';
-import { Button, Card, ProductRow, Section } from '../../components';
+import { Button, Section } from '../../components';
 import { AccessGate } from '../../features/account/AccessGate';
-import { useProductNavigation } from '../../features/product/useProductNavigation';
+import { findCommonName } from '../../features/product/list/findCommonName';
+import { ProductList } from '../../features/product/list/ProductList';
 import { ErrorBanner } from '../../features/query/ErrorBanner';
 import { QueryState } from '../../features/query/QueryState';
-import { useNearbyStores } from '../../features/stores/useNearbyStores';
 
 export function PromotionProducts({ promotion }: { promotion: Promotion }): ReactElement {
   const query = usePromotionProductsQuery(promotion.id);
-  const { myStore } = useNearbyStores();
-  const { openProduct } = useProductNavigation();
+  const commonName = findCommonName(query.data ?? []);
   return (
-    <Section title={formatCount(promotion.productCount ?? 0, 'part')}>
+    <Section title={formatCount(promotion.productCount ?? 0, 'part')} trailing={commonName}>
       <AccessGate inline purpose="see your price and stock" />
       <QueryState query={query} cacheMessage="Stock and prices may have changed.">
         {(products, { isCached }) => (
-          <Card divided>
-            {products.map((product) => (
-              <ProductRow
-                key={product.id}
-                product={product}
-                storeName={myStore?.name}
-                cached={isCached}
-                onPress={() => openProduct(product)}
-              />
-            ))}
-          </Card>
+          <ProductList
+            products={products}
+            isCached={isCached}
+            formatTitle={
+              commonName
+                ? ({ description }) => upperFirst(description.replace(`${commonName}, `, ''))
+                : undefined
+            }
+          />
         )}
       </QueryState>
       {query.isFetchNextPageError && <ErrorBanner error={query.error} />}

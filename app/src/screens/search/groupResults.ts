@@ -1,5 +1,6 @@
 import type { SearchResponse, SearchResult } from '@coilside/domain';
 import { groupBy } from 'es-toolkit';
+import { findCommonName } from '../../features/product/list/findCommonName';
 import type { ListedProduct } from '../../features/product/list/ProductListRow';
 
 export interface ResultSection {
@@ -17,19 +18,15 @@ function getSectionTitle({ kind, match, substitution }: SearchResult): string {
   return kind === 'model' ? 'Models' : PARTS_TITLE;
 }
 
-function hasPrefix(products: readonly ListedProduct[], prefix: string): boolean {
-  return products.every(({ kind, description }) => kind === 'part' && description.startsWith(prefix));
-}
-
 /** Moves the name that all parts found by description share, such as "Dual run capacitor", into their heading. */
 function extractCommonName(sections: ResultSection[]): ResultSection[] {
   const parts = sections.find(({ title }) => title === PARTS_TITLE)?.products ?? [];
-  const [commonPrefix, name] = /^([^,\d]+), (?=\S)/.exec(parts[0]?.description ?? '') ?? [];
-  if (!commonPrefix || !name || parts[0]?.match !== 'description' || !hasPrefix(parts, commonPrefix))
-    return sections;
+  const name = findCommonName(parts);
+  if (!name || parts[0]?.match !== 'description') return sections;
+  const commonPrefix = `${name}, `;
   return sections.map((section) => {
     if (section.products === parts) return { ...section, title: name, commonPrefix };
-    const hasSameName = section.products[0]?.substitution && hasPrefix(section.products, commonPrefix);
+    const hasSameName = section.products[0]?.substitution && findCommonName(section.products) === name;
     return hasSameName ? { ...section, commonPrefix } : section;
   });
 }
