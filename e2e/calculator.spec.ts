@@ -171,7 +171,7 @@ test('asks once for the elevation at a high store, and saves it with a reading a
   await getButton(page, /^Charge by subcooling/).click();
   await getField(page, 'Liquid pressure').fill('318.5');
   await getField(page, 'Liquid line temp').fill('91');
-  await getField(page, 'TXV target').fill('10');
+  await getField(page, 'Target subcooling').fill('10');
   await expect(getResult(page)).toContainText(/Target 10 ± 3 °F.*On target/);
   await captureScreens(page, 'calculator-subcooling-target');
   await getButton(page, 'History').click();

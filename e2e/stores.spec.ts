@@ -105,7 +105,7 @@ test('on a holiday, offers the nearest open store and the after-hours phone', as
   await captureScreens(page, 'stores-nearest');
   await getStoreRows(page).filter({ hasText: 'My store' }).click();
   await expect(page.getByRole('button', { name: 'Call after hours, 972-555-0199' })).toBeVisible();
-  await expect(page.getByRole('listitem').filter({ hasText: 'Today' })).toHaveText(/Inventory Day.*Closed/);
+  await expect(page.getByRole('listitem').filter({ hasText: 'Today' })).toHaveText(/Closed.*Inventory Day/);
   await expect(page.getByText('Pull into bay 1 or 2')).toBeVisible();
   await captureScreens(page, 'store-detail-closed');
 });

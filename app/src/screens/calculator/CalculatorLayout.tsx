@@ -66,7 +66,7 @@ export function CalculatorLayout({
             {optionControls}
             {children}
           </Stack>
-          <Stack flex style={styles.resultColumn}>
+          <Stack flex style={!hasTarget && styles.resultColumn}>
             <ResultCard calculation={calculation} hasTarget={hasTarget} />
           </Stack>
         </Row>

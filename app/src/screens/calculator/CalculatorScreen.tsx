@@ -13,6 +13,7 @@ import { MeasurementFields } from './form/MeasurementFields';
 import { SaveReadingButton } from './SaveReadingButton';
 import {
   type CalculatorMode,
+  CHARGING_MODES,
   type LookupDirection,
   type MeteringDevice,
   useCalculator,
@@ -35,6 +36,11 @@ const METERING_OPTIONS: Option<MeteringDevice>[] = [
   { value: 'txv', label: 'TXV' },
 ];
 
+const CHARGING_HINTS = {
+  superheat: 'A fixed orifice has no subcooling target.',
+  subcooling: "Use the target on the unit's plate.",
+};
+
 /** The screen renders on every keystroke. The assertion restores the type parameter that `memo` drops. */
 const MemoizedSegmentedControl = memo(SegmentedControl) as typeof SegmentedControl;
 
@@ -46,13 +52,14 @@ interface CalculatorProps {
 
 function Calculator({ elevationFt, elevationControl, elevationSheet }: CalculatorProps): ReactElement {
   const calculator = useCalculator(elevationFt);
-  const { mode, direction, meteringDevice, fields, entries, calculation } = calculator;
+  const { mode, direction, meteringDevice, hasTarget, entries, calculation } = calculator;
   const { setMode, setDirection, setMeteringDevice, setRefrigerant, setEntries } = calculator;
   const { input } = calculation;
+  const chargingMode = CHARGING_MODES[meteringDevice];
   return (
     <CalculatorLayout
       calculation={calculation}
-      hasTarget={fields.includes('wetBulbTemp') || input.targetSubcooling !== undefined}
+      hasTarget={hasTarget}
       elevationControl={elevationControl}
       modeControl={
         <MemoizedSegmentedControl
@@ -76,7 +83,7 @@ function Calculator({ elevationFt, elevationControl, elevationSheet }: Calculato
               <UnitsControl />
             </Stack>
           </Row>
-          {mode === 'superheat' && (
+          {mode !== 'pt' && (
             <MemoizedSegmentedControl
               label="Metering device"
               options={METERING_OPTIONS}
@@ -84,11 +91,11 @@ function Calculator({ elevationFt, elevationControl, elevationSheet }: Calculato
               onChange={setMeteringDevice}
             />
           )}
-          {mode === 'superheat' && meteringDevice === 'txv' && (
+          {mode !== 'pt' && chargingMode && !hasTarget && (
             <Banner
-              title="Charge by subcooling"
-              message="Use the target on the unit's plate."
-              onPress={() => setMode('subcooling')}
+              title={`Charge by ${chargingMode}`}
+              message={CHARGING_HINTS[chargingMode]}
+              onPress={() => setMode(chargingMode)}
             />
           )}
         </>
@@ -102,7 +109,7 @@ function Calculator({ elevationFt, elevationControl, elevationSheet }: Calculato
           onChange={setDirection}
         />
       )}
-      <MeasurementFields input={input} fields={fields} entries={entries} onChange={setEntries} />
+      <MeasurementFields input={input} hasTarget={hasTarget} entries={entries} onChange={setEntries} />
       <SaveReadingButton calculation={calculation} />
       {elevationSheet}
     </CalculatorLayout>

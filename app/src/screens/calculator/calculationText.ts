@@ -39,7 +39,7 @@ export const FIELD_LABELS: Record<CalculationKind, Partial<Record<InputField, st
   subcooling: {
     pressure: 'Liquid pressure',
     temperature: 'Liquid line temp',
-    targetSubcooling: 'TXV target on the plate',
+    targetSubcooling: 'Target subcooling on the plate',
   },
 };
 

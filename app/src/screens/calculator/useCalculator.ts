@@ -1,4 +1,4 @@
-import type { CalculationKind, InputField, Reading, RefrigerantName } from '@coilside/domain';
+import type { CalculationKind, Reading, RefrigerantName } from '@coilside/domain';
 import { type Calculation, evaluateCalculation } from '@coilside/domain/refrigerant';
 import { pick } from 'es-toolkit';
 import { useState } from 'react';
@@ -12,11 +12,14 @@ export type CalculatorMode = Reading['mode'];
 export type LookupDirection = Exclude<CalculationKind, CalculatorMode>;
 export type MeteringDevice = 'unspecified' | 'fixedOrifice' | 'txv';
 
+export const CHARGING_MODES = { unspecified: null, fixedOrifice: 'superheat', txv: 'subcooling' } as const;
+
 interface Calculator {
   mode: CalculatorMode;
   direction: LookupDirection;
   meteringDevice: MeteringDevice;
-  fields: InputField[];
+  /** `mode` is the one by which `meteringDevice` is charged. */
+  hasTarget: boolean;
   entries: Entries;
   calculation: Calculation;
   setMode(mode: CalculatorMode): void;
@@ -38,13 +41,13 @@ export function useCalculator(elevationFt: number): Calculator {
 
   const kind = mode === 'pt' ? direction : mode;
   const entries = entriesByKind[kind] ?? {};
-  const fields = listInputFields(kind, meteringDevice === 'fixedOrifice');
-  const values = getEntryValues(pick(entries, fields), units);
+  const hasTarget = mode === CHARGING_MODES[meteringDevice];
+  const values = getEntryValues(pick(entries, listInputFields(kind, hasTarget)), units);
   return {
     mode,
     direction,
     meteringDevice,
-    fields,
+    hasTarget,
     entries,
     calculation: evaluateCalculation({ kind, refrigerant, units, elevationFt, ...values }),
     setMode,

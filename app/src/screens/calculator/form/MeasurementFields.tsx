@@ -6,6 +6,7 @@ import { Platform, StyleSheet, type TextInput } from 'react-native';
 import { NumberField, parseNumberText, Row, useBreakpoint, useStableCallback } from '../../../components';
 import { FIELD_LABELS, formatVacuum } from '../calculationText';
 import { type Entries, getEntryText } from './entries';
+import { listInputFields } from './listInputFields';
 
 const STEPS: Record<Units, Partial<Record<InputField, number>>> = {
   imperial: { pressure: 1, temperature: 1 },
@@ -31,26 +32,24 @@ function MeasurementField({
 
 interface MeasurementFieldsProps {
   input: CalculationInput;
-  fields: readonly InputField[];
+  /** Adds the fields of the target. */
+  hasTarget: boolean;
   entries: Entries;
   onChange(entries: Entries): void;
 }
 
-/** The four fields of a target superheat form a grid, which has room for only the line temperature's ± key. */
+/** With a target, the fields form two rows to fit above a keyboard, and only the line temperature keeps its ± key. */
 export function MeasurementFields({
   input,
-  fields,
+  hasTarget,
   entries,
   onChange,
 }: MeasurementFieldsProps): ReactElement {
   const { kind, units, pressure } = input;
   const [inputRefs] = useState(() => mapValues(INPUT_QUANTITIES, () => createRef<TextInput>()));
   const { hasLargeText } = useBreakpoint();
-  const isGrid = !hasLargeText && fields.includes('wetBulbTemp');
-  const visibleLabels: Partial<Record<InputField, string>> = {
-    temperature: isGrid ? 'Suction line' : undefined,
-    targetSubcooling: 'TXV target on the plate (optional)',
-  };
+  const isGrid = !hasLargeText && hasTarget;
+  const fields = listInputFields(kind, hasTarget);
   return (
     <Row wrap align="flex-start">
       {fields.map((field, index) => {
@@ -61,7 +60,7 @@ export function MeasurementFields({
           <MeasurementField
             key={field}
             ref={inputRefs[field]}
-            label={visibleLabels[field] ?? label}
+            label={isGrid ? label.replace('line temp', 'line') : label}
             aria-label={`${label}, ${unit}`}
             unit={unit}
             signed={field === 'temperature' || (field === 'pressure' && !isGrid)}

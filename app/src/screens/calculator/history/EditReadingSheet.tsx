@@ -1,4 +1,4 @@
-import { buildReadingValues, type Reading, restoreCalculationInput } from '@coilside/domain';
+import { buildReadingValues, type Reading, restoreCalculationInput, TARGET_FIELDS } from '@coilside/domain';
 import { evaluateCalculation } from '@coilside/domain/refrigerant';
 import { isEqual } from 'es-toolkit';
 import { type ReactElement, useState } from 'react';
@@ -8,7 +8,6 @@ import { setNoteDraft, updateReading, useReadingsStore } from '../../../state/re
 import { ElevationField } from '../elevation/ElevationField';
 import { createEntries, getEntryValues } from '../form/entries';
 import { JobNoteField } from '../form/JobNoteField';
-import { listInputFields } from '../form/listInputFields';
 import { MeasurementFields } from '../form/MeasurementFields';
 import { CompactResultCard } from '../result/ResultCard';
 
@@ -27,7 +26,7 @@ export function EditReadingSheet({ reading, onClose }: { reading: Reading; onClo
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const values = getEntryValues(entries, units);
   const input = { ...savedInput, ...values, refrigerant, elevationFt: elevationFt ?? savedElevationFt };
-  const fields = listInputFields(input.kind, (reading.wetBulbTemp ?? reading.outdoorTemp) !== undefined);
+  const hasTarget = TARGET_FIELDS.some((field) => reading[field] !== undefined);
   const calculation = evaluateCalculation(input);
   const hasChanges = !isEqual(
     [jobNote, refrigerant, elevationFt, values],
@@ -49,7 +48,7 @@ export function EditReadingSheet({ reading, onClose }: { reading: Reading; onClo
       header={<CompactResultCard calculation={calculation} />}
     >
       <RefrigerantSelect label="Refrigerant" value={refrigerant} onChange={setRefrigerant} />
-      <MeasurementFields input={input} fields={fields} entries={entries} onChange={setEntries} />
+      <MeasurementFields input={input} hasTarget={hasTarget} entries={entries} onChange={setEntries} />
       <ElevationField initialElevationFt={savedElevationFt} units={units} onChange={setElevationFt} />
       <JobNoteField
         value={jobNote}

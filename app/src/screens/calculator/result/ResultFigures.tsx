@@ -27,7 +27,11 @@ export function Figure({ variant, value, unit, ...valueProps }: FigureProps): Re
       <AppText {...valueProps} variant={variant} color={color} tabular={value !== null}>
         {value === null ? '––' : formatTenths(value)}
       </AppText>
-      <AppText variant={variant === 'display' ? 'title' : 'bodyStrong'} color={color}>{` ${unit}`}</AppText>
+      <AppText
+        variant={variant === 'display' ? 'title' : 'bodyStrong'}
+        color={color}
+        style={styles.unit}
+      >{` ${unit}`}</AppText>
     </Row>
   );
 }
@@ -76,5 +80,6 @@ export function ResultFigures({ calculation, size }: ResultFiguresProps): ReactE
 
 const styles = StyleSheet.create({
   figures: { columnGap: SPACE.lg },
+  unit: { flexShrink: 0 },
   column: { minWidth: '45%' },
 });
