@@ -17,7 +17,10 @@ const phaseAnswerSchema = z.coerce.number().pipe(phaseSchema);
 /** Accepts a boolean too, so that a parsed query can be stored and parsed again. */
 export const booleanAnswerSchema = z.union([
   z.boolean(),
-  z.enum(['true', 'false']).transform((text) => text === 'true'),
+  z
+    .enum(['true', 'false'])
+    .transform((text) => text === 'true')
+    .pipe(z.boolean()),
 ]);
 
 function createRangeSchema(min: number, max: number, message: string): z.ZodCoercedNumber {
