@@ -76,7 +76,7 @@
   }
 
   body {
-    @apply bg-background text-base font-medium text-primary tabular-nums antialiased;
+    @apply bg-background text-base font-medium text-primary antialiased;
   }
 
   :focus-visible {

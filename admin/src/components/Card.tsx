@@ -19,7 +19,7 @@ export function Card({ title, description, actions, isFlush, className, children
       className={clsx('min-w-0 overflow-clip rounded-2xl border-[1.5px] bg-surface', className)}
     >
       {title && (
-        <div className="flex min-h-14 flex-wrap items-center gap-x-3 gap-y-1 px-5 py-2">
+        <div className="flex min-h-14 flex-wrap items-center gap-x-3 gap-y-1 px-5 py-3">
           <h2 id={titleId} className="text-lg font-extrabold wrap-anywhere text-heading">
             {title}
           </h2>

@@ -19,6 +19,8 @@ export function Dialog({ title, isWide, onClose, children }: DialogProps): React
     <HeadlessDialog
       open
       onClose={onClose ?? noop}
+      // The second click of the double click that opened the dialog must not take the focus from its first field.
+      onMouseDown={(event) => event.target === event.currentTarget && event.preventDefault()}
       className="fixed inset-0 z-20 flex overflow-y-auto bg-scrim p-4 outline-none"
     >
       <div

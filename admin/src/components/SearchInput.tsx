@@ -23,7 +23,7 @@ export function SearchInput({ label, defaultValue, onSearch }: SearchInputProps)
       aria-label={label}
       placeholder={label}
       maxLength={MAX_QUERY_LENGTH}
-      className="w-64"
+      className="w-72"
       defaultValue={defaultValue}
       onChange={(event) => reportText(event.target.value.trim())}
     />

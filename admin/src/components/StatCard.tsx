@@ -38,7 +38,7 @@ export function StatCard({
       <div className="min-w-0 flex-1">
         <p className="text-overline">{label}</p>
         <div className="flex flex-wrap items-center justify-between gap-x-2">
-          <p className="text-2xl font-extrabold text-heading">
+          <p className="text-2xl font-extrabold text-heading tabular-nums">
             {value} {unit && <span className="text-sm font-semibold text-secondary">{unit}</span>}
           </p>
           {children}

@@ -50,8 +50,8 @@ export function Table<Row>({ label, columns, rows, getRowKey, renderDetail }: Ta
                       key={header}
                       className={clsx(
                         CELL_CLASSES,
-                        'h-11 py-1.5 first:font-bold first:text-heading',
-                        align && 'text-right',
+                        'h-11 py-2 first:font-bold first:text-heading',
+                        align && 'text-right tabular-nums',
                         className,
                       )}
                     >

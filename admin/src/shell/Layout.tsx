@@ -1,10 +1,12 @@
 import { DialogPanel, Dialog as HeadlessDialog } from '@headlessui/react';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { Outlet, ScrollRestoration, useBeforeUnload, useBlocker } from 'react-router';
+import { Button } from '../components/Button';
 import { Dialog } from '../components/Dialog';
 import { DiscardDialog } from '../components/form/DiscardDialog';
 import { OpenMenuContext } from '../components/Page';
 import { useSession } from '../lib/session';
+import { signOut } from '../lib/signOut';
 import { hasUnsavedInput } from '../lib/unsavedInput';
 import { Brand } from './Brand';
 import { Sidebar } from './Sidebar';
@@ -61,6 +63,7 @@ export function Layout(): ReactElement {
         <Dialog title="Sign in again">
           <p>Your session has ended. What you typed on this page is kept.</p>
           <SignInForm defaultEmail={manager.email} />
+<Button onClick={signOut}>Sign out and leave this page</Button>
         </Dialog>
       )}
       <UnsavedInputGuard />

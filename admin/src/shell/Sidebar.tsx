@@ -1,27 +1,19 @@
 import { countSchema } from '@coilside/domain/admin';
 import clsx from 'clsx';
-import { groupBy, noop } from 'es-toolkit';
+import { groupBy } from 'es-toolkit';
 import { LogOut } from 'lucide-react';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { NavLink } from 'react-router';
 import { Badge } from '../components/Badge';
 import { Button } from '../components/Button';
 import { DiscardDialog } from '../components/form/DiscardDialog';
-import { api } from '../lib/api';
 import { formatNumber } from '../lib/format';
-import { queryClient, useApiQuery } from '../lib/queries';
+import { useApiQuery } from '../lib/queries';
 import { useSession } from '../lib/session';
+import { signOut } from '../lib/signOut';
 import { hasUnsavedInput } from '../lib/unsavedInput';
 import { Brand } from './Brand';
 import { NAVIGATION_ITEMS, type NavigationItem } from './routes';
-
-/** The browser forgets the token even when the server cannot be reached. */
-function signOut(): void {
-  const { token } = useSession.getState();
-  if (token) api.revokeToken(token).catch(noop);
-  useSession.setState({ manager: null, token: null });
-  queryClient.clear();
-}
 
 function PendingCount({ path }: { path: string }): ReactNode {
   const count = useApiQuery(path, countSchema).data?.count;

@@ -167,6 +167,12 @@ export function ColumnsCard({
               </li>
             ))}
           </ul>
+          {details.kind === 'products' && (
+            <Select aria-label="Import as a spec" className="col-start-3 mt-2" value="" onChange={({ target: { value: header } }) => setSource(`spec:${header}`, { header })}>
+              <option value="">Import as a spec…</option>
+              {unusedHeaders.map((header) => <option key={header} value={header}>{header}</option>)}
+            </Select>
+          )}
         </div>
       )}
     </Card>

@@ -81,7 +81,7 @@ export function MatchStep({ job, details }: { job: ImportJob; details: ImportKin
       }
     >
       <CountCards counts={summary} />
-      <div className="grid items-start gap-4 lg:grid-cols-[25rem_minmax(0,1fr)]">
+      <div className="grid items-start gap-4 md:grid-cols-2 xl:grid-cols-[24rem_minmax(0,1fr)]">
         <div className="flex min-w-0 flex-col gap-4">
           {job.preview && <ColumnsCard preview={job.preview} details={details} draft={draft} />}
           <OptionsCard job={job} details={details} draft={draft} />

@@ -23,7 +23,7 @@ function looksTruncated({ refusal, summary }: ImportJob): boolean {
 
 function OptionRow({ label, children }: { label: string; children: ReactNode }): ReactElement {
   return (
-    <label className="grid grid-cols-[minmax(0,1fr)_minmax(0,2fr)] items-center gap-2">
+    <label className="grid grid-cols-[1fr_minmax(0,14.25rem)] items-center gap-2">
       <span className="font-bold text-heading">{label}</span>
       {children}
     </label>

@@ -51,7 +51,7 @@ export function AccountRequests(): ReactNode {
     <Card
       isFlush
       title="Waiting for approval"
-      description="Approve only someone who works for the account. Counter staff can too."
+      description="Approve only someone who works for the account. Counter staff see these too."
     >
       <QueryState query={requests}>
         {(rows) => (

@@ -13,6 +13,7 @@ import { CellNote, createActionColumn, Table } from '../../components/Table';
 import { api } from '../../lib/api';
 import { useApiList } from '../../lib/queries';
 import { useSession } from '../../lib/session';
+import { signOut } from '../../lib/signOut';
 import { useEditForm } from '../../lib/useEditForm';
 import { PERSON_COLUMN } from './personColumn';
 
@@ -49,7 +50,7 @@ export function ManagersSection(): ReactElement {
 
   async function removeManager(email: string): Promise<void> {
     await api.delete(buildManagerPath(email));
-    if (email === ownEmail) useSession.setState({ manager: null, token: null });
+    if (email === ownEmail) signOut();
   }
 
   return (

@@ -6,7 +6,8 @@ export const PERSON_COLUMN: TableColumn<{ email: string; name: string | null; ph
   renderCell: ({ email, name, phone }) => (
     <>
       {name ?? email}
-      <CellNote>{[name && email, phone].filter(Boolean).join(' · ')}</CellNote>
+      {name && <CellNote>{email}</CellNote>}
+{phone && <CellNote>{phone}</CellNote>}
     </>
   ),
 };

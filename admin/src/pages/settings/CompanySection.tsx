@@ -32,7 +32,7 @@ function LogoField({ upload }: { upload: Action<File> }): ReactElement {
           <img
             src={`/api/files/${field.value}`}
             alt="Your logo"
-            className="h-18 max-w-52 rounded-xl border-[1.5px] bg-on-hero object-contain p-2"
+            className="h-18 max-w-36 rounded-xl border-[1.5px] bg-on-hero object-contain p-2"
           />
         ) : (
           <p className="grid h-18 w-32 place-items-center rounded-xl border-[1.5px] border-dashed border-control text-secondary">
