@@ -25,8 +25,8 @@ export async function previewFile(
       .slice(0, MAX_COLUMN_COUNT)
       .map((header, cellIndex) => ({
         header,
-        columnNames: matcher.listColumnNames(header),
-        defaultColumnNames: defaultMatcher.listColumnNames(header),
+        columnNames: matcher.listColumnNames(header, headers),
+        defaultColumnNames: defaultMatcher.listColumnNames(header, headers),
         sampleValues: rows.map((cells) => getCellText(cells[cellIndex] ?? '')),
       }))
       .filter(({ header }) => header !== ''),

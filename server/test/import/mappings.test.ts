@@ -123,3 +123,14 @@ it('refuses an option that the kind would ignore', async () => {
     stderr: 'Nothing was imported. --as-of applies only to inventory.',
   });
 });
+
+it('does not take a row for the header because one of its values is the name of a column', async () => {
+  await writeInputFile('items.csv', 'SKU,Text,Status\nA,Valve,Active\nB,Drier,Discontinued\n');
+  expect((await runAdmin(['preview', 'products', 'items.csv'])).stdout).toMatch(/"SKU" +\(ignored\) +"A", "B"/);
+});
+
+it('maps one of two headers that differ only in punctuation', async () => {
+  const content = 'account_no,name,Disc $,Disc %\n1,Ridge,40,5';
+  await importContent('accounts', content, { columnMap: { 'Disc %': 'discount_percent' } });
+  expect(await selectRows('SELECT discount_percent::integer FROM accounts')).toEqual([[5]]);
+});

@@ -1,15 +1,16 @@
 import type { ImportMapping } from '@coilside/domain/admin';
-import { uniq } from 'es-toolkit';
+import { intersection, uniq } from 'es-toolkit';
 import { ImportError, quoteValue } from '../errors';
 import { MAX_CELL_LENGTH, MAX_COLUMN_COUNT } from '../limits';
 import { normalizeKeyword } from '../parsers/keywords';
 import type { BoundColumn, Importer, NamedColumn } from '../types';
 
 export interface HeaderMatcher {
-  /** Returns the columns that the cells below `header` fill. */
-  listColumnNames(header: string): string[];
+  /** Returns the columns that the cells below `header`, one of `headers`, fill. */
+  listColumnNames(header: string, headers: string[]): string[];
   /** Counts the importer's columns that `headers` name. */
   countMatches(headers: string[]): number;
+  hasRequiredColumn(headers: string[]): boolean;
   listMissingColumns(headers: string[]): string[];
   /** Whether a file with `headers` has the columns that new rows need, so that it does more than update. */
   canAddRows(headers: string[]): boolean;
@@ -44,12 +45,11 @@ export function createHeaderMatcher(
     );
   }
 
-  const mappedColumnsByHeader = new Map(
-    Object.entries(columnMap).map(([header, names]) => [
-      normalizeHeader(header),
-      uniq([names].flat().filter(Boolean)).map(getColumn),
-    ]),
-  );
+  const mappedHeaders = Object.entries(columnMap).map(([header, names]) => ({
+    header,
+    key: normalizeHeader(header),
+    columns: uniq([names].flat().filter(Boolean)).map(getColumn),
+  }));
   const constantColumns = new Map<string, NamedColumn & Pick<BoundColumn, 'constant' | 'cellIndex'>>(
     Object.entries(constants).map(([name, constant]) => {
       const column = getColumn(name);
@@ -57,17 +57,23 @@ export function createHeaderMatcher(
     }),
   );
 
+  /** A mapped header also matches other spellings, unless `headers` has it exactly: "Disc %" must not match "Disc $". */
+  function findMappedColumns(header: string, headers: string[]): NamedColumn[] | undefined {
+    const key = normalizeHeader(header);
+    const entries = mappedHeaders.filter((entry) => entry.key === key);
+    const isForOtherHeader = (entry: { header: string }): boolean => entry.header !== header && headers.includes(entry.header);
+    return entries.findLast((entry) => !isForOtherHeader(entry))?.columns;
+  }
+
   /** A constant replaces the file's own column. */
-  function listColumns(header: string): NamedColumn[] {
-    const columns = mappedColumnsByHeader.get(normalizeHeader(header)) ?? [findColumn(header) ?? []].flat();
+  function listColumns(header: string, headers: string[]): NamedColumn[] {
+    const columns = findMappedColumns(header, headers) ?? [findColumn(header) ?? []].flat();
     return columns.filter((column) => !constantColumns.has(getColumnKey(column)));
   }
 
-  const listColumnNames = (header: string): string[] => listColumns(header).map((column) => column.name);
-  const listPresentNames = (headers: string[]): string[] => [
-    ...constantColumns.keys(),
-    ...headers.flatMap(listColumnNames),
-  ];
+  const listColumnNames = (header: string, headers: string[]): string[] => listColumns(header, headers).map((column) => column.name);
+  const listMatchedNames = (headers: string[]): string[] => headers.flatMap((header) => listColumnNames(header, headers));
+  const listPresentNames = (headers: string[]): string[] => [...constantColumns.keys(), ...listMatchedNames(headers)];
   const listRequiredNames = (forNewRows: boolean): string[] =>
     fixedColumns
       .filter((column) => !column.optional || (forNewRows && column.requiredForNewRows))
@@ -103,7 +109,8 @@ export function createHeaderMatcher(
 
   return {
     listColumnNames,
-    countMatches: (headers) => new Set(headers.flatMap(listColumnNames)).size,
+    countMatches: (headers) => new Set(listMatchedNames(headers)).size,
+    hasRequiredColumn: (headers) => intersection(listMatchedNames(headers), listRequiredNames(true)).length > 0,
     listMissingColumns,
     canAddRows: (headers) =>
       listRequiredNames(true).every((name) => listPresentNames(headers).includes(name)),
@@ -111,7 +118,7 @@ export function createHeaderMatcher(
       assertHeadersComplete(headers);
       const presentColumns = new Map(constantColumns);
       headers.forEach((header, cellIndex) => {
-        for (const column of listColumns(header)) {
+        for (const column of listColumns(header, headers)) {
           if (presentColumns.has(getColumnKey(column))) {
             throw new ImportError(
               'column_repeated',
@@ -130,7 +137,7 @@ export function createHeaderMatcher(
           })),
           ...extraColumns.map((column, index) => ({ ...column, field: `extra_${index}` })),
         ],
-        ignoredColumns: headers.filter((header) => header !== '' && listColumns(header).length === 0),
+        ignoredColumns: headers.filter((header) => header !== '' && listColumns(header, headers).length === 0),
       };
     },
   };

@@ -79,11 +79,11 @@ function locateHeader(source: TableSource, matcher: HeaderMatcher): HeaderLocati
     const headers = cells.map((cell) => getCellText(cell).trim());
     return headers.some(Boolean) ? { headerIndex, headers, matchCount: matcher.countMatches(headers) } : [];
   });
-  const hasMatches = candidates.some(({ matchCount }) => matchCount > 0);
-  const header = maxBy(candidates, ({ matchCount, headers }) =>
-    hasMatches ? matchCount : headers.filter(Boolean).length,
-  );
-  if (!header) return undefined;
+  const widest = maxBy(candidates, ({ headers }) => headers.filter(Boolean).length);
+  if (!widest) return undefined;
+  // A row that names only optional columns may be data, such as the status "Discontinued".
+  const matchingCandidates = candidates.filter(({ headers }) => matcher.hasRequiredColumn(headers));
+  const header = maxBy(matchingCandidates, ({ matchCount }) => matchCount) ?? widest;
   const alignedRows = source.sampleRows.filter((cells) => cells.length === header.headers.length);
   return { ...header, source, alignedRowCount: header.headers.length > 1 ? alignedRows.length : 0 };
 }
