@@ -1,9 +1,6 @@
-import { existsSync } from 'node:fs';
-import { join } from 'node:path';
 import type { Page } from '@playwright/test';
-import { execa } from 'execa';
 import { clickButton, test as appTest } from '../support';
-import { getAdminDirectory, type TestBackend, type TestUser } from '../support/backend';
+import type { TestBackend, TestUser } from '../support/backend';
 
 interface Fixtures {
   /** A new manager named Erin Walsh, who is neither staff nor a customer. */
@@ -12,21 +9,9 @@ interface Fixtures {
   managerPage: Page;
 }
 
-/** Tests of the web admin, in a desktop window. Only a worker that runs one of them builds the admin. */
-export const test = appTest.extend<Fixtures, { adminBuild: undefined }>({
+/** Tests of the web admin, in a desktop window. */
+export const test = appTest.extend<Fixtures>({
   viewport: { width: 1280, height: 800 },
-  adminBuild: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
-    async ({}, use) => {
-      if (!existsSync(getAdminDirectory())) {
-        await execa('npm', ['run', 'build', '--', '--outDir', getAdminDirectory()], {
-          cwd: join(import.meta.dirname, '../../admin'),
-        });
-      }
-      await use(undefined);
-    },
-    { scope: 'worker', auto: true, timeout: 180_000 },
-  ],
   async manager({ backend }, use) {
     const user = await backend.createUser('erin@example.com');
     await backend.database.insertInto('managers').values({ email: user.email }).execute();

@@ -1,5 +1,4 @@
 import { randomBytes } from 'node:crypto';
-import { join } from 'node:path';
 import { MAIN_ACCOUNT_NO } from '@coilside/dev/sampleData/accounts';
 import { buildDatabaseUrl, createDatabaseIfMissing, dropDatabase } from '@coilside/dev/server/postgres';
 import type { ReceivedMail } from '@coilside/dev/server/smtpServer';
@@ -18,15 +17,9 @@ import { START_TIME } from './startTime';
 export type TestBackend = Awaited<ReturnType<typeof startTestBackend>>;
 export type TestUser = Awaited<ReturnType<TestBackend['createUser']>>;
 
-/** Each worker has its own build of the web admin, which the fixtures in `admin/` make on demand. */
-export function getAdminDirectory() {
-  const { webDirectory } = JSON.parse(process.env.COILSIDE_E2E_RUN!);
-  return join(webDirectory, `../admin-${process.env.TEST_PARALLEL_INDEX}`);
-}
-
 /** Starts the real server and the stand-ins on a private copy of the sample database, or on an empty one. */
 export async function startTestBackend({ hasSampleData = true } = {}) {
-  const { templateName, filesDirectory, webDirectory } = JSON.parse(process.env.COILSIDE_E2E_RUN!);
+  const { templateName, filesDirectory, webDirectory, adminDirectory } = JSON.parse(process.env.COILSIDE_E2E_RUN!);
   const databaseName = `${templateName}_${randomBytes(4).toString('hex')}`;
   await createDatabaseIfMissing(databaseName, hasSampleData ? templateName : undefined);
   if (!hasSampleData) {
@@ -46,7 +39,7 @@ export async function startTestBackend({ hasSampleData = true } = {}) {
       LOG_LEVEL: process.env.LOG_LEVEL ?? 'silent',
     },
     clock,
-    webApp: Router().use('/admin', createWebApp(getAdminDirectory())).use(createWebApp(webDirectory)),
+    webApp: Router().use('/admin', createWebApp(adminDirectory)).use(createWebApp(webDirectory)),
     onMail: (mail) => sentMail.push(mail),
   });
   const { database } = server.context;

@@ -9,6 +9,7 @@ import { execa } from 'execa';
 import { START_TIME } from './startTime';
 
 const APP_DIRECTORY = join(import.meta.dirname, '../../app');
+const ADMIN_DIRECTORY = join(import.meta.dirname, '../../admin');
 const LAST_BUILD_DIRECTORY = join(import.meta.dirname, '../.output/web');
 
 export async function buildWebApp(outputDirectory: string) {
@@ -24,13 +25,14 @@ export async function buildWebApp(outputDirectory: string) {
   await cp(outputDirectory, LAST_BUILD_DIRECTORY, { recursive: true });
 }
 
-/** Builds the production web app, and loads the sample data into the template that each test's database copies. */
+/** Builds the web app and the admin, and loads the sample data into the template that each test's database copies. */
 export default async function setUpRun() {
   // Reports an unreachable PostgreSQL before the build starts.
   await runMaintenanceQuery('SELECT');
   const templateName = `coilside_test_${randomBytes(6).toString('hex')}`;
   const runDirectory = await mkdtemp(join(tmpdir(), 'coilside-e2e-'));
   const webDirectory = join(runDirectory, 'web');
+  const adminDirectory = join(runDirectory, 'admin');
 
   async function tearDownRun() {
     await rm(runDirectory, { recursive: true, force: true });
@@ -44,10 +46,12 @@ export default async function setUpRun() {
   const steps = [
     prepareSampleDatabase(templateName, runDirectory, START_TIME),
     buildWebApp(webDirectory),
+    // It takes only seconds, so REUSE_BUILD does not apply to it.
+    execa('npm', ['run', 'build', '--', '--outDir', adminDirectory], { cwd: ADMIN_DIRECTORY }),
   ] as const;
   try {
     const [{ FILES_DIRECTORY: filesDirectory }] = await Promise.all(steps);
-    process.env.COILSIDE_E2E_RUN = JSON.stringify({ templateName, filesDirectory, webDirectory });
+    process.env.COILSIDE_E2E_RUN = JSON.stringify({ templateName, filesDirectory, webDirectory, adminDirectory });
   } catch (error) {
     await Promise.allSettled(steps);
     await tearDownRun();
