@@ -19,7 +19,9 @@ export type TestUser = Awaited<ReturnType<TestBackend['createUser']>>;
 
 /** Starts the real server and the stand-ins on a private copy of the sample database, or on an empty one. */
 export async function startTestBackend({ hasSampleData = true } = {}) {
-  const { templateName, filesDirectory, webDirectory, adminDirectory } = JSON.parse(process.env.COILSIDE_E2E_RUN!);
+  const { templateName, filesDirectory, webDirectory, adminDirectory } = JSON.parse(
+    process.env.COILSIDE_E2E_RUN!,
+  );
   const databaseName = `${templateName}_${randomBytes(4).toString('hex')}`;
   await createDatabaseIfMissing(databaseName, hasSampleData ? templateName : undefined);
   if (!hasSampleData) {

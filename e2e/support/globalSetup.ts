@@ -51,7 +51,12 @@ export default async function setUpRun() {
   ] as const;
   try {
     const [{ FILES_DIRECTORY: filesDirectory }] = await Promise.all(steps);
-    process.env.COILSIDE_E2E_RUN = JSON.stringify({ templateName, filesDirectory, webDirectory, adminDirectory });
+    process.env.COILSIDE_E2E_RUN = JSON.stringify({
+      templateName,
+      filesDirectory,
+      webDirectory,
+      adminDirectory,
+    });
   } catch (error) {
     await Promise.allSettled(steps);
     await tearDownRun();

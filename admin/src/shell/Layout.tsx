@@ -37,10 +37,9 @@ function SignInPage(): ReactElement {
   );
 }
 
-export function Layout(): ReactElement {
-  const { manager, token } = useSession();
+function ManagerLayout({ email }: { email: string }): ReactElement {
+  const { token } = useSession();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  if (!manager) return <SignInPage />;
   return (
     <div className="flex">
       <div className="sticky top-0 self-start max-lg:hidden">
@@ -62,12 +61,17 @@ export function Layout(): ReactElement {
       {!token && (
         <Dialog title="Sign in again">
           <p>Your session has ended. What you typed on this page is kept.</p>
-          <SignInForm defaultEmail={manager.email} />
-<Button onClick={signOut}>Sign out and leave this page</Button>
+          <SignInForm defaultEmail={email} />
+          <Button onClick={signOut}>Sign out and leave this page</Button>
         </Dialog>
       )}
       <UnsavedInputGuard />
       <ScrollRestoration />
     </div>
   );
+}
+
+export function Layout(): ReactElement {
+  const { manager } = useSession();
+  return manager ? <ManagerLayout email={manager.email} /> : <SignInPage />;
 }

@@ -126,7 +126,9 @@ it('refuses an option that the kind would ignore', async () => {
 
 it('does not take a row for the header because one of its values is the name of a column', async () => {
   await writeInputFile('items.csv', 'SKU,Text,Status\nA,Valve,Active\nB,Drier,Discontinued\n');
-  expect((await runAdmin(['preview', 'products', 'items.csv'])).stdout).toMatch(/"SKU" +\(ignored\) +"A", "B"/);
+  expect((await runAdmin(['preview', 'products', 'items.csv'])).stdout).toMatch(
+    /"SKU" +\(ignored\) +"A", "B"/,
+  );
 });
 
 it('maps one of two headers that differ only in punctuation', async () => {

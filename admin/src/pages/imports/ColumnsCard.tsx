@@ -13,7 +13,7 @@ import type { ImportDraft } from './useImportDraft';
 type Column = ImportKindDetails['columns'][number];
 
 const REQUIREMENT_LABELS = { required: 'Required', new_rows: 'For new rows', optional: 'Optional' };
-const ROW_CLASSES = 'grid grid-cols-[minmax(0,2fr)_1rem_minmax(0,3fr)] gap-x-2 border-t px-5';
+const ROW_CLASSES = 'grid grid-cols-[minmax(0,1fr)_1rem_minmax(0,2fr)] gap-x-2 border-t px-5';
 const CONSTANT_OPTION = 'constant';
 const HEADER_OPTION_PREFIX = 'header:';
 /** A kind with more columns starts with its unused optional ones hidden. */
@@ -168,9 +168,18 @@ export function ColumnsCard({
             ))}
           </ul>
           {details.kind === 'products' && (
-            <Select aria-label="Import as a spec" className="col-start-3 mt-2" value="" onChange={({ target: { value: header } }) => setSource(`spec:${header}`, { header })}>
+            <Select
+              aria-label="Import as a spec"
+              className="col-start-3 mt-2"
+              value=""
+              onChange={({ target: { value: header } }) => setSource(`spec:${header}`, { header })}
+            >
               <option value="">Import as a spec…</option>
-              {unusedHeaders.map((header) => <option key={header} value={header}>{header}</option>)}
+              {unusedHeaders.map((header) => (
+                <option key={header} value={header}>
+                  {header}
+                </option>
+              ))}
             </Select>
           )}
         </div>

@@ -19,8 +19,7 @@ import { formatActor, SourceSelect } from '../../components/SourceSelect';
 import { CellNote, Table, type TableColumn } from '../../components/Table';
 import { formatDateTime } from '../../lib/format';
 import { useApiList } from '../../lib/queries';
-
-const REFRESH_INTERVAL_MS = 5000;
+import { REFRESH_INTERVAL_MS } from './useImportKinds';
 
 const STATE_BADGES: Record<ImportState, ReactElement> = {
   checking: <Badge tone="info">Checking</Badge>,

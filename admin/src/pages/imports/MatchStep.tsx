@@ -86,7 +86,7 @@ export function MatchStep({ job, details }: { job: ImportJob; details: ImportKin
           {job.preview && <ColumnsCard preview={job.preview} details={details} draft={draft} />}
           <OptionsCard job={job} details={details} draft={draft} />
         </div>
-        <div className="flex min-w-0 flex-col gap-4">
+        <div className="top-22 flex min-w-0 flex-col gap-4 md:sticky">
           {renderStatus()}
           {job.missingPaths.length > 0 && (
             <AttachmentsCard job={job} isDisabled={isChecking} onUploaded={draft.checkAgain} />

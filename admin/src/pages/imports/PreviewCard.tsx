@@ -19,8 +19,6 @@ const RESULT_COLUMN: TableColumn<SampleRow> = {
   header: 'Result',
   renderCell: ({ result }) => RESULT_BADGES[result],
 };
-/** With more columns than this, a result at the end of the row would be out of sight. */
-const MAX_VISIBLE_COLUMN_COUNT = 4;
 
 function SampleTable({ rows, sources }: { rows: SampleRow[]; sources: ColumnSources }): ReactElement {
   const columns = Object.keys(rows[0]?.values ?? {}).map((name): TableColumn<SampleRow> => ({
@@ -40,13 +38,13 @@ function SampleTable({ rows, sources }: { rows: SampleRow[]; sources: ColumnSour
       </>
     ),
   }));
-  const resultIndex = columns.length > MAX_VISIBLE_COLUMN_COUNT ? 1 : columns.length;
+  // The result comes second, since the end of a wide row is out of sight.
   return (
     <Table
       label="Sample rows"
       rows={rows}
       getRowKey={({ line }) => line}
-      columns={columns.toSpliced(resultIndex, 0, RESULT_COLUMN)}
+      columns={columns.toSpliced(1, 0, RESULT_COLUMN)}
     />
   );
 }

@@ -5,16 +5,17 @@ import { Badge } from '../../components/Badge';
 import { ButtonLink } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { formatImportTitle } from './labels';
-import { useImportKinds } from './useImportKinds';
+import { REFRESH_INTERVAL_MS, useImportKinds } from './useImportKinds';
 
 const FIRST_ORDER_KINDS: ImportKind[] = ['stores', 'products', 'inventory', 'accounts', 'staff'];
 
 /** Shows nothing once the database has everything that an order needs. */
 export function SetupChecklist(): ReactNode {
-  const kinds = useImportKinds().data?.filter(({ kind }) => FIRST_ORDER_KINDS.includes(kind)) ?? [];
+  const kinds =
+    useImportKinds(REFRESH_INTERVAL_MS).data?.filter(({ kind }) => FIRST_ORDER_KINDS.includes(kind)) ?? [];
   if (kinds.every(({ hasRows }) => hasRows)) return null;
   return (
-    <Card title="Before the first order" description="Load these, from left to right.">
+    <Card title="Before the first order" description="Load these, in this order.">
       <ol className="flex flex-wrap items-center gap-3">
         {kinds.map(({ kind, hasRows }) => (
           <li key={kind}>

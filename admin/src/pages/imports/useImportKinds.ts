@@ -2,6 +2,8 @@ import { type ImportKindDetails, importKindDetailsSchema } from '@coilside/domai
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useApiList } from '../../lib/queries';
 
-export function useImportKinds(): UseInfiniteQueryResult<ImportKindDetails[]> {
-  return useApiList('/admin/import-kinds', importKindDetailsSchema);
+export const REFRESH_INTERVAL_MS = 5000;
+
+export function useImportKinds(refetchInterval?: number): UseInfiniteQueryResult<ImportKindDetails[]> {
+  return useApiList('/admin/import-kinds', importKindDetailsSchema, {}, { refetchInterval });
 }

@@ -7,7 +7,7 @@ export const PERSON_COLUMN: TableColumn<{ email: string; name: string | null; ph
     <>
       {name ?? email}
       {name && <CellNote>{email}</CellNote>}
-{phone && <CellNote>{phone}</CellNote>}
+      {phone && <CellNote>{phone}</CellNote>}
     </>
   ),
 };

@@ -57,7 +57,7 @@ export function EmailStep({ initialEmail, onContinue, onBack }: EmailStepProps):
       <Row>
         <Button variant="text" label="I already have a code" onPress={() => void skipSending()} />
       </Row>
-      <Row wrap>
+      <Row wrap gap="xl">
         {links.map(({ label, onPress }) => (
           <Button key={label} variant="text" color="textSupporting" label={label} onPress={onPress} />
         ))}

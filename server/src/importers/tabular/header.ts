@@ -61,7 +61,8 @@ export function createHeaderMatcher(
   function findMappedColumns(header: string, headers: string[]): NamedColumn[] | undefined {
     const key = normalizeHeader(header);
     const entries = mappedHeaders.filter((entry) => entry.key === key);
-    const isForOtherHeader = (entry: { header: string }): boolean => entry.header !== header && headers.includes(entry.header);
+    const isForOtherHeader = (entry: { header: string }): boolean =>
+      entry.header !== header && headers.includes(entry.header);
     return entries.findLast((entry) => !isForOtherHeader(entry))?.columns;
   }
 
@@ -71,9 +72,14 @@ export function createHeaderMatcher(
     return columns.filter((column) => !constantColumns.has(getColumnKey(column)));
   }
 
-  const listColumnNames = (header: string, headers: string[]): string[] => listColumns(header, headers).map((column) => column.name);
-  const listMatchedNames = (headers: string[]): string[] => headers.flatMap((header) => listColumnNames(header, headers));
-  const listPresentNames = (headers: string[]): string[] => [...constantColumns.keys(), ...listMatchedNames(headers)];
+  const listColumnNames = (header: string, headers: string[]): string[] =>
+    listColumns(header, headers).map((column) => column.name);
+  const listMatchedNames = (headers: string[]): string[] =>
+    headers.flatMap((header) => listColumnNames(header, headers));
+  const listPresentNames = (headers: string[]): string[] => [
+    ...constantColumns.keys(),
+    ...listMatchedNames(headers),
+  ];
   const listRequiredNames = (forNewRows: boolean): string[] =>
     fixedColumns
       .filter((column) => !column.optional || (forNewRows && column.requiredForNewRows))
@@ -110,7 +116,8 @@ export function createHeaderMatcher(
   return {
     listColumnNames,
     countMatches: (headers) => new Set(listMatchedNames(headers)).size,
-    hasRequiredColumn: (headers) => intersection(listMatchedNames(headers), listRequiredNames(true)).length > 0,
+    hasRequiredColumn: (headers) =>
+      intersection(listMatchedNames(headers), listRequiredNames(true)).length > 0,
     listMissingColumns,
     canAddRows: (headers) =>
       listRequiredNames(true).every((name) => listPresentNames(headers).includes(name)),
@@ -137,7 +144,9 @@ export function createHeaderMatcher(
           })),
           ...extraColumns.map((column, index) => ({ ...column, field: `extra_${index}` })),
         ],
-        ignoredColumns: headers.filter((header) => header !== '' && listColumns(header, headers).length === 0),
+        ignoredColumns: headers.filter(
+          (header) => header !== '' && listColumns(header, headers).length === 0,
+        ),
       };
     },
   };
