@@ -56,7 +56,7 @@ test('a hidden tab signals a new order with a system notification, a sound and i
   backend,
 }) => {
   await page.goto('/more');
-  await expect(page).toHaveTitle('(3) More · Coilside');
+  await expect(page).toHaveTitle('(4) More · Coilside');
   // Headless Chromium has no hidden tabs, notification center or speaker.
   const recorder = await page.evaluateHandle(() => {
     const recorded = { notifications: [] as { title: string; onclick?(): void }[], toneCount: 0 };
@@ -78,7 +78,7 @@ test('a hidden tab signals a new order with a system notification, a sound and i
   await Promise.all([page.waitForRequest('**/api/staff/orders'), page.clock.fastForward(5_000)]);
 
   const order = await backend.createOrder(technician);
-  await expect(page).toHaveTitle('(4) More · Coilside');
+  await expect(page).toHaveTitle('(5) More · Coilside');
   await expect
     .poll(() => recorder.jsonValue())
     .toMatchObject({ notifications: [{ title: `New order ${order.number}` }], toneCount: 2 });
@@ -96,7 +96,7 @@ test.describe('with a service worker', () => {
   }) => {
     await page.context().grantPermissions(['notifications']);
     await page.goto('/more');
-    await expect(page).toHaveTitle('(3) More · Coilside');
+    await expect(page).toHaveTitle('(4) More · Coilside');
     await page.clock.fastForward(5_000);
     const registration = await page.evaluateHandle(() => navigator.serviceWorker.ready);
     await page.evaluate(() => void Object.defineProperty(document, 'hidden', { value: true }));

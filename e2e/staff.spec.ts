@@ -80,9 +80,9 @@ test('an arrival is flagged, and neither moves a card during a press nor fails t
   await expect(card).toContainText('Red Tacoma');
   await expect(card).toContainText(/Arrived.*Preparing/);
   await expect(card.getByLabel('Not opened yet')).toBeVisible();
-  await expect(page).toHaveTitle('(4) Orders · Coilside');
+  await expect(page).toHaveTitle('(5) Orders · Coilside');
   await card.getByRole('button', { name: 'Sam Carter' }).click();
-  await expect(page).toHaveTitle('(3) Order · Coilside');
+  await expect(page).toHaveTitle('(4) Order · Coilside');
 });
 
 test('Picked up can be undone, and survives navigation, a lost connection and a reload', async ({

@@ -44,7 +44,7 @@ export class FakeApi {
     const request = {
       route: `${config.method!.toUpperCase()} ${config.url}`,
       params: config.params ?? {},
-      body: JSON.parse(config.data ?? '{}'),
+      body: typeof config.data === 'string' ? JSON.parse(config.data) : (config.data ?? {}),
       headers: config.headers.toJSON(),
     };
     this.requests.push(request);

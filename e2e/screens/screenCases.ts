@@ -1,6 +1,7 @@
+import { describeCompressorPlate, renderNameplate } from '@coilside/dev/sampleData/renderNameplate';
 import type { Page } from '@playwright/test';
 import type { StackParamList, TabParamList } from '../../app/src/navigation/routeParams';
-import { clickButton } from '../support';
+import { chooseFile, clickButton } from '../support';
 import { expectRenderedPage } from '../support/documents';
 import type { SampleIds, Viewer } from './sampleState';
 
@@ -35,6 +36,14 @@ async function enterSuperheat(page: Page) {
 async function saveReading(page: Page) {
   await enterSuperheat(page);
   for (const label of ['Save reading', 'Done', 'History']) await clickButton(page, label);
+}
+
+async function choosePlatePhoto(page: Page) {
+  await chooseFile(
+    page,
+    'Choose a photo',
+    await renderNameplate(describeCompressorPlate('ZR32K3-PFV', 'R-22', '88')),
+  );
 }
 
 /** Every route of the app. The accessibility tests and `npm run screenshots` read this table. */
@@ -76,6 +85,19 @@ export const SCREEN_CASES: Record<keyof (TabParamList & StackParamList), [Screen
   ],
   CheckFit: [{ path: `/cross-ref/fit?${CROSS_REF_QUERY}&suctionIn=0.75`, readyText: /now direct/ }],
   ChangeOutKit: [{ path: getKitPath, readyText: '$722.20' }],
+  NameplateCamera: [{ path: '/nameplate/camera', readyText: 'Choose a photo' }],
+  NameplateReview: [
+    {
+      viewer: 'guest',
+      path: '/nameplate/camera',
+      interact: choosePlatePhoto,
+      readyText: "Sign in and we'll read it",
+    },
+  ],
+  Question: [{ path: (ids) => `/questions/${ids.answeredQuestion}`, readyText: 'Our check ruled it out' }],
+  StaffQuestion: [
+    { viewer: 'staff', path: (ids) => `/staff/questions/${ids.waitingQuestion}`, readyText: 'Your answer' },
+  ],
   Cart: [
     {
       path: getKitPath,

@@ -1,35 +1,67 @@
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { type Nameplate, renderNameplate } from '@coilside/dev/sampleData/renderNameplate';
+import type { Page } from '@playwright/test';
 import bwip from 'bwip-js/node';
 import { PNG } from 'pngjs';
+import sharp from 'sharp';
 import { buildLaunchOptions } from './chromium';
 import { test } from './fixtures';
 
-const FRAME_WIDTH = 640;
-const FRAME_HEIGHT = 480;
-const LUMA_LENGTH = FRAME_WIDTH * FRAME_HEIGHT;
+/** The size that the app asks for. Chromium would crop a taller frame. */
+const FULL_HD_SIZE = { width: 1920, height: 1080 };
 
-/** Writes a one-frame YUV4MPEG2 video of a barcode. `symbology` is a bwip-js `bcid`. */
-async function writeBarcodeVideo(filePath: string, symbology: string, text: string) {
-  const image = PNG.sync.read(
-    await bwip.toBuffer({ bcid: symbology, text, scale: 2, backgroundcolor: 'FFFFFF' }),
-  );
-  const planes = Buffer.alloc(LUMA_LENGTH * 1.5, 128).fill(255, 0, LUMA_LENGTH);
-  const left = Math.floor((FRAME_WIDTH - image.width) / 2);
-  const top = Math.floor((FRAME_HEIGHT - image.height) / 2);
+/** Writes a one-frame YUV4MPEG2 video with the PNG `file` in gray at its center. */
+async function writeImageVideo(
+  filePath: string,
+  file: Buffer,
+  { width, height } = { width: 640, height: 480 },
+) {
+  const image = PNG.sync.read(file);
+  const planes = Buffer.alloc(width * height * 1.5, 128).fill(255, 0, width * height);
+  const left = Math.floor((width - image.width) / 2);
+  const top = Math.floor((height - image.height) / 2);
   for (let y = 0; y < image.height; y += 1) {
     for (let x = 0; x < image.width; x += 1) {
-      planes[(top + y) * FRAME_WIDTH + left + x] = image.data[(y * image.width + x) * 4]!;
+      planes[(top + y) * width + left + x] = image.data[(y * image.width + x) * 4]!;
     }
   }
-  const header = `YUV4MPEG2 W${FRAME_WIDTH} H${FRAME_HEIGHT} F10:1 Ip A1:1 C420jpeg\nFRAME\n`;
+  const header = `YUV4MPEG2 W${width} H${height} F10:1 Ip A1:1 C420jpeg\nFRAME\n`;
   await writeFile(filePath, Buffer.concat([Buffer.from(header), planes]));
 }
 
-/** `test` with a fake camera. Call `showBarcode` while the camera is stopped: Chromium reads the file at each start. */
+/** `symbology` is a bwip-js `bcid`. */
+async function writeBarcodeVideo(filePath: string, symbology: string, text: string) {
+  await writeImageVideo(
+    filePath,
+    await bwip.toBuffer({ bcid: symbology, text, scale: 2, backgroundcolor: 'FFFFFF' }),
+  );
+}
+
+/** The plate fills the framing guide of a phone. */
+async function writePlateVideo(filePath: string, plate: Nameplate) {
+  const image = sharp(await renderNameplate(plate, { width: 1400, height: 1900 })).resize({
+    height: FULL_HD_SIZE.height,
+  });
+  await writeImageVideo(filePath, await image.toBuffer(), FULL_HD_SIZE);
+}
+
+/** Presses the button `label`, and gives `buffer` to the file dialog that it opens. */
+export async function chooseFile(page: Page, label: string, buffer: Buffer) {
+  const [fileChooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    page.getByRole('button', { name: label }).click(),
+  ]);
+  await fileChooser.setFiles({ name: 'plate.png', mimeType: 'image/png', buffer });
+}
+
+/** `test` with a fake camera. Change its image while the camera is stopped: Chromium reads the file at each start. */
 export const cameraTest = test.extend<
-  { showBarcode: (symbology: string, text: string) => Promise<void> },
+  {
+    showBarcode: (symbology: string, text: string) => Promise<void>;
+    showPlate: (plate: Nameplate) => Promise<void>;
+  },
   { videoPath: string }
 >({
   videoPath: [
@@ -54,4 +86,5 @@ export const cameraTest = test.extend<
   ],
   showBarcode: ({ videoPath }, use) =>
     use((symbology, text) => writeBarcodeVideo(videoPath, symbology, text)),
+  showPlate: ({ videoPath }, use) => use((plate) => writePlateVideo(videoPath, plate)),
 });

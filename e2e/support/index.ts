@@ -2,7 +2,7 @@ export { expect } from '@playwright/test';
 export { captureScreens } from './captureScreens';
 export { addToCart, clickButton, dropNextResponse, fetchOrders } from './cart';
 export { getCdpSession, setOffline, signIn, stallDownloads } from './device';
-export { cameraTest } from './fakeCamera';
+export { cameraTest, chooseFile } from './fakeCamera';
 export { test } from './fixtures';
 export { submitSignIn } from './submitSignIn';
 export { doubleTap } from './taps';

@@ -6,8 +6,8 @@ import { ApiError } from './ApiError';
 import { parseResponse } from './parseResponse';
 
 const REQUEST_TIMEOUT_MS = 10_000;
-/** These 502 responses come from a working API whose upstream service is down. */
-const UPSTREAM_FAILURE_CODES = ['warranty_unavailable', 'mail_unavailable'];
+/** These 5xx responses come from a working API whose upstream service is down. */
+const UPSTREAM_FAILURE_CODES = ['warranty_unavailable', 'mail_unavailable', 'reader_busy', 'reader_failed'];
 
 /** The response schema of an endpoint that answers 204. */
 export const noContentSchema = z.unknown().transform(() => undefined);
@@ -17,6 +17,8 @@ export interface RequestOptions {
   params?: Record<string, string | number | boolean | null | undefined>;
   body?: unknown;
   headers?: Record<string, string>;
+  /** For an image. The default is JSON. */
+  responseType?: 'blob';
   signal?: AbortSignal;
   timeoutMs?: number;
 }

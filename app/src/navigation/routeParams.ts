@@ -13,13 +13,19 @@ export type CrossRefParams = { [Name in Exclude<keyof CrossRefQuery, 'underWarra
   serialModel?: string;
 };
 
+/** `plate` is what the user set out to photograph; the photo can show otherwise. */
+export type NameplateParams = { plate?: 'compressor' | 'unit' } & Pick<
+  CrossRefParams,
+  'equipmentId' | 'serial' | 'serialModel'
+>;
+
 export type TabParamList = {
   Home: undefined;
   /** `focus` opens the keyboard once; the screen then removes it. */
   Parts: { q?: string; focus?: 'search' } | undefined;
   Calculator: undefined;
-  /** `orderId` is the order that staff have open beside the queue. */
-  Orders: { orderId?: string } | undefined;
+  /** What staff have open beside the queue. A question covers the order. */
+  Orders: { orderId?: string; questionId?: string } | undefined;
   More: undefined;
 };
 
@@ -35,12 +41,16 @@ export type StackParamList = {
   CrossRefResults: CrossRefParams | undefined;
   CheckFit: CrossRefParams | undefined;
   ChangeOutKit: { id: string } & CrossRefParams;
+  NameplateCamera: NameplateParams | undefined;
+  NameplateReview: NameplateParams | undefined;
+  Question: { id: string };
   Cart: undefined;
   /** For staff, whose Orders tab is the queue. */
   MyOrders: undefined;
   OrderStatus: { id: string };
   EditOrder: { id: string };
   StaffOrder: { id: string };
+  StaffQuestion: { id: string };
   AccountRequests: undefined;
   Notifications: undefined;
   Scan: { returnTo?: 'search' | 'serial' | 'compressor' } | undefined;

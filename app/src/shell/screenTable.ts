@@ -12,6 +12,8 @@ export { DocumentsScreen as Documents } from '../screens/documents/DocumentsScre
 export { DocumentViewerScreen as DocumentViewer } from '../screens/documents/viewer/DocumentViewerScreen';
 export { HomeScreen as Home } from '../screens/home/HomeScreen';
 export { MoreScreen as More } from '../screens/more/MoreScreen';
+export { NameplateCameraScreen as NameplateCamera } from '../screens/nameplate/camera/NameplateCameraScreen';
+export { NameplateReviewScreen as NameplateReview } from '../screens/nameplate/review/NameplateReviewScreen';
 export { NotFoundScreen as NotFound } from '../screens/notFound/NotFoundScreen';
 export { NotificationsScreen as Notifications } from '../screens/notifications/NotificationsScreen';
 export { EditOrderScreen as EditOrder } from '../screens/orders/EditOrderScreen';
@@ -22,11 +24,13 @@ export { ModelDetailScreen as ModelDetail } from '../screens/product/ModelDetail
 export { PartDetailScreen as PartDetail } from '../screens/product/PartDetailScreen';
 export { PromotionDetailScreen as PromotionDetail } from '../screens/promotions/PromotionDetailScreen';
 export { PromotionsScreen as Promotions } from '../screens/promotions/PromotionsScreen';
+export { QuestionScreen as Question } from '../screens/questions/QuestionScreen';
 export { ScanScreen as Scan } from '../screens/scan/ScanScreen';
 export { SearchScreen as Parts } from '../screens/search/SearchScreen';
 export { SettingsScreen as Settings } from '../screens/settings/SettingsScreen';
 export { SignInScreen as SignIn } from '../screens/signIn/SignInScreen';
 export { AccountRequestsScreen as AccountRequests } from '../screens/staff/AccountRequestsScreen';
+export { StaffQuestionScreen as StaffQuestion } from '../screens/staff/questions/StaffQuestionScreen';
 export { StaffOrderScreen as StaffOrder } from '../screens/staff/StaffOrderScreen';
 export { StoreDetailScreen as StoreDetail } from '../screens/stores/StoreDetailScreen';
 export { StoresScreen as Stores } from '../screens/stores/StoresScreen';

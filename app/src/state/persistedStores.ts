@@ -4,6 +4,7 @@ import './calculator';
 import './cart';
 import './elevation';
 import './lookupDrafts';
+import './nameplatePhoto';
 import './pendingPickups';
 import './preferences';
 import './readings';

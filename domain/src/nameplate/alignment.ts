@@ -26,7 +26,7 @@ const OMISSION_COST = 3.5;
 /** Glare and the edge of a detected line hide the ends of a text more often than its middle. */
 const END_OMISSION_COST = 2.5;
 
-export function listReadCharacters({ text, span }: ModelText): ReadCharacter[] {
+export function listReadCharacters({ text, span }: Omit<ModelText, 'score'>): ReadCharacter[] {
   return [...text.matchAll(/[A-Z\d]/g)].map(({ 0: character, index }) => {
     const start = (span?.start ?? 0) + index;
     const { probability = 1, alternatives = [] } = span?.line.characters[start] ?? {};

@@ -1,9 +1,10 @@
-import { uniq } from 'es-toolkit';
+import { compact, uniq } from 'es-toolkit';
 import { normalizePartNumber } from '../catalog/partNumber';
 import { formatMotorSupplies } from '../compressor/parser/formatModel';
 import { decodeExactModel } from '../compressor/parser';
 import type { UncertainCharacter } from '../schemas/nameplate';
-import { getSpanCorners } from './layout';
+import { listReadCharacters, type ReadCharacter } from './alignment';
+import { getSpanCorners, getSpanText, type Span } from './layout';
 import {
   agreesWithSupply,
   type ModelCandidate,
@@ -28,6 +29,22 @@ function listRivals(best: ModelCandidate, candidates: readonly ModelCandidate[])
   );
 }
 
+function listOptions(preferredTexts: string[], character: ReadCharacter | null | undefined): string[] {
+  const alternatives =
+    character?.alternatives.filter(({ probability }) => probability >= MIN_OPTION_PROBABILITY) ?? [];
+  const readTexts = compact([character, ...alternatives]).map(({ text }) => text);
+  return uniq([...preferredTexts, ...readTexts]).slice(0, MAX_OPTION_COUNT);
+}
+
+/** Lists the uncertain letters and digits of `span`, indexed as if it had no separators. */
+export function listFaintCharacters(span: Span): UncertainCharacter[] {
+  return listReadCharacters({ text: getSpanText(span), span }).flatMap((character, index) => {
+    if (character.probability >= MIN_CERTAIN_PROBABILITY) return [];
+    const corners = character.span && getSpanCorners(character.span);
+    return [{ index, options: listOptions([], character), decidesSupply: false, corners }];
+  });
+}
+
 function listUncertainCharacters(
   best: ModelCandidate,
   rivals: readonly ModelCandidate[],
@@ -41,13 +58,7 @@ function listUncertainCharacters(
     if (source?.text === text && source.probability >= MIN_CERTAIN_PROBABILITY && rivalTexts.length === 0)
       return [];
 
-    const readings = source
-      ? [source, ...source.alternatives.filter(({ probability }) => probability >= MIN_OPTION_PROBABILITY)]
-      : [];
-    const options = uniq([text, ...rivalTexts, ...readings.map((reading) => reading.text)]).slice(
-      0,
-      MAX_OPTION_COUNT,
-    );
+    const options = listOptions([text, ...rivalTexts], source);
     const supplies = options.flatMap((option) => {
       const decoded = decodeExactModel(replaceCharacter(best.model, index, option));
       return formatMotorSupplies(decoded?.supplies ?? []) || [];

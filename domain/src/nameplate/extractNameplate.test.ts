@@ -137,6 +137,13 @@ describe('confidence', () => {
     ]);
   });
 
+  test('offers both readings of an uncertain character of the serial', async () => {
+    expect(await readPlate(['SERIAL AB-12[38]4CD'])).toMatchObject({
+      serial: 'AB1234CD',
+      uncertainSerialCharacters: [{ index: 4, options: ['3', '8'] }],
+    });
+  });
+
   test('lets the printed supply settle a voltage code, and otherwise leaves it to the user', async () => {
     const settled = await readPlate(['ZP31K5E-TF[5D]-830', '460-3-60']);
     expect(settled.model.uncertainCharacters).toMatchObject([{ options: ['D', '5'], decidesSupply: false }]);

@@ -1,13 +1,11 @@
 import { compact, round, uniq } from 'es-toolkit';
 import { foldLookalikes } from '../catalog/lookalikes';
 import { normalizePartNumber } from '../catalog/partNumber';
-import { parseScannedCode, type ScannedCode } from '../catalog/scannedCode';
+import { parseScannedCode } from '../catalog/scannedCode';
 import { listNamedBrands } from '../compressor/nomenclature';
-import type { NameplateField, NameplateReading, Quad } from '../schemas/nameplate';
-import { normalizeSerial } from '../warranty/serial';
+import type { NameplateField, NameplateReading, Quad, UncertainCharacter } from '../schemas/nameplate';
 import { assessCertainty } from './certainty';
-import { SERIAL_LABEL } from './labels';
-import { findSpans, getSpanCorners, getSpanText, listLabelledValues, sortLines, type Span } from './layout';
+import { getSpanCorners, sortLines } from './layout';
 import {
   type CatalogModel,
   createCandidate,
@@ -19,7 +17,8 @@ import {
 import { listModelTexts, type ModelText } from './modelTexts';
 import { mapQuad } from './quad';
 import { findRatings } from './ratings';
-import type { RecognizedLine, RecognizedText } from './recognizedText';
+import type { RecognizedText } from './recognizedText';
+import { findSerial } from './serial';
 
 /** Returns the catalog's models that resemble one of `keys`, whose lookalikes are folded. */
 type FindCatalogModels = (keys: string[]) => Promise<CatalogModel[]>;
@@ -31,25 +30,6 @@ const MAX_SCORE_DISTANCE = 4.5;
 
 const UNIT_WORD_PATTERN =
   /AIR ?CONDITIONER|CONDENSING ?UNIT|FURNACE|AIR ?HANDLER|FAN ?M(?:OTO|T)R|(?:IN|OUT)DOOR|AMPACITY|\bMCA\b|MAX\.? ?FUSE|FACTORY ?CHARGE|HOUSEHOLD|HARVEST/;
-/** A serial can be printed in groups, each of which has a digit: U1244 F703987. */
-const SERIAL_PATTERN = /^[A-Z-]*\d[A-Z\d-]*(?: [A-Z]?\d[A-Z\d-]*(?= |$))*/;
-
-/** Prefers a barcode's characters to those of the printed serial that it resembles. */
-function findSerial(
-  lines: readonly RecognizedLine[],
-  codes: readonly ScannedCode[],
-): { value: string | null; span?: Span } {
-  const [printed] = listLabelledValues(lines, SERIAL_LABEL, (valueSpan) => {
-    const [span] = findSpans(valueSpan, SERIAL_PATTERN);
-    const value = span && normalizeSerial(getSpanText(span));
-    return value ? { value, span } : undefined;
-  });
-  const scanned = codes.find(({ serial, partNumbers }) => {
-    const isLabelled = !partNumbers.some((text) => normalizePartNumber(text) === serial);
-    return serial && (printed ? foldLookalikes(serial) === foldLookalikes(printed.value) : isLabelled);
-  });
-  return { value: scanned?.serial ?? printed?.value ?? null, span: printed?.span };
-}
 
 async function listCandidates(
   texts: readonly ModelText[],
@@ -110,6 +90,10 @@ export async function extractNameplate(
 
   const scaleQuad = (quad: Quad): Quad =>
     mapQuad(quad, ({ x, y }) => ({ x: round(x / text.width, 4), y: round(y / text.height, 4) }));
+  const scaleCharacter = ({ corners, ...character }: UncertainCharacter): UncertainCharacter => ({
+    ...character,
+    corners: corners && scaleQuad(corners),
+  });
   const { voltage, phase, refrigerant, lra } = ratings;
   const fields = { model: best?.source, serial, voltage, phase, refrigerant, lra };
   return {
@@ -117,12 +101,10 @@ export async function extractNameplate(
     model: {
       candidates: best ? selectModels(best, candidates) : [],
       isConfident: certainty?.isConfident ?? false,
-      uncertainCharacters: (certainty?.uncertainCharacters ?? []).map(({ corners, ...character }) => ({
-        ...character,
-        corners: corners && scaleQuad(corners),
-      })),
+      uncertainCharacters: (certainty?.uncertainCharacters ?? []).map(scaleCharacter),
     },
     serial: serial.value,
+    uncertainSerialCharacters: serial.uncertainCharacters.map(scaleCharacter),
     voltage: voltage?.value ?? null,
     phase: phase?.value ?? null,
     refrigerant: refrigerant?.value ?? null,

@@ -20,9 +20,9 @@ const nameplateFieldSchema = z.enum(['model', 'serial', 'voltage', 'phase', 'ref
 export type NameplateField = z.infer<typeof nameplateFieldSchema>;
 
 const uncertainCharacterSchema = z.object({
-  /** An index into the first candidate. */
+  /** An index into the first model candidate, or into the serial. */
   index: z.int(),
-  /** The candidate's own character first. A single option means that no other reading is known. */
+  /** The character at `index` first. A single option means that no other reading is known. */
   options: z.array(z.string()),
   /** The options differ in voltage or phase, and the printed supply does not settle it: preselect none. */
   decidesSupply: z.boolean(),
@@ -42,6 +42,7 @@ export const nameplateReadingSchema = z
       uncertainCharacters: z.array(uncertainCharacterSchema),
     }),
     serial: z.string().nullable(),
+    uncertainSerialCharacters: z.array(uncertainCharacterSchema),
     /** The 60 Hz rating, as `GET /crossref` takes it. */
     voltage: z.string().nullable(),
     phase: phaseSchema.nullable(),

@@ -1,7 +1,16 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText, HeroCard, Icon, ProductIllustration, Row, Stack, useBreakpoint } from '../../components';
-import { RADIUS, SPACE } from '../../constants/theme';
+import {
+  AppText,
+  HeroCard,
+  Icon,
+  IconButton,
+  ProductIllustration,
+  Row,
+  Stack,
+  useBreakpoint,
+} from '../../components';
+import { CONTROL_HEIGHT, RADIUS, SPACE } from '../../constants/theme';
 import { createStyleHook } from '../../context/ThemeContext';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useIsCompactHome } from './useIsCompactHome';
@@ -9,7 +18,7 @@ import { useIsCompactHome } from './useIsCompactHome';
 const TITLE = 'Compressor Cross-Ref';
 const SUBTITLE = 'What fits and who has it';
 
-export function CrossRefHero(): ReactElement {
+function EntryCard(): ReactElement {
   const styles = useStyles();
   const navigation = useAppNavigation();
   const { isTablet } = useBreakpoint();
@@ -24,7 +33,7 @@ export function CrossRefHero(): ReactElement {
           <AppText variant="heading">{TITLE}</AppText>
           <AppText variant="bodySmall">{SUBTITLE}</AppText>
         </Stack>
-        <Icon name="arrow-forward" color="accentText" />
+        <View style={styles.cameraSpace} />
       </HeroCard>
     );
   }
@@ -53,8 +62,38 @@ export function CrossRefHero(): ReactElement {
   );
 }
 
+/** The card is one target, so the camera button is its sibling and lies over it. */
+export function CrossRefHero(): ReactElement {
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const isCompact = useIsCompactHome();
+  return (
+    <View style={styles.hero}>
+      <EntryCard />
+      <IconButton
+        icon="photo-camera"
+        label="Photograph a nameplate"
+        variant="filled"
+        color="onAccent"
+        size="medium"
+        onPress={() => navigation.navigate('NameplateCamera')}
+        style={[styles.cameraButton, !isCompact && styles.corner]}
+      />
+    </View>
+  );
+}
+
 const useStyles = createStyleHook(({ colors }) => ({
   card: { flexGrow: 1, flexDirection: 'row', alignItems: 'center' },
+  hero: { flexGrow: 1, justifyContent: 'center' },
+  cameraButton: {
+    position: 'absolute',
+    right: SPACE.sm,
+    borderRadius: RADIUS.full,
+    backgroundColor: colors.accent,
+  },
+  corner: { bottom: SPACE.sm },
+  cameraSpace: { width: CONTROL_HEIGHT.medium, height: CONTROL_HEIGHT.small },
   text: { paddingLeft: SPACE.xs },
   illustration: { padding: SPACE.sm, borderRadius: RADIUS.full, backgroundColor: colors.heroInset },
 }));

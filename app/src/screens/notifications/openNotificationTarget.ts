@@ -14,7 +14,9 @@ export function openNotificationTarget(navigation: AppNavigation, target: Notifi
     case 'account':
       return openTab(navigation, 'More');
     case 'question':
+      return navigation.navigate('Question', { id: target.id });
     case 'staff_question':
+      return navigation.navigate('StaffQuestion', { id: target.id });
     case undefined:
       return navigation.navigate('Notifications');
   }

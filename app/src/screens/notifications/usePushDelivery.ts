@@ -4,6 +4,7 @@ import { use, useCallback, useEffect, useSyncExternalStore } from 'react';
 import { ACCOUNT_ACCESS_KEY } from '../../api/accountAccess';
 import { NOTIFICATIONS_KEY, useMarkNotificationsReadMutation } from '../../api/notifications';
 import { ORDERS_KEY } from '../../api/orders';
+import { QUESTIONS_KEY } from '../../api/questions';
 import { useToast } from '../../components';
 import { useRuntime } from '../../context/RuntimeContext';
 import { usePushRegistration } from '../../features/notifications/usePushRegistration';
@@ -12,7 +13,7 @@ import type { OpenHandler } from '../../services/push/PushChannel';
 import { useSessionStore } from '../../state/session';
 import { openNotificationTarget } from './openNotificationTarget';
 
-const AFFECTED_QUERY_KEYS = [NOTIFICATIONS_KEY, ORDERS_KEY, ACCOUNT_ACCESS_KEY];
+const AFFECTED_QUERY_KEYS = [NOTIFICATIONS_KEY, ORDERS_KEY, ACCOUNT_ACCESS_KEY, QUESTIONS_KEY];
 /** Thousands of apps receive a promotion together, so it refetches only what it changes. */
 const PROMOTION_QUERY_KEYS = [NOTIFICATIONS_KEY, ['promotions']];
 

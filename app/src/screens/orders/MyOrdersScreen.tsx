@@ -2,10 +2,12 @@ import { formatItemCount, type OrderGroup, orderGroupSchema } from '@coilside/do
 import { useIsFocused, useRoute } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useOrdersQuery } from '../../api/orders';
+import { useQuestionsQuery } from '../../api/questions';
 import { Banner, ChipGroup, EmptyState, OrderCard, Screen, SkeletonCards } from '../../components';
 import { AccessGate } from '../../features/account/AccessGate';
 import { ScreenHeader, useCartAction } from '../../features/header/ScreenHeader';
 import { getOrderRouteName } from '../../features/orders/getOrderRouteName';
+import { QuestionList } from '../../features/questions/QuestionList';
 import { QueryList } from '../../features/query/QueryList';
 import { openTab, useAppNavigation } from '../../navigation/useAppNavigation';
 import { useCartItemCount } from '../../state/cart';
@@ -49,6 +51,18 @@ function CartBanner(): ReactNode {
   );
 }
 
+function OwnQuestions(): ReactElement {
+  const navigation = useAppNavigation();
+  const { data: questions = [] } = useQuestionsQuery('user');
+  return (
+    <QuestionList
+      questions={questions}
+      party="store"
+      onOpen={(id) => navigation.navigate('Question', { id })}
+    />
+  );
+}
+
 function OrderList({ group }: { group: OrderGroup }): ReactElement {
   const navigation = useAppNavigation();
   const query = useOrdersQuery(group, { isPolling: useIsFocused() && group === 'active' });
@@ -56,6 +70,7 @@ function OrderList({ group }: { group: OrderGroup }): ReactElement {
   return (
     <QueryList
       query={query}
+      header={group === 'active' && <OwnQuestions />}
       keyExtractor={(order) => order.id}
       renderItem={({ item: order }) => (
         <OrderCard

@@ -9,6 +9,7 @@ import { BORDER_WIDTH, SPACE } from '../../constants/theme';
 import { createStyleHook } from '../../context/ThemeContext';
 import type { TabScreenProps } from '../../navigation/routes';
 import { OrderView } from './order/OrderView';
+import { StaffQuestionView } from './questions/StaffQuestionScreen';
 import { QueuePanel } from './queue/QueuePanel';
 import { markAlertSeen } from './seenAlerts';
 import { QUEUE_COLUMN_WIDTH, useCounterLayout } from './useCounterLayout';
@@ -27,7 +28,7 @@ function useInitialOrderId(): string | undefined {
   return orderId;
 }
 
-/** The Orders tab of a staff member. On a wide screen it also shows the selected order. */
+/** The Orders tab of a staff member. On a wide screen it also shows the selected order or question. */
 export function StaffQueueScreen(): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation<ScreenProps['navigation']>();
@@ -35,28 +36,39 @@ export function StaffQueueScreen(): ReactElement {
   const { top: topInset } = useSafeAreaInsets();
   const { isSideBySide } = useCounterLayout();
   const initialOrderId = useInitialOrderId();
+  const questionId = params?.questionId;
   const orderId = params?.orderId ?? initialOrderId;
 
   const openOrder = useStableCallback((order: QueueOrder) => {
     markAlertSeen(getOrderAlertKey(order));
-    if (isSideBySide) navigation.setParams({ orderId: order.id });
+    if (isSideBySide) navigation.setParams({ orderId: order.id, questionId: undefined });
     else navigation.navigate('StaffOrder', { id: order.id });
   });
 
   if (!isSideBySide) {
     return (
       <Screen scroll={false}>
-        <QueuePanel onOpenOrder={openOrder} />
+        <QueuePanel
+          onOpenOrder={openOrder}
+          onOpenQuestion={(id) => navigation.navigate('StaffQuestion', { id })}
+        />
       </Screen>
     );
   }
   return (
     <Row flex gap="none" align="stretch" style={styles.screen}>
       <View role="region" aria-label="Queue" style={[styles.queue, { paddingTop: topInset + SPACE.lg }]}>
-        <QueuePanel selectedOrderId={orderId} onOpenOrder={openOrder} />
+        <QueuePanel
+          selectedOrderId={orderId}
+          selectedQuestionId={questionId}
+          onOpenOrder={openOrder}
+          onOpenQuestion={(id) => navigation.setParams({ questionId: id })}
+        />
       </View>
       <Stack flex>
-        {orderId === undefined ? (
+        {questionId ? (
+          <StaffQuestionView key={questionId} questionId={questionId} isPane />
+        ) : orderId === undefined ? (
           <Screen>
             <EmptyState
               icon="receipt-long"

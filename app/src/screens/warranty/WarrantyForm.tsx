@@ -8,6 +8,7 @@ import { FormTextField } from '../../components/input/FormTextField';
 import { useAuth } from '../../context/useAuth';
 import { AccessGate } from '../../features/account/AccessGate';
 import { ScreenHeader } from '../../features/header/ScreenHeader';
+import { PhotographPlateButton } from '../../features/photo/PhotographPlateButton';
 import { ErrorBanner } from '../../features/query/ErrorBanner';
 import type { QueryResult } from '../../features/query/useCacheNotice';
 import { RecentLookups } from '../../features/recentLookups/RecentLookups';
@@ -104,6 +105,7 @@ export function WarrantyForm({
           enterKeyHint="search"
           onSubmitEditing={handlePress}
         />
+        <PhotographPlateButton plate="unit" />
       </Stack>
       <AccessGate inline purpose="check a warranty">
         <RecentLookups kinds={['serial']} />

@@ -23,8 +23,9 @@ const UPRIGHT_PROBABILITY = 0.93;
 /** In pixels at DETECTION_SIZE. Detection merges or misses lines that are lower. */
 const MIN_DETECTED_LINE_HEIGHT = 26;
 const MIN_USEFUL_ZOOM = 1.35;
-/** Bounds the time for a page of fine print. The tallest lines are read. */
+/** Together they bound the time for a page of fine print, and on a slow host. The tallest lines are read first. */
 const MAX_LINE_COUNT = 120;
+const MAX_RECOGNITION_MS = 20_000;
 
 /** Makes the corner `turnCount` steps clockwise the first one. */
 function turnQuad(quad: Quad, turnCount: number): Quad {
@@ -33,7 +34,11 @@ function turnQuad(quad: Quad, turnCount: number): Quad {
 
 async function recognizeLines(engine: OcrEngine, image: Image, quads: Quad[]): Promise<RecognizedLine[]> {
   const lines: RecognizedLine[] = [];
-  for (const corners of quads) lines.push({ ...(await engine.recognizeLine(image, corners)), corners });
+  const deadline = performance.now() + MAX_RECOGNITION_MS;
+  for (const corners of quads) {
+    if (performance.now() > deadline) break;
+    lines.push({ ...(await engine.recognizeLine(image, corners)), corners });
+  }
   return lines;
 }
 

@@ -1,6 +1,6 @@
 import { type ChildProcess, fork } from 'node:child_process';
 import { once } from 'node:events';
-import { constants, getPriority, setPriority } from 'node:os';
+import { getPriority, setPriority } from 'node:os';
 import { dirname, extname, join } from 'node:path';
 import type { RecognizedText } from '@coilside/domain/nameplate';
 import { Mutex, withTimeout } from 'es-toolkit';
@@ -19,6 +19,8 @@ interface Worker {
   exitSignal: AbortSignal;
 }
 
+/** It yields a contended core to the server and the database, but still finishes on a host that is always busy. */
+const WORKER_NICENESS = 5;
 const MAX_PENDING_COUNT = 6;
 const MAX_PENDING_COUNT_PER_USER = 4;
 
@@ -40,7 +42,7 @@ function startWorker(workerPath: string): Worker {
     stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
   });
   // Only root may raise a priority, and the server's own may already be lower.
-  const priority = Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL);
+  const priority = Math.max(getPriority(), WORKER_NICENESS);
   if (subprocess.pid) setPriority(subprocess.pid, priority);
   const exitController = new AbortController();
   subprocess.on('error', (error) => exitController.abort(error));

@@ -21,6 +21,7 @@ import {
 } from '../../../components';
 import { pickUnitParams } from '../../../features/crossref/crossRefParams';
 import { ScreenHeader } from '../../../features/header/ScreenHeader';
+import { PhotographPlateButton } from '../../../features/photo/PhotographPlateButton';
 import { RecentLookups } from '../../../features/recentLookups/RecentLookups';
 import type { CrossRefParams, RootScreenProps } from '../../../navigation/routes';
 import { UnitChip } from '../facts/UnitChip';
@@ -88,6 +89,7 @@ export function CrossRefScreen({ navigation, route: { params } }: RootScreenProp
       {!!(unitParams.equipmentId ?? unitParams.serial) && (
         <UnitChip params={unitParams} onRemove={() => navigation.replaceParams({ model: text })} />
       )}
+      {typedModel === '' && <PhotographPlateButton {...unitParams} />}
       {description && (
         <Stack gap="none">
           <ModelDecoder description={description} />
@@ -112,6 +114,7 @@ export function CrossRefScreen({ navigation, route: { params } }: RootScreenProp
           onPress={submitText}
         />
       )}
+      {typedModel !== '' && <PhotographPlateButton {...unitParams} />}
       {RECENT_LOOKUPS}
       <LookupPreloader model={description?.expectedNext === null ? typedModel : ''} />
     </Screen>

@@ -8,7 +8,6 @@ import {
 } from '@coilside/domain';
 import type { ReactElement } from 'react';
 import {
-  ActionBar,
   AppText,
   Button,
   Card,
@@ -21,6 +20,7 @@ import {
   useBreakpoint,
   useCurrentMinute,
 } from '../../../components';
+import { AskCounterBar } from '../../../features/questions/AskCounter';
 import { useContactStore, useCrossRefActions } from '../useCrossRefActions';
 import { LookupNotices } from './LookupNotices';
 import { ResultsHeader } from './ResultsHeader';
@@ -80,14 +80,7 @@ export function NoMatchView(viewProps: ResultsViewProps): ReactElement {
           <SourceFacts {...viewProps} placement="header" />
         </ResultsHeader>
       }
-      footer={
-        <ActionBar>
-          <Button
-            {...(params.model ? searchBySpecs : editSearch)}
-            label={params.model ? searchBySpecs.label : 'Try other specs'}
-          />
-        </ActionBar>
-      }
+      footer={<AskCounterBar params={params} warrantySerial={lookup.claim?.serial} />}
     >
       <AppText role="status">{joinIdentifiers(response.noMatchReason ?? '')}</AppText>
       <LookupNotices {...viewProps} />
@@ -98,6 +91,10 @@ export function NoMatchView(viewProps: ResultsViewProps): ReactElement {
         </Section>
       )}
       <ContactStoreSection />
+      <Button
+        variant="text"
+        {...(params.model ? searchBySpecs : { ...editSearch, label: 'Try other specs' })}
+      />
     </Screen>
   );
 }

@@ -15,6 +15,7 @@ import {
 } from '../../../components';
 import { SPACE } from '../../../constants/theme';
 import { ComparisonPane } from '../../../features/crossref/comparison/ComparisonPane';
+import { AskCounterCard } from '../../../features/questions/AskCounter';
 import { usePullToRefresh } from '../../../features/query/usePullToRefresh';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { LookupNotices } from './LookupNotices';
@@ -88,6 +89,7 @@ export function ResultsView({
       )}
       <NotRatedList response={response} />
       <LookalikeList excluded={response.excluded} />
+      <AskCounterCard params={params} warrantySerial={lookup.claim?.serial} />
     </Stack>
   );
 

@@ -15,6 +15,7 @@ import {
   Stack,
 } from '../../../components';
 import { SPACE } from '../../../constants/theme';
+import { QuestionList } from '../../../features/questions/QuestionList';
 import { ErrorBanner } from '../../../features/query/ErrorBanner';
 import { QueryState } from '../../../features/query/QueryState';
 import { useSearchDraft } from '../../../features/query/useSearchText';
@@ -43,11 +44,19 @@ const EMPTY_TITLES: Record<QueueFilter, string> = {
 interface QueuePanelProps {
   /** The order that is open beside the queue. Without one, each card has the button for its next step. */
   selectedOrderId?: string;
+  /** The question that is open in place of that order. */
+  selectedQuestionId?: string;
   onOpenOrder: (order: QueueOrder) => void;
+  onOpenQuestion: (id: string) => void;
 }
 
 /** The store's open orders, the most urgent first, or the results of a search over all of its orders. */
-export function QueuePanel({ selectedOrderId, onOpenOrder }: QueuePanelProps): ReactElement {
+export function QueuePanel({
+  selectedOrderId,
+  selectedQuestionId,
+  onOpenOrder,
+  onOpenQuestion,
+}: QueuePanelProps): ReactElement {
   const { height, fontScale } = useWindowDimensions();
   const listRef = useRef<FlatList>(null);
   const [filter, setFilter] = useState<QueueFilter>('all');
@@ -93,7 +102,15 @@ export function QueuePanel({ selectedOrderId, onOpenOrder }: QueuePanelProps): R
   // Customers at the curb come before everything else.
   const arrivedCount = takeWhile(orders ?? [], (order) => getArrivalStatus(order) === 'arrived').length;
   const notices = !isSearching && (
-    <QueueNotices view={view} onOpenShortages={() => setAreShortagesVisible(true)} />
+    <>
+      <QuestionList
+        questions={view.questions}
+        party="customer"
+        selectedId={selectedQuestionId}
+        onOpen={onOpenQuestion}
+      />
+      <QueueNotices view={view} onOpenShortages={() => setAreShortagesVisible(true)} />
+    </>
   );
   const header = (
     <Stack>
@@ -169,7 +186,11 @@ export function QueuePanel({ selectedOrderId, onOpenOrder }: QueuePanelProps): R
               pollTime={getArrivalStatus(order) && view.now}
               isFirst={index === 0}
               isUnseen={view.unseenKeys.some((key) => key === getOrderAlertKey(order))}
-              isSelected={selectedOrderId === undefined ? undefined : order.id === selectedOrderId}
+              isSelected={
+                (selectedQuestionId ?? selectedOrderId)
+                  ? !selectedQuestionId && order.id === selectedOrderId
+                  : undefined
+              }
               onOpen={onOpenOrder}
             />
             {index === arrivedCount - 1 && notices}

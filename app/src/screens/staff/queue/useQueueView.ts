@@ -1,6 +1,12 @@
-import { getQueueStage, type QueueOrder, type QueueStage } from '@coilside/domain';
+import {
+  type CounterQuestionSummary,
+  getQueueStage,
+  type QueueOrder,
+  type QueueStage,
+} from '@coilside/domain';
 import { countBy } from 'es-toolkit';
 import { useAccountRequestsQuery } from '../../../api/accountAccess';
+import { useQuestionsQuery } from '../../../api/questions';
 import { useOrderQueueQuery, useShortagesQuery } from '../../../api/staffOrders';
 import { useCacheNotice } from '../../../features/query/useCacheNotice';
 import { useUnseenAlertKeys } from '../seenAlerts';
@@ -15,6 +21,8 @@ export interface QueueView {
   /** The number of open orders in each stage. Undefined until the queue has loaded. */
   stageCounts: Partial<Record<QueueStage | 'all', number>> | undefined;
   unseenKeys: string[];
+  /** The answered ones beside the finished orders, and otherwise the waiting ones. */
+  questions: CounterQuestionSummary[];
   requestCount: number;
   shortageCount: number;
   /** The reason why the queue may be out of date, or null. */
@@ -38,6 +46,9 @@ export function useQueueView(
     orders: search ? search.orders : queueOrders,
     stageCounts: items && { all: items.length, ...countBy(items, ({ state }) => getQueueStage(state)) },
     unseenKeys: useUnseenAlertKeys() ?? [],
+    questions: (useQuestionsQuery('store').data ?? []).filter(
+      ({ repliedAt }) => (repliedAt !== null) === (filter === 'finished'),
+    ),
     requestCount: useAccountRequestsQuery().data?.length ?? 0,
     shortageCount: useShortagesQuery().data?.length ?? 0,
     staleReason: useCacheNotice(query),
