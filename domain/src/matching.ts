@@ -1,5 +1,6 @@
 // `@coilside/domain/matching`: the cross-reference and kit rules. Metro bundles all of an entry point, so exporting
 // them from index.ts would load them with the app's first screen.
+export * from './compressor/kit/partCategory';
 export * from './compressor/kit/planKit';
 export type { CapacityMap } from './compressor/matching/attributes/capacityMap';
 export { buildCompressorProfile } from './compressor/matching/attributes/profile';

@@ -1,5 +1,5 @@
 import type { KitPart } from '@coilside/domain';
-import { KIT_PART_CATEGORIES } from '@coilside/domain/matching';
+import { inferKitCategory, KIT_PART_CATEGORIES, KIT_WORD_PATTERN } from '@coilside/domain/matching';
 import { sql } from 'kysely';
 import type { Database } from '../database/connection';
 import { cacheByCatalogVersion } from './catalogCache';
@@ -9,8 +9,8 @@ import { IS_OFFERED } from './compressorCatalog';
 const MAX_EQUIVALENT_PART_COUNT = 25;
 
 /**
- * Returns the products of the kit's categories, the cheapest first. A run capacitor or contactor that the search
- * index recognizes by its description needs no category.
+ * Returns the products of the kit's categories, the cheapest first. A product without one of those categories gets it
+ * from its description: run capacitors and contactors through the search index, and the rest by `inferKitCategory`.
  */
 export const selectKitParts = cacheByCatalogVersion(async (database): Promise<readonly KitPart[]> => {
   const { rows } = await sql<KitPart>`
@@ -25,10 +25,12 @@ export const selectKitParts = cacheByCatalogVersion(async (database): Promise<re
         WHERE ratings->>'family' IN ('capacitor', 'contactor') AND ratings->>'kind' IS DISTINCT FROM 'start'
       ) rated_parts ON product_id = id,
       coalesce(CASE WHEN category = ANY(${KIT_PART_CATEGORIES}) THEN category END, rated_category) AS kit_category
-      WHERE kit_category IS NOT NULL
+      WHERE kit_category IS NOT NULL OR (kind = 'part' AND description ~* ${KIT_WORD_PATTERN})
     ) parts WHERE price_rank <= ${MAX_EQUIVALENT_PART_COUNT} ORDER BY list_price_cents, id
   `.execute(database);
-  return rows;
+  return rows
+    .map((part) => ({ ...part, category: part.category ?? inferKitCategory(part.description ?? '') }))
+    .filter((part) => part.category !== null);
 });
 
 /** Returns the first `limit` products of each of `idLists` that a store has, and reads no stock beyond them. */

@@ -1,26 +1,17 @@
 import { compact, groupBy, mapValues, round, sortBy } from 'es-toolkit';
-import {
-  convertToTons,
-  formatTubeSize,
-  normalizeConnection,
-  parseInches,
-} from '../matching/attributes/measurements';
+import { convertToTons } from '../matching/attributes/measurements';
 import { findMainRating } from '../matching/attributes/ratings';
-import { readNumbers, readRefrigerants, readSpec } from '../matching/attributes/specs';
+import { getFlammabilityClass } from '../matching/attributes/refrigerantGroups';
+import { readSpec } from '../matching/attributes/specs';
+import { type Drier, type Fitting, formatFitting, readDrier, readFitting } from './readDrier';
 import {
   createPartChoice,
   createPartReader,
   createSlotPlan,
   type KitJob,
-  type KitPart,
   type OptionPlan,
   type SlotPlan,
 } from './slotPlan';
-
-interface Fitting {
-  sizeIn: number | null;
-  connection: string | null;
-}
 
 const DRIER_SLOTS = {
   liquid_line_drier: {
@@ -37,28 +28,14 @@ const DRIER_SLOTS = {
 
 type DrierCategory = keyof typeof DRIER_SLOTS;
 
-function readFitting(text: string): Fitting {
-  return { sizeIn: parseInches(text), connection: normalizeConnection(text) };
+/** A drier that names no refrigerant is offered for the user to check, but never for a flammable one. */
+function suitsRefrigerant({ refrigerants }: Drier, refrigerant: string | null): boolean {
+  return refrigerant !== null && (refrigerants?.includes(refrigerant) ?? !getFlammabilityClass(refrigerant));
 }
 
-function formatFitting({ sizeIn, connection }: Fitting): string {
-  return compact([sizeIn && formatTubeSize(sizeIn), connection]).join(' ');
-}
-
-function readDrier({
-  specs,
-}: KitPart): Fitting & { refrigerants: string[]; tons: number | null; isBiFlow: boolean; label: string } {
-  const fitting = readFitting(readSpec(specs, 'Connection', 'Connection size', 'Size'));
-  const isBiFlow = /^bi|revers/i.test(readSpec(specs, 'Flow'));
-  const capacityText = readSpec(specs, 'Capacity', 'Tons');
-  return {
-    ...fitting,
-    refrigerants: readRefrigerants(readSpec(specs, 'Refrigerants', 'Refrigerant')),
-    // Desiccant volume, in cubic inches, is also called capacity.
-    tons: /cu/i.test(capacityText) ? null : (readNumbers(capacityText).at(-1) ?? null),
-    isBiFlow,
-    label: formatFitting(fitting) + (isBiFlow ? ', bi-flow' : ''),
-  };
+function describeDrier({ description, refrigerants, tons, label }: Drier, line: string): string {
+  if (!description) return `${line} · ${label}`;
+  return refrigerants && tons ? description : `Check its refrigerant and tons: ${description}`;
 }
 
 const PART_READERS = mapValues(DRIER_SLOTS, (_slot, category) => createPartReader(category, readDrier));
@@ -98,20 +75,20 @@ function listOptions(job: KitJob, category: DrierCategory, unitFitting: Fitting)
     };
   };
   const driers = PART_READERS[category](job.parts)
-    .filter(({ sizeIn, refrigerants }) => sizeIn !== null && refrigerants.includes(job.refrigerant ?? ''))
+    .filter((drier) => drier.sizeIn !== null && suitsRefrigerant(drier, job.refrigerant))
     .filter(
       ({ tons, isBiFlow }) =>
         (tons ?? Infinity) * NOMINAL_TONS_TOLERANCE >= systemTons && (isBiFlow || !needsBiFlow),
     );
   const driersByLabel = groupBy(
-    sortBy(driers, ['isBiFlow', ({ tons }) => tons ?? Infinity]),
+    sortBy(driers, ['isBiFlow', ({ refrigerants }) => refrigerants === null, ({ tons }) => tons ?? Infinity]),
     (drier) => drier.label,
   );
   const options = Object.entries(driersByLabel).map(([label, parts]) =>
     createOption(
       readFitting(label),
       label,
-      parts.map((part) => createPartChoice(part, `${line} · ${label}`)),
+      parts.map((part) => createPartChoice(part, describeDrier(part, line))),
     ),
   );
   const requiredFittings = unitFitting.sizeIn

@@ -66,6 +66,36 @@ function listDefaultPartIds(slots) {
 }
 
 describe('planKit', () => {
+  it('reads a drier that has no specs from its description', () => {
+    const parts = [
+      ['plain', 'DRIER 16 CU IN 3/8 SWT'],
+      ['biFlow', 'DRIER 3/8 SWT BI-FLOW'],
+      ['small', 'DRIER 1-1/2 TON 3/8 SWT'],
+      ['r22', 'DRIER 3/8 SWT R22'],
+    ].map(([id, description]) => ({ id, description, category: 'liquid_line_drier', specs: {} }));
+    const listDriers = (query) =>
+      planSlots(SCROLL, query, null, parts)
+        .find(({ category }) => category === 'liquid_line_drier')
+        .options.flatMap((option) => option.parts);
+    expect(listDriers({})).toMatchObject([
+      { id: 'plain', detail: 'Check its refrigerant and tons: DRIER 16 CU IN 3/8 SWT' },
+      { id: 'biFlow' },
+    ]);
+    expect(listDriers({ heatPump: true })).toMatchObject([{ id: 'biFlow' }]);
+    expect(listDriers({ refrigerant: 'R-454B' })).toEqual([]);
+  });
+
+  it('reads the models of a start kit that has no specs from its description', () => {
+    const parts = ['CS10K6E-PFV', 'CS14K6E-PFV'].map((id) => ({
+      id,
+      description: `Start kit for ${id}`,
+      category: 'start_kit',
+      specs: {},
+    }));
+    const slots = planSlots(createEntry('CS10K6E-PFV-945', { type: 'reciprocating' }), {}, null, parts);
+    expect(listDefaultPartIds(slots).start_kit).toEqual(['CS10K6E-PFV']);
+  });
+
   it('lets the equipment model decide every pick', () => {
     const slots = planSlots(SCROLL, { originalCapacitorMfd: 40 }, CONDENSER, PARTS);
     expect(listDefaultPartIds(slots)).toEqual({

@@ -2,6 +2,8 @@ import { compact, mapValues } from 'es-toolkit';
 import { normalizePartNumber } from '../../catalog/partNumber';
 import { needsStartComponents } from '../matching/attributes/profile';
 import { readSpec } from '../matching/attributes/specs';
+import { listNonRatingWords } from '../matching/source/statedFacts';
+import { decodeExactModel } from '../parser';
 import {
   createPartChoice,
   createPartReader,
@@ -17,8 +19,13 @@ const TITLES = {
   start_capacitor: 'Start capacitor',
 };
 
-function readStartComponent({ specs }: KitPart): { modelPrefixes: string[] } {
-  return { modelPrefixes: compact(readSpec(specs, 'Fits').split(/[,;|]/).map(normalizePartNumber)) };
+/** Without a `Fits` spec, the description must name a model with its motor: `Start kit for CS10K6E-PFV`. */
+function readStartComponent({ specs, description = '' }: KitPart): { modelPrefixes: string[] } {
+  const fitsText = readSpec(specs, 'Fits');
+  const models = fitsText
+    ? fitsText.split(/[,;|]/)
+    : listNonRatingWords(description).filter((word) => decodeExactModel(word)?.supplies.length);
+  return { modelPrefixes: compact(models.map(normalizePartNumber)) };
 }
 
 const PART_READERS = mapValues(TITLES, (_title, category) => createPartReader(category, readStartComponent));
