@@ -100,7 +100,8 @@ function defineApplicationFormat([
       TYPE_FIELD,
       // Two digits, then the count of zeros, or a letter for thousands: 423 and 42B are 42,000.
       definePatternField(CAPACITY, number === 'capacity' ? /\d\d[2345ABCQU]/ : /\d\d[23]/, (text) => {
-        if (text.endsWith('5')) return UNLISTED_CODE;
+        // In a two-stage model, a last 4 or 5 is no count of zeros: T29A384 is a residential size.
+        if (text.endsWith('5') || (letter === 'T' && text.endsWith('4'))) return UNLISTED_CODE;
         const value = Number(text.slice(0, 2)) * 10 ** (Number(text.charAt(2)) || 3);
         if (value < 4_000 || value > 320_000) return null;
         return number === 'capacity' ? defineCapacityCode(value) : { meaning: `Size ${text}` };

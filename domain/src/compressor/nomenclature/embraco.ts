@@ -131,8 +131,6 @@ type SeriesRow = [names: string, rareNames: string, fields: ModelField[], minimu
 
 const SERIES_ROWS: SeriesRow[] = [
   ['NE NEK NEU NT NTU NJ NJX NB EMT EMX', 'NEX NTX NBT NBU NBY EMC EMY EMU EHU', ASPERA_FIELDS, 3],
-  // One letter and four digits is a common part number, so these need their refrigerant code.
-  ['J T E', 'B', ASPERA_FIELDS, 4],
   ['FF FFI', 'FFC FFV', [DECIMAL_SIZE, ...LETTER_FIELDS], 3],
   [
     'FFU FFUS EM EMI EMIS EG EGAS',
@@ -173,5 +171,10 @@ function defineInverterFormat(): FormatDefinition {
 export const EMBRACO: BrandNomenclature = {
   name: 'Embraco',
   aliases: ['aspera'],
-  defineFormats: () => [...SERIES_ROWS.map(defineSeriesFormat), defineInverterFormat()],
+  defineFormats: () => [
+    ...SERIES_ROWS.map(defineSeriesFormat),
+    // One letter and four digits is a common part number, so these need their refrigerant code and take no edit.
+    { ...defineSeriesFormat(['J T E', 'B', ASPERA_FIELDS, 4]), isPermissive: true },
+    defineInverterFormat(),
+  ],
 };

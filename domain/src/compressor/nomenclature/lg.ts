@@ -92,7 +92,7 @@ function defineScrollFormats(): FormatDefinition[] {
             M: { meaning: 'Two stage', modulation: 'two_stage' },
           },
         ),
-        definePatternField(CAPACITY, /0[1-9]\d|1[0-2]\d/, (text) => defineCapacityCode(Number(text) * 1_000)),
+        definePatternField(CAPACITY, /0[1-9]\d/, (text) => defineCapacityCode(Number(text) * 1_000)),
         SCROLL_MOTOR_FIELD,
         SUFFIX_FIELD,
       ],

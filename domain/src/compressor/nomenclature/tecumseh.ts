@@ -9,10 +9,12 @@ import {
   LOW_DUTY,
   MEDIUM_DUTY,
   REFRIGERANT,
+  UNCONFIRMED_REFRIGERANT,
   UNLISTED_CODE,
   defineCapacityCode,
   defineCodeField,
   definePatternField,
+  defineRefrigerantCode,
   defineSeriesField,
   defineSuffixField,
   defineSupplyCode,
@@ -44,6 +46,7 @@ const FAMILIES: FamilyRow[] = [
   ['AW', 'reciprocating', 2_500, 45_000, 'XN XD XT XG XV'],
   ['AV', 'reciprocating', 4_000, 65_000, 'XN XT XG XH'],
   ['AG', 'reciprocating', 8_000, 85_000, 'XN XT XG XH'],
+  ['AB', 'reciprocating', 15_000, 45_000, 'XD XN XT'],
   ['AN', 'reciprocating', 20_000, 170_000, 'XT XG XH'],
   ['SA SF', 'reciprocating', 5_000, 170_000, 'XT XG XH'],
   ['TAJ', 'reciprocating', 1_000, 26_000, 'XT XG'],
@@ -52,7 +55,7 @@ const FAMILIES: FamilyRow[] = [
   ['RK', 'rotary', 5_000, 20_000, 'XA XD XV'],
   ['VS', 'scroll', 4_000, 90_000, 'NA XT TB XG'],
 ];
-const RARE_FAMILIES = splitCodes('TY AL TC TS TW HG');
+const RARE_FAMILIES = splitCodes('AB TY AL TC TS TW HG');
 const TYPE_MEANINGS: Partial<Record<CompressorType, string>> = { rotary: 'Rotary', scroll: 'Scroll' };
 
 const AIR_CONDITIONING: FieldCode = {
@@ -92,7 +95,8 @@ const REFRIGERANT_FIELD = defineCodeField(REFRIGERANT, {
   W: { meaning: 'R-22, R-407C', refrigerants: ['R-22', 'R-407C'] },
   J: { meaning: 'R-502', refrigerants: ['R-502'] },
   U: { meaning: 'R-290', refrigerants: ['R-290'] },
-  ...shareCode('F H N P T', UNLISTED_CODE),
+  ...shareCode('F G H', { ...defineRefrigerantCode('R-22', UNCONFIRMED_REFRIGERANT), isRare: true }),
+  ...shareCode('N P T', UNLISTED_CODE),
 });
 
 const VOLTAGE_FIELD = defineCodeField(

@@ -106,6 +106,12 @@ describe('parseCompressorModel', () => {
     '06EA660137',
     '4H252',
     '5C156',
+    'J213-9NE',
+    'ABM100',
+    'NRE22341',
+    '8RD23736',
+    'H81R51546',
+    'C-SD205HG',
   ])('does not recognize "%s"', (input) => {
     expect(summarizeResult(input)).toBe('unrecognized');
   });

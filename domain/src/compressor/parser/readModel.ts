@@ -110,7 +110,8 @@ function readCompleteModel(
 /** Reads a whole frame whose word continues with an unreadable electrical code, as in `CF04K6E05945`. */
 function readFrame(exactMatches: Match[], phrase: Phrase, startIndex: number): Reading | null {
   const frame = exactMatches.find(
-    ({ position, endIndex, text }) =>
+    ({ position, endIndex, text, code }) =>
+      !code.isUnlisted &&
       // The E of `ZR79KC-ER` belongs to the unreadable word, and is no oil letter.
       (phrase.boundaries.has(endIndex) || !phrase.boundaries.has(endIndex - text.length)) &&
       position.remainingFields[0]?.role === 'electrical' &&

@@ -7,7 +7,9 @@ import { findWordEnd, type Phrase } from './tokenize';
 function takesUnrelatedWord(match: Match, previous: Match, phrase: Phrase): boolean {
   const { field, code, endIndex, position } = match;
   const followsSpace = (index: number): boolean => phrase.boundaries.get(index) === 'space';
-  if (field.isAnnotation && followsSpace(previous.endIndex)) return true;
+  // One edit would turn the second word of `AH5540E dead` into the voltage DS and the annotation AD.
+  const endsEditedWord = match.edit !== null && followsSpace(previous.previous?.endIndex ?? 0);
+  if (field.isAnnotation && (followsSpace(previous.endIndex) || endsEditedWord)) return true;
   if (position.format.isPermissive) {
     const mayFollowSpace = field.presence === 'required' || field.hyphenAfter !== undefined;
     return range(previous.endIndex + Number(mayFollowSpace), endIndex).some(followsSpace);
@@ -37,8 +39,16 @@ export function searchModels(
   limits: SearchLimits,
   context: ReadContext,
 ): Match[] {
+  // A hyphenated letter begins another number: Panasonic's `C-SD205H` is not Highly's SD205H.
+  const followsLetterPrefix =
+    phrase.boundaries.get(startIndex) === 'hyphen' &&
+    phrase.boundaries.has(startIndex - 1) &&
+    /[A-Z]/.test(phrase.text.charAt(startIndex - 1));
   const matches = searchMatches(phrase.text, startIndex, limits).filter(
-    (match) => identifiesModel(match, context) && respectsWords(match, phrase),
+    (match) =>
+      !(followsLetterPrefix && match.position.format.isPermissive) &&
+      identifiesModel(match, context) &&
+      respectsWords(match, phrase),
   );
   return applyNamedBrands(matches, context);
 }

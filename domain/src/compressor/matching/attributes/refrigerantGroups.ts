@@ -6,7 +6,7 @@ export const COMPRESSOR_REFRIGERANTS: readonly string[] =
 
 /** Nonflammable refrigerants of like pressure, among which systems are retrofitted. */
 const RETROFIT_GROUPS: readonly (readonly string[])[] = [
-  ['R-22', 'R-407C', 'R-407A', 'R-421A', 'R-422D', 'R-427A', 'R-438A'],
+  ['R-22', 'R-407C', 'R-407A', 'R-417A', 'R-421A', 'R-422B', 'R-422D', 'R-427A', 'R-438A'],
   ['R-404A', 'R-507A', 'R-448A', 'R-449A', 'R-452A', 'R-407A', 'R-407F', 'R-502'],
   ['R-134a', 'R-513A', 'R-450A', 'R-12'],
 ];

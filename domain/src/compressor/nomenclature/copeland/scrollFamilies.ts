@@ -64,6 +64,12 @@ function defineCoolerDuty(refrigerant: string): AlternateDuty {
   return { ...COOLER_POINT, refrigerant, application: 'medium', capacityFactor: 2.37 };
 }
 
+const COOLER_RANGES: CapacityRange[] = [
+  [3_000, 42_000, 'PFV TF5 TFD TFE'],
+  [43_000, 99_000, 'TF5 TFD TFC TWC TWD TFE'],
+];
+const LARGE_COOLER_CODES = 'TWC TWD TFD TWE';
+
 const ZS: CopelandFamily = {
   meaning: 'Scroll, cooler',
   design: 'scroll',
@@ -73,11 +79,8 @@ const ZS: CopelandFamily = {
   multipliers: 'KM',
   commonSizes: '09 11 13 15 19 21 26 29 30 33 38 45 56 75 92',
   commonSeries: 'A 4',
-  ranges: [
-    [3_000, 42_000, 'PFV TF5 TFD TFE'],
-    [43_000, 99_000, 'TF5 TFD TFC TWC TWD TFE'],
-    [100_000, 220_000, 'TWC TWD TFD TWE'],
-  ],
+  // 11M is the only larger size, so `ZS106KQE` (a misread `ZSI06KQE`) is no valid model.
+  ranges: [...COOLER_RANGES, [110_000, 110_000, LARGE_COOLER_CODES]],
   oilCodes: { E: POE_OIL, U: PROPANE_OIL },
   mineralOilFacts: R22_ONLY,
 };
@@ -86,6 +89,7 @@ const ZB: CopelandFamily = {
   applications: ['medium'],
   commonSizes: '10 11 13 14 15 19 21 26 29 30 38 42 45 48 50 57 58 66 76 88 95 114',
   commonSeries: 'C 5 A Q',
+  ranges: [...COOLER_RANGES, [100_000, 220_000, LARGE_COOLER_CODES]],
   mineralOilFacts: {
     ...R22_ONLY,
     alternateDuties: [

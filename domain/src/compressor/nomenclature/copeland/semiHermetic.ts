@@ -29,14 +29,17 @@ const MINERAL_OIL_CODE: FieldCode = { ...MINERAL_OIL, meaning: 'Mineral oil', ca
 /** Service replacements end in A or L. The catalog lists them without their oil or refrigerant. */
 const SERVICE_OIL_CODES = shareCode('A L', { meaning: 'Oil', capacityBtuh: undefined });
 
+/** Motors go up in small steps to 10 hp, then in whole horsepower. Other digits are a serial or part number. */
+const HORSEPOWER_PATTERN = /00[2-7]|0[1-9][0-25-7]|10[01]|1[2579]0|2[27]0|[2-6][05]0/;
+
 /** `-075E`: tenths of a horsepower, then the oil. A mineral-oil model has another digit in place of the letter. */
 const HORSEPOWER_FIELDS = [
-  definePatternField({ label: 'Horsepower', hyphenAfter: ANY_TEXT }, /[0-6]\d\d/, () => ({
+  definePatternField({ label: 'Horsepower', hyphenAfter: /^.{4}$/ }, HORSEPOWER_PATTERN, () => ({
     meaning: 'Motor size',
   })),
   defineCodeField(REFRIGERANT_OIL, {
     E: POE_OIL_CODE,
-    ...shareCode('0 1 2 3 4 5 6 7 8 9', MINERAL_OIL_CODE),
+    ...shareCode('0 1 2 3 5 6', MINERAL_OIL_CODE),
     ...SERVICE_OIL_CODES,
   }),
 ];
@@ -77,6 +80,11 @@ const DISCUS_FIELDS = [
     text === 'D' ? { meaning: 'Digital', modulation: 'digital' } : { meaning: `Series ${text}` },
   ),
 ];
+/** The A that takes the place of the hyphen in `3DA3A075E`. Models with and without it share their keys. */
+const VALVE_SERIES_FIELD = defineCodeField(
+  { ...SERIES, presence: 'optional' },
+  { A: { meaning: 'Series A', keyText: '', isRare: true } },
+);
 const COPELAMETIC_FIELDS = [
   defineCodeField(
     FAMILY,
@@ -94,7 +102,7 @@ const COPELAMETIC_FIELDS = [
 export function defineSemiHermeticFormats(): FormatDefinition[] {
   const rows: [frameFields: ModelField[], commonElectricalCodes: string][] = [
     [[...DISCUS_FIELDS, ...CAPACITY_FIELDS], 'TFC TFD TSK TFE'],
-    [[...DISCUS_FIELDS, ...HORSEPOWER_FIELDS], 'TFC TFD TSK TFE'],
+    [[...DISCUS_FIELDS, VALVE_SERIES_FIELD, ...HORSEPOWER_FIELDS], 'TFC TFD TSK TFE'],
     [[...COPELAMETIC_FIELDS, ...HORSEPOWER_FIELDS], 'TAC TAD CAV CAB IAA TFC TFD TSK'],
   ];
   return rows.map(([frameFields, commonElectricalCodes]) => ({
