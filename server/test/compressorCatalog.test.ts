@@ -164,7 +164,7 @@ describe('another number of a compressor', () => {
     expect(await lookUp({ model: 'COM09376' })).toMatchObject({
       status: 'needs_input',
       sourceCompressor: { brand: 'Trane', refrigerant: 'R-410A', voltage: '208-230', phase: 1 },
-      questions: [{ field: 'application' }, { field: 'modulation' }, { field: 'capacityBtuh' }],
+      questions: [{ field: 'application' }, { field: 'modulation' }],
       originalPart: { partNo: 'COM09376' },
     });
     const { matches } = await lookUp({
@@ -294,14 +294,14 @@ it('grades one product against a lookup, whose questions may be open', async () 
   }
 });
 
-it('finds a kit’s capacitor by its description when the catalog has no categories', async () => {
+it('finds a kit’s parts by their descriptions when the catalog has no categories', async () => {
   await importContent(
     'compressors',
     'part_no,brand,model,refrigerant,run_capacitor_mfd\nC-31,Copeland,ZP31K5E-PFV-830,R-410A,45',
   );
   await importContent(
     'products',
-    'part_no,kind,description\nK-1,part,45/5 MFD 440V DUAL RND\nK-2,part,45/5 MFD 370V DUAL RND',
+    'part_no,kind,description\nK-1,part,45/5 MFD 440V DUAL RND\nK-2,part,45/5 MFD 370V DUAL RND\nK-3,part,DRIER LIQ 3/8 SWT\nK-4,part,R410A 25 LB\nK-5,part,R22 30 LB',
   );
   const { body } = await server.guest
     .get('/crossref/kit')
@@ -309,6 +309,8 @@ it('finds a kit’s capacitor by its description when the catalog has no categor
   expect(body.slots[1].options.find(({ label }) => label === '5 µF fan').products).toMatchObject([
     { partNo: 'K-1' },
   ]);
+  const options = body.slots.slice(2).flatMap((slot) => slot.options);
+  expect(options.flatMap((option) => option.products)).toMatchObject([{ partNo: 'K-3' }, { partNo: 'K-4' }]);
 });
 
 it('puts each store’s best confirmed fit in stock on the first page', async () => {

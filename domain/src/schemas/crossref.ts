@@ -34,7 +34,7 @@ const crossRefQuestionSchema = z.object({
   options: z.array(z.string()),
   prompt: z.string(),
   hint: z.string(),
-  /** `options` in the trade's words, in the same order. */
+  /** `options` in the trade's words, in the same order. A `conflict` adds the disputed answer, to confirm it. */
   choices: z.array(crossRefChoiceSchema),
   /** On a `model` question: "None of these: my plate reads as typed". */
   asTypedChoice: crossRefChoiceSchema.optional(),
@@ -151,7 +151,10 @@ export const crossRefResponseSchema = z
   .object({
     status: z.enum(['resolved', 'needs_input', 'not_found']),
     sourceCompressor: sourceCompressorSchema.optional(),
-    /** With `not_found`, the answers describe the unknown compressor and lead to matches too. */
+    /**
+     * With `needs_input`, each has options. With `not_found`, the answers describe the unknown compressor. `resolved`
+     * has one only when a capacity that must be typed is all that is missing.
+     */
     questions: z.array(crossRefQuestionSchema),
     /** Every settled value that decides the matches. */
     facts: z.array(crossRefFactSchema),

@@ -32,6 +32,8 @@ export const EMPTY_RESULT: Omit<CrossRefResult, 'status'> = {
   noMatchReason: null,
 };
 
+const MISSING_CAPACITY_REASON = 'Its capacity is not on file. Enter it to match by size.';
+
 /** The equipment's own compressor comes first: the maker's warranty names that part. */
 function findOriginalPartId({ source, equipment }: SearchPlan, duty: Duty): string | null {
   const ids = listOriginalEntries(source, duty).map((entry) => entry.productId);
@@ -102,11 +104,16 @@ export function resolveCrossReference(
   const questions = listQuestions(plan, scenarioGroups, (openScenario) =>
     assessScenario(openScenario).filter(isOfferable),
   );
-  if (questions.length > 0)
-    return { ...describeKnownFacts(plan, settledScenario, questions), status: 'needs_input' };
+  if (questions.length > 0) {
+    const result = describeKnownFacts(plan, settledScenario, questions);
+    // A program answers `needs_input` from `options`, and a capacity outside A/C has none.
+    return questions.every(({ options }) => options.length > 0)
+      ? { ...result, status: 'needs_input' }
+      : { ...result, status: 'resolved', noMatchReason: MISSING_CAPACITY_REASON };
+  }
 
   const { original, duty } = scenario;
-  const [offers, rejected] = partition(assessScenario(scenario), isOfferable);
+  const [offers, rejections] = partition(assessScenario(scenario), isOfferable);
   const matches = rankOffers(scenario, offers, plan.answers.underWarranty);
   const hasMatches = matches.length > 0;
   const isRetrofitPlausible = addRetrofitRefrigerants(plan.ownRefrigerants).includes(duty.refrigerant ?? '');
@@ -118,7 +125,7 @@ export function resolveCrossReference(
     matches,
     matchCount: matches.length,
     directCount: matches.filter((match) => match.compatibility === 'direct').length,
-    ...listRuledOut(scenario, rejected, { isRetrofitPlausible, hasMatches }),
+    ...listRuledOut(scenario, rejections, { isRetrofitPlausible, hasMatches }),
     originalPartId: findOriginalPartId(plan, duty),
     refrigerantOptions: listRefrigerantOptions(plan, duty),
     notices: [...plan.notices, ...listAssumptions(plan, scenario, hasMatches)],

@@ -2,8 +2,9 @@ import { uniqBy } from 'es-toolkit';
 import type { CrossRefQuery } from '../../schemas';
 import type { CompressorCatalog, ModelCandidate } from './catalog/compressorCatalog';
 import { type CrossRefResult, EMPTY_RESULT, resolveCrossReference } from './crossReference';
-import { listSizeFilters } from './fit/nearestSizes';
-import { buildCandidateFilter, listScenarioGroups } from './plan/scenario';
+import { listSizeFilters, SIZE_SEARCH_RANGES } from './fit/nearestSizes';
+import { buildCandidateFilter } from './plan/candidateFilter';
+import { listScenarioGroups } from './plan/scenario';
 import { planSearch } from './plan/searchPlan';
 import { createModelQuestion, listSharedQuestions } from './questions/modelQuestion';
 import { needsCandidates } from './questions/questions';
@@ -34,14 +35,17 @@ async function matchSource(
     ...plan.source.frameEntries,
     ...(needsCandidates(plan) ? await catalog.findCandidates(buildCandidateFilter(plan, scenarios)) : []),
   ];
-  const result = resolveCrossReference(plan, candidates, scenarioGroups);
-  if (result.status !== 'resolved' || result.matchCount > 0 || scenarios.length > 1) return result;
-  const otherSizes = await catalog.findNearestSizes(scenarios.flatMap(listSizeFilters));
-  return resolveCrossReference(
-    plan,
-    uniqBy([...candidates, ...otherSizes], (entry) => entry.productId),
-    scenarioGroups,
-  );
+  let result = resolveCrossReference(plan, candidates, scenarioGroups);
+  if (result.questions.length > 0 || result.matchCount > 0 || scenarios.length > 1) return result;
+  for (const searchRange of SIZE_SEARCH_RANGES) {
+    const otherSizes = await catalog.findNearestSizes(
+      scenarios.flatMap((scenario) => listSizeFilters(scenario, searchRange)),
+    );
+    const entries = uniqBy([...candidates, ...otherSizes], (entry) => entry.productId);
+    result = resolveCrossReference(plan, entries, scenarioGroups);
+    if (result.excluded.length > 0) break;
+  }
+  return result;
 }
 
 async function askForModel(lookup: Lookup, candidates: readonly ModelCandidate[]): Promise<CrossRefResult> {

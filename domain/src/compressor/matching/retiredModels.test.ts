@@ -94,6 +94,19 @@ describe('a CFC', () => {
     expect(listOptions(await lookUpReplacements({ model }, [])).refrigerant.slice(0, 2)).toEqual(expected);
   });
 
+  it('names the old refrigerant when the old capacity is interpolated', async () => {
+    const ratings = [createRating('R-12', 'medium', 6000, 0), createRating('R-12', 'medium', 10_000, 25)];
+    const ratedModels = [
+      buildCompressorProfile({ model: 'OLD-1000', voltage: '208-230', phase: 1, ratings }),
+    ];
+    const { matches } = await lookUpReplacements(
+      { model: 'OLD-1000', refrigerant: 'R-134a' },
+      [createRatedEntry('FITS', 'R-134a', 'medium', 9100, 20)],
+      { ratedModels },
+    );
+    expect(matches[0].changeSummary).toContain('capacity on R-12');
+  });
+
   it('sizes the replacement on the new refrigerant by the old capacity, unverified', async () => {
     const entries = [
       createRatedEntry('FITS', 'R-134a', 'medium', 11_000, 25),
@@ -113,7 +126,7 @@ describe('a CFC', () => {
 });
 
 describe('a model without a rating on file', () => {
-  it('finds the semi-hermetics of its body, unverified', async () => {
+  it('finds the semi-hermetics of its body first, unverified', async () => {
     const columns = {
       type: 'semi_hermetic',
       phase: 3,
@@ -130,7 +143,56 @@ describe('a model without a rating on file', () => {
         compatibility: 'unverified',
         changeSummary: expect.stringContaining('motor size'),
       },
+      { model: '3DA3F28KE-TFC', compatibility: 'unverified' },
     ]);
+  });
+
+  describe('is sized by its displacement', () => {
+    const query = { model: 'KAKB-0200-CAV', refrigerant: 'R-22', application: 'medium' };
+    const entries = [
+      createRatedEntry('COOLER-12', 'R-22', 'medium', 12_500, 20),
+      createRatedEntry('COOLER-14', 'R-22', 'medium', 14_000, 25),
+      createRatedEntry('COOLER-16', 'R-22', 'medium', 16_000, 20),
+      createRatedEntry('RETROFIT-12', 'R-448A', 'medium', 12_000, 20),
+    ];
+
+    it('at each candidate’s rating point, and never as a confirmed fit', async () => {
+      const { matches, facts } = await lookUpReplacements(query, entries);
+      expect(matches.map(({ model, compatibility }) => `${model} ${compatibility}`).sort()).toEqual([
+        'COOLER-12 unverified',
+        'COOLER-14 unverified',
+      ]);
+      expect(facts.at(-1)).toMatchObject({
+        label: 'About 12,200 Btu/h',
+        origin: 'assumed',
+        isChangeable: true,
+      });
+    });
+
+    it('on a retrofit refrigerant too', async () => {
+      const { matches } = await lookUpReplacements({ ...query, refrigerant: 'R-448A' }, entries);
+      expect(matches).toMatchObject([{ model: 'RETROFIT-12', compatibility: 'unverified' }]);
+    });
+
+    it('until the user gives its capacity', async () => {
+      const { matches } = await lookUpReplacements({ ...query, capacityBtuh: 15_500 }, entries);
+      expect(matches).toMatchObject([{ model: 'COOLER-16' }]);
+    });
+  });
+
+  it('asks last for a capacity that has no options, and not as needs_input', async () => {
+    const query = { model: 'LAH1-0310-CAB', refrigerant: 'R-502' };
+    expect(Object.keys(listOptions(await lookUpReplacements(query, [])))).toEqual(['application']);
+    expect(await lookUpReplacements({ ...query, application: 'low' }, [])).toMatchObject({
+      status: 'resolved',
+      questions: [{ field: 'capacityBtuh', options: [] }],
+      noMatchReason: expect.stringContaining('not on file'),
+    });
+  });
+
+  it('asks whether a freezer scroll is in a cooler', async () => {
+    const result = await lookUpReplacements({ model: 'ZF13K4-PFV' }, []);
+    expect(listOptions(result)).toEqual({ application: ['low', 'medium'] });
   });
 
   it('is sized for an unusual application by what its number implies there', async () => {
@@ -174,7 +236,12 @@ describe('an unknown plate', () => {
       status: 'not_found',
       facts: [{ value: 'R-410A' }, { value: '230' }, { value: '1' }],
     });
-    expect(Object.keys(listOptions(result))).toEqual(['application', 'modulation', 'capacityBtuh']);
+    expect(Object.keys(listOptions(result))).toEqual(['application', 'modulation']);
+    const sizeResult = await lookUpReplacements(
+      { model, application: 'ac', modulation: 'single_stage' },
+      entries,
+    );
+    expect(listOptions(sizeResult).capacityBtuh).toContain('30000');
     expect(
       await lookUpReplacements(
         { model, application: 'ac', modulation: 'single_stage', capacityBtuh: 30_000 },
@@ -228,6 +295,13 @@ it('lists the nearest sizes as ruled out when nothing matches', async () => {
       { model: 'OTHER-VOLTS' },
     ],
   });
+});
+
+it('lists a distant size when the catalog has no nearer one', async () => {
+  const entries = [createRatedEntry('HUGE', 'R-410A', 'ac', 180_000)];
+  expect((await lookUpReplacements({ ...SPECS, capacityBtuh: 18_000 }, entries)).excluded).toMatchObject([
+    { model: 'HUGE', reasons: [expect.stringContaining('900% too large')] },
+  ]);
 });
 
 it('lists a freezer model at another rating point as ruled out when nothing matches', async () => {

@@ -33,8 +33,10 @@ export function preferFrequency(
   supplies: readonly MotorSupply[],
   frequencyHz: number | null = null,
 ): MotorSupply[] {
-  const preferred = supplies.filter((supply) => supply.frequencyHz === (frequencyHz ?? MAINS_FREQUENCY_HZ));
-  return preferred.length > 0 ? preferred : [...supplies];
+  const matchingSupplies = supplies.filter(
+    (supply) => supply.frequencyHz === (frequencyHz ?? MAINS_FREQUENCY_HZ),
+  );
+  return matchingSupplies.length > 0 ? matchingSupplies : [...supplies];
 }
 
 /** True when `supply` contradicts neither member of `stated`. */

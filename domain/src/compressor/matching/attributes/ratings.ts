@@ -25,9 +25,10 @@ export interface Rating extends CatalogRating {
   application: CompressorApplication;
   /**
    * `published`: the catalog or the user states the condition. `rating_point`: the condition is the family's or the class's.
-   * `nominal`: the model number encodes the capacity. `guessed`: nothing states the condition.
+   * `nominal`: the model number encodes the capacity. `estimated`: it follows from a semi-hermetic's displacement.
+   * `guessed`: nothing states the condition.
    */
-  origin: 'published' | 'rating_point' | 'nominal' | 'guessed';
+  origin: 'published' | 'rating_point' | 'nominal' | 'estimated' | 'guessed';
   /** True when the catalog itself gives `condensingTempF`. */
   isCondensingStated?: true;
   /** The user's answers describe the system, and say nothing about what the model is built for. */
@@ -62,7 +63,7 @@ export function evaluateMap(
   return capacityBtuh > 0 ? capacityBtuh : null;
 }
 
-function listApplicationsRatedAt(evaporatingTempF: number): CompressorApplication[] {
+export function listApplicationsRatedAt(evaporatingTempF: number): CompressorApplication[] {
   if (evaporatingTempF >= 32) return ['ac', 'high'];
   return evaporatingTempF >= 0 ? ['medium'] : ['low'];
 }
@@ -115,12 +116,12 @@ function completeRating(row: CatalogRating, decoded: DecodedModel | null): Ratin
 
 /** Completes a part's `rows`. When none has a capacity, the one that its model number encodes stands in. */
 export function completeRatings(rows: readonly CatalogRating[], decoded: DecodedModel | null): Rating[] {
-  const nominal = rows.every((row) => row.capacityBtuh === null) ? decoded?.nominalRating : null;
+  const nominalRating = rows.every((row) => row.capacityBtuh === null) ? decoded?.nominalRating : null;
   return rows
     .flatMap((row) => completeRating(row, decoded))
     .map((rating) =>
-      rating.refrigerant === nominal?.refrigerant && rating.application === nominal.application
-        ? { ...nominal, origin: 'nominal' }
+      rating.refrigerant === nominalRating?.refrigerant && rating.application === nominalRating.application
+        ? { ...nominalRating, origin: 'nominal' }
         : rating,
     );
 }

@@ -30,8 +30,18 @@ export interface CapacityComparison {
     | 'other_refrigerant'
     | 'retrofit'
     | 'unknown_condition'
-    | 'nominal_replacement';
+    | 'nominal_replacement'
+    | 'estimated_original';
   isOriginalNominal: boolean;
+  /** With the method `retrofit`, the refrigerant that `originalBtuh` holds on. */
+  earlierRefrigerant?: string;
+}
+
+function classifyMethod(original: CapacitySpan, replacement: CapacitySpan): CapacityComparison['method'] {
+  if (original.low.origin === 'estimated') return 'estimated_original';
+  if (original.low.origin === 'guessed' || replacement.low.origin === 'guessed') return 'unknown_condition';
+  if (replacement.low.origin === 'nominal') return 'nominal_replacement';
+  return isPointSpan(original) && isPointSpan(replacement) ? 'same_condition' : 'interpolated';
 }
 
 function compareSpans(original: CapacitySpan, replacement: CapacitySpan): CapacityComparison[] {
@@ -42,9 +52,6 @@ function compareSpans(original: CapacitySpan, replacement: CapacitySpan): Capaci
   const replacementBtuh = interpolateCapacity(replacement, condition.evaporatingTempF);
   const linearPercent = (replacementBtuh.linear / originalBtuh.linear - 1) * 100;
   const geometricPercent = (replacementBtuh.geometric / originalBtuh.geometric - 1) * 100;
-  const isGuessed = original.low.origin === 'guessed' || replacement.low.origin === 'guessed';
-  const publishedMethod = isPointSpan(otherSpan) ? 'same_condition' : 'interpolated';
-  const knownMethod = replacement.low.origin === 'nominal' ? 'nominal_replacement' : publishedMethod;
   return [
     {
       condition,
@@ -55,7 +62,7 @@ function compareSpans(original: CapacitySpan, replacement: CapacitySpan): Capaci
       replacementBtuh: Math.round(replacementBtuh.linear),
       differencePercent: round(linearPercent, 1) || 0,
       worstDifferencePercent: round(maxBy([linearPercent, geometricPercent], Math.abs), 6),
-      method: isGuessed ? 'unknown_condition' : knownMethod,
+      method: classifyMethod(original, replacement),
       isOriginalNominal: original.low.origin === 'nominal',
     },
   ];
@@ -87,8 +94,9 @@ export function exceedsCapacityLimit({ worstDifferencePercent }: CapacityCompari
 }
 
 /**
- * Returns the comparison that decides: one beyond the limit at any shared point or nearest to the class's rating
- * point, else the shared point nearest to it, else the nearest interpolation.
+ * Returns the comparison that decides the match. A difference over `CAPACITY_LIMIT_PERCENT` decides when it is at a
+ * temperature that both are rated at, or nearest to the application's rating point (+20 °F for a cooler). Otherwise the
+ * shared temperature nearest to that point decides, and without one, the nearest interpolation.
  */
 function compareCurves(
   original: CapacitySpan[],
@@ -147,5 +155,6 @@ export function compareCapacity(
   if (substitute) return { ...substitute, method: 'other_refrigerant' };
   const retrofitRatings = listRetrofitRatings(original, refrigerant, application);
   const retrofit = compareCurves(listDutySpans(retrofitRatings, refrigerant, application), replacementSpans);
-  return retrofit ? { ...retrofit, method: 'retrofit' } : null;
+  const earlierRefrigerant = retrofitRatings[0]?.earlierRefrigerant;
+  return retrofit ? { ...retrofit, method: 'retrofit', earlierRefrigerant } : null;
 }

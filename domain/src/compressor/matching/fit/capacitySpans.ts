@@ -31,9 +31,9 @@ function isRatedPoint(rating: Rating): rating is RatedPoint {
 export function listCapacitySpans(ratings: readonly Rating[]): CapacitySpan[] {
   const points = ratings.filter(isRatedPoint);
   const spans = points.map((point) => ({ low: point, high: point }));
-  const publishedPoints = points.filter((point) => point.origin === 'published');
-  for (const low of publishedPoints) {
-    const warmerPoints = publishedPoints.filter(
+  const curvePoints = points.filter(({ origin }) => origin === 'published' || origin === 'estimated');
+  for (const low of curvePoints) {
+    const warmerPoints = curvePoints.filter(
       (point) =>
         point.refrigerant === low.refrigerant &&
         point.evaporatingTempF > low.evaporatingTempF &&

@@ -6,27 +6,32 @@ import { compareInstallation, type Finding } from './installationComparison';
 import { formatVoltages } from '../labels';
 import { formatBtuh, formatCapacityDifference, formatEvaporatingTemp } from '../attributes/measurements';
 import type { CompressorProfile } from '../attributes/profile';
-import { findMainRating, type Rating } from '../attributes/ratings';
+import { findMainRating } from '../attributes/ratings';
 
-const CAPACITY_METHOD_NOTES: Record<CapacityComparison['method'], (condition: Rating) => string | null> = {
+const CAPACITY_METHOD_NOTES: Record<
+  CapacityComparison['method'],
+  (capacity: CapacityComparison) => string | null
+> = {
   same_condition: () => null,
   interpolated: () => 'capacity estimated between two ratings',
-  other_refrigerant: ({ refrigerant }) => `capacity compared on ${refrigerant}`,
+  other_refrigerant: ({ condition }) => `capacity compared on ${condition.refrigerant}`,
   retrofit: ({ earlierRefrigerant }) => `sized by the old one's capacity on ${earlierRefrigerant}`,
   unknown_condition: () => 'rating condition assumed',
   nominal_replacement: () => 'capacity read from its model number',
+  estimated_original: () => "sized by the old one's displacement",
 };
 
 function describeCapacity(capacity: CapacityComparison): Finding {
-  const { differencePercent, condition, method } = capacity;
-  const methodNote = CAPACITY_METHOD_NOTES[method](condition);
+  const { differencePercent, condition, method, earlierRefrigerant } = capacity;
+  const methodNote = CAPACITY_METHOD_NOTES[method](capacity);
   const isClose = Math.abs(differencePercent) <= CLOSE_CAPACITY_PERCENT;
   const sizeNote =
     !isClose && `${Math.round(Math.abs(differencePercent))}% ${differencePercent > 0 ? 'larger' : 'smaller'}`;
   const advice = [
     `Compared on ${condition.refrigerant} at ${formatEvaporatingTemp(condition.evaporatingTempF)} evaporating.`,
-    condition.earlierRefrigerant && `The original's is on ${condition.earlierRefrigerant}.`,
+    earlierRefrigerant && `The original's is on ${earlierRefrigerant}.`,
     capacity.isOriginalNominal && "The original's is nominal, from its model number.",
+    method === 'estimated_original' && "The original's is estimated from its displacement.",
     methodNote && "Confirm it in the maker's data.",
     sizeNote && 'Check the metering device and the load.',
   ];

@@ -169,11 +169,11 @@ export function checkCompatibility(
       ? compareCapacity(original.ratings, candidate.ratings, duty.refrigerant, duty.application)
       : null;
   // The same model runs wherever the original does, whichever ratings its own catalog row lacks.
+  const modelRatings = original.ratings.filter(
+    ({ isEntered, origin }) => !isEntered && origin !== 'estimated',
+  );
   const ratingExclusions = isSame
-    ? checkRefrigerant(
-        [...candidate.ratings, ...original.ratings.filter((rating) => !rating.isEntered)],
-        duty,
-      ).filter(({ isUnknown }) => !isUnknown)
+    ? checkRefrigerant([...candidate.ratings, ...modelRatings], duty).filter(({ isUnknown }) => !isUnknown)
     : [
         ...checkRefrigerant(candidate.isRefrigerantConfirmed ? candidate.ratings : [], duty),
         ...checkApplication(original, candidate, duty),

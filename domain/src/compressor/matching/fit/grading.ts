@@ -76,7 +76,9 @@ function gradeOtherModel(
   const ratedDuty =
     isSiblingApplication && duty.siblingApplication && APPLICATION_LABELS[duty.siblingApplication].duty;
   if (ratedDuty) changes.unshift(`rated for ${ratedDuty}, so confirm its operating range`);
-  if (!capacity && basis === 'computed') changes.unshift('same displacement, so confirm the motor size');
+  const isSizedByBody = !capacity || capacity.method === 'estimated_original';
+  if (basis === 'computed' && isSizedByBody && candidate.bodyKey === original.bodyKey)
+    changes.unshift('same body, so confirm the motor size');
   const checks = listChecks(findings, changes);
   if (changes.length + checks.length === 0) {
     const summary = `No changes: same tubes${duty.phase === 3 ? ' and feet' : ', feet and capacitor'}`;

@@ -9,10 +9,14 @@ import type { Assessment } from './assessment';
 import { isSupplyExclusion } from './compatibility';
 
 const NEAREST_SIZE_COUNT = 4;
-/** How far to search, as a factor of the capacity, and for how many boxes on each side of it. */
-const OWN_DUTY_SEARCH = { factor: 4, limit: 8 };
-const OTHER_DUTY_SEARCH = { factor: 1.25, limit: 1 };
-/** Reaches from one freezer rating point to the other. */
+/** How many sizes to read on each side of the required capacity. */
+const SIZE_COUNTS = { ownDuty: 8, otherDuty: 1 };
+/** How far to search, as a factor of the required capacity. The second range applies when the first finds nothing. */
+export const SIZE_SEARCH_RANGES = [
+  { ownDuty: 4, otherDuty: 1.25 },
+  { ownDuty: 1000, otherDuty: 1000 },
+];
+/** Spans the two freezer rating points, −25 and −10 °F. */
 const OTHER_CONDITION_RANGE_F = 15;
 
 function findRequiredRating({ original, duty: { refrigerant, application } }: Scenario): Rating | undefined {
@@ -22,21 +26,24 @@ function findRequiredRating({ original, duty: { refrigerant, application } }: Sc
 }
 
 /** Selects other sizes for the duty of `scenario`, and its own size on another refrigerant or supply. */
-export function listSizeFilters(scenario: Scenario): SizeFilter[] {
+export function listSizeFilters(
+  scenario: Scenario,
+  searchRange: (typeof SIZE_SEARCH_RANGES)[number],
+): SizeFilter[] {
   const { refrigerant, application, voltage, phase } = scenario.duty;
   const { capacityBtuh, evaporatingTempF = null } = findRequiredRating(scenario) ?? {};
   if (!refrigerant || !voltage || !phase || !capacityBtuh || evaporatingTempF === null) return [];
-  const createFilter = (dutyKey: string, { factor, limit } = OTHER_DUTY_SEARCH): SizeFilter => ({
+  const createFilter = (dutyKey: string, scope: keyof typeof SIZE_COUNTS = 'otherDuty'): SizeFilter => ({
     dutyKey,
     application,
     minTempF: evaporatingTempF,
     maxTempF: evaporatingTempF,
-    minBtuh: capacityBtuh / factor,
-    maxBtuh: capacityBtuh * factor,
+    minBtuh: capacityBtuh / searchRange[scope],
+    maxBtuh: capacityBtuh * searchRange[scope],
     targetBtuh: capacityBtuh,
-    limit,
+    limit: SIZE_COUNTS[scope],
   });
-  const ownFilter = createFilter(getDutyKey(refrigerant, { voltage, phase }), OWN_DUTY_SEARCH);
+  const ownFilter = createFilter(getDutyKey(refrigerant, { voltage, phase }), 'ownDuty');
   const filters = [
     ownFilter,
     ...COMPRESSOR_REFRIGERANTS.map((name) => createFilter(getDutyKey(name, { voltage, phase }))),
@@ -65,11 +72,11 @@ export function findShownRating({ duty }: Scenario, { entry }: Assessment): Rati
   );
 }
 
-/** Picks those of `rejected` that are nearest in size, the ones for the system's refrigerant and supply first. */
-export function selectNearestSizes(scenario: Scenario, rejected: readonly Assessment[]): Assessment[] {
+/** Picks those of `rejections` that are nearest in size, the ones for the system's refrigerant and supply first. */
+export function selectNearestSizes(scenario: Scenario, rejections: readonly Assessment[]): Assessment[] {
   const requiredBtuh = findRequiredRating(scenario)?.capacityBtuh;
   if (!requiredBtuh) return [];
-  const sizes = rejected.flatMap((assessment) => {
+  const sizes = rejections.flatMap((assessment) => {
     const { entry, exclusions, capacity } = assessment;
     const rating = findShownRating(scenario, assessment);
     const ratio = capacity
@@ -85,12 +92,12 @@ export function selectNearestSizes(scenario: Scenario, rejected: readonly Assess
       partNo: entry.partNo,
     };
   });
-  const sorted = sortBy(sizes, [
+  const sortedAssessments = sortBy(sizes, [
     'isOtherSupply',
     'isOtherRefrigerant',
     'isIncomparable',
     'gap',
     'partNo',
   ]).map((size) => size.assessment);
-  return uniqBy(sorted, ({ entry }) => entry.profile.frameKey).slice(0, NEAREST_SIZE_COUNT);
+  return uniqBy(sortedAssessments, ({ entry }) => entry.profile.frameKey).slice(0, NEAREST_SIZE_COUNT);
 }

@@ -35,7 +35,7 @@ function createExcludedCompressor(
 
 function listReasons(scenario: Scenario, assessment: Assessment): string[] {
   if (assessment.exclusions.length > 0) return assessment.exclusions.map((exclusion) => exclusion.reason);
-  if (!assessment.entry.isOffered) return ['Discontinued, and no store has one'];
+  if (!assessment.entry.isOffered) return ['Discontinued, and not known to be in stock'];
   const tempF = findShownRating(scenario, assessment)?.evaporatingTempF ?? null;
   const cause =
     tempF === null
@@ -73,11 +73,11 @@ function isLookalike(
  */
 export function listRuledOut(
   scenario: Scenario,
-  rejected: readonly Assessment[],
+  rejections: readonly Assessment[],
   { isRetrofitPlausible, hasMatches }: { isRetrofitPlausible: boolean; hasMatches: boolean },
 ): { excluded: ExcludedCompressor[]; notRated: ExcludedCompressor[] } {
   const { original, duty } = scenario;
-  const sorted = sortBy(rejected, [
+  const sortedRejections = sortBy(rejections, [
     ({ entry }) => entry.profile.frameKey !== original.frameKey,
     ({ exclusions }) => exclusions.length,
     ({ capacity }) => Math.abs(capacity?.differencePercent ?? 0),
@@ -85,23 +85,23 @@ export function listRuledOut(
   ]);
   const isNotRated = (assessment: Assessment): boolean =>
     isRetrofitPlausible && lacksOnlyRefrigerant(assessment);
-  const explained = sorted.filter(
+  const explainedRejections = sortedRejections.filter(
     (assessment) =>
       !isNotRated(assessment) && (assessment.exclusions.length > 0 || assessment.basis !== null),
   );
-  const lookalikes = explained.filter(
+  const lookalikes = explainedRejections.filter(
     (assessment) => assessment.basis !== 'listed' && isLookalike(original, assessment),
   );
   const excluded = uniq([
-    ...(hasMatches ? [] : selectNearestSizes(scenario, sorted.filter(negate(isNotRated)))),
-    ...explained.filter(({ basis }) => basis === 'listed'),
+    ...(hasMatches ? [] : selectNearestSizes(scenario, sortedRejections.filter(negate(isNotRated)))),
+    ...explainedRejections.filter(({ basis }) => basis === 'listed'),
     ...uniqBy(lookalikes, ({ entry }) => entry.profile.modelKey).slice(0, MAX_LOOKALIKE_COUNT),
   ]);
   return {
     excluded: excluded.map((assessment) =>
       createExcludedCompressor(scenario, assessment, listReasons(scenario, assessment)),
     ),
-    notRated: sorted
+    notRated: sortedRejections
       .filter(isNotRated)
       .slice(0, MAX_NOT_RATED_COUNT)
       .map((assessment) =>

@@ -1,4 +1,4 @@
-import { compact, uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit';
 import type { CompressorApplication, CrossRefQuery, Measurements } from '../../../schemas';
 import type { Duty } from '../attributes/duty';
 import type { CompressorProfile } from '../attributes/profile';
@@ -6,13 +6,10 @@ import {
   COMPRESSOR_APPLICATIONS,
   createEnteredRating,
   hasComparableCapacity,
-  listRetrofitRatings,
   type Rating,
-  SIBLING_APPLICATIONS,
 } from '../attributes/ratings';
-import type { CandidateFilter } from '../catalog/compressorCatalog';
-import { getLookalikeKey, listCapacityBoxes, widenCapacityBoxes } from '../catalog/searchKeys';
 import { type CrossRefSource, restrictToRefrigerant } from '../source/source';
+import { collectDutyRatings, listAlternateRatings } from './dutyRatings';
 import type { SearchPlan } from './searchPlan';
 import type { SupplyOption } from './supplyOptions';
 
@@ -27,10 +24,6 @@ export interface Scenario {
   listedNumber: CrossRefSource['listedNumber'];
 }
 
-const MAX_LOOKALIKE_ROWS = 12;
-/** The models of one semi-hermetic body can be matches, so all of their motors and voltages are read. */
-const MAX_SAME_BODY_ROWS = 60;
-
 /** Returns the applications that the old compressor may serve on `refrigerant`. */
 function listApplications(
   plan: SearchPlan,
@@ -38,7 +31,12 @@ function listApplications(
   refrigerant: string,
 ): CompressorApplication[] {
   if (plan.answers.application) return [plan.answers.application];
-  const ownRatings = original.ratings.filter((rating) => rating.refrigerant === refrigerant);
+  // Without a product to say what the model is sold for, a ZF freezer scroll may as well be in a cooler.
+  const alternateRatings =
+    plan.source.frameEntries.length === 0 ? listAlternateRatings(plan.source, original.ratings) : [];
+  const ownRatings = [...original.ratings, ...alternateRatings].filter(
+    (rating) => rating.refrigerant === refrigerant,
+  );
   const ratings = ownRatings.length > 0 ? ownRatings : original.ratings;
   if (ratings.length > 0) return uniq(ratings.map((rating) => rating.application));
   const { applications = [] } = plan.source.decoded ?? {};
@@ -52,44 +50,6 @@ export function listOpenApplications(plan: SearchPlan): CompressorApplication[] 
       plan.refrigerants.flatMap((name) => listApplications(plan, option, name)),
     ),
   );
-}
-
-/** Returns what the model number implies for the duties that `ratings` leave open, on a refrigerant that they allow. */
-function listAlternateRatings({ decoded }: CrossRefSource, ratings: readonly Rating[]): Rating[] {
-  const published = ratings.filter((rating) => rating.origin !== 'nominal');
-  return (decoded?.alternateRatings ?? []).flatMap((alternate) => {
-    const ownRatings = published.filter((rating) => rating.refrigerant === alternate.refrigerant);
-    const isApplicable =
-      (published.length === 0 || ownRatings.length > 0) &&
-      !ownRatings.some((rating) => rating.application === alternate.application);
-    return isApplicable ? { ...alternate, origin: 'nominal' } : [];
-  });
-}
-
-/**
- * Returns the ratings that size `original` for `application`. A/C and high temperature count as one class where the
- * original's own data does not tell them apart: it is not built for the one that it serves, it is a piston compressor
- * that is no longer sold, or it has a map. Makers publish one rating for both.
- */
-function collectDutyRatings(
-  { source, answers }: SearchPlan,
-  original: CompressorProfile,
-  application: CompressorApplication | null,
-): { ratings: Rating[]; siblingApplication?: CompressorApplication } {
-  const ratings = [...original.ratings, ...listAlternateRatings(source, original.ratings)];
-  const siblingApplication = application && SIBLING_APPLICATIONS[application];
-  if (!siblingApplication) return { ratings };
-  const isClassKnown =
-    original.ratings.some((rating) => rating.application === application) &&
-    (original.type !== 'reciprocating' || source.frameEntries.length > 0);
-  const sharedRatings = ratings
-    .filter((rating) => rating.application in SIBLING_APPLICATIONS && (rating.map || !isClassKnown))
-    .map((rating) => ({ ...rating, application }));
-  return {
-    ratings: [...ratings, ...sharedRatings],
-    // A heat pump evaporates far below the range of a high-temperature compressor.
-    siblingApplication: sharedRatings.length > 0 && !answers.heatPump ? siblingApplication : undefined,
-  };
 }
 
 function applyAnswers(
@@ -118,14 +78,8 @@ function createScenario(
 ): Scenario {
   const { source, answers } = plan;
   const original = restrictToRefrigerant(source, option.original, refrigerant);
-  const { ratings, siblingApplication } = collectDutyRatings(plan, original, application);
-  const duty = {
-    ...option.supply,
-    refrigerant,
-    application,
-    siblingApplication,
-    isHeatPump: answers.heatPump ?? null,
-  };
+  const duty = { ...option.supply, refrigerant, application, isHeatPump: answers.heatPump ?? null };
+  const { ratings, siblingApplication } = collectDutyRatings(plan, original, duty);
   const { capacityBtuh, evaporatingTempF } = answers;
   const enteredRating =
     capacityBtuh && refrigerant && application && !hasComparableCapacity(ratings, duty)
@@ -133,7 +87,7 @@ function createScenario(
       : null;
   return {
     original: applyAnswers(original, enteredRating ? [enteredRating, ...ratings] : ratings, answers),
-    duty,
+    duty: { ...duty, siblingApplication },
     measurements: answers,
     enteredRating,
     listedNumber: source.listedNumber,
@@ -153,31 +107,4 @@ export function listScenarioGroups(plan: SearchPlan): Scenario[][] {
           ),
         ),
   );
-}
-
-/** Returns the filter for every catalog compressor that is of a fitting size in any of `scenarios`, listed or alike. */
-export function buildCandidateFilter(plan: SearchPlan, scenarios: readonly Scenario[]): CandidateFilter {
-  const { plate, frameEntries } = plan.source;
-  const applications = uniq(
-    compact(scenarios.flatMap(({ duty }) => [duty.application, duty.siblingApplication])),
-  );
-  const boxes = scenarios.flatMap(
-    ({ original: { ratings }, duty: { refrigerant, application, voltage, phase } }) =>
-      refrigerant && voltage && phase
-        ? listCapacityBoxes(
-            [...ratings, ...listRetrofitRatings(ratings, refrigerant, application)],
-            [{ voltage, phase }],
-          )
-        : [],
-  );
-  return {
-    boxes: widenCapacityBoxes(
-      boxes.filter(({ application }) => application === null || applications.includes(application)),
-    ),
-    applications,
-    listedIds: plan.listedPairs.map((pair) => pair.replacementId),
-    lookalikeKey: getLookalikeKey(plate),
-    maxLookalikeCount: plate.bodyKey && frameEntries.length === 0 ? MAX_SAME_BODY_ROWS : MAX_LOOKALIKE_ROWS,
-    knownIds: frameEntries.map((entry) => entry.productId),
-  };
 }

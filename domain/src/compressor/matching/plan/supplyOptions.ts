@@ -67,8 +67,8 @@ function listSupplies(
     return phases.map((option) => ({ voltage, phase: option, frequencyHz: MAINS_FREQUENCY_HZ }));
   }
   // 220-240 V at 50 Hz overlaps 208-230 V at 60 Hz; the option that was picked decides between them.
-  const picked = compatibleSupplies.filter((supply) => supply.voltage === voltage);
-  const supplies = (picked.length > 0 ? picked : compatibleSupplies).map((supply) => ({
+  const pickedSupplies = compatibleSupplies.filter((supply) => supply.voltage === voltage);
+  const supplies = (pickedSupplies.length > 0 ? pickedSupplies : compatibleSupplies).map((supply) => ({
     voltage: voltage ?? supply.voltage,
     phase: supply.phase,
     frequencyHz: supply.frequencyHz ?? MAINS_FREQUENCY_HZ,

@@ -13,7 +13,10 @@ const FIELDS: Record<StatedField, { confirmation: string; createChoice(value: st
   refrigerant: { confirmation: 'confirmedRefrigerant', createChoice: createRefrigerantChoice },
 };
 
-/** Asks which side of `conflict` is right. Either pick is a confirmation, so the question does not return. */
+/**
+ * Asks which side of `conflict` is right. Each choice carries its confirmation, so the question does not return.
+ * `options` omits the answer that was already sent, since repeating it without that confirmation changes nothing.
+ */
 export function createConflictQuestion(
   { source, equipment }: SearchPlan,
   { field, statements }: Conflict,
@@ -42,6 +45,7 @@ export function createConflictQuestion(
   );
   return {
     ...createQuestion(field, choices),
+    options: statements.flatMap(({ origin, values }) => (origin === 'answer' ? [] : values)),
     conflict: `${statements.map(describeStatement).join(', but ')}.`,
   };
 }

@@ -146,9 +146,14 @@ function listCapacityFacts({ original, duty, enteredRating }: Scenario): CrossRe
   if (!hasComparableCapacity(original.ratings, duty))
     return original.modulation === 'inverter' ? [] : [createCapacityFact(null, 'unknown')];
   const rating = findMainRating(original.ratings, duty.refrigerant, duty.application);
-  return rating
-    ? [freezeFact(createCapacityFact(rating.capacityBtuh, rating.origin === 'nominal' ? 'model' : 'catalog'))]
-    : [];
+  if (!rating) return [];
+  if (rating.origin === 'estimated') {
+    const fact = createCapacityFact(rating.capacityBtuh, 'assumed');
+    return [{ ...fact, label: `About ${fact.label}` }];
+  }
+  return [
+    freezeFact(createCapacityFact(rating.capacityBtuh, rating.origin === 'nominal' ? 'model' : 'catalog')),
+  ];
 }
 
 /** Lists the values that decide the matches of `scenario`, each with its origin and its alternatives. */

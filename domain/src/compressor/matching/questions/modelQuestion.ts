@@ -78,6 +78,7 @@ export function listSharedQuestions(
   return uniqBy(followUps.flat(), (question) => question.field).filter(
     (question) =>
       !question.conflict &&
+      question.options.length > 0 &&
       ((isOneFrame(candidates) && (question.field === 'refrigerant' || question.field === 'application')) ||
         followUps.every((questions) => questions.some((other) => isEqual(other, question)))),
   );

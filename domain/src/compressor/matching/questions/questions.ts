@@ -137,13 +137,16 @@ export function listQuestions(
     asksApplication && createQuestion('application', sortedApplications.map(createApplicationChoice)),
     isModulationOpen(plan) && createQuestion('modulation', MODULATION_CHOICES),
   ]);
+  const lacksCapacity = scenarios.every(
+    ({ original, duty }) =>
+      original.modulation !== 'inverter' && !hasComparableCapacity(original.ratings, duty),
+  );
+  if (!lacksCapacity) return questions;
+  const capacityQuestion = createQuestion('capacityBtuh', listCapacityChoices(getOnlyItem(applications)));
+  // A capacity that must be typed is asked last, since the answer "A/C" turns it into a choice of tons.
   const asksCapacity =
-    scenarios.every(
-      ({ original, duty }) =>
-        original.modulation !== 'inverter' && !hasComparableCapacity(original.ratings, duty),
-    ) &&
-    (isMatchedBySizeOnly(plan) || (questions.length === 0 && scenarios.flatMap(listOffers).length === 0));
-  return asksCapacity
-    ? [...questions, createQuestion('capacityBtuh', listCapacityChoices(getOnlyItem(applications)))]
-    : questions;
+    questions.length > 0
+      ? isMatchedBySizeOnly(plan) && capacityQuestion.options.length > 0
+      : isMatchedBySizeOnly(plan) || scenarios.flatMap(listOffers).length === 0;
+  return asksCapacity ? [...questions, capacityQuestion] : questions;
 }

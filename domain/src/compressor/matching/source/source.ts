@@ -108,7 +108,9 @@ function listOriginalRows<Row extends Pick<CatalogEntry, 'profile'>>(
   const supplies = isPlateDecisive && !supply.voltage ? preferFrequency(plate.supplies) : [supply];
   const runsOnSupply = ({ supplies: ownSupplies }: CompressorProfile): boolean =>
     ownSupplies.length === 0 ||
-    preferFrequency(ownSupplies).some((own) => supplies.some((stated) => agreesWithSupply(own, stated)));
+    preferFrequency(ownSupplies).some((ownSupply) =>
+      supplies.some((statedSupply) => agreesWithSupply(ownSupply, statedSupply)),
+    );
   const rankRow = ({ profile }: Row): number => Number(!isIdenticalModel(plate, profile));
   return rows
     .filter(({ profile }) => isSameModel(plate, profile) && runsOnSupply(profile))
@@ -142,12 +144,13 @@ function selectRatedRows(
 
 /** Keeps, for each refrigerant and application, the ratings of the first list that has any. */
 function mergeRatings(ratingLists: readonly Rating[][]): Rating[] {
-  return ratingLists.reduce((merged, ratings) => {
+  return ratingLists.reduce((mergedRatings, ratings) => {
     const isNew = (rating: Rating): boolean =>
-      !merged.some(
-        (known) => known.refrigerant === rating.refrigerant && known.application === rating.application,
+      !mergedRatings.some(
+        (knownRating) =>
+          knownRating.refrigerant === rating.refrigerant && knownRating.application === rating.application,
       );
-    return [...merged, ...ratings.filter(isNew)];
+    return [...mergedRatings, ...ratings.filter(isNew)];
   }, []);
 }
 
@@ -168,17 +171,20 @@ function addModelRatings(
 }
 
 /** Published ratings come first; the model number adds the refrigerants and applications that they omit. */
-function addDecodedRatings({ plate, decoded }: CrossRefSource, published: Rating[]): Rating[] {
-  if (published.length === 0) return plate.ratings;
-  const nominal = decoded ? listDecodedRatings(decoded) : [];
-  if (published.every((rating) => rating.capacityBtuh === null)) return mergeRatings([nominal, published]);
+function addDecodedRatings({ plate, decoded }: CrossRefSource, publishedRatings: Rating[]): Rating[] {
+  if (publishedRatings.length === 0) return plate.ratings;
+  const nominalRatings = decoded ? listDecodedRatings(decoded) : [];
+  if (publishedRatings.every((rating) => rating.capacityBtuh === null))
+    return mergeRatings([nominalRatings, publishedRatings]);
   // Where a family's refrigerant varies by model, the number may encode a capacity on another one.
-  const isNominalApplicable = published.some(
+  const isNominalApplicable = publishedRatings.some(
     (rating) => rating.refrigerant === decoded?.nominalRating?.refrigerant,
   );
   return mergeRatings([
-    published,
-    isNominalApplicable ? nominal : nominal.map((rating) => ({ ...rating, capacityBtuh: null })),
+    publishedRatings,
+    isNominalApplicable
+      ? nominalRatings
+      : nominalRatings.map((rating) => ({ ...rating, capacityBtuh: null })),
   ]);
 }
 
