@@ -34,7 +34,7 @@ export const DAIKIN: BrandNomenclature = {
       isPermissive: true,
       fields: [
         defineCodeField(FAMILY, { JT: { ...AC_DUTY, meaning: 'Scroll', modulation: null } }),
-        defineSizeField(/1|[3-9]\d|[1-3]\d\d/),
+        defineSizeField(/1|[3-9]\d|[1-4]\d\d/),
         definePatternField(ELECTRICAL, /[A-Z]\w{2,7}/, decodeScrollSeries),
       ],
     },

@@ -37,7 +37,7 @@ export function useComparisonLayout(routeParams: { id: string } & CrossRefParams
   // The server, or a new measurement, can rule out a match while its comparison is open.
   const { response, claim } = lookup;
   const isOriginal = [response?.originalPart?.id, claim?.originalPart?.id].includes(id);
-  if (isLoading || isOriginal || response?.status !== 'resolved' || !response.sourceCompressor) return null;
+  if (isLoading || isOriginal || !response?.sourceCompressor || response.questions.length > 0) return null;
   const exclusion = [...response.excluded, ...response.notRated].find(({ productId }) => productId === id);
   return {
     leading: (
