@@ -2,6 +2,7 @@ import type { Logger } from 'pino';
 import type { ServerSettings } from './config/settings';
 import type { Database, RequestKind } from './database/connection';
 import type { Clock } from './integrations/clock';
+import type { LookupLimiter } from './integrations/lookupLimiter';
 import type { Mailer } from './integrations/mailer';
 import type { NotificationListener } from './integrations/notificationListener';
 import type { TextRecognizer } from './integrations/ocr/textRecognizer';
@@ -27,4 +28,5 @@ export interface ServerContext extends ExternalServices {
   databases: Record<RequestKind, Database>;
   notificationListener: NotificationListener;
   requestLimiter: RequestLimiter;
+  lookupLimiter: LookupLimiter;
 }

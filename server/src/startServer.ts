@@ -14,6 +14,7 @@ import {
   createRequestPools,
 } from './database/connection';
 import { assertMigrated } from './database/migrator';
+import { createLookupLimiter } from './integrations/lookupLimiter';
 import { createNotificationListener } from './integrations/notificationListener';
 import { createRequestLimiter } from './integrations/requestLimiter';
 import { startJobRunner } from './jobs/startJobRunner';
@@ -71,6 +72,7 @@ export async function startServer(
     databases,
     notificationListener: createNotificationListener(settings.DATABASE_URL, services.logger),
     requestLimiter: createRequestLimiter(pool),
+    lookupLimiter: createLookupLimiter(),
   };
   server.on('request', createApp(context, webApp));
   const jobQueuePool = createJobQueuePool(settings.DATABASE_URL, logPoolError);

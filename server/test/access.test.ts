@@ -141,6 +141,7 @@ const CASES_BY_ROUTE = {
   'GET /promotions/:id': [defineCase(allowAnyone(), [], () => ({ params: promotion }))],
   'GET /promotions/:id/products': [defineCase(allowAnyone(), [], () => ({ params: promotion }))],
   'GET /search': [defineCatalogCase(allowAnyone(), { query: { q: model.partNo } })],
+  'POST /lookups': [defineCase(allowAnyone(204), [], () => ({ body: { kind: 'search', q: 'zorbo' } }))],
   'GET /search/facets': [defineCase(allowAnyone(), [], () => ({ query: { q: model.partNo } }))],
   'GET /products/:id': [defineCatalogCase(allowAnyone(), { params: model })],
   'GET /products/:id/substitutes': [defineCase(allowAnyone(), [], () => ({ params: model }))],

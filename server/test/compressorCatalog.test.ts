@@ -248,7 +248,7 @@ describe('a match decision', () => {
     expect(await listMatchDecisions(server, { query: { sourceModel: 'C-31', limit: 5 } })).toMatchObject({
       items: [{ id, partNo: 'Q-30' }],
     });
-    await removeMatchDecision(server, { params: { id } });
+    await removeMatchDecision(server, { params: { id }, query: {} });
     expect(await listMatches('ZP31K5E-PFV')).toContain('Q-30');
   });
 

@@ -9,6 +9,7 @@ export * from './lookalikes';
 export * from './modelPrefix';
 export * from './money';
 export * from './partNumber';
+export * from './privateText';
 export * from './product';
 export * from './scannedCode';
 export * from './searchIntent';

@@ -9,6 +9,7 @@ export * from './distributor';
 export * from './document';
 export * from './inventory';
 export * from './kit';
+export * from './lookupReport';
 export * from './matchDecision';
 export * from './nameplate';
 export * from './notification';

@@ -7,6 +7,8 @@ export const matchDecisionRequestSchema = z
   .object({
     /** Any spelling of the old compressor's model, or its part number. */
     sourceModel: createTextSchema(MAX_QUERY_LENGTH).regex(/[A-Za-z0-9]/, 'Enter a model number'),
+    /** As in a lookup: `sourceModel` is neither repaired nor completed. */
+    asTyped: z.boolean().optional(),
     /** The replacement. */
     partNo: createTextSchema(MAX_QUERY_LENGTH).min(1, 'Enter a part number'),
     decision: decisionSchema,

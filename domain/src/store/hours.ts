@@ -106,12 +106,16 @@ export function formatClosedTitle(store: StoreSchedule & Pick<Store, 'name'>, no
 }
 
 /** Returns such as "7 AM – 5:30 PM", "Open 24 hours" or "Closed". */
-export function formatHoursOnDate(store: StoreSchedule, calendarDate: string): string {
-  const hours =
-    store.hours.length > 0 ? findHoursOnDate(store, calendarDate) : findClosure(store, calendarDate)?.hours;
+export function formatTimeRange(hours: TimeRange | null | undefined): string {
   if (!hours) return 'Closed';
   if (hours.open === DAY_START && hours.close === DAY_END) return ALL_DAY_LABEL;
   return `${formatStoreTime(hours.open)} – ${formatStoreTime(hours.close)}`;
+}
+
+export function formatHoursOnDate(store: StoreSchedule, calendarDate: string): string {
+  return formatTimeRange(
+    store.hours.length > 0 ? findHoursOnDate(store, calendarDate) : findClosure(store, calendarDate)?.hours,
+  );
 }
 
 export interface DailyHours {

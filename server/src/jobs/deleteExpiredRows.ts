@@ -1,5 +1,6 @@
 import { subDays } from 'date-fns';
 import type { ServerContext } from '../context';
+import { deleteExpiredLookupCounts } from '../controllers/lookups/reports';
 import { SESSION_IDLE_DAYS } from '../controllers/sessions';
 import { deleteExpiredPhotos } from '../models/counterQuestions';
 import { deleteNotificationsBefore } from '../models/notifications';
@@ -9,11 +10,13 @@ import { deleteExpiredSignInCodes } from '../models/signInCodes';
 
 const NOTIFICATION_RETENTION_DAYS = 180;
 
-export async function deleteExpiredRows({ database, clock }: ServerContext): Promise<void> {
+export async function deleteExpiredRows(context: ServerContext): Promise<void> {
+  const { database, clock } = context;
   const now = clock.getTime();
   await deleteExpiredSignInCodes(database, now);
   await deleteSessionsIdleSince(database, subDays(now, SESSION_IDLE_DAYS));
   await deleteNotificationsBefore(database, subDays(now, NOTIFICATION_RETENTION_DAYS));
   await deleteExpiredPhotos(database, now);
   await deleteRecountedReservations(database);
+  await deleteExpiredLookupCounts(context);
 }

@@ -7,6 +7,7 @@ import { postOrderWebhook } from '../controllers/orders/webhook';
 import { unlockStaleJobs } from '../models/jobs';
 import { deleteExpiredImports } from './deleteExpiredImports';
 import { deleteExpiredRows } from './deleteExpiredRows';
+import { emailStaleStock } from './emailStaleStock';
 import { emailNotification, postNotificationWebhook } from './notificationDelivery';
 import { pushPromotions } from './pushPromotions';
 import { createImportTask } from './runImports';
@@ -15,6 +16,7 @@ const CRONTAB = `
 * * * * * allocate_stock ?max=1
 47 * * * * delete_expired_imports ?max=1
 17 * * * * delete_expired_rows
+*/10 * * * * email_stale_stock ?max=1
 */15 * * * * push_promotions ?max=1
 * * * * * report_revoked_orders ?max=1
 * * * * * run_imports ?max=1
@@ -39,6 +41,7 @@ function createBackgroundTasks(context: ServerContext): TaskList {
     allocate_stock: () => allocateStock(context),
     delete_expired_imports: () => deleteExpiredImports(context),
     delete_expired_rows: () => deleteExpiredRows(context),
+    email_stale_stock: () => emailStaleStock(context),
     post_order_webhook: (payload) => postOrderWebhook(context, payload),
     post_promotion_webhook: (_payload, { job }) => postNotificationWebhook(context, job),
     push_promotions: (_payload, { abortSignal }) => pushPromotions(context, abortSignal),

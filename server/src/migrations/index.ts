@@ -14,6 +14,7 @@ import { pickupsMigration } from './0013_pickups';
 import { counterQuestionsMigration } from './0014_counter_questions';
 import { storesAndOffersMigration } from './0015_stores_and_offers';
 import { adminMigration } from './0016_admin';
+import { lookupCountsMigration } from './0017_lookup_counts';
 
 /**
  * SQL by migration name, applied in name order. A released migration is never edited. Migrations run while the
@@ -36,4 +37,5 @@ export const MIGRATIONS: Record<string, string> = {
   '0014_counter_questions': counterQuestionsMigration,
   '0015_stores_and_offers': storesAndOffersMigration,
   '0016_admin': adminMigration,
+  '0017_lookup_counts': lookupCountsMigration,
 };

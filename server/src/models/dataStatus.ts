@@ -49,17 +49,22 @@ export async function selectStoreStockStatuses(database: Database): Promise<Stor
   return rows;
 }
 
+/** One row for each fact that a compressor on sale lacks. */
+export const MISSING_COMPRESSOR_COLUMNS = sql`
+  SELECT id, part_no, description, column_name
+  FROM products LEFT JOIN compressors ON product_id = products.id, LATERAL (
+    SELECT count(*) AS ratings, count(capacity_btuh) AS capacities, count(application) AS applications
+    FROM compressor_ratings WHERE product_id = products.id
+  ) counts, LATERAL (
+    VALUES ('refrigerant', ratings = 0), ('voltage', voltage IS NULL), ('phase', phase IS NULL),
+      ('capacity_btuh', capacities = 0), ('application', applications = 0)
+  ) checks (column_name, is_missing)
+  WHERE kind = 'compressor' AND NOT discontinued AND is_missing`;
+
 export async function selectIncompleteCompressors(database: Database): Promise<IncompleteCompressors[]> {
   const { rows } = await sql<IncompleteCompressors>`
     SELECT column_name, array_agg(part_no ORDER BY part_no) AS part_nos
-    FROM products LEFT JOIN compressors ON product_id = products.id, LATERAL (
-      SELECT count(*) AS ratings, count(capacity_btuh) AS capacities, count(application) AS applications
-      FROM compressor_ratings WHERE product_id = products.id
-    ) counts, LATERAL (
-      VALUES ('refrigerant', ratings = 0), ('voltage', voltage IS NULL), ('phase', phase IS NULL),
-        ('capacity_btuh', capacities = 0), ('application', applications = 0)
-    ) checks (column_name, is_missing)
-    WHERE kind = 'compressor' AND NOT discontinued AND is_missing GROUP BY 1 ORDER BY 1
+    FROM (${MISSING_COMPRESSOR_COLUMNS}) missing GROUP BY 1 ORDER BY 1
   `.execute(database);
   return rows;
 }

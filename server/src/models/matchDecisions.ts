@@ -14,7 +14,8 @@ const DECISION_COLUMNS = [
   sql<string>`(SELECT part_no FROM products WHERE id = replacement_id)`.as('partNo'),
 ] as const;
 
-function getSourceKey(sourceModel: string): string {
+/** Returns the key that all spellings of `sourceModel` share. */
+export function getSourceKey(sourceModel: string): string {
   return buildCompressorProfile({ model: sourceModel }).modelKey;
 }
 

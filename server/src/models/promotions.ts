@@ -52,6 +52,7 @@ export async function claimPromotionRecipients(
     SELECT ${promotionId}, users.id
     FROM users LEFT JOIN stores ON stores.id = users.default_store_id AND NOT stores.withdrawn
     WHERE users.notify_promos AND stores.id IS NOT DISTINCT FROM ${storeId}
+      AND (SELECT sends_notification FROM promotions WHERE id = ${promotionId})
       AND NOT EXISTS (SELECT FROM promotion_deliveries WHERE user_id = users.id AND promotion_id = ${promotionId})
     ORDER BY users.id LIMIT ${limit} FOR KEY SHARE OF users SKIP LOCKED
     ON CONFLICT DO NOTHING

@@ -10,6 +10,7 @@ import { distributorRoutes } from './distributor';
 import { documentRoutes } from './documents';
 import { healthRoutes } from './health';
 import { inventoryRoutes } from './inventory';
+import { lookupRoutes } from './lookups';
 import { nameplateRoutes } from './nameplates';
 import { notificationRoutes } from './notifications';
 import { orderRoutes } from './orders';
@@ -33,6 +34,7 @@ export const ROUTES: readonly Route[] = [
   ...documentRoutes,
   ...healthRoutes,
   ...inventoryRoutes,
+  ...lookupRoutes,
   ...nameplateRoutes,
   ...notificationRoutes,
   ...orderRoutes,

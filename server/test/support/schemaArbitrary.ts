@@ -107,6 +107,8 @@ const brokenValueArbitrary = fc.oneof(
 
 /** Replaces one property of each generated object with a value of another type, size or alphabet. */
 export function buildBrokenArbitrary(schema, knownValues) {
+  if (schema.anyOf)
+    return fc.oneof(...schema.anyOf.map((option) => buildBrokenArbitrary(option, knownValues)));
   return fc
     .tuple(
       buildSchemaArbitrary(schema, knownValues),

@@ -1,13 +1,17 @@
 import type { List, Synonym, SynonymInput } from '@coilside/domain';
-import { ApiError, createNotFoundError } from '../../ApiError';
+import { isEqual } from 'es-toolkit';
+import { createNotFoundError } from '../../ApiError';
 import {
   deleteSynonym,
-  findSynonym,
+  findEqualSynonym,
   insertSynonym,
+  lockSynonym,
   selectSynonyms,
   updateSynonym,
 } from '../../models/synonyms';
+import { runAuditedChange } from './audit';
 import type { AdminContext } from './context';
+import { assertVersion } from './versions';
 
 // Synonyms apply to the query, so a change takes effect with the next search, in every server process.
 
@@ -15,20 +19,44 @@ export async function listSynonyms({ database }: AdminContext): Promise<List<Syn
   return { items: await selectSynonyms(database) };
 }
 
-export function createSynonym({ database }: AdminContext, input: SynonymInput): Promise<Synonym> {
-  return insertSynonym(database, input);
+function describeSynonym({ phrase, alternatives, isTwoWay }: SynonymInput): string {
+  return `"${phrase}" finds "${alternatives.join(', ')}"${isTwoWay ? ' both ways' : ''}`;
+}
+
+/** Returns the stored synonym if there is an equal one, so that a repeated request adds nothing. */
+export async function createSynonym(context: AdminContext, input: SynonymInput): Promise<Synonym> {
+  return (
+    (await findEqualSynonym(context.database, input)) ??
+    runAuditedChange(
+      context,
+      (transaction) => insertSynonym(transaction, input),
+      () => `Added synonym ${describeSynonym(input)}`,
+    )
+  );
 }
 
 /** Rejects with 409 when the synonym changed after `synonym.version` was read. */
-export async function editSynonym({ database }: AdminContext, synonym: Synonym): Promise<Synonym> {
-  const editedSynonym = await updateSynonym(database, synonym);
-  if (editedSynonym) return editedSynonym;
-  const storedSynonym = await findSynonym(database, synonym.id);
-  if (!storedSynonym) throw createNotFoundError('Synonym', synonym.id);
-  const detail = `version must be ${storedSynonym.version}, received ${synonym.version}`;
-  throw new ApiError(409, 'version_conflict', detail, { synonym: storedSynonym });
+export async function editSynonym(context: AdminContext, synonym: Synonym): Promise<Synonym> {
+  const { edited } = await runAuditedChange(
+    context,
+    async (transaction) => {
+      const stored = await lockSynonym(transaction, synonym.id);
+      if (!stored) throw createNotFoundError('Synonym', synonym.id);
+      assertVersion(stored, synonym.version);
+      return { stored, edited: await updateSynonym(transaction, synonym) };
+    },
+    ({ stored }) =>
+      isEqual(stored, synonym)
+        ? null
+        : `Changed synonym ${describeSynonym(stored)} to ${describeSynonym(synonym)}`,
+  );
+  return edited;
 }
 
-export function removeSynonym({ database }: AdminContext, synonymId: string): Promise<void> {
-  return deleteSynonym(database, synonymId);
+export async function removeSynonym(context: AdminContext, synonymId: string): Promise<void> {
+  await runAuditedChange(
+    context,
+    (transaction) => deleteSynonym(transaction, synonymId),
+    (synonym) => (synonym ? `Removed synonym ${describeSynonym(synonym)}` : null),
+  );
 }

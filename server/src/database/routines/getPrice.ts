@@ -1,12 +1,14 @@
 // The SQL functions return tables so that the planner inlines them into the calling query.
 export const getPriceSql = String.raw`
+CREATE FUNCTION apply_discount(price_cents integer, discount_percent numeric) RETURNS integer IMMUTABLE
+  RETURN round(price_cents * (100 - discount_percent) / 100)::integer;
+
 -- The account's own price, else the list price less its discount. A null account gets the list price.
 CREATE FUNCTION get_regular_price(for_product_id bigint, list_price_cents integer, for_account_id bigint)
 RETURNS TABLE (price_cents integer) LANGUAGE sql STABLE ROWS 1 AS $$
   SELECT coalesce(
     (SELECT price_cents FROM account_prices WHERE account_id = for_account_id AND product_id = for_product_id),
-    round(list_price_cents
-      * (100 - coalesce((SELECT discount_percent FROM accounts WHERE id = for_account_id), 0)) / 100)::integer)
+    apply_discount(list_price_cents, coalesce((SELECT discount_percent FROM accounts WHERE id = for_account_id), 0)))
 $$;
 
 -- The discounts that apply somewhere at for_time, by promotion id. storeIds holds the stores in scope whose local
@@ -41,7 +43,7 @@ CREATE FUNCTION list_offers(
   ) listed,
     get_regular_price(for_product_id, list_price_cents, for_account_id) regular,
     LATERAL (
-      SELECT round(regular.price_cents * (100 - (discount -> 'discountPercent')::numeric) / 100)::integer AS price_cents
+      SELECT apply_discount(regular.price_cents, (discount -> 'discountPercent')::numeric) AS price_cents
     ) discounted
   WHERE discounted.price_cents < regular.price_cents
 $$;

@@ -23,6 +23,7 @@ export interface ContentTables {
     validTo: string;
     /** An SQL numeric, which pg reads as text. */
     discountPercent: string | number | null;
+    sendsNotification: Generated<boolean>;
     withdrawn: Generated<boolean>;
   };
   promotionProducts: { promotionId: string; productId: string };

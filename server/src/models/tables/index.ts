@@ -6,6 +6,7 @@ import type { ContentTables } from './content';
 import type { CounterQuestionTables } from './counterQuestions';
 import type { InventoryTables } from './inventory';
 import type { OrderTables } from './orders';
+import type { OverviewTables } from './overview';
 
 export type Tables = AccountTables &
   AdminTables &
@@ -14,4 +15,5 @@ export type Tables = AccountTables &
   ContentTables &
   CounterQuestionTables &
   InventoryTables &
-  OrderTables;
+  OrderTables &
+  OverviewTables;

@@ -1,0 +1,46 @@
+import type { StockAge } from '@coilside/domain/admin';
+import { differenceInHours } from 'date-fns';
+import type { ServerContext } from '../context';
+import { listStockAges } from '../controllers/admin/overview';
+import { sendEmail } from '../controllers/email';
+import { lacksFullCount } from '../importers/kinds/inventory/storeChecks';
+import { selectManagers } from '../models/managers';
+import { claimStaleStockEmail, deleteStaleStockEmailsExcept } from '../models/staleStockEmails';
+
+function listCodes(stores: StockAge[]): string[] {
+  return stores.map(({ storeCode }) => storeCode);
+}
+
+function buildMessage(stores: StockAge[], now: Date): { subject: string; text: string } {
+  const storeLines = stores.map(
+    ({ storeName, storeCode, countedAt }) =>
+      `${storeName} (${storeCode}) was last counted ${differenceInHours(now, countedAt ?? now)} hours ago.\n`,
+  );
+  return {
+    subject: `Stock is stale at ${stores.length > 1 ? `${stores.length} stores` : stores[0]?.storeName}`,
+    text:
+      `${storeLines.join('')}\nTechnicians still order against the old counts. Check the scheduled export, or upload ` +
+      'a full stock file under Imports in the Coilside admin.\n\nYou get one email each time a store goes stale.\n',
+  };
+}
+
+/** Emails each manager once about a stale store. A failed email is sent by the next run, to that manager only. */
+export async function emailStaleStock(context: ServerContext): Promise<void> {
+  const { database, clock, logger } = context;
+  const now = clock.getTime();
+  const staleStores = (await listStockAges(context)).items.filter(({ isStale }) => isStale);
+  await deleteStaleStockEmailsExcept(database, listCodes(staleStores));
+  // With a nightly file, a store is stale for a moment before each import.
+  const lateStores = staleStores.filter(({ countedAt }) => lacksFullCount(countedAt, now));
+  if (lateStores.length === 0) return;
+  for (const { email } of await selectManagers(database)) {
+    await database
+      .transaction()
+      .execute(async (transaction) => {
+        const claimedCodes = await claimStaleStockEmail(transaction, email, listCodes(lateStores));
+        const stores = lateStores.filter(({ storeCode }) => claimedCodes.includes(storeCode));
+        if (stores.length > 0) await sendEmail(context, { to: email, ...buildMessage(stores, now) });
+      })
+      .catch((error: unknown) => logger.warn({ err: error }, 'The stale stock email could not be sent'));
+  }
+}

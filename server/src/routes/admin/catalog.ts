@@ -1,0 +1,135 @@
+import {
+  createListSchema,
+  idParamsSchema,
+  pageQuerySchema,
+  productAliasSchema,
+  synonymInputSchema,
+  synonymSchema,
+} from '@coilside/domain';
+import {
+  aliasQuerySchema,
+  catalogProductSchema,
+  discontinuationSchema,
+  documentEditSchema,
+  incompleteCompressorSchema,
+  managedDocumentQuerySchema,
+  managedDocumentSchema,
+  newDocumentSchema,
+  synonymEditSchema,
+  textPageQuerySchema,
+} from '@coilside/domain/admin';
+import { removeAlias, saveAlias } from '../../controllers/admin/aliases';
+import {
+  exportIncompleteCompressors,
+  listCatalogProducts,
+  listIncompleteCompressorPage,
+  setDiscontinued,
+} from '../../controllers/admin/catalog';
+import { createDocument, editDocument, listManagedDocuments } from '../../controllers/admin/documents';
+import { createSynonym, editSynonym, listSynonyms, removeSynonym } from '../../controllers/admin/synonyms';
+import { defineAdminRoute } from './defineAdminRoute';
+
+export const catalogRoutes = [
+  defineAdminRoute({
+    method: 'get',
+    path: '/admin/products',
+    summary: 'List or search the products, with their list prices',
+    query: textPageQuerySchema,
+    response: createListSchema(catalogProductSchema),
+    handle: (context, { query }) => listCatalogProducts(context, query),
+  }),
+  defineAdminRoute({
+    method: 'put',
+    path: '/admin/products/:id/discontinued',
+    summary: 'Discontinue or restore a product',
+    params: idParamsSchema,
+    body: discontinuationSchema,
+    handle: (context, { params, body }) => setDiscontinued(context, params.id, body.discontinued),
+  }),
+  defineAdminRoute({
+    method: 'put',
+    path: '/admin/products/:id/aliases',
+    summary: 'Add an alias to a product, or change its spelling or type',
+    params: idParamsSchema,
+    body: productAliasSchema,
+    handle: (context, { params, body }) => saveAlias(context, params.id, body),
+  }),
+  defineAdminRoute({
+    method: 'delete',
+    path: '/admin/products/:id/aliases',
+    summary: 'Remove an alias from a product',
+    params: idParamsSchema,
+    query: aliasQuerySchema,
+    handle: (context, { params, query }) => removeAlias(context, params.id, query.alias),
+  }),
+  defineAdminRoute({
+    method: 'get',
+    path: '/admin/synonyms',
+    summary: 'List the search synonyms',
+    response: createListSchema(synonymSchema),
+    handle: (context) => listSynonyms(context),
+  }),
+  defineAdminRoute({
+    method: 'post',
+    path: '/admin/synonyms',
+    summary: 'Add a search synonym',
+    body: synonymInputSchema,
+    response: synonymSchema,
+    status: 201,
+    handle: (context, { body }) => createSynonym(context, body),
+  }),
+  defineAdminRoute({
+    method: 'put',
+    path: '/admin/synonyms/:id',
+    summary: 'Edit a search synonym',
+    params: idParamsSchema,
+    body: synonymEditSchema,
+    response: synonymSchema,
+    handle: (context, { params, body }) => editSynonym(context, { ...body, id: params.id }),
+  }),
+  defineAdminRoute({
+    method: 'delete',
+    path: '/admin/synonyms/:id',
+    summary: 'Remove a search synonym',
+    params: idParamsSchema,
+    handle: (context, { params }) => removeSynonym(context, params.id),
+  }),
+  defineAdminRoute({
+    method: 'get',
+    path: '/admin/incomplete-compressors',
+    summary: 'List the compressors that lack a fact for matching',
+    query: pageQuerySchema,
+    response: createListSchema(incompleteCompressorSchema),
+    handle: (context, { query }) => listIncompleteCompressorPage(context, query),
+  }),
+  defineAdminRoute({
+    method: 'get',
+    path: '/admin/incomplete-compressors/file',
+    summary: 'Download the incomplete compressors as an import file to fill in',
+    binaryResponse: { contentTypes: ['text/csv'] },
+    handle: (context) => exportIncompleteCompressors(context),
+  }),
+  defineAdminRoute({
+    method: 'get',
+    path: '/admin/documents',
+    summary: 'List the documents, withdrawn ones included',
+    query: managedDocumentQuerySchema,
+    response: createListSchema(managedDocumentSchema),
+    handle: (context, { query }) => listManagedDocuments(context, query),
+  }),
+  defineAdminRoute({
+    method: 'post',
+    path: '/admin/documents',
+    summary: 'Add a document for an uploaded PDF',
+    body: newDocumentSchema,
+    handle: (context, { body }) => createDocument(context, body),
+  }),
+  defineAdminRoute({
+    method: 'put',
+    path: '/admin/documents/:id',
+    summary: 'Edit, withdraw or restore a document',
+    params: idParamsSchema,
+    body: documentEditSchema,
+    handle: (context, { params, body }) => editDocument(context, params.id, body),
+  }),
+];
