@@ -23,6 +23,7 @@ import type { TabScreenProps } from '../../navigation/routes';
 import { CommonParts } from './CommonParts';
 import { PricesButton, SearchHeader } from './SearchHeader';
 import { SearchResults } from './SearchResults';
+import { useMissedSearchReport } from './useMissedSearchReport';
 import { useProductSearch } from './useProductSearch';
 import { useSearchSubmit } from './useSearchSubmit';
 
@@ -67,6 +68,7 @@ export function SearchScreen(screenProps: TabScreenProps<'Parts'>): ReactElement
   }
 
   const submitSearch = useSearchSubmit(text, search, openTarget);
+  const reportMiss = useMissedSearchReport(text, search);
   return (
     <Screen
       scroll={false}
@@ -77,7 +79,10 @@ export function SearchScreen(screenProps: TabScreenProps<'Parts'>): ReactElement
           text={text}
           inputProps={inputProps}
           onChangeText={setText}
-          onSubmit={submitSearch}
+          onSubmit={() => {
+            submitSearch();
+            reportMiss();
+          }}
         />
       }
       // Beside a detail pane, the header has the cart, and the pane has the main button.

@@ -10,6 +10,7 @@ import { QuestionsView } from '../questions/QuestionsView';
 import { NoMatchView } from './NoMatchView';
 import { NoResponseView } from './NoResponseView';
 import { ResultsView } from './ResultsView';
+import { useLookupReport } from './useLookupReport';
 import { useMatchRows } from './useMatchRows';
 
 function useRecordLookup(params: CrossRefParams, source: SourceCompressor | undefined): void {
@@ -35,6 +36,7 @@ export function CrossRefResultsScreen({ route }: RootScreenProps<'CrossRefResult
   const requestKey = JSON.stringify(request);
 
   useRecordLookup(params, source);
+  useLookupReport(params, lookup);
   // A changed fact can settle the last open question. The picks made so far then count as they are.
   useEffect(() => {
     if (hasUnaskedDrafts) setParams(submitDraftAnswers(params, []));
