@@ -3,6 +3,7 @@ import { parseArgs } from 'node:util';
 import type { ServerContext } from '@coilside/server/src/context';
 import { Router } from 'express';
 import getPort, { portNumbers } from 'get-port';
+import { createSampleHistory } from '../sampleData/createSampleHistory';
 import { SIGN_IN_CODE_PATH, type SignInCode } from '../signInCode';
 import { startAdminServer } from './adminServer';
 import { createExpoProxy, runExpoServer } from './expoServer';
@@ -46,6 +47,7 @@ async function runDevServer(): Promise<void> {
       console.log(code ? `Sign-in code for ${to}: ${code}` : `Email to ${to}: ${subject}`);
     },
   });
+  await createSampleHistory(backend.context);
   devRouter.get(SIGN_IN_CODE_PATH, async (request, response) => {
     const isShown =
       isLocalRequest(request) && latestCode && (await hasValidCode(backend.context, latestCode.email));
