@@ -16,7 +16,7 @@ export interface PageCase {
   dialogButtons?: (string | RegExp)[];
 }
 
-const API_PATTERN = '**/api/**';
+const API_PATTERN = /\/api\/(?!files\/)/;
 
 async function listViolations(page: Page, ruleIds?: string[]) {
   const builder = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });

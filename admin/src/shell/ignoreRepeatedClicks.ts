@@ -6,18 +6,19 @@ const RADIUS = 8;
  * Returns the function that removes the listener.
  */
 export function ignoreRepeatedClicks(): () => void {
-  let previous: MouseEvent | undefined;
+  let previous: Pick<MouseEvent, 'timeStamp' | 'clientX' | 'clientY'> | undefined;
   function filterClick(event: MouseEvent): void {
     // `detail` is 0 for a click from the keyboard or a script.
     if (event.detail === 0 || !(event.target as Element).closest('button, a')) return;
+    const { timeStamp, clientX, clientY } = event;
     const isRepeated =
       previous &&
-      event.timeStamp - previous.timeStamp < INTERVAL_MS &&
-      Math.hypot(event.clientX - previous.clientX, event.clientY - previous.clientY) < RADIUS;
+      timeStamp - previous.timeStamp < INTERVAL_MS &&
+      Math.hypot(clientX - previous.clientX, clientY - previous.clientY) < RADIUS;
     if (isRepeated) {
       event.preventDefault();
       event.stopPropagation();
-    } else previous = event;
+    } else previous = { timeStamp, clientX, clientY };
   }
   window.addEventListener('click', filterClick, true);
   return () => window.removeEventListener('click', filterClick, true);

@@ -79,8 +79,9 @@ export function TextAreaField({
   label,
   hint,
   className,
+  valueType = 'text',
   ...props
-}: FieldProps & ComponentProps<'textarea'>): ReactElement {
+}: FieldProps & ComponentProps<'textarea'> & Pick<TextFieldProps, 'valueType'>): ReactElement {
   const { register } = useFormContext();
   return (
     <Field {...{ name, label, hint, className }}>
@@ -90,7 +91,7 @@ export function TextAreaField({
           className={clsx(CONTROL_CLASSES, 'py-2')}
           {...controlProps}
           {...props}
-          {...register(name)}
+          {...register(name, { setValueAs: VALUE_PARSERS[valueType] })}
         />
       )}
     </Field>

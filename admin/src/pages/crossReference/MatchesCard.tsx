@@ -120,7 +120,8 @@ function ApproveButton({ sourceModel, partNo }: Pick<MatchDecision, 'sourceModel
 }
 
 export function MatchesCard({ review }: { review: MatchReview }): ReactElement {
-  const { sourceModel, matches, status, noMatchReason } = review;
+  const { sourceModel, matches, status, questions, noMatchReason } = review;
+  const isResolved = status === 'resolved' && questions.length === 0;
   const [blockedPartNo, setBlockedPartNo] = useState<string>();
   const [isAdding, setIsAdding] = useState(false);
   const [isExpanded, setIsExpanded] = useState(false);
@@ -150,7 +151,7 @@ export function MatchesCard({ review }: { review: MatchReview }): ReactElement {
     <Card
       isFlush
       title={
-        status === 'resolved'
+        isResolved
           ? `${formatNumber(matches.length)} ${matches.length === 1 ? 'match' : 'matches'}`
           : 'Matches'
       }
@@ -182,12 +183,10 @@ export function MatchesCard({ review }: { review: MatchReview }): ReactElement {
           icon={ArrowLeftRight}
           title="No matches to show"
           action={
-            status === 'resolved' && (
-              <ButtonLink to="/imports/new?kind=compressors">Import compressors</ButtonLink>
-            )
+            isResolved && <ButtonLink to="/imports/new?kind=compressors">Import compressors</ButtonLink>
           }
         >
-          {status === 'resolved'
+          {isResolved
             ? noMatchReason
             : 'The model number alone gives none. If you know what replaces it, add the match.'}
         </EmptyState>

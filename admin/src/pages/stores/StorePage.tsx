@@ -3,7 +3,7 @@ import { type ReactElement, useId } from 'react';
 import { useParams } from 'react-router';
 import { Button, ButtonLink } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { CheckboxField, TextField } from '../../components/form/fields';
+import { CheckboxField, TextAreaField, TextField } from '../../components/form/fields';
 import { Form } from '../../components/form/Form';
 import { ImportNotice } from '../../components/ImportNotice';
 import { Page } from '../../components/Page';
@@ -59,7 +59,7 @@ function StoreEditor({ store }: { store: StoreDetail }): ReactElement {
                 hint="While it is off, the store takes no new orders from the app."
                 className="sm:col-span-2"
               />
-              <TextField
+              <TextAreaField
                 name="pickupNote"
                 label="Pickup note"
                 valueType="nullableText"

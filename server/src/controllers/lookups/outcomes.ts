@@ -45,7 +45,7 @@ function getOutcome(
   { status, matchCount, questions }: CrossRefResult,
   isRecognized: boolean,
 ): LookupOutcome | null {
-  if (status === 'resolved') return matchCount > 0 ? 'matched' : 'no_match';
+  if (status === 'resolved' && questions.length === 0) return matchCount > 0 ? 'matched' : 'no_match';
   const openFields = questions.map(({ field }) => field);
   if (openFields.includes('model')) return null;
   if (!isRecognized) return 'unrecognized';

@@ -10,16 +10,17 @@ export function useLookupReport(params: CrossRefParams, { request, query }: Look
   const reportLookup = useReportLookup();
   const reportedKeyRef = useRef<string>(undefined);
   const lookupKey = getLookupKey(params);
-  const status = query.isFetchedAfterMount && query.isSuccess ? query.data.status : undefined;
+  const response = query.isFetchedAfterMount && query.isSuccess ? query.data : undefined;
+  const hasOutcome = response?.questions.length === 0 || response?.status === 'not_found';
 
   const reportOnce = useStableCallback(() => {
-    if (!request || !status || reportedKeyRef.current === lookupKey) return;
+    if (!request || !response || reportedKeyRef.current === lookupKey) return;
     reportedKeyRef.current = lookupKey;
     reportLookup({ kind: 'compressor', query: request });
   });
 
   useEffect(() => {
-    if (status !== 'needs_input') reportOnce();
-  }, [status, lookupKey, reportOnce]);
+    if (hasOutcome) reportOnce();
+  }, [hasOutcome, lookupKey, reportOnce]);
   useEffect(() => reportOnce, [reportOnce]);
 }
