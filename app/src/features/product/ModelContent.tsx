@@ -27,7 +27,7 @@ import type { ModelDetail } from './useModelDetail';
 import type { UnitParams } from './useProductNavigation';
 
 /** As many cards as a phone shows at once. */
-const FIRST_CARD_COUNT = 4;
+const FIRST_CARD_COUNT = 3;
 
 /** The components and specifications of a model, in every state of its query. */
 export function ModelContent({ detail, unit }: { detail: ModelDetail; unit: UnitParams }): ReactElement {
