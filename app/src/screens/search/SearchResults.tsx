@@ -84,10 +84,10 @@ export function SearchResults({
 
   return (
     <>
+      {areDocumentsFirst && <DocumentResults q={q} documents={documents} />}
       {(filters.isFiltered || (items.length > 0 && !soleModel)) && <FilterChips filters={filters} />}
       {soleModel && <ModelPreload modelId={soleModel.id} />}
       <ShortcutCard shortcuts={leadingShortcuts} onOpen={onOpenShortcut} />
-      {areDocumentsFirst && <DocumentResults q={q} documents={documents} />}
       <QueryState query={query} cacheMessage="Stock and prices may have changed.">
         {(response, { isCached }) => {
           if (response.items.length === 0) return renderEmptyList();
