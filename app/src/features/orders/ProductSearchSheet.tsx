@@ -8,7 +8,7 @@ import { useSearchDraft } from '../query/useSearchText';
 import { useTextReplacement } from '../query/useTextReplacement';
 
 /** The props that a search gives to the `ProductRow` of a result. */
-export interface SearchRowProps {
+interface SearchRowProps {
   query: string;
   cached: boolean;
   children: ReactNode;
