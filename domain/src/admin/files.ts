@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 export const BYTES_PER_MB = 1024 * 1024;
 
-export const storedFileTypeSchema = z.enum(['document', 'image', 'logo']);
+const storedFileTypeSchema = z.enum(['document', 'image', 'logo']);
 export type StoredFileType = z.infer<typeof storedFileTypeSchema>;
 
 export interface UploadRule {

@@ -13,6 +13,8 @@ process.on('disconnect', () => process.exit(1));
 const [{ settings, job }] = (await once(process, 'message')) as [WorkerRequest];
 // A lost connection also rejects the query that uses it, which ends the process.
 const pool = createPool(settings.DATABASE_URL, noop, { max: 1 });
+// Ends a long statement, which holds the import lock, when this process is killed. Not every platform supports it.
+await pool.query("SET client_connection_check_interval = '1s'").catch(noop);
 await processUpload(
   { pool, database: createDatabase(pool), settings, actor: job.actor },
   job,

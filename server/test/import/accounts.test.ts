@@ -87,3 +87,17 @@ it('moves a staff member, and refuses one at two stores', async () => {
     importContent('staff', 'email,store_code\nsam@example.com,GAR\nSAM@example.com,IRV'),
   ).rejects.toThrow('value "IRV": conflicts with line 2');
 });
+
+it('tells the planner about new accounts before it joins their contacts, also after a dry run', async () => {
+  const content = ['account_no,name', ...Array.from({ length: 600 }, (_, index) => `N${index},Company`)].join(
+    '\n',
+  );
+  const readRowEstimate = async () =>
+    (await selectRows("SELECT reltuples FROM pg_class WHERE relname = 'accounts'"))[0][0];
+  await selectRows('ALTER TABLE accounts SET (autovacuum_enabled = false)');
+  await importContent('accounts', content, { dryRun: true });
+  await selectRows('ANALYZE accounts');
+  expect(await readRowEstimate()).toBeLessThan(600);
+  await importContent('accounts', content, { dryRun: true });
+  expect(await readRowEstimate()).toBeGreaterThanOrEqual(600);
+});

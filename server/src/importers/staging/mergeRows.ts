@@ -18,6 +18,8 @@ export interface MergeTarget {
   isIncompleteSql?: string;
 }
 
+const MIN_ANALYZED_ROW_COUNT = 500;
+
 export function hasField({ columns }: ImportRun, field: string): boolean {
   return !columns.some(
     (column) => column.field === field && column.cellIndex < 0 && column.constant === undefined,
@@ -45,6 +47,23 @@ export function buildKeyCondition({
     ...keyFields.map((field) => `stored.${field} = source.${field}`),
     ...nullableKeyFields.map((field) => `stored.${field} IS NOT DISTINCT FROM source.${field}`),
   ].join(' AND ');
+}
+
+/**
+ * After a dry run's rollback, the statistics can show a table of many pages and no rows. The planner then expects
+ * none of the rows that were just inserted, and joins them to the staged rows in a nested loop of quadratic cost.
+ */
+async function analyzeGrownTable(
+  { client }: ImportRun,
+  { table, keyFields }: MergeTarget,
+  insertedCount: number,
+): Promise<void> {
+  if (insertedCount < MIN_ANALYZED_ROW_COUNT) return;
+  const { rowCount } = await client.query(
+    'SELECT FROM pg_class WHERE oid = $1::regclass AND reltuples < $2',
+    [table, insertedCount],
+  );
+  if (rowCount) await client.query(`ANALYZE ${table} (${keyFields.join(', ')})`);
 }
 
 /** Updates the stored rows that differ and inserts the new ones. Unlike an upsert, it locks no other row. */
@@ -79,7 +98,7 @@ export async function mergeRows(run: ImportRun, target: MergeTarget): Promise<vo
     (field) => !generatedFields.includes(field),
   );
   const insertedValues = fields.map((field) => `coalesce(${field}, ${getDefaultSql(field) ?? 'NULL'})`);
-  await run.client.query(
+  const { rowCount } = await run.client.query(
     `WITH new_rows AS (
       SELECT * FROM (${sourceSql}) source WHERE NOT EXISTS (SELECT FROM ${table} stored WHERE ${keyCondition})
     ), inserted AS (
@@ -88,6 +107,7 @@ export async function mergeRows(run: ImportRun, target: MergeTarget): Promise<vo
     INSERT INTO row_changes SELECT line, ${!target.isDetail} FROM new_rows`,
     values,
   );
+  await analyzeGrownTable(run, target, rowCount ?? 0);
 }
 
 /** Counts the staged rows that were recorded as added or changed. */
