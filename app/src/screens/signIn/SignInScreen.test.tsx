@@ -36,7 +36,7 @@ it('rejects a malformed email beside the field', async () => {
   await enterText('Email', 'marcus');
   await pressButton('Send code');
   await screen.findByText('Enter an email like name@company.com');
-  expect(api.requests).toEqual([]);
+  expect(api.requests.map(({ route }) => route)).toEqual(['GET /distributor']);
 });
 
 it.each([
