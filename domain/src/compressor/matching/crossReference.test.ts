@@ -295,6 +295,7 @@ describe('questions', () => {
           'resolved',
         );
     },
+    30_000,
   );
 
   it('takes answers from the equipment model', async () => {

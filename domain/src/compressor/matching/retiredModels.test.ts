@@ -174,6 +174,17 @@ describe('a model without a rating on file', () => {
       expect(matches).toMatchObject([{ model: 'RETROFIT-12', compatibility: 'unverified' }]);
     });
 
+    it('but a listed replacement outweighs the estimate, and its duty is offered first', async () => {
+      const listedEntry = createRatedEntry('LISTED-14', 'R-22', 'medium', 14_000, 20);
+      const records = { pairs: [createPair('listed', query.model, listedEntry)] };
+      const { application } = listOptions(
+        await lookUpReplacements({ model: query.model }, [listedEntry], records),
+      );
+      expect(application[0]).toBe('medium');
+      const { matches } = await lookUpReplacements(query, [listedEntry], records);
+      expect(matches).toMatchObject([{ matchBasis: 'listed' }]);
+    });
+
     it('until the user gives its capacity', async () => {
       const { matches } = await lookUpReplacements({ ...query, capacityBtuh: 15_500 }, entries);
       expect(matches).toMatchObject([{ model: 'COOLER-16' }]);

@@ -184,6 +184,11 @@ export function isSameModel(left: CompressorProfile, right: CompressorProfile): 
   return left.frameKey === right.frameKey && !(left.hasElectricalCode && right.hasElectricalCode);
 }
 
+/** True for two semi-hermetics of one displacement. */
+export function isSameBody(left: CompressorProfile, right: CompressorProfile): boolean {
+  return left.bodyKey !== null && left.bodyKey === right.bodyKey;
+}
+
 /** True when `truncated` may be the beginning of `candidate`: ZR22 begins ZR22K3, but not ZR225KC. */
 export function completesModel(candidate: CompressorProfile, truncated: CompressorProfile): boolean {
   const prefix = truncated.frameKey;

@@ -4,10 +4,12 @@ import {
   type CatalogEntry,
   completesModel,
   type CompressorProfile,
+  isSameBody,
   isSameModel,
 } from '../attributes/profile';
 import type { ListedPair } from '../catalog/compressorCatalog';
 import type { Scenario } from '../plan/scenario';
+import { CAPACITY_LIMIT_PERCENT } from './capacity';
 import { checkCompatibility, type Compatibility } from './compatibility';
 
 export interface Assessment extends Compatibility {
@@ -27,11 +29,16 @@ function isSizeComparable(
   if (!duty.voltage || !duty.phase) return false;
   if (capacity) return candidate.hasCatalogRatings || completesModel(candidate, original);
   // A retired semi-hermetic has no rating here, but its body is still built under another model number.
+  return candidate.hasCatalogRatings && !original.hasCatalogRatings && isSameBody(original, candidate);
+}
+
+/** An estimate from displacement can be this far from the real capacity. */
+const ESTIMATE_ERROR_PERCENT = 10;
+
+function isWithinEstimateError({ capacity }: Compatibility): boolean {
   return (
-    candidate.hasCatalogRatings &&
-    !original.hasCatalogRatings &&
-    original.bodyKey !== null &&
-    original.bodyKey === candidate.bodyKey
+    capacity?.method === 'estimated_original' &&
+    Math.abs(capacity.differencePercent) <= CAPACITY_LIMIT_PERCENT + ESTIMATE_ERROR_PERCENT
   );
 }
 
@@ -46,6 +53,9 @@ export function assessCandidates(
       sourcePairs.filter((pair) => pair.replacementId === entry.productId),
       (pair) => pair.kind === 'blocked',
     );
+    // The distributor's list is better evidence of the size than an estimate.
+    if (listedPairs.length > 0 && isWithinEstimateError(compatibility))
+      compatibility.exclusions = compatibility.exclusions.filter(({ rule }) => rule !== 'capacity');
     if (block)
       compatibility.exclusions.push({
         rule: 'blocked',

@@ -1,6 +1,6 @@
 import { compact, uniq, upperFirst } from 'es-toolkit';
 import type { MatchGrade } from '../../../schemas';
-import { type CompressorProfile, isIdenticalModel } from '../attributes/profile';
+import { type CompressorProfile, isIdenticalModel, isSameBody } from '../attributes/profile';
 import { APPLICATION_LABELS, joinWords } from '../labels';
 import type { Scenario } from '../plan/scenario';
 import type { Offer } from './assessment';
@@ -77,7 +77,7 @@ function gradeOtherModel(
     isSiblingApplication && duty.siblingApplication && APPLICATION_LABELS[duty.siblingApplication].duty;
   if (ratedDuty) changes.unshift(`rated for ${ratedDuty}, so confirm its operating range`);
   const isSizedByBody = !capacity || capacity.method === 'estimated_original';
-  if (basis === 'computed' && isSizedByBody && candidate.bodyKey === original.bodyKey)
+  if (basis === 'computed' && isSizedByBody && isSameBody(original, candidate))
     changes.unshift('same body, so confirm the motor size');
   const checks = listChecks(findings, changes);
   if (changes.length + checks.length === 0) {

@@ -1,7 +1,7 @@
 import { compact, sortBy, uniq } from 'es-toolkit';
 import type { Caution, CrossRefMatch, MatchGrade } from '../../../schemas';
 import { preferFrequency } from '../attributes/duty';
-import { isIdenticalModel } from '../attributes/profile';
+import { isIdenticalModel, isSameBody } from '../attributes/profile';
 import { findMainRating } from '../attributes/ratings';
 import { describeCompressor, formatVoltagePhase, NOT_ON_FILE_LABEL } from '../labels';
 import type { Scenario } from '../plan/scenario';
@@ -103,7 +103,7 @@ export function rankOffers(
       isNoSuccessor: !offer.listedPairs.some((pair) => pair.kind === 'successor'),
       gradeIndex: GRADE_ORDER.indexOf(grading.grade),
       isOtherFamily: !match.isSameFamily,
-      isOtherBody: original.bodyKey === null || offer.entry.profile.bodyKey !== original.bodyKey,
+      isOtherBody: !isSameBody(original, offer.entry.profile),
       isOtherType: original.type === null || offer.entry.profile.type !== original.type,
       isUnlisted: offer.basis === 'computed',
       hasWideCapacityGap: capacityGapPercent > CLOSE_CAPACITY_PERCENT,

@@ -1,7 +1,7 @@
 import { compact, intersection, union, uniq } from 'es-toolkit';
 import type { CrossRefQuestion } from '../../../schemas';
 import { preferFrequency } from '../attributes/duty';
-import type { CompressorProfile } from '../attributes/profile';
+import { type CompressorProfile, isSameBody } from '../attributes/profile';
 import { COMPRESSOR_APPLICATIONS, hasComparableCapacity } from '../attributes/ratings';
 import { classifyVoltage } from '../attributes/voltage';
 import type { Offer } from '../fit/assessment';
@@ -121,14 +121,17 @@ export function listQuestions(
   const asksApplication =
     applications.length > 1 &&
     (source.kind !== 'model' || refrigerants.length > 1 || isApplicationDecisive(scenarioGroups, listOffers));
-  // For a model that is not for sale, the answers for which there is a rating or a listed replacement come first.
-  const knownDuties = scenarios
-    .filter(
-      (scenario) =>
-        source.frameEntries.length === 0 &&
-        (hasComparableCapacity(scenario.original.ratings, scenario.duty) || listOffers(scenario).length > 0),
-    )
-    .map(({ duty }) => duty);
+  // For a model that is not for sale, answers with a rating, a listed replacement or one of its body come first.
+  const isKnownScenario = (scenario: Scenario): boolean =>
+    hasComparableCapacity(
+      scenario.original.ratings.filter(({ origin }) => origin !== 'estimated'),
+      scenario.duty,
+    ) ||
+    listOffers(scenario).some(
+      (offer) => offer.basis !== 'computed' || isSameBody(source.plate, offer.entry.profile),
+    );
+  const knownDuties =
+    source.frameEntries.length > 0 ? [] : scenarios.filter(isKnownScenario).map(({ duty }) => duty);
   const sortedRefrigerants = union(compact(knownDuties.map((duty) => duty.refrigerant)), refrigerants);
   const sortedApplications = union(compact(knownDuties.map((duty) => duty.application)), applications);
   const questions = compact([
