@@ -148,6 +148,18 @@ function defineSeriesFormat([names, rareNames, fields, minimumFieldCount]: Serie
   return { type: 'reciprocating', minimumFieldCount, fields: [familyField, ...fields] };
 }
 
+/**
+ * Defines `J9238GK`. One letter and four digits is a common part number, so these need their refrigerant code, and a
+ * dropped or extra character is repaired only beside the brand's name.
+ */
+function defineOneLetterFormats(): FormatDefinition[] {
+  const format = defineSeriesFormat(['J T E', 'B', ASPERA_FIELDS, 4]);
+  return [
+    { ...format, isPermissive: true },
+    { ...format, requiresBrandName: true },
+  ];
+}
+
 /** Defines the variable-speed refrigerator compressors: `VEGY7H`. */
 function defineInverterFormat(): FormatDefinition {
   const family: FieldCode = {
@@ -173,8 +185,7 @@ export const EMBRACO: BrandNomenclature = {
   aliases: ['aspera'],
   defineFormats: () => [
     ...SERIES_ROWS.map(defineSeriesFormat),
-    // One letter and four digits is a common part number, so these need their refrigerant code and take no edit.
-    { ...defineSeriesFormat(['J T E', 'B', ASPERA_FIELDS, 4]), isPermissive: true },
+    ...defineOneLetterFormats(),
     defineInverterFormat(),
   ],
 };

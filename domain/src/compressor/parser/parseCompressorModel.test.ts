@@ -83,6 +83,7 @@ describe('parseCompressorModel', () => {
     ['model', 'ZP31K5E-PFV or ZP34KSE-PFV', 'ZP31K5E-PFV ZP34K5E-PFV'],
     ['model', 'ZP31/34K5E-PFV', 'ZP31K5E-PFV ZP34K5E-PFV'],
     ['model', '3DB3F33KE-TFC/TFD', '3DB3F33KE-TFC 3DB3F33KE-TFD'],
+    ['series', 'Aspera 9226GK', 'J9226GK T9226GK E9226GK'],
     ['model', 'ZP31K5E-TF5/TFD', 'ZP31K5E-TF5 ZP31K5E-TFD'],
   ])('asks for the %s of %s', (_fact, input, expected) => {
     expect(summarizeResult(input)).toBe(`ambiguous ${expected}`);
