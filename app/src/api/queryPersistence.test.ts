@@ -83,6 +83,21 @@ it('does not store a query with isPersisted: false', async () => {
   expect(await AsyncStorage.getItem(QUERY_CACHE_KEY)).not.toContain('latitude');
 });
 
+it('stores a polled result at once when it changes, and once a minute when it does not', async () => {
+  const { fetchValue } = await startCache('first');
+  async function pollQueue(orderNumbers) {
+    await fetchValue('queue', () => ({ orderNumbers }));
+    await fetchValue('search', () => Date.now(), { isPersisted: false });
+    await flushWrites();
+  }
+  await pollQueue([1001]);
+  jest.mocked(AsyncStorage.setItem).mockClear();
+  for (let pollIndex = 0; pollIndex < 12; pollIndex++) await pollQueue([1001]);
+  expect(AsyncStorage.setItem).toHaveBeenCalledTimes(1);
+  await pollQueue([1001, 1002]);
+  expect(await AsyncStorage.getItem(QUERY_CACHE_KEY)).toContain('[1001,1002]');
+});
+
 it('keeps the stores and the newest other results that fit the size limit', () => {
   const queryClient = createQueryClient();
   queryClient.setQueryData(['stores'], 'Garland', { updatedAt: 0 });

@@ -6,13 +6,13 @@ import {
   type QueryClient,
   type QueryFilters,
   type QueryKey,
+  type QueryState,
 } from '@tanstack/react-query';
 import {
   type PersistedClient,
   type PersistedQueryClientSaveOptions,
   persistQueryClientRestore,
   persistQueryClientSave,
-  persistQueryClientSubscribe,
 } from '@tanstack/react-query-persist-client';
 import { noop, orderBy } from 'es-toolkit';
 import type { z } from 'zod';
@@ -21,6 +21,8 @@ import { MAX_CACHE_AGE_MS, PERMANENT_RESOURCES } from './queryClient';
 export const QUERY_CACHE_KEY = 'coilside.queryCache';
 /** In characters of mostly ASCII JSON. Android reads rows of at most 2 MB; `localStorage` holds 5 MB in all. */
 export const MAX_CACHE_LENGTH = 1_000_000;
+/** The stored time of a result that polls keep confirming lags by at most this much. */
+const UNCHANGED_RESULT_SAVE_INTERVAL_MS = 60_000;
 const SHARED_QUERIES: QueryFilters = { predicate: ({ meta }) => meta?.isShared === true };
 
 const unvalidatedQueries = new WeakSet<Query>();
@@ -81,6 +83,31 @@ export function serializeCache(client: PersistedClient): string {
   return JSON.stringify({ ...client, clientState: { queries, mutations: [] } });
 }
 
+function requiresSave(state: QueryState, savedState: QueryState | undefined): boolean {
+  return (
+    !savedState ||
+    // Structural sharing keeps the identity of `data` when a response equals the previous one.
+    state.data !== savedState.data ||
+    state.isInvalidated !== savedState.isInvalidated ||
+    state.dataUpdatedAt - savedState.dataUpdatedAt >= UNCHANGED_RESULT_SAVE_INTERVAL_MS
+  );
+}
+
+/**
+ * Saves the cache when a persisted result changes, and returns the unsubscribe function. The library's
+ * `persistQueryClientSubscribe` saves on every fetch, so a 5-second poll would rewrite up to `MAX_CACHE_LENGTH`.
+ */
+function saveOnChange(options: PersistedQueryClientSaveOptions): () => void {
+  const savedStates = new WeakMap<object, QueryState>();
+  return options.queryClient.getQueryCache().subscribe(({ type, query }) => {
+    if (query.meta?.isPersisted === false) return;
+    if (type === 'removed' || (type === 'updated' && requiresSave(query.state, savedStates.get(query)))) {
+      savedStates.set(query, query.state);
+      void persistQueryClientSave(options);
+    }
+  });
+}
+
 export interface QueryPersistence {
   /** Restores the stored cache if it was written for `viewerScope`, then stores each change. */
   start(viewerScope: string): Promise<void>;
@@ -116,7 +143,7 @@ export function createQueryPersistence(queryClient: QueryClient): QueryPersisten
       // The library deletes an unreadable cache before it rejects.
       await persistQueryClientRestore({ ...options, maxAge: Infinity }).catch(noop);
       for (const query of queryClient.getQueryCache().getAll()) unvalidatedQueries.add(query);
-      unsubscribe = persistQueryClientSubscribe(options);
+      unsubscribe = saveOnChange(options);
     },
     changeViewer(viewerScope) {
       // While subscribed, removing the first query would save the cache with the previous viewer's other queries.
@@ -131,7 +158,7 @@ export function createQueryPersistence(queryClient: QueryClient): QueryPersisten
       AsyncStorage.removeItem(QUERY_CACHE_KEY).catch(noop);
       const options = createOptions(viewerScope);
       void persistQueryClientSave(options);
-      unsubscribe = persistQueryClientSubscribe(options);
+      unsubscribe = saveOnChange(options);
     },
     stop: () => unsubscribe(),
   };
