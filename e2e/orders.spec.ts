@@ -17,6 +17,10 @@ test('edits a submitted order, then cancels it', async ({ technicianPage: page, 
   await page.getByLabel('Note (optional)').fill('Side door');
   await clickButton(page, 'Back');
   await clickButton(page, 'Keep editing');
+  const unloadPrompt = page.waitForEvent('dialog');
+  await page.evaluate(() => void setTimeout(() => location.reload()));
+  expect((await unloadPrompt).type()).toBe('beforeunload');
+  await (await unloadPrompt).dismiss();
   await clickButton(page, 'Save changes');
   await expect(page.getByRole('listitem', { name: /^Edited/ })).toContainText('CAP-455R: quantity 2 → 3');
 

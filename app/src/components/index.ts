@@ -32,6 +32,7 @@ export * from './hooks/usePanZoomGesture';
 export * from './hooks/useProgressiveList';
 export * from './hooks/useScrollTargets';
 export * from './hooks/useStableCallback';
+export * from './hooks/useUnloadPrompt';
 export * from './input/Button';
 export * from './input/choice/Chip';
 export * from './input/choice/ChipGroup';

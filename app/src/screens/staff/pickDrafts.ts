@@ -1,6 +1,7 @@
 import { getPickedQty, isOrderOpen, type Order, type OrderLine } from '@coilside/domain';
 import { useEffect } from 'react';
 import { create } from 'zustand';
+import { useUnloadPrompt } from '../../components';
 
 /**
  * A picked quantity that staff have entered but not confirmed. It is not sent per tap, because a lower quantity
@@ -40,11 +41,9 @@ export function usePickDrafts(order: Order): Map<string, number> {
     }));
   }, [order]);
 
-  return new Map(
-    drafts
-      .filter((draft) => draft.orderId === order.id && differsFromOrder(draft, order))
-      .map((draft) => [draft.productId, draft.pickedQty]),
-  );
+  const orderDrafts = drafts.filter((draft) => draft.orderId === order.id && differsFromOrder(draft, order));
+  useUnloadPrompt(orderDrafts.length > 0);
+  return new Map(orderDrafts.map((draft) => [draft.productId, draft.pickedQty]));
 }
 
 export function useHasPickDrafts(orderId: string): boolean {

@@ -1,16 +1,17 @@
 import { type NavigationAction, usePreventRemove } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
-import { ConfirmDialog, ScreenContext } from '../../../components';
+import { ConfirmDialog, ScreenContext, useUnloadPrompt } from '../../../components';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 
 /** A screen above this one can also start the removal, and the dialog must then show over it. */
 const FOCUSED_SCREEN = { isFocused: true, hasTabBar: false };
 
-/** Asks before the screen closes while `hasChanges` is true. */
+/** Asks before the screen closes or the page reloads while `hasChanges` is true. */
 export function DiscardGuard({ hasChanges }: { hasChanges: boolean }): ReactElement {
   const navigation = useAppNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   usePreventRemove(hasChanges, ({ data }) => setBlockedAction(data.action));
+  useUnloadPrompt(hasChanges);
   return (
     <ScreenContext value={FOCUSED_SCREEN}>
       <ConfirmDialog

@@ -1,5 +1,6 @@
 import type { CounterQuestion } from '@coilside/domain';
 import { create } from 'zustand';
+import { useUnloadPrompt } from '../../../components';
 import { registerDeviceData } from '../../../state/deviceData';
 
 interface ReplyDraft {
@@ -34,6 +35,7 @@ export function useReplyDraft({
 }: CounterQuestion): ReplyDraftState {
   const storedDraft = useReplyDrafts((drafts) => drafts[id]);
   const draft = storedDraft ?? { productId: replyPart?.product.id ?? null, note: replyNote, version };
+  useUnloadPrompt(storedDraft !== undefined);
   return {
     draft,
     isEditing: storedDraft !== undefined || repliedAt === null,
