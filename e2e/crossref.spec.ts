@@ -1,7 +1,16 @@
 import { TEST_LOGINS } from '@coilside/dev/sampleData/testLogins';
 import AxeBuilder from '@axe-core/playwright';
 import type { Locator, Page, Route } from '@playwright/test';
-import { doubleTap, expect, fetchOrders, setOffline, signIn, submitSignIn, test } from './support';
+import {
+  captureScreens,
+  doubleTap,
+  expect,
+  fetchOrders,
+  setOffline,
+  signIn,
+  submitSignIn,
+  test,
+} from './support';
 
 const MAX_TAP_COUNT = 8;
 
@@ -15,6 +24,20 @@ const getCards = (page: Page) => page.getByRole('list', { name: 'Replacements' }
 async function expectAccessible(page: Page) {
   const { violations } = await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze();
   expect(violations).toEqual([]);
+}
+
+const measureRowTops = (page: Page) =>
+  getCards(page).evaluateAll((rows) => rows.map((row) => row.getBoundingClientRect().top));
+
+async function openWithOfflineCatalog(page: Page) {
+  const downloads = ['snapshot', 'availability'].map((name) =>
+    page.waitForResponse(`**/api/crossref/${name}`),
+  );
+  await page.goto('/cross-ref');
+  await Promise.all([
+    ...downloads,
+    page.waitForResponse('**/matching-*.js').then((response) => response.finished()),
+  ]);
 }
 
 test('submits a first kit order from Home through a serial in at most 8 taps', async ({ page, backend }) => {
@@ -244,14 +267,7 @@ test("answers a first-time lookup from the device, then applies the server's ans
   technicianPage: page,
   backend,
 }) => {
-  const downloads = ['snapshot', 'availability'].map((name) =>
-    page.waitForResponse(`**/api/crossref/${name}`),
-  );
-  await page.goto('/cross-ref');
-  await Promise.all([
-    ...downloads,
-    page.waitForResponse('**/matching-*.js').then((response) => response.finished()),
-  ]);
+  await openWithOfflineCatalog(page);
   await setOffline(page, true);
 
   await getModelField(page).fill('zr34k5e-p');
@@ -288,15 +304,39 @@ test("answers a first-time lookup from the device, then applies the server's ans
   await getModelField(page).press('Enter');
   await expect(getCards(page).first()).toContainText(/Best nearby.*APG031KAA/);
   await expect(getButton(page, 'look-alikes ruled out')).toBeVisible();
-  const measureRowTops = () =>
-    getCards(page).evaluateAll((rows) => rows.map((row) => row.getBoundingClientRect().top));
-  const expectedTops = await measureRowTops();
+  const expectedTops = await measureRowTops(page);
 
   await (await heldRequest).continue();
   await expect(getButton(page, /APG031KAA.*Ruled out/)).toBeDisabled();
-  expect(await measureRowTops()).toEqual(expectedTops);
+  expect(await measureRowTops(page)).toEqual(expectedTops);
   await getButton(page, 'Sort again').click();
   await expect(getCards(page).filter({ hasText: 'APG031KAA' })).toHaveCount(0);
+});
+
+test('shows three matches on a short phone, and moves none when the server adds a line to each', async ({
+  technicianPage: page,
+}) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await openWithOfflineCatalog(page);
+  const heldRequest = new Promise<Route>(
+    (resolve) => void page.route('**/api/crossref?model=ZP31K5E-PFV*', resolve, { times: 1 }),
+  );
+  await getModelField(page).fill('ZP31K5E-PFV');
+  await getModelField(page).press('Enter');
+  await expect(getButton(page, 'look-alikes ruled out')).toBeVisible();
+  await expect(getCards(page).nth(2)).toBeInViewport();
+  const expectedTops = await measureRowTops(page);
+
+  const route = await heldRequest;
+  const json = await (await route.fetch()).json();
+  for (const match of json.matches) for (const stock of match.inventory) stock.reserved = 1;
+  await route.fulfill({ json });
+  await expect(getCards(page).first()).toContainText(/1\sreserved/);
+  expect(await measureRowTops(page)).toEqual(expectedTops);
+  await captureScreens(page, 'crossref-short-phone');
+
+  await getButton(page, /^What we match on: R-410A · 208-230\sV/).click();
+  await expect(getButton(page, /^Voltage/)).toBeVisible();
 });
 
 test('searches by specs after an unknown model, and explains an empty result', async ({

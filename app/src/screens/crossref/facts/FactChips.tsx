@@ -37,7 +37,7 @@ const HEAT_PUMP_LABELS: Record<string, string> = {
 };
 
 /** Only air conditioning has the fact `heatPump`, so its chip also stands for the fact `application`. */
-function listChipFacts(facts: readonly CrossRefFact[]): CrossRefFact[] {
+export function listChipFacts(facts: readonly CrossRefFact[]): CrossRefFact[] {
   const hasHeatPumpFact = facts.some(({ field }) => field === 'heatPump');
   return facts
     .filter(({ field, isChangeable }) => isChangeable && !(hasHeatPumpFact && field === 'application'))

@@ -7,7 +7,6 @@ import {
   Banner,
   Button,
   Card,
-  joinIdentifiers,
   joinUnits,
   PageHeading,
   ProductRow,
@@ -137,7 +136,7 @@ export function QuestionsView({ lookupParams, response, questions }: QuestionsVi
       <EnteredModelCard params={params} setParams={setParams} response={response} questions={questions} />
       {isRestored && <RestoredAnswersBanner onClear={clearAnswers} />}
       {notices.map((notice) => (
-        <Banner key={notice} message={joinIdentifiers(notice)} />
+        <Banner key={notice} message={notice} />
       ))}
       {originalPart && !response.sourceCompressor?.brand && (
         <Section title="This number in the catalog">

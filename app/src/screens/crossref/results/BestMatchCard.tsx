@@ -17,6 +17,7 @@ import { createStyleHook } from '../../../context/ThemeContext';
 import { useAuth } from '../../../context/useAuth';
 import { MatchBadge, MatchDetails, type MatchItemProps } from './MatchDetails';
 import { PickupStrip, SignInStrip } from './PickupStrip';
+import { useRowHeightLock } from './useRowHeightLock';
 
 interface BestMatchCardProps extends MatchItemProps {
   /** Null once a newer answer would put another match first. */
@@ -43,6 +44,7 @@ export function BestMatchCard({
   onPress,
 }: BestMatchCardProps): ReactElement {
   const styles = useStyles();
+  const { minHeight, onLayout } = useRowHeightLock(row);
   const { hasTradeAccess } = useAuth();
   const { hasLargeText } = useBreakpoint();
   const { match } = row;
@@ -50,7 +52,12 @@ export function BestMatchCard({
 
   return (
     <Card role="listitem" padding="none" gap="none" style={styles.card}>
-      <Touchable disabled={isRuledOut} onPress={onPress} style={styles.target}>
+      <Touchable
+        disabled={isRuledOut}
+        onPress={onPress}
+        onLayout={onLayout}
+        style={[styles.target, { minHeight }]}
+      >
         <Row wrap gap="xs" style={styles.band}>
           <Icon name={title ? 'star' : 'update'} size={18} color="heroAccent" />
           <AppText variant="bodyStrong" color="onHero" style={styles.title}>
@@ -83,7 +90,7 @@ export function BestMatchCard({
               offer={isSaved ? null : match.offer}
             />
           </Row>
-          <MatchDetails row={row} />
+          <MatchDetails row={row} isHeightLocked={minHeight !== undefined} />
         </Stack>
         {hasTradeAccess && <PickupStrip pickup={showsStock ? match.pickup : undefined} isSaved={isSaved} />}
       </Touchable>
@@ -100,7 +107,7 @@ const useStyles = createStyleHook(({ colors, scheme }) => ({
   target: { outlineOffset: -3 },
   band: { paddingVertical: SPACE.xs, paddingHorizontal: SPACE.md, backgroundColor: colors.hero },
   title: { flexGrow: 1 },
-  body: { paddingVertical: SPACE.sm, paddingHorizontal: SPACE.md },
+  body: { flexGrow: 1, paddingVertical: SPACE.sm, paddingHorizontal: SPACE.md },
   name: { flex: 1 },
   model: { fontSize: 19, lineHeight: 24 },
   ruledOut: { textDecorationLine: 'line-through' },

@@ -5,6 +5,7 @@ import { SPACE } from '../../../constants/theme';
 import { createStyleHook } from '../../../context/ThemeContext';
 import { describePickup } from '../../../features/crossref/describePickup';
 import { MatchBadge, MatchDetails, type MatchItemProps } from './MatchDetails';
+import { useRowHeightLock } from './useRowHeightLock';
 
 /** A row under the best match. */
 export function CompactMatchRow({
@@ -15,6 +16,7 @@ export function CompactMatchRow({
   onPress,
 }: MatchItemProps): ReactElement {
   const styles = useStyles();
+  const { minHeight, onLayout } = useRowHeightLock(row);
   const { model, brand, priceCents, pickup } = row.match;
   const { label, color, reservedNote, staleNote } = describePickup(pickup, isSaved, useCurrentMinute());
   const isRuledOut = row.status === 'ruled_out';
@@ -25,7 +27,12 @@ export function CompactMatchRow({
   ]);
 
   return (
-    <Touchable disabled={isRuledOut} onPress={onPress} style={[styles.row, isSelected && styles.selected]}>
+    <Touchable
+      disabled={isRuledOut}
+      onPress={onPress}
+      onLayout={onLayout}
+      style={[styles.row, isSelected && styles.selected, { minHeight }]}
+    >
       <Row wrap gap="none" justify="space-between" align="flex-start">
         <AppText variant="bodySmall" color="textSupporting" style={styles.name}>
           <AppText variant="heading" tabular style={isRuledOut && styles.ruledOut}>
@@ -53,11 +60,11 @@ export function CompactMatchRow({
         )}
       </Row>
       {showsStock && pickupNotes.length > 0 && (
-        <AppText variant="bodySmall" color="warning" align="right">
+        <AppText variant="bodySmall" color="warning" align="right" style={styles.notes}>
           {pickupNotes.join(' · ')}
         </AppText>
       )}
-      <MatchDetails row={row} />
+      <MatchDetails row={row} isHeightLocked={minHeight !== undefined} />
     </Touchable>
   );
 }
@@ -68,5 +75,7 @@ const useStyles = createStyleHook(({ colors }) => ({
   // The basis moves the price to its own line before a model number would break.
   name: { flexGrow: 1, flexBasis: '68%' },
   stock: { maxWidth: '100%' },
+  // Without the row's gap, this line is exactly as high as the ratings that it can displace.
+  notes: { marginTop: -SPACE.xxs },
   ruledOut: { textDecorationLine: 'line-through' },
 }));

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
-import { Banner, joinIdentifiers } from '../../../components';
+import { Banner } from '../../../components';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { RestoredAnswersBanner } from '../facts/RestoredAnswersBanner';
 import type { ResultsViewProps } from './resultsViewProps';
-import { SourceFacts } from './SourceFacts';
 import { WarrantyClaimBanner } from './WarrantyClaimBanner';
 
 /** What the user must know before reading the matches. */
@@ -14,7 +13,6 @@ export function LookupNotices(props: ResultsViewProps): ReactElement {
 
   return (
     <>
-      <SourceFacts {...props} placement="body" />
       {isRestored && <RestoredAnswersBanner onClear={clearAnswers} />}
       {claim && (
         <WarrantyClaimBanner
@@ -23,7 +21,7 @@ export function LookupNotices(props: ResultsViewProps): ReactElement {
         />
       )}
       {response.notices.map((notice) => (
-        <Banner key={notice} message={joinIdentifiers(notice)} />
+        <Banner key={notice} message={notice} />
       ))}
     </>
   );

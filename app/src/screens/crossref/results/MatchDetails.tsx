@@ -2,7 +2,7 @@ import { formatBtuh, formatPartLabel } from '@coilside/domain';
 import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Badge, joinIdentifiers, Row } from '../../../components';
+import { AppText, Badge, joinIdentifiers, Row, Stack } from '../../../components';
 import { CautionList } from '../../../features/crossref/CautionList';
 import { FlammabilityMark } from '../../../features/crossref/FlammabilityMark';
 import { MatchGradeBadge } from '../../../features/crossref/MatchGradeBadge';
@@ -24,9 +24,16 @@ export function MatchBadge({ row: { match, status } }: { row: MatchRow }): React
   return <MatchGradeBadge grade={match.compatibility} />;
 }
 
+interface MatchDetailsProps {
+  row: MatchRow;
+  /** The parent column has a `minHeight`, and the ratings get only the space that its other lines leave. */
+  isHeightLocked: boolean;
+}
+
 /** The lines under a match's grade: its changes, cautions and ratings. */
-export function MatchDetails({ row: { match, reason } }: { row: MatchRow }): ReactElement {
+export function MatchDetails({ row: { match, reason }, isHeightLocked }: MatchDetailsProps): ReactElement {
   const { changeSummary, cautions, capacityBtuh, voltagePhase, refrigerant } = match;
+  const isRuledOut = reason !== undefined;
   const ratings = [
     formatPartLabel(match),
     capacityBtuh && formatBtuh(capacityBtuh),
@@ -35,28 +42,31 @@ export function MatchDetails({ row: { match, reason } }: { row: MatchRow }): Rea
   ];
   return (
     <>
-      {reason === undefined ? (
-        <AppText>{changeSummary}</AppText>
-      ) : (
-        // The invisible summary keeps the row's height, so the rows below stay where they are.
-        <View>
-          <AppText aria-hidden style={styles.invisible}>
-            {changeSummary}
+      <Row gap="xs" align="flex-start">
+        <Stack flex>
+          {/* The invisible summary keeps the row's height, so the rows below stay where they are. */}
+          <AppText aria-hidden={isRuledOut} style={isRuledOut && styles.invisible}>
+            {joinIdentifiers(changeSummary)}
           </AppText>
-          <AppText weight="bold" color="danger" numberOfLines={1} style={StyleSheet.absoluteFill}>
-            {reason}
-          </AppText>
-        </View>
-      )}
+          {isRuledOut && (
+            <AppText weight="bold" color="danger" numberOfLines={1} style={StyleSheet.absoluteFill}>
+              {reason}
+            </AppText>
+          )}
+        </Stack>
+        <FlammabilityMark refrigerant={refrigerant} />
+      </Row>
       <CautionList cautions={cautions} />
-      <Row wrap gap="xs">
+      <View style={isHeightLocked && styles.remainingSpace}>
         <AppText variant="bodySmall" color="textSupporting">
           {joinIdentifiers(compact(ratings).join(' · '))}
         </AppText>
-        <FlammabilityMark refrigerant={refrigerant} />
-      </Row>
+      </View>
     </>
   );
 }
 
-const styles = StyleSheet.create({ invisible: { opacity: 0 } });
+const styles = StyleSheet.create({
+  invisible: { opacity: 0 },
+  remainingSpace: { height: 0, flexGrow: 1, overflow: 'hidden' },
+});

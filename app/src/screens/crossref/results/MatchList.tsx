@@ -59,7 +59,7 @@ export function MatchList({
   const hasCurrentStock = firstItemProps.showsStock && !firstItemProps.isSaved;
   return (
     <>
-      <Stack role="list" aria-label="Replacements">
+      <Stack key={matchRows.listKey} role="list" aria-label="Replacements">
         <BestMatchCard {...firstItemProps} title={firstRowTitle} />
         {otherRows.length > 0 && (
           <Card divided>

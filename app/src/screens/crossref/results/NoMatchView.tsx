@@ -83,6 +83,7 @@ export function NoMatchView(viewProps: ResultsViewProps): ReactElement {
       footer={<AskCounterBar params={params} warrantySerial={lookup.claim?.serial} />}
     >
       <AppText role="status">{joinIdentifiers(response.noMatchReason ?? '')}</AppText>
+      <SourceFacts {...viewProps} placement="body" />
       <LookupNotices {...viewProps} />
       <NotRatedList response={response} />
       {response.excluded.length > 0 && (

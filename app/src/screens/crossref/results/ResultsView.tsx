@@ -18,6 +18,7 @@ import { ComparisonPane } from '../../../features/crossref/comparison/Comparison
 import { AskCounterCard } from '../../../features/questions/AskCounter';
 import { usePullToRefresh } from '../../../features/query/usePullToRefresh';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { CollapsedFacts } from './CollapsedFacts';
 import { LookupNotices } from './LookupNotices';
 import { FIRST_ROW_COUNT, MatchList } from './MatchList';
 import { ResultsHeader } from './ResultsHeader';
@@ -40,7 +41,8 @@ export function ResultsView({
   const { rows, hiddenCount } = matchRows;
   const navigation = useAppNavigation();
   const { isSplit, isTablet } = useBreakpoint();
-  const isTallWindow = useIsTallWindow();
+  // The chips and a footer would leave a short phone room for only one match.
+  const isCompact = !useIsTallWindow() && !isTablet;
   const refreshProps = usePullToRefresh(lookup.query.refetch);
   const { screenProps, registerTarget, scrollToTarget } = useScrollTargets();
   const [hasScrolled, setHasScrolled] = useState(false);
@@ -74,6 +76,11 @@ export function ResultsView({
   );
   const list = (
     <Stack>
+      {isCompact ? (
+        <CollapsedFacts {...viewProps} action={checkFitAction} />
+      ) : (
+        <SourceFacts {...viewProps} placement="body" />
+      )}
       <LookupNotices {...viewProps} />
       {comparedMatch && <Button variant="outline" size="small" {...checkFitAction} />}
       {rows.length > 0 ? (
@@ -113,7 +120,7 @@ export function ResultsView({
   const footer = (
     <ActionBar>
       <Row>
-        {moreCount > 0 && !hasScrolled && !isTablet && isTallWindow && (
+        {moreCount > 0 && !hasScrolled && !isTablet && (
           <Button
             variant="outline"
             icon="expand-more"
@@ -130,7 +137,7 @@ export function ResultsView({
       {...screenProps}
       {...refreshProps}
       header={header}
-      footer={footer}
+      footer={isCompact ? undefined : footer}
       onScroll={() => setHasScrolled(true)}
     >
       {list}

@@ -1,6 +1,6 @@
 import { formatCalendarDate, isLifetimeCoverage } from '@coilside/domain';
 import type { ReactElement } from 'react';
-import { Banner, joinIdentifiers } from '../../../components';
+import { Banner } from '../../../components';
 import type { WarrantyClaim } from '../../../features/crossref/useWarrantyClaims';
 
 interface WarrantyClaimBannerProps {
@@ -23,7 +23,7 @@ export function WarrantyClaimBanner({
   return originalPart ? (
     <Banner
       {...bannerProps}
-      message={joinIdentifiers(`Part to claim: ${originalPart.partNo}`)}
+      message={`Part to claim: ${originalPart.partNo}`}
       onPress={() => onOpenPart(originalPart.id)}
     />
   ) : (

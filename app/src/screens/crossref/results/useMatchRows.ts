@@ -13,6 +13,8 @@ export const ROWS_PER_PAGE = 8;
 export interface MatchRows {
   /** Empty until the store list has loaded or failed, because the order depends on it. */
   rows: MatchRow[];
+  /** Changes whenever the rows are ordered anew, and so may move. */
+  listKey: string;
   matchCount: number;
   /** The number of matches that have no row yet. */
   hiddenCount: number;
@@ -45,6 +47,7 @@ export function useMatchRows({ request, query, response, savedStatus }: Lookup):
   const viewerScope = useSessionStore(selectViewerScope);
   const now = useCurrentMinute();
   const [order, setOrder] = useState<MatchOrder>('today');
+  const [sortCount, setSortCount] = useState(0);
   const key = JSON.stringify([request, viewerScope, originLabel, stores.length > 0]);
   const [storedState, setState] = useState(createListState(key));
   const state = storedState.key === key ? storedState : createListState(key);
@@ -78,6 +81,7 @@ export function useMatchRows({ request, query, response, savedStatus }: Lookup):
 
   return {
     rows,
+    listKey: `${key}:${sortCount}`,
     matchCount,
     hiddenCount: Math.max(0, matchCount - rows.filter(({ status }) => status !== 'ruled_out').length),
     order,
@@ -91,6 +95,7 @@ export function useMatchRows({ request, query, response, savedStatus }: Lookup):
     nearbyStores,
     sortRows(newOrder) {
       setOrder(newOrder);
+      setSortCount(sortCount + 1);
       setState({ ...state, shownMatches: [] });
     },
     showMoreRows: () => setState({ ...state, rowCount: rows.length + ROWS_PER_PAGE }),
