@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CONTROL_HEIGHT, RADIUS, SPACE, TONES, type Tone } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
+import { joinIdentifiers } from '../catalog/joinIdentifiers';
 import { useBreakpoint } from '../hooks/useBreakpoint';
 import { Button, type Action } from '../input/Button';
 import { Touchable } from '../input/Touchable';
@@ -36,12 +37,12 @@ export function Banner({ tone = 'info', icon, title, message, action, onPress }:
       <Stack flex gap="none" style={styles.text}>
         {!!title && (
           <AppText variant="bodyStrong" color={isAccent ? 'textHeading' : foreground}>
-            {title}
+            {joinIdentifiers(title)}
           </AppText>
         )}
         {!!message && (
           <AppText variant="bodySmall" color={isAccent ? 'textSupporting' : foreground}>
-            {message}
+            {joinIdentifiers(message)}
           </AppText>
         )}
         {hasLargeText && <Stack align="flex-start">{actionButton}</Stack>}

@@ -10,6 +10,7 @@ import {
   type TextVariant,
 } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
+import { joinIdentifiers } from '../catalog/joinIdentifiers';
 import { AppText } from '../display/AppText';
 import { Icon, type IconName } from '../display/Icon';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -98,7 +99,7 @@ export function Button({
         align="center"
       >
         {!!prefix && <AppText weight="medium">{prefix} </AppText>}
-        {label}
+        {joinIdentifiers(label)}
       </AppText>
     </Touchable>
   );

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { CONTROL_HEIGHT, SPACE, type ColorName } from '../../constants/theme';
 import { createStyleHook } from '../../context/ThemeContext';
+import { joinIdentifiers } from '../catalog/joinIdentifiers';
 import { AppText } from '../display/AppText';
 import { Icon, type IconName } from '../display/Icon';
 import { useBreakpoint } from '../hooks/useBreakpoint';
@@ -12,7 +13,7 @@ export interface ListRowProps extends ViewProps {
   title: ReactNode;
   titleColor?: ColorName;
   subtitle?: ReactNode;
-  /** A plain leading glyph. Use `leading` for a tile. */
+  /** A plain leading glyph, omitted with large text. Use `leading` for a tile. */
   icon?: IconName;
   leading?: ReactNode;
   /** Secondary text at the right edge. */
@@ -53,15 +54,15 @@ export function ListRow({
   const rowStyle = [styles.row, selected && styles.highlighted, disabled && styles.disabled, style];
   const content = (
     <>
-      {icon && <Icon name={icon} size={22} color={titleColor ?? secondaryColor} />}
+      {icon && !hasLargeText && <Icon name={icon} size={22} color={titleColor ?? secondaryColor} />}
       {leading}
       <Stack flex gap="none">
         <AppText variant="bodyStrong" color={titleColor}>
-          {title}
+          {joinIdentifiers(title)}
         </AppText>
         {!!subtitle && (
           <AppText variant="bodySmall" color={secondaryColor}>
-            {subtitle}
+            {joinIdentifiers(subtitle)}
           </AppText>
         )}
         {children}

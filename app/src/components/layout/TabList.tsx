@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { CONTROL_HEIGHT, RADIUS, SPACE } from '../../constants/theme';
 import { createStyleHook } from '../../context/ThemeContext';
 import { AppText } from '../display/AppText';
@@ -22,6 +22,9 @@ export interface TabListProps<Key extends string> {
   onSelect: (key: Key) => void;
 }
 
+/** In a narrower window, such as a phone's browser at 200% zoom, only the active tab has room for its label. */
+const MIN_WIDTH_FOR_ALL_LABELS = 310;
+
 /** The tabs of `TabBar` and `NavigationRail`. */
 export function TabList<Key extends string>({
   items,
@@ -30,6 +33,7 @@ export function TabList<Key extends string>({
   orientation,
 }: TabListProps<Key> & { orientation: 'horizontal' | 'vertical' }): ReactElement {
   const styles = useStyles();
+  const showsAllLabels = useWindowDimensions().width >= MIN_WIDTH_FOR_ALL_LABELS;
   return (
     <View
       role="tablist"
@@ -49,20 +53,29 @@ export function TabList<Key extends string>({
             onPress={() => onSelect(key)}
             style={[styles.tab, orientation === 'horizontal' && styles.horizontalTab]}
           >
-            <View collapsable={false} style={[styles.indicator, isActive && styles.activeIndicator]}>
+            <View
+              collapsable={false}
+              style={[
+                styles.indicator,
+                !showsAllLabels && styles.narrowIndicator,
+                isActive && styles.activeIndicator,
+              ]}
+            >
               <Icon name={icon} color={color} />
               <CountBadge value={badge} />
             </View>
-            <AppText
-              variant="bodySmall"
-              weight="bold"
-              color={color}
-              numberOfLines={1}
-              adjustsFontSizeToFit
-              maxFontSizeMultiplier={1.3}
-            >
-              {label}
-            </AppText>
+            {(showsAllLabels || isActive) && (
+              <AppText
+                variant="bodySmall"
+                weight="bold"
+                color={color}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                maxFontSizeMultiplier={1.3}
+              >
+                {label}
+              </AppText>
+            )}
           </Touchable>
         );
       })}
@@ -89,5 +102,6 @@ const useStyles = createStyleHook(({ colors }) => ({
     justifyContent: 'center',
     borderRadius: RADIUS.full,
   },
+  narrowIndicator: { width: 'auto', alignSelf: 'stretch' },
   activeIndicator: { backgroundColor: colors.accentTint },
 }));

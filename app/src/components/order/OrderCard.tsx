@@ -1,6 +1,8 @@
 import { formatItemCount, type OrderSummary } from '@coilside/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { joinIdentifiers } from '../catalog/joinIdentifiers';
+import { joinUnits } from '../catalog/joinUnits';
 import { ProductTile } from '../catalog/ProductTile';
 import { AppText } from '../display/AppText';
 import { Icon } from '../display/Icon';
@@ -39,9 +41,7 @@ export function OrderCard({ order, onPress }: { order: OrderSummary; onPress: ()
         <ProductTile product={firstLine ?? {}} size={56} />
         <Stack flex gap="none">
           <AppText variant="bodyStrong">{poName || `Order ${number}`}</AppText>
-          <AppText variant="bodySmall" numberOfLines={2}>
-            {describeContents(order)}
-          </AppText>
+          <AppText variant="bodySmall">{joinIdentifiers(joinUnits(describeContents(order)))}</AppText>
           <AppText variant="bodySmall" weight="bold" color="textSupporting">
             {storeName} ·{' '}
             {state === 'picked_up' ? formatPickedCount(order.fulfillment) : formatItemCount(totals.itemCount)}

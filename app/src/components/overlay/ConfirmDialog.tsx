@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { joinIdentifiers } from '../catalog/joinIdentifiers';
 import { AppText } from '../display/AppText';
 import { Banner } from '../display/Banner';
 import { Button } from '../input/Button';
@@ -50,7 +51,7 @@ export function ConfirmDialog({
         </>
       }
     >
-      {!!message && <AppText color="textSupporting">{message}</AppText>}
+      {!!message && <AppText color="textSupporting">{joinIdentifiers(message)}</AppText>}
       {children}
       {!!error && <Banner tone="danger" message={error} />}
     </Dialog>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { BORDER_WIDTH, CONTROL_HEIGHT, MAX_WIDTH, RADIUS, SPACE } from '../../constants/theme';
 import { createStyleHook } from '../../context/ThemeContext';
+import { joinIdentifiers } from '../catalog/joinIdentifiers';
 import { AppText } from '../display/AppText';
 import { Icon } from '../display/Icon';
 import { Button } from '../input/Button';
@@ -23,7 +24,7 @@ export function Toast({ message, tone = 'success', action }: ToastOptions): Reac
     <Row gap="none" style={styles.toast}>
       <Icon name={TONE_ICONS[tone]} size={22} color={tone} />
       <AppText role="alert" variant="bodyStrong" style={styles.message}>
-        {message}
+        {joinIdentifiers(message)}
       </AppText>
       {action && <Button variant="text" label={action.label} onPress={handleActionPress} />}
       <IconButton icon="close" label="Dismiss" color="textSecondary" onPress={hideToast} />

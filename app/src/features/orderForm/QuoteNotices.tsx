@@ -31,7 +31,7 @@ export function CompressorCountBanner({ lines }: { lines: readonly RequestedLine
     <Banner
       tone="warning"
       title={`${compressorCount} compressors in this order`}
-      message={joinIdentifiers(`${formatPartNos(compressorLines)}. For one unit, keep only one.`)}
+      message={`${formatPartNos(compressorLines)}. For one unit, keep only one.`}
     />
   );
 }
@@ -76,7 +76,7 @@ export function QuoteNotices(props: QuoteNoticesProps): ReactElement {
           tone="warning"
           icon="sell"
           title={repricedLines.length === 1 ? 'A price changed' : `${repricedLines.length} prices changed`}
-          message={joinIdentifiers(`Check ${formatPartNos(repricedLines)} before you order.`)}
+          message={`Check ${formatPartNos(repricedLines)} before you order.`}
         />
       )}
     </>

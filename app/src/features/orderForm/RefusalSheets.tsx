@@ -14,7 +14,6 @@ import {
   Button,
   Card,
   formatStoreSummary,
-  joinIdentifiers,
   ListRow,
   PriceText,
   ProductTile,
@@ -161,7 +160,7 @@ export function PriceChangeSheet({
                   <PriceText priceCents={unitPriceCents} />
                 </PricesHiddenContext>
               }
-              subtitle={joinIdentifiers(line ? `${partNo} · ${line.product.description}` : partNo)}
+              subtitle={line ? `${partNo} · ${line.product.description}` : partNo}
             />
           );
         })}

@@ -1,6 +1,6 @@
 import type { Order } from '@coilside/domain';
 import type { ReactNode } from 'react';
-import { Banner, joinIdentifiers } from '../../components';
+import { Banner } from '../../components';
 import { useCartStore } from '../../state/cart';
 import { dismissUnsentChanges } from '../../state/cartRequest';
 
@@ -14,7 +14,7 @@ export function UnsentChangesBanner({ order }: { order: Order }): ReactNode {
     <Banner
       tone="warning"
       title="Your last changes are not in this order"
-      message={joinIdentifiers(sentences.join('\n'))}
+      message={sentences.join('\n')}
       action={{ label: 'OK', onPress: () => dismissUnsentChanges(order.id) }}
     />
   );

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import {
   Card,
   IconButton,
-  joinIdentifiers,
   ListRow,
   type ListRowProps,
   useBreakpoint,
@@ -14,13 +13,7 @@ import { useExternalActions } from '../../features/stores/useExternalActions';
 /** With large text, a phone number needs the width of the icons. */
 function FactRow({ text, icon, ...rowProps }: ListRowProps & { text: string }): ReactElement {
   const { hasLargeText } = useBreakpoint();
-  return (
-    <ListRow
-      {...rowProps}
-      {...(hasLargeText ? { chevron: false } : { icon })}
-      subtitle={joinIdentifiers(text)}
-    />
-  );
+  return <ListRow {...rowProps} {...(hasLargeText ? { chevron: false } : { icon })} subtitle={text} />;
 }
 
 /** The address, the pickup note, and the phone numbers that the header does not show. */

@@ -17,7 +17,7 @@ export function OrderLineRow({
   return (
     <ListRow
       leading={<ProductTile product={line} />}
-      title={joinIdentifiers(joinUnits(description))}
+      title={joinUnits(description)}
       subtitle={
         <>
           {joinIdentifiers(`${qty} × ${partNo}`)}

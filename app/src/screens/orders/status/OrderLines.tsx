@@ -15,7 +15,6 @@ import {
   Card,
   formatEventTime,
   IconTile,
-  joinIdentifiers,
   ListRow,
   PaymentNote,
   Row,
@@ -103,7 +102,7 @@ export function OrderLines({ order, remainder }: OrderLinesProps): ReactElement 
       {remainderOrderId !== null && (
         <ListRow
           leading={<IconTile icon="link" size={32} />}
-          title={joinIdentifiers(`The rest is on Order ${getNextOrderNumber(order.number)}`)}
+          title={`The rest is on Order ${getNextOrderNumber(order.number)}`}
           style={styles.link}
           onPress={() => openOrder(remainderOrderId)}
         />

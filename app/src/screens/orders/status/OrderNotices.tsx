@@ -1,6 +1,6 @@
 import { describePick, isOrderOpen, type Order } from '@coilside/domain';
 import type { ReactElement } from 'react';
-import { Banner, joinIdentifiers } from '../../../components';
+import { Banner } from '../../../components';
 import { isFullyBackordered } from '../../../features/orders/orderText';
 import { UnsentChangesBanner } from '../UnsentChangesBanner';
 import { SubstituteOffer } from './SubstituteOffer';
@@ -35,18 +35,14 @@ function OpenOrderNotices({ order }: { order: Order }): ReactElement {
         />
       )}
       {shortTexts.length > 0 && (
-        <Banner
-          tone="danger"
-          title={`${store.name} came up short`}
-          message={joinIdentifiers(shortTexts.join('\n'))}
-        />
+        <Banner tone="danger" title={`${store.name} came up short`} message={shortTexts.join('\n')} />
       )}
       {backorderTexts.length > 0 && !isFullyBackordered(order) && (
         <Banner
           tone="warning"
           icon="hourglass-top"
           title="Not everything is in stock"
-          message={joinIdentifiers(`On backorder: ${backorderTexts.join(', ')}`)}
+          message={`On backorder: ${backorderTexts.join(', ')}`}
         />
       )}
     </>

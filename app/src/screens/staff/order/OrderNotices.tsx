@@ -1,6 +1,6 @@
 import { getNextOrderNumber, hasUnreviewedEdit, type Order } from '@coilside/domain';
 import type { ReactElement } from 'react';
-import { Banner, joinIdentifiers } from '../../../components';
+import { Banner } from '../../../components';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 
 export function OrderNotices({ order }: { order: Order }): ReactElement {
@@ -31,7 +31,7 @@ export function OrderNotices({ order }: { order: Order }): ReactElement {
           tone="warning"
           icon="edit"
           title="The customer edited this order"
-          message={joinIdentifiers(changes.join('\n'))}
+          message={changes.join('\n')}
         />
       )}
       {order.overdue && (
