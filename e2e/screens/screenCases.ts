@@ -81,7 +81,7 @@ export const SCREEN_CASES: Record<keyof (TabParamList & StackParamList), [Screen
   CrossRefResults: [
     { path: `/cross-ref/results?${CROSS_REF_QUERY}`, readyText: 'APG031KAA' },
     { variant: 'question', viewer: 'guest', path: '/cross-ref/results?model=ZP31K5E', readyText: '460' },
-    { variant: 'no match', path: '/cross-ref/results?model=ZP31K5E-TFE', readyText: 'No match within 10%' },
+    { variant: 'no match', path: '/cross-ref/results?model=CF09K6E-PFV', readyText: 'No match within 10%' },
   ],
   CheckFit: [{ path: `/cross-ref/fit?${CROSS_REF_QUERY}&suctionIn=0.75`, readyText: /now direct/ }],
   ChangeOutKit: [{ path: getKitPath, readyText: '$722.20' }],

@@ -92,7 +92,7 @@ export function listRowLines(lines: readonly RecognizedLine[], span: Span): Reco
 }
 
 /** Returns where the value of `label` may be, likeliest first: later in its line, to its right, or under it. */
-export function listValueSpans(lines: readonly RecognizedLine[], label: Span): Span[] {
+function listValueSpans(lines: readonly RecognizedLine[], label: Span): Span[] {
   const remainder = { ...createLineSpan(label.line), start: label.end };
   const neighbors = listNeighbors(lines, label);
   const right = minBy(

@@ -30,7 +30,7 @@ function EntryCard(): ReactElement {
       <HeroCard {...cardProps} padding="sm" gap="md" style={styles.card}>
         <ProductIllustration name="compressor" />
         <Stack flex gap="none">
-          <AppText variant="heading">{TITLE}</AppText>
+          <AppText variant="heading">{TITLE.replace(' ', '\n')}</AppText>
           <AppText variant="bodySmall">{SUBTITLE}</AppText>
         </Stack>
         <View style={styles.cameraSpace} />

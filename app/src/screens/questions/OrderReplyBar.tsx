@@ -26,7 +26,7 @@ export function OrderReplyBar({
   const claim = useWarrantyClaims(params)(product.partNo);
   // A question that consists of a photo alone is no valid lookup, and a kit needs one without open questions.
   const lookup = crossRefQuerySchema.safeParse(question.lookup).data;
-  const hasKit = useCrossRefQuery((fit && lookup) ?? null).data?.status === 'resolved';
+  const hasKit = useCrossRefQuery((fit && lookup) ?? null).data?.questions.length === 0;
 
   function addPart(): void {
     addToCart([{ product, qty: 1, lookup, warrantySerial }], {
