@@ -40,7 +40,7 @@ export function listReadCharacters({ text, span }: Omit<ModelText, 'score'>): Re
   });
 }
 
-/** The cost of overruling `character` without any evidence for another reading. */
+/** The cost of an edit to `character` that recognition offers no evidence for. It grows with `probability`. */
 function getEditCost({ probability }: ReadCharacter): number {
   return Math.min(MIN_SUBSTITUTION_COST - Math.log(Math.max(0, 1 - probability)), MAX_EDIT_COST);
 }

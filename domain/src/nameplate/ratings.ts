@@ -24,7 +24,7 @@ export interface PrintedRatings {
   lra?: Located<number>;
 }
 
-/** A missing rating leads to a question, and a wrong one can lead to a wrong compressor. */
+/** A rating with a less certain digit is dropped: the user is then asked, while a misread one would pass unseen. */
 const MIN_DIGIT_PROBABILITY = 0.7;
 /** Any other number is a misreading, a pressure or an inverter's range. */
 const RATED_VOLTS =
@@ -93,7 +93,8 @@ function isAt60Hz(lines: readonly RecognizedLine[], { value, span }: Located<str
     ...listRowLines(lines, span).map(({ text }) => text),
   ];
   const [frequency] = compact(rowTexts.map((text) => FREQUENCY_PATTERN.exec(text.trim())?.[0]));
-  // A tilted row can take its neighbor's 60, so such a rating counts only with the frequency in its own line.
+  // In a tilted photo, `rowTexts` can include the "60 Hz" of the next row. So a voltage that is typical of 50 Hz
+  // counts only if its own line states the frequency.
   if (VOLTAGE_AT_50_HZ_PATTERN.test(value) && !FREQUENCY_PATTERN.test(span.line.text)) return false;
   return frequency === undefined || frequency.includes('6');
 }

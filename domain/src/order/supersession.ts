@@ -72,8 +72,9 @@ export function isSoldOut(product: StockedProduct): boolean {
 }
 
 /**
- * Returns what "Add to order" adds for `product`, or null when nothing can be had. The successor takes over when
- * the store has only that, or when no store has `product`. A compressor's does not: the cross-reference checks its fit.
+ * Returns what "Add to order" adds for `product`, or null when nothing can be had. That is the successor when
+ * the store has only the successor, or when no store has `product`. It is never a compressor's successor, whose
+ * fit only the cross-reference checks.
  */
 export function selectPartToOrder(product: StockedProduct): StockedProduct | null {
   const successor = product.kind === 'compressor' ? null : product.successor;

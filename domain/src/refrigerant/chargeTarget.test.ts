@@ -52,7 +52,7 @@ it.each([
   ],
   [
     { outdoorTemp: 35, wetBulbTemp: 20, units: 'metric' },
-    { status: 'available', value: 7.7, tolerance: 2.8, verdict: null },
+    { status: 'available', value: 7.7, tolerance: 2.8, comparison: null },
   ],
 ])('evaluates %j as %j', (changes, expected) => {
   expect(evaluateTarget({ temperature: null, ...changes })).toEqual(expected);
@@ -66,8 +66,8 @@ it.each([
   [64, 42, 'near_saturation'],
 ])(
   'at 95 °F outdoors and %d °F wet bulb, a %d °F suction line is %s',
-  (wetBulbTemp, temperature, verdict) => {
-    expect(evaluateTarget({ outdoorTemp: 95, wetBulbTemp, temperature })).toMatchObject({ verdict });
+  (wetBulbTemp, temperature, comparison) => {
+    expect(evaluateTarget({ outdoorTemp: 95, wetBulbTemp, temperature })).toMatchObject({ comparison });
   },
 );
 
@@ -76,8 +76,8 @@ it.each([
   [10, 33, 'within'],
   [10, 33.1, 'below'],
   [2, 40.5, 'below'],
-])('with a plate target of %d °F, a %d °F liquid line is %s', (targetSubcooling, temperature, verdict) => {
-  expect(evaluateTarget({ kind: 'subcooling', targetSubcooling, temperature })).toMatchObject({ verdict });
+])('with a plate target of %d °F, a %d °F liquid line is %s', (targetSubcooling, temperature, comparison) => {
+  expect(evaluateTarget({ kind: 'subcooling', targetSubcooling, temperature })).toMatchObject({ comparison });
 });
 
 it('saves the target inputs with a reading', () => {

@@ -16,7 +16,7 @@ const INPUT_RANGES_F: Record<TargetField, InputRange> = {
 };
 
 /** `near_saturation` is a superheat that is within the tolerance, but under `MIN_SAFE_SUPERHEAT_F`. */
-export type TargetVerdict = 'below' | 'near_saturation' | 'within' | 'above';
+export type TargetComparison = 'below' | 'near_saturation' | 'within' | 'above';
 
 export interface TargetBand {
   value: number;
@@ -29,8 +29,8 @@ export type ChargeTarget =
   | ({ status: 'out_of_range'; field: TargetField } & InputRange)
   /** The table's superheat would be under `MIN_SAFE_SUPERHEAT_F`. */
   | { status: 'too_low' }
-  /** `verdict` is null until the calculation has a result. */
-  | ({ status: 'available'; verdict: TargetVerdict | null } & TargetBand);
+  /** `comparison` is null until the calculation has a result. */
+  | ({ status: 'available'; comparison: TargetComparison | null } & TargetBand);
 
 /** Interpolates between the whole numbers around `position`. If one has no value, it returns the nearer one's. */
 function interpolateValue(
@@ -57,7 +57,10 @@ function convertDifference(differenceF: number, { units }: CalculationInput): nu
   return round(convertQuantity('temperatureDifference', differenceF, 'imperial', units), 1);
 }
 
-function getVerdict(calculation: Calculation, { value, tolerance }: TargetBand): TargetVerdict | null {
+function getTargetComparison(
+  calculation: Calculation,
+  { value, tolerance }: TargetBand,
+): TargetComparison | null {
   if (calculation.status !== 'complete') return null;
   const { input, isNegative } = calculation;
   const result = round(calculation.result, 1);
@@ -72,7 +75,7 @@ function getVerdict(calculation: Calculation, { value, tolerance }: TargetBand):
 function compareWithTarget(calculation: Calculation, targetF: number, toleranceF: number): ChargeTarget {
   const { input } = calculation;
   const band = { value: convertDifference(targetF, input), tolerance: convertDifference(toleranceF, input) };
-  return { status: 'available', ...band, verdict: getVerdict(calculation, band) };
+  return { status: 'available', ...band, comparison: getTargetComparison(calculation, band) };
 }
 
 /** Compares a superheat with the table for a fixed orifice, or a subcooling with the target on a TXV unit's plate. */

@@ -26,8 +26,9 @@ export function findPickupStore(
 }
 
 /**
- * Returns, for each reason, the nearest store that has everything and was passed over for `pickupStore`. A
- * farther store counts only if `pickupStore` lacks something. Pass `stores` nearest first.
+ * Of the stores that have everything but were passed over for `pickupStore`, returns the nearest closed one and
+ * the nearest without curbside. A farther store counts only if `pickupStore` lacks something.
+ * Pass `stores` nearest first.
  */
 export function listSkippedStores(
   stores: readonly NearbyStore[],

@@ -102,7 +102,8 @@ async function analyzeAfterLargeChange(
 
 /**
  * Imports a CSV, TSV or xlsx file in one transaction. Throws an ImportError when the file is refused. It can take
- * minutes and keeps the event loop busy, so `pool` must have no statement timeout, and the thread no requests.
+ * minutes and keeps the event loop busy, so `pool` must have no statement timeout, and the calling process
+ * must not serve requests.
  */
 export async function importFile({
   pool,

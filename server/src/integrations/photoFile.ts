@@ -16,13 +16,13 @@ async function openImage(file: Uint8Array): Promise<Sharp> {
   return sharp(file, { autoOrient: true, failOn: 'none', limitInputPixels: false });
 }
 
-function rejectDamagedImage(): never {
+function rejectCorruptImage(): never {
   throw new ApiError(415, 'unsupported_image', 'The body must be a JPEG, PNG or WebP image, but is damaged');
 }
 
 /** Rejects unless `file` is a supported image within the pixel limit. It reads only the header. */
 export async function assertPhoto(file: Buffer): Promise<void> {
-  const contentType = (await fileTypeFromBuffer(file).catch(rejectDamagedImage))?.mime;
+  const contentType = (await fileTypeFromBuffer(file).catch(rejectCorruptImage))?.mime;
   if (!PHOTO_CONTENT_TYPES.includes(contentType ?? '')) {
     const received = contentType ?? `${file.length} bytes of another kind`;
     throw new ApiError(
@@ -31,7 +31,7 @@ export async function assertPhoto(file: Buffer): Promise<void> {
       `The body must be a JPEG, PNG or WebP image, received ${received}`,
     );
   }
-  const { width, height } = await (await openImage(file)).metadata().catch(rejectDamagedImage);
+  const { width, height } = await (await openImage(file)).metadata().catch(rejectCorruptImage);
   if (width * height > MAX_PHOTO_PIXEL_COUNT) {
     const detail = `The image must have at most ${MAX_PHOTO_MEGAPIXELS} megapixels, received ${width} x ${height}`;
     throw new ApiError(413, 'image_too_large', detail);
@@ -48,5 +48,5 @@ export async function reducePhoto(file: Uint8Array, options: ResizeOptions = {})
 
 /** Encodes only the pixels of `file` as a new JPEG, which leaves out the location and all other metadata. */
 export async function stripPhoto(file: Buffer): Promise<Buffer> {
-  return (await reducePhoto(file, { withoutEnlargement: true })).jpeg().toBuffer().catch(rejectDamagedImage);
+  return (await reducePhoto(file, { withoutEnlargement: true })).jpeg().toBuffer().catch(rejectCorruptImage);
 }

@@ -30,7 +30,7 @@ export async function emailStaleStock(context: ServerContext): Promise<void> {
   const now = clock.getTime();
   const staleStores = (await listStockAges(context)).items.filter(({ isStale }) => isStale);
   await deleteStaleStockEmailsExcept(database, listCodes(staleStores));
-  // With a nightly file, a store is stale for a moment before each import.
+  // `lacksFullCount` waits longer than `isStale`, so a nightly file that is a few minutes late sends no email.
   const lateStores = staleStores.filter(({ countedAt }) => lacksFullCount(countedAt, now));
   if (lateStores.length === 0) return;
   for (const { email } of await selectManagers(database)) {

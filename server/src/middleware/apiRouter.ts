@@ -23,7 +23,10 @@ const NO_BYTES = Buffer.alloc(0);
 const readJsonBody = promisify(json({ limit: MAX_BODY_SIZE }));
 const getOpenApiDocument = once(() => buildOpenApiDocument(ROUTES));
 
-/** The counter must see its orders, and a load balancer must not drop a server that can still take them. */
+/**
+ * Chooses the route's connection pool. Staff reads and /health use the pool of writes, so that a flood of searches
+ * neither hides orders from the counter nor makes a load balancer drop the server.
+ */
 function classifyRoute({ method, path, access }: Route): RequestKind {
   if (method !== 'get' || access === 'staff' || path === '/health') return 'write';
   return access === 'public' ? 'publicRead' : 'signedInRead';

@@ -84,7 +84,8 @@ export async function updateOrder(
       ...(lines && {
         ...summarizeLines(lines, values.state),
         stockHeldSince: hasReservedStock(lines) ? sql`coalesce(stock_held_since, ${now})` : null,
-        // `fulfillment` is the value before this update, so the last match is the one that ends the backorder.
+        // SQL reads `fulfillment` as it was before this update. So each change to an order with a backorder writes
+        // `now`, and the last one to do so is the change that fills it.
         backorderFilledAt: sql`
           CASE WHEN (fulfillment->>'backorderedQty')::integer > 0 THEN ${now} ELSE backorder_filled_at END`,
       }),

@@ -3,8 +3,9 @@ import { sql } from 'kysely';
 import type { Database, DatabaseTransaction } from '../database/connection';
 
 /**
- * Records that staff did not find `shortQty` reserved units, unless the count is too low to promise any of them
- * again. Call it before those units are released. Requires `lockStock`.
+ * Records that staff did not find `shortQty` reserved units, so that the count is not promised again. It records
+ * nothing if the other reservations take the whole count anyway. Call it before those units are released.
+ * Requires `lockStock`.
  */
 export async function upsertShortage(
   transaction: DatabaseTransaction,

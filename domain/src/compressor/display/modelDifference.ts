@@ -37,15 +37,17 @@ export function findModelDifference(typedText: string, model: string): ModelDiff
   const typedCharacters = listCharacters(typedText);
   let row = [EMPTY_ALIGNMENT, ...typedCharacters.map(() => EMPTY_ALIGNMENT)];
 
-  for (const expected of listCharacters(model)) {
-    const modelIndexes = [expected.index];
+  for (const modelCharacter of listCharacters(model)) {
+    const modelIndexes = [modelCharacter.index];
     const nextRow = [addEdit(row[0], { modelIndexes })];
-    for (const [column, typed] of typedCharacters.entries()) {
-      const typedIndexes = [typed.index];
+    for (const [column, typedCharacter] of typedCharacters.entries()) {
+      const typedIndexes = [typedCharacter.index];
       const diagonal = row[column] ?? EMPTY_ALIGNMENT;
       nextRow.push(
         selectCheapest([
-          typed.value === expected.value ? diagonal : addEdit(diagonal, { typedIndexes, modelIndexes }),
+          typedCharacter.value === modelCharacter.value
+            ? diagonal
+            : addEdit(diagonal, { typedIndexes, modelIndexes }),
           addEdit(row[column + 1], { modelIndexes }),
           addEdit(nextRow[column], { typedIndexes }),
         ]),

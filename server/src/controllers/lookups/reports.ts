@@ -10,7 +10,7 @@ import type { Viewer } from '../viewer';
 import { evaluateCrossReference, evaluateSearch, WITHOUT_TEXT } from './outcomes';
 import { getPeriod } from './period';
 
-/** Rows per day and kind. The lower limit leaves room for customers and staff, whatever others send. */
+/** Rows of `lookup_counts` per day and kind. Once it has `other` rows, only customers and staff can add more. */
 const MAX_DAILY_ROW_COUNTS = { trade: 2000, other: 300 };
 
 /** Counts a lookup with the outcome that the server itself finds. A client's repeat within an hour is not counted. */

@@ -22,7 +22,10 @@ import { createConflictError } from './conflict';
 import type { NewOrderEvent } from './events';
 import { assertNoShortages, assertQtyWithinLine } from './lines';
 
-/** Fewer units than are reserved record a shortage. More must be this order's to take, and can end a shortage. */
+/**
+ * A `pickedQty` below the line's reserved quantity records a shortage. One above it must be covered by the order's
+ * own claim on counted stock, or by `allowUncounted`, and ends the shortage if it includes all missing units.
+ */
 async function reconcileStock(
   lockedOrder: LockedOrder,
   line: OrderLine,

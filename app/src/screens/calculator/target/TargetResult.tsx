@@ -29,7 +29,7 @@ function describeNextStep(calculation: Calculation): TargetNotice {
   return { tone: 'info', title: 'Take a steady reading', message };
 }
 
-/** The result inside a gauge, above the verdict. Large text does not fit in the dial, and replaces it. */
+/** The result inside a gauge, above its comparison with the target. Large text does not fit in the dial, and replaces it. */
 export function TargetResult({ calculation }: { calculation: Calculation }): ReactElement {
   const styles = useStyles();
   const { hasLargeText } = useBreakpoint();

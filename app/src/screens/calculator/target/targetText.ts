@@ -11,7 +11,7 @@ import {
   type ChargeTarget,
   MIN_SAFE_SUPERHEAT_F,
   type TargetBand,
-  type TargetVerdict,
+  type TargetComparison,
 } from '@coilside/domain/refrigerant';
 import { round } from 'es-toolkit';
 import { FIELD_LABELS } from '../calculationText';
@@ -22,15 +22,15 @@ export interface TargetNotice {
   message: string;
 }
 
-const VERDICT_TITLES: Record<TargetVerdict, string> = {
+const COMPARISON_TITLES: Record<TargetComparison, string> = {
   below: 'Below target',
   near_saturation: 'In range, but low',
   within: 'On target',
   above: 'Above target',
 };
 
-function explainVerdict(verdict: TargetVerdict, isSuperheat: boolean): string {
-  switch (verdict) {
+function explainComparison(comparison: TargetComparison, isSuperheat: boolean): string {
+  switch (comparison) {
     case 'within':
       return 'If the unit has its own charging chart, go by that one.';
     case 'near_saturation':
@@ -51,7 +51,7 @@ export function formatTarget({ value, tolerance }: TargetBand, units: Units): st
   return `Target ${value} ± ${tolerance} ${UNIT_SYMBOLS[units].temperatureDifference}`;
 }
 
-/** Returns the verdict, or why there is no target. Returns null while an input is missing. */
+/** Returns the comparison with the target, or why there is no target. Returns null while an input is missing. */
 export function describeTarget(target: ChargeTarget, { kind, units }: CalculationInput): TargetNotice | null {
   switch (target.status) {
     case 'incomplete':
@@ -74,10 +74,10 @@ export function describeTarget(target: ChargeTarget, { kind, units }: Calculatio
     }
     case 'available':
       return (
-        target.verdict && {
-          tone: target.verdict === 'within' ? 'success' : 'warning',
-          title: VERDICT_TITLES[target.verdict],
-          message: explainVerdict(target.verdict, kind === 'superheat'),
+        target.comparison && {
+          tone: target.comparison === 'within' ? 'success' : 'warning',
+          title: COMPARISON_TITLES[target.comparison],
+          message: explainComparison(target.comparison, kind === 'superheat'),
         }
       );
   }

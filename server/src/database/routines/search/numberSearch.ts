@@ -119,7 +119,7 @@ BEGIN
   IF length(query_key) >= 8 AND cardinality(matches) > 0 THEN RETURN matches; END IF;
   infix_matches := match_key_infix(query_key, key_limit);
   IF length(query_key) >= 6 AND cardinality(infix_matches) > 0 THEN RETURN matches || infix_matches; END IF;
-  -- Five infixes go before the typos, so that the first ten rows hold some of each.
+  -- Only five of infix_matches precede the typo matches, so that the first ten rows hold some of each.
   matches := matches || infix_matches[:5] || match_key_typo(query_key, key_limit) || infix_matches[6:];
   RETURN CASE WHEN cardinality(matches) > 0 THEN matches ELSE match_trimmed_key(query_key, key_limit) END;
 END $$;

@@ -79,9 +79,8 @@ export async function dropTruncatedStores(run: ImportRun, stores: ListedStore[])
 }
 
 /**
- * Whether a store that gets partial files lacks its nightly snapshot at `time`.
- * A partial file lists a part when the ERP invoices
- * it, which can be before the pickup; only the next snapshot then releases the reservation.
+ * Whether a store that gets partial files lacks its nightly snapshot at `time`. A partial file lists a part when
+ * the ERP invoices it, which can be before the pickup; only the next snapshot then releases the reservation.
  */
 export function lacksFullCount(fullCountAt: string | null, time: Date): boolean {
   return !fullCountAt || differenceInHours(time, fullCountAt) >= MAX_FULL_COUNT_AGE_HOURS;
