@@ -1,4 +1,5 @@
 import { orderSummarySchema } from '@coilside/domain';
+import { addMinutes } from 'date-fns';
 import { describe, expect, test } from 'vitest';
 import { deleteExpiredRows } from '../src/jobs/deleteExpiredRows';
 import { createTestAccount, createTestProduct, createTestUser, setTestStock } from './support/fixtures';
@@ -193,9 +194,22 @@ describe('reservations', () => {
     expect(await scenario.getReservedCount()).toBe(2);
     await recountStock(scenario, new Date(pickedUpAt.getTime() + 1));
     expect(await scenario.getReservedCount()).toBe(1);
+    await setTestStock(server, scenario.product, scenario.store, 9, addMinutes(pickedUpAt, 61));
     await deleteExpiredRows(server.context);
     const query = server.database.selectFrom('reservations').where('storeId', '=', scenario.store.id);
     expect(await query.select('orderId').execute()).toEqual([{ orderId: openOrder.id }]);
+  });
+
+  test('a released pickup is reserved again by a count that may have been read before it', async () => {
+    const { createOrderInState, getReservedCount, product, store } = await createOrderScenario(server);
+    const pickedUpAt = (await createOrderInState('picked_up')).updatedAt;
+    await setTestStock(server, product, store, 0, addMinutes(pickedUpAt, 1));
+    expect(await getReservedCount()).toBe(0);
+    await deleteExpiredRows(server.context);
+
+    const snapshot = { storeId: store.id, countedAt: addMinutes(pickedUpAt, 5), marginMinutes: 10 };
+    await server.database.insertInto('stockSnapshots').values(snapshot).execute();
+    expect(await getReservedCount()).toBe(1);
   });
 });
 

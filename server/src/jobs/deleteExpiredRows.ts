@@ -2,6 +2,7 @@ import { subDays } from 'date-fns';
 import type { ServerContext } from '../context';
 import { deleteExpiredLookupCounts } from '../controllers/lookups/reports';
 import { SESSION_IDLE_DAYS } from '../controllers/sessions';
+import { MAX_MARGIN_MINUTES } from '../importers/kinds/inventory/countTime';
 import { deleteExpiredPhotos } from '../models/counterQuestions';
 import { deleteNotificationsBefore } from '../models/notifications';
 import { deleteRecountedReservations } from '../models/reservations';
@@ -17,6 +18,6 @@ export async function deleteExpiredRows(context: ServerContext): Promise<void> {
   await deleteSessionsIdleSince(database, subDays(now, SESSION_IDLE_DAYS));
   await deleteNotificationsBefore(database, subDays(now, NOTIFICATION_RETENTION_DAYS));
   await deleteExpiredPhotos(database, now);
-  await deleteRecountedReservations(database);
+  await deleteRecountedReservations(database, MAX_MARGIN_MINUTES);
   await deleteExpiredLookupCounts(context);
 }

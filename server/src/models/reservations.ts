@@ -40,11 +40,17 @@ export async function deleteReservations(
   await sql`DELETE FROM reservations WHERE order_id = ANY (${orderIds})`.execute(transaction);
 }
 
-/** Deletes the reservations that `list_stock_levels` no longer counts: those recounted after their pickup. */
-export async function deleteRecountedReservations(database: Database): Promise<void> {
+/**
+ * Deletes the reservations that `list_stock_levels` no longer counts: those recounted after their pickup. It keeps
+ * the last `maxMarginMinutes` of them, because a later count with a wider margin makes them count again.
+ */
+export async function deleteRecountedReservations(
+  database: Database,
+  maxMarginMinutes: number,
+): Promise<void> {
   await sql`
     DELETE FROM reservations
-    WHERE picked_up_at < (
+    WHERE picked_up_at + make_interval(mins => ${maxMarginMinutes}) < (
       SELECT pickup_cutoff_at FROM list_stock_levels(reservations.product_id) stock
       WHERE stock.store_id = reservations.store_id)
   `.execute(database);

@@ -11,8 +11,9 @@ export interface CountTime {
 const MAX_CLOCK_SKEW_MS = 5 * 60_000;
 /** The time that an ERP may take from reading the quantities to closing the file. */
 const EXPORT_MARGIN_MINUTES = 10;
-/** Also covers the time until a schedule first imports the file. */
+/** A file dated in the future counts from its first import, which a schedule may run this long after the export. */
 const POSTDATED_FILE_MARGIN_MINUTES = 60;
+export const MAX_MARGIN_MINUTES = Math.max(EXPORT_MARGIN_MINUTES, POSTDATED_FILE_MARGIN_MINUTES);
 
 /**
  * Returns when the file was first imported, if its modification time was in the future then. That time holds for
