@@ -192,3 +192,17 @@ test("sells a superseded part's remaining stock, never backorders it, and quotes
   });
   await postOrder().expect(201);
 });
+
+test('a backorder that an edit starts waits behind the existing ones', async () => {
+  const { createOrderInState, patchOrder, buildLines, countStock, getOrder } = await createOrderScenario(
+    server,
+    { onHand: 1 },
+  );
+  const editedOrder = await createOrderInState('submitted');
+  const waitingOrder = await createOrderInState('submitted', { allowBackorder: true });
+  await patchOrder(editedOrder, { lines: buildLines(2), allowBackorder: true }).expect(200);
+
+  await countStock(2);
+  expect((await getOrder(waitingOrder.id)).lines).toMatchObject([{ backorderedQty: 0 }]);
+  expect((await getOrder(editedOrder.id)).lines).toMatchObject([{ qty: 2, backorderedQty: 1 }]);
+});

@@ -163,8 +163,11 @@ export async function buildSubmittedLines(scope: OrderTransaction, input: LineIn
   return lines.map((line) => {
     const { agreedLine, qty, lookup, warrantySerial } = line;
     const backorderedQty = calculateShortQty(line);
-    return agreedLine
-      ? applyQtyEdit({ ...agreedLine, lookup, warrantySerial }, { qty, backorderedQty })
-      : { ...line, backorderedQty, orderedAt: now.toISOString() };
+    if (!agreedLine) return { ...line, backorderedQty, orderedAt: now.toISOString() };
+
+    // A backorder that this edit starts must not take arriving stock from those that already wait.
+    const startsBackorder = agreedLine.backorderedQty === 0 && backorderedQty > 0;
+    const orderedAt = startsBackorder ? now.toISOString() : agreedLine.orderedAt;
+    return applyQtyEdit({ ...agreedLine, lookup, warrantySerial, orderedAt }, { qty, backorderedQty });
   });
 }
