@@ -38,6 +38,9 @@ function createContext(decimalMark = 'point') {
 describe('cell parsers', () => {
   it.each([
     ['cleanCellText', ' ="00123" ', '00123'],
+    ['cleanCellText', "'-96.6", '-96.6'],
+    ['cleanCellText', "'+1 972 555 0100", '+1 972 555 0100'],
+    ['cleanCellText', "'A' coil", "'A' coil"],
     ['cleanCellText', 'Cafe\u0301\u00a0unit\0\0', 'Café unit'],
     ['parseBoolean', 'Y', true],
     ['parseBoolean', 'FALSE', false],

@@ -25,6 +25,8 @@ export function cleanCellText(rawText: string): string {
     .replace(/[\t\p{Zs}]/gu, ' ')
     // Exports write ="0012" or '0012 to keep a spreadsheet from dropping the zeros.
     .replace(/^="([^"]*)"$|^'(\d+)$/, '$1$2')
+    // Our own downloads write '-96.6 or '+1 972 555 0100, so that a spreadsheet does not evaluate the cell.
+    .replace(/^'(?=[=+\-@])/, '')
     .trim();
   if (/(?!\n)[\p{Control}\p{Surrogate}]/u.test(text)) throw new CellError('holds a control character');
   if (/^#(N\/A|NAME\?|[A-Z/0]+!|#{3,})$/.test(text)) {
