@@ -2,6 +2,7 @@ import { isOrderInFulfillment, isOrderOpen } from '@coilside/domain';
 import { groupBy, uniq } from 'es-toolkit';
 import type { ServerContext } from '../context';
 import { deleteAccountRequests } from '../models/accountRequests';
+import { anonymizeAccountRequestEntries } from '../models/auditEntries';
 import { insertPickupRecords } from '../models/erpOrders';
 import { deleteStaffOrderNotifications, lockRecipients } from '../models/notifications';
 import { lockUnfinishedOrders, updateOrder } from '../models/orders';
@@ -50,6 +51,7 @@ export function deleteOwnUser(context: ServerContext, { user }: Viewer): Promise
     await insertPickupRecords(transaction, user.id);
     // `decideAccountRequest` locks the request and then its recipient; the same sequence here avoids a deadlock.
     await deleteAccountRequests(transaction, user.id);
+    await anonymizeAccountRequestEntries(transaction, user.email);
     // `deleteUser` waits for any transaction that notifies this user. Locking the user as a recipient now, in
     // sorted order with the staff, keeps that wait from becoming a deadlock.
     await lockRecipients(transaction, uniq([user.id, ...notices.flatMap((notice) => notice.recipientIds)]));

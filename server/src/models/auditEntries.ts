@@ -11,6 +11,20 @@ export async function insertAuditEntry(
   await database.insertInto('auditEntries').values({ actor, summary }).execute();
 }
 
+/** Names an account request in a summary, in the form that `anonymizeAccountRequestEntries` finds. */
+export function describeAccountRequest(requester: string): string {
+  return `the request of ${requester} for account`;
+}
+
+/** Removes a deleted user's `email` from the decisions on their account requests. */
+export async function anonymizeAccountRequestEntries(database: Database, email: string): Promise<void> {
+  const text = describeAccountRequest(email);
+  await sql`
+    UPDATE audit_entries SET summary = replace(summary, ${text}, ${describeAccountRequest('a deleted user')})
+    WHERE strpos(summary, ${text}) > 0
+  `.execute(database);
+}
+
 /** Filters a table with an `actor` column. Without `source`, every row passes. */
 export function buildSourceCondition(source: ChangeSource | undefined): RawBuilder<boolean> {
   if (!source) return sql`true`;

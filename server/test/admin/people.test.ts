@@ -135,3 +135,20 @@ test('pages accounts by name, also where names repeat', async () => {
     'P3',
   ]);
 });
+
+test("the audit log keeps a decision on a deleted user's request, without the email", async () => {
+  const manager = await createTestManager(server);
+  const user = await createTestUser(server);
+  await user.client.put('/me/account').send({ customerAccountNo: '9090' }).expect(200);
+  const { items } = (await manager.client.get('/admin/account-requests')).body;
+  const { id } = items.find(({ email }) => email === user.email);
+  await manager.client
+    .post(`/admin/account-requests/${id}/decision`)
+    .send({ decision: 'decline' })
+    .expect(204);
+
+  await user.client.delete('/me').expect(204);
+  expect(await listAuditSummaries(manager)).toEqual([
+    'Declined the request of a deleted user for account 9090',
+  ]);
+});

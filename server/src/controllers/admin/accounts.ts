@@ -19,6 +19,7 @@ import {
   selectMemberships,
   updateAccount,
 } from '../../models/accounts';
+import { describeAccountRequest } from '../../models/auditEntries';
 import { applyAccountDecision } from '../accounts';
 import { createPage } from '../pagination';
 import type { Viewer } from '../viewer';
@@ -116,6 +117,6 @@ export async function decideAnyAccountRequest(
     (transaction) =>
       applyAccountDecision(context, transaction, { id: user.id, staffStoreId: null }, requestId, decision),
     ({ email, accountNo }) =>
-      `${decision === 'approve' ? 'Approved' : 'Declined'} the request of ${email} for account ${accountNo}`,
+      `${decision === 'approve' ? 'Approved' : 'Declined'} ${describeAccountRequest(email)} ${accountNo}`,
   );
 }
