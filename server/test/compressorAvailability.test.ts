@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { insertImport } from '../src/models/imports';
 import {
   createTestAccount,
   createTestProduct,
@@ -50,4 +51,16 @@ test('reuses the stock for a minute, and states when it was read', async () => {
   const { readAt, stock } = await fetchAvailability();
   expect(stock).toMatchObject([{ counts: { [compressor.id]: [5, 1] } }]);
   expect(Date.parse(readAt) - Date.parse(firstResponse.readAt)).toBeGreaterThanOrEqual(60_000);
+});
+
+test('reads the stock again at once after an import', async () => {
+  await fetchAvailability();
+  await setTestStock(server, compressor, garland, 7, COUNTED_AT);
+  await insertImport(server.database, {
+    kind: 'inventory',
+    fileName: 'stock.csv',
+    actor: null,
+    state: 'imported',
+  });
+  expect((await fetchAvailability()).stock[0].counts[compressor.id][0]).toBe(7);
 });

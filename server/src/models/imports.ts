@@ -194,3 +194,14 @@ export function selectStoreCodes(database: Database): Promise<{ code: string; na
     .orderBy('name')
     .execute();
 }
+
+/** Counts the stock imports in the history, so the result changes when any process commits one. */
+export async function countStockImports(database: Database): Promise<number> {
+  const { count } = await database
+    .selectFrom('imports')
+    .select(sql<number>`count(*)::integer`.as('count'))
+    .where('kind', '=', 'inventory')
+    .where('state', '=', 'imported')
+    .executeTakeFirstOrThrow();
+  return count;
+}
