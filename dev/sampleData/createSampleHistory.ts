@@ -31,10 +31,10 @@ const COMPRESSOR_LOOKUPS: [model: string, dailyCount: number, refrigerant?: stri
 
 const MISSED_SEARCHES: [q: string, dailyCount: number][] = [
   ['pookie', 2],
-  ['S1-324-36074', 1.4],
+  ['TRCFD405', 1.4],
   ['sniffer', 1],
   ['squirrel cage', 0.8],
-  ['B13707-38', 0.7],
+  ['ICM492', 0.7],
   ['doghouse', 0.6],
   ['gooseneck', 0.5],
 ];

@@ -63,7 +63,9 @@ test('a continued search replaces its beginning', async () => {
 
 test.each([
   'AB1234CD',
+  'AB-1234-CD',
   'S/N: AB1234CD',
+  'blower for AB-1234-CD',
   'blower for ab1234cd',
   'NAC14030A,AB1234CD',
   'ZP31K5E-PFV AB1234CD',

@@ -48,7 +48,7 @@ export function ProductsSection(): ReactElement {
             columns={[
               {
                 header: 'Number',
-                className: 'min-w-48',
+                className: 'min-w-52',
                 renderCell: ({ id, partNo }) => <CellLink to={`/catalog/products/${id}`}>{partNo}</CellLink>,
               },
               {

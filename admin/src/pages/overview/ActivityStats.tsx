@@ -34,7 +34,7 @@ export function ActivityStats({ activity }: Pick<TrendProps, 'activity'>): React
   const missedCount = totals ? totals.lookupCount - totals.matchedCount : 0;
   const curbWaitText = totals?.curbWaitMinutes?.toFixed(1);
   return (
-    <div className="grid grid-cols-2 gap-4 xl:grid-cols-4">
+    <div className="grid grid-cols-2 gap-4 xl:grid-cols-[repeat(4,auto)]">
       <StatCard
         label="Orders"
         icon={ReceiptText}

@@ -33,7 +33,7 @@ export function OverviewPage(): ReactElement {
       actions={<PeriodFilters />}
     >
       <ActivityStats activity={data} />
-      <div className="grid gap-4 xl:grid-cols-[minmax(0,1fr)_22.5rem]">
+      <div className="grid gap-4 xl:grid-cols-[minmax(0,1fr)_21rem]">
         <Card isFlush title="Orders and curb wait">
           <QueryState query={activity}>{({ days }) => <ActivityChart days={days} />}</QueryState>
         </Card>

@@ -46,7 +46,7 @@ function ImportPrompt({ stores }: { stores: StockAge[] }): ReactNode {
   return (
     <div className="m-2 flex items-center justify-between gap-2 rounded-xl bg-warning-tint py-1.5 pr-1.5 pl-3">
       <p className="text-sm font-bold wrap-anywhere text-warning">
-        {isOnlyStore ? `${store.storeName} needs` : `${stores.length} stores need`} a stock file
+        {isOnlyStore ? `${store.storeName} needs` : `${stores.length} stores need`} a file
       </p>
       <ButtonLink to={`/imports/new?${params}`}>Import stock</ButtonLink>
     </div>

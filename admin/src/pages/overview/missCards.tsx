@@ -63,7 +63,7 @@ export function MissedCompressorsCard({ query, actions }: MissCardProps): ReactE
             columns={[
               { header: 'Model', className: 'min-w-40 wrap-anywhere', renderCell: ({ model }) => model },
               { header: 'Refrigerant', renderCell: (miss) => <RefrigerantCell {...miss} /> },
-              { header: 'Why', renderCell: ({ outcome }) => OUTCOME_LABELS[outcome] },
+              { header: 'Why', className: 'text-sm', renderCell: ({ outcome }) => OUTCOME_LABELS[outcome] },
               {
                 header: 'Count',
                 align: 'right',
