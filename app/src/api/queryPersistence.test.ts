@@ -78,7 +78,9 @@ it('keeps stores and promotions for a year of restarts, and other results for a 
 });
 
 it('does not store a query with isPersisted: false', async () => {
-  await (await startCache('first')).fetchValue('position', () => 'latitude', { isPersisted: false });
+  const { fetchValue } = await startCache('first');
+  await fetchValue('position', () => 'latitude', { isPersisted: false });
+  await fetchValue('price', () => 1850);
   await flushWrites();
   expect(await AsyncStorage.getItem(QUERY_CACHE_KEY)).not.toContain('latitude');
 });
