@@ -58,6 +58,7 @@ export * from './layout/ActionBar';
 export * from './layout/AppHeader';
 export * from './layout/Card';
 export { ContentColumn } from './layout/ContentColumn';
+export * from './layout/ControlRow';
 export * from './layout/Divider';
 export * from './layout/HeroCard';
 export * from './layout/HeroHeader';

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { AppText } from '../display/AppText';
 import { IconTile } from '../display/IconTile';
+import { useBreakpoint } from '../hooks/useBreakpoint';
 import { useCurrentMinute } from '../hooks/useCurrentMinute';
 import { Button } from '../input/Button';
 import { Divider } from '../layout/Divider';
@@ -26,6 +27,10 @@ export function StoreSummaryCard({
   children,
 }: StoreSummaryCardProps): ReactElement {
   const now = useCurrentMinute();
+  const { hasLargeText } = useBreakpoint();
+  const changeButton = onChange && (
+    <Button variant="text" label="Change" aria-label="Change store" onPress={onChange} />
+  );
   return (
     <HeroCard gap="md">
       <Row gap="md">
@@ -34,8 +39,9 @@ export function StoreSummaryCard({
           <AppText variant="heading">{title}</AppText>
           <AppText variant="bodySmall">{formatStoreSummary(store, now)}</AppText>
         </Stack>
-        {onChange && <Button variant="text" label="Change" aria-label="Change store" onPress={onChange} />}
+        {!hasLargeText && changeButton}
       </Row>
+      {hasLargeText && changeButton}
       {!!children && <Divider />}
       {children}
     </HeroCard>

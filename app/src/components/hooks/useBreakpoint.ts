@@ -2,6 +2,8 @@ import { useWindowDimensions } from 'react-native';
 import { BREAKPOINTS, SPACE } from '../../constants/theme';
 
 interface Breakpoint {
+  /** Under 290, such as a phone's browser at 200% zoom: two controls do not fit side by side. */
+  isNarrow: boolean;
   /** From 600: sheets are dialogs. */
   isTablet: boolean;
   /** From 768: three columns fit. */
@@ -23,6 +25,7 @@ export function useBreakpoint(): Breakpoint {
   const { width, fontScale } = useWindowDimensions();
   const isTablet = width >= BREAKPOINTS.tablet;
   return {
+    isNarrow: width < MIN_SCALED_WIDTH,
     isTablet,
     hasColumns: width >= BREAKPOINTS.columns,
     isSplit: width >= BREAKPOINTS.split,

@@ -13,6 +13,7 @@ import { useTheme } from '../../context/ThemeContext';
 import { joinIdentifiers } from '../catalog/joinIdentifiers';
 import { AppText } from '../display/AppText';
 import { Icon, type IconName } from '../display/Icon';
+import { useBreakpoint } from '../hooks/useBreakpoint';
 import { Touchable, type TouchableProps } from './Touchable';
 
 export interface Action {
@@ -67,6 +68,7 @@ export function Button({
   ...touchableProps
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
+  const { hasLargeText, isNarrow } = useBreakpoint();
   const { foreground, background } = VARIANT_COLORS[variant];
   const { textVariant, iconSize } = SIZE_METRICS[size];
   const disabledColor = background ? 'textSupporting' : 'textSecondary';
@@ -80,7 +82,11 @@ export function Button({
         styles.button,
         { minHeight: CONTROL_HEIGHT[size] },
         background
-          ? [styles.contained, { backgroundColor: colors[disabled ? 'border' : background] }]
+          ? [
+              styles.contained,
+              hasLargeText && styles.tightPadding,
+              { backgroundColor: colors[disabled ? 'border' : background] },
+            ]
           : styles.text,
         variant === 'outline' && {
           borderWidth: BORDER_WIDTH.regular,
@@ -91,7 +97,7 @@ export function Button({
       ]}
     >
       {loading && <ActivityIndicator aria-hidden color={colors[labelColor]} />}
-      {!loading && icon && <Icon name={icon} size={iconSize} color={labelColor} />}
+      {!loading && !isNarrow && icon && <Icon name={icon} size={iconSize} color={labelColor} />}
       <AppText
         variant={prefix ? 'bodyStrong' : textVariant}
         weight={prefix ? 'extraBold' : undefined}
@@ -117,6 +123,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.card,
   },
   contained: { paddingHorizontal: SPACE.md },
+  tightPadding: { paddingHorizontal: SPACE.xs },
   // A text button has no horizontal padding, so its focus ring is drawn outside it.
   text: { outlineOffset: SPACE.xs },
   flex: { flex: 1 },

@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CONTROL_HEIGHT, SPACE } from '../../constants/theme';
 import { AppText } from '../display/AppText';
 import type { IconName } from '../display/Icon';
 import { Logo } from '../display/Logo';
+import { useBreakpoint } from '../hooks/useBreakpoint';
 import { Button } from '../input/Button';
 import { IconButton } from '../input/IconButton';
 import { ContentColumn } from './ContentColumn';
@@ -35,9 +36,6 @@ export interface AppHeaderProps {
   children?: ReactNode;
 }
 
-/** In a narrower window, such as a phone's browser at 200%, the buttons would make the title break mid-word. */
-const MIN_SINGLE_ROW_WIDTH = 290;
-
 export function AppHeader({
   variant = 'standard',
   title = variant === 'brand' ? 'Coilside' : undefined,
@@ -47,8 +45,10 @@ export function AppHeader({
 }: AppHeaderProps): ReactElement {
   const { top: topInset } = useSafeAreaInsets();
   const isSearch = variant === 'search';
-  const { width } = useWindowDimensions();
-  const isStacked = width < MIN_SINGLE_ROW_WIDTH && actions.length > 0 && !isSearch;
+  const { isNarrow } = useBreakpoint();
+  const isTitleHidden = isSearch || (isNarrow && variant === 'brand');
+  // Beside the buttons, the title would break mid-word.
+  const isStacked = isNarrow && actions.length > 0 && !isSearch;
   const titleRow = (
     <Row>
       {variant === 'brand' && <Logo size={34} />}
@@ -56,7 +56,7 @@ export function AppHeader({
         <AppText
           headingLevel={1}
           variant={variant === 'standard' ? 'heading' : 'title'}
-          style={isSearch && styles.hiddenTitle}
+          style={isTitleHidden && styles.hiddenTitle}
         >
           {title}
         </AppText>
@@ -74,7 +74,7 @@ export function AppHeader({
         {onBack && <IconButton icon="arrow-back" label="Back" onPress={onBack} style={styles.back} />}
         <Stack flex>{!isStacked && titleRow}</Stack>
         {actions.length > 0 && (
-          <Row gap="none" style={styles.actions}>
+          <Row gap="none" style={[styles.actions, isStacked && styles.stackedActions]}>
             {actions.map(({ icon, showLabel, badge, ...action }, index) =>
               icon && !showLabel ? (
                 <IconButton key={index} {...action} icon={icon} badge={badge} />
@@ -85,7 +85,7 @@ export function AppHeader({
                   variant="text"
                   icon={icon}
                   color={icon && 'textHeading'}
-                  style={styles.textAction}
+                  style={!isStacked && styles.textAction}
                 />
               ),
             )}
@@ -104,5 +104,6 @@ const styles = StyleSheet.create({
   hiddenTitle: { position: 'absolute', width: 1, height: 1, overflow: 'hidden' },
   back: { marginLeft: -SPACE.md },
   actions: { marginLeft: SPACE.sm, marginRight: -SPACE.md },
+  stackedActions: { marginLeft: 0 },
   textAction: { paddingHorizontal: SPACE.md },
 });

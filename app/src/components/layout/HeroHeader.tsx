@@ -3,6 +3,7 @@ import { useContext, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { RADIUS, SPACE } from '../../constants/theme';
 import { createStyleHook, ThemeScope } from '../../context/ThemeContext';
+import { joinIdentifiers } from '../catalog/joinIdentifiers';
 import { AppText } from '../display/AppText';
 import { useBreakpoint } from '../hooks/useBreakpoint';
 import { AppHeader, type AppHeaderProps } from './AppHeader';
@@ -51,7 +52,7 @@ export function HeroHeader({
                 <AppText headingLevel={2} variant={hasLargeText ? 'heading' : 'title'} tabular selectable>
                   {headline}
                 </AppText>
-                {!!subtitle && <AppText variant="bodySmall">{subtitle}</AppText>}
+                {!!subtitle && <AppText variant="bodySmall">{joinIdentifiers(subtitle)}</AppText>}
               </Stack>
               {!!illustration && !hasLargeText && <View style={styles.illustration}>{illustration}</View>}
             </Row>

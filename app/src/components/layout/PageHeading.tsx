@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { RADIUS, SPACE } from '../../constants/theme';
 import { createStyleHook } from '../../context/ThemeContext';
+import { joinIdentifiers } from '../catalog/joinIdentifiers';
 import { AppText } from '../display/AppText';
 import { Stack } from './Stack';
 
@@ -17,7 +18,7 @@ export function PageHeading({ overline, title, description }: PageHeadingProps):
     <Stack gap="xxs" style={styles.heading}>
       {!!overline && (
         <AppText variant="overline" color="accentText">
-          {overline}
+          {joinIdentifiers(overline)}
         </AppText>
       )}
       <AppText headingLevel={1} variant="title">

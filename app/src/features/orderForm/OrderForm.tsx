@@ -12,9 +12,9 @@ import { parseOrderConflict } from '../../api/orders';
 import {
   ActionBar,
   AppText,
+  ControlRow,
   OfflineBanner,
   PaymentNote,
-  Row,
   Screen,
   Stack,
   SubtotalText,
@@ -110,7 +110,7 @@ export function OrderForm(props: OrderFormProps): ReactElement {
             getPartNo={(id) => input.lines.find(({ product }) => product.id === id)?.product.partNo}
             onRetry={() => sender.resendOrder()}
           />
-          <Row gap="md">
+          <ControlRow gap="md">
             <Stack flex>
               {!isSessionExpired && <PoNameField details={input} onChange={changeDetails} />}
             </Stack>
@@ -120,7 +120,7 @@ export function OrderForm(props: OrderFormProps): ReactElement {
                 <AppText variant="bodySmall">Before tax</AppText>
               </Stack>
             )}
-          </Row>
+          </ControlRow>
           {renderMainAction(sender)}
         </ActionBar>
       }

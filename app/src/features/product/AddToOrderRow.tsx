@@ -1,6 +1,6 @@
 import { type ProductAvailability, selectPartToOrder } from '@coilside/domain';
 import { type ReactElement, useState } from 'react';
-import { Button, Row, Stepper } from '../../components';
+import { Button, ControlRow, Stepper } from '../../components';
 import type { WarrantyClaim } from '../crossref/useWarrantyClaims';
 import { useAddToCart } from '../orders/useAddToCart';
 import { useStoreProduct } from './useStoreProduct';
@@ -18,7 +18,7 @@ export function AddToOrderRow({ claim, ...props }: AddToOrderRowProps): ReactEle
   const addToCart = useAddToCart();
   const [qty, setQty] = useState(1);
   return (
-    <Row>
+    <ControlRow>
       <Stepper size="medium" value={qty} onChange={setQty} />
       <Button
         flex
@@ -32,6 +32,6 @@ export function AddToOrderRow({ claim, ...props }: AddToOrderRowProps): ReactEle
           })
         }
       />
-    </Row>
+    </ControlRow>
   );
 }

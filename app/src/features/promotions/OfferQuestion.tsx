@@ -1,7 +1,7 @@
 import { noop } from 'es-toolkit';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useUpdateUserMutation } from '../../api/auth';
-import { AppText, Button, Card, IconTile, Row, Stack, useToast } from '../../components';
+import { AppText, Button, Card, ControlRow, IconTile, Row, Stack, useToast } from '../../components';
 import { useRuntime } from '../../context/RuntimeContext';
 import { useAuth } from '../../context/useAuth';
 import { usePushRegistration } from '../notifications/usePushRegistration';
@@ -37,7 +37,7 @@ export function OfferQuestion(): ReactNode {
         </Stack>
       </Row>
       <ErrorBanner error={mutation.error} />
-      <Row align="stretch">
+      <ControlRow align="stretch">
         <Button flex size="small" variant="outline" label="No thanks" onPress={() => setIsVisible(false)} />
         <Button
           flex
@@ -47,7 +47,7 @@ export function OfferQuestion(): ReactNode {
           loading={mutation.isPending}
           onPress={() => mutation.mutate({ notifyPromos: true }, { onSuccess: confirmOptIn })}
         />
-      </Row>
+      </ControlRow>
     </Card>
   );
 }

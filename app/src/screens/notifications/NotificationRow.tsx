@@ -7,6 +7,7 @@ import {
   formatEventTime,
   type IconName,
   IconTile,
+  joinIdentifiers,
   ListRow,
   useCurrentMinute,
 } from '../../components';
@@ -37,8 +38,8 @@ export function NotificationRow({ notification }: { notification: UserNotificati
         chevron={read && target !== null}
         onPress={target ? () => openNotificationTarget(navigation, target) : undefined}
       >
-        <AppText variant="bodySmall" color="textPrimary" numberOfLines={3}>
-          {body}
+        <AppText variant="bodySmall" color="textPrimary">
+          {joinIdentifiers(body)}
         </AppText>
         <AppText variant="bodySmall">{formatEventTime(createdAt, now)}</AppText>
       </ListRow>

@@ -1,7 +1,7 @@
 import type { Calculation } from '@coilside/domain/refrigerant';
 import { type ReactElement, useDeferredValue } from 'react';
 import { StyleSheet } from 'react-native';
-import { AppText, type CardProps, HeroCard, Row, Stack } from '../../../components';
+import { AppText, type CardProps, HeroCard, Row, Stack, useBreakpoint } from '../../../components';
 import { HazardBadge } from '../../../features/refrigerants/SafetyBadge';
 import { explainResult, RESULT_TITLES } from '../calculationText';
 import { TargetResult } from '../target/TargetResult';
@@ -24,10 +24,11 @@ function ResultStatus({ calculation, size }: ResultFiguresProps): ReactElement {
 function PlottedResult({ calculation }: { calculation: Calculation }): ReactElement {
   // The figures answer a keystroke first; the plot follows in an interruptible render.
   const plottedCalculation = useDeferredValue(calculation);
+  const { isNarrow } = useBreakpoint();
   return (
     <>
       <ResultStatus calculation={calculation} size="large" />
-      <SaturationPlot calculation={plottedCalculation} />
+      {!isNarrow && <SaturationPlot calculation={plottedCalculation} />}
     </>
   );
 }

@@ -1,6 +1,6 @@
 import { formatItemCount, type KitCategory, type KitSummary } from '@coilside/domain';
 import type { ReactElement } from 'react';
-import { ActionBar, AppText, Button, PriceText, Row, Stack } from '../../../components';
+import { ActionBar, AppText, Button, ControlRow, PriceText, Stack } from '../../../components';
 import { useArePricesHidden } from '../../../context/PricesHiddenContext';
 import { useAuth } from '../../../context/useAuth';
 import { usePriceLabel } from '../../../features/account/usePriceLabel';
@@ -58,7 +58,7 @@ export function AddKitBar({ summary, lookup, onBlocked }: AddKitBarProps): React
   return (
     <ActionBar>
       {hasTradeAccess && (
-        <Row>
+        <ControlRow>
           <Stack flex gap="none">
             <AppText color="textSupporting">
               {formatItemCount(products.length)}
@@ -74,7 +74,7 @@ export function AddKitBar({ summary, lookup, onBlocked }: AddKitBarProps): React
             )}
           </Stack>
           <PriceText variant="title" priceCents={totalCents} />
-        </Row>
+        </ControlRow>
       )}
       <Button
         variant={blockingCategory ? 'tonal' : 'primary'}

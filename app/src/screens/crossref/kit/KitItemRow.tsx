@@ -88,7 +88,7 @@ export function KitItemRow({ ref, ...props }: KitItemRowProps): ReactElement {
             </Row>
             {product && <AppText variant="bodySmall">{joinIdentifiers(product.detail)}</AppText>}
             <AppText variant="bodySmall" color="textSupporting">
-              {slot.advice}
+              {joinIdentifiers(slot.advice)}
             </AppText>
             {isChecked && option && !product && (
               <AppText variant="bodySmall" weight="bold" color="warning">

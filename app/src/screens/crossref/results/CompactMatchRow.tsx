@@ -1,6 +1,14 @@
 import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
-import { AppText, Icon, PriceText, Row, Touchable, useCurrentMinute } from '../../../components';
+import {
+  AppText,
+  Icon,
+  PriceText,
+  Row,
+  Touchable,
+  useBreakpoint,
+  useCurrentMinute,
+} from '../../../components';
 import { SPACE } from '../../../constants/theme';
 import { createStyleHook } from '../../../context/ThemeContext';
 import { describePickup } from '../../../features/crossref/describePickup';
@@ -16,6 +24,7 @@ export function CompactMatchRow({
   onPress,
 }: MatchItemProps): ReactElement {
   const styles = useStyles();
+  const { hasLargeText } = useBreakpoint();
   const { minHeight, onLayout } = useRowHeightLock(row);
   const { model, brand, priceCents, pickup } = row.match;
   const { label, color, reservedNote, staleNote } = describePickup(pickup, isSaved, useCurrentMinute());
@@ -35,7 +44,13 @@ export function CompactMatchRow({
     >
       <Row wrap gap="none" justify="space-between" align="flex-start">
         <AppText variant="bodySmall" color="textSupporting" style={styles.name}>
-          <AppText variant="heading" tabular style={isRuledOut && styles.ruledOut}>
+          <AppText
+            variant={hasLargeText ? undefined : 'heading'}
+            weight="extraBold"
+            color="textHeading"
+            tabular
+            style={isRuledOut && styles.ruledOut}
+          >
             {model}
           </AppText>
           {`  ${brand}`}

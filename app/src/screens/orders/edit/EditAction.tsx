@@ -7,7 +7,7 @@ import {
 } from '@coilside/domain';
 import truncate from 'es-toolkit/compat/truncate';
 import type { ReactElement } from 'react';
-import { Banner, Button, Row } from '../../../components';
+import { Banner, Button, ControlRow } from '../../../components';
 import type { OrderSender } from '../../../features/orderForm/useOrderSender';
 import { StoreContactButtons } from '../../../features/stores/StoreContactButtons';
 import { CancelOrderButton } from './CancelOrderButton';
@@ -55,7 +55,7 @@ export function EditAction({ edit, sender }: { edit: OrderEdit; sender: OrderSen
           }
         />
       )}
-      <Row align="stretch">
+      <ControlRow align="stretch">
         {canTransitionOrder(order.state, 'cancelled', 'customer') && <CancelOrderButton order={order} />}
         <Button
           flex
@@ -64,7 +64,7 @@ export function EditAction({ edit, sender }: { edit: OrderEdit; sender: OrderSen
           loading={sender.pendingOptions?.submit === submit}
           onPress={() => sender.sendOrder({ submit })}
         />
-      </Row>
+      </ControlRow>
     </>
   );
 }

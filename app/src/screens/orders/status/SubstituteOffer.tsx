@@ -4,7 +4,16 @@ import { StyleSheet } from 'react-native';
 import type { ApiError } from '../../../api/ApiError';
 import { describeError } from '../../../api/describeError';
 import { useAnswerSubstituteMutation } from '../../../api/orders';
-import { AppText, Button, joinIdentifiers, ProductTile, Row, Stack, useToast } from '../../../components';
+import {
+  AppText,
+  Button,
+  ControlRow,
+  joinIdentifiers,
+  ProductTile,
+  Row,
+  Stack,
+  useToast,
+} from '../../../components';
 import { SPACE } from '../../../constants/theme';
 import { PricesHiddenContext } from '../../../context/PricesHiddenContext';
 import { SubstituteSummary } from '../../../features/orders/SubstituteSummary';
@@ -58,7 +67,7 @@ export function SubstituteOffer({ order, line, substitute }: SubstituteOfferProp
           {joinIdentifiers(`In place of ${substitute.qty} × ${line.partNo}: ${line.description}`)}
         </AppText>
         {substitute.note !== null && <AppText>“{substitute.note}”</AppText>}
-        <Row align="stretch">
+        <ControlRow align="stretch">
           <Button
             flex
             variant="outline"
@@ -75,7 +84,7 @@ export function SubstituteOffer({ order, line, substitute }: SubstituteOfferProp
             disabled={pendingDecision === 'decline'}
             onPress={hasUnseenPrice ? revealPrice : () => sendAnswer('accept')}
           />
-        </Row>
+        </ControlRow>
       </Stack>
     </StatusCard>
   );

@@ -6,6 +6,7 @@ import {
   Banner,
   Button,
   Card,
+  ControlRow,
   formatEventTime,
   IconButton,
   IconTile,
@@ -52,12 +53,12 @@ export function RequestCard({ request, onDecide }: RequestCardProps): ReactEleme
       {wasRevoked && (
         <Banner tone="warning" message="This person's access to the account was revoked before." />
       )}
-      <Row>
+      <ControlRow>
         <Button flex variant="outline" size="small" label="Decline" onPress={() => onDecide('decline')} />
         {accountName !== null && (
           <Button flex variant="filled" size="small" label="Approve" onPress={() => onDecide('approve')} />
         )}
-      </Row>
+      </ControlRow>
     </Card>
   );
 }

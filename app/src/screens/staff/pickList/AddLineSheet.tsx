@@ -2,7 +2,7 @@ import { acceptShortages, type Order, type StockedProduct } from '@coilside/doma
 import { type ReactElement, useState } from 'react';
 import { parseOrderConflict } from '../../../api/orders';
 import { useAddLineMutation } from '../../../api/staffOrders';
-import { AppText, BottomSheet, Button, Card, EmptyState, Row, Stepper } from '../../../components';
+import { AppText, BottomSheet, Button, Card, ControlRow, EmptyState, Stepper } from '../../../components';
 import { ProductSearchSheet } from '../../../features/orders/ProductSearchSheet';
 import { SupersessionBanner } from '../../../features/orders/SupersessionBanner';
 import { OrderFailureBanner } from '../OrderTextSheet';
@@ -40,7 +40,7 @@ function QuantitySheet({ order, product, onChangeProduct, onAdded }: QuantityShe
       footer={
         <>
           <OrderFailureBanner error={error} orderNumber={order.number} />
-          <Row>
+          <ControlRow>
             <Stepper size="medium" value={qty} onChange={setQty} />
             <Button
               flex
@@ -48,7 +48,7 @@ function QuantitySheet({ order, product, onChangeProduct, onAdded }: QuantityShe
               loading={mutation.isPending}
               onPress={addLine}
             />
-          </Row>
+          </ControlRow>
         </>
       }
     >
