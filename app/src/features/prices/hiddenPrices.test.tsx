@@ -29,7 +29,7 @@ test('one tap hides prices, offers and the amounts inside sentences, and the nex
   await renderWithProviders(<PricedContent />, { user: createUser() });
   fireEvent.press(await screen.findByLabelText('Hide prices'));
   fireEvent.press(screen.getByText('Notify'));
-  expect(screen.getByText('CAP-405R: $••• → $•••')).toBeTruthy();
+  expect(screen.getByText('CAP-\u2060405R: $••• → $•••')).toBeTruthy();
   expect(screen.getByText('$••• off pumps')).toBeTruthy();
   expect([...screen.queryAllByText(/\$\d|15%/), ...screen.queryAllByLabelText(/\$\d/)]).toEqual([]);
 

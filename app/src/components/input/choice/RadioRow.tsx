@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { AppText } from '../../display/AppText';
 import { Icon } from '../../display/Icon';
 import { ListRow, type ListRowProps } from '../../layout/ListRow';
 
@@ -15,7 +16,8 @@ export function RadioRow({ label, description, selected, ...rowProps }: RadioRow
       {...rowProps}
       role="radio"
       aria-checked={selected}
-      title={label}
+      // In a string title, `joinIdentifiers` would add word joiners to an accessible name such as "R-410A".
+      title={<AppText>{label}</AppText>}
       subtitle={description}
       chevron={false}
       leading={
