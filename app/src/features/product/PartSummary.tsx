@@ -11,7 +11,6 @@ import {
   SkeletonGroup,
   SkeletonList,
   Stack,
-  useBreakpoint,
 } from '../../components';
 import { useArePricesHidden } from '../../context/PricesHiddenContext';
 import { usePriceLabel } from '../account/usePriceLabel';
@@ -21,11 +20,10 @@ const TILE_SIZE = 112;
 export function PartSummary({ product, isCached }: { product: Product; isCached: boolean }): ReactElement {
   const priceLabel = usePriceLabel(isCached);
   const arePricesHidden = useArePricesHidden();
-  const { hasLargeText } = useBreakpoint();
   const { kind, brand, partNo, description, priceCents } = product;
   return (
     <Row gap="lg">
-      {!hasLargeText && <ProductTile product={product} size={TILE_SIZE} />}
+      <ProductTile product={product} size={TILE_SIZE} />
       <Stack flex gap="xxs">
         <AppText variant="overline" color="accentText" selectable>
           {kind === 'compressor' && brand !== '' && `${brand} `}

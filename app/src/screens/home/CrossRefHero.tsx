@@ -16,21 +16,33 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useIsCompactHome } from './useIsCompactHome';
 
 const TITLE = 'Compressor Cross-Ref';
+const TWO_LINE_TITLE = TITLE.replace(' ', '\n');
 const SUBTITLE = 'What fits and who has it';
 
 function EntryCard(): ReactElement {
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const { isTablet } = useBreakpoint();
+  const { isTablet, hasLargeText } = useBreakpoint();
   const isCompact = useIsCompactHome();
   const cardProps = { 'aria-label': TITLE, onPress: () => navigation.navigate('CrossRef') };
 
+  if (hasLargeText) {
+    return (
+      <HeroCard {...cardProps} padding="sm" style={styles.hero}>
+        <AppText variant="heading">{TWO_LINE_TITLE}</AppText>
+        <Row justify="space-between">
+          <AppText variant="bodySmall">{SUBTITLE}</AppText>
+          <View style={styles.cameraSpace} />
+        </Row>
+      </HeroCard>
+    );
+  }
   if (isCompact) {
     return (
       <HeroCard {...cardProps} padding="sm" gap="md" style={styles.card}>
         <ProductIllustration name="compressor" />
         <Stack flex gap="none">
-          <AppText variant="heading">{TITLE.replace(' ', '\n')}</AppText>
+          <AppText variant="heading">{TWO_LINE_TITLE}</AppText>
           <AppText variant="bodySmall">{SUBTITLE}</AppText>
         </Stack>
         <View style={styles.cameraSpace} />
@@ -41,9 +53,7 @@ function EntryCard(): ReactElement {
     <HeroCard {...cardProps} padding={isTablet ? 'xl' : 'md'} style={styles.card}>
       <Stack flex gap="md" style={styles.text}>
         <Stack gap="xxs">
-          <AppText variant={isTablet ? 'figure' : 'title'}>
-            {isTablet ? TITLE : TITLE.replace(' ', '\n')}
-          </AppText>
+          <AppText variant={isTablet ? 'figure' : 'title'}>{isTablet ? TITLE : TWO_LINE_TITLE}</AppText>
           <AppText variant={isTablet ? 'body' : 'bodySmall'} color="textSecondary">
             {SUBTITLE}
           </AppText>
@@ -66,6 +76,7 @@ function EntryCard(): ReactElement {
 export function CrossRefHero(): ReactElement {
   const styles = useStyles();
   const navigation = useAppNavigation();
+  const { hasLargeText } = useBreakpoint();
   const isCompact = useIsCompactHome();
   return (
     <View style={styles.hero}>
@@ -77,7 +88,7 @@ export function CrossRefHero(): ReactElement {
         color="onAccent"
         size="medium"
         onPress={() => navigation.navigate('NameplateCamera')}
-        style={[styles.cameraButton, !isCompact && styles.corner]}
+        style={[styles.cameraButton, (hasLargeText || !isCompact) && styles.corner]}
       />
     </View>
   );
