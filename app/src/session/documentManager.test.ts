@@ -11,23 +11,26 @@ import { createDocumentManager, type DocumentManager, STALL_TIMEOUT_MS } from '.
 
 const FILE_BYTE_COUNT = 2000;
 const NEW_VERSION = { ...WIRING_DIAGRAM, url: '/api/files/second.pdf' };
-const downloadSpy = jest.spyOn(File, 'downloadFileAsync');
+const downloadSpy = jest.spyOn(File, 'createDownloadTask');
 const freeSpaceSpy = jest.spyOn(Paths, 'availableDiskSpace', 'get');
 const getRecords = () => useSavedDocumentsStore.getState().records;
 let manager: DocumentManager;
 
 /** Writes `byteCount` bytes first, as Android does, so that a failure leaves a partial file. */
 function mockDownload(byteCount: number, outcome: 'complete' | 'fail' | 'stall' = 'complete') {
-  downloadSpy.mockImplementation(async (_url, destination, options) => {
-    const file = destination as File;
-    file.create();
-    file.write('x'.repeat(byteCount));
-    options!.onProgress!({ bytesWritten: byteCount, totalBytes: -1 });
-    if (outcome === 'stall')
-      await new Promise((resolve) => options!.signal!.addEventListener('abort', resolve));
-    if (outcome !== 'complete') throw new Error('Unable to download a file');
-    return file;
-  });
+  downloadSpy.mockImplementation((_url, destination, options) => ({
+    release() {},
+    async downloadAsync() {
+      const file = destination as File;
+      file.create();
+      file.write('x'.repeat(byteCount));
+      options!.onProgress!({ bytesWritten: byteCount, totalBytes: -1 });
+      if (outcome === 'stall')
+        await new Promise((resolve) => options!.signal!.addEventListener('abort', resolve));
+      if (outcome !== 'complete') throw new Error('Unable to download a file');
+      return file;
+    },
+  }));
 }
 
 function createStoredFile(localPath: string) {
