@@ -1,5 +1,5 @@
 export * from './catalog';
-export * from './compressor';
+export * from './compressor/kit';
 export * from './formatCount';
 export * from './order';
 export * from './promotion';

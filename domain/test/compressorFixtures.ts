@@ -1,5 +1,5 @@
 import { crossRefQuerySchema, normalizePartNumber } from '../src';
-import * as matching from '../src/matching';
+import * as matching from '../src/lookup';
 
 let lastProductId = 0;
 

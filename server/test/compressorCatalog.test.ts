@@ -3,7 +3,7 @@ import {
   compressorSnapshotSchema,
   createMemoryCompressorCatalog,
   lookUpReplacements,
-} from '@coilside/domain/matching';
+} from '@coilside/domain/lookup';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { gradeReplacement } from '../src/controllers/crossReference';
 import {

@@ -8,6 +8,7 @@ import nextReleaseStorage from '../../test/deviceStorage-1.1.0.json';
 import { createProblem, FakeResponse } from '../../test/FakeApi';
 import { createUser, NO_ACCOUNT } from '../../test/fixtures';
 import { createTestDevice, simulateRestart } from '../../test/testDevice';
+import { loadLookupRules } from '../shell/loadLookupRules';
 import { adoptDeviceData, adoptGuestData, describeGuestData } from '../state/createPerUserStore';
 import { useReadingsStore } from '../state/readings';
 import { addRecentLookup, useRecentLookupsStore } from '../state/recentLookups';
@@ -28,7 +29,7 @@ async function launchWithStorage(storage, deviceOptions = { user: createUser() }
   const { api, services } = createTestDevice(deviceOptions);
   services.network.setStatus('disconnected');
   services.fileStorage.listFiles.mockResolvedValue(['saved.pdf']);
-  runtime = await startRuntime(services);
+  runtime = await startRuntime(services, loadLookupRules);
   return { api, services };
 }
 
@@ -85,7 +86,7 @@ describe('readings and lookups', () => {
     await runtime.session.signOut();
     runtime.stop();
     await simulateRestart();
-    runtime = await startRuntime(services);
+    runtime = await startRuntime(services, loadLookupRules);
     expect(countRecords()).toEqual([0, 0]);
     const userWithReusedId = { ...otherUser, id: '1', createdAt: '2026-02-01T12:00:00.000Z' };
     for (const user of [otherUser, userWithReusedId]) {
@@ -194,7 +195,7 @@ describe('deleting the user', () => {
     runtime.stop();
     await simulateRestart();
     api.setResponse('PATCH /me', unauthenticated);
-    runtime = await startRuntime(services);
+    runtime = await startRuntime(services, loadLookupRules);
     await expect(runtime.profile.updateUser({ name: 'Marc' })).rejects.toMatchObject({ status: 401 });
     await waitFor(async () => expect(await dumpDeviceData()).not.toContain(READING_NOTE));
   });

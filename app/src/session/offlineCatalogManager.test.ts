@@ -1,7 +1,8 @@
-import { COMPRESSOR_INDEX_VERSION, packSnapshot } from '@coilside/domain/matching';
+import { COMPRESSOR_INDEX_VERSION, packSnapshot } from '@coilside/domain/lookup';
 import { FakeResponse } from '../../test/FakeApi';
 import { createUser } from '../../test/fixtures';
 import { createDeferred, createTestDevice } from '../../test/testDevice';
+import { loadLookupRules } from '../shell/loadLookupRules';
 import { useOfflineCatalogStore } from '../state/offlineCatalog';
 import { type Runtime, startRuntime } from './runtime';
 
@@ -30,12 +31,12 @@ async function startDevice() {
     user: createUser(),
     responses: { [SNAPSHOT_ROUTE]: () => createSnapshotJson('v1'), [AVAILABILITY_ROUTE]: createAvailability },
   });
-  runtime = await startRuntime(services);
+  runtime = await startRuntime(services, loadLookupRules);
   await runtime.offlineCatalog.refreshFiles();
 
   async function restartApp() {
     runtime.stop();
-    runtime = await startRuntime(services);
+    runtime = await startRuntime(services, loadLookupRules);
     await runtime.offlineCatalog.loadFiles();
     return useOfflineCatalogStore.getState();
   }

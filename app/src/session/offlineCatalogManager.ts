@@ -7,7 +7,6 @@ import type { Services } from '../services/Services';
 import { registerDeviceData } from '../state/deviceData';
 import { type OfflineCatalog, useOfflineCatalogStore } from '../state/offlineCatalog';
 import { getViewerScope, useSessionStore } from '../state/session';
-import { loadMatchingRules } from './loadMatchingRules';
 
 const CATALOG_FILE = 'compressorCatalog';
 /** Separate from the catalog, so that a 304 response does not rewrite megabytes. */
@@ -24,6 +23,8 @@ const availabilitySchema = compressorAvailabilitySchema.extend({
   ),
 });
 const savedAvailabilitySchema = availabilitySchema.extend({ viewerScope: z.string() });
+
+export type LookupRules = typeof import('@coilside/domain/lookup');
 
 /** Keeps the compressor catalog, and the viewer's compressor prices and stock, on the device. */
 export interface OfflineCatalogManager {
@@ -43,14 +44,13 @@ function hasSavedStock(productId: string): boolean {
 }
 
 /** Rejects if `json` is truncated or has another release's format. */
-async function openCatalog(json: string, checkedAt: number): Promise<OfflineCatalog> {
-  const matching = await loadMatchingRules();
-  const snapshot = matching.compressorSnapshotSchema.parse(JSON.parse(json));
-  const catalog = matching.createMemoryCompressorCatalog(snapshot, hasSavedStock);
+function openCatalog(rules: LookupRules, json: string, checkedAt: number): OfflineCatalog {
+  const snapshot = rules.compressorSnapshotSchema.parse(JSON.parse(json));
+  const catalog = rules.createMemoryCompressorCatalog(snapshot, hasSavedStock);
   return {
     version: snapshot.version,
     checkedAt,
-    lookUpReplacements: (query, equipment) => matching.lookUpReplacements(catalog, query, equipment),
+    lookUpReplacements: (query, equipment) => rules.lookUpReplacements(catalog, query, equipment),
   };
 }
 
@@ -59,7 +59,11 @@ function isRecent(timeMs: number): boolean {
   return Math.abs(Date.now() - timeMs) < REFRESH_INTERVAL_MS;
 }
 
-export function createOfflineCatalogManager(services: Services, api: ApiClient): OfflineCatalogManager {
+export function createOfflineCatalogManager(
+  services: Services,
+  api: ApiClient,
+  loadLookupRules: () => Promise<LookupRules>,
+): OfflineCatalogManager {
   const { snapshotStorage: storage } = services;
   const store = useOfflineCatalogStore;
   let pendingRefresh: Promise<void> | null = null;
@@ -69,7 +73,8 @@ export function createOfflineCatalogManager(services: Services, api: ApiClient):
       storage.readText(CATALOG_FILE),
       storage.readText(CHECK_TIME_FILE),
     ]);
-    if (json && checkedAt) store.setState({ catalog: await openCatalog(json, Number(checkedAt)) });
+    if (json && checkedAt)
+      store.setState({ catalog: openCatalog(await loadLookupRules(), json, Number(checkedAt)) });
   }
 
   async function loadAvailability(): Promise<void> {
@@ -93,7 +98,7 @@ export function createOfflineCatalogManager(services: Services, api: ApiClient):
     if (json === null) {
       store.setState({ catalog: catalog && { ...catalog, checkedAt } });
     } else {
-      const newCatalog = await openCatalog(json, checkedAt);
+      const newCatalog = openCatalog(await loadLookupRules(), json, checkedAt);
       await storage.replaceText(CATALOG_FILE, json);
       store.setState({ catalog: newCatalog });
     }

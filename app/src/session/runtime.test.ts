@@ -4,6 +4,7 @@ import { createProblem } from '../../test/FakeApi';
 import { createProductSummary, createUser, NO_ACCOUNT } from '../../test/fixtures';
 import { createDeferred, createTestDevice, simulateRestart } from '../../test/testDevice';
 import { noContentSchema } from '../api/client';
+import { loadLookupRules } from '../shell/loadLookupRules';
 import { addLines, useCartStore } from '../state/cart';
 import { updatePreferences, usePreferencesStore } from '../state/preferences';
 import { addRecentLookup, useRecentLookupsStore } from '../state/recentLookups';
@@ -18,7 +19,7 @@ afterEach(() => runtime.stop());
 /** Starts a signed-in runtime with a cached price, a cart line and two recent lookups. */
 async function startSignedIn(responses = {}) {
   const device = createTestDevice({ user, responses });
-  runtime = await startRuntime(device.services);
+  runtime = await startRuntime(device.services, loadLookupRules);
   runtime.queryClient.setQueryData(['price'], 1850);
   addLines([{ product: createProductSummary(), qty: 2 }]);
   addRecentLookup({ kind: 'serial', query: 'AB1234CD' });
@@ -36,7 +37,7 @@ describe('launch', () => {
     runtime.stop();
     await simulateRestart();
     services.network.setStatus('disconnected');
-    runtime = await startRuntime(services);
+    runtime = await startRuntime(services, loadLookupRules);
     expect(useSessionStore.getState().user).toEqual(user);
     expect(runtime.session.getToken()).toBe('stored-token');
     expect(useCartStore.getState().lines).toEqual([{ product: createProductSummary(), qty: 2 }]);
@@ -47,7 +48,7 @@ describe('launch', () => {
     runtime.stop();
     await simulateRestart();
     await services.tokenStorage.deleteToken('coilside.token');
-    runtime = await startRuntime(services);
+    runtime = await startRuntime(services, loadLookupRules);
     expect(useSessionStore.getState().user).toBeNull();
     expect(useCartStore.getState().lines[0].product).not.toHaveProperty('priceCents');
   });
@@ -143,7 +144,7 @@ describe('preferences', () => {
     const { api, services } = createTestDevice({
       responses: { 'GET /me': session.user, 'PATCH /me': ({ body }) => ({ ...session.user, ...body }) },
     });
-    runtime = await startRuntime(services);
+    runtime = await startRuntime(services, loadLookupRules);
     updatePreferences(guestChoices);
     await runtime.session.signIn({ token: 'new', ...session });
     await runtime.profile.refreshUser();

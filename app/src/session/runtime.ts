@@ -13,7 +13,11 @@ import '../state/persistedStores';
 import { selectUnsyncedPreferences, usePreferencesStore } from '../state/preferences';
 import { getViewerScope, selectViewerScope, useSessionStore } from '../state/session';
 import { createDocumentManager, type DocumentManager } from './documentManager';
-import { createOfflineCatalogManager, type OfflineCatalogManager } from './offlineCatalogManager';
+import {
+  createOfflineCatalogManager,
+  type LookupRules,
+  type OfflineCatalogManager,
+} from './offlineCatalogManager';
 import { createProfileManager, type ProfileManager } from './profileManager';
 import { createSessionManager, type SessionManager } from './sessionManager';
 
@@ -30,7 +34,10 @@ export interface Runtime {
 }
 
 /** Loads device state, the session and the query cache, and connects them to the network and each other. */
-export async function startRuntime(services: Services): Promise<Runtime> {
+export async function startRuntime(
+  services: Services,
+  loadLookupRules: () => Promise<LookupRules>,
+): Promise<Runtime> {
   let networkStatus: NetworkStatus = 'online';
   const connection = {
     apiUrl: services.apiUrl,
@@ -45,7 +52,7 @@ export async function startRuntime(services: Services): Promise<Runtime> {
   const api = createApiClient({ ...connection, getToken: session.getToken, onProblem: handleProblem });
   const profile = createProfileManager(api, session);
   const documents = createDocumentManager(services);
-  const offlineCatalog = createOfflineCatalogManager(services, api);
+  const offlineCatalog = createOfflineCatalogManager(services, api, loadLookupRules);
   const queryClient = createQueryClient();
   const persistence = createQueryPersistence(queryClient);
 

@@ -3,6 +3,7 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { RuntimeContext } from '../context/RuntimeContext';
 import type { Services } from '../services/Services';
 import { type Runtime, startRuntime } from '../session/runtime';
+import { loadLookupRules } from './loadLookupRules';
 
 interface RuntimeProviderProps {
   services: Services;
@@ -15,7 +16,7 @@ export function RuntimeProvider({ services: initialServices, children }: Runtime
   const [runtime, setRuntime] = useState<Runtime | null>(null);
 
   useEffect(() => {
-    const startup = startRuntime(services);
+    const startup = startRuntime(services, loadLookupRules);
     void startup.then(setRuntime);
     return () => void startup.then(({ stop }) => stop());
   }, [services]);

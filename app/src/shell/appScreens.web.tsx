@@ -8,9 +8,8 @@ import { HomeScreen } from '../screens/home/HomeScreen';
 
 const BUNDLED_SCREENS: Partial<ScreenTable> = { Home: HomeScreen };
 
-/** The screens share one chunk, because Expo moves code that two chunks share into the first download. */
 function useScreenChunk(): UseQueryResult<ScreenTable> {
-  return useLazyModule('screenTable', () => import('./screenTable'));
+  return useLazyModule('screenTable', async () => (await import('./lazyChunk')).screens);
 }
 
 function createLazyScreen(name: keyof ScreenTable): (props: object) => ReactElement {

@@ -1,7 +1,5 @@
 export * from './access';
-export * from './classifyText';
 export * from './components';
-export * from './compressorSpecs';
 export * from './documents';
 export * from './facets';
 export * from './gtin';
@@ -9,7 +7,4 @@ export * from './lookalikes';
 export * from './modelPrefix';
 export * from './money';
 export * from './partNumber';
-export * from './privateText';
 export * from './product';
-export * from './scannedCode';
-export * from './searchIntent';

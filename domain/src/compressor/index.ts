@@ -1,5 +1,4 @@
 export * from './decodedModel';
 export * from './display';
-export * from './kit';
 export * from './matching';
 export * from './parser';

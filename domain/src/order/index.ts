@@ -2,7 +2,6 @@ export * from './arrival';
 export * from './changes';
 export * from './input';
 export * from './lineChecks';
-export * from './lookupText';
 export * from './picking';
 export * from './pickList';
 export * from './queue';

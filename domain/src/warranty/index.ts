@@ -1,3 +1,2 @@
 export * from './coverage';
 export * from './serial';
-export * from './unit';

@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto';
 import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
-import { type CompressorSnapshot, packSnapshot } from '@coilside/domain/matching';
+import { type CompressorSnapshot, packSnapshot } from '@coilside/domain/lookup';
 import { CompressedJson } from '../CompressedJson';
 import type { ServerContext } from '../context';
 import { cacheByCatalogVersion } from '../models/catalogCache';

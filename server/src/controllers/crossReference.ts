@@ -2,16 +2,16 @@ import {
   type CrossRefPageQuery,
   type CrossRefQuery,
   type CrossRefResponse,
-  type EquipmentModel,
   hasTradeAccess,
 } from '@coilside/domain';
 import {
+  type EquipmentModel,
   findSource,
   gradeCatalogEntry,
   lookUpReplacements,
   type ReplacementGrade,
   selectMatchPage,
-} from '@coilside/domain/matching';
+} from '@coilside/domain/lookup';
 import { compact, keyBy } from 'es-toolkit';
 import { createNotFoundError } from '../ApiError';
 import type { ServerContext } from '../context';

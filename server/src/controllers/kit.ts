@@ -6,7 +6,7 @@ import {
   listPartIdsByOption,
   MAX_PARTS_PER_OPTION,
   planKit,
-} from '@coilside/domain/matching';
+} from '@coilside/domain/lookup';
 import { createNotFoundError } from '../ApiError';
 import type { ServerContext } from '../context';
 import { selectCompressorEntry } from '../models/compressorCatalog';

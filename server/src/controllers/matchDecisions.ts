@@ -5,8 +5,8 @@ import type {
   MatchDecisionQuery,
   MatchDecisionRequest,
 } from '@coilside/domain';
+import { findSource, gradeCatalogEntry, type IdentifiedSource } from '@coilside/domain/lookup';
 import type { RemovalQuery } from '@coilside/domain/admin';
-import { findSource, gradeCatalogEntry, type IdentifiedSource } from '@coilside/domain/matching';
 import { upperFirst } from 'es-toolkit';
 import { ApiError, createNotFoundError } from '../ApiError';
 import type { Database } from '../database/connection';

@@ -1,4 +1,5 @@
-import { compareComponents, listCompressorSpecs, type Product, type StoreQuery } from '@coilside/domain';
+import { compareComponents, type Product, type StoreQuery } from '@coilside/domain';
+import { listCompressorSpecs } from '@coilside/domain/lookup';
 import { createNotFoundError } from '../ApiError';
 import type { ServerContext } from '../context';
 import { findProduct } from '../models/products';

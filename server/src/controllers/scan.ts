@@ -1,4 +1,5 @@
-import { classifyText, findSerialBeside, type ScanResult } from '@coilside/domain';
+import type { ScanResult } from '@coilside/domain';
+import { classifyText, findSerialBeside } from '@coilside/domain/lookup';
 import type { ServerContext } from '../context';
 import { findListedCompressorModel, findProductByCode } from '../models/productLookup';
 import { findNumberMatches } from '../search/findMatches';

@@ -1,5 +1,5 @@
 import { hash } from 'node:crypto';
-import { COMPRESSOR_INDEX_VERSION } from '@coilside/domain/matching';
+import { COMPRESSOR_INDEX_VERSION } from '@coilside/domain/lookup';
 import packageJson from '../../package.json' with { type: 'json' };
 import { MIGRATIONS } from '../migrations';
 import { rebuildCompressorIndex } from '../models/compressorIndex';

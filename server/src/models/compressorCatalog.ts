@@ -1,8 +1,9 @@
-import type { CatalogEntry, CompressorProfile } from '@coilside/domain';
 import {
   buildCompressorProfile,
   type CandidateFilter,
+  type CatalogEntry,
   type CompressorCatalog,
+  type CompressorProfile,
   MAX_COMPLETION_ROWS,
   MAX_NEAR_MISS_COUNT,
   type ModelCandidate,
@@ -10,7 +11,7 @@ import {
   type SizeFilter,
   type SourceKeys,
   type SourceRecords,
-} from '@coilside/domain/matching';
+} from '@coilside/domain/lookup';
 import { type RawBuilder, sql } from 'kysely';
 import type { Database } from '../database/connection';
 

@@ -1,18 +1,15 @@
-import {
-  type CatalogCompressor,
-  COMPRESSOR_BRAND_WORDS,
-  type CompressorProfile,
-  foldLookalikes,
-  normalizePartNumber,
-} from '@coilside/domain';
+import { foldLookalikes, normalizePartNumber } from '@coilside/domain';
 import {
   buildCompressorProfile,
   buildPlainPartProfile,
+  type CatalogCompressor,
+  COMPRESSOR_BRAND_WORDS,
+  type CompressorProfile,
   getLookalikeKey,
   listEntryBoxes,
   listProductNumbers,
   type PlainPart,
-} from '@coilside/domain/matching';
+} from '@coilside/domain/lookup';
 import { chunk } from 'es-toolkit';
 import { type RawBuilder, sql } from 'kysely';
 import type { Database } from '../database/connection';

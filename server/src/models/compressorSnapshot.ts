@@ -1,5 +1,4 @@
-import type { CatalogEntry } from '@coilside/domain';
-import type { CatalogRecords } from '@coilside/domain/matching';
+import type { CatalogEntry, CatalogRecords } from '@coilside/domain/lookup';
 import { partition } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { Database } from '../database/connection';

@@ -1,5 +1,9 @@
-import type { EquipmentModel } from '@coilside/domain';
-import { gradeCatalogEntry, identifySource, readModelInput } from '@coilside/domain/matching';
+import {
+  type EquipmentModel,
+  gradeCatalogEntry,
+  identifySource,
+  readModelInput,
+} from '@coilside/domain/lookup';
 import { chunk } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { Database } from '../database/connection';

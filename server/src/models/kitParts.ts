@@ -1,5 +1,5 @@
 import type { KitPart } from '@coilside/domain';
-import { inferKitCategory, KIT_PART_CATEGORIES, KIT_WORD_PATTERN } from '@coilside/domain/matching';
+import { inferKitCategory, KIT_PART_CATEGORIES, KIT_WORD_PATTERN } from '@coilside/domain/lookup';
 import { sql } from 'kysely';
 import type { Database } from '../database/connection';
 import { cacheByCatalogVersion } from './catalogCache';

@@ -1,5 +1,5 @@
 import type { MatchDecision, MatchDecisionRequest, PageQuery } from '@coilside/domain';
-import { buildCompressorProfile } from '@coilside/domain/matching';
+import { buildCompressorProfile } from '@coilside/domain/lookup';
 import { sql } from 'kysely';
 import type { Database } from '../database/connection';
 

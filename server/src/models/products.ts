@@ -1,4 +1,5 @@
-import type { CompressorCatalogAttributes, Product } from '@coilside/domain';
+import type { Product } from '@coilside/domain';
+import type { CompressorCatalogAttributes } from '@coilside/domain/lookup';
 import { type RawBuilder, sql } from 'kysely';
 import type { Database } from '../database/connection';
 import { DOCUMENT_COLUMNS } from './documents';

@@ -1,5 +1,10 @@
-import { type CatalogCompressor, foldLookalikes } from '@coilside/domain';
-import { buildCompressorProfile, type CapacityMap, type CatalogRating } from '@coilside/domain/matching';
+import { foldLookalikes } from '@coilside/domain';
+import {
+  buildCompressorProfile,
+  type CapacityMap,
+  type CatalogCompressor,
+  type CatalogRating,
+} from '@coilside/domain/lookup';
 import { chunk, groupBy, isNull, omitBy } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { Database } from '../database/connection';

@@ -1,5 +1,5 @@
 import { crossRefPageQuerySchema, crossRefResponseSchema, kitQuerySchema, kitSchema } from '@coilside/domain';
-import { compressorSnapshotSchema } from '@coilside/domain/matching';
+import { compressorSnapshotSchema } from '@coilside/domain/lookup';
 import { getCompressorSnapshot } from '../controllers/compressorSnapshot';
 import { findReplacements } from '../controllers/crossReference';
 import { getChangeOutKit } from '../controllers/kit';

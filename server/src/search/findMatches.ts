@@ -1,4 +1,5 @@
-import { listImpliedNumbers, normalizePartNumber } from '@coilside/domain';
+import { normalizePartNumber } from '@coilside/domain';
+import { listImpliedNumbers } from '@coilside/domain/lookup';
 import type { PartRatings } from '@coilside/domain/search';
 import { sortBy, uniqBy } from 'es-toolkit';
 import type { Database } from '../database/connection';

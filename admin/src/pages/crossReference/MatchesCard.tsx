@@ -1,10 +1,5 @@
-import {
-  formatCapacityDifference,
-  MATCH_BASIS_LABELS,
-  MATCH_GRADE_LABELS,
-  type MatchDecision,
-  type MatchGrade,
-} from '@coilside/domain';
+import type { MatchDecision, MatchGrade } from '@coilside/domain';
+import { formatCapacityDifference, MATCH_BASIS_LABELS, MATCH_GRADE_LABELS } from '@coilside/domain/lookup';
 import type { MatchReview, ReviewedMatch } from '@coilside/domain/admin';
 import {
   ArrowLeftRight,

@@ -1,4 +1,5 @@
-import { formatBtuh, formatCount, formatEvaporatingTemp, type SourceCompressor } from '@coilside/domain';
+import { formatCount, type SourceCompressor } from '@coilside/domain';
+import { formatBtuh, formatEvaporatingTemp } from '@coilside/domain/lookup';
 import { LOOKUP_RETENTION_DAYS, type MatchReview } from '@coilside/domain/admin';
 import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';

@@ -1,4 +1,4 @@
-import { getFlammabilityClass } from '@coilside/domain';
+import { getFlammabilityClass } from '@coilside/domain/lookup';
 import {
   type MissedCompressor,
   missedCompressorSchema,

@@ -1,4 +1,5 @@
-import { type Caution, getFlammabilityClass, SAFETY_HAZARDS } from '@coilside/domain';
+import { type Caution, SAFETY_HAZARDS } from '@coilside/domain';
+import { getFlammabilityClass } from '@coilside/domain/lookup';
 import type { ReactElement } from 'react';
 import { AppText, Icon, type IconName, Row, Stack } from '../../components';
 import { RADIUS, SPACE } from '../../constants/theme';

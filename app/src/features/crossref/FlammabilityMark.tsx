@@ -1,4 +1,5 @@
-import { getFlammabilityClass, SAFETY_HAZARDS } from '@coilside/domain';
+import { SAFETY_HAZARDS } from '@coilside/domain';
+import { getFlammabilityClass } from '@coilside/domain/lookup';
 import type { ReactElement } from 'react';
 import { AppText, Icon, Row } from '../../components';
 import { SPACE } from '../../constants/theme';

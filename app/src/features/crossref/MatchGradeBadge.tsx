@@ -1,4 +1,5 @@
-import { MATCH_GRADE_LABELS, type MatchGrade } from '@coilside/domain';
+import type { MatchGrade } from '@coilside/domain';
+import { MATCH_GRADE_LABELS } from '@coilside/domain/lookup';
 import type { ReactElement } from 'react';
 import { Badge, type IconName } from '../../components';
 import type { Tone } from '../../constants/theme';

@@ -1,4 +1,4 @@
-import type { Pickup } from '@coilside/domain';
+import type { Pickup } from '@coilside/domain/lookup';
 import { describeStock } from '../../components';
 import { type ColorName, TONES } from '../../constants/theme';
 

@@ -1,10 +1,10 @@
 import {
   type Coverage,
   findActiveCompressorCoverage,
-  findNamedCompressor,
   getCalendarDate,
   type ProductSummary,
 } from '@coilside/domain';
+import { findNamedCompressor } from '@coilside/domain/lookup';
 import { compact } from 'es-toolkit';
 import { useEquipment } from '../../api/crossref';
 import { useWarrantyQuery } from '../../api/warranty';

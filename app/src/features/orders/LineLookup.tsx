@@ -1,4 +1,5 @@
-import { describeLookup, type RequestedLine } from '@coilside/domain';
+import type { RequestedLine } from '@coilside/domain';
+import { describeLookup } from '@coilside/domain/lookup';
 import type { ReactNode } from 'react';
 import { AppText, joinIdentifiers } from '../../components';
 

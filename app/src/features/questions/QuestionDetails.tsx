@@ -1,4 +1,5 @@
-import { type CounterQuestion, listQuestionFacts } from '@coilside/domain';
+import type { CounterQuestion } from '@coilside/domain';
+import { listQuestionFacts } from '@coilside/domain/lookup';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useQuestionPhotoQuery } from '../../api/questions';

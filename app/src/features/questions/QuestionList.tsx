@@ -1,4 +1,5 @@
-import { type CounterQuestionSummary, formatQuestionSubject } from '@coilside/domain';
+import type { CounterQuestionSummary } from '@coilside/domain';
+import { formatQuestionSubject } from '@coilside/domain/lookup';
 import type { ReactElement } from 'react';
 import { Badge, Card, formatEventTime, ListRow, useCurrentMinute } from '../../components';
 

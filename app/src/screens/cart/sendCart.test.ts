@@ -4,6 +4,7 @@ import { createProductSummary, createUser } from '../../../test/fixtures';
 import { createOrder } from '../../../test/orderFixtures';
 import { createDeferred, createTestDevice, simulateRestart } from '../../../test/testDevice';
 import { type Runtime, startRuntime } from '../../session/runtime';
+import { loadLookupRules } from '../../shell/loadLookupRules';
 import { addLines, useCartStore } from '../../state/cart';
 import { CartWriteError } from '../../state/cartRequest';
 import { recoverCartOrder, sendCart } from './sendCart';
@@ -28,7 +29,7 @@ const sendWithoutResponse = () => expect(sendWithResponse(new FakeResponse(504))
 
 beforeEach(async () => {
   device = createTestDevice({ user: createUser(), responses: { 'GET /orders/7': order } });
-  runtime = await startRuntime(device.services);
+  runtime = await startRuntime(device.services, loadLookupRules);
   addLines([{ product: capacitor, qty: 2 }]);
 });
 afterEach(() => runtime.stop());
@@ -75,7 +76,7 @@ it('finds the order after a cart edit and a restart, and keeps the added quantit
   addLines([capacitor, contactor].map((product) => ({ product, qty: 1 })));
   runtime.stop();
   await simulateRestart();
-  runtime = await startRuntime(device.services);
+  runtime = await startRuntime(device.services, loadLookupRules);
   device.api.setResponse('GET /orders', { items: [{ ...order, storeName: 'Garland', firstLine: null }] });
 
   expect(await recoverCartOrder(runtime)).toEqual(order);

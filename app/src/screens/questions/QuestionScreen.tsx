@@ -1,4 +1,5 @@
-import { type CounterQuestion, formatQuestionSubject, PHOTO_RETENTION_DAYS } from '@coilside/domain';
+import { type CounterQuestion, PHOTO_RETENTION_DAYS } from '@coilside/domain';
+import { formatQuestionSubject } from '@coilside/domain/lookup';
 import type { ReactElement } from 'react';
 import { useQuestionQuery } from '../../api/questions';
 import { useStoresQuery } from '../../api/stores';

@@ -1,4 +1,4 @@
-import { classifyText } from '@coilside/domain';
+import { classifyText } from '@coilside/domain/lookup';
 import { useFocusEffect } from '@react-navigation/native';
 import { type ReactElement, useCallback } from 'react';
 import { describeError } from '../../api/describeError';

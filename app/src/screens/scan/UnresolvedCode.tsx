@@ -1,4 +1,5 @@
-import { classifyText, type ScanResult } from '@coilside/domain';
+import type { ScanResult } from '@coilside/domain';
+import { classifyText } from '@coilside/domain/lookup';
 import type { ReactElement } from 'react';
 import { Card, ProductRow } from '../../components';
 import { ThemeScope } from '../../context/ThemeContext';

@@ -1,4 +1,5 @@
-import { classifyText, type ProductSummary, type ScanResult } from '@coilside/domain';
+import type { ProductSummary, ScanResult } from '@coilside/domain';
+import { classifyText } from '@coilside/domain/lookup';
 import type { Action } from '../../components';
 import { buildSerialParams, buildWarrantyParams } from '../../features/product/serialParams';
 import type { RootScreenProps, RootStackParamList } from '../../navigation/routes';

@@ -1,4 +1,5 @@
-import { listSearchShortcuts, type ProductSummary, type SearchShortcut } from '@coilside/domain';
+import type { ProductSummary } from '@coilside/domain';
+import { listSearchShortcuts, type SearchShortcut } from '@coilside/domain/lookup';
 import { partition } from 'es-toolkit';
 import type { ReactElement, ReactNode } from 'react';
 import { AppText, Button, Card, EmptyState, SkeletonList } from '../../components';

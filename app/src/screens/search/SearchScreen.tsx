@@ -1,4 +1,5 @@
-import { findSerialBeside, type ProductSummary, type SearchTarget } from '@coilside/domain';
+import type { ProductSummary } from '@coilside/domain';
+import { findSerialBeside, type SearchTarget } from '@coilside/domain/lookup';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { Keyboard, type ScrollView, StyleSheet } from 'react-native';
 import {

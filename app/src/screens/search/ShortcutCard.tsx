@@ -1,4 +1,4 @@
-import type { SearchShortcut } from '@coilside/domain';
+import type { SearchShortcut } from '@coilside/domain/lookup';
 import type { ReactElement } from 'react';
 import { HeroCard, IconTile, joinIdentifiers, ListRow, type ListRowProps } from '../../components';
 

@@ -1,4 +1,5 @@
-import { hasDocumentWord, type ProductDocument } from '@coilside/domain';
+import type { ProductDocument } from '@coilside/domain';
+import { hasDocumentWord } from '@coilside/domain/lookup';
 import { useDocumentsQuery } from '../../api/documents';
 import type { ProductSearch } from './useProductSearch';
 

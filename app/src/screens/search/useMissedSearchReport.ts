@@ -1,4 +1,4 @@
-import { hasPrivateText } from '@coilside/domain';
+import { hasPrivateText } from '@coilside/domain/lookup';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { AppState } from 'react-native';

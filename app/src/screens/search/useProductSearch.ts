@@ -1,11 +1,10 @@
 import {
-  classifyText,
   DEFAULT_SEARCH_LIMIT,
   type FacetQuery,
   MAX_SEARCH_LIMIT,
   type SearchResponse,
-  type TextClassification,
 } from '@coilside/domain';
+import { classifyText, type TextClassification } from '@coilside/domain/lookup';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import { useSearchQuery } from '../../api/search';

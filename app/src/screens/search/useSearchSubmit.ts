@@ -1,4 +1,4 @@
-import { type SearchTarget, selectSearchTarget } from '@coilside/domain';
+import { type SearchTarget, selectSearchTarget } from '@coilside/domain/lookup';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import type { ProductSearch } from './useProductSearch';

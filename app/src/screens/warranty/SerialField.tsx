@@ -1,4 +1,5 @@
-import { classifyText, suggestSerial, type WarrantyQuery } from '@coilside/domain';
+import { suggestSerial, type WarrantyQuery } from '@coilside/domain';
+import { classifyText } from '@coilside/domain/lookup';
 import { type ReactElement, useId } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { View } from 'react-native';

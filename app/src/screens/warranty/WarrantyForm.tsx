@@ -1,4 +1,5 @@
-import { classifyText, type WarrantyLookup, type WarrantyQuery, warrantyQuerySchema } from '@coilside/domain';
+import { type WarrantyLookup, type WarrantyQuery, warrantyQuerySchema } from '@coilside/domain';
+import { classifyText } from '@coilside/domain/lookup';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement, useEffect } from 'react';
 import { useForm } from 'react-hook-form';

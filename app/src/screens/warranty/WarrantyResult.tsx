@@ -1,10 +1,10 @@
 import {
   formatCalendarDate,
   getCalendarDate,
-  isOtherUnitModel,
   type WarrantyLookup,
   type WarrantyQuery,
 } from '@coilside/domain';
+import { isOtherUnitModel } from '@coilside/domain/lookup';
 import { compact, orderBy } from 'es-toolkit';
 import { type ReactElement, useEffect } from 'react';
 import { Banner, Card, ListRow, Screen, Section, Timeline, useCurrentMinute } from '../../components';

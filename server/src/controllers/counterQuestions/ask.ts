@@ -1,10 +1,6 @@
 import { hash } from 'node:crypto';
-import {
-  type AskCounterQuery,
-  type CounterQuestion,
-  crossRefQuerySchema,
-  formatQuestionSubject,
-} from '@coilside/domain';
+import { type AskCounterQuery, type CounterQuestion, crossRefQuerySchema } from '@coilside/domain';
+import { formatQuestionSubject } from '@coilside/domain/lookup';
 import { subHours } from 'date-fns';
 import { ApiError } from '../../ApiError';
 import type { ServerContext } from '../../context';

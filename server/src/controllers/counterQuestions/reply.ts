@@ -1,9 +1,5 @@
-import {
-  type CounterQuestion,
-  type CounterReply,
-  formatQuestionSubject,
-  type ProposedPart,
-} from '@coilside/domain';
+import type { CounterQuestion, CounterReply, ProposedPart } from '@coilside/domain';
+import { formatQuestionSubject } from '@coilside/domain/lookup';
 import { compact } from 'es-toolkit';
 import { ApiError } from '../../ApiError';
 import type { ServerContext } from '../../context';

@@ -1,12 +1,12 @@
+import { type CrossRefQuery, type FactOrigin, normalizePartNumber } from '@coilside/domain';
 import {
   classifyText,
-  type CrossRefQuery,
-  type FactOrigin,
+  type CrossRefResult,
+  findSource,
   hasPrivateText,
-  normalizePartNumber,
-} from '@coilside/domain';
+  lookUpReplacements,
+} from '@coilside/domain/lookup';
 import type { LookupOutcome } from '@coilside/domain/admin';
-import { type CrossRefResult, findSource, lookUpReplacements } from '@coilside/domain/matching';
 import { mapValues, pick } from 'es-toolkit';
 import type { ServerContext } from '../../context';
 import { createSqlCompressorCatalog } from '../../models/compressorCatalog';

@@ -1,5 +1,5 @@
 import type { Phase } from '@coilside/domain';
-import { findModelContradiction } from '@coilside/domain/matching';
+import { findModelContradiction } from '@coilside/domain/lookup';
 import { rejectLines, rejectRows } from '../staging/invalidRows';
 import type { ImportRun } from '../types';
 

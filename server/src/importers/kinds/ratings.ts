@@ -1,4 +1,4 @@
-import { type CatalogRating, findMapProblem } from '@coilside/domain/matching';
+import { type CatalogRating, findMapProblem } from '@coilside/domain/lookup';
 import { difference, omit, range } from 'es-toolkit';
 import { CAPACITY_MAP_SQL, refreshRatedModelIndex } from '../../models/ratedModelIndex';
 import { createNumberParser } from '../parsers/numbers';

@@ -1,4 +1,4 @@
-import { parseVoltages } from '@coilside/domain';
+import { parseVoltages } from '@coilside/domain/lookup';
 import { uniq } from 'es-toolkit';
 import { CellError } from '../errors';
 import { createKeywordParser } from './keywords';

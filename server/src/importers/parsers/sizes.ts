@@ -1,4 +1,4 @@
-import { parseInches } from '@coilside/domain';
+import { parseInches } from '@coilside/domain/lookup';
 import { CellError } from '../errors';
 import type { CellParser } from '../types';
 import { createNumberParser } from './numbers';

@@ -1,12 +1,11 @@
 import type {
   CompressorApplication,
-  CompressorProfile,
   CompressorType,
   MatchDecision,
   Modulation,
   Phase,
 } from '@coilside/domain';
-import type { CapacityBox, ProductNumber } from '@coilside/domain/matching';
+import type { CapacityBox, CompressorProfile, ProductNumber } from '@coilside/domain/lookup';
 import type { Generated, GeneratedAlways, JSONColumnType } from 'kysely';
 import type { Timestamp } from './columnTypes';
 

@@ -1,4 +1,5 @@
-import { MATCH_BASIS_LABELS, type MatchBasis } from '@coilside/domain';
+import type { MatchBasis } from '@coilside/domain';
+import { MATCH_BASIS_LABELS } from '@coilside/domain/lookup';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import {

@@ -1,10 +1,10 @@
+import type { ComparisonRow } from '@coilside/domain';
 import {
   type ComparisonGroup,
-  type ComparisonRow,
   describeCompressor,
   groupComparisonRows,
   NOT_ON_FILE_LABEL,
-} from '@coilside/domain';
+} from '@coilside/domain/lookup';
 import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {

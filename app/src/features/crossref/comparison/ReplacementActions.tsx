@@ -1,4 +1,5 @@
-import { formatDistance, type LocatedMatch, type ProductSummary, selectStorePrice } from '@coilside/domain';
+import { formatDistance, type ProductSummary, selectStorePrice } from '@coilside/domain';
+import type { LocatedMatch } from '@coilside/domain/lookup';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useProductQuery } from '../../../api/products';

@@ -1,4 +1,4 @@
-import { formatSourceName } from '@coilside/domain';
+import { formatSourceName } from '@coilside/domain/lookup';
 import type { ReactElement } from 'react';
 import { type Action, ActionBar, Banner } from '../../../components';
 import type { CrossRefParams } from '../../../navigation/routes';

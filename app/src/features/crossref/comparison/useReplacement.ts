@@ -1,4 +1,5 @@
-import { buildKitQuery, type LocatedMatch, sortMatches, type SourceCompressor } from '@coilside/domain';
+import { buildKitQuery, type SourceCompressor } from '@coilside/domain';
+import { type LocatedMatch, sortMatches } from '@coilside/domain/lookup';
 import { useEffect } from 'react';
 import { useKitQuery } from '../../../api/crossref';
 import { useCurrentMinute } from '../../../components';

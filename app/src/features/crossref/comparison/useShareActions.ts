@@ -1,4 +1,4 @@
-import { formatComparisonText, formatSourceName } from '@coilside/domain';
+import { formatComparisonText, formatSourceName } from '@coilside/domain/lookup';
 import type { Action } from '../../../components';
 import { useExternalActions } from '../../stores/useExternalActions';
 import type { Replacement } from './useReplacement';

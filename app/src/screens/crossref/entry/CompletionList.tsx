@@ -1,4 +1,4 @@
-import { findModelDifference, type PartialModelDescription } from '@coilside/domain';
+import { findModelDifference, type PartialModelDescription } from '@coilside/domain/lookup';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card, Icon, ListRow } from '../../../components';

@@ -1,9 +1,5 @@
-import {
-  COMPRESSOR_BRAND_NAMES,
-  describePartialModel,
-  MAX_QUERY_LENGTH,
-  normalizePartNumber,
-} from '@coilside/domain';
+import { MAX_QUERY_LENGTH, normalizePartNumber } from '@coilside/domain';
+import { COMPRESSOR_BRAND_NAMES, describePartialModel } from '@coilside/domain/lookup';
 import { memo, type ReactElement, useMemo, useState } from 'react';
 import { Keyboard } from 'react-native';
 import {

@@ -1,4 +1,4 @@
-import type { ModelSegment, PartialModelDescription } from '@coilside/domain';
+import type { ModelSegment, PartialModelDescription } from '@coilside/domain/lookup';
 import { memo, type ReactElement, useRef } from 'react';
 import { type ScrollView, View } from 'react-native';
 import { AppText, HeroCard, Icon, Row, ScrollArea, Stack } from '../../../components';

@@ -1,4 +1,5 @@
-import { type CrossRefFact, FACT_ORIGIN_LABELS } from '@coilside/domain';
+import type { CrossRefFact } from '@coilside/domain';
+import { FACT_ORIGIN_LABELS } from '@coilside/domain/lookup';
 import { type ReactElement, useState } from 'react';
 import { type Action, AppText, BottomSheet, Button, RadioGroup } from '../../../components';
 import { findAnswerError, isNumberField } from '../questions/answers';

@@ -1,4 +1,5 @@
-import { type CrossRefResponse, describeCompressor, formatEvaporatingTemp } from '@coilside/domain';
+import type { CrossRefResponse } from '@coilside/domain';
+import { describeCompressor, formatEvaporatingTemp } from '@coilside/domain/lookup';
 import { compact } from 'es-toolkit';
 
 /** Lists what only another model number changes, such as "Copeland scroll · Single-stage · 31,000 Btu/h". */

@@ -1,4 +1,5 @@
-import { formatTubeSize, type Measurements } from '@coilside/domain';
+import type { Measurements } from '@coilside/domain';
+import { formatTubeSize } from '@coilside/domain/lookup';
 import type { CrossRefParams } from '../../../navigation/routes';
 
 export type MeasurementName = keyof Measurements;

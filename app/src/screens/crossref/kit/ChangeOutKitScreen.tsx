@@ -2,12 +2,10 @@ import {
   buildKitQuery,
   DEFAULT_KIT_SELECTION,
   evaluateKit,
-  formatMeasurements,
-  formatSourceName,
   type KitCategory,
   type KitSelection,
-  MATCH_GRADE_LABELS,
 } from '@coilside/domain';
+import { formatMeasurements, formatSourceName, MATCH_GRADE_LABELS } from '@coilside/domain/lookup';
 import { compact } from 'es-toolkit';
 import { type ReactElement, useState } from 'react';
 import { useKitQuery } from '../../../api/crossref';

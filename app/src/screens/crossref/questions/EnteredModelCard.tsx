@@ -1,4 +1,5 @@
-import { type CrossRefResponse, findModelDifference, formatSourceName } from '@coilside/domain';
+import type { CrossRefResponse } from '@coilside/domain';
+import { findModelDifference, formatSourceName } from '@coilside/domain/lookup';
 import { differenceBy, uniq } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { AppText, HeroCard, IconButton, Row, Stack } from '../../../components';

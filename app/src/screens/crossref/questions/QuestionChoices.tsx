@@ -1,4 +1,4 @@
-import { findModelDifference } from '@coilside/domain';
+import { findModelDifference } from '@coilside/domain/lookup';
 import { type ReactElement, useState } from 'react';
 import { Badge, Button, ChipGroup, FieldMessage, OptionButton, RadioGroup, Stack } from '../../../components';
 import { MarkedText } from '../MarkedText';

@@ -1,11 +1,11 @@
 import {
-  addRetrofitRefrigerants,
   type CrossRefChoice,
   type CrossRefField,
   crossRefQuerySchema,
   type CrossRefQuestion,
   type CrossRefResponse,
 } from '@coilside/domain';
+import { addRetrofitRefrigerants } from '@coilside/domain/lookup';
 import { difference, omit, pick, uniqBy } from 'es-toolkit';
 import { parseNumberText } from '../../../components';
 import { getPlateText } from '../../../features/crossref/crossRefParams';

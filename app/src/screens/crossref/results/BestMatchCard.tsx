@@ -1,4 +1,4 @@
-import { formatCapacityDifference, type LocatedMatch, MATCH_BASIS_LABELS } from '@coilside/domain';
+import { formatCapacityDifference, type LocatedMatch, MATCH_BASIS_LABELS } from '@coilside/domain/lookup';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import {

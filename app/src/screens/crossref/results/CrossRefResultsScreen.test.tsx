@@ -1,4 +1,4 @@
-import { selectMatchPage } from '@coilside/domain/matching';
+import { selectMatchPage } from '@coilside/domain/lookup';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 import { createEntry, lookUpReplacements } from '../../../../../domain/test/compressorFixtures';

@@ -1,4 +1,5 @@
-import { formatSourceDuty, formatSourceName, type SourceCompressor } from '@coilside/domain';
+import type { SourceCompressor } from '@coilside/domain';
+import { formatSourceDuty, formatSourceName } from '@coilside/domain/lookup';
 import { type ReactElement, useEffect } from 'react';
 import { omitUnitParams } from '../../../features/crossref/crossRefParams';
 import { useLookup } from '../../../features/crossref/lookup/useLookup';

@@ -1,4 +1,4 @@
-import { formatBtuh, formatPartLabel } from '@coilside/domain';
+import { formatBtuh, formatPartLabel } from '@coilside/domain/lookup';
 import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';

@@ -1,11 +1,5 @@
-import {
-  CAPACITY_LIMIT_PERCENT,
-  formatClosedTitle,
-  formatSourceName,
-  getOpeningStatus,
-  getStorePhone,
-  isStoreClosed,
-} from '@coilside/domain';
+import { formatClosedTitle, getOpeningStatus, getStorePhone, isStoreClosed } from '@coilside/domain';
+import { CAPACITY_LIMIT_PERCENT, formatSourceName } from '@coilside/domain/lookup';
 import type { ReactElement } from 'react';
 import {
   AppText,

@@ -1,4 +1,5 @@
-import { formatDistance, type Pickup } from '@coilside/domain';
+import { formatDistance } from '@coilside/domain';
+import type { Pickup } from '@coilside/domain/lookup';
 import type { ReactElement } from 'react';
 import { AppText, Icon, Row, Touchable, useCurrentMinute } from '../../../components';
 import { CONTROL_HEIGHT, SPACE } from '../../../constants/theme';

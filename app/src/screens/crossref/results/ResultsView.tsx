@@ -1,4 +1,4 @@
-import { formatSourceName } from '@coilside/domain';
+import { formatSourceName } from '@coilside/domain/lookup';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import {

@@ -1,10 +1,5 @@
-import {
-  type CrossRefResponse,
-  type ExcludedCompressor,
-  formatBtuh,
-  formatCount,
-  formatPartLabel,
-} from '@coilside/domain';
+import { type CrossRefResponse, type ExcludedCompressor, formatCount } from '@coilside/domain';
+import { formatBtuh, formatPartLabel } from '@coilside/domain/lookup';
 import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { Accordion, AppText, Icon, ListRow, Row, useBreakpoint } from '../../../components';

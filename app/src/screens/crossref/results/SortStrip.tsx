@@ -1,4 +1,5 @@
-import { formatCount, MATCH_ORDER_LABELS, type MatchOrder } from '@coilside/domain';
+import { formatCount } from '@coilside/domain';
+import { MATCH_ORDER_LABELS, type MatchOrder } from '@coilside/domain/lookup';
 import { type ReactElement, useState } from 'react';
 import { type ButtonProps, type Option, OptionSheet } from '../../../components';
 import { StatusStrip } from './StatusStrip';

@@ -1,4 +1,4 @@
-import { formatMeasurements } from '@coilside/domain';
+import { formatMeasurements } from '@coilside/domain/lookup';
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { AppText, HeroCard, useBreakpoint } from '../../../components';

@@ -1,4 +1,5 @@
-import type { MatchGrade, Pickup } from '@coilside/domain';
+import type { MatchGrade } from '@coilside/domain';
+import type { Pickup } from '@coilside/domain/lookup';
 import { formatFirstRowTitle } from './formatFirstRowTitle';
 
 it.each<[MatchGrade[], string]>([

@@ -1,4 +1,5 @@
-import type { LocatedMatch, MatchGrade } from '@coilside/domain';
+import type { MatchGrade } from '@coilside/domain';
+import type { LocatedMatch } from '@coilside/domain/lookup';
 
 const GRADES_BEST_FIRST: MatchGrade[] = ['direct', 'with_changes', 'unverified'];
 

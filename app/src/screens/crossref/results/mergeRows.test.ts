@@ -1,4 +1,5 @@
-import type { ExcludedCompressor, LocatedMatch } from '@coilside/domain';
+import type { ExcludedCompressor } from '@coilside/domain';
+import type { LocatedMatch } from '@coilside/domain/lookup';
 import { mergeRows } from './mergeRows';
 
 function createMatches(ids: string, priceCents: number) {

@@ -1,4 +1,5 @@
-import type { CrossRefResponse, LocatedMatch } from '@coilside/domain';
+import type { CrossRefResponse } from '@coilside/domain';
+import type { LocatedMatch } from '@coilside/domain/lookup';
 import { differenceBy, keyBy } from 'es-toolkit';
 
 export interface MatchRow {

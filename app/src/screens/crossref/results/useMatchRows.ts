@@ -1,4 +1,4 @@
-import { type LocatedMatch, type MatchOrder, sortMatches } from '@coilside/domain';
+import { type LocatedMatch, type MatchOrder, sortMatches } from '@coilside/domain/lookup';
 import { useEffect, useMemo, useState } from 'react';
 import { useCurrentMinute } from '../../../components';
 import type { Lookup } from '../../../features/crossref/lookup/useLookup';

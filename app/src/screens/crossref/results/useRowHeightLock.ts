@@ -1,4 +1,4 @@
-import type { LocatedMatch } from '@coilside/domain';
+import type { LocatedMatch } from '@coilside/domain/lookup';
 import { useState } from 'react';
 import { type LayoutChangeEvent, useWindowDimensions } from 'react-native';
 import { useArePricesHidden } from '../../../context/PricesHiddenContext';

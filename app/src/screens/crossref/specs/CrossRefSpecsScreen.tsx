@@ -1,4 +1,4 @@
-import { MODULATION_CHOICES } from '@coilside/domain';
+import { MODULATION_CHOICES } from '@coilside/domain/lookup';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement, type Ref, useEffect, useState } from 'react';
 import { type Control, Controller, useController, useForm, useWatch } from 'react-hook-form';

@@ -1,4 +1,5 @@
-import { crossRefQuerySchema, STANDARD_SUPPLIES } from '@coilside/domain';
+import { crossRefQuerySchema } from '@coilside/domain';
+import { STANDARD_SUPPLIES } from '@coilside/domain/lookup';
 import { z } from 'zod';
 import type { CrossRefParams } from '../../../navigation/routes';
 

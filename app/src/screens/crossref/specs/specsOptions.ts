@@ -8,7 +8,7 @@ import {
   formatPowerSupply,
   FREEZER_RATING_TEMPS_F,
   STANDARD_SUPPLIES,
-} from '@coilside/domain';
+} from '@coilside/domain/lookup';
 import type { Option } from '../../../components';
 import { formatSupplyKey } from './specsForm';
 

@@ -1,11 +1,5 @@
-import {
-  COMPRESSOR_REFRIGERANTS,
-  crossRefQuerySchema,
-  type NameplateField,
-  normalizeSerial,
-  serialSchema,
-  STANDARD_SUPPLIES,
-} from '@coilside/domain';
+import { crossRefQuerySchema, type NameplateField, normalizeSerial, serialSchema } from '@coilside/domain';
+import { COMPRESSOR_REFRIGERANTS, STANDARD_SUPPLIES } from '@coilside/domain/lookup';
 import { uniq } from 'es-toolkit';
 
 /** An empty text is a missing value. */

@@ -1,6 +1,5 @@
 import {
   calculateOrderTotals,
-  describeLookup,
   describeShortPick,
   formatCalendarDate,
   formatPrice,
@@ -12,6 +11,7 @@ import {
   ORDER_STATE_LABELS,
   type OrderLine,
 } from '@coilside/domain';
+import { describeLookup } from '@coilside/domain/lookup';
 import { compact, escape } from 'es-toolkit';
 import { sortLinesByBin } from '../pickList/sortLinesByBin';
 

@@ -1,9 +1,5 @@
-import {
-  type CounterQuestion,
-  counterReplySchema,
-  formatQuestionSubject,
-  MAX_REPLY_NOTE_LENGTH,
-} from '@coilside/domain';
+import { type CounterQuestion, counterReplySchema, MAX_REPLY_NOTE_LENGTH } from '@coilside/domain';
+import { formatQuestionSubject } from '@coilside/domain/lookup';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useProposedPartQuery, useReplyMutation } from '../../../api/questions';
 import {

@@ -1,5 +1,11 @@
-// `@coilside/domain/matching`: the cross-reference and kit rules. Metro bundles all of an entry point, so exporting
-// them from index.ts would load them with the app's first screen.
+// `@coilside/domain/lookup`: the compressor decoder and the rules that need it. Metro bundles all of an entry point,
+// so exporting them from index.ts would load them with the app's first screen.
+export * from './catalog/classifyText';
+export * from './catalog/compressorSpecs';
+export * from './catalog/privateText';
+export * from './catalog/scannedCode';
+export * from './catalog/searchIntent';
+export * from './compressor';
 export * from './compressor/kit/partCategory';
 export * from './compressor/kit/planKit';
 export type { CapacityMap } from './compressor/matching/attributes/capacityMap';
@@ -27,3 +33,5 @@ export {
   readModelInput,
 } from './compressor/matching/source/identification';
 export * from './compressor/matching/source/plainParts';
+export * from './order/lookupText';
+export * from './warranty/unit';

@@ -1,5 +1,0 @@
-import * as matchingRules from '@coilside/domain/matching';
-
-export async function loadMatchingRules(): Promise<typeof matchingRules> {
-  return matchingRules;
-}
