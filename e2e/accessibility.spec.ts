@@ -2,7 +2,7 @@ import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 import { chunk } from 'es-toolkit';
 import { listScreenNames, openScreen, prepareSampleState } from './screens';
-import { expect, signIn, test } from './support';
+import { captureScreens, expect, signIn, test } from './support';
 
 const MIN_TARGET_SIZE = 48;
 const SCREENS_PER_TEST = 9;
@@ -41,6 +41,25 @@ async function listUnnamedControls(page: Page) {
   return snapshot.match(/^ *- (button|link|radio|checkbox|switch|tab|textbox|searchbox)\b(?! ").*/gm) ?? [];
 }
 
+/** Lists the words that wrap across two lines. A title that only screen readers get is 1 px wide, and is skipped. */
+function listBrokenWords(page: Page) {
+  return page.evaluate(() => {
+    const words: string[] = [];
+    const range = document.createRange();
+    const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+    while (walker.nextNode()) {
+      const node = walker.currentNode as Text;
+      if (node.parentElement!.offsetWidth <= 1) continue;
+      for (const { 0: word, index } of node.data.matchAll(/\w+/g)) {
+        range.setStart(node, index);
+        range.setEnd(node, index + word.length);
+        if (range.getClientRects().length > 1) words.push(word);
+      }
+    }
+    return words;
+  });
+}
+
 async function setColorScheme(page: Page, colorScheme: 'light' | 'dark') {
   await page.emulateMedia({ colorScheme });
   await expect(page.locator('html')).toHaveCSS('color-scheme', colorScheme);
@@ -71,6 +90,17 @@ for (const viewer of ['technician', 'guest', 'staff'] as const) {
   }
 }
 
+test('the ordering screens break no word at 200% zoom', async ({ page, backend }) => {
+  const { users, ids } = await prepareSampleState(backend);
+  await signIn(page, users.technician);
+  await page.setViewportSize({ width: 195, height: 422 });
+  for (const name of ['Home', 'Orders', 'PartDetail', 'ChangeOutKit', 'Cart', 'EditOrder']) {
+    await openScreen(page, name, ids);
+    expect.soft(await listBrokenWords(page), name).toEqual([]);
+    await captureScreens(page, `zoom-${name}`);
+  }
+});
+
 test('arrow keys select in a radio group and move the focus between tabs', async ({ page }) => {
   await page.goto('/calculator');
   await page.getByRole('radio', { name: 'Superheat' }).press('ArrowRight');
@@ -79,10 +109,15 @@ test('arrow keys select in a radio group and move the focus between tabs', async
   await expect(page.getByRole('tab', { name: 'More', selected: false })).toBeFocused();
 });
 
-test('the checks report an unnamed control, a small control and low contrast', async ({ page }) => {
-  await page.setContent('<button style="width: 48px; height: 32px"></button><p style="color: #ccc">Text</p>');
+test('the checks report an unnamed control, a small control, low contrast and a broken word', async ({
+  page,
+}) => {
+  await page.setContent(
+    '<button style="width: 48px; height: 32px"></button><p style="color: #ccc; width: 20px; overflow-wrap: anywhere">Text</p>',
+  );
   expect(await listViolations(page)).toContainEqual(expect.stringMatching(/^button-name/));
   expect(await listViolations(page, ['color-contrast'])).toHaveLength(1);
   expect(await listUnnamedControls(page)).toHaveLength(1);
   expect(await listSmallControls(page)).toHaveLength(1);
+  expect(await listBrokenWords(page)).toEqual(['Text']);
 });

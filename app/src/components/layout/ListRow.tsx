@@ -20,7 +20,7 @@ export interface ListRowProps extends ViewProps {
   value?: string;
   /** Must contain no control when `onPress` is set. With large text, it and `value` move under the title. */
   trailing?: ReactNode;
-  /** An icon or switch that stays at the right edge at every text size. */
+  /** An icon or switch that stays at the right edge at every text size, except in a narrow window. */
   accessory?: ReactNode;
   /** Defaults to true when `onPress` is set. */
   chevron?: boolean;
@@ -49,7 +49,7 @@ export function ListRow({
   ...viewProps
 }: ListRowProps): ReactElement {
   const styles = useStyles();
-  const { hasLargeText } = useBreakpoint();
+  const { hasLargeText, isNarrow } = useBreakpoint();
   const secondaryColor = selected ? 'textSupporting' : 'textSecondary';
   const rowStyle = [styles.row, selected && styles.highlighted, disabled && styles.disabled, style];
   const content = (
@@ -72,6 +72,7 @@ export function ListRow({
           </AppText>
         )}
         {hasLargeText && !!trailing && <View style={styles.stackedTrailing}>{trailing}</View>}
+        {isNarrow && !!accessory && <View style={styles.stackedTrailing}>{accessory}</View>}
       </Stack>
       {!hasLargeText && !!value && (
         <AppText variant="bodySmall" color={secondaryColor} align="right" style={styles.value}>
@@ -79,7 +80,7 @@ export function ListRow({
         </AppText>
       )}
       {!hasLargeText && !!trailing && <View style={styles.trailing}>{trailing}</View>}
-      {accessory}
+      {!isNarrow && accessory}
       {chevron && (
         <View style={styles.chevron}>
           <Icon name="chevron-right" color={secondaryColor} />

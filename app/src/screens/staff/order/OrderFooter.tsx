@@ -11,6 +11,7 @@ import { StyleSheet } from 'react-native';
 import {
   ActionBar,
   AppText,
+  ControlRow,
   formatPickedCount,
   ProgressBar,
   Row,
@@ -53,7 +54,7 @@ function MainButton({ order: currentOrder }: { order: Order }): ReactElement {
   const line = order.lines.find(({ productId }) => drafts.has(productId));
   const pickedQty = line && drafts.get(line.productId);
   return (
-    <Stack {...pressHandlers} style={styles.button}>
+    <Stack {...pressHandlers}>
       {line && pickedQty !== undefined ? (
         <ConfirmPickButton
           key={line.productId}
@@ -78,7 +79,7 @@ export function OrderFooter({ order }: { order: Order }): ReactElement {
   const totalLabel = `${isOpen ? 'Today' : 'Total'}, ${hasTable ? "at the account's prices" : 'before tax'}`;
   return (
     <ActionBar>
-      <Row gap={hasTable ? 'xl' : 'md'}>
+      <ControlRow gap={hasTable ? 'xl' : 'md'}>
         <Stack flex gap="xs">
           <PickProgress order={order} />
         </Stack>
@@ -88,8 +89,8 @@ export function OrderFooter({ order }: { order: Order }): ReactElement {
             {arePricesHidden ? 'Prices are hidden' : totalLabel}
           </AppText>
         </Stack>
-        {hasTable && button}
-      </Row>
+        {hasTable && isOpen && <Stack style={styles.button}>{button}</Stack>}
+      </ControlRow>
       {!hasTable && button}
     </ActionBar>
   );

@@ -11,6 +11,7 @@ import {
   Stack,
   Stepper,
   Touchable,
+  useBreakpoint,
 } from '../../../components';
 import { CONTROL_HEIGHT, RADIUS, SPACE } from '../../../constants/theme';
 import { createStyleHook } from '../../../context/ThemeContext';
@@ -99,6 +100,7 @@ export const PickRow = memo(function PickRow(props: PickRowProps): ReactElement 
   const { order, line, draftQty, isEditable, hasBinColumn, onOpenSheet } = props;
   const styles = useStyles();
   const { hasTable } = useCounterLayout();
+  const isSummaryStacked = useBreakpoint().hasLargeText;
   const bin = order.shelfStock[line.productId]?.bin;
   const pickedQty = order.state === 'cancelled' ? 0 : getPickedQty(line);
   const binLabel = !!bin && (
@@ -119,7 +121,7 @@ export const PickRow = memo(function PickRow(props: PickRowProps): ReactElement 
         <PickCheckbox {...props} />
         <Row flex gap="md" style={styles.cells}>
           {hasTable && hasBinColumn && <View style={styles.binCell}>{binLabel}</View>}
-          <LineSummary order={order} line={line} />
+          {!isSummaryStacked && <LineSummary order={order} line={line} />}
           {hasTable && (
             <View style={styles.pickedCell}>
               <PickedQty {...props} />
@@ -138,6 +140,11 @@ export const PickRow = memo(function PickRow(props: PickRowProps): ReactElement 
           )}
         </View>
       </Row>
+      {isSummaryStacked && (
+        <Row style={styles.inset}>
+          <LineSummary order={order} line={line} />
+        </Row>
+      )}
       {!hasTable && (
         <Row wrap style={styles.inset}>
           {binLabel}
