@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { ActionBar, Row, Stack } from '../../../components';
+import { ActionBar, ControlRow, Row, Stack } from '../../../components';
 import { CONTROL_HEIGHT, SPACE } from '../../../constants/theme';
 import { PageButton } from './PageButton';
 import { SaveControl } from './SaveControl';
@@ -15,10 +15,10 @@ export function ViewerControls({ viewer }: { viewer: DocumentViewer }): ReactEle
     <ActionBar>
       <Row wrap gap="md" style={styles.controls}>
         {session?.controller && (
-          <Row gap="md" style={styles.group}>
+          <ControlRow gap="md" style={styles.group}>
             <PageButton controller={session.controller} pageNumber={session.pageNumber} />
             <ZoomButtons zoom={session.zoom} onChange={session.controller.setZoom} />
-          </Row>
+          </ControlRow>
         )}
         <Stack justify="center" style={[styles.group, styles.saveGroup]}>
           <SaveControl

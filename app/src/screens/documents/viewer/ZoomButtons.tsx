@@ -14,7 +14,7 @@ export function ZoomButtons({
 }): ReactElement {
   const { lower, higher } = findAdjacentZoomLevels(zoom);
   return (
-    <Row gap="none">
+    <Row gap="none" justify="center">
       <IconButton
         icon="remove"
         label="Zoom out"

@@ -12,6 +12,7 @@ import {
   IconTile,
   Row,
   Stack,
+  useBreakpoint,
   useCurrentMinute,
 } from '../../../components';
 import { useExternalActions } from '../../../features/stores/useExternalActions';
@@ -24,13 +25,14 @@ interface RequestCardProps {
 export function RequestCard({ request, onDecide }: RequestCardProps): ReactElement {
   const now = useCurrentMinute();
   const { callPhone } = useExternalActions();
+  const { hasLargeText } = useBreakpoint();
   const { name, email, phone, accountNo, accountName, wasRevoked, createdAt } = request;
   const requestTime = `Asked ${formatEventTime(createdAt, now)}`;
   return (
     <Card gap="md" role="group" aria-label={name ?? email}>
-      <Row gap="md">
+      <Row wrap gap="md">
         <IconTile icon="person-add" tone="accent" />
-        <Stack flex gap="none">
+        <Stack flex gap="none" style={hasLargeText && { minWidth: '100%' }}>
           <AppText variant="heading">{name ?? email}</AppText>
           <AppText variant="bodySmall" selectable>
             {compact([name && email, phone]).join('\n') || 'No name or phone given'}
