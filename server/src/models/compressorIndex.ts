@@ -112,9 +112,12 @@ export async function refreshCompressorIndex(
   productIds?: readonly string[],
 ): Promise<void> {
   if (productIds?.length === 0) return;
+  const indexableIds = await selectIndexableIds(database, productIds);
+  // Without the lock, an import and an alias edit that index the same product deadlock or insert it twice.
+  if (indexableIds.length > 0)
+    await sql`SELECT pg_advisory_xact_lock(hashtextextended('compressor_index', 0))`.execute(database);
   for (const table of INDEX_TABLES)
     await database.deleteFrom(table).where(buildIdFilter('productId', productIds)).execute();
-  const indexableIds = await selectIndexableIds(database, productIds);
   for (const batch of chunk(indexableIds, BATCH_SIZE)) {
     const products = (await selectProductRows(database, batch)).flatMap((row) => {
       const profile = row.model === null ? buildPlainPartProfile(row) : buildCompressorProfile(row);

@@ -121,3 +121,25 @@ test('an uploaded document reaches the app once, and can be edited and withdrawn
     'Changed document "Whip guide": withdrawn from no to yes, added 1 product, removed 1 product',
   ]);
 });
+
+test('concurrent alias edits and an import of one compressor all reach the cross-reference', async () => {
+  const { client, getBody } = await createScenario();
+  const importCompressor = (lra) =>
+    fixture.importContent(
+      'compressors',
+      `part_no,brand,model,refrigerant,lra\nC-1,Copeland,ZP31K5E-PFV,R-410A,${lra}`,
+    );
+  await importCompressor(79);
+  const [[productId]] = await fixture.selectRows('SELECT product_id FROM compressors');
+  const aliases = ['P031-3121', 'P031-4455', 'P031-7788', 'P031-9900'];
+
+  await Promise.all([
+    importCompressor(80),
+    ...aliases.map((alias) =>
+      client.put(`/admin/products/${productId}/aliases`).send({ alias, type: 'oem' }).expect(204),
+    ),
+  ]);
+  for (const model of aliases) {
+    expect((await getBody('/crossref', { model })).matches).toMatchObject([{ partNo: 'C-1' }]);
+  }
+});
