@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { addToCart, captureScreens, clickButton, expect, fetchOrders, test } from './support';
+import { addToCart, captureScreens, clickButton, expect, fetchOrders, setOffline, test } from './support';
 
 const getQtyField = (page: Page, partNo: string) =>
   page.getByRole('textbox', { name: `Quantity of ${partNo}` });
@@ -72,6 +72,11 @@ test('reports arrival while the store prepares, and remembers the vehicle', asyn
   await expect(page.getByRole('button', { name: 'Edit or cancel' })).toBeHidden();
   await page.getByRole('radio', { name: '20 min' }).click();
   await page.getByLabel('Vehicle (optional)').fill('White Transit');
+  await setOffline(page, true);
+  await clickButton(page, "I'm on my way");
+  await expect(page.getByText("We can't reach the store")).toBeVisible();
+  await setOffline(page, false);
+  await expect(page.getByText("You're back online")).toBeVisible();
   await clickButton(page, "I'm on my way");
   await expect(page.getByText('Expected around')).toBeVisible();
 

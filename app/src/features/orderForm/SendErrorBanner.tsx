@@ -4,6 +4,7 @@ import { parseOrderConflict } from '../../api/orders';
 import { Banner, OfflineBanner } from '../../components';
 import { CartWriteError } from '../../state/cartRequest';
 import { ErrorBanner } from '../query/ErrorBanner';
+import { useIsOnline } from '../query/useIsOnline';
 
 const MESSAGES_BY_CODE: Record<string, string> = {
   curbside_unavailable: 'This store has no curbside pickup. Choose another store.',
@@ -26,12 +27,22 @@ export function SendErrorBanner({
   getPartNo,
   onRetry,
 }: SendErrorBannerProps): ReactNode {
+  const isOnline = useIsOnline();
   const conflict = parseOrderConflict(error);
   if (!error || (conflict && ('lines' in conflict || 'order' in conflict))) return null;
   const outcome = isUnconfirmed ? 'Your earlier try may have gone through' : 'Not sent';
   if (error instanceof CartWriteError) {
     return (
       <Banner tone="danger" title={outcome} message="Free up storage on this device, or call the store." />
+    );
+  }
+  if (error.kind === 'offline' && isOnline) {
+    return (
+      <OfflineBanner
+        title={outcome}
+        message="You're back online. Retry never orders twice."
+        onRetry={onRetry}
+      />
     );
   }
   if (error.isUnreachable) {

@@ -54,15 +54,14 @@ export function ArrivalBar({
 }: PropsWithChildren<{ order: Order; report: ArrivalReport }>): ReactElement {
   const now = useCurrentMinute();
   const status = getNextArrivalStatus(order);
-  const isMainAction = !isStoreClosed(order.store, now) && !isFullyBackordered(order);
+  const error = status ? report.error : null;
+  const isClosed = isStoreClosed(order.store, now);
+  const isMainAction = !isClosed && !isFullyBackordered(order);
   return (
     <ActionBar>
       {children}
-      {status && report.error ? (
-        <ErrorBanner error={report.error} onRetry={report.retry} />
-      ) : (
-        <ArrivalNotice order={order} />
-      )}
+      <ErrorBanner error={error} onRetry={report.retry} />
+      {(!error || isClosed) && <ArrivalNotice order={order} />}
       {status && (
         <Button
           {...(isMainAction ? { size: 'large' } : { variant: 'text', color: 'textHeading' })}
