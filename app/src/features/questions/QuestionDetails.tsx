@@ -48,4 +48,7 @@ export function QuestionDetails({ question }: { question: CounterQuestion }): Re
   );
 }
 
-const styles = StyleSheet.create({ label: { minWidth: 92 }, value: { flexGrow: 1, flexBasis: 180 } });
+const styles = StyleSheet.create({
+  label: { minWidth: 92 },
+  value: { flexGrow: 1, flexShrink: 1, flexBasis: 180 },
+});

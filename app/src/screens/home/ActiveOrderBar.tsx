@@ -3,7 +3,15 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useOrdersQuery } from '../../api/orders';
 import { useStoresQuery } from '../../api/stores';
-import { AppText, ContentColumn, Icon, Stack, Touchable, useCurrentMinute } from '../../components';
+import {
+  AppText,
+  ContentColumn,
+  Icon,
+  Stack,
+  Touchable,
+  useBreakpoint,
+  useCurrentMinute,
+} from '../../components';
 import { CONTROL_HEIGHT, RADIUS, SPACE } from '../../constants/theme';
 import { createStyleHook } from '../../context/ThemeContext';
 import { describeNextStep } from '../../features/orders/orderText';
@@ -27,11 +35,14 @@ export function ActiveOrderBar(): ReactNode {
   const order = selectFeaturedOrder(orders);
   const store = useStoresQuery().data?.find(({ id }) => id === order?.storeId);
   const now = useCurrentMinute();
+  const { isNarrow } = useBreakpoint();
   if (!order) return null;
   return (
     <ContentColumn style={styles.column}>
       <Touchable style={styles.bar} onPress={() => navigation.navigate('OrderStatus', { id: order.id })}>
-        <Icon name={order.state === 'ready' ? 'check-circle' : 'local-shipping'} color="onAccent" />
+        {!isNarrow && (
+          <Icon name={order.state === 'ready' ? 'check-circle' : 'local-shipping'} color="onAccent" />
+        )}
         <Stack flex gap="none">
           <AppText variant="bodyStrong" weight="extraBold" color="onAccent">
             Order {order.number} · {ORDER_STATE_LABELS[order.state]}
@@ -40,7 +51,7 @@ export function ActiveOrderBar(): ReactNode {
             {describeNextStep(order, order.storeName, store !== undefined && isStoreClosed(store, now))}
           </AppText>
         </Stack>
-        <Icon name="arrow-forward" color="onAccent" />
+        {!isNarrow && <Icon name="arrow-forward" color="onAccent" />}
       </Touchable>
     </ContentColumn>
   );

@@ -14,6 +14,7 @@ import {
   HeroCard,
   Icon,
   type IconName,
+  joinIdentifiers,
   Row,
   Stack,
   useBreakpoint,
@@ -124,7 +125,7 @@ function RowGroup({ group: { status, heading, rows } }: { group: ComparisonGroup
               </Row>
               {!!advice && (
                 <AppText role="cell" variant="bodySmall" color="textSupporting">
-                  {advice}
+                  {joinIdentifiers(advice)}
                 </AppText>
               )}
             </Stack>

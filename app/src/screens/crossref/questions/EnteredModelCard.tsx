@@ -2,7 +2,7 @@ import type { CrossRefResponse } from '@coilside/domain';
 import { findModelDifference, formatSourceName } from '@coilside/domain/lookup';
 import { differenceBy, uniq } from 'es-toolkit';
 import type { ReactElement } from 'react';
-import { AppText, HeroCard, IconButton, Row, Stack } from '../../../components';
+import { AppText, HeroCard, IconButton, Row, Stack, useBreakpoint } from '../../../components';
 import type { LookupParams } from '../../../features/crossref/lookup/useLookupParams';
 import { describeSource } from '../facts/describeSource';
 import { FactChips, HeroChip } from '../facts/FactChips';
@@ -28,6 +28,7 @@ export function EnteredModelCard({
   questions,
 }: EnteredModelCardProps): ReactElement {
   const { editSearch } = useCrossRefActions(params);
+  const { hasLargeText } = useBreakpoint();
   const { model = '', typedModel, equipmentId, serial } = params;
   const { sourceCompressor: source, equipmentModelNo } = response;
   const candidates = questions.find(({ field }) => field === 'model')?.choices ?? [];
@@ -43,12 +44,12 @@ export function EnteredModelCard({
       : (response.status === 'not_found' && response.noMatchReason) || describeSource(response);
 
   return (
-    <HeroCard padding="lg">
+    <HeroCard padding={hasLargeText ? 'sm' : 'lg'}>
       <Row align="flex-start">
         <Stack flex gap="xs">
           <AppText variant="overline">You entered</AppText>
           <MarkedText
-            variant="title"
+            variant={hasLargeText ? 'bodyStrong' : 'title'}
             tone="highlight"
             text={model || (source ? formatSourceName(source) : '')}
             markedIndexes={markedIndexes}

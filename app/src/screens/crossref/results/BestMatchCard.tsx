@@ -69,10 +69,10 @@ export function BestMatchCard({
         </Row>
         <Stack gap="xs" style={styles.body}>
           <Row gap="md">
-            {!hasLargeText && <ProductTile name="compressor" size={44} />}
+            <ProductTile name="compressor" size={44} />
             <View style={styles.name}>
               <AppText
-                variant="heading"
+                variant={hasLargeText ? 'bodyStrong' : 'heading'}
                 tabular
                 style={[!hasLargeText && styles.model, isRuledOut && styles.ruledOut]}
               >

@@ -7,7 +7,7 @@ import {
 } from '@coilside/domain';
 import truncate from 'es-toolkit/compat/truncate';
 import type { ReactElement } from 'react';
-import { Banner, Button, ControlRow } from '../../../components';
+import { Banner, Button, ControlRow, useBreakpoint } from '../../../components';
 import type { OrderSender } from '../../../features/orderForm/useOrderSender';
 import { StoreContactButtons } from '../../../features/stores/StoreContactButtons';
 import { CancelOrderButton } from './CancelOrderButton';
@@ -29,6 +29,7 @@ function summarizeChanges(changes: readonly string[]): string {
 /** The editor's main button. Changes from elsewhere are listed beside it, where no scroll position hides them. */
 export function EditAction({ edit, sender }: { edit: OrderEdit; sender: OrderSender }): ReactElement {
   const { order, input, externalChanges } = edit;
+  const { isNarrow } = useBreakpoint();
   const submit = canTransitionOrder(order.state, 'submitted', 'customer');
   const hasEdits = hasUnsavedInput(input, order);
   if (!canEditOrder(order.state)) {
@@ -55,7 +56,8 @@ export function EditAction({ edit, sender }: { edit: OrderEdit; sender: OrderSen
           }
         />
       )}
-      <ControlRow align="stretch">
+      {/* A stacked footer scrolls, so the main button goes on top. */}
+      <ControlRow align="stretch" style={isNarrow && { flexDirection: 'column-reverse' }}>
         {canTransitionOrder(order.state, 'cancelled', 'customer') && <CancelOrderButton order={order} />}
         <Button
           flex

@@ -7,6 +7,7 @@ import {
   AppText,
   Banner,
   Button,
+  ControlRow,
   FieldMessage,
   formatEventTime,
   Row,
@@ -15,6 +16,7 @@ import {
   SkeletonList,
   Stack,
   TextField,
+  useBreakpoint,
   useCurrentMinute,
 } from '../../../components';
 import { ProposedPartCard } from '../../../features/questions/ProposedPartCard';
@@ -32,10 +34,11 @@ function QuestionHeading({
   question: CounterQuestion;
 }): ReactElement {
   const { callPhone } = useExternalActions();
+  const { hasLargeText } = useBreakpoint();
   const { name, accountName, phone } = customer;
   return (
-    <Row>
-      <Stack flex gap="none">
+    <Row wrap>
+      <Stack flex gap="none" style={hasLargeText && { minWidth: '100%' }}>
         <AppText headingLevel={1} variant="title">
           {formatQuestionSubject(lookup)}
         </AppText>
@@ -83,7 +86,7 @@ export function ReplyView({
         <Banner tone="warning" title="It has been answered meanwhile" message="That answer is shown above." />
       )}
       {!isOvertaken && <ErrorBanner error={mutation.error} />}
-      <Row>
+      <ControlRow>
         {!!question.repliedAt && <Button variant="outline" label="Keep answer" onPress={discardDraft} />}
         <Button
           flex
@@ -93,7 +96,7 @@ export function ReplyView({
           loading={mutation.isPending}
           onPress={sendReply}
         />
-      </Row>
+      </ControlRow>
     </ActionBar>
   );
   return (
