@@ -59,6 +59,7 @@ export async function dropTruncatedStores(run: ImportRun, stores: ListedStore[])
     ) changes
     JOIN (SELECT store_id, count(*) AS stocked_count FROM inventory WHERE on_hand > 0 GROUP BY 1) stock USING (store_id)
     WHERE zeroed_count * 100 > stocked_count * ${MAX_ZEROED_PERCENT}`);
+  if (rows.length === 0) return stores;
   const reason = `The file is probably truncated: it would zero more than ${MAX_ZEROED_PERCENT}% of a store's stocked rows.`;
   const acceptedStores = dropRefusedStores(
     run,
