@@ -34,10 +34,7 @@ async function openWithOfflineCatalog(page: Page) {
     page.waitForResponse(`**/api/crossref/${name}`),
   );
   await page.goto('/cross-ref');
-  await Promise.all([
-    ...downloads,
-    page.waitForResponse('**/matching-*.js').then((response) => response.finished()),
-  ]);
+  await Promise.all(downloads.map(async (download) => (await download).finished()));
 }
 
 test('submits a first kit order from Home through a serial in at most 8 taps', async ({ page, backend }) => {
@@ -324,6 +321,7 @@ test('shows three matches on a short phone, and moves none when the server adds 
   await getModelField(page).fill('ZP31K5E-PFV');
   await getModelField(page).press('Enter');
   await expect(getButton(page, 'look-alikes ruled out')).toBeVisible();
+  await expect(getCards(page)).toHaveCount(4);
   await expect(getCards(page).nth(2)).toBeInViewport();
   const expectedTops = await measureRowTops(page);
 
@@ -374,7 +372,7 @@ test('keeps the kit picks through a sign-in, notes a missing part and never doub
 }) => {
   await backend.database
     .updateTable('products')
-    .set({ category: null })
+    .set({ category: null, description: 'Shop towels' })
     .where('category', '=', 'acid_test')
     .execute();
   await page.goto(`/cross-ref/kit/${await backend.getProductId('ZP31K6E-PFV-830')}?model=ZP31K5E-PFV`);

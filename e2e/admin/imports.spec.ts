@@ -55,6 +55,7 @@ test.describe('with an empty database', () => {
     test.setTimeout(480_000);
     await backend.database.insertInto('managers').values({ email: 'erin@example.com' }).execute();
     await page.goto('/admin/imports');
+    await expect(page.getByRole('heading', { level: 1 })).toBeVisible();
     await expectAccessible(page, 'sign-in');
     await signInToAdmin(page, backend, 'erin@example.com');
     await expect(page.getByText('Before the first order')).toBeVisible();
