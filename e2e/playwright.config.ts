@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { buildLaunchOptions } from './support/chromium';
 
@@ -7,7 +8,8 @@ export default defineConfig({
   outputDir: '.output/results',
   globalSetup: './support/globalSetup.ts',
   fullyParallel: true,
-  workers: 2,
+  // Each worker's server opens up to 25 connections, and PostgreSQL allows 100 by default.
+  workers: Math.min(availableParallelism(), 3),
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 90_000,

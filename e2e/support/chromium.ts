@@ -18,6 +18,15 @@ function findChromium() {
   return path;
 }
 
+const DISABLED_FEATURES = [
+  // Chromium renders its own address bar as web pages, which costs over a second of CPU per browser context.
+  'InitialWebUI,PreloadTopChromeWebUI,WebUIOmniboxAimPopup,WebUIOmniboxPopup',
+  // The flag replaces Playwright's, so these repeat its defaults: first the features that use the network.
+  'AimEnabled,LensOverlay,MediaRouter,NetworkTimeServiceQuerying,OptimizationHints,PreconnectToSearch',
+  'HttpsFirstBalancedModeAutoEnable,HttpsUpgrades,PaintHolding,ThirdPartyStoragePartitioning',
+  'AvoidCorsURLLoaderRestartOnRedirect,AvoidUnnecessaryBeforeUnloadCheckSync,DestroyProfileOnBrowserClose',
+];
+
 /** A spec file that needs more flags calls `test.use({ launchOptions: buildLaunchOptions([...]) })`. */
 export function buildLaunchOptions(extraArgs: string[] = []) {
   return {
@@ -25,6 +34,7 @@ export function buildLaunchOptions(extraArgs: string[] = []) {
     args: [
       '--disable-background-networking',
       '--disable-component-update',
+      `--disable-features=${DISABLED_FEATURES.join()}`,
       '--disable-gpu',
       '--disable-quic',
       '--disable-sync',
