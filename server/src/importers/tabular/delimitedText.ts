@@ -66,26 +66,23 @@ function countLines(cells: string[]): number {
   return cells.reduce((lineCount, cell) => lineCount + (cell.match(/\r\n?|\n/g)?.length ?? 0), 1);
 }
 
-function containsQuote(filePath: string): Promise<boolean> {
-  return createReadStream(filePath).some((bytes: Buffer) => bytes.includes('"'));
-}
-
-/** Reads the rows below the header, which starts on `headerLine`, or on `options.from_line` as the parser counts. */
+/** Reads the rows below the header, which starts on `headerLine`, or on `parserLine` as the parser counts. */
 async function* readRows(
   text: AsyncIterable<string>,
+  delimiter: string,
   headerLine: number,
-  options: Pick<Options, 'delimiter' | 'from_line' | 'raw'>,
+  parserLine: number,
 ): AsyncGenerator<Row[]> {
-  const parser = parse({ ...PARSER_OPTIONS, ...options });
+  // The parser builds an Error for each row that is not as wide as its first, so it must not start on a title.
+  const parser = parse({ ...PARSER_OPTIONS, delimiter, raw: true, from_line: parserLine });
   let line = headerLine;
-  function readBatch(firstRecord: string[] | RawRecord | null): Row[] {
+  function readBatch(firstRecord: RawRecord | null): Row[] {
     const rows: Row[] = [];
     for (let next = firstRecord; next; next = parser.read()) {
-      const { record, raw } = Array.isArray(next) ? { record: next, raw: '' } : next;
-      const hasQuotes = raw.includes('"');
-      if (hasQuotes && hasMisquotedCell({ record, raw })) throw createQuoteError(line);
-      if (line > headerLine) rows.push({ line, cells: record });
-      line += hasQuotes ? countLines(record) : 1;
+      const hasQuotes = next.raw.includes('"');
+      if (hasQuotes && hasMisquotedCell(next)) throw createQuoteError(line);
+      if (line > headerLine) rows.push({ line, cells: next.record });
+      line += hasQuotes ? countLines(next.record) : 1;
     }
     return rows;
   }
@@ -136,15 +133,9 @@ export async function openDelimitedText(
     return {
       delimiter,
       sampleRows,
-      async *readRows(headerIndex) {
+      readRows(headerIndex) {
         const headerLine = 1 + sumBy(sampleRows.slice(0, headerIndex), countLines);
-        yield* readRows(readText(), headerLine, {
-          delimiter,
-          // The parser builds an Error for each row that is not as wide as its first, so it must not start on a title.
-          from_line: parserLines[headerIndex] ?? 1,
-          // Only rows with quotation marks need their raw text, which adds about 15% to the parsing time.
-          raw: await containsQuote(filePath),
-        });
+        return readRows(readText(), delimiter, headerLine, parserLines[headerIndex] ?? 1);
       },
     };
   });
