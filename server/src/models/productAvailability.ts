@@ -77,7 +77,9 @@ export function buildStockedColumns(viewer: CatalogViewer, storeId: string | nul
   return addSuccessorColumn(sql`${buildSummaryColumns(viewer, storeId)}, (
     SELECT to_json(store_stock) FROM (
       SELECT level.*,
-        CASE WHEN "onHand" <= reserved THEN find_nearest_stock(products.id, ${storeId}) END AS "nearestAvailable"
+        CASE WHEN "onHand" <= reserved THEN
+          (SELECT nearest_stock FROM find_nearest_stock(products.id, ${storeId}))
+        END AS "nearestAvailable"
       FROM (${STOCK_LEVEL_QUERY} WHERE store_id = ${storeId} LIMIT 1) level
     ) store_stock) AS stock`);
 }

@@ -15,15 +15,17 @@ $$;
 -- date is within the promotion's dates, and is empty if that is every store.
 CREATE FUNCTION get_current_discounts(for_time timestamptz) RETURNS jsonb LANGUAGE plpgsql STABLE AS $$
 BEGIN RETURN (
+  WITH store_dates AS MATERIALIZED (
+    SELECT id, (for_time AT TIME ZONE time_zone)::date AS local_date FROM stores WHERE NOT withdrawn
+  )
   SELECT jsonb_object_agg(promotions.id, jsonb_build_object('promotionId', promotions.id::text, 'title', title,
     'validTo', valid_to, 'discountPercent', discount_percent,
     'storeIds', CASE WHEN is_at_every_store THEN '{}' ELSE valid_store_ids END))
   FROM promotions, LATERAL (
     SELECT array_agg(id::text) FILTER (WHERE is_valid) AS valid_store_ids, bool_and(is_valid) AS is_at_every_store
     FROM (
-      SELECT stores.id, (store_ids = '{}' OR stores.id = ANY(store_ids))
-        AND (for_time AT TIME ZONE time_zone)::date BETWEEN valid_from AND valid_to AS is_valid
-      FROM stores WHERE NOT stores.withdrawn
+      SELECT id, (store_ids = '{}' OR id = ANY(store_ids)) AND local_date BETWEEN valid_from AND valid_to AS is_valid
+      FROM store_dates
     ) checked_stores
   ) scope
   WHERE NOT promotions.withdrawn AND discount_percent IS NOT NULL AND valid_store_ids IS NOT NULL
@@ -35,17 +37,18 @@ END $$;
 CREATE FUNCTION list_offers(
   for_product_id bigint, list_price_cents integer, for_account_id bigint, for_time timestamptz
 ) RETURNS TABLE (price_cents integer, promotion_id bigint, offer jsonb) LANGUAGE sql STABLE ROWS 1 AS $$
-  SELECT discounted.price_cents, promotion_id,
-    discount || jsonb_build_object('priceCents', discounted.price_cents, 'regularPriceCents', regular.price_cents)
+  SELECT price_cents, promotion_id,
+    discount || jsonb_build_object('priceCents', price_cents, 'regularPriceCents', regular_price_cents)
   FROM (
-    SELECT promotion_id, (SELECT get_current_discounts(for_time)) -> promotion_id::text AS discount
+    SELECT promotion_id, (SELECT get_current_discounts(for_time)) -> promotion_id::text AS discount,
+      (SELECT price_cents FROM get_regular_price(for_product_id, list_price_cents, for_account_id)) AS regular_price_cents
     FROM promotion_products WHERE product_id = for_product_id
+    OFFSET 0 -- Keeps the planner from copying both subqueries into each use of their columns.
   ) listed,
-    get_regular_price(for_product_id, list_price_cents, for_account_id) regular,
     LATERAL (
-      SELECT apply_discount(regular.price_cents, (discount -> 'discountPercent')::numeric) AS price_cents
+      SELECT apply_discount(regular_price_cents, (discount -> 'discountPercent')::numeric) AS price_cents
     ) discounted
-  WHERE discounted.price_cents < regular.price_cents
+  WHERE price_cents < regular_price_cents
 $$;
 
 -- The best offer at the store, if any: discounts do not add up. Without a store, only an offer that every store
