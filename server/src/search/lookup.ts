@@ -27,11 +27,12 @@ export interface TextLookup {
   storeId?: string;
   /** Matches the products that are what the query names, such as `^pump` for "vacuum pump". */
   head?: string;
-  /** These four only rank: the terms as typed, their other forms and synonyms, their order, and the stop words. */
+  /** These three only rank: the terms as typed, their other forms and synonyms, and their order. */
   preferred?: string;
   alternatives?: string;
   phrase?: string;
-  hint?: string;
+  /** Only ranks. Matches the texts that have the query's stop words, and its words in the typed form. */
+  verbatim?: string;
   /** For a partial match: the conditions, and what each is worth. */
   conditions?: string[];
   weights?: number[];

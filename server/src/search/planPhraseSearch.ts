@@ -19,12 +19,19 @@ import {
   isSatisfiable,
   type TermCondition,
 } from './termConditions';
-import { buildHeadCondition, listFullLookups, listLooseLookups, listPartialLookups } from './textLookups';
+import {
+  buildHeadCondition,
+  buildVerbatimCondition,
+  listFullLookups,
+  listLooseLookups,
+  listPartialLookups,
+} from './textLookups';
 import type { Vocabulary } from './Vocabulary';
 
 interface Phrase extends SearchRequest {
   vocabulary: Vocabulary;
   words: string[];
+  tokens: string[];
   stopWords: string[];
   /** For the spec filters, then for the typed terms. */
   conditions: TermCondition[];
@@ -47,13 +54,15 @@ function listFilterConditions(vocabulary: Vocabulary, specs: Record<string, stri
 function parsePhrase(vocabulary: Vocabulary, request: SearchRequest): Phrase {
   const { text, ratings } = request;
   const words = text.split(' ');
-  const [stopWords, terms] = partition(without(tokenizeText(text), PHRASE_END), isStopWord);
+  const tokens = without(tokenizeText(text), PHRASE_END);
+  const [stopWords, terms] = partition(tokens, isStopWord);
   const conditions = expandTerms(vocabulary, terms);
   const spans = listNumericSpans(words);
   return {
     ...request,
     vocabulary,
     words,
+    tokens,
     stopWords,
     conditions: [...listFilterConditions(vocabulary, request.specs), ...conditions],
     unratedConditions: conditions.filter(
@@ -91,16 +100,13 @@ function listLoneNumberLookups(spans: readonly NumberSpan[], depth: NumberLookup
 }
 
 /** Every word counts. */
-function listStrictLookups({ vocabulary, key, spans, conditions, stopWords }: Phrase): Lookup[] {
-  const hint = joinOperands(
-    stopWords.map((word) => `${word}:*`),
-    '&',
-  );
+function listStrictLookups({ vocabulary, key, spans, conditions, tokens }: Phrase): Lookup[] {
+  const verbatim = buildVerbatimCondition(vocabulary, tokens);
   return [
     { key, depth: 'prefix' },
     ...spans.flatMap((span) => listDescribedLookups(vocabulary, span, 'whole')),
     ...spans.flatMap((span) => listComponentLookups(vocabulary, span)),
-    ...listFullLookups(vocabulary, conditions, { match: 'description', hint }),
+    ...listFullLookups(vocabulary, conditions, { match: 'description', verbatim }),
   ];
 }
 

@@ -1,4 +1,4 @@
-import { getQuantityName, isWord, listTermParts } from '@coilside/domain/search';
+import { getQuantityName, getUnit, isStopWord, isWord, listTermParts } from '@coilside/domain/search';
 import { compact, difference, sortBy, sum, uniq } from 'es-toolkit';
 import { SCAN_KEY_COUNT } from '../database/routines/search/descriptionSearch';
 import { formatHeadLexeme, formatQuantityLexeme } from './lexemes';
@@ -23,11 +23,39 @@ export function buildHeadCondition(
   );
 }
 
+/**
+ * Returns the tsquery of what `tokens` have but a match does not need: the stop words, and the typed form of a word
+ * that has several, such as "replacement" beside "replaces".
+ */
+export function buildVerbatimCondition(
+  vocabulary: Vocabulary,
+  tokens: readonly string[],
+): string | undefined {
+  const stopWordOperands = uniq(tokens.filter(isStopWord)).map((word) => {
+    // "4 in" is indexed with `inch`, and a final "or" may be the start of "orifice".
+    const terms = compact([
+      word,
+      getUnit(word),
+      ...(word === tokens.at(-1) ? vocabulary.listCompletions(word) : []),
+    ]);
+    return joinOperands(
+      terms.filter((term) => vocabulary.hasTerm(term)),
+      '|',
+    );
+  });
+  const typedForms = tokens.filter(
+    (token) => !isStopWord(token) && vocabulary.hasTerm(token) && vocabulary.listWordForms(token).length > 1,
+  );
+  // When no text has "need", the "a" of "need a capacitor" is not from a description either.
+  const stopWords = stopWordOperands.includes(undefined) ? [] : compact(stopWordOperands);
+  return joinOperands([...stopWords, ...uniq(typedForms)], '&');
+}
+
 /** Returns the lookup of the texts that satisfy every condition; none when that is impossible. */
 export function listFullLookups(
   vocabulary: Vocabulary,
   conditions: readonly TermCondition[],
-  fields: Pick<TextLookup, 'match' | 'substitution' | 'hint'>,
+  fields: Pick<TextLookup, 'match' | 'substitution' | 'verbatim'>,
 ): TextLookup[] {
   if (conditions.length === 0 || !conditions.every(isSatisfiable)) return [];
   const rarestFirst = sortBy([...conditions], ['textCount']).map(formatCondition);

@@ -99,6 +99,11 @@ export function markMeasurements(text: string): string {
   return REWRITES.reduce((line, { pattern, replacement }) => line.replace(pattern, replacement), ` ${text}`);
 }
 
+/** Returns the unit of a lower-case `spelling`: `inch` for `in`. */
+export function getUnit(spelling: string): string | undefined {
+  return UNIT_BY_SPELLING.get(spelling);
+}
+
 export function isUnitWord(word: string): boolean {
   return UNIT_BY_SPELLING.has(word.toLowerCase());
 }

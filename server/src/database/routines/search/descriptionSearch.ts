@@ -35,11 +35,14 @@ export const descriptionSearchSql = String.raw`
 -- The members of a Lookup (search/lookup.ts) that the database needs.
 CREATE TYPE search_lookup AS (
   key text, depth text, scans tsquery[], filter tsquery, head tsquery, alternatives tsquery, preferred tsquery,
-  phrase tsquery, hint tsquery, conditions tsquery[], weights real[], "storeId" bigint
+  phrase tsquery, verbatim tsquery, conditions tsquery[], weights real[], "storeId" bigint
 );
 
--- Ranks the texts that match the lookup. named_count of them are what the query names, and those come first.
-CREATE FUNCTION rank_texts(lookup search_lookup, text_limit integer, OUT text_ids bigint[], OUT named_count integer)
+-- named_ids are the texts that match lookup.head. Each array is ordered best first, and is null when empty.
+CREATE TYPE ranked_texts AS (named_ids bigint[], other_ids bigint[], verbatim_count bigint, is_truncated boolean);
+
+-- Ranks the first text_limit texts that match the lookup.
+CREATE FUNCTION rank_texts(lookup search_lookup, text_limit integer) RETURNS ranked_texts
 LANGUAGE plpgsql STABLE AS $$
 DECLARE
   -- For a word in the specs or category, in the description, in its first phrase or the brand, and as its head word.
@@ -47,17 +50,35 @@ DECLARE
   -- ts_rank averages over the operands of a query, and these factors turn that into a sum.
   alternative_count integer := (numnode(lookup.alternatives) + 1) / 2;
   preferred_count integer := (numnode(lookup.preferred) + 1) / 2;
+  ranked ranked_texts;
 BEGIN
-  SELECT array_agg(id ORDER BY is_named DESC, score DESC, id), count(*) FILTER (WHERE is_named)
-  INTO text_ids, named_count
+  SELECT array_agg(id ORDER BY score DESC, id) FILTER (WHERE is_named),
+    array_agg(id ORDER BY score DESC, id) FILTER (WHERE is_named IS NOT TRUE),
+    count(*) FILTER (WHERE is_verbatim), count(*) = text_limit
+  INTO ranked
   FROM (
-    SELECT id, lexemes @@ lookup.head AS is_named, static_score * (
+    SELECT id, lexemes @@ lookup.head AS is_named, lexemes @@ lookup.verbatim AS is_verbatim, static_score * (
       ts_rank(field_weights, lexemes, lookup.preferred) * preferred_count * 1.5::real
       + coalesce(ts_rank(field_weights, lexemes, lookup.alternatives) * alternative_count / 2, 0)
       + CASE WHEN lexemes @@ lookup.phrase THEN 0.3::real ELSE 0 END
-      + CASE WHEN lexemes @@ lookup.hint THEN 0.3::real ELSE 0 END) AS score
+      + CASE WHEN lexemes @@ lookup.verbatim THEN 0.3::real ELSE 0 END) AS score
     FROM (${buildScanQuery(SCAN_KEYS, 'text_limit')}) matched
   ) scored;
+  RETURN ranked;
+END $$;
+
+-- Like rank_texts, but also finds the named texts that are beyond text_limit.
+CREATE FUNCTION rank_texts_by_head(lookup search_lookup, text_limit integer, product_limit integer)
+RETURNS ranked_texts LANGUAGE plpgsql STABLE AS $$
+DECLARE
+  ranked ranked_texts := rank_texts(lookup, text_limit);
+BEGIN
+  -- Hundreds of "Thermostat guard" texts can fill the first scan, so a second one looks only for thermostats.
+  IF ranked.is_truncated AND coalesce(cardinality(ranked.named_ids), 0) < product_limit AND lookup.head IS NOT NULL THEN
+    lookup.scans[1] := lookup.scans[1] && lookup.head;
+    ranked.named_ids := (rank_texts(lookup, text_limit)).named_ids;
+  END IF;
+  RETURN ranked;
 END $$;
 
 -- Returns the texts that match every condition of the lookup, best first.
@@ -65,14 +86,19 @@ CREATE FUNCTION match_all_conditions(lookup search_lookup, product_limit integer
 LANGUAGE plpgsql STABLE AS $$
 DECLARE
   text_limit integer := greatest(product_limit, ${MAX_RANKED_TEXT_COUNT});
-  ranked record := rank_texts(lookup, text_limit);
+  ranked ranked_texts := rank_texts_by_head(lookup, text_limit, product_limit);
+  verbatim ranked_texts;
 BEGIN
-  -- Hundreds of "Thermostat guard" texts can fill the first scan, so a second one looks only for thermostats.
-  IF cardinality(ranked.text_ids) = text_limit AND ranked.named_count < product_limit AND lookup.head IS NOT NULL THEN
-    lookup.scans[1] := lookup.scans[1] && lookup.head;
-    RETURN (rank_texts(lookup, text_limit)).text_ids || ranked.text_ids[ranked.named_count + 1:];
+  IF lookup.verbatim IS NULL OR NOT ranked.is_truncated OR ranked.verbatim_count >= product_limit THEN
+    RETURN ranked.named_ids || ranked.other_ids;
   END IF;
-  RETURN ranked.text_ids;
+  -- The scan reads short texts first, so it can reach text_limit before any that matches lookup.verbatim.
+  lookup.scans[${SCAN_KEY_COUNT}] := coalesce(lookup.scans[${SCAN_KEY_COUNT}] && lookup.verbatim, lookup.verbatim);
+  verbatim := rank_texts_by_head(lookup, text_limit, product_limit);
+  RETURN ARRAY(
+    SELECT id FROM unnest(verbatim.named_ids || ranked.named_ids || verbatim.other_ids || ranked.other_ids)
+      WITH ORDINALITY listed (id, index)
+    GROUP BY id ORDER BY min(index));
 END $$;
 
 -- Returns the texts that match the most important of the conditions, whose weights add up to at most 1. Each of

@@ -6,6 +6,9 @@ const maskConditions = KEY_SEGMENT_INDEXES.map((index) => {
   return `mask_key(folded_key, length(folded_key), ${index}) = ANY (ARRAY[${queryMasks.join(', ')}])`;
 });
 
+/** The number of keys with a prefix that are scanned for part numbers, which rank before other numbers. */
+const MAX_SCANNED_KEY_COUNT = 500;
+
 const KEY_MATCH = '(product_id, key, number, type)::key_match';
 
 /**
@@ -16,14 +19,32 @@ export const numberSearchSql = String.raw`
 CREATE TYPE key_match AS (product_id bigint, key text COLLATE "C", number text, type text);
 
 -- The products' own numbers that start with query_key. With is_whole, only those that equal it.
+-- Whole numbers come first, then part numbers, whose column number is null, then aliases and the like.
 CREATE FUNCTION match_key_prefix(query_key text, is_whole boolean, key_limit integer) RETURNS key_match[]
 LANGUAGE plpgsql STABLE AS $$
 DECLARE
   last_key text := CASE WHEN is_whole THEN query_key ELSE query_key || '~' END;
-BEGIN
-  RETURN ARRAY(
+  matches key_match[] := ARRAY(
     SELECT ${KEY_MATCH} FROM search_keys WHERE key BETWEEN query_key AND last_key AND type IS DISTINCT FROM 'description'
     ORDER BY key, product_id LIMIT key_limit);
+  matched key_match;
+  leading_matches key_match[] := '{}';
+  alias_matches key_match[] := '{}';
+BEGIN
+  FOREACH matched IN ARRAY matches LOOP
+    IF matched.key = query_key OR matched.number IS NULL THEN leading_matches := leading_matches || matched;
+    ELSE alias_matches := alias_matches || matched;
+    END IF;
+  END LOOP;
+  -- For CO, the aliases CO100 to CO199 can reach key_limit before the part number COL500.
+  IF cardinality(matches) = key_limit AND cardinality(alias_matches) > cardinality(leading_matches) THEN
+    leading_matches := leading_matches || ARRAY(
+      SELECT ${KEY_MATCH} FROM (
+        SELECT * FROM search_keys WHERE key > matched.key AND key <= last_key ORDER BY key LIMIT ${MAX_SCANNED_KEY_COUNT}
+      ) scanned
+      WHERE number IS NULL LIMIT cardinality(alias_matches));
+  END IF;
+  RETURN (leading_matches || alias_matches)[:key_limit];
 END $$;
 
 CREATE FUNCTION match_folded_key_prefix(query_key text, key_limit integer) RETURNS key_match[]
