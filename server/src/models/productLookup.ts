@@ -50,7 +50,9 @@ export async function findProductByCode(
     SELECT ${buildStockedColumns(viewer, null)}, matched_number
     FROM (
       SELECT product_id AS id, priority - ${gtins.length} AS priority, NULL::json AS matched_number
-      FROM unnest((SELECT ${gtins}::text[])) WITH ORDINALITY barcode (gtin, priority) JOIN product_barcodes USING (gtin)
+      FROM unnest((SELECT ${gtins}::text[])) WITH ORDINALITY barcode (gtin, priority),
+        -- The planner has no statistics for gtin, so a join would overestimate the matches and scan all products.
+        unnest(ARRAY(SELECT product_id FROM product_barcodes WHERE gtin = barcode.gtin)) product_id
       UNION ALL
       SELECT id, priority, NULL FROM scanned JOIN products ON part_key = key
       WHERE upper(part_no) = upper(text)
