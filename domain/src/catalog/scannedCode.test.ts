@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { normalizeGtin, parseScannedCode } from '.';
+import { normalizeGtin } from '.';
 import { searchQuerySchema, warrantyQuerySchema } from '../schemas';
+import { parseScannedCode } from './scannedCode';
 
 const GTIN = '00036000291452';
 const PROPERTY_OPTIONS = { seed: 1, numRuns: 1000 };

@@ -3,12 +3,11 @@ import {
   calculateRemainingFraction,
   detectSerial,
   findActiveCompressorCoverage,
-  findNamedCompressor,
   formatRemainingTerm,
   isCoverageActive,
-  isOtherUnitModel,
   suggestSerial,
 } from '.';
+import { findNamedCompressor, isOtherUnitModel } from './unit';
 
 const TODAY = '2027-01-07';
 
