@@ -1,5 +1,4 @@
 import { difference, pick } from 'es-toolkit';
-import { Logger, runMigrations } from 'graphile-worker';
 import { sql } from 'kysely';
 import type pg from 'pg';
 import { skipLostOrderNumbers } from '../models/orderNumbers';
@@ -49,6 +48,8 @@ async function runPendingMigrations(database: Database, schema: ReleaseSchema): 
 export async function applyMigrations(pool: pg.Pool, schema = RELEASE_SCHEMA): Promise<string[]> {
   const database = createDatabase(pool);
   await listPendingMigrations(database, schema);
+  // Every admin command imports this module, and loading graphile-worker would add 0.1 s to each.
+  const { Logger, runMigrations } = await import('graphile-worker');
   await runMigrations({ pgPool: pool, logger: new Logger(() => () => undefined) });
   return database.transaction().execute(async (transaction) => {
     await sql`SELECT pg_advisory_xact_lock(${sql.raw(IMPORT_LOCK_KEY_SQL)})`.execute(transaction);

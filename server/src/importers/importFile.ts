@@ -9,10 +9,11 @@ import { MAX_REPORTED_COUNT } from './limits';
 import { createClientDatabase } from './staging/clientDatabase';
 import { resolveDuplicates } from './staging/duplicates';
 import { summarizeInvalidRows, writeInvalidRowReport } from './staging/invalidRows';
+import { loadReferences } from './staging/references';
 import { readSampleRows } from './staging/sampleRows';
 import { resolveSkippedRows } from './staging/skippedRows';
 import { stageRows } from './staging/stageRows';
-import { openTable, type Table } from './tabular/openTable';
+import { openTable } from './tabular/openTable';
 import type { Importer, ImportOptions, ImportRun, ImportSummary } from './types';
 
 interface ImportRequest extends ImportOptions {
@@ -37,9 +38,12 @@ function assertOptionsSupported(kind: ImportKind, options: ImportOptions): void 
 async function importTable(
   client: pg.PoolClient,
   importer: Importer,
-  table: Table,
   options: ImportOptions,
 ): Promise<ImportSummary> {
+  const [resolveReference, table] = await Promise.all([
+    loadReferences(client, importer.references ?? []),
+    openTable(importer, options),
+  ]);
   const warnings: ImportProblem[] = [];
   const refusals: ImportRefusal[] = [];
   let warningCount = 0;
@@ -52,7 +56,7 @@ async function importTable(
     },
     addRefusal: (refusal) => refusals.push(refusal),
   };
-  const { rowCount, isComplete } = await stageRows(run, importer, table);
+  const { rowCount, isComplete } = await stageRows(run, importer, table, resolveReference);
   if (rowCount === 0 && !options.partial)
     throw new ImportError('file_empty', 'The file has a header but no rows.');
 
@@ -116,9 +120,9 @@ export async function importFile({
   const client = await pool.connect();
   try {
     await beginLockedTransaction(client, () => options.onProgress?.({ stage: 'waiting', count: 0 }));
-    // With the default of 4 MB, PostgreSQL would join and sort a million rows on disk.
-    await client.query("SET LOCAL work_mem = '128MB'");
-    const summary = await importTable(client, importer, await openTable(importer, options), options);
+    // With the defaults of 4 MB and 8 MB, PostgreSQL would join, sort and stage a million rows on disk.
+    await client.query("SET LOCAL work_mem = '128MB'; SET LOCAL temp_buffers = '128MB'");
+    const summary = await importTable(client, importer, options);
     if (!options.dryRun) {
       await analyzeAfterLargeChange(client, importer, summary);
       const transaction = createClientDatabase(client);

@@ -115,6 +115,11 @@ export interface Importer {
   createExtraColumn?(header: string): NamedColumn | undefined;
   /** The columns that identify a row, each with the SQL expression by which it compares. */
   key: Record<string, string>;
+  /**
+   * The column list of an index on `staged_rows`. PostgreSQL fills it while this process parses the file,
+   * so that later statements need not sort the rows.
+   */
+  stagingIndexSql?: string;
   /** The tables that `ParseContext.resolveReference` is called with. */
   references?: ReferenceTable[];
   /** The tables to analyze after a large change. */

@@ -29,9 +29,8 @@ export async function resolveDuplicates(
   key: Importer['key'],
 ): Promise<number> {
   const keySql = Object.values(key).join(', ');
-  // Most files have no duplicate, which a count of distinct hashes shows in half the time of grouping.
   const duplicateCheck = await client.query(
-    `SELECT FROM staged_rows HAVING count(*) > count(DISTINCT hash_record_extended(ROW(${keySql}), 0))`,
+    `SELECT FROM staged_rows GROUP BY ${keySql} HAVING count(*) > 1 LIMIT 1`,
   );
   if (!duplicateCheck.rowCount) return 0;
   await client.query(`

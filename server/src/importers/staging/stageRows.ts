@@ -4,9 +4,8 @@ import { from as copyFrom } from 'pg-copy-streams';
 import { ImportError } from '../errors';
 import { MAX_REPORTED_COUNT, MAX_ROW_COUNT } from '../limits';
 import type { Table } from '../tabular/openTable';
-import type { Importer, ImportRun } from '../types';
+import type { Importer, ImportRun, ReferenceResolver } from '../types';
 import { moveInvalidRows } from './invalidRows';
-import { loadReferences } from './references';
 import { createRowEncoder } from './rowEncoder';
 
 export interface StagingResult {
@@ -18,10 +17,13 @@ export interface StagingResult {
 const COPY_CHUNK_LENGTH = 32 * 1024;
 
 /** Streams the rows of `table` into the temporary tables `staged_rows` and `invalid_rows`. */
-export async function stageRows(run: ImportRun, importer: Importer, table: Table): Promise<StagingResult> {
+export async function stageRows(
+  run: ImportRun,
+  importer: Importer,
+  table: Table,
+  resolveReference: ReferenceResolver,
+): Promise<StagingResult> {
   const { client, options } = run;
-  const resolveReference = await loadReferences(client, importer.references ?? []);
-
   const encodeRow = createRowEncoder(table, resolveReference, run.addWarning);
   const result: StagingResult = { rowCount: 0, isComplete: true };
   let invalidCount = 0;
@@ -59,7 +61,9 @@ export async function stageRows(run: ImportRun, importer: Importer, table: Table
       ON COMMIT DROP;
     CREATE TEMP TABLE invalid_rows (LIKE staged_rows) ON COMMIT DROP;
     CREATE TEMP TABLE row_changes (line integer, is_added boolean) ON COMMIT DROP`);
-  await pipeline(generateCopyText, client.query(copyFrom('COPY staged_rows FROM STDIN')));
+  if (importer.stagingIndexSql) await client.query(`CREATE INDEX ON staged_rows ${importer.stagingIndexSql}`);
+  // FREEZE marks the pages as all-visible, which an index-only scan needs.
+  await pipeline(generateCopyText, client.query(copyFrom('COPY staged_rows FROM STDIN (FREEZE)')));
   if (invalidCount > 0) await moveInvalidRows(client);
   // A small sample suffices to plan joins that read the whole table.
   await client.query(`

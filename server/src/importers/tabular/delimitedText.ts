@@ -18,9 +18,8 @@ interface RawRecord {
 
 /** In order of preference. */
 const DELIMITERS = [',', ';', '\t', '|'];
-/** Small enough that the rows of a chunk are garbage before V8 would move them to its old generation. */
-const CHUNK_BYTES = 16 * 1024;
-const SAMPLE_CHUNK_COUNT = 8;
+const CHUNK_BYTES = 64 * 1024;
+const SAMPLE_CHUNK_COUNT = 2;
 const MAX_SPREADSHEET_COLUMN_COUNT = 16_384;
 
 const PARSER_OPTIONS = {

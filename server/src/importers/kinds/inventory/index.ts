@@ -87,6 +87,7 @@ export const inventoryImporter: Importer = {
     bin: { ...createTextColumn(100), optional: true },
   },
   key: { part_no: 'product_id', store_code: 'store_id' },
+  stagingIndexSql: '(product_id, store_id) INCLUDE (line, on_hand, bin)',
   references: ['products', 'stores'],
   tables: ['inventory'],
   changesSql: `
