@@ -8,6 +8,8 @@ const selectOption = (page: Page, name: string | RegExp) => page.getByRole('radi
 
 async function selectRefrigerant(page: Page, name: string) {
   await getButton(page, /^Refrigerant:/).click();
+  // A sheet gets its role, and the focus, once it has faded in.
+  await expect(page.getByRole('dialog', { name: 'Refrigerant' })).toBeVisible();
   await selectOption(page, new RegExp(`^${name}\\b`));
   // The sheet holds the focus until it has faded out.
   await expect(getButton(page, `Refrigerant: ${name}`)).toBeFocused();
@@ -118,6 +120,7 @@ test('edits and deletes readings, and keeps both changes across a reload', async
   await expect(readings).toHaveText([/20\.2 °F.*Rooftop 2/, /12\.2 °F.*Attic unit/]);
 
   await readings.last().getByRole('button', { name: 'Edit reading' }).click();
+  await expect(page.getByRole('dialog', { name: 'Edit reading' })).toBeVisible();
   await selectRefrigerant(page, 'R-22');
   await getField(page, 'Suction pressure').fill('68.5');
   await getField(page, 'Job note').fill('Attic unit, after charge');
