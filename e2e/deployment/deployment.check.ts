@@ -10,6 +10,7 @@ import { expect, type Page, test } from '@playwright/test';
 import { execa } from 'execa';
 import pg from 'pg';
 import { emulateNetwork } from '../support/device';
+import { spaceClicks } from '../support/taps';
 
 const RELEASE_DIRECTORY = process.env.RELEASE_DIRECTORY;
 if (!RELEASE_DIRECTORY) throw new Error('RELEASE_DIRECTORY is required. Run .ci/check-deployment.');
@@ -69,6 +70,7 @@ async function placeFirstOrder(page: Page, origin: string, receivedMail: Receive
   const session = await page.context().newCDPSession(page);
   await session.send('Network.enable');
   await emulateNetwork(session, false);
+  await spaceClicks(page.context());
 
   await page.goto(`${origin}/sign-in`);
   await page.getByRole('textbox', { name: 'Email' }).fill('marcus@example.com');
@@ -79,7 +81,7 @@ async function placeFirstOrder(page: Page, origin: string, receivedMail: Receive
   await clickButton('Continue');
   await clickButton(/^Search:/);
   await page.getByRole('textbox', { name: 'Model, part or serial number' }).fill('CAP-455R');
-  await clickButton(/CAP-455R/);
+  await clickButton(/^(?!Add ).*CAP-455R/);
   await clickButton('Add to order');
   await clickButton('View cart');
   await page.getByLabel('Your name').fill('Marcus Reed');

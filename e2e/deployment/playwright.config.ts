@@ -7,5 +7,7 @@ export default defineConfig({
   tsconfig: '../tsconfig.json',
   outputDir: '../.output/deployment',
   globalSetup: undefined,
+  // The first test changes the release directory, so it cannot run twice.
+  retries: 0,
   timeout: 15 * 60_000,
 });
