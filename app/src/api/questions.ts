@@ -43,6 +43,7 @@ export function useQuestionsQuery(owner: 'user' | 'store'): UseQueryResult<Count
     select: selectItems,
     access: isForStore ? 'staff' : 'signed_in',
     refetchInterval: isForStore && STAFF_POLL_INTERVAL_MS,
+    staleTime: 0,
   });
 }
 
@@ -52,6 +53,8 @@ export function useQuestionQuery(id: string): UseQueryResult<CounterQuestion> {
     path: encodePath`/questions/${id}`,
     schema: counterQuestionSchema,
     access: 'signed_in',
+    // A result that a restart restored can predate the answer.
+    staleTime: 0,
   });
 }
 
