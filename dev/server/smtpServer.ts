@@ -28,7 +28,7 @@ export async function startSmtpServer(
     onData(stream, { envelope }, callback) {
       simpleParser(stream)
         .then(({ subject = '', text = '' }) => {
-          const code = subject.includes('sign-in code') ? /\b\d{6}\b/.exec(text)?.[0] : undefined;
+          const code = subject.includes('sign-in code') ? /(?<=code is )[\d ]+/.exec(text)?.[0] : undefined;
           for (const { address } of envelope.rcptTo) onMail({ to: address, subject, text, code });
         })
         .then(() => callback(), callback);

@@ -1,4 +1,5 @@
 import {
+  LONG_CODE_DIGIT_COUNT,
   type RequestCodeRequest,
   requestCodeSchema,
   sessionSchema,
@@ -6,23 +7,18 @@ import {
   verifyCodeSchema,
 } from '@coilside/domain';
 import { type ReactElement, useState } from 'react';
-import { z } from 'zod';
 import { Button } from '../components/Button';
 import { TextField } from '../components/form/fields';
 import { Form } from '../components/form/Form';
-import { api } from '../lib/api';
+import { api, getProblem } from '../lib/api';
 import { InputError } from '../lib/describeError';
 import { useSession } from '../lib/session';
 import { useAction } from '../lib/useAction';
 import { useEditForm } from '../lib/useEditForm';
 
-/** A code that is copied from an email often has spaces around or inside it. */
-const codeFormSchema = verifyCodeSchema.extend({
-  code: z
-    .string()
-    .overwrite((text) => text.replace(/\s/g, ''))
-    .pipe(verifyCodeSchema.shape.code),
-});
+interface StepProps extends RequestCodeRequest {
+  onSent(request: RequestCodeRequest): void;
+}
 
 function requestCode(request: RequestCodeRequest): Promise<void> {
   return api.post('/auth/request-code', request);
@@ -37,13 +33,28 @@ async function signIn(request: VerifyCodeRequest): Promise<void> {
   useSession.setState({ token, manager: { email: user.email, name: user.name } });
 }
 
-function EmailStep({ email, onSent }: { email: string; onSent(email: string): void }): ReactElement {
+/** A stranger can use up an email's limits on six-digit codes, but those limits do not apply to a long code. */
+function LongCodeButton({
+  email,
+  errors,
+  onSent,
+}: StepProps & { errors: (Error | null)[] }): ReactElement | null {
+  const send = useAction(requestCode, { onSuccess: (_, request) => onSent(request) });
+  if (!errors.some((error) => getProblem(error)?.code === 'rate_limited')) return null;
+  return (
+    <Button isPending={send.isPending} onClick={() => send.run({ email, isLong: true })}>
+      Email me a longer code now
+    </Button>
+  );
+}
+
+function EmailStep({ email, onSent }: StepProps): ReactElement {
   const form = useEditForm({
     schema: requestCodeSchema,
     defaultValues: { email },
     isGuarded: false,
     save: requestCode,
-    onSuccess: (_, request) => onSent(request.email),
+    onSuccess: (_, request) => onSent(request),
   });
   return (
     <Form form={form}>
@@ -58,18 +69,21 @@ function EmailStep({ email, onSent }: { email: string; onSent(email: string): vo
       <Button type="submit" variant="primary" isPending={form.isSaving}>
         Send code
       </Button>
+      <LongCodeButton email={form.methods.watch('email')} errors={[form.error]} onSent={onSent} />
     </Form>
   );
 }
 
-function CodeStep({ email, onBack }: { email: string; onBack(): void }): ReactElement {
+function CodeStep({ email, isLong, onSent, onBack }: StepProps & { onBack(): void }): ReactElement {
   const form = useEditForm({
-    schema: codeFormSchema,
+    schema: verifyCodeSchema,
     defaultValues: { email, code: '' },
     isGuarded: false,
     save: signIn,
   });
-  const resend = useAction(requestCode, { successMessage: 'Sent a new code' });
+  const resend = useAction(requestCode, {
+    successMessage: isLong ? 'Use the code in the newest email' : 'Sent a new code',
+  });
   return (
     <Form form={form}>
       <TextField
@@ -78,16 +92,17 @@ function CodeStep({ email, onBack }: { email: string; onBack(): void }): ReactEl
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus
-        hint={`Sent to ${email}`}
+        hint={isLong ? `${LONG_CODE_DIGIT_COUNT} digits, sent to ${email}` : `Sent to ${email}`}
       />
       <Button type="submit" variant="primary" isPending={form.isSaving}>
         Sign in
       </Button>
+      <LongCodeButton email={email} errors={[form.error, resend.error]} onSent={onSent} />
       <div className="flex flex-wrap justify-between">
         <Button variant="link" onClick={onBack}>
           Use another email
         </Button>
-        <Button variant="link" isPending={resend.isPending} onClick={() => resend.run({ email })}>
+        <Button variant="link" isPending={resend.isPending} onClick={() => resend.run({ email, isLong })}>
           Send a new code
         </Button>
       </div>
@@ -96,10 +111,20 @@ function CodeStep({ email, onBack }: { email: string; onBack(): void }): ReactEl
 }
 
 export function SignInForm({ defaultEmail = '' }: { defaultEmail?: string }): ReactElement {
-  const [{ email, isSent }, setState] = useState({ email: defaultEmail, isSent: false });
+  const [{ email, isLong, isSent }, setState] = useState<RequestCodeRequest & { isSent: boolean }>({
+    email: defaultEmail,
+    isSent: false,
+  });
+  const showCodeStep = (request: RequestCodeRequest): void => setState({ ...request, isSent: true });
   return isSent ? (
-    <CodeStep email={email} onBack={() => setState({ email, isSent: false })} />
+    <CodeStep
+      key={String(isLong)}
+      email={email}
+      isLong={isLong}
+      onSent={showCodeStep}
+      onBack={() => setState({ email, isSent: false })}
+    />
   ) : (
-    <EmailStep email={email} onSent={(sentEmail) => setState({ email: sentEmail, isSent: true })} />
+    <EmailStep email={email} onSent={showCodeStep} />
   );
 }

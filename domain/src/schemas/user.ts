@@ -66,12 +66,23 @@ export const updateUserSchema = z
   .partial();
 export type UpdateUserRequest = z.infer<typeof updateUserSchema>;
 
-export const requestCodeSchema = z.object({ email: emailSchema });
+export const LONG_CODE_DIGIT_COUNT = 16;
+/** An email receives at most one long code in this time, and the code stays valid for at least as long. */
+export const LONG_CODE_INTERVAL_MINUTES = 5;
+
+export const requestCodeSchema = z.object({
+  email: emailSchema,
+  isLong: z.boolean().optional().describe("Emails a 16-digit code, to which the email's limits do not apply"),
+});
 export type RequestCodeRequest = z.infer<typeof requestCodeSchema>;
 
 export const verifyCodeSchema = z.object({
   email: emailSchema,
-  code: z.string().regex(/^\d{6}$/, 'Enter the six digits from the email'),
+  // A code that is copied from an email often has spaces around or inside it.
+  code: z
+    .string()
+    .overwrite((text) => text.replace(/\s/g, ''))
+    .regex(/^(\d{6}|\d{16})$/, 'Enter all the digits from the email'),
 });
 export type VerifyCodeRequest = z.infer<typeof verifyCodeSchema>;
 

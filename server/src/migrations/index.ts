@@ -15,6 +15,7 @@ import { counterQuestionsMigration } from './0014_counter_questions';
 import { storesAndOffersMigration } from './0015_stores_and_offers';
 import { adminMigration } from './0016_admin';
 import { lookupCountsMigration } from './0017_lookup_counts';
+import { longSignInCodesMigration } from './0018_long_sign_in_codes';
 
 /**
  * SQL by migration name, applied in name order. A released migration is never edited. Migrations run while the
@@ -38,4 +39,5 @@ export const MIGRATIONS: Record<string, string> = {
   '0015_stores_and_offers': storesAndOffersMigration,
   '0016_admin': adminMigration,
   '0017_lookup_counts': lookupCountsMigration,
+  '0018_long_sign_in_codes': longSignInCodesMigration,
 };

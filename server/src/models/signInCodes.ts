@@ -1,6 +1,8 @@
 import { sql } from 'kysely';
 import type { Database } from '../database/connection';
 
+const CODE_TABLES = ['signInCodes', 'longSignInCodes'] as const;
+
 /** An email, and the IP address from which it is signing in. */
 export interface SignInClient {
   email: string;
@@ -43,22 +45,55 @@ export async function claimSignInAttempt(
   return rows[0]?.codeHash;
 }
 
+/** Resolves to false, and stores nothing, when `email` already has a long code with the same `expiresAt`. */
+export async function insertLongCode(
+  database: Database,
+  code: { email: string; codeHash: Buffer; expiresAt: Date },
+): Promise<boolean> {
+  const { numInsertedOrUpdatedRows } = await database
+    .insertInto('longSignInCodes')
+    .values(code)
+    .onConflict((conflict) => conflict.doNothing())
+    .executeTakeFirst();
+  return Boolean(numInsertedOrUpdatedRows);
+}
+
+export async function hasLongCode(
+  database: Database,
+  email: string,
+  codeHash: Buffer,
+  now: Date,
+): Promise<boolean> {
+  const { rows } = await sql`
+    SELECT FROM long_sign_in_codes WHERE email = ${email} AND code_hash = ${codeHash} AND expires_at > ${now}
+  `.execute(database);
+  return rows.length > 0;
+}
+
+export async function deleteLongCode(database: Database, email: string, codeHash: Buffer): Promise<void> {
+  await database
+    .deleteFrom('longSignInCodes')
+    .where('email', '=', email)
+    .where('codeHash', '=', codeHash)
+    .execute();
+}
+
 /** Deletes every code of `email`. Resolves to false when a concurrent request used or replaced `codeHash` first. */
 export async function deleteSignInCodes(
   database: Database,
   email: string,
   codeHash: Buffer,
 ): Promise<boolean> {
-  const rows = await database
-    .deleteFrom('signInCodes')
-    .where('email', '=', email)
-    .returning('codeHash')
-    .execute();
-  return rows.some((row) => row.codeHash.equals(codeHash));
+  const deletedRows = [];
+  for (const table of CODE_TABLES) {
+    deletedRows.push(
+      ...(await database.deleteFrom(table).where('email', '=', email).returning('codeHash').execute()),
+    );
+  }
+  return deletedRows.some((row) => row.codeHash.equals(codeHash));
 }
 
-/** Deletes expired codes and the expired counters that limit code requests. */
 export async function deleteExpiredSignInCodes(database: Database, now: Date): Promise<void> {
-  await database.deleteFrom('signInCodes').where('expiresAt', '<', now.toISOString()).execute();
-  await database.deleteFrom('rateLimits').where('expire', '<', String(now.getTime())).execute();
+  for (const table of CODE_TABLES)
+    await database.deleteFrom(table).where('expiresAt', '<', now.toISOString()).execute();
 }

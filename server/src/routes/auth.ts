@@ -7,7 +7,7 @@ export const authRoutes = [
   defineRoute({
     method: 'post',
     path: '/auth/request-code',
-    summary: 'Email a six-digit sign-in code',
+    summary: 'Email a six-digit sign-in code. After a 429, ask for a long one',
     access: 'public',
     body: requestCodeSchema,
     handle: (context, { body, address }) => sendSignInCode(context, { ...body, address }),

@@ -1,23 +1,27 @@
-import { verifyCodeSchema } from '@coilside/domain';
+import {
+  LONG_CODE_DIGIT_COUNT,
+  LONG_CODE_INTERVAL_MINUTES,
+  type RequestCodeRequest,
+  verifyCodeSchema,
+} from '@coilside/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import type { ApiError } from '../../api/ApiError';
 import { useRequestCodeMutation, useVerifyCodeMutation } from '../../api/auth';
-import { AppText, Banner, Button, CodeInput, Row } from '../../components';
+import { AppText, Banner, Button, CodeInput, Row, TextField } from '../../components';
 import { useServices } from '../../context/RuntimeContext';
-import { ErrorBanner } from '../../features/query/ErrorBanner';
+import { SignInError } from './SignInError';
 import { SignInLayout } from './SignInLayout';
 
 const INVALID_CODE_MESSAGE = 'That code is wrong or has expired. Check the newest email, or send a new code.';
 
-export function CodeStep({
-  email,
-  onChangeEmail,
-}: {
-  email: string;
+interface CodeStepProps extends RequestCodeRequest {
+  onCodeSent: (request: RequestCodeRequest) => void;
   onChangeEmail: () => void;
-}): ReactElement {
+}
+
+export function CodeStep({ email, isLong, onCodeSent, onChangeEmail }: CodeStepProps): ReactElement {
   const { haptics } = useServices();
   const requestCode = useRequestCodeMutation();
   const verifyCode = useVerifyCodeMutation();
@@ -44,9 +48,14 @@ export function CodeStep({
     verifyCode.mutate(request, { onError: handleVerifyError });
   });
 
-  function resendCode(): void {
+  function resendCode(request: RequestCodeRequest): void {
     verifyCode.reset();
-    requestCode.mutate({ email }, { onSuccess: clearCode });
+    requestCode.mutate(request, {
+      onSuccess() {
+        clearCode();
+        onCodeSent(request);
+      },
+    });
   }
 
   return (
@@ -54,11 +63,11 @@ export function CodeStep({
       title="Check your email"
       description={
         <>
-          Enter the six-digit code we sent to{' '}
+          Enter the {isLong ? LONG_CODE_DIGIT_COUNT : 'six'}-digit code we sent to{' '}
           <AppText weight="bold" color="textHeading">
             {email}
           </AppText>
-          . It works for 10 minutes.
+          . It works for {isLong ? LONG_CODE_INTERVAL_MINUTES : 10} minutes.
         </>
       }
       actions={
@@ -74,24 +83,44 @@ export function CodeStep({
       <Controller
         control={control}
         name="code"
-        render={({ field: { ref, value, onChange } }) => (
-          <CodeInput
-            ref={ref}
-            label="Sign-in code"
-            value={value}
-            error={isCodeRefused && value === '' ? INVALID_CODE_MESSAGE : undefined}
-            autoFocus
-            onChangeText={onChange}
-            onComplete={() => void submitCode()}
-          />
-        )}
+        render={({ field: { ref, value, onChange } }) => {
+          const error = isCodeRefused && value === '' ? INVALID_CODE_MESSAGE : undefined;
+          const inputProps = {
+            ref,
+            label: 'Sign-in code',
+            value,
+            error,
+            autoFocus: true,
+            onChangeText: onChange,
+          };
+          return isLong ? (
+            <TextField {...inputProps} inputMode="numeric" onSubmitEditing={() => void submitCode()} />
+          ) : (
+            <CodeInput {...inputProps} onComplete={() => void submitCode()} />
+          );
+        }}
       />
-      <ErrorBanner error={requestCode.error ?? (isCodeRefused ? null : verifyCode.error)} />
+      <SignInError
+        error={requestCode.error ?? (isCodeRefused ? null : verifyCode.error)}
+        onRequestLongCode={() => resendCode({ email, isLong: true })}
+      />
       {requestCode.isSuccess && (
-        <Banner tone="success" message="We sent a new code. The old one no longer works." />
+        <Banner
+          tone="success"
+          message={
+            isLong
+              ? `Use the newest email. We send one longer code every ${LONG_CODE_INTERVAL_MINUTES} minutes at most.`
+              : 'We sent a new code. The old one no longer works.'
+          }
+        />
       )}
       <Row justify="space-between">
-        <Button variant="text" label="Send a new code" loading={requestCode.isPending} onPress={resendCode} />
+        <Button
+          variant="text"
+          label="Send a new code"
+          loading={requestCode.isPending}
+          onPress={() => resendCode({ email, isLong })}
+        />
         <Button variant="text" color="textHeading" label="Change email" onPress={onChangeEmail} />
       </Row>
     </SignInLayout>

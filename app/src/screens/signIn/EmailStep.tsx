@@ -1,4 +1,4 @@
-import { requestCodeSchema } from '@coilside/domain';
+import { type RequestCodeRequest, requestCodeSchema } from '@coilside/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -6,13 +6,13 @@ import { useRequestCodeMutation } from '../../api/auth';
 import { Button, Row } from '../../components';
 import { FormTextField } from '../../components/input/FormTextField';
 import { useDistributorLinks } from '../../features/distributor/useDistributorLinks';
-import { ErrorBanner } from '../../features/query/ErrorBanner';
 import { selectIsSessionExpired, useSessionStore } from '../../state/session';
+import { SignInError } from './SignInError';
 import { SignInLayout } from './SignInLayout';
 
 interface EmailStepProps {
   initialEmail: string;
-  onContinue: (email: string) => void;
+  onContinue: (request: RequestCodeRequest) => void;
   onBack: () => void;
 }
 
@@ -24,10 +24,14 @@ export function EmailStep({ initialEmail, onContinue, onBack }: EmailStepProps):
     resolver: zodResolver(requestCodeSchema),
     defaultValues: { email: initialEmail },
   });
-  const sendCode = handleSubmit((request) => {
-    if (!requestCode.isPending) requestCode.mutate(request, { onSuccess: () => onContinue(request.email) });
-  });
-  const skipSending = handleSubmit(({ email }) => onContinue(email));
+
+  function sendRequest(request: RequestCodeRequest): void {
+    if (!requestCode.isPending) requestCode.mutate(request, { onSuccess: () => onContinue(request) });
+  }
+
+  const sendCode = handleSubmit(sendRequest);
+  const sendLongCode = handleSubmit(({ email }) => sendRequest({ email, isLong: true }));
+  const skipSending = handleSubmit((request) => onContinue(request));
 
   return (
     <SignInLayout
@@ -53,7 +57,7 @@ export function EmailStep({ initialEmail, onContinue, onBack }: EmailStepProps):
         enterKeyHint="send"
         onSubmitEditing={() => void sendCode()}
       />
-      <ErrorBanner error={requestCode.error} />
+      <SignInError error={requestCode.error} onRequestLongCode={() => void sendLongCode()} />
       <Row>
         <Button variant="text" label="I already have a code" onPress={() => void skipSending()} />
       </Row>

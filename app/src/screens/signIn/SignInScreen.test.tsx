@@ -48,6 +48,27 @@ it.each([
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
+it.each(['request', 'guess'])('signs in with a long code once the %s limit is reached', async (limitName) => {
+  const refusal = createProblem(429, 'rate_limited', { retryAfterSeconds: 500 });
+  const { api } = await renderSignIn(createUser(), {
+    'POST /auth/request-code': ({ body }) =>
+      limitName === 'request' && !body.isLong ? refusal : new FakeResponse(204),
+    'POST /auth/verify': ({ body }) =>
+      body.code === '1234567890123456' ? { token: 'new-token', user: createUser() } : refusal,
+  });
+  await requestCode();
+  if (limitName === 'guess') await enterText('Sign-in code', '482719');
+  await pressButton('Email me a longer code now');
+  await screen.findByText(/Enter the 16-digit code/);
+  expect(api.getRequests('POST /auth/request-code')[1].body).toEqual({
+    email: 'marcus@example.com',
+    isLong: true,
+  });
+  await enterText('Sign-in code', '1234 5678 9012 3456');
+  await pressButton('Sign in');
+  await screen.findByText('Home {}');
+});
+
 it('clears a wrong code, resends, and lets staff skip the account step', async () => {
   const { api, services } = await renderSignIn(
     createUser({ ...NO_ACCOUNT, role: 'staff', staffStoreId: '1' }),

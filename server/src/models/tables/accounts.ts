@@ -43,6 +43,7 @@ export interface AccountTables {
     attemptCount: number;
     expiresAt: Timestamp;
   };
+  longSignInCodes: { email: string; codeHash: Buffer; expiresAt: Timestamp };
   rateLimits: { key: string; points: number; expire: string | null };
   notifications: {
     id: GeneratedAlways<string>;
