@@ -29,6 +29,16 @@ test('approves an imported contact at once and lists the account', async () => {
     .expect(200, { items: [{ accountNo: account.accountNo, name: account.name }] });
 });
 
+test('sends staff the request of a user whose approved account has closed', async () => {
+  const { id, accountNo } = await createTestAccount(server);
+  const user = await createTestUser(server);
+  await requestAccount(user, accountNo);
+  await postDecision(staff, await findRequest(staff, user), 'approve').expect(204);
+  await server.database.updateTable('accounts').set({ closed: true }).where('id', '=', id).execute();
+  expect((await requestAccount(user, accountNo)).accountStatus).toBe('pending');
+  await postDecision(staff, await findRequest(staff, user), 'approve').expect(409);
+});
+
 test('answers the same for an existing and an unknown account number', async () => {
   const user = await createTestUser(server);
   const existingResponse = await requestAccount(user);

@@ -2,7 +2,10 @@ import type { AccountRequest } from '@coilside/domain';
 import { type RawBuilder, sql } from 'kysely';
 import type { Database } from '../database/connection';
 
-/** Resolves to false when the same request is already stored. */
+/**
+ * Resolves to false when the same request is already pending or approved. The approval for a closed account gives no
+ * access, so it becomes a pending request again, which staff can answer.
+ */
 export async function insertAccountRequest(
   database: Database,
   userId: string,
@@ -12,7 +15,13 @@ export async function insertAccountRequest(
   const row = await database
     .insertInto('accountRequests')
     .values({ userId, accountNo, status: 'pending', createdAt: now })
-    .onConflict((conflict) => conflict.doNothing())
+    .onConflict((conflict) =>
+      conflict
+        .columns(['userId', 'accountNo'])
+        .doUpdateSet({ status: 'pending', createdAt: now })
+        .where('accountRequests.status', '=', 'approved')
+        .where(sql<boolean>`(SELECT closed FROM accounts WHERE account_no = ${accountNo})`),
+    )
     .returning('id')
     .executeTakeFirst();
   return row !== undefined;
