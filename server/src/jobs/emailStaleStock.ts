@@ -5,7 +5,11 @@ import { listStockAges } from '../controllers/admin/overview';
 import { sendEmail } from '../controllers/email';
 import { lacksFullCount } from '../importers/kinds/inventory/storeChecks';
 import { selectManagers } from '../models/managers';
-import { claimStaleStockEmail, deleteStaleStockEmailsExcept } from '../models/staleStockEmails';
+import {
+  claimStaleStockEmail,
+  deleteStaleStockEmailsExcept,
+  releaseStaleStockEmail,
+} from '../models/staleStockEmails';
 
 function listCodes(stores: StockAge[]): string[] {
   return stores.map(({ storeCode }) => storeCode);
@@ -34,13 +38,13 @@ export async function emailStaleStock(context: ServerContext): Promise<void> {
   const lateStores = staleStores.filter(({ countedAt }) => lacksFullCount(countedAt, now));
   if (lateStores.length === 0) return;
   for (const { email } of await selectManagers(database)) {
-    await database
-      .transaction()
-      .execute(async (transaction) => {
-        const claimedCodes = await claimStaleStockEmail(transaction, email, listCodes(lateStores));
-        const stores = lateStores.filter(({ storeCode }) => claimedCodes.includes(storeCode));
-        if (stores.length > 0) await sendEmail(context, { to: email, ...buildMessage(stores, now) });
-      })
-      .catch((error: unknown) => logger.warn({ err: error }, 'The stale stock email could not be sent'));
+    // A transaction around the send would hold one of the orders' connections for as long as the SMTP server takes.
+    const claimedCodes = await claimStaleStockEmail(database, email, listCodes(lateStores));
+    const stores = lateStores.filter(({ storeCode }) => claimedCodes.includes(storeCode));
+    if (stores.length === 0) continue;
+    await sendEmail(context, { to: email, ...buildMessage(stores, now) }).catch((error: unknown) => {
+      logger.warn({ err: error }, 'The stale stock email could not be sent');
+      return releaseStaleStockEmail(database, email, claimedCodes);
+    });
   }
 }
