@@ -1,11 +1,12 @@
 import { MAX_CLOSURE_NAME_LENGTH } from '@coilside/domain';
 import { parseCalendarDate } from '../parsers/dates';
 import { parseHours } from '../parsers/hours';
-import { buildKeyCondition, countChanges, mergeRows } from '../staging/mergeRows';
+import { deleteMarkedRows } from '../staging/linkRows';
+import { countChanges, mergeRows } from '../staging/mergeRows';
 import type { Importer } from '../types';
 import { createTextColumn, FLAG_COLUMN, STORE_COLUMN } from './sharedColumns';
 
-const CLOSURE_KEY = { keyFields: ['date'], nullableKeyFields: ['store_id'] };
+const CLOSURE_TARGET = { table: 'store_closures', keyFields: ['date'], nullableKeyFields: ['store_id'] };
 
 export const closuresImporter: Importer = {
   columns: {
@@ -19,17 +20,9 @@ export const closuresImporter: Importer = {
   references: ['stores'],
   tables: ['store_closures'],
   async writeRows(run) {
-    const keyCondition = buildKeyCondition(CLOSURE_KEY);
-    const { rows: removals } = await run.client.query<{ line: number; isStored: boolean }>(`
-      WITH source AS (DELETE FROM staged_rows WHERE remove RETURNING *),
-        deleted AS (DELETE FROM store_closures stored USING source WHERE ${keyCondition} RETURNING line)
-      SELECT line, line IN (TABLE deleted) AS "isStored" FROM source ORDER BY line`);
-    for (const { line, isStored } of removals) {
-      if (!isStored) run.addWarning({ line, message: 'has no stored row to remove' });
-    }
+    const removedCount = await deleteMarkedRows(run, CLOSURE_TARGET);
     await mergeRows(run, {
-      ...CLOSURE_KEY,
-      table: 'store_closures',
+      ...CLOSURE_TARGET,
       valueFields: ['name', 'hours'],
       sourceSql: `
         SELECT line, date, store_id, name,
@@ -37,6 +30,6 @@ export const closuresImporter: Importer = {
             AS hours
         FROM staged_rows`,
     });
-    return countChanges(run, removals.filter(({ isStored }) => isStored).length);
+    return countChanges(run, removedCount);
   },
 };

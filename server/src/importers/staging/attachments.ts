@@ -82,7 +82,7 @@ async function processFiles<File>(
     await Promise.all(batch.map(processFile));
     count += batch.length;
     options.onProgress?.({ stage, count });
-    // A waiting import takes a session that sends no statement for a stalled one.
+    // A heartbeat: `beginLockedTransaction` disconnects a lock holder that sends no statement.
     await client.query('SELECT');
   }
 }
