@@ -70,7 +70,7 @@ test.each([
   ['an empty body', 415, 'JPEG, PNG or WebP', async () => Buffer.alloc(0)],
   ['an SVG', 415, 'JPEG, PNG or WebP', async () => Buffer.from('<svg xmlns="http://www.w3.org/2000/svg"/>')],
   ['a GIF', 415, 'image/gif', () => createBlankImage().gif().toBuffer()],
-  ['a cut-off header', 415, 'damaged', async () => BLANK_PHOTO.subarray(0, 30)],
+  ['a cut-off header', 415, 'corrupt', async () => BLANK_PHOTO.subarray(0, 30)],
   ['over 10 MB', 413, '10485760 bytes', async () => Buffer.concat([BLANK_PHOTO], 10 * 1024 * 1024 + 1)],
   [
     'over 50 megapixels',

@@ -34,7 +34,7 @@ import { lockUser, updateUser } from '../models/users';
 import { type NotificationMessage, notifyUsers } from './notifications';
 import { reportRevokedOrders } from './orders/reviews';
 import { createPage } from './pagination';
-import { loadViewer } from './sessions';
+import { loadViewer, lockViewer } from './sessions';
 import type { StaffViewer, Viewer } from './viewer';
 
 export async function listOwnAccounts(
@@ -61,7 +61,7 @@ export async function chooseAccount(
     await context.requestLimiter.countRequest({ account_requests_per_email: user.email });
   }
   await context.database.transaction().execute(async (transaction) => {
-    if (!(await lockUser(transaction, user.id))) return;
+    await lockViewer(transaction, viewer);
     await updateUser(transaction, user.id, {
       ...contactDetails,
       ...(hasAccess && { customerAccountNo: accountNo }),

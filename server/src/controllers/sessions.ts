@@ -2,9 +2,9 @@ import { hash, randomBytes } from 'node:crypto';
 import { differenceInHours, subDays } from 'date-fns';
 import { ApiError } from '../ApiError';
 import type { ServerContext } from '../context';
-import type { Database } from '../database/connection';
+import type { Database, DatabaseTransaction } from '../database/connection';
 import { deleteSession, findSessionUser, insertSession, updateSessionLastUsed } from '../models/sessions';
-import { upsertUser } from '../models/users';
+import { lockUser, upsertUser } from '../models/users';
 import type { Viewer } from './viewer';
 
 export const SESSION_IDLE_DAYS = 90;
@@ -29,6 +29,12 @@ export async function loadViewer({ database, clock }: ServerContext, tokenHash: 
   const { accountId, lastUsedAt, ...user } = sessionUser;
   if (differenceInHours(now, lastUsedAt) >= 1) await updateSessionLastUsed(database, tokenHash, now);
   return { user, accountId, tokenHash, requestedAt: now };
+}
+
+/** Serializes a write with the viewer's other writes and deletion. Rejects with 401 if the deletion came first. */
+export async function lockViewer(transaction: DatabaseTransaction, { user }: Viewer): Promise<void> {
+  if (await lockUser(transaction, user.id)) return;
+  throw new ApiError(401, 'unauthenticated', `User ${user.id} was deleted`);
 }
 
 export function revokeSession({ database }: ServerContext, viewer: Viewer): Promise<void> {

@@ -17,7 +17,7 @@ async function openImage(file: Uint8Array): Promise<Sharp> {
 }
 
 function rejectCorruptImage(): never {
-  throw new ApiError(415, 'unsupported_image', 'The body must be a JPEG, PNG or WebP image, but is damaged');
+  throw new ApiError(415, 'unsupported_image', 'The body must be a JPEG, PNG or WebP image, but is corrupt');
 }
 
 /** Rejects unless `file` is a supported image within the pixel limit. It reads only the header. */

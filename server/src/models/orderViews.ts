@@ -1,4 +1,4 @@
-import type { Order, OrderListQuery, OrderSummary, QueueOrder, StoreSchedule } from '@coilside/domain';
+import type { Order, OrderListQuery, OrderSummary, QueueOrder } from '@coilside/domain';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../database/connection';
 import { STORE_CLOSURES } from './stores';
@@ -122,13 +122,4 @@ export async function selectQueueOrders(
     ORDER BY orders.updated_at DESC, orders.id DESC
   `.execute(database);
   return rows;
-}
-
-/** Also answers for a withdrawn store, whose staff still finish its open orders. */
-export function getStoreSchedule(database: Database, storeId: string): Promise<StoreSchedule> {
-  return database
-    .selectFrom('stores')
-    .select(['hours', 'timeZone', STORE_CLOSURES.as('closures')])
-    .where('id', '=', storeId)
-    .executeTakeFirstOrThrow();
 }

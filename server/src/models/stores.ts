@@ -1,4 +1,4 @@
-import type { Store, StoreClosure } from '@coilside/domain';
+import type { Store, StoreClosure, StoreSchedule } from '@coilside/domain';
 import { type SelectQueryBuilder, sql } from 'kysely';
 import type { Database } from '../database/connection';
 import type { Tables } from './tables';
@@ -26,4 +26,13 @@ export function selectStores(database: Database): Promise<Store[]> {
 /** Resolves to undefined for an unknown or withdrawn store. */
 export function findStore(database: Database, storeId: string): Promise<Store | undefined> {
   return buildStoreQuery(database).where('id', '=', storeId).executeTakeFirst();
+}
+
+/** Also answers for a withdrawn store, whose staff still finish its open orders. */
+export function getStoreSchedule(database: Database, storeId: string): Promise<StoreSchedule> {
+  return database
+    .selectFrom('stores')
+    .select(['hours', 'timeZone', STORE_CLOSURES.as('closures')])
+    .where('id', '=', storeId)
+    .executeTakeFirstOrThrow();
 }

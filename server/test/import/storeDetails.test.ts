@@ -1,7 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { createDatabase } from '../../src/database/connection';
-import { getStoreSchedule } from '../../src/models/orderViews';
-import { selectStores } from '../../src/models/stores';
+import { getStoreSchedule, selectStores } from '../../src/models/stores';
 import { STORES_CSV, useImportFixture } from '../support/importFixture';
 
 const fixture = useImportFixture();

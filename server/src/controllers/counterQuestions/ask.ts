@@ -12,9 +12,10 @@ import {
   updateQuestion,
 } from '../../models/counterQuestions';
 import { hasStaffMember } from '../../models/staffMembers';
-import { lockUser, selectStaffUserIds } from '../../models/users';
+import { selectStaffUserIds } from '../../models/users';
 import { notifyUsers } from '../notifications';
 import { loadOrderStore } from '../orders/lines';
+import { lockViewer } from '../sessions';
 import type { CustomerViewer, Viewer } from '../viewer';
 import { getQuestion, loadQuestion } from './read';
 
@@ -46,8 +47,7 @@ export async function askCounter(
   const requestHash = hash('sha256', JSON.stringify([query, namesCompressor || hash('sha256', file)]));
 
   const id = await context.database.transaction().execute(async (transaction) => {
-    if (!(await lockUser(transaction, userId)))
-      throw new ApiError(401, 'unauthenticated', `User ${userId} was deleted`);
+    await lockViewer(transaction, viewer);
     const now = context.clock.getTime();
     const since = subHours(now, REPEAT_WINDOW_HOURS);
     const repeated = (await findRepeatedQuestion(transaction, { userId, requestHash, since }, now))?.summary;
@@ -75,7 +75,7 @@ export async function askCounter(
 
 export function withdrawQuestion(context: ServerContext, viewer: Viewer, id: string): Promise<void> {
   return context.database.transaction().execute(async (database) => {
-    await lockUser(database, viewer.user.id);
+    await lockViewer(database, viewer);
     await loadQuestion({ ...context, database }, viewer, id, ['customer']);
     await deleteQuestion(database, id);
   });

@@ -1,11 +1,10 @@
 import { hash } from 'node:crypto';
 import type { CreateOrderRequest, Order } from '@coilside/domain';
-import { ApiError } from '../../ApiError';
 import type { ServerContext } from '../../context';
 import type { DatabaseTransaction } from '../../database/connection';
 import { findIdempotencyRecord, insertOrder } from '../../models/orders';
 import { insertReservations } from '../../models/reservations';
-import { lockUser } from '../../models/users';
+import { lockViewer } from '../sessions';
 import type { CustomerViewer } from '../viewer';
 import { findVisibleOrder } from './access';
 import { createConflictError } from './conflict';
@@ -40,12 +39,10 @@ export function createOrder(
   const { storeId, poName, note, submit } = request;
   const requestHash = hashRequest(request);
   const actors = ['customer'] as const;
-  // Serializes concurrent requests with one key, and this request with the deletion of its user.
-  async function lockCustomer(transaction: DatabaseTransaction): Promise<void> {
-    if (await lockUser(transaction, user.id)) return;
-    throw new ApiError(401, 'unauthenticated', `User ${user.id} was deleted`);
-  }
-  return runOrderTransaction(context, user.id, lockCustomer, async (scope) => {
+  // The lock also serializes concurrent requests with one key.
+  const acquireLock = (transaction: DatabaseTransaction): Promise<void> => lockViewer(transaction, viewer);
+
+  return runOrderTransaction(context, user.id, acquireLock, async (scope) => {
     const { transaction, now } = scope;
     const record = idempotencyKey && (await findIdempotencyRecord(transaction, user.id, idempotencyKey));
     if (record) {

@@ -48,7 +48,7 @@ async function reconcileStock(
   if (hasFoundMissingUnits) await deleteResolvedShortage(transaction, { ...stock, orderId: order.id });
 }
 
-/** A check mark that confirms the expected quantity is no news to the customer, and has no event. */
+/** A check mark that only confirms the expected quantity has no event, so the customer is not notified. */
 function createPickEvent(before: OrderLine, after: OrderLine): NewOrderEvent | undefined {
   const event = { actor: 'staff' as const, details: [describePick(after)] };
   if (after.shortQty > before.shortQty) return { ...event, type: 'line_short' };

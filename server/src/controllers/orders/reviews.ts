@@ -8,7 +8,7 @@ import {
   selectOrderIdsWithAccessChange,
   selectStockHolds,
 } from '../../models/orderReviews';
-import { getStoreSchedule } from '../../models/orderViews';
+import { getStoreSchedule } from '../../models/stores';
 import { processOpenOrder } from './change';
 import { composeReminderNotices, composeRevocationNotice } from './messages';
 

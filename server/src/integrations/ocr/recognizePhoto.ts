@@ -111,7 +111,7 @@ export async function recognizePhoto(engine: OcrEngine, file: Uint8Array): Promi
   )
     .raw()
     .toBuffer({ resolveWithObject: true })
-    // A valid header with damaged pixel data is an unreadable photo.
+    // A valid header with corrupt pixel data is an unreadable photo.
     .catch(() => null);
   if (!decoded) return { width: 1, height: 1, lines: [], barcodes: [] };
 
