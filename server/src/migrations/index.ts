@@ -16,6 +16,7 @@ import { storesAndOffersMigration } from './0015_stores_and_offers';
 import { adminMigration } from './0016_admin';
 import { lookupCountsMigration } from './0017_lookup_counts';
 import { longSignInCodesMigration } from './0018_long_sign_in_codes';
+import { customerSearchTextsMigration } from './0019_customer_search_texts';
 
 /**
  * SQL by migration name, applied in name order. A released migration is never edited. Migrations run while the
@@ -40,4 +41,5 @@ export const MIGRATIONS: Record<string, string> = {
   '0016_admin': adminMigration,
   '0017_lookup_counts': lookupCountsMigration,
   '0018_long_sign_in_codes': longSignInCodesMigration,
+  '0019_customer_search_texts': customerSearchTextsMigration,
 };

@@ -22,8 +22,8 @@ export async function refreshOrderSearchText(
 function buildTermCondition(term: string): RawBuilder<unknown> {
   const key = sql`(SELECT normalize_order_text(${term}))`;
   return sql`(strpos(text, ${key}) > 0
-    OR user_id IN (SELECT id FROM user_texts WHERE strpos(text, ${key}) > 0)
-    OR account_id IN (SELECT id FROM account_texts WHERE strpos(text, ${key}) > 0))`;
+    OR user_id IN (SELECT id FROM users WHERE strpos(search_text, ${key}) > 0)
+    OR account_id IN (SELECT id FROM accounts WHERE strpos(search_text, ${key}) > 0))`;
 }
 
 /** Returns up to `limit + 1` orders of `storeId` that match every term: order `number` first, then newest first. */
@@ -33,7 +33,8 @@ export async function selectMatchingOrders(
   { terms, number, notInErp, cursor, limit }: OrderSearchText & Omit<OrderSearchQuery, 'q'>,
 ): Promise<QueueOrderRow[]> {
   const hasNumber = sql`starts_with(text, (SELECT normalize_order_text(${number ?? ''}) || chr(10)))`;
-  const conditions = [sql`store_id = ${storeId}`, ...terms.map(buildTermCondition)];
+  // With `=`, the planner drops store_id from ORDER BY, and may then read the orders of every store by primary key.
+  const conditions = [sql`store_id BETWEEN ${storeId} AND ${storeId}`, ...terms.map(buildTermCondition)];
   if (notInErp) {
     conditions.push(
       sql`(SELECT erp_number IS NULL AND state <> 'cancelled' FROM orders WHERE id = order_id)`,
@@ -44,14 +45,9 @@ export async function selectMatchingOrders(
       (EXISTS (SELECT FROM order_search_texts WHERE order_id = ${cursor} AND ${hasNumber}), ${cursor})`);
   }
   const { rows } = await sql<QueueOrderRow>`
-    WITH user_texts AS MATERIALIZED (
-      SELECT id, normalize_order_text(concat_ws(chr(10), coalesce(name, email), phone)) AS text FROM users
-    ), account_texts AS MATERIALIZED (
-      SELECT id, normalize_order_text(name || chr(10) || account_no) AS text FROM accounts
-    )
     SELECT ${QUEUE_COLUMNS} FROM (
       SELECT order_id, ${hasNumber} AS has_number FROM order_search_texts WHERE ${sql.join(conditions, sql` AND `)}
-      ORDER BY ${number ? sql`has_number DESC,` : sql``} order_id DESC LIMIT ${limit + 1}
+      ORDER BY ${number ? sql`has_number DESC,` : sql``} store_id DESC, order_id DESC LIMIT ${sql.lit(limit + 1)}
     ) matches JOIN orders ON orders.id = order_id ${CUSTOMER_JOINS}
     ORDER BY has_number DESC, order_id DESC
   `.execute(database);
