@@ -18,8 +18,9 @@ interface RawRecord {
 
 /** In order of preference. */
 const DELIMITERS = [',', ';', '\t', '|'];
-const CHUNK_BYTES = 64 * 1024;
-const SAMPLE_CHUNK_COUNT = 2;
+/** The rows of a chunk are in memory together, and the garbage collector copies them each time that it runs. */
+const CHUNK_BYTES = 8 * 1024;
+const SAMPLE_CHUNK_COUNT = 16;
 const MAX_SPREADSHEET_COLUMN_COUNT = 16_384;
 
 const PARSER_OPTIONS = {
