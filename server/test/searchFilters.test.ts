@@ -1,4 +1,5 @@
 import { applyFacetValue, facetResponseSchema } from '@coilside/domain';
+import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
 import { createTestCatalog, searchCatalog, supersedeTestProduct } from './support/catalogFixtures';
 import { createTestAccount, createTestStore, createTestUser, setTestStock } from './support/fixtures';
@@ -83,6 +84,14 @@ test('inStock keeps what the store has, and tells a guest nothing', async () => 
   const query = { q: '45/5 370v', inStock: true, storeId: garland.id };
   expect(await listPartNos(client, query)).toEqual(['D']);
   expect(await listPartNos(server.guest, query)).toEqual(['C', 'D', 'E']);
+});
+
+test('inStock finds a part beyond the first page, by its number and by its description', async () => {
+  const rows = range(100, 190).map((number) => [`GROM-${number}`, 'Rubber grommet']);
+  await setTestStock(server, (await createTestCatalog(server, rows))['GROM-189'], garland, 1);
+  for (const q of ['GROM-1', 'rubber grommet']) {
+    expect(await listPartNos(client, { q, inStock: true, limit: 5 })).toEqual(['GROM-189']);
+  }
 });
 
 test("names the nearest store with stock, and a superseded part's successor with its own stock", async () => {

@@ -12,13 +12,13 @@ import {
   type ReplacementGrade,
   selectMatchPage,
 } from '@coilside/domain/lookup';
-import { compact, keyBy } from 'es-toolkit';
+import { compact } from 'es-toolkit';
 import { createNotFoundError } from '../ApiError';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/connection';
 import { createSqlCompressorCatalog, selectCompressorEntry } from '../models/compressorCatalog';
 import { selectEquipmentModel, selectFirstIdOfEachStore } from '../models/crossReferences';
-import { selectProductAvailability } from '../models/productAvailability';
+import { addInventory, selectProducts } from '../models/productAvailability';
 import type { Viewer } from './viewer';
 
 export async function getEquipmentModel(
@@ -47,19 +47,21 @@ export async function findReplacements(
     seesStock && isFirstOfSeveralPages ? await selectFirstIdOfEachStore(database, confirmedIds) : [];
   const { matches, nextCursor } = selectMatchPage(result.matches, query, storeBestIds);
 
-  const productIds = compact([originalPartId, ...(seesStock ? matches : []).map((match) => match.productId)]);
-  const products = keyBy(
-    await selectProductAvailability(database, viewer, productIds, { omitEmptyStores: true }),
-    (product) => product.id,
+  const originalParts = await selectProducts(database, compact([originalPartId]));
+  const products = await addInventory(
+    database,
+    viewer,
+    [...matches.map((match) => ({ id: match.productId })), ...originalParts],
+    { omitEmptyStores: true },
   );
   return {
     ...result,
-    matches: matches.map((match) => {
-      const { priceCents, offer, offers, inventory } = products[match.productId] ?? {};
+    matches: matches.map((match, index) => {
+      const { priceCents, offer, offers, inventory } = products[index] ?? {};
       return Object.assign(match, { priceCents, offer, offers, inventory });
     }),
     nextCursor,
-    originalPart: (originalPartId && products[originalPartId]) || null,
+    originalPart: originalParts[0] ? { ...originalParts[0], ...products.at(-1) } : null,
   };
 }
 

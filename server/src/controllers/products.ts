@@ -2,6 +2,7 @@ import { compareComponents, type Product, type StoreQuery } from '@coilside/doma
 import { listCompressorSpecs } from '@coilside/domain/lookup';
 import { createNotFoundError } from '../ApiError';
 import type { ServerContext } from '../context';
+import { addInventory, addStoreStock } from '../models/productAvailability';
 import { findProduct } from '../models/products';
 import type { Viewer } from './viewer';
 import { resolveStoreId } from './viewerStore';
@@ -12,12 +13,18 @@ export async function getProduct(
   productId: string,
   query: StoreQuery,
 ): Promise<Product> {
-  const row = await findProduct(database, viewer, productId, resolveStoreId(viewer, query));
+  const row = await findProduct(database, productId);
   if (!row) throw createNotFoundError('Product', productId);
-  const { compressor, ...product } = row;
+  const storeId = resolveStoreId(viewer, query);
+  const [{ compressor, ...product } = row] = await addInventory(database, viewer, [row], { storeId });
   return {
     ...product,
     specs: { ...(compressor && listCompressorSpecs(compressor)), ...product.specs },
-    components: product.components.toSorted(compareComponents),
+    components: await addStoreStock(
+      database,
+      viewer,
+      product.components.toSorted(compareComponents),
+      storeId,
+    ),
   };
 }

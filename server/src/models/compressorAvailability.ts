@@ -1,7 +1,7 @@
 import type { CompressorAvailability } from '@coilside/domain';
 import { sql } from 'kysely';
 import type { Database } from '../database/connection';
-import { buildOffersColumn, buildPriceColumns, type CatalogViewer } from './productAvailability';
+import { buildPriceColumns, type CatalogViewer, getStorePrice, type PriceRow } from './productAvailability';
 
 type CompressorPrices = Pick<CompressorAvailability, 'priceCents' | 'offers'>;
 
@@ -21,13 +21,14 @@ export async function selectCompressorPrices(
   database: Database,
   viewer: NonNullable<CatalogViewer>,
 ): Promise<CompressorPrices> {
-  const { rows } = await sql<CompressorPrices>`
-    SELECT coalesce(json_object_agg(id, "priceCents"), '{}') AS price_cents,
-      coalesce(json_object_agg(id, offers) FILTER (WHERE offers -> 0 -> 'storeIds' <> '[]'), '{}') AS offers
-    FROM (
-      SELECT id, ${buildPriceColumns(viewer)}, ${buildOffersColumn(viewer)} FROM products WHERE kind = 'compressor'
-      OFFSET 0 -- Keeps the planner from evaluating offers once for each use.
-    ) priced
+  const { rows } = await sql<PriceRow & { id: string }>`
+    SELECT id, ${buildPriceColumns(viewer)} FROM products WHERE kind = 'compressor'
   `.execute(database);
-  return rows[0] as CompressorPrices;
+  const prices: Required<CompressorPrices> = { priceCents: {}, offers: {} };
+  for (const row of rows) {
+    prices.priceCents[row.id] = getStorePrice(row, viewer.user.defaultStoreId).priceCents ?? null;
+    // When every store gives the best offer, `priceCents` holds for all of them.
+    if (row.offers?.[0]?.storeIds.length) prices.offers[row.id] = row.offers;
+  }
+  return prices;
 }

@@ -113,7 +113,7 @@ export async function countSubscribers(database: Database): Promise<number> {
   return count;
 }
 
-/** Prices an unsaved discount with the functions of `get_price`. The rows are in the order of `productIds`. */
+/** Prices an unsaved discount with the functions that price a saved one. The rows are in the order of `productIds`. */
 export async function selectPricePreviews(
   database: Database,
   { productIds, discountPercent = 0, accountId, promotionId, storeId }: PricePreviewQuery,

@@ -1,6 +1,16 @@
-import { hasTradeAccess, type ProductAvailability, type StockedProduct, type User } from '@coilside/domain';
+import {
+  findStoreOffer,
+  hasTradeAccess,
+  type ProductAvailability,
+  type ProductSummary,
+  type StockedProduct,
+  type StockLevel,
+  type User,
+} from '@coilside/domain';
+import { compact, keyBy, omit, uniq } from 'es-toolkit';
 import { type RawBuilder, sql } from 'kysely';
 import type { Database } from '../database/connection';
+import { PRODUCT_COLUMNS } from './productColumns';
 
 /** The part of a request's viewer that decides price and stock; null is a guest. */
 export type CatalogViewer = {
@@ -9,96 +19,60 @@ export type CatalogViewer = {
   requestedAt: Date;
 } | null;
 
-export interface InventoryOptions {
+interface InventoryOptions {
   /** Leaves out the stores whose `onHand` is 0. */
   omitEmptyStores?: boolean;
   /** The store of `priceCents`. It defaults to the user's default store. */
   storeId?: string | null;
 }
 
-// The column lists below read the row `products` of the enclosing query. Their aliases and types are those of
-// the API, so a row is the same at the top level and inside `to_json`.
-const SUMMARY_COLUMNS = sql`
-  products.id::text AS id, products.kind, products.part_no AS "partNo", products.brand, products.description,
-  products.category, products.discontinued,
-  CASE WHEN products.kind = 'compressor' THEN
-    coalesce((SELECT model FROM compressors WHERE product_id = products.id), products.part_no)
-  END AS "compressorModel"`;
+export type PriceRow = Pick<ProductAvailability, 'offers'> & { regularPriceCents: number | null };
+type TradeRow = PriceRow & { id: string; levels: StockLevel[] };
+type Price = Pick<ProductSummary, 'priceCents' | 'offer'>;
+type TradeFields = Price & Pick<ProductAvailability, 'offers' | 'inventory'> & Pick<StockedProduct, 'stock'>;
+type ProductReference = { id: string; successor?: { id: string } | null };
 
-const STOCK_LEVEL_QUERY = sql`
-  SELECT store_id::text AS "storeId", on_hand AS "onHand", reserved,
-    to_char(updated_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') AS "updatedAt"
-  FROM list_stock_levels(products.id)`;
-
-function isTradeViewer(viewer: CatalogViewer): viewer is NonNullable<CatalogViewer> {
-  return hasTradeAccess(viewer?.user ?? null);
+interface TradeQuery extends Pick<InventoryOptions, 'storeId'> {
+  /** They filter and order the rows of `list_stock_levels`. */
+  levelClauses: RawBuilder<unknown>;
+  getFields(row: TradeRow): TradeFields;
 }
 
-function buildPriceArguments({ accountId, requestedAt }: NonNullable<CatalogViewer>): RawBuilder<unknown> {
-  return sql`products.id, products.list_price_cents, ${accountId}, ${requestedAt}`;
+/** The columns of a `PriceRow`, for the row `products` of the enclosing query. */
+export function buildPriceColumns({
+  accountId,
+  requestedAt,
+}: NonNullable<CatalogViewer>): RawBuilder<unknown> {
+  const priceArguments = sql`products.id, products.list_price_cents, ${accountId}`;
+  return sql`(SELECT price_cents FROM get_regular_price(${priceArguments})) AS "regularPriceCents",
+    (SELECT jsonb_agg(offer ORDER BY price_cents, promotion_id) FROM list_offers(${priceArguments}, ${requestedAt}))
+      AS offers`;
 }
 
-/** The columns `priceCents` and `offer` at `storeId`, or else at the user's default store. */
-export function buildPriceColumns(
-  viewer: NonNullable<CatalogViewer>,
-  storeId?: string | null,
-): RawBuilder<unknown> {
-  const storeArguments = sql`${buildPriceArguments(viewer)}, ${storeId ?? viewer.user.defaultStoreId}`;
-  return sql`(SELECT price_cents FROM get_price(${storeArguments})) AS "priceCents",
-    (SELECT offer FROM find_offer(${storeArguments})) AS offer`;
+export function getStorePrice({ regularPriceCents, offers }: PriceRow, storeId: string | null): Price {
+  const offer = findStoreOffer(offers, storeId);
+  return { priceCents: offer?.priceCents ?? regularPriceCents, offer: offer && omit(offer, ['storeIds']) };
 }
 
-export function buildOffersColumn(viewer: NonNullable<CatalogViewer>): RawBuilder<unknown> {
+function buildLevelsColumn(clauses: RawBuilder<unknown>): RawBuilder<unknown> {
   return sql`(
-    SELECT jsonb_agg(offer ORDER BY price_cents, promotion_id)
-    FROM list_offers(${buildPriceArguments(viewer)})) AS offers`;
+    SELECT coalesce(json_agg(level), '[]') FROM (
+      SELECT store_id::text AS "storeId", on_hand AS "onHand", reserved,
+        to_char(updated_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') AS "updatedAt"
+      FROM (SELECT store_id, on_hand, reserved, updated_at FROM list_stock_levels(products.id) ${clauses}) listed
+    ) level) AS levels`;
 }
 
-/** The columns of a `ProductSummary`. */
-export function buildSummaryColumns(viewer: CatalogViewer, storeId?: string | null): RawBuilder<unknown> {
-  if (!isTradeViewer(viewer)) return SUMMARY_COLUMNS;
-  return sql`${SUMMARY_COLUMNS}, ${buildPriceColumns(viewer, storeId)}`;
-}
-
-/** Appends the column `successor`, which holds `columns` for the end of the product's supersession chain. */
-function addSuccessorColumn(columns: RawBuilder<unknown>): RawBuilder<unknown> {
-  // The first FROM item reads the enclosing `products` before the join shadows it.
-  return sql`${columns}, CASE WHEN products.superseded_by_id IS NOT NULL THEN (
-    SELECT to_json(successor) FROM (
-      SELECT ${columns}
-      FROM find_successor_id(products.id, products.superseded_by_id) successor_id
-      JOIN products ON products.id = successor_id
-    ) successor) END AS successor`;
-}
-
-/** The columns of a `StockedProduct`. Pass each row through `omitNullStock`. */
-export function buildStockedColumns(viewer: CatalogViewer, storeId: string | null): RawBuilder<unknown> {
-  if (!isTradeViewer(viewer) || storeId === null) return addSuccessorColumn(buildSummaryColumns(viewer));
-  return addSuccessorColumn(sql`${buildSummaryColumns(viewer, storeId)}, (
-    SELECT to_json(store_stock) FROM (
-      SELECT level.*,
-        CASE WHEN "onHand" <= reserved THEN
-          (SELECT nearest_stock FROM find_nearest_stock(products.id, ${storeId}))
-        END AS "nearestAvailable"
-      FROM (${STOCK_LEVEL_QUERY} WHERE store_id = ${storeId} LIMIT 1) level
-    ) store_stock) AS stock`);
-}
-
-/** The columns of a `ProductAvailability`. */
-export function buildAvailabilityColumns(
-  viewer: CatalogViewer,
-  { omitEmptyStores, storeId }: InventoryOptions = {},
-): RawBuilder<unknown> {
-  if (!isTradeViewer(viewer)) return addSuccessorColumn(SUMMARY_COLUMNS);
-  const levels = omitEmptyStores ? sql`${STOCK_LEVEL_QUERY} WHERE is_stocked` : STOCK_LEVEL_QUERY;
-  return addSuccessorColumn(sql`${buildSummaryColumns(viewer, storeId)}, ${buildOffersColumn(viewer)},
-    (SELECT coalesce(json_agg(level), '[]') FROM (${levels} ORDER BY store_id) level) AS inventory`);
-}
-
-/** SQL yields a null `stock` for an unknown or withdrawn store, where the API has no such member. */
-export function omitNullStock<Row extends StockedProduct>(row: Row): Row {
-  if (row.stock !== null) return row;
-  return { ...row, stock: undefined, successor: row.successor && omitNullStock(row.successor) };
+/** Selects the level of `storeId`, then that of the closest other store that has unreserved stock. */
+function buildNearestClauses(storeId: string): RawBuilder<unknown> {
+  return sql`
+    WHERE store_id = ${storeId} OR CASE WHEN is_stocked THEN on_hand > reserved END
+    ORDER BY array_position(ARRAY(
+      SELECT other.id FROM stores other JOIN stores origin ON origin.id = ${storeId}
+      ORDER BY other.id <> origin.id,
+        (other.lat - origin.lat) ^ 2 + ((other.lng - origin.lng) * cosd(origin.lat)) ^ 2, other.id
+    ), store_id)
+    LIMIT 2`;
 }
 
 async function selectProductRows<Row>(
@@ -110,21 +84,82 @@ async function selectProductRows<Row>(
   // The scalar subquery hides the array's length from the planner, which then keeps one generic plan.
   const { rows } = await sql<Row>`
     SELECT ${columns}
-    FROM unnest((SELECT ${[...new Set(productIds)]}::bigint[])) WITH ORDINALITY requested (id, index)
+    FROM unnest((SELECT ${uniq(productIds)}::bigint[])) WITH ORDINALITY requested (id, index)
     JOIN products ON products.id = requested.id
     ORDER BY requested.index
   `.execute(database);
   return rows;
 }
 
+/** Adds the price and the stock to each of `products` and to its successor, if the viewer may see them. */
+async function addTradeFields<Product extends ProductReference>(
+  database: Database,
+  viewer: CatalogViewer,
+  products: readonly Product[],
+  { storeId, levelClauses, getFields }: TradeQuery,
+): Promise<(Product & TradeFields)[]> {
+  if (!viewer || !hasTradeAccess(viewer.user)) return [...products];
+  const rows = await selectProductRows<TradeRow>(
+    database,
+    sql`products.id, ${buildPriceColumns(viewer)}, ${buildLevelsColumn(levelClauses)}`,
+    compact(products.flatMap(({ id, successor }) => [id, successor?.id])),
+  );
+  const rowsById = keyBy(rows, ({ id }) => id);
+  const priceStoreId = storeId ?? viewer.user.defaultStoreId;
+  function addFields<Item extends ProductReference>(item: Item): Item & TradeFields {
+    const row = rowsById[item.id];
+    const fields = row && { ...getStorePrice(row, priceStoreId), ...getFields(row) };
+    return { ...item, ...fields, ...(item.successor && { successor: addFields(item.successor) }) };
+  }
+  return products.map(addFields);
+}
+
+/** Adds the price and the stock at every store. */
+export function addInventory<Product extends ProductReference>(
+  database: Database,
+  viewer: CatalogViewer,
+  products: readonly Product[],
+  { omitEmptyStores, storeId }: InventoryOptions = {},
+): Promise<(Product & TradeFields)[]> {
+  return addTradeFields(database, viewer, products, {
+    storeId,
+    levelClauses: omitEmptyStores ? sql`WHERE is_stocked ORDER BY store_id` : sql`ORDER BY store_id`,
+    getFields: ({ offers, levels }) => ({ offers, inventory: levels }),
+  });
+}
+
+/** Returns undefined for an unknown or withdrawn store, which has no level. */
+function createStoreStock([level, nearest]: StockLevel[], storeId: string | null): StockedProduct['stock'] {
+  if (level?.storeId !== storeId) return undefined;
+  const nearestAvailable =
+    nearest && level.onHand <= level.reserved
+      ? { storeId: nearest.storeId, availableCount: nearest.onHand - nearest.reserved }
+      : null;
+  return { ...level, nearestAvailable };
+}
+
+/** Adds the price and the stock at `storeId`. Without a store, it adds only the price at the user's default store. */
+export function addStoreStock<Product extends ProductReference>(
+  database: Database,
+  viewer: CatalogViewer,
+  products: readonly Product[],
+  storeId: string | null,
+): Promise<(Product & TradeFields)[]> {
+  return addTradeFields(database, viewer, products, {
+    storeId,
+    levelClauses: storeId === null ? sql`WHERE false` : buildNearestClauses(storeId),
+    getFields: ({ levels }) => ({ stock: createStoreStock(levels, storeId) }),
+  });
+}
+
 /** Returns each existing product of `productIds` once, in that order, with its stock at every store. */
-export function selectProductAvailability(
+export async function selectProductAvailability(
   database: Database,
   viewer: CatalogViewer,
   productIds: readonly string[],
   options?: InventoryOptions,
 ): Promise<ProductAvailability[]> {
-  return selectProductRows(database, buildAvailabilityColumns(viewer, options), productIds);
+  return addInventory(database, viewer, await selectProducts(database, productIds), options);
 }
 
 /** Returns each existing product of `productIds` once, in that order, with its stock at `storeId`. */
@@ -134,6 +169,10 @@ export async function selectStockedProducts(
   productIds: readonly string[],
   storeId: string | null,
 ): Promise<StockedProduct[]> {
-  const columns = buildStockedColumns(viewer, storeId);
-  return (await selectProductRows<StockedProduct>(database, columns, productIds)).map(omitNullStock);
+  return addStoreStock(database, viewer, await selectProducts(database, productIds), storeId);
+}
+
+/** Returns each existing product of `productIds` once, in that order, as a guest sees it. */
+export function selectProducts(database: Database, productIds: readonly string[]): Promise<StockedProduct[]> {
+  return selectProductRows(database, PRODUCT_COLUMNS, productIds);
 }

@@ -5,9 +5,11 @@ import {
   type StockedProduct,
   type WarrantyCatalogModel,
 } from '@coilside/domain';
+import { compact } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { Database } from '../database/connection';
-import { buildStockedColumns, buildSummaryColumns, type CatalogViewer } from './productAvailability';
+import { addStoreStock, type CatalogViewer } from './productAvailability';
+import { PRODUCT_COLUMNS, SUMMARY_COLUMNS } from './productColumns';
 
 /** Finds the model whose number is `modelNumber`, else the one whose number is its longest prefix. */
 export async function findCatalogModel(
@@ -16,11 +18,10 @@ export async function findCatalogModel(
   modelNumber: string,
 ): Promise<WarrantyCatalogModel | undefined> {
   const key = normalizePartNumber(modelNumber);
-  const columns = buildSummaryColumns(viewer);
   const { rows } = await sql<WarrantyCatalogModel>`
-    SELECT ${columns}, CASE WHEN part_key = ${key} THEN 'exact' ELSE 'prefix' END AS match,
+    SELECT ${SUMMARY_COLUMNS}, CASE WHEN part_key = ${key} THEN 'exact' ELSE 'prefix' END AS match,
       (SELECT to_json(compressor) FROM (
-        SELECT ${columns}
+        SELECT ${SUMMARY_COLUMNS}
         FROM (SELECT part_id, position FROM model_components WHERE model_id = products.id) component
         JOIN products ON products.id = component.part_id
         WHERE products.kind = 'compressor' ORDER BY component.position, products.id LIMIT 1
@@ -28,7 +29,15 @@ export async function findCatalogModel(
     FROM products WHERE kind = 'model' AND part_key = ANY (${listModelKeyPrefixes(key)})
     ORDER BY length(part_key) DESC, products.id
   `.execute(database);
-  return rows.find((row) => row.partNo === modelNumber) ?? rows[0];
+  const row = rows.find(({ partNo }) => partNo === modelNumber) ?? rows[0];
+  if (!row) return undefined;
+  const [model, compressor = null] = await addStoreStock(
+    database,
+    viewer,
+    compact([row, row.compressor]),
+    null,
+  );
+  return { ...row, ...model, compressor };
 }
 
 /**
@@ -47,7 +56,7 @@ export async function findProductByCode(
       SELECT text, normalize_key(text) AS key, priority
       FROM unnest((SELECT ${numbers}::text[])) WITH ORDINALITY scanned (text, priority)
     )
-    SELECT ${buildStockedColumns(viewer, null)}, matched_number
+    SELECT ${PRODUCT_COLUMNS}, matched_number
     FROM (
       SELECT product_id AS id, priority - ${gtins.length} AS priority, NULL::json AS matched_number
       FROM unnest((SELECT ${gtins}::text[])) WITH ORDINALITY barcode (gtin, priority),
@@ -67,7 +76,8 @@ export async function findProductByCode(
     JOIN products ON products.id = candidate.id
     ORDER BY priority, products.discontinued, products.superseded_by_id IS NOT NULL, products.id LIMIT 1
   `.execute(database);
-  return rows[0];
+  const [product] = await addStoreStock(database, viewer, rows, null);
+  return product;
 }
 
 /** Finds among `numbers` the model of a catalog compressor or the source model of a listed pair. */

@@ -1,14 +1,9 @@
 import type { Product } from '@coilside/domain';
 import type { CompressorCatalogAttributes } from '@coilside/domain/lookup';
-import { type RawBuilder, sql } from 'kysely';
+import { sql } from 'kysely';
 import type { Database } from '../database/connection';
 import { DOCUMENT_COLUMNS } from './documents';
-import {
-  buildAvailabilityColumns,
-  buildStockedColumns,
-  type CatalogViewer,
-  omitNullStock,
-} from './productAvailability';
+import { PRODUCT_COLUMNS } from './productColumns';
 
 export type ProductRow = Product & { compressor: CompressorCatalogAttributes | null };
 
@@ -37,28 +32,20 @@ const ALIASES_COLUMN = sql`(
     SELECT alias, type FROM product_aliases WHERE product_id = products.id ORDER BY type, alias_key
   ) listed) AS aliases`;
 
-function buildComponentsColumn(columns: RawBuilder<unknown>): RawBuilder<unknown> {
-  // The first FROM item reads the enclosing `products` before the join shadows it.
-  return sql`(
-    SELECT coalesce(json_agg(component), '[]') FROM (
-      SELECT ${columns}, link.position, link.qty_per_unit AS "qtyPerUnit"
-      FROM (SELECT * FROM model_components WHERE model_id = products.id) link
-      JOIN products ON products.id = link.part_id
-    ) component) AS components`;
-}
+// The first FROM item reads the enclosing `products` before the join shadows it.
+const COMPONENTS_COLUMN = sql`(
+  SELECT coalesce(json_agg(component), '[]') FROM (
+    SELECT ${PRODUCT_COLUMNS}, link.position, link.qty_per_unit AS "qtyPerUnit"
+    FROM (SELECT * FROM model_components WHERE model_id = products.id) link
+    JOIN products ON products.id = link.part_id
+  ) component) AS components`;
 
-/** Reads everything that a detail screen shows in one statement. `storeId` selects the prices and the components' stock. */
-export async function findProduct(
-  database: Database,
-  viewer: CatalogViewer,
-  productId: string,
-  storeId: string | null,
-): Promise<ProductRow | undefined> {
+/** Reads everything that a detail screen shows to a guest. */
+export async function findProduct(database: Database, productId: string): Promise<ProductRow | undefined> {
   const { rows } = await sql<ProductRow>`
-    SELECT ${buildAvailabilityColumns(viewer, { storeId })}, products.upc, products.mfg_part_no, products.specs,
-      ${ALIASES_COLUMN}, ${COMPRESSOR_COLUMN}, ${DOCUMENTS_COLUMN}, ${buildComponentsColumn(buildStockedColumns(viewer, storeId))}
+    SELECT ${PRODUCT_COLUMNS}, products.upc, products.mfg_part_no, products.specs,
+      ${ALIASES_COLUMN}, ${COMPRESSOR_COLUMN}, ${DOCUMENTS_COLUMN}, ${COMPONENTS_COLUMN}
     FROM products WHERE id = ${productId}
   `.execute(database);
-  const [product] = rows;
-  return product && { ...product, components: product.components.map(omitNullStock) };
+  return rows[0];
 }

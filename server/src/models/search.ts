@@ -2,7 +2,7 @@ import type { MatchedNumber, Product, StockedProduct } from '@coilside/domain';
 import { sql } from 'kysely';
 import type { Database } from '../database/connection';
 import type { Lookup } from '../search/lookup';
-import { buildStockedColumns, type CatalogViewer, omitNullStock } from './productAvailability';
+import { PRODUCT_COLUMNS } from './productColumns';
 import { INDEX_VERSION } from './searchIndex';
 
 export interface LookupRow {
@@ -21,7 +21,6 @@ interface LookupResult {
 
 export type DescribedProduct = Pick<Product, 'id' | 'description' | 'category' | 'specs'>;
 
-const GUEST_COLUMNS = buildStockedColumns(null, null);
 const MAX_CATEGORY_PRODUCT_COUNT = 2000;
 
 /** Returns up to `limit` products for each of `lookups`, in order, and the index's version at that moment. */
@@ -33,7 +32,7 @@ export async function selectLookupRows(
   const { rows } = await sql<LookupResult>`
     SELECT coalesce(json_agg(matched), '[]') AS rows, ${INDEX_VERSION} AS index_version FROM (
       SELECT lookup_index AS "lookupIndex", key AS "matchedKey",
-        (SELECT to_json(product) FROM (SELECT ${GUEST_COLUMNS} FROM products WHERE id = hit.product_id) product) AS product,
+        (SELECT to_json(product) FROM (SELECT ${PRODUCT_COLUMNS} FROM products WHERE id = hit.product_id) product) AS product,
         CASE WHEN number IS NOT NULL THEN json_build_object('number', number, 'type', type) END AS "matchedNumber",
         (SELECT rating_term FROM search_text_products WHERE product_id = hit.product_id) AS "ratingTerm"
       FROM run_search_lookups(${JSON.stringify(lookups)}, ${limit}) hit
@@ -82,14 +81,12 @@ export async function selectAvailableIds(
 /** Returns up to `limit` components that every one of `modelIds` has. */
 export async function selectSharedComponents(
   database: Database,
-  viewer: CatalogViewer,
   modelIds: readonly string[],
-  storeId: string | null,
   limit: number,
 ): Promise<StockedProduct[]> {
   if (modelIds.length === 0) return [];
   const { rows } = await sql<StockedProduct>`
-    SELECT ${buildStockedColumns(viewer, storeId)}
+    SELECT ${PRODUCT_COLUMNS}
     FROM (
       SELECT part_id FROM model_components
       WHERE model_id = ANY ((SELECT ${modelIds}::bigint[])::bigint[])
@@ -99,5 +96,5 @@ export async function selectSharedComponents(
     JOIN products ON products.id = component.part_id
     ORDER BY component.part_id
   `.execute(database);
-  return rows.map(omitNullStock);
+  return rows;
 }

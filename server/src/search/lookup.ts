@@ -23,8 +23,6 @@ export interface TextLookup {
   scans: string[];
   /** What a text must match besides. */
   filter?: string;
-  /** Keeps the texts of the products that this store has on hand. */
-  storeId?: string;
   /** Matches the products that are what the query names, such as `^pump` for "vacuum pump". */
   head?: string;
   /** These three only rank: the terms as typed, their other forms and synonyms, and their order. */
@@ -38,7 +36,10 @@ export interface TextLookup {
   weights?: number[];
 }
 
-export type Lookup = NumberLookup | TextLookup;
+export type Lookup = (NumberLookup | TextLookup) & {
+  /** Keeps only the products that this store has on hand. */
+  storeId?: string;
+};
 
 /**
  * Yields the lookups of one stage at a time, from the strictest to the most lenient, and receives the `match` of

@@ -45,7 +45,7 @@ function violatesRatings({ ratings }: Match, required: PlanOptions['ratings']): 
 /** The unfiltered lookups stay, so that a part which is merely sold out does not lead to a more lenient stage. */
 function addStockedLookups(lookups: Lookup[], storeId: PlanOptions['storeId']): Lookup[] {
   if (!storeId) return lookups;
-  return [...lookups.flatMap((lookup) => ('match' in lookup ? { ...lookup, storeId } : [])), ...lookups];
+  return [...lookups.map((lookup) => ({ ...lookup, storeId })), ...lookups];
 }
 
 /** Runs a plan. Its first statement also tells whether the vocabulary was current; if not, the plan runs again. */

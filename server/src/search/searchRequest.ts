@@ -24,7 +24,7 @@ export interface SearchRequest {
   unratedSpecs: Specs;
 }
 
-/** Filters and facets apply to this many of the best matches. */
+/** Spec filters and facets apply to this many of the best matches. */
 export const FILTERED_MATCH_COUNT = 150;
 
 const DESCRIPTIVE_PATTERN = /[ /+"]|^([a-z-]{3,}|[\d.]{1,5}-?[a-z]+|\d+x[\dx]+)$/i;

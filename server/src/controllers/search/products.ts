@@ -3,6 +3,7 @@ import { compareRatings } from '@coilside/domain/search';
 import { keyBy, uniqBy } from 'es-toolkit';
 import type { ServerContext } from '../../context';
 import type { Database } from '../../database/connection';
+import { addStoreStock } from '../../models/productAvailability';
 import { selectAvailableIds, selectDescribedProducts, selectSharedComponents } from '../../models/search';
 import { findMatches } from '../../search/findMatches';
 import type { Match } from '../../search/runPlan';
@@ -11,6 +12,8 @@ import type { Viewer } from '../viewer';
 import { completeResults, createListScope } from './results';
 
 const MAX_MODEL_PART_COUNT = 4;
+/** The index filters by the count on hand. These extra matches replace those whose whole count is reserved. */
+const RESERVED_MATCH_MARGIN = 20;
 
 /** Returns the models that the query can mean: an exact match alone, and none when a part ranks first. */
 function listMatchedModelIds(rows: SearchResult[]): string[] {
@@ -64,9 +67,10 @@ export async function searchProducts(
   const scope = createListScope(database, viewer, query);
   const stockStoreId = inStock ? scope.storeId : null;
   const hasSpecFilter = Object.keys(query.specs ?? {}).length > 0;
+  const pageMatchCount = limit + 1 + (stockStoreId ? RESERVED_MATCH_MARGIN : 0);
   const request = createSearchRequest(
     query,
-    stockStoreId || hasSpecFilter ? FILTERED_MATCH_COUNT : limit + 1,
+    hasSpecFilter ? FILTERED_MATCH_COUNT : pageMatchCount,
     stockStoreId,
   );
   let matches = await findMatches(database, request);
@@ -75,9 +79,10 @@ export async function searchProducts(
   if (stockStoreId) matches = await filterByStock(database, matches, stockStoreId);
 
   const modelIds = listMatchedModelIds(matches.slice(0, limit + 1));
+  const modelParts = await selectSharedComponents(database, modelIds, MAX_MODEL_PART_COUNT);
   return {
     items: await completeResults(scope, matches.slice(0, limit)),
     hasMore: matches.length > limit,
-    modelParts: await selectSharedComponents(database, viewer, modelIds, scope.storeId, MAX_MODEL_PART_COUNT),
+    modelParts: await addStoreStock(database, viewer, modelParts, scope.storeId),
   };
 }

@@ -1,8 +1,8 @@
 import { hasTradeAccess, type MotorCapacitor, type SearchResult, type StoreQuery } from '@coilside/domain';
 import type { CapacitorRatings, PartRatings } from '@coilside/domain/search';
-import { keyBy, memoize, sortBy } from 'es-toolkit';
+import { memoize, sortBy } from 'es-toolkit';
 import type { Database } from '../../database/connection';
-import { selectStockedProducts } from '../../models/productAvailability';
+import { addStoreStock, selectStockedProducts } from '../../models/productAvailability';
 import { selectAvailableIds } from '../../models/search';
 import { findRatedMatches } from '../../search/findMatches';
 import type { Match } from '../../search/runPlan';
@@ -70,15 +70,10 @@ export function createCapacitorFinder(
 /** Adds the viewer's price, the store's stock, and each motor's capacitor. */
 export async function completeResults(scope: ListScope, matches: readonly Match[]): Promise<SearchResult[]> {
   const { database, viewer, storeId } = scope;
-  const pricedIds = hasTradeAccess(viewer?.user ?? null) ? matches.map(({ id }) => id) : [];
-  const productsById = keyBy(
-    await selectStockedProducts(database, viewer, pricedIds, storeId),
-    ({ id }) => id,
-  );
   const findCapacitor = createCapacitorFinder(scope);
   const results: SearchResult[] = [];
-  for (const { ratings, ...match } of matches) {
-    results.push(Object.assign(match, productsById[match.id], { capacitor: await findCapacitor(ratings) }));
+  for (const { ratings, ...match } of await addStoreStock(database, viewer, matches, storeId)) {
+    results.push(Object.assign(match, { capacitor: await findCapacitor(ratings) }));
   }
   return results;
 }

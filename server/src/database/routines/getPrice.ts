@@ -50,23 +50,4 @@ CREATE FUNCTION list_offers(
     ) discounted
   WHERE price_cents < regular_price_cents
 $$;
-
--- The best offer at the store, if any: discounts do not add up. Without a store, only an offer that every store
--- gives applies.
-CREATE FUNCTION find_offer(
-  for_product_id bigint, list_price_cents integer, for_account_id bigint, for_time timestamptz, for_store_id bigint
-) RETURNS TABLE (price_cents integer, offer jsonb) LANGUAGE sql STABLE ROWS 1 AS $$
-  SELECT price_cents, offer - 'storeIds' FROM list_offers(for_product_id, list_price_cents, for_account_id, for_time)
-  WHERE offer -> 'storeIds' = '[]' OR offer -> 'storeIds' ? for_store_id::text
-  ORDER BY price_cents, promotion_id LIMIT 1
-$$;
-
--- What the account pays for one unit at the store.
-CREATE FUNCTION get_price(
-  for_product_id bigint, list_price_cents integer, for_account_id bigint, for_time timestamptz, for_store_id bigint
-) RETURNS TABLE (price_cents integer) LANGUAGE sql STABLE ROWS 1 AS $$
-  SELECT coalesce(
-    (SELECT price_cents FROM find_offer(for_product_id, list_price_cents, for_account_id, for_time, for_store_id)),
-    (SELECT price_cents FROM get_regular_price(for_product_id, list_price_cents, for_account_id)))
-$$;
 `;

@@ -1,7 +1,6 @@
 import { allocationTriggersSql } from './allocationTriggers';
 import { catalogChangesSql } from './catalogChanges';
 import { deleteStaffNotificationsSql } from './deleteStaffNotifications';
-import { findNearestStockSql } from './findNearestStock';
 import { findSuccessorIdSql } from './findSuccessorId';
 import { getPriceSql } from './getPrice';
 import { listStockLevelsSql } from './listStockLevels';
@@ -19,7 +18,6 @@ export const ROUTINES_SQL = [
   getPriceSql,
   listStockLevelsSql,
   allocationTriggersSql,
-  findNearestStockSql,
   productNumbersSql,
   deleteStaffNotificationsSql,
   catalogChangesSql,

@@ -1,5 +1,9 @@
-/** The number of keys that are tested against the words beside a number. */
+/** The number of keys that are tested against the words beside a number, or against a store's stock. */
 const MAX_FILTERED_KEY_COUNT = 200;
+
+/** Whether the store of the lookup, if it has one, has the product of the row `matched` on hand. */
+const STORE_CONDITION = `(lookup."storeId" IS NULL OR (
+  SELECT on_hand > 0 FROM inventory WHERE inventory.product_id = matched.product_id AND store_id = lookup."storeId"))`;
 
 export const productSearchSql = String.raw`
 CREATE FUNCTION run_number_lookup(lookup search_lookup, product_limit integer) RETURNS key_match[]
@@ -8,14 +12,16 @@ DECLARE
   matches key_match[];
 BEGIN
   -- Several keys of one product can match.
-  IF lookup.filter IS NULL THEN RETURN match_key(lookup.key, lookup.depth, product_limit * 2); END IF;
+  IF lookup.filter IS NULL AND lookup."storeId" IS NULL THEN
+    RETURN match_key(lookup.key, lookup.depth, product_limit * 2);
+  END IF;
   matches := match_key(lookup.key, lookup.depth, greatest(product_limit, ${MAX_FILTERED_KEY_COUNT}));
   IF cardinality(matches) = 0 THEN RETURN matches; END IF;
   RETURN ARRAY(
     SELECT matched FROM unnest(matches) matched
-    WHERE lookup.filter @@ (
+    WHERE ${STORE_CONDITION} AND (lookup.filter IS NULL OR lookup.filter @@ (
       SELECT lexemes FROM search_texts
-      WHERE id = (SELECT text_id FROM search_text_products link WHERE link.product_id = matched.product_id))
+      WHERE id = (SELECT text_id FROM search_text_products link WHERE link.product_id = matched.product_id)))
     LIMIT product_limit * 2);
 END $$;
 
@@ -27,7 +33,8 @@ DECLARE
 BEGIN
   RETURN ARRAY(
     SELECT (product_id, NULL, NULL, NULL)::key_match FROM unnest(text_ids) ranked_id, LATERAL (
-      SELECT product_id FROM search_text_products WHERE text_id = ranked_id ORDER BY product_id LIMIT product_limit
+      SELECT product_id FROM search_text_products matched WHERE text_id = ranked_id AND ${STORE_CONDITION}
+      ORDER BY product_id LIMIT product_limit
     ) linked
     LIMIT product_limit);
 END $$;
