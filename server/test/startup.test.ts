@@ -79,7 +79,10 @@ test.each([
     const { guest } = await startScopedServer(server.databaseUrl, { environment });
     const requestFrom = (addresses) => guest.get('/stores').set('X-Forwarded-For', addresses);
     await requestFrom('192.0.2.1').expect(200);
-    await requestFrom('198.51.100.1, 192.0.2.1').expect(429).expect('Retry-After', /^\d+$/);
+    const { body, headers } = await requestFrom('198.51.100.1, 192.0.2.1')
+      .expect(429)
+      .expect('Retry-After', /^\d+$/);
+    expect(body.retryAfterSeconds).toBe(Number(headers['retry-after']));
     await requestFrom('192.0.2.2').expect(expectedStatus);
   },
 );

@@ -1,6 +1,7 @@
 export * from './catalog';
 export * from './common';
 export * from './files';
+export * from './fullCount';
 export * from './importKinds';
 export * from './imports';
 export * from './importText';

@@ -1,10 +1,10 @@
+import { describeMissingFullCount } from '@coilside/domain/admin';
 import { formatCount } from '@coilside/domain';
 import type { Command } from 'commander';
 import { formatDistanceToNowStrict } from 'date-fns/formatDistanceToNowStrict';
 import type { AdminContext } from '../controllers/admin/context';
 import { listIncompleteCompressors, listRowCounts, listStockStatuses } from '../controllers/admin/status';
 import { listMissingFiles } from '../controllers/admin/storedFiles';
-import { describeMissingFullCount } from '../importers/kinds/inventory/storeChecks';
 import { createAction } from './adminContext';
 import { printError, printLine, printTable } from './terminal';
 

@@ -1,9 +1,8 @@
-import type { StockAge } from '@coilside/domain/admin';
+import { lacksFullCount, type StockAge } from '@coilside/domain/admin';
 import { differenceInHours } from 'date-fns';
 import type { ServerContext } from '../context';
 import { listStockAges } from '../controllers/admin/overview';
 import { sendEmail } from '../controllers/email';
-import { lacksFullCount } from '../importers/kinds/inventory/storeChecks';
 import { selectManagers } from '../models/managers';
 import {
   claimStaleStockEmail,

@@ -47,8 +47,14 @@ export function createApiRouter(serverContext: ServerContext): Router {
     rateLimit({
       windowMs: 60_000,
       limit: requestLimit,
-      handler: (_request, _response, next) =>
-        next(new ApiError(429, 'rate_limited', `The limit is ${requestLimit} requests per minute`)),
+      handler(_request, response, next) {
+        const retryAfterSeconds = Number(response.get('Retry-After'));
+        next(
+          new ApiError(429, 'rate_limited', `The limit is ${requestLimit} requests per minute`, {
+            retryAfterSeconds,
+          }),
+        );
+      },
     }),
   );
   router.get('/openapi.json', (_request, response) => void response.json(getOpenApiDocument()));

@@ -1,7 +1,8 @@
 import type { Order, OrderLine } from '@coilside/domain';
 import { sql } from 'kysely';
 import type { Database, DatabaseTransaction } from '../database/connection';
-import { buildIsoTimestamp, buildOrderLink, ORDER_NUMBER } from './orderViews';
+import { buildIsoTimestamp } from './isoTimestamp';
+import { buildOrderLink, ORDER_NUMBER } from './orderViews';
 
 type LineField =
   'partNo' | 'description' | 'backorderedQty' | 'unitPriceCents' | 'replacesPartNo' | 'warrantySerial';

@@ -2,6 +2,7 @@ import type { Order, OrderListQuery, OrderSummary, QueueOrder } from '@coilside/
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../database/connection';
 import { STORE_CLOSURES } from './stores';
+import { buildIsoTimestamp } from './isoTimestamp';
 
 export const ORDER_NUMBER = sql<string>`coalesce(orders.continued_number, orders.id::text)`;
 
@@ -23,11 +24,6 @@ export const QUEUE_COLUMNS = sql`
 
 export const CUSTOMER_JOINS = sql`
   JOIN users ON users.id = orders.user_id JOIN accounts ON accounts.id = orders.account_id`;
-
-/** Formats a timestamp inside JSON as the pool does a column. */
-export function buildIsoTimestamp(column: string): RawBuilder<string> {
-  return sql`to_char(${sql.ref(column)} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
-}
 
 /** The `id` and `number` of the order that `column` of the row `orders` refers to. */
 export function buildOrderLink(column: 'previous_order_id' | 'next_order_id'): RawBuilder<unknown> {

@@ -10,6 +10,7 @@ import {
 import { compact, keyBy, omit, uniq } from 'es-toolkit';
 import { type RawBuilder, sql } from 'kysely';
 import type { Database } from '../database/connection';
+import { buildIsoTimestamp } from './isoTimestamp';
 import { PRODUCT_COLUMNS } from './productColumns';
 
 /** The part of a request's viewer that decides price and stock; null is a guest. */
@@ -58,7 +59,7 @@ function buildLevelsColumn(clauses: RawBuilder<unknown>): RawBuilder<unknown> {
   return sql`(
     SELECT coalesce(json_agg(level), '[]') FROM (
       SELECT store_id::text AS "storeId", on_hand AS "onHand", reserved,
-        to_char(updated_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') AS "updatedAt"
+        ${buildIsoTimestamp('updated_at')} AS "updatedAt"
       FROM (SELECT store_id, on_hand, reserved, updated_at FROM list_stock_levels(products.id) ${clauses}) listed
     ) level) AS levels`;
 }

@@ -134,7 +134,7 @@ export function listPartialLookups(
   // A rare term tells more than a common one, and one that the catalog lacks counts like a common one.
   const calculateWeight = (textCount: number): number =>
     Math.log(1 + (4 * vocabulary.maxTextCount) / textCount);
-  // The last word usually says what is wanted, and a corrected word may be a real one that the catalog lacks.
+  // The last word usually names the product, and a corrected word may be a real one that the catalog lacks.
   const lastWord = conditions.findLast(({ term }) => isWord(term))?.term;
   const weights = rarestFirst.map(
     ({ term, readings, textCount }) =>

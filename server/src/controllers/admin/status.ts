@@ -1,5 +1,5 @@
+import { lacksFullCount } from '@coilside/domain/admin';
 import { IMPORT_KINDS, type ImportKind, KIND_DETAILS } from '../../importers/kinds';
-import { lacksFullCount } from '../../importers/kinds/inventory/storeChecks';
 import {
   countRows,
   type IncompleteCompressors,

@@ -1,5 +1,6 @@
 import { CellError } from '../errors';
 import type { CellParser, DecimalMark } from '../types';
+import { multiplyByHundred } from './multiplyByHundred';
 import { assertNotDate, normalizeSymbols } from './text';
 
 interface NumberRule {
@@ -57,11 +58,6 @@ function parseNumberText(text: string, decimalMark: DecimalMark | null, { max, u
     `is ambiguous: ${values.point} with a decimal point, or ${values.comma} with a decimal comma`,
     'decimal_mark_ambiguous',
   );
-}
-
-/** Multiplies by 100 without the binary rounding error that turns 1.005 into 100.49999. */
-function multiplyByHundred(value: number): number {
-  return Number((value * 100).toPrecision(15));
 }
 
 export function createNumberParser(rule: NumberRule): CellParser<number> {

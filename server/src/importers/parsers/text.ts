@@ -3,6 +3,7 @@ import { CellError } from '../errors';
 import { MAX_CELL_LENGTH } from '../limits';
 import type { NumericCell } from '../tabular/types';
 import type { CellParser } from '../types';
+import { multiplyByHundred } from './multiplyByHundred';
 
 const MAX_CODE_LENGTH = 64;
 const MONTH_PATTERN = '(Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)';
@@ -54,7 +55,7 @@ export function createTextParser(maxLength: number): CellParser<string> {
   return (text, context, numericCell) => {
     assertMaxLength(text, maxLength);
     if (numericCell?.type === 'date') context.addWarning('is a date cell, and was stored as this text');
-    if (numericCell?.type === 'percent') return `${Number((numericCell.value * 100).toPrecision(15))}%`;
+    if (numericCell?.type === 'percent') return `${multiplyByHundred(numericCell.value)}%`;
     return text.includes('\n') ? text.replace(/\s+/g, ' ') : text;
   };
 }

@@ -1,17 +1,11 @@
+import { describeMissingFullCount, lacksFullCount } from '@coilside/domain/admin';
 import { sumBy } from 'es-toolkit';
 import { createNumberParser } from '../../parsers/numbers';
 import type { ChangeCounts, Importer, ImportRun } from '../../types';
 import { createProductColumn, createTextColumn, STORE_COLUMN } from '../sharedColumns';
 import { compareStock } from './compareStock';
 import { type CountTime, resolveCountTime } from './countTime';
-import {
-  describeMissingFullCount,
-  dropOutdatedStores,
-  dropTruncatedStores,
-  lacksFullCount,
-  type ListedStore,
-  selectListedStores,
-} from './storeChecks';
+import { dropOutdatedStores, dropTruncatedStores, type ListedStore, selectListedStores } from './storeChecks';
 
 const parseCount = createNumberParser({ min: -1e9, max: 1e9, integer: true, unit: /(ea|each|pcs?)\.?$/i });
 

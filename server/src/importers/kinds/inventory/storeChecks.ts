@@ -1,5 +1,4 @@
 import { formatCount } from '@coilside/domain';
-import { differenceInHours } from 'date-fns/differenceInHours';
 import { ImportError, type ImportErrorCode } from '../../errors';
 import type { ImportRun } from '../../types';
 
@@ -13,8 +12,6 @@ export interface ListedStore {
 }
 
 const MAX_ZEROED_PERCENT = 30;
-/** A nightly file, with room for a late export and a change of the clocks. */
-const MAX_FULL_COUNT_AGE_HOURS = 26;
 
 export async function selectListedStores({ client }: ImportRun): Promise<ListedStore[]> {
   const { rows } = await client.query<ListedStore>(`
@@ -77,19 +74,4 @@ export async function dropTruncatedStores(run: ImportRun, stores: ListedStore[])
     rows.map((row) => row.storeId),
   ]);
   return acceptedStores;
-}
-
-/**
- * Whether a store that gets partial files lacks its nightly snapshot at `time`. A partial file lists a part when
- * the ERP invoices it, which can be before the pickup; only the next snapshot then releases the reservation.
- */
-export function lacksFullCount(fullCountAt: string | null, time: Date): boolean {
-  return !fullCountAt || differenceInHours(time, fullCountAt) >= MAX_FULL_COUNT_AGE_HOURS;
-}
-
-export function describeMissingFullCount(storeCodes: string[]): string {
-  return (
-    `No full count in ${MAX_FULL_COUNT_AGE_HOURS} hours for ${storeCodes.join(', ')}, ` +
-    'so parts that were picked up can stay reserved. Import a full stock file every night.'
-  );
 }
