@@ -24,11 +24,16 @@ test.each(VERSIONS)('migrates and serves the database of release %s', async (ver
   await pool.query(`${readFixture('database.sql')}; RESET ALL`);
   await applyMigrations(pool);
 
-  const server = await startScopedServer(database.url);
+  const responses = readFixture('responses.jsonl')
+    .trim()
+    .split('\n')
+    .map((line) => JSON.parse(line));
+  // Lists of recent orders and searches depend on the time of the recording. Those of 1.0.0 do not.
+  const clock = { getTime: () => new Date(responses[0].time ?? Date.now()) };
+  const server = await startScopedServer(database.url, { services: { clock } });
   const signIn = async (email) =>
-    server.createClient(await createSession(server.database, email, new Date()));
-  for (const line of readFixture('responses.jsonl').trim().split('\n')) {
-    const { email, path, body } = JSON.parse(line);
+    server.createClient(await createSession(server.database, email, clock.getTime()));
+  for (const { email, path, body } of responses) {
     expect((await (await signIn(email)).get(path)).body, path).toMatchObject(body);
   }
   const technician = await signIn('marcus@example.com');

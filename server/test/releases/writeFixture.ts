@@ -1,5 +1,5 @@
 // Writes the database of the current version, and the API's responses for it. Needs pg_dump on PATH.
-import { mkdir, writeFile } from 'node:fs/promises';
+import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createApiClient } from '@coilside/dev/server/apiClient';
@@ -11,38 +11,24 @@ import packageJson from '../../package.json' with { type: 'json' };
 import { createSession } from '../../src/controllers/sessions';
 import { createPool } from '../../src/database/connection';
 import { applyMigrations } from '../../src/database/migrator';
+import { importFile } from '../../src/importers/importFile';
+import { describeLocalFile } from '../../src/importers/localFile';
+import { createActivity, CSV_BY_KIND, READ_PATHS_BY_EMAIL } from './fixtureActivity';
 
-const READ_PATHS_BY_EMAIL = {
-  'marcus@example.com': [
-    '/me',
-    '/orders',
-    '/orders/1001',
-    '/notifications',
-    '/products/1',
-    '/search?q=capacitor',
-  ],
-  'dana@example.com': ['/me', '/staff/account-requests', '/staff/account-members'],
-  'tyler@example.com': ['/me'],
-};
+const filesDirectory = await mkdtemp(join(tmpdir(), 'coilside-fixture-'));
 
-async function createActivity([technician, staff, applicant]) {
-  await technician.patch('/me', { name: 'Marcus Reed', defaultStoreId: '1' });
-  for (const api of [technician, applicant]) await api.put('/me/account', { customerAccountNo: '204817' });
-  for (const [index, submit] of [true, true, false].entries()) {
-    const order = { storeId: '1', poName: 'Alvarez', lines: [{ productId: '1', qty: 2 }], submit };
-    await technician.post('/orders', order, { 'Idempotency-Key': `key-${index}` });
+async function importCatalog(pool) {
+  await importExampleFiles(pool);
+  for (const [kind, text] of Object.entries(CSV_BY_KIND)) {
+    const filePath = join(filesDirectory, `${kind}.csv`);
+    await writeFile(filePath, text);
+    await importFile({ pool, kind, filesDirectory, ...describeLocalFile(filePath) });
   }
-  await technician.post('/orders/1001/arrival', {
-    status: 'on_the_way',
-    etaMinutes: 10,
-    vehicle: 'White van',
-  });
-  for (const to of ['preparing', 'ready', 'picked_up']) await staff.post('/orders/1001/transition', { to });
 }
 
 async function recordResponses(databaseUrl) {
   const backend = await startBackend({
-    environment: { DATABASE_URL: databaseUrl, FILES_DIRECTORY: tmpdir() },
+    environment: { DATABASE_URL: databaseUrl, FILES_DIRECTORY: filesDirectory },
   });
   try {
     const apisByEmail = {};
@@ -51,8 +37,9 @@ async function recordResponses(databaseUrl) {
       apisByEmail[email] = createApiClient(`http://127.0.0.1:${backend.port}/api`, token);
     }
     await createActivity(Object.values(apisByEmail));
+    const time = new Date();
     const responses = Object.entries(READ_PATHS_BY_EMAIL).flatMap(([email, paths]) =>
-      paths.map(async (path) => ({ email, path, body: await apisByEmail[email].get(path) })),
+      paths.map(async (path) => ({ time, email, path, body: await apisByEmail[email].get(path) })),
     );
     return await Promise.all(responses);
   } finally {
@@ -77,7 +64,7 @@ const { url: databaseUrl, drop: dropDatabase } = await createTemporaryDatabase()
 const pool = createPool(databaseUrl, console.error);
 try {
   await applyMigrations(pool);
-  await importExampleFiles(pool);
+  await importCatalog(pool);
   const responses = await recordResponses(databaseUrl);
   await mkdir(outputDirectory, { recursive: true });
   await writeFile(join(outputDirectory, 'database.sql'), await dumpDatabase(databaseUrl));
@@ -88,4 +75,5 @@ try {
 } finally {
   await pool.end();
   await dropDatabase();
+  await rm(filesDirectory, { recursive: true });
 }
