@@ -26,9 +26,9 @@ const MAP = {
   maxCondensingTempF: 120,
 };
 
-function createRatedModel(refrigerant, application) {
+function createRatedModel(refrigerant, application, model = 'OLD-1000') {
   const ratings = [{ ...createRating(refrigerant, application, null), map: MAP }];
-  return buildCompressorProfile({ model: 'OLD-1000', voltage: '208-230', phase: 1, ratings });
+  return buildCompressorProfile({ model, voltage: '208-230', phase: 1, ratings });
 }
 
 function createRatedEntry(model, ...rating) {
@@ -64,6 +64,14 @@ describe('a capacity map', () => {
         compatibility: 'with_changes',
       })),
     );
+  });
+
+  it('takes precedence over the capacity in the model number', async () => {
+    const entries = [createRatedEntry('AT-0', 'R-404A', 'medium', 6000, 0)];
+    const ratedModels = [createRatedModel('R-404A', 'medium', 'CS12K6E-PFV')];
+    expect(
+      await lookUpReplacements({ model: 'CS12K6E-PFV', refrigerant: 'R-404A' }, entries, { ratedModels }),
+    ).toMatchObject({ sourceCompressor: { capacityBtuh: 10_000 }, matches: [{ model: 'AT-0' }] });
   });
 
   it('for high temperature holds at 45/130 °F, and finds an A/C model to check', async () => {

@@ -114,9 +114,10 @@ function completeRating(row: CatalogRating, decoded: DecodedModel | null): Ratin
   });
 }
 
-/** Completes a part's `rows`. When none has a capacity, the one that its model number encodes stands in. */
+/** Completes a part's `rows`. When none has a capacity or a map, the one that its model number encodes stands in. */
 export function completeRatings(rows: readonly CatalogRating[], decoded: DecodedModel | null): Rating[] {
-  const nominalRating = rows.every((row) => row.capacityBtuh === null) ? decoded?.nominalRating : null;
+  const hasCapacity = rows.some(({ capacityBtuh, map }) => capacityBtuh !== null || map);
+  const nominalRating = hasCapacity ? null : decoded?.nominalRating;
   return rows
     .flatMap((row) => completeRating(row, decoded))
     .map((rating) =>

@@ -7,7 +7,7 @@ import type { ListedPair, ProductNumber } from './compressorCatalog';
  * Increase this when the decoder or `CompressorProfile` changes. `migrate` then rebuilds the server's index, and an
  * app of another version ignores the snapshot, whose keys its own decoder might not produce.
  */
-export const COMPRESSOR_INDEX_VERSION = 2;
+export const COMPRESSOR_INDEX_VERSION = 3;
 
 /** A whole compressor catalog. It has no stock, so `isOffered` is false for every discontinued product. */
 export interface CatalogRecords {
