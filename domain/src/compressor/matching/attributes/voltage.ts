@@ -1,7 +1,8 @@
-/** Distribution voltages and motor ratings that mean the same supply. */
+/** Distribution voltages and motor ratings that mean the same supply. Small 115 V models are labelled 115-127 V. */
 const NOMINAL_VOLTS: Record<number, number> = {
   110: 115,
   120: 115,
+  127: 115,
   200: 208,
   240: 230,
   277: 265,
