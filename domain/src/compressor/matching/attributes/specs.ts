@@ -1,6 +1,8 @@
-import { memoize } from 'es-toolkit';
+import { memoize, uniq } from 'es-toolkit';
 import { normalizePartNumber } from '../../../catalog/partNumber';
 import { normalizeRefrigerantName } from '../../../refrigerant/refrigerantName';
+import { findRefrigerantName } from '../../../refrigerant/refrigerants';
+import { replaceTradeNames } from '../../../refrigerant/tradeNames';
 
 export type ProductSpecs = Readonly<Record<string, string>>;
 
@@ -23,6 +25,11 @@ export function readNumbers(text: string): number[] {
   return (digits.match(/\d*\.?\d+/g) ?? []).map(Number);
 }
 
-export function readRefrigerants(text: string): string[] {
-  return (text.match(/\d{2,4}[a-z]{0,2}\b/gi) ?? []).flatMap((name) => normalizeRefrigerantName(name) ?? []);
+/** Reads `R22/410a`, `Puron` or `R-410A, 96 oz`. A number without its R counts only if it is a known refrigerant. */
+export function readRefrigerants(specValue: string): string[] {
+  const text = replaceTradeNames(specValue).replace(/[\d.]+ ?(oz|lbs?|k?g)\b/gi, '');
+  const names = [...text.matchAll(/(\bR[- ]?)?\d{2,4}[a-z]{0,2}\b(\([EZ]\))?/gi)].flatMap(
+    ([name, prefix]) => (prefix ? normalizeRefrigerantName(name) : findRefrigerantName(name)) ?? [],
+  );
+  return uniq(names);
 }

@@ -1,5 +1,6 @@
-import { compact, sortBy, uniq } from 'es-toolkit';
-import { findRefrigerantName, REFRIGERANTS } from '../../../refrigerant/refrigerants';
+import { compact, uniq } from 'es-toolkit';
+import { findRefrigerantName } from '../../../refrigerant/refrigerants';
+import { replaceTradeNames } from '../../../refrigerant/tradeNames';
 import type { Phase } from '../../../schemas';
 import { parseVoltages } from '../attributes/voltage';
 
@@ -25,23 +26,13 @@ const PHASE_PATTERN =
 /** `R410A`, `R-22`, `R 407C`, `HFC-134a`, or a word such as `407c`. */
 const REFRIGERANT_PATTERN =
   /\b(R|HC?FC|HFO)[-\s\u2010-\u2015]?(4\d\d ?[A-F]|\d{2,4}[A-Z]{0,2})\b|(?<![\w-])[145]\d\d[A-F](?![\w-])/gi;
-/** The longest comes first, because Puron Advance is another refrigerant than Puron. */
-const TRADE_NAMES = sortBy(
-  Object.entries(REFRIGERANTS).flatMap(([name, { alias }]) =>
-    (alias?.split(', ') ?? []).map((tradeName) => ({
-      name,
-      pattern: new RegExp(`(?<![\\w-])${tradeName.replace(/[- ]/g, '[- ]?')}(?![\\w-])`, 'gi'),
-    })),
-  ),
-  [({ pattern }) => -pattern.source.length],
-);
 /** A word that is a refrigerant, a supply or a value with its unit: `R-410A`, `208-230`, `460/3/60`, `36,000BTU`. */
 const RATING_WORD_PATTERN =
   /^R-?\d{2,3}[A-F]?$|^\d{3}([-/](\d{3}|[13]|[56]0))+$|^\d[\d.,/-]*(V|VAC|VOLTS?|HZ|PH|PHASE|STAGE|HP|TONS?|BTUH?|IN)\b/i;
 
 /** Rewrites `VOLTS 460 PH 3 Puron` as `460V 3PH R-410A`, the forms that the patterns read. */
 function normalizeRatings(text: string): string {
-  return TRADE_NAMES.reduce((result, { pattern, name }) => result.replace(pattern, name), text)
+  return replaceTradeNames(text)
     .replace(LABELLED_VOLTAGE_PATTERN, '$1V')
     .replace(LABELLED_PHASE_PATTERN, '$1PH');
 }
