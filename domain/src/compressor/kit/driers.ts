@@ -34,8 +34,8 @@ function suitsRefrigerant({ refrigerants }: Drier, refrigerant: string | null): 
 }
 
 function describeDrier({ description, refrigerants, tons, label }: Drier, line: string): string {
-  if (!description) return `${line} · ${label}`;
-  return refrigerants && tons ? description : `Check its refrigerant and tons: ${description}`;
+  const text = description || `${line} · ${label}`;
+  return refrigerants && (tons || !description) ? text : `Check its refrigerant and tons: ${text}`;
 }
 
 const PART_READERS = mapValues(DRIER_SLOTS, (_slot, category) => createPartReader(category, readDrier));

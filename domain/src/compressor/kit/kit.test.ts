@@ -44,7 +44,7 @@ const PARTS = [
   ['flush', 'flush', {}],
   ['r410a', 'refrigerant', { Refrigerant: 'R410A' }],
   ['r22', 'refrigerant', { Refrigerant: 'R-22' }],
-].map(([id, category, specs]) => ({ id, category, specs, isInStock: true }));
+].map(([id, category, specs]) => ({ id, category, specs }));
 
 const SCROLL = createEntry('ZP31K5E-PFV-830', { rla: 16.7, runCapacitorMfd: 45, runCapacitorVolts: 440 });
 const CONDENSER = createEquipment(
@@ -83,6 +83,20 @@ describe('planKit', () => {
     ]);
     expect(listDriers({ heatPump: true })).toMatchObject([{ id: 'biFlow' }]);
     expect(listDriers({ refrigerant: 'R-454B' })).toEqual([]);
+  });
+
+  it.each([
+    [{ Connection: '3/8', Refrigerants: 'R-410A', Capacity: '3/4 ton' }, []],
+    [{ Connection: '3/8', Refrigerants: 'R-410A', Capacity: '1/2-3/4' }, []],
+    [{ Connection: '3/8', Refrigerants: 'R-410A', Capacity: '2 tons on R-410A' }, []],
+    [{ Connection: '3/8', Refrigerants: 'R-410A', Capacity: '16 cu in', Tons: '2' }, []],
+    [{ Connection: '3/8', Refrigerants: 'R-410A', Capacity: '1-3' }, ['Liquid line · 3/8 in sweat']],
+    [{ Connection: '3/8' }, ['Check its refrigerant and tons: DRIER 3/8 SWT']],
+    [{ Weight: '1 lb' }, ['Check its refrigerant and tons: DRIER 3/8 SWT']],
+  ])('for 2.6 tons, offers a drier with the specs %j as %j', (specs, expectedDetails) => {
+    const parts = [{ id: 'drier', description: 'DRIER 3/8 SWT', category: 'liquid_line_drier', specs }];
+    const { options } = planSlots(SCROLL, {}, null, parts).find(({ title }) => title === 'Filter drier');
+    expect(options.flatMap((option) => option.parts).map(({ detail }) => detail)).toEqual(expectedDetails);
   });
 
   it('reads the models of a start kit that has no specs from its description', () => {

@@ -18,42 +18,44 @@ export function formatFitting({ sizeIn, connection }: Fitting): string {
 }
 
 export interface Drier extends Fitting {
-  /** Null when only the description is known, and it names none. */
+  /** Null when neither the specs nor the description names one. */
   refrigerants: string[] | null;
   tons: number | null;
   isBiFlow: boolean;
   label: string;
-  /** Shown in place of the specs of a drier that has none. */
+  /** Present when the specs lack the size or the refrigerants, and then shown in their place. */
   description?: string;
 }
 
 /** A fraction, but not the `1/2` of `1-1/2 ton`: `DRIER 3/8 SWT 16 CU IN` has other numbers than its tube size. */
 const DESCRIBED_SIZE_PATTERN = /(?<![\w/-])([1-3][ -])?[1357]\/[248]\b(?![- ]*(ton|to\b|hp))/i;
+/** `5 ton`, `3/4 ton` or `1-1/2 TR`; of a range, the upper end. */
+const TONS_PATTERN = /(?<![\d./])(\d+[ -]\d\/\d|[\d./]+)[- ]?(ton|TR?\b)/i;
 
-function readDescribedDrier(description: string): Omit<Drier, 'label'> {
-  const { refrigerants } = readStatedFacts(description);
-  return {
-    sizeIn: parseInches(DESCRIBED_SIZE_PATTERN.exec(description)?.[0] ?? ''),
-    connection: normalizeConnection(description),
-    refrigerants: refrigerants.length > 0 ? refrigerants : null,
-    tons: parseInches(/(\d+[ -]\d\/\d|[\d./]+)[- ]?ton/i.exec(description)?.[1] ?? ''),
-    isBiFlow: /\bbi[- ]?(flo|dir)|revers|heat ?pump/i.test(description),
-    description,
-  };
+function readTons(text: string): number | null {
+  return parseInches(TONS_PATTERN.exec(text)?.[1] ?? '');
 }
 
-function readSpecifiedDrier(specs: KitPart['specs']): Omit<Drier, 'label'> {
-  const capacityText = readSpec(specs, 'Capacity', 'Tons');
-  return {
-    ...readFitting(readSpec(specs, 'Connection', 'Connection size', 'Size')),
-    refrigerants: readRefrigerants(readSpec(specs, 'Refrigerants', 'Refrigerant')),
-    // Desiccant volume, in cubic inches, is also called capacity.
-    tons: /cu/i.test(capacityText) ? null : (readNumbers(capacityText).at(-1) ?? null),
-    isBiFlow: /^bi|revers/i.test(readSpec(specs, 'Flow')),
-  };
-}
-
+/** Reads each value from the specs, and from the description where they lack it. */
 export function readDrier({ specs, description = '' }: KitPart): Drier {
-  const drier = Object.keys(specs).length > 0 ? readSpecifiedDrier(specs) : readDescribedDrier(description);
-  return { ...drier, label: formatFitting(drier) + (drier.isBiFlow ? ', bi-flow' : '') };
+  const specifiedFitting = readFitting(readSpec(specs, 'Connection', 'Connection size', 'Size'));
+  const specifiedRefrigerants = readRefrigerants(readSpec(specs, 'Refrigerants', 'Refrigerant'));
+  const hasSpecifiedRefrigerants = specifiedRefrigerants.length > 0;
+  const refrigerants = hasSpecifiedRefrigerants
+    ? specifiedRefrigerants
+    : readStatedFacts(description).refrigerants;
+  const fitting = {
+    sizeIn: specifiedFitting.sizeIn ?? parseInches(DESCRIBED_SIZE_PATTERN.exec(description)?.[0] ?? ''),
+    connection: specifiedFitting.connection ?? normalizeConnection(description),
+  };
+  const isBiFlow = /\bbi($|[- ]?(flo|dir))|revers|heat ?pump/i.test(readSpec(specs, 'Flow') || description);
+  return {
+    ...fitting,
+    refrigerants: refrigerants.length > 0 ? refrigerants : null,
+    // A capacity without a unit is in tons. One in cubic inches is the desiccant's volume.
+    tons: readTons(`${readSpec(specs, 'Tons', 'Capacity')} ton`) ?? readTons(description),
+    isBiFlow,
+    label: formatFitting(fitting) + (isBiFlow ? ', bi-flow' : ''),
+    description: specifiedFitting.sizeIn && hasSpecifiedRefrigerants ? undefined : description,
+  };
 }
