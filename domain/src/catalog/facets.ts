@@ -40,9 +40,8 @@ function mapTypedTexts(q: string): Map<string, string> {
 }
 
 function listValues(specsList: readonly Specs[], label: string): string[] {
-  return uniq(compact(specsList.map((specs) => specs[label]))).filter(
-    ({ length }) => length <= MAX_VALUE_LENGTH,
-  );
+  const values = specsList.map((specs) => Object.hasOwn(specs, label) && specs[label]);
+  return uniq(compact(values)).filter(({ length }) => length <= MAX_VALUE_LENGTH);
 }
 
 /**

@@ -45,5 +45,8 @@ describe('product', () => {
   test('formatEquipmentSummary uses the description for equipment without refrigerant', () => {
     const furnace = { brand: 'Northaire', description: 'gas furnace', specs: { Voltage: '115 V' } };
     expect(formatEquipmentSummary(furnace)).toBe('Northaire gas furnace');
+    expect(formatEquipmentSummary({ ...furnace, description: 'NORTHAIRE FURNACE' })).toBe(
+      'NORTHAIRE FURNACE',
+    );
   });
 });

@@ -28,7 +28,7 @@ export function formatProductName({
   brand,
   description,
 }: Pick<ProductSummary, 'brand' | 'description'>): string {
-  return description.startsWith(brand) ? description : `${brand} ${description}`;
+  return description.toLowerCase().startsWith(brand.toLowerCase()) ? description : `${brand} ${description}`;
 }
 
 /** Returns such as "Northaire · 2.5 ton · R-410A · 208-230 V", or the name when `specs` lack those values. */

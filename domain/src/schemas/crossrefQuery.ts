@@ -29,6 +29,12 @@ function createRangeSchema(min: number, max: number, message: string): z.ZodCoer
 
 const tubeSizeSchema = createRangeSchema(0.125, 6, 'Enter a tube size from 1/8 to 6 in');
 
+/** Coercion alone would read a blank value as 0 °F. */
+const evaporatingTempSchema = z.preprocess(
+  (value) => (value === '' || value === null ? undefined : value),
+  createRangeSchema(-60, 60, 'Enter a temperature from −60 to 60 °F').optional(),
+);
+
 /** What the technician measured or read on the old compressor. Each value replaces the one on file. */
 export const measurementsSchema = z.object({
   suctionIn: tubeSizeSchema.optional(),
@@ -68,7 +74,7 @@ export const crossRefQuerySchema = z
       'Enter a capacity from 100 to 5,000,000 Btu/h',
     ).optional(),
     /** The condition of `capacityBtuh`; the default is the application's rating point. */
-    evaporatingTempF: createRangeSchema(-60, 60, 'Enter a temperature from −60 to 60 °F').optional(),
+    evaporatingTempF: evaporatingTempSchema.optional(),
     /** An equipment model, whose specs answer what the plate and this query leave open. */
     equipmentId: idSchema.optional(),
     /** Ranks the original part and listed replacements first. */

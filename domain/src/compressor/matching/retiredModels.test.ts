@@ -329,3 +329,8 @@ it('lists a freezer model at another rating point as ruled out when nothing matc
     { reasons: ["Rated at −25 °F evaporating, so its size can't be compared with yours"] },
   ]);
 });
+
+it('takes a blank evaporating temperature as not given', async () => {
+  const query = { ...SPECS, application: 'low', capacityBtuh: 5000, evaporatingTempF: '' };
+  expect((await lookUpReplacements(query, [])).sourceCompressor.evaporatingTempF).toBe(-10);
+});
