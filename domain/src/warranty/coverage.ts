@@ -8,7 +8,13 @@ import type { Coverage } from '../schemas';
 
 const COMPRESSOR_PART_PATTERN = /\bcompressors?\b/i;
 const WHOLE_UNIT_PART_PATTERN = /\b(parts|unit replacement|entire unit|sealed system)\b/i;
-const EXCLUDES_COMPRESSOR_PATTERN = /\b(other|except|excl\w*|non|without|less)\b/i;
+/** "Parts except compressor", "Non-compressor parts" or "Parts (compressor excluded)". */
+const COMPRESSOR_EXCLUSION_PATTERN =
+  /\b(other than|except|excl\w*|not?|without|less)\b.*compressor|\bnon.?compressor|compressors? (excl|not\b)/i;
+/** "Other parts" implies a separate term for the compressor, even where the record omits it. */
+const PARTIAL_COVERAGE_PATTERN = /\b(other|except|excl\w*|without|less)\b/i;
+const LABOR_EXCLUSION_PATTERN =
+  /\b(no|except|excl\w*\.?|without|less) labou?r\b|\blabou?r (excluded|not \w+)/i;
 /** Providers end a lifetime warranty on a date such as 2099-12-31 or 9999-12-31, or after 99 years. */
 const MIN_LIFETIME_END_DATE = '2099-01-01';
 
@@ -53,13 +59,16 @@ export function findActiveCompressorCoverage(
   coverages: readonly Coverage[],
   today: string,
 ): Coverage | undefined {
-  const partCoverages = coverages.filter(
-    ({ part }) => !/\blabou?r\b/i.test(part) || /\bparts?\b/i.test(part),
-  );
-  const namesCompressor = partCoverages.some(({ part }) => COMPRESSOR_PART_PATTERN.test(part));
-  const partPattern = namesCompressor ? COMPRESSOR_PART_PATTERN : WHOLE_UNIT_PART_PATTERN;
-  return partCoverages
-    .filter(({ part }) => partPattern.test(part) && !EXCLUDES_COMPRESSOR_PATTERN.test(part))
+  const partLines = coverages
+    .map((coverage) => ({ coverage, text: coverage.part.replace(LABOR_EXCLUSION_PATTERN, '') }))
+    .filter(({ text }) => !/\blabou?r\b/i.test(text) || /\bparts?\b/i.test(text));
+  const namesCompressor = partLines.some(({ text }) => COMPRESSOR_PART_PATTERN.test(text));
+  const [partPattern, exclusionPattern] = namesCompressor
+    ? [COMPRESSOR_PART_PATTERN, COMPRESSOR_EXCLUSION_PATTERN]
+    : [WHOLE_UNIT_PART_PATTERN, PARTIAL_COVERAGE_PATTERN];
+  return partLines
+    .filter(({ text }) => partPattern.test(text) && !exclusionPattern.test(text))
+    .map(({ coverage }) => coverage)
     .sort((first, second) => second.endDate.localeCompare(first.endDate))
     .find((coverage) => isCoverageActive(coverage, today));
 }

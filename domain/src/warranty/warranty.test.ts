@@ -50,6 +50,13 @@ test.each([
   [{ Parts: '2030-01-01', Compressor: '2026-01-01' }, undefined],
   [{ 'Compressor labor': '2030-01-01' }, undefined],
   [{ 'Parts except compressor': '2030-01-01' }, undefined],
+  [{ 'Non-compressor parts': '2030-01-01' }, undefined],
+  [{ 'Parts (compressor excluded)': '2030-01-01' }, undefined],
+  [{ 'All other parts': '2030-01-01' }, undefined],
+  [{ 'Compressor (non-transferable)': '2030-01-01' }, 'Compressor (non-transferable)'],
+  [{ 'Compressor and other parts': '2030-01-01' }, 'Compressor and other parts'],
+  [{ 'Compressor, no labor': '2030-01-01' }, 'Compressor, no labor'],
+  [{ 'Parts, excluding labor': '2030-01-01' }, 'Parts, excluding labor'],
   [{ 'Heat exchanger': '2040-01-01' }, undefined],
 ])('findActiveCompressorCoverage of %j is %s', (endDateByPart, expectedPart) => {
   const coverages = Object.entries(endDateByPart).map(([part, endDate]) => createCoverage(endDate, part));
