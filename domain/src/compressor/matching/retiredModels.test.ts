@@ -177,6 +177,15 @@ describe('a model without a rating on file', () => {
       });
     });
 
+    it('at −10 °F by its own factor, which is below the line from −25 to 0 °F', async () => {
+      const freezerEntries = [
+        createRatedEntry('FREEZER-52', 'R-22', 'low', 5200, -10),
+        createRatedEntry('FREEZER-62', 'R-22', 'low', 6200, -10),
+      ];
+      const { matches } = await lookUpReplacements({ ...query, application: 'low' }, freezerEntries);
+      expect(matches).toMatchObject([{ model: 'FREEZER-52' }]);
+    });
+
     it('on a retrofit refrigerant too', async () => {
       const { matches } = await lookUpReplacements({ ...query, refrigerant: 'R-448A' }, entries);
       expect(matches).toMatchObject([{ model: 'RETROFIT-12', compatibility: 'unverified' }]);

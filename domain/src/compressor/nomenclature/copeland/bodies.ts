@@ -12,6 +12,9 @@ interface BodyLine {
 
 // Both lines are derived from a distributor's ratings of the models that are still sold. A factor is the typical ratio
 // between two ratings of one body. Where a body is rated in other duties only, the factors give its reference capacity.
+// No body is rated at -10/120 °F, and interpolating would overstate it, since -25 °F is rated at only 105 °F condensing.
+// That catalog's hermetic piston models deliver 0.43 of their 20 °F capacity there. A Copelametic is taken to do the
+// same, and a Discus to gain as much over its -25 °F rating as a Copelametic does.
 const DISCUS: BodyLine = {
   referenceCapacitiesBtuh: {
     '2DC': 34_600,
@@ -36,12 +39,12 @@ const DISCUS: BodyLine = {
     '8DS': 375_000,
   },
   factorsByRefrigerant: {
-    'R-404A': { [-25]: 0.39, 0: 0.7, 20: 1 },
-    'R-507A': { [-25]: 0.4, 0: 0.72, 20: 1.03 },
-    'R-502': { [-25]: 0.38, 0: 0.71, 20: 1.02 },
-    'R-22': { [-25]: 0.33, 0: 0.68, 20: 1, 45: 1.72 },
-    'R-407A': { [-25]: 0.31, 20: 0.97, 45: 1.72 },
-    'R-407C': { [-25]: 0.28, 20: 0.93, 45: 1.67 },
+    'R-404A': { [-25]: 0.39, [-10]: 0.51, 0: 0.7, 20: 1 },
+    'R-507A': { [-25]: 0.4, [-10]: 0.52, 0: 0.72, 20: 1.03 },
+    'R-502': { [-25]: 0.38, [-10]: 0.45, 0: 0.71, 20: 1.02 },
+    'R-22': { [-25]: 0.33, [-10]: 0.47, 0: 0.68, 20: 1, 45: 1.72 },
+    'R-407A': { [-25]: 0.31, [-10]: 0.44, 20: 0.97, 45: 1.72 },
+    'R-407C': { [-25]: 0.28, [-10]: 0.4, 20: 0.93, 45: 1.67 },
     'R-134a': { 20: 0.61, 45: 1 },
     'R-12': { 20: 0.61, 45: 0.95 },
   },
@@ -92,11 +95,11 @@ const COPELAMETIC: BodyLine = {
     '6RS': 246_000,
   },
   factorsByRefrigerant: {
-    'R-404A': { [-25]: 0.33, 0: 0.69, 20: 1 },
-    'R-507A': { [-25]: 0.34, 0: 0.71, 20: 1.03 },
-    'R-502': { [-25]: 0.36, 0: 0.68, 20: 1 },
-    'R-22': { [-25]: 0.3, 0: 0.64, 20: 1, 45: 1.69 },
-    'R-12': { [-25]: 0.19, 0: 0.39, 20: 0.61, 45: 1.01 },
+    'R-404A': { [-25]: 0.33, [-10]: 0.43, 0: 0.69, 20: 1 },
+    'R-507A': { [-25]: 0.34, [-10]: 0.44, 0: 0.71, 20: 1.03 },
+    'R-502': { [-25]: 0.36, [-10]: 0.43, 0: 0.68, 20: 1 },
+    'R-22': { [-25]: 0.3, [-10]: 0.43, 0: 0.64, 20: 1, 45: 1.69 },
+    'R-12': { [-25]: 0.19, [-10]: 0.26, 0: 0.39, 20: 0.61, 45: 1.01 },
   },
 };
 
