@@ -5,11 +5,8 @@ import {
   PHASE_LABELS,
   TYPE_NAMES,
 } from '../compressor/matching/labels';
-import {
-  formatBtuh,
-  formatEvaporatingTemp,
-  formatTubeSize,
-} from '../compressor/matching/attributes/measurements';
+import { formatBtuh } from '../compressor/formatBtuh';
+import { formatEvaporatingTemp, formatTubeSize } from '../compressor/matching/attributes/measurements';
 import type { CatalogCompressor } from '../compressor/matching/attributes/profile';
 import type { CatalogRating } from '../compressor/matching/attributes/ratings';
 

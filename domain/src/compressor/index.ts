@@ -1,4 +1,5 @@
 export * from './decodedModel';
 export * from './display';
+export * from './formatBtuh';
 export * from './matching';
 export * from './parser';

@@ -29,7 +29,8 @@ export function listUpcomingClosures(store: StoreSchedule, now: Date): StoreClos
 
 /** Returns the hours of `store` on `calendarDate` (`YYYY-MM-DD`), or undefined if it is closed all day. */
 export function findHoursOnDate(store: StoreSchedule, calendarDate: string): TimeRange | undefined {
-  const usualHours = store.hours.find(({ day }) => day === new Date(calendarDate).getUTCDay());
+  const weekday = new Date(calendarDate).getUTCDay();
+  const usualHours = store.hours.find(({ day }) => day === weekday);
   const closure = findClosure(store, calendarDate);
   if (!closure) return usualHours;
   if (!closure.hours || !usualHours) return undefined;

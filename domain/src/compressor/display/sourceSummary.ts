@@ -1,7 +1,7 @@
 import { compact } from 'es-toolkit';
 import type { SourceCompressor } from '../../schemas/crossref';
 import { APPLICATION_LABELS } from '../matching/labels';
-import { formatBtuh } from '../matching/attributes/measurements';
+import { formatBtuh } from '../formatBtuh';
 
 /** Returns the model, or for a search by specs text such as "36,000 Btu/h A/C". */
 export function formatSourceName({ model, capacityBtuh, application }: SourceCompressor): string {

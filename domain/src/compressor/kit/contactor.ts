@@ -1,27 +1,26 @@
-import { compact, maxBy, sortBy, uniq } from 'es-toolkit';
+import { compact, flatMap, maxBy, uniq } from 'es-toolkit';
 import { getNominalCoilVolts, readPartRatings } from '../../catalog/ratings';
 import { readNumbers, readSpec } from '../matching/attributes/specs';
-import {
-  createPartChoice,
-  createPartReader,
-  createSlotPlan,
-  type KitJob,
-  type SlotPlan,
-  suitsRatings,
-} from './slotPlan';
+import { createPartReader, createSlotPlan, type KitJob, type SlotPlan, suitsRatings } from './slotPlan';
 
 /** The same margin over rated load amps as the circuit's minimum ampacity. */
 const AMPACITY_FACTOR = 1.25;
 const COMMON_COIL_VOLTS = [24, 120, 240];
 
-const listContactors = createPartReader('contactor', (part) => {
-  const ratings = readPartRatings(part);
-  return ratings?.family === 'contactor' ? ratings : null;
-});
-
 function formatCoil(coilVolts: number): string {
   return `${coilVolts === 240 ? '208-240' : coilVolts} V coil`;
 }
+
+const listContactors = createPartReader(
+  'contactor',
+  (part) => {
+    const ratings = readPartRatings(part);
+    if (ratings?.family !== 'contactor') return null;
+    const { poleCount, amps, coilVolts = 0 } = ratings;
+    return { detail: `${poleCount} pole · ${amps} A · ${formatCoil(coilVolts)}`, ...ratings };
+  },
+  [({ amps = 0 }) => amps],
+);
 
 export function planContactor(job: KitJob): SlotPlan {
   const { rla, supplies, model } = job.compressor;
@@ -29,12 +28,9 @@ export function planContactor(job: KitJob): SlotPlan {
   const minAmps = Math.max(Math.ceil((rla ?? 0) * AMPACITY_FACTOR), unitContactor?.amps ?? 0);
   const singlePhasePoleCounts = unitContactor?.poleCount ? [unitContactor.poleCount] : [2, 1];
   const poleCounts = supplies[0]?.phase === 3 ? [3] : singlePhasePoleCounts;
-  const contactors = (minAmps > 0 ? poleCounts : []).flatMap((poleCount) =>
-    sortBy(
-      listContactors(job.parts).filter((part) =>
-        suitsRatings({ family: 'contactor', poleCount, amps: minAmps }, part),
-      ),
-      ['amps'],
+  const contactors = flatMap(minAmps > 0 ? poleCounts : [], (poleCount) =>
+    listContactors(job.parts).filter(
+      (part) => part.poleCount === poleCount && suitsRatings({ family: 'contactor', amps: minAmps }, part),
     ),
   );
   const [controlVolts] = readNumbers(readSpec(job.equipment?.specs ?? {}, 'Control voltage')).map(
@@ -59,9 +55,7 @@ export function planContactor(job: KitJob): SlotPlan {
       return {
         label,
         request: `${size}, ${label}`,
-        parts: contactors
-          .filter((contactor) => contactor.coilVolts === coilVolts)
-          .map((part) => createPartChoice(part, `${part.poleCount} pole · ${part.amps} A · ${label}`)),
+        parts: contactors.filter((contactor) => contactor.coilVolts === coilVolts),
       };
     }),
   });

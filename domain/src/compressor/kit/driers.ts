@@ -28,17 +28,21 @@ const DRIER_SLOTS = {
 
 type DrierCategory = keyof typeof DRIER_SLOTS;
 
-/** A drier that names no refrigerant is offered for the user to check, but never for a flammable one. */
-function suitsRefrigerant({ refrigerants }: Drier, refrigerant: string | null): boolean {
-  return refrigerant !== null && (refrigerants?.includes(refrigerant) ?? !getFlammabilityClass(refrigerant));
-}
-
 function describeDrier({ description, refrigerants, tons, label }: Drier, line: string): string {
   const text = description || `${line} · ${label}`;
   return refrigerants && (tons || !description) ? text : `Check its refrigerant and tons: ${text}`;
 }
 
-const PART_READERS = mapValues(DRIER_SLOTS, (_slot, category) => createPartReader(category, readDrier));
+const PART_READERS = mapValues(DRIER_SLOTS, ({ line }, category) =>
+  createPartReader(
+    category,
+    (part) => {
+      const drier = readDrier(part);
+      return { detail: describeDrier(drier, line), ...drier };
+    },
+    [({ isBiFlow }) => isBiFlow, ({ refrigerants }) => refrigerants === null, ({ tons }) => tons ?? Infinity],
+  ),
+);
 
 /** A drier is sized by its flow, so an unrated refrigerant falls back on the compressor's largest rating. */
 function calculateSystemTons({ compressor, refrigerant, application }: KitJob): number {
@@ -51,6 +55,24 @@ function calculateSystemTons({ compressor, refrigerant, application }: KitJob): 
 
 /** A compressor may exceed the nominal tonnage of its system, and so of its drier, by this factor. */
 const NOMINAL_TONS_TOLERANCE = 1.05;
+
+/** A drier that names no refrigerant is offered for the user to check, but never for a flammable one. */
+function filterDriers<Part extends Drier>(
+  driers: readonly Part[],
+  refrigerant: string | null,
+  systemTons: number,
+  needsBiFlow: boolean,
+): Part[] {
+  if (refrigerant === null) return [];
+  const isFlammable = getFlammabilityClass(refrigerant) !== null;
+  return driers.filter(
+    ({ sizeIn, tons, isBiFlow, refrigerants }) =>
+      sizeIn !== null &&
+      (tons ?? Infinity) * NOMINAL_TONS_TOLERANCE >= systemTons &&
+      (isBiFlow || !needsBiFlow) &&
+      (refrigerants?.includes(refrigerant) ?? !isFlammable),
+  );
+}
 
 function listOptions(job: KitJob, category: DrierCategory, unitFitting: Fitting): (OptionPlan & Fitting)[] {
   const { line, commonSizesIn } = DRIER_SLOTS[category];
@@ -68,28 +90,15 @@ function listOptions(job: KitJob, category: DrierCategory, unitFitting: Fitting)
       job.refrigerant && `for ${job.refrigerant}`,
     ];
     return {
-      ...fitting,
       label,
       parts,
       request: compact(request).join(' ') + (systemTons ? `, ${systemTons} ton` : ''),
+      ...fitting,
     };
   };
-  const driers = PART_READERS[category](job.parts)
-    .filter((drier) => drier.sizeIn !== null && suitsRefrigerant(drier, job.refrigerant))
-    .filter(
-      ({ tons, isBiFlow }) =>
-        (tons ?? Infinity) * NOMINAL_TONS_TOLERANCE >= systemTons && (isBiFlow || !needsBiFlow),
-    );
-  const driersByLabel = groupBy(
-    sortBy(driers, ['isBiFlow', ({ refrigerants }) => refrigerants === null, ({ tons }) => tons ?? Infinity]),
-    (drier) => drier.label,
-  );
-  const options = Object.entries(driersByLabel).map(([label, parts]) =>
-    createOption(
-      readFitting(label),
-      label,
-      parts.map((part) => createPartChoice(part, describeDrier(part, line))),
-    ),
+  const driers = filterDriers(PART_READERS[category](job.parts), job.refrigerant, systemTons, needsBiFlow);
+  const options = Object.entries(groupBy(driers, (drier) => drier.label)).map(([label, parts]) =>
+    createOption(readFitting(label), label, parts),
   );
   const requiredFittings = unitFitting.sizeIn
     ? [unitFitting]

@@ -59,7 +59,7 @@ export function createKitJob(
   };
 }
 
-/** Returns the slots of a change-out. Each option holds all of `job.parts` that suit it, the best fit first. */
+/** Returns the slots of a change-out. Each option holds those of `job.parts` that suit it, the best fit first. */
 export function planKit(job: KitJob): SlotPlan[] {
   return [
     planCompressor(job),
@@ -76,7 +76,10 @@ export function listPartIdsByOption(slots: readonly SlotPlan[]): string[][] {
   return slots.flatMap((slot) => slot.options).map((option) => option.parts.map((part) => part.id));
 }
 
-/** Keeps the first `MAX_PARTS_PER_OPTION` parts of each option of `slots`, those of `inStockIds` first and no other discontinued one. */
+/**
+ * Keeps `MAX_PARTS_PER_OPTION` parts of each option, those of `inStockIds` first. A discontinued part is kept only if
+ * it is among `inStockIds`.
+ */
 export function limitKitParts(slots: readonly SlotPlan[], inStockIds: ReadonlySet<string>): SlotPlan[] {
   return slots.map((slot) => ({
     ...slot,

@@ -1,4 +1,4 @@
-import { compact, maxBy, sumBy } from 'es-toolkit';
+import { compact, minBy, sumBy } from 'es-toolkit';
 import { selectStorePrice } from '../../promotion';
 import type {
   Kit,
@@ -103,17 +103,19 @@ export function evaluateKit(
   const stores = sortOpenStoresFirst(
     nearbyStores.filter((store) => store.curbsideEnabled),
     now,
-  ).map((store) => {
+  ).map(({ store }) => {
     const missingSlots = demands
       .filter(({ option }) => !findStockedProduct(option, store.id))
       .map(({ slot }) => slot);
     // A missing compressor outweighs all the small parts together.
-    const shortfall = sumBy(missingSlots, (slot) => (slot.category === 'compressor' ? demands.length : 1));
-    return { store, missingTitles: missingSlots.map((slot) => slot.title), shortfall };
+    const missingWeight = sumBy(missingSlots, (slot) =>
+      slot.category === 'compressor' ? demands.length : 1,
+    );
+    return { store, missingTitles: missingSlots.map((slot) => slot.title), missingWeight };
   });
   const pickup =
     stores.find(({ store }) => store.id === selection.storeId) ??
-    maxBy(stores, ({ shortfall }) => -shortfall) ??
+    minBy(stores, ({ missingWeight }) => missingWeight) ??
     null;
 
   const lines = choices.map((choice): KitLine => {

@@ -1,7 +1,9 @@
+import { sortBy } from 'es-toolkit';
 import { compareRatings, type PartRatings } from '../../catalog/ratings';
 import type { CompressorApplication, KitCategory, KitOption, KitSlot } from '../../schemas';
 import type { EquipmentModel, SpecifiedPart } from '../matching/source/equipment';
 import type { CompressorProfile } from '../matching/attributes/profile';
+import { getOnlyItem } from '../matching/getOnlyItem';
 
 /** A catalog product of one of the kit's categories. */
 export type KitPart = SpecifiedPart & { isDiscontinued?: boolean };
@@ -30,22 +32,25 @@ interface PartChoice {
 export type OptionPlan = Omit<KitOption, 'products'> & { parts: PartChoice[] };
 export type SlotPlan = Omit<KitSlot, 'options'> & { options: OptionPlan[] };
 
+type ReadPart<Attributes> = Omit<PartChoice, 'detail'> & Attributes;
+
 /**
  * Returns a function that lists the parts of `category` with the result of `readAttributes`, except where that is
- * null. It reads each list of parts once: the server passes the same list until the catalog changes.
+ * null, in the order of `sortCriteria`. It reads each list of parts once: the server passes the same list until the
+ * catalog changes.
  */
 export function createPartReader<Attributes extends object>(
   category: KitCategory,
   readAttributes: (part: KitPart) => Attributes | null,
-): (parts?: readonly KitPart[]) => (Omit<PartChoice, 'detail'> & Attributes)[] {
-  const results = new WeakMap<readonly KitPart[], (Omit<PartChoice, 'detail'> & Attributes)[]>();
+  sortCriteria: ((part: Attributes) => unknown)[] = [],
+): (parts?: readonly KitPart[]) => ReadPart<Attributes>[] {
+  const results = new WeakMap<readonly KitPart[], ReadPart<Attributes>[]>();
+  const readPart = (part: KitPart): ReadPart<Attributes>[] => {
+    const attributes = part.category === category ? readAttributes(part) : null;
+    return attributes ? [{ id: part.id, isDiscontinued: part.isDiscontinued, ...attributes }] : [];
+  };
   return (parts = []) => {
-    const result =
-      results.get(parts) ??
-      parts.flatMap((part) => {
-        const attributes = part.category === category ? readAttributes(part) : null;
-        return attributes ? [{ id: part.id, isDiscontinued: part.isDiscontinued, ...attributes }] : [];
-      });
+    const result = results.get(parts) ?? sortBy(parts.flatMap(readPart), sortCriteria);
     results.set(parts, result);
     return result;
   };
@@ -64,15 +69,22 @@ export function createPartChoice(
   return { id, isDiscontinued, detail };
 }
 
+/** The stock of this many best fits is read to choose an option's parts. */
+const MAX_CANDIDATES_PER_OPTION = 50;
+
 /** A sole option needs no pick. */
 export function createSlotPlan(
   slot: Omit<SlotPlan, 'prompt' | 'defaultOptionLabel'> & { prompt?: string; defaultOptionLabel?: string },
 ): SlotPlan {
-  const soleOption = slot.options.length === 1 ? slot.options[0] : undefined;
+  const soleOption = getOnlyItem(slot.options);
   return {
     ...slot,
     prompt: soleOption ? null : (slot.prompt ?? null),
     defaultOptionLabel: soleOption?.label ?? slot.defaultOptionLabel ?? null,
-    options: slot.options.map(({ label, request, parts }) => ({ label, request, parts })),
+    options: slot.options.map(({ label, request, parts }) => ({
+      label,
+      request,
+      parts: parts.slice(0, MAX_CANDIDATES_PER_OPTION),
+    })),
   };
 }

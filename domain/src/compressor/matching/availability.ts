@@ -3,9 +3,9 @@ import { selectStorePrice } from '../../promotion';
 import type { CrossRefMatch, StockLevel } from '../../schemas';
 import {
   findStockLevel,
-  findStoreWithStock,
   getAvailableCount,
   getOpeningStatus,
+  hasStock,
   isStockStale,
   type NearbyStore,
   type OpeningStatus,
@@ -27,16 +27,20 @@ export interface Pickup {
 /** A match with the price at its pickup store. */
 export type LocatedMatch = CrossRefMatch & { pickup: Pickup | null };
 
-/** Moves the stores that are closed at `now` to the end, and otherwise keeps the order. */
-export function sortOpenStoresFirst(stores: readonly NearbyStore[], now: Date): NearbyStore[] {
-  return partition(stores, (store) => getOpeningStatus(store, now).isOpen).flat();
+type StoreOpening = Pick<Pickup, 'store' | 'opening'>;
+
+/** Returns `stores` with their status at `now`, the closed ones last and otherwise in the same order. */
+export function sortOpenStoresFirst(stores: readonly NearbyStore[], now: Date): StoreOpening[] {
+  const openings = stores.map((store) => ({ store, opening: getOpeningStatus(store, now) }));
+  return partition(openings, ({ opening }) => opening.isOpen).flat();
 }
 
-function findPickup({ inventory }: CrossRefMatch, stores: readonly NearbyStore[], now: Date): Pickup | null {
-  const store = findStoreWithStock(stores, [{ qty: 1, inventory }]);
-  const stock = store && findStockLevel(inventory, store.id);
-  if (!store || !stock) return null;
-  const opening = getOpeningStatus(store, now);
+function findPickup({ inventory }: CrossRefMatch, stores: readonly StoreOpening[], now: Date): Pickup | null {
+  const demands = [{ qty: 1, inventory }];
+  const storeOpening = stores.find(({ store }) => hasStock(store, demands));
+  const stock = storeOpening && findStockLevel(inventory, storeOpening.store.id);
+  if (!stock) return null;
+  const { store, opening } = storeOpening;
   return {
     store,
     stock,

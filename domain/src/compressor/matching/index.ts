@@ -8,7 +8,6 @@ export {
   NOT_ON_FILE_LABEL,
 } from './labels';
 export {
-  formatBtuh,
   formatCapacityDifference,
   formatEvaporatingTemp,
   formatMeasurements,

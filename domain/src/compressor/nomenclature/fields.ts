@@ -1,5 +1,6 @@
 import { once } from 'es-toolkit';
 import type { PowerSupply } from '../decodedModel';
+import { formatBtuh } from '../formatBtuh';
 import type { FieldCode, FieldOptions, ModelFacts, ModelField } from './modelFormat';
 import { listPatternShapes } from './shapes';
 
@@ -134,9 +135,8 @@ export function defineSupplyCode(
   };
 }
 
-/** Defines a capacity code. It avoids `Intl`, which is too slow on Hermes for the repair search. */
 export function defineCapacityCode(capacityBtuh: number): FieldCode {
-  return { meaning: `${String(capacityBtuh).replace(/\B(?=(\d{3})+$)/g, ',')} Btu/h`, capacityBtuh };
+  return { meaning: formatBtuh(capacityBtuh), capacityBtuh };
 }
 
 /** The motor and protection letters, the voltage characters that may follow them, and what the motor implies. */

@@ -2,8 +2,6 @@ import { compact } from 'es-toolkit';
 import type { Measurements } from '../../../schemas';
 import { BTUH_PER_TON } from '../../parser/formatModel';
 
-const INTEGER_FORMAT = new Intl.NumberFormat('en-US', { maximumFractionDigits: 0 });
-
 /** Reads the first length in `text`: `1-1/8`, `1 1/8 in`, `3/8"` or `0.375`. */
 export function parseInches(text: string): number | null {
   const match = /(?:(\d+)[\s-]+)?(\d+)\/([1-9]\d*)|\d*\.?\d+/.exec(text);
@@ -48,12 +46,9 @@ export function convertToTons(capacityBtuh: number): number {
   return capacityBtuh / BTUH_PER_TON;
 }
 
-export function formatBtuh(capacityBtuh: number): string {
-  return `${INTEGER_FORMAT.format(capacityBtuh)} Btu/h`;
-}
-
 function formatSigned(value: number): string {
-  return `${value > 0 ? '+' : ''}${value}`.replace('-', '−');
+  if (value < 0) return `−${-value}`;
+  return value > 0 ? `+${value}` : '0';
 }
 
 /** Formats `capacityDifferencePercent` as `+1.6%`. */

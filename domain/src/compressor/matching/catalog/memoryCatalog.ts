@@ -18,6 +18,10 @@ import { type CatalogRecords, type CompressorSnapshot, unpackSnapshot } from './
 
 type EntryBox = { entry: CatalogEntry; box: CapacityBox };
 
+function getPartKey({ partNo }: CatalogEntry): string {
+  return normalizePartNumber(partNo);
+}
+
 function overlapsInTemp(left: CapacityBox, right: CapacityBox): boolean {
   return left.minTempF <= right.maxTempF && left.maxTempF >= right.minTempF;
 }
@@ -26,7 +30,8 @@ function overlapsInTemp(left: CapacityBox, right: CapacityBox): boolean {
 class MemoryCompressorCatalog implements CompressorCatalog {
   constructor(private readonly records: CatalogRecords) {}
 
-  private readonly getPartKey = memoize((entry: CatalogEntry) => normalizePartNumber(entry.partNo));
+  /** In the order of `records.entries`. */
+  private readonly getPartKeys = once(() => this.records.entries.map(getPartKey));
 
   private readonly getLookalikes = once(() =>
     groupBy(this.records.entries, ({ profile }) => getLookalikeKey(profile)),
@@ -89,24 +94,23 @@ class MemoryCompressorCatalog implements CompressorCatalog {
         .map(({ profile }) => profile.frameKey)
         .sort()
         .slice(-MAX_COMPLETION_ROWS);
+    const partKeys = this.getPartKeys();
     const frames = new Set([
       ...frameKeys,
       ...entries
         .filter(
-          (entry) =>
-            namedIds.has(entry.productId) ||
-            keys.has(entry.profile.modelKey) ||
-            keys.has(this.getPartKey(entry)),
+          ({ productId, profile }, index) =>
+            namedIds.has(productId) || keys.has(profile.modelKey) || keys.has(partKeys[index] ?? ''),
         )
         .map(({ profile }) => profile.frameKey),
       ...ratedModels.filter(({ modelKey }) => keys.has(modelKey)).map(({ frameKey }) => frameKey),
       ...framePrefixes.flatMap(listCompletions),
     ]);
     const frameEntries = entries.filter(({ profile }) => frames.has(profile.frameKey));
-    const sourceKeys = new Set([...keys, ...frameEntries.map((entry) => this.getPartKey(entry))]);
+    const sourceKeys = new Set([...keys, ...frameEntries.map(getPartKey)]);
     const frameList = [...frames];
     return {
-      entries: sortBy(frameEntries, [(entry) => this.getPartKey(entry)]),
+      entries: sortBy(frameEntries, [getPartKey]),
       ratedModels: ratedModels.filter(({ frameKey }) => frames.has(frameKey)),
       aliases,
       listedPairs: pairs.filter(
@@ -118,6 +122,7 @@ class MemoryCompressorCatalog implements CompressorCatalog {
   }
 
   async findEntries(productIds: string[]): Promise<CatalogEntry[]> {
+    if (productIds.length === 0) return [];
     const { entries, unindexedEntries } = this.records;
     return [entries, unindexedEntries].flatMap((list) =>
       list.filter(({ productId }) => productIds.includes(productId)),

@@ -4,7 +4,8 @@ import { type CapacityComparison, CLOSE_CAPACITY_PERCENT } from './capacity';
 import { type Duty, preferFrequency } from '../attributes/duty';
 import { compareInstallation, type Finding } from './installationComparison';
 import { formatVoltages } from '../labels';
-import { formatBtuh, formatCapacityDifference, formatEvaporatingTemp } from '../attributes/measurements';
+import { formatBtuh } from '../../formatBtuh';
+import { formatCapacityDifference, formatEvaporatingTemp } from '../attributes/measurements';
 import type { CompressorProfile } from '../attributes/profile';
 import { findMainRating } from '../attributes/ratings';
 

@@ -3,7 +3,6 @@ import type { Caution, ComparisonRow, Measurements } from '../../../schemas';
 import { TYPE_NAMES } from '../labels';
 import { formatTubeSize } from '../attributes/measurements';
 import type { CompressorProfile } from '../attributes/profile';
-import { readNumbers } from '../attributes/specs';
 
 /** A row of the side-by-side table, and its effect on the job. */
 export interface Finding {
@@ -82,8 +81,9 @@ const OIL_RULE: AttributeRule = {
 /** Rubber grommets take up this much, and a tape reads no closer. */
 const MOUNTING_TOLERANCE_IN = 0.125;
 
+/** Returns the lengths of a `mountIn` such as `4.8x8`, the longest first. */
 function readBoltSpacing({ mountIn }: CompressorProfile): number[] {
-  return readNumbers(mountIn ?? '').sort((left, right) => right - left);
+  return (mountIn?.split(/[x×]/i) ?? []).map(Number).sort((left, right) => right - left);
 }
 
 const MOUNTING_RULE: AttributeRule = {
@@ -106,7 +106,7 @@ const HEIGHT_RULE: AttributeRule = {
   checkAdvice: 'Check clearance in the cabinet.',
   describeChange(original, candidate) {
     const extraInches = Number(candidate.heightIn) - Number(original.heightIn);
-    return extraInches > 0 ? [`${Number(extraInches.toFixed(2))} in taller`, HEIGHT_RULE.checkAdvice] : null;
+    return extraInches > 0 ? [`${round(extraInches, 2)} in taller`, HEIGHT_RULE.checkAdvice] : null;
   },
 };
 

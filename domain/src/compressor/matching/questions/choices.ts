@@ -9,7 +9,8 @@ import {
   type Phase,
 } from '../../../schemas';
 import { BTUH_PER_TON } from '../../parser/formatModel';
-import { formatBtuh, formatEvaporatingTemp } from '../attributes/measurements';
+import { formatBtuh } from '../../formatBtuh';
+import { formatEvaporatingTemp } from '../attributes/measurements';
 import { APPLICATION_LABELS, MODULATION_NAMES, PHASE_LABELS } from '../labels';
 
 export const QUESTION_TEXTS: Record<CrossRefField, Pick<CrossRefQuestion, 'prompt' | 'hint'>> = {

@@ -1,7 +1,7 @@
 import { compact, uniq } from 'es-toolkit';
 import type { CrossRefChoice, CrossRefFact, CrossRefField, FactOrigin } from '../../../schemas';
 import { type Duty, STANDARD_SUPPLIES } from '../attributes/duty';
-import { formatBtuh } from '../attributes/measurements';
+import { formatBtuh } from '../../formatBtuh';
 import { COMPRESSOR_APPLICATIONS, findMainRating, hasComparableCapacity } from '../attributes/ratings';
 import { addRetrofitRefrigerants, COMPRESSOR_REFRIGERANTS } from '../attributes/refrigerantGroups';
 import { getOnlyItem } from '../getOnlyItem';

@@ -1,7 +1,7 @@
 import { compact, isEqual, mapValues, pickBy, uniq, uniqBy } from 'es-toolkit';
 import type { CrossRefQuery, CrossRefQuestion } from '../../../schemas';
 import { preferFrequency } from '../attributes/duty';
-import { formatBtuh } from '../attributes/measurements';
+import { formatBtuh } from '../../formatBtuh';
 import { isCfc } from '../attributes/refrigerantGroups';
 import type { ModelCandidate } from '../catalog/compressorCatalog';
 import { getOnlyItem } from '../getOnlyItem';
