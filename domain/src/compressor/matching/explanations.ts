@@ -48,7 +48,7 @@ export function explainNoMatch(plan: SearchPlan, { original, duty }: Scenario): 
   const dutyName = duty.application && APPLICATION_LABELS[duty.application].duty;
   const kind =
     modulation && modulation !== 'single_stage' ? `${MODULATION_NAMES[modulation]} compressor` : 'compressor';
-  return `This catalog has no ${describeSupplyAnswer(duty)} ${duty.refrigerant} ${kind} for ${dutyName} within ${CAPACITY_LIMIT_PERCENT}% of this size.`;
+  return `This catalog has no ${describeSupplyAnswer(duty)} ${duty.refrigerant} ${kind} for ${dutyName} that fits within ${CAPACITY_LIMIT_PERCENT}% of this size.`;
 }
 
 /** Says what the results take for granted, and why they may be few. */

@@ -95,6 +95,8 @@ export function formatVoltagePhase(supplies: readonly MotorSupply[]): string | n
 }
 
 /** Joins `words` as "tubes, height and amps". */
-export function joinWords(words: readonly string[]): string {
-  return words.length > 1 ? `${words.slice(0, -1).join(', ')} and ${words.at(-1)}` : words.join('');
+export function joinWords(words: readonly string[], conjunction: 'and' | 'or' = 'and'): string {
+  return words.length > 1
+    ? `${words.slice(0, -1).join(', ')} ${conjunction} ${words.at(-1)}`
+    : words.join('');
 }

@@ -1,5 +1,5 @@
 import type { CrossRefChoice, CrossRefQuestion } from '../../../schemas';
-import { FACT_ORIGIN_LABELS } from '../labels';
+import { FACT_ORIGIN_LABELS, joinWords } from '../labels';
 import type { SearchPlan } from '../plan/searchPlan';
 import type { Conflict, StatedField, Statement } from '../plan/statements';
 import { createPhaseChoice, createQuestion, createRefrigerantChoice, createVoltageChoice } from './choices';
@@ -33,7 +33,10 @@ export function createConflictQuestion(
     answer: 'you gave',
   };
   const describeStatement = ({ origin, values }: Statement): string => {
-    const labels = values.map((value) => createChoice(value).label).join(' or ');
+    const labels = joinWords(
+      values.map((value) => createChoice(value).label),
+      'or',
+    );
     return `${subjects[origin]} ${field === 'phase' ? labels.toLowerCase() : labels}`;
   };
   const choices = statements.flatMap(({ origin, values }) =>
