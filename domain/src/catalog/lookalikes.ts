@@ -30,6 +30,3 @@ export function getLookalikes(character: string): string {
 export function foldLookalikes(key: string): string {
   return key.replace(FOLDED_LETTER_PATTERN, (letter) => getLookalikes(letter).charAt(0));
 }
-
-/** `foldLookalikes` as the two arguments of SQL's `translate`. */
-export const LOOKALIKE_FOLDING = { letters: FOLDED_LETTERS, digits: foldLookalikes(FOLDED_LETTERS) };

@@ -3,7 +3,7 @@ import { getLookalikes } from '../catalog/lookalikes';
 import { normalizePartNumber } from '../catalog/partNumber';
 import type { DecodedModel } from '../compressor/decodedModel';
 import { overlapsVoltage, parseVoltages } from '../compressor/matching/attributes/voltage';
-import { decodeExactModel, parseCompressorModel } from '../compressor/parser';
+import { decodeExactModel, listParsedModels, parseCompressorModel } from '../compressor/parser';
 import { type Alignment, alignCharacters, listReadCharacters } from './alignment';
 import type { ModelText } from './modelTexts';
 import type { PrintedRatings } from './ratings';
@@ -54,8 +54,8 @@ export function agreesWithSupply(
 ): boolean | null {
   const supplies = decoded?.supplies.filter(({ frequencyHz }) => frequencyHz === 60) ?? [];
   if (supplies.length === 0 || (!voltage && !phase)) return null;
-  const hasVoltage = (printed: string): boolean =>
-    supplies.some((supply) => overlapsVoltage(supply.voltage, printed));
+  const hasVoltage = (printedVoltage: string): boolean =>
+    supplies.some((supply) => overlapsVoltage(supply.voltage, printedVoltage));
   return (
     supplies.some((supply) => supply.phase === (phase?.value ?? supply.phase)) &&
     parseVoltages(voltage?.value ?? '').every(hasVoltage)
@@ -77,7 +77,8 @@ function scorePrior(
   const agreement = agreesWithSupply(decoded, ratings);
   return (
     (catalogModel ? CATALOG_SCORE : formatScore) +
-    (agreement === null ? 0 : agreement ? RATING_AGREEMENT_SCORE : SUPPLY_CONFLICT_SCORE) +
+    (agreement === true ? RATING_AGREEMENT_SCORE : 0) +
+    (agreement === false ? SUPPLY_CONFLICT_SCORE : 0) +
     (decoded.refrigerants.includes(ratings.refrigerant?.value ?? '') ? RATING_AGREEMENT_SCORE : 0)
   );
 }
@@ -125,18 +126,12 @@ function listVariants(source: ModelText): string[] {
   ];
 }
 
-function listParsedModels(text: string): string[] {
-  const result = parseCompressorModel(text);
-  if (result.status === 'unrecognized') return [];
-  return (result.status === 'ambiguous' ? result.candidates : [result.decoded]).map(({ model }) => model);
-}
-
 /** Lists the models that `source` may be a misreading of. */
 export function listRepairs(source: ModelText, context: PlateContext): ModelCandidate[] {
   if (!source.span) return [];
   const texts = [
     ...listVariants(source),
-    ...listParsedModels(source.text),
+    ...listParsedModels(parseCompressorModel(source.text)).map(({ model }) => model),
     ...context.barcodeKeys,
     ...context.catalogModels.map(({ model }) => model),
   ];

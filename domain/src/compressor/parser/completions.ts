@@ -1,9 +1,9 @@
 import { uniq } from 'es-toolkit';
 import type { Phase } from '../../schemas';
 import type { DecodedModel } from '../decodedModel';
+import { getOnlyItem } from '../matching/getOnlyItem';
 import type { ModelField } from '../nomenclature/modelFormat';
 import { buildModel } from './buildModel';
-import { findExactMatch } from './decodeExactModel';
 import { listPath, type FieldValue, type Match } from './search';
 
 function listCommonValues(field: ModelField): FieldValue[] {
@@ -30,15 +30,5 @@ export function listCompletions(match: Match, typedText: string): DecodedModel[]
 
 /** Returns the phase that all of `models` have, or null. */
 export function findSharedPhase(models: DecodedModel[]): Phase | null {
-  const [phase = null, ...otherPhases] = uniq(models.map((model) => model.phase));
-  return otherPhases.length === 0 ? phase : null;
-}
-
-/**
- * Returns the complete models for a frame that lacks its electrical code, common ones first. Empty when the model is
- * complete, when its frame is truncated (`ZR22`), or when the brand's numbers carry no voltage (Embraco).
- */
-export function listElectricalVariants(decoded: DecodedModel): DecodedModel[] {
-  const match = findExactMatch(decoded.model);
-  return match ? listCompletions(match, '') : [];
+  return getOnlyItem(uniq(models.map((model) => model.phase)));
 }

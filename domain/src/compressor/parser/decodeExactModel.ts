@@ -5,7 +5,7 @@ import { EXACT_LIMITS, searchMatches, type Match } from './search';
 import { MAX_MODEL_INPUT_LENGTH } from './tokenize';
 
 /** Returns the match that spans all of `text` and has every frame field. */
-export function findExactMatch(text: string): Match | undefined {
+function findExactMatch(text: string): Match | undefined {
   if (text.length > MAX_MODEL_INPUT_LENGTH) return undefined;
   const key = normalizePartNumber(text);
   return searchMatches(key, 0, EXACT_LIMITS).find(

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { describePartialModel, listElectricalVariants, parseCompressorModel } from '.';
+import { describePartialModel } from '.';
 
 describe('describePartialModel', () => {
   it('describes an unfinished electrical code and lists its completions', () => {
@@ -54,7 +54,7 @@ describe('describePartialModel', () => {
   });
 });
 
-describe('listElectricalVariants', () => {
+describe('the completions of a frame', () => {
   it.each([
     ['ZP31K5E', ['ZP31K5E-PFV', 'ZP31K5E-TF5', 'ZP31K5E-TFD', 'ZP31K5E-PFJ', 'ZP31K5E-TFE']],
     ['ZP103KCE', ['ZP103KCE-TF5', 'ZP103KCE-TFD', 'ZP103KCE-TFE']],
@@ -63,7 +63,7 @@ describe('listElectricalVariants', () => {
     ['ZR22', []],
     ['NEK6213GK', []],
   ])('lists the variants of %s', (input, expected) => {
-    const variants = listElectricalVariants(parseCompressorModel(input).decoded);
+    const variants = describePartialModel(input).completions;
     expect(variants.map(({ model }) => model)).toEqual(expected);
   });
 });

@@ -3,7 +3,7 @@ import type { DecodedModel, PartialModelDescription } from '../decodedModel';
 import { decodeMatch } from './buildModel';
 import { findSharedPhase, listCompletions } from './completions';
 import { formatModelHeadline, formatModelSummary, formatMotorSupplies } from './formatModel';
-import { parseCompressorModel } from './parseCompressorModel';
+import { listParsedModels, parseCompressorModel } from './parseCompressorModel';
 import { applyNamedBrands, createReadContext, isBrandNamed, type ReadContext } from './readContext';
 import { EXACT_LIMITS, isFieldPrefix, listPath, searchMatches, type Match } from './search';
 import { splitPhrases } from './tokenize';
@@ -92,10 +92,9 @@ function describePrefix({ match, pendingText }: TypedPrefix): PartialModelDescri
 export function describePartialModel(input: string): PartialModelDescription | null {
   const result = parseCompressorModel(input);
   const typedPrefix = findTypedPrefix(input);
-  if (result.status === 'unrecognized') return typedPrefix && describePrefix(typedPrefix);
+  const [model, ...otherModels] = listParsedModels(result);
+  if (!model) return typedPrefix && describePrefix(typedPrefix);
 
-  const [model, ...otherModels] = result.status === 'ambiguous' ? result.candidates : [result.decoded];
-  if (!model) return null;
   if (result.status === 'ambiguous') {
     if (typedPrefix && !typedPrefix.match.position.isComplete) return describePrefix(typedPrefix);
     const sharedFrame =

@@ -18,7 +18,9 @@ function readPhrase(phrase: Phrase, context: ReadContext): RecognizedResult[] {
   return results;
 }
 
-function listModels(result: RecognizedResult): DecodedModel[] {
+/** Returns the decoded model or the candidates of `result`; none when it is unrecognized. */
+export function listParsedModels(result: ModelParseResult): DecodedModel[] {
+  if (result.status === 'unrecognized') return [];
   return result.status === 'ambiguous' ? result.candidates : [result.decoded];
 }
 
@@ -26,7 +28,7 @@ function listModels(result: RecognizedResult): DecodedModel[] {
 function isCoveredBy(result: RecognizedResult, other: RecognizedResult): boolean {
   if (other.status === 'ambiguous') return false;
   const { modelKey, nominalRating } = other.decoded;
-  return listModels(result).some(
+  return listParsedModels(result).some(
     (model) =>
       modelKey.startsWith(model.modelKey) &&
       (!model.nominalRating || model.nominalRating.capacityBtuh === nominalRating?.capacityBtuh),
@@ -48,6 +50,6 @@ export function parseCompressorModel(input: string, options: ModelParseOptions =
     results = [...results.filter((other) => !isCoveredBy(other, result)), result];
   }
   if (results.length <= 1) return results[0] ?? { status: 'unrecognized' };
-  const candidates = uniqBy(results.flatMap(listModels), ({ model }) => model);
+  const candidates = uniqBy(results.flatMap(listParsedModels), ({ model }) => model);
   return { status: 'ambiguous', candidates: candidates.slice(0, MAX_CANDIDATE_COUNT) };
 }

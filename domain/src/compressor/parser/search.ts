@@ -42,19 +42,26 @@ function hasGuessedCharacter(match: Match): boolean {
   return isChanged(match) && (lookalikeCount > 0 || edit === 'insertion' || edit === 'substitution');
 }
 
+/** One step of the search. Its state is in parameters, since a repair takes thousands of steps. */
+type Visitor = (
+  node: TrieNode,
+  /** The index of the next unread character of the text. */
+  index: number,
+  /** The characters of the current field so far, repairs included. */
+  fieldText: string,
+  previous: Match | null,
+  lookalikeCount: number,
+  edit: Edit | null,
+  /** In the middle of a transposition, the skipped character, which is read next. */
+  swappedCharacter?: string,
+) => void;
+
 /** The search is depth-first; a path has at most one edit, and no path is longer than a model number. */
 function searchTrie(root: TrieNode, text: string, startIndex: number, limits: SearchLimits): Match[] {
   const matches: Match[] = [];
 
-  function visitNode(
-    node: TrieNode,
-    index: number,
-    fieldText: string,
-    previous: Match | null,
-    lookalikeCount: number,
-    edit: Edit | null,
-    swappedCharacter = '',
-  ): void {
+  // Records each field that ends at `node`, and continues both after that field and inside a longer one.
+  const visitNode: Visitor = (node, index, fieldText, previous, lookalikeCount, edit, swappedCharacter) => {
     for (const position of node.endings) {
       const { field } = position;
       const code = field.decodeText(fieldText);
@@ -70,23 +77,16 @@ function searchTrie(root: TrieNode, text: string, startIndex: number, limits: Se
         edit,
       };
       if (code.isRare && hasGuessedCharacter(match)) continue;
-      if (swappedCharacter === '') matches.push(match);
+      if (!swappedCharacter) matches.push(match);
       if (!code.isTerminal)
         visitEdges(position.getNextNode(), index, '', match, lookalikeCount, edit, swappedCharacter);
     }
     if (node.edges.length > 0)
       visitEdges(node, index, fieldText, previous, lookalikeCount, edit, swappedCharacter);
-  }
+  };
 
-  function visitEdges(
-    node: TrieNode,
-    index: number,
-    fieldText: string,
-    previous: Match | null,
-    lookalikeCount: number,
-    edit: Edit | null,
-    swappedCharacter = '',
-  ): void {
+  // Consumes one character: as typed, as a lookalike, and through each kind of edit.
+  const visitEdges: Visitor = (node, index, fieldText, previous, lookalikeCount, edit, swappedCharacter) => {
     const typedCharacter = swappedCharacter || text.charAt(index);
     const typedTargets = listTargets(node, typedCharacter);
     for (const target of typedTargets) {
@@ -117,7 +117,7 @@ function searchTrie(root: TrieNode, text: string, startIndex: number, limits: Se
       }
     }
     if (nextCharacter !== '') visitEdges(node, index + 1, fieldText, previous, lookalikeCount, 'deletion');
-  }
+  };
 
   visitEdges(root, startIndex, '', null, 0, null);
   return matches;

@@ -37,11 +37,13 @@ export interface Rating extends CatalogRating {
   earlierRefrigerant?: string;
 }
 
+export const UNKNOWN_CAPACITY = { capacityBtuh: null, evaporatingTempF: null, condensingTempF: null };
+
 export const COMPRESSOR_APPLICATIONS: readonly CompressorApplication[] = ['ac', 'high', 'medium', 'low'];
 
 /** Makers rate low-temperature models at either of these, so that class has no rating point. */
 export const FREEZER_RATING_TEMPS_F = [-10, -25] as const;
-const CLASS_RATING_TEMPS_F = { ac: 45, high: 45, medium: 20, low: null };
+export const CLASS_RATING_TEMPS_F = { ac: 45, high: 45, medium: 20, low: null };
 
 /** The two classes that share the rating point 45/130 °F. */
 export const SIBLING_APPLICATIONS: Partial<Record<CompressorApplication, CompressorApplication>> = {
@@ -129,12 +131,16 @@ export function completeRatings(rows: readonly CatalogRating[], decoded: Decoded
 
 /** Returns a rating for each refrigerant and application of `decoded`. Only the nominal one has a capacity. */
 export function listDecodedRatings({ refrigerants, applications, nominalRating }: DecodedModel): Rating[] {
-  const blankRating = { capacityBtuh: null, evaporatingTempF: null, condensingTempF: null };
   return refrigerants.flatMap((refrigerant) =>
     (applications.length > 0 ? applications : COMPRESSOR_APPLICATIONS).map((application): Rating => {
       const isNominal =
         nominalRating?.refrigerant === refrigerant && nominalRating.application === application;
-      return { ...(isNominal ? nominalRating : blankRating), refrigerant, application, origin: 'nominal' };
+      return {
+        ...(isNominal ? nominalRating : UNKNOWN_CAPACITY),
+        refrigerant,
+        application,
+        origin: 'nominal',
+      };
     }),
   );
 }
@@ -155,10 +161,13 @@ export function createEnteredRating(
   };
 }
 
-/** Orders ratings by their distance from the usual rating condition of their class. */
+/**
+ * Returns a sort key: the distance of a rating from the usual condition of its class. The evaporating temperature
+ * decides, the condensing temperature breaks a tie, and a rating without a condition comes last.
+ */
 export function measureConditionOffset({ application, evaporatingTempF, condensingTempF }: Rating): number {
   const usualEvaporatingTempF = CLASS_RATING_TEMPS_F[application] ?? FREEZER_RATING_TEMPS_F[0];
-  const usualCondensingTempF = usualEvaporatingTempF > 32 ? 130 : 120;
+  const usualCondensingTempF = getUsualCondensingTempF(usualEvaporatingTempF);
   return (
     Math.abs((evaporatingTempF ?? 999) - usualEvaporatingTempF) * 100 +
     Math.abs((condensingTempF ?? usualCondensingTempF) - usualCondensingTempF)

@@ -4,6 +4,7 @@ import type { ProductSummary } from '../../../schemas';
 import type { DecodedModel } from '../../decodedModel';
 import { decodeExactModel, parseCompressorModel } from '../../parser';
 import { buildCompressorProfile, type CompressorProfile } from '../attributes/profile';
+import { UNKNOWN_CAPACITY } from '../attributes/ratings';
 import { type ProductSpecs, readSpec } from '../attributes/specs';
 import type { ProductNumber } from '../catalog/compressorCatalog';
 import { getOnlyItem } from '../getOnlyItem';
@@ -38,19 +39,13 @@ function decodeText(text: string): DecodedModel | null {
 
 function buildDescribedProfile({ partNo, brand, description }: PlainPart): CompressorProfile {
   const { voltages, phases, refrigerants, is50HzOnly } = readStatedFacts(description);
-  const blankRating = {
-    application: null,
-    capacityBtuh: null,
-    evaporatingTempF: null,
-    condensingTempF: null,
-  };
   const data = {
     model: partNo,
     brand,
     voltage: getOnlyItem(voltages),
     phase: getOnlyItem(phases),
     frequenciesHz: is50HzOnly ? [50] : null,
-    ratings: refrigerants.map((refrigerant) => ({ ...blankRating, refrigerant })),
+    ratings: refrigerants.map((refrigerant) => ({ refrigerant, application: null, ...UNKNOWN_CAPACITY })),
   };
   return { ...buildCompressorProfile(data, null), isFromDescription: true };
 }
