@@ -12,7 +12,7 @@ import { listScenarioGroups, type Scenario } from './plan/scenario';
 import type { SearchPlan } from './plan/searchPlan';
 import { listFacts, listRefrigerantOptions } from './questions/facts';
 import { listQuestions } from './questions/questions';
-import { listOriginalEntries } from './source/source';
+import { listOriginalEntries } from './source/originalProfile';
 
 /** A response without prices, stock and paging. */
 export type CrossRefResult = Omit<CrossRefResponse, 'originalPart'> & { originalPartId: string | null };
@@ -72,7 +72,7 @@ function describeKnownFacts(
         fact.origin !== 'assumed' &&
         !questions.some(({ field }) => field === fact.field),
     ),
-    // The user typed the number of this part, and may need nothing else.
+    // A catalog part without ratings, such as COM09376, can be ordered by its number before any question is answered.
     originalPartId: plan.source.kind === 'unknown' ? findOriginalPartId(plan, scenario.duty) : null,
     notices: plan.notices,
     noMatchReason: compact(questions.map((question) => question.conflict)).join(' ') || null,

@@ -3,7 +3,8 @@ import { agreesWithSupply, preferFrequency } from './attributes/duty';
 import { formatVoltages } from './labels';
 import type { CatalogCompressor } from './attributes/profile';
 import { calculateMapCapacity } from './attributes/capacityMap';
-import { type CatalogRating, completeRatings } from './attributes/ratings';
+import { completeRatings } from './attributes/buildRatings';
+import type { CatalogRating } from './attributes/ratings';
 import { parseVoltages } from './attributes/voltage';
 
 type ElectricalColumns = Partial<Pick<CatalogCompressor, 'voltage' | 'phase' | 'frequenciesHz'>>;

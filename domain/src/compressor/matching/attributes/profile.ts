@@ -3,8 +3,9 @@ import { normalizePartNumber } from '../../../catalog/partNumber';
 import type { CompressorType, Modulation, Phase } from '../../../schemas';
 import type { DecodedModel } from '../../decodedModel';
 import { decodeExactModel } from '../../parser';
+import { completeRatings, listDecodedRatings } from './buildRatings';
 import { normalizeConnection } from './measurements';
-import { type CatalogRating, completeRatings, listDecodedRatings, type Rating } from './ratings';
+import type { CatalogRating, Rating } from './ratings';
 import { parseVoltages } from './voltage';
 
 export interface MotorSupply {

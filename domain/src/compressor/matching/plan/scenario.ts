@@ -1,14 +1,11 @@
 import { uniq } from 'es-toolkit';
 import type { CompressorApplication, CrossRefQuery, Measurements } from '../../../schemas';
+import { createEnteredRating } from '../attributes/buildRatings';
 import type { Duty } from '../attributes/duty';
 import type { CompressorProfile } from '../attributes/profile';
-import {
-  COMPRESSOR_APPLICATIONS,
-  createEnteredRating,
-  hasComparableCapacity,
-  type Rating,
-} from '../attributes/ratings';
-import { type CrossRefSource, restrictToRefrigerant } from '../source/source';
+import { COMPRESSOR_APPLICATIONS, hasComparableCapacity, type Rating } from '../attributes/ratings';
+import { restrictToRefrigerant } from '../source/originalProfile';
+import type { CrossRefSource } from '../source/source';
 import { collectDutyRatings, listAlternateRatings } from './dutyRatings';
 import type { SearchPlan } from './searchPlan';
 import type { SupplyOption } from './supplyOptions';

@@ -12,7 +12,8 @@ import type { ListedPair } from '../catalog/compressorCatalog';
 import { formatVoltagePhase } from '../labels';
 import { type EquipmentSpecs, readEquipmentFacts } from '../source/equipment';
 import type { IdentifiedSource } from '../source/identification';
-import { buildOriginalProfile, type CrossRefSource, removeRatings, removeSupply } from '../source/source';
+import { buildOriginalProfile } from '../source/originalProfile';
+import { type CrossRefSource, removeRatings, removeSupply } from '../source/source';
 import { readStatedFacts } from '../source/statedFacts';
 import { type Conflict, resolveStatements } from './statements';
 import { listSupplyOptions, type SupplyOption } from './supplyOptions';
@@ -36,7 +37,10 @@ export interface SearchPlan {
   notices: string[];
 }
 
-/** When the catalog sells a model for one refrigerant, its retrofits are a change on the results, not a question. */
+/**
+ * Narrows `ownRefrigerants` to the one that the catalog sells the model for, if the others are only its retrofits.
+ * A ZR32K5E that is sold for R-22 then gets results for R-22 without a question, and the user can change to R-407C.
+ */
 function listLikelyRefrigerants({ frameEntries }: CrossRefSource, ownRefrigerants: string[]): string[] {
   const soldRefrigerants = uniq(
     frameEntries
@@ -47,7 +51,10 @@ function listLikelyRefrigerants({ frameEntries }: CrossRefSource, ownRefrigerant
   return ownRefrigerants.every((name) => retrofits.includes(name)) ? soldRefrigerants : ownRefrigerants;
 }
 
-/** `statedRefrigerants` are those of the text and the equipment model. A CFC among them leads with its retrofits. */
+/**
+ * Lists the choices for the system's refrigerant. `statedRefrigerants` are those of the text and the equipment model.
+ * If one is a CFC, it and its retrofits come first: R-12, R-134a and so on.
+ */
 function listSystemRefrigerants(modelRefrigerants: string[], statedRefrigerants: string[]): string[] {
   return uniq([
     ...addRetrofitRefrigerants(statedRefrigerants.filter(isCfc)),

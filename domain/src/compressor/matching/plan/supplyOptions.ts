@@ -9,7 +9,8 @@ import {
 } from '../attributes/duty';
 import type { CompressorProfile, MotorSupply } from '../attributes/profile';
 import { parseVoltages } from '../attributes/voltage';
-import { buildOriginalProfile, type CrossRefSource, listOriginalEntries } from '../source/source';
+import { buildOriginalProfile, listOriginalEntries } from '../source/originalProfile';
+import type { CrossRefSource } from '../source/source';
 
 type SupplyAnswers = Pick<CrossRefQuery, 'voltage' | 'phase'>;
 
@@ -34,7 +35,7 @@ function listPossibleSupplies(source: CrossRefSource, plateSupplies: MotorSupply
   const { partialSupply } = source.plate;
   const completedSupplies = partialSupply?.voltage ? completeSupply(partialSupply.voltage) : [];
   if (completedSupplies.length > 0) return completedSupplies;
-  // Catalog rows of a complete model that carries no voltage do settle its phase.
+  // NEK6213GK names no voltage and may be built for several, but its catalog rows show that it is single-phase.
   const catalogSupplies = listOriginalEntries(source).flatMap(({ profile }) =>
     profile.hasElectricalCode ? [] : preferFrequency(profile.supplies),
   );

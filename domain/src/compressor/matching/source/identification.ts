@@ -4,12 +4,12 @@ import type { DecodedModel, ModelParseOptions, ModelParseResult } from '../../de
 import { decodeExactModel, parseCompressorModel } from '../../parser';
 import { buildCompressorProfile, completesModel, isSameModel } from '../attributes/profile';
 import type { ListedPair, ModelCandidate, SourceKeys, SourceRecords } from '../catalog/compressorCatalog';
+import { listOriginalEntries } from './originalProfile';
 import {
   createCatalogSource,
   createDecodedSource,
   createUndecodedSource,
   type CrossRefSource,
-  listOriginalEntries,
   removeSupply,
 } from './source';
 
