@@ -59,9 +59,9 @@ function getSubstitutionCost(character: ReadCharacter, text: string): number {
 function extendAlignment(
   { cost, sources }: Alignment,
   addedCost: number,
-  ...added: Alignment['sources']
+  ...addedSources: Alignment['sources']
 ): Alignment {
-  return { cost: cost + addedCost, sources: [...sources, ...added] };
+  return { cost: cost + addedCost, sources: [...sources, ...addedSources] };
 }
 
 /** Computes the edit distance from `characters` to `key`, weighted by the certainty of each character. */

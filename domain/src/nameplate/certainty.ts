@@ -17,15 +17,15 @@ const MIN_CERTAIN_PROBABILITY = 0.9;
 const MIN_OPTION_PROBABILITY = 0.02;
 const MAX_OPTION_COUNT = 3;
 /** Another candidate whose score is within this distance of the best one is a real possibility. */
-const RIVAL_SCORE_DISTANCE = 2.5;
+const CLOSE_SCORE_DISTANCE = 2.5;
 
 function isSupplyConfirmed({ decoded }: ModelCandidate, ratings: PrintedRatings): boolean {
   return Boolean(ratings.voltage && ratings.phase && agreesWithSupply(decoded, ratings));
 }
 
-function listRivals(best: ModelCandidate, candidates: readonly ModelCandidate[]): ModelCandidate[] {
+function listCloseCandidates(best: ModelCandidate, candidates: readonly ModelCandidate[]): ModelCandidate[] {
   return candidates.filter(
-    ({ key, score }) => !best.key.startsWith(key) && best.score - score < RIVAL_SCORE_DISTANCE,
+    ({ key, score }) => !best.key.startsWith(key) && best.score - score < CLOSE_SCORE_DISTANCE,
   );
 }
 
@@ -37,7 +37,7 @@ function listOptions(preferredTexts: string[], character: ReadCharacter | null |
 }
 
 /** Lists the uncertain letters and digits of `span`, indexed as if it had no separators. */
-export function listFaintCharacters(span: Span): UncertainCharacter[] {
+export function listUncertainSpanCharacters(span: Span): UncertainCharacter[] {
   return listReadCharacters({ text: getSpanText(span), span }).flatMap((character, index) => {
     if (character.probability >= MIN_CERTAIN_PROBABILITY) return [];
     const corners = character.span && getSpanCorners(character.span);
@@ -47,18 +47,22 @@ export function listFaintCharacters(span: Span): UncertainCharacter[] {
 
 function listUncertainCharacters(
   best: ModelCandidate,
-  rivals: readonly ModelCandidate[],
+  closeCandidates: readonly ModelCandidate[],
   ratings: PrintedRatings,
 ): UncertainCharacter[] {
   return [...best.model.matchAll(/[A-Z\d]/g)].flatMap(({ 0: text, index }, keyIndex) => {
     const source = best.alignment.sources[keyIndex];
-    const rivalTexts = rivals
+    const alternativeTexts = closeCandidates
       .filter(({ key }) => replaceCharacter(key, keyIndex, text) === best.key)
       .map(({ key }) => key.charAt(keyIndex));
-    if (source?.text === text && source.probability >= MIN_CERTAIN_PROBABILITY && rivalTexts.length === 0)
+    if (
+      source?.text === text &&
+      source.probability >= MIN_CERTAIN_PROBABILITY &&
+      alternativeTexts.length === 0
+    )
       return [];
 
-    const options = listOptions([text, ...rivalTexts], source);
+    const options = listOptions([text, ...alternativeTexts], source);
     const supplies = options.flatMap((option) => {
       const decoded = decodeExactModel(replaceCharacter(best.model, index, option));
       return formatMotorSupplies(decoded?.supplies ?? []) || [];
@@ -81,12 +85,12 @@ export function assessCertainty(
 ): { isConfident: boolean; uncertainCharacters: UncertainCharacter[] } {
   const { ratings, barcodeKeys } = context;
   const isScanned = barcodeKeys.includes(best.key);
-  const rivals = isScanned ? [] : listRivals(best, candidates);
-  const uncertainCharacters = isScanned ? [] : listUncertainCharacters(best, rivals, ratings);
+  const closeCandidates = isScanned ? [] : listCloseCandidates(best, candidates);
+  const uncertainCharacters = isScanned ? [] : listUncertainCharacters(best, closeCandidates, ratings);
   const isCertain =
     isScanned ||
     (best.alignment.cost === 0 &&
-      uncertainCharacters.length + rivals.length === 0 &&
+      uncertainCharacters.length + closeCandidates.length === 0 &&
       !mayBeTruncated(best, context));
   return {
     isConfident: isCertain && !best.decoded?.isPartial && isSupplyConfirmed(best, ratings),

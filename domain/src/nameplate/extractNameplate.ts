@@ -36,26 +36,32 @@ async function listCandidates(
   plate: Omit<PlateContext, 'catalogModels'>,
   findCatalogModels: FindCatalogModels,
 ): Promise<{ candidates: ModelCandidate[]; context: PlateContext }> {
-  const rankAsRead = (context: PlateContext): ModelCandidate[] =>
+  const rankUnrepairedCandidates = (context: PlateContext): ModelCandidate[] =>
     rankCandidates(texts.map((source) => createCandidate(source, source.text, context)));
-  const likeliest = rankAsRead({ ...plate, catalogModels: [] }).slice(0, MAX_REPAIRED_TEXT_COUNT);
+  const topCandidates = rankUnrepairedCandidates({ ...plate, catalogModels: [] }).slice(
+    0,
+    MAX_REPAIRED_TEXT_COUNT,
+  );
   const context = {
     ...plate,
-    catalogModels: await findCatalogModels(likeliest.map(({ key }) => foldLookalikes(key))),
+    catalogModels: await findCatalogModels(topCandidates.map(({ key }) => foldLookalikes(key))),
   };
-  const repairs = likeliest.flatMap(({ source }) => listRepairs(source, context));
-  const candidates = rankCandidates([...rankAsRead(context), ...repairs]);
+  const repairs = topCandidates.flatMap(({ source }) => listRepairs(source, context));
+  const candidates = rankCandidates([...rankUnrepairedCandidates(context), ...repairs]);
   return { context, candidates: candidates.filter(({ score }) => score >= MIN_CANDIDATE_SCORE) };
 }
 
 /** Always includes the text as it was read, since the plate may carry a model that no table knows. */
 function selectModels(best: ModelCandidate, candidates: readonly ModelCandidate[]): string[] {
-  const likely = candidates.filter(
+  const likelyCandidates = candidates.filter(
     ({ score, key }) => best.score - score <= MAX_SCORE_DISTANCE && !best.key.includes(key),
   );
-  const asRead = candidates.find(({ key }) => key === normalizePartNumber(best.source.text));
-  const selected = uniq(compact([best, asRead, ...likely])).slice(0, MAX_CANDIDATE_COUNT);
-  return rankCandidates(selected).map(({ model }) => model);
+  const unrepairedCandidate = candidates.find(({ key }) => key === normalizePartNumber(best.source.text));
+  const selectedCandidates = uniq(compact([best, unrepairedCandidate, ...likelyCandidates])).slice(
+    0,
+    MAX_CANDIDATE_COUNT,
+  );
+  return rankCandidates(selectedCandidates).map(({ model }) => model);
 }
 
 function classifyPlate(best: ModelCandidate | undefined, plateText: string): NameplateReading['kind'] {

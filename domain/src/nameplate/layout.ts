@@ -45,13 +45,13 @@ export function getSpanCorners({ line: { characters, corners }, start, end }: Sp
   return sliceQuad(corners, findBoundary(start, 0), findBoundary(end, 1));
 }
 
-function getMiddle({ top, bottom }: Bounds): number {
+function getCenterY({ top, bottom }: Bounds): number {
   return (top + bottom) / 2;
 }
 
 export function sortLines(lines: readonly RecognizedLine[]): RecognizedLine[] {
   const direction = measureDirection(lines.map(({ corners }) => corners));
-  return sortBy(lines, [({ corners }) => getMiddle(measureBounds(corners, direction))]);
+  return sortBy(lines, [({ corners }) => getCenterY(measureBounds(corners, direction))]);
 }
 
 interface Neighbor {
@@ -70,14 +70,17 @@ function listNeighbors(lines: readonly RecognizedLine[], span: Span): Neighbor[]
     .filter((line) => line !== span.line)
     .map((line) => {
       const direction = measureDirection([span.line.corners, line.corners]);
-      const [own, other] = [measureBounds(corners, direction), measureBounds(line.corners, direction)];
+      const [spanBounds, lineBounds] = [
+        measureBounds(corners, direction),
+        measureBounds(line.corners, direction),
+      ];
       const height = Math.max(measureQuad(corners).height, measureQuad(line.corners).height);
       return {
         line,
-        rowOffset: (getMiddle(other) - getMiddle(own)) / height,
-        rightGap: (other.left - own.right) / height,
-        lowerGap: (other.top - own.bottom) / height,
-        overlapsColumn: other.left < own.right && other.right > own.left,
+        rowOffset: (getCenterY(lineBounds) - getCenterY(spanBounds)) / height,
+        rightGap: (lineBounds.left - spanBounds.right) / height,
+        lowerGap: (lineBounds.top - spanBounds.bottom) / height,
+        overlapsColumn: lineBounds.left < spanBounds.right && lineBounds.right > spanBounds.left,
       };
     });
 }

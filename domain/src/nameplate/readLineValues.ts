@@ -10,7 +10,7 @@ import { createRectangle } from './quad';
 import { findRatings } from './ratings';
 
 /** Returns the text between `label` and `otherLabel`, or all that precedes `otherLabel` when `label` is absent. */
-function cutValue(text: string, label: RegExp, otherLabel: RegExp): string {
+function extractValue(text: string, label: RegExp, otherLabel: RegExp): string {
   const pieces = (text.split(label).at(-1) ?? '').split(otherLabel);
   return pieces.find((piece) => /\d/.test(piece))?.trim() ?? '';
 }
@@ -20,7 +20,7 @@ export function readLineValues(text: string): Partial<Record<NameplateField, str
   const line = { text: text.toUpperCase(), characters: [], corners: createRectangle(0, 0, 1, 1) };
   const ratings = findRatings([line]);
   const code = parseScannedCode(text);
-  const modelText = (code.model ?? cutValue(line.text, MODEL_LABEL, SERIAL_LABEL)).toUpperCase();
+  const modelText = (code.model ?? extractValue(line.text, MODEL_LABEL, SERIAL_LABEL)).toUpperCase();
   const decodedWord = maxBy(
     [modelText, ...modelText.split(' ')].filter(decodeExactModel),
     ({ length }) => length,
@@ -33,7 +33,7 @@ export function readLineValues(text: string): Partial<Record<NameplateField, str
     )?.toString();
   return {
     model: (decodedWord ?? modelText).slice(0, MAX_MODEL_NUMBER_LENGTH) || undefined,
-    serial: normalizeSerial(cutValue(line.text, SERIAL_LABEL, MODEL_LABEL)) ?? code.serial ?? undefined,
+    serial: normalizeSerial(extractValue(line.text, SERIAL_LABEL, MODEL_LABEL)) ?? code.serial ?? undefined,
     voltage: readRating('voltage'),
     phase: readRating('phase'),
     refrigerant:

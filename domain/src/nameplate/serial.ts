@@ -3,7 +3,7 @@ import { normalizePartNumber } from '../catalog/partNumber';
 import type { ScannedCode } from '../catalog/scannedCode';
 import type { UncertainCharacter } from '../schemas/nameplate';
 import { normalizeSerial } from '../warranty/serial';
-import { listFaintCharacters } from './certainty';
+import { listUncertainSpanCharacters } from './certainty';
 import { SERIAL_LABEL } from './labels';
 import { findSpans, getSpanText, listLabelledValues, type Span } from './layout';
 import type { RecognizedLine } from './recognizedText';
@@ -19,18 +19,20 @@ const SERIAL_PATTERN = /^[A-Z-]*\d[A-Z\d-]*(?: [A-Z]?\d[A-Z\d-]*(?= |$))*/;
 
 /** Prefers a barcode's characters to those of the printed serial that it resembles. */
 export function findSerial(lines: readonly RecognizedLine[], codes: readonly ScannedCode[]): SerialReading {
-  const [printed] = listLabelledValues(lines, SERIAL_LABEL, (valueSpan) => {
+  const [printedSerial] = listLabelledValues(lines, SERIAL_LABEL, (valueSpan) => {
     const [span] = findSpans(valueSpan, SERIAL_PATTERN);
     const value = span && normalizeSerial(getSpanText(span));
     return value ? { value, span } : undefined;
   });
-  const scanned = codes.find(({ serial, partNumbers }) => {
+  const scannedCode = codes.find(({ serial, partNumbers }) => {
     const isLabelled = !partNumbers.some((text) => normalizePartNumber(text) === serial);
-    return serial && (printed ? foldLookalikes(serial) === foldLookalikes(printed.value) : isLabelled);
+    return (
+      serial && (printedSerial ? foldLookalikes(serial) === foldLookalikes(printedSerial.value) : isLabelled)
+    );
   });
   return {
-    value: scanned?.serial ?? printed?.value ?? null,
-    span: printed?.span,
-    uncertainCharacters: printed && !scanned ? listFaintCharacters(printed.span) : [],
+    value: scannedCode?.serial ?? printedSerial?.value ?? null,
+    span: printedSerial?.span,
+    uncertainCharacters: printedSerial && !scannedCode ? listUncertainSpanCharacters(printedSerial.span) : [],
   };
 }

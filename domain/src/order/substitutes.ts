@@ -2,7 +2,7 @@ import { formatPrice } from '../catalog';
 import type { Order, OrderLine, PricedItem, Substitute } from '../schemas';
 import { createOrderLine, getMissingQty, getPickedQty, setBackorderedQty } from './picking';
 
-type Priced = Pick<PricedItem, 'unitPriceCents'>;
+type UnitPrice = Pick<PricedItem, 'unitPriceCents'>;
 
 /** A substitute covers what is missing of `line`, or all of it when nothing is. */
 export function getDefaultSubstituteQty(line: OrderLine): number {
@@ -10,7 +10,7 @@ export function getDefaultSubstituteQty(line: OrderLine): number {
 }
 
 /** Returns the unit price with its difference, such as "$14.48 (+$1.58)" or "$12.90 (same price)". */
-export function formatSubstitutePrice(line: Priced, substitute: Priced): string {
+export function formatSubstitutePrice(line: UnitPrice, substitute: UnitPrice): string {
   const price = formatPrice(substitute.unitPriceCents);
   if (line.unitPriceCents === null || substitute.unitPriceCents === null) return price;
   const differenceCents = substitute.unitPriceCents - line.unitPriceCents;

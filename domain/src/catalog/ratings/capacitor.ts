@@ -1,6 +1,6 @@
 import { isEqual, uniq } from 'es-toolkit';
 import { checkRating, findFailedFit, isNoLower, type RatingFit } from './fit';
-import { findKeyword, listBareValues, type RatedText, readValues, selectStated } from './ratedText';
+import { findKeyword, listBareValues, type RatedText, readValues, selectFirstNonEmpty } from './ratedText';
 
 export interface CapacitorRatings {
   family: 'capacitor';
@@ -28,13 +28,13 @@ function inferKind([first = 0, second]: number[]): CapacitorRatings['kind'] {
 export function readCapacitor(text: RatedText, isNamed: boolean): CapacitorRatings | null {
   const bareValues = listBareValues(uniq(text.tokens));
   const bareMfds = isNamed ? bareValues.filter((value) => value >= 2 && value < 1000) : [];
-  const volts = selectStated(
+  const volts = selectFirstNonEmpty(
     readValues(text, 'volt', /^(volts?|voltage(rating)?|vac)$/),
     bareValues.filter((value) => STANDARD_VOLTS.includes(value)),
   );
   const kind = findKeyword(text, { start: /\bsta?rt\b/, run: /\b(run|dual)\b/ });
   // "Vent cap 4" is no capacitor, so a bare capacitance needs a voltage or a kind beside it.
-  const statedMfds = selectStated(
+  const statedMfds = selectFirstNonEmpty(
     readValues(text, 'mfd', /^(capacitance|mfd|uf|microfarads?)$/),
     volts || kind ? bareMfds.filter((value) => !volts?.includes(value)) : [],
   );

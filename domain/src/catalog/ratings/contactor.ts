@@ -7,7 +7,7 @@ import {
   listBareValues,
   type RatedText,
   readValues,
-  selectStated,
+  selectFirstNonEmpty,
 } from './ratedText';
 
 export interface ContactorRatings {
@@ -45,7 +45,7 @@ function readCoilVolts(text: RatedText): number | undefined {
   const line = text.tokens.join(' ');
   const coilTokens = /(?:(\d+#volt) (?:ac )?)?coil(?: (?:voltage )?(\d+#volt))?/.exec(line)?.slice(1) ?? [];
   const isCoilVoltage = (value: number): boolean => value <= MAX_COIL_VOLTS;
-  const volts = selectStated(
+  const volts = selectFirstNonEmpty(
     listTokenValues(compact(coilTokens)).filter(isCoilVoltage),
     readValues(text, 'volt', /^(volts?|voltage)$/).filter(isCoilVoltage),
     listBareValues(text.tokens).filter((value) => [24, 120, 208, 240].includes(value)),
@@ -68,7 +68,7 @@ function readPoleCount(text: RatedText): number | undefined {
 export function readContactor(text: RatedText, isNamed: boolean): ContactorRatings | null {
   const poleCount = readPoleCount(text);
   // A label also gives the resistive and the locked rotor amps, which are higher.
-  const statedAmps = selectStated(
+  const statedAmps = selectFirstNonEmpty(
     readValues(text, 'amp', /^(amps?|amperage|fla|fullloadamps)$/),
     listBareValues(text.tokens).filter(
       (value) => isNamed && [20, 25, 30, 40, 50, 60, 75, 90].includes(value),

@@ -9,7 +9,7 @@ import {
   listUnitValues,
   type RatedText,
   readValues,
-  selectStated,
+  selectFirstNonEmpty,
 } from './ratedText';
 
 const TYPE_PATTERNS = {
@@ -76,7 +76,7 @@ function readMotorCapacitor(text: RatedText): CapacitorRatings | undefined {
 }
 
 function readVolts(text: RatedText, bareValues: number[]): number[] | undefined {
-  const volts = selectStated(
+  const volts = selectFirstNonEmpty(
     readValues(text, 'volt', /^(volts?|voltage)$/).filter((value) => !CAPACITOR_VOLTS.includes(value)),
     bareValues.filter((value) => value in NAMEPLATE_VOLTS_BY_SUPPLY),
   );
@@ -88,11 +88,11 @@ export function readMotor(text: RatedText, isNamed: boolean): MotorRatings | nul
   const bareValues = listBareValues(text.tokens);
   const statedHorsepowers = readValues(text, 'hp', /^(hp|horsepower|power)$/);
   const statedSpeeds = readValues(text, 'rpm', /^(rpm|speed)$/).filter((value) => value > 100);
-  const horsepowers = selectStated(
+  const horsepowers = selectFirstNonEmpty(
     statedHorsepowers,
     text.tokens.includes('shaft') ? [] : bareValues.filter((value) => value < 1).slice(0, 1),
   );
-  const speeds = selectStated(
+  const speeds = selectFirstNonEmpty(
     statedSpeeds,
     bareValues.filter((value) => value >= MIN_RPM && value <= MAX_SYNCHRONOUS_RPM && value % 5 === 0),
   );

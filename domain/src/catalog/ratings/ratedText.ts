@@ -74,7 +74,6 @@ export function findKeyword<Keyword extends string>(
   return (Object.keys(patterns) as Keyword[]).find((keyword) => patterns[keyword].test(line));
 }
 
-/** Returns the first of `valueLists` that is not empty. */
-export function selectStated(...valueLists: number[][]): number[] | undefined {
+export function selectFirstNonEmpty(...valueLists: number[][]): number[] | undefined {
   return valueLists.find((values) => values.length > 0);
 }

@@ -54,7 +54,7 @@ const FAN_MFD = raw`([3-6]|7\.5|10|12\.5|15)(?:\.0)?`;
 /** These run in order. They mark a unit with `#`, a dual rating with `+`, dimensions with `*` and a mixed number with `_`. */
 const REWRITES = (
   [
-    // merv8; 36,000; 36k; .5; no. 5
+    // merv8; 36,000; 36k; .5; no. 5. Before a digit, group 1 is written `$01`: `$01000` appends three zeros to it.
     [raw`([a-z]{4})(\d)`, '$1 $2'],
     [raw`(\d),(\d00(?!\d)|\d{3} ?rpm)`, '$1$2'],
     [raw`\b(\d+)k(?=\b|btu)`, '$01000'],

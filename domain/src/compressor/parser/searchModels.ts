@@ -20,9 +20,11 @@ function takesUnrelatedWord(match: Match, previous: Match, phrase: Phrase): bool
   );
 }
 
-function respectsWords(match: Match, phrase: Phrase): boolean {
+function takesOnlyRelatedWords(match: Match, phrase: Phrase): boolean {
   const { previous } = match;
-  return !previous || (!takesUnrelatedWord(match, previous, phrase) && respectsWords(previous, phrase));
+  return (
+    !previous || (!takesUnrelatedWord(match, previous, phrase) && takesOnlyRelatedWords(previous, phrase))
+  );
 }
 
 /** Beside its brand's name, the family and size of a permissive format are enough: `Highly SH356`. */
@@ -48,7 +50,7 @@ export function searchModels(
     (match) =>
       !(followsLetterPrefix && match.position.format.isPermissive) &&
       identifiesModel(match, context) &&
-      respectsWords(match, phrase),
+      takesOnlyRelatedWords(match, phrase),
   );
   return applyNamedBrands(matches, context);
 }

@@ -26,7 +26,7 @@ interface PackedRows {
   columns: { field: string; values: unknown[]; indexes: number[] }[];
 }
 
-// Validating every value would block a phone's screen, so `formatVersion` vouches for them.
+// Validating every value would block a phone's screen, so only `formatVersion` is checked.
 const packedRowsSchema = z.looseObject({ rowCount: z.int() }) as unknown as z.ZodType<PackedRows>;
 
 export const compressorSnapshotSchema = z

@@ -144,7 +144,7 @@ export function compareCapacity(
         listDutySpans(replacement, name, application),
       ) ?? [],
   );
-  // A model number's capacity on another refrigerant is too loose to stand in where the catalog has its own rows.
+  // Where the catalog rates the original, its model number's nominal capacity on another refrigerant is not used.
   const hasCatalogRating = original.some(
     (rating) => rating.application === application && rating.origin !== 'nominal',
   );

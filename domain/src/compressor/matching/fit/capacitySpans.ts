@@ -13,7 +13,7 @@ export function isPointSpan(span: CapacitySpan): boolean {
   return span.low === span.high;
 }
 
-/** Two condensing temperatures that are both assumed from rating points are no known conflict. */
+/** True when the condensing temperatures differ, unless both are only assumed from rating points. */
 function hasCondensingConflict(left: Rating, right: Rating): boolean {
   return (
     left.condensingTempF !== null &&

@@ -17,7 +17,7 @@ function listChanges(findings: readonly Finding[]): string[] {
   return uniq(compact(findings.map((finding) => finding.change)));
 }
 
-/** Drops a check whose subject a change already names. */
+/** Omits what a change already names: beside "different tubes", there is no "check tubes". */
 function listChecks(findings: readonly Finding[], changes: readonly string[]): string[] {
   const checks = uniq(compact(findings.map((finding) => finding.check)));
   return checks.filter((check) => !changes.some((change) => change.endsWith(check)));
@@ -62,7 +62,10 @@ function gradeSameModel(
   };
 }
 
-function crossesHermeticLine({ type: left }: CompressorProfile, { type: right }: CompressorProfile): boolean {
+function isOnlyOneSemiHermetic(
+  { type: left }: CompressorProfile,
+  { type: right }: CompressorProfile,
+): boolean {
   return left !== null && right !== null && (left === 'semi_hermetic') !== (right === 'semi_hermetic');
 }
 
@@ -91,7 +94,7 @@ function gradeOtherModel(
   const isSizeEstablished = basis === 'listed' || capacity?.method === 'same_condition';
   const isDoubtful =
     isSiblingApplication ||
-    crossesHermeticLine(original, candidate) ||
+    isOnlyOneSemiHermetic(original, candidate) ||
     findings.some(({ caution }) => caution);
   return {
     grade: isSizeEstablished && !isDoubtful ? 'with_changes' : 'unverified',

@@ -37,7 +37,7 @@ function createFact(
   return { field, value, label, origin, isChangeable: true, choices, ...QUESTION_TEXTS[field] };
 }
 
-function freezeFact(fact: CrossRefFact): CrossRefFact {
+function markFactReadOnly(fact: CrossRefFact): CrossRefFact {
   return {
     ...fact,
     isChangeable: false,
@@ -46,7 +46,7 @@ function freezeFact(fact: CrossRefFact): CrossRefFact {
   };
 }
 
-/** A voltage that comes in one phase only sets it, so that an earlier answer to that does not linger. */
+/** Choosing 460 V also answers three-phase, and 115 V single-phase, which replaces an earlier answer to the phase. */
 function listVoltageChoices(currentVoltage: string | null): CrossRefChoice[] {
   const voltages = uniq(compact([currentVoltage, ...STANDARD_SUPPLIES.map((supply) => supply.voltage)]));
   return voltages.sort().map((voltage) => {
@@ -108,7 +108,7 @@ function listDutyFacts(plan: SearchPlan, { duty }: Scenario): CrossRefFact[] {
 function createModulationFact({ source, supplyOptions }: SearchPlan, { original }: Scenario): CrossRefFact {
   const modulation = original.modulation ?? 'single_stage';
   return supplyOptions[0]?.original.modulation
-    ? freezeFact(
+    ? markFactReadOnly(
         createFact(
           'modulation',
           modulation,
@@ -152,7 +152,9 @@ function listCapacityFacts({ original, duty, enteredRating }: Scenario): CrossRe
     return [{ ...fact, label: `About ${fact.label}` }];
   }
   return [
-    freezeFact(createCapacityFact(rating.capacityBtuh, rating.origin === 'nominal' ? 'model' : 'catalog')),
+    markFactReadOnly(
+      createCapacityFact(rating.capacityBtuh, rating.origin === 'nominal' ? 'model' : 'catalog'),
+    ),
   ];
 }
 

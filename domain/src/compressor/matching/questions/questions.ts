@@ -76,7 +76,7 @@ function isMatchedBySizeOnly({ source, listedPairs }: SearchPlan): boolean {
   );
 }
 
-/** False when `listQuestions` asks whatever the catalog holds, so that no candidates need to be read. */
+/** False when the response will be questions that do not depend on the candidates, which then need not be read. */
 export function needsCandidates(plan: SearchPlan): boolean {
   if (plan.conflicts.length > 0) return false;
   if (plan.listedPairs.length > 0 && plan.source.frameEntries.length === 0) return true;
