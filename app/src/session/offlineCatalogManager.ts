@@ -50,7 +50,7 @@ function openCatalog(rules: LookupRules, json: string, checkedAt: number): Offli
   return {
     version: snapshot.version,
     checkedAt,
-    lookUpReplacements: (query, equipment) => rules.lookUpReplacements(catalog, query, equipment),
+    lookUpReplacements: (...inputs) => rules.lookUpReplacements(catalog, ...inputs),
   };
 }
 

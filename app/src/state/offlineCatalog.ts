@@ -9,6 +9,7 @@ export interface OfflineCatalog {
   lookUpReplacements(
     query: CrossRefQuery,
     equipment: Product | null,
+    options: { isStockUnknown: boolean },
   ): Promise<Omit<CrossRefResponse, 'originalPart'>>;
 }
 

@@ -61,7 +61,7 @@ export type CrossRefFact = z.infer<typeof crossRefFactSchema>;
 export type FactOrigin = CrossRefFact['origin'];
 
 export const cautionSchema = z.object({
-  kind: z.enum(['heat_pump', 'clearance', 'modulation']),
+  kind: z.enum(['heat_pump', 'clearance', 'modulation', 'discontinued']),
   /** One short line, such as "No heat-pump rating on file". */
   text: z.string(),
 });

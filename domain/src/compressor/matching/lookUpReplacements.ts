@@ -1,5 +1,6 @@
 import { uniqBy } from 'es-toolkit';
 import type { CrossRefQuery } from '../../schemas';
+import type { CatalogEntry } from './attributes/profile';
 import type { CompressorCatalog, ModelCandidate } from './catalog/compressorCatalog';
 import { type CrossRefResult, EMPTY_RESULT, resolveCrossReference } from './crossReference';
 import { listSizeFilters, SIZE_SEARCH_RANGES } from './fit/nearestSizes';
@@ -22,10 +23,15 @@ interface Lookup {
   catalog: CompressorCatalog;
   query: CrossRefQuery;
   equipment: EquipmentSpecs | null;
+  isStockUnknown: boolean;
+}
+
+function offerIfDiscontinued(entry: CatalogEntry): CatalogEntry {
+  return entry.isOffered ? entry : { ...entry, isOffered: true, mayBeSoldOut: true };
 }
 
 async function matchSource(
-  { catalog, query, equipment }: Lookup,
+  { catalog, query, equipment, isStockUnknown }: Lookup,
   identification: IdentifiedSource,
 ): Promise<CrossRefResult> {
   const plan = planSearch(identification, query, equipment);
@@ -35,14 +41,15 @@ async function matchSource(
     ...plan.source.frameEntries,
     ...(needsCandidates(plan) ? await catalog.findCandidates(buildCandidateFilter(plan, scenarios)) : []),
   ];
-  let result = resolveCrossReference(plan, candidates, scenarioGroups);
+  const resolveEntries = (entries: CatalogEntry[]): CrossRefResult =>
+    resolveCrossReference(plan, isStockUnknown ? entries.map(offerIfDiscontinued) : entries, scenarioGroups);
+  let result = resolveEntries(candidates);
   if (result.questions.length > 0 || result.matchCount > 0 || scenarios.length > 1) return result;
   for (const searchRange of SIZE_SEARCH_RANGES) {
     const otherSizes = await catalog.findNearestSizes(
       scenarios.flatMap((scenario) => listSizeFilters(scenario, searchRange)),
     );
-    const entries = uniqBy([...candidates, ...otherSizes], (entry) => entry.productId);
-    result = resolveCrossReference(plan, entries, scenarioGroups);
+    result = resolveEntries(uniqBy([...candidates, ...otherSizes], (entry) => entry.productId));
     if (result.excluded.length > 0) break;
   }
   return result;
@@ -70,14 +77,18 @@ async function findResult(lookup: Lookup): Promise<CrossRefResult> {
   return { ...EMPTY_RESULT, status: 'not_found', questions, facts, noMatchReason: NOT_FOUND_REASON };
 }
 
-/** Answers `query` from `catalog`. `equipment` is the equipment model of `query.equipmentId`. */
+/**
+ * Answers `query` from `catalog`. `equipment` is the equipment model of `query.equipmentId`. With `isStockUnknown`, as
+ * for a guest without signal, discontinued products are offered too: last, and with a caution.
+ */
 export async function lookUpReplacements(
   catalog: CompressorCatalog,
   query: CrossRefQuery,
   equipment: EquipmentSpecs | null,
+  { isStockUnknown = false }: { isStockUnknown?: boolean } = {},
 ): Promise<CrossRefResult> {
   return {
-    ...(await findResult({ catalog, query, equipment })),
+    ...(await findResult({ catalog, query, equipment, isStockUnknown })),
     equipmentModelNo: equipment?.partNo ?? null,
   };
 }

@@ -5,6 +5,7 @@ import type {
   CrossRefResponse,
 } from '@coilside/domain';
 import { skipToken, useQuery } from '@tanstack/react-query';
+import { isEqual } from 'es-toolkit';
 import { useEffect, useMemo } from 'react';
 import { useEquipment } from '../../../api/crossref';
 import { useRuntime } from '../../../context/RuntimeContext';
@@ -38,16 +39,28 @@ function addAvailability(
   return { ...match, offers: offers?.[productId], priceCents: priceCents[productId], inventory };
 }
 
-/** Answers `request` from the catalog on the device, with the same rules as the server. */
-export function useDeviceLookup(request: CrossRefQuery | null): DeviceLookup {
+/**
+ * Answers `request` from the catalog on the device, with the same rules as the server. If neither the server nor saved
+ * counts can say which discontinued compressors are left, it lists all that fit.
+ */
+export function useDeviceLookup(request: CrossRefQuery | null, isServerUnreachable = false): DeviceLookup {
   const { offlineCatalog } = useRuntime();
   const { isLoaded, catalog, availability: savedAvailability } = useOfflineCatalogStore();
   const viewerScope = useSessionStore(selectViewerScope);
   const { equipment, isLoading: isEquipmentLoading } = useEquipment(request?.equipmentId);
   const isReady = isLoaded && !isEquipmentLoading;
+  const availability = savedAvailability?.viewerScope === viewerScope ? savedAvailability : null;
+  const isStockUnknown = isServerUnreachable && !availability;
+  const lookupKey = [catalog?.version, request, equipment?.id];
   const { data, isLoading } = useQuery({
-    queryKey: ['deviceLookup', catalog?.version, request, equipment?.id],
-    queryFn: isReady && catalog && request ? () => catalog.lookUpReplacements(request, equipment) : skipToken,
+    queryKey: ['deviceLookup', lookupKey, isStockUnknown],
+    queryFn:
+      isReady && catalog && request
+        ? () => catalog.lookUpReplacements(request, equipment, { isStockUnknown })
+        : skipToken,
+    // The rows stay on screen while only `isStockUnknown` changes.
+    placeholderData: (previousData, previousQuery) =>
+      isEqual(previousQuery?.queryKey[1], lookupKey) ? previousData : undefined,
     staleTime: Infinity,
     gcTime: 60_000,
     meta: { isShared: true, isPersisted: false },
@@ -57,7 +70,6 @@ export function useDeviceLookup(request: CrossRefQuery | null): DeviceLookup {
 
   const result = useMemo(() => {
     if (!data || !catalog) return null;
-    const availability = savedAvailability?.viewerScope === viewerScope ? savedAvailability : null;
     const matches = data.matches.map((match) =>
       availability ? addAvailability(match, availability) : match,
     );
@@ -66,6 +78,6 @@ export function useDeviceLookup(request: CrossRefQuery | null): DeviceLookup {
       matchesSavedAt: catalog.checkedAt,
       stockSavedAt: availability && Date.parse(availability.readAt),
     };
-  }, [catalog, data, savedAvailability, viewerScope]);
+  }, [catalog, data, availability]);
   return { result, isLoading: !isReady || isLoading };
 }

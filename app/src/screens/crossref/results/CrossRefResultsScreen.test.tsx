@@ -1,9 +1,11 @@
-import { selectMatchPage } from '@coilside/domain/lookup';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { packSnapshot, selectMatchPage } from '@coilside/domain/lookup';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 import { createEntry, lookUpReplacements } from '../../../../../domain/test/compressorFixtures';
+import { FakeResponse } from '../../../../test/FakeApi';
 import { createUser } from '../../../../test/fixtures';
 import { renderRoute } from '../../../../test/renderWithProviders';
+import { createDeferred, createTestDevice } from '../../../../test/testDevice';
 import { CrossRefResultsScreen } from './CrossRefResultsScreen';
 
 const MODEL = 'ZP31K5E-PFV';
@@ -50,4 +52,29 @@ it('starts with the stocked match, and loads the next page only when rows need i
   fireEvent.press(await screen.findByText('Show 1 more'));
   await waitFor(() => expect(listPartNumbers()).toEqual([34, ...range(10, 34)]));
   expect(screen.queryByText(/^Show \d+ more/)).toBeNull();
+});
+
+it('adds a discontinued compressor last for a guest, once the server has failed to answer', async () => {
+  const serverResponse = createDeferred();
+  const device = createTestDevice({ responses: { 'GET /crossref': () => serverResponse.promise } });
+  const snapshot = packSnapshot({
+    entries: [createEntry(MODEL, { partNo: 'P1', isOffered: false }), createEntry(MODEL, { partNo: 'P2' })],
+    unindexedEntries: [],
+    ratedModels: [],
+    numbers: [],
+    pairs: [],
+  });
+  const { snapshotStorage } = device.services;
+  await snapshotStorage.replaceText('compressorCatalog', JSON.stringify({ ...snapshot, version: 'v1' }));
+  await snapshotStorage.replaceText('compressorCatalogCheckedAt', String(Date.now()));
+  await renderRoute('CrossRefResults', {
+    screens: { CrossRefResults: CrossRefResultsScreen },
+    params: { model: MODEL },
+    device,
+  });
+  await waitFor(() => expect(listPartNumbers()).toEqual([2]));
+
+  await act(async () => serverResponse.resolve(new FakeResponse(503)));
+  expect(await screen.findByText('Discontinued: ask if one is left')).toBeOnTheScreen();
+  expect(listPartNumbers()).toEqual([2, 1]);
 });

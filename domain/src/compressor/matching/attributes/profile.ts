@@ -77,6 +77,8 @@ export interface CatalogEntry {
   partNo: string;
   /** False for a discontinued product that no store has. */
   isOffered: boolean;
+  /** True for a discontinued product that is offered although its stock is unknown. */
+  mayBeSoldOut?: boolean;
   profile: CompressorProfile;
 }
 

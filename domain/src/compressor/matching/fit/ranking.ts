@@ -20,13 +20,12 @@ function listCautions(
   { entry, basis }: Offer,
   findings: readonly Finding[],
 ): Caution[] {
-  return [
-    ...compact(findings.map((finding) => finding.caution)),
+  return compact<Caution | false | undefined>([
+    entry.mayBeSoldOut && { kind: 'discontinued', text: 'Discontinued: ask if one is left' },
+    ...findings.map((finding) => finding.caution),
     ...(basis === 'same_model' ? [] : listHeatPumpCautions(entry.profile, duty)),
-    ...(original.model || original.modulation
-      ? []
-      : [{ kind: 'modulation', text: 'For single-stage systems only' } as const]),
-  ];
+    !original.model && !original.modulation && { kind: 'modulation', text: 'For single-stage systems only' },
+  ]);
 }
 
 function createMatch(
@@ -96,6 +95,7 @@ export function rankOffers(
     const capacityGapPercent = Math.abs(offer.capacity?.differencePercent ?? 0);
     return {
       match,
+      mayBeSoldOut: offer.entry.mayBeSoldOut ?? false,
       isNoWarrantyChoice: !match.isWarrantyChoice,
       isUnverified: grading.grade === 'unverified',
       isOtherSuffix: !isIdenticalModel(original, offer.entry.profile),
@@ -113,6 +113,7 @@ export function rankOffers(
     };
   });
   return sortBy(gradedOffers, [
+    'mayBeSoldOut',
     'isNoWarrantyChoice',
     'isUnverified',
     'isOtherSuffix',
