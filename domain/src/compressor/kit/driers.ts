@@ -4,14 +4,7 @@ import { findMainRating } from '../matching/attributes/ratings';
 import { getFlammabilityClass } from '../matching/attributes/refrigerantGroups';
 import { readSpec } from '../matching/attributes/specs';
 import { type Drier, type Fitting, formatFitting, readDrier, readFitting } from './readDrier';
-import {
-  createPartChoice,
-  createPartReader,
-  createSlotPlan,
-  type KitJob,
-  type OptionPlan,
-  type SlotPlan,
-} from './slotPlan';
+import { createPartReader, createSlotPlan, type KitJob, type OptionPlan, type SlotPlan } from './slotPlan';
 
 const DRIER_SLOTS = {
   liquid_line_drier: {

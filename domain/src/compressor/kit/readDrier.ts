@@ -1,6 +1,6 @@
 import { compact } from 'es-toolkit';
 import { formatTubeSize, normalizeConnection, parseInches } from '../matching/attributes/measurements';
-import { readNumbers, readRefrigerants, readSpec } from '../matching/attributes/specs';
+import { readRefrigerants, readSpec } from '../matching/attributes/specs';
 import { readStatedFacts } from '../matching/source/statedFacts';
 import type { KitPart } from './slotPlan';
 
