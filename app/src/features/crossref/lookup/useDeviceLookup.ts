@@ -11,6 +11,7 @@ import { useEquipment } from '../../../api/crossref';
 import { useRuntime } from '../../../context/RuntimeContext';
 import { useOfflineCatalogStore } from '../../../state/offlineCatalog';
 import { selectViewerScope, useSessionStore } from '../../../state/session';
+import { useIsOnline } from '../../query/useIsOnline';
 
 /** The age of a result that the server has not confirmed, in epoch milliseconds. */
 export interface SavedTimes {
@@ -43,14 +44,15 @@ function addAvailability(
  * Answers `request` from the catalog on the device, with the same rules as the server. If neither the server nor saved
  * counts can say which discontinued compressors are left, it lists all that fit.
  */
-export function useDeviceLookup(request: CrossRefQuery | null, isServerUnreachable = false): DeviceLookup {
+export function useDeviceLookup(request: CrossRefQuery | null, hasServerFailed = false): DeviceLookup {
   const { offlineCatalog } = useRuntime();
   const { isLoaded, catalog, availability: savedAvailability } = useOfflineCatalogStore();
   const viewerScope = useSessionStore(selectViewerScope);
   const { equipment, isLoading: isEquipmentLoading } = useEquipment(request?.equipmentId);
   const isReady = isLoaded && !isEquipmentLoading;
   const availability = savedAvailability?.viewerScope === viewerScope ? savedAvailability : null;
-  const isStockUnknown = isServerUnreachable && !availability;
+  const isOnline = useIsOnline();
+  const isStockUnknown = (!isOnline || hasServerFailed) && !availability;
   const lookupKey = [catalog?.version, request, equipment?.id];
   const { data, isLoading } = useQuery({
     queryKey: ['deviceLookup', lookupKey, isStockUnknown],

@@ -46,10 +46,10 @@ export function useLookup(params: CrossRefParams): Lookup {
   const [mountedAt] = useState(Date.now);
   const isFromEarlierVisit = mountedAt - dataUpdatedAt > MAX_CURRENT_AGE_MS;
   const isCurrent = useCacheNotice(query) === null && data !== undefined && !isFromEarlierVisit;
-  const isServerUnreachable = !isOnline || query.errorUpdateCount > 0;
+  const hasServerFailed = query.errorUpdateCount > 0;
   const { result: deviceResult, isLoading: isDeviceLoading } = useDeviceLookup(
     isCurrent ? null : request,
-    isServerUnreachable,
+    hasServerFailed,
   );
   const lookup = { request, query, claim, response: data, savedStatus: null, isLoading: false };
   if (isCurrent || !request) return lookup;
@@ -60,7 +60,8 @@ export function useLookup(params: CrossRefParams): Lookup {
     hasTradeAccess &&
     deviceResult?.stockSavedAt === null &&
     deviceResult.response.matchCount > 1 &&
-    !isServerUnreachable;
+    isOnline &&
+    !hasServerFailed;
   if (deviceResult && !isAwaitingStock) {
     const { response, ...savedTimes } = deviceResult;
     const deviceSavedAt = hasTradeAccess ? (savedTimes.stockSavedAt ?? 0) : savedTimes.matchesSavedAt;
