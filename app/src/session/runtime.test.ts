@@ -68,10 +68,16 @@ describe('after a 401', () => {
     expect(getLookupKinds()).toEqual(['part', 'serial']);
   });
 
-  it('clears the cart and hides the lookups for a different user', async () => {
+  it.each([
+    ['a different user', { id: '2' }],
+    [
+      'a user who got the same id after a restore',
+      { email: 'sam@example.com', createdAt: '2026-02-01T12:00:00.000Z' },
+    ],
+  ])('clears the cart and hides the lookups for %s', async (_description, userFields) => {
     await startSignedIn(responses);
     await getOrders();
-    await runtime.session.signIn({ token: 'new', user: createUser({ id: '2' }) });
+    await runtime.session.signIn({ token: 'new', user: createUser(userFields) });
     expect(useCartStore.getState().lines).toEqual([]);
     expect(getLookupKinds()).toEqual([]);
   });

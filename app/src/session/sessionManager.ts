@@ -7,7 +7,7 @@ import { deletePerUserData } from '../state/createPerUserStore';
 import { clearAccountData, clearDeviceData, clearUserData, reportWriteFailure } from '../state/deviceData';
 import { subscribeToExternalWrites } from '../state/externalWrites';
 import { applyServerPreferences, limitGuestPreferences } from '../state/preferences';
-import { getViewerScope, useSessionStore } from '../state/session';
+import { getViewerScope, isSameUser, useSessionStore } from '../state/session';
 
 const SESSION_TOKEN_KEY = 'coilside.token';
 const SIGNED_OUT_TOKEN_KEY = 'coilside.signedOutToken';
@@ -52,7 +52,7 @@ export function createSessionManager(
 
   function applyUser(user: User): void {
     const { owner } = useSessionStore.getState();
-    if (owner && owner.id !== user.id) clearUserData();
+    if (owner && !isSameUser(owner, user)) clearUserData();
     applyServerPreferences(user);
     setUser(user, pick(user, ['id', 'email']));
   }
@@ -134,7 +134,7 @@ export function createSessionManager(
         .catch(() => reportWriteFailure('your sign-in'));
       token = session.token;
       // After an expiry, the unsynced changes are this user's own.
-      if (useSessionStore.getState().owner?.id !== session.user.id) limitGuestPreferences(session);
+      if (!isSameUser(useSessionStore.getState().owner, session.user)) limitGuestPreferences(session);
       applyUser(session.user);
     },
     expireSession,

@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useAuth } from '../context/useAuth';
 import { useAppNavigation } from '../navigation/useAppNavigation';
-import { selectIsSessionExpired, useSessionStore } from '../state/session';
+import { isSameUser, selectIsSessionExpired, useSessionStore } from '../state/session';
 
 const PENDING_REFRESH_INTERVAL_MS = 5_000;
 const REFRESH_INTERVAL_MS = 5 * 60_000;
@@ -30,7 +30,7 @@ export function useSessionRefresh(): void {
     () =>
       useSessionStore.subscribe((state, previousState) => {
         if (previousState.user && selectIsSessionExpired(state)) navigation.navigate('SignIn');
-        if (previousState.owner && previousState.owner.id !== state.owner?.id) {
+        if (previousState.owner && !isSameUser(previousState.owner, state.owner)) {
           const tabsRoute = {
             name: 'Tabs' as const,
             state: { routes: [{ name: state.user ? 'Home' : 'More' }] },

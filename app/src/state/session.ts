@@ -37,13 +37,18 @@ export function getViewerScope(): string {
   return selectViewerScope(useSessionStore.getState());
 }
 
+/** The id alone is not enough: a restored database gives it to another person. */
+export function isSameUser(first: SessionState['owner'], second: SessionState['owner']): boolean {
+  return first?.id === second?.id && first?.email === second?.email;
+}
+
 export function selectIsSessionExpired({ user, owner }: SessionState): boolean {
   return user === null && owner !== null;
 }
 
 export const GUEST_KEY = 'guest';
 
-/** Names the owner of per-user data. The id alone is not enough: a restored database gives it to another person. */
+/** Names the owner of per-user data. It outlasts a sign-out, so the creation time stands in for the email. */
 export function selectUserKey({ user }: SessionState): string {
   return user ? `${user.id}-${Date.parse(user.createdAt)}` : GUEST_KEY;
 }
