@@ -1,5 +1,6 @@
 import { describeUnsavedInput, type Order, subtractOrderedLines } from '@coilside/domain';
 import { EMPTY_CART, useCartStore } from './cart';
+import { omitOrderedNotes } from './generatedNotes';
 
 /** The idempotency key is not in storage, so a restart could lead to a second order. */
 export class CartWriteError extends Error {
@@ -28,9 +29,10 @@ export function completeCartRequest(idempotencyKey: string, order: Order): void 
   const cart = useCartStore.getState();
   if (cart.idempotencyKey !== idempotencyKey) return;
   const lines = subtractOrderedLines(cart.lines, order.lines);
+  const note = omitOrderedNotes(cart.note, order.note);
   const descriptions = describeUnsavedInput(cart, order);
   useCartStore.setState({
-    ...(lines.length > 0 ? { lines, kits: [], idempotencyKey: null, unconfirmedAt: null } : EMPTY_CART),
+    ...(lines.length > 0 ? { lines, note, kits: [], idempotencyKey: null, unconfirmedAt: null } : EMPTY_CART),
     unsentChanges: descriptions.length > 0 ? { orderId: order.id, descriptions } : null,
   });
 }

@@ -55,3 +55,11 @@ it('removes each quantity from the cart once, when a saved version has it', () =
   completeCartTransfer(createSavedOrder({ 10: 4, 11: 1 }));
   expect(useCartStore.getState()).toEqual(EMPTY_CART);
 });
+
+it('leaves a part that was added meanwhile without the requests that the order took', () => {
+  resetCart({ lines: CART_LINES.slice(0, 1), note: 'Side door\nPlease add: contactor.' });
+  const { note } = transferTo(createOrder());
+  useCartStore.setState({ lines: CART_LINES });
+  completeCartTransfer({ ...createSavedOrder({ 10: 3 }), note });
+  expect(useCartStore.getState()).toMatchObject({ lines: [{ product: contactor }], note: 'Side door' });
+});

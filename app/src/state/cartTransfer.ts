@@ -8,6 +8,7 @@ import {
 import { compact } from 'es-toolkit';
 import { resetCart, useCartStore } from './cart';
 import type { CartLimit } from './cartKits';
+import { omitOrderedNotes } from './generatedNotes';
 
 function getOrderedQty(order: Order, productId: string): number {
   return order.lines.find((line) => line.productId === productId)?.qty ?? 0;
@@ -45,7 +46,7 @@ export function startCartTransfer(order: Order, input: OrderInput): OrderInput |
 
 /** Takes out of the cart what `order` has gained since the transfer started. Call it with every version of `order`. */
 export function completeCartTransfer(order: Order): void {
-  const { transfer, lines: cartLines } = useCartStore.getState();
+  const { transfer, lines: cartLines, note: cartNote } = useCartStore.getState();
   if (transfer?.orderId !== order.id) return;
   const gains = transfer.orderedLines.map(({ productId, qty: previousQty }) => ({
     productId,
@@ -59,5 +60,6 @@ export function completeCartTransfer(order: Order): void {
     productId,
     qty: previousQty + qty,
   }));
-  useCartStore.setState({ lines, transfer: { ...transfer, orderedLines } });
+  const note = omitOrderedNotes(cartNote, order.note);
+  useCartStore.setState({ lines, note, transfer: { ...transfer, orderedLines } });
 }

@@ -102,3 +102,10 @@ it('subtracts the order once when a lookup races a retry', async () => {
   expect(await lookup).toBeUndefined();
   expect(useCartStore.getState().lines).toMatchObject([{ qty: 3 }]);
 });
+
+it('keeps a part that was added after the request without the generated notes of the order', async () => {
+  const noteLines = ['Side door', 'Compressor under warranty: serial AB1234CD.', 'Please add: contactor.'];
+  addLines([{ product: contactor, qty: 1 }], { noteLines });
+  await sendWithResponse(createOrder({ note: noteLines.join('\n') }));
+  expect(useCartStore.getState()).toMatchObject({ lines: [{ product: contactor }], note: 'Side door' });
+});
