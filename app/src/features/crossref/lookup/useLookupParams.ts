@@ -36,7 +36,9 @@ const EMPTY_PARAMS: RouteParams = {};
 export function useLookupParams(routeParams = EMPTY_PARAMS, { restoresAnswers = false } = {}): LookupParams {
   const navigation = useNavigation<{ replaceParams(params: RouteParams): void }>();
   const isFocused = useIsFocused();
-  const draft = useDraft('answers', getLookupKey(routeParams));
+  const storedDraft = useDraft('answers', getLookupKey(routeParams));
+  // A part that was opened outside a lookup has no plate, so its key equals that of a search by specs.
+  const draft = routeParams.model || routeParams.capacityBtuh ? storedDraft : undefined;
   const [initialDraft] = useState(() => ({
     savedAt: draft?.savedAt,
     isRestored: restoresAnswers && isEqual(pickAnswers(routeParams), {}) && !isEqual(draft?.value ?? {}, {}),
