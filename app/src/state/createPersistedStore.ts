@@ -25,7 +25,7 @@ export interface PersistedStoreOptions<State> {
   clearUserData?: (state: State) => Partial<State>;
   /** Returns the changes to apply when the user, role or approved account changes, or the session expires. */
   clearAccountData?: (state: State) => Partial<State>;
-  /** Exempts the store from the deletion of one user's account. `createPerUserStore` sets it. */
+  /** Exempts the store from the deletion of one user's account. */
   holdsOtherUsersData?: boolean;
 }
 

@@ -32,6 +32,7 @@ export const usePickupStore = createPersistedStore<{ pickups: PendingPickup[] }>
   version: 1,
   initialState: { pickups: [] },
   fieldSchemas: { pickups: createRecordListSchema(pendingPickupSchema) },
+  holdsOtherUsersData: true,
 });
 
 /** Returns the signed-in user's pending pickups. */
