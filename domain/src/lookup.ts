@@ -9,6 +9,7 @@ export * from './compressor';
 export * from './compressor/kit/partCategory';
 export * from './compressor/kit/planKit';
 export type { CapacityMap } from './compressor/matching/attributes/capacityMap';
+export * from './compressor/matching/attributes/commonSizes';
 export { buildCompressorProfile } from './compressor/matching/attributes/profile';
 export type { CatalogRating } from './compressor/matching/attributes/ratings';
 export * from './compressor/matching/catalog/compressorCatalog';
@@ -22,6 +23,7 @@ export {
   packSnapshot,
 } from './compressor/matching/catalog/snapshot';
 export type { CrossRefResult } from './compressor/matching/crossReference';
+export { GRADE_ORDER } from './compressor/matching/fit/ranking';
 export * from './compressor/matching/gradeReplacement';
 export * from './compressor/matching/importChecks';
 export * from './compressor/matching/lookUpReplacements';

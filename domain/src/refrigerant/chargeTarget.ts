@@ -4,6 +4,10 @@ import { INPUT_QUANTITIES, TARGET_FIELDS, type TargetField } from './calculation
 import { OUTDOOR_RANGE_F, TARGET_SUPERHEAT_TABLE, WET_BULB_RANGE_F } from './targetSuperheatTable';
 import { convertInputRange, convertQuantity, type InputRange } from './units';
 
+/** The calculation by which a system with each metering device is charged. */
+export const CHARGING_MODES = { unspecified: null, fixedOrifice: 'superheat', txv: 'subcooling' } as const;
+export type MeteringDevice = keyof typeof CHARGING_MODES;
+
 /** With less superheat, liquid can reach the compressor. */
 export const MIN_SAFE_SUPERHEAT_F = 5;
 const SUPERHEAT_TOLERANCE_F = 5;

@@ -1,3 +1,4 @@
+import { CHARGING_MODES, type MeteringDevice } from '@coilside/domain/refrigerant';
 import { formatElevation } from '@coilside/domain';
 import { memo, type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -11,13 +12,7 @@ import { ElevationSheet } from './elevation/ElevationSheet';
 import { useElevation } from './elevation/useElevation';
 import { MeasurementFields } from './form/MeasurementFields';
 import { SaveReadingButton } from './SaveReadingButton';
-import {
-  type CalculatorMode,
-  CHARGING_MODES,
-  type LookupDirection,
-  type MeteringDevice,
-  useCalculator,
-} from './useCalculator';
+import { type CalculatorMode, type LookupDirection, useCalculator } from './useCalculator';
 
 const MODE_OPTIONS: Option<CalculatorMode>[] = [
   { value: 'pt', label: 'P/T' },

@@ -1,5 +1,10 @@
 import type { CalculationKind, Reading, RefrigerantName } from '@coilside/domain';
-import { type Calculation, evaluateCalculation } from '@coilside/domain/refrigerant';
+import {
+  type Calculation,
+  CHARGING_MODES,
+  evaluateCalculation,
+  type MeteringDevice,
+} from '@coilside/domain/refrigerant';
 import { pick } from 'es-toolkit';
 import { useState } from 'react';
 import { useDefaultRefrigerant } from '../../features/refrigerants/useDefaultRefrigerant';
@@ -10,9 +15,6 @@ import { listInputFields } from './form/listInputFields';
 
 export type CalculatorMode = Reading['mode'];
 export type LookupDirection = Exclude<CalculationKind, CalculatorMode>;
-export type MeteringDevice = 'unspecified' | 'fixedOrifice' | 'txv';
-
-export const CHARGING_MODES = { unspecified: null, fixedOrifice: 'superheat', txv: 'subcooling' } as const;
 
 interface Calculator {
   mode: CalculatorMode;

@@ -1,7 +1,8 @@
 import { measurementsSchema } from '@coilside/domain';
+import { TUBE_SIZES_IN } from '@coilside/domain/lookup';
 import { type ReactElement, useState } from 'react';
 import { AppText, BottomSheet, Button, ChipGroup, FieldMessage, NumberField } from '../../../components';
-import { type Measurement, TUBE_SIZES_IN } from './measurements';
+import type { Measurement } from './measurements';
 
 interface MeasurementSheetProps {
   measurement: Measurement;
@@ -12,7 +13,7 @@ interface MeasurementSheetProps {
 
 function TubeSizeSheet({ measurement, value, onChange, onClose }: MeasurementSheetProps): ReactElement {
   const { label, hint, formatValue } = measurement;
-  const options = TUBE_SIZES_IN.map((size) => ({ value: size, label: formatValue(size) }));
+  const options = TUBE_SIZES_IN.map(String).map((size) => ({ value: size, label: formatValue(size) }));
   return (
     <BottomSheet visible title={label} onClose={onClose}>
       <AppText color="textSupporting">{hint}</AppText>

@@ -1,5 +1,10 @@
 import type { Measurements } from '@coilside/domain';
-import { formatTubeSize } from '@coilside/domain/lookup';
+import {
+  formatTubeSize,
+  listCommonCapacitorSizes,
+  listCommonMounts,
+  listCommonTubeSizes,
+} from '@coilside/domain/lookup';
 import type { CrossRefParams } from '../../../navigation/routes';
 
 export type MeasurementName = keyof Measurements;
@@ -16,20 +21,6 @@ export interface Measurement {
   listPresets(capacityBtuh: number): string[];
 }
 
-/** Outside diameters of refrigeration tube, in inches. */
-export const TUBE_SIZES_IN = [3, 4, 5, 6, 8, 10, 12, 14, 18, 22, 26, 34, 42, 50].map((sixteenths) =>
-  String(sixteenths / 16),
-);
-const PRESET_COUNT = 3;
-
-/** The smallest tubes that compressors of up to `maxBtuh` commonly have, in inches. */
-const COMMON_TUBES = [
-  { maxBtuh: 5_000, suctionIn: 1 / 4, dischargeIn: 3 / 16 },
-  { maxBtuh: 15_000, suctionIn: 1 / 2, dischargeIn: 5 / 16 },
-  { maxBtuh: 70_000, suctionIn: 5 / 8, dischargeIn: 3 / 8 },
-  { maxBtuh: Infinity, suctionIn: 9 / 8, dischargeIn: 3 / 4 },
-];
-
 function createTubeMeasurement(
   name: 'suctionIn' | 'dischargeIn',
   letter: string,
@@ -42,10 +33,7 @@ function createTubeMeasurement(
     hint: 'Outside of the tube, inches',
     unit: 'in',
     formatValue: (value) => formatTubeSize(Number(value)),
-    listPresets(capacityBtuh) {
-      const smallestSize = COMMON_TUBES.find(({ maxBtuh }) => capacityBtuh <= maxBtuh)?.[name] ?? 0;
-      return TUBE_SIZES_IN.filter((size) => Number(size) >= smallestSize).slice(0, PRESET_COUNT);
-    },
+    listPresets: (capacityBtuh) => listCommonTubeSizes(name, capacityBtuh).map(String),
   };
 }
 
@@ -68,10 +56,7 @@ export const MEASUREMENTS: [Measurement, ...Measurement[]] = [
     hint: 'Run capacitor, HERM side, µF',
     unit: 'µF',
     formatValue: (value) => `${value} µF`,
-    listPresets(capacityBtuh) {
-      if (capacityBtuh < 18_000) return ['15', '25', '30'];
-      return capacityBtuh < 40_000 ? ['35', '40', '45'] : ['60', '70', '80'];
-    },
+    listPresets: (capacityBtuh) => listCommonCapacitorSizes(capacityBtuh).map(String),
   },
   {
     name: 'mountIn',
@@ -80,7 +65,7 @@ export const MEASUREMENTS: [Measurement, ...Measurement[]] = [
     hint: 'Center to center, inches',
     unit: 'in',
     formatValue: (value) => `${value.replace('x', ' × ')} in`,
-    listPresets: (capacityBtuh) => (capacityBtuh <= 5_000 ? ['6.5x4', '8x4.8'] : ['7.5x7.5', '8x4.8']),
+    listPresets: listCommonMounts,
   },
   {
     name: 'clearanceIn',
