@@ -20,7 +20,7 @@ export function PlatformMap({
   highlightedStoreId,
   position,
   framedPoints,
-  bottomInset = 0,
+  bottomInset,
   onSelectStore,
   layout,
 }: PlatformMapProps): ReactElement {
@@ -32,7 +32,6 @@ export function PlatformMap({
     () => layout && calculateCamera(region, layout.width, layout.height - bottomInset),
     [region, layout, bottomInset],
   );
-  const isInteractive = onSelectStore !== undefined;
 
   useEffect(() => {
     if (!isReady) return;
@@ -56,8 +55,6 @@ export function PlatformMap({
       moveOnMarkerPress={false}
       pitchEnabled={false}
       rotateEnabled={false}
-      scrollEnabled={isInteractive}
-      zoomEnabled={isInteractive}
       onMapReady={() => setIsReady(true)}
     >
       {stores.map(({ id, name, lat, lng }) => (
@@ -67,7 +64,7 @@ export function PlatformMap({
           title={name}
           titleVisibility="adaptive"
           pinColor={id === highlightedStoreId ? LOGO_COLORS.orange : LOGO_COLORS.navy}
-          onPress={() => onSelectStore?.(id)}
+          onPress={() => onSelectStore(id)}
         />
       ))}
     </MapView>

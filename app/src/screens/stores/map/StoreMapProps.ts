@@ -9,7 +9,6 @@ export interface StoreMapProps {
   /** At least one point. The map moves to show them all whenever this array's identity changes. */
   framedPoints: readonly Coordinates[];
   /** The height at the bottom edge that other content covers. */
-  bottomInset?: number;
-  /** Without it the map is a static picture. */
-  onSelectStore?: (storeId: string) => void;
+  bottomInset: number;
+  onSelectStore: (storeId: string) => void;
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Svg, { Circle, Path, Text } from 'react-native-svg';
 import { Touchable } from '../../../../components';
 import { CONTROL_HEIGHT, FONT_FAMILY, RADIUS, TYPOGRAPHY } from '../../../../constants/theme';
@@ -13,7 +13,7 @@ const TARGET_SIZE = CONTROL_HEIGHT.small;
 interface MapPinProps {
   marker: StoreMarker;
   isHighlighted: boolean;
-  onPress?: () => void;
+  onPress: () => void;
 }
 
 export function MapPin({
@@ -25,38 +25,34 @@ export function MapPin({
   const { x, y } = getBoxCenter(box);
   const style = [styles.target, { left: x - TARGET_SIZE / 2, top: y - TARGET_SIZE / 2 }];
   const isCluster = mergedStores.length > 0;
-  const pin = (
-    <Svg aria-hidden {...PIN_SIZE}>
-      <Path
-        d={PIN_PATH}
-        fill={isHighlighted ? colors.accent : colors.selected}
-        stroke={colors.surface}
-        strokeWidth={1.5}
-      />
-      {isCluster ? (
-        <Text
-          x={13}
-          y={17.5}
-          textAnchor="middle"
-          fontFamily={FONT_FAMILY.extraBold}
-          fontSize={TYPOGRAPHY.bodySmall.fontSize}
-          fill={isHighlighted ? colors.onAccent : colors.onSelected}
-        >
-          {mergedStores.length + 1}
-        </Text>
-      ) : (
-        <Circle cx={13} cy={12.5} r={4.5} fill={colors.onSelected} />
-      )}
-    </Svg>
-  );
-  if (!onPress) return <View style={style}>{pin}</View>;
   return (
     <Touchable
       aria-label={`Map pin: ${store.name}${isCluster ? ` and ${mergedStores.length} more` : ''}`}
       onPress={onPress}
       style={style}
     >
-      {pin}
+      <Svg aria-hidden {...PIN_SIZE}>
+        <Path
+          d={PIN_PATH}
+          fill={isHighlighted ? colors.accent : colors.selected}
+          stroke={colors.surface}
+          strokeWidth={1.5}
+        />
+        {isCluster ? (
+          <Text
+            x={13}
+            y={17.5}
+            textAnchor="middle"
+            fontFamily={FONT_FAMILY.extraBold}
+            fontSize={TYPOGRAPHY.bodySmall.fontSize}
+            fill={isHighlighted ? colors.onAccent : colors.onSelected}
+          >
+            {mergedStores.length + 1}
+          </Text>
+        ) : (
+          <Circle cx={13} cy={12.5} r={4.5} fill={colors.onSelected} />
+        )}
+      </Svg>
     </Touchable>
   );
 }

@@ -48,7 +48,7 @@ function MapContent({
   highlightedStoreId,
   position,
   framedPoints,
-  bottomInset = 0,
+  bottomInset,
   onSelectStore,
   size,
 }: StoreMapProps & { size: Size }): ReactElement {
@@ -80,7 +80,7 @@ function MapContent({
     [
       ...markers.map(({ box }) => box),
       ...(positionPoint ? [createCenteredBox(positionPoint, POSITION_DOT_SIZE)] : []),
-      ...(onSelectStore ? [{ x: width - ZOOM_BUTTONS_SIZE.width, y: 0, ...ZOOM_BUTTONS_SIZE }] : []),
+      { x: width - ZOOM_BUTTONS_SIZE.width, y: 0, ...ZOOM_BUTTONS_SIZE },
       { x: 0, y: height - bottomInset - LEGEND_HEIGHT, width, height },
     ],
     size,
@@ -90,12 +90,12 @@ function MapContent({
     const clusterViewport = fitViewport([store, ...mergedStores], contentBox, MAX_SCALE);
     if (mergedStores.length > 0 && viewport.scale < clusterViewport.scale)
       updateViewport(() => clusterViewport);
-    else onSelectStore?.(store.id);
+    else onSelectStore(store.id);
   }
 
   return (
     <>
-      <View {...(onSelectStore && gestureProps)} style={[styles.map, onSelectStore && styles.gestureArea]}>
+      <View {...gestureProps} style={[styles.map, styles.gestureArea]}>
         <MapDrawing
           size={size}
           baseMap={baseMap}
@@ -108,7 +108,7 @@ function MapContent({
             key={marker.store.id}
             marker={marker}
             isHighlighted={marker.store.id === highlightedStoreId}
-            onPress={onSelectStore && (() => pressMarker(marker))}
+            onPress={() => pressMarker(marker)}
           />
         ))}
       </View>
@@ -116,12 +116,10 @@ function MapContent({
         scaleBar={selectRoundDistance(projection, center, MAX_SCALE_BAR_LENGTH)}
         bottomInset={bottomInset}
       />
-      {onSelectStore && (
-        <ZoomButtons
-          scale={viewport.scale}
-          onZoom={(factor) => updateViewport((current) => transformViewport(current, factor, center))}
-        />
-      )}
+      <ZoomButtons
+        scale={viewport.scale}
+        onZoom={(factor) => updateViewport((current) => transformViewport(current, factor, center))}
+      />
     </>
   );
 }
