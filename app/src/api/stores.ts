@@ -15,3 +15,8 @@ export function useStoresQuery(): UseQueryResult<Store[]> {
     meta: { isShared: true },
   });
 }
+
+/** Returns undefined until the stores have loaded, and for a withdrawn store. */
+export function useStoreById(storeId: string | null | undefined): Store | undefined {
+  return useStoresQuery().data?.find(({ id }) => id === storeId);
+}

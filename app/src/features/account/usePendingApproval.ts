@@ -1,4 +1,4 @@
-import { useStoresQuery } from '../../api/stores';
+import { useStoreById } from '../../api/stores';
 import type { Action } from '../../components';
 import { useAuth } from '../../context/useAuth';
 import { useCallAction } from '../stores/useCallAction';
@@ -7,7 +7,7 @@ import { useCallAction } from '../stores/useCallAction';
 export function usePendingApproval(): { title: string; callAction: Action | undefined } {
   const { user } = useAuth();
   const createCallAction = useCallAction();
-  const store = useStoresQuery().data?.find(({ id }) => id === user?.defaultStoreId);
+  const store = useStoreById(user?.defaultStoreId);
   return {
     title: `Waiting for ${store?.name ?? 'the store'}`,
     callAction: store && createCallAction(store, 'Call store'),

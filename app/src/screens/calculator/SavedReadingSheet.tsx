@@ -1,11 +1,11 @@
 import type { Reading } from '@coilside/domain';
 import { isSameDay } from 'date-fns/isSameDay';
 import { type ReactElement, useState } from 'react';
-import { Banner, BottomSheet, Button, Card, IconButton, ListRow } from '../../components';
+import { Banner, BottomSheet, Button, Card, ListRow } from '../../components';
 import { updateReading, useReadingsStore } from '../../state/readings';
 import { JobNoteField } from './form/JobNoteField';
 import { ReadingSummary } from './history/ReadingSummary';
-import { useShareReading } from './history/useShareReading';
+import { ShareReadingButton } from './history/ShareReadingButton';
 
 interface SavedReadingSheetProps {
   reading: Reading;
@@ -16,7 +16,6 @@ interface SavedReadingSheetProps {
 
 /** Adds a job note to `reading`. Each keystroke is stored, so a restart keeps the note. */
 export function SavedReadingSheet({ reading, wasStored, onClose }: SavedReadingSheetProps): ReactElement {
-  const shareReading = useShareReading();
   const [jobNote, setJobNote] = useState('');
   const [isStored, setIsStored] = useState(wasStored);
   const previousNote = useReadingsStore(
@@ -53,14 +52,7 @@ export function SavedReadingSheet({ reading, wasStored, onClose }: SavedReadingS
       <Card>
         <ReadingSummary
           reading={reading}
-          actions={
-            <IconButton
-              variant="tonal"
-              icon="share"
-              label="Share reading"
-              onPress={() => shareReading({ ...reading, jobNote })}
-            />
-          }
+          actions={<ShareReadingButton reading={{ ...reading, jobNote }} />}
         />
       </Card>
       <JobNoteField value={jobNote} onChangeText={saveNote} />

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useStoresQuery } from '../../api/stores';
+import { useStoreById } from '../../api/stores';
 import { Button, EmptyState, Screen } from '../../components';
 import { useAuth } from '../../context/useAuth';
 import { ScreenHeader } from '../../features/header/ScreenHeader';
@@ -10,7 +10,7 @@ export function EmptyCart(): ReactElement {
   const navigation = useAppNavigation();
   const { isStaff } = useAuth();
   const storeId = useCartStore((cart) => cart.storeId);
-  const store = useStoresQuery().data?.find(({ id }) => id === storeId);
+  const store = useStoreById(storeId);
   return (
     <Screen width="form" header={<ScreenHeader title="Curbside order" />}>
       <EmptyState

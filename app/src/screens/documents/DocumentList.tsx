@@ -47,7 +47,7 @@ export function DocumentList({ filter, selectedId, onOpen, onClearFilter }: Docu
     };
   }
 
-  function formatCount(): string | undefined {
+  function formatLibraryCount(): string | undefined {
     if (unsavedCount === 0 || hasNextPage || isPlaceholderData) return undefined;
     const noun = unsavedCount === 1 ? 'document' : 'documents';
     return `${unsavedCount} ${hasRecords ? 'more' : noun}${filter.modelId ? ' for this model' : ''}`;
@@ -85,7 +85,7 @@ export function DocumentList({ filter, selectedId, onOpen, onClearFilter }: Docu
           {hasRecords && (
             <SavedDocumentsSection records={records} libraryQuery={query} getRowProps={getRowProps} />
           )}
-          <SectionHeader title="Library" trailing={formatCount()} />
+          <SectionHeader title="Library" trailing={formatLibraryCount()} />
         </Stack>
       }
       empty={renderEmptyState()}

@@ -2,7 +2,7 @@ import { getArrivalStatus, isStoreClosed, ORDER_STATE_LABELS, type OrderSummary 
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useOrdersQuery } from '../../api/orders';
-import { useStoresQuery } from '../../api/stores';
+import { useStoreById } from '../../api/stores';
 import {
   AppText,
   ContentColumn,
@@ -33,7 +33,7 @@ export function ActiveOrderBar(): ReactNode {
   const navigation = useAppNavigation();
   const { data: orders = [] } = useOrdersQuery('active', { isPolling: useIsFocused() });
   const order = selectFeaturedOrder(orders);
-  const store = useStoresQuery().data?.find(({ id }) => id === order?.storeId);
+  const store = useStoreById(order?.storeId);
   const now = useCurrentMinute();
   const { isNarrow } = useBreakpoint();
   if (!order) return null;

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useStoresQuery } from '../../api/stores';
+import { useStoreById } from '../../api/stores';
 import { Banner } from '../../components';
 import { useAuth } from '../../context/useAuth';
 import { usePendingApproval } from '../../features/account/usePendingApproval';
@@ -10,7 +10,7 @@ export function ViewerPrompt(): ReactElement | null {
   const navigation = useAppNavigation();
   const { user, isStaff, canOrder } = useAuth();
   const approval = usePendingApproval();
-  const staffStore = useStoresQuery().data?.find(({ id }) => id === user?.staffStoreId);
+  const staffStore = useStoreById(user?.staffStoreId);
   const openSignIn = (): void => navigation.navigate('SignIn');
 
   if (isStaff) {

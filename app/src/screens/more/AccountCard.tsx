@@ -1,12 +1,12 @@
 import type { User } from '@coilside/domain';
 import type { ReactElement } from 'react';
-import { useStoresQuery } from '../../api/stores';
+import { useStoreById } from '../../api/stores';
 import { AppText, Button, HeroCard, IconTile, Row, Stack } from '../../components';
 import { useAuth } from '../../context/useAuth';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 
 function UserCard({ user }: { user: User }): ReactElement {
-  const staffStore = useStoresQuery().data?.find(({ id }) => id === user.staffStoreId);
+  const staffStore = useStoreById(user.staffStoreId);
   const isStaff = user.role === 'staff';
   return (
     <HeroCard padding="lg">

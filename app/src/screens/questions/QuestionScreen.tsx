@@ -2,7 +2,7 @@ import { type CounterQuestion, PHOTO_RETENTION_DAYS } from '@coilside/domain';
 import { formatQuestionSubject } from '@coilside/domain/lookup';
 import type { ReactElement } from 'react';
 import { useQuestionQuery } from '../../api/questions';
-import { useStoresQuery } from '../../api/stores';
+import { useStoreById } from '../../api/stores';
 import {
   AppText,
   Banner,
@@ -31,7 +31,7 @@ function QuestionContent({
   isCached: boolean;
 }): ReactElement {
   const now = useCurrentMinute();
-  const store = useStoresQuery().data?.find(({ id }) => id === question.store.id);
+  const store = useStoreById(question.store.id);
   return (
     <>
       <PageHeading overline="You asked about" title={formatQuestionSubject(question.lookup)} />

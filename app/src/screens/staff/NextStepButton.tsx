@@ -46,12 +46,12 @@ export function NextStepButton({ order, ...buttonProps }: NextStepButtonProps): 
   const showFailure = useFailureToast(order.number);
   const mutation = useAdvanceOrderMutation();
   const pickup = usePendingPickup(order.id);
-  // The question closes if a colleague takes the step meanwhile.
-  const [questionedState, setQuestionedState] = useState<OrderState | null>(null);
+  // A state, not a flag, so that the dialog closes if a colleague makes that transition first.
+  const [stateToConfirm, setStateToConfirm] = useState<OrderState | null>(null);
   const nextState = getNextStaffState(order.state);
 
   function advanceOrder(to: OrderState): void {
-    setQuestionedState(null);
+    setStateToConfirm(null);
     markAlertSeen(getOrderAlertKey(order));
     if (to === 'picked_up') return schedulePickup(order);
     mutation
@@ -79,16 +79,16 @@ export function NextStepButton({ order, ...buttonProps }: NextStepButtonProps): 
         {...buttonProps}
         label={mutation.isPending ? 'Saving' : ORDER_ACTION_LABELS[nextState]}
         disabled={mutation.isPending}
-        onPress={() => (confirmation ? setQuestionedState(nextState) : advanceOrder(nextState))}
+        onPress={() => (confirmation ? setStateToConfirm(nextState) : advanceOrder(nextState))}
       />
-      {confirmation && questionedState === nextState && (
+      {confirmation && stateToConfirm === nextState && (
         <ConfirmDialog
           {...confirmation}
           visible
           destructive
           cancelLabel="Not yet"
           onConfirm={() => advanceOrder(nextState)}
-          onCancel={() => setQuestionedState(null)}
+          onCancel={() => setStateToConfirm(null)}
         />
       )}
     </>

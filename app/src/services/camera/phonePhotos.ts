@@ -16,11 +16,11 @@ function isLandscape({ width, height }: Size): boolean {
   return width > height;
 }
 
-/** Android turns a picture to how the phone was held, even when the screen's rotation is locked. */
+/** Android rotates a picture to the phone's orientation, even when the screen's rotation is locked. */
 function alignFraming(framing: Framing, imageSize: Size): Framing {
-  const isTurned =
+  const isRotated =
     Platform.OS === 'android' && isLandscape(imageSize) !== isLandscape(Dimensions.get('screen'));
-  return isTurned ? mapValues(framing, ({ width, height }) => ({ width: height, height: width })) : framing;
+  return isRotated ? mapValues(framing, ({ width, height }) => ({ width: height, height: width })) : framing;
 }
 
 async function reduceImageFile(uri: string, framing?: Framing): Promise<Photo> {

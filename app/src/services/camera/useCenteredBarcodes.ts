@@ -49,7 +49,7 @@ export function useCenteredBarcodes(
 
   function addToBatch(barcode: BarcodeScanningResult): void {
     if (getCode(barcode) === '') return;
-    // Android reports only the first barcode of an image, so a neighboring one would have no rival in its batch.
+    // Android reports only the first barcode of an image, which can be a neighbor of the one that the user aims at.
     if (isOutsideFrame(barcode)) return;
     if (batch.current.length === 0) timer.current = setTimeout(flushBatch, BATCH_DURATION_MS);
     batch.current.push(barcode);

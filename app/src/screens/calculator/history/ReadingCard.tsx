@@ -2,7 +2,7 @@ import type { Reading } from '@coilside/domain';
 import type { ReactElement } from 'react';
 import { AppText, Card, Divider, Icon, IconButton, Row } from '../../../components';
 import { ReadingSummary } from './ReadingSummary';
-import { useShareReading } from './useShareReading';
+import { ShareReadingButton } from './ShareReadingButton';
 
 interface ReadingCardProps {
   reading: Reading;
@@ -11,19 +11,13 @@ interface ReadingCardProps {
 }
 
 export function ReadingCard({ reading, onEdit, onDelete }: ReadingCardProps): ReactElement {
-  const shareReading = useShareReading();
   return (
     <Card role="group" aria-label={`${reading.refrigerant} reading`}>
       <ReadingSummary
         reading={reading}
         actions={
           <>
-            <IconButton
-              variant="tonal"
-              icon="share"
-              label="Share reading"
-              onPress={() => shareReading(reading)}
-            />
+            <ShareReadingButton reading={reading} />
             <IconButton variant="tonal" icon="edit" label="Edit reading" onPress={onEdit} />
             <IconButton variant="tonal" icon="delete-outline" label="Delete reading" onPress={onDelete} />
           </>

@@ -32,13 +32,16 @@ interface PlateCameraProps {
 }
 
 const MAX_FRAME_WIDTH = 720;
-/** A lower window, such as a phone on its side, keeps its height for the camera. Back also leads to typing. */
-const MIN_ROOMY_HEIGHT = 480;
+/** A shorter window, such as a phone on its side, omits the hint and "Type it instead" to enlarge the camera. */
+const MIN_TALL_WINDOW_HEIGHT = 480;
 
 /** A unit's data plate is taller than a compressor's. */
-function getFrameSize(viewSize: Size, isUnit: boolean, isRoomy: boolean): Size {
+function getFrameSize(viewSize: Size, isUnit: boolean, isTallWindow: boolean): Size {
   const width = Math.min(viewSize.width * 0.88, MAX_FRAME_WIDTH);
-  return { width, height: Math.min(isUnit ? width : width / 1.55, viewSize.height * (isRoomy ? 0.68 : 0.9)) };
+  return {
+    width,
+    height: Math.min(isUnit ? width : width / 1.55, viewSize.height * (isTallWindow ? 0.68 : 0.9)),
+  };
 }
 
 export function PlateCamera({ isUnit, capture, typeAction, onFailure }: PlateCameraProps): ReactElement {
@@ -48,11 +51,11 @@ export function PlateCamera({ isUnit, capture, typeAction, onFailure }: PlateCam
   const bottomInset = useBottomInset();
   const isFocused = useIsFocused();
   const canRunCamera = useCanRunCamera();
-  const isRoomy = useWindowDimensions().height >= MIN_ROOMY_HEIGHT;
+  const isTallWindow = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
   const [viewSize, setViewSize] = useState({ width: 0, height: 0 });
   const [runningCamera, setRunningCamera] = useState<RunningCamera | null>(null);
   const [isTorchOn, setIsTorchOn] = useState(false);
-  const framing = { viewSize, frameSize: getFrameSize(viewSize, isUnit, isRoomy) };
+  const framing = { viewSize, frameSize: getFrameSize(viewSize, isUnit, isTallWindow) };
 
   if (!canRunCamera && (runningCamera || isTorchOn)) {
     setRunningCamera(null);
@@ -75,7 +78,7 @@ export function PlateCamera({ isUnit, capture, typeAction, onFailure }: PlateCam
           onTakePhoto={() => runningCamera && capture.takePhoto(runningCamera, framing)}
           onToggleTorch={() => setIsTorchOn(!isTorchOn)}
         />
-        {isRoomy && <Button variant="outline" {...typeAction} />}
+        {isTallWindow && <Button variant="outline" {...typeAction} />}
       </ContentColumn>
     </View>
   );
@@ -88,7 +91,7 @@ export function PlateCamera({ isUnit, capture, typeAction, onFailure }: PlateCam
             <camera.Preview isTorchOn={isTorchOn} onReady={handleReady} onFailure={onFailure} />
           )}
           <AimingFrame framing={framing} isActive={runningCamera !== null} />
-          {isRoomy && (
+          {isTallWindow && (
             <Row style={styles.hint}>
               <Icon name="crop-free" size={20} color="onHero" />
               <AppText variant="bodyStrong" color="onHero" maxFontSizeMultiplier={1.2}>

@@ -66,7 +66,7 @@ export function ReplyView({
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const partQuery = useProposedPartQuery(question.id, isEditing ? draft.productId : null);
   const mutation = useReplyMutation(question.id);
-  const isOvertaken = isEditing && draft.version !== question.version;
+  const hasVersionConflict = isEditing && draft.version !== question.version;
   const reply = counterReplySchema.safeParse({ ...draft, version: question.version });
   const error = partQuery.data?.failsRefrigerantOrSupply
     ? "That part can't be proposed: its refrigerant or supply is wrong"
@@ -82,10 +82,10 @@ export function ReplyView({
   const footer = (
     <ActionBar>
       <FieldMessage error={error} />
-      {isOvertaken && (
+      {hasVersionConflict && (
         <Banner tone="warning" title="It has been answered meanwhile" message="That answer is shown above." />
       )}
-      {!isOvertaken && <ErrorBanner error={mutation.error} />}
+      {!hasVersionConflict && <ErrorBanner error={mutation.error} />}
       <ControlRow>
         {!!question.repliedAt && <Button variant="outline" label="Keep answer" onPress={discardDraft} />}
         <Button

@@ -10,6 +10,8 @@ import {
 import { evaluateCalculation, evaluateChargeTarget } from '@coilside/domain/refrigerant';
 import { format } from 'date-fns/format';
 import { compact } from 'es-toolkit';
+import type { ReactElement } from 'react';
+import { IconButton } from '../../../components';
 import { useExternalActions } from '../../../features/stores/useExternalActions';
 import { FIELD_LABELS, listResultFigures, NEGATIVE_RESULT_MESSAGE, RESULT_TITLES } from '../calculationText';
 import { listInputFields } from '../form/listInputFields';
@@ -42,8 +44,15 @@ function formatReading(reading: Reading): string {
   ]).join('\n');
 }
 
-/** Returns a function that shares a reading as text, for a message or a work order. */
-export function useShareReading(): (reading: Reading) => void {
+/** Shares `reading` as text, for a message or a work order. */
+export function ShareReadingButton({ reading }: { reading: Reading }): ReactElement {
   const { shareText } = useExternalActions();
-  return (reading) => shareText({ title: `${reading.refrigerant} reading`, text: formatReading(reading) });
+  return (
+    <IconButton
+      variant="tonal"
+      icon="share"
+      label="Share reading"
+      onPress={() => shareText({ title: `${reading.refrigerant} reading`, text: formatReading(reading) })}
+    />
+  );
 }
