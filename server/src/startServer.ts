@@ -72,7 +72,7 @@ export async function startServer(
     databases,
     notificationListener: createNotificationListener(settings.DATABASE_URL, services.logger),
     requestLimiter: createRequestLimiter(pool),
-    lookupLimiter: createLookupLimiter(),
+    lookupLimiter: createLookupLimiter(pools.publicRead, settings.AUTH_SECRET),
   };
   server.on('request', createApp(context, webApp));
   const jobQueuePool = createJobQueuePool(settings.DATABASE_URL, logPoolError);

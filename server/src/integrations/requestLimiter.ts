@@ -49,20 +49,25 @@ function convertRejection(rejection: unknown, limitName: string): unknown {
   return new ApiError(429, 'rate_limited', detail, { retryAfterSeconds });
 }
 
-/** Keeps its counters in PostgreSQL, so that the limits hold across server processes. */
+/** Keeps its counters in PostgreSQL, so that they hold across server processes. */
+export function createSharedLimiter(
+  pool: pg.Pool,
+  options: { keyPrefix: string; points: number; duration: number },
+): RateLimiterPostgres {
+  return new RateLimiterPostgres({
+    storeClient: pool,
+    storeType: 'pool',
+    tableName: 'rate_limits',
+    tableCreated: true,
+    clearExpiredByTimeout: false,
+    ...options,
+  });
+}
+
 export function createRequestLimiter(pool: pg.Pool): RequestLimiter {
   const limitersByName = mapValues(WINDOWS_BY_LIMIT, (windows, limitName) =>
-    windows.map(
-      (window) =>
-        new RateLimiterPostgres({
-          storeClient: pool,
-          storeType: 'pool',
-          tableName: 'rate_limits',
-          tableCreated: true,
-          clearExpiredByTimeout: false,
-          keyPrefix: `${limitName}-${window.duration}`,
-          ...window,
-        }),
+    windows.map((window) =>
+      createSharedLimiter(pool, { keyPrefix: `${limitName}-${window.duration}`, ...window }),
     ),
   );
   return {

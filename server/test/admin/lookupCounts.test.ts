@@ -89,6 +89,23 @@ test.each([
   expect(JSON.stringify(await selectRows())).not.toContain('1234');
 });
 
+test('keeps a number that could be a serial once a second account looks for it, unless it has a warranty record', async () => {
+  server.warrantyRecords.push({ serial: 'WR5566778' });
+  async function reportNumbers(client) {
+    for (const q of ['HC41TE114', 'WR5566778', 'S/N: LB9900112']) await reportSearch(client, q);
+    await reportCompressor(client, { model: 'S1-01503456000' });
+  }
+  for (const client of [await createClient(), await createClient(), server.guest])
+    await reportNumbers(client);
+  const counters = await server.database.selectFrom('rateLimits').selectAll().execute();
+  expect(JSON.stringify([await selectRows(), counters])).not.toMatch(/HC41|WR55|LB99|S1-?0150/i);
+
+  await reportNumbers(await createClient({ account: await createTestAccount(server) }));
+  await reportNumbers(await createClient());
+  expect(await listItems('missed-searches')).toEqual([{ text: 'HC41TE114', count: 2 }]);
+  expect(await listItems('missed-compressors')).toMatchObject([{ model: 'S1-01503456000', count: 2 }]);
+});
+
 test('counts a model once for all its spellings and answers, and not while a question is open', async () => {
   const client = await createClient();
   await reportCompressor(client, { model: 'ZP31K5E' });

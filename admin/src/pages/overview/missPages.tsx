@@ -16,7 +16,8 @@ function MissesPage({ card: MissCard }: { card: typeof MissedCompressorsCard }):
       <MissCard query={{ ...periodQuery, limit: MAX_MISS_COUNT }} />
       <Notice>
         Counts name no technician and are deleted after {LOOKUP_RETENTION_DAYS} days. An unknown number that
-        could be a serial number is never kept, and lookups made offline are not counted.
+        could be a serial is counted only once a second customer looks for it, and if it has no warranty
+        record. Lookups made offline are not counted.
       </Notice>
     </Page>
   );

@@ -4,6 +4,7 @@ import {
   type CrossRefResult,
   findSource,
   hasPrivateText,
+  listPossibleSerials,
   lookUpReplacements,
 } from '@coilside/domain/lookup';
 import type { LookupOutcome } from '@coilside/domain/admin';
@@ -26,18 +27,31 @@ const CONFIRMATION_FIELDS = [
   'confirmedPhase',
 ] as const;
 
+interface EvaluatedLookup extends CountedLookup {
+  /** The unknown numbers in `text` that could be serials. */
+  possibleSerials: string[];
+}
+
 /** The fields of a lookup that counts only toward the totals. */
-export const WITHOUT_TEXT = { key: '', text: '', answers: {} };
+export const WITHOUT_TEXT = { key: '', text: '', answers: {}, possibleSerials: [] };
 
 /** Runs the search `q`. Resolves to null if it finds a product or a document, or leads to another tool. */
-export async function evaluateSearch(context: ServerContext, q: string): Promise<CountedLookup | null> {
+export async function evaluateSearch(context: ServerContext, q: string): Promise<EvaluatedLookup | null> {
   const { searchText, compressor } = classifyText(q, 'typed');
   const key = normalizePartNumber(searchText);
   if (key.length < MIN_SEARCH_KEY_LENGTH || compressor || hasPrivateText(q)) return null;
   const query = { q: searchText, limit: 1 };
   if ((await searchProducts(context, null, query)).items.length > 0) return null;
   if ((await listDocuments(context, query)).items.length > 0) return null;
-  return { kind: 'search', key, text: searchText.replace(/\s+/g, ' '), answers: {}, outcome: 'no_match' };
+  const text = searchText.replace(/\s+/g, ' ');
+  return {
+    kind: 'search',
+    key,
+    text,
+    answers: {},
+    outcome: 'no_match',
+    possibleSerials: listPossibleSerials(q),
+  };
 }
 
 /** Returns null while an open question is all that stands between the lookup and its matches. */
@@ -64,7 +78,7 @@ function listAnswers(query: CrossRefQuery, { facts }: CrossRefResult): Record<st
 export async function evaluateCrossReference(
   { database }: ServerContext,
   query: CrossRefQuery,
-): Promise<(CountedLookup & { refrigerant: string | null }) | null> {
+): Promise<(EvaluatedLookup & { refrigerant: string | null }) | null> {
   const catalog = createSqlCompressorCatalog(database);
   const equipment = query.equipmentId ? await selectEquipmentModel(database, query.equipmentId) : null;
   const result = await lookUpReplacements(catalog, query, equipment ?? null);
@@ -74,8 +88,9 @@ export async function evaluateCrossReference(
   const refrigerant = result.sourceCompressor?.refrigerant ?? query.refrigerant ?? null;
   const model = getSourceModel(identification);
   const isModelNumber = /\d/.test(model) && (isRecognized || !hasPrivateText(query.model ?? ''));
+  const possibleSerials = isRecognized ? [] : listPossibleSerials(query.model ?? '');
   const fields = isModelNumber
-    ? { key: getSourceKey(model), text: model, answers: listAnswers(query, result) }
+    ? { key: getSourceKey(model), text: model, answers: listAnswers(query, result), possibleSerials }
     : WITHOUT_TEXT;
   return { kind: 'compressor', outcome, refrigerant, ...fields };
 }
