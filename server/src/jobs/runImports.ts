@@ -1,10 +1,5 @@
-import { fork } from 'node:child_process';
-import { once } from 'node:events';
-import { extname, join } from 'node:path';
-import { text } from 'node:stream/consumers';
 import type { ImportProgress } from '@coilside/domain/admin';
 import { delay, pick } from 'es-toolkit';
-import type { ServerSettings } from '../config/settings';
 import type { ServerContext } from '../context';
 import { buildUploadPaths, removePath } from '../controllers/admin/imports/uploadPaths';
 import {
@@ -14,14 +9,8 @@ import {
   type StoredImport,
   updateActiveImport,
 } from '../models/imports';
+import { acquireWorker, releaseWorker, type WorkerMessage, type WorkerRequest } from './importWorkerPool';
 
-export interface WorkerRequest {
-  settings: Pick<ServerSettings, 'DATABASE_URL' | 'FILES_DIRECTORY'>;
-  job: StoredImport;
-}
-
-/** The worker is beside this module both in the source and in the bundle. */
-const WORKER_PATH = join(import.meta.dirname, `importWorker${extname(import.meta.filename)}`);
 const HEARTBEAT_INTERVAL_MS = 500;
 const HEARTBEAT_TIMEOUT_SECONDS = 30;
 const MAX_ATTEMPT_COUNT = 3;
@@ -40,24 +29,30 @@ async function runWorker(
   job: StoredImport,
   signal: AbortSignal,
 ): Promise<void> {
-  const worker = fork(WORKER_PATH, {
-    execArgv: WORKER_PATH.endsWith('.ts') ? ['--import', 'tsx'] : [],
-    stdio: ['ignore', 'ignore', 'pipe', 'ipc'],
-  });
-  const exit = Promise.all([once(worker, 'exit'), worker.stderr && text(worker.stderr)]);
+  const worker = acquireWorker();
+  const { subprocess, exit } = worker;
   let progress: ImportProgress | null = null;
-  worker.on('message', (message: ImportProgress) => (progress = message));
-  worker.send({ settings: pick(settings, ['DATABASE_URL', 'FILES_DIRECTORY']), job } satisfies WorkerRequest);
+  const completion = new Promise<'done'>((resolve) =>
+    subprocess.on('message', (message: WorkerMessage) =>
+      message === 'done' ? resolve(message) : (progress = message),
+    ),
+  );
+  subprocess.send({
+    settings: pick(settings, ['DATABASE_URL', 'FILES_DIRECTORY']),
+    job,
+  } satisfies WorkerRequest);
+  let outcome;
   try {
-    while (!(await Promise.race([exit, delay(HEARTBEAT_INTERVAL_MS)]))) {
+    while (!(outcome = await Promise.race([completion, exit, delay(HEARTBEAT_INTERVAL_MS)]))) {
       if (signal.aborted || !(await updateActiveImport(database, job, { progress }))) return;
     }
-    const [[exitCode, exitSignal], stderr] = await exit;
-    if (exitCode !== 0)
-      logger.error({ importId: job.id, exitCode, exitSignal, stderr }, 'The import worker failed');
+    if (outcome !== 'done') logger.error({ importId: job.id, ...outcome }, 'The import worker failed');
   } finally {
-    worker.kill('SIGKILL');
-    await exit;
+    if (outcome === 'done') releaseWorker(worker);
+    else {
+      subprocess.kill('SIGKILL');
+      await exit;
+    }
   }
 }
 
