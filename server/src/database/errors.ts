@@ -18,3 +18,9 @@ export function isAvailabilityError(error: unknown): boolean {
     ? UNAVAILABLE_SQLSTATE_PATTERN.test(error.code ?? '')
     : !(error instanceof TypeError);
 }
+
+const LOCK_NOT_AVAILABLE_SQLSTATE = '55P03';
+
+export function isLockTimeout(error: unknown): boolean {
+  return error instanceof pg.DatabaseError && error.code === LOCK_NOT_AVAILABLE_SQLSTATE;
+}

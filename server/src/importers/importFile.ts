@@ -1,9 +1,10 @@
 import { formatCount } from '@coilside/domain';
 import type pg from 'pg';
 import type { Database } from '../database/connection';
+import { isLockTimeout } from '../database/errors';
 import { refreshSearchIndex } from '../search/refreshSearchIndex';
 import { ImportError, type ImportProblem, type ImportRefusal } from './errors';
-import { beginLockedTransaction, isLockTimeout } from './importLock';
+import { beginLockedTransaction } from './importLock';
 import { IMPORT_KINDS, IMPORTERS, type ImportKind, KIND_DETAILS, RESTRICTED_OPTIONS } from './kinds';
 import { MAX_REPORTED_COUNT } from './limits';
 import { createClientDatabase } from './staging/clientDatabase';

@@ -1,11 +1,11 @@
-import pg from 'pg';
+import type pg from 'pg';
+import { isLockTimeout } from '../database/errors';
 import { IMPORT_LOCK_KEY_SQL } from '../database/importLock';
 import { ImportError } from './errors';
 
 const STALL_TIMEOUT_MS = 2 * 60_000;
 /** Ends the wait after 10 minutes, before the next run of a 15-minute schedule joins it. */
 const MAX_ATTEMPT_COUNT = 5;
-const LOCK_NOT_AVAILABLE_SQLSTATE = '55P03';
 
 /** The session that holds the lock. Its `progress` changes with each statement, and with each chunk of a COPY. */
 const LOCK_HOLDER_SQL = `
@@ -13,10 +13,6 @@ const LOCK_HOLDER_SQL = `
   FROM pg_locks JOIN pg_stat_activity activity USING (pid) LEFT JOIN pg_stat_progress_copy USING (pid)
   WHERE locktype = 'advisory' AND granted AND activity.datname = current_database()
     AND (classid::bigint << 32 | objid::bigint) = ${IMPORT_LOCK_KEY_SQL}`;
-
-export function isLockTimeout(error: unknown): boolean {
-  return error instanceof pg.DatabaseError && error.code === LOCK_NOT_AVAILABLE_SQLSTATE;
-}
 
 /**
  * Opens a transaction that holds the import lock, and in which no wait for a lock exceeds `stallTimeoutMs`.

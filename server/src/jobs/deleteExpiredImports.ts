@@ -1,8 +1,13 @@
 import { readdir, stat } from 'node:fs/promises';
-import { IMPORT_HISTORY_RETENTION_DAYS, UNCONFIRMED_IMPORT_RETENTION_HOURS } from '@coilside/domain/admin';
+import {
+  IMPORT_HISTORY_RETENTION_DAYS,
+  storedFileNameSchema,
+  UNCONFIRMED_IMPORT_RETENTION_HOURS,
+} from '@coilside/domain/admin';
 import { subDays, subHours } from 'date-fns';
 import type { ServerContext } from '../context';
 import { buildUploadPaths, removePath } from '../controllers/admin/imports/uploadPaths';
+import { deleteUnusedUpload } from '../controllers/admin/storedFiles';
 import { getUploadDirectory } from '../controllers/admin/uploads';
 import { deleteImportsBefore, selectUploadStates } from '../models/imports';
 
@@ -24,8 +29,10 @@ export async function deleteExpiredImports(context: ServerContext): Promise<void
     const { directory, inputDirectory } = buildUploadPaths(context, uploadKey);
     if (states.get(uploadKey) === 'imported') await removePath(inputDirectory);
     if (states.has(uploadKey)) continue;
-    // A recent entry without an import is an upload in progress.
+    // A recent entry without an import is an upload in progress, or belongs to an open form.
     const entry = await stat(directory).catch(() => undefined);
-    if (entry && entry.mtime < uploadCutoff) await removePath(directory);
+    if (!entry || entry.mtime >= uploadCutoff) continue;
+    if (storedFileNameSchema.safeParse(uploadKey).success) await deleteUnusedUpload(context, uploadKey);
+    else await removePath(directory);
   }
 }

@@ -21,6 +21,7 @@ import { refreshRatedModelIndex } from './ratedModelIndex';
 type ProductRow = PlainPart & (CatalogCompressor | { model: null });
 
 const BATCH_SIZE = 2000;
+const MIN_ANALYZED_PRODUCT_COUNT = 20;
 const INDEX_TABLES = ['compressorProfiles', 'compressorCapacityBoxes', 'compressorNumbers'] as const;
 /** A key of this shape is too long to be a valid model number by chance. */
 const DISTINCTIVE_KEY_PATTERN = '^(?=.{9})[0-9]{0,2}[A-Z]{1,4}[0-9]';
@@ -114,8 +115,9 @@ export async function refreshCompressorIndex(
   if (productIds?.length === 0) return;
   const indexableIds = await selectIndexableIds(database, productIds);
   // Without the lock, an import and an alias edit that index the same product deadlock or insert it twice.
-  if (indexableIds.length > 0)
-    await sql`SELECT pg_advisory_xact_lock(hashtextextended('compressor_index', 0))`.execute(database);
+  await sql`SELECT FROM products WHERE ${buildIdFilter('id', indexableIds)} FOR NO KEY UPDATE`.execute(
+    database,
+  );
   for (const table of INDEX_TABLES)
     await database.deleteFrom(table).where(buildIdFilter('productId', productIds)).execute();
   for (const batch of chunk(indexableIds, BATCH_SIZE)) {
@@ -125,7 +127,7 @@ export async function refreshCompressorIndex(
     });
     await insertProfiles(database, products);
   }
-  if (indexableIds.length > 0)
+  if (indexableIds.length >= MIN_ANALYZED_PRODUCT_COUNT)
     await sql`ANALYZE ${sql.join(INDEX_TABLES.map((table) => sql.table(table)))}`.execute(database);
 }
 

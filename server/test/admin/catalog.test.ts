@@ -1,4 +1,6 @@
+import { addHours } from 'date-fns';
 import { expect, test } from 'vitest';
+import { deleteExpiredImports } from '../../src/jobs/deleteExpiredImports';
 import { createTestManager, listAuditSummaries, postFile } from '../support/adminFixtures';
 import { searchCatalog } from '../support/catalogFixtures';
 import { createTestProduct } from '../support/fixtures';
@@ -142,4 +144,48 @@ test('concurrent alias edits and an import of one compressor all reach the cross
   for (const model of aliases) {
     expect((await getBody('/crossref', { model })).matches).toMatchObject([{ partNo: 'C-1' }]);
   }
+});
+
+test('during an import, an edit of another compressor is saved, and an edit of an imported one names the import', async () => {
+  const { client, getBody } = await createScenario();
+  const header = 'part_no,brand,model,refrigerant,lra';
+  await fixture.importContent(
+    'compressors',
+    `${header}\nC-1,Copeland,ZP31K5E-PFV,R-410A,79\nC-2,Copeland,ZP61KCE-PFV,R-410A,140`,
+  );
+  const [[importedId], [otherId]] = await fixture.selectRows(
+    'SELECT product_id FROM compressors ORDER BY lra',
+  );
+  const putAlias = (productId, alias) =>
+    client.put(`/admin/products/${productId}/aliases`).send({ alias, type: 'oem' });
+
+  await fixture.importContent('compressors', `${header}\nC-1,Copeland,ZP31K5E-PFV,R-410A,80`, {
+    async beforeCommit() {
+      await putAlias(otherId, 'P061-4455').expect(204);
+      expect((await putAlias(importedId, 'P031-3121').expect(409)).body.code).toBe('import_running');
+    },
+  });
+  expect((await getBody('/crossref', { model: 'P061-4455' })).matches).toMatchObject([{ partNo: 'C-2' }]);
+  await putAlias(importedId, 'P031-3121').expect(204);
+});
+
+test('deletes an upload that no record took within 24 hours, but not while an import may take it', async () => {
+  const { server, manager, client, product } = await createScenario();
+  const uploadPdf = async (text) =>
+    (await postFile(manager, '/admin/files', { type: 'document' }, `%PDF-1.4\n${text}`)).body.fileName;
+  const [savedName, abandonedName] = [await uploadPdf('saved'), await uploadPdf('abandoned')];
+  const document = { title: 'Guide', type: 'install', productIds: [product.id], withdrawn: false };
+  await client
+    .post('/admin/documents')
+    .send({ ...document, fileName: savedName, creationKey: '0A1B2C3E' })
+    .expect(204);
+  const runCleanup = (hourCount) =>
+    deleteExpiredImports({ ...server.context, clock: { getTime: () => addHours(new Date(), hourCount) } });
+
+  await runCleanup(23);
+  await fixture.importContent('managers', 'email\npat@example.com', { beforeCommit: () => runCleanup(25) });
+  await server.guest.get(`/files/${abandonedName}`).expect(200);
+  await runCleanup(25);
+  await server.guest.get(`/files/${abandonedName}`).expect(404);
+  await server.guest.get(`/files/${savedName}`).expect(200);
 });

@@ -24,7 +24,8 @@ import { applyAccountDecision } from '../accounts';
 import { createPage } from '../pagination';
 import type { Viewer } from '../viewer';
 import { revokeAccess } from './access';
-import { describeChangedFields, runAuditedChange } from './audit';
+import { runAuditedChange } from './audit';
+import { describeChangedFields, summarizeChanges } from './changeSummaries';
 import type { AdminContext, ManagerContext } from './context';
 import { addVersion, assertVersion } from './versions';
 
@@ -75,10 +76,8 @@ export async function editAccount(
       await updateAccount(transaction, accountId, values);
       return stored;
     },
-    (stored) => {
-      const changes = describeChangedFields(stored, values, FIELD_LABELS);
-      return changes.length > 0 ? `Changed account ${stored.accountNo}: ${changes.join(', ')}` : null;
-    },
+    (stored) =>
+      summarizeChanges(`account ${stored.accountNo}`, describeChangedFields(stored, values, FIELD_LABELS)),
   );
 }
 

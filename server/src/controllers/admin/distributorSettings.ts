@@ -1,6 +1,7 @@
 import type { DistributorSettings, DistributorSettingsResponse } from '@coilside/domain/admin';
 import { lockDistributor, selectDistributor, updateDistributor } from '../../models/distributor';
-import { describeChangedFields, runAuditedChange } from './audit';
+import { runAuditedChange } from './audit';
+import { describeChangedFields, summarizeChanges } from './changeSummaries';
 import type { ManagerContext } from './context';
 import { getStoredFile } from './storedFiles';
 import { addVersion, assertVersion } from './versions';
@@ -30,7 +31,7 @@ export async function saveDistributorSettings(
       }
       return { saved: await updateDistributor(transaction, values), changes };
     },
-    ({ changes }) => (changes.length > 0 ? `Changed the settings: ${changes.join(', ')}` : null),
+    ({ changes }) => summarizeChanges('the settings', changes),
   );
   return addVersion(saved);
 }

@@ -15,8 +15,8 @@ import {
   updateDocument,
 } from '../../models/managedDocuments';
 import { createPage } from '../pagination';
-import { describeChangedFields, runAuditedChange } from './audit';
-import { describeChangedList, summarizeChanges } from './changeSummaries';
+import { runAuditedChange } from './audit';
+import { describeChangedFields, describeChangedList, summarizeChanges } from './changeSummaries';
 import type { AdminContext } from './context';
 import { assertIdsExist } from './references';
 import { getStoredFile } from './storedFiles';

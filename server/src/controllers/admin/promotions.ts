@@ -29,8 +29,8 @@ import {
 } from '../../models/managedPromotions';
 import { selectStores } from '../../models/stores';
 import { createPage } from '../pagination';
-import { describeChangedFields, runAuditedChange } from './audit';
-import { describeChangedList, summarizeChanges } from './changeSummaries';
+import { runAuditedChange } from './audit';
+import { describeChangedFields, describeChangedList, summarizeChanges } from './changeSummaries';
 import type { ManagerContext } from './context';
 import { assertIdsExist } from './references';
 import { getStoredFile } from './storedFiles';

@@ -1,13 +1,14 @@
 import { existsSync } from 'node:fs';
-import { readFile, stat, writeFile } from 'node:fs/promises';
+import { readFile, rm, stat, writeFile } from 'node:fs/promises';
 import { extname, join } from 'node:path';
 import { type StoredFile, type StoredFileType, UPLOAD_RULES } from '@coilside/domain/admin';
 import { ApiError } from '../../ApiError';
+import { tryLockImports } from '../../database/importLock';
 import { hashFile, storeFile } from '../../importers/staging/attachments';
 import { selectStoredFileNames } from '../../models/dataStatus';
 import { FILES_PATH } from '../../models/files';
 import type { AdminContext } from './context';
-import { createFileTypeError, receiveFile, type SaveBody } from './uploads';
+import { createFileTypeError, getUploadDirectory, receiveFile, type SaveBody } from './uploads';
 
 /** Every email carries the logo, and the app loads it on a weak signal. This is three times the size that they show. */
 const MAX_LOGO_SIZE = { width: 600, height: 168 };
@@ -43,6 +44,7 @@ export async function getStoredFile(
   return { fileName, url: `${FILES_PATH}/${fileName}`, sizeKb: Math.ceil(file.size / 1024) };
 }
 
+/** Also writes an empty marker of the same name to the upload directory, for `deleteUnusedUpload`. */
 export function uploadStoredFile(
   context: AdminContext,
   type: StoredFileType,
@@ -51,8 +53,20 @@ export function uploadStoredFile(
   return receiveFile(context, type, saveBody, async (realPath, extension) => {
     if (type === 'logo') await convertToLogo(realPath);
     const fileName = `${await hashFile(realPath)}.${type === 'logo' ? 'png' : extension}`;
+    await writeFile(join(getUploadDirectory(context), fileName), '');
     await storeFile({ realPath, fileName }, context.settings.FILES_DIRECTORY);
     return getStoredFile(context, type, fileName);
+  });
+}
+
+/** Deletes the marker of the upload `fileName`, and the file too unless a record refers to it. */
+export function deleteUnusedUpload(context: Omit<AdminContext, 'actor'>, fileName: string): Promise<void> {
+  return context.database.transaction().execute(async (transaction) => {
+    // An uncommitted import may refer to a file of the same content.
+    if (!(await tryLockImports(transaction))) return;
+    if (!(await selectStoredFileNames(transaction)).includes(fileName))
+      await rm(join(context.settings.FILES_DIRECTORY, fileName), { force: true });
+    await rm(join(getUploadDirectory(context), fileName), { force: true });
   });
 }
 

@@ -2,8 +2,8 @@ import { formatTimeRange, type StoreHours, WEEKDAY_NAMES } from '@coilside/domai
 import type { StoreDetail, StoreEdit } from '@coilside/domain/admin';
 import { createNotFoundError } from '../../ApiError';
 import { findStoreDetail, lockStoreDetail, updateStore } from '../../models/managedStores';
-import { describeChangedFields, runAuditedChange } from './audit';
-import { summarizeChanges } from './changeSummaries';
+import { runAuditedChange } from './audit';
+import { describeChangedFields, summarizeChanges } from './changeSummaries';
 import type { AdminContext } from './context';
 import { addVersion, assertVersion } from './versions';
 
