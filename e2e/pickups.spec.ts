@@ -44,6 +44,14 @@ test('an order with a short line, a substitute and a backorder goes through both
     await clickButton(staffPage, 'Decrease quantity of DRI-083S');
     await expect(staffPage.getByRole('button', { name: 'Mark ready' })).toBeHidden();
     await captureScreens(staffPage, 'counter-draft');
+    // A phone's width at 200% zoom: the order stays open, and its stepper stays inside the row.
+    await staffPage.setViewportSize({ width: 195, height: 422 });
+    await expect(staffPage).toHaveURL(`/staff/orders/${order.id}`);
+    await expect
+      .poll(() => getGroup(staffPage, 'DRI-083S').evaluate((row) => row.scrollWidth - row.clientWidth))
+      .toBe(0);
+    await staffPage.setViewportSize({ width: 1280, height: 800 });
+    await expect(card).toBeVisible();
     await clickButton(staffPage, 'Add a note');
     await clickButton(staffPage, 'Damaged in the box');
     await clickButton(staffPage, 'Confirm and send');
@@ -104,10 +112,14 @@ test('an order with a short line, a substitute and a backorder goes through both
 
   await test.step('staff find both orders, and enter one in the ERP', async () => {
     await staffPage.getByLabel('Order, name, PO or part').fill('job álvarez maple');
+    await expect(staffPage).toHaveURL(/q=job/);
     await staffPage.getByRole('checkbox', { name: 'Not in ERP' }).click();
     await card.getByRole('button').click();
     await staffPage.getByRole('button', { name: /^ERP number/ }).click();
+    // A tablet's keyboard lowers the window.
+    await staffPage.setViewportSize({ width: 1280, height: 400 });
     await staffPage.getByRole('textbox', { name: 'ERP number' }).fill('SO-778412');
+    await staffPage.setViewportSize({ width: 1280, height: 800 });
     await clickButton(staffPage, 'Save');
     await expect(card).toBeHidden();
     await expect(getGroup(staffPage, `Order ${remainderNumber}`)).toContainText('Picked up');

@@ -24,8 +24,8 @@ export type TabParamList = {
   /** `focus` opens the keyboard once; the screen then removes it. */
   Parts: { q?: string; focus?: 'search' } | undefined;
   Calculator: undefined;
-  /** What staff have open beside the queue. A question covers the order. */
-  Orders: { orderId?: string; questionId?: string } | undefined;
+  /** What staff search the queue for, and have open beside it. A question covers the order. */
+  Orders: { q?: string; orderId?: string; questionId?: string } | undefined;
   More: undefined;
 };
 
@@ -53,7 +53,7 @@ export type StackParamList = {
   StaffQuestion: { id: string };
   AccountRequests: undefined;
   Notifications: undefined;
-  Scan: { returnTo?: 'search' | 'serial' | 'compressor' } | undefined;
+  Scan: { returnTo?: 'search' | 'serial' | 'compressor' | 'order' } | undefined;
   Documents: { modelId?: string; modelNo?: string; q?: string } | undefined;
   DocumentViewer: { id: string };
   Stores: undefined;

@@ -9,15 +9,14 @@ export function useAppNavigation(): AppNavigation {
   return useNavigation<AppNavigation>();
 }
 
-/** Closes the screens above the tabs and selects the tab `name`. Without `params` the tab keeps its own. */
+/** Closes the screens above the tabs and selects the tab `name`. With `merge` the tab keeps its other params. */
 export function openTab<Name extends TabName>(
   navigation: Pick<AppNavigation, 'navigate'>,
   name: Name,
   params?: TabParamList[Name],
+  { merge = params === undefined } = {},
 ): void {
-  navigation.navigate(
-    'Tabs',
-    { screen: name, params, merge: params === undefined } as NavigatorScreenParams<TabParamList>,
-    { pop: true },
-  );
+  navigation.navigate('Tabs', { screen: name, params, merge } as NavigatorScreenParams<TabParamList>, {
+    pop: true,
+  });
 }

@@ -136,3 +136,12 @@ test('does not prompt on a device without a camera', async () => {
   await screen.findByText('No camera found');
   expect(requestPermission).not.toHaveBeenCalled();
 });
+
+test.each([
+  [UPC, PRODUCT_RESULT, PRODUCT_RESULT.product.partNo],
+  ['PO-88412', { kind: 'unrecognized', searchText: 'PO-88412' }, 'PO-88412'],
+])("returns %s to the queue's search", async (data, result, expectedText) => {
+  await renderScan({ responses: { 'GET /scan': result } }, { returnTo: 'order' });
+  await emitBarcodes({ data });
+  await screen.findByText(new RegExp(`Orders.*"q":"${expectedText}"`));
+});

@@ -12,6 +12,7 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import type { CameraFailure } from '../../services/camera/CameraProvider';
 import { CodeLookup } from './CodeLookup';
 import { UnrecognizedCode } from './CodePanel';
+import { OrderSearchLookup } from './OrderSearchLookup';
 import { isAmbiguousSerial, returnToField, type ScanField } from './scanNavigation';
 import { getScanText } from './scanText';
 import { SerialCheck } from './SerialCheck';
@@ -43,7 +44,8 @@ export function Scanner({ field, manualAction, onFailure }: ScannerProps): React
   function handleCode(newCode: string): void {
     if (!captureCode(newCode)) return;
     haptics.playFeedback('success');
-    if (field && !needsSerialCheck(newCode)) setHasReturned(returnToField(navigation, field, newCode));
+    if (field && field !== 'order' && !needsSerialCheck(newCode))
+      setHasReturned(returnToField(navigation, field, newCode));
   }
 
   function renderPanel(): ReactElement {
@@ -55,6 +57,7 @@ export function Scanner({ field, manualAction, onFailure }: ScannerProps): React
         </Stack>
       );
     }
+    if (field === 'order') return <OrderSearchLookup code={code} onScanAgain={resumeCapture} />;
     if (needsSerialCheck(code)) return <SerialCheck code={code} onScanAgain={resumeCapture} />;
     if (field || !scanQuerySchema.safeParse({ code }).success) {
       return <UnrecognizedCode code={code} field={field} action={manualAction} onScanAgain={resumeCapture} />;

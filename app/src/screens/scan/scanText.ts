@@ -25,6 +25,11 @@ const TEXT_BY_FIELD: Record<ScanField, ScanText> = {
     hint: "Point at the barcode next to “Model” on the compressor's label.",
     unrecognizedMessage: 'There is no model number in it. Try the code next to “Model”.',
   },
+  order: {
+    title: 'Scan to find an order',
+    hint: "Point at the barcode on a part's box or on a PO.",
+    unrecognizedMessage: 'There is no part or PO number in it. Try another code.',
+  },
 };
 
 /** Validates the `returnTo` param, which a link can set to any text. */

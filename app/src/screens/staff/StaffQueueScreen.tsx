@@ -1,6 +1,6 @@
 import { getOrderAlertKey, type OrderQueue, type QueueOrder } from '@coilside/domain';
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useOrderQueueQuery } from '../../api/staffOrders';
@@ -38,6 +38,16 @@ export function StaffQueueScreen(): ReactElement {
   const initialOrderId = useInitialOrderId();
   const questionId = params?.questionId;
   const orderId = params?.orderId ?? initialOrderId;
+
+  // When the window narrows, as a tablet's does on rotation, what was open beside the queue stays open as a screen.
+  const wasSideBySideRef = useRef(isSideBySide);
+  useEffect(() => {
+    const hasNarrowed = wasSideBySideRef.current && !isSideBySide;
+    wasSideBySideRef.current = isSideBySide;
+    if (!hasNarrowed || !navigation.isFocused()) return;
+    if (questionId) navigation.navigate('StaffQuestion', { id: questionId });
+    else if (orderId) navigation.navigate('StaffOrder', { id: orderId });
+  }, [isSideBySide, navigation, questionId, orderId]);
 
   const openOrder = useStableCallback((order: QueueOrder) => {
     markAlertSeen(getOrderAlertKey(order));

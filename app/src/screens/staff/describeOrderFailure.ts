@@ -29,10 +29,10 @@ export function describeOrderFailure(error: ApiError, orderNumber: string): stri
       return conflict.code !== 'illegal_transition' && isOrderOpen(conflict.order.state)
         ? `Order ${orderNumber} just changed. Check the changes first.`
         : `Order ${orderNumber} is already ${ORDER_STATE_LABELS[conflict.order.state].toLowerCase()}.`;
-    default:
-      return (
-        MESSAGES_BY_CODE[error.code ?? ''] ??
-        `${describeError(error).title}. Couldn't update order ${orderNumber}.`
-      );
   }
+  // A request can succeed although its response is lost.
+  const outcome = error.isUnreachable
+    ? `The change to order ${orderNumber} may not be saved`
+    : `Couldn't update order ${orderNumber}`;
+  return MESSAGES_BY_CODE[error.code ?? ''] ?? `${describeError(error).title}. ${outcome}.`;
 }

@@ -2,6 +2,7 @@ import { getPickedQty, isOrderOpen, type Order, type OrderLine } from '@coilside
 import { useEffect } from 'react';
 import { create } from 'zustand';
 import { useUnloadPrompt } from '../../components';
+import { registerDeviceData } from '../../state/deviceData';
 
 /**
  * A picked quantity that staff have entered but not confirmed. It is not sent per tap, because a lower quantity
@@ -15,6 +16,11 @@ interface PickDraft {
 
 // The drafts outlive an order's view, so that staff can look at another order in between.
 const useDraftStore = create<{ drafts: PickDraft[] }>(() => ({ drafts: [] }));
+
+function clearDrafts(): void {
+  useDraftStore.setState({ drafts: [] });
+}
+registerDeviceData('pickDrafts', { clearUserData: clearDrafts, clearAllData: clearDrafts });
 
 function differsFromOrder({ productId, pickedQty }: PickDraft, { state, lines }: Order): boolean {
   const line = lines.find((candidate) => candidate.productId === productId);

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { BORDER_WIDTH, CONTROL_HEIGHT, FONT_FAMILY, SPACE, TYPOGRAPHY } from '../../../constants/theme';
 import { createStyleHook } from '../../../context/ThemeContext';
 import { AppText } from '../../display/AppText';
+import { useBreakpoint } from '../../hooks/useBreakpoint';
 import { useInputFocus } from '../../hooks/useInputFocus';
 import { Row } from '../../layout/Row';
 import { BaseInput } from '../BaseInput';
@@ -14,7 +15,7 @@ interface StepperProps {
   onChange: (value: number) => void;
   /** Defaults to 1. */
   min?: number;
-  /** Defaults to 999. When given, it is shown: "1 of 2". */
+  /** Defaults to 999. When given, it is shown unless the window is narrow: "1 of 2". */
   max?: number;
   /** Makes the minus button a delete button at `min`. */
   onRemove?: () => void;
@@ -49,6 +50,7 @@ export function Stepper({
   const { isFocused, focusHandlers } = useInputFocus({ onBlur: () => setIsEmpty(false) });
   const fieldStyle = useFieldStyle({ isFocused });
   const maxValue = max ?? MAX_VALUE;
+  const isMaxShown = !useBreakpoint().isNarrow && max !== undefined;
   const labelSuffix = itemName ? ` of ${itemName}` : '';
   const isCollapsed = onAdd !== undefined && value === 0;
   const isFilled = onAdd !== undefined && value > 0;
@@ -90,7 +92,7 @@ export function Stepper({
       style={[
         fieldStyle,
         styles.stepper,
-        max === undefined && !onAdd && styles.fixedWidth,
+        !isMaxShown && !onAdd && styles.fixedWidth,
         isFilled && [styles.filled, isFocused && styles.filledFocused],
         { height: CONTROL_HEIGHT[size], minWidth: CONTROL_HEIGHT[size] },
       ]}
@@ -107,10 +109,10 @@ export function Stepper({
           {...focusHandlers}
           value={isEmpty ? '' : String(value)}
           onChangeText={handleChangeText}
-          style={[styles.input, max !== undefined && styles.inputBeforeMax, isFilled && styles.filledInput]}
+          style={[styles.input, isMaxShown && styles.inputBeforeMax, isFilled && styles.filledInput]}
         />
       )}
-      {max !== undefined && (
+      {isMaxShown && (
         <AppText variant="bodySmall" maxFontSizeMultiplier={1.3} style={styles.max}>
           of {max}
         </AppText>

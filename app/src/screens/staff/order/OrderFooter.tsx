@@ -6,7 +6,7 @@ import {
   type Order,
 } from '@coilside/domain';
 import { sumBy } from 'es-toolkit';
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import {
   ActionBar,
@@ -17,6 +17,7 @@ import {
   Row,
   Stack,
   SubtotalText,
+  useBreakpoint,
 } from '../../../components';
 import { useArePricesHidden } from '../../../context/PricesHiddenContext';
 import { SPACE } from '../../../constants/theme';
@@ -70,27 +71,38 @@ function MainButton({ order: currentOrder }: { order: Order }): ReactElement {
   );
 }
 
-/** What is handed over, its total, and the next step. */
-export function OrderFooter({ order }: { order: Order }): ReactElement {
+/** What is handed over, and its total. `children` sit beside them. */
+export function HandoverSummary({ order, children }: PropsWithChildren<{ order: Order }>): ReactElement {
   const { hasTable } = useCounterLayout();
-  const isOpen = isOrderOpen(order.state);
-  const button = isOpen && <MainButton order={order} />;
   const arePricesHidden = useArePricesHidden();
-  const totalLabel = `${isOpen ? 'Today' : 'Total'}, ${hasTable ? "at the account's prices" : 'before tax'}`;
+  const totalLabel = `${isOrderOpen(order.state) ? 'Today' : 'Total'}, ${hasTable ? "at the account's prices" : 'before tax'}`;
+  return (
+    <ControlRow gap={hasTable ? 'xl' : 'md'}>
+      <Stack flex gap="xs">
+        <PickProgress order={order} />
+      </Stack>
+      <Stack gap="none" align="flex-end" style={styles.total}>
+        <SubtotalText variant="title" totals={calculateOrderTotals(listPickedLines(order.lines))} />
+        <AppText variant="bodySmall" align="right">
+          {arePricesHidden ? 'Prices are hidden' : totalLabel}
+        </AppText>
+      </Stack>
+      {children}
+    </ControlRow>
+  );
+}
+
+/** The summary and the next step. With large text the summary would fill the screen, so it scrolls with the order. */
+export function OrderFooter({ order }: { order: Order }): ReactNode {
+  const { hasTable } = useCounterLayout();
+  const { hasLargeText } = useBreakpoint();
+  const button = isOrderOpen(order.state) && <MainButton order={order} />;
+  if (hasLargeText) return button && <ActionBar>{button}</ActionBar>;
   return (
     <ActionBar>
-      <ControlRow gap={hasTable ? 'xl' : 'md'}>
-        <Stack flex gap="xs">
-          <PickProgress order={order} />
-        </Stack>
-        <Stack gap="none" align="flex-end" style={styles.total}>
-          <SubtotalText variant="title" totals={calculateOrderTotals(listPickedLines(order.lines))} />
-          <AppText variant="bodySmall" align="right">
-            {arePricesHidden ? 'Prices are hidden' : totalLabel}
-          </AppText>
-        </Stack>
-        {hasTable && isOpen && <Stack style={styles.button}>{button}</Stack>}
-      </ControlRow>
+      <HandoverSummary order={order}>
+        {hasTable && button && <Stack style={styles.button}>{button}</Stack>}
+      </HandoverSummary>
       {!hasTable && button}
     </ActionBar>
   );

@@ -3,7 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { focusManager } from '@tanstack/react-query';
 import { type ReactElement, useEffect } from 'react';
 import { useStaffOrderQuery } from '../../../api/staffOrders';
-import { OrderTimeline, Screen, Section, SkeletonCards } from '../../../components';
+import { OrderTimeline, Screen, Section, SkeletonCards, useBreakpoint } from '../../../components';
 import { AccessGate } from '../../../features/account/AccessGate';
 import { ScreenHeader } from '../../../features/header/ScreenHeader';
 import { QueryState } from '../../../features/query/QueryState';
@@ -13,7 +13,7 @@ import { useCounterLayout } from '../useCounterLayout';
 import { usePollTime } from '../usePollTime';
 import { CancelOrderButton } from './CancelOrderButton';
 import { ErpNumberCard, OrderFacts } from './OrderFacts';
-import { OrderFooter } from './OrderFooter';
+import { HandoverSummary, OrderFooter } from './OrderFooter';
 import { OrderHeading } from './OrderHeading';
 import { OrderNotices } from './OrderNotices';
 
@@ -28,8 +28,11 @@ export function OrderView({ orderId, placement }: OrderViewProps): ReactElement 
   const isFocused = useIsFocused();
   const query = useStaffOrderQuery(orderId, { isPolling: isFocused });
   const now = usePollTime(query);
-  const { data, dataUpdatedAt } = query;
+  const { dataUpdatedAt } = query;
+  // The query keeps the last result of an order that was deleted with its customer.
+  const data = query.error?.status === 404 ? undefined : query.data;
   const { hasTable } = useCounterLayout();
+  const { hasLargeText } = useBreakpoint();
   const isScreen = placement === 'screen';
   // A pane stays open on an unattended counter, so there only a tap marks an arrival as seen.
   const alertKey = isScreen && data ? getOrderAlertKey(data) : undefined;
@@ -56,6 +59,7 @@ export function OrderView({ orderId, placement }: OrderViewProps): ReactElement 
                 {hasTable && <ErpNumberCard order={order} />}
               </OrderFacts>
               <PickList order={order} />
+              {hasLargeText && order.state !== 'cancelled' && <HandoverSummary order={order} />}
               {!hasTable && <ErpNumberCard order={order} />}
               <Section title="History">
                 <OrderTimeline historyOnly order={order} />

@@ -1,5 +1,5 @@
 import { acceptShortages, type Order, type StockedProduct } from '@coilside/domain';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { parseOrderConflict } from '../../../api/orders';
 import { useAddLineMutation } from '../../../api/staffOrders';
 import { AppText, BottomSheet, Button, Card, ControlRow, EmptyState, Stepper } from '../../../components';
@@ -21,7 +21,13 @@ function QuantitySheet({ order, product, onChangeProduct, onAdded }: QuantityShe
   const error = mutation.variables?.qty === qty ? mutation.error : null;
   const conflict = parseOrderConflict(error);
   const consent = conflict?.code === 'insufficient_stock' ? acceptShortages(conflict.lines) : undefined;
-  const orderedQty = order.lines.find((line) => line.productId === product.id)?.qty;
+  const orderedQty = order.lines.find((line) => line.productId === product.id)?.qty ?? 0;
+  const [initialQty] = useState(orderedQty);
+  // After a lost response, the refetched order shows that the part was added.
+  const isAdded = error !== null && orderedQty === initialQty + qty;
+  useEffect(() => {
+    if (isAdded) onAdded();
+  }, [isAdded, onAdded]);
 
   function addLine(): void {
     // After a lost response the same version is sent again, so that the part cannot be added twice.
@@ -57,7 +63,7 @@ function QuantitySheet({ order, product, onChangeProduct, onAdded }: QuantityShe
       </Card>
       <SupersessionBanner product={product} storeName={order.store.name} onUseSuccessor={onChangeProduct} />
       <AppText color="textSupporting">
-        {orderedQty !== undefined && `The order already has ${orderedQty}. `}
+        {orderedQty > 0 && `The order already has ${orderedQty}. `}
         {`It's added at the account's price, and ${order.customerName ?? 'the customer'} is told.`}
       </AppText>
     </BottomSheet>

@@ -146,7 +146,7 @@ export const PickRow = memo(function PickRow(props: PickRowProps): ReactElement 
         </Row>
       )}
       {!hasTable && (
-        <Row wrap style={styles.inset}>
+        <Row wrap gap="xs" style={styles.inset}>
           {binLabel}
           <PickedQty {...props} />
           <View style={styles.grow}>{total}</View>
@@ -188,7 +188,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderRadius: RADIUS.inner,
     backgroundColor: colors.surfaceInset,
   },
-  inset: { paddingHorizontal: SPACE.sm },
+  inset: { paddingHorizontal: SPACE.xs },
   tableInset: { paddingLeft: COLUMN_WIDTHS.icon + SPACE.xs },
   grow: { flexGrow: 1 },
 }));

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useStoresQuery } from '../../../api/stores';
 import { AppText, Icon, PageHeading, Row, SearchField, SegmentedControl, Stack } from '../../../components';
 import { useAuth } from '../../../context/useAuth';
+import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import type { QueueFilter, QueueView } from './useQueueView';
 
 const STAGE_OPTIONS = [
@@ -40,6 +41,7 @@ export function QueueControls({
   onChangeFilter,
 }: QueueControlsProps): ReactElement {
   const { user } = useAuth();
+  const navigation = useAppNavigation();
   const storeName = useStoresQuery().data?.find(({ id }) => id === user?.staffStoreId)?.name ?? 'Store';
   const { stageCounts, staleReason } = view;
   return (
@@ -53,6 +55,7 @@ export function QueueControls({
         maxLength={MAX_QUERY_LENGTH}
         value={text}
         onChangeText={onChangeText}
+        onScan={() => navigation.navigate('Scan', { returnTo: 'order' })}
       />
       {stageCounts && (
         <SegmentedControl<QueueFilter>

@@ -1,8 +1,8 @@
 import { getArrivalStatus, getOrderAlertKey, type QueueOrder } from '@coilside/domain';
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useNavigation, useRoute } from '@react-navigation/native';
 import { takeWhile } from 'es-toolkit';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
-import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { useOrderQueueQuery, useOrderSearchQuery } from '../../../api/staffOrders';
 import {
   AppText,
@@ -18,7 +18,9 @@ import { SPACE } from '../../../constants/theme';
 import { QuestionList } from '../../../features/questions/QuestionList';
 import { ErrorBanner } from '../../../features/query/ErrorBanner';
 import { QueryState } from '../../../features/query/QueryState';
-import { useSearchDraft } from '../../../features/query/useSearchText';
+import { useSearchText } from '../../../features/query/useSearchText';
+import type { TabScreenProps } from '../../../navigation/routes';
+import { useCounterLayout } from '../useCounterLayout';
 import { usePressSnapshot } from '../usePressSnapshot';
 import { QueueCard } from './QueueCard';
 import { QueueControls } from './QueueControls';
@@ -27,8 +29,6 @@ import { QueueShortcuts } from './QueueShortcuts';
 import { ShortagesSheet } from './ShortagesSheet';
 import { type QueueFilter, useQueueView } from './useQueueView';
 
-/** In a lower window, divided by the font scale, the heading and filters scroll with the orders. */
-const MIN_PINNED_HEIGHT = 700;
 /** The list keeps this many viewport heights of cards mounted, however long the queue is. */
 const WINDOW_SIZE = 5;
 
@@ -57,12 +57,13 @@ export function QueuePanel({
   onOpenOrder,
   onOpenQuestion,
 }: QueuePanelProps): ReactElement {
-  const { height, fontScale } = useWindowDimensions();
+  const navigation = useNavigation<TabScreenProps<'Orders'>['navigation']>();
+  const route = useRoute<TabScreenProps<'Orders'>['route']>();
+  const { hasPinnedControls } = useCounterLayout();
   const listRef = useRef<FlatList>(null);
   const [filter, setFilter] = useState<QueueFilter>('all');
-  const [committedText, setCommittedText] = useState('');
   const [areShortagesVisible, setAreShortagesVisible] = useState(false);
-  const { text, searchText, setText } = useSearchDraft(committedText, setCommittedText);
+  const { text, searchText, setText } = useSearchText({ navigation, route });
   const notInErp = filter === 'not_in_erp';
   const isSearching = searchText !== '' || notInErp;
   const queueQuery = useOrderQueueQuery();
@@ -74,7 +75,6 @@ export function QueuePanel({
     useQueueView(filter, isSearching ? { orders: searchQuery.data } : null),
   );
   const { orders, staleReason, requestCount } = view;
-  const isPinned = height / fontScale >= MIN_PINNED_HEIGHT;
   const isFinishedList = filter === 'finished' && !isSearching;
 
   useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [filter, searchText]);
@@ -114,7 +114,7 @@ export function QueuePanel({
   );
   const header = (
     <Stack>
-      {!isPinned && controls}
+      {!hasPinnedControls && controls}
       <Row wrap>
         <Chip
           label="Not in ERP"
@@ -173,7 +173,7 @@ export function QueuePanel({
   );
   return (
     <Stack flex>
-      {isPinned && controls}
+      {hasPinnedControls && controls}
       {/* FlashList would reuse a card, with its pressed button or open question, for another order. */}
       <FlatList
         ref={listRef}

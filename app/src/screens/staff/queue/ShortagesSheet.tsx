@@ -68,8 +68,8 @@ export function ShortagesSheet({
         {(shortages) => (
           <>
             <AppText color="textSupporting">
-              A pick came up short, so these are not promised to customers until their count changes. Clear a
-              part if its count is right after all.
+              A pick came up short, so these are not promised to customers until their count is corrected or
+              more arrive. Clear a part if its count is right after all.
             </AppText>
             <Card divided>
               {shortages.map((shortage) => (
