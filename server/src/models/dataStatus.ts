@@ -6,14 +6,17 @@ export interface RowCounts {
   withdrawnCount: number;
 }
 
-export interface StoreStockStatus {
+interface StoreCountTimes {
   code: string;
   name: string;
+  fullCountAt: string | null;
+  partialCountAt: string | null;
+}
+
+export interface StoreStockStatus extends StoreCountTimes {
   stockedCount: number;
   /** The rows that the latest full count skipped. */
   skippedCount: number;
-  fullCountAt: string | null;
-  partialCountAt: string | null;
 }
 
 /** The compressors that lack the value of one import column. */
@@ -35,16 +38,28 @@ export async function countRows(
   return rows[0] ?? { rowCount: 0, withdrawnCount: 0 };
 }
 
+/** The rows of a full count have no `counted_at`, so the filter leaves few rows to aggregate. */
+const STORE_COUNT_TIMES = sql<StoreCountTimes>`
+  SELECT id, code, name, counted_at AS full_count_at, partial_count_at
+  FROM stores LEFT JOIN stock_snapshots ON store_id = id LEFT JOIN (
+    SELECT store_id AS id, max(counted_at) AS partial_count_at FROM inventory
+    WHERE counted_at IS NOT NULL AND NOT skipped GROUP BY store_id
+  ) partial_counts USING (id)
+  WHERE NOT withdrawn`;
+
+export async function selectStoreCountTimes(database: Database): Promise<StoreCountTimes[]> {
+  return (await STORE_COUNT_TIMES.execute(database)).rows;
+}
+
 export async function selectStoreStockStatuses(database: Database): Promise<StoreStockStatus[]> {
   const { rows } = await sql<StoreStockStatus>`
-    SELECT code, name, coalesce(stocked_count, 0)::integer AS stocked_count,
-      coalesce(skipped_count, 0)::integer AS skipped_count, counted_at AS full_count_at, partial_count_at
-    FROM stores LEFT JOIN stock_snapshots ON store_id = id LEFT JOIN (
+    SELECT times.*, coalesce(stocked_count, 0)::integer AS stocked_count, coalesce(skipped_count, 0)::integer AS skipped_count
+    FROM (${STORE_COUNT_TIMES}) times LEFT JOIN (
       SELECT store_id AS id, count(*) FILTER (WHERE on_hand > 0) AS stocked_count,
-        count(*) FILTER (WHERE skipped) AS skipped_count, max(counted_at) FILTER (WHERE NOT skipped) AS partial_count_at
+        count(*) FILTER (WHERE skipped) AS skipped_count
       FROM inventory GROUP BY store_id
     ) stock USING (id)
-    WHERE NOT withdrawn ORDER BY code
+    ORDER BY code
   `.execute(database);
   return rows;
 }

@@ -22,7 +22,8 @@ export async function updateWithdrawn(
   const keyField = sql.ref(TARGETS[type].keyField);
   const { rows } = await sql<{ key: string }>`
     UPDATE ${table} SET ${sql.ref(TARGETS[type].flagField)} = ${isWithdrawn}
-    WHERE id = (SELECT id FROM ${table} WHERE upper(${keyField}) = upper(${key}) ORDER BY ${keyField} = ${key} DESC LIMIT 1)
+    WHERE id = coalesce((SELECT id FROM ${table} WHERE ${keyField} = ${key}),
+      (SELECT id FROM ${table} WHERE upper(${keyField}) = upper(${key}) LIMIT 1))
     RETURNING ${keyField} AS key
   `.execute(database);
   return rows[0]?.key;

@@ -11,7 +11,7 @@ import {
 import { compact, sortBy } from 'es-toolkit';
 import type { ServerContext } from '../../context';
 import { selectOrderActivity } from '../../models/activity';
-import { selectStoreStockStatuses } from '../../models/dataStatus';
+import { selectStoreCountTimes } from '../../models/dataStatus';
 import {
   type CountedLookup,
   type MissedLookup,
@@ -45,14 +45,12 @@ export async function getActivity(context: ServerContext, query: PeriodQuery): P
 
 /** Lists the oldest count first. A partial file renews only its own rows, so it does not make a stale store fresh. */
 export async function listStockAges({ database, clock }: ServerContext): Promise<List<StockAge>> {
-  const items = (await selectStoreStockStatuses(database)).map(
-    ({ code, name, fullCountAt, partialCountAt }) => {
-      const updatedAt = fullCountAt ?? partialCountAt;
-      const isStale = isStockStale({ updatedAt }, clock.getTime());
-      const latestCountAt = compact([fullCountAt, partialCountAt]).sort().at(-1) ?? null;
-      return { storeCode: code, storeName: name, countedAt: isStale ? updatedAt : latestCountAt, isStale };
-    },
-  );
+  const items = (await selectStoreCountTimes(database)).map(({ code, name, fullCountAt, partialCountAt }) => {
+    const updatedAt = fullCountAt ?? partialCountAt;
+    const isStale = isStockStale({ updatedAt }, clock.getTime());
+    const latestCountAt = compact([fullCountAt, partialCountAt]).sort().at(-1) ?? null;
+    return { storeCode: code, storeName: name, countedAt: isStale ? updatedAt : latestCountAt, isStale };
+  });
   return { items: sortBy(items, [({ countedAt }) => countedAt ?? '', 'storeName']) };
 }
 

@@ -18,7 +18,10 @@ export async function readSampleRows(
     SELECT line, stored_values AS "storedValues",
       CASE is_added WHEN true THEN 'added' WHEN false THEN 'changed' ELSE 'unchanged' END AS result
     FROM staged_rows
-    LEFT JOIN (${importer.changesSql ?? DEFAULT_CHANGES_SQL}) changes (line, is_added, stored_values) USING (line)
+    LEFT JOIN (
+      SELECT * FROM (${importer.changesSql ?? DEFAULT_CHANGES_SQL}) changes (line, is_added, stored_values)
+      WHERE line <= ${MAX_SAMPLE_LINE}
+    ) early_changes USING (line)
     WHERE line <= ${MAX_SAMPLE_LINE} ORDER BY is_added IS NULL, line LIMIT ${SAMPLE_ROW_COUNT}`);
   const presentColumns = columns.filter(
     ({ cellIndex, constant }) => cellIndex >= 0 || constant !== undefined,
