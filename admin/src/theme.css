@@ -87,3 +87,33 @@
     @apply cursor-pointer;
   }
 }
+
+/* In a narrow window the cells of a row wrap, each under its header, so that the row's buttons stay in view. */
+@media (width < 48rem) {
+  .stacking-table {
+    &,
+    tbody {
+      @apply block;
+    }
+
+    thead {
+      @apply sr-only;
+    }
+
+    tbody tr {
+      @apply flex flex-wrap gap-x-5 gap-y-1.5 px-5 py-3;
+    }
+
+    td {
+      @apply size-auto max-w-full min-w-0 p-0 text-left first:w-full empty:hidden;
+    }
+
+    td[data-label]::before {
+      @apply block text-sm font-medium text-secondary content-[attr(data-label)_/_''];
+    }
+
+    td + td:not([data-label]) {
+      @apply ml-auto self-end;
+    }
+  }
+}

@@ -1,9 +1,13 @@
+import { chunk } from 'es-toolkit';
 import { test } from './fixtures';
 import { PAGE_CASES } from './pageCases';
 import { checkPageStates } from './pageStates';
 
-for (const pageCase of PAGE_CASES) {
-  test(`${pageCase.name} is accessible in every state`, async ({
+const PAGES_PER_TEST = 6;
+
+for (const pageCases of chunk(PAGE_CASES, PAGES_PER_TEST)) {
+  const names = pageCases.map(({ name }) => name).join(', ');
+  test(`pages are accessible in every state: ${names}`, async ({
     managerPage,
     backend,
     manager,
@@ -11,6 +15,7 @@ for (const pageCase of PAGE_CASES) {
   }) => {
     test.slow();
     allowProblem(/status of 503/);
-    await checkPageStates(managerPage, backend, manager, pageCase);
+    for (const pageCase of pageCases)
+      await test.step(pageCase.name, () => checkPageStates(managerPage, backend, manager, pageCase));
   });
 }

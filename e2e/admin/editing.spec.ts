@@ -1,6 +1,7 @@
 import { PNG } from 'pngjs';
 import { captureScreens, clickButton, doubleTap, expect, signIn } from '../support';
 import { signInToAdmin, test } from './fixtures';
+import { expectAccessible } from './pageStates';
 
 function createLogo() {
   const image = new PNG({ width: 900, height: 300 });
@@ -38,14 +39,14 @@ test('a form keeps its input through a conflict and an expired session, and the 
   await expect(page.getByRole('alert')).toContainText('Their name: “Northline”');
   await expect(nameField).toHaveValue('Northline Supply');
   await expect(page.getByLabel('Privacy policy link')).toHaveValue(privacyUrl);
-  await captureScreens(page, 'admin-conflict');
+  await expectAccessible(page, 'conflict');
 
   await manager.api.post('/auth/sign-out');
   await clickButton(page, 'Save settings');
   await expect(page.getByRole('dialog', { name: 'Sign in again' })).toBeVisible();
   await signInToAdmin(page, backend, 'staff@example.com');
   await expect(page.getByRole('dialog')).toContainText('staff@example.com is not a manager');
-  await captureScreens(page, 'admin-expired');
+  await expectAccessible(page, 'expired');
   await clickButton(page, 'Use another email');
   await signInToAdmin(page, backend, manager.email);
   await expect(page.getByRole('dialog')).toBeHidden();
@@ -81,6 +82,7 @@ test('a manager adds an account, its member and staff, and decides a request', a
   await expect(page.getByLabel('Account number')).toBeFocused();
   await page.getByLabel('Account number').fill('c-77');
   await page.keyboard.press('Escape');
+  await expectAccessible(page, 'discard-changes');
   await clickButton(page, 'Keep editing');
   await page.getByLabel('Name').fill('Ridge Mechanical');
   await page.getByLabel('Discount').fill('12.5');
@@ -98,6 +100,14 @@ test('a manager adds an account, its member and staff, and decides a request', a
   await clickButton(page, `Approve ${applicant.email}`);
   await expect.poll(() => applicant.api.get('/me')).toMatchObject({ accountName: 'Ridge Mechanical' });
 
+  const searchField = page.getByRole('searchbox');
+  await searchField.fill('quokka');
+  await expect(page.getByText('No account matches')).toBeVisible();
+  await page.getByRole('link', { name: 'Accounts' }).click();
+  await expect(searchField).toHaveValue('');
+  await page.goBack();
+  await expect(searchField).toHaveValue('quokka');
+
   await page.getByRole('link', { name: 'Staff' }).click();
   await clickButton(page, 'Add staff');
   await page.getByLabel('Email').fill('kim@example.com');
@@ -114,7 +124,7 @@ test('a manager on a phone opens the menu, discards an upload and signs out', as
 }) => {
   await page.setViewportSize({ width: 390, height: 844 });
   await page.goto('/admin/people');
-  await page.getByRole('link', { name: 'Lakeside Air' }).waitFor();
+  await expect(page.getByRole('button', { name: /^Decline/ }).first()).toBeInViewport({ ratio: 1 });
   await captureScreens(page, 'admin-phone-people');
   await clickButton(page, 'Menu');
   await captureScreens(page, 'admin-phone-menu');

@@ -52,7 +52,7 @@ test.describe('with an empty database', () => {
     backend,
     openPage,
   }) => {
-    test.setTimeout(480_000);
+    test.slow();
     await backend.database.insertInto('managers').values({ email: 'erin@example.com' }).execute();
     await page.goto('/admin/imports');
     await expect(page.getByRole('heading', { level: 1 })).toBeVisible();

@@ -27,10 +27,16 @@ test("a technician's lookup leads the review, and a blocked match is gone from t
   await expect(page.getByText('Choose a reason, or write one')).toBeVisible();
   await clickButton(page, 'Does not fit');
   await page.getByLabel('Details').fill('The shell is too wide');
+  await page.getByRole('searchbox').fill('ZR32K3-PFV');
+  await page.keyboard.press('Enter');
+  await clickButton(page, 'Keep editing');
   await expectAccessible(page, 'match-block');
   await doubleTap(page.getByRole('button', { name: 'Block match' }));
   await expect(page.getByRole('row', { name: /APG031KAA/ })).toContainText('Blocked');
 
+  // If the device's saved catalog answers before the server, the row stays in place until the next lookup.
+  await lookUp('zp31k5e-pfv-130');
+  await expect(replacements).not.toContainText(/APG031KAA(?!\s*LGRuled out)/);
   await lookUp('zp31k5e-pfv-130');
   await expect(replacements).toContainText('ZP31K6E');
   await expect(replacements).not.toContainText('APG031KAA');

@@ -1,9 +1,12 @@
 import { createSampleHistory } from '@coilside/dev/sampleData/createSampleHistory';
+import { memoize } from 'es-toolkit';
 import type { PageCase } from './pageStates';
 import { createCheckedImport } from './uploads';
 
+const createHistoryOnce = memoize(createSampleHistory);
+
 function withSampleHistory(path: string): PageCase['path'] {
-  return (backend) => createSampleHistory(backend.context).then(() => path);
+  return (backend) => createHistoryOnce(backend.context).then(() => path);
 }
 
 /** Every page of the admin. */
@@ -55,7 +58,7 @@ export const PAGE_CASES: PageCase[] = [
     path: '/catalog/synonyms',
     contentText: 'Also finds',
     emptyText: 'No synonyms yet',
-    dialogButtons: ['Add a synonym'],
+    dialogButtons: ['Add a synonym', /^Remove/],
   },
   {
     name: 'catalog-missing-facts',
@@ -82,7 +85,13 @@ export const PAGE_CASES: PageCase[] = [
     contentText: '15% off condenser',
     emptyText: 'No promotions yet',
   },
-  { name: 'promotion', path: '/promotions/1', contentText: 'MTR-141075', emptyText: 'No parts listed' },
+  {
+    name: 'promotion',
+    path: '/promotions/1',
+    contentText: 'MTR-141075',
+    emptyText: 'No parts listed',
+    readsDataOnce: true,
+  },
   {
     name: 'stores',
     path: '/stores',
@@ -111,6 +120,7 @@ export const PAGE_CASES: PageCase[] = [
     name: 'import-columns',
     path: async (backend, manager) => `/imports/${(await createCheckedImport(backend, manager)).id}`,
     contentText: '2 invalid rows will be skipped',
+    dialogButtons: ['Discard'],
   },
   {
     name: 'accounts',
@@ -124,16 +134,21 @@ export const PAGE_CASES: PageCase[] = [
     path: '/people/accounts/1',
     contentText: 'tech@example.com',
     emptyText: 'No members yet',
-    dialogButtons: ['Edit account'],
+    dialogButtons: ['Edit account', 'Add a member', /^Remove/],
   },
   {
     name: 'staff',
     path: '/people/staff',
     contentText: 'staff@example.com',
     emptyText: 'No staff yet',
-    dialogButtons: ['Add staff'],
+    dialogButtons: ['Add staff', /^Move/, /^Remove/],
   },
-  { name: 'managers', path: '/people/managers', contentText: 'erin@example.com' },
+  {
+    name: 'managers',
+    path: '/people/managers',
+    contentText: 'erin@example.com',
+    dialogButtons: ['Add a manager'],
+  },
   { name: 'settings', path: '/settings', contentText: 'Distributor name' },
   { name: 'connections', path: '/settings/connections', contentText: 'Warranty source' },
   {

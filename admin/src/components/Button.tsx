@@ -74,3 +74,12 @@ export function ButtonLink({
     </Link>
   );
 }
+
+/** The last row of a card whose list has more items. */
+export function ShowMoreButton(props: ButtonProps): ReactElement {
+  return (
+    <div className="border-t p-2 text-center">
+      <Button variant="link" {...props} />
+    </div>
+  );
+}

@@ -19,12 +19,12 @@ export function Card({ title, description, actions, isFlush, className, children
       className={clsx('min-w-0 overflow-clip rounded-2xl border-[1.5px] bg-surface', className)}
     >
       {title && (
-        <div className="flex min-h-14 flex-wrap items-center gap-x-3 gap-y-1 px-5 py-3">
+        <div className="flex min-h-14 flex-wrap items-center gap-x-3 gap-y-2 px-5 py-3">
           <h2 id={titleId} className="text-lg font-extrabold wrap-anywhere text-heading">
             {title}
           </h2>
           {description && <p className="text-sm text-secondary">{description}</p>}
-          {actions && <div className="ml-auto flex flex-wrap items-center gap-2">{actions}</div>}
+          {actions && <div className="ml-auto flex max-w-full flex-wrap items-center gap-2">{actions}</div>}
         </div>
       )}
       {isFlush ? children : <div className={clsx('p-5', title && 'pt-1')}>{children}</div>}

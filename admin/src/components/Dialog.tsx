@@ -1,5 +1,4 @@
 import { DialogTitle, Dialog as HeadlessDialog } from '@headlessui/react';
-import clsx from 'clsx';
 import { noop } from 'es-toolkit';
 import { X } from 'lucide-react';
 import type { ReactElement, ReactNode } from 'react';
@@ -7,14 +6,13 @@ import { Button } from './Button';
 
 export interface DialogProps {
   title: string;
-  isWide?: boolean;
   /** Without it, the user cannot dismiss the dialog. */
   onClose?(): void;
   children: ReactNode;
 }
 
 /** A modal that is open while it is mounted. A click beside it does not close it, so a stray one loses no input. */
-export function Dialog({ title, isWide, onClose, children }: DialogProps): ReactElement {
+export function Dialog({ title, onClose, children }: DialogProps): ReactElement {
   return (
     <HeadlessDialog
       open
@@ -23,14 +21,11 @@ export function Dialog({ title, isWide, onClose, children }: DialogProps): React
       onMouseDown={(event) => event.target === event.currentTarget && event.preventDefault()}
       className="fixed inset-0 z-20 flex overflow-y-auto bg-scrim p-4 outline-none"
     >
-      <div
-        className={clsx(
-          'm-auto flex w-full min-w-0 flex-col gap-4 rounded-3xl bg-surface p-6 shadow-2xl',
-          isWide ? 'max-w-3xl' : 'max-w-lg',
-        )}
-      >
+      <div className="m-auto flex w-full max-w-lg min-w-0 flex-col gap-4 rounded-3xl bg-surface p-6 shadow-2xl">
         <div className="flex items-start justify-between gap-3">
-          <DialogTitle className="text-xl font-extrabold wrap-anywhere text-heading">{title}</DialogTitle>
+          <DialogTitle className="text-lg font-extrabold wrap-anywhere text-heading sm:text-xl">
+            {title}
+          </DialogTitle>
           {onClose && (
             <Button variant="icon" icon={X} aria-label="Close" className="-m-1.5" onClick={onClose} />
           )}

@@ -20,7 +20,7 @@ export function Page({ title, subtitle, badge, actions, children }: PageProps): 
   return (
     <main className="min-w-0 flex-1">
       <title>{`${title} · Coilside admin`}</title>
-      <header className="top-0 z-10 flex min-h-18 flex-wrap items-center gap-x-3 gap-y-2 border-b bg-surface px-4 py-2 sm:sticky sm:px-6">
+      <header className="top-0 z-10 flex min-h-18 flex-wrap items-center gap-x-3 gap-y-2 border-b bg-surface px-4 py-2 sm:px-6 md:sticky">
         <Button variant="icon" icon={Menu} aria-label="Menu" className="-ml-2 lg:hidden" onClick={openMenu} />
         <div className="min-w-0 flex-1 basis-40">
           <div className="flex items-center gap-3">

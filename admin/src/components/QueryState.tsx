@@ -1,10 +1,11 @@
 import type { UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query';
 import { range } from 'es-toolkit';
-import { CloudAlert } from 'lucide-react';
+import { CloudAlert, Compass } from 'lucide-react';
 import type { ReactElement, ReactNode } from 'react';
+import { ApiError } from '../lib/api';
 import { describeError } from '../lib/describeError';
 import { retryFailedQueries } from '../lib/queries';
-import { Button } from './Button';
+import { Button, ButtonLink, ShowMoreButton } from './Button';
 import { EmptyState } from './EmptyState';
 import { Notice } from './Notice';
 
@@ -15,6 +16,16 @@ export function LoadingState(): ReactElement {
         <div key={index} className="h-8 rounded-lg bg-border/60 last:w-2/3 motion-safe:animate-pulse" />
       ))}
     </div>
+  );
+}
+
+export function NotFoundState(): ReactElement {
+  return (
+    <EmptyState
+      icon={Compass}
+      title="Nothing is at this address"
+      action={<ButtonLink to="/">Go to Overview</ButtonLink>}
+    />
   );
 }
 
@@ -35,6 +46,8 @@ export function QueryState<Data>({ query, empty, children }: QueryStateProps<Dat
   );
   if (data === undefined) {
     if (!error) return <LoadingState />;
+    // A GET is refused with 400 when a link holds a malformed id.
+    if (error instanceof ApiError && (error.status === 404 || error.status === 400)) return <NotFoundState />;
     return (
       <div role="alert">
         <EmptyState icon={CloudAlert} tone="danger" title="This did not load" action={retryButton}>
@@ -54,15 +67,9 @@ export function QueryState<Data>({ query, empty, children }: QueryStateProps<Dat
       )}
       {empty && Array.isArray(data) && data.length === 0 ? empty : children(data)}
       {'hasNextPage' in query && query.hasNextPage && (
-        <div className="border-t p-2 text-center">
-          <Button
-            variant="link"
-            isPending={query.isFetchingNextPage}
-            onClick={() => void query.fetchNextPage()}
-          >
-            Show more
-          </Button>
-        </div>
+        <ShowMoreButton isPending={query.isFetchingNextPage} onClick={() => void query.fetchNextPage()}>
+          Show more
+        </ShowMoreButton>
       )}
     </>
   );

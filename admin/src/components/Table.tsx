@@ -21,11 +21,11 @@ interface TableProps<Row> {
 
 const CELL_CLASSES = 'px-3 first:pl-5 last:pr-5';
 
-/** The first column is bold. A table that is too wide scrolls sideways. */
+/** The first column is bold. A table that is too wide scrolls sideways, unless `theme.css` stacks it. */
 export function Table<Row>({ label, columns, rows, getRowKey, renderDetail }: TableProps<Row>): ReactElement {
   return (
     <div tabIndex={0} className="relative overflow-x-auto -outline-offset-2">
-      <table aria-label={label} className="w-full text-left">
+      <table aria-label={label} className="stacking-table w-full text-left">
         <thead>
           <tr className="border-t bg-inset/60">
             {columns.map(({ header, align, isHeaderHidden }) => (
@@ -45,9 +45,10 @@ export function Table<Row>({ label, columns, rows, getRowKey, renderDetail }: Ta
             return (
               <Fragment key={getRowKey(row, index)}>
                 <tr className={clsx('border-t', detail && 'bg-inset')}>
-                  {columns.map(({ header, renderCell, align, className }) => (
+                  {columns.map(({ header, renderCell, align, isHeaderHidden, className }, columnIndex) => (
                     <td
                       key={header}
+                      data-label={columnIndex === 0 || isHeaderHidden ? undefined : header}
                       className={clsx(
                         CELL_CLASSES,
                         'h-11 py-2 first:font-bold first:text-heading',

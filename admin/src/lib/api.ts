@@ -32,7 +32,9 @@ async function sendRequest<Result>(config: AxiosRequestConfig, schema?: z.ZodTyp
   } catch (error) {
     if (!isAxiosError(error)) throw error;
     const { status, data } = error.response ?? {};
-    const problem = problemSchema.safeParse(data).data;
+    // The refusal of a download arrives as a Blob too.
+    const body = data instanceof Blob && data.type.includes('json') ? JSON.parse(await data.text()) : data;
+    const problem = problemSchema.safeParse(body).data;
     const isRefused = status === 401 || problem?.code === 'manager_required';
     if (isRefused && token === useSession.getState().token) useSession.setState({ token: null });
     throw new ApiError(status, problem);

@@ -1,5 +1,6 @@
 import { createListSchema } from '@coilside/domain';
 import {
+  type Query,
   QueryClient,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
@@ -24,6 +25,13 @@ export const queryClient = new QueryClient({
 /** Several queries of a page usually fail together, so one retry covers them all. */
 export function retryFailedQueries(): void {
   void queryClient.refetchQueries({ type: 'active', predicate: ({ state }) => state.status === 'error' });
+}
+
+/** Refetches every query, and resolves without waiting for the sidebar's counts, which can be the slowest. */
+export function refreshQueries(): Promise<void> {
+  const isCount = ({ queryKey: [path] }: Query): boolean => String(path).endsWith('/count');
+  void queryClient.invalidateQueries({ predicate: isCount });
+  return queryClient.invalidateQueries({ predicate: (query) => !isCount(query) });
 }
 
 type QueryParams = Record<string, string | number | boolean | undefined>;

@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useId } from 'react';
 import { toast } from 'sonner';
 import { describeError } from './describeError';
-import { queryClient } from './queries';
+import { queryClient, refreshQueries } from './queries';
 
 export interface ActionOptions<Input, Result> {
   successMessage?: string | ((result: Result, input: Input) => string);
@@ -29,13 +29,13 @@ export function useAction<Input = void, Result = unknown>(
     mutationKey,
     mutationFn: (input: Input) => write(input),
     async onSuccess(result, input) {
-      await queryClient.invalidateQueries();
+      await refreshQueries();
       if (successMessage)
         toast.success(typeof successMessage === 'string' ? successMessage : successMessage(result, input));
       onSuccess?.(result, input);
     },
     onError(failure) {
-      void queryClient.invalidateQueries();
+      void refreshQueries();
       if (onError) onError(failure);
       else toast.error(describeError(failure));
     },

@@ -17,10 +17,11 @@ function confirmUnload(event: BeforeUnloadEvent): void {
 }
 
 function UnsavedInputGuard(): ReactNode {
-  const blocker = useBlocker(
-    ({ currentLocation, nextLocation }) =>
-      currentLocation.pathname !== nextLocation.pathname && hasUnsavedInput(),
-  );
+  const blocker = useBlocker(({ currentLocation, nextLocation, historyAction }) => {
+    // A filter replaces the query string and keeps the page. A link such as "Next model" opens another record.
+    const opensRecord = historyAction !== 'REPLACE' && currentLocation.search !== nextLocation.search;
+    return (opensRecord || currentLocation.pathname !== nextLocation.pathname) && hasUnsavedInput();
+  });
   useBeforeUnload(confirmUnload);
   return blocker.state === 'blocked' && <DiscardDialog onKeep={blocker.reset} onDiscard={blocker.proceed} />;
 }

@@ -1,17 +1,14 @@
-import { CircleAlert, Compass } from 'lucide-react';
+import { CircleAlert } from 'lucide-react';
 import type { ReactElement } from 'react';
-import { Button, ButtonLink } from '../components/Button';
+import { Button } from '../components/Button';
 import { EmptyState } from '../components/EmptyState';
 import { Page } from '../components/Page';
+import { NotFoundState } from '../components/QueryState';
 
 export function NotFoundPage(): ReactElement {
   return (
     <Page title="Page not found">
-      <EmptyState
-        icon={Compass}
-        title="Nothing is at this address"
-        action={<ButtonLink to="/">Go to Overview</ButtonLink>}
-      />
+      <NotFoundState />
     </Page>
   );
 }

@@ -20,7 +20,7 @@ import { settingsRoutes } from '../pages/settings/routes';
 import { storeRoutes } from '../pages/stores/routes';
 
 export const PAGE_ROUTES: RouteObject[] = [
-  { index: true, loader: () => replace('/overview') },
+  { index: true, element: null, loader: () => replace('/overview') },
   ...overviewRoutes,
   ...importRoutes,
   ...crossReferenceRoutes,

@@ -56,3 +56,12 @@ export function Checkbox({ label, hint, isSwitch, className, ...props }: Checkbo
     </label>
   );
 }
+
+/** Returns one option for each entry of `labelsByValue`. */
+export function renderOptions(labelsByValue: Record<string, string>): ReactElement[] {
+  return Object.entries(labelsByValue).map(([value, label]) => (
+    <option key={value} value={value}>
+      {label}
+    </option>
+  ));
+}

@@ -1,6 +1,7 @@
 import { aliasTypeSchema, productAliasSchema } from '@coilside/domain';
 import type { ReactElement } from 'react';
 import { z } from 'zod';
+import { renderOptions } from '../../components/form/controls';
 import { SelectField, TextField } from '../../components/form/fields';
 import { FormDialog } from '../../components/form/FormDialog';
 import { PartField } from '../../components/form/PartField';
@@ -40,11 +41,7 @@ export function AliasDialog({ productId = '', alias = '', onClose }: AliasDialog
       {!productId && <PartField name="productId" valueKey="id" label="Find the product" />}
       <SelectField name="type" label="Type">
         <option value="">Other number</option>
-        {Object.entries(ALIAS_TYPE_LABELS).map(([type, label]) => (
-          <option key={type} value={type}>
-            {label}
-          </option>
-        ))}
+        {renderOptions(ALIAS_TYPE_LABELS)}
       </SelectField>
       <ImportNotice kind="aliases">
         that replaces this product's list removes this number, unless its file has it.

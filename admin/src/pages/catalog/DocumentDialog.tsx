@@ -13,6 +13,7 @@ import { type ReactElement, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { Button } from '../../components/Button';
 import { FileButton } from '../../components/FileButton';
+import { renderOptions } from '../../components/form/controls';
 import { FieldError } from '../../components/form/FieldError';
 import { CheckboxField, SelectField, TextField } from '../../components/form/fields';
 import { FormDialog } from '../../components/form/FormDialog';
@@ -140,11 +141,7 @@ export function DocumentDialog({ document, product, onClose }: DocumentDialogPro
       </div>
       <TextField name="title" label="Title" />
       <SelectField name="type" label="Type">
-        {Object.entries(DOCUMENT_TYPE_LABELS).map(([type, label]) => (
-          <option key={type} value={type}>
-            {label}
-          </option>
-        ))}
+        {renderOptions(DOCUMENT_TYPE_LABELS)}
       </SelectField>
       <ProductsField partNosById={partNosById} onPick={({ id, partNo }) => addPartNos([id], [partNo])} />
       {document && <CheckboxField name="withdrawn" label="Withdrawn" hint="The app no longer lists it." />}

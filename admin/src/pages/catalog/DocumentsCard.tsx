@@ -16,7 +16,7 @@ import { DOCUMENT_TYPE_LABELS } from './labels';
 
 /** Lists the documents of `product`, or all documents. */
 export function DocumentsCard({ product }: { product?: ProductSummary }): ReactElement {
-  const [q, setQ] = useUrlParam('q');
+  const [q] = useUrlParam('q');
   const documents = useApiList('/admin/documents', managedDocumentSchema, { q, productId: product?.id });
   const [isAdding, setIsAdding] = useState(false);
   const [editedDocument, setEditedDocument] = useState<ManagedDocument>();
@@ -26,7 +26,7 @@ export function DocumentsCard({ product }: { product?: ProductSummary }): ReactE
       title="Documents"
       actions={
         <>
-          {!product && <SearchInput label="Find a title or model" defaultValue={q} onSearch={setQ} />}
+          {!product && <SearchInput label="Find a title or model" />}
           <Button variant={product ? 'secondary' : 'primary'} icon={Upload} onClick={() => setIsAdding(true)}>
             Upload a document
           </Button>

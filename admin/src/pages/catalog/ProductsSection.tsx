@@ -16,7 +16,7 @@ import { AliasDialog } from './AliasDialog';
 import { PRODUCT_KIND_LABELS } from './labels';
 
 export function ProductsSection(): ReactElement {
-  const [q, setQ] = useUrlParam('q');
+  const [q] = useUrlParam('q');
   const [missedAlias, setMissedAlias] = useUrlParam('alias');
   const products = useApiList('/admin/products', catalogProductSchema, { q });
   const emptyState = q ? (
@@ -37,7 +37,7 @@ export function ProductsSection(): ReactElement {
       isFlush
       title="Products"
       description={q && products.data?.length === MAX_SEARCH_LIMIT && `The best ${MAX_SEARCH_LIMIT} matches.`}
-      actions={<SearchInput label="Find a product" defaultValue={q} onSearch={setQ} />}
+      actions={<SearchInput label="Find a product" />}
     >
       <QueryState query={products} empty={emptyState}>
         {(rows) => (

@@ -2,7 +2,7 @@ import { type Synonym, synonymSchema } from '@coilside/domain';
 import { orderBy } from 'es-toolkit';
 import { Plus, Search } from 'lucide-react';
 import { type ComponentProps, type ReactElement, useState } from 'react';
-import { Button } from '../../components/Button';
+import { Button, ShowMoreButton } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { EmptyState } from '../../components/EmptyState';
@@ -26,7 +26,7 @@ function filterSynonyms(synonyms: Synonym[], q: string): Synonym[] {
 
 export function SynonymsSection(): ReactElement {
   const synonyms = useApiList('/admin/synonyms', synonymSchema);
-  const [q, setQ] = useUrlParam('q');
+  const [q] = useUrlParam('q');
   const [missedPhrase, setMissedPhrase] = useUrlParam('phrase');
   const [editedSynonym, setEditedSynonym] = useState<ComponentProps<typeof SynonymDialog>['synonym']>();
   const [removedSynonym, setRemovedSynonym] = useState<Synonym>();
@@ -39,7 +39,7 @@ export function SynonymsSection(): ReactElement {
       title="Synonyms"
       actions={
         <>
-          <SearchInput label="Find a word" defaultValue={q} onSearch={setQ} />
+          <SearchInput label="Find a word" />
           <Button variant="primary" icon={Plus} onClick={() => setEditedSynonym({ phrase: '' })}>
             Add a synonym
           </Button>
@@ -97,11 +97,7 @@ export function SynonymsSection(): ReactElement {
         }
       </QueryState>
       {visibleRows.length < rows.length && (
-        <div className="border-t p-2 text-center">
-          <Button variant="link" onClick={() => setIsExpanded(true)}>
-            Show all {rows.length}
-          </Button>
-        </div>
+        <ShowMoreButton onClick={() => setIsExpanded(true)}>Show all {rows.length}</ShowMoreButton>
       )}
       {missedPhrase && (
         <SynonymDialog synonym={{ phrase: missedPhrase }} onClose={() => setMissedPhrase('')} />

@@ -13,7 +13,7 @@ import {
 } from 'lucide-react';
 import { type ReactElement, useState } from 'react';
 import { Badge } from '../../components/Badge';
-import { Button, ButtonLink } from '../../components/Button';
+import { Button, ButtonLink, ShowMoreButton } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { CellNote, createActionColumn, Table, type TableColumn } from '../../components/Table';
@@ -128,7 +128,7 @@ export function MatchesCard({ review }: { review: MatchReview }): ReactElement {
     matchDecision ? (
       <DecisionStatus matchDecision={matchDecision} />
     ) : (
-      <div className="flex gap-2 max-xl:flex-col">
+      <div className="flex gap-2 md:max-xl:flex-col">
         <ApproveButton sourceModel={sourceModel} partNo={partNo} />
         <Button
           icon={Ban}
@@ -187,11 +187,7 @@ export function MatchesCard({ review }: { review: MatchReview }): ReactElement {
         </EmptyState>
       )}
       {visibleRows.length < rows.length && (
-        <div className="border-t p-2 text-center">
-          <Button variant="link" onClick={() => setIsExpanded(true)}>
-            Show all matches
-          </Button>
-        </div>
+        <ShowMoreButton onClick={() => setIsExpanded(true)}>Show all matches</ShowMoreButton>
       )}
       {isAdding && <AddMatchDialog review={review} onClose={() => setIsAdding(false)} />}
     </Card>

@@ -24,7 +24,7 @@ export function SourceBanner({ review }: { review: MatchReview }): ReactElement 
   return (
     <div className="flex flex-wrap items-center gap-4 rounded-2xl bg-hero p-4 text-on-hero">
       <img src={compressorUrl} alt="" className="size-16" />
-      <div className="min-w-0 flex-1 basis-56 wrap-anywhere">
+      <div className="min-w-0 flex-1 basis-48 wrap-anywhere">
         <p className="text-sm font-bold tracking-wide text-hero-accent uppercase">Replacing</p>
         <h2 className="text-xl font-extrabold">{sourceModel}</h2>
         <p className="text-sm text-hero-secondary">
@@ -33,7 +33,7 @@ export function SourceBanner({ review }: { review: MatchReview }): ReactElement 
         </p>
       </div>
       {facts.length > 0 && (
-        <dl className="flex flex-wrap divide-x rounded-xl bg-hero-inset py-2.5 max-lg:w-full">
+        <dl className="flex flex-wrap gap-y-2 rounded-xl bg-hero-inset py-2.5 max-lg:w-full sm:divide-x">
           {facts.map(({ label, value }) => (
             <div key={label} className="flex grow flex-col-reverse border-on-hero/15 px-5">
               <dt className="text-sm text-hero-secondary">{label}</dt>

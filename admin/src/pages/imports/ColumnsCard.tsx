@@ -3,7 +3,7 @@ import { sortBy, uniq } from 'es-toolkit';
 import { ArrowLeft, CircleCheck, Pin } from 'lucide-react';
 import { type ReactElement, useState } from 'react';
 import { Badge } from '../../components/Badge';
-import { Button } from '../../components/Button';
+import { ShowMoreButton } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Input, Select } from '../../components/form/controls';
 import type { ColumnSource } from './columnSources';
@@ -148,11 +148,9 @@ export function ColumnsCard({
         />
       ))}
       {shownColumns.length < columns.length && (
-        <div className="border-t px-4 py-2">
-          <Button variant="link" onClick={() => setIsExpanded(true)}>
-            Show optional fields ({columns.length - shownColumns.length})
-          </Button>
-        </div>
+        <ShowMoreButton onClick={() => setIsExpanded(true)}>
+          Show optional fields ({columns.length - shownColumns.length})
+        </ShowMoreButton>
       )}
       {unusedHeaders.length > 0 && (
         <div className={`${ROW_CLASSES} py-3`}>

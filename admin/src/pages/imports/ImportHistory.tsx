@@ -1,24 +1,25 @@
 import {
-  type ChangeSource,
   describeImportCounts,
   IMPORT_HISTORY_RETENTION_DAYS,
   IMPORT_KIND_LABELS,
   type ImportHeader,
   importHeaderSchema,
+  importKindSchema,
   type ImportState,
 } from '@coilside/domain/admin';
 import { FileUp, Search } from 'lucide-react';
-import { type ReactElement, useState } from 'react';
-import { Link } from 'react-router';
+import type { ReactElement } from 'react';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
+import { CellLink } from '../../components/CellLink';
 import { EmptyState } from '../../components/EmptyState';
-import { Select } from '../../components/form/controls';
+import { renderOptions, Select } from '../../components/form/controls';
 import { QueryState } from '../../components/QueryState';
-import { formatActor, SourceSelect } from '../../components/SourceSelect';
+import { formatActor, SourceSelect, useSourceFilter } from '../../components/SourceSelect';
 import { CellNote, Table, type TableColumn } from '../../components/Table';
 import { formatDateTime } from '../../lib/format';
 import { useApiList } from '../../lib/queries';
+import { useUrlParam } from '../../lib/useUrlParam';
 import { REFRESH_INTERVAL_MS } from './useImportKinds';
 
 const STATE_BADGES: Record<ImportState, ReactElement> = {
@@ -35,9 +36,7 @@ const COLUMNS: TableColumn<ImportHeader>[] = [
     className: 'min-w-40 wrap-anywhere',
     renderCell: ({ id, kind, fileName }) => (
       <>
-        <Link to={`/imports/${id}`} className="text-link hover:underline">
-          {fileName}
-        </Link>
+        <CellLink to={`/imports/${id}`}>{fileName}</CellLink>
         <CellNote>{IMPORT_KIND_LABELS[kind]}</CellNote>
       </>
     ),
@@ -66,8 +65,9 @@ const COLUMNS: TableColumn<ImportHeader>[] = [
 ];
 
 export function ImportHistory(): ReactElement {
-  const [kind, setKind] = useState<string>();
-  const [source, setSource] = useState<ChangeSource>();
+  const [kindParam, setKind] = useUrlParam('kind');
+  const kind = importKindSchema.safeParse(kindParam).data;
+  const source = useSourceFilter();
   const imports = useApiList(
     '/admin/imports',
     importHeaderSchema,
@@ -91,15 +91,11 @@ export function ImportHistory(): ReactElement {
       description={`The last ${IMPORT_HISTORY_RETENTION_DAYS} days`}
       actions={
         <>
-          <Select aria-label="Kind" onChange={(event) => setKind(event.target.value || undefined)}>
+          <Select aria-label="Kind" value={kindParam} onChange={({ target }) => setKind(target.value)}>
             <option value="">All kinds</option>
-            {Object.entries(IMPORT_KIND_LABELS).map(([value, label]) => (
-              <option key={value} value={value}>
-                {label}
-              </option>
-            ))}
+            {renderOptions(IMPORT_KIND_LABELS)}
           </Select>
-          <SourceSelect onChange={setSource} />
+          <SourceSelect />
         </>
       }
     >

@@ -23,7 +23,7 @@ function looksTruncated({ refusal, summary }: ImportJob): boolean {
 
 function OptionRow({ label, children }: { label: string; children: ReactNode }): ReactElement {
   return (
-    <label className="grid grid-cols-[1fr_minmax(0,14.25rem)] items-center gap-2">
+    <label className="grid items-center gap-2 sm:grid-cols-[1fr_minmax(0,14.25rem)]">
       <span className="font-bold text-heading">{label}</span>
       {children}
     </label>

@@ -14,6 +14,7 @@ import { useNavigate, useSearchParams } from 'react-router';
 import { z } from 'zod';
 import { Button, ButtonLink } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { renderOptions } from '../../components/form/controls';
 import { CheckboxField, SelectField, TextField } from '../../components/form/fields';
 import { Form } from '../../components/form/Form';
 import { Notice } from '../../components/Notice';
@@ -105,11 +106,7 @@ function UploadForm({
         <div className="flex flex-col gap-4">
           <SelectField name="kind" label="What the file holds" hint={details && describeKind(details)}>
             <option value="">Choose one</option>
-            {Object.entries(IMPORT_KIND_LABELS).map(([value, label]) => (
-              <option key={value} value={value}>
-                {label}
-              </option>
-            ))}
+            {renderOptions(IMPORT_KIND_LABELS)}
           </SelectField>
           {details && details.missingKinds.length > 0 && (
             <Notice tone="warning">

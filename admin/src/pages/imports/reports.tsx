@@ -3,7 +3,7 @@ import type { ImportJob, ReportedProblem, ReportedRefusal, ReportedSummary } fro
 import { partition } from 'es-toolkit';
 import { Download } from 'lucide-react';
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { Button } from '../../components/Button';
+import { Button, ShowMoreButton } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Notice } from '../../components/Notice';
 import { api } from '../../lib/api';
@@ -38,11 +38,9 @@ function ProblemCard({ job, title, problems, isWarning, action }: ProblemCardPro
         ))}
       </ul>
       {shownProblems.length < problems.length && (
-        <div className="border-t px-4 py-2">
-          <Button variant="link" onClick={() => setIsExpanded(true)}>
-            Show {problems.length - shownProblems.length} more
-          </Button>
-        </div>
+        <ShowMoreButton onClick={() => setIsExpanded(true)}>
+          Show {problems.length - shownProblems.length} more
+        </ShowMoreButton>
       )}
     </Card>
   );

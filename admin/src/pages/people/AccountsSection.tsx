@@ -1,10 +1,11 @@
 import { accountSummarySchema, newAccountSchema } from '@coilside/domain/admin';
 import { Building2, Plus, Search } from 'lucide-react';
 import { type ReactElement, useState } from 'react';
-import { Link, useNavigate, useSearchParams } from 'react-router';
+import { useNavigate } from 'react-router';
 import { Badge } from '../../components/Badge';
 import { Button, ButtonLink } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { CellLink } from '../../components/CellLink';
 import { EmptyState } from '../../components/EmptyState';
 import { TextField } from '../../components/form/fields';
 import { FormDialog } from '../../components/form/FormDialog';
@@ -15,6 +16,7 @@ import { Table } from '../../components/Table';
 import { api } from '../../lib/api';
 import { useApiList } from '../../lib/queries';
 import { useEditForm } from '../../lib/useEditForm';
+import { useUrlParam } from '../../lib/useUrlParam';
 import { AccountFields } from './AccountFields';
 import { AccountRequests } from './AccountRequests';
 
@@ -44,8 +46,7 @@ function AddAccountDialog({ onClose }: { onClose(): void }): ReactElement {
 }
 
 export function AccountsSection(): ReactElement {
-  const [searchParams, setSearchParams] = useSearchParams();
-  const q = searchParams.get('q') ?? '';
+  const [q] = useUrlParam('q');
   const accounts = useApiList('/admin/accounts', accountSummarySchema, { q });
   const [isAdding, setIsAdding] = useState(false);
   const emptyState = q ? (
@@ -69,13 +70,7 @@ export function AccountsSection(): ReactElement {
         title="Customer accounts"
         actions={
           <>
-            <SearchInput
-              label="Find an account or member"
-              defaultValue={q}
-              onSearch={(text) =>
-                setSearchParams(text ? { q: text } : {}, { replace: true, preventScrollReset: true })
-              }
-            />
+            <SearchInput label="Find an account or member" />
             <Button variant="primary" icon={Plus} onClick={() => setIsAdding(true)}>
               Add an account
             </Button>
@@ -92,11 +87,7 @@ export function AccountsSection(): ReactElement {
                 {
                   header: 'Account',
                   className: 'min-w-40 wrap-anywhere',
-                  renderCell: ({ id, name }) => (
-                    <Link to={`/people/accounts/${id}`} className="block py-1.5 text-link hover:underline">
-                      {name}
-                    </Link>
-                  ),
+                  renderCell: ({ id, name }) => <CellLink to={`/people/accounts/${id}`}>{name}</CellLink>,
                 },
                 { header: 'Number', renderCell: ({ accountNo }) => accountNo },
                 {

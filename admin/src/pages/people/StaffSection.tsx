@@ -12,6 +12,7 @@ import { createActionColumn, Table } from '../../components/Table';
 import { api } from '../../lib/api';
 import { useApiList } from '../../lib/queries';
 import { useAction } from '../../lib/useAction';
+import { useUrlParam } from '../../lib/useUrlParam';
 import { PERSON_COLUMN } from './personColumn';
 import { AddStaffDialog, buildStaffPath, MoveStaffDialog, RemoveStaffDialog } from './StaffDialogs';
 
@@ -92,11 +93,11 @@ export function StaffSection(): ReactElement {
   const staff = useApiList('/admin/staff', staffMemberSchema);
   const storesQuery = useApiList('/stores', storeSchema);
   const stores = storesQuery.data ?? [];
-  const [searchText, setSearchText] = useState('');
+  const [q] = useUrlParam('q');
   const [dialog, setDialog] = useState<OpenDialog>();
   const closeDialog = (): void => setDialog(undefined);
   const isMatch = ({ email, name, storeName }: StaffMember): boolean =>
-    [email, name, storeName].join(' ').toLowerCase().includes(searchText.toLowerCase());
+    [email, name, storeName].join(' ').toLowerCase().includes(q.toLowerCase());
   const importKind = stores.length > 0 ? 'staff' : 'stores';
   const emptyState = (
     <EmptyState
@@ -113,7 +114,7 @@ export function StaffSection(): ReactElement {
       title="Counter staff"
       actions={
         <>
-          <SearchInput label="Find a person or store" onSearch={setSearchText} />
+          <SearchInput label="Find a person or store" />
           {stores.length > 0 && (
             <Button variant="primary" icon={Plus} onClick={() => setDialog({ name: 'add' })}>
               Add staff

@@ -64,7 +64,7 @@ function DetailsCard({ options }: { options: PromotionOptions | undefined }): Re
       <div className="flex flex-col gap-4">
         <TextField name="title" label="Title" />
         <TextAreaField name="body" label="Message" rows={2} />
-        <div className="grid grid-cols-2 gap-3 sm:grid-cols-[6rem_minmax(0,1fr)_auto_auto]">
+        <div className="grid grid-cols-2 gap-3 md:grid-cols-[6rem_minmax(0,1fr)_auto_auto]">
           <TextField
             name="discountPercent"
             label="Discount"

@@ -1,14 +1,15 @@
-import { type AuditEntry, auditEntrySchema, type ChangeSource } from '@coilside/domain/admin';
+import { type AuditEntry, auditEntrySchema } from '@coilside/domain/admin';
 import { History, Search } from 'lucide-react';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { QueryState } from '../../components/QueryState';
 import { SearchInput } from '../../components/SearchInput';
-import { formatActor, SourceSelect } from '../../components/SourceSelect';
+import { formatActor, SourceSelect, useSourceFilter } from '../../components/SourceSelect';
 import { Table, type TableColumn } from '../../components/Table';
 import { formatDateTime } from '../../lib/format';
 import { useApiList } from '../../lib/queries';
+import { useUrlParam } from '../../lib/useUrlParam';
 
 const COLUMNS: TableColumn<AuditEntry>[] = [
   {
@@ -21,11 +22,11 @@ const COLUMNS: TableColumn<AuditEntry>[] = [
 ];
 
 export function AuditSection(): ReactElement {
-  const [searchText, setSearchText] = useState('');
-  const [source, setSource] = useState<ChangeSource>();
-  const entries = useApiList('/admin/audit-entries', auditEntrySchema, { q: searchText, source });
+  const [q] = useUrlParam('q');
+  const source = useSourceFilter();
+  const entries = useApiList('/admin/audit-entries', auditEntrySchema, { q, source });
   const emptyState =
-    searchText || source ? (
+    q || source ? (
       <EmptyState icon={Search} title="No change matches">
         Try part of an email, a part number or a file name.
       </EmptyState>
@@ -40,8 +41,8 @@ export function AuditSection(): ReactElement {
       title="Audit log"
       actions={
         <>
-          <SearchInput label="Find a change or person" onSearch={setSearchText} />
-          <SourceSelect onChange={setSource} />
+          <SearchInput label="Find a change or person" />
+          <SourceSelect />
         </>
       }
     >

@@ -21,7 +21,7 @@ export function TimeRangeInputs({
 }: TimeRangeInputsProps): ReactElement {
   return (
     <div className="flex flex-col gap-1">
-      <div className="flex items-center gap-2">
+      <div className="flex items-center gap-1 sm:gap-2">
         <Input
           type="time"
           aria-label={`${label} opens`}
