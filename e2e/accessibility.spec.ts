@@ -1,8 +1,8 @@
-import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 import { chunk } from 'es-toolkit';
 import { listScreenNames, openScreen, prepareSampleState } from './screens';
 import { captureScreens, expect, signIn, test } from './support';
+import { listViolations } from './support/accessibility';
 
 const MIN_TARGET_SIZE = 48;
 const SCREENS_PER_TEST = 9;
@@ -11,14 +11,7 @@ const CONTROL_SELECTOR = ['button', 'link', 'radio', 'checkbox', 'switch', 'tab'
   .concat('button', 'a[href]', 'input', 'textarea')
   .join();
 
-async function listViolations(page: Page, ruleIds?: string[]) {
-  // The app has no iframes, and legacy mode saves opening a second page for each analysis.
-  const builder = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });
-  const { violations } = await (ruleIds ? builder.withRules(ruleIds) : builder).analyze();
-  return violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .flatMap(({ id, nodes }) => nodes.map(({ html, failureSummary }) => `${id}: ${html} ${failureSummary}`));
-}
+const listContrastViolations = (page: Page) => listViolations(page, (axe) => axe.withRules('color-contrast'));
 
 function listSmallControls(page: Page) {
   return page
@@ -70,7 +63,7 @@ async function expectAccessible(page: Page, name: string) {
   expect.soft(await listUnnamedControls(page), `${name}: controls without a name`).toEqual([]);
   expect.soft(await listSmallControls(page), `${name}: controls under ${MIN_TARGET_SIZE} px`).toEqual([]);
   await setColorScheme(page, 'dark');
-  expect.soft(await listViolations(page, ['color-contrast']), `${name}: dark contrast`).toEqual([]);
+  expect.soft(await listContrastViolations(page), `${name}: dark contrast`).toEqual([]);
   await setColorScheme(page, 'light');
 }
 
@@ -89,6 +82,25 @@ for (const viewer of ['technician', 'guest', 'staff'] as const) {
     });
   }
 }
+
+// `watchDialogs` runs axe on every sheet that a test opens. No other test opens these.
+test('the remaining sheets and dialogs are accessible', async ({ page, backend }) => {
+  const { users, ids } = await prepareSampleState(backend);
+  await signIn(page, users.technician);
+  // "Remove all" needs a recent lookup.
+  await openScreen(page, 'Warranty', ids);
+  for (const [screenName, name] of [
+    ['Warranty.form', 'Remove all'],
+    ['PartDetail.comparison', '3 at Garland'],
+    ['CheckFit', 'Other'],
+    ['Question', 'Delete question'],
+    ['DocumentViewer', 'Go to page'],
+  ] as const) {
+    await openScreen(page, screenName, ids);
+    await page.getByRole('button', { name }).click();
+    await expect(page.getByRole('dialog'), screenName).toHaveAttribute('data-axe-checked');
+  }
+});
 
 test('the ordering screens break no word at 200% zoom', async ({ page, backend }) => {
   const { users, ids } = await prepareSampleState(backend);
@@ -116,7 +128,7 @@ test('the checks report an unnamed control, a small control, low contrast and a 
     '<button style="width: 48px; height: 32px"></button><p style="color: #ccc; width: 20px; overflow-wrap: anywhere">Text</p>',
   );
   expect(await listViolations(page)).toContainEqual(expect.stringMatching(/^button-name/));
-  expect(await listViolations(page, ['color-contrast'])).toHaveLength(1);
+  expect(await listContrastViolations(page)).toHaveLength(1);
   expect(await listUnnamedControls(page)).toHaveLength(1);
   expect(await listSmallControls(page)).toHaveLength(1);
   expect(await listBrokenWords(page)).toEqual(['Text']);

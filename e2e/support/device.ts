@@ -1,4 +1,5 @@
 import type { CDPSession, Page } from '@playwright/test';
+import { watchDialogs } from './accessibility';
 import type { ProblemMonitor } from './problemMonitor';
 import { spaceClicks } from './taps';
 import type { TcpProxy } from './tcpProxy';
@@ -12,6 +13,7 @@ export async function setUpDevice(page: Page, proxy: TcpProxy, monitor: ProblemM
   await monitor.watchContext(context, proxy.origin);
   await context.clock.install({ time });
   await spaceClicks(context);
+  await watchDialogs(page);
   const session = await context.newCDPSession(page);
   await session.send('Network.enable');
   devices.set(page, { session, proxy, monitor });

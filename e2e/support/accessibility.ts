@@ -1,0 +1,43 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect, type Page } from '@playwright/test';
+
+/** The titles of the dialogs that this worker has checked. */
+const checkedTitles = new Set<string>();
+
+/** Lists axe's serious and critical violations. `configureAxe` narrows the rules or the elements. */
+export async function listViolations(page: Page, configureAxe = (builder: AxeBuilder) => builder) {
+  // Evaluating axe's source takes longer than an analysis, so a page that has it gets an empty script.
+  const axeSource = (await page.evaluate(() => 'axe' in window)) ? ';' : undefined;
+  // The app has no iframes, and legacy mode saves opening a second page for each analysis.
+  const builder = new AxeBuilder({ page, axeSource })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] });
+  const { violations } = await configureAxe(builder).analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map(({ html, failureSummary }) => `${id}: ${html} ${failureSummary}`));
+}
+
+/** Runs axe on each sheet or dialog that `page` opens, before the test's next action or assertion. */
+export async function watchDialogs(page: Page) {
+  // React Native's modals are siblings of #root.
+  const dialogs = page.locator('#root ~ * [role="dialog"]');
+  const newDialog = dialogs.and(page.locator(':not([data-axe-checked])')).first();
+
+  async function checkDialog() {
+    const [title] = await newDialog.evaluateAll((elements) =>
+      elements.map((element) => element.toggleAttribute('data-axe-checked', true) && element.ariaLabel),
+    );
+    if (!title || checkedTitles.has(title)) return;
+    const violations = await listViolations(page, (builder) => builder.exclude('#root'));
+    // A dialog that is fading out has no meaningful contrast.
+    const isOpen = await dialogs.evaluateAll((elements) =>
+      elements.some((element) => getComputedStyle(element).pointerEvents !== 'none'),
+    );
+    if (!isOpen) return;
+    checkedTitles.add(title);
+    expect.soft(violations, `Dialog "${title}": axe violations`).toEqual([]);
+  }
+
+  await page.addLocatorHandler(newDialog, checkDialog, { noWaitAfter: true });
+}
