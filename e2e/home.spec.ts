@@ -30,3 +30,13 @@ test('leads staff to the queue', async ({ staffPage: page }) => {
   await page.getByRole('button', { name: /Open the staff queue.*Garland/ }).click();
   await expect(page.getByRole('heading', { name: 'Staff queue' })).toBeVisible();
 });
+
+test("the browser's Back leads from a link that opened the window to Home", async ({ page, baseURL }) => {
+  // `page.goto` would leave about:blank in the history.
+  await page.evaluate((url) => location.replace(url), `${baseURL}/warranty`);
+  await expect(page.getByRole('button', { name: 'Check warranty' })).toBeVisible();
+  await page.goBack();
+  await expect(page.getByRole('button', { name: 'Pick a store' })).toBeVisible();
+  await page.goForward();
+  await expect(page.getByRole('button', { name: 'Check warranty' })).toBeVisible();
+});
