@@ -114,6 +114,10 @@ test('edits and deletes readings, and keeps both changes across a reload', async
     await getButton(page, 'Save reading').click();
     await getField(page, 'Job note').fill(jobNote);
     await captureScreens(page, 'calculator-saved');
+    // Rotating to the two-column layout and back keeps the sheet and its text.
+    await page.setViewportSize({ width: 844, height: 390 });
+    await expect(page.getByText('History', { exact: true })).toBeVisible();
+    await page.setViewportSize({ width: 390, height: 844 });
     await getButton(page, 'Save note').click();
   }
   await getButton(page, 'History').click();

@@ -165,7 +165,10 @@ test('keeps answers through a reload, Back, a restart and Change answers', async
   const danfossCard = getCards(page).filter({ hasText: 'HRM034U1LP6' });
   await expect(danfossCard).toBeVisible();
   await getButton(page, 'Refrigerant: R-22').click();
+  // A keyboard reduces the window's height, which must not close the sheet.
+  await page.setViewportSize({ width: 390, height: 560 });
   await getRadio(page, 'R-407C').click();
+  await page.setViewportSize({ width: 390, height: 844 });
   await expect(getButton(page, 'not rated for R-407C')).toBeVisible();
   await expect(danfossCard).toHaveCount(0);
 

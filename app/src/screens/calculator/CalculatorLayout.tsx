@@ -1,6 +1,6 @@
 import { memo, type PropsWithChildren, type ReactElement, type ReactNode, useRef } from 'react';
 import { type LayoutChangeEvent, type ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
-import { Row, Screen, Stack, useBreakpoint, useIsKeyboardVisible } from '../../components';
+import { Screen, Stack, useBreakpoint, useIsKeyboardVisible } from '../../components';
 import { ScreenHeader } from '../../features/header/ScreenHeader';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { CompactResultCard, ResultCard, type ResultCardProps } from './result/ResultCard';
@@ -14,7 +14,7 @@ interface CalculatorLayoutProps extends ResultCardProps {
   elevationControl: ReactNode;
   modeControl: ReactNode;
   optionControls: ReactNode;
-  /** The fields and the save button. They stay mounted when the keyboard opens. */
+  /** The fields and the save button. They stay mounted when the keyboard opens or the device rotates. */
   children: ReactNode;
 }
 
@@ -57,43 +57,46 @@ export function CalculatorLayout({
     scrollRef.current?.scrollTo({ y: nativeEvent.layout.y, animated: false });
   }
 
-  if (isSplit) {
-    return (
-      <Screen header={<CalculatorHeader>{elevationControl}</CalculatorHeader>} width="wide">
-        <Row gap="xl" align="flex-start">
-          <Stack gap="md" style={styles.inputColumn}>
-            {modeControl}
-            {optionControls}
-            {children}
-          </Stack>
-          <Stack flex style={!hasTarget && styles.resultColumn}>
-            <ResultCard calculation={calculation} hasTarget={hasTarget} />
-          </Stack>
-        </Row>
-      </Screen>
-    );
-  }
+  const isElevationInHeader = isSplit || !hasLargeText;
+  const resultCard = <ResultCard calculation={calculation} hasTarget={hasTarget} />;
   return (
     <Screen
-      header={<CalculatorHeader>{!hasLargeText && elevationControl}</CalculatorHeader>}
-      width="form"
-      gap={height < MIN_WIDE_GAP_HEIGHT ? 'sm' : 'md'}
+      header={<CalculatorHeader>{isElevationInHeader && elevationControl}</CalculatorHeader>}
+      width={isSplit ? 'wide' : 'form'}
       scrollRef={scrollRef}
     >
-      {modeControl}
-      {!isCompact && <ResultCard calculation={calculation} hasTarget={hasTarget} />}
-      {hasLargeText && elevationControl}
-      {optionControls}
-      {/* A browser does not resize the page for its keyboard: the card grows, so that the fields do not move. */}
-      {isCompact && (
-        <CompactResultCard calculation={calculation} onLayout={scrollToResult} style={styles.compactResult} />
-      )}
-      {children}
+      <Stack gap="xl" style={isSplit ? styles.columns : styles.grow}>
+        <Stack
+          gap={!isSplit && height < MIN_WIDE_GAP_HEIGHT ? 'sm' : 'md'}
+          style={isSplit ? styles.inputColumn : styles.grow}
+        >
+          {modeControl}
+          {!isSplit && !isCompact && resultCard}
+          {!isElevationInHeader && elevationControl}
+          {optionControls}
+          {/* A browser does not resize the page for its keyboard: the card grows, so that the fields do not move. */}
+          {!isSplit && isCompact && (
+            <CompactResultCard
+              calculation={calculation}
+              onLayout={scrollToResult}
+              style={styles.compactResult}
+            />
+          )}
+          {children}
+        </Stack>
+        {isSplit && (
+          <Stack flex style={!hasTarget && styles.resultColumn}>
+            {resultCard}
+          </Stack>
+        )}
+      </Stack>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
+  grow: { flexGrow: 1 },
+  columns: { flexDirection: 'row', alignItems: 'flex-start' },
   inputColumn: { width: 380 },
   resultColumn: { minHeight: 520 },
   compactResult: { flexGrow: 1, justifyContent: 'flex-end' },

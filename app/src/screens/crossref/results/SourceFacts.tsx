@@ -1,5 +1,5 @@
 import { formatMeasurements } from '@coilside/domain/lookup';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { AppText, HeroCard, useBreakpoint } from '../../../components';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
@@ -11,10 +11,21 @@ import type { ResultsViewProps } from './resultsViewProps';
 
 const MIN_TALL_WINDOW_HEIGHT = 760;
 
+/**
+ * Returns the window's greatest height at its current width. A browser's keyboard reduces the height, which would
+ * move the facts and so close the `FactSheet` whose field has the focus.
+ */
+function useMaxWindowHeight(): number {
+  const { width, height } = useWindowDimensions();
+  const [maxSize, setMaxSize] = useState({ width, height });
+  if (width !== maxSize.width || height > maxSize.height) setMaxSize({ width, height });
+  return maxSize.height;
+}
+
 /** Returns true if the window has room for the facts and the first three matches together. */
 export function useIsTallWindow(): boolean {
   const { hasLargeText } = useBreakpoint();
-  return useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT && !hasLargeText;
+  return useMaxWindowHeight() >= MIN_TALL_WINDOW_HEIGHT && !hasLargeText;
 }
 
 /**
