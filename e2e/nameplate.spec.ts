@@ -66,16 +66,15 @@ test('orders a kit from a photo in 8 taps', async ({ technician, technicianPage:
     await clickButton(page, 'Photograph the plate');
     await expect(getButton(page, 'Take photo')).toBeEnabled();
     await captureScreens(page, 'photo-camera');
-    await clickButton(page, 'Take photo');
     tapCount = 0;
+    await tapControls('Take photo');
     await expect(page.getByRole('img', { name: 'Model ZP31K5E-PFV-830' })).toBeVisible(READ_TIMEOUT);
     await captureScreens(page, 'photo-review');
     expect((await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze()).violations).toEqual([]);
-    const getRadio = (name: string) => page.getByRole('radio', { name, exact: true });
-    await tapControls('Find replacements', bestMatch, 'Build change-out kit', getRadio('5 µF fan'));
+    const fanRadio = page.getByRole('radio', { name: '5 µF fan', exact: true });
+    await tapControls('Find replacements', bestMatch, 'Build change-out kit', fanRadio);
     await tapControls(
-      'What size is the liquid line?',
-      getRadio('3/8 in sweat'),
+      page.getByRole('button', { name: '3/8 in sweat', exact: true }),
       'Add kit to order',
       'Submit order',
     );

@@ -3,6 +3,7 @@ import type { ReactElement, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   AppText,
+  Chip,
   ChipGroup,
   FieldMessage,
   Icon,
@@ -29,6 +30,8 @@ interface KitItemRowProps {
 }
 
 const MAX_CHIP_COUNT = 4;
+/** Until a size is picked from a longer list, this many of the smallest in the catalog take one tap. */
+const SHORTCUT_COUNT = 3;
 
 function OptionPicker({
   line: { slot, option },
@@ -46,8 +49,21 @@ function OptionPicker({
     value: option?.label,
     onChange: onOptionChange,
   };
-  if (slot.options.length > MAX_CHIP_COUNT)
-    return <Select {...choiceProps} error={error} style={styles.picker} />;
+  if (slot.options.length > MAX_CHIP_COUNT) {
+    const shortcuts = slot.options.filter(({ products }) => products.length > 0).slice(0, SHORTCUT_COUNT);
+    return (
+      <Stack style={styles.picker}>
+        <Select {...choiceProps} error={error} />
+        {!option && shortcuts.length > 0 && (
+          <Row wrap>
+            {shortcuts.map(({ label }) => (
+              <Chip key={label} label={label} onPress={() => onOptionChange(label)} style={styles.shortcut} />
+            ))}
+          </Row>
+        )}
+      </Stack>
+    );
+  }
 
   return (
     <Stack style={styles.picker}>
@@ -110,5 +126,6 @@ export function KitItemRow({ ref, ...props }: KitItemRowProps): ReactElement {
 
 const styles = StyleSheet.create({
   target: { padding: SPACE.md, paddingLeft: SPACE.sm, outlineOffset: -3 },
+  shortcut: { maxWidth: '100%' },
   picker: { padding: SPACE.md, paddingTop: SPACE.none },
 });
