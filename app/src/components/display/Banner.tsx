@@ -27,13 +27,13 @@ const DEFAULT_ICONS: Partial<Record<Tone, IconName>> = {
 export function Banner({ tone = 'info', icon, title, message, action, onPress }: BannerProps): ReactElement {
   const { colors } = useTheme();
   const { foreground, background } = TONES[tone];
-  const { hasLargeText, isNarrow } = useBreakpoint();
+  const { hasLargeText } = useBreakpoint();
   const isAccent = tone === 'accent';
   const style = [styles.banner, { backgroundColor: colors[background] }];
   const actionButton = action && <Button variant="text" {...action} color={foreground} />;
   const content = (
     <>
-      {!isNarrow && <Icon name={icon ?? DEFAULT_ICONS[tone] ?? 'info'} color={foreground} />}
+      {!hasLargeText && <Icon name={icon ?? DEFAULT_ICONS[tone] ?? 'info'} color={foreground} />}
       <Stack flex gap="none" style={styles.text}>
         {!!title && (
           <AppText variant="bodyStrong" color={isAccent ? 'textHeading' : foreground}>

@@ -48,7 +48,7 @@ export function Timeline({ steps }: { steps: readonly TimelineStep[] }): ReactEl
               gap="none"
               style={[styles.text, !isLast && { paddingBottom: status === 'event' ? SPACE.lg : SPACE.xl }]}
             >
-              <Row justify="space-between" align="baseline">
+              <Row wrap gap="none" justify="space-between" align="baseline" style={styles.titleRow}>
                 {status === 'upcoming' ? (
                   <AppText color="textSecondary">{title}</AppText>
                 ) : (
@@ -57,7 +57,6 @@ export function Timeline({ steps }: { steps: readonly TimelineStep[] }): ReactEl
                 {!!note && (
                   <AppText
                     variant="bodySmall"
-                    align="right"
                     weight={isCurrent ? 'bold' : 'medium'}
                     color={isCurrent ? 'accentText' : 'textSecondary'}
                   >
@@ -98,4 +97,5 @@ const useStyles = createStyleHook(({ colors }) => ({
   upcoming: { width: 16, height: 16, marginTop: 4, borderWidth: 2, borderColor: colors.controlBorder },
   event: { width: 12, height: 12, marginTop: 6, borderWidth: 3, borderColor: colors.selected },
   text: { paddingTop: SPACE.xxs },
+  titleRow: { columnGap: SPACE.sm },
 }));

@@ -4,6 +4,7 @@ import { CONTROL_HEIGHT, RADIUS, SPACE } from '../../constants/theme';
 import { createStyleHook } from '../../context/ThemeContext';
 import { AppText } from '../display/AppText';
 import { Icon } from '../display/Icon';
+import { useBreakpoint } from '../hooks/useBreakpoint';
 import { Card } from '../layout/Card';
 import { Row } from '../layout/Row';
 import { Stack } from '../layout/Stack';
@@ -30,7 +31,8 @@ export function OptionButton({
   children,
 }: OptionButtonProps): ReactElement {
   const styles = useStyles();
-  const isLarge = size === 'large';
+  const { hasLargeText } = useBreakpoint();
+  const isLarge = size === 'large' && !hasLargeText;
   return (
     <Card padding={isLarge ? 'lg' : 'md'} onPress={onPress} style={styles.card}>
       <Stack flex gap="xs">
@@ -47,9 +49,11 @@ export function OptionButton({
         {children}
         {!!description && <AppText variant="bodySmall">{description}</AppText>}
       </Stack>
-      <View style={styles.arrow}>
-        <Icon name="arrow-forward" color="onSelected" />
-      </View>
+      {!hasLargeText && (
+        <View style={styles.arrow}>
+          <Icon name="arrow-forward" color="onSelected" />
+        </View>
+      )}
     </Card>
   );
 }

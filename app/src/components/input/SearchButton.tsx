@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { BORDER_WIDTH, CONTROL_HEIGHT, RADIUS, SPACE } from '../../constants/theme';
 import { AppText } from '../display/AppText';
 import { Icon } from '../display/Icon';
+import { useBreakpoint } from '../hooks/useBreakpoint';
 import { Row } from '../layout/Row';
 import { IconButton } from './IconButton';
 import { Touchable } from './Touchable';
@@ -16,11 +17,12 @@ interface SearchButtonProps {
 
 /** Looks like an empty `SearchField`, and opens the screen that has the real one. */
 export function SearchButton({ placeholder, onPress, onScan }: SearchButtonProps): ReactElement {
+  const { hasLargeText, isNarrow } = useBreakpoint();
   return (
     <Row gap="none" style={[useFieldStyle({}), styles.field]}>
       <Touchable aria-label={`Search: ${placeholder}`} onPress={onPress} style={styles.button}>
-        <Icon name="search" color="textSecondary" />
-        <AppText color="textSecondary">{placeholder}</AppText>
+        {!isNarrow && <Icon name="search" color="textSecondary" />}
+        <AppText color="textSecondary">{hasLargeText ? 'Search' : placeholder}</AppText>
       </Touchable>
       <IconButton variant="filled" icon="qr-code-scanner" label="Read a barcode" onPress={onScan} />
     </Row>

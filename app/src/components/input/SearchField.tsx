@@ -80,7 +80,8 @@ export function SearchField({
           style={styles.scan}
         />
       )}
-      {onScan && !hasLargeFont && (
+      {/* With large text, two buttons would hide most of the value. */}
+      {onScan && !hasLargeFont && !(hasLargeText && hasText) && (
         <IconButton variant="filled" icon="qr-code-scanner" label="Scan" onPress={onScan} />
       )}
     </Row>

@@ -85,7 +85,7 @@ export function AppHeader({
                   variant="text"
                   icon={icon}
                   color={icon && 'textHeading'}
-                  style={!isStacked && styles.textAction}
+                  style={(!isStacked || index === actions.length - 1) && styles.textAction}
                 />
               ),
             )}

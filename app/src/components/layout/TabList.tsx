@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { CONTROL_HEIGHT, RADIUS, SPACE } from '../../constants/theme';
@@ -24,6 +25,7 @@ export interface TabListProps<Key extends string> {
 
 /** In a narrower window, such as a phone's browser at 200% zoom, only the active tab has room for its label. */
 const MIN_WIDTH_FOR_ALL_LABELS = 310;
+const MAX_LABEL_FONT_SCALE = 1.3;
 
 /** The tabs of `TabBar` and `NavigationRail`. */
 export function TabList<Key extends string>({
@@ -33,7 +35,8 @@ export function TabList<Key extends string>({
   orientation,
 }: TabListProps<Key> & { orientation: 'horizontal' | 'vertical' }): ReactElement {
   const styles = useStyles();
-  const showsAllLabels = useWindowDimensions().width >= MIN_WIDTH_FOR_ALL_LABELS;
+  const fittingFontScale = useWindowDimensions().width / MIN_WIDTH_FOR_ALL_LABELS;
+  const showsAllLabels = fittingFontScale >= 1;
   return (
     <View
       role="tablist"
@@ -71,7 +74,7 @@ export function TabList<Key extends string>({
                 color={color}
                 numberOfLines={1}
                 adjustsFontSizeToFit
-                maxFontSizeMultiplier={1.3}
+                maxFontSizeMultiplier={clamp(fittingFontScale, 1, MAX_LABEL_FONT_SCALE)}
               >
                 {label}
               </AppText>

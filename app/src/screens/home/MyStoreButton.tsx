@@ -1,7 +1,15 @@
 import { getOpeningStatus } from '@coilside/domain';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { AppText, Icon, Row, StorePickerSheet, Touchable, useCurrentMinute } from '../../components';
+import {
+  AppText,
+  Icon,
+  joinIdentifiers,
+  Row,
+  StorePickerSheet,
+  Touchable,
+  useCurrentMinute,
+} from '../../components';
 import { CONTROL_HEIGHT, RADIUS } from '../../constants/theme';
 import { useNearbyStores } from '../../features/stores/useNearbyStores';
 import { updatePreferences } from '../../state/preferences';
@@ -29,7 +37,7 @@ export function MyStoreButton(): ReactElement | null {
         </Row>
         {!!hoursLabel && (
           <AppText variant="bodySmall" align="right">
-            {hoursLabel}
+            {joinIdentifiers(hoursLabel)}
           </AppText>
         )}
       </Touchable>

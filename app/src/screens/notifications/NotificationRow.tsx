@@ -9,6 +9,7 @@ import {
   IconTile,
   joinIdentifiers,
   ListRow,
+  Row,
   useCurrentMinute,
 } from '../../components';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
@@ -34,14 +35,15 @@ export function NotificationRow({ notification }: { notification: UserNotificati
       <ListRow
         leading={<IconTile icon={icon} tone={read ? 'neutral' : 'accent'} />}
         title={title}
-        trailing={!read && <Badge tone="accent" label="New" />}
-        chevron={read && target !== null}
         onPress={target ? () => openNotificationTarget(navigation, target) : undefined}
       >
         <AppText variant="bodySmall" color="textPrimary">
           {joinIdentifiers(body)}
         </AppText>
-        <AppText variant="bodySmall">{formatEventTime(createdAt, now)}</AppText>
+        <Row wrap justify="space-between">
+          <AppText variant="bodySmall">{formatEventTime(createdAt, now)}</AppText>
+          {!read && <Badge tone="accent" label="New" />}
+        </Row>
       </ListRow>
     </Card>
   );

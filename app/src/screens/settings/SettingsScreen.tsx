@@ -1,6 +1,15 @@
 import type { RefrigerantName } from '@coilside/domain';
 import type { ReactElement } from 'react';
-import { Card, type Option, Screen, Section, SegmentedControl, Switch } from '../../components';
+import {
+  addEmailBreaks,
+  AppText,
+  Card,
+  type Option,
+  Screen,
+  Section,
+  SegmentedControl,
+  Switch,
+} from '../../components';
 import { useArePricesHidden } from '../../context/PricesHiddenContext';
 import { useAuth } from '../../context/useAuth';
 import { SignOutRow } from '../../features/account/SignOutRow';
@@ -71,7 +80,11 @@ export function SettingsScreen(): ReactElement {
         />
       </Section>
       {user && (
-        <Section key={user.id} title="Account" trailing={user.email}>
+        <Section
+          key={user.id}
+          title="Account"
+          trailing={<AppText variant="bodySmall">{addEmailBreaks(user.email)}</AppText>}
+        >
           <Card divided>
             <ContactDetailsRow user={user} />
             <SignOutRow />

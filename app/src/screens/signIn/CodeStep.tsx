@@ -9,7 +9,7 @@ import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import type { ApiError } from '../../api/ApiError';
 import { useRequestCodeMutation, useVerifyCodeMutation } from '../../api/auth';
-import { AppText, Banner, Button, CodeInput, Row, TextField } from '../../components';
+import { addEmailBreaks, AppText, Banner, Button, CodeInput, Row, TextField } from '../../components';
 import { useServices } from '../../context/RuntimeContext';
 import { SignInError } from './SignInError';
 import { SignInLayout } from './SignInLayout';
@@ -65,7 +65,7 @@ export function CodeStep({ email, isLong, onCodeSent, onChangeEmail }: CodeStepP
         <>
           Enter the {isLong ? LONG_CODE_DIGIT_COUNT : 'six'}-digit code we sent to{' '}
           <AppText weight="bold" color="textHeading">
-            {email}
+            {addEmailBreaks(email)}
           </AppText>
           . It works for {isLong ? LONG_CODE_INTERVAL_MINUTES : 10} minutes.
         </>

@@ -33,14 +33,16 @@ function CompressorName({
   model,
   description,
   color,
+  isColumn,
 }: {
   model: string;
   description: string;
   color?: ColorName;
+  isColumn: boolean;
 }): ReactElement {
   const { hasLargeText } = useBreakpoint();
   return (
-    <Stack gap="none" style={styles.name}>
+    <Stack gap="none" style={isColumn ? styles.valueCell : styles.name}>
       <AppText variant={hasLargeText ? 'bodySmall' : 'body'} weight="bold" color={color ?? 'textHeading'}>
         {model}
       </AppText>
@@ -138,16 +140,26 @@ function RowGroup({ group: { status, heading, rows } }: { group: ComparisonGroup
 
 /** The original beside the replacement: differences first, then unknown values, then equal ones. */
 export function ComparisonTable({ source, match }: Pick<Replacement, 'source' | 'match'>): ReactElement {
+  const { isTablet, hasLargeText } = useBreakpoint();
+  // A phone's columns are narrower than a model number.
+  const hasNameColumns = isTablet && !hasLargeText;
   return (
     <Card role="table" aria-label="Original and replacement" padding="none" gap="none">
       <HeroCard role="row" style={styles.header}>
-        <Row role="cell" wrap gap="xs" justify="space-between" style={styles.names}>
+        <Row role="cell" wrap gap={hasNameColumns ? 'sm' : 'xs'} justify="space-between">
+          {hasNameColumns && <View style={styles.labelCell} />}
           <CompressorName
+            isColumn={hasNameColumns}
             model={source.model || 'Your specs'}
             description={source.brand && describeCompressor(source)}
           />
-          <Icon name="arrow-forward" size={18} color="textSecondary" />
-          <CompressorName model={match.model} description={match.description} color="accentText" />
+          {!hasNameColumns && <Icon name="arrow-forward" size={18} color="textSecondary" />}
+          <CompressorName
+            isColumn={hasNameColumns}
+            model={match.model}
+            description={match.description}
+            color="accentText"
+          />
         </Row>
       </HeroCard>
       <ColumnHeaders />
@@ -160,7 +172,6 @@ export function ComparisonTable({ source, match }: Pick<Replacement, 'source' | 
 
 const styles = StyleSheet.create({
   header: { borderRadius: 0, borderWidth: 0 },
-  names: { maxWidth: 360 },
   name: { maxWidth: '100%' },
   columnHeaders: { flexDirection: 'row', paddingTop: 0, paddingBottom: SPACE.sm },
   groupHeading: { paddingVertical: SPACE.sm, paddingHorizontal: SPACE.md },

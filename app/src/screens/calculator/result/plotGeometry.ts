@@ -46,6 +46,21 @@ function createScale(values: number[], start: number, end: number): (value: numb
   return (value) => start + ((value - min) / (max - min)) * (end - start);
 }
 
+/** The position of an anchor in its text, as a fraction of the text's width. */
+const ANCHOR_FRACTIONS = { start: 0, middle: 0.5, end: 1 };
+
+function estimateBounds({ x, text, anchor }: PlotLabel): { left: number; right: number } {
+  const width = text.length * CHARACTER_WIDTH;
+  const left = x - width * ANCHOR_FRACTIONS[anchor];
+  return { left, right: left + width };
+}
+
+function areOverlapping(first: PlotLabel, second: PlotLabel): boolean {
+  const [firstBounds, secondBounds] = [estimateBounds(first), estimateBounds(second)];
+  const gap = Math.max(firstBounds.left - secondBounds.right, secondBounds.left - firstBounds.right);
+  return gap < CHARACTER_WIDTH && Math.abs(first.y - second.y) < LINE_HEIGHT;
+}
+
 export function calculatePlotGeometry(calculation: Calculation, { width, height }: PlotSize): PlotGeometry {
   const { kind, refrigerant, units } = calculation.input;
   const symbols = UNIT_SYMBOLS[units];
@@ -78,10 +93,6 @@ export function calculatePlotGeometry(calculation: Calculation, { width, height 
     };
   }
   const markedLabels = markers.slice(-1).map(({ pressure }) => createPressureLabel(pressure, 'value'));
-  const limitLabels = [
-    createPressureLabel(Math.max(...pressures), 'axis', ` ${symbols.pressure}`),
-    createPressureLabel(Math.min(...pressures), 'axis'),
-  ].filter(({ y }) => markedLabels.every((label) => Math.abs(label.y - y) >= LINE_HEIGHT));
 
   // The curves rise to the right, so the space above and left of the liquid side is free, as is the opposite.
   const markerLabels = markers.map((marker, index): PlotLabel => {
@@ -99,7 +110,10 @@ export function calculatePlotGeometry(calculation: Calculation, { width, height 
       role: 'value',
     };
   });
-  const legendLabels = [
+  const valueLabels = [...markedLabels, ...markerLabels];
+  const optionalLabels = [
+    createPressureLabel(Math.max(...pressures), 'axis', ` ${symbols.pressure}`),
+    createPressureLabel(Math.min(...pressures), 'axis'),
     {
       x: width * 0.58,
       y: MARGIN.top + BASELINE_OFFSET,
@@ -107,12 +121,12 @@ export function calculatePlotGeometry(calculation: Calculation, { width, height 
       role: 'legend',
       text: 'Saturation curve',
     } as const,
-  ].filter(({ y }) => markerLabels.every((label) => label.y - y >= LINE_HEIGHT));
+  ].filter((label) => !valueLabels.some((valueLabel) => areOverlapping(label, valueLabel)));
 
   return {
     frame,
     markers,
-    labels: [...temperatureLabels, ...limitLabels, ...markedLabels, ...legendLabels, ...markerLabels],
+    labels: [...temperatureLabels, ...optionalLabels, ...valueLabels],
     curves: plot.curves.map(({ curve, points }) => {
       const linePath = `M${points.map(({ temperature, pressure }) => `${getX(temperature)},${getY(pressure)}`).join('L')}`;
       const startX = Math.min(...points.map(({ temperature }) => getX(temperature)));

@@ -2,7 +2,15 @@ import type { CrossRefResponse } from '@coilside/domain';
 import { findModelDifference, formatSourceName } from '@coilside/domain/lookup';
 import { differenceBy, uniq } from 'es-toolkit';
 import type { ReactElement } from 'react';
-import { AppText, HeroCard, IconButton, Row, Stack, useBreakpoint } from '../../../components';
+import {
+  AppText,
+  HeroCard,
+  IconButton,
+  joinIdentifiers,
+  Row,
+  Stack,
+  useBreakpoint,
+} from '../../../components';
 import type { LookupParams } from '../../../features/crossref/lookup/useLookupParams';
 import { describeSource } from '../facts/describeSource';
 import { FactChips, HeroChip } from '../facts/FactChips';
@@ -14,6 +22,9 @@ interface EnteredModelCardProps extends Pick<LookupParams, 'params' | 'setParams
   response: CrossRefResponse;
   questions: readonly Question[];
 }
+
+/** A longer model number does not fit beside the edit button of a phone at the title's size. */
+const MAX_FULL_SIZE_MODEL_LENGTH = 14;
 
 function explainModelQuestion(markedCharacterCount: number): string {
   if (markedCharacterCount === 0) return "This isn't exactly one model. A character may be missing.";
@@ -42,6 +53,8 @@ export function EnteredModelCard({
     candidates.length > 0
       ? explainModelQuestion(markedIndexes.length)
       : (response.status === 'not_found' && response.noMatchReason) || describeSource(response);
+  const modelText = model || (source ? formatSourceName(source) : '');
+  const modelVariant = modelText.length <= MAX_FULL_SIZE_MODEL_LENGTH ? 'title' : 'heading';
 
   return (
     <HeroCard padding={hasLargeText ? 'sm' : 'lg'}>
@@ -49,15 +62,15 @@ export function EnteredModelCard({
         <Stack flex gap="xs">
           <AppText variant="overline">You entered</AppText>
           <MarkedText
-            variant={hasLargeText ? 'bodyStrong' : 'title'}
+            variant={hasLargeText ? 'bodyStrong' : modelVariant}
             tone="highlight"
-            text={model || (source ? formatSourceName(source) : '')}
+            text={modelText}
             markedIndexes={markedIndexes}
           />
         </Stack>
         <IconButton {...editSearch} icon="edit" variant="tonal" />
       </Row>
-      {!!description && <AppText variant="bodySmall">{description}</AppText>}
+      {!!description && <AppText variant="bodySmall">{joinIdentifiers(description)}</AppText>}
       {(knownFacts.length > 0 || !!(typedModel ?? equipmentId ?? serial)) && (
         <FactChips
           params={params}

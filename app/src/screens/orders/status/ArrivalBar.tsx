@@ -21,8 +21,8 @@ import { ErrorBanner } from '../../../features/query/ErrorBanner';
 import type { ArrivalReport } from './useArrivalReport';
 
 const HINTS: Record<ArrivalStatus, string> = {
-  on_the_way: 'Tap when you leave so the counter can get ready.',
-  arrived: "Tap when you've parked, and the counter brings it out.",
+  on_the_way: 'Tap when you leave, so they can get ready.',
+  arrived: "Tap when you've parked. They'll bring it out.",
 };
 
 function ArrivalNotice({ order }: { order: Order }): ReactNode {
