@@ -29,6 +29,13 @@ it('sends the bearer token and returns the parsed body', async () => {
   expect(api.requests[0].headers.Authorization).toBe('Bearer token');
 });
 
+it('returns cachedBody for an equal response, and validates any other', async () => {
+  const cachedBody = { value: 1 };
+  await expect(createClient({ value: 1 }).getValue({ cachedBody })).resolves.toBe(cachedBody);
+  await expect(createClient({ value: 2 }).getValue({ cachedBody })).resolves.toEqual({ value: 2 });
+  await expect(createClient({}).getValue({ cachedBody })).rejects.toMatchObject({ kind: 'server' });
+});
+
 it('sends no Authorization header for a guest', async () => {
   const { api, getValue } = createClient({ value: 1 }, { getToken: () => null });
   await getValue();

@@ -1,4 +1,5 @@
 import { APP_VERSION_HEADER, problemSchema } from '@coilside/domain';
+import { replaceEqualDeep } from '@tanstack/react-query';
 import axios, { type AxiosRequestConfig, isAxiosError, isCancel } from 'axios';
 import Constants from 'expo-constants';
 import { z } from 'zod';
@@ -12,7 +13,7 @@ const UPSTREAM_FAILURE_CODES = ['warranty_unavailable', 'mail_unavailable', 'rea
 /** The response schema of an endpoint that answers 204. */
 export const noContentSchema = z.unknown().transform(() => undefined);
 
-export interface RequestOptions {
+export interface RequestOptions<Body = never> {
   /** Query parameters; null and undefined values are omitted. */
   params?: Record<string, string | number | boolean | null | undefined>;
   body?: unknown;
@@ -21,10 +22,16 @@ export interface RequestOptions {
   responseType?: 'blob';
   signal?: AbortSignal;
   timeoutMs?: number;
+  /** An earlier result. An equal response resolves to it without validation, which a long polled list would repeat. */
+  cachedBody?: Body;
 }
 
 /** `path` is relative to `/api`. Resolves to the body as parsed by `schema`; rejects with `ApiError`. */
-type SendRequest = <Body>(path: string, schema: z.ZodType<Body>, options?: RequestOptions) => Promise<Body>;
+type SendRequest = <Body>(
+  path: string,
+  schema: z.ZodType<Body>,
+  options?: RequestOptions<NoInfer<Body>>,
+) => Promise<Body>;
 type HttpMethod = 'get' | 'post' | 'put' | 'patch' | 'delete';
 export type ApiClient = Record<HttpMethod, SendRequest>;
 
@@ -58,6 +65,8 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
     baseURL: options.apiUrl,
     adapter: options.httpAdapter,
     allowAbsoluteUrls: false,
+    // The API uses no cookies. In a browser, axios would wait for the cookie store before it sends each request.
+    withXSRFToken: false,
     headers: { [APP_VERSION_HEADER]: Constants.expoConfig?.version },
     transitional: { clarifyTimeoutError: true },
   });
@@ -72,7 +81,7 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
   );
 
   function createSender(method: HttpMethod): SendRequest {
-    return async (path, schema, { body, timeoutMs = REQUEST_TIMEOUT_MS, ...config } = {}) => {
+    return async (path, schema, { body, cachedBody, timeoutMs = REQUEST_TIMEOUT_MS, ...config } = {}) => {
       const requestLine = `${method.toUpperCase()} ${path}`;
       if (options.isDisconnected()) throw new ApiError('offline', `${requestLine} was not sent: no network`);
       const token = options.getToken();
@@ -88,6 +97,7 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
       if (viewerScope !== options.getViewerScope()) {
         throw new ApiError('cancelled', `${requestLine} was sent for a previous viewer`);
       }
+      if (cachedBody && replaceEqualDeep(cachedBody, response.data) === cachedBody) return cachedBody;
       const result = parseResponse(schema, response.data);
       if (result.status === 'partial' || result.status === 'outdated') options.onUpdateNeeded?.();
       if ('body' in result) return result.body;

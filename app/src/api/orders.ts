@@ -35,11 +35,6 @@ const FALLBACK_POLL_INTERVAL_MS = 30_000;
 
 const orderListSchema = createListSchema(orderSummarySchema);
 
-interface PollOptions {
-  /** Pass false while the screen is covered. */
-  isPolling: boolean;
-}
-
 /** Returns the typed body of a 409 from an order endpoint, and undefined for any other `error`. */
 export function parseOrderConflict(error: unknown): OrderConflict | undefined {
   return error instanceof ApiError ? orderConflictSchema.safeParse(error.problem).data : undefined;
@@ -60,10 +55,7 @@ export function cacheOrder(queryClient: QueryClient, order: Order): void {
 }
 
 /** Lists the user's own orders in `group`, newest first. */
-export function useOrdersQuery(
-  group: OrderGroup,
-  { isPolling }: PollOptions,
-): UseInfiniteQueryResult<OrderSummary[]> {
+export function useOrdersQuery(group: OrderGroup): UseInfiniteQueryResult<OrderSummary[]> {
   return useApiInfiniteQuery({
     queryKey: [...ORDERS_KEY, 'list', group],
     path: '/orders',
@@ -71,12 +63,12 @@ export function useOrdersQuery(
     schema: orderListSchema,
     access: 'signed_in',
     staleTime: 0,
-    refetchInterval: isPolling && FALLBACK_POLL_INTERVAL_MS,
+    pollIntervalMs: group === 'active' ? FALLBACK_POLL_INTERVAL_MS : undefined,
   });
 }
 
 /** It stays idle while `orderId` is null. */
-export function useOrderQuery(orderId: string | null, { isPolling }: PollOptions): UseQueryResult<Order> {
+export function useOrderQuery(orderId: string | null): UseQueryResult<Order> {
   return useApiQuery({
     queryKey: [...ORDERS_KEY, 'detail', orderId],
     path: encodePath`/orders/${orderId ?? ''}`,
@@ -84,7 +76,7 @@ export function useOrderQuery(orderId: string | null, { isPolling }: PollOptions
     schema: orderSchema,
     access: 'signed_in',
     staleTime: 0,
-    refetchInterval: isPolling && FALLBACK_POLL_INTERVAL_MS,
+    pollIntervalMs: FALLBACK_POLL_INTERVAL_MS,
   });
 }
 

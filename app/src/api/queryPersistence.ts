@@ -14,7 +14,7 @@ import {
   persistQueryClientRestore,
   persistQueryClientSave,
 } from '@tanstack/react-query-persist-client';
-import { noop, orderBy } from 'es-toolkit';
+import { noop, orderBy, throttle } from 'es-toolkit';
 import type { z } from 'zod';
 import { MAX_CACHE_AGE_MS, PERMANENT_RESOURCES } from './queryClient';
 
@@ -23,6 +23,8 @@ export const QUERY_CACHE_KEY = 'coilside.queryCache';
 export const MAX_CACHE_LENGTH = 1_000_000;
 /** The stored time of a result that polls keep confirming lags by at most this much. */
 const UNCHANGED_RESULT_SAVE_INTERVAL_MS = 60_000;
+/** A save serializes the whole cache, so it waits until the screen has rendered the new result. */
+const SAVE_DELAY_MS = 500;
 const SHARED_QUERIES: QueryFilters = { predicate: ({ meta }) => meta?.isShared === true };
 
 const unvalidatedQueries = new WeakSet<Query>();
@@ -99,13 +101,20 @@ function requiresSave(state: QueryState, savedState: QueryState | undefined): bo
  */
 function saveOnChange(options: PersistedQueryClientSaveOptions): () => void {
   const savedStates = new WeakMap<object, QueryState>();
-  return options.queryClient.getQueryCache().subscribe(({ type, query }) => {
+  const scheduleSave = throttle(() => void persistQueryClientSave(options), SAVE_DELAY_MS, {
+    edges: ['trailing'],
+  });
+  const unsubscribe = options.queryClient.getQueryCache().subscribe(({ type, query }) => {
     if (query.meta?.isPersisted === false) return;
     if (type === 'removed' || (type === 'updated' && requiresSave(query.state, savedStates.get(query)))) {
       savedStates.set(query, query.state);
-      void persistQueryClientSave(options);
+      scheduleSave();
     }
   });
+  return () => {
+    unsubscribe();
+    scheduleSave.cancel();
+  };
 }
 
 export interface QueryPersistence {

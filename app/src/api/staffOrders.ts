@@ -58,17 +58,14 @@ export function useOrderQueueQuery<Data = OrderQueue>(
   });
 }
 
-export function useStaffOrderQuery(
-  orderId: string,
-  { isPolling }: { isPolling: boolean },
-): UseQueryResult<Order> {
+export function useStaffOrderQuery(orderId: string): UseQueryResult<Order> {
   return useApiQuery({
     queryKey: [...STAFF_ORDER_KEY, orderId],
     path: encodePath`/staff/orders/${orderId}`,
     schema: orderSchema,
     access: 'staff',
     staleTime: 0,
-    refetchInterval: isPolling && ORDER_POLL_INTERVAL_MS,
+    pollIntervalMs: ORDER_POLL_INTERVAL_MS,
   });
 }
 

@@ -16,9 +16,9 @@ import { selectViewerScope, useSessionStore } from '../state/session';
 import type { ApiError } from './ApiError';
 import type { RequestOptions } from './client';
 import { validateRestoredResult } from './queryPersistence';
-import { useRefetchWhileShown } from './useRefetchWhileShown';
+import { type RefetchOptions, useRefetchWhileShown } from './useRefetchWhileShown';
 
-interface EndpointOptions<Body> {
+interface EndpointOptions<Body> extends RefetchOptions {
   /** Starts with the resource's name, and holds every value that `path` and `params` depend on. */
   queryKey: QueryKey;
   path: string;
@@ -26,11 +26,9 @@ interface EndpointOptions<Body> {
   schema: z.ZodType<Body>;
   /** The query stays idle until the viewer has this level, then runs by itself. Default: `public`. */
   access?: AccessLevel;
-  enabled?: boolean;
   /** Shows the previous key's result while the next one loads, but never another viewer's. */
   keepsPreviousData?: boolean;
   meta?: Pick<QueryMeta, 'isShared' | 'isPersisted'>;
-  staleTime?: number;
 }
 
 type ApiQueryOptions<Body, Data> = EndpointOptions<Body> &
@@ -61,13 +59,14 @@ function useViewerOptions(options: EndpointOptions<unknown>): ViewerOptions {
 /** Runs a cached GET. Every API query uses a hook of this module, never `useQuery` itself. */
 export function useApiQuery<Body, Data = Body>(options: ApiQueryOptions<Body, Data>): UseQueryResult<Data> {
   const { api, queryClient } = useRuntime();
-  const { path, params, schema, access, keepsPreviousData, ...queryOptions } = options;
+  const { path, params, schema, access, keepsPreviousData, pollIntervalMs, ...queryOptions } = options;
   validateRestoredResult(queryClient, options.queryKey, () => schema);
   useRefetchWhileShown(options);
   return useQuery<Body, ApiError, Data>({
     ...queryOptions,
     ...useViewerOptions(options),
-    queryFn: ({ signal }) => api.get(path, schema, { params, signal }),
+    queryFn: ({ queryKey, signal }) =>
+      api.get(path, schema, { params, signal, cachedBody: queryClient.getQueryData<Body>(queryKey) }),
   });
 }
 
@@ -78,7 +77,7 @@ export function useApiPagesQuery<Page extends Pick<List<unknown>, 'nextCursor'>,
   options: PagesQueryOptions<Page> & { select(data: InfiniteData<Page>): Data },
 ): UseInfiniteQueryResult<Data> {
   const { api, queryClient } = useRuntime();
-  const { path, params, schema, access, keepsPreviousData, ...queryOptions } = options;
+  const { path, params, schema, access, keepsPreviousData, pollIntervalMs, ...queryOptions } = options;
   validateRestoredResult(queryClient, options.queryKey, () =>
     z.object({ pages: z.array(schema), pageParams: z.array(z.string().nullable()) }),
   );

@@ -56,6 +56,7 @@ export * from './input/Touchable';
 export * from './layout/Accordion';
 export * from './layout/ActionBar';
 export * from './layout/AppHeader';
+export * from './layout/BelowFold';
 export * from './layout/Card';
 export { ContentColumn } from './layout/ContentColumn';
 export * from './layout/ControlRow';

@@ -1,6 +1,6 @@
 import { memoize } from 'es-toolkit';
 import { createContext, useContext, type PropsWithChildren, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { Appearance, StyleSheet } from 'react-native';
 import { THEMES, type Theme, type ThemeSurface } from '../constants/theme';
 
 export const ThemeContext = createContext<Theme>(THEMES.light.page);
@@ -27,6 +27,8 @@ export function createStyleHook<Styles extends StyleSheet.NamedStyles<Styles>>(
   createStyles: (theme: Theme) => Styles & StyleSheet.NamedStyles<Record<string, unknown>>,
 ): () => Styles {
   const getStyles = memoize((theme: Theme) => StyleSheet.create<Styles>(createStyles(theme)));
+  // As with a plain style sheet, a browser then adds the CSS rules on import, and not while a screen opens.
+  getStyles(THEMES[Appearance.getColorScheme() === 'dark' ? 'dark' : 'light'].page);
   return function useStyles() {
     return getStyles(useTheme());
   };

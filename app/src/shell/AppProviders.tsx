@@ -1,7 +1,7 @@
 import { type PropsWithChildren, type ReactElement, useEffect } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { ToastProvider, useToast } from '../components';
+import { BreakpointProvider, ToastProvider, useToast } from '../components';
 import { PricesHiddenContext } from '../context/PricesHiddenContext';
 import type { Services } from '../services/Services';
 import { subscribeToWriteFailures } from '../state/deviceData';
@@ -33,14 +33,19 @@ export function AppProviders({
   return (
     <SafeAreaProvider>
       <ThemeProvider>
-        <PricesHiddenContext value={arePricesHidden}>
-          <ToastProvider>
-            <WriteFailureReporter />
-            <ErrorBoundary FallbackComponent={AppErrorFallback} onError={services.crashReporter.reportError}>
-              <RuntimeProvider services={services}>{children}</RuntimeProvider>
-            </ErrorBoundary>
-          </ToastProvider>
-        </PricesHiddenContext>
+        <BreakpointProvider>
+          <PricesHiddenContext value={arePricesHidden}>
+            <ToastProvider>
+              <WriteFailureReporter />
+              <ErrorBoundary
+                FallbackComponent={AppErrorFallback}
+                onError={services.crashReporter.reportError}
+              >
+                <RuntimeProvider services={services}>{children}</RuntimeProvider>
+              </ErrorBoundary>
+            </ToastProvider>
+          </PricesHiddenContext>
+        </BreakpointProvider>
       </ThemeProvider>
     </SafeAreaProvider>
   );

@@ -1,12 +1,13 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { mapValues } from 'es-toolkit';
-import type { ComponentType, ReactElement } from 'react';
+import { type ComponentType, memo, type ReactElement } from 'react';
 import { Screen, SkeletonCards } from '../components';
 import { useLazyModule } from '../features/query/useLazyModule';
 import { type ScreenTable, STACK_ROUTES, TAB_ROUTES } from '../navigation/routes';
 import { HomeScreen } from '../screens/home/HomeScreen';
 
-const BUNDLED_SCREENS: Partial<ScreenTable> = { Home: HomeScreen };
+/** Memoized, so that the chunk's arrival does not render them again. */
+const BUNDLED_SCREENS: Partial<ScreenTable> = { Home: memo(HomeScreen) };
 
 function useScreenChunk(): UseQueryResult<ScreenTable> {
   return useLazyModule('screenTable', async () => (await import('./lazyChunk')).screens);

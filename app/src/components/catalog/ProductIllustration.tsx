@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import Svg, { Path } from 'react-native-svg';
 import { useTheme } from '../../context/ThemeContext';
 import { ILLUSTRATIONS, type IllustrationName } from './illustrations';
@@ -9,7 +9,9 @@ export type ProductIllustrationProps = { size?: number } & (
 );
 
 /** A decorative line drawing, given by `name` or selected for `product`. */
-export function ProductIllustration(props: ProductIllustrationProps): ReactElement {
+export const ProductIllustration = memo(function ProductIllustration(
+  props: ProductIllustrationProps,
+): ReactElement {
   const { colors } = useTheme();
   const { size = 52 } = props;
   const layers = ILLUSTRATIONS['name' in props ? props.name : selectIllustration(props.product)];
@@ -23,15 +25,15 @@ export function ProductIllustration(props: ProductIllustrationProps): ReactEleme
       strokeLinecap="round"
       strokeLinejoin="round"
     >
-      {layers.map(([style, pathData, rotationDegrees = 0], index) => (
+      {layers.map(([style, pathData, rotationDegrees], index) => (
         <Path
           key={index}
           d={pathData}
           fill={style === 'body' ? colors.illustrationFill : 'none'}
           stroke={style === 'accent' ? colors.accent : colors.textHeading}
-          transform={`rotate(${rotationDegrees} 32 32)`}
+          transform={rotationDegrees ? `rotate(${rotationDegrees} 32 32)` : undefined}
         />
       ))}
     </Svg>
   );
-}
+});

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useCurrentMinute } from '../hooks/useCurrentMinute';
 import { OptionSheet } from '../overlay/OptionSheet';
+import { useHasOpened } from '../overlay/useHasOpened';
 import { formatStoreSummary, type ListedStore } from './formatStoreSummary';
 
 interface StorePickerSheetProps<StoreItem extends ListedStore> {
@@ -29,8 +30,9 @@ export function StorePickerSheet<StoreItem extends ListedStore>({
   renderDetail,
   isStoreDisabled,
   ...sheetProps
-}: StorePickerSheetProps<StoreItem>): ReactElement {
+}: StorePickerSheetProps<StoreItem>): ReactElement | null {
   const now = useCurrentMinute();
+  if (!useHasOpened(sheetProps.visible)) return null;
 
   function selectStore(storeId: string): void {
     const store = stores.find(({ id }) => id === storeId);

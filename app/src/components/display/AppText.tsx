@@ -1,5 +1,5 @@
 import { maskPrices } from '@coilside/domain';
-import { Children, createContext, useContext, type ReactElement, type ReactNode } from 'react';
+import { Children, createContext, memo, type ReactElement, type ReactNode, useContext } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import {
   FONT_FAMILY,
@@ -10,6 +10,7 @@ import {
 } from '../../constants/theme';
 import { useArePricesHidden } from '../../context/PricesHiddenContext';
 import { useTheme } from '../../context/ThemeContext';
+import { memoizeStyle } from '../memoizeStyle';
 
 export interface AppTextProps extends TextProps {
   /** Defaults to `body`. */
@@ -63,7 +64,7 @@ function maskTextPrices(child: ReactNode): ReactNode {
 }
 
 /** Themed text. Inside another `AppText` it inherits every property that it does not set. */
-export function AppText({
+export const AppText = memo(function AppText({
   variant,
   color,
   weight,
@@ -87,26 +88,30 @@ export function AppText({
         aria-level={headingLevel}
         maxFontSizeMultiplier={maxFontScale ?? (textVariant && MAX_FONT_SCALES[textVariant])}
         {...textProps}
-        style={[
-          styles.wrapping,
-          textVariant && variantStyles[textVariant],
-          colorName && { color: colors[colorName] },
-          weight && { fontFamily: FONT_FAMILY[weight] },
-          align && { textAlign: align },
-          tabular && styles.tabular,
-          style,
-        ]}
+        style={[getTextStyle(textVariant, colorName && colors[colorName], weight, align, tabular), style]}
       >
         {tabular ? Children.map(content, renderProportionalHyphens) : content}
       </Text>
     </NestedTextContext>
   );
-}
-
-const variantStyles = StyleSheet.create(TYPOGRAPHY);
-
-const styles = StyleSheet.create({
-  wrapping: { flexShrink: 1, maxWidth: '100%' },
-  tabular: TABULAR_TEXT,
-  proportional: { fontVariant: ['proportional-nums'] },
 });
+
+const getTextStyle = memoizeStyle(
+  (
+    variant?: TextVariant,
+    color?: string,
+    weight?: AppTextProps['weight'],
+    textAlign?: AppTextProps['align'],
+    tabular?: boolean,
+  ) => ({
+    flexShrink: 1,
+    maxWidth: '100%',
+    ...(variant && TYPOGRAPHY[variant]),
+    ...(color && { color }),
+    ...(weight && { fontFamily: FONT_FAMILY[weight] }),
+    ...(textAlign && { textAlign }),
+    ...(tabular && TABULAR_TEXT),
+  }),
+);
+
+const styles = StyleSheet.create({ proportional: { fontVariant: ['proportional-nums'] } });

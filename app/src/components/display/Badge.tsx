@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BORDER_WIDTH, RADIUS, SPACE, TONES, type Tone } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
+import { memoizeStyle } from '../memoizeStyle';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
@@ -13,15 +14,13 @@ interface BadgeProps {
 
 const BORDER_ALPHA_HEX = '47';
 
-export function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactElement {
+export const Badge = memo(function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactElement {
   const { colors } = useTheme();
   const { foreground, background } = TONES[tone];
   const borderColor = tone === 'highlight' ? colors[background] : colors[foreground] + BORDER_ALPHA_HEX;
   return (
     <View style={styles.container}>
-      <View
-        style={[styles.badge, icon && styles.withIcon, { backgroundColor: colors[background], borderColor }]}
-      >
+      <View style={[styles.badge, icon && styles.withIcon, getColorStyle(colors[background], borderColor)]}>
         {icon && <Icon name={icon} size={15} color={foreground} />}
         <AppText variant="bodySmall" weight="bold" color={foreground}>
           {label}
@@ -29,7 +28,12 @@ export function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactEleme
       </View>
     </View>
   );
-}
+});
+
+const getColorStyle = memoizeStyle((backgroundColor: string, borderColor: string) => ({
+  backgroundColor,
+  borderColor,
+}));
 
 const styles = StyleSheet.create({
   // The row keeps the badge at its content width without overriding the parent's alignment.

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { RADIUS, SPACE } from '../../constants/theme';
 import { createStyleHook } from '../../context/ThemeContext';
@@ -7,7 +7,11 @@ import { AppText } from './AppText';
 const MAX_DISPLAYED_COUNT = 99;
 
 /** Overlays the icon at the center of its parent with a count, or a dot for `true`. 0 and `false` render nothing. */
-export function CountBadge({ value }: { value?: number | boolean }): ReactElement | null {
+export const CountBadge = memo(function CountBadge({
+  value,
+}: {
+  value?: number | boolean;
+}): ReactElement | null {
   const styles = useStyles();
   if (!value) return null;
   if (value === true) return <View style={[styles.badge, styles.dot]} />;
@@ -18,7 +22,7 @@ export function CountBadge({ value }: { value?: number | boolean }): ReactElemen
       </AppText>
     </View>
   );
-}
+});
 
 const useStyles = createStyleHook(({ colors }) => ({
   badge: { position: 'absolute', bottom: '50%', borderRadius: RADIUS.full, backgroundColor: colors.accent },

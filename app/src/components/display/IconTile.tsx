@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { TONES } from '../../constants/theme';
 import { Icon, type IconName } from './Icon';
 import { Tile, type TileProps } from './Tile';
@@ -7,7 +7,11 @@ interface IconTileProps extends Partial<TileProps> {
   icon: IconName;
 }
 
-export function IconTile({ icon, tone = 'neutral', size = 40 }: IconTileProps): ReactElement {
+export const IconTile = memo(function IconTile({
+  icon,
+  tone = 'neutral',
+  size = 40,
+}: IconTileProps): ReactElement {
   return (
     <Tile tone={tone} size={size}>
       <Icon
@@ -17,4 +21,4 @@ export function IconTile({ icon, tone = 'neutral', size = 40 }: IconTileProps): 
       />
     </Tile>
   );
-}
+});

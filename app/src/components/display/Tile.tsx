@@ -1,8 +1,9 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { RADIUS, TONES, type Tone } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
 import { useBreakpoint } from '../hooks/useBreakpoint';
+import { memoizeStyle } from '../memoizeStyle';
 
 export interface TileProps {
   size: number;
@@ -13,12 +14,14 @@ export interface TileProps {
 export function Tile({ size, tone, children }: PropsWithChildren<TileProps>): ReactElement | null {
   const backgroundColor = useTheme().colors[TONES[tone].background];
   if (useBreakpoint().hasLargeText) return null;
-  const borderRadius = size > 64 ? RADIUS.card : RADIUS.inner;
-  return (
-    <View style={[styles.tile, { width: size, height: size, borderRadius, backgroundColor }]}>
-      {children}
-    </View>
-  );
+  return <View style={getTileStyle(size, backgroundColor)}>{children}</View>;
 }
 
-const styles = StyleSheet.create({ tile: { alignItems: 'center', justifyContent: 'center' } });
+const getTileStyle = memoizeStyle((size: number, backgroundColor: string) => ({
+  alignItems: 'center',
+  justifyContent: 'center',
+  width: size,
+  height: size,
+  borderRadius: size > 64 ? RADIUS.card : RADIUS.inner,
+  backgroundColor,
+}));

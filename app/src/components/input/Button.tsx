@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import {
   BORDER_WIDTH,
@@ -14,6 +14,7 @@ import { joinIdentifiers } from '../catalog/joinIdentifiers';
 import { AppText } from '../display/AppText';
 import { Icon, type IconName } from '../display/Icon';
 import { useBreakpoint } from '../hooks/useBreakpoint';
+import { memoizeStyle } from '../memoizeStyle';
 import { Touchable, type TouchableProps } from './Touchable';
 
 export interface Action {
@@ -54,7 +55,7 @@ const SIZE_METRICS: Record<ControlSize, { textVariant: TextVariant; iconSize: nu
   large: { textVariant: 'title', iconSize: 30 },
 };
 
-export function Button({
+export const Button = memo(function Button({
   label,
   prefix,
   icon,
@@ -73,6 +74,8 @@ export function Button({
   const { textVariant, iconSize } = SIZE_METRICS[size];
   const disabledColor = background ? 'textSupporting' : 'textSecondary';
   const labelColor = disabled ? disabledColor : (color ?? foreground);
+  const backgroundColor = background && colors[disabled ? 'border' : background];
+  const outlineColor = disabled ? colors.border : colors.controlBorder;
   return (
     <Touchable
       {...touchableProps}
@@ -80,18 +83,8 @@ export function Button({
       disabled={disabled || loading}
       style={[
         styles.button,
-        { minHeight: CONTROL_HEIGHT[size] },
-        background
-          ? [
-              styles.contained,
-              hasLargeText && styles.tightPadding,
-              { backgroundColor: colors[disabled ? 'border' : background] },
-            ]
-          : styles.text,
-        variant === 'outline' && {
-          borderWidth: BORDER_WIDTH.regular,
-          borderColor: disabled ? colors.border : colors.controlBorder,
-        },
+        getButtonStyle(size, backgroundColor, variant === 'outline' ? outlineColor : undefined),
+        background ? [styles.contained, hasLargeText && styles.tightPadding] : styles.text,
         flex && styles.flex,
         style,
       ]}
@@ -109,7 +102,13 @@ export function Button({
       </AppText>
     </Touchable>
   );
-}
+});
+
+const getButtonStyle = memoizeStyle((size: ControlSize, backgroundColor?: string, borderColor?: string) => ({
+  minHeight: CONTROL_HEIGHT[size],
+  backgroundColor,
+  ...(borderColor && { borderWidth: BORDER_WIDTH.regular, borderColor }),
+}));
 
 const styles = StyleSheet.create({
   button: {

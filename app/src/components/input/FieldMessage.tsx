@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPACE } from '../../constants/theme';
 import { AppText } from '../display/AppText';
@@ -15,7 +15,12 @@ interface FieldMessageProps {
 }
 
 /** The line under a field. */
-export function FieldMessage({ id, error, hint, counter }: FieldMessageProps): ReactElement | null {
+export const FieldMessage = memo(function FieldMessage({
+  id,
+  error,
+  hint,
+  counter,
+}: FieldMessageProps): ReactElement | null {
   if (!error && !hint && !counter) return null;
   return (
     <Row id={id} gap="xs" align="flex-start" style={styles.message}>
@@ -35,7 +40,7 @@ export function FieldMessage({ id, error, hint, counter }: FieldMessageProps): R
       )}
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   message: { paddingTop: SPACE.xs, paddingHorizontal: SPACE.xs },

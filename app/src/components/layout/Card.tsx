@@ -3,6 +3,7 @@ import { View, type ViewProps } from 'react-native';
 import { BORDER_WIDTH, RADIUS, SPACE, type SpaceName } from '../../constants/theme';
 import { createStyleHook } from '../../context/ThemeContext';
 import { Touchable } from '../input/Touchable';
+import { memoizeStyle } from '../memoizeStyle';
 import { Divider } from './Divider';
 
 export interface CardProps extends ViewProps {
@@ -30,7 +31,7 @@ export function Card({
   const cardStyle = [
     styles.card,
     selected && styles.selected,
-    { padding: SPACE[padding], gap: SPACE[gap] },
+    getSpacingStyle(SPACE[padding], SPACE[gap]),
     style,
   ];
   const content = divided
@@ -50,6 +51,8 @@ export function Card({
     </View>
   );
 }
+
+const getSpacingStyle = memoizeStyle((padding: number, gap: number) => ({ padding, gap }));
 
 const useStyles = createStyleHook(({ colors }) => ({
   card: {

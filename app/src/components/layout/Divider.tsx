@@ -1,9 +1,12 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { BORDER_WIDTH } from '../../constants/theme';
-import { useTheme } from '../../context/ThemeContext';
+import { createStyleHook } from '../../context/ThemeContext';
 
-export function Divider(): ReactElement {
-  const { colors } = useTheme();
-  return <View style={{ height: BORDER_WIDTH.thin, backgroundColor: colors.divider }} />;
-}
+export const Divider = memo(function Divider(): ReactElement {
+  return <View style={useStyles().divider} />;
+});
+
+const useStyles = createStyleHook(({ colors }) => ({
+  divider: { height: BORDER_WIDTH.thin, backgroundColor: colors.divider },
+}));

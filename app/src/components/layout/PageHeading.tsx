@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { RADIUS, SPACE } from '../../constants/theme';
 import { createStyleHook } from '../../context/ThemeContext';
@@ -12,7 +12,11 @@ interface PageHeadingProps {
   description?: ReactNode;
 }
 
-export function PageHeading({ overline, title, description }: PageHeadingProps): ReactElement {
+export const PageHeading = memo(function PageHeading({
+  overline,
+  title,
+  description,
+}: PageHeadingProps): ReactElement {
   const styles = useStyles();
   return (
     <Stack gap="xxs" style={styles.heading}>
@@ -32,7 +36,7 @@ export function PageHeading({ overline, title, description }: PageHeadingProps):
       )}
     </Stack>
   );
-}
+});
 
 const useStyles = createStyleHook(({ colors }) => ({
   heading: { maxWidth: '100%' },

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { AppText } from '../display/AppText';
 import { Row } from './Row';
 
@@ -8,7 +8,10 @@ export interface SectionHeaderProps {
   trailing?: ReactNode;
 }
 
-export function SectionHeader({ title, trailing }: SectionHeaderProps): ReactElement {
+export const SectionHeader = memo(function SectionHeader({
+  title,
+  trailing,
+}: SectionHeaderProps): ReactElement {
   return (
     <Row wrap justify="space-between">
       <AppText headingLevel={2} variant="overline">
@@ -17,4 +20,4 @@ export function SectionHeader({ title, trailing }: SectionHeaderProps): ReactEle
       {typeof trailing === 'string' ? <AppText variant="bodySmall">{trailing}</AppText> : trailing}
     </Row>
   );
-}
+});

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View, type FlexStyle, type ViewProps } from 'react-native';
 import { SPACE, type SpaceName } from '../../constants/theme';
+import { memoizeStyle } from '../memoizeStyle';
 
 export interface StackProps extends ViewProps {
   gap?: SpaceName;
@@ -12,12 +13,20 @@ export interface StackProps extends ViewProps {
 
 /** A column with a gap of 8 by default. */
 export function Stack({ gap = 'sm', align, justify, flex, style, ...viewProps }: StackProps): ReactElement {
-  // In a browser, an inline gap of 0 would override the `columnGap` of a style sheet.
-  const gapSize = SPACE[gap] || undefined;
-  return (
-    <View
-      {...viewProps}
-      style={[{ gap: gapSize, alignItems: align, justifyContent: justify }, flex && { flex: 1 }, style]}
-    />
-  );
+  return <View {...viewProps} style={[getStackStyle(gap, align, justify, flex), style]} />;
 }
+
+const getStackStyle = memoizeStyle(
+  (
+    gap: SpaceName,
+    alignItems: StackProps['align'],
+    justifyContent: StackProps['justify'],
+    flex?: boolean,
+  ) => ({
+    // In a browser, a gap of 0 could override the `columnGap` of another style.
+    gap: SPACE[gap] || undefined,
+    alignItems,
+    justifyContent,
+    ...(flex && { flex: 1 }),
+  }),
+);

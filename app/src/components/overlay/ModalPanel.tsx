@@ -13,6 +13,7 @@ import { Stack } from '../layout/Stack';
 import { ModalLayer } from './ModalLayer';
 import { SlideIn } from './SlideIn';
 import { ModalToastOutlet } from './ToastOutlet';
+import { useHasOpened } from './useHasOpened';
 
 export interface ModalPanelProps {
   visible: boolean;
@@ -38,10 +39,11 @@ export function ModalPanel({
   fullHeight,
   placement,
   children,
-}: ModalPanelProps & { placement: 'bottom' | 'center' }): ReactElement {
+}: ModalPanelProps & { placement: 'bottom' | 'center' }): ReactElement | null {
   const styles = useStyles();
   const { top: topInset, bottom: bottomInset } = useSafeAreaInsets();
   const { isFocused } = useContext(ScreenContext);
+  if (!useHasOpened(visible)) return null;
   const isSheet = placement === 'bottom';
   return (
     <ModalLayer

@@ -9,6 +9,7 @@ import { SectionHeader } from '../layout/SectionHeader';
 import { Stack } from '../layout/Stack';
 import { EmptyState } from '../state/EmptyState';
 import { BottomSheet } from './BottomSheet';
+import { useHasOpened } from './useHasOpened';
 
 interface OptionSheetProps<Value extends OptionValue> extends ChoiceProps<Value> {
   visible: boolean;
@@ -30,8 +31,9 @@ export function OptionSheet<Value extends OptionValue>({
   onClose,
   searchable,
   hint,
-}: OptionSheetProps<Value>): ReactElement {
+}: OptionSheetProps<Value>): ReactElement | null {
   const [query, setQuery] = useState('');
+  if (!useHasOpened(visible)) return null;
   const queryKey = normalizePartNumber(query);
   const matches = options.filter((option) =>
     [option.label, option.description ?? '', ...(option.keywords ?? [])].some((text) =>

@@ -31,9 +31,9 @@ export function useWarrantyClaims({
   serialModel,
   equipmentId,
 }: CrossRefParams): (compressorNo: string | undefined) => WarrantyClaim | null {
-  const today = getCalendarDate(useCurrentMinute());
+  const now = useCurrentMinute();
   const { data: record } = useWarrantyQuery({ serial, model: serialModel });
-  const coverage = record && findActiveCompressorCoverage(record.coverages, today);
+  const coverage = record && findActiveCompressorCoverage(record.coverages, getCalendarDate(now));
   // The record names only the first compressor of a unit with several.
   const { equipment } = useEquipment(coverage && record.catalogModel?.id);
 

@@ -10,6 +10,9 @@ interface LineListProps extends Omit<LineRowProps, 'line'> {
   isCheckingStock: boolean;
 }
 
+/** As many lines as a phone shows at once. */
+const FIRST_LINE_COUNT = 4;
+
 function StockSummary({ lines, store, isCached, isCheckingStock }: LineListProps): ReactNode {
   const now = useCurrentMinute();
   if (!store || lines.length === 0 || isCached || hasStaleStock(lines, store.id, now)) return null;
@@ -30,7 +33,7 @@ export const LineList = memo(function LineList(props: LineListProps): ReactEleme
   const { lines, isCheckingStock, ...rowProps } = props;
   const { store, actions, disabled } = rowProps;
   const [isSearchVisible, setIsSearchVisible] = useState(false);
-  const visibleLines = useProgressiveList(lines);
+  const visibleLines = useProgressiveList(lines, FIRST_LINE_COUNT);
   return (
     <Section title={formatItemCount(sumBy(lines, (line) => line.qty))} trailing={<StockSummary {...props} />}>
       <Card divided>

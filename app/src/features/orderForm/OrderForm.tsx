@@ -7,7 +7,7 @@ import {
   type OrderInput,
   type Store,
 } from '@coilside/domain';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { memo, type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { parseOrderConflict } from '../../api/orders';
 import {
   ActionBar,
@@ -18,6 +18,7 @@ import {
   Screen,
   Stack,
   SubtotalText,
+  useStableCallback,
 } from '../../components';
 import { useArePricesHidden } from '../../context/PricesHiddenContext';
 import { useAuth } from '../../context/useAuth';
@@ -51,6 +52,22 @@ interface OrderFormProps extends SendHandlers {
   children?: ReactNode;
 }
 
+interface FormHeaderProps extends Pick<OrderSender, 'pendingOptions'> {
+  title: string;
+  onSaveDraft: (() => void) | undefined;
+}
+
+/** Memoized, since the form renders on every key in the PO or the note. */
+const FormHeader = memo(function FormHeader({
+  title,
+  pendingOptions,
+  onSaveDraft,
+}: FormHeaderProps): ReactElement {
+  const label = pendingOptions?.submit === false ? 'Saving…' : 'Save draft';
+  const actions = onSaveDraft && [{ label, disabled: pendingOptions !== undefined, onPress: onSaveDraft }];
+  return <ScreenHeader showPriceToggle title={title} actions={actions} />;
+});
+
 /** The screen on which the cart, a draft or a submitted order is edited and sent. */
 export function OrderForm(props: OrderFormProps): ReactElement {
   const { title, input, onChange, order, isUnconfirmed, notice, renderMainAction, children, ...handlers } =
@@ -62,7 +79,8 @@ export function OrderForm(props: OrderFormProps): ReactElement {
   const [isPickerVisible, setIsPickerVisible] = useState(false);
   const openPicker = (): void => setIsPickerVisible(true);
   const quote = useOrderQuote(input, order);
-  const totals = useArePricesHidden() ? undefined : calculateQuoteTotals(quote.lines);
+  const quotedTotals = useMemo(() => calculateQuoteTotals(quote.lines), [quote.lines]);
+  const totals = useArePricesHidden() ? undefined : quotedTotals;
   const lineActions = useLineActions(input.lines, (update) =>
     onChange(({ lines }) => ({ lines: update(lines) })),
   );
@@ -80,11 +98,7 @@ export function OrderForm(props: OrderFormProps): ReactElement {
   const isSending = sender.pendingOptions !== undefined;
   const conflict = parseOrderConflict(sender.error);
   const isOffline = !isOnline || quote.query.error?.isUnreachable;
-  const saveDraftAction = {
-    label: sender.pendingOptions?.submit === false ? 'Saving…' : 'Save draft',
-    disabled: isSending,
-    onPress: () => sender.sendOrder({ submit: false }),
-  };
+  const saveDraft = useStableCallback(() => sender.sendOrder({ submit: false }));
 
   function selectStore(store: Store): void {
     if (sender.error) sender.clearError();
@@ -96,10 +110,10 @@ export function OrderForm(props: OrderFormProps): ReactElement {
       width="form"
       {...usePullToRefresh(quote.query.refetch)}
       header={
-        <ScreenHeader
-          showPriceToggle
+        <FormHeader
           title={title}
-          actions={canOrder && isUnsubmitted ? [saveDraftAction] : []}
+          pendingOptions={sender.pendingOptions}
+          onSaveDraft={canOrder && isUnsubmitted ? saveDraft : undefined}
         />
       }
       footer={

@@ -1,7 +1,7 @@
 import { findUnavailableCompressor, formatCount, type ProductSummary } from '@coilside/domain';
-import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import {
+  BelowFold,
   Card,
   EmptyState,
   ListRow,
@@ -33,7 +33,6 @@ const FIRST_CARD_COUNT = 3;
 export function ModelContent({ detail, unit }: { detail: ModelDetail; unit: UnitParams }): ReactElement {
   const { query, store, selectedStoreId, selectStore } = detail;
   const navigation = useAppNavigation();
-  const isFocused = useIsFocused();
   const { hasTradeAccess } = useAuth();
   const addToCart = useAddToCart();
   const findClaim = useWarrantyClaims(unit);
@@ -93,21 +92,23 @@ export function ModelContent({ detail, unit }: { detail: ModelDetail; unit: Unit
                   ))}
                 </Section>
               )}
-              <Card divided>
-                <ListRow
-                  leading={<ProductTile product={model} />}
-                  title="The whole unit"
-                  subtitle="Price and stock"
-                  trailing={<PriceText priceCents={model.priceCents} offer={model.offer} />}
-                  onPress={() => navigation.push('PartDetail', { id: model.id })}
-                />
-              </Card>
-              <ProductSpecs product={model} />
+              <BelowFold>
+                <Card divided>
+                  <ListRow
+                    leading={<ProductTile product={model} />}
+                    title="The whole unit"
+                    subtitle="Price and stock"
+                    trailing={<PriceText priceCents={model.priceCents} offer={model.offer} />}
+                    onPress={() => navigation.push('PartDetail', { id: model.id })}
+                  />
+                </Card>
+                <ProductSpecs product={model} />
+              </BelowFold>
             </>
           );
         }}
       </QueryState>
-      {sheetProduct && hasTradeAccess && isFocused && (
+      {sheetProduct && hasTradeAccess && (
         <OtherStoresSheet product={sheetProduct} onClose={() => setSheetProduct(null)} />
       )}
     </>

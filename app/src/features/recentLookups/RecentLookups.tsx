@@ -1,6 +1,6 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useDeferredValue, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import {
   Button,
@@ -56,7 +56,8 @@ export function RecentLookups({ kinds = ALL_KINDS, limit = 5, empty = null }: Re
   const navigation = useAppNavigation();
   const now = useCurrentMinute();
   const { hasLargeText } = useBreakpoint();
-  const lookups = useRecentLookups(kinds);
+  // A result adds its lookup while it opens over this list, and must not wait for it.
+  const lookups = useDeferredValue(useRecentLookups(kinds));
   const [isExpanded, setIsExpanded] = useState(false);
   const [isConfirmingClear, setIsConfirmingClear] = useState(false);
   if (lookups.length === 0) return empty;

@@ -1,5 +1,4 @@
 import { getArrivalStatus, isStoreClosed, ORDER_STATE_LABELS, type OrderSummary } from '@coilside/domain';
-import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useOrdersQuery } from '../../api/orders';
 import { useStoreById } from '../../api/stores';
@@ -31,7 +30,7 @@ function selectFeaturedOrder(orders: readonly OrderSummary[]): OrderSummary | un
 export function ActiveOrderBar(): ReactNode {
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const { data: orders = [] } = useOrdersQuery('active', { isPolling: useIsFocused() });
+  const { data: orders = [] } = useOrdersQuery('active');
   const order = selectFeaturedOrder(orders);
   const store = useStoreById(order?.storeId);
   const now = useCurrentMinute();

@@ -22,7 +22,7 @@ function OrderEditor({ orderId }: { orderId: string }): ReactElement {
   const navigation = useAppNavigation();
   const isFocused = useIsFocused();
   const { showToast } = useToast();
-  const query = useOrderQuery(orderId, { isPolling: isFocused });
+  const query = useOrderQuery(orderId);
   const { edit, updateInput, markSaved } = useOrderEdit(getLoadedOrder(query));
   const cartTransfer = useCartTransfer(edit, updateInput);
   const isComplete = edit?.isComplete ?? false;

@@ -1,5 +1,5 @@
 import { formatItemCount, type OrderGroup, orderGroupSchema } from '@coilside/domain';
-import { useIsFocused, useRoute } from '@react-navigation/native';
+import { useRoute } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useOrdersQuery } from '../../api/orders';
 import { useQuestionsQuery } from '../../api/questions';
@@ -65,7 +65,7 @@ function OwnQuestions(): ReactElement {
 
 function OrderList({ group }: { group: OrderGroup }): ReactElement {
   const navigation = useAppNavigation();
-  const query = useOrdersQuery(group, { isPolling: useIsFocused() && group === 'active' });
+  const query = useOrdersQuery(group);
   const { emptyTitle, emptyMessage } = GROUP_TEXT[group];
   return (
     <QueryList

@@ -1,5 +1,4 @@
 import { getNextArrivalStatus, isOrderOpen, type Order } from '@coilside/domain';
-import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useOrderQuery } from '../../api/orders';
@@ -62,10 +61,9 @@ function StatusFooter({ order, report, moveOffer }: StatusFooterProps): ReactNod
 }
 
 function OrderStatus({ orderId }: { orderId: string }): ReactElement {
-  const isPolling = useIsFocused();
-  const query = useOrderQuery(orderId, { isPolling });
+  const query = useOrderQuery(orderId);
   const order = getLoadedOrder(query);
-  const remainder = getLoadedOrder(useOrderQuery(order?.remainderOrderId ?? null, { isPolling }));
+  const remainder = getLoadedOrder(useOrderQuery(order?.remainderOrderId ?? null));
   const moveOffer = useMoveOffer(remainder ?? order);
   const report = useArrivalReport(orderId, order);
   const refreshProps = usePullToRefresh(query.refetch);

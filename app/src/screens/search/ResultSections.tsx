@@ -1,6 +1,6 @@
 import type { SearchResponse } from '@coilside/domain';
 import { upperFirst } from 'es-toolkit';
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, useDeferredValue } from 'react';
 import { Section } from '../../components';
 import { ProductList, type ProductListProps } from '../../features/product/list/ProductList';
 import { groupResults } from './groupResults';
@@ -10,7 +10,7 @@ interface ResultSectionsProps extends Omit<ProductListProps, 'products'> {
 }
 
 /** Memoized, so that a keystroke in the search field renders no row. */
-export const ResultSections = memo(function ResultSections({
+const Sections = memo(function Sections({
   response,
   query,
   ...listProps
@@ -30,3 +30,8 @@ export const ResultSections = memo(function ResultSections({
     </Section>
   ));
 });
+
+/** New results and highlights replace the shown ones in an interruptible render, which delays no keystroke. */
+export function ResultSections({ response, query, ...listProps }: ResultSectionsProps): ReactElement {
+  return <Sections {...listProps} response={useDeferredValue(response)} query={useDeferredValue(query)} />;
+}

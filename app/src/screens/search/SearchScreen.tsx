@@ -46,7 +46,8 @@ export function SearchScreen(screenProps: TabScreenProps<'Parts'>): ReactElement
   const { openProductWithSerial } = useProductNavigation();
   const searchInput = useSearchText(screenProps);
   const { text, searchText, setText } = searchInput;
-  const search = useProductSearch(searchInput, (q) => navigation.setParams({ q }));
+  const commitText = (q: string): void => navigation.setParams({ q });
+  const search = useProductSearch(searchInput, commitText);
   const { inputProps, selectText } = useTextReplacement(text);
   const handleAdded = useStableCallback(selectText);
   const [selectedProduct, setSelectedProduct] = useState<ProductSummary | null>(null);
@@ -96,7 +97,7 @@ export function SearchScreen(screenProps: TabScreenProps<'Parts'>): ReactElement
             {text.trim() === '' ? (
               <>
                 <RecentLookups />
-                <CommonParts onSelect={setText} />
+                <CommonParts onSelect={commitText} />
               </>
             ) : (
               <SearchResults

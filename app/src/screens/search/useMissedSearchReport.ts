@@ -1,5 +1,5 @@
 import { hasPrivateText } from '@coilside/domain/lookup';
-import { useIsFocused } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { AppState } from 'react-native';
 import { useReportLookup } from '../../api/lookups';
@@ -19,7 +19,7 @@ export function useMissedSearchReport(
   { query, isCurrent, filters }: ProductSearch,
 ): () => void {
   const reportLookup = useReportLookup();
-  const isFocused = useIsFocused();
+  const navigation = useNavigation();
   const missRef = useRef<{ q: string; isReported: boolean } | null>(null);
   const q = text.trim();
   const isMiss = isCurrent && !filters.isFiltered && query.data?.items.length === 0;
@@ -42,14 +42,15 @@ export function useMissedSearchReport(
     return () => clearTimeout(timeoutId);
   }, [q, isMiss, reportMiss]);
 
+  useEffect(() => navigation.addListener('blur', reportMiss), [navigation, reportMiss]);
+
   useEffect(() => {
-    if (!isFocused) reportMiss();
     const subscription = AppState.addEventListener(
       'change',
       (state) => state === 'background' && reportMiss(),
     );
     return () => subscription.remove();
-  }, [isFocused, reportMiss]);
+  }, [reportMiss]);
 
   return reportMiss;
 }

@@ -1,5 +1,5 @@
 import { type SearchTarget, selectSearchTarget } from '@coilside/domain/lookup';
-import { useIsFocused } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import type { ProductSearch } from './useProductSearch';
 
@@ -12,11 +12,11 @@ export function useSearchSubmit(
   { query, isCurrent, classification, filters }: ProductSearch,
   openTarget: (target: SearchTarget) => void,
 ): () => void {
-  const isFocused = useIsFocused();
+  const navigation = useNavigation();
   const submittedTextRef = useRef<string | null>(null);
 
   function resolveSubmission(): void {
-    if (submittedTextRef.current !== text || !isFocused) submittedTextRef.current = null;
+    if (submittedTextRef.current !== text) submittedTextRef.current = null;
     if (submittedTextRef.current === null || !isCurrent || query.isPending) return;
     submittedTextRef.current = null;
     const target = query.data && selectSearchTarget(classification, query.data.items);
@@ -25,6 +25,7 @@ export function useSearchSubmit(
   }
 
   useEffect(resolveSubmission);
+  useEffect(() => navigation.addListener('blur', () => (submittedTextRef.current = null)), [navigation]);
 
   return () => {
     submittedTextRef.current = text;

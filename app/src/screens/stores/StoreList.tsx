@@ -12,6 +12,9 @@ const ORDER_OPTIONS: Option<StoreOrder>[] = [
   { value: 'distance', label: 'Nearest' },
 ];
 
+/** As many rows as a phone shows below the map. */
+const FIRST_ROW_COUNT = 4;
+
 interface StoreListProps {
   directory: StoreDirectory;
   featuredStore: NearbyStore | undefined;
@@ -20,7 +23,10 @@ interface StoreListProps {
 
 export function StoreList({ directory, featuredStore, onChangeOrder }: StoreListProps): ReactElement {
   const { query, stores, myStore, position, locationPermission, order, origin, originLabel } = directory;
-  const otherStores = useProgressiveList(stores.filter((store) => store !== featuredStore));
+  const otherStores = useProgressiveList(
+    stores.filter((store) => store !== featuredStore),
+    FIRST_ROW_COUNT,
+  );
   return (
     <Stack gap="md">
       <CacheBanner query={query} message="Hours may have changed." />

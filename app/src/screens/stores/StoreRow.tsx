@@ -1,5 +1,5 @@
 import { formatDistance, getStorePhone, type NearbyStore } from '@coilside/domain';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { AppText, Badge, ListRow, Stack, useCurrentMinute } from '../../components';
 import { OpeningText } from './OpeningText';
 import { useStoreActions } from './useStoreActions';
@@ -11,7 +11,11 @@ interface StoreRowProps {
   isExpanded?: boolean;
 }
 
-export function StoreRow({ store, isMyStore, isExpanded = false }: StoreRowProps): ReactElement {
+export const StoreRow = memo(function StoreRow({
+  store,
+  isMyStore,
+  isExpanded = false,
+}: StoreRowProps): ReactElement {
   const { openDetail } = useStoreActions();
   const { number, isAfterHours } = getStorePhone(store, useCurrentMinute());
   const phoneText = isAfterHours ? `After hours ${number}` : number;
@@ -35,4 +39,4 @@ export function StoreRow({ store, isMyStore, isExpanded = false }: StoreRowProps
       {isExpanded && <AppText variant="bodySmall">{`${store.street}, ${store.city}`}</AppText>}
     </ListRow>
   );
-}
+});

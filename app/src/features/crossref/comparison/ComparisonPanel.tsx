@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import {
   AppText,
   Banner,
+  BelowFold,
   Button,
   Card,
   Icon,
@@ -75,16 +76,18 @@ export function ComparisonPanel({
         )}
       </Stack>
       {match.installNotes.length > 0 && (
-        <Section title="Before you install">
-          <Card gap="md">
-            {match.installNotes.map((note) => (
-              <Row key={note} align="flex-start">
-                <Icon name="info-outline" size={20} color="info" />
-                <AppText>{note}</AppText>
-              </Row>
-            ))}
-          </Card>
-        </Section>
+        <BelowFold>
+          <Section title="Before you install">
+            <Card gap="md">
+              {match.installNotes.map((note) => (
+                <Row key={note} align="flex-start">
+                  <Icon name="info-outline" size={20} color="info" />
+                  <AppText>{note}</AppText>
+                </Row>
+              ))}
+            </Card>
+          </Section>
+        </BelowFold>
       )}
     </Stack>
   );

@@ -1,7 +1,8 @@
-import { formatDistance, type ProductSummary, selectStorePrice } from '@coilside/domain';
+import { buildKitQuery, formatDistance, type ProductSummary, selectStorePrice } from '@coilside/domain';
 import type { LocatedMatch } from '@coilside/domain/lookup';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { useKitQuery } from '../../../api/crossref';
 import { useProductQuery } from '../../../api/products';
 import {
   AppText,
@@ -92,7 +93,7 @@ function convertToProduct({ productId: id, partNo, brand, model }: LocatedMatch)
 
 /** The price and nearby stock of a replacement, and the two ways to order it. */
 export function ReplacementActions({ replacement }: { replacement: Replacement }): ReactElement {
-  const { params, lookup, match } = replacement;
+  const { params, lookup, source, match } = replacement;
   const navigation = useAppNavigation();
   const addToCart = useAddToCart();
   const canAddToOrder = useCanAddToOrder();
@@ -101,6 +102,8 @@ export function ReplacementActions({ replacement }: { replacement: Replacement }
   // The cart reports a change if its store lacks the offer whose price is shown here.
   const product = selectStorePrice(catalogProduct, match.pickup?.store.id);
   const [qty, setQty] = useState(1);
+  // The kit is the next step: on a weak signal it loads while the comparison is being read.
+  useKitQuery(buildKitQuery(source, match.productId, params.equipmentId));
 
   return (
     <Stack>

@@ -1,7 +1,6 @@
-import { buildKitQuery, type SourceCompressor } from '@coilside/domain';
+import type { SourceCompressor } from '@coilside/domain';
 import { type LocatedMatch, sortMatches } from '@coilside/domain/lookup';
 import { useEffect } from 'react';
-import { useKitQuery } from '../../../api/crossref';
 import { useCurrentMinute } from '../../../components';
 import type { CrossRefParams } from '../../../navigation/routes';
 import { useNearbyStores } from '../../stores/useNearbyStores';
@@ -40,9 +39,6 @@ export function useReplacement(productId: string, params: CrossRefParams): Repla
   useEffect(() => {
     if (needsNextPage && !isFetching) void fetchNextPage();
   }, [needsNextPage, isFetching, fetchNextPage, loadedPages]);
-
-  // The kit is the next step: on a weak signal it loads while the comparison is being read.
-  useKitQuery(source && match ? buildKitQuery(source, productId, params.equipmentId) : null);
 
   const replacement = source && match ? { params, lookup, source, match } : null;
   return { lookup, replacement, isLoading: lookup.isLoading || needsNextPage };

@@ -1,6 +1,6 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { isEqual, isUndefined, omit, omitBy, pick } from 'es-toolkit';
-import { useEffect, useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import type { CrossRefParams } from '../../../navigation/routes';
 import { saveDraft, useDraft } from '../../../state/lookupDrafts';
 import { getLookupKey, getPlateText, omitUnitParams, pickUnitParams } from '../crossRefParams';
@@ -35,7 +35,6 @@ const EMPTY_PARAMS: RouteParams = {};
  */
 export function useLookupParams(routeParams = EMPTY_PARAMS, { restoresAnswers = false } = {}): LookupParams {
   const navigation = useNavigation<{ replaceParams(params: RouteParams): void }>();
-  const isFocused = useIsFocused();
   const storedDraft = useDraft('answers', getLookupKey(routeParams));
   // A part that was opened outside a lookup has no plate, so its key equals that of a search by specs.
   const draft = routeParams.model || routeParams.capacityBtuh ? storedDraft : undefined;
@@ -50,10 +49,12 @@ export function useLookupParams(routeParams = EMPTY_PARAMS, { restoresAnswers = 
     [answers, routeParams],
   );
 
-  useEffect(() => {
-    const expectedParams = { ...pick(routeParams, ['id']), ...params };
-    if (isFocused && !isEqual(expectedParams, routeParams)) navigation.replaceParams(expectedParams);
-  }, [isFocused, navigation, params, routeParams]);
+  useFocusEffect(
+    useCallback(() => {
+      const expectedParams = { ...pick(routeParams, ['id']), ...params };
+      if (!isEqual(expectedParams, routeParams)) navigation.replaceParams(expectedParams);
+    }, [navigation, params, routeParams]),
+  );
 
   function setParams(newParams: CrossRefParams): void {
     saveDraft('answers', getLookupKey(newParams), pickAnswers(newParams));

@@ -31,7 +31,6 @@ const BRAND_HINT = `${COMPRESSOR_BRAND_NAMES.slice(0, 5).join(', ')} and more, o
 // A keystroke renders none of these again.
 const HEADER = <ScreenHeader title="Compressor Cross-Ref" />;
 const RECENT_LOOKUPS = <RecentLookups kinds={['crossref']} />;
-const MemoizedButton = memo(Button);
 const COMPRESSOR_TILE = <ProductTile name="compressor" size={56} />;
 const SpecsBar = memo(function SpecsBar(unitParams: CrossRefParams): ReactElement {
   const { searchBySpecs } = useCrossRefActions(unitParams);
@@ -104,7 +103,7 @@ export function CrossRefScreen({ navigation, route: { params } }: RootScreenProp
         </Card>
       )}
       {typedModel !== '' && (
-        <MemoizedButton
+        <Button
           variant={completions.length > 0 ? 'text' : 'primary'}
           label={completions.length > 0 ? 'Look it up as typed' : 'Find replacements'}
           onPress={submitText}

@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import {
   ActionBar,
+  BelowFold,
   Button,
   Row,
   Screen,
@@ -94,9 +95,11 @@ export function ResultsView({
       ) : (
         <SkeletonCards label="Finding replacements" />
       )}
-      <NotRatedList response={response} />
-      <LookalikeList excluded={response.excluded} />
-      <AskCounterCard params={params} warrantySerial={lookup.claim?.serial} />
+      <BelowFold>
+        <NotRatedList response={response} />
+        <LookalikeList excluded={response.excluded} />
+        <AskCounterCard params={params} warrantySerial={lookup.claim?.serial} />
+      </BelowFold>
     </Stack>
   );
 

@@ -26,7 +26,7 @@ interface OrderViewProps {
 /** An order as staff work on it. */
 export function OrderView({ orderId, placement }: OrderViewProps): ReactElement {
   const isFocused = useIsFocused();
-  const query = useStaffOrderQuery(orderId, { isPolling: isFocused });
+  const query = useStaffOrderQuery(orderId);
   const now = usePollTime(query);
   const { dataUpdatedAt } = query;
   // The query keeps the last result of an order that was deleted with its customer.

@@ -31,6 +31,8 @@ import { type QueueFilter, useQueueView } from './useQueueView';
 
 /** The list keeps this many viewport heights of cards mounted, however long the queue is. */
 const WINDOW_SIZE = 5;
+/** As many cards as a phone shows at once. */
+const FIRST_CARD_COUNT = 4;
 
 const EMPTY_TITLES: Record<QueueFilter, string> = {
   all: 'No open orders',
@@ -196,6 +198,7 @@ export function QueuePanel({
             {index === arrivedCount - 1 && notices}
           </Stack>
         )}
+        initialNumToRender={FIRST_CARD_COUNT}
         windowSize={WINDOW_SIZE}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}

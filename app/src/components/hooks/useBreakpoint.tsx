@@ -1,4 +1,5 @@
-import { useWindowDimensions } from 'react-native';
+import { createContext, type PropsWithChildren, type ReactElement, use, useMemo } from 'react';
+import { Dimensions, useWindowDimensions } from 'react-native';
 import { BREAKPOINTS, SPACE } from '../../constants/theme';
 
 interface Breakpoint {
@@ -21,8 +22,7 @@ interface Breakpoint {
 /** The narrowest window width, divided by the font scale, that the regular layouts fit. */
 const MIN_SCALED_WIDTH = 290;
 
-export function useBreakpoint(): Breakpoint {
-  const { width, fontScale } = useWindowDimensions();
+function getBreakpoint({ width, fontScale }: { width: number; fontScale: number }): Breakpoint {
   const isTablet = width >= BREAKPOINTS.tablet;
   return {
     isNarrow: width < MIN_SCALED_WIDTH,
@@ -33,4 +33,17 @@ export function useBreakpoint(): Breakpoint {
     hasLargeText: width / fontScale < MIN_SCALED_WIDTH,
     gutter: isTablet ? SPACE.xl : SPACE.lg,
   };
+}
+
+const BreakpointContext = createContext(getBreakpoint(Dimensions.get('window')));
+
+/** Holds the one subscription to the window. A change of height, as for a keyboard, renders no consumer. */
+export function BreakpointProvider({ children }: PropsWithChildren): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const breakpoint = useMemo(() => getBreakpoint({ width, fontScale }), [width, fontScale]);
+  return <BreakpointContext value={breakpoint}>{children}</BreakpointContext>;
+}
+
+export function useBreakpoint(): Breakpoint {
+  return use(BreakpointContext);
 }
