@@ -14,9 +14,18 @@ const getFormatter = memoize(
     }),
 );
 
+/** A list of stores converts one instant for each of them, and `format` is slow on phones. */
+let lastFormatted = { key: '', text: '' };
+
+function formatLocalTime(instant: Date, timeZone: string): string {
+  const key = `${instant.getTime()} ${timeZone}`;
+  if (lastFormatted.key !== key) lastFormatted = { key, text: getFormatter(timeZone).format(instant) };
+  return lastFormatted.text;
+}
+
 /** Returns a `Date` whose UTC fields are the local date and time, to the minute, at `instant` in `timeZone`. */
 export function convertToWallClock(instant: Date, timeZone: string): Date {
-  const text = getFormatter(timeZone).format(instant);
+  const text = formatLocalTime(instant, timeZone);
   const [month = NaN, day, year = NaN, hour = NaN, minute] = (text.match(/\d+/g) ?? []).map(Number);
   // A phone's 24-hour setting can override the locale.
   const dayPeriod = /[AP]M/.exec(text)?.[0];

@@ -1,4 +1,4 @@
-import { startOfMinute } from 'date-fns/startOfMinute';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { useMemo, useSyncExternalStore } from 'react';
 
 const POLL_INTERVAL_MS = 15_000;
@@ -9,7 +9,7 @@ function subscribeToClock(onTick: () => void): () => void {
 }
 
 function getMinuteTimestamp(): number {
-  return startOfMinute(Date.now()).getTime();
+  return Math.floor(Date.now() / millisecondsInMinute) * millisecondsInMinute;
 }
 
 /** Returns the start of the current minute and re-renders when it changes. */

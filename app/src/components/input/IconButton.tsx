@@ -3,6 +3,7 @@ import { BORDER_WIDTH, CONTROL_HEIGHT, RADIUS, type ColorName } from '../../cons
 import { createStyleHook } from '../../context/ThemeContext';
 import { CountBadge } from '../display/CountBadge';
 import { Icon, type IconName } from '../display/Icon';
+import { memoizeStyle } from '../memoizeStyle';
 import { Touchable, type TouchableProps } from './Touchable';
 
 interface IconButtonProps extends Omit<TouchableProps, 'children' | 'pressedStyle'> {
@@ -29,7 +30,6 @@ export function IconButton({
   ...touchableProps
 }: IconButtonProps): ReactElement {
   const styles = useStyles();
-  const sideLength = CONTROL_HEIGHT[size];
   return (
     <Touchable
       aria-label={label}
@@ -37,7 +37,7 @@ export function IconButton({
       style={[
         styles.button,
         styles[variant],
-        { width: sideLength, height: sideLength },
+        getSizeStyle(CONTROL_HEIGHT[size]),
         touchableProps.disabled && styles.disabled,
         style,
       ]}
@@ -48,6 +48,8 @@ export function IconButton({
     </Touchable>
   );
 }
+
+const getSizeStyle = memoizeStyle((sideLength: number) => ({ width: sideLength, height: sideLength }));
 
 const useStyles = createStyleHook(({ colors }) => ({
   button: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.inner },

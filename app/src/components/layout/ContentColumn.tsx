@@ -1,8 +1,8 @@
 import { createContext, useContext, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_WIDTH } from '../../constants/theme';
 import { useBreakpoint } from '../hooks/useBreakpoint';
+import { memoizeStyle } from '../memoizeStyle';
 import { Stack, type StackProps } from './Stack';
 
 export const ContentWidthContext = createContext<number>(MAX_WIDTH.content);
@@ -21,15 +21,16 @@ export function ContentColumn({
     <Stack
       {...stackProps}
       style={[
-        styles.column,
-        {
-          maxWidth: contentWidth + 2 * (gutter + sideInset),
-          paddingHorizontal: sideInset + (padded ? gutter : 0),
-        },
+        getColumnStyle(contentWidth + 2 * (gutter + sideInset), sideInset + (padded ? gutter : 0)),
         style,
       ]}
     />
   );
 }
 
-const styles = StyleSheet.create({ column: { width: '100%', alignSelf: 'center' } });
+const getColumnStyle = memoizeStyle((maxWidth: number, paddingHorizontal: number) => ({
+  width: '100%',
+  alignSelf: 'center',
+  maxWidth,
+  paddingHorizontal,
+}));

@@ -1,11 +1,12 @@
 import { clamp } from 'es-toolkit';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { CONTROL_HEIGHT, RADIUS, SPACE } from '../../constants/theme';
 import { createStyleHook } from '../../context/ThemeContext';
 import { AppText } from '../display/AppText';
 import { CountBadge } from '../display/CountBadge';
 import { Icon, type IconName } from '../display/Icon';
+import { useStableCallback } from '../hooks/useStableCallback';
 import { getArrowKeyProps } from '../input/choice/getArrowKeyProps';
 import { Touchable } from '../input/Touchable';
 
@@ -27,16 +28,71 @@ export interface TabListProps<Key extends string> {
 const MIN_WIDTH_FOR_ALL_LABELS = 310;
 const MAX_LABEL_FONT_SCALE = 1.3;
 
+interface TabProps extends Omit<TabItem, 'key'> {
+  index: number;
+  isActive: boolean;
+  orientation: 'horizontal' | 'vertical';
+  onSelect: (index: number) => void;
+}
+
+/** Memoized, since the navigator renders its tab bar for every change of a route's params. */
+const Tab = memo(function Tab({
+  index,
+  label,
+  icon,
+  badge,
+  isActive,
+  orientation,
+  onSelect,
+}: TabProps): ReactElement {
+  const styles = useStyles();
+  const fittingFontScale = useWindowDimensions().width / MIN_WIDTH_FOR_ALL_LABELS;
+  const showsAllLabels = fittingFontScale >= 1;
+  const color = isActive ? 'accentText' : 'textSecondary';
+  return (
+    <Touchable
+      role="tab"
+      aria-label={badge ? `${label}, ${badge === true ? 'new' : badge}` : label}
+      aria-selected={isActive}
+      onPress={() => onSelect(index)}
+      style={[styles.tab, orientation === 'horizontal' && styles.horizontalTab]}
+    >
+      <View
+        collapsable={false}
+        style={[
+          styles.indicator,
+          !showsAllLabels && styles.narrowIndicator,
+          isActive && styles.activeIndicator,
+        ]}
+      >
+        <Icon name={icon} color={color} />
+        <CountBadge value={badge} />
+      </View>
+      {(showsAllLabels || isActive) && (
+        <AppText
+          variant="bodySmall"
+          weight="bold"
+          color={color}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={clamp(fittingFontScale, 1, MAX_LABEL_FONT_SCALE)}
+        >
+          {label}
+        </AppText>
+      )}
+    </Touchable>
+  );
+});
+
 /** The tabs of `TabBar` and `NavigationRail`. */
 export function TabList<Key extends string>({
   items,
   activeKey,
   onSelect,
   orientation,
-}: TabListProps<Key> & { orientation: 'horizontal' | 'vertical' }): ReactElement {
+}: TabListProps<Key> & Pick<TabProps, 'orientation'>): ReactElement {
   const styles = useStyles();
-  const fittingFontScale = useWindowDimensions().width / MIN_WIDTH_FOR_ALL_LABELS;
-  const showsAllLabels = fittingFontScale >= 1;
+  const selectIndex = useStableCallback((index: number) => items[index] && onSelect(items[index].key));
   return (
     <View
       role="tablist"
@@ -44,44 +100,16 @@ export function TabList<Key extends string>({
       {...getArrowKeyProps('focus')}
       style={styles[orientation]}
     >
-      {items.map(({ key, label, icon, badge }) => {
-        const isActive = key === activeKey;
-        const color = isActive ? 'accentText' : 'textSecondary';
-        return (
-          <Touchable
-            key={key}
-            role="tab"
-            aria-label={badge ? `${label}, ${badge === true ? 'new' : badge}` : label}
-            aria-selected={isActive}
-            onPress={() => onSelect(key)}
-            style={[styles.tab, orientation === 'horizontal' && styles.horizontalTab]}
-          >
-            <View
-              collapsable={false}
-              style={[
-                styles.indicator,
-                !showsAllLabels && styles.narrowIndicator,
-                isActive && styles.activeIndicator,
-              ]}
-            >
-              <Icon name={icon} color={color} />
-              <CountBadge value={badge} />
-            </View>
-            {(showsAllLabels || isActive) && (
-              <AppText
-                variant="bodySmall"
-                weight="bold"
-                color={color}
-                numberOfLines={1}
-                adjustsFontSizeToFit
-                maxFontSizeMultiplier={clamp(fittingFontScale, 1, MAX_LABEL_FONT_SCALE)}
-              >
-                {label}
-              </AppText>
-            )}
-          </Touchable>
-        );
-      })}
+      {items.map(({ key, ...item }, index) => (
+        <Tab
+          key={key}
+          {...item}
+          index={index}
+          isActive={key === activeKey}
+          orientation={orientation}
+          onSelect={selectIndex}
+        />
+      ))}
     </View>
   );
 }

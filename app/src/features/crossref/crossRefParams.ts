@@ -11,6 +11,11 @@ export function parseCrossRefQuery(params: CrossRefParams, isUnderWarranty = fal
   );
 }
 
+/** True if `params` hold a plate or a search by specs. */
+export function hasLookup({ model, capacityBtuh }: CrossRefParams): boolean {
+  return Boolean(model || capacityBtuh);
+}
+
 /** Keeps the params that identify the unit that the compressor is in. */
 export function pickUnitParams(params: CrossRefParams = {}): CrossRefParams {
   return pick(params, UNIT_PARAM_NAMES);

@@ -1,13 +1,18 @@
 import type { ReactElement } from 'react';
-import { useComparisonLayout } from '../../features/crossref/comparison/useComparisonLayout';
+import {
+  type ComparisonLayout,
+  useComparisonLayout,
+} from '../../features/crossref/comparison/useComparisonLayout';
+import { hasLookup } from '../../features/crossref/crossRefParams';
 import { useWarrantyClaims } from '../../features/crossref/useWarrantyClaims';
 import { WarrantyLink } from '../../features/product/WarrantyLink';
 import type { RootScreenProps } from '../../navigation/routes';
 import { PartDetailLayout } from './PartDetailLayout';
 
-export function PartDetailScreen({ route }: RootScreenProps<'PartDetail'>): ReactElement {
+type PartProps = Pick<RootScreenProps<'PartDetail'>, 'route'>;
+
+function Part({ route, ...comparisonLayout }: PartProps & Partial<ComparisonLayout>): ReactElement {
   const { id, ownSerial } = route.params;
-  const comparisonLayout = useComparisonLayout(route.params);
   const findClaim = useWarrantyClaims(route.params);
   return (
     <PartDetailLayout
@@ -18,4 +23,13 @@ export function PartDetailScreen({ route }: RootScreenProps<'PartDetail'>): Reac
       {...comparisonLayout}
     />
   );
+}
+
+function ComparedPart({ route }: PartProps): ReactElement {
+  return <Part route={route} {...useComparisonLayout(route.params)} />;
+}
+
+/** Only a part that was opened from a cross-reference runs the lookup, which loads the device's compressor catalog. */
+export function PartDetailScreen({ route }: PartProps): ReactElement {
+  return hasLookup(route.params) ? <ComparedPart route={route} /> : <Part route={route} />;
 }

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { BORDER_WIDTH, CONTROL_HEIGHT, SPACE, TABULAR_TEXT, TYPOGRAPHY } from '../../../constants/theme';
 import { AppText } from '../../display/AppText';
 import { useInputFocus } from '../../hooks/useInputFocus';
+import { useStableCallback } from '../../hooks/useStableCallback';
 import { Row } from '../../layout/Row';
 import { Stack } from '../../layout/Stack';
 import { BaseInput } from '../BaseInput';
@@ -58,14 +59,14 @@ export function NumberField({
     onChangeText(integer ? text.replaceAll(',', '') : replaceCommas(typedText));
   }
 
-  function addToValue(increment: number): void {
+  const addToValue = useStableCallback((increment: number) => {
     const sum = round((parseNumberText(value) ?? 0) + increment, STEP_PRECISION);
     onChangeText(String(signed ? sum : Math.max(0, sum)));
-  }
+  });
 
-  function toggleSign(): void {
+  const toggleSign = useStableCallback(() => {
     onChangeText(value.startsWith('-') ? value.slice(1) : `-${value}`);
-  }
+  });
 
   return (
     <View style={style}>

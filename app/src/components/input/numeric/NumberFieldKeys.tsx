@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { CONTROL_HEIGHT, RADIUS } from '../../../constants/theme';
 import { createStyleHook } from '../../../context/ThemeContext';
 import { AppText } from '../../display/AppText';
@@ -13,7 +13,12 @@ interface NumberFieldKeysProps {
   onToggleSign: (() => void) | undefined;
 }
 
-export function NumberFieldKeys({ label, step, onStep, onToggleSign }: NumberFieldKeysProps): ReactElement {
+export const NumberFieldKeys = memo(function NumberFieldKeys({
+  label,
+  step,
+  onStep,
+  onToggleSign,
+}: NumberFieldKeysProps): ReactElement {
   const styles = useStyles();
   const hasThreeKeys = !!step && !!onToggleSign;
   const keyStyle = [styles.key, hasThreeKeys && styles.narrowKey];
@@ -53,7 +58,7 @@ export function NumberFieldKeys({ label, step, onStep, onToggleSign }: NumberFie
       )}
     </Row>
   );
-}
+});
 
 const useStyles = createStyleHook(({ colors }) => ({
   keys: { paddingRight: 6.5 },

@@ -8,7 +8,7 @@ import { ReplacementActions } from './ReplacementActions';
 import { useReplacement } from './useReplacement';
 import { useShareActions } from './useShareActions';
 
-interface ComparisonLayout {
+export interface ComparisonLayout {
   title?: string;
   actions?: Action[];
   leading: ReactElement;

@@ -3,7 +3,7 @@ import { isEqual, isUndefined, omit, omitBy, pick } from 'es-toolkit';
 import { useCallback, useMemo, useState } from 'react';
 import type { CrossRefParams } from '../../../navigation/routes';
 import { saveDraft, useDraft } from '../../../state/lookupDrafts';
-import { getLookupKey, getPlateText, omitUnitParams, pickUnitParams } from '../crossRefParams';
+import { getLookupKey, getPlateText, hasLookup, omitUnitParams, pickUnitParams } from '../crossRefParams';
 
 type RouteParams = CrossRefParams & { id?: string };
 
@@ -36,8 +36,8 @@ const EMPTY_PARAMS: RouteParams = {};
 export function useLookupParams(routeParams = EMPTY_PARAMS, { restoresAnswers = false } = {}): LookupParams {
   const navigation = useNavigation<{ replaceParams(params: RouteParams): void }>();
   const storedDraft = useDraft('answers', getLookupKey(routeParams));
-  // A part that was opened outside a lookup has no plate, so its key equals that of a search by specs.
-  const draft = routeParams.model || routeParams.capacityBtuh ? storedDraft : undefined;
+  // Without a lookup there is no plate, so the key equals that of a search by specs.
+  const draft = hasLookup(routeParams) ? storedDraft : undefined;
   const [initialDraft] = useState(() => ({
     savedAt: draft?.savedAt,
     isRestored: restoresAnswers && isEqual(pickAnswers(routeParams), {}) && !isEqual(draft?.value ?? {}, {}),
