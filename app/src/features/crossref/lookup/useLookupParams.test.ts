@@ -3,7 +3,7 @@ import { useLookupDraftsStore } from '../../../state/lookupDrafts';
 import { useLookupParams } from './useLookupParams';
 
 jest.mock('@react-navigation/native', () => ({
-  useIsFocused: () => false,
+  useFocusEffect: (effect) => jest.requireActual('react').useEffect(effect, [effect]),
   useNavigation: () => ({ replaceParams() {} }),
 }));
 
