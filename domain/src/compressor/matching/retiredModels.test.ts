@@ -3,6 +3,7 @@ import {
   createEntry,
   createPair,
   createRating,
+  listModels,
   listOptions,
   lookUpReplacements,
 } from '../../../test/compressorFixtures';
@@ -72,6 +73,19 @@ describe('a capacity map', () => {
     expect(
       await lookUpReplacements({ model: 'CS12K6E-PFV', refrigerant: 'R-404A' }, entries, { ratedModels }),
     ).toMatchObject({ sourceCompressor: { capacityBtuh: 10_000 }, matches: [{ model: 'AT-0' }] });
+  });
+
+  it('on another refrigerant does not size a model that the catalog rates', async () => {
+    const ratings = [createRating('R-404A', 'medium', 10_000, 20), createRating('R-134a', 'medium', null)];
+    const candidate = createEntry('NEW-1000', { ratings });
+    const records = { ratedModels: [createRatedModel('R-404A', 'medium', 'CS12K6E-PFV')] };
+    const entries = [candidate, createRatedEntry('CS12K6E-PFV', 'R-134a', 'medium', 6000, 20)];
+    const result = await lookUpReplacements(
+      { model: 'CS12K6E-PFV', refrigerant: 'R-134a' },
+      entries,
+      records,
+    );
+    expect(listModels(result)).toEqual(['CS12K6E-PFV']);
   });
 
   it('for high temperature holds at 45/130 °F, and finds an A/C model to check', async () => {

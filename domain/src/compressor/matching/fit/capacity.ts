@@ -121,6 +121,23 @@ function compareCurves(
 }
 
 /**
+ * Returns the original's ratings that may size a replacement on another refrigerant than the system's. That is already
+ * an estimate, so it takes only the best evidence for `application`: rating rows, else maps, else the model number.
+ */
+function listTransferableRatings(ratings: readonly Rating[], application: CompressorApplication): Rating[] {
+  const statedRatings = ratings.filter(
+    (rating) => rating.application === application && rating.origin !== 'nominal',
+  );
+  const hasRatingRow = statedRatings.some(
+    ({ capacityBtuh, map, isEntered, origin }) =>
+      capacityBtuh && !map && !isEntered && origin !== 'estimated',
+  );
+  return ratings.filter(({ map, origin }) =>
+    origin === 'nominal' ? statedRatings.length === 0 : !(map && hasRatingRow),
+  );
+}
+
+/**
  * Compares two compressors on the same refrigerant at the same condition, never extrapolating. When either has no
  * capacity for `refrigerant`, compares on another that both share, else with the original before its retrofit.
  * Returns null when nothing is comparable.
@@ -137,21 +154,15 @@ export function compareCapacity(
   if (comparison) return comparison;
   if (originalSpans.some(isPointSpan) && replacementSpans.some(isPointSpan)) return null;
 
-  const substitutes = uniq(original.map((rating) => rating.refrigerant)).flatMap(
+  const transferableRatings = listTransferableRatings(original, application);
+  const substitutes = uniq(transferableRatings.map((rating) => rating.refrigerant)).flatMap(
     (name) =>
       compareCurves(
-        listDutySpans(original, name, application),
+        listDutySpans(transferableRatings, name, application),
         listDutySpans(replacement, name, application),
       ) ?? [],
   );
-  // Where the catalog rates the original, its model number's nominal capacity on another refrigerant is not used.
-  const hasCatalogRating = original.some(
-    (rating) => rating.application === application && rating.origin !== 'nominal',
-  );
-  const usableSubstitutes = substitutes.filter(
-    ({ isOriginalNominal }) => !(isOriginalNominal && hasCatalogRating),
-  );
-  const substitute = minBy(usableSubstitutes, ({ method }) => Number(method !== 'same_condition'));
+  const substitute = minBy(substitutes, ({ method }) => Number(method !== 'same_condition'));
   if (substitute) return { ...substitute, method: 'other_refrigerant' };
   const retrofitRatings = listRetrofitRatings(original, refrigerant, application);
   const retrofit = compareCurves(listDutySpans(retrofitRatings, refrigerant, application), replacementSpans);
