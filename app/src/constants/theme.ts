@@ -188,3 +188,6 @@ export const THEMES: Record<ColorScheme, Record<ThemeSurface, Theme>> = {
   light: createThemes('light', LIGHT_COLORS),
   dark: createThemes('dark', DARK_COLORS),
 };
+
+/** Headers, footers and toasts do not scroll, so larger text in them would leave no height for the body. */
+export const MAX_BAR_FONT_SCALE = 1.35;

@@ -9,6 +9,7 @@ import { HeroCard } from '../layout/HeroCard';
 import { Row } from '../layout/Row';
 import { Stack } from '../layout/Stack';
 import { formatStoreSummary, type ListedStore } from './formatStoreSummary';
+import { joinIdentifiers } from './joinIdentifiers';
 
 interface StoreSummaryCardProps {
   store: ListedStore;
@@ -37,7 +38,7 @@ export function StoreSummaryCard({
         <IconTile icon="storefront" size={48} />
         <Stack flex gap="none">
           <AppText variant="heading">{title}</AppText>
-          <AppText variant="bodySmall">{formatStoreSummary(store, now)}</AppText>
+          <AppText variant="bodySmall">{joinIdentifiers(formatStoreSummary(store, now))}</AppText>
         </Stack>
         {!hasLargeText && changeButton}
       </Row>

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Platform, Text, type TextStyle } from 'react-native';
 
 /** Such as "6 PM", "45/5 µF" or "31,000 Btu/h". */
-const MEASUREMENT_PATTERN = /\S*\d (?:[AP]M|µF|°[FC]|Btu\/h)\b\S*/;
+const MEASUREMENT_PATTERN = /\S*\d (?:[AP]M|mi|µF|°[FC]|Btu\/h)\b\S*/;
 /** Such as "2 × CAP-455R", "R-134a" or "(972) 555-0142", with its punctuation and any `joinUnits` unit. */
 const CODE_PATTERN = /(?:\(\d{3}\) |\d+ × )?\S*[A-Z\d][-/][A-Z\d]\S*(?:\u00A0\S+)?/;
 const IDENTIFIER_PATTERN = new RegExp(`(${MEASUREMENT_PATTERN.source}|${CODE_PATTERN.source})`);
@@ -11,7 +11,7 @@ const ZERO_WIDTH_SPACE = '\u200B';
 const WEB_STYLE = { display: 'inline-block', maxWidth: '100%' } as unknown as TextStyle;
 
 /** An inline block moves to the next line as a whole, and wraps inside only if it is wider than a line. */
-function renderInlineBlock(text: string, key: number): ReactElement {
+function renderInlineBlock(text: ReactNode, key?: number): ReactElement {
   return (
     <Text key={key} style={WEB_STYLE}>
       {text}
@@ -36,5 +36,7 @@ export function joinIdentifiers(text: ReactNode): ReactNode {
 /** Returns `email`, for use inside an `AppText`, with a line break allowed before its "@" and each dot. */
 export function addEmailBreaks(email: string): ReactNode {
   const segments = email.split(/(?=[@.])/);
-  return Platform.OS === 'web' ? segments.map(renderInlineBlock) : segments.join(ZERO_WIDTH_SPACE);
+  return Platform.OS === 'web'
+    ? renderInlineBlock(segments.map(renderInlineBlock))
+    : segments.join(ZERO_WIDTH_SPACE);
 }

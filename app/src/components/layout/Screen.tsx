@@ -2,7 +2,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useContext, type ReactElement, type ReactNode, type Ref, type RefObject } from 'react';
 import { KeyboardAvoidingView, RefreshControl, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { MAX_WIDTH, SPACE, type SpaceName } from '../../constants/theme';
+import { MAX_BAR_FONT_SCALE, MAX_WIDTH, SPACE, type SpaceName } from '../../constants/theme';
 import { createStyleHook, useTheme } from '../../context/ThemeContext';
 import { MaxFontScaleContext } from '../display/AppText';
 import { useBottomInset } from '../hooks/useBottomInset';
@@ -34,8 +34,6 @@ export interface ScreenProps {
   children?: ReactNode;
 }
 
-/** The header and footer do not scroll, so larger text in them would leave no height for the body. */
-const MAX_BAR_FONT_SCALE = 1.35;
 const SCROLL_THROTTLE_MS = 100;
 
 /** The root of every screen. It must start at the top of the window, because it avoids the keyboard. */

@@ -1,12 +1,21 @@
 import type { ReactElement } from 'react';
-import { BORDER_WIDTH, CONTROL_HEIGHT, MAX_WIDTH, RADIUS, SPACE } from '../../constants/theme';
+import {
+  BORDER_WIDTH,
+  CONTROL_HEIGHT,
+  MAX_BAR_FONT_SCALE,
+  MAX_WIDTH,
+  RADIUS,
+  SPACE,
+} from '../../constants/theme';
 import { createStyleHook } from '../../context/ThemeContext';
 import { joinIdentifiers } from '../catalog/joinIdentifiers';
-import { AppText } from '../display/AppText';
+import { AppText, MaxFontScaleContext } from '../display/AppText';
 import { Icon } from '../display/Icon';
+import { useBreakpoint } from '../hooks/useBreakpoint';
 import { Button } from '../input/Button';
 import { IconButton } from '../input/IconButton';
 import { Row } from '../layout/Row';
+import { Stack } from '../layout/Stack';
 import { useToast, type ToastOptions } from './ToastProvider';
 
 const TONE_ICONS = { success: 'check-circle', info: 'info', danger: 'error' } as const;
@@ -14,21 +23,30 @@ const TONE_ICONS = { success: 'check-circle', info: 'info', danger: 'error' } as
 export function Toast({ message, tone = 'success', action }: ToastOptions): ReactElement {
   const styles = useStyles();
   const { hideToast } = useToast();
+  const { hasLargeText, isNarrow } = useBreakpoint();
 
   function handleActionPress(): void {
     hideToast();
     action?.onPress();
   }
 
+  const actionButton = action && <Button variant="text" label={action.label} onPress={handleActionPress} />;
   return (
-    <Row gap="none" style={styles.toast}>
-      <Icon name={TONE_ICONS[tone]} size={22} color={tone} />
-      <AppText role="alert" variant="bodyStrong" style={styles.message}>
-        {joinIdentifiers(message)}
-      </AppText>
-      {action && <Button variant="text" label={action.label} onPress={handleActionPress} />}
-      <IconButton icon="close" label="Dismiss" color="textSecondary" onPress={hideToast} />
-    </Row>
+    <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+      <Row gap="none" style={styles.toast}>
+        <Row flex style={styles.message}>
+          {!hasLargeText && <Icon name={TONE_ICONS[tone]} size={22} color={tone} />}
+          <Stack flex gap="none" align="flex-start">
+            <AppText role="alert" variant="bodyStrong">
+              {joinIdentifiers(message)}
+            </AppText>
+            {isNarrow && actionButton}
+          </Stack>
+        </Row>
+        {!isNarrow && actionButton}
+        <IconButton icon="close" label="Dismiss" color="textSecondary" onPress={hideToast} />
+      </Row>
+    </MaxFontScaleContext>
   );
 }
 
@@ -45,5 +63,5 @@ const useStyles = createStyleHook(({ colors, floatingShadow }) => ({
     backgroundColor: colors.hero,
     boxShadow: floatingShadow,
   },
-  message: { flex: 1, padding: SPACE.sm },
+  message: { padding: SPACE.sm, paddingLeft: SPACE.none },
 }));

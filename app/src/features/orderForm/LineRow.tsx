@@ -70,8 +70,8 @@ export const LineRow = memo(function LineRow(props: LineRowProps): ReactElement 
             <AppText variant="bodyStrong">{joinIdentifiers(joinUnits(product.description))}</AppText>
             <LineDetails {...props} />
           </Stack>
-          <Row wrap justify="space-between">
-            <Stack gap="none" style={[styles.price, line.offer && !hasLargeText && styles.offerPrice]}>
+          <Row wrap justify="flex-end">
+            <Stack gap="none" style={[styles.price, !hasLargeText && styles.wrappingPrice]}>
               <PriceText
                 showDiscount
                 priceCents={unitPriceCents}
@@ -112,7 +112,7 @@ const styles = StyleSheet.create({
     // A browser then skips the rows out of view in each frame, such as the one after a key in the PO field.
     ...Platform.select({ web: { contentVisibility: 'auto', containIntrinsicHeight: 'auto 92px' } }),
   },
-  price: { flexShrink: 1 },
-  // An offer wraps beside the stepper, not above it.
-  offerPrice: { flexGrow: 1, flexBasis: 80 },
+  price: { flexGrow: 1, flexShrink: 1 },
+  // An offer or "each" wraps beside the stepper, not above it.
+  wrappingPrice: { flexBasis: 80 },
 });

@@ -41,7 +41,7 @@ export function ViewerPrompt(): ReactElement | null {
       tone="highlight"
       icon={user ? 'business' : 'login'}
       title={user ? 'Add your customer account' : 'Sign in'}
-      message="For your prices, stock and warranty"
+      message="For prices, stock and warranty"
       onPress={openSignIn}
     />
   );

@@ -1,7 +1,7 @@
 import type { User } from '@coilside/domain';
 import type { ReactElement } from 'react';
 import { useStoreById } from '../../api/stores';
-import { AppText, Button, HeroCard, IconTile, Row, Stack } from '../../components';
+import { addEmailBreaks, AppText, Button, HeroCard, IconTile, Row, Stack } from '../../components';
 import { useAuth } from '../../context/useAuth';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 
@@ -16,10 +16,10 @@ function UserCard({ user }: { user: User }): ReactElement {
           <AppText variant="overline" color="accentText">
             {isStaff ? `${staffStore?.name ?? 'Store'} staff` : 'Technician'}
           </AppText>
-          <AppText variant="heading">{user.name ?? user.email}</AppText>
+          <AppText variant="heading">{user.name ?? addEmailBreaks(user.email)}</AppText>
           {user.name !== null && (
             <AppText variant="bodySmall" color="textSecondary">
-              {user.email}
+              {addEmailBreaks(user.email)}
             </AppText>
           )}
         </Stack>

@@ -1,5 +1,5 @@
 import { type CounterQuestion, PHOTO_RETENTION_DAYS } from '@coilside/domain';
-import { formatQuestionSubject } from '@coilside/domain/lookup';
+import { formatQuestionSubject, listQuestionFacts } from '@coilside/domain/lookup';
 import type { ReactElement } from 'react';
 import { useQuestionQuery } from '../../api/questions';
 import { useStoreById } from '../../api/stores';
@@ -32,6 +32,8 @@ function QuestionContent({
 }): ReactElement {
   const now = useCurrentMinute();
   const store = useStoreById(question.store.id);
+  const hasDetails =
+    question.hasPhoto || listQuestionFacts(question.lookup, question.warrantySerial).length > 0;
   return (
     <>
       <PageHeading overline="You asked about" title={formatQuestionSubject(question.lookup)} />
@@ -45,13 +47,15 @@ function QuestionContent({
       )}
       <QuestionReply question={question} isCached={isCached} />
       {store && <StoreContactButtons store={store} callLabel={`Call ${store.name}`} showDirections={false} />}
-      <Section title="What you sent">
-        <QuestionDetails question={question} />
-        <AppText variant="bodySmall">
-          Only you and the staff at {question.store.name} see this question.
-          {question.hasPhoto && ` The photo is deleted after ${PHOTO_RETENTION_DAYS} days.`}
-        </AppText>
-      </Section>
+      {hasDetails && (
+        <Section title="What you sent">
+          <QuestionDetails question={question} />
+        </Section>
+      )}
+      <AppText variant="bodySmall">
+        Only you and the staff at {question.store.name} see this question.
+        {question.hasPhoto && ` The photo is deleted after ${PHOTO_RETENTION_DAYS} days.`}
+      </AppText>
       <DeleteQuestionButton question={question} />
     </>
   );

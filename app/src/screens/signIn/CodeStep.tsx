@@ -114,7 +114,7 @@ export function CodeStep({ email, isLong, onCodeSent, onChangeEmail }: CodeStepP
           }
         />
       )}
-      <Row justify="space-between">
+      <Row wrap justify="space-between">
         <Button
           variant="text"
           label="Send a new code"

@@ -48,7 +48,7 @@ export function EmailStep({ initialEmail, onContinue, onBack }: EmailStepProps):
         control={control}
         name="email"
         label="Email"
-        placeholder="name@company.com"
+        placeholder="you@shop.com"
         inputMode="email"
         autoComplete="email"
         autoCapitalize="none"

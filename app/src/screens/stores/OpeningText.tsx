@@ -17,7 +17,7 @@ export function OpeningText({ store, suffix }: { store: Store; suffix?: string }
         </AppText>
       )}
       {isClosed && ' · '}
-      {label.replace(/^Open\b/, '')}
+      {joinIdentifiers(label.replace(/^Open\b/, ''))}
       {!!suffix && joinIdentifiers(` · ${suffix}`)}
     </AppText>
   );

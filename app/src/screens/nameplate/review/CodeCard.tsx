@@ -1,6 +1,6 @@
 import type { NameplateReading } from '@coilside/domain';
 import type { ReactElement } from 'react';
-import { AppText, Card, Chip, Icon, IconButton, Row, Stack } from '../../../components';
+import { AppText, Card, Chip, Icon, IconButton, Row, Stack, useBreakpoint } from '../../../components';
 import { BORDER_WIDTH, RADIUS, SPACE } from '../../../constants/theme';
 import { createStyleHook } from '../../../context/ThemeContext';
 import { CharacterQuestions } from './CharacterQuestions';
@@ -17,12 +17,18 @@ interface CodeCardProps {
 
 /** A longer code needs the smaller type to fit one line of a phone. */
 const MAX_FIGURE_LENGTH = 11;
+const MAX_CODE_FONT_SCALE = 1.4;
+/** A long code, large text and a narrow window each take one step down this list. */
+const CODE_VARIANTS = ['figure', 'title', 'heading', 'bodyStrong'] as const;
 
 /** A model or serial in large type, with its uncertain characters and other readings. */
 export function CodeCard({ field, reading, form, showsErrors = false, onEdit }: CodeCardProps): ReactElement {
   const styles = useStyles();
   const code = form.values[field];
   const choices = form.choices[field];
+  const { hasLargeText, isNarrow } = useBreakpoint();
+  const isLong = code.length > MAX_FIGURE_LENGTH;
+  const codeVariant = CODE_VARIANTS[[isLong, hasLargeText, isNarrow].filter(Boolean).length];
   const { label } = FIELD_TEXTS[field];
   const candidates = (field === 'model' && reading?.model.candidates) || [];
   const findChoice = (index: number): CharacterChoice | undefined =>
@@ -43,7 +49,8 @@ export function CodeCard({ field, reading, form, showsErrors = false, onEdit }: 
             {[...code].map((character, index) => (
               <AppText
                 key={index}
-                variant={code.length > MAX_FIGURE_LENGTH ? 'title' : 'figure'}
+                variant={codeVariant}
+                maxFontSizeMultiplier={MAX_CODE_FONT_SCALE}
                 color={findChoice(index) && 'warning'}
                 style={findChoice(index) && styles.uncertain}
               >
