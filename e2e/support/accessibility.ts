@@ -29,7 +29,8 @@ export async function watchDialogs(page: Page) {
       elements.map((element) => element.toggleAttribute('data-axe-checked', true) && element.ariaLabel),
     );
     if (!title || checkedTitles.has(title)) return;
-    const violations = await listViolations(page, (builder) => builder.exclude('#root'));
+    // A sheet under a dialog is as inert as the screen, and loses its role until it is on top again.
+    const violations = await listViolations(page, (axe) => axe.exclude('#root, [aria-modal]:not([role])'));
     // A dialog that is fading out has no meaningful contrast.
     const isOpen = await dialogs.evaluateAll((elements) =>
       elements.some((element) => getComputedStyle(element).pointerEvents !== 'none'),
