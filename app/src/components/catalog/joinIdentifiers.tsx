@@ -3,8 +3,8 @@ import { Platform, Text, type TextStyle } from 'react-native';
 
 /** Such as "6 PM", "45/5 µF" or "31,000 Btu/h". */
 const MEASUREMENT_PATTERN = /\S*\d (?:[AP]M|mi|µF|°[FC]|Btu\/h)\b\S*/;
-/** Such as "2 × CAP-455R", "R-134a" or "(972) 555-0142", with its punctuation and any `joinUnits` unit. */
-const CODE_PATTERN = /(?:\(\d{3}\) |\d+ × )?\S*[A-Z\d][-/][A-Z\d]\S*(?:\u00A0\S+)?/;
+/** Such as "CAP-455R", "R-134a" or "(972) 555-0142", with its punctuation and any `joinUnits` unit. */
+const CODE_PATTERN = /(?:\(\d{3}\) )?\S*[A-Z\d][-/][A-Z\d]\S*(?:\u00A0\S+)?/;
 const IDENTIFIER_PATTERN = new RegExp(`(${MEASUREMENT_PATTERN.source}|${CODE_PATTERN.source})`);
 const WORD_JOINER = '\u2060';
 const ZERO_WIDTH_SPACE = '\u200B';
