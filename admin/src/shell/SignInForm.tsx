@@ -82,7 +82,7 @@ function CodeStep({ email, isLong, onSent, onBack }: StepProps & { onBack(): voi
     save: signIn,
   });
   const resend = useAction(requestCode, {
-    successMessage: isLong ? 'Use the code in the newest email' : 'Sent a new code',
+    successMessage: isLong ? `Use the newest ${LONG_CODE_DIGIT_COUNT}-digit code` : 'Sent a new code',
   });
   return (
     <Form form={form}>

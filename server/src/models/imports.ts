@@ -135,7 +135,7 @@ export function claimImport(
     .executeTakeFirst();
 }
 
-/** Also counts as a heartbeat. Resolves to false, and changes nothing, once `version` of the import is over. */
+/** Also counts as a heartbeat. Resolves to false, and changes nothing, once the import has ended or has a newer `version`. */
 export async function updateActiveImport(
   database: Database,
   { id, version }: Pick<ImportJob, 'id' | 'version'>,

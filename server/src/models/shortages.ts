@@ -57,8 +57,9 @@ export async function deleteResolvedShortage(
 }
 
 /**
- * Deletes each shortage that a count has ended, so that a later count of the old value does not revive it. A
- * count that only subtracts the pickups becomes `counted_qty`, so that a delivery of as many units is a change.
+ * Deletes each shortage that a count has ended, so that a later count of the old value does not restore it.
+ * If a count only subtracts the pickups, such as 8 after 2 of 10 were picked up, 8 becomes `counted_qty`. A later
+ * count of 10 is then a delivery, and ends the shortage.
  */
 export async function applyCountsToShortages(database: Database): Promise<void> {
   await sql`
