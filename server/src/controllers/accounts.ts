@@ -179,5 +179,5 @@ export async function revokeAccountAccess(
       target: { kind: 'account' },
     });
   });
-  await reportRevokedOrders(context);
+  await reportRevokedOrders(context, userId);
 }

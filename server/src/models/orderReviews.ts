@@ -31,9 +31,11 @@ export async function recordReminder(
 }
 
 /** Returns the open orders whose user has lost or regained account access since the last report. */
-export async function selectOrderIdsWithAccessChange(database: Database): Promise<string[]> {
+export async function selectOrderIdsWithAccessChange(database: Database, userId?: string): Promise<string[]> {
   const { rows } = await sql<{ id: string }>`
-    SELECT id FROM orders WHERE state_group = 'active' AND is_revocation_reported = ${HAS_ACCOUNT_ACCESS} ORDER BY id
+    SELECT id FROM orders WHERE state_group = 'active' AND is_revocation_reported = ${HAS_ACCOUNT_ACCESS}
+      AND ${userId ? sql`user_id = ${userId}` : sql`true`}
+    ORDER BY id
   `.execute(database);
   return rows.map((row) => row.id);
 }

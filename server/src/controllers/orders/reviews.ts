@@ -34,9 +34,12 @@ export async function sendPickupReminders(context: ServerContext): Promise<void>
   }
 }
 
-/** Tells the store once of each open order whose user has lost access to its account, whatever removed it. */
-export async function reportRevokedOrders(context: ServerContext): Promise<void> {
-  for (const orderId of await selectOrderIdsWithAccessChange(context.database)) {
+/**
+ * Tells the store once of each open order whose user has lost access to its account, whatever removed it.
+ * With `userId`, it checks only that user's orders.
+ */
+export async function reportRevokedOrders(context: ServerContext, userId?: string): Promise<void> {
+  for (const orderId of await selectOrderIdsWithAccessChange(context.database, userId)) {
     await processOpenOrder(context, orderId, async ({ transaction, order, notices }) => {
       const isNew = await recordAccessChange(transaction, orderId, order.accessRevoked);
       if (isNew && order.accessRevoked) notices.push(composeRevocationNotice(order));
