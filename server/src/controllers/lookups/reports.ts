@@ -10,7 +10,7 @@ import type { Viewer } from '../viewer';
 import { evaluateCrossReference, evaluateSearch, WITHOUT_TEXT } from './outcomes';
 import { getPeriod } from './period';
 
-/** Rows of `lookup_counts` per day and kind. Once it has `other` rows, only customers and staff can add more. */
+/** Rows of `lookup_counts` per day and kind. Anyone can add the first 300, and only customers and staff the rest. */
 const MAX_DAILY_ROW_COUNTS = { trade: 2000, other: 300 };
 
 /**
