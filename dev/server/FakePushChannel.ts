@@ -8,12 +8,13 @@ export class FakePushChannel implements PushChannel {
   failure: Error | null = null;
 
   async send(
-    userId: string,
+    userId: string | readonly string[],
     title: string,
     body: string,
     { transaction, ...options }: PushOptions,
   ): Promise<void> {
     if (this.failure) throw this.failure;
-    this.sends.push({ userId, title, body, ...options });
+    for (const recipientId of [userId].flat())
+      this.sends.push({ userId: recipientId, title, body, ...options });
   }
 }

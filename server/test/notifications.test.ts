@@ -2,6 +2,8 @@ import { setTimeout } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { notifyUsers } from '../src/controllers/notifications';
+import { lockRecipients } from '../src/models/notifications';
+import { deleteUser } from '../src/models/users';
 import { createTestUser } from './support/fixtures';
 import { setUpTestServer, startScopedServer, startTestServer } from './support/testServer';
 
@@ -27,6 +29,26 @@ test("lists only the user's notifications, newest first, in pages, with the unre
     items: [expect.objectContaining({ title: 'First', read: true })],
     unreadCount: 1,
   });
+});
+
+test('notifies the other recipients when one is deleted while the send waits for its lock', async () => {
+  const { database, context } = server;
+  const [deletedUser, user] = [await createTestUser(server), await createTestUser(server)];
+  const deletion = await database.startTransaction().execute();
+  await lockRecipients(deletion, [deletedUser.id]);
+  const send = database
+    .transaction()
+    .execute((transaction) =>
+      notifyUsers(context, transaction, [deletedUser.id, user.id], { title: 'New order', body: '' }),
+    );
+  const waitQuery = sql`SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event = 'advisory'`;
+  await expect
+    .poll(async () => (await waitQuery.execute(database)).rows, { timeout: 20_000 })
+    .toHaveLength(1);
+  await deleteUser(deletion, deletedUser.id);
+  await deletion.commit().execute();
+  await send;
+  expect((await user.client.get('/notifications')).body.items).toMatchObject([{ title: 'New order' }]);
 });
 
 test('answers a waiting poll with the new notification', async () => {

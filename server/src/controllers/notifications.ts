@@ -35,13 +35,12 @@ export async function notifyUsers(
   userIds: readonly string[],
   { title, body, ...options }: NotificationMessage,
 ): Promise<void> {
-  for (const userId of userIds.toSorted()) {
-    await runInSavepoint(
-      transaction,
-      () => pushChannel.send(userId, title, body, { transaction, ...options }),
-      (error) => logger.error({ err: error, userId }, 'PushChannel.send failed'),
-    );
-  }
+  if (userIds.length === 0) return;
+  await runInSavepoint(
+    transaction,
+    () => pushChannel.send(userIds, title, body, { transaction, ...options }),
+    (error) => logger.error({ err: error, userIds }, 'PushChannel.send failed'),
+  );
 }
 
 export async function listNotifications(

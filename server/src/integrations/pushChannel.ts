@@ -1,7 +1,7 @@
 import type { NotificationTarget } from '@coilside/domain';
 import type { DatabaseTransaction } from '../database/connection';
-import { enqueueJob } from '../models/jobs';
-import { insertNotification } from '../models/notifications';
+import { enqueueJobs } from '../models/jobs';
+import { insertNotifications } from '../models/notifications';
 import type { Clock } from './clock';
 
 export interface PushOptions {
@@ -13,7 +13,8 @@ export interface PushOptions {
 }
 
 export interface PushChannel {
-  send(userId: string, title: string, body: string, options: PushOptions): Promise<void>;
+  /** With several ids, each user receives the same message. */
+  send(userId: string | readonly string[], title: string, body: string, options: PushOptions): Promise<void>;
 }
 
 /** Stores each notification for the app to receive from the API, and queues its outside deliveries. */
@@ -26,17 +27,17 @@ export function createDatabasePushChannel({
 }): PushChannel {
   return {
     async send(userId, title, body, { transaction, target, emailCopy }) {
-      const notificationId = await insertNotification(transaction, {
-        userId,
+      const notificationIds = await insertNotifications(transaction, [userId].flat(), {
         title,
         body,
         target,
-        createdAt: clock.getTime().toISOString(),
+        createdAt: clock.getTime(),
       });
+      const payloads = notificationIds.map((notificationId) => ({ notificationId }));
       const webhookJobName =
         target?.kind === 'promotion' ? 'post_promotion_webhook' : 'post_notification_webhook';
-      if (hasWebhook) await enqueueJob(transaction, webhookJobName, { notificationId });
-      if (emailCopy) await enqueueJob(transaction, 'email_notification', { notificationId });
+      if (hasWebhook) await enqueueJobs(transaction, webhookJobName, payloads);
+      if (emailCopy) await enqueueJobs(transaction, 'email_notification', payloads);
     },
   };
 }

@@ -14,15 +14,16 @@ const OPTIONS_BY_JOB_NAME = {
 
 export type DeliveryJobName = keyof typeof OPTIONS_BY_JOB_NAME;
 
-export async function enqueueJob(
+/** Queues one job for each of `payloads`. */
+export async function enqueueJobs(
   database: Database,
   jobName: DeliveryJobName,
-  payload: Record<string, unknown>,
+  payloads: Record<string, unknown>[],
 ): Promise<void> {
   const { priority, maxAttemptCount } = OPTIONS_BY_JOB_NAME[jobName];
   await sql`
-    SELECT graphile_worker.add_job(${jobName}, ${JSON.stringify(payload)}::json,
-      max_attempts => ${maxAttemptCount}, priority => ${priority})
+    SELECT graphile_worker.add_job(${jobName}, payload, max_attempts => ${maxAttemptCount}, priority => ${priority})
+    FROM json_array_elements(${JSON.stringify(payloads)}) payload
   `.execute(database);
 }
 

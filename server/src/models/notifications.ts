@@ -24,39 +24,42 @@ const IS_OUTDATED = sql<boolean>`CASE
     WHERE newer.user_id = notifications.user_id AND newer.id > notifications.id AND newer.target = notifications.target)
   ELSE order_state IS DISTINCT FROM (SELECT state FROM orders WHERE id = (target->>'id')::bigint) END`;
 
-function buildRecipientLock(userId: string): RawBuilder<unknown> {
-  return sql`pg_advisory_xact_lock(hashtextextended(${`notifications:${userId}`}, 0))`;
+/** Selects each of `userIds` as `user_id`, and locks it until commit. The sorted order prevents deadlocks. */
+function buildRecipientLockQuery(userIds: readonly string[]): RawBuilder<unknown> {
+  return sql`
+    SELECT user_id::bigint, pg_advisory_xact_lock(hashtextextended('notifications:' || user_id, 0))
+    FROM unnest((SELECT ${userIds.toSorted()}::text[])) user_id`;
 }
 
-/** Takes the locks of `insertNotification` in advance, for a transaction that sends several messages. */
+/** Takes the locks of `insertNotifications` in advance, for a transaction that sends several messages. */
 export async function lockRecipients(transaction: DatabaseTransaction, userIds: string[]): Promise<void> {
-  for (const userId of userIds.toSorted())
-    await sql`SELECT ${buildRecipientLock(userId)}`.execute(transaction);
+  await buildRecipientLockQuery(userIds).execute(transaction);
 }
 
-export async function insertNotification(
+/** Stores a notification for each of `userIds` who has not been deleted, and returns the ids. */
+export async function insertNotifications(
   transaction: DatabaseTransaction,
+  userIds: readonly string[],
   {
-    userId,
     title,
     body,
     target,
     createdAt,
-  }: { userId: string; title: string; body: string; target?: NotificationTarget; createdAt: string },
-): Promise<string> {
-  // Without this lock, id 12 could commit before id 11, and a poll whose cursor moved to 12 would never return 11.
-  const lockQuery = sql`SELECT ${buildRecipientLock(userId)}, pg_notify(${NOTIFICATION_CHANNEL}, ${userId})`;
+  }: { title: string; body: string; target?: NotificationTarget; createdAt: Date },
+): Promise<string[]> {
   const orderId = target?.kind === 'order' || target?.kind === 'staff_order' ? target.id : null;
-  const orderState = sql`(SELECT state FROM orders WHERE id = ${orderId})`;
-  const values = [userId, title, body, target ? JSON.stringify(target) : null, orderState, createdAt];
-  const { id } = await transaction
-    .insertInto('notifications')
-    .columns(['userId', 'title', 'body', 'target', 'orderState', 'createdAt'])
-    // OFFSET 0 makes PostgreSQL run `lockQuery` before it takes the next id from the sequence.
-    .expression(sql`SELECT ${sql.join(values)} FROM (${lockQuery} OFFSET 0) locked`)
-    .returning('id')
-    .executeTakeFirstOrThrow();
-  return id;
+  // Without the lock, id 12 could commit before id 11, and a poll whose cursor moved to 12 would never return 11.
+  // OFFSET 0 makes PostgreSQL lock a recipient before it takes the next id from the sequence.
+  // FOR KEY SHARE also detects a deletion that committed while this statement waited for the lock.
+  const { rows } = await sql<{ id: string }>`
+    INSERT INTO notifications (user_id, title, body, target, order_state, created_at)
+    SELECT user_id, ${title}, ${body}, ${target ? JSON.stringify(target) : null},
+      (SELECT state FROM orders WHERE id = ${orderId}), ${createdAt}
+    FROM (${buildRecipientLockQuery(userIds)} OFFSET 0) recipients
+    WHERE (SELECT true FROM users WHERE id = user_id FOR KEY SHARE)
+    RETURNING id, pg_notify(${NOTIFICATION_CHANNEL}, user_id::text)
+  `.execute(transaction);
+  return rows.map((row) => row.id);
 }
 
 /**

@@ -6,7 +6,7 @@ import type { ServerContext } from '../../context';
 import type { DatabaseTransaction } from '../../database/connection';
 import { postWebhook } from '../../integrations/webhook';
 import { findErpOrder } from '../../models/erpOrders';
-import { enqueueJob } from '../../models/jobs';
+import { enqueueJobs } from '../../models/jobs';
 import { setMissingErpNumber } from '../../models/orders';
 import { trackServiceCall } from '../serviceCalls';
 
@@ -35,11 +35,8 @@ export async function enqueueOrderWebhook(
 ): Promise<void> {
   if (!settings.ORDER_WEBHOOK_URL || UNSENT_EVENT_TYPES.includes(type)) return;
   const order = await findErpOrder(transaction, orderId);
-  await enqueueJob(transaction, 'post_order_webhook', {
-    id: `order_${randomUUID()}`,
-    type: `order.${type}`,
-    order,
-  });
+  const payload = { id: `order_${randomUUID()}`, type: `order.${type}`, order };
+  await enqueueJobs(transaction, 'post_order_webhook', [payload]);
 }
 
 /** Posts a queued event, and stores the ERP number if the response holds one. Any other 2xx body is ignored. */
