@@ -33,3 +33,8 @@ async function installRelease() {
 }
 
 self.addEventListener('install', (event) => event.waitUntil(installRelease()));
+
+// An API request then does not wait for the browser to start this worker, which it stops when idle.
+self.addEventListener('install', (event) =>
+  event.addRoutes?.({ condition: { urlPattern: '/api/*' }, source: 'network' }),
+);

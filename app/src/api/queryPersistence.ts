@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import {
+  focusManager,
   hashKey,
   type Query,
   type QueryClient,
@@ -14,7 +15,7 @@ import {
   persistQueryClientRestore,
   persistQueryClientSave,
 } from '@tanstack/react-query-persist-client';
-import { noop, orderBy, throttle } from 'es-toolkit';
+import { noop, omit, orderBy, throttle } from 'es-toolkit';
 import type { z } from 'zod';
 import { MAX_CACHE_AGE_MS, PERMANENT_RESOURCES } from './queryClient';
 
@@ -75,6 +76,8 @@ export function serializeCache(client: PersistedClient): string {
     .map((query) => ({
       ...query,
       state: { ...query.state, status: 'success', error: null, fetchFailureReason: null },
+      // A shared result outlasts a sign-out, and its `viewerScope` has the previous user's account number.
+      meta: query.meta && omit(query.meta, ['viewerScope']),
     }))
     .filter((query) => {
       const { length } = JSON.stringify(query);
@@ -104,15 +107,18 @@ function saveOnChange(options: PersistedQueryClientSaveOptions): () => void {
   const scheduleSave = throttle(() => void persistQueryClientSave(options), SAVE_DELAY_MS, {
     edges: ['trailing'],
   });
-  const unsubscribe = options.queryClient.getQueryCache().subscribe(({ type, query }) => {
+  const unsubscribeFromCache = options.queryClient.getQueryCache().subscribe(({ type, query }) => {
     if (query.meta?.isPersisted === false) return;
     if (type === 'removed' || (type === 'updated' && requiresSave(query.state, savedStates.get(query)))) {
       savedStates.set(query, query.state);
       scheduleSave();
     }
   });
+  // The page may be closing, and a phone may end an app in the background.
+  const unsubscribeFromFocus = focusManager.subscribe(() => scheduleSave.flush());
   return () => {
-    unsubscribe();
+    unsubscribeFromCache();
+    unsubscribeFromFocus();
     scheduleSave.cancel();
   };
 }
@@ -132,6 +138,8 @@ export function createQueryPersistence(queryClient: QueryClient): QueryPersisten
     key: QUERY_CACHE_KEY,
     serialize: serializeCache,
     deserialize: deserializeCache,
+    // `saveOnChange` limits the rate.
+    throttleTime: 0,
   });
   let unsubscribe: () => void = noop;
 
@@ -163,7 +171,7 @@ export function createQueryPersistence(queryClient: QueryClient): QueryPersisten
       void queryClient
         .cancelQueries(SHARED_QUERIES)
         .then(() => queryClient.invalidateQueries(SHARED_QUERIES));
-      // Saves are throttled; the removal is immediate and also succeeds on a full disk.
+      // Unlike the save, the removal also succeeds on a full disk.
       AsyncStorage.removeItem(QUERY_CACHE_KEY).catch(noop);
       const options = createOptions(viewerScope);
       void persistQueryClientSave(options);
