@@ -1,13 +1,11 @@
 import { buildReadingValues, type Reading } from '@coilside/domain';
 import type { Calculation } from '@coilside/domain/refrigerant';
-import { memo, type ReactElement, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { Button, useStableCallback } from '../../components';
 import { useServices } from '../../context/RuntimeContext';
 import { buildReading, saveReading } from '../../state/readings';
 import { SavedReadingSheet } from './SavedReadingSheet';
-
-const MemoizedButton = memo(Button);
 
 /** Saves on the first press, and then offers the job note. */
 export function SaveReadingButton({ calculation }: { calculation: Calculation }): ReactElement {
@@ -23,7 +21,7 @@ export function SaveReadingButton({ calculation }: { calculation: Calculation })
 
   return (
     <>
-      <MemoizedButton
+      <Button
         label="Save reading"
         icon="bookmark-border"
         disabled={calculation.status !== 'complete'}

@@ -13,6 +13,7 @@ import {
   useStableCallback,
 } from '../../components';
 import { SPACE } from '../../constants/theme';
+import { useModelParserPreload } from '../../features/crossref/useModelParserPreload';
 import { ViewOrderBar } from '../../features/product/list/ViewOrderBar';
 import { ProductPane } from '../../features/product/ProductPane';
 import { buildWarrantyParams } from '../../features/product/serialParams';
@@ -52,6 +53,7 @@ export function SearchScreen(screenProps: TabScreenProps<'Parts'>): ReactElement
   const handleAdded = useStableCallback(selectText);
   const [selectedProduct, setSelectedProduct] = useState<ProductSummary | null>(null);
   const listRef = useRef<ScrollView>(null);
+  useModelParserPreload();
 
   useEffect(() => {
     listRef.current?.scrollTo({ y: 0, animated: false });

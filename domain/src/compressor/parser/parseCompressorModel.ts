@@ -1,5 +1,6 @@
 import { uniqBy } from 'es-toolkit';
 import type { DecodedModel, ModelParseOptions, ModelParseResult } from '../decodedModel';
+import { getRootNodes } from './automaton';
 import { createReadContext, type ReadContext } from './readContext';
 import { readModel } from './readModel';
 import { MAX_CANDIDATE_COUNT, type RecognizedResult } from './resolveRepairs';
@@ -52,4 +53,9 @@ export function parseCompressorModel(input: string, options: ModelParseOptions =
   if (results.length <= 1) return results[0] ?? { status: 'unrecognized' };
   const candidates = uniqBy(results.flatMap(listParsedModels), ({ model }) => model);
   return { status: 'ambiguous', candidates: candidates.slice(0, MAX_CANDIDATE_COUNT) };
+}
+
+/** Builds the tries that the first `parseCompressorModel` would otherwise build. */
+export function prepareModelParser(): void {
+  getRootNodes();
 }

@@ -16,6 +16,7 @@ import {
   useStableCallback,
 } from '../../../components';
 import { pickUnitParams } from '../../../features/crossref/crossRefParams';
+import { useModelParserPreload } from '../../../features/crossref/useModelParserPreload';
 import { ScreenHeader } from '../../../features/header/ScreenHeader';
 import { PhotographPlateButton } from '../../../features/photo/PhotographPlateButton';
 import { RecentLookups } from '../../../features/recentLookups/RecentLookups';
@@ -51,6 +52,7 @@ export function CrossRefScreen({ navigation, route: { params } }: RootScreenProp
   const completions = description?.completions ?? [];
   const isUnitPlate = normalizePartNumber(params?.unitPlate ?? text) === normalizePartNumber(text);
   const unitParams = isUnitPlate ? pickUnitParams(params) : {};
+  useModelParserPreload();
 
   // A scan, and Edit on the results, return here with new params.
   if (params !== appliedParams) {
