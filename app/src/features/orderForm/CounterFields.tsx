@@ -4,11 +4,11 @@ import {
   type OrderDetails,
   orderDetailsSchema,
 } from '@coilside/domain';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Section, TextField, type TextFieldProps } from '../../components';
 
 interface CounterFieldProps {
-  details: OrderDetails;
+  value: string;
   onChange: (changes: Partial<OrderDetails>) => void;
 }
 
@@ -16,11 +16,10 @@ interface CounterFieldProps {
 const COUNTER_THRESHOLD = 0.75;
 
 function getFieldProps(
-  { details, onChange }: CounterFieldProps,
+  { value, onChange }: CounterFieldProps,
   field: keyof OrderDetails,
   maxLength: number,
 ): Omit<TextFieldProps, 'label'> {
-  const value = details[field];
   return {
     value,
     maxLength,
@@ -30,7 +29,7 @@ function getFieldProps(
   };
 }
 
-export function PoNameField(props: CounterFieldProps): ReactElement {
+export const PoNameField = memo(function PoNameField(props: CounterFieldProps): ReactElement {
   return (
     <TextField
       label="PO or job name"
@@ -40,12 +39,12 @@ export function PoNameField(props: CounterFieldProps): ReactElement {
       {...getFieldProps(props, 'poName', MAX_PO_NAME_LENGTH)}
     />
   );
-}
+});
 
-export function NoteField(props: CounterFieldProps): ReactElement {
+export const NoteField = memo(function NoteField(props: CounterFieldProps): ReactElement {
   return (
     <Section title="For the counter">
       <TextField label="Note (optional)" multiline {...getFieldProps(props, 'note', MAX_ORDER_NOTE_LENGTH)} />
     </Section>
   );
-}
+});

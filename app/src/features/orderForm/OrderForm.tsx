@@ -77,14 +77,14 @@ export function OrderForm(props: OrderFormProps): ReactElement {
   const isSessionExpired = useSessionStore(selectIsSessionExpired);
   const isOnline = useIsOnline();
   const [isPickerVisible, setIsPickerVisible] = useState(false);
-  const openPicker = (): void => setIsPickerVisible(true);
+  const openPicker = useStableCallback(() => setIsPickerVisible(true));
   const quote = useOrderQuote(input, order);
   const quotedTotals = useMemo(() => calculateQuoteTotals(quote.lines), [quote.lines]);
   const totals = useArePricesHidden() ? undefined : quotedTotals;
   const lineActions = useLineActions(input.lines, (update) =>
     onChange(({ lines }) => ({ lines: update(lines) })),
   );
-  const changeDetails = (changes: Partial<OrderDetails>): void => onChange(() => changes);
+  const changeDetails = useStableCallback((changes: Partial<OrderDetails>) => onChange(() => changes));
   const isUnsubmitted = !order || order.state === 'draft';
   const firstOrderForm = useContactForm();
   const contactForm = isUnsubmitted ? firstOrderForm : null;
@@ -126,7 +126,7 @@ export function OrderForm(props: OrderFormProps): ReactElement {
           />
           <ControlRow gap="md">
             <Stack flex>
-              {!isSessionExpired && <PoNameField details={input} onChange={changeDetails} />}
+              {!isSessionExpired && <PoNameField value={input.poName} onChange={changeDetails} />}
             </Stack>
             {totals && (
               <Stack gap="none" align="flex-end">
@@ -159,7 +159,7 @@ export function OrderForm(props: OrderFormProps): ReactElement {
         disabled={isSending || (order !== undefined && !canEditOrder(order.state))}
         actions={lineActions}
       />
-      {!isSessionExpired && <NoteField details={input} onChange={changeDetails} />}
+      {!isSessionExpired && <NoteField value={input.note} onChange={changeDetails} />}
       <PaymentNote accountNo={isUnsubmitted ? user?.customerAccountNo : order.accountNo} totals={totals} />
       {children}
       {isPickerVisible && (

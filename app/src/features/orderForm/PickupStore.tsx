@@ -4,10 +4,11 @@ import {
   hasStock,
   isStoreClosed,
   type LineQuote,
+  type NearbyStore,
   type Store,
 } from '@coilside/domain';
 import { compact } from 'es-toolkit';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import {
   AppText,
   Badge,
@@ -30,23 +31,40 @@ function describeStoreLimits(store: Store, replacedStore: Store | undefined, now
   ]).join('\n');
 }
 
+interface SelectedStoreCardProps {
+  store: NearbyStore;
+  replacedStore: Store | undefined;
+  /** Undefined if the order cannot change its store. */
+  onChange: (() => void) | undefined;
+}
+
+const SelectedStoreCard = memo(function SelectedStoreCard({
+  store,
+  replacedStore,
+  onChange,
+}: SelectedStoreCardProps): ReactElement {
+  const now = useCurrentMinute();
+  const limits = describeStoreLimits(store, replacedStore, now);
+  return (
+    <StoreSummaryCard store={store} title={`Pick up at ${store.name}`} onChange={onChange}>
+      {onChange && limits !== '' && (
+        <AppText variant="bodySmall" color="warning">
+          {limits}
+        </AppText>
+      )}
+    </StoreSummaryCard>
+  );
+});
+
 export function PickupStoreCard({ quote, onChange }: { quote: OrderQuote; onChange: () => void }): ReactNode {
   const { store, replacedStore, canChangeStore, nearby } = quote;
-  const now = useCurrentMinute();
   if (store) {
-    const limits = describeStoreLimits(store, replacedStore, now);
     return (
-      <StoreSummaryCard
+      <SelectedStoreCard
         store={store}
-        title={`Pick up at ${store.name}`}
+        replacedStore={replacedStore}
         onChange={canChangeStore ? onChange : undefined}
-      >
-        {canChangeStore && limits !== '' && (
-          <AppText variant="bodySmall" color="warning">
-            {limits}
-          </AppText>
-        )}
-      </StoreSummaryCard>
+      />
     );
   }
   const { data, error, refetch } = nearby.query;
