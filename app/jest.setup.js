@@ -1,4 +1,4 @@
-const { notifyManager, timeoutManager } = require('@tanstack/react-query');
+const { notifyManager } = require('@tanstack/react-query');
 const { act, configure } = require('@testing-library/react-native');
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -18,18 +18,21 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
+// React records a stack for each element that it creates, and Jest raises the limit to 100 frames.
+Error.stackTraceLimit = 10;
+
 configure({ asyncUtilTimeout: 10_000 });
 notifyManager.setNotifyFunction((notify) => act(notify));
 
-// The query cache's garbage collection timers last for days and must not keep the process alive.
-timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, delayMs) => unrefTimer(setTimeout(callback, delayMs)),
-  setInterval: (callback, delayMs) => unrefTimer(setInterval(callback, delayMs)),
-  clearTimeout: (timer) => clearTimeout(timer),
-  clearInterval: (timer) => clearInterval(timer),
-});
-
-function unrefTimer(timer) {
-  timer.unref?.();
-  return timer;
+// Jest leaves a file's timers running, such as the query cache's throttled save and its garbage collection.
+// They would keep the worker alive, and fail on a lazy import once the environment is gone.
+const timers = [];
+for (const name of ['setTimeout', 'setInterval']) {
+  const startTimer = global[name];
+  global[name] = (...args) => {
+    const timer = startTimer(...args);
+    timers.push(timer);
+    return timer;
+  };
 }
+afterAll(() => timers.forEach((timer) => timer.close()));
