@@ -120,6 +120,20 @@ it("offers a guest's lookups without an extra step", async () => {
   expect(useRecentLookupsStore.getState().lookups).toMatchObject([{ query: 'ZP31K5E' }]);
 });
 
+it("offers a guest's lookups to a user who leaves without an account", async () => {
+  await renderWithProviders(<AccessGate purpose="order" />, {
+    screens,
+    responses: createSignInResponses(pendingUser),
+  });
+  addRecentLookup({ kind: 'crossref', query: 'ZP31K5E' });
+  await pressButton('Sign in');
+  await requestCode();
+  await enterText('Sign-in code', '482719');
+  await pressButton('Keep working');
+  await pressButton('Keep lookups');
+  expect(useRecentLookupsStore.getState().lookups).toMatchObject([{ query: 'ZP31K5E' }]);
+});
+
 function SerialLookup() {
   const [serial, setSerial] = useState('');
   const { data } = useApiQuery({

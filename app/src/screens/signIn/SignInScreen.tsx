@@ -9,7 +9,7 @@ import { AccountStep } from './AccountStep';
 import { CredentialSteps } from './CredentialSteps';
 import { GuestDataStep } from './GuestDataStep';
 
-/** A guest's readings are worth a step of their own. Lookups alone would interrupt most sign-ins in mid-job. */
+/** A guest's readings get a step of their own. Most guests have only lookups, and a toast does not delay their job. */
 function selectGuestDataOffer(): 'step' | 'toast' | null {
   if (useReadingsStore.getState().readings.length > 0) return 'step';
   return describeGuestData().length > 0 ? 'toast' : null;
@@ -27,19 +27,27 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactEl
   const isComplete = hasTradeAccess && !isSwitchingAccount && guestDataOffer !== 'step';
   const closeScreen = (): void => navigation.goBack();
 
-  const finishSignIn = useEffectEvent(() => {
+  function finishSignIn(): void {
     showToast({
       message: user?.accountName ? `Signed in to ${user.accountName}` : 'Signed in',
       action: guestDataOffer === 'toast' ? { label: 'Keep lookups', onPress: adoptGuestData } : undefined,
     });
     closeScreen();
-  });
+  }
+
+  const handleCompletion = useEffectEvent(finishSignIn);
   useEffect(() => {
-    if (isComplete && isFocused) finishSignIn();
+    if (isComplete && isFocused) handleCompletion();
   }, [isComplete, isFocused]);
 
   if (isComplete) return <Screen />;
   if (!user) return <CredentialSteps onClose={closeScreen} />;
   if (guestDataOffer === 'step') return <GuestDataStep onDone={() => setGuestDataOffer(null)} />;
-  return <AccountStep user={user} onApproved={() => setIsSwitchingAccount(false)} onClose={closeScreen} />;
+  return (
+    <AccountStep
+      user={user}
+      onApproved={() => setIsSwitchingAccount(false)}
+      onClose={guestDataOffer === 'toast' ? finishSignIn : closeScreen}
+    />
+  );
 }
