@@ -136,6 +136,7 @@ export function applyCartAddition(
   const lines = mergeRequestedLines(cart.lines, newLines);
   if (typeof lines === 'string') return lines;
 
+  // A line that the note already has is omitted, except a second kit's "Please add", which asks for more parts.
   const noteLines = compact([...(addition.noteLines ?? [])]).map((line) => {
     const isSecondRequest =
       !skipsDuplicates && line.startsWith(NOTE_PREFIXES.kitRequest) && cart.note.includes(line);

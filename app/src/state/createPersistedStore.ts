@@ -108,6 +108,7 @@ export function createPersistedStore<State extends object>(
       storage,
       skipHydration: true,
       migrate: options.migrate ?? ((storedState) => storedState),
+      // A reload starts from `initialState`, so that a key that another tab has removed is reset here too.
       merge: (storedState, state) => ({
         ...(isReloading && storage.hasReadStorage() ? initialState : state),
         ...parseFields(options.fieldSchemas, storedState),

@@ -26,6 +26,7 @@ function listKitChoices(
   const skipChoice = { label: skipLabel, skipsDuplicates: true };
   const kitChoices = kits.map((kit): Choice => {
     const { id, partNo } = kit.compressor;
+    // The same kit again: replacing it leaves the quantities as they are.
     if (isEqual(kit.lines, lines.map(convertToProductQty))) return { label: skipLabel, replacedKit: kit };
     if (kit.lines.length > 1) return { label: `Replace the ${partNo} kit`, replacedKit: kit };
     // The compressor came alone, so the parts that the cart shares with the new kit were added for it.

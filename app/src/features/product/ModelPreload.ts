@@ -1,9 +1,8 @@
 import { useProductQuery } from '../../api/products';
-import { useNearbyStores } from '../stores/useNearbyStores';
+import { useStockStore } from './useStockStore';
 
 /** Loads a model ahead of the tap that opens it, so that its screen needs no request. */
 export function ModelPreload({ modelId }: { modelId: string }): null {
-  const { stores, myStore } = useNearbyStores();
-  useProductQuery(modelId, (myStore ?? stores[0])?.id);
+  useProductQuery(modelId, useStockStore().store?.id);
   return null;
 }

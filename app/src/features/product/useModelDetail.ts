@@ -3,12 +3,12 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { findCachedProduct, useProductQuery } from '../../api/products';
 import type { QueryResult } from '../query/useCacheNotice';
-import { useNearbyStores } from '../stores/useNearbyStores';
 import { useRecordProductLookup } from './useRecordProductLookup';
+import { useStockStore } from './useStockStore';
 
 export interface ModelDetail {
   query: QueryResult<Product> & { isPlaceholderData: boolean };
-  /** The store of the components' stock: the selected one, else the default, else the first listed. */
+  /** The store of the components' stock. */
   store: NearbyStore | undefined;
   /** Null until the user selects a store on this screen. */
   selectedStoreId: string | null;
@@ -28,11 +28,11 @@ function useModelQuery(modelId: string, storeId: string | undefined): ModelDetai
   const queryClient = useQueryClient();
   const query = useProductQuery(modelId, storeId);
   const { data, error, isFetching, refetch } = query;
-  const cached = error?.isUnreachable && !data ? findCachedProduct(queryClient, modelId) : undefined;
-  if (!cached?.data) return query;
+  const cachedResult = error?.isUnreachable && !data ? findCachedProduct(queryClient, modelId) : undefined;
+  if (!cachedResult?.data) return query;
   return {
-    data: removeComponentStock(cached.data),
-    dataUpdatedAt: cached.dataUpdatedAt,
+    data: removeComponentStock(cachedResult.data),
+    dataUpdatedAt: cachedResult.dataUpdatedAt,
     isPlaceholderData: false,
     error,
     isFetching,
@@ -42,9 +42,8 @@ function useModelQuery(modelId: string, storeId: string | undefined): ModelDetai
 
 /** Loads an equipment model and records the lookup. */
 export function useModelDetail(modelId: string): ModelDetail {
-  const { stores, myStore } = useNearbyStores();
   const [selectedStoreId, selectStore] = useState<string | null>(null);
-  const store = stores.find(({ id }) => id === selectedStoreId) ?? myStore ?? stores[0];
+  const { store } = useStockStore(selectedStoreId);
   const query = useModelQuery(modelId, store?.id);
   useRecordProductLookup(query.data);
   return { query, store, selectedStoreId, selectStore };

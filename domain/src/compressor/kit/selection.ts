@@ -81,6 +81,13 @@ function findStockedProduct(option: KitOption | null, storeId: string | undefine
   );
 }
 
+/** Any product of a slot's option does the job, and an option without products goes into the order's note. */
+export function hasWholeKit(storeId: string, { lines }: KitSummary): boolean {
+  return lines.every(
+    ({ isChecked, option }) => !isChecked || !option?.products.length || findStockedProduct(option, storeId),
+  );
+}
+
 /** Applies `selection` to `kit`. Pass `nearbyStores` nearest first. */
 export function evaluateKit(
   kit: Kit,

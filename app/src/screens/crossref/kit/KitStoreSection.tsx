@@ -1,9 +1,8 @@
 import {
   findStockLevel,
   formatNearestStoreTitle,
-  hasStock,
+  hasWholeKit,
   listSkippedStores,
-  type NearbyStore,
   type KitStore,
   type KitSummary,
 } from '@coilside/domain';
@@ -36,16 +35,6 @@ function formatShortage({ missingTitles: [title, ...otherTitles] }: KitStore): s
   return otherTitles.length > 0 ? `${otherTitles.length + 1} items short` : `No ${title.toLowerCase()}`;
 }
 
-/** Any product of a slot's option does the job, and an option without products goes into the order's note. */
-function hasWholeKit(store: NearbyStore, { lines }: KitSummary): boolean {
-  return lines.every(
-    ({ isChecked, option }) =>
-      !isChecked ||
-      !option?.products.length ||
-      option.products.some(({ inventory }) => hasStock(store, [{ qty: 1, inventory }])),
-  );
-}
-
 export function KitStoreSection({
   summary,
   isChosenByUser,
@@ -59,7 +48,7 @@ export function KitStoreSection({
   if (!pickup) return <ErrorBanner error={query.error} onRetry={() => void query.refetch()} />;
 
   const { store, missingTitles } = pickup;
-  const skippedStores = listSkippedStores(nearbyStores, store, (other) => hasWholeKit(other, summary), now);
+  const skippedStores = listSkippedStores(nearbyStores, store, ({ id }) => hasWholeKit(id, summary), now);
   const isComplete = missingTitles.length === 0;
   const hasAllPicks = summary.note === '' && summary.pendingSlots.length === 0;
   const hasEverything = isComplete && hasAllPicks;

@@ -15,7 +15,7 @@ import type { CrossRefParams } from '../../../navigation/routes';
 export type Question = Omit<CrossRefQuestion, 'options'>;
 export type NumberFieldName = 'capacityBtuh' | 'evaporatingTempF';
 
-/** These describe the compressor, so another answer to the model question voids them. */
+/** These describe the compressor, so another answer to the model question discards them. */
 const COMPRESSOR_ANSWER_NAMES = [
   'voltage',
   'phase',
@@ -80,14 +80,17 @@ export function pickAnswer(
   value: string,
 ): CrossRefParams {
   const answers = readDraftAnswers(params);
-  const voidedNames =
+  const obsoleteNames =
     field === 'model' && value !== answers.model
       ? COMPRESSOR_ANSWER_NAMES.filter((name) => questions.every((question) => question.field !== name))
       : [];
-  return writeDraftAnswers(params, { ...omit(answers, voidedNames), [field]: value });
+  return writeDraftAnswers(params, { ...omit(answers, obsoleteNames), [field]: value });
 }
 
-/** Adds `answers` to `params`, with the further answers that the picked choices imply. */
+/**
+ * Adds `answers` to `params`, with the further answers that the picked choices imply, such as the phase of a
+ * voltage. The user's own answer to one of `questions` wins over an implied one.
+ */
 export function applyAnswers(
   params: CrossRefParams,
   questions: readonly Question[],

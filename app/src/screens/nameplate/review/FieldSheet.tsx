@@ -21,16 +21,16 @@ export const CODE_INPUT_PROPS = {
   maxLength: MAX_MODEL_NUMBER_LENGTH,
 } as const;
 
-/** Edits one value. It repeats the photo, which the keyboard would push it over. */
+/** Edits one value. It shows the photo again, because above the keyboard it covers the screen's photo. */
 export function FieldSheet({ field, value, photo, onSave, onClose }: FieldSheetProps): ReactElement {
   const { label, choices } = FIELD_TEXTS[field];
   const [text, setText] = useState(value);
   const [showsError, setShowsError] = useState(false);
-  const parsed = parseFieldText(field, text);
+  const parseResult = parseFieldText(field, text);
 
   function submitText(): void {
-    if (parsed.error) setShowsError(true);
-    else onSave(field, parsed.value);
+    if (parseResult.error) setShowsError(true);
+    else onSave(field, parseResult.value);
   }
 
   return (
@@ -38,7 +38,7 @@ export function FieldSheet({ field, value, photo, onSave, onClose }: FieldSheetP
       visible
       title={label}
       // A stray tap outside the sheet keeps what was typed.
-      onClose={text === value || parsed.error ? onClose : submitText}
+      onClose={text === value || parseResult.error ? onClose : submitText}
       footer={field !== 'phase' && <Button variant="filled" label="Done" onPress={submitText} />}
     >
       <ZoomablePhoto photo={photo} height={150} />
@@ -60,7 +60,7 @@ export function FieldSheet({ field, value, photo, onSave, onClose }: FieldSheetP
           autoFocus={!choices}
           inputMode={field === 'lra' ? 'decimal' : 'text'}
           value={text}
-          error={showsError ? parsed.error : undefined}
+          error={showsError ? parseResult.error : undefined}
           onChangeText={setText}
           onSubmitEditing={submitText}
         />

@@ -30,7 +30,7 @@ interface PlatePhotoProps {
 const MAX_TAP_DISTANCE = 40;
 const MARK_MARGIN = 2;
 const MAX_PHOTO_HEIGHT = 340;
-/** A plate is as light in the dark theme. */
+/** The marks lie on the photo, which does not change with the theme. */
 const { colors: MARK_COLORS } = THEMES.light.page;
 
 function scaleQuad(quad: Quad, { width, height }: Size): Quad {
@@ -69,8 +69,8 @@ export function PlatePhoto({ photo, reading, form, onPressLine }: PlatePhotoProp
       text,
       distance: corners ? measureLineDistance(scaleQuad(corners, size), point) : Infinity,
     }));
-    const nearest = minBy(distances, ({ distance }) => distance);
-    if (nearest && nearest.distance < Infinity) onPressLine(nearest.text);
+    const nearestLine = minBy(distances, ({ distance }) => distance);
+    if (nearestLine && nearestLine.distance < Infinity) onPressLine(nearestLine.text);
   }
 
   function renderMarks(size: Size): ReactElement {

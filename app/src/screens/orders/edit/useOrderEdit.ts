@@ -27,9 +27,12 @@ function startEdit(order: Order): OrderEdit {
   };
 }
 
+/** Moves `edit` onto `order`, a newer version, which comes from this user's own save or from a change elsewhere. */
 function rebaseEdit(edit: OrderEdit, order: Order): OrderEdit {
   const isSaved = !hasUnsavedInput(edit.input, order);
+  // The input differed from the old version and equals the new one, so the new one is its save.
   const isOwnSave = isSaved && hasUnsavedInput(edit.input, edit.order);
+  // A draft is done once it is submitted with this input; an order that was already submitted, once it is saved.
   const isSent = order.state !== 'draft' && (edit.order.state === 'draft' ? isSaved : isOwnSave);
   return {
     order,

@@ -16,8 +16,8 @@ export function SubstitutePanel({
   const now = useCurrentMinute();
   const showFailure = useFailureToast(order.number);
   const lineParams = { id: order.id, productId: line.productId };
-  const withdrawal = useSubstituteMutation(lineParams);
-  const answer = usePhoneAnswerMutation(lineParams);
+  const withdrawMutation = useSubstituteMutation(lineParams);
+  const answerMutation = usePhoneAnswerMutation(lineParams);
   const bin = order.shelfStock[substitute.productId]?.bin;
   return (
     <LinePanel
@@ -28,18 +28,20 @@ export function SubstitutePanel({
             variant="text"
             color="textHeading"
             label="Withdraw"
-            loading={withdrawal.isPending}
-            disabled={answer.isPending}
-            onPress={() => void withdrawal.mutateAsync(null).catch(showFailure)}
+            loading={withdrawMutation.isPending}
+            disabled={answerMutation.isPending}
+            onPress={() => void withdrawMutation.mutateAsync(null).catch(showFailure)}
           />
           <Button
             variant="outline"
             size="small"
             label="Accepted by phone"
-            loading={answer.isPending}
-            disabled={withdrawal.isPending}
+            loading={answerMutation.isPending}
+            disabled={withdrawMutation.isPending}
             onPress={() =>
-              void answer.mutateAsync({ substituteId: substitute.id, decision: 'accept' }).catch(showFailure)
+              void answerMutation
+                .mutateAsync({ substituteId: substitute.id, decision: 'accept' })
+                .catch(showFailure)
             }
           />
         </>
