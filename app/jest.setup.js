@@ -30,7 +30,7 @@ const timers = [];
 for (const name of ['setTimeout', 'setInterval']) {
   const startTimer = global[name];
   global[name] = (...args) => {
-    const timer = startTimer(...args);
+    const timer = startTimer(...args).unref();
     timers.push(timer);
     return timer;
   };

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useState } from 'react';
 import { Text } from 'react-native';
 import { z } from 'zod';
@@ -95,7 +95,8 @@ it('offers Call store while an account request is pending', async () => {
   await enterText('Account number', 'b-200');
   await pressButton('Continue');
   await screen.findByText('Enter a number that the store can call');
-  await enterText('Phone', '214-555-0199');
+  // After a failed submit, each change is validated asynchronously.
+  await act(async () => fireEvent.changeText(screen.getByLabelText('Phone'), '214-555-0199'));
   await pressButton('Continue');
   await screen.findByText('Waiting for Garland');
   expect(api.getRequests('PUT /me/account')).toMatchObject([
