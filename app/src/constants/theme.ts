@@ -121,7 +121,7 @@ export const CONTROL_HEIGHT = { small: 48, medium: 56, large: 72 } as const;
 export type ControlSize = keyof typeof CONTROL_HEIGHT;
 
 /** Minimum window widths. */
-export const BREAKPOINTS = { tablet: 600, columns: 768, split: 840, desktop: 1024 } as const;
+export const BREAKPOINTS = { tablet: 600, split: 840, desktop: 1024 } as const;
 export const MAX_WIDTH = { form: 560, content: 760, wide: 1200 } as const;
 
 /** Android selects the weight of a custom font by family name, so no style sets `fontWeight`. */

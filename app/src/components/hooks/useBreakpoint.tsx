@@ -7,8 +7,6 @@ interface Breakpoint {
   isNarrow: boolean;
   /** From 600: sheets are dialogs. */
   isTablet: boolean;
-  /** From 768: three columns fit. */
-  hasColumns: boolean;
   /** From 840: a list sits beside its detail. */
   isSplit: boolean;
   /** From 1024: the navigation rail replaces the tab bar. */
@@ -27,7 +25,6 @@ function getBreakpoint({ width, fontScale }: { width: number; fontScale: number 
   return {
     isNarrow: width < MIN_SCALED_WIDTH,
     isTablet,
-    hasColumns: width >= BREAKPOINTS.columns,
     isSplit: width >= BREAKPOINTS.split,
     isDesktop: width >= BREAKPOINTS.desktop,
     hasLargeText: width / fontScale < MIN_SCALED_WIDTH,

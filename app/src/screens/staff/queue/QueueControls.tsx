@@ -1,6 +1,6 @@
 import { MAX_QUERY_LENGTH } from '@coilside/domain';
 import type { ReactElement } from 'react';
-import { useStoresQuery } from '../../../api/stores';
+import { useStoreById } from '../../../api/stores';
 import { AppText, Icon, PageHeading, Row, SearchField, SegmentedControl, Stack } from '../../../components';
 import { useAuth } from '../../../context/useAuth';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
@@ -42,7 +42,7 @@ export function QueueControls({
 }: QueueControlsProps): ReactElement {
   const { user } = useAuth();
   const navigation = useAppNavigation();
-  const storeName = useStoresQuery().data?.find(({ id }) => id === user?.staffStoreId)?.name ?? 'Store';
+  const storeName = useStoreById(user?.staffStoreId)?.name ?? 'Store';
   const { stageCounts, staleReason } = view;
   return (
     <Stack>
