@@ -12,7 +12,6 @@ import { QUERY_CACHE_KEY } from '../api/queryPersistence';
 import { readTorchCapability } from '../services/camera/browserStream';
 import { location as browserLocation } from '../services/location/location.web';
 import { tokenStorage as phoneTokenStorage } from '../services/storage/tokenStorage';
-import { tokenStorage as browserTokenStorage } from '../services/storage/tokenStorage.web';
 import { loadLookupRules } from '../shell/loadLookupRules';
 import { adoptDeviceData, adoptGuestData, describeGuestData } from '../state/createPerUserStore';
 import { usePickupStore } from '../state/pendingPickups';
@@ -116,6 +115,7 @@ describe('the newest fixture', () => {
   });
 
   it('keeps the tokens, the torch capability and the location grant', async () => {
+    const { tokenStorage: browserTokenStorage } = jest.requireActual('../services/storage/tokenStorage.web');
     global.localStorage = { getItem: (key) => newestReleaseStorage[key] ?? null };
     global.navigator = { permissions: { query: async () => ({ state: 'prompt' }) } };
     for (const key of ['coilside.token', 'coilside.signedOutToken']) {
