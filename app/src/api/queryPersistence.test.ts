@@ -49,7 +49,7 @@ it('keeps only shared results, in memory and in storage, when the viewer changes
   await fetchValue('price', () => 'private-price');
   await flushWrites();
   await fetchValue('order', () => 'private-order');
-  await fetchValue('stores', () => 'Garland', { isShared: true });
+  await fetchValue('stores', () => 'Garland', { isShared: true, viewerScope: 'private-account' });
   void fetchValue('late', () => new Promise((resolve) => setTimeout(resolve, 500, 'private-late')));
   persistence.changeViewer('guest');
   await flushWrites();
