@@ -97,17 +97,35 @@ export async function selectMissedLookups(
   return rows;
 }
 
+/** Selects `columns` and `decision_count` of the `limit` most looked up models that had a match. */
+function buildReviewQuery<Row>(
+  columns: RawBuilder<unknown>,
+  period: Period,
+  limit: number,
+): RawBuilder<Row & { decisionCount: number }> {
+  return sql`
+    SELECT ${columns}, (SELECT count(*)::integer FROM match_decisions WHERE source_key = key) AS decision_count
+    FROM lookup_counts WHERE ${buildPeriodCondition('compressor', period)} AND key <> ''
+    GROUP BY key HAVING bool_or(outcome = 'matched') ORDER BY sum(count) DESC, key LIMIT ${limit}`;
+}
+
+/** It selects no text, for which PostgreSQL would sort every row of `period`. */
+export async function countUndecidedModels(
+  database: Database,
+  period: Period,
+  limit: number,
+): Promise<number> {
+  const { rows } = await buildReviewQuery(sql`key`, period, limit).execute(database);
+  return rows.filter(({ decisionCount }) => decisionCount === 0).length;
+}
+
 /** Returns the models that had a match, the most looked up first, each with the answers of its busiest day. */
 export async function selectReviewedModels(
   database: Database,
   period: Period,
   limit: number,
 ): Promise<ReviewedModel[]> {
-  const { rows } = await sql<ReviewedModel>`
-    SELECT ${MOST_COMMON_TEXT} AS model, (array_agg(answers ORDER BY count DESC, text))[1] AS answers,
-      ${TOTAL_COUNT} AS count, (SELECT count(*)::integer FROM match_decisions WHERE source_key = key) AS decision_count
-    FROM lookup_counts WHERE ${buildPeriodCondition('compressor', period)} AND key <> ''
-    GROUP BY key HAVING bool_or(outcome = 'matched') ORDER BY sum(count) DESC, key LIMIT ${limit}
-  `.execute(database);
-  return rows;
+  const columns = sql`${MOST_COMMON_TEXT} AS model, (array_agg(answers ORDER BY count DESC, text))[1] AS answers,
+    ${TOTAL_COUNT} AS count`;
+  return (await buildReviewQuery<ReviewedModel>(columns, period, limit).execute(database)).rows;
 }

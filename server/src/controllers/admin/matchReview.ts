@@ -7,7 +7,7 @@ import {
 } from '@coilside/domain/admin';
 import type { ServerContext } from '../../context';
 import { selectAvailableCounts } from '../../models/catalogProducts';
-import { selectLookupTotals, selectReviewedModels } from '../../models/lookupCounts';
+import { countUndecidedModels, selectLookupTotals, selectReviewedModels } from '../../models/lookupCounts';
 import { getSourceKey, selectMatchDecisions } from '../../models/matchDecisions';
 import { findReplacements } from '../crossReference';
 import { getPeriod } from '../lookups/period';
@@ -22,8 +22,8 @@ export async function listReviewedModels(context: ServerContext): Promise<List<R
 }
 
 export async function countUnreviewedModels(context: ServerContext): Promise<{ count: number }> {
-  const { items } = await listReviewedModels(context);
-  return { count: items.filter(({ decisionCount }) => decisionCount === 0).length };
+  const period = await getPeriod(context, { dayCount: LOOKUP_RETENTION_DAYS });
+  return { count: await countUndecidedModels(context.database, period, MAX_MODEL_COUNT) };
 }
 
 export async function getMatchReview(context: ServerContext, query: CrossRefQuery): Promise<MatchReview> {

@@ -86,7 +86,8 @@ export function listMissedCompressors(
 ): Promise<List<MissedCompressor>> {
   return listMisses(context, 'compressor', query, async ({ text: model, answers, count }) => {
     const { data: crossRefQuery = { model } } = crossRefQuerySchema.safeParse({ ...answers, model });
-    const lookup = await evaluateCrossReference(context, crossRefQuery);
+    // A counted model needs no repair, and the search for its near misses is half of a lookup's time.
+    const lookup = await evaluateCrossReference(context, { ...crossRefQuery, asTyped: true });
     if (!lookup || lookup.outcome === 'matched') return null;
     return { model, answers, count, refrigerant: lookup.refrigerant, outcome: lookup.outcome };
   });
