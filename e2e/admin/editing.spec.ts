@@ -143,6 +143,7 @@ test('a manager on a phone opens the menu, discards an upload and signs out', as
   await expect(page.getByText('No imports yet')).toBeVisible();
 
   await clickButton(page, 'Menu');
+  await expectAccessible(page, 'menu');
   await clickButton(page, 'Sign out');
   await expect(page.getByRole('heading', { name: 'Sign in' })).toBeVisible();
   await expect(() => expect(manager.api.get('/me')).rejects.toThrow('401')).toPass();

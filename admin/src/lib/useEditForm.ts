@@ -59,7 +59,19 @@ export function useEditForm<Values extends FieldValues, Output extends FieldValu
   const [conflictingValues, setConflictingValues] = useState<FieldValues | null>(null);
   const clearUnsavedInput = useUnsavedInput(isGuarded && isDirty);
 
-  const action = useAction(save, {
+  /** After a lost response the conflict is with the manager's own save, which is then repeated on its version. */
+  async function saveOutput(output: Output): Promise<Result> {
+    try {
+      return await save(output);
+    } catch (error) {
+      const current = getProblem(error)?.current;
+      const stored = current && isDirty ? schema.safeParse(parseCurrent(current)).data : undefined;
+      if (!stored || !isEqual(stored, { ...output, version: stored.version })) throw error;
+      return save(stored);
+    }
+  }
+
+  const action = useAction(saveOutput, {
     successMessage,
     onSuccess(result, output) {
       methods.reset(getSavedValues?.(result) ?? methods.getValues());

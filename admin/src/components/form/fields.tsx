@@ -42,11 +42,19 @@ function Field({
   );
 }
 
+/** The comma of "5,280" and the sign of "15%". */
+const NUMBER_DECORATION_PATTERN = /(?<=[1-9]\d*),(?=\d{3}\b)|%$/g;
+
 const VALUE_PARSERS = {
   text: undefined,
   nullableText: (text: string | null) => text?.trim() || null,
   /** An empty field is null, and other text than a number is NaN, which the schema refuses. */
-  number: (text: string | number | null) => (String(text ?? '').trim() === '' ? null : Number(text)),
+  number(value: string | number | null): number | null {
+    const text = String(value ?? '')
+      .trim()
+      .replace(NUMBER_DECORATION_PATTERN, '');
+    return text === '' ? null : Number(text);
+  },
 };
 
 type TextFieldProps = FieldProps & InputProps & { valueType?: keyof typeof VALUE_PARSERS };

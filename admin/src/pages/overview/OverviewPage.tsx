@@ -1,19 +1,21 @@
 import { formatMonthAndDay } from '@coilside/domain';
 import { activitySchema } from '@coilside/domain/admin';
-import type { ReactElement } from 'react';
+import { lazy, type ReactElement, Suspense } from 'react';
 import { useLocation } from 'react-router';
 import { ButtonLink } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Page } from '../../components/Page';
-import { QueryState } from '../../components/QueryState';
+import { LoadingState, QueryState } from '../../components/QueryState';
 import { useApiQuery } from '../../lib/queries';
-import { ActivityChart } from './ActivityChart';
 import { ActivityStats } from './ActivityStats';
 import { MissedCompressorsCard, MissedSearchesCard } from './missCards';
 import { PeriodFilters, usePeriodQuery } from './PeriodFilters';
 import { StockAgeCard } from './StockAgeCard';
 
 const MISS_COUNT = 5;
+
+// The chart library is most of this page's code, and the other cards need not wait for it.
+const ActivityChart = lazy(async () => ({ default: (await import('./ActivityChart')).ActivityChart }));
 
 export function OverviewPage(): ReactElement {
   const periodQuery = usePeriodQuery();
@@ -35,7 +37,9 @@ export function OverviewPage(): ReactElement {
       <ActivityStats activity={data} />
       <div className="grid gap-4 xl:grid-cols-[minmax(0,1fr)_21rem]">
         <Card isFlush title="Orders and curb wait">
-          <QueryState query={activity}>{({ days }) => <ActivityChart days={days} />}</QueryState>
+          <Suspense fallback={<LoadingState />}>
+            <QueryState query={activity}>{({ days }) => <ActivityChart days={days} />}</QueryState>
+          </Suspense>
         </Card>
         <StockAgeCard />
         <MissedCompressorsCard query={missQuery} actions={renderViewAll('compressors')} />

@@ -128,7 +128,7 @@ const useStyles = createStyleHook(({ colors }) => ({
   flags: { width: '100%', paddingHorizontal: SPACE.md, paddingBottom: SPACE.sm },
   // With large text the button wraps below the summary and fills the width.
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
-  rowSummary: { flexGrow: 1000, flexBasis: 160 },
+  rowSummary: { flexGrow: 1000, flexBasis: 165 },
   rowButton: { flexGrow: 1, minWidth: 164, padding: SPACE.md, paddingBottom: SPACE.xs },
   heroButton: { padding: SPACE.md, paddingTop: 0 },
   name: { maxWidth: '100%' },
