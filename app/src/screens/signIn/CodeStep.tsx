@@ -109,7 +109,7 @@ export function CodeStep({ email, isLong, onCodeSent, onChangeEmail }: CodeStepP
           tone="success"
           message={
             isLong
-              ? `Use the newest email. We send one longer code every ${LONG_CODE_INTERVAL_MINUTES} minutes at most.`
+              ? `Use the newest ${LONG_CODE_DIGIT_COUNT}-digit code. We send one every ${LONG_CODE_INTERVAL_MINUTES} minutes at most.`
               : 'We sent a new code. The old one no longer works.'
           }
         />

@@ -54,7 +54,7 @@ export async function evaluateSearch(context: ServerContext, q: string): Promise
   };
 }
 
-/** Returns null while an open question is all that stands between the lookup and its matches. */
+/** Returns null while the outcome depends on the answer to an open question, such as the voltage. */
 function getOutcome(
   { status, matchCount, questions }: CrossRefResult,
   isRecognized: boolean,
