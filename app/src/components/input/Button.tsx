@@ -69,7 +69,7 @@ export const Button = memo(function Button({
   ...touchableProps
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
-  const { hasLargeText, isNarrow } = useBreakpoint();
+  const { hasLargeText } = useBreakpoint();
   const { foreground, background } = VARIANT_COLORS[variant];
   const { textVariant, iconSize } = SIZE_METRICS[size];
   const disabledColor = background ? 'textSupporting' : 'textSecondary';
@@ -90,7 +90,7 @@ export const Button = memo(function Button({
       ]}
     >
       {loading && <ActivityIndicator aria-hidden color={colors[labelColor]} />}
-      {!loading && !isNarrow && icon && <Icon name={icon} size={iconSize} color={labelColor} />}
+      {!loading && !hasLargeText && icon && <Icon name={icon} size={iconSize} color={labelColor} />}
       <AppText
         variant={prefix ? 'bodyStrong' : textVariant}
         weight={prefix ? 'extraBold' : undefined}

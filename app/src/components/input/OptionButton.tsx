@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { CONTROL_HEIGHT, RADIUS, SPACE } from '../../constants/theme';
 import { createStyleHook } from '../../context/ThemeContext';
+import { joinIdentifiers } from '../catalog/joinIdentifiers';
 import { AppText } from '../display/AppText';
 import { Icon } from '../display/Icon';
 import { useBreakpoint } from '../hooks/useBreakpoint';
@@ -47,7 +48,7 @@ export function OptionButton({
           )}
         </Row>
         {children}
-        {!!description && <AppText variant="bodySmall">{description}</AppText>}
+        {!!description && <AppText variant="bodySmall">{joinIdentifiers(description)}</AppText>}
       </Stack>
       {!hasLargeText && (
         <View style={styles.arrow}>

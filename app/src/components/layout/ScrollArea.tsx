@@ -22,7 +22,7 @@ export function ScrollArea({
       {...scrollProps}
       contentContainerStyle={[styles.content, contentContainerStyle]}
     >
-      {/* A sheet that a header or footer opens would otherwise inherit that bar's limit. */}
+      {/* Text that scrolls needs no limit, also inside a sheet whose title and footer have one. */}
       <MaxFontScaleContext value={undefined}>{children}</MaxFontScaleContext>
     </ScrollView>
   );

@@ -12,7 +12,7 @@ function describeEvent(
   const staffLabel = actorName ? `${actorName} at ${storeName}` : storeName;
   if (type === 'cancelled') return actor === 'staff' ? `By ${staffLabel}` : undefined;
   if (details.length > 0) return details.join('\n');
-  if (type === 'submitted') return `${storeName} has the order`;
+  if (type === 'submitted') return `${storeName} got the order`;
   return actor === 'staff' ? staffLabel : undefined;
 }
 

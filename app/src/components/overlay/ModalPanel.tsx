@@ -1,9 +1,9 @@
 import { type ReactElement, type ReactNode, useContext } from 'react';
 import { KeyboardAvoidingView, Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { RADIUS, SPACE } from '../../constants/theme';
+import { MAX_BAR_FONT_SCALE, RADIUS, SPACE } from '../../constants/theme';
 import { createStyleHook } from '../../context/ThemeContext';
-import { AppText } from '../display/AppText';
+import { AppText, MaxFontScaleContext } from '../display/AppText';
 import { IconButton } from '../input/IconButton';
 import { dispatchTap } from '../input/repeatedTap';
 import { Row } from '../layout/Row';
@@ -67,15 +67,17 @@ export function ModalPanel({
             fullHeight && styles.fill,
           ]}
         >
-          <Row style={styles.titleRow}>
-            <AppText headingLevel={1} variant="heading" style={styles.fill}>
-              {title}
-            </AppText>
-            <IconButton icon="close" label="Close" color="textSecondary" onPress={onClose} />
-          </Row>
-          {!!header && <Stack style={styles.pinned}>{header}</Stack>}
-          <ScrollArea contentContainerStyle={styles.body}>{children}</ScrollArea>
-          {!!footer && <Stack style={styles.pinned}>{footer}</Stack>}
+          <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+            <Row style={styles.titleRow}>
+              <AppText headingLevel={1} variant="heading" style={styles.fill}>
+                {title}
+              </AppText>
+              <IconButton icon="close" label="Close" color="textSecondary" onPress={onClose} />
+            </Row>
+            {!!header && <Stack style={styles.pinned}>{header}</Stack>}
+            <ScrollArea contentContainerStyle={styles.body}>{children}</ScrollArea>
+            {!!footer && <Stack style={styles.pinned}>{footer}</Stack>}
+          </MaxFontScaleContext>
         </SlideIn>
         {/* The backdrop follows the panel so that the web focus trap starts inside the panel. */}
         <Pressable

@@ -111,9 +111,11 @@ export function calculatePlotGeometry(calculation: Calculation, { width, height 
     };
   });
   const valueLabels = [...markedLabels, ...markerLabels];
-  const optionalLabels = [
+  const limitLabels = [
     createPressureLabel(Math.max(...pressures), 'axis', ` ${symbols.pressure}`),
     createPressureLabel(Math.min(...pressures), 'axis'),
+  ].filter((label) => !valueLabels.some((valueLabel) => areOverlapping(label, valueLabel)));
+  const legendLabels = [
     {
       x: width * 0.58,
       y: MARGIN.top + BASELINE_OFFSET,
@@ -121,12 +123,12 @@ export function calculatePlotGeometry(calculation: Calculation, { width, height 
       role: 'legend',
       text: 'Saturation curve',
     } as const,
-  ].filter((label) => !valueLabels.some((valueLabel) => areOverlapping(label, valueLabel)));
+  ].filter(({ y }) => markerLabels.every((label) => label.y - y >= LINE_HEIGHT));
 
   return {
     frame,
     markers,
-    labels: [...temperatureLabels, ...optionalLabels, ...valueLabels],
+    labels: [...temperatureLabels, ...limitLabels, ...legendLabels, ...valueLabels],
     curves: plot.curves.map(({ curve, points }) => {
       const linePath = `M${points.map(({ temperature, pressure }) => `${getX(temperature)},${getY(pressure)}`).join('L')}`;
       const startX = Math.min(...points.map(({ temperature }) => getX(temperature)));

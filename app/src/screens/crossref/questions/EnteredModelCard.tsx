@@ -25,6 +25,7 @@ interface EnteredModelCardProps extends Pick<LookupParams, 'params' | 'setParams
 
 /** A longer model number does not fit beside the edit button of a phone at the title's size. */
 const MAX_FULL_SIZE_MODEL_LENGTH = 14;
+const MAX_MODEL_FONT_SCALE = 1.8;
 
 function explainModelQuestion(markedCharacterCount: number): string {
   if (markedCharacterCount === 0) return "This isn't exactly one model. A character may be missing.";
@@ -55,20 +56,25 @@ export function EnteredModelCard({
       : (response.status === 'not_found' && response.noMatchReason) || describeSource(response);
   const modelText = model || (source ? formatSourceName(source) : '');
   const modelVariant = modelText.length <= MAX_FULL_SIZE_MODEL_LENGTH ? 'title' : 'heading';
+  const editButton = <IconButton {...editSearch} icon="edit" variant="tonal" />;
 
   return (
     <HeroCard padding={hasLargeText ? 'sm' : 'lg'}>
       <Row align="flex-start">
         <Stack flex gap="xs">
-          <AppText variant="overline">You entered</AppText>
+          <Row justify="space-between">
+            <AppText variant="overline">You entered</AppText>
+            {hasLargeText && editButton}
+          </Row>
           <MarkedText
             variant={hasLargeText ? 'bodyStrong' : modelVariant}
+            maxFontSizeMultiplier={MAX_MODEL_FONT_SCALE}
             tone="highlight"
             text={modelText}
             markedIndexes={markedIndexes}
           />
         </Stack>
-        <IconButton {...editSearch} icon="edit" variant="tonal" />
+        {!hasLargeText && editButton}
       </Row>
       {!!description && <AppText variant="bodySmall">{joinIdentifiers(description)}</AppText>}
       {(knownFacts.length > 0 || !!(typedModel ?? equipmentId ?? serial)) && (

@@ -17,7 +17,7 @@ interface CodeCardProps {
 
 /** A longer code needs the smaller type to fit one line of a phone. */
 const MAX_FIGURE_LENGTH = 11;
-const MAX_CODE_FONT_SCALE = 1.4;
+const MAX_CODE_FONT_SCALE = 1.6;
 /** A long code, large text and a narrow window each take one step down this list. */
 const CODE_VARIANTS = ['figure', 'title', 'heading', 'bodyStrong'] as const;
 
@@ -39,12 +39,16 @@ export function CodeCard({ field, reading, form, showsErrors = false, onEdit }: 
       (character, index) => character === code[index] || findChoice(index)?.options.includes(character),
     );
   const otherCandidates = candidates.filter((candidate) => !isPickable(candidate));
+  const editButton = <IconButton icon="edit" label={`Edit ${field}`} onPress={() => onEdit(field)} />;
 
   return (
     <Card padding="none" gap="none">
       <Row style={styles.section}>
         <Stack flex gap="xxs">
-          <AppText variant="bodySmall">{label}</AppText>
+          <Row justify="space-between">
+            <AppText variant="bodySmall">{label}</AppText>
+            {hasLargeText && editButton}
+          </Row>
           <Row wrap gap="none" accessible role="img" aria-label={`${label} ${code}`}>
             {[...code].map((character, index) => (
               <AppText
@@ -67,7 +71,7 @@ export function CodeCard({ field, reading, form, showsErrors = false, onEdit }: 
             </Row>
           )}
         </Stack>
-        <IconButton icon="edit" label={`Edit ${field}`} onPress={() => onEdit(field)} />
+        {!hasLargeText && editButton}
       </Row>
       {choices.length > 0 && (
         <CharacterQuestions
