@@ -9,6 +9,7 @@ import {
   Button,
   Card,
   Icon,
+  joinIdentifiers,
   type IconName,
   Row,
   Section,
@@ -57,7 +58,7 @@ export function ComparisonPanel({
           </Row>
         </Row>
         <CautionPanel cautions={match.cautions} refrigerant={match.refrigerant} />
-        <AppText>{match.matchNotes}</AppText>
+        <AppText>{joinIdentifiers(match.matchNotes)}</AppText>
         {claim && !isOriginal && (
           <Banner
             icon="verified-user"
