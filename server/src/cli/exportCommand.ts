@@ -1,9 +1,7 @@
-import { pipeline } from 'node:stream/promises';
 import { Argument, InvalidArgumentError, type Command } from 'commander';
 import { exportOrders, type OrderExportFilter } from '../controllers/orders/export';
 import { parseTimestamp } from '../importers/parsers/dates';
 import { createAction } from './adminContext';
-import { overwriteNpmBanner } from './npmBanner';
 
 function parseSinceOption(text: string): Date {
   const time = parseTimestamp(text);
@@ -18,15 +16,10 @@ export function addExportCommand(program: Command): void {
     .description('print submitted orders, or what was handed over, as CSV with one row per line')
     .addArgument(new Argument('<kind>', 'what to export').choices(['orders', 'pickups']))
     .option('--since <time>', 'only orders changed, or pickups made, at or after this time', parseSinceOption)
-    .addHelpText(
-      'after',
-      '\nIn a pipe, use "npm run --silent admin", or npm prints its own lines above the CSV.',
-    )
+    .addHelpText('after', '\nUse "npm run --silent admin", or npm prints its own lines above the CSV.')
     .action(
       createAction(({ database }, kind: OrderExportFilter['kind'], { since }: { since?: Date }) =>
-        exportOrders(database, { kind, since }, (chunks) =>
-          pipeline(chunks, overwriteNpmBanner, process.stdout, { end: false }),
-        ),
+        exportOrders(database, { kind, since }, process.stdout),
       ),
     );
 }

@@ -1,3 +1,5 @@
+import type { Writable } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
 import { formatDecimalPrice } from '@coilside/domain';
 import type { Database } from '../../database/connection';
 import { formatCsv } from '../../importers/tabular/formatCsv';
@@ -49,13 +51,9 @@ async function* generateOrderCsv(database: Database, filter: OrderExportFilter):
 }
 
 /** Reads one snapshot, so that a pickup during the export cannot list units in both an order and its remainder. */
-export function exportOrders(
-  database: Database,
-  filter: OrderExportFilter,
-  writeCsv: (chunks: AsyncIterable<string>) => Promise<void>,
-): Promise<void> {
+export function exportOrders(database: Database, filter: OrderExportFilter, output: Writable): Promise<void> {
   return database
     .transaction()
     .setIsolationLevel('repeatable read')
-    .execute((transaction) => writeCsv(generateOrderCsv(transaction, filter)));
+    .execute((transaction) => pipeline(generateOrderCsv(transaction, filter), output, { end: false }));
 }
