@@ -15,7 +15,7 @@ import type { ServerContext } from '../context';
 import type { DatabaseTransaction } from '../database/connection';
 import {
   deleteRevocation,
-  findMemberEmail,
+  findMember,
   insertRevocation,
   selectAccessibleAccounts,
   selectAccountMembers,
@@ -165,19 +165,27 @@ export async function listAccountMembers(
   };
 }
 
+export function notifyOfRevocation(
+  context: ServerContext,
+  transaction: DatabaseTransaction,
+  { userId, accountNo }: RevokeAccessRequest,
+): Promise<void> {
+  return notifyUsers(context, transaction, [userId], {
+    title: 'Account access removed',
+    body: `You can no longer order on account ${accountNo}. Call the store if this is a mistake.`,
+    target: { kind: 'account' },
+  });
+}
+
 export async function revokeAccountAccess(
   context: ServerContext,
   { userId, accountNo }: RevokeAccessRequest,
 ): Promise<void> {
   await context.database.transaction().execute(async (transaction) => {
-    const email = await findMemberEmail(transaction, userId, accountNo);
-    if (!email) throw createNotFoundError(`Access to account ${accountNo} for user`, userId);
-    await insertRevocation(transaction, email, accountNo);
-    await notifyUsers(context, transaction, [userId], {
-      title: 'Account access removed',
-      body: `You can no longer order on account ${accountNo}. Call the store if this is a mistake.`,
-      target: { kind: 'account' },
-    });
+    const member = await findMember(transaction, { id: userId }, accountNo);
+    if (!member) throw createNotFoundError(`Access to account ${accountNo} for user`, userId);
+    await insertRevocation(transaction, member.email, accountNo);
+    await notifyOfRevocation(context, transaction, { userId, accountNo });
   });
   await reportRevokedOrders(context, userId);
 }

@@ -61,20 +61,20 @@ export async function selectAccountMembers(
   return rows;
 }
 
-export async function findMemberEmail(
+/** Finds the user with this `id` or `email`, if that user has access to the account. */
+export function findMember(
   database: Database,
-  userId: string,
+  user: { id: string } | { email: string },
   accountNo: string,
-): Promise<string | undefined> {
-  const member = await database
+): Promise<{ id: string; email: string } | undefined> {
+  return database
     .selectFrom('accountAccess')
     .innerJoin('users', 'users.id', 'accountAccess.userId')
     .innerJoin('accounts', 'accounts.id', 'accountAccess.accountId')
-    .select('email')
-    .where('userId', '=', userId)
+    .select(['users.id', 'email'])
+    .where((compare) => ('id' in user ? compare('users.id', '=', user.id) : compare('email', '=', user.email)))
     .where('accountNo', '=', accountNo)
     .executeTakeFirst();
-  return member?.email;
 }
 
 /** Records the revocation, and deletes the approval that it overrides. */

@@ -110,6 +110,7 @@ test('approves, removes and restores members, whatever their store', async () =>
   ]);
   await manager.client.delete(memberPath).expect(204);
   await expectStatuses('revoked', 'none');
+  expect((await user.client.get('/notifications')).body.items[0].title).toBe('Account access removed');
   await manager.client.put(memberPath).expect(204);
   await expectStatuses('contact', 'approved');
   expect(await listAuditSummaries(manager)).toHaveLength(3);

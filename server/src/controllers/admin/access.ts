@@ -1,6 +1,7 @@
 import { ApiError } from '../../ApiError';
+import type { DatabaseTransaction } from '../../database/connection';
 import { type AccessEntry, selectAccessEntries } from '../../models/accessEntries';
-import { deleteRevocation, insertRevocation } from '../../models/accountAccess';
+import { deleteRevocation, findMember, insertRevocation } from '../../models/accountAccess';
 import { runAuditedChange } from './audit';
 import type { AdminContext } from './context';
 
@@ -19,13 +20,23 @@ async function findAccessStatus(
   return entries.find((entry) => entry.email === email && entry.accountNo === accountNo)?.status;
 }
 
-export async function revokeAccess(context: AdminContext, email: string, accountNo: string): Promise<void> {
+/** Calls `notifyUser` if a user loses access. The command line has no push channel, and omits it. */
+export async function revokeAccess(
+  context: AdminContext,
+  email: string,
+  accountNo: string,
+  notifyUser?: (transaction: DatabaseTransaction, userId: string) => Promise<void>,
+): Promise<void> {
   if (!(await findAccessStatus(context, email, accountNo))) {
     throw new ApiError(404, 'access_not_found', `${email} has no access to account ${accountNo}.`);
   }
   await runAuditedChange(
     context,
-    (transaction) => insertRevocation(transaction, email, accountNo),
+    async (transaction) => {
+      const member = await findMember(transaction, { email }, accountNo);
+      await insertRevocation(transaction, email, accountNo);
+      if (member) await notifyUser?.(transaction, member.id);
+    },
     () => `Removed ${email} from account ${accountNo}`,
   );
 }

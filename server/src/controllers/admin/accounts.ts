@@ -20,7 +20,7 @@ import {
   updateAccount,
 } from '../../models/accounts';
 import { describeAccountRequest } from '../../models/auditEntries';
-import { applyAccountDecision } from '../accounts';
+import { applyAccountDecision, notifyOfRevocation } from '../accounts';
 import { createPage } from '../pagination';
 import type { Viewer } from '../viewer';
 import { revokeAccess } from './access';
@@ -94,8 +94,11 @@ export async function addMember(context: AdminContext, { id, email }: MemberPara
   );
 }
 
-export async function revokeMember(context: AdminContext, { id, email }: MemberParams): Promise<void> {
-  await revokeAccess(context, email, (await loadAccount(context, id)).accountNo);
+export async function revokeMember(context: ManagerContext, { id, email }: MemberParams): Promise<void> {
+  const { accountNo } = await loadAccount(context, id);
+  await revokeAccess(context, email, accountNo, (transaction, userId) =>
+    notifyOfRevocation(context, transaction, { userId, accountNo }),
+  );
 }
 
 export async function listAllAccountRequests(
