@@ -20,7 +20,7 @@ const config: ExpoConfig = {
   name: 'Coilside',
   slug: 'coilside',
   description: 'Parts lookup, compressor cross-reference and curbside pickup for HVAC/R technicians',
-  version: '1.0.0',
+  version: '1.1.0',
   scheme: 'coilside',
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',

@@ -72,7 +72,9 @@ export function findMember(
     .innerJoin('users', 'users.id', 'accountAccess.userId')
     .innerJoin('accounts', 'accounts.id', 'accountAccess.accountId')
     .select(['users.id', 'email'])
-    .where((compare) => ('id' in user ? compare('users.id', '=', user.id) : compare('email', '=', user.email)))
+    .where((compare) =>
+      'id' in user ? compare('users.id', '=', user.id) : compare('email', '=', user.email),
+    )
     .where('accountNo', '=', accountNo)
     .executeTakeFirst();
 }
