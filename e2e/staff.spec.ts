@@ -62,7 +62,7 @@ test('an arrival is flagged, and neither moves a card during a press nor fails t
   await page.goto('/orders');
   const card = getOrderCard(page, order);
   // These rows load separately, above the card.
-  for (const name of ['CF09K6E-PFV', 'account request', 'short on the shelf'])
+  for (const name of ['CF09K6E-PFV', /account requests? waiting/, 'short on the shelf'])
     await expect(page.getByRole('button', { name })).toBeVisible();
   await card.getByRole('button', { name: 'Start preparing' }).hover();
   const expectedBox = await card.boundingBox();

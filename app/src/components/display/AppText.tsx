@@ -80,19 +80,18 @@ export const AppText = memo(function AppText({
   const maxFontScale = useContext(MaxFontScaleContext);
   const textVariant = variant ?? (isNested ? undefined : 'body');
   const colorName = color ?? (textVariant && DEFAULT_COLORS[textVariant]);
-  const content = useArePricesHidden() ? Children.map(children, maskTextPrices) : children;
+  const maskedContent = useArePricesHidden() ? Children.map(children, maskTextPrices) : children;
+  const content = tabular ? Children.map(maskedContent, renderProportionalHyphens) : maskedContent;
   return (
-    <NestedTextContext value>
-      <Text
-        role={headingLevel && 'heading'}
-        aria-level={headingLevel}
-        maxFontSizeMultiplier={maxFontScale ?? (textVariant && MAX_FONT_SCALES[textVariant])}
-        {...textProps}
-        style={[getTextStyle(textVariant, colorName && colors[colorName], weight, align, tabular), style]}
-      >
-        {tabular ? Children.map(content, renderProportionalHyphens) : content}
-      </Text>
-    </NestedTextContext>
+    <Text
+      role={headingLevel && 'heading'}
+      aria-level={headingLevel}
+      maxFontSizeMultiplier={maxFontScale ?? (textVariant && MAX_FONT_SCALES[textVariant])}
+      {...textProps}
+      style={[getTextStyle(textVariant, colorName && colors[colorName], weight, align, tabular), style]}
+    >
+      {typeof content === 'string' ? content : <NestedTextContext value>{content}</NestedTextContext>}
+    </Text>
   );
 });
 

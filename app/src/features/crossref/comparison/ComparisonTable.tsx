@@ -18,6 +18,7 @@ import {
   Row,
   Stack,
   useBreakpoint,
+  useProgressiveList,
 } from '../../../components';
 import { type ColorName, SPACE, type Tone, TONES } from '../../../constants/theme';
 import { useTheme } from '../../../context/ThemeContext';
@@ -143,6 +144,8 @@ export function ComparisonTable({ source, match }: Pick<Replacement, 'source' | 
   const { isTablet, hasLargeText } = useBreakpoint();
   // A phone's columns are narrower than a model number.
   const hasNameColumns = isTablet && !hasLargeText;
+  // A third group is below the fold.
+  const groups = useProgressiveList(groupComparisonRows(match.comparison), 2);
   return (
     <Card role="table" aria-label="Original and replacement" padding="none" gap="none">
       <HeroCard role="row" style={styles.header}>
@@ -163,7 +166,7 @@ export function ComparisonTable({ source, match }: Pick<Replacement, 'source' | 
         </Row>
       </HeroCard>
       <ColumnHeaders />
-      {groupComparisonRows(match.comparison).map((group) => (
+      {groups.map((group) => (
         <RowGroup key={group.status} group={group} />
       ))}
     </Card>

@@ -3,7 +3,7 @@ import type { Calculation } from '@coilside/domain/refrigerant';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText, type AppTextProps, Icon, Row, Stack } from '../../../components';
-import { SPACE, type TextVariant, TYPOGRAPHY } from '../../../constants/theme';
+import { type TextVariant, TYPOGRAPHY } from '../../../constants/theme';
 import { listResultFigures, OUT_OF_RANGE_MESSAGE } from '../calculationText';
 
 /** `single` is for one figure, and `paired` for the dew and bubble figures of a blend. */
@@ -56,7 +56,7 @@ export function ResultFigures({ calculation, size }: ResultFiguresProps): ReactE
   const figures = listResultFigures(calculation);
   const variant = figures.length > 1 ? variants.paired : variants.single;
   return (
-    <Row wrap align="flex-start" style={[styles.figures, { minHeight }]}>
+    <Row wrap align="flex-start" style={{ minHeight }}>
       {figures.map(({ label, value, unit, vacuumText }, index) => (
         <Stack key={index} gap="none" style={size !== 'small' && styles.column}>
           {!!label && <AppText variant="bodySmall">{label}</AppText>}
@@ -79,7 +79,6 @@ export function ResultFigures({ calculation, size }: ResultFiguresProps): ReactE
 }
 
 const styles = StyleSheet.create({
-  figures: { columnGap: SPACE.lg },
   unit: { flexShrink: 0 },
   column: { minWidth: '45%' },
 });
