@@ -18,7 +18,7 @@ import type { ServerContext } from '../context';
 import type { Database } from '../database/connection';
 import { createSqlCompressorCatalog, selectCompressorEntry } from '../models/compressorCatalog';
 import { selectEquipmentModel, selectFirstIdOfEachStore } from '../models/crossReferences';
-import { addInventory, selectProducts } from '../models/productAvailability';
+import { addInventory, selectProductAvailability } from '../models/productAvailability';
 import type { Viewer } from './viewer';
 
 export async function getEquipmentModel(
@@ -47,13 +47,16 @@ export async function findReplacements(
     seesStock && isFirstOfSeveralPages ? await selectFirstIdOfEachStore(database, confirmedIds) : [];
   const { matches, nextCursor } = selectMatchPage(result.matches, query, storeBestIds);
 
-  const originalParts = await selectProducts(database, compact([originalPartId]));
-  const products = await addInventory(
-    database,
-    viewer,
-    [...matches.map((match) => ({ id: match.productId })), ...originalParts],
-    { omitEmptyStores: true },
-  );
+  const options = { omitEmptyStores: true };
+  const [products, [originalPart = null]] = await Promise.all([
+    addInventory(
+      database,
+      viewer,
+      matches.map((match) => ({ id: match.productId })),
+      options,
+    ),
+    selectProductAvailability(database, viewer, compact([originalPartId]), options),
+  ]);
   return {
     ...result,
     matches: matches.map((match, index) => {
@@ -61,7 +64,7 @@ export async function findReplacements(
       return Object.assign(match, { priceCents, offer, offers, inventory });
     }),
     nextCursor,
-    originalPart: originalParts[0] ? { ...originalParts[0], ...products.at(-1) } : null,
+    originalPart,
   };
 }
 

@@ -1,7 +1,7 @@
-import type { CompressorAvailability } from '@coilside/domain';
+import { type CompressorAvailability, findStoreOffer } from '@coilside/domain';
 import { sql } from 'kysely';
 import type { Database } from '../database/connection';
-import { buildPriceColumns, type CatalogViewer, getStorePrice, type PriceRow } from './productAvailability';
+import { buildPriceColumns, type CatalogViewer } from './productAvailability';
 
 type CompressorPrices = Pick<CompressorAvailability, 'priceCents' | 'offers'>;
 
@@ -21,14 +21,22 @@ export async function selectCompressorPrices(
   database: Database,
   viewer: NonNullable<CatalogViewer>,
 ): Promise<CompressorPrices> {
-  const { rows } = await sql<PriceRow & { id: string }>`
-    SELECT id, ${buildPriceColumns(viewer)} FROM products WHERE kind = 'compressor'
+  const { rows } = await sql<Required<CompressorPrices>>`
+    SELECT coalesce(json_object_agg(id, "regularPriceCents"), '{}') AS price_cents,
+      coalesce(json_object_agg(id, offers) FILTER (WHERE offers IS NOT NULL), '{}') AS offers
+    FROM (
+      SELECT id, ${buildPriceColumns(viewer)} FROM products WHERE kind = 'compressor'
+      OFFSET 0 -- Keeps the planner from evaluating offers once for each use.
+    ) priced
   `.execute(database);
-  const prices: Required<CompressorPrices> = { priceCents: {}, offers: {} };
-  for (const row of rows) {
-    prices.priceCents[row.id] = getStorePrice(row, viewer.user.defaultStoreId).priceCents ?? null;
-    // When every store gives the best offer, `priceCents` holds for all of them.
-    if (row.offers?.[0]?.storeIds.length) prices.offers[row.id] = row.offers;
+  const { priceCents = {}, offers = {} } = rows[0] ?? {};
+  for (const [id, productOffers] of Object.entries(offers)) {
+    const offer = findStoreOffer(productOffers, viewer.user.defaultStoreId);
+    if (offer) priceCents[id] = offer.priceCents;
   }
-  return prices;
+  // When every store gives the best offer, `priceCents` holds for all of them.
+  const storeOffers = Object.entries(offers).filter(
+    ([, productOffers]) => productOffers?.[0]?.storeIds.length,
+  );
+  return { priceCents, offers: Object.fromEntries(storeOffers) };
 }

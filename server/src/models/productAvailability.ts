@@ -27,8 +27,10 @@ interface InventoryOptions {
   storeId?: string | null;
 }
 
-export type PriceRow = Pick<ProductAvailability, 'offers'> & { regularPriceCents: number | null };
-type TradeRow = PriceRow & { id: string; levels: StockLevel[] };
+type TradeRow = Pick<ProductAvailability, 'id' | 'offers'> & {
+  regularPriceCents: number | null;
+  levels: StockLevel[];
+};
 type Price = Pick<ProductSummary, 'priceCents' | 'offer'>;
 type TradeFields = Price & Pick<ProductAvailability, 'offers' | 'inventory'> & Pick<StockedProduct, 'stock'>;
 type ProductReference = { id: string; successor?: { id: string } | null };
@@ -39,7 +41,7 @@ interface TradeQuery extends Pick<InventoryOptions, 'storeId'> {
   getFields(row: TradeRow): TradeFields;
 }
 
-/** The columns of a `PriceRow`, for the row `products` of the enclosing query. */
+/** The columns `regularPriceCents` and `offers`, for the row `products` of the enclosing query. */
 export function buildPriceColumns({
   accountId,
   requestedAt,
@@ -50,7 +52,7 @@ export function buildPriceColumns({
       AS offers`;
 }
 
-export function getStorePrice({ regularPriceCents, offers }: PriceRow, storeId: string | null): Price {
+function getStorePrice({ regularPriceCents, offers }: TradeRow, storeId: string | null): Price {
   const offer = findStoreOffer(offers, storeId);
   return { priceCents: offer?.priceCents ?? regularPriceCents, offer: offer && omit(offer, ['storeIds']) };
 }
@@ -109,8 +111,10 @@ async function addTradeFields<Product extends ProductReference>(
   const priceStoreId = storeId ?? viewer.user.defaultStoreId;
   function addFields<Item extends ProductReference>(item: Item): Item & TradeFields {
     const row = rowsById[item.id];
-    const fields = row && { ...getStorePrice(row, priceStoreId), ...getFields(row) };
-    return { ...item, ...fields, ...(item.successor && { successor: addFields(item.successor) }) };
+    if (!row) return item;
+    // For a list of products, Node 20 runs this several times faster than spread syntax.
+    const product = Object.assign({}, item, getStorePrice(row, priceStoreId), getFields(row));
+    return item.successor ? Object.assign(product, { successor: addFields(item.successor) }) : product;
   }
   return products.map(addFields);
 }
@@ -174,6 +178,6 @@ export async function selectStockedProducts(
 }
 
 /** Returns each existing product of `productIds` once, in that order, as a guest sees it. */
-export function selectProducts(database: Database, productIds: readonly string[]): Promise<StockedProduct[]> {
+function selectProducts(database: Database, productIds: readonly string[]): Promise<StockedProduct[]> {
   return selectProductRows(database, PRODUCT_COLUMNS, productIds);
 }
