@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { dehydrate } from '@tanstack/react-query';
+import { dehydrate, focusManager } from '@tanstack/react-query';
 import { createQueryClient } from './queryClient';
 import {
   createQueryPersistence,
@@ -31,6 +31,16 @@ it('restores results for the same viewer only', async () => {
   expect((await startCache('first')).queryClient.getQueryData(['price'])).toBe(1850);
   expect((await startCache('second')).queryClient.getQueryData(['price'])).toBeUndefined();
   expect(await AsyncStorage.getItem(QUERY_CACHE_KEY)).toBeNull();
+});
+
+it('delays a save, but not past a move to the background', async () => {
+  await (await startCache('first')).fetchValue('price', () => 1850);
+  await jest.advanceTimersByTimeAsync(0);
+  expect(await AsyncStorage.getItem(QUERY_CACHE_KEY)).toBeNull();
+  focusManager.setFocused(false);
+  await jest.advanceTimersByTimeAsync(0);
+  expect(await AsyncStorage.getItem(QUERY_CACHE_KEY)).toContain('"data":1850');
+  focusManager.setFocused(undefined);
 });
 
 it('keeps the last result and its time after a failed refetch', async () => {

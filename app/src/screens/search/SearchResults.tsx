@@ -4,7 +4,7 @@ import { partition } from 'es-toolkit';
 import type { ReactElement, ReactNode } from 'react';
 import { AppText, Button, Card, EmptyState, SkeletonList } from '../../components';
 import { AccessGate } from '../../features/account/AccessGate';
-import { ModelPreload } from '../../features/product/ModelPreload';
+import { ProductPreload } from '../../features/product/ProductPreload';
 import { QueryState } from '../../features/query/QueryState';
 import { DefaultStoreRow } from '../../features/stores/DefaultStoreRow';
 import { useCallAction } from '../../features/stores/useCallAction';
@@ -66,7 +66,7 @@ export function SearchResults({
     (shortcut) => shortcut.kind === 'warranty' && !shortcut.isLabelled && !shortcut.model && items.length > 0,
   );
   const { documents, areDocumentsFirst } = useDocumentSearch(search);
-  const soleModel = items.length === 1 && items[0]?.kind === 'model' ? items[0] : undefined;
+  const soleProduct = items.length === 1 ? items[0] : undefined;
 
   function renderEmptyList(): ReactNode {
     if (!isCurrent) return <SkeletonList />;
@@ -86,8 +86,10 @@ export function SearchResults({
   return (
     <>
       {areDocumentsFirst && <DocumentResults q={q} documents={documents} />}
-      {(filters.isFiltered || (items.length > 0 && !soleModel)) && <FilterChips filters={filters} />}
-      {soleModel && <ModelPreload modelId={soleModel.id} />}
+      {(filters.isFiltered || (items.length > 0 && soleProduct?.kind !== 'model')) && (
+        <FilterChips filters={filters} />
+      )}
+      {soleProduct && <ProductPreload product={soleProduct} />}
       <ShortcutCard shortcuts={leadingShortcuts} onOpen={onOpenShortcut} />
       <QueryState query={query} cacheMessage="Stock and prices may have changed.">
         {(response, { isCached }) => {
