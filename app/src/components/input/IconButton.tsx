@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { BORDER_WIDTH, CONTROL_HEIGHT, RADIUS, type ColorName } from '../../constants/theme';
 import { createStyleHook } from '../../context/ThemeContext';
 import { CountBadge } from '../display/CountBadge';
@@ -18,7 +18,7 @@ interface IconButtonProps extends Omit<TouchableProps, 'children' | 'pressedStyl
   badge?: number | boolean;
 }
 
-export function IconButton({
+export const IconButton = memo(function IconButton({
   icon,
   label,
   variant = 'plain',
@@ -47,7 +47,7 @@ export function IconButton({
       <CountBadge value={badge} />
     </Touchable>
   );
-}
+});
 
 const getSizeStyle = memoizeStyle((sideLength: number) => ({ width: sideLength, height: sideLength }));
 

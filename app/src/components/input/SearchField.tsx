@@ -4,6 +4,7 @@ import { BORDER_WIDTH, CONTROL_HEIGHT, FONT_FAMILY, RADIUS, SPACE, TYPOGRAPHY } 
 import { Icon } from '../display/Icon';
 import { useBreakpoint } from '../hooks/useBreakpoint';
 import { useInputFocus } from '../hooks/useInputFocus';
+import { useStableCallback } from '../hooks/useStableCallback';
 import { Row } from '../layout/Row';
 import { BaseInput, type BaseInputProps } from './BaseInput';
 import { Button } from './Button';
@@ -43,10 +44,12 @@ export function SearchField({
   const hasText = inputProps.value !== '';
   const hasLargeFont = isLarge && !hasLargeText && inputProps.value.length <= MAX_LARGE_TEXT_LENGTH;
 
-  function clearText(): void {
+  // With stable handlers, a key renders neither button.
+  const openScanner = useStableCallback(() => onScan?.());
+  const clearText = useStableCallback(() => {
     inputProps.onChangeText('');
     inputRef.current?.focus();
-  }
+  });
 
   return (
     <Row gap="none" style={[fieldStyle, styles.field, isLarge && styles.largeField]}>
@@ -76,13 +79,13 @@ export function SearchField({
           size="small"
           icon="qr-code-scanner"
           label="Scan"
-          onPress={onScan}
+          onPress={openScanner}
           style={styles.scan}
         />
       )}
       {/* With large text, two buttons would hide most of the value. */}
       {onScan && !hasLargeFont && !(hasLargeText && hasText) && (
-        <IconButton variant="filled" icon="qr-code-scanner" label="Scan" onPress={onScan} />
+        <IconButton variant="filled" icon="qr-code-scanner" label="Scan" onPress={openScanner} />
       )}
     </Row>
   );

@@ -1,4 +1,4 @@
-import { useContext, useEffect, useId, type ReactElement } from 'react';
+import { memo, type ReactElement, useContext, useEffect, useId } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACE } from '../../constants/theme';
@@ -25,9 +25,9 @@ function PositionedToast({
 }
 
 /** Renders the current toast at the bottom of its parent. */
-export function ToastOutlet({ bottomInset }: { bottomInset: number }): ReactElement {
+export const ToastOutlet = memo(function ToastOutlet({ bottomInset }: { bottomInset: number }): ReactElement {
   return <PositionedToast position={{ bottom: bottomInset + SPACE.md }} />;
-}
+});
 
 /** Renders the toasts that start while it is mounted, at the top of a modal, where they cover no main button. */
 export function ModalToastOutlet(): ReactElement {

@@ -1,6 +1,6 @@
-import { memo, type PropsWithChildren, type ReactElement, type ReactNode, useRef } from 'react';
+import type { PropsWithChildren, ReactElement, ReactNode, RefObject } from 'react';
 import { type LayoutChangeEvent, type ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
-import { Screen, Stack, useBreakpoint, useIsKeyboardVisible } from '../../components';
+import { type HeaderAction, Screen, Stack, useBreakpoint, useIsKeyboardVisible } from '../../components';
 import { ScreenHeader } from '../../features/header/ScreenHeader';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { CompactResultCard, ResultCard, type ResultCardProps } from './result/ResultCard';
@@ -9,88 +9,99 @@ import { CompactResultCard, ResultCard, type ResultCardProps } from './result/Re
 const MIN_FULL_LAYOUT_HEIGHT = 600;
 const MIN_WIDE_GAP_HEIGHT = 880;
 
-interface CalculatorLayoutProps extends ResultCardProps {
-  /** Pass a stable element, so that a keystroke does not render the header. */
+export interface CalculatorFrameProps {
   elevationControl: ReactNode;
+  scrollRef: RefObject<ScrollView | null>;
+}
+
+interface CalculatorLayoutProps extends CalculatorFrameProps, ResultCardProps {
   modeControl: ReactNode;
   optionControls: ReactNode;
   /** The fields and the save button. They stay mounted when the keyboard opens or the device rotates. */
   children: ReactNode;
 }
 
-const CalculatorHeader = memo(function CalculatorHeader({ children }: PropsWithChildren): ReactElement {
+function useIsElevationInHeader(): boolean {
+  const { isSplit, hasLargeText } = useBreakpoint();
+  return isSplit || !hasLargeText;
+}
+
+/** The header and the scroll view around a `CalculatorLayout`. */
+export function CalculatorFrame({
+  elevationControl,
+  scrollRef,
+  children,
+}: PropsWithChildren<CalculatorFrameProps>): ReactElement {
   const navigation = useAppNavigation();
-  const { isTablet } = useBreakpoint();
+  const { isTablet, isSplit } = useBreakpoint();
+  const isElevationInHeader = useIsElevationInHeader();
+  const historyAction: HeaderAction = {
+    label: 'History',
+    icon: 'history',
+    showLabel: isTablet,
+    onPress: () => navigation.navigate('ReadingHistory'),
+  };
   return (
-    <ScreenHeader
-      variant="large"
-      title="PT Calculator"
-      actions={[
-        {
-          label: 'History',
-          icon: 'history',
-          showLabel: isTablet,
-          onPress: () => navigation.navigate('ReadingHistory'),
-        },
-      ]}
+    <Screen
+      header={
+        <ScreenHeader variant="large" title="PT Calculator" actions={[historyAction]}>
+          {isElevationInHeader && elevationControl}
+        </ScreenHeader>
+      }
+      width={isSplit ? 'wide' : 'form'}
+      scrollRef={scrollRef}
     >
       {children}
-    </ScreenHeader>
+    </Screen>
   );
-});
+}
 
 /** While the keyboard is open, the result drops its plot, moves next to the fields and scrolls to the top. */
 export function CalculatorLayout({
   calculation,
   hasTarget,
   elevationControl,
+  scrollRef,
   modeControl,
   optionControls,
   children,
 }: CalculatorLayoutProps): ReactElement {
-  const { isSplit, hasLargeText } = useBreakpoint();
+  const { isSplit } = useBreakpoint();
   const { height } = useWindowDimensions();
   const isCompact = useIsKeyboardVisible() || height < MIN_FULL_LAYOUT_HEIGHT;
-  const scrollRef = useRef<ScrollView>(null);
+  const isElevationInHeader = useIsElevationInHeader();
 
   function scrollToResult({ nativeEvent }: LayoutChangeEvent): void {
     scrollRef.current?.scrollTo({ y: nativeEvent.layout.y, animated: false });
   }
 
-  const isElevationInHeader = isSplit || !hasLargeText;
   const resultCard = <ResultCard calculation={calculation} hasTarget={hasTarget} />;
   return (
-    <Screen
-      header={<CalculatorHeader>{isElevationInHeader && elevationControl}</CalculatorHeader>}
-      width={isSplit ? 'wide' : 'form'}
-      scrollRef={scrollRef}
-    >
-      <Stack gap="xl" style={isSplit ? styles.columns : styles.grow}>
-        <Stack
-          gap={!isSplit && height < MIN_WIDE_GAP_HEIGHT ? 'sm' : 'md'}
-          style={isSplit ? styles.inputColumn : styles.grow}
-        >
-          {modeControl}
-          {!isSplit && !isCompact && resultCard}
-          {!isElevationInHeader && elevationControl}
-          {optionControls}
-          {/* A browser does not resize the page for its keyboard: the card grows, so that the fields do not move. */}
-          {!isSplit && isCompact && (
-            <CompactResultCard
-              calculation={calculation}
-              onLayout={scrollToResult}
-              style={styles.compactResult}
-            />
-          )}
-          {children}
-        </Stack>
-        {isSplit && (
-          <Stack flex style={!hasTarget && styles.resultColumn}>
-            {resultCard}
-          </Stack>
+    <Stack gap="xl" style={isSplit ? styles.columns : styles.grow}>
+      <Stack
+        gap={!isSplit && height < MIN_WIDE_GAP_HEIGHT ? 'sm' : 'md'}
+        style={isSplit ? styles.inputColumn : styles.grow}
+      >
+        {modeControl}
+        {!isSplit && !isCompact && resultCard}
+        {!isElevationInHeader && elevationControl}
+        {optionControls}
+        {/* A browser does not resize the page for its keyboard: the card grows, so that the fields do not move. */}
+        {!isSplit && isCompact && (
+          <CompactResultCard
+            calculation={calculation}
+            onLayout={scrollToResult}
+            style={styles.compactResult}
+          />
         )}
+        {children}
       </Stack>
-    </Screen>
+      {isSplit && (
+        <Stack flex style={!hasTarget && styles.resultColumn}>
+          {resultCard}
+        </Stack>
+      )}
+    </Stack>
   );
 }
 

@@ -1,13 +1,13 @@
 import { CHARGING_MODES, type MeteringDevice } from '@coilside/domain/refrigerant';
 import { formatElevation } from '@coilside/domain';
-import { memo, type ReactElement, type ReactNode, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { memo, type ReactElement, useRef, useState } from 'react';
+import { type ScrollView, StyleSheet } from 'react-native';
 import { Banner, Chip, type Option, Row, SegmentedControl, Stack } from '../../components';
 import { SPACE } from '../../constants/theme';
 import { RefrigerantSelect } from '../../features/refrigerants/RefrigerantSelect';
 import { UnitsControl } from '../../features/refrigerants/UnitsControl';
 import { usePreferencesStore } from '../../state/preferences';
-import { CalculatorLayout } from './CalculatorLayout';
+import { CalculatorFrame, type CalculatorFrameProps, CalculatorLayout } from './CalculatorLayout';
 import { ElevationSheet } from './elevation/ElevationSheet';
 import { useElevation } from './elevation/useElevation';
 import { MeasurementFields } from './form/MeasurementFields';
@@ -36,16 +36,14 @@ const CHARGING_HINTS = {
   subcooling: "Use the target on the unit's plate.",
 };
 
-/** The screen renders on every keystroke. The assertion restores the type parameter that `memo` drops. */
+/** `Calculator` renders on every keystroke. The assertion restores the type parameter that `memo` drops. */
 const MemoizedSegmentedControl = memo(SegmentedControl) as typeof SegmentedControl;
 
-interface CalculatorProps {
+interface CalculatorProps extends CalculatorFrameProps {
   elevationFt: number;
-  elevationControl: ReactNode;
-  elevationSheet: ReactNode;
 }
 
-function Calculator({ elevationFt, elevationControl, elevationSheet }: CalculatorProps): ReactElement {
+function Calculator({ elevationFt, ...frameProps }: CalculatorProps): ReactElement {
   const calculator = useCalculator(elevationFt);
   const { mode, direction, meteringDevice, hasTarget, entries, calculation } = calculator;
   const { setMode, setDirection, setMeteringDevice, setRefrigerant, setEntries } = calculator;
@@ -55,7 +53,7 @@ function Calculator({ elevationFt, elevationControl, elevationSheet }: Calculato
     <CalculatorLayout
       calculation={calculation}
       hasTarget={hasTarget}
-      elevationControl={elevationControl}
+      {...frameProps}
       modeControl={
         <MemoizedSegmentedControl
           label="Calculation"
@@ -106,40 +104,42 @@ function Calculator({ elevationFt, elevationControl, elevationSheet }: Calculato
       )}
       <MeasurementFields input={input} hasTarget={hasTarget} entries={entries} onChange={setEntries} />
       <SaveReadingButton calculation={calculation} />
-      {elevationSheet}
     </CalculatorLayout>
   );
 }
 
-/** Holds the elevation above `Calculator`, so that a keystroke does not run the store queries' hooks. */
+/** Holds the frame and the elevation above `Calculator`, so that a keystroke renders neither. */
 export function CalculatorScreen(): ReactElement {
   const units = usePreferencesStore((state) => state.units);
   const elevation = useElevation();
   const [isEditing, setIsEditing] = useState(false);
   const elevationText = formatElevation(elevation.elevationFt, units);
-  return (
-    <Calculator
-      elevationFt={elevation.elevationFt}
-      elevationControl={
-        <Chip
-          icon="landscape"
-          label={elevationText}
-          aria-label={`Elevation: ${elevationText}`}
-          onPress={() => setIsEditing(true)}
-          style={styles.elevation}
-        />
-      }
-      elevationSheet={
-        (isEditing || elevation.needsConfirmation) && (
-          <ElevationSheet
-            key={elevation.store?.id}
-            elevation={elevation}
-            units={units}
-            onClose={() => setIsEditing(false)}
-          />
-        )
-      }
+  const scrollRef = useRef<ScrollView>(null);
+  const elevationControl = (
+    <Chip
+      icon="landscape"
+      label={elevationText}
+      aria-label={`Elevation: ${elevationText}`}
+      onPress={() => setIsEditing(true)}
+      style={styles.elevation}
     />
+  );
+  return (
+    <CalculatorFrame elevationControl={elevationControl} scrollRef={scrollRef}>
+      <Calculator
+        elevationFt={elevation.elevationFt}
+        elevationControl={elevationControl}
+        scrollRef={scrollRef}
+      />
+      {(isEditing || elevation.needsConfirmation) && (
+        <ElevationSheet
+          key={elevation.store?.id}
+          elevation={elevation}
+          units={units}
+          onClose={() => setIsEditing(false)}
+        />
+      )}
+    </CalculatorFrame>
   );
 }
 
