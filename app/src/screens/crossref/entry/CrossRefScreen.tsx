@@ -1,6 +1,6 @@
 import { MAX_QUERY_LENGTH, normalizePartNumber } from '@coilside/domain';
 import { COMPRESSOR_BRAND_NAMES, describePartialModel } from '@coilside/domain/lookup';
-import { memo, type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useEffect, useMemo, useState } from 'react';
 import { Keyboard } from 'react-native';
 import {
   ActionBar,
@@ -20,7 +20,7 @@ import { useModelParserPreload } from '../../../features/crossref/useModelParser
 import { ScreenHeader } from '../../../features/header/ScreenHeader';
 import { PhotographPlateButton } from '../../../features/photo/PhotographPlateButton';
 import { RecentLookups } from '../../../features/recentLookups/RecentLookups';
-import type { CrossRefParams, RootScreenProps } from '../../../navigation/routes';
+import type { RootScreenProps } from '../../../navigation/routes';
 import { UnitChip } from '../facts/UnitChip';
 import { useCrossRefActions } from '../useCrossRefActions';
 import { CompletionList } from './CompletionList';
@@ -29,20 +29,16 @@ import { ModelDecoder } from './ModelDecoder';
 
 const BRAND_HINT = `${COMPRESSOR_BRAND_NAMES.slice(0, 5).join(', ')} and more, or the unit maker's part number.`;
 
-// A keystroke renders none of these again.
-const HEADER = <ScreenHeader title="Compressor Cross-Ref" />;
+// A keystroke renders neither of these again.
 const RECENT_LOOKUPS = <RecentLookups kinds={['crossref']} />;
 const COMPRESSOR_TILE = <ProductTile name="compressor" size={56} />;
-const SpecsBar = memo(function SpecsBar(unitParams: CrossRefParams): ReactElement {
-  const { searchBySpecs } = useCrossRefActions(unitParams);
-  return (
-    <ActionBar>
-      <Button variant="outline" prefix="Can't read it?" {...searchBySpecs} />
-    </ActionBar>
-  );
-});
 
-export function CrossRefScreen({ navigation, route: { params } }: RootScreenProps<'CrossRef'>): ReactElement {
+interface ModelEntryProps extends RootScreenProps<'CrossRef'> {
+  /** Receives false while the text differs from the plate of the unit in the route's params. */
+  onUnitPlateChange: (isUnitPlate: boolean) => void;
+}
+
+function ModelEntry({ navigation, route: { params }, onUnitPlateChange }: ModelEntryProps): ReactElement {
   const [text, setText] = useState(params?.model ?? '');
   const [appliedParams, setAppliedParams] = useState(params);
   const description = useMemo(() => describePartialModel(text), [text]);
@@ -53,6 +49,7 @@ export function CrossRefScreen({ navigation, route: { params } }: RootScreenProp
   const isUnitPlate = normalizePartNumber(params?.unitPlate ?? text) === normalizePartNumber(text);
   const unitParams = isUnitPlate ? pickUnitParams(params) : {};
   useModelParserPreload();
+  useEffect(() => onUnitPlateChange(isUnitPlate), [isUnitPlate, onUnitPlateChange]);
 
   // A scan, and Edit on the results, return here with new params.
   if (params !== appliedParams) {
@@ -70,7 +67,7 @@ export function CrossRefScreen({ navigation, route: { params } }: RootScreenProp
   const submitText = useStableCallback(() => openResults(typedModel));
 
   return (
-    <Screen width="form" header={HEADER} footer={!isKeyboardVisible && <SpecsBar {...unitParams} />}>
+    <>
       {!isKeyboardVisible && <PageHeading overline="Old compressor" title="What's on the plate?" />}
       <SearchField
         size="large"
@@ -114,6 +111,22 @@ export function CrossRefScreen({ navigation, route: { params } }: RootScreenProp
       {typedModel !== '' && <PhotographPlateButton {...unitParams} />}
       {RECENT_LOOKUPS}
       <LookupPreloader model={description?.expectedNext === null ? typedModel : ''} />
+    </>
+  );
+}
+
+/** `ModelEntry` holds the text, so that a keystroke does not render the screen around it. */
+export function CrossRefScreen(screenProps: RootScreenProps<'CrossRef'>): ReactElement {
+  const [isUnitPlate, setIsUnitPlate] = useState(true);
+  const { searchBySpecs } = useCrossRefActions(isUnitPlate ? pickUnitParams(screenProps.route.params) : {});
+  const footer = !useIsKeyboardVisible() && (
+    <ActionBar>
+      <Button variant="outline" prefix="Can't read it?" {...searchBySpecs} />
+    </ActionBar>
+  );
+  return (
+    <Screen width="form" header={<ScreenHeader title="Compressor Cross-Ref" />} footer={footer}>
+      <ModelEntry {...screenProps} onUnitPlateChange={setIsUnitPlate} />
     </Screen>
   );
 }
