@@ -18,6 +18,16 @@ export async function listViolations(page: Page, configureAxe = (builder: AxeBui
     .flatMap(({ id, nodes }) => nodes.map(({ html, failureSummary }) => `${id}: ${html} ${failureSummary}`));
 }
 
+/** A dialog fades in, and has too little contrast until then. Spinners never finish, so they are left out. */
+async function waitForTransitions(page: Page) {
+  await page.evaluate(() => {
+    const animations = document
+      .getAnimations()
+      .filter(({ effect }) => effect?.getTiming().iterations !== Infinity);
+    return Promise.allSettled(animations.map(({ finished }) => finished));
+  });
+}
+
 /** Runs axe on each sheet or dialog that `page` opens, before the test's next action or assertion. */
 export async function watchDialogs(page: Page) {
   // React Native's modals are siblings of #root.
@@ -29,6 +39,7 @@ export async function watchDialogs(page: Page) {
       elements.map((element) => element.toggleAttribute('data-axe-checked', true) && element.ariaLabel),
     );
     if (!title || checkedTitles.has(title)) return;
+    await waitForTransitions(page);
     // A sheet under a dialog is as inert as the screen, and loses its role until it is on top again.
     const violations = await listViolations(page, (axe) => axe.exclude('#root, [aria-modal]:not([role])'));
     // A dialog that is fading out has no meaningful contrast.

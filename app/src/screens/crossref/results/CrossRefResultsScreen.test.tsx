@@ -31,10 +31,12 @@ async function findReplacements({ params }) {
   };
 }
 
+function getText(node) {
+  return typeof node === 'string' ? node : node.children.map(getText).join('');
+}
+
 function listPartNumbers() {
-  return screen
-    .getAllByText(/^Part P\d+/)
-    .map(({ props }) => Number(/P(\d+)/.exec(String(props.children))![1]));
+  return screen.getAllByText(/^Part P\d+/).map((node) => Number(/P(\d+)/.exec(getText(node))![1]));
 }
 
 it('starts with the stocked match, and loads the next page only when rows need it', async () => {
