@@ -2,7 +2,7 @@ import type { List, Order, OrderSummary } from '@coilside/domain';
 import { expect, type Page } from '@playwright/test';
 import type { TestBackend, TestUser } from './backend';
 
-export function clickButton(page: Page, name: string) {
+export function clickButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true }).click();
 }
 

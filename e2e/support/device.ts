@@ -43,6 +43,13 @@ export function getCdpSession(page: Page) {
   return devices.get(page)!.session;
 }
 
+/** Presses the browser's Back button. Unlike `page.goBack`, it does not wait for a navigation. */
+export async function pressBrowserBack(page: Page) {
+  const session = getCdpSession(page);
+  const { currentIndex, entries } = await session.send('Page.getNavigationHistory');
+  await session.send('Page.navigateToHistoryEntry', { entryId: entries[currentIndex - 1]!.id });
+}
+
 /** Lets `page` receive `byteCount` more bytes, then nothing until the next `setOffline`. */
 export function stallDownloads(page: Page, byteCount: number) {
   devices.get(page)!.proxy.setByteLimit(byteCount);

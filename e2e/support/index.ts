@@ -1,7 +1,7 @@
 export { expect } from '@playwright/test';
 export { captureScreens } from './captureScreens';
 export { addToCart, clickButton, dropNextResponse, fetchOrders } from './cart';
-export { getCdpSession, setOffline, signIn, stallDownloads } from './device';
+export { getCdpSession, pressBrowserBack, setOffline, signIn, stallDownloads } from './device';
 export { cameraTest, chooseFile } from './fakeCamera';
 export { test } from './fixtures';
 export { submitSignIn } from './submitSignIn';

@@ -18,7 +18,7 @@ import { useHasOpened } from './useHasOpened';
 export interface ModalPanelProps {
   visible: boolean;
   title: string;
-  /** Called for the close button, the backdrop, Escape and Android back. */
+  /** Called for the close button, the backdrop, Escape and Back. */
   onClose: () => void;
   /** Pinned under `title`, such as a `SearchField`. */
   header?: ReactNode;

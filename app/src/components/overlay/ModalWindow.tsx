@@ -1,17 +1,19 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Modal, Platform } from 'react-native';
+import { useBrowserBack } from './useBrowserBack';
 
 export interface ModalWindowProps {
   visible: boolean;
   /** The accessible name. */
   label: string;
-  /** Called for Escape and Android back. */
+  /** Called for Escape, and for Back on Android and in a browser. */
   onRequestClose: () => void;
   children: ReactNode;
 }
 
 /** React Native's `Modal`, transparent and as large as the window. */
 export function ModalWindow({ label, ...modalProps }: ModalWindowProps): ReactElement {
+  useBrowserBack(modalProps.visible, modalProps.onRequestClose);
   return (
     <Modal
       {...modalProps}
