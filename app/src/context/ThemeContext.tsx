@@ -3,6 +3,9 @@ import { createContext, useContext, type PropsWithChildren, type ReactElement } 
 import { Appearance, StyleSheet } from 'react-native';
 import { THEMES, type Theme, type ThemeSurface } from '../constants/theme';
 
+// It is read once: in Chromium, a read right after the system's scheme changes suppresses the change event.
+const LAUNCH_THEME = THEMES[Appearance.getColorScheme() === 'dark' ? 'dark' : 'light'].page;
+
 export const ThemeContext = createContext<Theme>(THEMES.light.page);
 
 export function useTheme(): Theme {
@@ -28,7 +31,7 @@ export function createStyleHook<Styles extends StyleSheet.NamedStyles<Styles>>(
 ): () => Styles {
   const getStyles = memoize((theme: Theme) => StyleSheet.create<Styles>(createStyles(theme)));
   // As with a plain style sheet, a browser then adds the CSS rules on import, and not while a screen opens.
-  getStyles(THEMES[Appearance.getColorScheme() === 'dark' ? 'dark' : 'light'].page);
+  getStyles(LAUNCH_THEME);
   return function useStyles() {
     return getStyles(useTheme());
   };
