@@ -1,5 +1,5 @@
 import { FakePushChannel } from '@coilside/dev/server/FakePushChannel';
-import { beforeEach, expect, test } from 'vitest';
+import { beforeEach, expect, onTestFinished, test } from 'vitest';
 import { createOrderScenario, postTransition } from './support/orderScenario';
 import { setUpTestServer } from './support/testServer';
 
@@ -41,6 +41,20 @@ test('notifies the customer of each change by staff, with an email copy of Ready
     { ...message, title: `Order ${number} is ready`, emailCopy: true },
     { ...message, title: `Order ${number} was picked up` },
   ]);
+});
+
+test.each([
+  ['while the store is open', '2026-01-07T14:41:00-06:00', ''],
+  ['before opening', '2026-01-07T06:15:00-06:00', ', from 7 AM on Jan 7'],
+  ['after closing on a Friday', '2026-01-09T17:00:00-06:00', ', from 7 AM on Jan 12'],
+])('says when an order that is made ready %s can be picked up', async (_name, time, expectedSuffix) => {
+  server.clock.offsetMs = Date.parse(time) - Date.now() - 3 * 3_600_000;
+  onTestFinished(() => void (server.clock.offsetMs = 0));
+  const { createOrderInState, staff } = await createOrderScenario(server);
+  const order = await createOrderInState('preparing');
+  server.clock.offsetMs = Date.parse(time) - Date.now();
+  await postTransition(staff, order, 'ready').expect(200);
+  expect(drainSends().at(-1).body).toContain(`100 Main St, Garland${expectedSuffix}.\n`);
 });
 
 test("sends the customer a short line's note and a cancellation's reason", async () => {

@@ -66,9 +66,16 @@ function formatOpeningDay(calendarDate: string, dayOffset: number): string | und
   return ['at', 'tomorrow'][dayOffset] ?? WEEKDAY_NAMES[new Date(calendarDate).getUTCDay()];
 }
 
-/** Evaluates the hours and closures of `store` at `now` in the store's own time zone. */
-export function getOpeningStatus(store: StoreSchedule, now: Date): OpeningStatus {
-  const wallClock = convertToWallClock(now, store.timeZone);
+interface OpeningPeriod {
+  calendarDate: string;
+  /** The number of days from today to `calendarDate`. */
+  dayOffset: number;
+  hours: TimeRange;
+  hasStarted: boolean;
+}
+
+/** Returns the hours that `store` is open for at `wallClock`, or else the next ones. */
+function findOpeningPeriod(store: StoreSchedule, wallClock: Date): OpeningPeriod | undefined {
   const minuteOfDay = wallClock.getUTCHours() * 60 + wallClock.getUTCMinutes();
   // Each closure delays the next opening by a week at most.
   const maxDayOffset = 7 * (1 + (store.closures?.length ?? 0));
@@ -76,14 +83,29 @@ export function getOpeningStatus(store: StoreSchedule, now: Date): OpeningStatus
     const calendarDate = getDateAfter(wallClock, dayOffset);
     const hours = findHoursOnDate(store, calendarDate);
     if (!hours || (dayOffset === 0 && minuteOfDay >= parseMinuteOfDay(hours.close))) continue;
-    if (dayOffset === 0 && minuteOfDay >= parseMinuteOfDay(hours.open)) {
-      const nextDayHours = findHoursOnDate(store, getDateAfter(wallClock, 1));
-      return { isOpen: true, label: formatOpenLabel(hours, nextDayHours) };
-    }
-    const label = `Opens ${formatOpeningDay(calendarDate, dayOffset)} ${formatStoreTime(hours.open)}`;
-    return { isOpen: false, label };
+    const hasStarted = dayOffset === 0 && minuteOfDay >= parseMinuteOfDay(hours.open);
+    return { calendarDate, dayOffset, hours, hasStarted };
   }
-  return { isOpen: false, label: 'Call for hours' };
+  return undefined;
+}
+
+/** Evaluates the hours and closures of `store` at `now` in the store's own time zone. */
+export function getOpeningStatus(store: StoreSchedule, now: Date): OpeningStatus {
+  const wallClock = convertToWallClock(now, store.timeZone);
+  const period = findOpeningPeriod(store, wallClock);
+  if (!period) return { isOpen: false, label: 'Call for hours' };
+  const { calendarDate, dayOffset, hours, hasStarted } = period;
+  const label = hasStarted
+    ? formatOpenLabel(hours, findHoursOnDate(store, getDateAfter(wallClock, 1)))
+    : `Opens ${formatOpeningDay(calendarDate, dayOffset)} ${formatStoreTime(hours.open)}`;
+  return { isOpen: hasStarted, label };
+}
+
+/** Returns such as "6:30 AM on Jan 8", which stays true in a message that is read later. Undefined while open. */
+export function formatNextOpening(store: StoreSchedule, now: Date): string | undefined {
+  const period = findOpeningPeriod(store, convertToWallClock(now, store.timeZone));
+  if (!period || period.hasStarted) return undefined;
+  return `${formatStoreTime(period.hours.open)} on ${formatMonthAndDay(period.calendarDate)}`;
 }
 
 /** A store without hours on file is neither open nor closed, except during an all-day closure. */

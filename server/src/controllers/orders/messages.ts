@@ -2,6 +2,7 @@ import {
   describeMissingUnits,
   formatCalendarDate,
   formatItemCount,
+  formatNextOpening,
   formatStorePhones,
   getCalendarDate,
   getMissingQty,
@@ -50,11 +51,13 @@ function describeHandOver({ lines, fulfillment }: Order, missingLabel: string): 
 function composeReadyContent(order: Order): MessageContent {
   const { store, number } = order;
   const handOver = describeHandOver(order, 'Still on order');
+  const nextOpening = formatNextOpening(store, new Date(order.updatedAt));
+  const location = `${store.name}, ${store.street}, ${store.city}`;
   return order.fulfillment.pickedQty === 0
     ? { title: `Order ${number} has nothing to pick up yet`, body: handOver, emailCopy: true }
     : {
         title: `Order ${number} is ready`,
-        body: `Pick it up at ${store.name}, ${store.street}, ${store.city}.\n${handOver}`,
+        body: `Pick it up at ${location}${nextOpening ? `, from ${nextOpening}` : ''}.\n${handOver}`,
         emailCopy: true,
       };
 }
