@@ -52,6 +52,32 @@ test('signs in after a wrong code and a resend', async ({ page, backend, technic
   await captureScreens(page, 'more-signed-in');
 });
 
+test('a reload returns to the code until it is used, expires or the email is changed', async ({
+  page,
+  backend,
+  technician,
+}) => {
+  const expectStepAfterReload = async (heading: string) => {
+    await page.goto('/sign-in');
+    await expect(getHeading(page, heading)).toBeVisible();
+  };
+  await page.goto('/sign-in');
+  await requestCode(page, 'mistyped@example.com');
+  await getButton(page, 'Change email').click();
+  await expectStepAfterReload("What's your email?");
+
+  await requestCode(page, technician.email);
+  await page.clock.fastForward('10:00');
+  await expectStepAfterReload("What's your email?");
+
+  await requestCode(page, technician.email);
+  await page.clock.fastForward('08:00');
+  await expectStepAfterReload('Check your email');
+  await enterLatestCode(page, backend, technician.email);
+  await expect(page.getByText(/^Signed in to/)).toBeVisible();
+  expect(await page.evaluate(() => localStorage.getItem('coilside.codeRequest'))).not.toContain('@');
+});
+
 test('an account request updates by itself when staff decline, then approve', async ({
   page,
   backend,

@@ -129,7 +129,7 @@ describe('the newest fixture', () => {
 
 it.each([
   ['1.0.0', 11],
-  ['1.1.0', 15],
+  ['1.1.0', 16],
 ])('opens the stores of release %s without loss', async (version, expectedStoreCount) => {
   setCurrentTime(LAUNCH_TIME_MS);
   await launchWithStorage(FIXTURES[version]);

@@ -3,6 +3,7 @@ import { noop, pick } from 'es-toolkit';
 import { ApiError } from '../api/ApiError';
 import { type ApiClient, noContentSchema } from '../api/client';
 import type { TokenStorage } from '../services/Services';
+import { clearCodeRequest } from '../state/codeRequest';
 import { deletePerUserData } from '../state/createPerUserStore';
 import { clearAccountData, clearDeviceData, clearUserData, reportWriteFailure } from '../state/deviceData';
 import { subscribeToExternalWrites } from '../state/externalWrites';
@@ -133,6 +134,7 @@ export function createSessionManager(
         .setToken(SESSION_TOKEN_KEY, session.token)
         .catch(() => reportWriteFailure('your sign-in'));
       token = session.token;
+      clearCodeRequest();
       // After an expiry, the unsynced changes are this user's own.
       if (!isSameUser(useSessionStore.getState().owner, session.user)) limitGuestPreferences(session);
       applyUser(session.user);

@@ -2,6 +2,7 @@
 // the stores of screens that have not been loaded.
 import './calculator';
 import './cart';
+import './codeRequest';
 import './elevation';
 import './lookupDrafts';
 import './nameplatePhoto';

@@ -66,6 +66,7 @@ export const updateUserSchema = z
   .partial();
 export type UpdateUserRequest = z.infer<typeof updateUserSchema>;
 
+export const SHORT_CODE_LIFETIME_MINUTES = 10;
 export const LONG_CODE_DIGIT_COUNT = 16;
 /** An email receives at most one long code in this time, and the code stays valid for at least as long. */
 export const LONG_CODE_INTERVAL_MINUTES = 5;
@@ -75,6 +76,11 @@ export const requestCodeSchema = z.object({
   isLong: z.boolean().optional().describe("Emails a 16-digit code, to which the email's limits do not apply"),
 });
 export type RequestCodeRequest = z.infer<typeof requestCodeSchema>;
+
+/** Returns the time after its email for which a code is sure to work. */
+export function getCodeLifetimeMinutes({ isLong }: Pick<RequestCodeRequest, 'isLong'>): number {
+  return isLong ? LONG_CODE_INTERVAL_MINUTES : SHORT_CODE_LIFETIME_MINUTES;
+}
 
 export const verifyCodeSchema = z.object({
   email: emailSchema,

@@ -2,6 +2,7 @@ import { createHmac, randomInt, timingSafeEqual } from 'node:crypto';
 import {
   LONG_CODE_DIGIT_COUNT,
   LONG_CODE_INTERVAL_MINUTES,
+  SHORT_CODE_LIFETIME_MINUTES,
   type RequestCodeRequest,
   type Session,
   type VerifyCodeRequest,
@@ -25,7 +26,6 @@ import { sendEmail } from './email';
 import { createSession, hashToken, loadViewer } from './sessions';
 
 const SHORT_CODE_DIGIT_COUNT = 6;
-const CODE_LIFETIME_MINUTES = 10;
 /**
  * A short code works from any address, since a phone may change networks before the code is typed. Its last two
  * attempts are kept for the address that requested it, so that a stranger's guesses cannot void it.
@@ -85,11 +85,11 @@ async function sendShortCode(context: ServerContext, client: SignInClient): Prom
     code_requests_per_email: email,
   });
   const code = generateCode(SHORT_CODE_DIGIT_COUNT);
-  await emailCode(context, { email, codeText: code, lifetimeMinutes: CODE_LIFETIME_MINUTES }, refund);
+  await emailCode(context, { email, codeText: code, lifetimeMinutes: SHORT_CODE_LIFETIME_MINUTES }, refund);
   await upsertSignInCode(database, {
     ...client,
     codeHash: hashCode(settings.AUTH_SECRET, email, code),
-    expiresAt: addMinutes(clock.getTime(), CODE_LIFETIME_MINUTES),
+    expiresAt: addMinutes(clock.getTime(), SHORT_CODE_LIFETIME_MINUTES),
   });
 }
 

@@ -1,4 +1,5 @@
 import {
+  getCodeLifetimeMinutes,
   LONG_CODE_DIGIT_COUNT,
   LONG_CODE_INTERVAL_MINUTES,
   type RequestCodeRequest,
@@ -67,7 +68,7 @@ export function CodeStep({ email, isLong, onCodeSent, onChangeEmail }: CodeStepP
           <AppText weight="bold" color="textHeading">
             {addEmailBreaks(email)}
           </AppText>
-          . It works for {isLong ? LONG_CODE_INTERVAL_MINUTES : 10} minutes.
+          . It works for {getCodeLifetimeMinutes({ isLong })} minutes.
         </>
       }
       actions={

@@ -1,16 +1,31 @@
 import type { RequestCodeRequest } from '@coilside/domain';
 import { type ReactElement, useState } from 'react';
+import { clearCodeRequest, getPendingCodeRequest, saveCodeRequest } from '../../state/codeRequest';
 import { useSessionStore } from '../../state/session';
 import { CodeStep } from './CodeStep';
 import { EmailStep } from './EmailStep';
 
+type Progress = RequestCodeRequest & { step: 'email' | 'code' };
+
+function getInitialProgress(): Progress {
+  const pendingRequest = getPendingCodeRequest();
+  if (pendingRequest) return { step: 'code', ...pendingRequest };
+  return { step: 'email', email: useSessionStore.getState().owner?.email ?? '' };
+}
+
 export function CredentialSteps({ onClose }: { onClose: () => void }): ReactElement {
-  const previousEmail = useSessionStore((state) => state.owner?.email);
-  const [{ step, email, isLong }, setProgress] = useState<{ step: 'email' | 'code' } & RequestCodeRequest>({
-    step: 'email',
-    email: previousEmail ?? '',
-  });
-  const showCodeStep = (request: RequestCodeRequest): void => setProgress({ step: 'code', ...request });
+  const [{ step, email, isLong }, setProgress] = useState(getInitialProgress);
+
+  function showCodeStep(request: RequestCodeRequest): void {
+    saveCodeRequest(request);
+    setProgress({ step: 'code', ...request });
+  }
+
+  function showEmailStep(): void {
+    clearCodeRequest();
+    setProgress({ step: 'email', email });
+  }
+
   if (step === 'code') {
     return (
       <CodeStep
@@ -18,7 +33,7 @@ export function CredentialSteps({ onClose }: { onClose: () => void }): ReactElem
         email={email}
         isLong={isLong}
         onCodeSent={showCodeStep}
-        onChangeEmail={() => setProgress({ step: 'email', email })}
+        onChangeEmail={showEmailStep}
       />
     );
   }
