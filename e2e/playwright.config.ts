@@ -8,8 +8,8 @@ export default defineConfig({
   outputDir: '.output/results',
   globalSetup: './support/globalSetup.ts',
   fullyParallel: true,
-  // Each worker's server opens up to 25 connections, and PostgreSQL allows 100 by default.
-  workers: Math.min(availableParallelism(), 3),
+  // Four workers' servers hold about 65 connections at their peak, and PostgreSQL allows 100 by default.
+  workers: Math.min(availableParallelism(), 4),
   forbidOnly: Boolean(process.env.CI),
   // The report lists a test that passes only on its second run as flaky.
   retries: process.env.CI ? 1 : 0,

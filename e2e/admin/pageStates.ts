@@ -1,7 +1,7 @@
-import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 import { mapValues } from 'es-toolkit';
 import { captureScreens, expect } from '../support';
+import { listViolations } from '../support/accessibility';
 import type { TestBackend, TestUser } from '../support/backend';
 
 export interface PageCase {
@@ -19,18 +19,7 @@ export interface PageCase {
 }
 
 const API_PATTERN = /\/api\/(?!files\/)/;
-
-async function listViolations(page: Page) {
-  // Injecting axe takes longer than an analysis, so a page that has it gets an empty statement instead.
-  const axeSource = (await page.evaluate(() => 'axe' in window)) ? ';' : undefined;
-  const builder = new AxeBuilder({ page, axeSource })
-    .setLegacyMode()
-    .options({ resultTypes: ['violations'] });
-  const { violations } = await builder.analyze();
-  return violations.flatMap(({ id, nodes }) =>
-    nodes.map((node) => `${id}: ${node.html} ${node.failureSummary}`),
-  );
-}
+const ALL_IMPACTS = ['minor', 'moderate', 'serious', 'critical'];
 
 /** Expects no axe violation of any impact and no sideways scrolling: light at 1280 px, and dark at 768 px. */
 export async function expectAccessible(page: Page, name: string) {
@@ -41,7 +30,7 @@ export async function expectAccessible(page: Page, name: string) {
     await page.setViewportSize({ width, height: 800 });
     await captureScreens(page, `admin-${name}-${width}`);
     await page.emulateMedia({ colorScheme });
-    expect.soft(await listViolations(page), `${name} at ${width} px`).toEqual([]);
+    expect.soft(await listViolations(page, undefined, ALL_IMPACTS), `${name} at ${width} px`).toEqual([]);
     const scrollWidth = await page.evaluate(() => document.documentElement.scrollWidth);
     expect.soft(scrollWidth, `${name}: page width`).toBeLessThanOrEqual(width);
   }

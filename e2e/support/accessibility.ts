@@ -4,8 +4,12 @@ import { expect, type Page } from '@playwright/test';
 /** The titles of the dialogs that this worker has checked. */
 const checkedTitles = new Set<string>();
 
-/** Lists axe's serious and critical violations. `configureAxe` narrows the rules or the elements. */
-export async function listViolations(page: Page, configureAxe = (builder: AxeBuilder) => builder) {
+/** Lists axe's violations that have one of `impacts`. `configureAxe` narrows the rules or the elements. */
+export async function listViolations(
+  page: Page,
+  configureAxe = (builder: AxeBuilder) => builder,
+  impacts = ['serious', 'critical'],
+) {
   // Evaluating axe's source takes longer than an analysis, so a page that has it gets an empty script.
   const axeSource = (await page.evaluate(() => 'axe' in window)) ? ';' : undefined;
   // The app has no iframes, and legacy mode saves opening a second page for each analysis.
@@ -14,7 +18,7 @@ export async function listViolations(page: Page, configureAxe = (builder: AxeBui
     .options({ resultTypes: ['violations'] });
   const { violations } = await configureAxe(builder).analyze();
   return violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .filter(({ impact }) => impacts.includes(impact!))
     .flatMap(({ id, nodes }) => nodes.map(({ html, failureSummary }) => `${id}: ${html} ${failureSummary}`));
 }
 

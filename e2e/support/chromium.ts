@@ -21,6 +21,8 @@ function findChromium() {
 const DISABLED_FEATURES = [
   // Chromium renders its own address bar as web pages, which costs over a second of CPU per browser context.
   'InitialWebUI,PreloadTopChromeWebUI,WebUIOmniboxAimPopup,WebUIOmniboxPopup',
+  // A test has one origin, so the process that Chromium starts in advance for another is never used.
+  'SpareRendererForSitePerProcess',
   // The flag replaces Playwright's, so these repeat its defaults: first the features that use the network.
   'AimEnabled,LensOverlay,MediaRouter,NetworkTimeServiceQuerying,OptimizationHints,PreconnectToSearch',
   'HttpsFirstBalancedModeAutoEnable,HttpsUpgrades,PaintHolding,ThirdPartyStoragePartitioning',
