@@ -1,4 +1,4 @@
-import { expect, getCdpSession, setOffline, stallDownloads, test } from './support';
+import { expect, getCdpSession, getOrigin, setOffline, stallDownloads, test } from './support';
 import {
   countStoredFiles,
   createPdf,
@@ -70,8 +70,8 @@ test('a cancelled or interrupted download leaves no entry and no file', async ({
   expect(await countStoredFiles(page)).toBe(1);
 });
 
-test('a full device is reported', async ({ page, baseURL }) => {
-  await getCdpSession(page).send('Storage.overrideQuotaForOrigin', { origin: baseURL!, quotaSize: 1 });
+test('a full device is reported', async ({ page }) => {
+  await getCdpSession(page).send('Storage.overrideQuotaForOrigin', { origin: getOrigin(page), quotaSize: 1 });
   await page.goto('/documents?q=NAC14030A');
   await page.getByRole('button', { name: `Save ${WIRING_TITLE} offline` }).click();
   await expect(page.getByText('Not saved. This device is full.')).toBeVisible();

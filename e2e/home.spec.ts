@@ -1,4 +1,4 @@
-import { expect, test } from './support';
+import { expect, getOrigin, test } from './support';
 
 // The browser has no torch, which hides the ninth tile. It shares the last row.
 const TOOL_NAMES = [
@@ -31,9 +31,9 @@ test('leads staff to the queue', async ({ staffPage: page }) => {
   await expect(page.getByRole('heading', { name: 'Staff queue' })).toBeVisible();
 });
 
-test("the browser's Back leads from a link that opened the window to Home", async ({ page, baseURL }) => {
+test("the browser's Back leads from a link that opened the window to Home", async ({ page }) => {
   // `page.goto` would leave about:blank in the history.
-  await page.evaluate((url) => location.replace(url), `${baseURL}/warranty`);
+  await page.evaluate((url) => location.replace(url), `${getOrigin(page)}/warranty`);
   await expect(page.getByRole('button', { name: 'Check warranty' })).toBeVisible();
   await page.goBack();
   await expect(page.getByRole('button', { name: 'Pick a store' })).toBeVisible();

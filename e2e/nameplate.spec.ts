@@ -3,7 +3,6 @@ import { describeCompressorPlate, renderNameplate } from '@coilside/dev/sampleDa
 import { TEST_LOGINS } from '@coilside/dev/sampleData/testLogins';
 import type { Locator, Page } from '@playwright/test';
 import {
-  cameraTest as test,
   captureScreens,
   chooseFile,
   clickButton,
@@ -13,6 +12,7 @@ import {
   fetchOrders,
   setOffline,
   submitSignIn,
+  test,
 } from './support';
 
 /** The first read also starts the OCR worker, at a low priority. */

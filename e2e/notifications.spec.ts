@@ -1,19 +1,5 @@
-import type { Page, Request } from '@playwright/test';
-import { expect, test } from './support';
-
-async function openBrowserTab(page: Page) {
-  const tab = await page.context().newPage();
-  const session = await page.context().newCDPSession(tab);
-  await session.send('Network.enable');
-  // navigator.onLine is false on a machine whose only interface is loopback.
-  await session.send('Network.emulateNetworkConditions', {
-    offline: false,
-    latency: 1,
-    downloadThroughput: -1,
-    uploadThroughput: -1,
-  });
-  return tab;
-}
+import type { Request } from '@playwright/test';
+import { expect, openTab, test } from './support';
 
 test('tabs share one long poll, and another takes over when its holder leaves', async ({
   technicianPage,
@@ -28,7 +14,7 @@ test('tabs share one long poll, and another takes over when its holder leaves', 
     .on('request', (request) => /after=\d+&waitSeconds=25/.test(request.url()) && longPolls.add(request))
     .on('requestfinished', (request) => longPolls.delete(request))
     .on('requestfailed', (request) => longPolls.delete(request));
-  const tabs = [technicianPage, await openBrowserTab(technicianPage), await openBrowserTab(technicianPage)];
+  const tabs = [technicianPage, await openTab(technicianPage), await openTab(technicianPage)];
   const listPollingTabIndexes = () =>
     [...longPolls].map((request) => tabs.indexOf(request.frame().page())).filter((index) => index >= 0);
   for (const [index, tab] of tabs.entries()) {

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { captureScreens, expect, setOffline, cameraTest as test } from './support';
+import { captureScreens, expect, setOffline, test } from './support';
 
 const CAPACITOR_UPC = '480710121149';
 

@@ -1,6 +1,5 @@
 import type { Page } from '@playwright/test';
-import { addToCart, captureScreens, expect, submitSignIn, test } from './support';
-import { emulateNetwork } from './support/device';
+import { addToCart, captureScreens, expect, openTab, submitSignIn, test } from './support';
 
 const PRICE_PATTERN = /\$\d/;
 
@@ -9,10 +8,7 @@ const getPoField = (page: Page) => page.getByRole('textbox', { name: 'PO or job 
 const readStorage = (page: Page) => page.evaluate(() => JSON.stringify(localStorage));
 
 async function openSecondTab(page: Page, path: string) {
-  const tab = await page.context().newPage();
-  const session = await page.context().newCDPSession(tab);
-  await session.send('Network.enable');
-  await emulateNetwork(session, false);
+  const tab = await openTab(page);
   await tab.goto(path);
   await expect(tab.getByRole('main')).toBeVisible();
   return tab;

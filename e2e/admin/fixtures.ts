@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { clickButton, test as appTest } from '../support';
+import { clickButton, setLocalStorage, test as appTest } from '../support';
 import type { TestBackend, TestUser } from '../support/backend';
 
 interface Fixtures {
@@ -17,10 +17,9 @@ export const test = appTest.extend<Fixtures>({
     await backend.database.insertInto('managers').values({ email: user.email }).execute();
     await use({ ...user, ...(await user.api.patch('/me', { name: 'Erin Walsh' })) });
   },
-  async managerPage({ page, baseURL, manager: { token, email, name } }, use) {
+  async managerPage({ page, manager: { token, email, name } }, use) {
     const value = JSON.stringify({ state: { token, manager: { email, name } }, version: 0 });
-    const localStorage = [{ name: 'coilside-admin.session', value }];
-    await page.context().setStorageState({ cookies: [], origins: [{ origin: baseURL!, localStorage }] });
+    await setLocalStorage(page, { 'coilside-admin.session': value });
     await use(page);
   },
 });

@@ -1,7 +1,7 @@
 import { join } from 'node:path';
 import type { Page } from '@playwright/test';
 import { openScreen, prepareSampleState } from '../screens';
-import { cameraTest as test, signIn } from '../support';
+import { test, signIn } from '../support';
 
 const OUTPUT_DIRECTORY = join(import.meta.dirname, '../../docs/images');
 const PHONE_VIEWPORT = { width: 390, height: 844 };

@@ -1,24 +1,31 @@
 import type { CDPSession, Page } from '@playwright/test';
 import { watchDialogs } from './accessibility';
 import type { ProblemMonitor } from './problemMonitor';
-import { spaceClicks } from './taps';
-import type { TcpProxy } from './tcpProxy';
+import type { Profile } from './profilePool';
 
 const TOKEN_STORAGE_KEY = 'coilside.token';
 
-const devices = new WeakMap<Page, { session: CDPSession; proxy: TcpProxy; monitor: ProblemMonitor }>();
+const devices = new WeakMap<Page, Profile & { session: CDPSession; monitor: ProblemMonitor }>();
 
-export async function setUpDevice(page: Page, proxy: TcpProxy, monitor: ProblemMonitor, time: Date) {
-  const context = page.context();
-  await monitor.watchContext(context, proxy.origin);
-  await context.clock.install({ time });
-  await spaceClicks(context);
+export async function openDevicePage(profile: Profile, monitor: ProblemMonitor) {
+  const page = await profile.context.newPage();
   await watchDialogs(page);
-  const session = await context.newCDPSession(page);
+  const session = await profile.context.newCDPSession(page);
   await session.send('Network.enable');
-  devices.set(page, { session, proxy, monitor });
+  devices.set(page, { ...profile, session, monitor });
   // navigator.onLine is false on a machine whose only interface is loopback.
   await setOffline(page, false);
+  return page;
+}
+
+/** Opens another tab in the browser of `page`. */
+export function openTab(page: Page) {
+  const device = devices.get(page)!;
+  return openDevicePage(device, device.monitor);
+}
+
+export function getOrigin(page: Page) {
+  return devices.get(page)!.proxy.origin;
 }
 
 /** Switches airplane mode for `page` and its service worker. Use it in place of `context.setOffline`. */
@@ -55,9 +62,14 @@ export function stallDownloads(page: Page, byteCount: number) {
   devices.get(page)!.proxy.setByteLimit(byteCount);
 }
 
-/** Replaces the browser's storage with the token of `user`. Call it before `page.goto`. */
-export async function signIn(page: Page, user: { token: string }) {
-  const { origin } = devices.get(page)!.proxy;
-  const localStorage = [{ name: TOKEN_STORAGE_KEY, value: user.token }];
-  await page.context().setStorageState({ cookies: [], origins: [{ origin, localStorage }] });
+/** Replaces the content of localStorage with `items`. Call it before `page.goto`. */
+export async function setLocalStorage(page: Page, items: Record<string, string>) {
+  await devices.get(page)!.storagePage.evaluate((pageItems) => {
+    localStorage.clear();
+    Object.assign(localStorage, pageItems);
+  }, items);
+}
+
+export function signIn(page: Page, user: { token: string }) {
+  return setLocalStorage(page, { [TOKEN_STORAGE_KEY]: user.token });
 }

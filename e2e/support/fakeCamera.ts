@@ -2,12 +2,11 @@ import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { type Nameplate, renderNameplate } from '@coilside/dev/sampleData/renderNameplate';
-import type { Page } from '@playwright/test';
+import { type Page, test } from '@playwright/test';
 import bwip from 'bwip-js/node';
 import { PNG } from 'pngjs';
 import sharp from 'sharp';
 import { buildLaunchOptions } from './chromium';
-import { test } from './fixtures';
 
 /** The size that the app asks for. Chromium would crop a taller frame. */
 const FULL_HD_SIZE = { width: 1920, height: 1080 };
@@ -78,6 +77,8 @@ export const cameraTest = test.extend<
     ({ videoPath }, use) =>
       use(
         buildLaunchOptions([
+          // A test's pages then share the renderer process that its profile keeps alive.
+          '--process-per-site',
           '--use-fake-device-for-media-stream',
           `--use-file-for-fake-video-capture=${videoPath}`,
         ]),

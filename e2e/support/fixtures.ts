@@ -1,8 +1,12 @@
-import { type BrowserContextOptions, expect, type Page, test as baseTest } from '@playwright/test';
+import { type BrowserContextOptions, expect, type Page } from '@playwright/test';
 import { startTestBackend, type TestBackend, type TestUser } from './backend';
-import { setUpDevice, signIn } from './device';
+import { openDevicePage, signIn } from './device';
+import { cameraTest } from './fakeCamera';
 import { createProblemMonitor, type ProblemMonitor } from './problemMonitor';
-import { startTcpProxy, type TcpProxy } from './tcpProxy';
+import { createProfilePool, type ProfileOptions, type ProfilePool } from './profilePool';
+
+/** The options that `test.use` and `openPage` can set. The others are the same for every test. */
+type DeviceOptions = ProfileOptions & Pick<BrowserContextOptions, 'geolocation' | 'permissions' | 'viewport'>;
 
 interface Fixtures {
   /** This test's own server and database. */
@@ -17,50 +21,61 @@ interface Fixtures {
   staff: TestUser;
   /** A second browser, signed in as `staff`. */
   staffPage: Page;
-  /** Opens a signed-out page in a new browser context. */
-  openPage: (options?: BrowserContextOptions) => Promise<Page>;
+  /** Opens a page in another browser, with empty storage. */
+  openPage: (options?: DeviceOptions) => Promise<Page>;
   /** Declares that a console error or request that matches `pattern` is expected in this test. */
   allowProblem: (pattern: RegExp) => void;
   problemMonitor: ProblemMonitor;
-  tcpProxy: TcpProxy;
 }
 
 /* eslint-disable no-empty-pattern -- Playwright reads a fixture's dependencies from its destructuring pattern. */
-export const test = baseTest.extend<Fixtures>({
+export const test = cameraTest.extend<Fixtures, { profilePool: ProfilePool }>({
+  profilePool: [
+    async ({ browser }, use, { project }) => {
+      const { viewport, serviceWorkers } = project.use;
+      // Without a value here, a context would keep the one of the test that created it.
+      const defaultOptions = { viewport, serviceWorkers, hasTouch: false, permissions: [] };
+      const pool = createProfilePool(browser, defaultOptions);
+      await use(pool);
+      await pool.close();
+    },
+    { scope: 'worker' },
+  ],
   hasSampleData: [true, { option: true }],
   async backend({ hasSampleData }, use) {
     const backend = await startTestBackend({ hasSampleData });
     await use(backend);
     await backend.stop();
   },
-  async tcpProxy({ backend }, use) {
-    const proxy = await startTcpProxy(backend.port);
-    await use(proxy);
-    await proxy.stop();
-  },
-  baseURL: ({ tcpProxy }, use) => use(tcpProxy.origin),
   async problemMonitor({}, use) {
     const monitor = createProblemMonitor();
     await use(monitor);
     expect(monitor.listProblems(), 'Unexpected problems in the browser').toEqual([]);
   },
   allowProblem: ({ problemMonitor }, use) => use(problemMonitor.allowProblem),
-  async page({ page, backend, tcpProxy, problemMonitor }, use) {
-    await setUpDevice(page, tcpProxy, problemMonitor, backend.clock.getTime());
-    await use(page);
-  },
-  async openPage({ browser, backend, problemMonitor }, use) {
-    const cleanups: (() => Promise<void>)[] = [];
-    await use(async (options) => {
-      const proxy = await startTcpProxy(backend.port);
-      const context = await browser.newContext({ ...options, baseURL: proxy.origin });
-      cleanups.push(() => context.close(), proxy.stop);
-      const page = await context.newPage();
-      await setUpDevice(page, proxy, problemMonitor, backend.clock.getTime());
+  async openPage(
+    { profilePool, backend, problemMonitor, geolocation, hasTouch, permissions, serviceWorkers, viewport },
+    use,
+  ) {
+    const cleanups: (() => unknown)[] = [];
+    const testOptions = { geolocation, hasTouch, permissions, serviceWorkers, viewport };
+    await use(async (overrides) => {
+      const { geolocation, permissions, viewport, ...profileOptions } = { ...testOptions, ...overrides };
+      const { profile, releaseProfile } = await profilePool.acquireProfile(profileOptions);
+      const { context, proxy } = profile;
+      cleanups.push(problemMonitor.watchContext(context, proxy.origin), releaseProfile);
+      proxy.setTargetPort(backend.port);
+      await context.clock.install({ time: backend.clock.getTime() });
+      await context.setGeolocation(geolocation ?? null);
+      if (permissions) await context.grantPermissions(permissions);
+      const page = await openDevicePage(profile, problemMonitor);
+      await page.setViewportSize(viewport!);
       return page;
     });
     for (const cleanUp of cleanups) await cleanUp();
   },
+  page: async ({ openPage }, use) => use(await openPage()),
+  context: ({ page }, use) => use(page.context()),
   technician: async ({ backend }, use) => use(await backend.createTechnician()),
   async technicianPage({ page, technician }, use) {
     await signIn(page, technician);

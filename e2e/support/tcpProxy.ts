@@ -8,9 +8,10 @@ export type TcpProxy = Awaited<ReturnType<typeof startTcpProxy>>;
  * Connects one browser context to the server. Chromium's offline emulation of a page reaches neither its
  * service worker nor its open requests, so going offline also drops the connections here.
  */
-export async function startTcpProxy(targetPort: number) {
+export async function startTcpProxy() {
   const sockets = new Set<Socket>();
-  let isOffline = false;
+  let targetPort: number;
+  let isOffline = true;
   let byteLimit = Infinity;
   const server = createServer({ noDelay: true }, (socket) => {
     if (isOffline) return void socket.destroy();
@@ -36,6 +37,7 @@ export async function startTcpProxy(targetPort: number) {
 
   return {
     origin: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
+    setTargetPort: (port: number) => void (targetPort = port),
     setOffline,
     setByteLimit: (byteCount: number) => void (byteLimit = byteCount),
     async stop() {

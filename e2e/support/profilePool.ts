@@ -1,0 +1,70 @@
+import type { Browser, BrowserContext, BrowserContextOptions, Page } from '@playwright/test';
+import { logCspViolations } from './problemMonitor';
+import { spaceClicks } from './taps';
+import { startTcpProxy, type TcpProxy } from './tcpProxy';
+
+/** A browser context with its own origin, which `proxy` connects to one test's server at a time. */
+export interface Profile {
+  context: BrowserContext;
+  proxy: TcpProxy;
+  /** An empty page of the origin. It gives access to the origin's storage, and keeps its renderer process alive. */
+  storagePage: Page;
+}
+
+export type ProfilePool = ReturnType<typeof createProfilePool>;
+export type ProfileOptions = Pick<BrowserContextOptions, 'hasTouch' | 'serviceWorkers'>;
+
+async function createProfile(browser: Browser, options: BrowserContextOptions): Promise<Profile> {
+  const proxy = await startTcpProxy();
+  const context = await browser.newContext({ ...options, baseURL: proxy.origin });
+  const storagePage = await context.newPage();
+  await storagePage.route('**', (route) => route.fulfill({ contentType: 'text/html', body: '' }));
+  await storagePage.goto('/');
+  await logCspViolations(context);
+  await spaceClicks(context);
+  return { context, proxy, storagePage };
+}
+
+async function resetProfile({ context, proxy, storagePage }: Profile) {
+  for (const page of context.pages()) if (page !== storagePage) await page.close();
+  proxy.setOffline(true);
+  const session = await context.newCDPSession(storagePage);
+  await Promise.all([
+    storagePage.evaluate(() => localStorage.clear()),
+    session.send('Storage.clearDataForOrigin', { origin: proxy.origin, storageTypes: 'all' }),
+    session.send('Network.clearBrowserCache'),
+    context.unrouteAll({ behavior: 'ignoreErrors' }),
+    context.clearPermissions(),
+    context.setGeolocation(null),
+  ]);
+  await session.detach();
+}
+
+async function closeProfile({ context, proxy }: Profile) {
+  await context.close();
+  await proxy.stop();
+}
+
+/**
+ * Lends emptied profiles to a worker's tests. A new context starts a renderer process that has to compile the app,
+ * which doubles the CPU time of a page load.
+ */
+export function createProfilePool(browser: Browser, defaultOptions: BrowserContextOptions) {
+  const idleProfiles: Profile[] = [];
+  return {
+    /** A context's `options` cannot change, so other values than the defaults get a profile that is not reused. */
+    async acquireProfile(options: ProfileOptions) {
+      const isReusable = Object.entries(options).every(([name, value]) => value === defaultOptions[name]);
+      const profile =
+        (isReusable && idleProfiles.pop()) ||
+        (await createProfile(browser, { ...defaultOptions, ...options }));
+      async function releaseProfile() {
+        if (!isReusable) return closeProfile(profile);
+        await resetProfile(profile);
+        idleProfiles.push(profile);
+      }
+      return { profile, releaseProfile };
+    },
+    close: () => Promise.all(idleProfiles.map(closeProfile)),
+  };
+}
