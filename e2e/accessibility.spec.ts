@@ -11,7 +11,7 @@ const CONTROL_SELECTOR = ['button', 'link', 'radio', 'checkbox', 'switch', 'tab'
   .concat('button', 'a[href]', 'input', 'textarea')
   .join();
 
-const listContrastViolations = (page: Page) => listViolations(page, (axe) => axe.withRules('color-contrast'));
+const listContrastViolations = (page: Page) => listViolations(page, { rules: ['color-contrast'] });
 
 function listSmallControls(page: Page) {
   return page

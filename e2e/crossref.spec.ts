@@ -1,5 +1,4 @@
 import { TEST_LOGINS } from '@coilside/dev/sampleData/testLogins';
-import AxeBuilder from '@axe-core/playwright';
 import type { Locator, Page, Route } from '@playwright/test';
 import {
   captureScreens,
@@ -11,6 +10,7 @@ import {
   submitSignIn,
   test,
 } from './support';
+import { expectWcagConformance } from './support/accessibility';
 
 const MAX_TAP_COUNT = 8;
 
@@ -20,11 +20,6 @@ const getHeading = (page: Page, name: string) => page.getByRole('heading', { nam
 const getModelField = (page: Page) => page.getByRole('textbox', { name: 'Compressor model' });
 const getNoteField = (page: Page) => page.getByRole('textbox', { name: 'Note (optional)' });
 const getCards = (page: Page) => page.getByRole('list', { name: 'Replacements' }).getByRole('listitem');
-
-async function expectAccessible(page: Page) {
-  const { violations } = await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze();
-  expect(violations).toEqual([]);
-}
 
 const measureRowTops = (page: Page) =>
   getCards(page).evaluateAll((rows) => rows.map((row) => row.getBoundingClientRect().top));
@@ -412,7 +407,7 @@ test.describe('wide window', () => {
   test('shows the comparison beside the list, and shares it', async ({ technicianPage: page }) => {
     await page.goto('/cross-ref/results?model=ZP31K5E-PFV-830');
     await expect(page.getByRole('table')).toContainText('APG031KAA');
-    await expectAccessible(page);
+    await expectWcagConformance(page);
     await getButton(page, 'Sort replacements').click();
     await getRadio(page, /^Best fit/).click();
     await expect(getCards(page).first()).toContainText(/Same model.*Out of stock/);

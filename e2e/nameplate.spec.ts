@@ -1,4 +1,3 @@
-import AxeBuilder from '@axe-core/playwright';
 import { describeCompressorPlate, renderNameplate } from '@coilside/dev/sampleData/renderNameplate';
 import { TEST_LOGINS } from '@coilside/dev/sampleData/testLogins';
 import type { Locator, Page } from '@playwright/test';
@@ -14,6 +13,7 @@ import {
   submitSignIn,
   test,
 } from './support';
+import { expectWcagConformance } from './support/accessibility';
 
 /** The first read also starts the OCR worker, at a low priority. */
 const READ_TIMEOUT = { timeout: 60_000 };
@@ -70,7 +70,7 @@ test('orders a kit from a photo in 8 taps', async ({ technician, technicianPage:
     await tapControls('Take photo');
     await expect(page.getByRole('img', { name: 'Model ZP31K5E-PFV-830' })).toBeVisible(READ_TIMEOUT);
     await captureScreens(page, 'photo-review');
-    expect((await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze()).violations).toEqual([]);
+    await expectWcagConformance(page);
     const fanRadio = page.getByRole('radio', { name: '5 µF fan', exact: true });
     await tapControls('Find replacements', bestMatch, 'Build change-out kit', fanRadio);
     await tapControls(

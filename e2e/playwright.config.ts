@@ -17,7 +17,12 @@ export default defineConfig({
   timeout: 90_000,
   expect: { timeout: 15_000 },
   use: {
-    launchOptions: buildLaunchOptions(),
+    launchOptions: buildLaunchOptions([
+      // A test's pages share the renderer process that their profile keeps alive.
+      '--process-per-site',
+      // A page lives for seconds, so V8's optimizing compilers cost more CPU time than they save.
+      '--js-flags=--no-maglev --no-turbofan',
+    ]),
     viewport: { width: 390, height: 844 },
     locale: 'en-US',
     timezoneId: 'America/Chicago',

@@ -26,6 +26,48 @@ test('restores a separate session in each browser', async ({ technicianPage, sta
   }
 });
 
+test('a reused profile keeps nothing of its previous test', async ({ profilePool, backend }) => {
+  const readState = () =>
+    Promise.all([
+      Object.keys(localStorage),
+      document.cookie,
+      indexedDB.databases().then((databases) => databases.map(({ name }) => name)),
+      caches.keys(),
+      navigator.permissions.query({ name: 'geolocation' }).then(({ state }) => state),
+    ]);
+  async function openProfilePage() {
+    const { profile, releaseProfile } = await profilePool.acquireProfile({});
+    profile.proxy.setTargetPort(backend.port);
+    profile.proxy.setOffline(false);
+    const page = await profile.context.newPage();
+    await page.goto('/api/health');
+    return { profile, releaseProfile, page };
+  }
+
+  const first = await openProfilePage();
+  await first.profile.context.grantPermissions(['geolocation']);
+  await first.page.evaluate(async () => {
+    localStorage.setItem('key', 'value');
+    document.cookie = 'name=value';
+    await new Promise((resolve) => (indexedDB.open('database').onsuccess = resolve));
+    await caches.open('cache');
+  });
+  expect(await first.page.evaluate(readState)).toEqual([
+    ['key'],
+    'name=value',
+    ['database'],
+    ['cache'],
+    'granted',
+  ]);
+  await first.releaseProfile();
+
+  const second = await openProfilePage();
+  expect(second.profile).toBe(first.profile);
+  expect(first.page.isClosed()).toBe(true);
+  expect(await second.page.evaluate(readState)).toEqual([[], '', [], [], 'prompt']);
+  await second.releaseProfile();
+});
+
 test('setOffline disconnects and reconnects the browser', async ({ page }) => {
   const getNetworkState = () =>
     page.evaluate(async () => ({

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { mapValues } from 'es-toolkit';
 import { captureScreens, expect } from '../support';
-import { listViolations } from '../support/accessibility';
+import { ALL_IMPACTS, listViolations } from '../support/accessibility';
 import type { TestBackend, TestUser } from '../support/backend';
 
 export interface PageCase {
@@ -19,7 +19,6 @@ export interface PageCase {
 }
 
 const API_PATTERN = /\/api\/(?!files\/)/;
-const ALL_IMPACTS = ['minor', 'moderate', 'serious', 'critical'];
 
 /** Expects no axe violation of any impact and no sideways scrolling: light at 1280 px, and dark at 768 px. */
 export async function expectAccessible(page: Page, name: string) {
@@ -30,7 +29,7 @@ export async function expectAccessible(page: Page, name: string) {
     await page.setViewportSize({ width, height: 800 });
     await captureScreens(page, `admin-${name}-${width}`);
     await page.emulateMedia({ colorScheme });
-    expect.soft(await listViolations(page, undefined, ALL_IMPACTS), `${name} at ${width} px`).toEqual([]);
+    expect.soft(await listViolations(page, { impacts: ALL_IMPACTS }), `${name} at ${width} px`).toEqual([]);
     const scrollWidth = await page.evaluate(() => document.documentElement.scrollWidth);
     expect.soft(scrollWidth, `${name}: page width`).toBeLessThanOrEqual(width);
   }

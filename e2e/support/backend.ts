@@ -12,6 +12,7 @@ import { type OrderScenario, runOrderScenario } from '@coilside/dev/sampleData/o
 import { setTestStock } from '@coilside/server/test/support/fixtures';
 import type { Session, User } from '@coilside/domain';
 import { Router } from 'express';
+import { getRunState } from './runState';
 import { START_TIME } from './startTime';
 
 export type TestBackend = Awaited<ReturnType<typeof startTestBackend>>;
@@ -19,9 +20,7 @@ export type TestUser = Awaited<ReturnType<TestBackend['createUser']>>;
 
 /** Starts the real server and the stand-ins on a private copy of the sample database, or on an empty one. */
 export async function startTestBackend({ hasSampleData = true } = {}) {
-  const { templateName, filesDirectory, webDirectory, adminDirectory } = JSON.parse(
-    process.env.COILSIDE_E2E_RUN!,
-  );
+  const { templateName, filesDirectory, webDirectory, adminDirectory } = getRunState();
   const databaseName = `${templateName}_${randomBytes(4).toString('hex')}`;
   await createDatabaseIfMissing(databaseName, hasSampleData ? templateName : undefined);
   if (!hasSampleData) {

@@ -29,7 +29,6 @@ const DISABLED_FEATURES = [
   'AvoidCorsURLLoaderRestartOnRedirect,AvoidUnnecessaryBeforeUnloadCheckSync,DestroyProfileOnBrowserClose',
 ];
 
-/** A spec file that needs more flags calls `test.use({ launchOptions: buildLaunchOptions([...]) })`. */
 export function buildLaunchOptions(extraArgs: string[] = []) {
   return {
     executablePath: findChromium(),

@@ -5,6 +5,7 @@ import { buffer } from 'node:stream/consumers';
 import { expect, type Page } from '@playwright/test';
 import PDFDocument from 'pdfkit';
 import type { TestBackend } from './backend';
+import { getRunState } from './runState';
 
 export const WIRING_TITLE = 'NAC14 air conditioner wiring diagram';
 
@@ -21,7 +22,7 @@ export function createPdf(pageCount: number) {
 export async function replaceWiringFile(backend: TestBackend, content: Buffer) {
   // Tests share the files directory, so the name also depends on the test's port.
   const fileName = `${hash('sha256', Buffer.concat([content, Buffer.from(String(backend.port))]))}.pdf`;
-  await writeFile(join(JSON.parse(process.env.COILSIDE_E2E_RUN!).filesDirectory, fileName), content);
+  await writeFile(join(getRunState().filesDirectory, fileName), content);
   const { id } = await backend.database
     .updateTable('documents')
     .set({ fileName, sizeKb: Math.ceil(content.length / 1024) })

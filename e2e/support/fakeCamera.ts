@@ -6,7 +6,6 @@ import { type Page, test } from '@playwright/test';
 import bwip from 'bwip-js/node';
 import { PNG } from 'pngjs';
 import sharp from 'sharp';
-import { buildLaunchOptions } from './chromium';
 
 /** The size that the app asks for. Chromium would crop a taller frame. */
 const FULL_HD_SIZE = { width: 1920, height: 1080 };
@@ -74,15 +73,13 @@ export const cameraTest = test.extend<
     { scope: 'worker' },
   ],
   launchOptions: [
-    ({ videoPath }, use) =>
-      use(
-        buildLaunchOptions([
-          // A test's pages then share the renderer process that its profile keeps alive.
-          '--process-per-site',
-          '--use-fake-device-for-media-stream',
-          `--use-file-for-fake-video-capture=${videoPath}`,
-        ]),
-      ),
+    ({ launchOptions, videoPath }, use) => {
+      const cameraArgs = [
+        '--use-fake-device-for-media-stream',
+        `--use-file-for-fake-video-capture=${videoPath}`,
+      ];
+      return use({ ...launchOptions, args: [...launchOptions.args!, ...cameraArgs] });
+    },
     { scope: 'worker' },
   ],
   showBarcode: ({ videoPath }, use) =>

@@ -6,6 +6,7 @@ import { join } from 'node:path';
 import { dropDatabase, runMaintenanceQuery } from '@coilside/dev/server/postgres';
 import { prepareSampleDatabase } from '@coilside/dev/server/prepareSampleDatabase';
 import { execa } from 'execa';
+import { setRunState } from './runState';
 import { START_TIME } from './startTime';
 
 const APP_DIRECTORY = join(import.meta.dirname, '../../app');
@@ -51,12 +52,7 @@ export default async function setUpRun() {
   ] as const;
   try {
     const [{ FILES_DIRECTORY: filesDirectory }] = await Promise.all(steps);
-    process.env.COILSIDE_E2E_RUN = JSON.stringify({
-      templateName,
-      filesDirectory,
-      webDirectory,
-      adminDirectory,
-    });
+    setRunState({ templateName, runDirectory, filesDirectory, webDirectory, adminDirectory });
   } catch (error) {
     await Promise.allSettled(steps);
     await tearDownRun();

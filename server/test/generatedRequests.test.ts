@@ -15,6 +15,8 @@ import { setUpTestServer } from './support/testServer';
 const RUN_OPTIONS = {
   seed: Number(process.env.FUZZ_SEED ?? 1),
   numRuns: Number(process.env.FUZZ_RUN_COUNT ?? 60),
+  // A route that takes only an id gets the same known id in half of its runs.
+  plugins: [fc.ignoreEqualValues()],
 };
 
 const server = await setUpTestServer({ services: { textRecognizer: FAKE_TEXT_RECOGNIZER } });

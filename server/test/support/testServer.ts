@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { rm } from 'node:fs/promises';
+import { Agent } from 'node:http';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import supertest from 'supertest';
@@ -48,9 +49,13 @@ export async function startTestServer(
     webApp,
   );
   const origin = `http://127.0.0.1:${server.port}`;
+  const httpAgent = new Agent({ keepAlive: true });
   /** Returns a supertest agent whose paths are relative to `/api`. */
   const createClient = (token = undefined) =>
-    supertest.agent(`${origin}/api`).set(token ? { Authorization: `Bearer ${token}` } : {});
+    supertest
+      .agent(`${origin}/api`)
+      .use((request) => request.agent(httpAgent))
+      .set(token ? { Authorization: `Bearer ${token}` } : {});
   const { database } = server.context;
   return {
     ...server,
