@@ -11,6 +11,7 @@ import { Button } from '../components/Button';
 import { TextField } from '../components/form/fields';
 import { Form } from '../components/form/Form';
 import { api, getProblem } from '../lib/api';
+import { clearCodeRequest, getPendingCodeRequest, saveCodeRequest } from '../lib/codeRequest';
 import { InputError } from '../lib/describeError';
 import { useSession } from '../lib/session';
 import { useAction } from '../lib/useAction';
@@ -20,12 +21,14 @@ interface StepProps extends RequestCodeRequest {
   onSent(request: RequestCodeRequest): void;
 }
 
-function requestCode(request: RequestCodeRequest): Promise<void> {
-  return api.post('/auth/request-code', request);
+async function requestCode(request: RequestCodeRequest): Promise<void> {
+  await api.post('/auth/request-code', request);
+  saveCodeRequest(request);
 }
 
 async function signIn(request: VerifyCodeRequest): Promise<void> {
   const { token, user } = await api.post('/auth/verify', request, sessionSchema);
+  clearCodeRequest();
   if (!user.isManager) {
     await api.revokeToken(token);
     throw new InputError(`${user.email} is not a manager. Ask a manager to add you under People.`);
@@ -111,18 +114,24 @@ function CodeStep({ email, isLong, onSent, onBack }: StepProps & { onBack(): voi
 }
 
 export function SignInForm({ defaultEmail = '' }: { defaultEmail?: string }): ReactElement {
-  const [{ email, isLong, isSent }, setState] = useState<RequestCodeRequest & { isSent: boolean }>({
-    email: defaultEmail,
-    isSent: false,
+  const [{ email, isLong, isSent }, setState] = useState<RequestCodeRequest & { isSent: boolean }>(() => {
+    const pendingRequest = getPendingCodeRequest();
+    return { email: defaultEmail, ...pendingRequest, isSent: pendingRequest !== null };
   });
   const showCodeStep = (request: RequestCodeRequest): void => setState({ ...request, isSent: true });
+
+  function showEmailStep(): void {
+    clearCodeRequest();
+    setState({ email, isSent: false });
+  }
+
   return isSent ? (
     <CodeStep
       key={String(isLong)}
       email={email}
       isLong={isLong}
       onSent={showCodeStep}
-      onBack={() => setState({ email, isSent: false })}
+      onBack={showEmailStep}
     />
   ) : (
     <EmailStep email={email} onSent={showCodeStep} />

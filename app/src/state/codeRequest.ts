@@ -1,4 +1,4 @@
-import { getCodeLifetimeMinutes, type RequestCodeRequest, requestCodeSchema } from '@coilside/domain';
+import { hasCodeExpired, type RequestCodeRequest, requestCodeSchema } from '@coilside/domain';
 import { z } from 'zod';
 import { createPersistedStore } from './createPersistedStore';
 
@@ -31,5 +31,5 @@ export function clearCodeRequest(): void {
 /** Returns null once the code has expired. */
 export function getPendingCodeRequest(): RequestCodeRequest | null {
   const { request, sentAt } = useCodeRequestStore.getState();
-  return request && Date.now() - sentAt < getCodeLifetimeMinutes(request) * 60_000 ? request : null;
+  return request && !hasCodeExpired(request, sentAt) ? request : null;
 }

@@ -82,6 +82,11 @@ export function getCodeLifetimeMinutes({ isLong }: Pick<RequestCodeRequest, 'isL
   return isLong ? LONG_CODE_INTERVAL_MINUTES : SHORT_CODE_LIFETIME_MINUTES;
 }
 
+/** `sentAt` is in epoch milliseconds. */
+export function hasCodeExpired(request: Pick<RequestCodeRequest, 'isLong'>, sentAt: number): boolean {
+  return Date.now() - sentAt >= getCodeLifetimeMinutes(request) * 60_000;
+}
+
 export const verifyCodeSchema = z.object({
   email: emailSchema,
   // A code that is copied from an email often has spaces around or inside it.
