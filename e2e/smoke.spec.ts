@@ -36,7 +36,7 @@ test('a reused profile keeps nothing of its previous test', async ({ profilePool
       navigator.permissions.query({ name: 'geolocation' }).then(({ state }) => state),
     ]);
   async function openProfilePage() {
-    const { profile, releaseProfile } = await profilePool.acquireProfile({});
+    const { profile, releaseProfile } = await profilePool.acquireProfile('block');
     profile.proxy.setTargetPort(backend.port);
     profile.proxy.setOffline(false);
     const page = await profile.context.newPage();

@@ -1,6 +1,6 @@
 import { createSession } from '@coilside/server/src/controllers/sessions';
 import type { Database } from '@coilside/server/src/database/connection';
-import { subMinutes } from 'date-fns';
+import { subMinutes } from 'date-fns/subMinutes';
 import { type ApiClient, createApiClient } from '../server/apiClient';
 import { getStaffEmail, MAIN_ACCOUNT_NO } from './accounts';
 import { findStoreId } from './findIds';

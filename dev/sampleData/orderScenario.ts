@@ -6,7 +6,7 @@ import {
   type OrderState,
 } from '@coilside/domain';
 import type { Database } from '@coilside/server/src/database/connection';
-import { addDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
 import { once } from 'es-toolkit';
 import type { ApiClient } from '../server/apiClient';
 import { findProductId, findStoreId } from './findIds';

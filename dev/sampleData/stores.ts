@@ -1,5 +1,7 @@
 import { getCalendarDate } from '@coilside/domain';
-import { addDays, nextThursday, nextWednesday } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { nextThursday } from 'date-fns/nextThursday';
+import { nextWednesday } from 'date-fns/nextWednesday';
 import type { CsvRow } from './sampleProduct';
 
 export const STALE_STOCK_STORE_CODE = 'FTW';

@@ -1,5 +1,8 @@
 import { getCalendarDate, type WarrantyRecord } from '@coilside/domain';
-import { addMonths, addYears, parseISO, subDays } from 'date-fns';
+import { addMonths } from 'date-fns/addMonths';
+import { addYears } from 'date-fns/addYears';
+import { parseISO } from 'date-fns/parseISO';
+import { subDays } from 'date-fns/subDays';
 
 /** The warranty stand-in answers 500 for this serial. */
 export const FAILING_SERIAL = 'ERROR500';

@@ -2,7 +2,7 @@ import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { ImportKind } from '@coilside/server/src/importers/kinds';
 import { stringify } from 'csv-stringify/sync';
-import { subHours } from 'date-fns';
+import { subHours } from 'date-fns/subHours';
 import { partition, uniq } from 'es-toolkit';
 import { ACCOUNT_ROWS, PRICE_ROWS, STAFF_ROWS } from './accounts';
 import { COMPRESSOR_ROWS } from './compressors';

@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { findStockLevel, getAvailableCount, isStockStale, orderStateSchema } from '@coilside/domain';
 import { createTestDatabase } from '@coilside/server/test/support/testDatabase';
-import { addDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
 import { afterAll, expect, test } from 'vitest';
 import { findProductId, findStoreId } from '../sampleData/findIds';
 import { TEST_LOGINS } from '../sampleData/testLogins';

@@ -1,12 +1,15 @@
 import { type BrowserContextOptions, expect, type Page } from '@playwright/test';
 import { startTestBackend, type TestBackend, type TestUser } from './backend';
-import { openDevicePage, signIn } from './device';
+import { getCdpSession, openDevicePage, signIn } from './device';
 import { cameraTest } from './fakeCamera';
 import { createProblemMonitor, type ProblemMonitor } from './problemMonitor';
-import { createProfilePool, type ProfileOptions, type ProfilePool } from './profilePool';
+import { createProfilePool, type ProfilePool } from './profilePool';
 
 /** The options that `test.use` and `openPage` can set. The others are the same for every test. */
-type DeviceOptions = ProfileOptions & Pick<BrowserContextOptions, 'geolocation' | 'permissions' | 'viewport'>;
+type DeviceOptions = Pick<
+  BrowserContextOptions,
+  'geolocation' | 'hasTouch' | 'permissions' | 'serviceWorkers' | 'viewport'
+>;
 
 interface Fixtures {
   /** This test's own server and database. */
@@ -32,10 +35,7 @@ interface Fixtures {
 export const test = cameraTest.extend<Fixtures, { profilePool: ProfilePool }>({
   profilePool: [
     async ({ browser }, use, { project }) => {
-      const { viewport, serviceWorkers } = project.use;
-      // Without a value here, a context would keep the one of the test that created it.
-      const defaultOptions = { viewport, serviceWorkers, hasTouch: false, permissions: [] };
-      const pool = createProfilePool(browser, defaultOptions);
+      const pool = createProfilePool(browser, project.use.viewport);
       await use(pool);
       await pool.close();
     },
@@ -58,18 +58,18 @@ export const test = cameraTest.extend<Fixtures, { profilePool: ProfilePool }>({
     use,
   ) {
     const cleanups: (() => unknown)[] = [];
-    const testOptions = { geolocation, hasTouch, permissions, serviceWorkers, viewport };
     await use(async (overrides) => {
-      const { geolocation, permissions, viewport, ...profileOptions } = { ...testOptions, ...overrides };
-      const { profile, releaseProfile } = await profilePool.acquireProfile(profileOptions);
+      const options = { geolocation, hasTouch, permissions, serviceWorkers, viewport, ...overrides };
+      const { profile, releaseProfile } = await profilePool.acquireProfile(options.serviceWorkers);
       const { context, proxy } = profile;
       cleanups.push(problemMonitor.watchContext(context, proxy.origin), releaseProfile);
       proxy.setTargetPort(backend.port);
       await context.clock.install({ time: backend.clock.getTime() });
-      await context.setGeolocation(geolocation ?? null);
-      if (permissions) await context.grantPermissions(permissions);
+      await context.setGeolocation(options.geolocation ?? null);
+      if (options.permissions) await context.grantPermissions(options.permissions);
       const page = await openDevicePage(profile, problemMonitor);
-      await page.setViewportSize(viewport!);
+      await page.setViewportSize(options.viewport!);
+      await getCdpSession(page).send('Emulation.setTouchEmulationEnabled', { enabled: options.hasTouch });
       return page;
     });
     for (const cleanUp of cleanups) await cleanUp();

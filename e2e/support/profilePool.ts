@@ -12,7 +12,6 @@ export interface Profile {
 }
 
 export type ProfilePool = ReturnType<typeof createProfilePool>;
-export type ProfileOptions = Pick<BrowserContextOptions, 'hasTouch' | 'serviceWorkers'>;
 
 async function createProfile(browser: Browser, options: BrowserContextOptions): Promise<Profile> {
   const proxy = await startTcpProxy();
@@ -49,15 +48,15 @@ async function closeProfile({ context, proxy }: Profile) {
  * Lends emptied profiles to a worker's tests. A new context starts a renderer process that has to compile the app,
  * which doubles the CPU time of a page load.
  */
-export function createProfilePool(browser: Browser, defaultOptions: BrowserContextOptions) {
+export function createProfilePool(browser: Browser, viewport: BrowserContextOptions['viewport']) {
   const idleProfiles: Profile[] = [];
   return {
-    /** A context's `options` cannot change, so other values than the defaults get a profile that is not reused. */
-    async acquireProfile(options: ProfileOptions) {
-      const isReusable = Object.entries(options).every(([name, value]) => value === defaultOptions[name]);
-      const profile =
-        (isReusable && idleProfiles.pop()) ||
-        (await createProfile(browser, { ...defaultOptions, ...options }));
+    /** A service worker can outlive its test, so a profile that allows one is not reused. */
+    async acquireProfile(serviceWorkers: BrowserContextOptions['serviceWorkers']) {
+      const isReusable = serviceWorkers === 'block';
+      // A context would take each omitted option from the test that creates it.
+      const options = { serviceWorkers, viewport, hasTouch: false, permissions: [] };
+      const profile = (isReusable && idleProfiles.pop()) || (await createProfile(browser, options));
       async function releaseProfile() {
         if (!isReusable) return closeProfile(profile);
         await resetProfile(profile);

@@ -1,5 +1,5 @@
 import { orderSummarySchema } from '@coilside/domain';
-import { addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
 import { describe, expect, test } from 'vitest';
 import { deleteExpiredRows } from '../src/jobs/deleteExpiredRows';
 import { createTestAccount, createTestProduct, createTestUser, setTestStock } from './support/fixtures';

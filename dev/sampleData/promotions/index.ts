@@ -1,7 +1,7 @@
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { getCalendarDate } from '@coilside/domain';
-import { addDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
 import { PRODUCT_ROWS } from '../products';
 import type { CsvRow } from '../sampleProduct';
 import { type PromotionArtwork, renderPromotionImage } from './renderPromotionImage';

@@ -1,5 +1,6 @@
 import { hash, randomBytes } from 'node:crypto';
-import { differenceInHours, subDays } from 'date-fns';
+import { differenceInHours } from 'date-fns/differenceInHours';
+import { subDays } from 'date-fns/subDays';
 import { ApiError } from '../ApiError';
 import type { ServerContext } from '../context';
 import type { Database, DatabaseTransaction } from '../database/connection';

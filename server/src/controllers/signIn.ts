@@ -7,7 +7,8 @@ import {
   type Session,
   type VerifyCodeRequest,
 } from '@coilside/domain';
-import { addMinutes, minutesToMilliseconds } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
+import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
 import { ApiError } from '../ApiError';
 import type { ServerContext } from '../context';
 import { DatabaseUnavailableError } from '../database/errors';

@@ -1,5 +1,5 @@
 import { createHmac } from 'node:crypto';
-import { getUnixTime } from 'date-fns';
+import { getUnixTime } from 'date-fns/getUnixTime';
 import type { ServerSettings, WebhookSettingName } from '../config/settings';
 
 const TIMEOUT_MS = 8000;

@@ -4,7 +4,8 @@ import {
   storedFileNameSchema,
   UNCONFIRMED_IMPORT_RETENTION_HOURS,
 } from '@coilside/domain/admin';
-import { subDays, subHours } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
+import { subHours } from 'date-fns/subHours';
 import type { ServerContext } from '../context';
 import { buildUploadPaths, removePath } from '../controllers/admin/imports/uploadPaths';
 import { deleteUnusedUpload } from '../controllers/admin/storedFiles';

@@ -1,4 +1,4 @@
-import { subDays } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
 import type { ServerContext } from '../context';
 import { deleteExpiredLookupCounts } from '../controllers/lookups/reports';
 import { SESSION_IDLE_DAYS } from '../controllers/sessions';

@@ -1,5 +1,5 @@
 import { lacksFullCount, type StockAge } from '@coilside/domain/admin';
-import { differenceInHours } from 'date-fns';
+import { differenceInHours } from 'date-fns/differenceInHours';
 import type { ServerContext } from '../context';
 import { listStockAges } from '../controllers/admin/overview';
 import { sendEmail } from '../controllers/email';

@@ -1,5 +1,5 @@
 import { type CounterQuestionSummary, PHOTO_RETENTION_DAYS } from '@coilside/domain';
-import { subDays } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
 import { type Insertable, type RawBuilder, sql, type Updateable } from 'kysely';
 import type { Database } from '../database/connection';
 import type { Tables } from './tables';

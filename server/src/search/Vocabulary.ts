@@ -1,6 +1,6 @@
 import { isWord, type PartRatings, splitTerms } from '@coilside/domain/search';
 import { isEqual, uniq } from 'es-toolkit';
-import { sortedIndex } from 'es-toolkit/compat';
+import sortedIndex from 'es-toolkit/compat/sortedIndex';
 import { distance } from 'fastest-levenshtein';
 import { metaphone } from 'metaphone';
 import { stemmer } from 'stemmer';

@@ -1,4 +1,4 @@
-import { addHours } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
 import { expect, test } from 'vitest';
 import { deleteExpiredImports } from '../../src/jobs/deleteExpiredImports';
 import { createTestManager, listAuditSummaries, postFile } from '../support/adminFixtures';

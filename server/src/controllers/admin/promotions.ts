@@ -12,7 +12,7 @@ import {
   type PromotionOptions,
   type PromotionSummary,
 } from '@coilside/domain/admin';
-import { max } from 'date-fns';
+import { max } from 'date-fns/max';
 import { omit, xor } from 'es-toolkit';
 import { ApiError, createNotFoundError } from '../../ApiError';
 import { selectCategories, selectCategoryProductIds } from '../../models/catalogProducts';

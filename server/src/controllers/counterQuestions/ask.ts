@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto';
 import { type AskCounterQuery, type CounterQuestion, crossRefQuerySchema } from '@coilside/domain';
 import { formatQuestionSubject } from '@coilside/domain/lookup';
-import { subHours } from 'date-fns';
+import { subHours } from 'date-fns/subHours';
 import { ApiError } from '../../ApiError';
 import type { ServerContext } from '../../context';
 import { assertPhoto, stripPhoto } from '../../integrations/photoFile';

@@ -1,5 +1,5 @@
 import type { CounterQuestion, CounterQuestionSummary, List, ProposedPart } from '@coilside/domain';
-import { subDays } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
 import { ApiError, createNotFoundError } from '../../ApiError';
 import { BinaryContent } from '../../BinaryContent';
 import type { ServerContext } from '../../context';

@@ -1,6 +1,7 @@
 import { getCalendarDate, getPromotionAudience } from '@coilside/domain';
 import type { PeriodQuery } from '@coilside/domain/admin';
-import { addDays, parseISO } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { parseISO } from 'date-fns/parseISO';
 import type { ServerContext } from '../../context';
 import type { Period } from '../../models/activity';
 import { selectStores } from '../../models/stores';

@@ -1,5 +1,5 @@
 import { getBusinessDayCutoff } from '@coilside/domain';
-import { subWeeks } from 'date-fns';
+import { subWeeks } from 'date-fns/subWeeks';
 import { groupBy } from 'es-toolkit';
 import type { ServerContext } from '../../context';
 import {
