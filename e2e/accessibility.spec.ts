@@ -5,6 +5,8 @@ import { captureScreens, expect, signIn, test } from './support';
 import { listViolations } from './support/accessibility';
 
 const MIN_TARGET_SIZE = 48;
+/** A phone's browser at 200% zoom. */
+const ZOOMED_VIEWPORT = { width: 195, height: 422 };
 const SCREENS_PER_TEST = 9;
 const CONTROL_SELECTOR = ['button', 'link', 'radio', 'checkbox', 'switch', 'tab']
   .map((role) => `[role="${role}"]`)
@@ -67,6 +69,14 @@ async function expectAccessible(page: Page, name: string) {
   await setColorScheme(page, 'light');
 }
 
+async function expectWholeWordsWhenZoomed(page: Page, name: string) {
+  const viewport = page.viewportSize()!;
+  await page.setViewportSize(ZOOMED_VIEWPORT);
+  await expect.poll(() => listBrokenWords(page), `${name}: words that break at 200% zoom`).toEqual([]);
+  await captureScreens(page, `zoom-${name}`);
+  await page.setViewportSize(viewport);
+}
+
 for (const viewer of ['technician', 'guest', 'staff'] as const) {
   for (const names of chunk(listScreenNames(viewer), SCREENS_PER_TEST)) {
     test(`${viewer} screens are accessible: ${names.join(', ')}`, async ({ page, backend }) => {
@@ -77,39 +87,32 @@ for (const viewer of ['technician', 'guest', 'staff'] as const) {
         await test.step(name, async () => {
           await openScreen(page, name, ids);
           await expectAccessible(page, name);
+          await expectWholeWordsWhenZoomed(page, name);
         });
       }
     });
   }
 }
 
-// `watchDialogs` runs axe on every sheet that a test opens. No other test opens these.
-test('the remaining sheets and dialogs are accessible', async ({ page, backend }) => {
+// `watchDialogs` runs axe on every sheet that a test opens. These need a test of their own.
+test('the remaining sheets and dialogs are accessible at 200% zoom', async ({ page, backend }) => {
   const { users, ids } = await prepareSampleState(backend);
   await signIn(page, users.technician);
+  await page.setViewportSize(ZOOMED_VIEWPORT);
   // "Remove all" needs a recent lookup.
   await openScreen(page, 'Warranty', ids);
   for (const [screenName, name] of [
     ['Warranty.form', 'Remove all'],
     ['PartDetail.comparison', '3 at Garland'],
     ['CheckFit', 'Other'],
+    ['ChangeOutKit', 'Change store'],
     ['Question', 'Delete question'],
     ['DocumentViewer', 'Go to page'],
   ] as const) {
     await openScreen(page, screenName, ids);
     await page.getByRole('button', { name }).click();
     await expect(page.getByRole('dialog'), screenName).toHaveAttribute('data-axe-checked');
-  }
-});
-
-test('the ordering screens break no word at 200% zoom', async ({ page, backend }) => {
-  const { users, ids } = await prepareSampleState(backend);
-  await signIn(page, users.technician);
-  await page.setViewportSize({ width: 195, height: 422 });
-  for (const name of ['Home', 'Orders', 'PartDetail', 'ChangeOutKit', 'Cart', 'EditOrder']) {
-    await openScreen(page, name, ids);
-    expect.soft(await listBrokenWords(page), name).toEqual([]);
-    await captureScreens(page, `zoom-${name}`);
+    await expectWholeWordsWhenZoomed(page, `${screenName}-dialog`);
   }
 });
 

@@ -51,7 +51,13 @@ export function ListRow({
   const styles = useStyles();
   const { hasLargeText, isNarrow } = useBreakpoint();
   const secondaryColor = selected ? 'textSupporting' : 'textSecondary';
-  const rowStyle = [styles.row, selected && styles.highlighted, disabled && styles.disabled, style];
+  const rowStyle = [
+    styles.row,
+    isNarrow && styles.narrow,
+    selected && styles.highlighted,
+    disabled && styles.disabled,
+    style,
+  ];
   const content = (
     <>
       {icon && !hasLargeText && <Icon name={icon} size={22} color={titleColor ?? secondaryColor} />}
@@ -117,6 +123,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     paddingHorizontal: SPACE.md,
     outlineOffset: -3,
   },
+  narrow: { gap: SPACE.sm, paddingHorizontal: SPACE.sm },
   highlighted: { backgroundColor: colors.surfaceInset },
   pressed: { backgroundColor: colors.divider },
   disabled: { opacity: 0.5 },

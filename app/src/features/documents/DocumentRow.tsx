@@ -1,7 +1,7 @@
 import { formatFileSize, type ProductDocument } from '@coilside/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText, IconTile, ListRow, ProgressBar, Row } from '../../components';
+import { AppText, IconTile, ListRow, ProgressBar, Row, useBreakpoint } from '../../components';
 import { SPACE } from '../../constants/theme';
 import { createStyleHook } from '../../context/ThemeContext';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
@@ -29,6 +29,7 @@ export function DocumentRow({
   onPress,
 }: DocumentRowProps): ReactElement {
   const styles = useStyles();
+  const { isNarrow } = useBreakpoint();
   const navigation = useAppNavigation();
   const { id, title, type, sizeKb } = document;
   const isSaved = useSavedDocument(id) !== undefined;
@@ -41,7 +42,7 @@ export function DocumentRow({
   }
 
   return (
-    <Row gap="none" align="stretch" style={selected && styles.selected}>
+    <Row gap="none" align="stretch" style={[isNarrow && styles.stacked, selected && styles.selected]}>
       <ListRow
         leading={
           <IconTile icon={DOCUMENT_TYPES[type].icon} tone={isSaved ? 'accent' : 'neutral'} size={48} />
@@ -51,7 +52,7 @@ export function DocumentRow({
         chevron={false}
         selected={selected}
         onPress={onPress ?? (() => navigation.navigate('DocumentViewer', { id }))}
-        style={styles.summary}
+        style={!isNarrow && styles.summary}
       >
         {!!modelText && (
           <AppText variant="bodySmall" color="textSupporting">
@@ -71,6 +72,7 @@ export function DocumentRow({
 
 const useStyles = createStyleHook(({ colors }) => ({
   summary: { flex: 1, paddingRight: 0, paddingVertical: SPACE.lg },
+  stacked: { flexDirection: 'column', paddingBottom: SPACE.sm },
   selected: { backgroundColor: colors.surfaceInset },
   // Inside the row's padding, so that a download moves no other row.
   progress: { position: 'absolute', left: SPACE.md, right: SPACE.md, bottom: SPACE.xs },

@@ -15,7 +15,7 @@ interface RowAction extends Action {
   accessibleName: string;
 }
 
-/** The button at a row's right edge: Save, Cancel, Update, or Saved, which offers to remove the copy. */
+/** A row's button: Save, Cancel, Update, or Saved, which offers to remove the copy. */
 export function DocumentRowAction({
   document,
   status,
@@ -80,6 +80,7 @@ export function DocumentRowAction({
 const useStyles = createStyleHook(({ colors }) => ({
   button: {
     minWidth: CONTROL_HEIGHT.medium + SPACE.sm,
+    minHeight: CONTROL_HEIGHT.small,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: SPACE.sm,
