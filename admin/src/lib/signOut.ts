@@ -1,5 +1,6 @@
 import { noop } from 'es-toolkit';
 import { api } from './api';
+import { clearCodeRequest } from './codeRequest';
 import { queryClient } from './queries';
 import { useSession } from './session';
 
@@ -8,5 +9,6 @@ export function signOut(): void {
   const { token } = useSession.getState();
   if (token) api.revokeToken(token).catch(noop);
   useSession.setState({ manager: null, token: null });
+  clearCodeRequest();
   queryClient.removeQueries();
 }
