@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import { chunk } from 'es-toolkit';
 import { listScreenNames, openScreen, prepareSampleState } from './screens';
 import { captureScreens, expect, signIn, test } from './support';
@@ -69,10 +69,16 @@ async function expectAccessible(page: Page, name: string) {
   await setColorScheme(page, 'light');
 }
 
-async function expectWholeWordsWhenZoomed(page: Page, name: string) {
+/** Expects that no word breaks, and that the pinned bars leave room to scroll to `content`. */
+async function expectReadableWhenZoomed(content: Locator, name: string) {
+  const page = content.page();
   const viewport = page.viewportSize()!;
   await page.setViewportSize(ZOOMED_VIEWPORT);
   await expect.poll(() => listBrokenWords(page), `${name}: words that break at 200% zoom`).toEqual([]);
+  await expect(async () => {
+    await content.scrollIntoViewIfNeeded();
+    await expect(content, `${name}: content at 200% zoom`).toBeInViewport({ timeout: 500 });
+  }).toPass({ timeout: 15_000 });
   await captureScreens(page, `zoom-${name}`);
   await page.setViewportSize(viewport);
 }
@@ -85,9 +91,9 @@ for (const viewer of ['technician', 'guest', 'staff'] as const) {
       if (viewer !== 'guest') await signIn(page, users[viewer]);
       for (const name of names) {
         await test.step(name, async () => {
-          await openScreen(page, name, ids);
+          const content = await openScreen(page, name, ids);
           await expectAccessible(page, name);
-          await expectWholeWordsWhenZoomed(page, name);
+          await expectReadableWhenZoomed(content, name);
         });
       }
     });
@@ -112,7 +118,7 @@ test('the remaining sheets and dialogs are accessible at 200% zoom', async ({ pa
     await openScreen(page, screenName, ids);
     await page.getByRole('button', { name }).click();
     await expect(page.getByRole('dialog'), screenName).toHaveAttribute('data-axe-checked');
-    await expectWholeWordsWhenZoomed(page, `${screenName}-dialog`);
+    await expectReadableWhenZoomed(page.getByRole('dialog'), `${screenName}-dialog`);
   }
 });
 

@@ -27,13 +27,15 @@ export function listScreenNames(expectedViewer: Viewer) {
     .map(([name]) => name);
 }
 
-/** Opens the case `name` and waits for its content. `page` must be signed in as the case's viewer. */
+/** Opens the case `name` and waits for its content, which it returns. `page` must be signed in as the case's viewer. */
 export async function openScreen(page: Page, name: string, ids: SampleIds) {
   const screenCase = casesByName.get(name);
   if (!screenCase) throw new Error(`SCREEN_CASES has no case named ${name}`);
   const { path, interact, readyText } = screenCase;
   await page.goto(typeof path === 'string' ? path : path(ids));
   await interact?.(page);
-  await expect(page.getByText(readyText).filter({ visible: true }).first()).toBeVisible();
+  const content = page.getByText(readyText).filter({ visible: true }).first();
+  await expect(content).toBeVisible();
   await expect(page.locator('[aria-busy="true"]:visible')).toHaveCount(0);
+  return content;
 }

@@ -19,8 +19,6 @@ export interface ScreenCase {
 }
 
 const CROSS_REF_QUERY = 'model=ZP31K5E-PFV';
-/** The outlines are the last part of a map to load. */
-const COUNTY_LABEL_PATTERN = / CO\.$/;
 
 const getKitPath = (ids: SampleIds) =>
   `/cross-ref/kit/${ids.compressor}?${CROSS_REF_QUERY}&equipmentId=${ids.model}`;
@@ -36,6 +34,15 @@ async function enterSuperheat(page: Page) {
 async function saveReading(page: Page) {
   await enterSuperheat(page);
   for (const label of ['Save reading', 'Done', 'History']) await clickButton(page, label);
+}
+
+/** The county outlines are the last part of a map to load. */
+function waitForMap(page: Page) {
+  return page
+    .getByText(/ CO\.$/)
+    .filter({ visible: true })
+    .first()
+    .waitFor();
 }
 
 async function choosePlatePhoto(page: Page) {
@@ -122,7 +129,7 @@ export const SCREEN_CASES: Record<keyof (TabParamList & StackParamList), [Screen
       readyText: 'wiring diagram',
     },
   ],
-  Stores: [{ path: '/stores', readyText: COUNTY_LABEL_PATTERN }],
+  Stores: [{ path: '/stores', interact: waitForMap, readyText: 'Open until' }],
   StoreDetail: [{ viewer: 'guest', path: (ids) => `/stores/${ids.store}`, readyText: 'Where to pick up' }],
   Promotions: [{ viewer: 'guest', path: '/promotions', readyText: 'Free filter drier' }],
   PromotionDetail: [{ viewer: 'guest', path: (ids) => `/promotions/${ids.promotion}`, readyText: '15% off' }],

@@ -34,7 +34,7 @@ export function HeroHeader({
 }: HeroHeaderProps): ReactElement {
   const styles = useStyles();
   const { height: windowHeight } = useWindowDimensions();
-  const { hasLargeText } = useBreakpoint();
+  const { hasLargeText, isNarrow } = useBreakpoint();
   const { isFocused } = useContext(ScreenContext);
   return (
     <View style={styles.header}>
@@ -44,7 +44,8 @@ export function HeroHeader({
         <ScrollView
           bounces={false}
           keyboardShouldPersistTaps="handled"
-          style={{ maxHeight: windowHeight * MAX_SUMMARY_HEIGHT_RATIO }}
+          // In a narrow window, the whole header scrolls with the screen's body.
+          style={!isNarrow && { maxHeight: windowHeight * MAX_SUMMARY_HEIGHT_RATIO }}
         >
           <ContentColumn style={styles.summary}>
             <Row>

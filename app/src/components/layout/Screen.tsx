@@ -6,6 +6,7 @@ import { MAX_BAR_FONT_SCALE, MAX_WIDTH, SPACE, type SpaceName } from '../../cons
 import { createStyleHook, useTheme } from '../../context/ThemeContext';
 import { MaxFontScaleContext } from '../display/AppText';
 import { useBottomInset } from '../hooks/useBottomInset';
+import { useBreakpoint } from '../hooks/useBreakpoint';
 import { ToastOutlet } from '../overlay/ToastOutlet';
 import { ContentColumn, ContentWidthContext } from './ContentColumn';
 import { ScreenContext } from './ScreenContext';
@@ -56,6 +57,9 @@ export function Screen({
   const { isFocused } = useContext(ScreenContext);
   const { top: topInset } = useSafeAreaInsets();
   const bottomInset = useBottomInset();
+  // At a high zoom, a pinned header and footer could leave no height for the body.
+  const isHeaderScrolled = useBreakpoint().isNarrow && scroll;
+  const headerBar = <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>{header}</MaxFontScaleContext>;
   const paddingTop = padded ? SPACE.sm : 0;
   const paddingBottom = (footer ? 0 : bottomInset) + (padded && scroll ? SPACE.lg : 0);
   const body = (
@@ -85,7 +89,7 @@ export function Screen({
         keyboardVerticalOffset={-bottomInset}
         style={[styles.screen, !header && { paddingTop: topInset }]}
       >
-        <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>{header}</MaxFontScaleContext>
+        {!isHeaderScrolled && headerBar}
         <View style={styles.fill}>
           {scroll ? (
             <ScrollArea
@@ -95,6 +99,7 @@ export function Screen({
               scrollEventThrottle={SCROLL_THROTTLE_MS}
               refreshControl={refreshControl}
             >
+              {isHeaderScrolled && headerBar}
               {body}
             </ScrollArea>
           ) : (
