@@ -41,8 +41,8 @@ export interface ApiClientOptions {
   isDisconnected(): boolean;
   getToken(): string | null;
   getViewerScope(): string;
-  /** Called when the API refuses a request that carried the current token. */
-  onProblem?(error: ApiError): void;
+  /** Called when the API refuses a request that carried the current token. The request rejects after it. */
+  onProblem?(error: ApiError): Promise<void>;
   /** Called when the API refuses this version of the app, or sends something that it cannot show. */
   onUpdateNeeded?(): void;
 }
@@ -88,9 +88,9 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
       const viewerScope = options.getViewerScope();
       const response = await httpClient
         .request({ ...config, method, url: path, data: body, timeout: timeoutMs })
-        .catch((cause: unknown) => {
+        .catch(async (cause: unknown) => {
           const error = convertToApiError(cause, requestLine);
-          if (error.problem && token && token === options.getToken()) options.onProblem?.(error);
+          if (error.problem && token && token === options.getToken()) await options.onProblem?.(error);
           if (error.needsUpdate) options.onUpdateNeeded?.();
           throw error;
         });

@@ -222,7 +222,7 @@ describe.each(Object.entries(FIXTURES))('private data of release %s', (_version,
 
   it('is removed from every store when another user signs in after an expiry', async () => {
     await launchWithStorage(fixture);
-    runtime.session.expireSession();
+    await runtime.session.expireSession();
     await runtime.session.signIn({ token: 'new', user: otherUser });
     expect(await dumpDeviceData()).not.toMatch(PRIVATE_DATA_PATTERN);
   });
@@ -284,7 +284,7 @@ describe('deleting the user', () => {
     setCurrentTime(Date.now() + 5 * 60_000);
     await runtime.profile.refreshUser();
     nowSpy.mockRestore();
-    runtime.session.expireSession();
+    await runtime.session.expireSession();
     expect(await dumpDeviceData()).toContain('Oak Street');
   });
 });

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { MutationObserver } from '@tanstack/react-query';
 import { waitFor } from '@testing-library/react-native';
 import { createProblem } from '../../test/FakeApi';
@@ -101,6 +102,29 @@ describe('account access', () => {
     expect(getCachedPrice()).toBe(1850);
     await runtime.profile.selectAccount({ customerAccountNo: 'B-200' });
     expect(getCachedPrice()).toBeUndefined();
+  });
+});
+
+describe("another tab's sign-out, before its storage event", () => {
+  const SIGNED_OUT_STATE = { user: null, owner: null, deletionSentAt: null };
+  const readStoredState = async () => JSON.parse(await AsyncStorage.getItem('coilside.session')).state;
+
+  async function signOutInOtherTab({ services }) {
+    await AsyncStorage.setItem('coilside.session', JSON.stringify({ state: SIGNED_OUT_STATE, version: 1 }));
+    await services.tokenStorage.deleteToken('coilside.token');
+  }
+
+  it('is not taken for an expiry after a 401', async () => {
+    await signOutInOtherTab(await startSignedIn({ 'GET /orders': createProblem(401, 'unauthenticated') }));
+    await getOrders();
+    expect(useSessionStore.getState()).toEqual(SIGNED_OUT_STATE);
+    expect(await readStoredState()).toEqual(SIGNED_OUT_STATE);
+  });
+
+  it('is not undone by a refresh of the user', async () => {
+    await signOutInOtherTab(await startSignedIn({ 'GET /me': user }));
+    await runtime.profile.refreshUser();
+    expect(await readStoredState()).toEqual(SIGNED_OUT_STATE);
   });
 });
 

@@ -56,8 +56,8 @@ export async function startRuntime(
   const queryClient = createQueryClient();
   const persistence = createQueryPersistence(queryClient);
 
-  function handleProblem({ status, code }: ApiError): void {
-    if (status === 401) session.expireSession();
+  async function handleProblem({ status, code }: ApiError): Promise<void> {
+    if (status === 401) await session.expireSession();
     if (code === 'account_required' || code === 'staff_required') void profile.handleAccessLoss(code);
   }
 

@@ -1,5 +1,5 @@
 import { type Session, type User, userSchema } from '@coilside/domain';
-import { noop, pick } from 'es-toolkit';
+import { isEqual, noop, pick } from 'es-toolkit';
 import { ApiError } from '../api/ApiError';
 import { type ApiClient, noContentSchema } from '../api/client';
 import type { TokenStorage } from '../services/Services';
@@ -26,7 +26,7 @@ export interface SessionManager {
   /** Stores a newer copy of the signed-in user. */
   applyUser(user: User): void;
   /** Ends the session after a 401. It keeps the user's device data, unless the 401 confirms a deletion. */
-  expireSession(): void;
+  expireSession(): Promise<void>;
   /** Ends the session and clears the user's device data. It does not wait for the server. */
   signOut(): Promise<void>;
   /** Deletes the user on the server and, only once that is known to have succeeded, their data on this device. */
@@ -44,10 +44,13 @@ export function createSessionManager(
 
   function setUser(user: User | null, owner = useSessionStore.getState().owner): void {
     const previousScope = getViewerScope();
-    useSessionStore.setState(({ deletionSentAt }) => {
-      const isPending = user && deletionSentAt !== null && Date.now() - deletionSentAt < DELETION_TIMEOUT_MS;
-      return { user, owner, deletionSentAt: isPending ? deletionSentAt : null };
-    });
+    const previousState = useSessionStore.getState();
+    const { deletionSentAt } = previousState;
+    const isPending = user && deletionSentAt !== null && Date.now() - deletionSentAt < DELETION_TIMEOUT_MS;
+    const state = { user, owner, deletionSentAt: isPending ? deletionSentAt : null };
+    // Storing an unchanged copy could undo another tab's sign-out, whose storage event has not arrived yet.
+    if (isEqual(state, previousState)) return;
+    useSessionStore.setState(state);
     if (getViewerScope() !== previousScope) clearAccountData();
   }
 
@@ -84,10 +87,12 @@ export function createSessionManager(
     await clearDeviceData({ keepsOtherUsersData: true });
   }
 
-  function expireSession(): void {
+  async function expireSession(): Promise<void> {
     // During `DELETE /me`, a 401 can mean an expiry or the deletion itself. That request's response says which.
     if (isDeleting) return;
     if (useSessionStore.getState().deletionSentAt !== null) return void removeDeletedUser();
+    // The 401 for another tab's sign-out can arrive before its storage event.
+    if (token !== (await tokenStorage.getToken(SESSION_TOKEN_KEY).catch(() => token))) return reloadSession();
     token = null;
     setUser(null);
     tokenStorage.deleteToken(SESSION_TOKEN_KEY).catch(noop);
@@ -105,7 +110,7 @@ export function createSessionManager(
     if (!error || (error.status === 401 && previousSentAt !== null)) return removeDeletedUser();
     if (error.kind === 'problem' || error.kind === 'offline')
       useSessionStore.setState({ deletionSentAt: previousSentAt });
-    if (error.status === 401) expireSession();
+    if (error.status === 401) await expireSession();
     throw error;
   }
 

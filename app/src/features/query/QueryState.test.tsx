@@ -81,7 +81,7 @@ it("shows neither the previous viewer's placeholder nor their late response afte
   );
   pressButton('Next product');
   expect(screen.getByText('$18.50')).toBeOnTheScreen();
-  pressButton('End session');
+  await act(async () => pressButton('End session'));
   // Sign in covers the screen, which stays mounted.
   const queryOptions = { includeHiddenElements: true };
   expect(screen.queryByText(/\$/, queryOptions)).toBeNull();
