@@ -45,7 +45,7 @@ async function closeProfile({ context, proxy }: Profile) {
 }
 
 /**
- * Lends emptied profiles to a worker's tests. A new context starts a renderer process that has to compile the app,
+ * Reuses reset profiles across a worker's tests. A new context starts a renderer process that has to compile the app,
  * which doubles the CPU time of a page load.
  */
 export function createProfilePool(browser: Browser, viewport: BrowserContextOptions['viewport']) {
